@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { vatScheme } from '../accounts/schemas';
+import { cents, id, instant, requiredText, text } from '../api/fields';
+import { stockEntry } from '../police-register/schemas';
+
+export const condition = z.enum(['new_tags', 'very_good', 'good', 'fair']);
+export type Condition = z.infer<typeof condition>;
+
+/** `returned` means given back to its consignor; a refund leads to `in_stock`. */
+export const itemStatus = z.enum([
+  'to_receive',
+  'in_stock',
+  'reserved',
+  'sold',
+  'returned',
+  'merged',
+]);
+export type ItemStatus = z.infer<typeof itemStatus>;
+
+/** What a user can edit. */
+export const itemFields = z.object({
+  title: requiredText(200),
+  brand: text(100),
+  size: text(40),
+  condition: condition.nullable(),
+  /** Photo ids, the main one first. */
+  photos: z.array(text(64)).max(12),
+  purchasePrice: cents.nullable(),
+  salePrice: cents,
+  ownership: z.enum(['own', 'consigned']),
+  consignorId: id.nullable(),
+  /** Null follows the shop's VAT mode. */
+  vatScheme: vatScheme.nullable(),
+  /** A barcode that the piece carried before it came here. */
+  code: text(64).nullable(),
+  labelPrintedPrice: cents.nullable(),
+});
+export type ItemFields = z.infer<typeof itemFields>;
+
+const source = z.enum(['manual', 'marketplace', 'lot']);
+
+export const item = itemFields.extend({
+  id,
+  shopId: id,
+  sku: z.string(),
+  status: itemStatus,
+  source,
+  lotId: id.nullable(),
+  suggestedPrice: cents.nullable(),
+  mergedIntoId: id.nullable(),
+  /** The sale that holds the piece or sold it. */
+  saleId: id.nullable(),
+  soldAt: instant.nullable(),
+  soldPrice: cents.nullable(),
+  /** Set in both shops while the piece is lent to a pop-up. */
+  popUpId: id.nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Item = z.infer<typeof item>;
+
+/** A new piece (it needs `title` and `salePrice`), or the fields that change. */
+export const itemDraft = itemFields.partial().extend({
+  id,
+  // These four count only when the piece is new.
+  sku: requiredText(64).optional(),
+  source: source.optional(),
+  lotId: id.nullable().optional(),
+  entry: stockEntry.optional(),
+});
+export type ItemDraft = z.infer<typeof itemDraft>;

@@ -1,0 +1,21 @@
+/** The server makes SKUs under this number, and hands out the next ones. */
+export const SERVER_DEVICE_NUMBER = 1000;
+
+/** Luhn's digit: it catches one wrong digit and most swapped pairs. */
+export function checkDigit(digits: string): string {
+  let total = 0;
+  for (let i = 0; i < digits.length; i++) {
+    const value = Number(digits[digits.length - 1 - i]) * (i % 2 === 0 ? 2 : 1);
+    total += value > 9 ? value - 9 : value;
+  }
+  return String((10 - (total % 10)) % 10);
+}
+
+/**
+ * Digits only, so any scanner and keyboard layout can type it. It never starts
+ * with 0, which spreadsheets drop and which marks receipts and credit notes.
+ */
+export function makeSku(deviceNumber: number, counter: number): string {
+  const digits = `${deviceNumber}${String(counter).padStart(7, '0')}`;
+  return digits + checkDigit(digits);
+}

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { percentOf, spread, sum, vatWithin } from './arithmetic';
+import { decimalAmount, formatMoney, parseTypedAmount } from './format';
+
+const amount = fc.integer({ min: 0, max: 100_000_000 });
+
+test('rounds half up where floating point would not', () => {
+  expect(percentOf(350, 35)).toBe(123);
+  expect(percentOf(1005, 50)).toBe(503);
+  expect(vatWithin(2000, 20)).toBe(333);
+  expect(vatWithin(-500, 20)).toBe(0);
+});
+
+test('spreads by largest remainder, earlier first', () => {
+  expect(spread(10000, [1, 1, 1])).toEqual([3334, 3333, 3333]);
+  expect(spread(1000, [5000, 3500, 1499])).toEqual([500, 350, 150]);
+});
+
+test('a spread adds up, each part within a cent of its proportion', () => {
+  fc.assert(
+    fc.property(
+      amount,
+      fc.array(amount, { minLength: 1 }),
+      (total, weights) => {
+        const parts = spread(total, weights);
+        expect(sum(parts)).toBe(total);
+        if (sum(weights) === 0) return;
+        parts.forEach((part, i) =>
+          expect(
+            Math.abs(part - (total * weights[i]) / sum(weights)),
+          ).toBeLessThan(1.001),
+        );
+      },
+    ),
+  );
+});
+
+test('formats in English and French', () => {
+  expect(formatMoney(123450)).toBe('€1,234.50');
+  expect(formatMoney(-5)).toBe('−€0.05');
+  expect(formatMoney(123450, 'fr')).toBe('1\u00a0234,50\u00a0€');
+});
+
+test.each([
+  ['19,99', 1999],
+  ['19.9', 1990],
+  ['€ 1 200', 120000],
+  [',5', 50],
+  ['1.234', null],
+  ['-3', null],
+  ['', null],
+])('reads the typed amount %j', (typed, cents) => {
+  expect(parseTypedAmount(typed)).toBe(cents);
+});
+
+test('reads back what it wrote', () => {
+  fc.assert(
+    fc.property(
+      amount,
+      cents => parseTypedAmount(decimalAmount(cents)) === cents,
+    ),
+  );
+});

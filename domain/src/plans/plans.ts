@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { Refusal } from '../api/refusal';
+import { counted } from '../text/words';
+
+export const plan = z.enum(['free', 'starter', 'shop', 'pro']);
+export type Plan = z.infer<typeof plan>;
+
+export type Limited = 'item' | 'user' | 'shop';
+
+export const plans: Record<Plan, { name: string } & Record<Limited, number>> = {
+  free: { name: 'Free', item: 50, user: 1, shop: 1 },
+  starter: { name: 'Starter', item: 3000, user: 2, shop: 1 },
+  shop: { name: 'Shop', item: Infinity, user: 5, shop: 1 },
+  pro: { name: 'Pro', item: Infinity, user: Infinity, shop: Infinity },
+};
+
+/** Pieces in these states are left out of the item limit. */
+export const uncountedStatuses = ['sold', 'merged'] as const;
+
+const CARD_BONUS_MS = 31 * 86_400_000;
+
+export const takesCards = (
+  lastCardPaymentAt: string | null,
+  now: Date,
+): boolean =>
+  lastCardPaymentAt !== null &&
+  now.getTime() - Date.parse(lastCardPaymentAt) < CARD_BONUS_MS;
+
+/** Starter is included while the shop takes cards. */
+export const effectivePlan = (
+  chosen: Plan,
+  cardPaymentsActive: boolean,
+): Plan => (chosen === 'free' && cardPaymentsActive ? 'starter' : chosen);
+
+/** Refuses a change that would leave the shop with `count` of something. */
+export function checkLimit(current: Plan, what: Limited, count: number): void {
+  const limit = plans[current][what];
+  if (count <= limit) return;
+  const allowed = counted(limit, what === 'item' ? 'piece' : what);
+  throw new Refusal(
+    403,
+    'plan_limit',
+    `The ${plans[current].name} plan allows ${allowed}. Upgrade to add more.`,
+    { what, limit },
+  );
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { cents, day, id, instant, text } from '../api/fields';
+
+/** What is not known stays empty. */
+export const seller = z.object({
+  name: text(120).default(''),
+  address: text(300).default(''),
+  documentType: text(60).default(''),
+  documentNumber: text(60).default(''),
+  documentDate: z.union([z.literal(''), day]).default(''),
+  documentIssuer: text(120).default(''),
+});
+export type Seller = z.infer<typeof seller>;
+
+export const paidBy = z.enum([
+  'cash',
+  'card',
+  'transfer',
+  'cheque',
+  'gift',
+  'deposit',
+]);
+
+/** How a piece came into the shop. It goes to the register, not to the item. */
+export const stockEntry = z.object({
+  seller: seller.optional(),
+  paidBy: paidBy.nullable().optional(),
+  estimatedValue: cents.nullable().optional(),
+  /** When a device saved it, which may be long before it reaches the server. */
+  enteredAt: instant.optional(),
+});
+export type StockEntry = z.infer<typeof stockEntry>;
+
+/** A line as a device saves it. A piece's first line has the piece's own id. */
+export const registerContent = z.object({
+  id,
+  itemId: id,
+  sku: z.string(),
+  description: z.string(),
+  seller,
+  /** The seller on one line. */
+  sellerIdentity: z.string(),
+  purchasePrice: cents.nullable(),
+  paidBy: paidBy.nullable(),
+  estimatedValue: cents.nullable(),
+  /** The line that this one corrects, and why. */
+  correctsId: id.nullable(),
+  note: z.string(),
+  enteredAt: instant,
+});
+export type RegisterContent = z.infer<typeof registerContent>;
+
+export const registerLine = registerContent.extend({
+  shopId: id,
+  seq: z.int(),
+  hash: z.string(),
+});
+export type RegisterLine = z.infer<typeof registerLine>;
