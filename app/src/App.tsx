@@ -1,0 +1,6 @@
+import { Text } from 'react-native';
+import type { ReactElement } from 'react';
+
+export function App(): ReactElement {
+  return <Text>Consign Till</Text>;
+}
