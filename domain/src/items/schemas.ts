@@ -64,9 +64,17 @@ export type Item = z.infer<typeof item>;
 export const itemDraft = itemFields.partial().extend({
   id,
   // These four count only when the piece is new.
-  sku: requiredText(64).optional(),
+  sku: requiredText(64)
+    .regex(/^[ -~]*$/, 'Use only letters without accents, digits and signs')
+    .optional(),
   source: source.optional(),
   lotId: id.nullable().optional(),
   entry: stockEntry.optional(),
 });
 export type ItemDraft = z.infer<typeof itemDraft>;
+
+export const MAX_DRAFTS = 1000;
+export const ITEMS_BODY_LIMIT = 4_000_000;
+export const itemDrafts = z
+  .array(itemDraft)
+  .max(MAX_DRAFTS, 'Send at most 1,000 pieces at a time');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { cents, day, id, instant, text } from '../api/fields';
+import { cents, day, id, instant, requiredText, text } from '../api/fields';
 
 /** What is not known stays empty. */
 export const seller = z.object({
@@ -21,6 +21,7 @@ export const paidBy = z.enum([
   'gift',
   'deposit',
 ]);
+export type PaidBy = z.infer<typeof paidBy>;
 
 /** How a piece came into the shop. It goes to the register, not to the item. */
 export const stockEntry = z.object({
@@ -57,3 +58,14 @@ export const registerLine = registerContent.extend({
   hash: z.string(),
 });
 export type RegisterLine = z.infer<typeof registerLine>;
+
+/** A new line that puts an earlier one right. What is left out is carried over. */
+export const correction = z.object({
+  id,
+  correctsId: id,
+  note: requiredText(500),
+  description: requiredText(500).optional(),
+  purchasePrice: cents.nullable().optional(),
+  ...stockEntry.shape,
+});
+export type Correction = z.infer<typeof correction>;

@@ -1,0 +1,132 @@
+import { entryTime } from '../items/drafts';
+import { conditionNames } from '../items/names';
+import type { Item } from '../items/schemas';
+
+import {
+  type Correction,
+  type RegisterContent,
+  type Seller,
+  seller as sellerSchema,
+  type StockEntry,
+} from './schemas';
+
+export const unknownSeller: Seller = sellerSchema.parse({});
+
+const joined = (parts: (string | null)[], separator: string) =>
+  parts.filter(Boolean).join(separator);
+
+export const sellerIdentity = (seller: Seller): string =>
+  joined(
+    [
+      seller.name,
+      seller.address,
+      joined([seller.documentType, seller.documentNumber], ' '),
+      seller.documentDate,
+      seller.documentIssuer,
+    ],
+    ', ',
+  );
+
+/** The line that a piece's entry writes, the same on a device and the server. */
+export function entryLine(
+  item: Item,
+  entry: StockEntry = {},
+  /** The piece's consignor, who is the seller unless the entry names one. */
+  consignor?: Partial<Seller>,
+): RegisterContent {
+  const given = Object.entries(entry.seller ?? {}).filter(([, value]) => value);
+  const seller = sellerSchema.parse({
+    ...consignor,
+    ...Object.fromEntries(given),
+  });
+  const deposit = item.ownership === 'consigned';
+  return {
+    id: item.id,
+    itemId: item.id,
+    sku: item.sku,
+    description: joined(
+      [
+        item.title,
+        item.brand,
+        item.size,
+        item.condition && conditionNames[item.condition],
+      ],
+      ', ',
+    ),
+    seller,
+    sellerIdentity: sellerIdentity(seller),
+    purchasePrice: item.purchasePrice,
+    paidBy: entry.paidBy ?? (deposit ? 'deposit' : null),
+    estimatedValue: entry.estimatedValue ?? (deposit ? item.salePrice : null),
+    correctsId: null,
+    note: '',
+    enteredAt: item.createdAt,
+  };
+}
+
+export function correctionLine(
+  corrected: RegisterContent,
+  fix: Correction,
+  now: string,
+): RegisterContent {
+  const seller = fix.seller ?? corrected.seller;
+  const kept = <T>(given: T | undefined, before: T) =>
+    given === undefined ? before : given;
+  return {
+    id: fix.id,
+    itemId: corrected.itemId,
+    sku: corrected.sku,
+    description: fix.description ?? corrected.description,
+    seller,
+    sellerIdentity: sellerIdentity(seller),
+    purchasePrice: kept(fix.purchasePrice, corrected.purchasePrice),
+    paidBy: kept(fix.paidBy, corrected.paidBy),
+    estimatedValue: kept(fix.estimatedValue, corrected.estimatedValue),
+    correctsId: corrected.id,
+    note: fix.note,
+    enteredAt: entryTime(fix.enteredAt, now),
+  };
+}
+
+/** The text that a line's hash covers. Its form can never change. */
+export const hashedText = (line: RegisterContent): string =>
+  JSON.stringify([
+    line.id,
+    line.itemId,
+    line.sku,
+    line.description,
+    line.seller.name,
+    line.seller.address,
+    line.seller.documentType,
+    line.seller.documentNumber,
+    line.seller.documentDate,
+    line.seller.documentIssuer,
+    line.sellerIdentity,
+    line.purchasePrice,
+    line.paidBy,
+    line.estimatedValue,
+    line.correctsId,
+    line.note,
+    line.enteredAt,
+  ]);
+
+/** What a line should hold and does not. A gap never blocks an entry. */
+export function missingDetails(line: RegisterContent): string[] {
+  const { seller, paidBy } = line;
+  const unpaid = paidBy === 'gift' || paidBy === 'deposit';
+  const known = {
+    'seller’s name': seller.name,
+    'seller’s address': seller.address,
+    'identity document':
+      seller.documentType &&
+      seller.documentNumber &&
+      seller.documentDate &&
+      seller.documentIssuer,
+    price: unpaid || line.purchasePrice !== null,
+    'payment method': paidBy,
+    'estimated value': !unpaid || line.estimatedValue !== null,
+  };
+  return Object.entries(known)
+    .filter(([, value]) => !value)
+    .map(([name]) => name);
+}
