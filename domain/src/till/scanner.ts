@@ -1,0 +1,99 @@
+/**
+ * A keyboard scanner presses the keys of an American keyboard, and the device
+ * reads them with its own layout: in France, 123 arrives as `&é"`.
+ */
+
+/** What the keys 1 to 9 and 0 type on layouts where they are not digits. */
+const digitRows = [
+  `&é"'(-è_çà`, // French
+  `&é"'(§è!çà`, // Belgian, and French on Apple keyboards
+  `&É"'(-È_ÇÀ`, // French with Caps Lock, on Linux
+  `àéèê()‘’«»`, // French, the 2019 standard
+  `"«»()@+-/*`, // Bépo
+  `+ěščřžýáíé`, // Czech
+  `+ľščťžýáíé`, // Slovak
+  `ąčęėįšųū90`, // Lithuanian
+  // A scanner set to French holds Shift for digits.
+  `!@#$%^&*()`, // American
+  `!"£$%^&*()`, // British
+  `!"§$%&/()=`, // German
+];
+const DIGITS = '1234567890';
+
+const SHORTEST_CODE = 4;
+const LONGEST_CODE = 64;
+
+function throughRow(typed: string, row: string): string | null {
+  const digits = [...typed].map(key => DIGITS[row.indexOf(key)]);
+  return digits.includes(undefined) ? null : digits.join('');
+}
+
+/** The codes that some typed text may stand for, the likeliest first. */
+export function codeReadings(typed: string): string[] {
+  const text = typed.trim();
+  if (text === '' || text.length > LONGEST_CODE) return [];
+  const decoded = digitRows.flatMap(row => throughRow(text, row) ?? []);
+  return [...new Set([text, ...decoded])];
+}
+
+/** True for digits on any layout: text that may be a scan under way. */
+export const looksLikeCode = (typed: string): boolean =>
+  codeReadings(typed).some(reading => /^\d+$/.test(reading));
+
+export interface KeyPress {
+  /** The character, or a name such as `Enter` or `Dead`. */
+  key: string;
+  /** The key's place on the keyboard, such as `Digit1`. */
+  code: string;
+  shift: boolean;
+  /** In milliseconds. */
+  at: number;
+}
+
+export interface Scan {
+  /** What the scan typed into a field, if one had the focus. */
+  typed: string;
+  readings: string[];
+}
+
+/** Bluetooth scanners are the slowest, and still beat a fast typist. */
+const LONGEST_GAP_MS = 120;
+
+const punctuation: Record<string, string> = {
+  Minus: '-',
+  Period: '.',
+  Slash: '/',
+  Space: ' ',
+};
+
+/** What the key types on an American keyboard, whatever the real layout. */
+function americanKey({ code, key, shift }: KeyPress): string {
+  const [, digit, letter] = /^(?:Digit|Numpad)(\d)$|^Key(\w)$/.exec(code) ?? [];
+  if (letter) return shift ? letter : letter.toLowerCase();
+  return digit ?? punctuation[code] ?? key;
+}
+
+const isCharacter = ({ key }: KeyPress) => key.length === 1 || key === 'Dead';
+
+/**
+ * Tells a scanner from a person. Give it every key: it returns the scan when
+ * Enter or Tab ends a quick run of characters, and null otherwise.
+ */
+export function createScanReader(): (press: KeyPress) => Scan | null {
+  let run: KeyPress[] = [];
+  return press => {
+    const last = run[run.length - 1];
+    if (last && press.at - last.at > LONGEST_GAP_MS) run = [];
+    if (isCharacter(press)) {
+      run = [...run.slice(1 - LONGEST_CODE), press];
+      return null;
+    }
+    if (press.key !== 'Enter' && press.key !== 'Tab') return null;
+    const keys = run;
+    run = [];
+    if (keys.length < SHORTEST_CODE) return null;
+    const typed = keys.map(({ key }) => (key === 'Dead' ? '' : key)).join('');
+    const byPlace = keys.map(americanKey).join('');
+    return { typed, readings: [...new Set([byPlace, ...codeReadings(typed)])] };
+  };
+}
