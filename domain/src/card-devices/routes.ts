@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+import { idParams } from '../api/fields';
+import { defineRoute, emptyReply } from '../api/route';
+
+import { callbackKind, handOffPlatform } from './hand-off';
+import {
+  cardDevice,
+  cardProgress,
+  deviceSettings,
+  newCardDevice,
+} from './schemas';
+
+/** The longest that `watchCardPayment` holds a call. */
+export const WATCH_MS = 8000;
+
+export const listCardDevices = defineRoute({
+  method: 'GET',
+  path: '/card-devices',
+  summary: 'The shop’s card devices, oldest first',
+  access: 'staff',
+  reply: z.object({ devices: z.array(cardDevice) }),
+});
+
+export const addCardDevice = defineRoute({
+  method: 'POST',
+  path: '/card-devices',
+  summary: 'Add a card device. A bridged one comes with its `pairingCode`',
+  access: 'owner',
+  body: newCardDevice,
+  reply: cardDevice,
+});
+
+export const updateCardDevice = defineRoute({
+  method: 'PATCH',
+  path: '/card-devices/:id',
+  summary: 'Change a device. New fees apply to payments from now on',
+  access: 'owner',
+  params: idParams,
+  body: deviceSettings.partial(),
+  reply: cardDevice,
+});
+
+export const removeCardDevice = defineRoute({
+  method: 'DELETE',
+  path: '/card-devices/:id',
+  summary: 'Remove a device and revoke its bridge. Its payments are kept',
+  access: 'owner',
+  params: idParams,
+  reply: emptyReply,
+});
+
+export const renewPairingCode = defineRoute({
+  method: 'POST',
+  path: '/card-devices/:id/pairing-code',
+  summary: 'Make a new code. The bridge that uses it replaces the last one',
+  access: 'owner',
+  params: idParams,
+  reply: cardDevice,
+});
+
+export const clearCardDevice = defineRoute({
+  method: 'POST',
+  path: '/card-devices/:id/clear',
+  summary:
+    'Free a busy device for new payments. A late answer to the last one still counts',
+  access: 'staff',
+  params: idParams,
+  reply: cardDevice,
+});
+
+export const watchCardPayment = defineRoute({
+  method: 'GET',
+  path: '/card-payments/:id',
+  summary:
+    'The progress of a payment, refund or return on a device. With `seen`, waits up to 8 s for another `version`',
+  access: 'staff',
+  params: idParams,
+  query: z.object({ seen: z.string().max(100).optional() }),
+  reply: cardProgress,
+});
+
+export const startHandOff = defineRoute({
+  method: 'POST',
+  path: '/card-payments/:id/hand-off',
+  summary:
+    'Take an open payment’s callback token, once. After that, 409 `already_sent`',
+  access: 'staff',
+  params: idParams,
+  body: z.object({ platform: handOffPlatform }),
+  reply: z.object({ token: z.string() }),
+});
+
+export const callbackParams = z.object({
+  token: z.string().max(100),
+  kind: callbackKind,
+});
+
+export const forwardHandOff = defineRoute({
+  method: 'POST',
+  path: '/hand-off/:token/:kind',
+  summary:
+    'Pass on a payment app’s callback. Browsers reach the same path with GET',
+  access: 'public',
+  params: callbackParams,
+  body: z.object({
+    /** The callback's query string, without its `?`. */
+    query: z.string().max(8000),
+  }),
+  reply: cardProgress.pick({ saleId: true, status: true }),
+});

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { cents, id, instant, percent, requiredText, text } from '../api/fields';
+
+import { answerReason, cardDetails } from './answer';
+import { handOffTemplate } from './hand-off';
+import { cardLink, cardOption } from './links';
+
+export const MAX_CARD_DEVICES = 100;
+export const DEFAULT_TERMINAL_PORT = 8888;
+
+const PORT_HELP = 'Enter a number from 1 to 65535';
+const TILL_HELP = 'Enter a number from 1 to 99';
+
+/** What the owner sets, and can change later. */
+export const deviceSettings = z.object({
+  name: requiredText(60),
+  feePercent: percent,
+  feeFixed: cents.max(10_000, 'Cannot be above €100'),
+  /**
+   * The terminal's address on the shop's network. The phone app dials it, and
+   * it fills in the bridge's command. The server never does.
+   */
+  host: text(253).regex(
+    /^([a-z0-9][a-z0-9.-]*)?$/i,
+    'Enter an address such as 192.168.1.50',
+  ),
+  port: z.int(PORT_HELP).min(1, PORT_HELP).max(65_535, PORT_HELP),
+  tillNumber: z.int(TILL_HELP).min(1, TILL_HELP).max(99, TILL_HELP),
+  lineEnding: z.boolean(),
+  handOff: z
+    .object({ ios: handOffTemplate, android: handOffTemplate })
+    .partial(),
+});
+export type DeviceSettings = z.infer<typeof deviceSettings>;
+
+export const defaultDeviceSettings: Omit<DeviceSettings, 'name'> = {
+  feePercent: 0,
+  feeFixed: 0,
+  host: '',
+  port: DEFAULT_TERMINAL_PORT,
+  tillNumber: 1,
+  lineEnding: false,
+  handOff: {},
+};
+
+export const newCardDevice = deviceSettings.partial().extend({
+  id,
+  name: deviceSettings.shape.name,
+  method: cardOption,
+  link: cardLink,
+});
+export type NewCardDevice = z.infer<typeof newCardDevice>;
+
+export const cardDevice = deviceSettings.extend({
+  id,
+  method: cardOption,
+  link: cardLink,
+  /** Whether its bridge is running. Other links need none, and give true. */
+  online: z.boolean(),
+  /** Whether a bridge has used its code. Other links give true. */
+  paired: z.boolean(),
+  /** The payment that it may still be showing, which makes it busy. */
+  busyWith: z.object({ paymentId: id, saleId: id, amount: cents }).nullable(),
+  /** Only in the reply that makes the code. */
+  pairingCode: z.string().optional(),
+  pairingExpiresAt: instant.optional(),
+});
+export type CardDevice = z.infer<typeof cardDevice>;
+
+/**
+ * `waiting` for the bridge or the till to take it; `handed` over, at most
+ * once; `sent` to the terminal; `ended`, answered or withdrawn.
+ */
+export const requestStage = z.enum(['waiting', 'handed', 'sent', 'ended']);
+export type RequestStage = z.infer<typeof requestStage>;
+
+/** How a payment, refund or return on a device is getting on. */
+export const cardProgress = z.object({
+  /** Differs whenever anything below does. */
+  version: z.string(),
+  saleId: id,
+  stage: requestStage,
+  /** The payment's own status, as on its sale. */
+  status: z.enum(['open', 'unknown', 'paid', 'declined', 'cancelled']),
+  reason: answerReason.nullable(),
+  card: cardDetails,
+  deviceOnline: z.boolean(),
+});
+export type CardProgress = z.infer<typeof cardProgress>;
