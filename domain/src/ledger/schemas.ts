@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { day, id, instant } from '../api/fields';
+
+export const ledgerState = z.enum(['due_later', 'to_pay', 'paid']);
+export type LedgerState = z.infer<typeof ledgerState>;
+
+export const ledgerEntry = z.object({
+  id,
+  consignorId: id,
+  saleId: id,
+  itemId: id,
+  sku: z.string(),
+  title: z.string(),
+  /** What the piece sold for. Like `amount`, negative after a refund. */
+  price: z.int(),
+  amount: z.int(),
+  state: ledgerState,
+  /** The day of the sale or the refund. */
+  day,
+  dueDate: day,
+  payoutId: id.nullable(),
+  createdAt: instant,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+/** `toPay` is negative when refunds outweigh what is due. */
+export const balance = z.object({ dueLater: z.int(), toPay: z.int() });
+export type Balance = z.infer<typeof balance>;

@@ -1,0 +1,134 @@
+import { z } from 'zod';
+
+import { cents, day, id, percent, text } from '../api/fields';
+import { itemDraft } from '../items/schemas';
+
+import { paymentMethod, tillMethod } from './methods';
+import { cardDetails, customer, saleStatus } from './schemas';
+
+export const MAX_LINES = 500;
+
+const borneBy = z.enum(['shared', 'shop']).default('shared');
+
+// Strict, so that a discount naming both an amount and a percent is refused.
+export const discount = z.union(
+  [
+    z.strictObject({ amount: cents, borneBy }),
+    z.strictObject({ percent, borneBy }),
+  ],
+  { error: 'Give an amount in cents or a percent from 0 to 100' },
+);
+export type Discount = z.input<typeof discount>;
+
+const itemIds = z
+  .array(id)
+  .min(1, 'Choose at least one piece')
+  .max(MAX_LINES)
+  .refine(ids => new Set(ids).size === ids.length, 'A piece is listed twice');
+
+export const paymentRequest = z
+  .object({
+    /** Only a credit note may go without one. */
+    id: id.optional(),
+    method: paymentMethod,
+    /** By default the balance, or what is left on the credit note if less. */
+    amount: cents.optional(),
+    tendered: cents.optional(),
+    deviceId: id.nullish(),
+    code: text(40).optional(),
+    notResident: z.boolean().optional(),
+  })
+  .refine(given => given.method === 'credit_note' || given.id, {
+    path: ['id'],
+    message: 'A payment needs an id',
+  })
+  .refine(given => given.method !== 'credit_note' || given.code, {
+    path: ['code'],
+    message: 'Enter the credit note’s code',
+  });
+export type PaymentRequest = z.input<typeof paymentRequest>;
+
+export const saleRequest = z.object({
+  id,
+  lines: z
+    .array(z.object({ itemId: id, discount: discount.nullish() }))
+    .min(1, 'Add a piece first')
+    .max(MAX_LINES)
+    .refine(
+      lines => new Set(lines.map(line => line.itemId)).size === lines.length,
+      'A piece is in the cart twice',
+    ),
+  discount: discount.nullish(),
+  expectedTotal: z.int().min(0).optional(),
+  payment: paymentRequest,
+  customer: customer.nullish(),
+  /** From `POST /discount-approvals`, for a discount above the staff ceiling. */
+  approvalId: id.nullish(),
+  /** Pieces of this cart that the server may not know yet. No plan limit applies. */
+  newItems: z.array(itemDraft).max(MAX_LINES).optional(),
+});
+export type SaleRequest = z.input<typeof saleRequest>;
+
+export const answerStatus = z.enum([
+  'paid',
+  'declined',
+  'timeout',
+  'cancelled',
+]);
+export type AnswerStatus = z.infer<typeof answerStatus>;
+
+export const confirmRequest = z.object({
+  /** The id of a payment, a refund or a return. */
+  paymentId: id,
+  status: answerStatus,
+  providerRef: text(100).nullish(),
+  /** What the device took, if it differs from what was asked. */
+  amount: cents.min(1, 'Must be above 0').optional(),
+  card: cardDetails.optional(),
+  /** `device` when the app passes on a device's own answer; `hand` by default. */
+  source: z.enum(['hand', 'device', 'callback']).optional(),
+});
+export type ConfirmRequest = z.input<typeof confirmRequest>;
+
+export const refundRequest = z.object({
+  id,
+  itemIds,
+  method: paymentMethod,
+  deviceId: id.nullish(),
+  /** Gives what this method can, and leaves the rest as `toReturn`. */
+  inParts: z.boolean().optional(),
+});
+export type RefundRequest = z.input<typeof refundRequest>;
+
+export const returnRequest = z.object({
+  id,
+  method: paymentMethod,
+  deviceId: id.nullish(),
+});
+export type ReturnRequest = z.input<typeof returnRequest>;
+
+export const methodCorrection = z.object({ paymentId: id, method: tillMethod });
+export type MethodCorrection = z.infer<typeof methodCorrection>;
+
+export const approvalRequest = z.object({
+  email: text(254).toLowerCase().min(1, 'Enter the owner’s e-mail'),
+  password: z.string().min(1, 'Enter the owner’s password').max(200),
+  itemIds,
+  /** All of the cart's discounts, in cents. */
+  discount: cents,
+});
+export type ApprovalRequest = z.infer<typeof approvalRequest>;
+
+export const salesFilter = z
+  .object({
+    day: z.union([z.enum(['today', 'yesterday']), day]),
+    from: day,
+    to: day,
+    method: paymentMethod,
+    status: saleStatus,
+    userId: id,
+    /** Part of a customer's name or e-mail address. */
+    customer: text(254),
+  })
+  .partial();
+export type SalesFilter = z.infer<typeof salesFilter>;

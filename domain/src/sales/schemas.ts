@@ -1,0 +1,178 @@
+import { z } from 'zod';
+
+import { id, instant, optionalEmail, text } from '../api/fields';
+import { condition } from '../items/schemas';
+
+import { methodAmount, paymentMethod } from './methods';
+
+export const saleStatus = z.enum(['pending', 'paid', 'failed', 'refunded']);
+export type SaleStatus = z.infer<typeof saleStatus>;
+
+export const paymentStatus = z.enum([
+  'open',
+  'unknown',
+  'paid',
+  'declined',
+  'cancelled',
+]);
+export type PaymentStatus = z.infer<typeof paymentStatus>;
+
+/** What VAT is due on. A consigned line is always `commission`. */
+export const lineScheme = z.enum(['margin', 'standard', 'commission']);
+export type LineScheme = z.infer<typeof lineScheme>;
+
+/**
+ * Who gave a result: a cashier, the card device, a payment app's unsigned
+ * callback, or the server's own timer.
+ */
+export const answerSource = z.enum(['hand', 'device', 'callback', 'server']);
+export type AnswerSource = z.infer<typeof answerSource>;
+
+export const cardDetails = z
+  .object({
+    last4: z.string().regex(/^\d{4}$/),
+    entry: z.enum(['chip', 'contactless']),
+    contract: text(40),
+  })
+  .partial();
+export type CardDetails = z.infer<typeof cardDetails>;
+
+export const customer = z.object({
+  name: text(120).default(''),
+  email: optionalEmail.default(''),
+});
+export type Customer = z.infer<typeof customer>;
+
+/** Frozen when the sale is created. */
+export const saleLine = z.object({
+  itemId: id,
+  sku: z.string(),
+  title: z.string(),
+  brand: z.string(),
+  size: z.string(),
+  condition: condition.nullable(),
+  /** The piece's price before discounts. */
+  listPrice: z.int(),
+  /** The line's own discount and its part of the cart's. */
+  discount: z.int(),
+  price: z.int(),
+  /** Null when not known, and on a consigned piece. */
+  cost: z.int().nullable(),
+  scheme: lineScheme,
+  vatRate: z.number(),
+  vat: z.int(),
+  consignorId: id.nullable(),
+  /** The shop's share of a consigned piece, VAT included. */
+  commission: z.int().nullable(),
+  consignorShare: z.int().nullable(),
+  popUpId: id.nullable(),
+});
+export type SaleLine = z.infer<typeof saleLine>;
+
+/** What a payment, a refund and a return have in common: money on the move. */
+const transferFields = z.object({
+  id,
+  method: paymentMethod,
+  /** What was asked; once paid, what really moved. */
+  amount: z.int(),
+  status: paymentStatus,
+  providerRef: z.string().nullable(),
+  /** The credit note that was spent or issued. */
+  code: z.string().optional(),
+  deviceId: id.nullable(),
+  /** How a card device was reached; null for cash and credit notes. */
+  link: z.string().nullable(),
+  card: cardDetails.nullable(),
+  /** Who started it. */
+  userId: id,
+  confirmedBy: answerSource.nullable(),
+  confirmedByUserId: id.nullable(),
+  /** What the device said, where it contradicts a hand confirmation. */
+  check: z
+    .object({ status: paymentStatus, amount: z.int(), reviewed: z.boolean() })
+    .nullable(),
+  createdAt: instant,
+  paidAt: instant.nullable(),
+  /** The number of the register close that it counts in, once paid. */
+  drawerSeq: z.int().nullable(),
+});
+
+export const payment = transferFields.extend({
+  kind: z.literal('payment'),
+  /** The part that went toward the total. The rest is to be returned. */
+  applied: z.int(),
+  /** The cash handed over. */
+  tendered: z.int().nullable(),
+  /** The cashier confirmed that the customer is not a French resident. */
+  notResident: z.boolean(),
+});
+export type Payment = z.infer<typeof payment>;
+
+export const refund = transferFields.extend({
+  kind: z.literal('refund'),
+  /** Once paid, only the lines that it took effect on. */
+  itemIds: z.array(id),
+  /** The price of those lines. It passes `amount` in a refund in parts. */
+  value: z.int(),
+  number: z.int().nullable(),
+});
+export type Refund = z.infer<typeof refund>;
+
+/** Money given back that the sale did not need. */
+export const moneyReturn = transferFields.extend({ kind: z.literal('return') });
+export type MoneyReturn = z.infer<typeof moneyReturn>;
+
+export type Transfer = Payment | Refund | MoneyReturn;
+export type TransferKind = Transfer['kind'];
+
+/** What is stored of a sale. */
+export const saleRecord = z.object({
+  id,
+  shopId: id,
+  userId: id,
+  userName: z.string(),
+  customer: customer.nullable(),
+  /** The owner who allowed a discount above the staff ceiling. */
+  approvedBy: id.nullable(),
+  lines: z.array(saleLine),
+  total: z.int(),
+  status: saleStatus,
+  number: z.int().nullable(),
+  createdAt: instant,
+  paidAt: instant.nullable(),
+  /** A voided sale is `failed`, and keeps its number. */
+  voidedAt: instant.nullable(),
+  /** How much of the money refunded twice the owner has dealt with. */
+  overpaidReviewed: z.int(),
+  payments: z.array(payment),
+  refunds: z.array(refund),
+  returns: z.array(moneyReturn),
+});
+export type SaleRecord = z.infer<typeof saleRecord>;
+
+export const sale = saleRecord.extend({
+  /** Those of its largest payment. */
+  method: paymentMethod,
+  providerRef: z.string().nullable(),
+  /** What is left to pay; 0 unless pending. */
+  balance: z.int(),
+  change: z.int(),
+  toReturn: z.int(),
+  /** `toReturn`, by the method that must give it back. */
+  toReturnBy: z.array(methodAmount),
+  /** The most that each of the sale's own methods can still refund. */
+  refundable: z.array(methodAmount),
+  /** Money given back beyond what the customer was owed. */
+  refundedTwice: z.int(),
+});
+export type Sale = z.infer<typeof sale>;
+
+export const creditNote = z.object({
+  code: z.string(),
+  amount: z.int(),
+  balance: z.int(),
+  /** The sale that it refunded. */
+  saleId: id,
+  createdAt: instant,
+});
+export type CreditNote = z.infer<typeof creditNote>;
