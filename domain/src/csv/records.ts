@@ -1,0 +1,68 @@
+import { badInput, isRefusal } from '../api/refusal';
+
+import type { Mapping } from './mapping';
+import type { CsvColumns, RowProblem } from './schemas';
+import type { CsvRow, CsvTable } from './table';
+
+export const describeColumns = (
+  { headings, rows }: CsvTable,
+  mapping: Mapping<string>,
+): CsvColumns => ({
+  headings: headings.map(heading => heading.slice(0, 100)),
+  samples: headings.map((_, column) =>
+    (
+      rows.slice(0, 100).find(({ cells }) => cells[column])?.cells[column] ?? ''
+    ).slice(0, 100),
+  ),
+  mapping,
+});
+
+/** Every value of a column; none if the column is not mapped. */
+export const columnValues = (
+  table: CsvTable,
+  column: number | null,
+): string[] =>
+  column === null ? [] : table.rows.map(({ cells }) => cells[column] ?? '');
+
+/** A cell as a message quotes it. */
+export const quoted = (cell: string): string =>
+  `“${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}”`;
+
+function namedCells<Name extends string>(
+  { cells }: CsvRow,
+  width: number,
+  mapping: Mapping<Name>,
+): Record<Name, string> {
+  if (cells.slice(width).some(Boolean)) {
+    throw badInput(
+      'It has more cells than there are headings. Put quotation marks around any value that holds the separator.',
+    );
+  }
+  return Object.fromEntries(
+    Object.entries<number | null>(mapping).map(([name, column]) => [
+      name,
+      column === null ? '' : (cells[column] ?? ''),
+    ]),
+  ) as Record<Name, string>;
+}
+
+/** Reads each row with `read`. A `Refusal` that it throws becomes a problem. */
+export function readRecords<Name extends string, Value>(
+  table: CsvTable,
+  mapping: Mapping<Name>,
+  read: (cells: Record<Name, string>, row: number) => Value,
+): { records: Value[]; problems: RowProblem[] } {
+  const records: Value[] = [];
+  const problems: RowProblem[] = [];
+  for (const row of table.rows) {
+    try {
+      records.push(
+        read(namedCells(row, table.headings.length, mapping), row.row),
+      );
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      problems.push({ row: row.row, message: error.message });
+    }
+  }
+  return { records, problems };
+}

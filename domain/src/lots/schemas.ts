@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { cents, id, instant, requiredText } from '../api/fields';
+import { itemDraft, MAX_DRAFTS } from '../items/schemas';
+import { stockEntry } from '../police-register/schemas';
+
+export const splitMode = z.enum(['equal', 'manual']);
+export type SplitMode = z.infer<typeof splitMode>;
+
+const lotFields = z.object({
+  id,
+  supplier: requiredText(120),
+  totalCost: cents,
+  splitMode,
+});
+
+export const lot = lotFields.extend({ createdAt: instant });
+export type Lot = z.infer<typeof lot>;
+
+/** A lot with its new pieces. A manual split gives each a `purchasePrice`. */
+export const lotDraft = lotFields.extend({
+  entry: stockEntry.optional(),
+  items: z
+    .array(
+      itemDraft.omit({
+        ownership: true,
+        consignorId: true,
+        source: true,
+        lotId: true,
+        entry: true,
+      }),
+    )
+    .min(1, 'Add at least one piece')
+    .max(MAX_DRAFTS, 'A lot holds at most 1,000 pieces'),
+});
+export type LotDraft = z.infer<typeof lotDraft>;
