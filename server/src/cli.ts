@@ -1,0 +1,23 @@
+import { fileURLToPath } from 'node:url';
+
+import { program } from 'commander';
+
+import { bridgeCommand } from './commands/bridge';
+import { terminalCommand } from './commands/terminal';
+
+// This file runs from server/src, and bundled from dist/server: both two deep.
+const webDir = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+program
+  .name('consign-till')
+  .description(
+    'Serves the API and the web app. Settings come from the environment.',
+  )
+  .action(async () => (await import('./commands/serve')).serve(webDir))
+  .addCommand(bridgeCommand)
+  .addCommand(terminalCommand);
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message || error : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,18 @@
+import { readConfig } from '../config';
+import { createServer } from '../server';
+
+export async function serve(webDir: string): Promise<void> {
+  const config = readConfig();
+  const server = await createServer(config, { webDir });
+  try {
+    await server.app.listen({ port: config.PORT, host: config.HOST });
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+  console.log(`Consign Till is open at ${server.app.listeningOrigin}/app/`);
+  let closed: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (closed ??= server.close()));
+  }
+}

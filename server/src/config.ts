@@ -1,0 +1,48 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+const onOff = z.stringbool({ truthy: ['on'], falsy: ['off'] });
+const port = z.coerce.number().int().min(0).max(65535);
+
+const settings = z.object({
+  PORT: port.default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform(dir => path.resolve(dir)),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  /** Where users reach this server. Links in e-mails start with it. */
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => url.replace(/\/+$/, ''))
+    .optional(),
+  /** The addresses of proxies whose X-Forwarded-For is believed. */
+  TRUST_PROXY: z.string().default('loopback'),
+  SIGN_UPS: onOff.default(true),
+  RATE_LIMITS: onOff.default(true),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('warn'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SUPPORT_EMAIL: z.email().optional(),
+  /** How long a card device has to answer before its payment is unknown. */
+  PAYMENT_TIMEOUT_MS: z.coerce.number().int().min(100).default(60_000),
+  /** 64 hex digits that encrypt mailbox secrets, instead of a key in DATA_DIR. */
+  SECRET_KEY: z.hex().length(64).optional(),
+  OUTLOOK_CLIENT_ID: z.string().optional(),
+  OUTLOOK_LOGIN_URL: z.url().optional(),
+  OUTLOOK_IMAP_URL: z.url().optional(),
+  GMAIL_IMAP_URL: z.url().optional(),
+});
+
+export type Config = z.infer<typeof settings>;
+
+export function readConfig(env: NodeJS.ProcessEnv = process.env): Config {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const result = settings.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
+}

@@ -1,0 +1,54 @@
+import { accountingMigration } from '../features/accounting/migration';
+import { accountsMigration } from '../features/accounts/migration';
+import { assistantMigration } from '../features/assistant/migration';
+import { bridgeMigration } from '../features/bridge/migration';
+import { cardDevicesMigration } from '../features/card-devices/migration';
+import { consignorsMigration } from '../features/consignors/migration';
+import { drawerMigration } from '../features/drawer/migration';
+import { itemsMigration } from '../features/items/migration';
+import { journalMigration } from '../features/journal/migration';
+import { ledgerMigration } from '../features/ledger/migration';
+import { lotsMigration } from '../features/lots/migration';
+import { mailMigration } from '../features/mail/migration';
+import { marketplaceMigration } from '../features/marketplace/migration';
+import { parcelsMigration } from '../features/parcels/migration';
+import { payoutsMigration } from '../features/payouts/migration';
+import { photosMigration } from '../features/photos/migration';
+import { policeRegisterMigration } from '../features/police-register/migration';
+import { popUpsMigration } from '../features/pop-ups/migration';
+import { receiptsMigration } from '../features/receipts/migration';
+import { reconciliationMigration } from '../features/reconciliation/migration';
+import { salesMigration } from '../features/sales/migration';
+import { stockImportMigration } from '../features/stock-import/migration';
+import { syncMigration } from '../features/sync/migration';
+import { teamMigration } from '../features/team/migration';
+
+import type { Migration } from './migration';
+
+/** Run in name order. A released one never changes: add the next number. */
+export const migrations: Record<string, Migration> = {
+  '0001-accounts': accountsMigration,
+  '0002-team': teamMigration,
+  '0003-mail': mailMigration,
+  '0004-consignors': consignorsMigration,
+  '0005-items': itemsMigration,
+  '0006-police-register': policeRegisterMigration,
+  '0007-lots': lotsMigration,
+  '0008-stock-import': stockImportMigration,
+  '0009-photos': photosMigration,
+  '0010-sync': syncMigration,
+  '0011-sales': salesMigration,
+  '0012-ledger': ledgerMigration,
+  '0013-journal': journalMigration,
+  '0014-drawer': drawerMigration,
+  '0015-card-devices': cardDevicesMigration,
+  '0016-bridge': bridgeMigration,
+  '0017-reconciliation': reconciliationMigration,
+  '0018-receipts': receiptsMigration,
+  '0019-payouts': payoutsMigration,
+  '0020-accounting': accountingMigration,
+  '0021-pop-ups': popUpsMigration,
+  '0022-assistant': assistantMigration,
+  '0023-marketplace': marketplaceMigration,
+  '0024-parcels': parcelsMigration,
+};

@@ -1,0 +1,55 @@
+import type { Kysely } from 'kysely';
+
+import type { AccountingTables } from '../features/accounting/tables';
+import type { AccountsTables } from '../features/accounts/tables';
+import type { AssistantTables } from '../features/assistant/tables';
+import type { BridgeTables } from '../features/bridge/tables';
+import type { CardDevicesTables } from '../features/card-devices/tables';
+import type { ConsignorsTables } from '../features/consignors/tables';
+import type { DrawerTables } from '../features/drawer/tables';
+import type { ItemsTables } from '../features/items/tables';
+import type { JournalTables } from '../features/journal/tables';
+import type { LedgerTables } from '../features/ledger/tables';
+import type { LotsTables } from '../features/lots/tables';
+import type { MailTables } from '../features/mail/tables';
+import type { MarketplaceTables } from '../features/marketplace/tables';
+import type { ParcelsTables } from '../features/parcels/tables';
+import type { PayoutsTables } from '../features/payouts/tables';
+import type { PhotosTables } from '../features/photos/tables';
+import type { PoliceRegisterTables } from '../features/police-register/tables';
+import type { PopUpsTables } from '../features/pop-ups/tables';
+import type { ReceiptsTables } from '../features/receipts/tables';
+import type { ReconciliationTables } from '../features/reconciliation/tables';
+import type { SalesTables } from '../features/sales/tables';
+import type { StockImportTables } from '../features/stock-import/tables';
+import type { SyncTables } from '../features/sync/tables';
+import type { TeamTables } from '../features/team/tables';
+
+/** Names are camelCase here and snake_case in SQL. */
+export type Tables = AccountsTables &
+  TeamTables &
+  MailTables &
+  ConsignorsTables &
+  ItemsTables &
+  PoliceRegisterTables &
+  LotsTables &
+  StockImportTables &
+  PhotosTables &
+  SyncTables &
+  SalesTables &
+  LedgerTables &
+  JournalTables &
+  DrawerTables &
+  CardDevicesTables &
+  BridgeTables &
+  ReconciliationTables &
+  ReceiptsTables &
+  PayoutsTables &
+  AccountingTables &
+  PopUpsTables &
+  AssistantTables &
+  MarketplaceTables &
+  ParcelsTables;
+
+/** The database, or a transaction in it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,85 @@
+import type { Role, SignedIn } from '@consign/domain/accounts/schemas';
+import { Refusal } from '@consign/domain/api/refusal';
+
+import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import { hashSecret, newShopToken, shopOfToken } from '../../secrets';
+
+import { readShop, toShop } from './shops';
+import { readUser } from './users';
+
+const DAY_MS = 86_400_000;
+/** A sign-in ends after this long without use. */
+const IDLE_MS = 60 * DAY_MS;
+
+export interface Session {
+  shopId: string;
+  userId: string;
+  role: Role;
+  tokenHash: string;
+}
+
+/** Signs a member in to a shop. */
+export async function startSession(
+  db: Db,
+  who: { userId: string; shopId: string },
+  now: Date,
+): Promise<SignedIn> {
+  const { userId, shopId } = who;
+  const user = await readUser(db, who);
+  const token = newShopToken(shopId);
+  await db
+    .insertInto('sessions')
+    .values({
+      shopId,
+      userId,
+      tokenHash: hashSecret(token),
+      usedAt: now.toISOString(),
+      removed: 0,
+    })
+    .execute();
+  return { token, user, shop: toShop(await readShop(db, shopId), now) };
+}
+
+export async function findSession(
+  ctx: Context,
+  token: string,
+): Promise<Session> {
+  const shopId = shopOfToken(token);
+  const tokenHash = hashSecret(token);
+  const row = await ctx.db
+    .selectFrom('sessions as s')
+    .leftJoin('members as m', join =>
+      join
+        .onRef('m.shopId', '=', 's.shopId')
+        .onRef('m.userId', '=', 's.userId'),
+    )
+    .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
+    .where('s.shopId', '=', shopId)
+    .where('s.tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (row && (row.removed || !row.role)) {
+    throw new Refusal(401, 'user_removed', 'You were removed from this shop.');
+  }
+  const idle = row ? ctx.now().getTime() - Date.parse(row.usedAt) : Infinity;
+  if (!row?.role || idle > IDLE_MS) {
+    throw new Refusal(401, 'unauthorized', 'Sign in to continue.');
+  }
+  if (idle > DAY_MS) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ usedAt: ctx.now().toISOString() })
+      .where('shopId', '=', shopId)
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return { shopId, tokenHash, userId: row.userId, role: row.role };
+}
+
+export async function endSession(db: Db, session: Session): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('shopId', '=', session.shopId)
+    .where('tokenHash', '=', session.tokenHash)
+    .execute();
+}

@@ -1,0 +1,54 @@
+import type { Role, ShopSettings } from '@consign/domain/accounts/schemas';
+
+export interface ShopRow extends ShopSettings {
+  id: string;
+  practice: 0 | 1;
+  iban: string | null;
+  createdAt: string;
+  /** Rises with every change that devices sync. */
+  version: number;
+  lastDeviceNumber: number;
+  lastSkuCounter: number;
+  registerSeq: number;
+  registerHash: string;
+  lastReceiptNumber: number;
+  journalSeq: number;
+  journalHash: string;
+  grandTotal: number;
+  openDrawerId: string | null;
+  lastCardPaymentAt: string | null;
+}
+
+export interface UserRow {
+  id: string;
+  email: string;
+  name: string;
+  /** Null for someone who cannot sign in with a password (yet). */
+  passwordHash: string | null;
+  aiConsent: 0 | 1;
+  createdAt: string;
+}
+
+export interface MemberRow {
+  shopId: string;
+  userId: string;
+  role: Role;
+  createdAt: string;
+}
+
+export interface SessionRow {
+  shopId: string;
+  tokenHash: string;
+  userId: string;
+  usedAt: string;
+  /** Set when the user was removed, so that their device learns it. */
+  removed: 0 | 1;
+}
+
+export interface AccountsTables {
+  shops: ShopRow;
+  users: UserRow;
+  members: MemberRow;
+  sessions: SessionRow;
+  rateLimits: { key: string; count: number; endsAt: string };
+}

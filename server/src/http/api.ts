@@ -1,0 +1,142 @@
+import assert from 'node:assert';
+
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { badInput, errorReply, forbidden } from '@consign/domain/api/refusal';
+import {
+  type FileReply,
+  fileReply,
+  type Route,
+  type RouteParsed,
+  type RouteReply,
+} from '@consign/domain/api/route';
+
+import type { Context } from '../context';
+import { findSession, type Session } from '../features/accounts/sessions';
+
+import { checkPlainInput } from './plain-input';
+
+export type Call<R extends Route> = RouteParsed<R> & {
+  session: R['access'] extends 'public' ? undefined : Session;
+  ip: string;
+  request: FastifyRequest;
+  /** For a header or a status; the handler's result is still what is sent. */
+  reply: FastifyReply;
+};
+
+export interface Api {
+  handle<R extends Route>(
+    route: R,
+    handler: (call: Call<R>) => Promise<RouteReply<R>>,
+  ): void;
+  /** Every route that is served, for the OpenAPI document and for tests. */
+  routes: Route[];
+}
+
+export const bearerToken = (request: FastifyRequest): string =>
+  /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+function parsePart(
+  route: Route,
+  part: 'params' | 'query' | 'body',
+  value: unknown,
+): unknown {
+  const schema = route[part];
+  if (!schema) return undefined;
+  checkPlainInput(value);
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const problems = result.error.issues
+    .slice(0, 3)
+    .map(({ path, message }) =>
+      path.length ? `${path.join('.')}: ${message}` : message,
+    );
+  throw badInput(problems.join('; ').slice(0, 500));
+}
+
+function sendFile(
+  reply: FastifyReply,
+  { name, type, bytes }: FileReply,
+): Uint8Array {
+  const plainName = name.replace(/[^\w.-]+/g, '-');
+  const shown = /^(image\/(jpeg|png)|text\/html)/.test(type);
+  reply.type(type);
+  reply.header(
+    'content-disposition',
+    `${shown ? 'inline' : 'attachment'}; filename="${plainName}"`,
+  );
+  return bytes;
+}
+
+/** `checkReplies` fails any reply that differs from its schema; tests turn it on. */
+export function createApi(
+  app: FastifyInstance,
+  ctx: Context,
+  checkReplies: boolean,
+): Api {
+  const routes: Route[] = [];
+  const sessions = new WeakMap<FastifyRequest, Session>();
+
+  function handle<R extends Route>(
+    route: R,
+    handler: (call: Call<R>) => Promise<RouteReply<R>>,
+  ): void {
+    routes.push(route);
+    app.route({
+      method: route.method,
+      url: route.path,
+      bodyLimit: route.bodyLimit,
+      exposeHeadRoute: false,
+      // These only describe the route; `parsePart` does the checking.
+      schema: {
+        summary: route.summary,
+        tags: [route.path.split('/')[1] ?? ''],
+        ...(route.access !== 'public' && { security: [{ token: [] }] }),
+        ...(route.access === 'owner' && { description: 'For the owner only.' }),
+        ...(route.params && { params: route.params }),
+        ...(route.query && { querystring: route.query }),
+        ...(route.body && { body: route.body }),
+        ...(route.upload && { consumes: [route.upload] }),
+        response: {
+          ...(route.reply !== fileReply && { 200: route.reply }),
+          '4xx': errorReply,
+        },
+      },
+      // Before the body is read, so a stranger cannot make us take in a large one.
+      async onRequest(request, reply) {
+        reply.header('cache-control', 'no-store');
+        if (route.access === 'public') return;
+        const session = await findSession(ctx, bearerToken(request));
+        if (route.access === 'owner' && session.role !== 'owner') {
+          throw forbidden('Only the shop’s owner can do this.');
+        }
+        sessions.set(request, session);
+      },
+      async handler(request, reply) {
+        const call = {
+          params: parsePart(route, 'params', request.params),
+          query: parsePart(route, 'query', request.query),
+          body: parsePart(
+            route,
+            'body',
+            request.body ?? (route.upload ? new Uint8Array() : {}),
+          ),
+          session: sessions.get(request),
+          ip: request.ip,
+          request,
+          reply,
+        };
+        const result = await handler(call as unknown as Call<R>);
+        if (route.reply === fileReply)
+          return sendFile(reply, result as FileReply);
+        if (checkReplies) {
+          const sent: unknown = JSON.parse(JSON.stringify(result));
+          assert.deepStrictEqual(sent, route.reply.parse(sent));
+        }
+        return result;
+      },
+    });
+  }
+
+  return { handle, routes };
+}

@@ -1,0 +1,14 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+/** 256 random bits, safe in a URL. */
+export const newSecret = (): string => randomBytes(32).toString('base64url');
+
+/** Tokens and codes are stored only as this. They are random, so it can be fast. */
+export const hashSecret = (secret: string): string =>
+  createHash('sha256').update(secret).digest('base64url');
+
+/** A token names its shop, so that looking it up needs that shop's rows alone. */
+export const newShopToken = (shopId: string): string =>
+  `${shopId}.${newSecret()}`;
+
+export const shopOfToken = (token: string): string => token.slice(0, 36);
