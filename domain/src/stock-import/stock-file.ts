@@ -1,0 +1,140 @@
+import { badInput, tooLarge } from '../api/refusal';
+import { amountReader } from '../csv/amounts';
+import { chooseMapping, missingColumns } from '../csv/mapping';
+import {
+  columnValues,
+  describeColumns,
+  quoted,
+  readRecords,
+} from '../csv/records';
+import type { CsvColumns, CsvOptions, RowProblem } from '../csv/schemas';
+import { readTable } from '../csv/table';
+import { itemFields } from '../items/schemas';
+import { sum } from '../money/arithmetic';
+import { fold } from '../text/words';
+
+import {
+  hasLeftStock,
+  isTotalLabel,
+  readCode,
+  readCondition,
+  readQuantity,
+} from './cells';
+import { type StockField, stockFields } from './fields';
+import { flattenShopify } from './shopify';
+
+const MAX_PIECES = 100_000;
+
+const rowFields = itemFields.pick({
+  title: true,
+  brand: true,
+  size: true,
+  condition: true,
+  purchasePrice: true,
+  salePrice: true,
+  consignorId: true,
+  code: true,
+});
+
+export interface StockRow {
+  row: number;
+  quantity: number;
+  sellerName: string;
+  fields: ReturnType<typeof rowFields.parse>;
+}
+
+export interface StockFile {
+  columns: CsvColumns;
+  rows: StockRow[];
+  /** Rows that make no piece, and why. */
+  problems: RowProblem[];
+  /** What else the user should know. */
+  notes: RowProblem[];
+}
+
+type Person = { id: string; name: string; email: string };
+
+function consignorFinder(consignors: readonly Person[]) {
+  const ids = new Map<string, string[]>();
+  for (const { id, name, email } of consignors) {
+    for (const key of new Set([fold(name), fold(email)])) {
+      ids.set(key, [...(ids.get(key) ?? []), id]);
+    }
+  }
+  return (cell: string) => {
+    if (/^(|-|n\/a)$/i.test(cell)) return null;
+    const [id, second] = ids.get(fold(cell)) ?? [];
+    if (id && !second) return id;
+    throw badInput(
+      second
+        ? `Several consignors match ${quoted(cell)}. Write their e-mail instead.`
+        : `No consignor is named ${quoted(cell)}. Add them, then import again.`,
+    );
+  };
+}
+
+function checkedFields(fields: Record<string, unknown>) {
+  const { data, error } = rowFields.safeParse(fields);
+  if (data) return data;
+  const issue = error.issues[0];
+  const label = stockFields[issue?.path[0] as StockField].label;
+  throw badInput(`${label}: ${issue?.message}.`);
+}
+
+/** Reads a stock file. Only a file that is unusable as a whole throws. */
+export function readStockFile(
+  bytes: Uint8Array,
+  consignors: readonly Person[],
+  options: CsvOptions = {},
+): StockFile {
+  const { table, notes } = flattenShopify(
+    readTable(bytes, stockFields, options),
+  );
+  const mapping = chooseMapping(table.headings, stockFields, options.mapping);
+  const columns = describeColumns(table, mapping);
+  const missing = missingColumns(mapping, stockFields);
+  if (missing) {
+    const problems = [{ row: table.headingRow, message: missing }];
+    return { columns, rows: [], problems, notes: [] };
+  }
+
+  const findConsignor = consignorFinder(consignors);
+  const readAmount = amountReader(
+    [mapping.salePrice, mapping.purchasePrice].flatMap(column =>
+      columnValues(table, column),
+    ),
+    options.decimalMark,
+  );
+  const { records, problems } = readRecords(table, mapping, (cells, row) => {
+    if (isTotalLabel(cells.title))
+      throw badInput('It is a total, not a piece.');
+    if (!cells.title) throw badInput('It has no title.');
+    if (hasLeftStock(cells.status)) {
+      throw badInput(`Its status is ${quoted(cells.status)}.`);
+    }
+    const salePrice = readAmount(cells.salePrice);
+    if (salePrice === null) throw badInput('It has no sale price.');
+    const quantity = readQuantity(cells.quantity);
+    const fields = checkedFields({
+      title: cells.title,
+      brand: cells.brand,
+      size: cells.size,
+      condition: readCondition(cells.condition),
+      purchasePrice: readAmount(cells.purchasePrice),
+      salePrice,
+      consignorId: findConsignor(cells.consignor),
+      code: readCode(cells.code || cells.reference),
+    });
+    if (cells.condition && !fields.condition) {
+      const message = `The condition ${quoted(
+        cells.condition,
+      )} is not known, so it is left empty.`;
+      notes.push({ row, message });
+    }
+    return { row, quantity, sellerName: cells.seller.slice(0, 120), fields };
+  });
+  if (sum(records.map(row => row.quantity)) > MAX_PIECES) {
+    throw tooLarge('A file can make at most 100,000 pieces. Split it in two.');
+  }
+  return { columns, rows: records, problems, notes };
+}
