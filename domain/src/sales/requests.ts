@@ -85,6 +85,7 @@ export const confirmRequest = z.object({
   /** What the device took, if it differs from what was asked. */
   amount: cents.min(1, 'Must be above 0').optional(),
   card: cardDetails.optional(),
+  reason: text(60).nullish(),
   /** `device` when the app passes on a device's own answer; `hand` by default. */
   source: z.enum(['hand', 'device', 'callback']).optional(),
 });

@@ -77,6 +77,8 @@ const transferFields = z.object({
   amount: z.int(),
   status: paymentStatus,
   providerRef: z.string().nullable(),
+  /** Why a device did not pay, in the card link's own terms. */
+  reason: z.string().nullable(),
   /** The credit note that was spent or issued. */
   code: z.string().optional(),
   deviceId: id.nullable(),
@@ -93,6 +95,8 @@ const transferFields = z.object({
     .nullable(),
   createdAt: instant,
   paidAt: instant.nullable(),
+  /** The owner undid its hand confirmation. */
+  voided: z.boolean(),
   /** The number of the register close that it counts in, once paid. */
   drawerSeq: z.int().nullable(),
 });
@@ -129,6 +133,8 @@ export type TransferKind = Transfer['kind'];
 export const saleRecord = z.object({
   id,
   shopId: id,
+  /** Rises with every change, so that a till can drop a stale reply. */
+  version: z.int(),
   userId: id,
   userName: z.string(),
   customer: customer.nullable(),

@@ -1,0 +1,170 @@
+import { notFound } from '../api/refusal';
+import { sum } from '../money/arithmetic';
+
+import { balanceOf } from './balances';
+import { isCard } from './methods';
+import type { ConfirmRequest } from './requests';
+import type {
+  AnswerSource,
+  Payment,
+  Refund,
+  SaleRecord,
+  Transfer,
+} from './schemas';
+import { failSale, type Step, withTransfer } from './step';
+import { findTransfer, isLive, isPaid, unrefundedLines } from './transfers';
+
+export type Answer = Omit<ConfirmRequest, 'source'> & { source: AnswerSource };
+
+const isDevice = (source: AnswerSource | null) =>
+  source === 'device' || source === 'callback';
+
+function applyPayment(sale: SaleRecord, paid: Payment, step: Step): SaleRecord {
+  const applied = Math.min(paid.amount, balanceOf(sale));
+  const next = withTransfer(sale, { ...paid, applied });
+  if (sale.status !== 'pending' || balanceOf(next) > 0) return next;
+  return { ...next, status: 'paid', paidAt: step.at, number: step.nextNumber };
+}
+
+function applyRefund(sale: SaleRecord, paid: Refund, step: Step): SaleRecord {
+  const left = sale.status === 'paid' ? unrefundedLines(sale) : [];
+  const lines = left.filter(line => paid.itemIds.includes(line.itemId));
+  const next = withTransfer(sale, {
+    ...paid,
+    itemIds: lines.map(line => line.itemId),
+    value: sum(lines.map(line => line.price)),
+    number: lines.length > 0 ? step.nextNumber : null,
+  });
+  const tookTheLast = lines.length > 0 && lines.length === left.length;
+  return tookTheLast ? { ...next, status: 'refunded' } : next;
+}
+
+const answeredBy = (answer: Answer, step: Step) => ({
+  confirmedBy: answer.source,
+  confirmedByUserId: answer.source === 'hand' ? step.userId : null,
+  reason: answer.reason ?? null,
+});
+
+/** Records that the money moved, and lets it take effect on the sale. */
+function approve(
+  sale: SaleRecord,
+  transfer: Transfer,
+  answer: Answer,
+  step: Step,
+): SaleRecord {
+  const paid = {
+    ...transfer,
+    ...answeredBy(answer, step),
+    status: 'paid' as const,
+    amount: answer.amount ?? transfer.amount,
+    providerRef: answer.providerRef || null,
+    card: answer.card ?? null,
+    paidAt: step.at,
+    voided: false,
+    drawerSeq: step.drawerSeq,
+  };
+  if (paid.kind === 'payment') return applyPayment(sale, paid, step);
+  if (paid.kind === 'refund') return applyRefund(sale, paid, step);
+  return withTransfer(sale, paid);
+}
+
+/** Adds a new transfer. Cash and credit notes are paid at once; a card waits. */
+export function addTransfer(
+  sale: SaleRecord,
+  transfer: Transfer,
+  step: Step,
+): SaleRecord {
+  if (isCard(transfer.method)) return withTransfer(sale, transfer);
+  const paymentId = transfer.id;
+  const byHand: Answer = { paymentId, status: 'paid', source: 'hand' };
+  return approve(sale, transfer, byHand, step);
+}
+
+function answerLive(
+  sale: SaleRecord,
+  transfer: Transfer,
+  answer: Answer,
+  step: Step,
+): SaleRecord {
+  if (answer.status === 'paid') return approve(sale, transfer, answer, step);
+  if (answer.status === 'timeout') {
+    if (transfer.status === 'unknown') return sale;
+    const reason = answer.reason ?? null;
+    return withTransfer(sale, { ...transfer, status: 'unknown', reason });
+  }
+  const next = withTransfer(sale, {
+    ...transfer,
+    ...answeredBy(answer, step),
+    status: answer.status,
+  });
+  const lastHope =
+    answer.status === 'declined' &&
+    next.status === 'pending' &&
+    !next.payments.some(payment => isPaid(payment) || isLive(payment));
+  return lastHope ? failSale(next) : next;
+}
+
+/** What the device said, if it and a cashier disagree on the money moved. */
+function contradiction(transfer: Transfer, answer: Answer): Transfer['check'] {
+  if (answer.status === 'timeout') return null;
+  const before = { status: transfer.status, amount: transfer.amount };
+  const now = { status: answer.status, amount: answer.amount ?? before.amount };
+  const agree = isPaid(before)
+    ? isPaid(now) && now.amount === before.amount
+    : !isPaid(now);
+  if (agree) return null;
+  if (transfer.confirmedBy === 'hand' && isDevice(answer.source)) {
+    return { ...now, reviewed: false };
+  }
+  const overruled =
+    isDevice(transfer.confirmedBy) &&
+    answer.source === 'hand' &&
+    !isPaid(before);
+  return overruled ? { ...before, reviewed: false } : null;
+}
+
+function answerClosed(
+  sale: SaleRecord,
+  transfer: Transfer,
+  answer: Answer,
+  step: Step,
+): SaleRecord {
+  // A repeat of the wrong tap must not undo the owner's correction of it.
+  if (transfer.voided && !isDevice(answer.source)) return sale;
+  const raised = transfer.check ? null : contradiction(transfer, answer);
+  const checked = raised ? { ...transfer, check: raised } : transfer;
+  if (answer.status === 'paid' && !isPaid(transfer)) {
+    return approve(sale, checked, answer, step);
+  }
+  if (raised) return withTransfer(sale, checked);
+  const seconded =
+    answer.status === 'paid' &&
+    isCard(transfer.method) &&
+    transfer.confirmedBy === 'hand' &&
+    isDevice(answer.source) &&
+    !transfer.check;
+  if (!seconded) return sale;
+  return withTransfer(sale, {
+    ...transfer,
+    confirmedBy: answer.source,
+    providerRef: transfer.providerRef ?? (answer.providerRef || null),
+    card: answer.card ?? null,
+  });
+}
+
+/**
+ * Takes a result for a payment, a refund or a return. An approval always
+ * counts, however late; no answer reopens a paid or failed sale. Gives back
+ * the same object when nothing changes.
+ */
+export function takeAnswer(
+  sale: SaleRecord,
+  answer: Answer,
+  step: Step,
+): SaleRecord {
+  const transfer = findTransfer(sale, answer.paymentId);
+  if (!transfer) throw notFound('payment');
+  return isLive(transfer)
+    ? answerLive(sale, transfer, answer, step)
+    : answerClosed(sale, transfer, answer, step);
+}

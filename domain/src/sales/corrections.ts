@@ -1,0 +1,111 @@
+import { conflict, notFound } from '../api/refusal';
+
+import { withBalances } from './balances';
+import { isCard } from './methods';
+import { inProgress } from './paying';
+import type { MethodCorrection } from './requests';
+import type { Payment, SaleRecord } from './schemas';
+import { failSale, KEYED_LINK, type Step, withTransfer } from './step';
+import { isLive, isPaid, transfersOf } from './transfers';
+
+/** Paid on a cashier's word alone, so it may have been a wrong tap. */
+const isTapped = (payment: Payment) =>
+  isPaid(payment) &&
+  payment.confirmedBy === 'hand' &&
+  payment.method !== 'credit_note';
+
+const hasGivenBack = (sale: SaleRecord) =>
+  [...sale.refunds, ...sale.returns].some(
+    transfer => isPaid(transfer) || isLive(transfer),
+  );
+
+/** The payments that the owner can still put right, while this drawer is open. */
+export const correctablePayments = (
+  sale: SaleRecord,
+  drawerSeq: number,
+): Payment[] =>
+  hasGivenBack(sale)
+    ? []
+    : sale.payments.filter(
+        payment => isTapped(payment) && payment.drawerSeq === drawerSeq,
+      );
+
+function whyNot(sale: SaleRecord, payments: readonly Payment[]) {
+  if (!payments.some(isTapped)) {
+    return conflict(
+      'not_correctable',
+      'Only cash and card payments confirmed by hand can be put right.',
+    );
+  }
+  return hasGivenBack(sale)
+    ? conflict('not_correctable', 'Money was already given back on this sale.')
+    : conflict(
+        'register_closed',
+        'The register was closed since this payment. Refund it instead.',
+      );
+}
+
+const reviewed = (check: Payment['check']) =>
+  check && { ...check, reviewed: true };
+
+export function changeMethod(
+  sale: SaleRecord,
+  { paymentId, method }: MethodCorrection,
+  step: Step,
+): SaleRecord {
+  const payment = sale.payments.find(each => each.id === paymentId);
+  if (!payment) throw notFound('payment');
+  if (payment.method === method) return sale;
+  if (!correctablePayments(sale, step.drawerSeq).includes(payment)) {
+    throw whyNot(sale, [payment]);
+  }
+  if (payment.amount === 0) {
+    throw conflict('not_correctable', 'Nothing was paid on this sale.');
+  }
+  return withTransfer(sale, {
+    ...payment,
+    method,
+    tendered: isCard(method) ? null : payment.amount,
+    link: isCard(method) ? KEYED_LINK : null,
+    deviceId: null,
+    providerRef: null,
+    card: null,
+    check: reviewed(payment.check),
+    confirmedByUserId: step.userId,
+  });
+}
+
+/**
+ * Undoes the payments that never really happened, and with them the sale. What
+ * a device or a credit note did take, or a closed drawer counted, is then to
+ * be returned.
+ */
+export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
+  if (sale.voidedAt) return sale;
+  const wrong = correctablePayments(sale, step.drawerSeq);
+  if (wrong.length === 0) throw whyNot(sale, sale.payments);
+  if (sale.payments.some(isLive)) throw inProgress('payment');
+  const payments = sale.payments.map(payment =>
+    wrong.includes(payment)
+      ? {
+          ...payment,
+          status: 'cancelled' as const,
+          voided: true,
+          paidAt: null,
+          drawerSeq: null,
+          check: reviewed(payment.check),
+          confirmedByUserId: step.userId,
+        }
+      : payment,
+  );
+  return failSale({ ...sale, payments, voidedAt: step.at });
+}
+
+/** The owner has looked into what this sale flagged. */
+export function markReviewed(sale: SaleRecord): SaleRecord {
+  const overpaidReviewed = withBalances(sale).refundedTwice;
+  return transfersOf(sale)
+    .filter(transfer => transfer.check && !transfer.check.reviewed)
+    .map(transfer => ({ ...transfer, check: reviewed(transfer.check) }))
+    .reduce(withTransfer, { ...sale, overpaidReviewed });
+}
