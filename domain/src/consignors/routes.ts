@@ -2,14 +2,10 @@ import { z } from 'zod';
 
 import { id, idParams } from '../api/fields';
 import { defineRoute } from '../api/route';
+import { balance } from '../ledger/schemas';
 import { iban } from '../money/iban';
 
-import {
-  balance,
-  consignorFields,
-  consignorRecord,
-  consignorSummary,
-} from './schemas';
+import { consignorFields, consignorRecord, consignorSummary } from './schemas';
 
 const consignorChanges = consignorFields
   .extend({ iban: iban.nullable() })

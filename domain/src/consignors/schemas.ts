@@ -8,6 +8,7 @@ import {
   requiredText,
   text,
 } from '../api/fields';
+import { balance } from '../ledger/schemas';
 import { seller } from '../police-register/schemas';
 
 /** The address and identity document, which the police register asks for. */
@@ -47,10 +48,6 @@ export const consignor = consignorFields.extend({
   createdAt: instant,
 });
 export type Consignor = z.infer<typeof consignor>;
-
-/** In cents. `toPay` is below 0 while a refund is carried forward. */
-export const balance = z.object({ dueLater: z.int(), toPay: z.int() });
-export type Balance = z.infer<typeof balance>;
 
 export const consignorSummary = balance.extend({ id, name: z.string() });
 export type ConsignorSummary = z.infer<typeof consignorSummary>;
