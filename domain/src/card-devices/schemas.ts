@@ -4,7 +4,7 @@ import { cents, id, instant, percent, requiredText, text } from '../api/fields';
 
 import { answerReason, cardDetails } from './answer';
 import { handOffTemplate } from './hand-off';
-import { cardLink, cardOption } from './links';
+import { type CardLink, cardLink, cardOption } from './links';
 
 export const MAX_CARD_DEVICES = 100;
 export const DEFAULT_TERMINAL_PORT = 8888;
@@ -43,6 +43,23 @@ export const defaultDeviceSettings: Omit<DeviceSettings, 'name'> = {
   lineEnding: false,
   handOff: {},
 };
+
+/** What a link cannot work without, if it is missing. */
+export function missingSetting(
+  link: CardLink,
+  { host, handOff }: DeviceSettings,
+): { field: 'host' | 'handOff'; message: string } | null {
+  if (link === 'direct' && !host) {
+    return {
+      field: 'host',
+      message: 'Enter the address that the terminal shows',
+    };
+  }
+  if (link === 'hand_off' && !handOff.ios && !handOff.android) {
+    return { field: 'handOff', message: 'Enter a link for iPhone or Android' };
+  }
+  return null;
+}
 
 export const newCardDevice = deviceSettings.partial().extend({
   id,

@@ -15,7 +15,7 @@ afterEach(() => terminal.close());
 const ask = () => askTerminal(connectFromNode, terminal.address, debit);
 
 test.each([
-  ['approve', { status: 'paid', amount: 2500, card: { lastFour: '7890' } }],
+  ['approve', { status: 'paid', amount: 2500, card: { lastFour: '1111' } }],
   ['late', { status: 'paid', amount: 2500 }],
   ['split', { status: 'paid', amount: 2500 }],
   ['less', { status: 'paid', amount: 1250 }],

@@ -24,7 +24,7 @@ export const BEHAVIOURS = [
 export type Behaviour = (typeof BEHAVIOURS)[number];
 
 /** A test number that belongs to no card. Answers carry it whole, on purpose. */
-export const SIMULATED_CARD = '4970101234567890';
+export const SIMULATED_CARD = '4111111111111111';
 
 /** A request that the simulator received. */
 export interface Asked {

@@ -1,1 +1,52 @@
-export type CardDevicesTables = object;
+import type {
+  AnswerReason,
+  CardAction,
+} from '@consign/domain/card-devices/answer';
+import type { CardLink, CardOption } from '@consign/domain/card-devices/links';
+import type { RequestStage } from '@consign/domain/card-devices/schemas';
+
+export interface CardDeviceRow {
+  shopId: string;
+  id: string;
+  name: string;
+  method: CardOption;
+  link: CardLink;
+  feePercent: number;
+  feeFixed: number;
+  host: string;
+  port: number;
+  tillNumber: number;
+  lineEnding: 0 | 1;
+  /** The templates, as JSON. */
+  handOff: string;
+  busyPaymentId: string | null;
+  createdAt: string;
+  /** A removed device keeps its row, for the reconciliation. */
+  removedAt: string | null;
+}
+
+/** One payment, refund or return that was put to a device. */
+export interface CardRequestRow {
+  shopId: string;
+  paymentId: string;
+  saleId: string;
+  deviceId: string;
+  link: CardLink;
+  action: CardAction;
+  amount: number;
+  stage: RequestStage;
+  reason: AnswerReason | null;
+  /** The device's fee at the time. */
+  feePercent: number;
+  feeFixed: number;
+  /** When the server gives up waiting. Null once anyone has answered. */
+  deadline: string | null;
+  callbackHash: string | null;
+  /** The hand-off template that was used, as JSON. */
+  template: string | null;
+}
+
+export interface CardDevicesTables {
+  cardDevices: CardDeviceRow;
+  cardRequests: CardRequestRow;
+}

@@ -1,0 +1,36 @@
+/** Capitals and digits that cannot be mistaken for one another: five bits each. */
+export const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const CODE_LENGTH = 12;
+
+/** A pairing code as it is compared, however it was typed. */
+export const plainCode = (typed: string): string =>
+  typed
+    .toUpperCase()
+    .replace(/[\s-]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+
+interface Address {
+  host: string;
+  port: number;
+}
+
+export interface BridgeCommand {
+  server: string;
+  code: string;
+  terminal?: Address;
+  printer?: Address;
+}
+
+/** What the owner runs on the shop's computer. */
+export function bridgeCommandLine({
+  server,
+  code,
+  ...devices
+}: BridgeCommand): string {
+  const flags = (['terminal', 'printer'] as const).map(name => {
+    const address = devices[name];
+    return address ? ` --${name} ${address.host}:${address.port}` : '';
+  });
+  return `npm run bridge -- --server ${server} --code ${code}${flags.join('')}`;
+}

@@ -1,0 +1,17 @@
+function passesLuhn(digits: string): boolean {
+  const total = [...digits].reverse().reduce((sum, digit, place) => {
+    const value = Number(digit) * (place % 2 ? 2 : 1);
+    return sum + (value > 9 ? value - 9 : value);
+  }, 0);
+  return total % 10 === 0;
+}
+
+const CARD_LIKE =
+  /\b[2-6](?:\d{12,18}|\d{3}(?:[ .-]\d{4}){3}|\d{3}[ .-]\d{6}[ .-]\d{5})\b/g;
+
+/** Text from a person, an app or a file, with any card number cut to its last four digits. */
+export const maskCardNumbers = (text: string): string =>
+  text.replace(CARD_LIKE, found => {
+    const digits = found.replace(/\D/g, '');
+    return passesLuhn(digits) ? `••••${digits.slice(-4)}` : found;
+  });

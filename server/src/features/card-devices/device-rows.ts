@@ -1,0 +1,89 @@
+import { notFound } from '@consign/domain/api/refusal';
+import type { CardDevice } from '@consign/domain/card-devices/schemas';
+
+import type { ShopWrite } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
+import { isOnline } from '../bridge/bridges';
+
+import type { CardDeviceRow } from './tables';
+
+/** A write, or a plain read of one shop. */
+export type ShopView = Pick<ShopWrite, 'db' | 'shopId' | 'now'>;
+
+const selectDevices = (db: Db, shopId: string) =>
+  db
+    .selectFrom('cardDevices as d')
+    .leftJoin('bridges as b', join =>
+      join.onRef('b.shopId', '=', 'd.shopId').onRef('b.id', '=', 'd.id'),
+    )
+    .leftJoin('cardRequests as r', join =>
+      join
+        .onRef('r.shopId', '=', 'd.shopId')
+        .onRef('r.paymentId', '=', 'd.busyPaymentId'),
+    )
+    .selectAll('d')
+    .select(['b.tokenHash', 'b.onlineUntil', 'r.saleId', 'r.amount'])
+    .where('d.shopId', '=', shopId)
+    .where('d.removedAt', 'is', null);
+
+type Joined = Awaited<
+  ReturnType<ReturnType<typeof selectDevices>['execute']>
+>[number];
+
+function toDevice(row: Joined, now: string): CardDevice {
+  const bridged = row.link === 'bridge';
+  const { busyPaymentId: paymentId, saleId, amount } = row;
+  return {
+    id: row.id,
+    name: row.name,
+    method: row.method,
+    link: row.link,
+    feePercent: row.feePercent,
+    feeFixed: row.feeFixed,
+    host: row.host,
+    port: row.port,
+    tillNumber: row.tillNumber,
+    lineEnding: row.lineEnding === 1,
+    handOff: JSON.parse(row.handOff) as CardDevice['handOff'],
+    online: !bridged || isOnline(row.onlineUntil, now),
+    paired: !bridged || row.tokenHash !== null,
+    busyWith:
+      paymentId && saleId && amount ? { paymentId, saleId, amount } : null,
+  };
+}
+
+export async function readDevices({
+  db,
+  shopId,
+  now,
+}: ShopView): Promise<CardDevice[]> {
+  const rows = await selectDevices(db, shopId)
+    .orderBy('d.createdAt')
+    .orderBy('d.id')
+    .execute();
+  return rows.map(row => toDevice(row, now));
+}
+
+export async function readDevice(
+  { db, shopId, now }: ShopView,
+  id: string,
+): Promise<CardDevice> {
+  const row = await selectDevices(db, shopId)
+    .where('d.id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('card device');
+  return toDevice(row, now);
+}
+
+export async function updateDeviceRow(
+  write: ShopWrite,
+  id: string,
+  changes: Partial<CardDeviceRow>,
+): Promise<void> {
+  await write.db
+    .updateTable('cardDevices')
+    .set(changes)
+    .where('shopId', '=', write.shopId)
+    .where('id', '=', id)
+    .execute();
+}
