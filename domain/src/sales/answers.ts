@@ -61,7 +61,7 @@ function approve(
     card: answer.card ?? null,
     paidAt: step.at,
     voided: false,
-    drawerSeq: step.drawerSeq,
+    drawerId: step.drawerId,
   };
   if (paid.kind === 'payment') return applyPayment(sale, paid, step);
   if (paid.kind === 'refund') return applyRefund(sale, paid, step);

@@ -5,7 +5,7 @@ import { isCard } from './methods';
 import { inProgress } from './paying';
 import type { MethodCorrection } from './requests';
 import type { Payment, SaleRecord } from './schemas';
-import { failSale, KEYED_LINK, type Step, withTransfer } from './step';
+import { failSale, type Step, withTransfer } from './step';
 import { isLive, isPaid, transfersOf } from './transfers';
 
 /** Paid on a cashier's word alone, so it may have been a wrong tap. */
@@ -22,12 +22,12 @@ const hasGivenBack = (sale: SaleRecord) =>
 /** The payments that the owner can still put right, while this drawer is open. */
 export const correctablePayments = (
   sale: SaleRecord,
-  drawerSeq: number,
+  drawerId: string | null,
 ): Payment[] =>
   hasGivenBack(sale)
     ? []
     : sale.payments.filter(
-        payment => isTapped(payment) && payment.drawerSeq === drawerSeq,
+        payment => isTapped(payment) && payment.drawerId === drawerId,
       );
 
 function whyNot(sale: SaleRecord, payments: readonly Payment[]) {
@@ -56,7 +56,7 @@ export function changeMethod(
   const payment = sale.payments.find(each => each.id === paymentId);
   if (!payment) throw notFound('payment');
   if (payment.method === method) return sale;
-  if (!correctablePayments(sale, step.drawerSeq).includes(payment)) {
+  if (!correctablePayments(sale, step.drawerId).includes(payment)) {
     throw whyNot(sale, [payment]);
   }
   if (payment.amount === 0) {
@@ -66,7 +66,7 @@ export function changeMethod(
     ...payment,
     method,
     tendered: isCard(method) ? null : payment.amount,
-    link: isCard(method) ? KEYED_LINK : null,
+    link: isCard(method) ? 'keyed' : null,
     deviceId: null,
     providerRef: null,
     card: null,
@@ -82,7 +82,7 @@ export function changeMethod(
  */
 export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
   if (sale.voidedAt) return sale;
-  const wrong = correctablePayments(sale, step.drawerSeq);
+  const wrong = correctablePayments(sale, step.drawerId);
   if (wrong.length === 0) throw whyNot(sale, sale.payments);
   if (sale.payments.some(isLive)) throw inProgress('payment');
   const payments = sale.payments.map(payment =>
@@ -92,7 +92,7 @@ export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
           status: 'cancelled' as const,
           voided: true,
           paidAt: null,
-          drawerSeq: null,
+          drawerId: null,
           check: reviewed(payment.check),
           confirmedByUserId: step.userId,
         }

@@ -1,23 +1,24 @@
 import { z } from 'zod';
 
-export const cardMethod = z.enum(['tap', 'terminal', 'reader']);
-export type CardMethodName = z.infer<typeof cardMethod>;
+import {
+  type CardOption,
+  cardOption,
+  cardOptionNames,
+} from '../card-devices/links';
 
 /** The four buttons of the till. */
-export const tillMethod = z.enum(['cash', ...cardMethod.options]);
+export const tillMethod = z.enum(['cash', ...cardOption.options]);
 export type TillMethod = z.infer<typeof tillMethod>;
 
 export const paymentMethod = z.enum([...tillMethod.options, 'credit_note']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
-export const isCard = (method: PaymentMethod): method is CardMethodName =>
+export const isCard = (method: PaymentMethod): method is CardOption =>
   method !== 'cash' && method !== 'credit_note';
 
 export const methodLabels: Record<PaymentMethod, string> = {
   cash: 'Cash',
-  tap: 'Tap to pay',
-  terminal: 'Terminal',
-  reader: 'Reader',
+  ...cardOptionNames,
   credit_note: 'Credit note',
 };
 

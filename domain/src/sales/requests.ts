@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { cents, day, id, percent, text } from '../api/fields';
+import { answerReason, cardDetails } from '../card-devices/answer';
 import { itemDraft } from '../items/schemas';
 
 import { paymentMethod, tillMethod } from './methods';
-import { cardDetails, customer, saleStatus } from './schemas';
+import { customer, saleStatus } from './schemas';
 
 export const MAX_LINES = 500;
 
@@ -85,7 +86,7 @@ export const confirmRequest = z.object({
   /** What the device took, if it differs from what was asked. */
   amount: cents.min(1, 'Must be above 0').optional(),
   card: cardDetails.optional(),
-  reason: text(60).nullish(),
+  reason: answerReason.nullish(),
   /** `device` when the app passes on a device's own answer; `hand` by default. */
   source: z.enum(['hand', 'device', 'callback']).optional(),
 });

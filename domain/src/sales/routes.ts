@@ -116,17 +116,6 @@ export const getSale = defineRoute({
   reply: sale,
 });
 
-export const watchSale = defineRoute({
-  method: 'GET',
-  path: '/sales/:id/watch',
-  summary:
-    'The sale as soon as its version passes this one, or as it is after 5 seconds',
-  access: 'staff',
-  params: idParams,
-  query: z.object({ version: queryInt }),
-  reply: sale,
-});
-
 export const listSales = defineRoute({
   method: 'GET',
   path: '/sales',

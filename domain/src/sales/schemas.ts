@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { id, instant, optionalEmail, text } from '../api/fields';
+import { answerReason, cardDetails } from '../card-devices/answer';
+import { cardLink } from '../card-devices/links';
 import { condition } from '../items/schemas';
 
 import { methodAmount, paymentMethod } from './methods';
@@ -27,15 +29,6 @@ export type LineScheme = z.infer<typeof lineScheme>;
  */
 export const answerSource = z.enum(['hand', 'device', 'callback', 'server']);
 export type AnswerSource = z.infer<typeof answerSource>;
-
-export const cardDetails = z
-  .object({
-    last4: z.string().regex(/^\d{4}$/),
-    entry: z.enum(['chip', 'contactless']),
-    contract: text(40),
-  })
-  .partial();
-export type CardDetails = z.infer<typeof cardDetails>;
 
 export const customer = z.object({
   name: text(120).default(''),
@@ -77,13 +70,12 @@ const transferFields = z.object({
   amount: z.int(),
   status: paymentStatus,
   providerRef: z.string().nullable(),
-  /** Why a device did not pay, in the card link's own terms. */
-  reason: z.string().nullable(),
+  reason: answerReason.nullable(),
   /** The credit note that was spent or issued. */
   code: z.string().optional(),
   deviceId: id.nullable(),
   /** How a card device was reached; null for cash and credit notes. */
-  link: z.string().nullable(),
+  link: cardLink.nullable(),
   card: cardDetails.nullable(),
   /** Who started it. */
   userId: id,
@@ -97,8 +89,8 @@ const transferFields = z.object({
   paidAt: instant.nullable(),
   /** The owner undid its hand confirmation. */
   voided: z.boolean(),
-  /** The number of the register close that it counts in, once paid. */
-  drawerSeq: z.int().nullable(),
+  /** The drawer, from opening to close, that it counts in, once paid. */
+  drawerId: id.nullable(),
 });
 
 export const payment = transferFields.extend({

@@ -8,7 +8,8 @@ export interface Step {
   userId: string | null;
   /** A step takes one receipt number at most. */
   nextNumber: number;
-  drawerSeq: number;
+  /** The open drawer, or the one that a payment would open. */
+  drawerId: string;
 }
 
 export type UserStep = Step & { userId: string };
@@ -18,8 +19,6 @@ export interface TransferStart {
   method: PaymentMethod;
   deviceId?: string | null;
 }
-
-export const KEYED_LINK = 'keyed';
 
 export function openTransfer(
   start: TransferStart,
@@ -35,7 +34,7 @@ export function openTransfer(
     providerRef: null,
     reason: null,
     deviceId: (card && start.deviceId) || null,
-    link: card ? KEYED_LINK : null,
+    link: card ? 'keyed' : null,
     card: null,
     userId: step.userId,
     confirmedBy: null,
@@ -44,7 +43,7 @@ export function openTransfer(
     createdAt: step.at,
     paidAt: null,
     voided: false,
-    drawerSeq: null,
+    drawerId: null,
   };
 }
 

@@ -1,3 +1,21 @@
-import type { Migration } from '../../db/migration';
+import { appendOnly, type Migration } from '../../db/migration';
 
-export const journalMigration: Migration = () => [];
+export const journalMigration: Migration = engine => [
+  `create table journal (
+    shop_id text not null,
+    seq integer not null,
+    kind text not null,
+    at text not null,
+    day text not null,
+    number integer,
+    sale_id text,
+    user_id text,
+    amount bigint not null,
+    vat bigint not null,
+    grand_total bigint not null,
+    hash text not null,
+    details text not null,
+    primary key (shop_id, seq)
+  )`,
+  ...appendOnly(engine, 'journal'),
+];

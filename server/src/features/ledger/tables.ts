@@ -1,1 +1,10 @@
-export type LedgerTables = object;
+import type { LedgerEntry } from '@consign/domain/ledger/schemas';
+
+/** `payoutId` is null until the entry is paid; nothing else ever changes. */
+export interface LedgerEntryRow extends Omit<LedgerEntry, 'state'> {
+  shopId: string;
+}
+
+export interface LedgerTables {
+  ledgerEntries: LedgerEntryRow;
+}
