@@ -23,3 +23,7 @@ export const ledgerEntry = z.object({
   createdAt: instant,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+/** `toPay` is negative when refunds outweigh what is due. */
+export const balance = z.object({ dueLater: z.int(), toPay: z.int() });
+export type Balance = z.infer<typeof balance>;
