@@ -1,1 +1,26 @@
-export type ItemsTables = object;
+import type { Item } from '@consign/domain/items/schemas';
+
+export interface ItemRow extends Omit<Item, 'photos'> {
+  /** JSON. */
+  photos: string;
+  brandKey: string;
+  /** The piece's search words, each after a space. */
+  words: string;
+  version: number;
+}
+
+export interface PriceChangeRow {
+  shopId: string;
+  itemId: string;
+  version: number;
+  oldPrice: number;
+  newPrice: number;
+  userId: string | null;
+  changedAt: string;
+}
+
+export interface ItemsTables {
+  items: ItemRow;
+  itemWords: { shopId: string; word: string; itemId: string };
+  priceChanges: PriceChangeRow;
+}

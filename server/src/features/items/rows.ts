@@ -1,0 +1,53 @@
+import { notFound } from '@consign/domain/api/refusal';
+import type { Item } from '@consign/domain/items/schemas';
+import { itemWords } from '@consign/domain/items/search';
+import { brandKey } from '@consign/domain/items/suggested-price';
+
+import { batches } from '../../db/batches';
+import type { Db } from '../../db/tables';
+
+import type { ItemRow } from './tables';
+
+export function toItem(row: ItemRow): Item {
+  const { brandKey, words, version, ...item } = row;
+  return { ...item, photos: JSON.parse(row.photos) as string[] };
+}
+
+export const toItemRow = (item: Item, version: number): ItemRow => ({
+  ...item,
+  photos: JSON.stringify(item.photos),
+  brandKey: brandKey(item.brand),
+  words: itemWords(item)
+    .map(word => ` ${word}`)
+    .join(''),
+  version,
+});
+
+/** The pieces that exist among `ids`, by id. */
+export async function readItems(
+  db: Db,
+  shopId: string,
+  ids: readonly string[],
+): Promise<Map<string, Item>> {
+  const items = new Map<string, Item>();
+  for (const batch of batches(ids)) {
+    const rows = await db
+      .selectFrom('items')
+      .selectAll()
+      .where('shopId', '=', shopId)
+      .where('id', 'in', batch)
+      .execute();
+    for (const row of rows) items.set(row.id, toItem(row));
+  }
+  return items;
+}
+
+export async function readItem(
+  db: Db,
+  shopId: string,
+  id: string,
+): Promise<Item> {
+  const item = (await readItems(db, shopId, [id])).get(id);
+  if (!item) throw notFound('piece');
+  return item;
+}

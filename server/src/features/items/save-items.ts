@@ -1,0 +1,115 @@
+import { badInput, notFound } from '@consign/domain/api/refusal';
+import { applyDraft, newItem } from '@consign/domain/items/drafts';
+import type { Item, ItemDraft } from '@consign/domain/items/schemas';
+import { entryLine } from '@consign/domain/police-register/lines';
+import { type Seller, seller } from '@consign/domain/police-register/schemas';
+
+import { batches } from '../../db/batches';
+import type { ShopWrite } from '../../db/shop-write';
+import { appendLines } from '../police-register/lines';
+
+import { checkItemLimit } from './item-limit';
+import { readItems } from './rows';
+import { chooseSkus } from './skus';
+import { insertItems, updateItem } from './store';
+import { suggestedPrices } from './suggested-prices';
+
+export interface SaveOptions {
+  /** For a sale, which no plan limit may block. */
+  waiveLimit?: boolean;
+  /** Leaves pieces that exist already as they are. */
+  createOnly?: boolean;
+}
+
+const distinct = (ids: (string | null | undefined)[]) => [
+  ...new Set(ids.flatMap(id => id ?? [])),
+];
+
+async function readSellers(write: ShopWrite, drafts: readonly ItemDraft[]) {
+  const ids = distinct(drafts.map(draft => draft.consignorId));
+  const sellers = new Map<string | null, Seller>();
+  for (const batch of batches(ids)) {
+    const rows = await write.db
+      .selectFrom('consignors')
+      .select(['id', ...seller.keyof().options])
+      .where('shopId', '=', write.shopId)
+      .where('id', 'in', batch)
+      .execute();
+    for (const { id, ...details } of rows) sellers.set(id, details);
+  }
+  if (sellers.size < ids.length) throw notFound('consignor');
+  return sellers;
+}
+
+async function checkLots(write: ShopWrite, drafts: readonly ItemDraft[]) {
+  for (const batch of batches(distinct(drafts.map(draft => draft.lotId)))) {
+    const rows = await write.db
+      .selectFrom('lots')
+      .select('id')
+      .where('shopId', '=', write.shopId)
+      .where('id', 'in', batch)
+      .execute();
+    if (rows.length < batch.length) throw notFound('lot');
+  }
+}
+
+async function createItems(
+  write: ShopWrite,
+  drafts: readonly ItemDraft[],
+  sellers: Map<string | null, Seller>,
+): Promise<Item[]> {
+  const { db, shopId, now } = write;
+  await checkLots(write, drafts);
+  const skus = await chooseSkus(write, drafts);
+  const suggested = await suggestedPrices(db, shopId, drafts);
+  const items = drafts.map((draft, index) =>
+    newItem(draft, {
+      shopId,
+      now,
+      sku: skus[index] ?? '',
+      suggestedPrice: suggested[index],
+    }),
+  );
+  await insertItems(write, items);
+  await appendLines(
+    write,
+    items.map((item, index) =>
+      entryLine(item, drafts[index]?.entry, sellers.get(item.consignorId)),
+    ),
+  );
+  return items;
+}
+
+/**
+ * Adds the new pieces, each with its police register line, and edits the known
+ * ones. Gives the pieces as they now are, in the order of the drafts.
+ */
+export async function saveItems(
+  write: ShopWrite,
+  drafts: readonly ItemDraft[],
+  options: SaveOptions = {},
+): Promise<Item[]> {
+  const ids = drafts.map(draft => draft.id);
+  if (new Set(ids).size < ids.length) {
+    throw badInput('The same piece is listed twice.');
+  }
+  const items = await readItems(write.db, write.shopId, ids);
+  const fresh = drafts.filter(draft => !items.has(draft.id));
+  const edits = options.createOnly ? [] : drafts;
+  if (!options.waiveLimit) {
+    const now = new Date(write.now);
+    await checkItemLimit(write.db, write.shop, now, fresh.length);
+  }
+  const sellers = await readSellers(write, [...fresh, ...edits]);
+  for (const draft of edits) {
+    const before = items.get(draft.id);
+    if (!before) continue;
+    const after = applyDraft(before, draft, write.now);
+    await updateItem(write, before, after);
+    items.set(after.id, after);
+  }
+  for (const item of await createItems(write, fresh, sellers)) {
+    items.set(item.id, item);
+  }
+  return ids.flatMap(id => items.get(id) ?? []);
+}

@@ -1,0 +1,56 @@
+import { conflict } from '@consign/domain/api/refusal';
+import type { ItemDraft } from '@consign/domain/items/schemas';
+import { makeSku, SERVER_DEVICE_NUMBER } from '@consign/domain/items/sku';
+
+import { batches } from '../../db/batches';
+import type { ShopWrite } from '../../db/shop-write';
+
+async function takenSkus(write: ShopWrite, skus: readonly string[]) {
+  const taken = new Set<string>();
+  for (const batch of batches(skus)) {
+    const rows = await write.db
+      .selectFrom('items')
+      .select('sku')
+      .where('shopId', '=', write.shopId)
+      .where('sku', 'in', batch)
+      .execute();
+    for (const { sku } of rows) taken.add(sku);
+  }
+  return taken;
+}
+
+/** The server's next SKUs, stepping over any that a caller chose before. */
+export async function nextSkus(
+  write: ShopWrite,
+  count: number,
+  avoid: ReadonlySet<string> = new Set(),
+): Promise<string[]> {
+  const skus: string[] = [];
+  while (skus.length < count) {
+    const last = write.shop.lastSkuCounter;
+    const next = Array.from({ length: count - skus.length }, (_, index) =>
+      makeSku(SERVER_DEVICE_NUMBER, last + index + 1),
+    );
+    write.setShop({ lastSkuCounter: last + next.length });
+    const taken = await takenSkus(write, next);
+    skus.push(...next.filter(sku => !taken.has(sku) && !avoid.has(sku)));
+  }
+  return skus;
+}
+
+/** One SKU for each new piece, in order: its own if it is free, or the next. */
+export async function chooseSkus(
+  write: ShopWrite,
+  drafts: readonly ItemDraft[],
+): Promise<string[]> {
+  const sent = drafts.flatMap(draft => draft.sku ?? []);
+  const taken = await takenSkus(write, sent);
+  for (const sku of sent) {
+    if (taken.has(sku)) {
+      throw conflict('sku_taken', `Another piece has the SKU ${sku}.`, { sku });
+    }
+    taken.add(sku);
+  }
+  const made = await nextSkus(write, drafts.length - sent.length, taken);
+  return drafts.map(draft => draft.sku ?? made.shift() ?? '');
+}

@@ -1,0 +1,5 @@
+import type { Lot } from '@consign/domain/lots/schemas';
+
+import type { LotRow } from './tables';
+
+export const toLot = ({ shopId, version, ...lot }: LotRow): Lot => lot;

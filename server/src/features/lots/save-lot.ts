@@ -1,0 +1,46 @@
+import { conflict } from '@consign/domain/api/refusal';
+import type { Item } from '@consign/domain/items/schemas';
+import type { Lot, LotDraft } from '@consign/domain/lots/schemas';
+import { lotItemDrafts, newLot } from '@consign/domain/lots/split';
+
+import type { ShopWrite } from '../../db/shop-write';
+import { toItem } from '../items/rows';
+import { saveItems } from '../items/save-items';
+
+import { toLot } from './rows';
+
+export async function saveLot(
+  write: ShopWrite,
+  draft: LotDraft,
+): Promise<Lot & { items: Item[] }> {
+  const { db, shopId } = write;
+  const known = await db
+    .selectFrom('lots')
+    .selectAll()
+    .where('shopId', '=', shopId)
+    .where('id', '=', draft.id)
+    .executeTakeFirst();
+  if (known) {
+    const rows = await db
+      .selectFrom('items')
+      .selectAll()
+      .where('shopId', '=', shopId)
+      .where('lotId', '=', known.id)
+      .execute();
+    return { ...toLot(known), items: rows.map(toItem) };
+  }
+
+  const lot = newLot(draft, write.now);
+  await db
+    .insertInto('lots')
+    .values({ ...lot, shopId, version: write.nextVersion() })
+    .execute();
+  const items = await saveItems(write, lotItemDrafts(draft), {
+    createOnly: true,
+  });
+  const older = items.find(item => item.lotId !== lot.id);
+  if (older) {
+    throw conflict('id_taken', `“${older.title}” is in stock already.`);
+  }
+  return { ...lot, items };
+}
