@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { id, idParams } from '../api/fields';
-import { defineRoute } from '../api/route';
-import { balance } from '../ledger/schemas';
+import { id, idParams, pageSize, queryInt } from '../api/fields';
+import { defineRoute, fileReply } from '../api/route';
+import { balance, ledgerEntry } from '../ledger/schemas';
 import { iban } from '../money/iban';
 
+import { contractTerms, signature } from './contract';
 import { consignorFields, consignorRecord, consignorSummary } from './schemas';
 
 const consignorChanges = consignorFields
@@ -51,6 +52,57 @@ export const getConsignor = defineRoute({
   method: 'GET',
   path: '/consignors/:id',
   summary: 'A consignor, with what is due later and what is to pay',
+  access: 'staff',
+  params: idParams,
+  reply: consignorRecord,
+});
+
+export const listLedgerEntries = defineRoute({
+  method: 'GET',
+  path: '/consignors/:id/entries',
+  summary: 'A consignor’s ledger, newest first',
+  access: 'staff',
+  params: idParams,
+  query: z.object({
+    limit: pageSize,
+    offset: queryInt.max(10_000_000).default(0),
+  }),
+  reply: z.object({ entries: z.array(ledgerEntry), more: z.boolean() }),
+});
+
+export const getContractTerms = defineRoute({
+  method: 'GET',
+  path: '/consignors/:id/contract-terms',
+  summary: 'The contract as it would be signed now',
+  access: 'staff',
+  params: idParams,
+  reply: contractTerms,
+});
+
+export const signContract = defineRoute({
+  method: 'POST',
+  path: '/consignors/:id/contracts',
+  summary:
+    'Store a signature with the terms that were shown, and e-mail the PDF. 409 if the terms have changed',
+  access: 'staff',
+  params: idParams,
+  body: z.object({ id, terms: contractTerms, signature }),
+  reply: consignorRecord,
+});
+
+export const getContractPdf = defineRoute({
+  method: 'GET',
+  path: '/consignors/:id/contract',
+  summary: 'The latest signed contract, as a PDF',
+  access: 'staff',
+  params: idParams,
+  reply: fileReply,
+});
+
+export const sendContract = defineRoute({
+  method: 'POST',
+  path: '/consignors/:id/contract-mail',
+  summary: 'E-mail the latest signed contract again',
   access: 'staff',
   params: idParams,
   reply: consignorRecord,

@@ -9,6 +9,7 @@ import {
   text,
 } from '../api/fields';
 import { balance } from '../ledger/schemas';
+import { mailState } from '../mail/schemas';
 import { seller } from '../police-register/schemas';
 
 /** The address and identity document, which the police register asks for. */
@@ -60,5 +61,6 @@ export const consignorRecord = consignor.extend({
   contractSignature: z.string().nullable(),
   /** The commission in the signed contract, which may have changed since. */
   contractCommissionPct: z.number().nullable(),
+  contractMail: mailState.nullable(),
 });
 export type ConsignorRecord = z.infer<typeof consignorRecord>;

@@ -21,6 +21,7 @@ export const consignorsFeature: Feature = {
         toPay: 0,
         contractSignature: null,
         contractCommissionPct: null,
+        contractMail: null,
       };
     });
   },
