@@ -1,6 +1,7 @@
 /** Capitals and digits that cannot be mistaken for one another: five bits each. */
 export const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 12;
+export const DEFAULT_PRINTER_PORT = 9100;
 
 /** A pairing code as it is compared, however it was typed. */
 export const plainCode = (typed: string): string =>

@@ -32,6 +32,7 @@ export interface Asked {
   text: string;
   amount: number;
   refund: boolean;
+  answered: boolean;
   /** Acts on it. Only the first call counts, and `hold` leaves that call to you. */
   answer(behaviour: Behaviour): Promise<void>;
 }
@@ -124,14 +125,14 @@ export async function startSimulator({
 
   function receive(socket: Socket, text: string, fields: Map<string, string>) {
     const authorisation = `A${41_207 + asked.length}`;
-    let answered = false;
     const request: Asked = {
       text,
       amount: Number(fields.get('CB')),
       refund: fields.get('CD') === '1',
+      answered: false,
       async answer(behaviour) {
-        if (answered || behaviour === 'hold') return;
-        answered = true;
+        if (request.answered || behaviour === 'hold') return;
+        request.answered = true;
         if (delayMs) await pause(delayMs);
         await act(
           socket,

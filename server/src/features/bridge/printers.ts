@@ -1,0 +1,72 @@
+import { badInput, forbidden, notFound } from '@consign/domain/api/refusal';
+import type { BridgePrinter, Pairing } from '@consign/domain/bridge/schemas';
+
+import type { ShopWrite } from '../../db/shop-write';
+import { readDevices, type ShopView } from '../card-devices/device-rows';
+
+import { findBridge, isOnline, revokeBridge } from './bridges';
+import { newPairingCode } from './pairing';
+
+const MAX_PRINTER_BRIDGES = 100;
+
+export async function readPrinters({
+  db,
+  shopId,
+  now,
+}: ShopView): Promise<BridgePrinter[]> {
+  const rows = await db
+    .selectFrom('bridges as b')
+    .leftJoin('cardDevices as d', join =>
+      join.onRef('d.shopId', '=', 'b.shopId').onRef('d.id', '=', 'b.id'),
+    )
+    .select(['b.id', 'b.onlineUntil', 'd.name'])
+    .where('b.shopId', '=', shopId)
+    .where('b.printer', '=', 1)
+    .orderBy('b.id')
+    .execute();
+  return rows.map(({ id, name, onlineUntil }) => ({
+    id,
+    deviceName: name,
+    online: isOnline(onlineUntil, now),
+  }));
+}
+
+export async function newPrinterCode(
+  write: ShopWrite,
+  id: string,
+): Promise<Pairing> {
+  if (write.shop.practice)
+    throw forbidden('A practice shop cannot reach a real device.');
+  if ((await readDevices(write)).some(device => device.id === id)) {
+    throw badInput('This id belongs to a card device.');
+  }
+  await write.db
+    .deleteFrom('bridges')
+    .where('shopId', '=', write.shopId)
+    .where('terminal', '=', 0)
+    .where('tokenHash', 'is', null)
+    .where('codeExpiresAt', '<', write.now)
+    .execute();
+  const others = await write.db
+    .selectFrom('bridges')
+    .select('id')
+    .where('shopId', '=', write.shopId)
+    .where('terminal', '=', 0)
+    .where('id', '!=', id)
+    .execute();
+  if (others.length >= MAX_PRINTER_BRIDGES) {
+    throw badInput(
+      `A shop can have ${MAX_PRINTER_BRIDGES} bridged printers at most.`,
+    );
+  }
+  return newPairingCode(write, { id, terminal: 0 });
+}
+
+export async function removePrinter(
+  write: ShopWrite,
+  id: string,
+): Promise<void> {
+  const bridge = await findBridge(write.db, write.shopId, id);
+  if (!bridge || bridge.terminal) throw notFound('printer');
+  await revokeBridge(write, id);
+}
