@@ -1,0 +1,90 @@
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Route, RouteInput, RouteReply } from '@consign/domain/api/route';
+
+import { localDb } from '@app/db/current';
+import { readSavedReply, saveReply } from '@app/db/saved-replies';
+
+import { currentConnection, sendAs } from './client';
+import { queryClient, refreshServerData, SERVER_DATA } from './query-client';
+import { type CallArgs, prepare } from './request';
+
+interface QueryOptions {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+  timeoutMs?: number;
+  /** Shows the last reply while a new input loads. */
+  keepPrevious?: boolean;
+  /** Keeps the reply on the device: offline, `data` comes beside `error`. */
+  keepSaved?: boolean;
+}
+
+const keyOf = (route: Route, input: object = {}) => [
+  SERVER_DATA,
+  route.path,
+  input,
+];
+
+/** Reads a route, and reads it again whenever the shop's data changes. */
+export function useApi<R extends Route>(
+  route: R,
+  ...[input, options = {}]: CallArgs<R, QueryOptions>
+): UseQueryResult<RouteReply<R>> {
+  const { keepPrevious, keepSaved, timeoutMs, ...rest } = options;
+  const queryKey = keyOf(route, input);
+
+  async function read() {
+    const request = prepare(route, input as object | undefined);
+    const send = sendAs(currentConnection());
+    if (!keepSaved) return send(request, { timeoutMs });
+
+    const db = await localDb();
+    if (queryClient.getQueryData(queryKey) === undefined) {
+      const saved = await readSavedReply(db, request.url);
+      if (saved) {
+        queryClient.setQueryData(queryKey, saved.reply, { updatedAt: saved.at });
+      }
+    }
+    const reply = await send(request, { timeoutMs });
+    // A full disk should not hide a reply that did come.
+    saveReply(db, request.url, reply, Date.now()).catch(console.warn);
+    return reply;
+  }
+
+  return useQuery({
+    ...rest,
+    queryKey,
+    queryFn: read as () => Promise<RouteReply<R>>,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** Shows a record that a write gave back, without waiting to read it again. */
+export function setApiData<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  reply: RouteReply<R>,
+): void {
+  queryClient.setQueryData(keyOf(route, input), reply);
+}
+
+/** Writes through a route, then refreshes, since a failed call may have landed. */
+export function useApiMutation<R extends Route>(
+  route: R,
+  options: { timeoutMs?: number } = {},
+): UseMutationResult<RouteReply<R>, Error, RouteInput<R>> {
+  return useMutation({
+    mutationFn: input =>
+      sendAs(currentConnection())(
+        prepare(route, input as object),
+        options,
+      ) as Promise<RouteReply<R>>,
+    onSettled: () => void refreshServerData(),
+  });
+}

@@ -1,0 +1,26 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { LOCAL_DATA } from '@app/api/query-client';
+
+import { localDb } from './current';
+import type { LocalDb } from './database';
+
+/** Reads the device's database, and reads again whenever it changes. */
+export function useLocalQuery<T>(
+  key: readonly unknown[],
+  read: (db: LocalDb) => Promise<T>,
+  { enabled, keepPrevious }: { enabled?: boolean; keepPrevious?: boolean } = {},
+): UseQueryResult<T> {
+  return useQuery({
+    queryKey: [LOCAL_DATA, ...key],
+    queryFn: async () => read(await localDb()),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    staleTime: Infinity,
+    gcTime: 10_000,
+  });
+}
