@@ -36,7 +36,7 @@ export const sendAs =
       if (isUnreachable(error) && !error.timedOut) setOnline(false);
       if (isRefusal(error)) {
         setOnline(true);
-        if (error.code === 'plan_limit') planLimitReached.emit(error);
+        if (error.code === 'plan_limit' && !options?.quiet) planLimitReached.emit(error);
         if (error.status === 401 && used.token && used.token === connection.token) {
           signInRefused.emit(error);
         }

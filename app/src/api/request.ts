@@ -18,6 +18,8 @@ export interface Connection {
 export interface CallOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** A plan limit is the caller's to deal with: no upgrade prompt. */
+  quiet?: boolean;
 }
 
 /** A route's input, which may be left out if the route takes none. */

@@ -1,0 +1,34 @@
+import type { Plan } from '@consign/domain/plans/plans';
+
+import type { Sql } from './database';
+
+interface Meta {
+  deviceId: string;
+  deviceNumber: number;
+  skuCounter: number;
+  cursor: number;
+  /** Set once the first sync has reached its last page. */
+  filled: true;
+  plan: Plan;
+}
+
+export async function readMeta<Name extends keyof Meta>(
+  db: Sql,
+  name: Name,
+): Promise<Meta[Name] | null> {
+  const row = await db.first<{ value: string }>(
+    'SELECT value FROM meta WHERE name = ?',
+    [name],
+  );
+  return row && JSON.parse(row.value);
+}
+
+export const writeMeta = <Name extends keyof Meta>(
+  db: Sql,
+  name: Name,
+  value: Meta[Name],
+): Promise<void> =>
+  db.run('INSERT OR REPLACE INTO meta VALUES (?, ?)', [
+    name,
+    JSON.stringify(value),
+  ]);

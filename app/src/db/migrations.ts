@@ -1,0 +1,112 @@
+import type { LocalDb } from './database';
+
+const refuse = "SELECT RAISE(ABORT, 'A police register line cannot be changed')";
+
+/**
+ * One list of statements for each version. Add to the end, and never change a
+ * released one: devices hold unsent work that must survive the upgrade.
+ */
+const migrations: string[][] = [
+  [
+    'CREATE TABLE meta (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
+    `CREATE TABLE items (
+       n INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, sku TEXT NOT NULL,
+       code TEXT, status TEXT NOT NULL, brand TEXT NOT NULL,
+       brand_key TEXT NOT NULL, size TEXT NOT NULL, condition TEXT,
+       consignor_id TEXT, lot_id TEXT, created_at TEXT NOT NULL,
+       sale_price INTEGER NOT NULL, label_printed_price INTEGER,
+       sold_price INTEGER, data TEXT NOT NULL)`,
+    'CREATE INDEX items_sku ON items (sku)',
+    'CREATE INDEX items_code ON items (code) WHERE code IS NOT NULL',
+    'CREATE INDEX items_date ON items (created_at)',
+    'CREATE INDEX items_status ON items (status, created_at)',
+    'CREATE INDEX items_brand ON items (brand_key, status, created_at)',
+    'CREATE INDEX items_size ON items (size, status, created_at)',
+    `CREATE INDEX items_consignor ON items (consignor_id, created_at)
+       WHERE consignor_id IS NOT NULL`,
+    'CREATE INDEX items_lot ON items (lot_id) WHERE lot_id IS NOT NULL',
+    `CREATE VIRTUAL TABLE item_words USING fts5 (
+       words, content = '', contentless_delete = 1, detail = none)`,
+
+    `CREATE TABLE consignors (
+       id TEXT PRIMARY KEY, name TEXT NOT NULL, name_key TEXT NOT NULL,
+       data TEXT NOT NULL)`,
+    `CREATE TABLE lots (
+       id TEXT PRIMARY KEY, created_at TEXT NOT NULL, write_id INTEGER,
+       data TEXT NOT NULL)`,
+
+    `CREATE TABLE outbox (
+       id INTEGER PRIMARY KEY AUTOINCREMENT, label TEXT NOT NULL,
+       method TEXT NOT NULL, url TEXT NOT NULL, type TEXT, body,
+       state TEXT NOT NULL DEFAULT 'waiting', faults INTEGER NOT NULL DEFAULT 0,
+       code TEXT, reason TEXT, queued_at TEXT NOT NULL)`,
+    'CREATE INDEX outbox_state ON outbox (state)',
+    // What each write does to a piece: adds it whole, or changes some fields.
+    `CREATE TABLE outbox_items (
+       write_id INTEGER NOT NULL, item_id TEXT NOT NULL, added TEXT,
+       changed TEXT, PRIMARY KEY (item_id, write_id))`,
+    'CREATE INDEX outbox_items_write ON outbox_items (write_id)',
+    // The server's copy of each piece that the outbox touches; null if it has none.
+    'CREATE TABLE server_items (id TEXT PRIMARY KEY, data TEXT)',
+
+    `CREATE TABLE register_lines (
+       n INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, item_id TEXT NOT NULL,
+       corrects_id TEXT, seq INTEGER, entered_at TEXT NOT NULL,
+       write_id INTEGER, data TEXT NOT NULL)`,
+    'CREATE INDEX register_lines_seq ON register_lines (seq)',
+    'CREATE INDEX register_lines_item ON register_lines (item_id)',
+    `CREATE INDEX register_lines_corrected ON register_lines (corrects_id)
+       WHERE corrects_id IS NOT NULL`,
+    // A line changes once, when the server's numbered and hashed copy arrives.
+    `CREATE TRIGGER register_lines_no_update BEFORE UPDATE ON register_lines
+       WHEN OLD.seq IS NOT NULL OR NEW.seq IS NULL OR NEW.id <> OLD.id
+         OR NEW.data ->> 'hash' IS NULL
+       BEGIN ${refuse}; END`,
+    // It goes only with a discarded write, so it never was in the register.
+    `CREATE TRIGGER register_lines_no_delete BEFORE DELETE ON register_lines
+       WHEN OLD.seq IS NOT NULL OR NOT EXISTS
+         (SELECT 1 FROM outbox WHERE id = OLD.write_id AND state = 'discarded')
+       BEGIN ${refuse}; END`,
+
+    `CREATE TABLE saved_replies (
+       url TEXT PRIMARY KEY, reply TEXT NOT NULL, at INTEGER NOT NULL)`,
+  ],
+];
+
+/** Sets the connection up and brings its tables to this version of the app. */
+export async function migrate(db: LocalDb): Promise<void> {
+  // Without this, INSERT OR REPLACE would slip past the register's triggers.
+  await db.run('PRAGMA recursive_triggers = ON');
+  await db.run('PRAGMA temp_store = MEMORY');
+  await db.run('PRAGMA cache_size = -32000');
+
+  const found = await db.first<{ user_version: number }>('PRAGMA user_version');
+  const version = found?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new Error(
+      'This device’s data comes from a newer version. Update the app.',
+    );
+  }
+  if (version === migrations.length) return;
+  if (version === 0) await db.run('PRAGMA page_size = 16384');
+  await db.transaction(async tx => {
+    for (const statement of migrations.slice(version).flat()) {
+      await tx.run(statement);
+    }
+    await tx.run(`PRAGMA user_version = ${migrations.length}`);
+  });
+}
+
+/** Drops everything, and rewrites the file so that nothing can be read back. */
+export async function erase(db: LocalDb): Promise<void> {
+  await db.transaction(async tx => {
+    // The search index comes first, since it takes its own tables with it.
+    const tables = await tx.all<{ name: string }>(
+      `SELECT name FROM sqlite_schema
+       WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY rootpage`,
+    );
+    for (const { name } of tables) await tx.run(`DROP TABLE IF EXISTS "${name}"`);
+    await tx.run('PRAGMA user_version = 0');
+  });
+  await db.run('VACUUM');
+}

@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { openSqlite } from '@app/device/sqlite';
+
+import { createLocalDb, type LocalDb } from './database';
+import { erase, migrate } from './migrations';
+import { countUnsent } from './outbox';
+
+// Each shop has its own database file. A browser's SQLite holds only a few files
+// and cannot delete one, so the device reuses a fixed set.
+const FILES = ['shop-1.db', 'shop-2.db', 'shop-3.db', 'shop-4.db'];
+const KEY = 'shop-files';
+
+interface ShopFile {
+  file: string;
+  shopId: string;
+}
+
+/** The most recently opened first. */
+const readIndex = async (): Promise<ShopFile[]> =>
+  JSON.parse((await AsyncStorage.getItem(KEY)) ?? '[]');
+
+const writeIndex = (index: ShopFile[]) =>
+  AsyncStorage.setItem(KEY, JSON.stringify(index));
+
+async function withFile<T>(file: string, work: (db: LocalDb) => Promise<T>) {
+  const db = createLocalDb(await openSqlite(file));
+  try {
+    return await work(db);
+  } finally {
+    await db.close();
+  }
+}
+
+const unsentIn = (file: string) =>
+  withFile(file, async db => {
+    await migrate(db);
+    const { waiting, refused } = await countUnsent(db);
+    return waiting + refused;
+  });
+
+async function spareFile(index: ShopFile[]): Promise<string> {
+  const free = FILES.find(file => !index.some(used => used.file === file));
+  if (free) return free;
+  for (const { file } of [...index].reverse()) {
+    if ((await unsentIn(file)) === 0) return file;
+  }
+  throw new Error(
+    `This device holds unsent changes for ${FILES.length} other shops. Open one of them online first.`,
+  );
+}
+
+export async function openShopFile(shopId: string): Promise<LocalDb> {
+  const index = await readIndex();
+  const known = index.find(used => used.shopId === shopId)?.file;
+  const file = known ?? (await spareFile(index));
+  const others = index.filter(used => used.file !== file);
+  const db = createLocalDb(await openSqlite(file));
+  try {
+    if (!known) {
+      await writeIndex(others);
+      await erase(db);
+    }
+    await migrate(db);
+    await writeIndex([{ file, shopId }, ...others]);
+    return db;
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}
+
+export const shopsOnDevice = async (): Promise<string[]> =>
+  (await readIndex()).map(used => used.shopId);
+
+/** Unsent changes in the shops other than the open one. */
+export async function unsentElsewhere(openShopId: string): Promise<number> {
+  let count = 0;
+  for (const { file, shopId } of await readIndex()) {
+    if (shopId !== openShopId) count += await unsentIn(file);
+  }
+  return count;
+}
+
+/** The shop's database must be closed. */
+export async function eraseShopFile(shopId: string): Promise<void> {
+  const index = await readIndex();
+  const file = index.find(used => used.shopId === shopId)?.file;
+  if (!file) return;
+  await withFile(file, erase);
+  await writeIndex(index.filter(used => used.file !== file));
+}

@@ -1,0 +1,29 @@
+import { makeSku } from '@consign/domain/items/sku';
+import { registerDevice } from '@consign/domain/sync/routes';
+
+import { callWith } from '../api/request';
+
+import type { Sql } from './database';
+import { readMeta, writeMeta } from './meta';
+import type { Replica } from './replica';
+
+/** Asks the server, once, for the number that makes this device's SKUs its own. */
+export async function claimDeviceNumber({ db, send, newId }: Replica): Promise<void> {
+  if (await readMeta(db, 'deviceNumber')) return;
+  const id = await db.transaction(async tx => {
+    const known = (await readMeta(tx, 'deviceId')) ?? newId();
+    await writeMeta(tx, 'deviceId', known);
+    return known;
+  });
+  const { number } = await callWith(send)(registerDevice, { body: { id } });
+  await writeMeta(db, 'deviceNumber', number);
+}
+
+/** Uses up `count` SKUs, and gives the function that hands them out. */
+export async function takeSkus(tx: Sql, count: number): Promise<() => string> {
+  const number = await readMeta(tx, 'deviceNumber');
+  if (!number) throw new Error('Connect to the server once before adding pieces.');
+  let counter = (await readMeta(tx, 'skuCounter')) ?? 0;
+  await writeMeta(tx, 'skuCounter', counter + count);
+  return () => makeSku(number, ++counter);
+}

@@ -1,0 +1,113 @@
+import type { Consignor } from '@consign/domain/consignors/schemas';
+import type { Item } from '@consign/domain/items/schemas';
+import { itemWords } from '@consign/domain/items/search';
+import { brandKey } from '@consign/domain/items/suggested-price';
+import type { Lot } from '@consign/domain/lots/schemas';
+import type { RegisterContent } from '@consign/domain/police-register/schemas';
+import { fold } from '@consign/domain/text/words';
+
+import { LIST, type Sql } from './database';
+
+type Columns<T> = Record<string, (record: T) => unknown>;
+
+/** Writes any number of records by id in one statement: far faster than a batch. */
+async function upsert<T extends { id: string }>(
+  tx: Sql,
+  table: string,
+  records: readonly T[],
+  own: Columns<T>,
+  replaceIf = 'true',
+): Promise<void> {
+  if (records.length === 0) return;
+  const columns: Columns<T> = { ...own, data: record => record };
+  const names = Object.keys(columns);
+  const readers = Object.values(columns);
+  const rows = records.map(record => [
+    record.id,
+    ...readers.map(read => read(record)),
+  ]);
+  await tx.run(
+    `INSERT INTO ${table} (id, ${names.join()})
+     SELECT value ->> 0, ${names.map((_, at) => `value ->> ${at + 1}`).join()}
+     FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE
+     SET ${names.map(name => `${name} = excluded.${name}`).join()}
+     WHERE ${replaceIf}`,
+    [JSON.stringify(rows)],
+  );
+}
+
+export async function storeItems(tx: Sql, items: readonly Item[]): Promise<void> {
+  if (items.length === 0) return;
+  await upsert(tx, 'items', items, {
+    sku: item => item.sku,
+    code: item => item.code,
+    status: item => item.status,
+    brand: item => item.brand,
+    brand_key: item => brandKey(item.brand),
+    size: item => item.size,
+    condition: item => item.condition,
+    consignor_id: item => item.consignorId,
+    lot_id: item => item.lotId,
+    created_at: item => item.createdAt,
+    sale_price: item => item.salePrice,
+    label_printed_price: item => item.labelPrintedPrice,
+    sold_price: item => item.soldPrice,
+  });
+  const words = items.map(item => [item.id, itemWords(item).join(' ')]);
+  await tx.run(
+    `INSERT OR REPLACE INTO item_words (rowid, words)
+     SELECT n, value FROM json_each(?) CROSS JOIN items ON items.id = key
+     ORDER BY n`,
+    [JSON.stringify(Object.fromEntries(words))],
+  );
+}
+
+export async function removeItems(tx: Sql, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const list = [JSON.stringify(ids)];
+  await tx.run(
+    `DELETE FROM item_words WHERE rowid IN (SELECT n FROM items WHERE id IN ${LIST})`,
+    list,
+  );
+  await tx.run(`DELETE FROM items WHERE id IN ${LIST}`, list);
+}
+
+export const storeConsignors = (
+  tx: Sql,
+  consignors: readonly Consignor[],
+): Promise<void> =>
+  upsert(tx, 'consignors', consignors, {
+    name: consignor => consignor.name,
+    name_key: consignor => fold(consignor.name),
+  });
+
+/** `writeId` is the outbox write that made them, or null for the server's. */
+export const storeLots = (
+  tx: Sql,
+  lots: readonly Lot[],
+  writeId: number | null,
+): Promise<void> =>
+  upsert(tx, 'lots', lots, {
+    created_at: lot => lot.createdAt,
+    write_id: () => writeId,
+  });
+
+export const storeRegisterLines = (
+  tx: Sql,
+  lines: readonly (RegisterContent & { seq?: number })[],
+  writeId: number | null,
+): Promise<void> =>
+  upsert(
+    tx,
+    'register_lines',
+    lines,
+    {
+      item_id: line => line.itemId,
+      corrects_id: line => line.correctsId,
+      seq: line => line.seq,
+      entered_at: line => line.enteredAt,
+      write_id: () => writeId,
+    },
+    'seq IS NULL AND excluded.seq IS NOT NULL',
+  );

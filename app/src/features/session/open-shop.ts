@@ -1,0 +1,39 @@
+import { currentConnection, sendAs } from '@app/api/client';
+import { errorMessage } from '@app/api/errors';
+import { newId } from '@app/api/ids';
+import { queryClient } from '@app/api/query-client';
+import { setReplica } from '@app/db/current';
+import { createReplica } from '@app/db/replica';
+import { openShopFile } from '@app/db/shop-files';
+import { keepInSync } from '@app/features/sync/keep-in-sync';
+import { keepShopState } from '@app/store/persistence';
+import type { AppStore } from '@app/store/store';
+
+import { type Account, sessionOpened, storageFailed } from './slice';
+
+/** Shows a shop without waiting for its database. Gives the way to close it. */
+export async function openShop(store: AppStore, account: Account): Promise<() => Promise<void>> {
+  const shopId = account.shop.id;
+  const send = sendAs(currentConnection());
+  const opening = openShopFile(shopId).then(db =>
+    createReplica({ shopId, db, send, newId, now: () => new Date().toISOString() }),
+  );
+  opening.catch(() => {});
+  setReplica(opening);
+
+  const stopSaving = await keepShopState(store, shopId);
+  store.dispatch(sessionOpened(account));
+  const syncing = opening.then(
+    replica => ({ replica, stop: keepInSync(replica, store.dispatch) }),
+    error => void store.dispatch(storageFailed(errorMessage(error))),
+  );
+
+  return async () => {
+    stopSaving();
+    const opened = await syncing;
+    opened?.stop();
+    setReplica(null);
+    await opened?.replica.db.close();
+    queryClient.clear();
+  };
+}

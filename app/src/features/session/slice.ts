@@ -1,0 +1,70 @@
+import { shallowEqual } from 'react-redux';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Shop, User } from '@consign/domain/accounts/schemas';
+
+export interface Account {
+  shop: Shop;
+  user: User;
+}
+
+/** Why the sign-in screen shows, when the user did not ask for it. */
+export type EndReason = 'expired' | 'removed';
+
+interface SessionState {
+  status: 'starting' | 'signedOut' | 'signedIn';
+  /** It outlasts the sign-in, for screens that are still closing. */
+  account: Account | null;
+  endReason: EndReason | null;
+  /** Why the device's database would not open. */
+  storageProblem: string | null;
+}
+
+const initialState: SessionState = {
+  status: 'starting',
+  account: null,
+  endReason: null,
+  storageProblem: null,
+};
+
+/** As a device keeps it: never with the IBAN. */
+const withoutIban = ({ iban, ...shop }: Shop): Shop => shop;
+
+const sameUser = (a: User, b: User) => JSON.stringify(a) === JSON.stringify(b);
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionOpened: (_, { payload }: PayloadAction<Account>) => ({
+      ...initialState,
+      status: 'signedIn' as const,
+      account: { shop: withoutIban(payload.shop), user: payload.user },
+    }),
+    sessionClosing(state) {
+      state.status = 'starting';
+    },
+    sessionEnded(state, { payload }: PayloadAction<EndReason | null>) {
+      state.status = 'signedOut';
+      state.endReason = payload;
+    },
+    /** Changes nothing if nothing differs, since every sync sends it. */
+    accountRefreshed({ account }, { payload }: PayloadAction<Partial<Account>>) {
+      if (!account) return;
+      const { user } = payload;
+      const shop = payload.shop && withoutIban(payload.shop);
+      if (shop?.id === account.shop.id && !shallowEqual(shop, account.shop)) {
+        account.shop = shop;
+      }
+      if (user?.id === account.user.id && !sameUser(user, account.user)) {
+        account.user = user;
+      }
+    },
+    storageFailed(state, { payload }: PayloadAction<string>) {
+      state.storageProblem = payload;
+    },
+  },
+});
+
+export const { sessionOpened, sessionClosing, sessionEnded, accountRefreshed, storageFailed } =
+  sessionSlice.actions;

@@ -1,0 +1,120 @@
+import { health } from '@consign/domain/accounts/routes';
+import type { Changes } from '@consign/domain/sync/routes';
+
+import { call } from '@app/api/client';
+import { errorMessage, isUnreachable } from '@app/api/errors';
+import { isOnline, onlineChanged, setOnline } from '@app/api/online';
+import { LOCAL_DATA, queryClient, SERVER_DATA, serverWritten } from '@app/api/query-client';
+import { syncWanted } from '@app/db/current';
+import { readMeta } from '@app/db/meta';
+import { countUnsent } from '@app/db/outbox';
+import { pull } from '@app/db/pull';
+import { push } from '@app/db/push';
+import type { Replica } from '@app/db/replica';
+import { claimDeviceNumber } from '@app/db/skus';
+import { watchNetwork } from '@app/device/network';
+import { accountRefreshed } from '@app/features/session/slice';
+import type { AppDispatch } from '@app/store/store';
+
+import { syncChanged, type SyncState } from './slice';
+
+const EVERY_MS = 4000;
+const PROBE_TIMEOUT_MS = 5000;
+
+const ignore = () => {};
+
+/** Calls made during a run share the one run that follows it. */
+function oneAtATime(work: () => Promise<void>): () => Promise<void> {
+  let running = Promise.resolve();
+  let queued: Promise<void> | null = null;
+  return () =>
+    (queued ??= running.then(() => {
+      queued = null;
+      return (running = work().catch(console.warn));
+    }));
+}
+
+/** Reads queries again, also those whose first read began before the change. */
+async function refresh(kind: string) {
+  await queryClient.cancelQueries({ queryKey: [kind], type: 'active' });
+  await queryClient.invalidateQueries({ queryKey: [kind] });
+}
+
+/** Syncs now, after every write and every few seconds, until it is stopped. */
+export function keepInSync(replica: Replica, dispatch: AppDispatch): () => void {
+  let stopped = false;
+  let busy = false;
+  let received = 0;
+  const report = (change: Partial<SyncState>) => {
+    if (!stopped) dispatch(syncChanged(change));
+  };
+
+  const showChanges = oneAtATime(async () => {
+    if (stopped) return;
+    const [, counts, filled] = await Promise.all([
+      refresh(LOCAL_DATA),
+      countUnsent(replica.db),
+      readMeta(replica.db, 'filled'),
+    ]);
+    report({ ...counts, filled: filled !== null });
+  });
+
+  let shown = showChanges();
+
+  function onPage(page: Changes, moved: boolean) {
+    if (stopped) return;
+    const { shop, user, more, items, itemsLeft } = page;
+    received = more ? received + items.length : 0;
+    dispatch(accountRefreshed({ shop, user }));
+    report({
+      progress: itemsLeft > 0 ? { done: received, total: received + itemsLeft } : null,
+    });
+    if (moved && !more) {
+      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA] }, { cancelRefetch: false });
+    }
+  }
+
+  const sync = oneAtATime(async () => {
+    if (stopped) return;
+    busy = true;
+    try {
+      await claimDeviceNumber(replica);
+      // A write that fails must not keep the others' changes out.
+      const pushed = push(replica);
+      await pushed.catch(ignore);
+      await pull(replica, onPage);
+      await pushed;
+      await shown;
+      report({ problem: null, syncedAt: replica.now() });
+    } catch (error) {
+      report({ problem: isUnreachable(error) ? null : errorMessage(error) });
+    } finally {
+      busy = false;
+    }
+  });
+
+  /** A sync that is still running may be a long one, or a dead link. */
+  function tick() {
+    if (!busy) return void sync();
+    call(health, {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() => setOnline(false));
+  }
+
+  const timer = setInterval(tick, EVERY_MS);
+  const listeners = [
+    replica.changed.listen(() => (shown = showChanges())),
+    syncWanted.listen(tell => tell(sync())),
+    serverWritten.listen(sync),
+    watchNetwork(tick),
+    onlineChanged.listen(() => {
+      if (!isOnline()) return;
+      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA] }, { cancelRefetch: false });
+    }),
+  ];
+  void sync();
+
+  return () => {
+    stopped = true;
+    clearInterval(timer);
+    listeners.forEach(stop => stop());
+  };
+}

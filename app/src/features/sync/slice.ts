@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface SyncState {
+  /** Writes not sent yet, and writes that the server turned down. */
+  waiting: number;
+  refused: number;
+  /** Pieces received so far, while a download takes several pages. */
+  progress: { done: number; total: number } | null;
+  /** False until the device holds the whole shop; null while that is not known. */
+  filled: boolean | null;
+  syncedAt: string | null;
+  /** Why the last sync failed, other than for want of a connection. */
+  problem: string | null;
+}
+
+const initialState: SyncState = {
+  waiting: 0,
+  refused: 0,
+  progress: null,
+  filled: null,
+  syncedAt: null,
+  problem: null,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncChanged(state, { payload }: PayloadAction<Partial<SyncState>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { syncChanged } = syncSlice.actions;
+
+export const savedKeys: (keyof SyncState)[] = ['syncedAt'];

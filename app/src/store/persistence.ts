@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { type AppStore, type RootState, savedKeys, type ShopSlice, shopSlices, shopStateRestored } from './store';
+
+const keyOf = (shopId: string, slice: ShopSlice) => `shop:${shopId}:${slice}`;
+
+const savedPart = (state: RootState, slice: ShopSlice) =>
+  JSON.stringify(
+    Object.fromEntries(
+      Object.entries(state[slice]).filter(([key]) => savedKeys[slice].includes(key)),
+    ),
+  );
+
+/** Restores a shop's saved state, then saves each change until it is stopped. */
+export async function keepShopState(store: AppStore, shopId: string): Promise<() => void> {
+  const saved = await AsyncStorage.getMany(shopSlices.map(slice => keyOf(shopId, slice)));
+  const parts = shopSlices.map(slice => [slice, JSON.parse(saved[keyOf(shopId, slice)] ?? '{}')]);
+  store.dispatch(shopStateRestored(Object.fromEntries(parts)));
+
+  let before = store.getState();
+  return store.subscribe(() => {
+    const state = store.getState();
+    for (const slice of shopSlices) {
+      if (state[slice] === before[slice]) continue;
+      const part = savedPart(state, slice);
+      // At once, with no delay: a payment under way must outlive a crash.
+      if (part !== savedPart(before, slice)) {
+        AsyncStorage.setItem(keyOf(shopId, slice), part).catch(console.warn);
+      }
+    }
+    before = state;
+  });
+}
+
+export const forgetShopState = (shopId: string): Promise<void> =>
+  AsyncStorage.removeMany(shopSlices.map(slice => keyOf(shopId, slice)));

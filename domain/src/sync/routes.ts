@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { shop, user } from '../accounts/schemas';
+import { id, queryInt } from '../api/fields';
+import { defineRoute } from '../api/route';
+import { consignor } from '../consignors/schemas';
+import { item } from '../items/schemas';
+import { lot } from '../lots/schemas';
+import { registerLine } from '../police-register/schemas';
+
+const changes = z.object({
+  items: z.array(item),
+  registerLines: z.array(registerLine),
+  consignors: z.array(consignor),
+  lots: z.array(lot),
+  shop,
+  user,
+  cursor: z.int(),
+  more: z.boolean(),
+  /** How many pieces later pages hold. */
+  itemsLeft: z.int(),
+});
+export type Changes = z.infer<typeof changes>;
+
+export const getChanges = defineRoute({
+  method: 'GET',
+  path: '/sync',
+  summary:
+    'What changed after `since`, which is 0 or the last `cursor`; ask again while `more` is true',
+  access: 'staff',
+  query: z.object({ since: queryInt.default(0) }),
+  reply: changes,
+});
+
+export const registerDevice = defineRoute({
+  method: 'POST',
+  path: '/devices',
+  summary: 'Get the number with which a device starts the SKUs that it makes',
+  access: 'staff',
+  body: z.object({ id }),
+  reply: z.object({ id, number: z.int() }),
+});
