@@ -36,8 +36,13 @@ export const sendAs =
       if (isUnreachable(error) && !error.timedOut) setOnline(false);
       if (isRefusal(error)) {
         setOnline(true);
-        if (error.code === 'plan_limit' && !options?.quiet) planLimitReached.emit(error);
-        if (error.status === 401 && used.token && used.token === connection.token) {
+        if (error.code === 'plan_limit' && !options?.quiet)
+          planLimitReached.emit(error);
+        if (
+          error.status === 401 &&
+          used.token &&
+          used.token === connection.token
+        ) {
           signInRefused.emit(error);
         }
       }

@@ -48,7 +48,9 @@ export function useApi<R extends Route>(
     if (queryClient.getQueryData(queryKey) === undefined) {
       const saved = await readSavedReply(db, request.url);
       if (saved) {
-        queryClient.setQueryData(queryKey, saved.reply, { updatedAt: saved.at });
+        queryClient.setQueryData(queryKey, saved.reply, {
+          updatedAt: saved.at,
+        });
       }
     }
     const reply = await send(request, { timeoutMs });
@@ -71,7 +73,7 @@ export function setApiData<R extends Route>(
   input: RouteInput<R>,
   reply: RouteReply<R>,
 ): void {
-  queryClient.setQueryData(keyOf(route, input), reply);
+  queryClient.setQueryData<unknown>(keyOf(route, input), reply);
 }
 
 /** Writes through a route, then refreshes, since a failed call may have landed. */

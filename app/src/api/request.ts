@@ -62,7 +62,11 @@ export function prepare(
   if (input.body === undefined) return request;
   return route.upload
     ? { ...request, type: route.upload, body: input.body as Uint8Array }
-    : { ...request, type: 'application/json', body: JSON.stringify(input.body) };
+    : {
+        ...request,
+        type: 'application/json',
+        body: JSON.stringify(input.body),
+      };
 }
 
 async function refusalIn(response: Response): Promise<Error> {
@@ -116,7 +120,8 @@ export async function sendRequest(
       body: body as RequestInit['body'],
       signal: controller.signal,
     });
-    if (response.ok) return await (wantsFile ? fileIn(response) : response.json());
+    if (response.ok)
+      return await (wantsFile ? fileIn(response) : response.json());
     failure = await refusalIn(response);
   } catch {
     failure = new Unreachable(controller.signal.aborted);
@@ -131,4 +136,7 @@ export async function sendRequest(
 export const callWith =
   (send: Send): Call =>
   (route, ...[input, options]) =>
-    send(prepare(route, input as object | undefined), options) as Promise<never>;
+    send(
+      prepare(route, input as object | undefined),
+      options,
+    ) as Promise<never>;

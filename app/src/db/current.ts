@@ -17,4 +17,5 @@ export const currentReplica = (): Promise<Replica> =>
   current ?? Promise.reject(new Error('Sign in first.'));
 
 /** The open shop's database. */
-export const localDb = async (): Promise<LocalDb> => (await currentReplica()).db;
+export const localDb = async (): Promise<LocalDb> =>
+  (await currentReplica()).db;

@@ -1,5 +1,12 @@
-import { type Item, type ItemDraft, itemFields } from '@consign/domain/items/schemas';
-import { type RegisterContent, stockEntry } from '@consign/domain/police-register/schemas';
+import {
+  type Item,
+  type ItemDraft,
+  itemFields,
+} from '@consign/domain/items/schemas';
+import {
+  type RegisterContent,
+  stockEntry,
+} from '@consign/domain/police-register/schemas';
 
 import { LIST } from './database';
 import { push } from './push';
@@ -37,6 +44,12 @@ export async function flushWritesFor(
     const item: Item = JSON.parse(row.item);
     const line: RegisterContent = JSON.parse(row.line);
     const { id, sku, source } = item;
-    return { ...itemFields.parse(item), id, sku, source, entry: stockEntry.parse(line) };
+    return {
+      ...itemFields.parse(item),
+      id,
+      sku,
+      source,
+      entry: stockEntry.parse(line),
+    };
   });
 }

@@ -94,7 +94,10 @@ export async function searchItems(
       [wordsQuery(typed), ...rest],
     ),
   ]);
-  const first = labelled && (!status || labelled.status === status) ? [labelled] : [];
-  const once = new Map([...first, ...bySku, ...byWords].map(item => [item.id, item]));
+  const first =
+    labelled && (!status || labelled.status === status) ? [labelled] : [];
+  const once = new Map(
+    [...first, ...bySku, ...byWords].map(item => [item.id, item]),
+  );
   return [...once.values()].slice(0, limit);
 }

@@ -1,6 +1,7 @@
 import type { LocalDb } from './database';
 
-const refuse = "SELECT RAISE(ABORT, 'A police register line cannot be changed')";
+const refuse =
+  "SELECT RAISE(ABORT, 'A police register line cannot be changed')";
 
 /**
  * One list of statements for each version. Add to the end, and never change a
@@ -105,7 +106,8 @@ export async function erase(db: LocalDb): Promise<void> {
       `SELECT name FROM sqlite_schema
        WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY rootpage`,
     );
-    for (const { name } of tables) await tx.run(`DROP TABLE IF EXISTS "${name}"`);
+    for (const { name } of tables)
+      await tx.run(`DROP TABLE IF EXISTS "${name}"`);
     await tx.run('PRAGMA user_version = 0');
   });
   await db.run('VACUUM');

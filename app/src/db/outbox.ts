@@ -33,10 +33,18 @@ export async function enqueue(
     const row = await tx.first<{ id: number }>(
       `INSERT INTO outbox (label, method, url, type, body, queued_at)
        VALUES (?, ?, ?, ?, ?, ?) RETURNING id`,
-      [label, request.method, request.url, request.type ?? null, request.body ?? null, now],
+      [
+        label,
+        request.method,
+        request.url,
+        request.type ?? null,
+        request.body ?? null,
+        now,
+      ],
     );
     if (!row) throw new Error('The change could not be saved on this device.');
-    for (const item of write.added ?? []) effects.push([row.id, item.id, item, null]);
+    for (const item of write.added ?? [])
+      effects.push([row.id, item.id, item, null]);
     for (const [id, change] of Object.entries(write.changed ?? {})) {
       effects.push([row.id, id, null, change]);
     }
@@ -73,7 +81,10 @@ export async function selectWriteIds(
   return rows.map(row => row.id);
 }
 
-export async function removeWrites(tx: Sql, ids: readonly number[]): Promise<void> {
+export async function removeWrites(
+  tx: Sql,
+  ids: readonly number[],
+): Promise<void> {
   if (ids.length === 0) return;
   const itemIds = await itemsTouchedBy(tx, ids);
   const list = [JSON.stringify(ids)];
@@ -94,7 +105,10 @@ export async function markRefused(
   await rebuildItems(tx, await itemsTouchedBy(tx, [id]));
 }
 
-export async function retryWrites(tx: Sql, ids: readonly number[]): Promise<void> {
+export async function retryWrites(
+  tx: Sql,
+  ids: readonly number[],
+): Promise<void> {
   await tx.run(
     `UPDATE outbox SET state = 'waiting', faults = 0
      WHERE state = 'refused' AND id IN ${LIST}`,
@@ -105,7 +119,9 @@ export async function retryWrites(tx: Sql, ids: readonly number[]): Promise<void
 
 /** Gives up a refused write, with what it added and the later writes to that. */
 export async function discardWrite(tx: Sql, id: number): Promise<void> {
-  const refused = await selectWriteIds(tx, "id = ? AND state = 'refused'", [id]);
+  const refused = await selectWriteIds(tx, "id = ? AND state = 'refused'", [
+    id,
+  ]);
   if (refused.length === 0) return;
   const ids = await selectWriteIds(
     tx,
@@ -117,8 +133,14 @@ export async function discardWrite(tx: Sql, id: number): Promise<void> {
     [id, id],
   );
   const list = [JSON.stringify(ids)];
-  await tx.run(`UPDATE outbox SET state = 'discarded' WHERE id IN ${LIST}`, list);
-  await tx.run(`DELETE FROM register_lines WHERE seq IS NULL AND write_id IN ${LIST}`, list);
+  await tx.run(
+    `UPDATE outbox SET state = 'discarded' WHERE id IN ${LIST}`,
+    list,
+  );
+  await tx.run(
+    `DELETE FROM register_lines WHERE seq IS NULL AND write_id IN ${LIST}`,
+    list,
+  );
   await tx.run(`DELETE FROM lots WHERE write_id IN ${LIST}`, list);
   await removeWrites(tx, ids);
 }

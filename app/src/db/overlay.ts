@@ -23,7 +23,10 @@ function withEffect(item: Item | null, effect: Effect): Item | null {
 }
 
 /** Works these pieces out again, after the outbox or the server's copy changed. */
-export async function rebuildItems(tx: Sql, ids: readonly string[]): Promise<void> {
+export async function rebuildItems(
+  tx: Sql,
+  ids: readonly string[],
+): Promise<void> {
   if (ids.length === 0) return;
   const list = [JSON.stringify(ids)];
   const copies = await tx.all<{ id: string; data: string | null }>(
@@ -40,10 +43,19 @@ export async function rebuildItems(tx: Sql, ids: readonly string[]): Promise<voi
     copies.map(({ id, data }) => [id, data && JSON.parse(data)]),
   );
   for (const effect of effects) {
-    items.set(effect.item_id, withEffect(items.get(effect.item_id) ?? null, effect));
+    items.set(
+      effect.item_id,
+      withEffect(items.get(effect.item_id) ?? null, effect),
+    );
   }
-  await storeItems(tx, [...items.values()].filter(item => item !== null));
-  await removeItems(tx, [...items.keys()].filter(id => !items.get(id)));
+  await storeItems(
+    tx,
+    [...items.values()].filter(item => item !== null),
+  );
+  await removeItems(
+    tx,
+    [...items.keys()].filter(id => !items.get(id)),
+  );
   await tx.run(
     `DELETE FROM server_items WHERE id IN ${LIST}
        AND NOT EXISTS (SELECT 1 FROM outbox_items WHERE item_id = server_items.id)`,
@@ -52,7 +64,10 @@ export async function rebuildItems(tx: Sql, ids: readonly string[]): Promise<voi
 }
 
 /** Sets the server's copies aside, before a first write touches these pieces. */
-export const keepServerCopies = (tx: Sql, ids: readonly string[]): Promise<void> =>
+export const keepServerCopies = (
+  tx: Sql,
+  ids: readonly string[],
+): Promise<void> =>
   tx.run(
     `INSERT OR IGNORE INTO server_items
      SELECT value, (SELECT data FROM items WHERE items.id = value) FROM json_each(?)`,
@@ -60,10 +75,16 @@ export const keepServerCopies = (tx: Sql, ids: readonly string[]): Promise<void>
   );
 
 /** Stores pieces from the server without hiding this device's unsent edits. */
-export async function storeServerItems(tx: Sql, items: readonly Item[]): Promise<void> {
+export async function storeServerItems(
+  tx: Sql,
+  items: readonly Item[],
+): Promise<void> {
   const rows = await tx.all<{ id: string }>('SELECT id FROM server_items');
   const touched = new Set(rows.map(row => row.id));
-  await storeItems(tx, items.filter(item => !touched.has(item.id)));
+  await storeItems(
+    tx,
+    items.filter(item => !touched.has(item.id)),
+  );
 
   const edited = items.filter(item => touched.has(item.id));
   if (edited.length === 0) return;

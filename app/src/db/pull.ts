@@ -7,7 +7,11 @@ import { readMeta, writeMeta } from './meta';
 import { removeWrites, retryWrites, selectWriteIds } from './outbox';
 import { storeServerItems } from './overlay';
 import type { Replica } from './replica';
-import { storeConsignors, storeLots, storeRegisterLines } from './store-records';
+import {
+  storeConsignors,
+  storeLots,
+  storeRegisterLines,
+} from './store-records';
 
 const PAGE_TIMEOUT_MS = 90_000;
 

@@ -3,7 +3,11 @@ import { putItems } from '@consign/domain/items/routes';
 import type { ItemDraft } from '@consign/domain/items/schemas';
 
 import { isFinalRefusal } from '../api/errors';
-import { type CallOptions, prepare, type PreparedRequest } from '../api/request';
+import {
+  type CallOptions,
+  prepare,
+  type PreparedRequest,
+} from '../api/request';
 
 import { LIST, type Sql } from './database';
 import { markRefused } from './outbox';
@@ -78,12 +82,18 @@ const markSent = (db: Sql, writes: Write[]) =>
 
 const isFault = (error: unknown) => isRefusal(error) && error.status === 500;
 
-async function sendOne({ db, send }: Replica, write: Write, options: CallOptions) {
+async function sendOne(
+  { db, send }: Replica,
+  write: Write,
+  options: CallOptions,
+) {
   try {
     await send(await requestOf(db, write), options);
   } catch (error) {
     if (isFault(error) && write.faults + 1 < MAX_FAULTS) {
-      await db.run('UPDATE outbox SET faults = faults + 1 WHERE id = ?', [write.id]);
+      await db.run('UPDATE outbox SET faults = faults + 1 WHERE id = ?', [
+        write.id,
+      ]);
     } else if (isRefusal(error) && (isFinalRefusal(error) || isFault(error))) {
       return db.transaction(tx => markRefused(tx, write.id, error));
     }

@@ -8,7 +8,11 @@ import { readMeta, writeMeta } from './meta';
 import type { Replica } from './replica';
 
 /** Asks the server, once, for the number that makes this device's SKUs its own. */
-export async function claimDeviceNumber({ db, send, newId }: Replica): Promise<void> {
+export async function claimDeviceNumber({
+  db,
+  send,
+  newId,
+}: Replica): Promise<void> {
   if (await readMeta(db, 'deviceNumber')) return;
   const id = await db.transaction(async tx => {
     const known = (await readMeta(tx, 'deviceId')) ?? newId();
@@ -22,7 +26,8 @@ export async function claimDeviceNumber({ db, send, newId }: Replica): Promise<v
 /** Uses up `count` SKUs, and gives the function that hands them out. */
 export async function takeSkus(tx: Sql, count: number): Promise<() => string> {
   const number = await readMeta(tx, 'deviceNumber');
-  if (!number) throw new Error('Connect to the server once before adding pieces.');
+  if (!number)
+    throw new Error('Connect to the server once before adding pieces.');
   let counter = (await readMeta(tx, 'skuCounter')) ?? 0;
   await writeMeta(tx, 'skuCounter', counter + count);
   return () => makeSku(number, ++counter);

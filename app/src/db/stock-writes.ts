@@ -3,15 +3,37 @@ import type { Consignor } from '@consign/domain/consignors/schemas';
 import { changedFields, editItem, newItem } from '@consign/domain/items/drafts';
 import { giveBack } from '@consign/domain/items/give-back';
 import { mergePair, type MergeRequest } from '@consign/domain/items/merge';
-import { giveBackItem, mergeItems, putItems } from '@consign/domain/items/routes';
-import { type Item, type ItemDraft, itemDraft } from '@consign/domain/items/schemas';
+import {
+  giveBackItem,
+  mergeItems,
+  putItems,
+} from '@consign/domain/items/routes';
+import {
+  type Item,
+  type ItemDraft,
+  itemDraft,
+} from '@consign/domain/items/schemas';
 import { createLot } from '@consign/domain/lots/routes';
-import { type Lot, type LotDraft, lotDraft } from '@consign/domain/lots/schemas';
+import {
+  type Lot,
+  type LotDraft,
+  lotDraft,
+} from '@consign/domain/lots/schemas';
 import { lotItemDrafts, newLot } from '@consign/domain/lots/split';
-import { checkLimit, plans, uncountedStatuses } from '@consign/domain/plans/plans';
-import { correctionLine, entryLine } from '@consign/domain/police-register/lines';
+import {
+  checkLimit,
+  plans,
+  uncountedStatuses,
+} from '@consign/domain/plans/plans';
+import {
+  correctionLine,
+  entryLine,
+} from '@consign/domain/police-register/lines';
 import { correctRegisterLine } from '@consign/domain/police-register/routes';
-import type { Correction, RegisterContent } from '@consign/domain/police-register/schemas';
+import type {
+  Correction,
+  RegisterContent,
+} from '@consign/domain/police-register/schemas';
 
 import { prepare } from '../api/request';
 
@@ -56,7 +78,8 @@ async function requireItem(tx: Sql, id: string) {
   return item;
 }
 
-const toPut = (draft: ItemDraft) => prepare(putItems, { body: { items: [draft] } });
+const toPut = (draft: ItemDraft) =>
+  prepare(putItems, { body: { items: [draft] } });
 
 function editWrite(before: Item, after: Item): NewWrite {
   const change = changedFields(before, after);
@@ -76,7 +99,10 @@ export async function saveItems(
   const drafts = input.map(draft => itemDraft.parse(draft));
   await claimDeviceNumber(replica);
   return commit(replica, async (tx, now) => {
-    const held = await getItems(tx, drafts.map(draft => draft.id));
+    const held = await getItems(
+      tx,
+      drafts.map(draft => draft.id),
+    );
     const items = new Map(held.map(item => [item.id, item]));
     const added = drafts.filter(draft => !items.has(draft.id)).length;
     if (!ignoreLimit) await checkRoomFor(tx, added);
@@ -92,7 +118,11 @@ export async function saveItems(
       const before = items.get(draft.id);
       const item = before
         ? editItem(before, draft, now)
-        : newItem(draft, { shopId: replica.shopId, sku: draft.sku ?? nextSku(), now });
+        : newItem(draft, {
+            shopId: replica.shopId,
+            sku: draft.sku ?? nextSku(),
+            now,
+          });
       if (!before) {
         const entry = { ...draft.entry, enteredAt: item.createdAt };
         const consignor = consignors.find(({ id }) => id === item.consignorId);
@@ -114,7 +144,11 @@ export async function saveLot(replica: Replica, input: LotDraft): Promise<Lot> {
   const given = lotDraft.parse(input);
   await claimDeviceNumber(replica);
   return commit(replica, async (tx, now) => {
-    const [known] = await selectRecords<Lot>(tx, 'SELECT data FROM lots WHERE id = ?', [given.id]);
+    const [known] = await selectRecords<Lot>(
+      tx,
+      'SELECT data FROM lots WHERE id = ?',
+      [given.id],
+    );
     if (known) return [[], known];
     await checkRoomFor(tx, given.items.length);
     const nextSku = await takeSkus(tx, given.items.length);
@@ -124,7 +158,11 @@ export async function saveLot(replica: Replica, input: LotDraft): Promise<Lot> {
       items: given.items.map(item => ({ ...item, sku: item.sku ?? nextSku() })),
     };
     const entered = lotItemDrafts(draft).map(piece => {
-      const item = newItem(piece, { shopId: replica.shopId, sku: piece.sku ?? '', now });
+      const item = newItem(piece, {
+        shopId: replica.shopId,
+        sku: piece.sku ?? '',
+        now,
+      });
       return { item, line: entryLine(item, piece.entry) };
     });
     const lot = newLot(draft, now);
@@ -140,7 +178,11 @@ export async function saveLot(replica: Replica, input: LotDraft): Promise<Lot> {
 }
 
 /** Gives the piece that is kept. */
-export const saveMerge = (replica: Replica, keptId: string, merge: MergeRequest): Promise<Item> =>
+export const saveMerge = (
+  replica: Replica,
+  keptId: string,
+  merge: MergeRequest,
+): Promise<Item> =>
   commit(replica, async (tx, now) => {
     const before = await requireItem(tx, keptId);
     const other = await requireItem(tx, merge.otherId);
@@ -171,7 +213,10 @@ export const saveGiveBack = (replica: Replica, id: string): Promise<Item> =>
     return [[write], item];
   });
 
-export const saveCorrection = (replica: Replica, fix: Correction): Promise<RegisterContent> =>
+export const saveCorrection = (
+  replica: Replica,
+  fix: Correction,
+): Promise<RegisterContent> =>
   commit(replica, async (tx, now) => {
     const [corrected] = await selectRecords<RegisterContent>(
       tx,
@@ -182,7 +227,9 @@ export const saveCorrection = (replica: Replica, fix: Correction): Promise<Regis
     const line = correctionLine(corrected, fix, now);
     const write = {
       label: `Correct the register line of ${line.description}`,
-      request: prepare(correctRegisterLine, { body: { ...fix, enteredAt: line.enteredAt } }),
+      request: prepare(correctRegisterLine, {
+        body: { ...fix, enteredAt: line.enteredAt },
+      }),
       changed: { [line.itemId]: {} },
       registerLines: [line],
     };

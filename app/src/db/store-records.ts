@@ -37,7 +37,10 @@ async function upsert<T extends { id: string }>(
   );
 }
 
-export async function storeItems(tx: Sql, items: readonly Item[]): Promise<void> {
+export async function storeItems(
+  tx: Sql,
+  items: readonly Item[],
+): Promise<void> {
   if (items.length === 0) return;
   await upsert(tx, 'items', items, {
     sku: item => item.sku,
@@ -63,7 +66,10 @@ export async function storeItems(tx: Sql, items: readonly Item[]): Promise<void>
   );
 }
 
-export async function removeItems(tx: Sql, ids: readonly string[]): Promise<void> {
+export async function removeItems(
+  tx: Sql,
+  ids: readonly string[],
+): Promise<void> {
   if (ids.length === 0) return;
   const list = [JSON.stringify(ids)];
   await tx.run(

@@ -32,7 +32,9 @@ export const saveMerge = onOpenShop(stock.saveMerge);
 export const saveGiveBack = onOpenShop(stock.saveGiveBack);
 export const saveCorrection = onOpenShop(stock.saveCorrection);
 
-export const flushWritesFor = async (itemIds: readonly string[]): ReturnType<typeof flush.flushWritesFor> =>
+export const flushWritesFor = async (
+  itemIds: readonly string[],
+): ReturnType<typeof flush.flushWritesFor> =>
   flush.flushWritesFor(await currentReplica(), itemIds);
 
 /** Queues any call that is safe to repeat. It is sent in order, once online. */

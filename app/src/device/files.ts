@@ -14,7 +14,9 @@ import type { FileReply } from '@consign/domain/api/route';
 /** iOS names types its own way, and Android has two names for CSV. */
 function systemTypes(type: string): string[] {
   if (Platform.OS === 'ios') {
-    return [isKnownType({ kind: 'mimeType', value: type }).UTType ?? 'public.data'];
+    return [
+      isKnownType({ kind: 'mimeType', value: type }).UTType ?? 'public.data',
+    ];
   }
   return type === 'text/csv' ? [type, 'text/comma-separated-values'] : [type];
 }
@@ -34,7 +36,10 @@ export async function pickFile({
       bytes: new Uint8Array(await content.arrayBuffer()),
     };
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
       return null;
     }
     throw error;
@@ -42,7 +47,11 @@ export async function pickFile({
 }
 
 /** Opens the share sheet, from which the file is saved, sent or printed. */
-export async function saveFile({ name, type, bytes }: FileReply): Promise<void> {
+export async function saveFile({
+  name,
+  type,
+  bytes,
+}: FileReply): Promise<void> {
   const mediaType = type.split(';')[0];
   await Share.open({
     url: `data:${mediaType};base64,${fromByteArray(bytes)}`,

@@ -9,7 +9,10 @@ export function pickFile({
   const input = document.createElement('input');
   input.type = 'file';
   // Windows knows a CSV file by its ending alone.
-  input.accept = [...types, ...(types.includes('text/csv') ? ['.csv'] : [])].join();
+  input.accept = [
+    ...types,
+    ...(types.includes('text/csv') ? ['.csv'] : []),
+  ].join();
   return new Promise<File | undefined>(resolve => {
     input.onchange = () => resolve(input.files?.[0]);
     input.oncancel = () => resolve(undefined);
@@ -26,7 +29,11 @@ export function pickFile({
 }
 
 /** Downloads the file. */
-export async function saveFile({ name, type, bytes }: FileReply): Promise<void> {
+export async function saveFile({
+  name,
+  type,
+  bytes,
+}: FileReply): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
   link.download = name;

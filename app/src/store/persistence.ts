@@ -1,20 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { type AppStore, type RootState, savedKeys, type ShopSlice, shopSlices, shopStateRestored } from './store';
+import {
+  type AppStore,
+  type RootState,
+  savedKeys,
+  type ShopSlice,
+  shopSlices,
+  shopStateRestored,
+} from './store';
 
 const keyOf = (shopId: string, slice: ShopSlice) => `shop:${shopId}:${slice}`;
 
 const savedPart = (state: RootState, slice: ShopSlice) =>
   JSON.stringify(
     Object.fromEntries(
-      Object.entries(state[slice]).filter(([key]) => savedKeys[slice].includes(key)),
+      Object.entries(state[slice]).filter(([key]) =>
+        savedKeys[slice].includes(key),
+      ),
     ),
   );
 
 /** Restores a shop's saved state, then saves each change until it is stopped. */
-export async function keepShopState(store: AppStore, shopId: string): Promise<() => void> {
-  const saved = await AsyncStorage.getMany(shopSlices.map(slice => keyOf(shopId, slice)));
-  const parts = shopSlices.map(slice => [slice, JSON.parse(saved[keyOf(shopId, slice)] ?? '{}')]);
+export async function keepShopState(
+  store: AppStore,
+  shopId: string,
+): Promise<() => void> {
+  const saved = await AsyncStorage.getMany(
+    shopSlices.map(slice => keyOf(shopId, slice)),
+  );
+  const parts = shopSlices.map(slice => [
+    slice,
+    JSON.parse(saved[keyOf(shopId, slice)] ?? '{}'),
+  ]);
   store.dispatch(shopStateRestored(Object.fromEntries(parts)));
 
   let before = store.getState();

@@ -1,4 +1,11 @@
-import { combineReducers, configureStore, createAction, type Reducer, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createAction,
+  type Reducer,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 
 import * as cardDevices from '@app/features/card-devices/slice';
 import * as find from '@app/features/find/slice';
@@ -38,14 +45,20 @@ export const shopSlices = Object.keys(shopReducers) as ShopSlice[];
 export const shopStateRestored =
   createAction<Partial<Record<ShopSlice, object>>>('shopStateRestored');
 
-const combined = combineReducers({ ...shopReducers, session: sessionSlice.reducer });
+const combined = combineReducers({
+  ...shopReducers,
+  session: sessionSlice.reducer,
+});
 
 export type RootState = ReturnType<typeof combined>;
 
 const reducer: Reducer<RootState> = (state, action) => {
   if (!shopStateRestored.match(action)) return combined(state, action);
   const fresh = combined({ session: state?.session }, action);
-  const restored = shopSlices.map(name => [name, { ...fresh[name], ...action.payload[name] }]);
+  const restored = shopSlices.map(name => [
+    name,
+    { ...fresh[name], ...action.payload[name] },
+  ]);
   return { ...fresh, ...Object.fromEntries(restored) };
 };
 
@@ -53,4 +66,9 @@ export const createStore = () => configureStore({ reducer });
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppDispatch = AppStore['dispatch'];
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, undefined, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  undefined,
+  UnknownAction
+>;

@@ -12,11 +12,20 @@ import type { AppStore } from '@app/store/store';
 import { type Account, sessionOpened, storageFailed } from './slice';
 
 /** Shows a shop without waiting for its database. Gives the way to close it. */
-export async function openShop(store: AppStore, account: Account): Promise<() => Promise<void>> {
+export async function openShop(
+  store: AppStore,
+  account: Account,
+): Promise<() => Promise<void>> {
   const shopId = account.shop.id;
   const send = sendAs(currentConnection());
   const opening = openShopFile(shopId).then(db =>
-    createReplica({ shopId, db, send, newId, now: () => new Date().toISOString() }),
+    createReplica({
+      shopId,
+      db,
+      send,
+      newId,
+      now: () => new Date().toISOString(),
+    }),
   );
   opening.catch(() => {});
   setReplica(opening);

@@ -11,7 +11,12 @@ import { forgetShopState } from '@app/store/persistence';
 import { createStore } from '@app/store/store';
 
 import { openShop } from './open-shop';
-import { type Account, type EndReason, sessionClosing, sessionEnded } from './slice';
+import {
+  type Account,
+  type EndReason,
+  sessionClosing,
+  sessionEnded,
+} from './slice';
 
 export const store = createStore();
 
@@ -46,7 +51,8 @@ async function end(reason: EndReason | null, erasedShops: string[]) {
 }
 
 /** Revokes the token if the server is there. It is forgotten either way. */
-const revokeToken = () => call(signOutRoute, {}, { timeoutMs: 3000 }).catch(() => {});
+const revokeToken = () =>
+  call(signOutRoute, {}, { timeoutMs: 3000 }).catch(() => {});
 
 /** Picks up the last sign-in, with no call to the server. */
 export const resumeSession = (): Promise<void> =>
@@ -91,7 +97,7 @@ signInRefused.listen(({ code }) => {
   if (status !== 'signedIn' || !account) return;
   store.dispatch(sessionClosing());
   void inTurn(() =>
-    code === 'removed' ? end('removed', [account.shop.id]) : end('expired', []),
+    code === 'user_removed' ? end('removed', [account.shop.id]) : end('expired', []),
   );
 });
 

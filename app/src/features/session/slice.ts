@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Shop, User } from '@consign/domain/accounts/schemas';
@@ -49,7 +50,10 @@ export const sessionSlice = createSlice({
       state.endReason = payload;
     },
     /** Changes nothing if nothing differs, since every sync sends it. */
-    accountRefreshed({ account }, { payload }: PayloadAction<Partial<Account>>) {
+    accountRefreshed(
+      { account },
+      { payload }: PayloadAction<Partial<Account>>,
+    ) {
       if (!account) return;
       const { user } = payload;
       const shop = payload.shop && withoutIban(payload.shop);
@@ -66,5 +70,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionOpened, sessionClosing, sessionEnded, accountRefreshed, storageFailed } =
-  sessionSlice.actions;
+export const {
+  sessionOpened,
+  sessionClosing,
+  sessionEnded,
+  accountRefreshed,
+  storageFailed,
+} = sessionSlice.actions;

@@ -4,7 +4,12 @@ import type { Changes } from '@consign/domain/sync/routes';
 import { call } from '@app/api/client';
 import { errorMessage, isUnreachable } from '@app/api/errors';
 import { isOnline, onlineChanged, setOnline } from '@app/api/online';
-import { LOCAL_DATA, queryClient, SERVER_DATA, serverWritten } from '@app/api/query-client';
+import {
+  LOCAL_DATA,
+  queryClient,
+  SERVER_DATA,
+  serverWritten,
+} from '@app/api/query-client';
 import { syncWanted } from '@app/db/current';
 import { readMeta } from '@app/db/meta';
 import { countUnsent } from '@app/db/outbox';
@@ -41,7 +46,10 @@ async function refresh(kind: string) {
 }
 
 /** Syncs now, after every write and every few seconds, until it is stopped. */
-export function keepInSync(replica: Replica, dispatch: AppDispatch): () => void {
+export function keepInSync(
+  replica: Replica,
+  dispatch: AppDispatch,
+): () => void {
   let stopped = false;
   let busy = false;
   let received = 0;
@@ -67,10 +75,14 @@ export function keepInSync(replica: Replica, dispatch: AppDispatch): () => void 
     received = more ? received + items.length : 0;
     dispatch(accountRefreshed({ shop, user }));
     report({
-      progress: itemsLeft > 0 ? { done: received, total: received + itemsLeft } : null,
+      progress:
+        itemsLeft > 0 ? { done: received, total: received + itemsLeft } : null,
     });
     if (moved && !more) {
-      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA] }, { cancelRefetch: false });
+      void queryClient.invalidateQueries(
+        { queryKey: [SERVER_DATA] },
+        { cancelRefetch: false },
+      );
     }
   }
 
@@ -96,7 +108,9 @@ export function keepInSync(replica: Replica, dispatch: AppDispatch): () => void 
   /** A sync that is still running may be a long one, or a dead link. */
   function tick() {
     if (!busy) return void sync();
-    call(health, {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() => setOnline(false));
+    call(health, {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() =>
+      setOnline(false),
+    );
   }
 
   const timer = setInterval(tick, EVERY_MS);
@@ -107,7 +121,10 @@ export function keepInSync(replica: Replica, dispatch: AppDispatch): () => void 
     watchNetwork(tick),
     onlineChanged.listen(() => {
       if (!isOnline()) return;
-      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA] }, { cancelRefetch: false });
+      void queryClient.invalidateQueries(
+        { queryKey: [SERVER_DATA] },
+        { cancelRefetch: false },
+      );
     }),
   ];
   void sync();

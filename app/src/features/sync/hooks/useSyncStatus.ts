@@ -15,11 +15,17 @@ function statusOf(sync: SyncState, online: boolean): SyncStatus {
   const { waiting, refused, progress, filled, problem } = sync;
   if (refused > 0) return { kind: 'attention', word: `${refused} refused` };
   if (!online) {
-    return { kind: 'offline', word: waiting > 0 ? `Offline, ${waiting} to send` : 'Offline' };
+    return {
+      kind: 'offline',
+      word: waiting > 0 ? `Offline, ${waiting} to send` : 'Offline',
+    };
   }
   if (problem) return { kind: 'attention', word: 'Failed' };
   if (progress) {
-    return { kind: 'syncing', word: `Syncing ${Math.floor((100 * progress.done) / progress.total)}%` };
+    return {
+      kind: 'syncing',
+      word: `Syncing ${Math.floor((100 * progress.done) / progress.total)}%`,
+    };
   }
   return waiting > 0 || !filled
     ? { kind: 'syncing', word: 'Syncing' }
