@@ -1,0 +1,34 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@app/theme/colors';
+import { radius } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { Text } from '../Text/Text';
+
+export interface BadgeProps {
+  label: string;
+  /** Grey without one. */
+  tone?: Tone;
+}
+
+/** A status in one or two words. */
+export function Badge({ label, tone }: BadgeProps): JSX.Element {
+  const backgroundColor = usePalette()[tone ? (`${tone}Soft` as const) : 'fill'];
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      <Text variant="tiny" bold color={tone ?? 'onFill'} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: radius.thumbnail,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
+});

@@ -1,0 +1,31 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+
+import { usePalette } from '@app/theme/usePalette';
+
+import { Group } from '../Group/Group';
+import { errorMessage } from '../Loaded/error-message';
+import { Notice } from '../Notice/Notice';
+
+function Crashed({ error, resetErrorBoundary }: FallbackProps): JSX.Element {
+  return (
+    <View role="alert" style={[styles.page, { backgroundColor: usePalette().page }]}>
+      <Group footer={errorMessage(error)}>
+        <Notice
+          icon="error"
+          title="This screen ran into a problem"
+          message="What was saved is safe. If it happens again, close the app and open it again."
+          action={{ label: 'Try again', onPress: resetErrorBoundary }}
+        />
+      </Group>
+    </View>
+  );
+}
+
+/** Keeps one screen's crash from taking down the rest. */
+export function Boundary({ children }: { children: ReactNode }): JSX.Element {
+  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, justifyContent: 'center' } });

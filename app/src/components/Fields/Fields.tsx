@@ -1,0 +1,111 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+
+import { space } from '@app/theme/metrics';
+
+import type { DateRowProps } from '../Input/date-row-props';
+import { DateRow } from '../Input/DateRow';
+import { FieldError } from '../Input/FieldError';
+import { FieldFrame } from '../Input/FieldFrame';
+import { NumberRow, type NumberRowProps } from '../Input/NumberRow';
+import { TextRow, type TextRowProps } from '../Input/TextRow';
+import type { Option } from '../Picker/option';
+import { PickerRow, type PickerRowProps } from '../Picker/PickerRow';
+import { Row } from '../Row/Row';
+import { SwitchRow, type SwitchRowProps } from '../Row/SwitchRow';
+import { Segments } from '../Segments/Segments';
+
+/** A row's props, with its value and error taken from a form. */
+type Bound<Values extends FieldValues, Output, RowProps> = {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+} & Omit<RowProps, 'value' | 'onChange' | 'error' | 'ref'>;
+
+function useBinding<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+  name: FieldPath<Values>,
+) {
+  const { field, fieldState } = useController({ control, name });
+  const row = {
+    value: field.value ?? null,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
+  return { row, focus: { ref: field.ref, onBlur: field.onBlur } };
+}
+
+export function TextField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, TextRowProps>): JSX.Element {
+  const { row, focus } = useBinding(control, name);
+  return <TextRow {...row} {...focus} {...rest} value={row.value ?? ''} />;
+}
+
+/** A whole number, unless another unit is given. */
+export function NumberField<Values extends FieldValues, Output>({ control, name, unit = 'count', ...rest }: Bound<Values, Output, Omit<NumberRowProps, 'unit'> & Partial<Pick<NumberRowProps, 'unit'>>>): JSX.Element {
+  const { row, focus } = useBinding(control, name);
+  return <NumberRow {...row} {...focus} {...rest} unit={unit} />;
+}
+
+/** Holds cents, or null while empty. */
+export function AmountField<Values extends FieldValues, Output>(props: Bound<Values, Output, Omit<NumberRowProps, 'unit'>>): JSX.Element {
+  return <NumberField {...props} unit="amount" />;
+}
+
+export function PercentField<Values extends FieldValues, Output>(props: Bound<Values, Output, Omit<NumberRowProps, 'unit'>>): JSX.Element {
+  return <NumberField {...props} unit="percent" />;
+}
+
+export function DateField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, DateRowProps>): JSX.Element {
+  return <DateRow {...useBinding(control, name).row} {...rest} />;
+}
+
+export function SwitchField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, SwitchRowProps>): JSX.Element {
+  const { value, onChange } = useBinding(control, name).row;
+  return <SwitchRow {...rest} value={Boolean(value)} onChange={onChange} />;
+}
+
+export function PickerField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, PickerRowProps<string>>): JSX.Element {
+  return <PickerRow {...useBinding(control, name).row} {...rest} />;
+}
+
+interface ChoiceProps {
+  label: string;
+  hint?: string;
+  options: readonly Option[];
+  /** One ticked row for each option, for long labels or details. */
+  list?: boolean;
+  disabled?: boolean;
+}
+
+/** A few choices, all in sight. */
+export function ChoiceField<Values extends FieldValues, Output>({ control, name, list, hint, ...choice }: Bound<Values, Output, ChoiceProps>): JSX.Element {
+  const { value, onChange, error } = useBinding(control, name).row;
+  if (list) {
+    return (
+      <View role="radiogroup" aria-label={choice.label}>
+        {choice.options.map(option => (
+          <Row
+            key={option.value}
+            label={option.label}
+            detail={option.detail}
+            checked={option.value === value}
+            disabled={choice.disabled}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+        <FieldError row message={error} />
+      </View>
+    );
+  }
+  return (
+    <FieldFrame label={choice.label} hint={hint} error={error}>
+      <View style={styles.segments}>
+        <Segments {...choice} value={value} onChange={onChange} />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingTop: 6, paddingBottom: space.m },
+});

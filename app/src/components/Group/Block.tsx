@@ -1,0 +1,20 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@app/theme/metrics';
+
+/** Buttons, tiles or text on the page itself, with a group's margins. */
+export function Block({
+  children,
+  row,
+}: {
+  children: ReactNode;
+  row?: boolean;
+}): JSX.Element {
+  return <View style={[styles.block, row && styles.row]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  block: { marginHorizontal: space.l, marginBottom: space.xl, gap: space.s },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.l },
+});

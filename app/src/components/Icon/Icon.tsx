@@ -1,0 +1,25 @@
+import type { JSX } from 'react';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+
+import { type Palette, WHITE } from '@app/theme/colors';
+import { type IconName, icons } from '@app/theme/icons';
+import { usePalette } from '@app/theme/usePalette';
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: keyof Palette | 'white';
+}
+
+/** Decoration only: the control around it carries the name. */
+export function Icon({ name, size = 24, color = 'tint' }: Props): JSX.Element {
+  const palette = usePalette();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={icons[name]}
+      size={size}
+      color={color === 'white' ? WHITE : palette[color]}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type SquareColor, squareColors } from '@app/theme/colors';
+import type { IconName } from '@app/theme/icons';
+
+import { Icon } from './Icon';
+
+interface Props {
+  name: IconName;
+  color: SquareColor;
+  size?: number;
+}
+
+export function IconSquare({ name, color, size = 29 }: Props): JSX.Element {
+  const shape = { width: size, height: size, borderRadius: size * 0.23 };
+  return (
+    <View
+      style={[styles.square, shape, { backgroundColor: squareColors[color] }]}
+    >
+      <Icon name={name} color="white" size={Math.round(size * 0.66)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { alignItems: 'center', justifyContent: 'center' },
+});

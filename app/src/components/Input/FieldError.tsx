@@ -1,0 +1,30 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@app/theme/metrics';
+
+import { Separator } from '../Row/Separator';
+import { Text } from '../Text/Text';
+
+interface Props {
+  message?: string;
+  /** As a row of its own, under the row that it is about. */
+  row?: boolean;
+}
+
+export function FieldError({ message, row }: Props): JSX.Element | null {
+  if (!message) return null;
+  return (
+    <View style={row ? styles.row : styles.inline}>
+      <Text role="alert" variant="footnote" color="danger">
+        {message}
+      </Text>
+      {row && <Separator />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.l, paddingVertical: space.s },
+  inline: { paddingBottom: space.s },
+});

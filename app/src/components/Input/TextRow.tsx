@@ -1,0 +1,83 @@
+import { type JSX, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { space } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { Text } from '../Text/Text';
+import { FieldFrame, type FieldText } from './FieldFrame';
+import { bareInput, type InputHandle } from './input';
+
+const kinds = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextRowProps
+  extends FieldText,
+    Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'style'> {
+  value: string;
+  onChange: (text: string) => unknown;
+  /** Picks the keypad and turns off corrections that would get in the way. */
+  kind?: keyof typeof kinds;
+  prefix?: string;
+  /** A unit, or a small control such as a suggestion. */
+  suffix?: ReactNode;
+  ref?: Ref<InputHandle>;
+}
+
+export function TextRow({ label, hint, error, kind = 'text', prefix, suffix, onChange, ...input }: TextRowProps): JSX.Element {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const color = input.readOnly ? palette.secondary : palette.text;
+  return (
+    <FieldFrame label={label} hint={hint} error={error} focused={focused}>
+      <View style={styles.line}>
+        {prefix ? (
+          <Text aria-hidden color="secondary" style={styles.affix}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={palette.secondary}
+          {...kinds[kind]}
+          {...input}
+          onChangeText={onChange}
+          onFocus={event => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[bareInput, styles.input, input.multiline && styles.tall, { color }]}
+        />
+        {typeof suffix === 'string' ? (
+          <Text color="secondary" style={styles.affix}>
+            {suffix}
+          </Text>
+        ) : (
+          suffix
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const LABEL_HEIGHT = 24;
+
+const styles = StyleSheet.create({
+  // The input reaches up over its label, so that a tap there focuses it too.
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -LABEL_HEIGHT },
+  input: { flex: 1, minHeight: 58, paddingTop: LABEL_HEIGHT + 2, paddingBottom: 10 },
+  affix: { paddingTop: LABEL_HEIGHT + 2, paddingBottom: 10 },
+  tall: { minHeight: 88, marginTop: LABEL_HEIGHT, paddingTop: 2, textAlignVertical: 'top' },
+});

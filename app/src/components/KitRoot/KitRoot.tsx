@@ -1,0 +1,33 @@
+import type { JSX, ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+
+import { palettes } from '@app/theme/colors';
+import { type Scheme, SchemeContext, useSystemScheme } from '@app/theme/usePalette';
+
+import { Boundary } from '../Boundary/Boundary';
+import { DialogHost } from '../Dialog/DialogHost';
+import { ToastHost } from '../Toast/ToastHost';
+
+interface Props {
+  /** By default, the system's. */
+  scheme?: Scheme;
+  children: ReactNode;
+}
+
+/** What the kit needs once, above every screen: theme, dialogs and toasts. */
+export function KitRoot({ scheme, children }: Props): JSX.Element {
+  const system = useSystemScheme();
+  const shown = scheme ?? system;
+  return (
+    <SchemeContext value={shown}>
+      <StatusBar barStyle={shown === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={[styles.root, { backgroundColor: palettes[shown].page }]}>
+        <Boundary>{children}</Boundary>
+        <DialogHost />
+        <ToastHost />
+      </View>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,69 @@
+import type { JSX, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HAIRLINE, MODAL_WIDTH, radius, space } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+import { useWide } from '@app/theme/useWide';
+
+import { Banner } from '../Banner/Banner';
+import { errorMessage } from '../Loaded/error-message';
+import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
+
+export interface ModalCardProps extends ModalHeaderProps {
+  /** A failed save, shown under the header. */
+  error?: unknown;
+  /** Buttons that stay under the content. */
+  bottom?: ReactNode;
+  /** False when the content scrolls by itself, or must fill the card. */
+  scroll?: boolean;
+  /** On a phone, as tall as its content instead of the whole screen. */
+  compact?: boolean;
+  children: ReactNode;
+}
+
+/** The look shared by modal screens and popups. */
+export function ModalCard({ error, bottom, scroll = true, compact, children, ...header }: ModalCardProps): JSX.Element {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const sheet = compact && scroll;
+  const phoneShape = [
+    sheet ? styles.sheet : styles.fill,
+    { paddingBottom: insets.bottom },
+  ];
+  const shape = wide ? [styles.floating, !scroll && styles.tall] : phoneShape;
+  const veil = { backgroundColor: wide || sheet ? palette.veil : palette.bar };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, veil]}>
+      <View style={[styles.stage, wide && styles.centred, { marginTop: insets.top }]}>
+        <View style={[styles.card, shape, { backgroundColor: palette.page, borderColor: palette.separator }]}>
+          <ModalHeader {...header} />
+          {error ? (
+            <Banner flush tone="danger" message={typeof error === 'string' ? error : errorMessage(error)} />
+          ) : null}
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, styles.content]}>{children}</View>
+          )}
+          {bottom ? <View style={styles.bottom}>{bottom}</View> : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  card: { width: '100%', overflow: 'hidden' },
+  floating: { maxWidth: MODAL_WIDTH, maxHeight: '100%', borderRadius: radius.card, borderWidth: HAIRLINE },
+  tall: { height: 720 },
+  sheet: { maxHeight: '94%', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  content: { flexGrow: 1, paddingTop: space.l },
+  bottom: { gap: space.s, padding: space.l, paddingTop: space.s },
+});

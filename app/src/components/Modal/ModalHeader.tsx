@@ -1,0 +1,68 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HAIRLINE, space, TARGET } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { PracticeMark } from '../Screen/PracticeMark';
+import { Spinner } from '../Spinner/Spinner';
+import { Tappable } from '../Tappable/Tappable';
+import { Text } from '../Text/Text';
+
+export interface ModalHeaderProps {
+  title: string;
+  onCancel?: () => unknown;
+  /** Null hides the button, for a step that must be answered. */
+  cancelLabel?: string | null;
+  onSave?: () => unknown;
+  saveLabel?: string;
+  saveDisabled?: boolean;
+  saving?: boolean;
+}
+
+export function ModalHeader({ title, onCancel, cancelLabel = 'Cancel', onSave, saveLabel = 'Save', saveDisabled, saving }: ModalHeaderProps): JSX.Element {
+  const { bar, separator } = usePalette();
+  return (
+    <View style={[styles.header, { backgroundColor: bar, borderColor: separator }]}>
+      <View style={styles.side}>
+        {cancelLabel !== null && (
+          <Tappable onPress={onCancel} style={styles.button}>
+            <Text color="tint">{cancelLabel}</Text>
+          </Tappable>
+        )}
+      </View>
+      <View style={styles.middle}>
+        <Text role="heading" variant="headline" numberOfLines={1}>
+          {title}
+        </Text>
+        <PracticeMark />
+      </View>
+      <View style={[styles.side, styles.right]}>
+        {onSave && (
+          <Tappable
+            aria-label={saveLabel}
+            disabled={saveDisabled || saving}
+            onPress={onSave}
+            style={styles.button}
+          >
+            {saving ? (
+              <Spinner />
+            ) : (
+              <Text bold color={saveDisabled ? 'secondary' : 'tint'}>
+                {saveLabel}
+              </Text>
+            )}
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, borderBottomWidth: HAIRLINE },
+  side: { flexGrow: 1, flexShrink: 0, flexBasis: 92, alignItems: 'flex-start' },
+  right: { alignItems: 'flex-end' },
+  middle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  button: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.l },
+});

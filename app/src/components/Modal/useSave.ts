@@ -1,0 +1,42 @@
+import { type RefObject, useRef, useState } from 'react';
+
+import { confirm } from '../Dialog/dialogs';
+
+interface Saving {
+  save?: () => Promise<void>;
+  saving: boolean;
+  /** True from the very press, before the next render. */
+  running: RefObject<boolean>;
+  failure: unknown;
+}
+
+/** Runs a modal's save once at a time, and keeps what it throws. */
+export function useSave(onSave?: () => unknown): Saving {
+  const running = useRef(false);
+  const [saving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<unknown>();
+  async function save() {
+    if (running.current) return;
+    running.current = true;
+    setSaving(true);
+    setFailure(undefined);
+    try {
+      await onSave?.();
+    } catch (error) {
+      setFailure(error);
+    } finally {
+      running.current = false;
+      setSaving(false);
+    }
+  }
+  return { save: onSave && save, saving, running, failure };
+}
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });

@@ -1,0 +1,51 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@app/theme/colors';
+import type { IconName } from '@app/theme/icons';
+import { space } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  amount?: string;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+/** A state that fills its screen: a disc, an amount in large type, what to do. */
+export function Outcome({ icon, tone = 'tint', amount, title, message, children }: Props): JSX.Element {
+  const backgroundColor = usePalette()[`${tone}Soft`];
+  return (
+    <View style={styles.outcome}>
+      <View style={[styles.disc, { backgroundColor }]}>
+        <Icon name={icon} color={tone} size={56} />
+      </View>
+      {amount ? (
+        <Text variant={amount.length > 9 ? 'largeTitle' : 'amount'} maxFontSizeMultiplier={1.2} centered>
+          {amount}
+        </Text>
+      ) : null}
+      <Text role="heading" aria-level={2} variant="title" bold centered>
+        {title}
+      </Text>
+      {message ? (
+        <Text variant="callout" color="secondary" centered style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { alignItems: 'center', gap: 10, padding: space.xl },
+  disc: { width: 104, height: 104, borderRadius: 52, alignItems: 'center', justifyContent: 'center' },
+  message: { maxWidth: 420 },
+});

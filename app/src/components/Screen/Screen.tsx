@@ -1,0 +1,73 @@
+import { type JSX, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HAIRLINE, PAGE_WIDTH, space } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import type { IconAction } from '../Button/IconButton';
+import { FrameContext } from './frame';
+import { ScreenHeader } from './ScreenHeader';
+
+interface Props {
+  /** By default, the title in the feature's `screens.ts`. */
+  title?: string;
+  actions?: IconAction[];
+  /** Stays under the title: a search field, chips. */
+  top?: ReactNode;
+  /** Stays at the bottom: a flush Banner, a BottomBar. */
+  bottom?: ReactNode;
+  /** A second pane, at full height on the right. */
+  aside?: ReactNode;
+  /** False when the content scrolls by itself, as a LongList does. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The shell of a tab or a pushed screen. */
+export function Screen({ title, actions, top, bottom, aside, scroll = true, children }: Props): JSX.Element {
+  const frame = useContext(FrameContext);
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const page = {
+    backgroundColor: palette.page,
+    paddingBottom: frame.reachesBottom ? insets.bottom : 0,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View role="main" style={[styles.fill, styles.panes, page]}>
+        <View style={styles.fill}>
+          <View style={styles.column}>
+            <ScreenHeader title={title ?? frame.title} back={frame.back} actions={actions} />
+            {top ? <View style={styles.top}>{top}</View> : null}
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, styles.column]}>{children}</View>
+          )}
+          {bottom}
+        </View>
+        {aside ? (
+          <View style={[styles.aside, { paddingTop: insets.top, borderColor: palette.separator }]}>
+            {aside}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flexDirection: 'row' },
+  column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  top: { paddingTop: space.xs },
+  content: { paddingTop: space.s },
+  aside: { width: '44%', maxWidth: 480, borderLeftWidth: HAIRLINE },
+});

@@ -1,0 +1,67 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space, TARGET } from '@app/theme/metrics';
+
+import { IconButton } from '../Button/IconButton';
+import { Icon } from '../Icon/Icon';
+import { Tappable } from '../Tappable/Tappable';
+import { Text } from '../Text/Text';
+import type { HeaderProps } from './header-props';
+import { PracticeMark } from './PracticeMark';
+
+const LONG_TITLE = 22;
+
+export function ScreenHeader({ title, back, actions = [] }: HeaderProps): JSX.Element {
+  const { top } = useSafeAreaInsets();
+  const buttons = (
+    <View style={styles.actions}>
+      {actions.map(action => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+  return (
+    <View style={[styles.header, { paddingTop: top + (back ? space.xs : space.l) }]}>
+      {back && (
+        <View style={styles.line}>
+          <Tappable aria-label="Back" onPress={back.go} style={styles.back}>
+            <Icon name="back" size={30} />
+            <Text color="tint" numberOfLines={1} style={styles.shrinks}>
+              {back.title}
+            </Text>
+          </Tappable>
+          {buttons}
+        </View>
+      )}
+      <View style={styles.line}>
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE ? 'title' : 'largeTitle'}
+          numberOfLines={2}
+          style={styles.shrinks}
+        >
+          {title}
+        </Text>
+        <PracticeMark />
+        {!back && buttons}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.l, paddingRight: 6, paddingBottom: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: TARGET },
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    minHeight: TARGET,
+    marginLeft: -10,
+    paddingRight: space.s,
+  },
+  shrinks: { flexShrink: 1 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
+});

@@ -1,0 +1,13 @@
+import type { JSX } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { Palette } from '@app/theme/colors';
+import { usePalette } from '@app/theme/usePalette';
+
+export function Spinner({
+  color = 'secondary',
+}: {
+  color?: keyof Palette;
+}): JSX.Element {
+  return <ActivityIndicator aria-label="Loading" color={usePalette()[color]} />;
+}

@@ -1,0 +1,60 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@app/theme/colors';
+import type { IconName } from '@app/theme/icons';
+import { radius, space } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { Icon } from '../Icon/Icon';
+import { Tappable } from '../Tappable/Tappable';
+import { Text } from '../Text/Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  value: string;
+  label: string;
+  onPress?: () => unknown;
+}
+
+/** A figure on a dashboard. Tiles go side by side in a `<Block row>`. */
+export function Tile({ icon, tone, value, label, onPress }: Props): JSX.Element {
+  const style = [styles.tile, { backgroundColor: usePalette().group }];
+  const content = (
+    <>
+      <View style={styles.top}>
+        <Icon name={icon} color={tone} size={26} />
+        <Text variant="title" style={styles.value}>
+          {value}
+        </Text>
+      </View>
+      <Text variant="subhead" color="secondary">
+        {label}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Tappable
+      aria-label={`${label}: ${value}`}
+      feedback="highlight"
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: 150,
+    gap: space.s,
+    padding: space.m,
+    borderRadius: radius.tile,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  value: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,3 @@
+export type AccountingParams = {
+  Accounting: undefined;
+};

@@ -1,0 +1,3 @@
+export type CardDevicesParams = {
+  CardDevices: undefined;
+};

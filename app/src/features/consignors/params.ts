@@ -1,0 +1,4 @@
+export type ConsignorsParams = {
+  Consignors: { due?: string } | undefined;
+  Consignor: { id: string };
+};

@@ -1,0 +1,3 @@
+export type DrawerParams = {
+  CloseRegister: undefined;
+};

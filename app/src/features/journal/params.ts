@@ -1,0 +1,3 @@
+export type JournalParams = {
+  Journal: undefined;
+};

@@ -1,0 +1,4 @@
+export type LabelsParams = {
+  Labels: undefined;
+  PrintLabels: { ids: string };
+};

@@ -1,0 +1,3 @@
+export type LotsParams = {
+  Lots: undefined;
+};

@@ -1,0 +1,5 @@
+export type MarketplaceParams = {
+  ToReceive: undefined;
+  Messages: undefined;
+  MarketplaceLink: undefined;
+};

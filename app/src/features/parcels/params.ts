@@ -1,0 +1,4 @@
+export type ParcelsParams = {
+  Parcels: undefined;
+  MailboxLink: undefined;
+};

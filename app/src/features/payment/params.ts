@@ -1,0 +1,3 @@
+export type PaymentParams = {
+  Payment: { saleId: string };
+};

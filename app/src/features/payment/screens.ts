@@ -1,0 +1,3 @@
+import type { ScreenList } from '@app/navigation/screen-list';
+
+export const paymentScreens: ScreenList = [];

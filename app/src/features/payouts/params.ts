@@ -1,0 +1,1 @@
+export type PayoutsParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export type PoliceRegisterParams = {
+  PoliceRegister: undefined;
+};

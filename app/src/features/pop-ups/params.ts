@@ -1,0 +1,3 @@
+export type PopUpsParams = {
+  Shops: undefined;
+};

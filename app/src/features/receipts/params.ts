@@ -1,0 +1,3 @@
+export type ReceiptsParams = {
+  Printer: undefined;
+};

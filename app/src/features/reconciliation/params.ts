@@ -1,0 +1,3 @@
+export type ReconciliationParams = {
+  Reconciliation: undefined;
+};

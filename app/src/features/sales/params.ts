@@ -1,0 +1,4 @@
+export type SalesParams = {
+  Sales: { day?: string; from?: string; to?: string; method?: string; status?: string; userId?: string; customer?: string } | undefined;
+  Sale: { id: string };
+};

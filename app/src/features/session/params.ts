@@ -1,0 +1,3 @@
+export type SessionParams = {
+  SignIn: undefined;
+};

@@ -1,0 +1,5 @@
+export type SettingsParams = {
+  Settings: undefined;
+  Plan: undefined;
+  Users: undefined;
+};

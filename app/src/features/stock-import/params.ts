@@ -1,0 +1,3 @@
+export type StockImportParams = {
+  ImportStock: undefined;
+};

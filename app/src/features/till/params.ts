@@ -1,0 +1,3 @@
+export type TillParams = {
+  Till: undefined;
+};

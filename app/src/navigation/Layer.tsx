@@ -1,0 +1,25 @@
+import type { JSX, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+
+interface Props {
+  /** Stays in sight under the next route, as the tabs do under a modal. */
+  seenThrough?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * On the web, takes a covered route out of reach of mouse and keyboard. It is
+ * hidden with `visibility`, as `display: none` would make lists lose their place.
+ */
+export function Layer({ seenThrough, children }: Props): JSX.Element {
+  const { key } = useRoute();
+  const onTop = useNavigationState(state => state.routes[state.index]?.key === key);
+  const covered = Platform.OS === 'web' && !onTop;
+  const web: object = { inert: covered, style: [styles.fill, covered && !seenThrough && HIDDEN] };
+  return <View {...web}>{children}</View>;
+}
+
+const HIDDEN = { visibility: 'hidden' };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,83 @@
+import type { JSX } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+import { IconSquare } from '@app/components/Icon/IconSquare';
+import { Tappable } from '@app/components/Tappable/Tappable';
+import { Text } from '@app/components/Text/Text';
+import { HAIRLINE, radius, SIDEBAR_WIDTH, space, TARGET } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { current } from './current';
+import { menu, type MenuEntry, tabs } from './menu';
+import { goToSection, openFind } from './navigate';
+
+interface EntryProps extends Omit<MenuEntry, 'name'> {
+  selected?: boolean;
+  onPress: () => void;
+}
+
+function Entry({ label, icon, color, selected = false, onPress }: EntryProps): JSX.Element {
+  const palette = usePalette();
+  return (
+    <Tappable
+      aria-label={label}
+      {...current(selected)}
+      feedback={selected ? 'fade' : 'highlight'}
+      onPress={onPress}
+      style={[styles.entry, selected && { backgroundColor: palette.tint }]}
+    >
+      <IconSquare name={icon} color={color} size={26} />
+      <Text variant="subhead" color={selected ? 'onTint' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const listed = new Set<string>(menu.flat().map(entry => entry.name));
+
+/** The topmost open screen that has an entry. */
+function openSection({ routes, index }: BottomTabBarProps['state']): string | undefined {
+  const names = routes[index]?.state?.routes.map(route => route.name) ?? [];
+  return names.filter(name => listed.has(name)).at(-1) ?? tabs[index]?.name;
+}
+
+export function Sidebar({ state, insets, shopName }: BottomTabBarProps & { shopName: string }): JSX.Element {
+  const { bar, separator } = usePalette();
+  const section = openSection(state);
+  const look = { backgroundColor: bar, borderColor: separator, paddingTop: insets.top, paddingBottom: insets.bottom };
+  return (
+    <View role="navigation" aria-label="Screens" style={[styles.sidebar, look]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text variant="title" numberOfLines={2} style={styles.shop}>
+          {shopName}
+        </Text>
+        <Entry label="Find" icon="find" color="grey" onPress={openFind} />
+        {menu.map((group, place) => (
+          <View key={place} style={place > 0 && styles.nextGroup}>
+            {group.map(({ name, ...entry }) => (
+              <Entry key={name} {...entry} selected={name === section} onPress={() => goToSection(name)} />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { width: SIDEBAR_WIDTH, borderRightWidth: HAIRLINE },
+  content: { paddingHorizontal: 10, paddingBottom: space.s },
+  shop: { marginHorizontal: 10, marginTop: space.xl, marginBottom: space.m },
+  nextGroup: { marginTop: space.m },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TARGET,
+    paddingHorizontal: 10,
+    borderRadius: radius.group,
+  },
+  label: { flex: 1 },
+});

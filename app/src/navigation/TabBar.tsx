@@ -1,0 +1,57 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+import { Icon } from '@app/components/Icon/Icon';
+import { Tappable } from '@app/components/Tappable/Tappable';
+import { Text } from '@app/components/Text/Text';
+import type { IconName } from '@app/theme/icons';
+import { HAIRLINE } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { current } from './current';
+import { stackOf, tabs } from './menu';
+import { goToSection, openFind } from './navigate';
+
+interface TabProps {
+  label: string;
+  icon: IconName;
+  selected?: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, selected = false, onPress }: TabProps): JSX.Element {
+  const color = selected ? 'tint' : 'secondary';
+  return (
+    <Tappable aria-label={label} {...current(selected)} onPress={onPress} style={styles.tab}>
+      <Icon name={icon} color={color} size={26} />
+      <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TabBar({ state, insets }: BottomTabBarProps): JSX.Element {
+  const { bar, separator } = usePalette();
+  const look = { backgroundColor: bar, borderColor: separator, paddingBottom: insets.bottom };
+  return (
+    <View role="navigation" aria-label="Screens" style={[styles.bar, look]}>
+      {tabs.map(({ name, icon }) => (
+        <Tab
+          key={name}
+          label={name}
+          icon={icon}
+          selected={state.routes[state.index]?.name === stackOf(name)}
+          onPress={() => goToSection(name)}
+        />
+      ))}
+      <Tab label="Find" icon="find" onPress={openFind} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: HAIRLINE },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

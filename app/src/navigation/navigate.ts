@@ -1,0 +1,68 @@
+import { CommonActions, createNavigationContainerRef, type ParamListBase, StackActions } from '@react-navigation/native';
+
+import { createSignal } from '@app/components/KitRoot/signal';
+
+import { deliberate } from './deliberate';
+import { isTab, stackOf } from './menu';
+import type { AppParams, ScreenName } from './params';
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+/** The root stack's first route, which holds the tabs. Modals follow it. */
+export const TABS = 'Tabs';
+
+export const findIsOpen = createSignal(false);
+
+export const openFind = (): void => findIsOpen.set(true);
+
+export const closeFind = (): void => findIsOpen.set(false);
+
+type Destination<Name extends ScreenName> = undefined extends AppParams[Name]
+  ? [name: Name, params?: AppParams[Name]]
+  : [name: Name, params: AppParams[Name]];
+
+function showInTab(stack: string, params: object): void {
+  navigationRef.dispatch(
+    CommonActions.navigate(TABS, { screen: stack, params }, { pop: true }),
+  );
+}
+
+/** `go`, for a name and parameters that were read from a link. */
+export function goToRoute(name: string, params?: object): void {
+  const root = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+  if (!root) return;
+  closeFind();
+  if (root.routeNames.includes(name)) {
+    navigationRef.dispatch({ ...CommonActions.navigate(name, params), target: root.key });
+  } else if (isTab(name)) {
+    showInTab(stackOf(name), { screen: name, params, pop: true, merge: !params });
+  } else {
+    const tabState = root.routes[0]?.state;
+    const stack = tabState?.routes[tabState.index ?? 0]?.name ?? stackOf('Home');
+    showInTab(stack, { screen: name, params, initial: false });
+  }
+}
+
+/** Opens any screen from anywhere: a tab, a pushed screen or a modal. */
+export function go<Name extends ScreenName>(...[name, params]: Destination<Name>): void {
+  goToRoute(name, params);
+}
+
+/** Closes the screen on top, without asking about its draft. */
+export function goBack(): void {
+  if (navigationRef.isReady() && navigationRef.canGoBack()) {
+    navigationRef.dispatch(deliberate(StackActions.pop()));
+  }
+}
+
+/** Closes the screen on top and opens another, as a form does after saving. */
+export function goInstead<Name extends ScreenName>(...destination: Destination<Name>): void {
+  goBack();
+  go<Name>(...destination);
+}
+
+/** Opens a sidebar entry afresh, instead of over the current screen. */
+export function goToSection(name: ScreenName): void {
+  if (isTab(name)) goToRoute(name);
+  else showInTab(stackOf('More'), { state: { routes: [{ name: 'More' }, { name }] } });
+}

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+import { SIDEBAR_WIDTH } from './metrics';
+
+/** True on tablets and desktops, where the sidebar replaces the tabs. */
+export function useWide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= 740 && height >= 480;
+}
+
+/** The width that a screen has beside the sidebar. */
+export function useScreenWidth(): number {
+  const { width } = useWindowDimensions();
+  return width - (useWide() ? SIDEBAR_WIDTH : 0);
+}
