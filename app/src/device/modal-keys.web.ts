@@ -1,7 +1,13 @@
 import { type KeyboardEvent, useEffect, useRef } from 'react';
 
 /** Props that give a modal the focus and Escape, and guard its draft from a reload. */
-export function useModalKeys({ onEscape, unsaved }: { onEscape?: () => unknown; unsaved: boolean }): object {
+export function useModalKeys({
+  onEscape,
+  unsaved,
+}: {
+  onEscape?: () => unknown;
+  unsaved: boolean;
+}): object {
   const ref = useRef<HTMLElement>(null);
   const pressedHere = useRef(false);
 

@@ -4,19 +4,17 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { Shop } from '@consign/domain/accounts/schemas';
 
 import { PracticeContext } from '@app/components/Screen/frame';
-import { signedOutScreens } from '@app/features/session/screens';
 import { usePalette } from '@app/theme/usePalette';
 
 import { knownScreens, linkingFor } from './links';
 import { navigationRef } from './navigate';
 import { appScreens } from './registry';
 import { loadScreen } from './ScreenSlot';
-import { SignedInStack, SignedOutStack } from './stacks';
+import { RootStack } from './stacks';
 
-knownScreens.set([...appScreens, ...signedOutScreens]);
+knownScreens.set(appScreens);
 
-const signedInLinks = linkingFor(appScreens, true);
-const signedOutLinks = linkingFor(signedOutScreens, false);
+const linking = linkingFor(appScreens);
 
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
@@ -32,31 +30,30 @@ function preloadSaleScreens(): void {
 }
 
 interface Props {
-  /** Null while nobody is signed in. */
-  shop: Pick<Shop, 'id' | 'name' | 'practice'> | null;
+  shop: Pick<Shop, 'id' | 'name' | 'practice'>;
 }
 
 export function AppNavigator({ shop }: Props): JSX.Element {
   const { page } = usePalette();
   const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: page },
+    }),
     [page],
   );
-  const shopId = shop?.id;
-  useEffect(() => {
-    if (shopId) preloadSaleScreens();
-  }, [shopId]);
+  useEffect(preloadSaleScreens, []);
 
   return (
-    <PracticeContext value={shop?.practice ?? false}>
+    <PracticeContext value={shop.practice}>
       <NavigationContainer
-        key={shopId}
+        key={shop.id}
         ref={navigationRef}
         theme={theme}
-        linking={shop ? signedInLinks : signedOutLinks}
+        linking={linking}
         documentTitle={documentTitle}
       >
-        {shop ? <SignedInStack shopName={shop.name} /> : <SignedOutStack />}
+        <RootStack shopName={shop.name} />
       </NavigationContainer>
     </PracticeContext>
   );

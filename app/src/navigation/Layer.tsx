@@ -1,6 +1,6 @@
-import type { JSX, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { JSX, ReactNode } from 'react';
 
 interface Props {
   /** Stays in sight under the next route, as the tabs do under a modal. */
@@ -14,9 +14,14 @@ interface Props {
  */
 export function Layer({ seenThrough, children }: Props): JSX.Element {
   const { key } = useRoute();
-  const onTop = useNavigationState(state => state.routes[state.index]?.key === key);
+  const onTop = useNavigationState(
+    state => state.routes[state.index]?.key === key,
+  );
   const covered = Platform.OS === 'web' && !onTop;
-  const web: object = { inert: covered, style: [styles.fill, covered && !seenThrough && HIDDEN] };
+  const web: object = {
+    inert: covered,
+    style: [styles.fill, covered && !seenThrough && HIDDEN],
+  };
   return <View {...web}>{children}</View>;
 }
 

@@ -1,6 +1,15 @@
-import { type ComponentType, type JSX, useEffect, useMemo, useState } from 'react';
+import {
+  type ComponentType,
+  type JSX,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ParamListBase, useNavigationState } from '@react-navigation/native';
+import {
+  type ParamListBase,
+  useNavigationState,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { Boundary } from '@app/components/Boundary/Boundary';
@@ -40,7 +49,12 @@ function LazyScreen({ entry, ...props }: Props): JSX.Element {
   }, [Content, entry]);
   if (Content) return <Content {...props} />;
   return (
-    <View style={[styles.waiting, { backgroundColor: entry.modal ? palette.veil : palette.page }]}>
+    <View
+      style={[
+        styles.waiting,
+        { backgroundColor: entry.modal ? palette.veil : palette.page },
+      ]}
+    >
       <Spinner />
     </View>
   );
@@ -51,12 +65,15 @@ export function ScreenSlot(props: Props): JSX.Element {
   const { entry, route, navigation } = props;
   const wide = useWide();
   const below = useNavigationState(
-    state => state.routes[state.routes.findIndex(other => other.key === route.key) - 1]?.name,
+    state =>
+      state.routes[state.routes.findIndex(other => other.key === route.key) - 1]
+        ?.name,
   );
   const frame = useMemo(() => {
     // The sidebar stands in for More.
     const hasBack = below !== undefined && !(wide && below === 'More');
-    const title = knownScreens.get().find(screen => screen.name === below)?.title ?? 'Back';
+    const title =
+      knownScreens.get().find(screen => screen.name === below)?.title ?? 'Back';
     return {
       title: entry.title,
       back: hasBack ? { title, go: navigation.goBack } : undefined,
@@ -74,4 +91,6 @@ export function ScreenSlot(props: Props): JSX.Element {
   );
 }
 
-const styles = StyleSheet.create({ waiting: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  waiting: { flex: 1, justifyContent: 'center' },
+});

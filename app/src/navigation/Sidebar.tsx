@@ -1,11 +1,17 @@
-import type { JSX } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { JSX } from 'react';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
-import { HAIRLINE, radius, SIDEBAR_WIDTH, space, TARGET } from '@app/theme/metrics';
+import {
+  HAIRLINE,
+  radius,
+  SIDEBAR_WIDTH,
+  space,
+  TARGET,
+} from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import { current } from './current';
@@ -17,7 +23,13 @@ interface EntryProps extends Omit<MenuEntry, 'name'> {
   onPress: () => void;
 }
 
-function Entry({ label, icon, color, selected = false, onPress }: EntryProps): JSX.Element {
+function Entry({
+  label,
+  icon,
+  color,
+  selected = false,
+  onPress,
+}: EntryProps): JSX.Element {
   const palette = usePalette();
   return (
     <Tappable
@@ -28,7 +40,11 @@ function Entry({ label, icon, color, selected = false, onPress }: EntryProps): J
       style={[styles.entry, selected && { backgroundColor: palette.tint }]}
     >
       <IconSquare name={icon} color={color} size={26} />
-      <Text variant="subhead" color={selected ? 'onTint' : 'text'} style={styles.label}>
+      <Text
+        variant="subhead"
+        color={selected ? 'onTint' : 'text'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tappable>
@@ -38,15 +54,27 @@ function Entry({ label, icon, color, selected = false, onPress }: EntryProps): J
 const listed = new Set<string>(menu.flat().map(entry => entry.name));
 
 /** The topmost open screen that has an entry. */
-function openSection({ routes, index }: BottomTabBarProps['state']): string | undefined {
+function openSection({
+  routes,
+  index,
+}: BottomTabBarProps['state']): string | undefined {
   const names = routes[index]?.state?.routes.map(route => route.name) ?? [];
   return names.filter(name => listed.has(name)).at(-1) ?? tabs[index]?.name;
 }
 
-export function Sidebar({ state, insets, shopName }: BottomTabBarProps & { shopName: string }): JSX.Element {
+export function Sidebar({
+  state,
+  insets,
+  shopName,
+}: BottomTabBarProps & { shopName: string }): JSX.Element {
   const { bar, separator } = usePalette();
   const section = openSection(state);
-  const look = { backgroundColor: bar, borderColor: separator, paddingTop: insets.top, paddingBottom: insets.bottom };
+  const look = {
+    backgroundColor: bar,
+    borderColor: separator,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  };
   return (
     <View role="navigation" aria-label="Screens" style={[styles.sidebar, look]}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -57,7 +85,12 @@ export function Sidebar({ state, insets, shopName }: BottomTabBarProps & { shopN
         {menu.map((group, place) => (
           <View key={place} style={place > 0 && styles.nextGroup}>
             {group.map(({ name, ...entry }) => (
-              <Entry key={name} {...entry} selected={name === section} onPress={() => goToSection(name)} />
+              <Entry
+                key={name}
+                {...entry}
+                selected={name === section}
+                onPress={() => goToSection(name)}
+              />
             ))}
           </View>
         ))}

@@ -1,6 +1,6 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { JSX } from 'react';
 
 import { Icon } from '@app/components/Icon/Icon';
 import { Tappable } from '@app/components/Tappable/Tappable';
@@ -20,10 +20,20 @@ interface TabProps {
   onPress: () => void;
 }
 
-function Tab({ label, icon, selected = false, onPress }: TabProps): JSX.Element {
+function Tab({
+  label,
+  icon,
+  selected = false,
+  onPress,
+}: TabProps): JSX.Element {
   const color = selected ? 'tint' : 'secondary';
   return (
-    <Tappable aria-label={label} {...current(selected)} onPress={onPress} style={styles.tab}>
+    <Tappable
+      aria-label={label}
+      {...current(selected)}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <Icon name={icon} color={color} size={26} />
       <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
         {label}
@@ -34,7 +44,11 @@ function Tab({ label, icon, selected = false, onPress }: TabProps): JSX.Element 
 
 export function TabBar({ state, insets }: BottomTabBarProps): JSX.Element {
   const { bar, separator } = usePalette();
-  const look = { backgroundColor: bar, borderColor: separator, paddingBottom: insets.bottom };
+  const look = {
+    backgroundColor: bar,
+    borderColor: separator,
+    paddingBottom: insets.bottom,
+  };
   return (
     <View role="navigation" aria-label="Screens" style={[styles.bar, look]}>
       {tabs.map(({ name, icon }) => (
@@ -53,5 +67,11 @@ export function TabBar({ state, insets }: BottomTabBarProps): JSX.Element {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: HAIRLINE },
-  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

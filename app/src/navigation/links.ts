@@ -8,7 +8,7 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 
-import { createSignal } from '@app/components/KitRoot/signal';
+import { createSignal } from '@app/components/KitProvider/signal';
 
 import { isTab, stackOf } from './menu';
 import { goToRoute, TABS } from './navigate';
@@ -47,30 +47,43 @@ const within = (name: string, routes: State['routes']) => ({
 function stateAround(screens: ScreenList, leaf: Leaf): State {
   const entry = screens.find(screen => screen.name === leaf.name);
   const parent = screens.find(
-    screen => !screen.modal && entry?.path.startsWith(`${screen.path}/`) && !screen.path.includes(':'),
+    screen =>
+      !screen.modal &&
+      entry?.path.startsWith(`${screen.path}/`) &&
+      !screen.path.includes(':'),
   );
   const above = entry?.modal ? [leaf] : [];
-  const pushed: Leaf[] = [...(parent ? [{ name: parent.name }] : []), ...(entry?.modal ? [] : [leaf])];
+  const pushed: Leaf[] = [
+    ...(parent ? [{ name: parent.name }] : []),
+    ...(entry?.modal ? [] : [leaf]),
+  ];
   const first = pushed[0]?.name ?? (leaf.name === 'Payment' ? 'Till' : 'Home');
   const tab = isTab(first) ? first : 'More';
   const stack = pushed[0]?.name === tab ? pushed : [{ name: tab }, ...pushed];
-  return { index: above.length, routes: [within(TABS, [within(stackOf(tab), stack)]), ...above] };
+  return {
+    index: above.length,
+    routes: [within(TABS, [within(stackOf(tab), stack)]), ...above],
+  };
 }
 
-export function linkingFor(screens: ScreenList, signedIn: boolean): LinkingOptions<ParamListBase> {
+export function linkingFor(screens: ScreenList): LinkingOptions<ParamListBase> {
   return {
     prefixes: ['consigntill://'],
     getStateFromPath(path) {
       const leaf = readLink(screens, path);
-      return leaf && (signedIn ? stateAround(screens, leaf) : { routes: [leaf] });
+      return leaf && stateAround(screens, leaf);
     },
     getPathFromState(state) {
       const { name = '', params } = findFocusedRoute(state) ?? {};
       const top = screens.find(screen => screen.name === name);
-      if (top) return BASE + getPathFromState({ routes: [{ name, params }] }, flatConfig(screens));
+      if (top)
+        return (
+          BASE +
+          getPathFromState({ routes: [{ name, params }] }, flatConfig(screens))
+        );
       // A tab that is still mounting has no screen yet.
       const tab = screens.find(screen => stackOf(screen.name) === name);
-      return `${BASE}/${tab?.path ?? (signedIn ? 'home' : '')}`;
+      return `${BASE}/${tab?.path ?? 'home'}`;
     },
   };
 }

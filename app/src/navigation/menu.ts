@@ -11,7 +11,8 @@ export const tabs = [
   { name: 'More', icon: 'more' },
 ] as const;
 
-export const isTab = (name: string): boolean => tabs.some(tab => tab.name === name);
+export const isTab = (name: string): boolean =>
+  tabs.some(tab => tab.name === name);
 
 export const stackOf = (tab: string): string => `${tab}Tab`;
 
@@ -28,20 +29,45 @@ export const menu = [
     { name: 'Home', label: 'Home', icon: 'home', color: 'blue' },
     { name: 'Till', label: 'Till', icon: 'till', color: 'blue' },
     { name: 'Sales', label: 'Sales', icon: 'sales', color: 'blue' },
-    { name: 'CloseRegister', label: 'Close register', icon: 'closeRegister', color: 'blue' },
+    {
+      name: 'CloseRegister',
+      label: 'Close register',
+      icon: 'closeRegister',
+      color: 'blue',
+    },
   ],
   [
     { name: 'Stock', label: 'Stock', icon: 'stock', color: 'orange' },
     { name: 'Labels', label: 'Labels', icon: 'label', color: 'orange' },
     { name: 'Lots', label: 'Purchase lots', icon: 'lot', color: 'orange' },
-    { name: 'ToReceive', label: 'To receive', icon: 'toReceive', color: 'purple' },
+    {
+      name: 'ToReceive',
+      label: 'To receive',
+      icon: 'toReceive',
+      color: 'purple',
+    },
     { name: 'Messages', label: 'Messages', icon: 'messages', color: 'purple' },
     { name: 'Parcels', label: 'My parcels', icon: 'parcel', color: 'purple' },
   ],
   [
-    { name: 'Consignors', label: 'Consignors', icon: 'consignor', color: 'green' },
-    { name: 'PoliceRegister', label: 'Police register', icon: 'policeRegister', color: 'teal' },
-    { name: 'Accounting', label: 'Accounting', icon: 'accounting', color: 'teal' },
+    {
+      name: 'Consignors',
+      label: 'Consignors',
+      icon: 'consignor',
+      color: 'green',
+    },
+    {
+      name: 'PoliceRegister',
+      label: 'Police register',
+      icon: 'policeRegister',
+      color: 'teal',
+    },
+    {
+      name: 'Accounting',
+      label: 'Accounting',
+      icon: 'accounting',
+      color: 'teal',
+    },
     { name: 'Shops', label: 'Shops and pop-ups', icon: 'shop', color: 'teal' },
     { name: 'Settings', label: 'Settings', icon: 'settings', color: 'grey' },
   ],

@@ -1,6 +1,11 @@
-import { CommonActions, createNavigationContainerRef, type ParamListBase, StackActions } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type ParamListBase,
+  StackActions,
+} from '@react-navigation/native';
 
-import { createSignal } from '@app/components/KitRoot/signal';
+import { createSignal } from '@app/components/KitProvider/signal';
 
 import { deliberate } from './deliberate';
 import { isTab, stackOf } from './menu';
@@ -29,22 +34,35 @@ function showInTab(stack: string, params: object): void {
 
 /** `go`, for a name and parameters that were read from a link. */
 export function goToRoute(name: string, params?: object): void {
-  const root = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+  const root = navigationRef.isReady()
+    ? navigationRef.getRootState()
+    : undefined;
   if (!root) return;
   closeFind();
   if (root.routeNames.includes(name)) {
-    navigationRef.dispatch({ ...CommonActions.navigate(name, params), target: root.key });
+    navigationRef.dispatch({
+      ...CommonActions.navigate(name, params),
+      target: root.key,
+    });
   } else if (isTab(name)) {
-    showInTab(stackOf(name), { screen: name, params, pop: true, merge: !params });
+    showInTab(stackOf(name), {
+      screen: name,
+      params,
+      pop: true,
+      merge: !params,
+    });
   } else {
     const tabState = root.routes[0]?.state;
-    const stack = tabState?.routes[tabState.index ?? 0]?.name ?? stackOf('Home');
+    const stack =
+      tabState?.routes[tabState.index ?? 0]?.name ?? stackOf('Home');
     showInTab(stack, { screen: name, params, initial: false });
   }
 }
 
 /** Opens any screen from anywhere: a tab, a pushed screen or a modal. */
-export function go<Name extends ScreenName>(...[name, params]: Destination<Name>): void {
+export function go<Name extends ScreenName>(
+  ...[name, params]: Destination<Name>
+): void {
   goToRoute(name, params);
 }
 
@@ -56,7 +74,9 @@ export function goBack(): void {
 }
 
 /** Closes the screen on top and opens another, as a form does after saving. */
-export function goInstead<Name extends ScreenName>(...destination: Destination<Name>): void {
+export function goInstead<Name extends ScreenName>(
+  ...destination: Destination<Name>
+): void {
   goBack();
   go<Name>(...destination);
 }
@@ -64,5 +84,8 @@ export function goInstead<Name extends ScreenName>(...destination: Destination<N
 /** Opens a sidebar entry afresh, instead of over the current screen. */
 export function goToSection(name: ScreenName): void {
   if (isTab(name)) goToRoute(name);
-  else showInTab(stackOf('More'), { state: { routes: [{ name: 'More' }, { name }] } });
+  else
+    showInTab(stackOf('More'), {
+      state: { routes: [{ name: 'More' }, { name }] },
+    });
 }

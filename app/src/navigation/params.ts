@@ -18,7 +18,6 @@ import type { PopUpsParams } from '@app/features/pop-ups/params';
 import type { ReceiptsParams } from '@app/features/receipts/params';
 import type { ReconciliationParams } from '@app/features/reconciliation/params';
 import type { SalesParams } from '@app/features/sales/params';
-import type { SessionParams } from '@app/features/session/params';
 import type { SettingsParams } from '@app/features/settings/params';
 import type { StockParams } from '@app/features/stock/params';
 import type { StockImportParams } from '@app/features/stock-import/params';
@@ -26,8 +25,33 @@ import type { SyncParams } from '@app/features/sync/params';
 import type { TillParams } from '@app/features/till/params';
 
 /** Every screen's parameters. They go into its URL, so they are strings. */
-export type AppParams = AccountingParams & CardDevicesParams & ConsignorsParams & DrawerParams & HomeParams & JournalParams & LabelsParams & LotsParams & MarketplaceParams & MoreParams & ParcelsParams & PaymentParams & PayoutsParams & PoliceRegisterParams & PopUpsParams & ReceiptsParams & ReconciliationParams & SalesParams & SessionParams & SettingsParams & StockParams & StockImportParams & SyncParams & TillParams;
+export type AppParams = AccountingParams &
+  CardDevicesParams &
+  ConsignorsParams &
+  DrawerParams &
+  HomeParams &
+  JournalParams &
+  LabelsParams &
+  LotsParams &
+  MarketplaceParams &
+  MoreParams &
+  ParcelsParams &
+  PaymentParams &
+  PayoutsParams &
+  PoliceRegisterParams &
+  PopUpsParams &
+  ReceiptsParams &
+  ReconciliationParams &
+  SalesParams &
+  SettingsParams &
+  StockParams &
+  StockImportParams &
+  SyncParams &
+  TillParams;
 
 export type ScreenName = keyof AppParams;
 
-export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<AppParams, Name>;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  AppParams,
+  Name
+>;

@@ -16,7 +16,6 @@ import { popUpsScreens } from '@app/features/pop-ups/screens';
 import { receiptsScreens } from '@app/features/receipts/screens';
 import { reconciliationScreens } from '@app/features/reconciliation/screens';
 import { salesScreens } from '@app/features/sales/screens';
-import { sessionScreens } from '@app/features/session/screens';
 import { settingsScreens } from '@app/features/settings/screens';
 import { stockScreens } from '@app/features/stock/screens';
 import { stockImportScreens } from '@app/features/stock-import/screens';
@@ -26,4 +25,29 @@ import { tillScreens } from '@app/features/till/screens';
 import type { ScreenList } from './screen-list';
 
 /** Every screen of a signed-in user. */
-export const appScreens: ScreenList = [...accountingScreens, ...cardDevicesScreens, ...consignorsScreens, ...drawerScreens, ...homeScreens, ...journalScreens, ...labelsScreens, ...lotsScreens, ...marketplaceScreens, ...moreScreens, ...parcelsScreens, ...paymentScreens, ...payoutsScreens, ...policeRegisterScreens, ...popUpsScreens, ...receiptsScreens, ...reconciliationScreens, ...salesScreens, ...sessionScreens, ...settingsScreens, ...stockScreens, ...stockImportScreens, ...syncScreens, ...tillScreens];
+export const appScreens: ScreenList = [
+  ...accountingScreens,
+  ...cardDevicesScreens,
+  ...consignorsScreens,
+  ...drawerScreens,
+  ...homeScreens,
+  ...journalScreens,
+  ...labelsScreens,
+  ...lotsScreens,
+  ...marketplaceScreens,
+  ...moreScreens,
+  ...parcelsScreens,
+  ...paymentScreens,
+  ...payoutsScreens,
+  ...policeRegisterScreens,
+  ...popUpsScreens,
+  ...receiptsScreens,
+  ...reconciliationScreens,
+  ...salesScreens,
+
+  ...settingsScreens,
+  ...stockScreens,
+  ...stockImportScreens,
+  ...syncScreens,
+  ...tillScreens,
+];

@@ -1,12 +1,17 @@
-import type { JSX } from 'react';
 import { Platform } from 'react-native';
-import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { JSX } from 'react';
 
-import { signedOutScreens } from '@app/features/session/screens';
-import { useWide } from '@app/theme/useWide';
 import { MOTION_MS } from '@app/theme/metrics';
+import { useWide } from '@app/theme/useWide';
 
 import { Layer } from './Layer';
 import { isTab, stackOf, tabs } from './menu';
@@ -37,7 +42,9 @@ const routeFor = (entry: ScreenEntry) => (
   <Stack.Screen
     key={entry.name}
     name={entry.name}
-    getId={({ params }) => (params && 'id' in params ? String(params.id) : undefined)}
+    getId={({ params }) =>
+      params && 'id' in params ? String(params.id) : undefined
+    }
     options={{ ...(entry.modal ? modal : pushed), title: entry.title }}
   >
     {props => <ScreenSlot {...props} entry={entry} />}
@@ -46,11 +53,15 @@ const routeFor = (entry: ScreenEntry) => (
 
 /** A tab's stack: its own screen first, then any that can be pushed. */
 function TabStack({ root }: { root: string }): JSX.Element | null {
-  const screens = appScreens.filter(entry => entry.name === root || !(entry.modal || isTab(entry.name)));
+  const screens = appScreens.filter(
+    entry => entry.name === root || !(entry.modal || isTab(entry.name)),
+  );
   if (!screens.some(entry => entry.name === root)) return null;
   return (
     <Layer>
-      <Stack.Navigator initialRouteName={root}>{screens.map(routeFor)}</Stack.Navigator>
+      <Stack.Navigator initialRouteName={root}>
+        {screens.map(routeFor)}
+      </Stack.Navigator>
     </Layer>
   );
 }
@@ -64,7 +75,10 @@ function Tabs({ shopName }: { shopName: string }): JSX.Element {
       <Tab.Navigator
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         detachInactiveScreens={Platform.OS !== 'web'}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: wide ? 'left' : 'bottom',
+        }}
         tabBar={bar}
       >
         {tabs.map(({ name }) => (
@@ -77,7 +91,7 @@ function Tabs({ shopName }: { shopName: string }): JSX.Element {
   );
 }
 
-export function SignedInStack({ shopName }: { shopName: string }): JSX.Element {
+export function RootStack({ shopName }: { shopName: string }): JSX.Element {
   return (
     <Stack.Navigator>
       <Stack.Screen name={TABS} options={{ headerShown: false }}>
@@ -86,8 +100,4 @@ export function SignedInStack({ shopName }: { shopName: string }): JSX.Element {
       {appScreens.filter(entry => entry.modal).map(routeFor)}
     </Stack.Navigator>
   );
-}
-
-export function SignedOutStack(): JSX.Element {
-  return <Stack.Navigator>{signedOutScreens.map(routeFor)}</Stack.Navigator>;
 }

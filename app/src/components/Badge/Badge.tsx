@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import type { Tone } from '@app/theme/colors';
 import { radius } from '@app/theme/metrics';
@@ -15,7 +15,8 @@ export interface BadgeProps {
 
 /** A status in one or two words. */
 export function Badge({ label, tone }: BadgeProps): JSX.Element {
-  const backgroundColor = usePalette()[tone ? (`${tone}Soft` as const) : 'fill'];
+  const backgroundColor =
+    usePalette()[tone ? (`${tone}Soft` as const) : 'fill'];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       <Text variant="tiny" bold color={tone ?? 'onFill'} numberOfLines={1}>

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -26,7 +26,13 @@ const toneIcons: Record<Tone, IconName> = {
   danger: 'error',
 };
 
-export function Banner({ message, tone = 'warning', icon, action, flush }: Props): JSX.Element {
+export function Banner({
+  message,
+  tone = 'warning',
+  icon,
+  action,
+  flush,
+}: Props): JSX.Element {
   const backgroundColor = usePalette()[`${tone}Soft`];
   return (
     <View
@@ -62,6 +68,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   message: { flex: 1, paddingVertical: space.m, fontWeight: '500' },
-  action: { minHeight: TARGET, minWidth: TARGET, maxWidth: '40%', justifyContent: 'center' },
+  action: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
 });

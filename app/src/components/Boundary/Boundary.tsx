@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { usePalette } from '@app/theme/usePalette';
@@ -10,7 +10,10 @@ import { Notice } from '../Notice/Notice';
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps): JSX.Element {
   return (
-    <View role="alert" style={[styles.page, { backgroundColor: usePalette().page }]}>
+    <View
+      role="alert"
+      style={[styles.page, { backgroundColor: usePalette().page }]}
+    >
       <Group footer={errorMessage(error)}>
         <Notice
           icon="error"
@@ -28,4 +31,6 @@ export function Boundary({ children }: { children: ReactNode }): JSX.Element {
   return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center' },
+});

@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import type { IconName } from '@app/theme/icons';
 import { space, TARGET } from '@app/theme/metrics';
@@ -34,7 +34,13 @@ interface ChipProps {
   onPress: () => unknown;
 }
 
-export function Chip({ label, selected = false, icon, role = 'button', onPress }: ChipProps): JSX.Element {
+export function Chip({
+  label,
+  selected = false,
+  icon,
+  role = 'button',
+  onPress,
+}: ChipProps): JSX.Element {
   const palette = usePalette();
   const ink = selected ? 'onTint' : 'text';
   const backgroundColor = selected ? palette.tint : palette.fill;
@@ -57,7 +63,11 @@ export function Chip({ label, selected = false, icon, role = 'button', onPress }
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.l, gap: space.s },
-  target: { minHeight: TARGET, justifyContent: 'center', borderRadius: TARGET / 2 },
+  target: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    borderRadius: TARGET / 2,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { type JSX, useState } from 'react';
 
 import type { Option } from '../Picker/option';
 import { Picker } from '../Picker/Picker';
+
 import { Chip } from './Chips';
 
 interface Props<Value extends string> {
@@ -12,7 +13,12 @@ interface Props<Value extends string> {
 }
 
 /** A chip that shows one filter's value and opens its choices. */
-export function FilterChip<Value extends string>({ label, options, value, onChange }: Props<Value>): JSX.Element {
+export function FilterChip<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): JSX.Element {
   const [open, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value)?.label ?? value;
   return (

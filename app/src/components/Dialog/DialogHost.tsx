@@ -1,13 +1,14 @@
-import type { JSX } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { HAIRLINE, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import { Button } from '../Button/Button';
-import { useSignal } from '../KitRoot/signal';
-import { TopLayer } from '../KitRoot/TopLayer';
+import { useSignal } from '../KitProvider/signal';
+import { TopLayer } from '../KitProvider/TopLayer';
 import { Text } from '../Text/Text';
+
 import { type OpenDialog, openDialogs } from './dialogs';
 
 export function DialogHost(): JSX.Element | null {
@@ -33,9 +34,15 @@ export function DialogHost(): JSX.Element | null {
 function DialogCard({ dialog }: { dialog: OpenDialog }): JSX.Element {
   const { veil, group, separator } = usePalette();
   return (
-    <View aria-modal={Platform.OS === 'ios' || undefined} style={[styles.veil, { backgroundColor: veil }]}>
+    <View
+      aria-modal={Platform.OS === 'ios' || undefined}
+      style={[styles.veil, { backgroundColor: veil }]}
+    >
       <ScrollView
-        style={[styles.card, { backgroundColor: group, borderColor: separator }]}
+        style={[
+          styles.card,
+          { backgroundColor: group, borderColor: separator },
+        ]}
         contentContainerStyle={styles.content}
       >
         {/* It takes the focus first, so that a scanner's Enter answers nothing. */}
@@ -68,8 +75,19 @@ function DialogCard({ dialog }: { dialog: OpenDialog }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  veil: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  card: { flexGrow: 0, width: '100%', maxWidth: 360, borderRadius: radius.card, borderWidth: HAIRLINE },
+  veil: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+  },
+  card: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 360,
+    borderRadius: radius.card,
+    borderWidth: HAIRLINE,
+  },
   content: { padding: space.l, gap: space.s },
   wording: { gap: 6, padding: space.s, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import { createSignal } from '../KitRoot/signal';
+import { createSignal } from '../KitProvider/signal';
 
 interface Wording {
   title: string;
@@ -34,14 +34,20 @@ export function choose<const Value>(
       cancelLabel: question.cancelLabel ?? 'Cancel',
       answer(place) {
         openDialogs.set(openDialogs.get().filter(other => other !== dialog));
-        resolve(place === null ? null : (question.choices[place]?.value ?? null));
+        resolve(
+          place === null ? null : (question.choices[place]?.value ?? null),
+        );
       },
     };
     openDialogs.set([...openDialogs.get(), dialog]);
   });
 }
 
-export async function confirm({ confirmLabel, destructive, ...wording }: Wording & {
+export async function confirm({
+  confirmLabel,
+  destructive,
+  ...wording
+}: Wording & {
   /** The verb of what happens, never "OK". */
   confirmLabel: string;
   cancelLabel?: string;

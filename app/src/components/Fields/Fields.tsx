@@ -1,6 +1,11 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import type { JSX } from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { space } from '@app/theme/metrics';
 
@@ -35,36 +40,65 @@ function useBinding<Values extends FieldValues, Output>(
   return { row, focus: { ref: field.ref, onBlur: field.onBlur } };
 }
 
-export function TextField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, TextRowProps>): JSX.Element {
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output, TextRowProps>): JSX.Element {
   const { row, focus } = useBinding(control, name);
   return <TextRow {...row} {...focus} {...rest} value={row.value ?? ''} />;
 }
 
 /** A whole number, unless another unit is given. */
-export function NumberField<Values extends FieldValues, Output>({ control, name, unit = 'count', ...rest }: Bound<Values, Output, Omit<NumberRowProps, 'unit'> & Partial<Pick<NumberRowProps, 'unit'>>>): JSX.Element {
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  unit = 'count',
+  ...rest
+}: Bound<
+  Values,
+  Output,
+  Omit<NumberRowProps, 'unit'> & Partial<Pick<NumberRowProps, 'unit'>>
+>): JSX.Element {
   const { row, focus } = useBinding(control, name);
   return <NumberRow {...row} {...focus} {...rest} unit={unit} />;
 }
 
 /** Holds cents, or null while empty. */
-export function AmountField<Values extends FieldValues, Output>(props: Bound<Values, Output, Omit<NumberRowProps, 'unit'>>): JSX.Element {
+export function AmountField<Values extends FieldValues, Output>(
+  props: Bound<Values, Output, Omit<NumberRowProps, 'unit'>>,
+): JSX.Element {
   return <NumberField {...props} unit="amount" />;
 }
 
-export function PercentField<Values extends FieldValues, Output>(props: Bound<Values, Output, Omit<NumberRowProps, 'unit'>>): JSX.Element {
+export function PercentField<Values extends FieldValues, Output>(
+  props: Bound<Values, Output, Omit<NumberRowProps, 'unit'>>,
+): JSX.Element {
   return <NumberField {...props} unit="percent" />;
 }
 
-export function DateField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, DateRowProps>): JSX.Element {
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output, DateRowProps>): JSX.Element {
   return <DateRow {...useBinding(control, name).row} {...rest} />;
 }
 
-export function SwitchField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, SwitchRowProps>): JSX.Element {
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output, SwitchRowProps>): JSX.Element {
   const { value, onChange } = useBinding(control, name).row;
   return <SwitchRow {...rest} value={Boolean(value)} onChange={onChange} />;
 }
 
-export function PickerField<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output, PickerRowProps<string>>): JSX.Element {
+export function PickerField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output, PickerRowProps<string>>): JSX.Element {
   return <PickerRow {...useBinding(control, name).row} {...rest} />;
 }
 
@@ -78,7 +112,13 @@ interface ChoiceProps {
 }
 
 /** A few choices, all in sight. */
-export function ChoiceField<Values extends FieldValues, Output>({ control, name, list, hint, ...choice }: Bound<Values, Output, ChoiceProps>): JSX.Element {
+export function ChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  list,
+  hint,
+  ...choice
+}: Bound<Values, Output, ChoiceProps>): JSX.Element {
   const { value, onChange, error } = useBinding(control, name).row;
   if (list) {
     return (

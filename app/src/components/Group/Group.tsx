@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import { HAIRLINE, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -16,7 +16,12 @@ interface Props {
 }
 
 /** A white card of rows on the grey page. */
-export function Group({ caption, footer, padded, children }: Props): JSX.Element {
+export function Group({
+  caption,
+  footer,
+  padded,
+  children,
+}: Props): JSX.Element {
   const palette = usePalette();
   return (
     <View style={styles.group}>

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { JSX } from 'react';
 
 import { type Palette, WHITE } from '@app/theme/colors';
 import { type IconName, icons } from '@app/theme/icons';

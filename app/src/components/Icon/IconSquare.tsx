@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { type SquareColor, squareColors } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';

@@ -7,10 +7,17 @@ import dayjs from 'dayjs';
 import { formatDay } from '@consign/domain/time/format';
 
 import { Row } from '../Row/Row';
+
 import type { DateRowProps } from './date-row-props';
 import { FieldError } from './FieldError';
 
-export function DateRow({ label, hint, error, value, onChange }: DateRowProps): JSX.Element {
+export function DateRow({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+}: DateRowProps): JSX.Element {
   const [open, setOpen] = useState(false);
   const finish = (day: string | null) => {
     setOpen(false);

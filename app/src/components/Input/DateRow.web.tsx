@@ -7,7 +7,11 @@ import type { DateRowProps } from './date-row-props';
 import { FieldFrame } from './FieldFrame';
 
 /** The browser's own date input, with its calendar and its local order. */
-export function DateRow({ value, onChange, ...text }: DateRowProps): JSX.Element {
+export function DateRow({
+  value,
+  onChange,
+  ...text
+}: DateRowProps): JSX.Element {
   const [focused, setFocused] = useState(false);
   const look = { color: usePalette().text, colorScheme: useScheme() };
   return (

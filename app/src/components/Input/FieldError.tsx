@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { space } from '@app/theme/metrics';
 

@@ -1,10 +1,11 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import { space } from '@app/theme/metrics';
 
 import { Separator } from '../Row/Separator';
 import { Text } from '../Text/Text';
+
 import { FieldError } from './FieldError';
 
 export interface FieldText {
@@ -20,7 +21,13 @@ interface Props extends FieldText {
 }
 
 /** A form row: a small label, the control, then its hint or error. */
-export function FieldFrame({ label, hint, error, focused, children }: Props): JSX.Element {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  focused,
+  children,
+}: Props): JSX.Element {
   const calm = focused ? 'tint' : 'secondary';
   return (
     <View style={styles.frame}>

@@ -30,7 +30,10 @@ const units = {
   },
 } satisfies Record<string, Unit>;
 
-export interface NumberRowProps extends Omit<TextRowProps, 'value' | 'onChange' | 'kind'> {
+export interface NumberRowProps extends Omit<
+  TextRowProps,
+  'value' | 'onChange' | 'kind'
+> {
   /** An amount is held in cents. */
   unit: keyof typeof units;
   /** Null while empty, and NaN for text that is no number, which schemas refuse. */
@@ -38,7 +41,12 @@ export interface NumberRowProps extends Omit<TextRowProps, 'value' | 'onChange' 
   onChange: (value: number | null) => unknown;
 }
 
-export function NumberRow({ unit, value, onChange, ...row }: NumberRowProps): JSX.Element {
+export function NumberRow({
+  unit,
+  value,
+  onChange,
+  ...row
+}: NumberRowProps): JSX.Element {
   const { show, read, input } = units[unit];
   const parse = (text: string) => (text.trim() ? read(text.trim()) : null);
   // "12," must stay as typed, for as long as it means the form's value.

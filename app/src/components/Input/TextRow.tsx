@@ -5,6 +5,7 @@ import { space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import { Text } from '../Text/Text';
+
 import { FieldFrame, type FieldText } from './FieldFrame';
 import { bareInput, type InputHandle } from './input';
 
@@ -12,14 +13,19 @@ const kinds = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
-  password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
+  password: {
+    secureTextEntry: true,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
   phone: { inputMode: 'tel' },
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
 export interface TextRowProps
-  extends FieldText,
+  extends
+    FieldText,
     Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'style'> {
   value: string;
   onChange: (text: string) => unknown;
@@ -31,7 +37,16 @@ export interface TextRowProps
   ref?: Ref<InputHandle>;
 }
 
-export function TextRow({ label, hint, error, kind = 'text', prefix, suffix, onChange, ...input }: TextRowProps): JSX.Element {
+export function TextRow({
+  label,
+  hint,
+  error,
+  kind = 'text',
+  prefix,
+  suffix,
+  onChange,
+  ...input
+}: TextRowProps): JSX.Element {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const color = input.readOnly ? palette.secondary : palette.text;
@@ -58,7 +73,12 @@ export function TextRow({ label, hint, error, kind = 'text', prefix, suffix, onC
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[bareInput, styles.input, input.multiline && styles.tall, { color }]}
+          style={[
+            bareInput,
+            styles.input,
+            input.multiline && styles.tall,
+            { color },
+          ]}
         />
         {typeof suffix === 'string' ? (
           <Text color="secondary" style={styles.affix}>
@@ -76,8 +96,23 @@ const LABEL_HEIGHT = 24;
 
 const styles = StyleSheet.create({
   // The input reaches up over its label, so that a tap there focuses it too.
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -LABEL_HEIGHT },
-  input: { flex: 1, minHeight: 58, paddingTop: LABEL_HEIGHT + 2, paddingBottom: 10 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: -LABEL_HEIGHT,
+  },
+  input: {
+    flex: 1,
+    minHeight: 58,
+    paddingTop: LABEL_HEIGHT + 2,
+    paddingBottom: 10,
+  },
   affix: { paddingTop: LABEL_HEIGHT + 2, paddingBottom: 10 },
-  tall: { minHeight: 88, marginTop: LABEL_HEIGHT, paddingTop: 2, textAlignVertical: 'top' },
+  tall: {
+    minHeight: 88,
+    marginTop: LABEL_HEIGHT,
+    paddingTop: 2,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';

@@ -3,6 +3,7 @@ import type { JSX, ReactNode } from 'react';
 import { Banner } from '../Banner/Banner';
 import { Group } from '../Group/Group';
 import { Notice, type NoticeProps } from '../Notice/Notice';
+
 import { errorMessage } from './error-message';
 
 /** The part of a TanStack query that the kit reads. */
@@ -18,13 +19,19 @@ export function pendingNotice(query: QueryState): NoticeProps {
   if (!query.error && !query.isPaused) return { loading: true };
   return {
     icon: query.error ? 'error' : 'offline',
-    message: query.error ? errorMessage(query.error) : 'This needs a connection.',
+    message: query.error
+      ? errorMessage(query.error)
+      : 'This needs a connection.',
     action: { label: 'Try again', onPress: query.refetch },
   };
 }
 
 /** Says that what is shown could not be refreshed. */
-export function StaleBanner({ query }: { query: QueryState }): JSX.Element | null {
+export function StaleBanner({
+  query,
+}: {
+  query: QueryState;
+}): JSX.Element | null {
   if (query.data === undefined || !query.error) return null;
   return (
     <Banner
@@ -43,7 +50,12 @@ interface Props<Data> {
 }
 
 /** Shows a query's groups, or its loading, failed or empty state. */
-export function Loaded<Data>({ query, isEmpty, empty, children }: Props<Data>): JSX.Element {
+export function Loaded<Data>({
+  query,
+  isEmpty,
+  empty,
+  children,
+}: Props<Data>): JSX.Element {
   const { data } = query;
   if (data === undefined) {
     return (

@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import { FlashList } from '@shopify/flash-list';
 
@@ -70,7 +70,12 @@ export function LongList<Entry>(props: Props<Entry>): JSX.Element {
           <View style={first && index > 0 && styles.nextSection}>
             {first && section ? <GroupCaption>{section}</GroupCaption> : null}
             <View
-              style={[styles.cell, first && styles.first, last && styles.last, { backgroundColor }]}
+              style={[
+                styles.cell,
+                first && styles.first,
+                last && styles.last,
+                { backgroundColor },
+              ]}
             >
               <View style={last && styles.clipSeparator}>
                 {renderRow(item, index)}
@@ -92,7 +97,13 @@ const styles = StyleSheet.create({
   footer: { paddingBottom: space.xl },
   nextSection: { paddingTop: space.xl },
   cell: { marginHorizontal: space.l, overflow: 'hidden' },
-  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
-  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
+  first: {
+    borderTopLeftRadius: radius.group,
+    borderTopRightRadius: radius.group,
+  },
+  last: {
+    borderBottomLeftRadius: radius.group,
+    borderBottomRightRadius: radius.group,
+  },
   clipSeparator: { marginBottom: -HAIRLINE },
 });

@@ -1,5 +1,10 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import type { JSX, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HAIRLINE, MODAL_WIDTH, radius, space } from '@app/theme/metrics';
@@ -8,6 +13,7 @@ import { useWide } from '@app/theme/useWide';
 
 import { Banner } from '../Banner/Banner';
 import { errorMessage } from '../Loaded/error-message';
+
 import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
 
 export interface ModalCardProps extends ModalHeaderProps {
@@ -23,7 +29,14 @@ export interface ModalCardProps extends ModalHeaderProps {
 }
 
 /** The look shared by modal screens and popups. */
-export function ModalCard({ error, bottom, scroll = true, compact, children, ...header }: ModalCardProps): JSX.Element {
+export function ModalCard({
+  error,
+  bottom,
+  scroll = true,
+  compact,
+  children,
+  ...header
+}: ModalCardProps): JSX.Element {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -36,14 +49,33 @@ export function ModalCard({ error, bottom, scroll = true, compact, children, ...
   const veil = { backgroundColor: wide || sheet ? palette.veil : palette.bar };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, veil]}>
-      <View style={[styles.stage, wide && styles.centred, { marginTop: insets.top }]}>
-        <View style={[styles.card, shape, { backgroundColor: palette.page, borderColor: palette.separator }]}>
+      <View
+        style={[
+          styles.stage,
+          wide && styles.centred,
+          { marginTop: insets.top },
+        ]}
+      >
+        <View
+          style={[
+            styles.card,
+            shape,
+            { backgroundColor: palette.page, borderColor: palette.separator },
+          ]}
+        >
           <ModalHeader {...header} />
           {error ? (
-            <Banner flush tone="danger" message={typeof error === 'string' ? error : errorMessage(error)} />
+            <Banner
+              flush
+              tone="danger"
+              message={typeof error === 'string' ? error : errorMessage(error)}
+            />
           ) : null}
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (
@@ -59,11 +91,24 @@ export function ModalCard({ error, bottom, scroll = true, compact, children, ...
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  centred: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    padding: space.xl,
+  },
   card: { width: '100%', overflow: 'hidden' },
-  floating: { maxWidth: MODAL_WIDTH, maxHeight: '100%', borderRadius: radius.card, borderWidth: HAIRLINE },
+  floating: {
+    maxWidth: MODAL_WIDTH,
+    maxHeight: '100%',
+    borderRadius: radius.card,
+    borderWidth: HAIRLINE,
+  },
   tall: { height: 720 },
-  sheet: { maxHeight: '94%', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  sheet: {
+    maxHeight: '94%',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   content: { flexGrow: 1, paddingTop: space.l },
   bottom: { gap: space.s, padding: space.l, paddingTop: space.s },
 });

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { HAIRLINE, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -20,10 +20,20 @@ export interface ModalHeaderProps {
   saving?: boolean;
 }
 
-export function ModalHeader({ title, onCancel, cancelLabel = 'Cancel', onSave, saveLabel = 'Save', saveDisabled, saving }: ModalHeaderProps): JSX.Element {
+export function ModalHeader({
+  title,
+  onCancel,
+  cancelLabel = 'Cancel',
+  onSave,
+  saveLabel = 'Save',
+  saveDisabled,
+  saving,
+}: ModalHeaderProps): JSX.Element {
   const { bar, separator } = usePalette();
   return (
-    <View style={[styles.header, { backgroundColor: bar, borderColor: separator }]}>
+    <View
+      style={[styles.header, { backgroundColor: bar, borderColor: separator }]}
+    >
       <View style={styles.side}>
         {cancelLabel !== null && (
           <Tappable onPress={onCancel} style={styles.button}>
@@ -60,9 +70,18 @@ export function ModalHeader({ title, onCancel, cancelLabel = 'Cancel', onSave, s
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, borderBottomWidth: HAIRLINE },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    borderBottomWidth: HAIRLINE,
+  },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 92, alignItems: 'flex-start' },
   right: { alignItems: 'flex-end' },
   middle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  button: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.l },
+  button: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.l,
+  },
 });

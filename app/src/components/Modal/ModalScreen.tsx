@@ -6,6 +6,7 @@ import { useModalKeys } from '@app/device/modal-keys';
 import { isDeliberate } from '@app/navigation/deliberate';
 
 import { FrameContext } from '../Screen/frame';
+
 import { ModalCard, type ModalCardProps } from './ModalCard';
 import { confirmDiscard, useSave } from './useSave';
 
@@ -16,7 +17,11 @@ interface Props extends Omit<ModalCardProps, 'title'> {
 }
 
 /** The shell of a modal screen. What `onSave` throws is shown, and the draft stays. */
-export function ModalScreen({ dirty = false, onSave, ...card }: Props): JSX.Element {
+export function ModalScreen({
+  dirty = false,
+  onSave,
+  ...card
+}: Props): JSX.Element {
   const navigation = useNavigation();
   const frame = useContext(FrameContext);
   const { save, saving, running, failure } = useSave(onSave);

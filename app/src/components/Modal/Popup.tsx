@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { Modal } from 'react-native';
+import type { JSX } from 'react';
 
 import { ModalCard, type ModalCardProps } from './ModalCard';
 import { confirmDiscard, useSave } from './useSave';
@@ -17,7 +17,13 @@ export function Popup({ onClose, dirty, onSave, ...card }: Props): JSX.Element {
     if (!dirty || (await confirmDiscard())) onClose();
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={card.title} onRequestClose={cancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={card.title}
+      onRequestClose={cancel}
+    >
       <ModalCard
         compact
         {...card}

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import type { IconName } from '@app/theme/icons';
 import { space } from '@app/theme/metrics';
@@ -20,7 +20,13 @@ export interface NoticeProps {
 }
 
 /** An empty, loading or failed state. It sits inside its group. */
-export function Notice({ icon, title, message, action, loading }: NoticeProps): JSX.Element {
+export function Notice({
+  icon,
+  title,
+  message,
+  action,
+  loading,
+}: NoticeProps): JSX.Element {
   return (
     <View style={[styles.notice, action && styles.withAction]}>
       {loading && <Spinner />}
@@ -31,7 +37,12 @@ export function Notice({ icon, title, message, action, loading }: NoticeProps): 
         </Text>
       ) : null}
       {message ? (
-        <Text variant="subhead" color="secondary" centered style={styles.message}>
+        <Text
+          variant="subhead"
+          color="secondary"
+          centered
+          style={styles.message}
+        >
           {message}
         </Text>
       ) : null}

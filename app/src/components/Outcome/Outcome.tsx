@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -19,7 +19,14 @@ interface Props {
 }
 
 /** A state that fills its screen: a disc, an amount in large type, what to do. */
-export function Outcome({ icon, tone = 'tint', amount, title, message, children }: Props): JSX.Element {
+export function Outcome({
+  icon,
+  tone = 'tint',
+  amount,
+  title,
+  message,
+  children,
+}: Props): JSX.Element {
   const backgroundColor = usePalette()[`${tone}Soft`];
   return (
     <View style={styles.outcome}>
@@ -27,7 +34,11 @@ export function Outcome({ icon, tone = 'tint', amount, title, message, children 
         <Icon name={icon} color={tone} size={56} />
       </View>
       {amount ? (
-        <Text variant={amount.length > 9 ? 'largeTitle' : 'amount'} maxFontSizeMultiplier={1.2} centered>
+        <Text
+          variant={amount.length > 9 ? 'largeTitle' : 'amount'}
+          maxFontSizeMultiplier={1.2}
+          centered
+        >
           {amount}
         </Text>
       ) : null}
@@ -35,7 +46,12 @@ export function Outcome({ icon, tone = 'tint', amount, title, message, children 
         {title}
       </Text>
       {message ? (
-        <Text variant="callout" color="secondary" centered style={styles.message}>
+        <Text
+          variant="callout"
+          color="secondary"
+          centered
+          style={styles.message}
+        >
           {message}
         </Text>
       ) : null}
@@ -46,6 +62,12 @@ export function Outcome({ icon, tone = 'tint', amount, title, message, children 
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: 10, padding: space.xl },
-  disc: { width: 104, height: 104, borderRadius: 52, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 104,
+    height: 104,
+    borderRadius: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   message: { maxWidth: 420 },
 });

@@ -9,6 +9,7 @@ import { Popup } from '../Modal/Popup';
 import { Notice } from '../Notice/Notice';
 import { Row } from '../Row/Row';
 import { SearchField } from '../SearchField/SearchField';
+
 import type { Option } from './option';
 
 export interface PickerProps<Value extends string> {
@@ -26,15 +27,21 @@ export interface PickerProps<Value extends string> {
 const SEARCH_FROM = 9;
 
 /** One choice among many, with a search once the list is long. */
-export function Picker<Value extends string>(props: PickerProps<Value>): JSX.Element {
+export function Picker<Value extends string>(
+  props: PickerProps<Value>,
+): JSX.Element {
   const { title, options, value, noneLabel, action, onPick, onClose } = props;
   const [query, setQuery] = useState('');
   const words = searchWords(query);
   const matches = options.filter(option =>
-    words.every(word => fold(`${option.label} ${option.detail ?? ''}`).includes(word)),
+    words.every(word =>
+      fold(`${option.label} ${option.detail ?? ''}`).includes(word),
+    ),
   );
   const rows = [
-    ...(noneLabel && !query ? [{ value: null, label: noneLabel, detail: undefined }] : []),
+    ...(noneLabel && !query
+      ? [{ value: null, label: noneLabel, detail: undefined }]
+      : []),
     ...matches,
   ];
   const pick = (picked: Value | null) => {
@@ -67,7 +74,9 @@ export function Picker<Value extends string>(props: PickerProps<Value>): JSX.Ele
       <Popup title={title} onClose={onClose}>
         <Group>
           {rows.map(renderRow)}
-          {rows.length === 0 && <Notice message="Nothing to choose from yet." />}
+          {rows.length === 0 && (
+            <Notice message="Nothing to choose from yet." />
+          )}
         </Group>
         {actionGroup}
       </Popup>

@@ -2,10 +2,13 @@ import { type JSX, useState } from 'react';
 
 import { FieldError } from '../Input/FieldError';
 import { Row } from '../Row/Row';
+
 import { Picker, type PickerProps } from './Picker';
 
-export interface PickerRowProps<Value extends string>
-  extends Pick<PickerProps<Value>, 'options' | 'value' | 'noneLabel' | 'action'> {
+export interface PickerRowProps<Value extends string> extends Pick<
+  PickerProps<Value>,
+  'options' | 'value' | 'noneLabel' | 'action'
+> {
   label: string;
   onChange: (value: Value | null) => unknown;
   error?: string;
@@ -13,7 +16,13 @@ export interface PickerRowProps<Value extends string>
 }
 
 /** A row that shows its choice and opens a picker. */
-export function PickerRow<Value extends string>({ label, onChange, error, disabled, ...picker }: PickerRowProps<Value>): JSX.Element {
+export function PickerRow<Value extends string>({
+  label,
+  onChange,
+  error,
+  disabled,
+  ...picker
+}: PickerRowProps<Value>): JSX.Element {
   const [open, setOpen] = useState(false);
   const chosen = picker.options.find(option => option.value === picker.value);
   return (
@@ -26,7 +35,12 @@ export function PickerRow<Value extends string>({ label, onChange, error, disabl
       />
       <FieldError row message={error} />
       {open && (
-        <Picker {...picker} title={label} onPick={onChange} onClose={() => setOpen(false)} />
+        <Picker
+          {...picker}
+          title={label}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

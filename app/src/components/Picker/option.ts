@@ -8,4 +8,7 @@ export interface Option<Value extends string = string> {
 export const optionsOf = <Value extends string>(
   labels: Record<Value, string>,
 ): Option<Value>[] =>
-  (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
+  (Object.keys(labels) as Value[]).map(value => ({
+    value,
+    label: labels[value],
+  }));

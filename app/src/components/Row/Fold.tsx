@@ -1,6 +1,7 @@
 import { type JSX, type ReactNode, useState } from 'react';
 
 import { Icon } from '../Icon/Icon';
+
 import { Row } from './Row';
 
 interface Props {

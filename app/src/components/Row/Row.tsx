@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import type { SquareColor, Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -10,6 +10,7 @@ import { IconSquare } from '../Icon/IconSquare';
 import { Spinner } from '../Spinner/Spinner';
 import { Tappable } from '../Tappable/Tappable';
 import { Text } from '../Text/Text';
+
 import { Separator } from './Separator';
 
 export interface RowProps {
@@ -79,7 +80,9 @@ export function Row(props: RowProps): JSX.Element {
       </View>
       {busy ? <Spinner /> : trailing}
       {role === 'radio' && (
-        <View style={styles.tick}>{checked && <Icon name="check" size={22} />}</View>
+        <View style={styles.tick}>
+          {checked && <Icon name="check" size={22} />}
+        </View>
       )}
       {role === 'checkbox' && (
         <Icon

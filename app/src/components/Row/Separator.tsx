@@ -1,11 +1,15 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { HAIRLINE, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 /** The hairline along the bottom of a row. */
-export function Separator({ inset = space.l }: { inset?: number }): JSX.Element {
+export function Separator({
+  inset = space.l,
+}: {
+  inset?: number;
+}): JSX.Element {
   const backgroundColor = usePalette().separator;
   return <View style={[styles.line, { left: inset, backgroundColor }]} />;
 }

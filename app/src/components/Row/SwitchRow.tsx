@@ -1,19 +1,25 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { squareColors, WHITE } from '@app/theme/colors';
 import { usePalette } from '@app/theme/usePalette';
 
 import { Row, type RowProps } from './Row';
 
-export interface SwitchRowProps
-  extends Pick<RowProps, 'label' | 'detail' | 'icon' | 'iconColor' | 'disabled'> {
+export interface SwitchRowProps extends Pick<
+  RowProps,
+  'label' | 'detail' | 'icon' | 'iconColor' | 'disabled'
+> {
   value: boolean;
   onChange: (value: boolean) => unknown;
 }
 
 /** The whole row is the switch, so the track is only a picture of its state. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): JSX.Element {
+export function SwitchRow({
+  value,
+  onChange,
+  ...row
+}: SwitchRowProps): JSX.Element {
   const palette = usePalette();
   const backgroundColor = value ? squareColors.green : palette.separator;
   return (

@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX, ReactNode } from 'react';
 
 import { HAIRLINE, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -8,7 +8,9 @@ import { usePalette } from '@app/theme/usePalette';
 export function BottomBar({ children }: { children: ReactNode }): JSX.Element {
   const { group, separator } = usePalette();
   return (
-    <View style={[styles.bar, { backgroundColor: group, borderColor: separator }]}>
+    <View
+      style={[styles.bar, { backgroundColor: group, borderColor: separator }]}
+    >
       {children}
     </View>
   );

@@ -1,11 +1,17 @@
 import { type JSX, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HAIRLINE, PAGE_WIDTH, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import type { IconAction } from '../Button/IconButton';
+
 import { FrameContext } from './frame';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -25,7 +31,15 @@ interface Props {
 }
 
 /** The shell of a tab or a pushed screen. */
-export function Screen({ title, actions, top, bottom, aside, scroll = true, children }: Props): JSX.Element {
+export function Screen({
+  title,
+  actions,
+  top,
+  bottom,
+  aside,
+  scroll = true,
+  children,
+}: Props): JSX.Element {
   const frame = useContext(FrameContext);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -38,7 +52,11 @@ export function Screen({ title, actions, top, bottom, aside, scroll = true, chil
       <View role="main" style={[styles.fill, styles.panes, page]}>
         <View style={styles.fill}>
           <View style={styles.column}>
-            <ScreenHeader title={title ?? frame.title} back={frame.back} actions={actions} />
+            <ScreenHeader
+              title={title ?? frame.title}
+              back={frame.back}
+              actions={actions}
+            />
             {top ? <View style={styles.top}>{top}</View> : null}
           </View>
           {scroll ? (
@@ -54,7 +72,12 @@ export function Screen({ title, actions, top, bottom, aside, scroll = true, chil
           {bottom}
         </View>
         {aside ? (
-          <View style={[styles.aside, { paddingTop: insets.top, borderColor: palette.separator }]}>
+          <View
+            style={[
+              styles.aside,
+              { paddingTop: insets.top, borderColor: palette.separator },
+            ]}
+          >
             {aside}
           </View>
         ) : null}

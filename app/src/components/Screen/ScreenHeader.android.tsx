@@ -4,14 +4,21 @@ import { Appbar } from 'react-native-paper';
 import { usePalette } from '@app/theme/usePalette';
 
 import { IconButton } from '../Button/IconButton';
+
 import type { HeaderProps } from './header-props';
 import { PracticeMark } from './PracticeMark';
 
-export function ScreenHeader({ title, back, actions }: HeaderProps): JSX.Element {
+export function ScreenHeader({
+  title,
+  back,
+  actions,
+}: HeaderProps): JSX.Element {
   const palette = usePalette();
   return (
     <Appbar.Header style={{ backgroundColor: palette.tint }}>
-      {back && <IconButton icon="back" label="Back" color="onTint" onPress={back.go} />}
+      {back && (
+        <IconButton icon="back" label="Back" color="onTint" onPress={back.go} />
+      )}
       <Appbar.Content title={title} color={palette.onTint} />
       <PracticeMark />
       {actions?.map(action => (

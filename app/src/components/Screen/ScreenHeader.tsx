@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, TARGET } from '@app/theme/metrics';
@@ -8,12 +8,17 @@ import { IconButton } from '../Button/IconButton';
 import { Icon } from '../Icon/Icon';
 import { Tappable } from '../Tappable/Tappable';
 import { Text } from '../Text/Text';
+
 import type { HeaderProps } from './header-props';
 import { PracticeMark } from './PracticeMark';
 
 const LONG_TITLE = 22;
 
-export function ScreenHeader({ title, back, actions = [] }: HeaderProps): JSX.Element {
+export function ScreenHeader({
+  title,
+  back,
+  actions = [],
+}: HeaderProps): JSX.Element {
   const { top } = useSafeAreaInsets();
   const buttons = (
     <View style={styles.actions}>
@@ -23,7 +28,9 @@ export function ScreenHeader({ title, back, actions = [] }: HeaderProps): JSX.El
     </View>
   );
   return (
-    <View style={[styles.header, { paddingTop: top + (back ? space.xs : space.l) }]}>
+    <View
+      style={[styles.header, { paddingTop: top + (back ? space.xs : space.l) }]}
+    >
       {back && (
         <View style={styles.line}>
           <Tappable aria-label="Back" onPress={back.go} style={styles.back}>
@@ -53,7 +60,12 @@ export function ScreenHeader({ title, back, actions = [] }: HeaderProps): JSX.El
 
 const styles = StyleSheet.create({
   header: { paddingLeft: space.l, paddingRight: 6, paddingBottom: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: TARGET },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    minHeight: TARGET,
+  },
   back: {
     flexDirection: 'row',
     alignItems: 'center',

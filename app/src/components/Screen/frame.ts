@@ -9,7 +9,10 @@ export interface Frame {
   reachesBottom: boolean;
 }
 
-export const FrameContext = createContext<Frame>({ title: '', reachesBottom: true });
+export const FrameContext = createContext<Frame>({
+  title: '',
+  reachesBottom: true,
+});
 
 /** True in a practice shop, which every screen must show. */
 export const PracticeContext = createContext(false);

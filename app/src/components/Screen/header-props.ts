@@ -1,4 +1,5 @@
 import type { IconAction } from '../Button/IconButton';
+
 import type { Frame } from './frame';
 
 export interface HeaderProps {

@@ -22,7 +22,9 @@ export function SearchField({ label, actions, ...input }: Props): JSX.Element {
   const [focused, setFocused] = useState(false);
   const borderColor = focused ? palette.tint : palette.fill;
   return (
-    <View style={[styles.field, { backgroundColor: palette.fill, borderColor }]}>
+    <View
+      style={[styles.field, { backgroundColor: palette.fill, borderColor }]}
+    >
       <Icon name="find" size={22} color="onFill" />
       <TextInput
         aria-label={label}

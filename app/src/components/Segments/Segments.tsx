@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette, useScheme } from '@app/theme/usePalette';
@@ -18,7 +18,13 @@ export interface SegmentsProps<Value extends string> {
 }
 
 /** Two to four short choices, side by side. */
-export function Segments<Value extends string>({ label, options, value, onChange, disabled }: SegmentsProps<Value>): JSX.Element {
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: SegmentsProps<Value>): JSX.Element {
   const palette = usePalette();
   const raised = useScheme() === 'dark' ? palette.separator : palette.group;
   return (
@@ -42,7 +48,12 @@ export function Segments<Value extends string>({ label, options, value, onChange
               chosen && { backgroundColor: raised },
             ]}
           >
-            <Text variant="subhead" centered bold={chosen} color={chosen ? 'text' : 'onFill'}>
+            <Text
+              variant="subhead"
+              centered
+              bold={chosen}
+              color={chosen ? 'text' : 'onFill'}
+            >
               {option.label}
             </Text>
           </Tappable>

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { JSX } from 'react';
 
 import type { Palette } from '@app/theme/colors';
 import { usePalette } from '@app/theme/usePalette';

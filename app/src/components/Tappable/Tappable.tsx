@@ -1,4 +1,3 @@
-import type { JSX, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -8,10 +7,14 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import type { JSX, Ref } from 'react';
 
 import { usePalette } from '@app/theme/usePalette';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TappableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
   /** Rows darken when pressed; everything else fades. */
@@ -32,7 +35,10 @@ export function Tappable({
   const palette = usePalette();
   const webKeys = Platform.OS === 'web' &&
     TOGGLES.includes(role) && {
-      onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
+      onKeyDown(event: {
+        nativeEvent: { key: string };
+        preventDefault(): void;
+      }) {
         if (event.nativeEvent.key !== ' ' || rest.disabled) return;
         event.preventDefault();
         onPress?.();

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import type { JSX } from 'react';
 
 import { fold, searchWords } from '@consign/domain/text/words';
 

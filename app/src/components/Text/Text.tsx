@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import type { JSX } from 'react';
 
 import type { Palette } from '@app/theme/colors';
 import { typeScale } from '@app/theme/metrics';

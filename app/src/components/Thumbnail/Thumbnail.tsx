@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import { radius } from '@app/theme/metrics';
 
@@ -7,7 +7,16 @@ import { Icon } from '../Icon/Icon';
 
 export const THUMBNAIL_SIZE = 40;
 
-const GROUNDS = ['#9C8463', '#3E5A8A', '#B5536B', '#7A9A7E', '#6B452F', '#6F6A8F', '#4F8590', '#B0794A'];
+const GROUNDS = [
+  '#9C8463',
+  '#3E5A8A',
+  '#B5536B',
+  '#7A9A7E',
+  '#6B452F',
+  '#6F6A8F',
+  '#4F8590',
+  '#B0794A',
+];
 
 function groundFor(seed: string): string | undefined {
   const sum = [...seed].reduce((total, char) => total + char.charCodeAt(0), 0);
@@ -21,12 +30,20 @@ interface Props {
   size?: number;
 }
 
-export function Thumbnail({ uri, seed = '', size = THUMBNAIL_SIZE }: Props): JSX.Element {
+export function Thumbnail({
+  uri,
+  seed = '',
+  size = THUMBNAIL_SIZE,
+}: Props): JSX.Element {
   const square = { width: size, height: size };
   return (
     <View
       aria-hidden
-      style={[styles.frame, square, !uri && { backgroundColor: groundFor(seed) }]}
+      style={[
+        styles.frame,
+        square,
+        !uri && { backgroundColor: groundFor(seed) },
+      ]}
     >
       {uri ? (
         <Image source={{ uri }} style={square} />

@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -19,7 +19,13 @@ interface Props {
 }
 
 /** A figure on a dashboard. Tiles go side by side in a `<Block row>`. */
-export function Tile({ icon, tone, value, label, onPress }: Props): JSX.Element {
+export function Tile({
+  icon,
+  tone,
+  value,
+  label,
+  onPress,
+}: Props): JSX.Element {
   const style = [styles.tile, { backgroundColor: usePalette().group }];
   const content = (
     <>

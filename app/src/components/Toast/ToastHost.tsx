@@ -8,9 +8,10 @@ import { SchemeContext } from '@app/theme/usePalette';
 
 import { Button } from '../Button/Button';
 import { Icon } from '../Icon/Icon';
-import { useSignal } from '../KitRoot/signal';
-import { TopLayer } from '../KitRoot/TopLayer';
+import { useSignal } from '../KitProvider/signal';
+import { TopLayer } from '../KitProvider/TopLayer';
 import { Text } from '../Text/Text';
+
 import { shownToast } from './toast';
 
 const BRIEF_MS = 3500;
@@ -30,10 +31,18 @@ export function ToastHost(): JSX.Element {
 
   return (
     <TopLayer>
-      <View aria-live="polite" pointerEvents="box-none" style={[styles.layer, { top: top + space.s }]}>
+      <View
+        aria-live="polite"
+        pointerEvents="box-none"
+        style={[styles.layer, { top: top + space.s }]}
+      >
         {shown && (
           <SchemeContext value="dark">
-            <View role="status" pointerEvents={shown.onUndo ? 'auto' : 'none'} style={styles.toast}>
+            <View
+              role="status"
+              pointerEvents={shown.onUndo ? 'auto' : 'none'}
+              style={styles.toast}
+            >
               {shown.failed && <Icon name="error" color="danger" size={20} />}
               <Text variant="subhead" style={styles.message}>
                 {shown.message}
@@ -58,7 +67,13 @@ export function ToastHost(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: space.l, right: space.l, alignItems: 'center', zIndex: 10_000 },
+  layer: {
+    position: 'absolute',
+    left: space.l,
+    right: space.l,
+    alignItems: 'center',
+    zIndex: 10_000,
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { createSignal } from '../KitRoot/signal';
+import { createSignal } from '../KitProvider/signal';
 import { errorMessage } from '../Loaded/error-message';
 
 interface Toast {

@@ -1,4 +1,14 @@
 export type SalesParams = {
-  Sales: { day?: string; from?: string; to?: string; method?: string; status?: string; userId?: string; customer?: string } | undefined;
+  Sales:
+    | {
+        day?: string;
+        from?: string;
+        to?: string;
+        method?: string;
+        status?: string;
+        userId?: string;
+        customer?: string;
+      }
+    | undefined;
   Sale: { id: string };
 };

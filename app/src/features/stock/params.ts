@@ -1,5 +1,14 @@
 export type StockParams = {
-  Stock: { status?: string; brand?: string; size?: string; consignorId?: string; from?: string; to?: string } | undefined;
+  Stock:
+    | {
+        status?: string;
+        brand?: string;
+        size?: string;
+        consignorId?: string;
+        from?: string;
+        to?: string;
+      }
+    | undefined;
   Item: { id: string };
   ItemForm: { id?: string } | undefined;
 };

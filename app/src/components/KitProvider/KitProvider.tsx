@@ -1,0 +1,45 @@
+import { StatusBar, StyleSheet } from 'react-native';
+import type { JSX, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { palettes } from '@app/theme/colors';
+import {
+  type Scheme,
+  SchemeContext,
+  useSystemScheme,
+} from '@app/theme/usePalette';
+
+import { Boundary } from '../Boundary/Boundary';
+import { DialogHost } from '../Dialog/DialogHost';
+import { ToastHost } from '../Toast/ToastHost';
+
+interface Props {
+  /** By default, the system's. */
+  scheme?: Scheme;
+  children: ReactNode;
+}
+
+/** What the kit needs once, above every screen: theme, dialogs and toasts. */
+export function KitProvider({ scheme, children }: Props): JSX.Element {
+  const system = useSystemScheme();
+  const shown = scheme ?? system;
+  return (
+    <SchemeContext value={shown}>
+      <StatusBar
+        barStyle={shown === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <GestureHandlerRootView
+        style={[styles.root, { backgroundColor: palettes[shown].page }]}
+      >
+        <SafeAreaProvider>
+          <Boundary>{children}</Boundary>
+          <DialogHost />
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,3 +1,0 @@
-export type SessionParams = {
-  SignIn: undefined;
-};
