@@ -12,6 +12,8 @@ const shapes: Record<DecimalMark, RegExp> = {
 /** Takes off the currency and the sign: `-5`, `5-`, `(5)`, `€-5`, `12€50`. */
 function unsigned(cell: string) {
   const bare = cell
+    .slice(0, 60)
+    .normalize('NFKC')
     .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
     .replace(/€|euros?|eur|^'/gi, '')
     .replace(/[−–]/g, '-')

@@ -43,7 +43,7 @@ function decode(bytes: Uint8Array, encoding = 'utf-8'): string {
 const tidy = (cell: string) =>
   cell
     .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
 

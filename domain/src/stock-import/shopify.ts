@@ -49,10 +49,11 @@ export function flattenShopify(table: CsvTable): {
     }
     const size = chosen.find(({ name }) => isSize(name));
     const whole = table.headings.map((_, index) => cells[index] ?? '');
-    whole[title] = [
-      cells[title] || product[title],
-      ...chosen.filter(option => option !== size).map(({ value }) => value),
-    ].join(', ');
+    const named = cells[title] || product[title];
+    const others = chosen.filter(option => option !== size);
+    if (named) {
+      whole[title] = [named, ...others.map(({ value }) => value)].join(', ');
+    }
     if (vendor >= 0) whole[vendor] ||= product[vendor] ?? '';
     rows.push({
       row,

@@ -24,6 +24,7 @@ import { type StockField, stockFields } from './fields';
 import { flattenShopify } from './shopify';
 
 const MAX_PIECES = 100_000;
+const PAGE = 1000;
 
 const rowFields = itemFields.pick({
   title: true,
@@ -81,12 +82,16 @@ function checkedFields(fields: Record<string, unknown>) {
   throw badInput(`${label}: ${issue?.message}.`);
 }
 
-/** Reads a stock file. Only a file that is unusable as a whole throws. */
-export function readStockFile(
+/**
+ * Reads a stock file. Only a file that is unusable as a whole throws. `pause`
+ * is awaited between pages of rows, so that a long file holds nothing up.
+ */
+export async function readStockFile(
   bytes: Uint8Array,
   consignors: readonly Person[],
   options: CsvOptions = {},
-): StockFile {
+  pause?: () => Promise<void>,
+): Promise<StockFile> {
   const { table, notes } = flattenShopify(
     readTable(bytes, stockFields, options),
   );
@@ -105,7 +110,7 @@ export function readStockFile(
     ),
     options.decimalMark,
   );
-  const { records, problems } = readRecords(table, mapping, (cells, row) => {
+  const readRow = (cells: Record<StockField, string>, row: number) => {
     if (isTotalLabel(cells.title))
       throw badInput('It is a total, not a piece.');
     if (!cells.title) throw badInput('It has no title.');
@@ -132,7 +137,16 @@ export function readStockFile(
       notes.push({ row, message });
     }
     return { row, quantity, sellerName: cells.seller.slice(0, 120), fields };
-  });
+  };
+  const records: StockRow[] = [];
+  const problems: RowProblem[] = [];
+  for (let start = 0; start < table.rows.length; start += PAGE) {
+    await pause?.();
+    const rows = table.rows.slice(start, start + PAGE);
+    const page = readRecords({ ...table, rows }, mapping, readRow);
+    records.push(...page.records);
+    problems.push(...page.problems);
+  }
   if (sum(records.map(row => row.quantity)) > MAX_PIECES) {
     throw tooLarge('A file can make at most 100,000 pieces. Split it in two.');
   }

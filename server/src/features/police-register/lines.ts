@@ -37,18 +37,23 @@ export async function appendLines(
     };
   });
   for (const batch of batches(rows, 100)) {
-    const saved = await write.db
-      .insertInto('registerLines')
-      .values(batch)
-      .onConflict(clash => clash.columns(['shopId', 'id']).doNothing())
+    const clash = await write.db
+      .selectFrom('registerLines')
+      .select('id')
+      .where('shopId', '=', write.shopId)
+      .where(
+        'id',
+        'in',
+        batch.map(row => row.id),
+      )
       .executeTakeFirst();
-    if (Number(saved.numInsertedOrUpdatedRows) < batch.length) {
+    if (clash)
       throw conflict('id_taken', 'A register line has this id already.');
-    }
+    await write.db.insertInto('registerLines').values(batch).execute();
   }
 }
 
-export async function findLine(
+async function findLine(
   db: Db,
   shopId: string,
   id: string,

@@ -1,0 +1,66 @@
+import { expect, it } from 'vitest';
+
+import { ok, testServer } from '../../../test/test-server';
+
+const server = testServer();
+const upload = (owner, text, query = '') =>
+  owner.post(`/items/import?${query}`, Buffer.from(text), {
+    'content-type': 'text/csv',
+  });
+const stock = async (owner, query = '') =>
+  (await ok(owner.get(`/items?limit=1000&${query}`))).items;
+const file =
+  'Title,Price,Qty,Barcode\nCoat,50,1,A-1\nTee,5,2,\nTee,5,1,\nHat,ask,1,\n';
+
+it('previews without saving, then makes pieces with register lines', async () => {
+  const owner = await server.newShop();
+  const preview = await ok(upload(owner, file, 'preview=1'));
+  expect(preview).toMatchObject({
+    count: 4,
+    total: 6500,
+    problems: [{ row: 5 }],
+  });
+  expect(await stock(owner)).toEqual([]);
+  expect((await ok(upload(owner, file))).items).toHaveLength(4);
+  expect(await stock(owner, 'q=A-1')).toMatchObject([{ title: 'Coat' }]);
+  expect((await ok(owner.get('/register-lines'))).registerLines).toHaveLength(
+    4,
+  );
+});
+
+it('never doubles the stock with the same file, even at once or mapped anew', async () => {
+  const owner = await server.newShop();
+  await Promise.all([ok(upload(owner, file)), ok(upload(owner, file))]);
+  for (const query of ['', 'mapping=code:', 'addRepeats=1']) {
+    expect(await ok(upload(owner, file, query))).toMatchObject({
+      items: [],
+      alreadyImported: 4,
+    });
+  }
+  expect(await stock(owner)).toHaveLength(4);
+});
+
+it('adds only the mended row of a file saved again, unless told otherwise', async () => {
+  const owner = await server.newShop();
+  await ok(upload(owner, file));
+  const mended = file.replace('ask', '9').replaceAll(',', ';');
+  expect(await ok(upload(owner, mended))).toMatchObject({
+    items: [{ title: 'Hat' }],
+    repeatedRows: [2, 3, 4],
+  });
+  expect((await ok(upload(owner, mended, 'addRepeats=1'))).count).toBe(4);
+});
+
+it('imports nothing beyond the plan, and a long file in pages', async () => {
+  const owner = await server.newShop();
+  const long = `Title,Price\n${'Tee,5\n'.repeat(450)}`;
+  expect((await upload(owner, long)).body.error.code).toBe('plan_limit');
+  expect(await stock(owner)).toEqual([]);
+  await ok(owner.patch('/shop', { plan: 'starter' }));
+  const { items, count } = await ok(upload(owner, long, 'limit=3'));
+  expect([items.length, count]).toEqual([3, 450]);
+  expect(await ok(owner.get('/register-lines/check'))).toEqual({
+    entries: 450,
+    brokenAt: null,
+  });
+});
