@@ -12,6 +12,8 @@ import type { Db } from './tables';
 export interface Writer {
   shopId: string;
   userId?: string;
+  /** A second shop to lock, for a write that spans two. */
+  otherShopId?: string;
 }
 
 /** One transaction that holds one shop's lock. */
@@ -30,6 +32,8 @@ export class ShopWrite {
     readonly userId: string | null,
     /** Runs something once the transaction has committed, such as waking a worker. */
     readonly afterCommit: (run: () => void) => void,
+    /** Another shop that this transaction has locked: see `lockShops`. */
+    readonly other: (shopId: string) => ShopWrite,
   ) {
     this.shopId = shop.id;
     this.now = ctx.now().toISOString();
@@ -65,59 +69,51 @@ export class ShopWrite {
   }
 }
 
-async function lockShop(
-  ctx: Context,
-  db: Db,
-  shopId: string,
-): Promise<ShopRow> {
-  // SQLite's `begin immediate` has locked the whole file already.
-  const shop = await db
-    .selectFrom('shops')
-    .selectAll()
-    .where('id', '=', shopId)
-    .$if(ctx.engine === 'postgres', query => query.modifyEnd(sql`for update`))
-    .executeTakeFirst();
-  if (!shop) throw notFound('shop');
-  return shop;
-}
-
-/** Locks a shop within a transaction; it is saved when the transaction ends. */
-export type OpenShop = (writer: Writer) => Promise<ShopWrite>;
-
 /**
- * A transaction for work that makes a shop, or spans two. Open two shops in id
- * order, so that transactions never wait on each other in a circle.
+ * Locks shops along with those that lend them pieces, since a pop-up sale
+ * credits the lender. Always in id order, so no two writes wait on each other.
  */
-export async function transact<T>(
-  ctx: Context,
-  work: (db: Db, open: OpenShop) => Promise<T>,
-): Promise<T> {
-  const committed: (() => void)[] = [];
-  const result = await ctx.db.transaction().execute(async db => {
-    const writes: ShopWrite[] = [];
-    const value = await work(db, async ({ shopId, userId }) => {
-      const shop = await lockShop(ctx, db, shopId);
-      const write = new ShopWrite(ctx, db, shop, userId ?? null, run =>
-        committed.push(run),
-      );
-      writes.push(write);
-      return write;
-    });
-    for (const write of writes) await write.save();
-    return value;
-  });
-  for (const run of committed) run();
-  return result;
+function lockShops(ctx: Context, db: Db, ids: string[]): Promise<ShopRow[]> {
+  const named = sql.join(
+    ids.map(id => sql`select ${id}`),
+    sql` union all `,
+  );
+  // SQLite's `begin immediate` has locked the whole file already.
+  const lock = sql.raw(ctx.engine === 'postgres' ? 'for update' : '');
+  return sql<ShopRow>`
+    select * from shops where id in (
+      ${named} union all
+      select lender_id from pop_ups where shop_id in (${sql.join(ids)})
+    ) order by id ${lock}`
+    .execute(db)
+    .then(result => result.rows);
 }
 
 /**
  * Runs `work` with the shop locked, all or nothing. Await only the database
  * inside it: on SQLite every other request waits meanwhile.
  */
-export function writeShop<T>(
+export async function writeShop<T>(
   ctx: Context,
-  writer: Writer,
+  { shopId, userId, otherShopId }: Writer,
   work: (write: ShopWrite) => Promise<T>,
 ): Promise<T> {
-  return transact(ctx, async (_db, open) => work(await open(writer)));
+  const committed: (() => void)[] = [];
+  const afterCommit = (run: () => void) => void committed.push(run);
+  const result = await ctx.db.transaction().execute(async db => {
+    const ids = otherShopId ? [shopId, otherShopId] : [shopId];
+    const writes: ShopWrite[] = (await lockShops(ctx, db, ids)).map(
+      shop => new ShopWrite(ctx, db, shop, userId ?? null, afterCommit, locked),
+    );
+    function locked(id: string): ShopWrite {
+      const write = writes.find(each => each.shopId === id);
+      if (!write) throw notFound('shop');
+      return write;
+    }
+    const value = await work(locked(shopId));
+    for (const write of writes) await write.save();
+    return value;
+  });
+  for (const run of committed) run();
+  return result;
 }

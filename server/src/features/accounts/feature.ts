@@ -5,7 +5,7 @@ import type { Shop } from '@consign/domain/accounts/schemas';
 import { updateShop } from '@consign/domain/accounts/settings-route';
 import { forbidden, Refusal } from '@consign/domain/api/refusal';
 
-import { transact, writeShop } from '../../db/shop-write';
+import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import {
   forgetEndedLimits,
@@ -39,7 +39,7 @@ export const accountsFeature: Feature = {
       await limitRate(ctx, `create-shop ${ip}`, { max: 20, minutes: 60 });
       const passwordHash = await hashPassword(body.password);
       const createdAt = ctx.now().toISOString();
-      return transact(ctx, async db => {
+      return ctx.db.transaction().execute(async db => {
         const userId = await insertUser(db, {
           email: body.email,
           passwordHash,

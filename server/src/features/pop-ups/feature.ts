@@ -1,3 +1,71 @@
-import type { Feature } from '../../feature';
+import { badInput, notFound } from '@consign/domain/api/refusal';
+import * as routes from '@consign/domain/pop-ups/routes';
 
-export const popUpsFeature: Feature = { routes() {} };
+import { writeShop } from '../../db/shop-write';
+import type { Feature } from '../../feature';
+import { limitRate } from '../../http/rate-limit';
+import { repeat } from '../../repeat';
+import { startSession } from '../accounts/sessions';
+
+import { openAnotherShop, shopsOf } from './owned-shops';
+import {
+  advancePopUp,
+  findPopUps,
+  followDates,
+  planPopUp,
+  readPopUp,
+} from './pop-ups';
+
+export const popUpsFeature: Feature = {
+  routes(api, ctx) {
+    const { db } = ctx;
+
+    api.handle(routes.listMyShops, async ({ session }) => ({
+      shops: await shopsOf(db, session.userId),
+    }));
+
+    api.handle(routes.addShop, async ({ session, body }) => {
+      await limitRate(ctx, `add-shop ${session.userId}`, {
+        max: 20,
+        minutes: 60,
+      });
+      return writeShop(ctx, session, write =>
+        openAnotherShop(write, session.userId, body),
+      );
+    });
+
+    api.handle(routes.switchShop, ({ session, params }) =>
+      startSession(
+        db,
+        { userId: session.userId, shopId: params.id },
+        ctx.now(),
+      ),
+    );
+
+    api.handle(routes.listPopUps, async ({ session }) => ({
+      popUps: await findPopUps(db, session.shopId),
+    }));
+
+    api.handle(routes.createPopUp, async ({ session, body }) => {
+      if (body.hostId === session.shopId)
+        throw badInput('Choose another of your shops.');
+      const mine = await shopsOf(db, session.userId);
+      if (!mine.some(shop => shop.id === body.hostId && shop.role === 'owner'))
+        throw notFound('shop');
+      await writeShop(ctx, { ...session, otherShopId: body.hostId }, write =>
+        planPopUp(write, body),
+      );
+      return readPopUp(db, session.shopId, body.id);
+    });
+
+    api.handle(routes.endPopUp, async ({ session, params }) => {
+      const { id, hostId } = await readPopUp(db, session.shopId, params.id);
+      await writeShop(ctx, { ...session, shopId: hostId }, host =>
+        advancePopUp(host, id, 'ended'),
+      );
+      return readPopUp(db, session.shopId, id);
+    });
+  },
+
+  start: ctx => repeat(ctx, 60_000, () => followDates(ctx)),
+};

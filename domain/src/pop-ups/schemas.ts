@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { role } from '../accounts/schemas';
+import { day, id } from '../api/fields';
+
+export const MAX_LENT = 2000;
+
+export const memberShop = z.object({ id, name: z.string(), role });
+export type MemberShop = z.infer<typeof memberShop>;
+
+export const popUpStatus = z.enum(['planned', 'open', 'ended']);
+export type PopUpStatus = z.infer<typeof popUpStatus>;
+
+export const popUpRequest = z
+  .object({
+    id,
+    hostId: z.guid('Choose a shop').toLowerCase(),
+    from: day,
+    to: day,
+    itemIds: z
+      .array(id)
+      .min(1, 'Choose at least one piece')
+      .max(MAX_LENT)
+      .refine(
+        ids => new Set(ids).size === ids.length,
+        'A piece is listed twice',
+      ),
+  })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    message: 'Cannot be before the first day',
+  });
+export type PopUpRequest = z.infer<typeof popUpRequest>;
+
+export const popUp = z.object({
+  id,
+  lenderId: id,
+  lenderName: z.string(),
+  hostId: id,
+  hostName: z.string(),
+  from: day,
+  to: day,
+  status: popUpStatus,
+  /** How many pieces were chosen, are still at the host, and were sold there. */
+  pieces: z.int(),
+  out: z.int(),
+  sold: z.int(),
+  /** Pieces that got a new SKU at the host, which had theirs already. */
+  relabelled: z.int(),
+});
+export type PopUp = z.infer<typeof popUp>;

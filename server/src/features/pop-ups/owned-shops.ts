@@ -1,0 +1,57 @@
+import { shopSettings } from '@consign/domain/accounts/schemas';
+import { conflict, forbidden } from '@consign/domain/api/refusal';
+import { checkLimit } from '@consign/domain/plans/plans';
+import type { MemberShop } from '@consign/domain/pop-ups/schemas';
+
+import type { ShopWrite } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
+import { insertShop } from '../accounts/shops';
+
+/** Room for each shop's devices, so that a lent piece's label stays unique. */
+const DEVICE_NUMBERS_PER_SHOP = 10_000;
+
+export function shopsOf(db: Db, userId: string): Promise<MemberShop[]> {
+  return db
+    .selectFrom('members')
+    .innerJoin('shops', 'shops.id', 'members.shopId')
+    .select(['shops.id', 'shops.name', 'members.role'])
+    .where('userId', '=', userId)
+    .orderBy('members.createdAt')
+    .execute();
+}
+
+/** Another shop for the same owner, starting from this one's settings. */
+export async function openAnotherShop(
+  write: ShopWrite,
+  ownerId: string,
+  { id, name }: { id: string; name: string },
+): Promise<MemberShop> {
+  const { db, shop } = write;
+  const mine = await shopsOf(db, ownerId);
+  const known = mine.find(each => each.id === id);
+  if (known) return known;
+  if (shop.practice) throw forbidden('A practice shop cannot open more shops.');
+  const owned = mine.filter(each => each.role === 'owner');
+  checkLimit(shop.plan, 'shop', owned.length + 1);
+  if (
+    await db
+      .selectFrom('shops')
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst()
+  ) {
+    throw conflict('id_taken', 'This id is in use.');
+  }
+  const firstDeviceNumber = owned.length * DEVICE_NUMBERS_PER_SHOP;
+  await insertShop(db, ownerId, {
+    ...shopSettings.parse(shop),
+    id,
+    name,
+    address: '',
+    iban: shop.iban,
+    createdAt: write.now,
+    firstDeviceNumber,
+    lastDeviceNumber: firstDeviceNumber,
+  });
+  return { id, name, role: 'owner' };
+}
