@@ -32,6 +32,8 @@ const settings = z.object({
   PAYMENT_TIMEOUT_MS: z.coerce.number().int().min(100).default(60_000),
   /** 64 hex digits that encrypt mailbox secrets, instead of a key in DATA_DIR. */
   SECRET_KEY: z.hex().length(64).optional(),
+  /** Off keeps the server from ever reaching Gmail or Outlook. */
+  MAILBOXES: onOff.default(true),
   OUTLOOK_CLIENT_ID: z.string().optional(),
   OUTLOOK_LOGIN_URL: z.url().optional(),
   OUTLOOK_IMAP_URL: z.url().optional(),
