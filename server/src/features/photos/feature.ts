@@ -1,3 +1,36 @@
+import { badInput } from '@consign/domain/api/refusal';
+import { getPhoto, putLargePhoto, putPhoto } from '@consign/domain/photos/routes';
+
+import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 
-export const photosFeature: Feature = { routes() {} };
+import { addLargePicture, hasPhoto, insertPhoto, readPhoto } from './store';
+
+function checkJpeg(bytes: Uint8Array): void {
+  if (bytes[0] !== 0xff || bytes[1] !== 0xd8 || bytes[2] !== 0xff) {
+    throw badInput('Send the photo as a JPEG file.');
+  }
+}
+
+export const photosFeature: Feature = {
+  routes(api, ctx) {
+    api.handle(putPhoto, async ({ session, params, query, body }) => {
+      checkJpeg(body);
+      await writeShop(ctx, session, async write => {
+        if (await hasPhoto(write, params.id)) return;
+        await insertPhoto(write, { ...params, ...query, type: 'image/jpeg', bytes: body });
+      });
+      return {};
+    });
+
+    api.handle(putLargePhoto, async ({ session, params, body }) => {
+      checkJpeg(body);
+      await writeShop(ctx, session, write => addLargePicture(write, params.id, body));
+      return {};
+    });
+
+    api.handle(getPhoto, ({ session, params, query }) =>
+      readPhoto(ctx.db, session.shopId, params.id, query.size),
+    );
+  },
+};

@@ -1,0 +1,31 @@
+import type { Pixels } from '@consign/domain/photos/pixels';
+
+/** A picture made again from its pixels, so it holds no location or other metadata. */
+export interface TakenPhoto {
+  /** JPEG files. */
+  small: Uint8Array;
+  large: () => Promise<Uint8Array>;
+  /** Of the small one. */
+  pixels: Pixels;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface BarcodeViewProps {
+  /** Called again and again while a code is in view. */
+  onCode: (code: string) => void;
+  onUnavailable: (error: CameraUnavailable) => void;
+}
+
+export class CameraUnavailable extends Error {
+  constructor(refused: boolean) {
+    super(
+      refused
+        ? 'The camera is not allowed. Search by text, or allow it in the device’s settings.'
+        : 'No camera could be started. Search by text instead.',
+    );
+    this.name = 'CameraUnavailable';
+  }
+}
+
+export const JPEG_QUALITY = 0.82;

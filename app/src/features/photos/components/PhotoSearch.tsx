@@ -1,0 +1,112 @@
+import { Fragment, type JSX, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMutation } from '@tanstack/react-query';
+
+import { itemFacts } from '@consign/domain/items/names';
+import type { Item } from '@consign/domain/items/schemas';
+import { formatMoney } from '@consign/domain/money/format';
+import { describePhoto } from '@consign/domain/photos/describe';
+
+import { Button } from '@app/components/Button/Button';
+import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { Group } from '@app/components/Group/Group';
+import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { Popup } from '@app/components/Modal/Popup';
+import { Notice } from '@app/components/Notice/Notice';
+import { Outcome } from '@app/components/Outcome/Outcome';
+import { Thumbnail } from '@app/components/Thumbnail/Thumbnail';
+import { localDb } from '@app/db/current';
+import { offersCamera, takePhotos } from '@app/device/camera/pictures';
+import type { PhotoSource } from '@app/device/camera/types';
+import { space } from '@app/theme/metrics';
+
+import { pictureUri } from '../photo-files';
+import { loadIndex, searchByPhoto } from '../search';
+import { ItemThumbnail } from './ItemThumbnail';
+
+async function search(source: PhotoSource) {
+  const [photo] = await takePhotos(source, 1);
+  if (!photo) return null;
+  return {
+    uri: pictureUri({ type: 'image/jpeg', bytes: photo.small }),
+    pieces: await searchByPhoto(await localDb(), describePhoto(photo.pixels)),
+  };
+}
+
+interface Props {
+  onPick: (item: Item) => unknown;
+  onClose: () => void;
+}
+
+/** Takes or picks a photo, and offers the closest pieces in stock. It works offline. */
+export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
+  const { mutate, data: found, error, isPending, variables } = useMutation({ mutationFn: search });
+
+  // The index loads while the user aims. If that fails, the search will say so.
+  useEffect(() => void localDb().then(loadIndex).catch(() => {}), []);
+
+  const camera = offersCamera();
+  const button = (source: PhotoSource, main: boolean) => (
+    <Button
+      label={source === 'camera' ? 'Take a photo' : 'Choose a photo'}
+      kind={main && !found ? 'primary' : 'secondary'}
+      busy={isPending && variables === source}
+      onPress={() => mutate(source)}
+    />
+  );
+  const Buttons = found ? ButtonRow : Fragment;
+  return (
+    <Popup
+      title="Search by photo"
+      onClose={onClose}
+      error={error}
+      bottom={
+        <Buttons>
+          {camera && button('camera', true)}
+          {error ? <Button kind="secondary" label="Search by text" onPress={onClose} /> : null}
+          {button('library', !camera)}
+        </Buttons>
+      }
+    >
+      {found ? (
+        <>
+          <View style={styles.asked}>
+            <Thumbnail uri={found.uri} size={88} />
+          </View>
+          <Group caption="Closest in stock">
+            {found.pieces.map(item => (
+              <ItemRow
+                key={item.id}
+                title={item.title}
+                facts={itemFacts(item)}
+                price={formatMoney(item.salePrice)}
+                thumbnail={<ItemThumbnail item={item} />}
+                onPress={() => {
+                  onClose();
+                  onPick(item);
+                }}
+              />
+            ))}
+            {found.pieces.length === 0 && (
+              <Notice
+                message="No piece in stock has a photo yet. Add photos to your pieces, and they can be found here."
+                action={{ label: 'Search by text', onPress: onClose }}
+              />
+            )}
+          </Group>
+        </>
+      ) : (
+        <Outcome
+          icon="photoSearch"
+          title="Lost its label?"
+          message="Photograph the whole piece, upright, against a plain wall or counter of another colour."
+        />
+      )}
+    </Popup>
+  );
+}
+
+const styles = StyleSheet.create({
+  asked: { alignItems: 'center', marginBottom: space.l },
+});

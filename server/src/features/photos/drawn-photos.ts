@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { PNG } from 'pngjs';
+
+import { describePhoto } from '@consign/domain/photos/describe';
+import { drawGarment, type Garment } from '@consign/domain/photos/garments/draw';
+
+import type { ShopWrite } from '../../db/shop-write';
+
+import { insertPhoto, type NewPhoto } from './store';
+
+const SIDE = 192;
+const MOST_KEPT = 1000;
+
+type Picture = Omit<NewPhoto, 'id'>;
+
+// Every practice shop has the same pictures, so each is drawn once.
+const drawn = new Map<string, Picture>();
+
+function pictureOf(garment: Garment): Picture {
+  const key = [garment.kind, garment.color, garment.pattern, garment.accent].join();
+  const known = drawn.get(key);
+  if (known) return known;
+  const pixels = drawGarment(garment, { side: SIDE });
+  const png = Object.assign(new PNG(), pixels, { data: Buffer.from(pixels.data.buffer) });
+  const picture: Picture = {
+    descriptor: describePhoto(pixels),
+    type: 'image/png',
+    bytes: PNG.sync.write(png, { filterType: 2, deflateLevel: 3, deflateStrategy: 0 }),
+  };
+  if (drawn.size < MOST_KEPT) drawn.set(key, picture);
+  return picture;
+}
+
+/** Draws and stores a picture of each garment. Gives the photos' ids, in order. */
+export async function addDrawnPhotos(write: ShopWrite, garments: readonly Garment[]): Promise<string[]> {
+  const ids: string[] = [];
+  for (const garment of garments) {
+    const id = randomUUID();
+    await insertPhoto(write, { id, ...pictureOf(garment) });
+    ids.push(id);
+  }
+  return ids;
+}
