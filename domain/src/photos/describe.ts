@@ -20,8 +20,15 @@ function addAround(bins: number[], turn: number, weight: number): void {
 function colors({ light, warm, green }: Planes, pixels: number[]): number[] {
   const sorted = [...pixels].sort((a, b) => light[a]! - light[b]!);
   const part = (from: number, to: number) =>
-    sorted.slice(Math.floor(from * sorted.length), Math.ceil(to * sorted.length));
-  const all = { light: mean(light, pixels), warm: mean(warm, pixels), green: mean(green, pixels) };
+    sorted.slice(
+      Math.floor(from * sorted.length),
+      Math.ceil(to * sorted.length),
+    );
+  const all = {
+    light: mean(light, pixels),
+    warm: mean(warm, pixels),
+    green: mean(green, pixels),
+  };
   const apart = (some: number[]) => [
     0.5 + (mean(light, some) - all.light) / 2,
     0.5 + (mean(warm, some) - all.warm) / 2,
@@ -41,14 +48,25 @@ function hues({ warm, green }: Planes, pixels: number[]): number[] {
   const bins = Array<number>(HUES).fill(0);
   for (const at of pixels) {
     // Lamps tint greys a little, so a faint hue does not count.
-    const strength = Math.min(1, Math.max(0, Math.hypot(warm[at]!, green[at]!) - 0.15) * 2);
-    addAround(bins, Math.atan2(green[at]!, warm[at]!) / (2 * Math.PI), strength);
+    const strength = Math.min(
+      1,
+      Math.max(0, Math.hypot(warm[at]!, green[at]!) - 0.15) * 2,
+    );
+    addAround(
+      bins,
+      Math.atan2(green[at]!, warm[at]!) / (2 * Math.PI),
+      strength,
+    );
   }
   return bins.map(weight => Math.sqrt(weight / pixels.length));
 }
 
 /** The edges in four directions, then how fine or coarse they are. */
-function pattern({ light, width }: Planes, inside: Mask, pixels: number[]): number[] {
+function pattern(
+  { light, width }: Planes,
+  inside: Mask,
+  pixels: number[],
+): number[] {
   const directions = [0, 0, 0, 0];
   let [near, far, edged, count] = [0, 0, 0, 1];
   for (const at of pixels) {
@@ -77,7 +95,10 @@ function pattern({ light, width }: Planes, inside: Mask, pixels: number[]): numb
 
 /** How much of the piece lies in each direction from its centre. */
 function outline(piece: Mask): number[] {
-  const points = pixelsOf(piece).map(at => ({ x: at % piece.width, y: Math.floor(at / piece.width) }));
+  const points = pixelsOf(piece).map(at => ({
+    x: at % piece.width,
+    y: Math.floor(at / piece.width),
+  }));
   const centreX = points.reduce((sum, { x }) => sum + x, 0) / points.length;
   const centreY = points.reduce((sum, { y }) => sum + y, 0) / points.length;
   const bins = Array<number>(OUTLINE).fill(0);
@@ -95,7 +116,17 @@ export function describePhoto(picture: Pixels): string {
   const inner = shrink(piece);
   const inside = inner.on.includes(1) ? inner : piece;
   const pixels = pixelsOf(inside);
-  return [...colors(planes, pixels), ...hues(planes, pixels), ...pattern(planes, inside, pixels), ...outline(piece)]
-    .map(measure => DIGITS[Math.round(Math.min(1, Math.max(0, measure)) * (DIGITS.length - 1))])
+  return [
+    ...colors(planes, pixels),
+    ...hues(planes, pixels),
+    ...pattern(planes, inside, pixels),
+    ...outline(piece),
+  ]
+    .map(
+      measure =>
+        DIGITS[
+          Math.round(Math.min(1, Math.max(0, measure)) * (DIGITS.length - 1))
+        ],
+    )
     .join('');
 }

@@ -1,4 +1,12 @@
-import { areasOf, depthOf, fillHoles, grow, type Mask, pixelsOf, shrink } from './masks';
+import {
+  areasOf,
+  depthOf,
+  fillHoles,
+  grow,
+  type Mask,
+  pixelsOf,
+  shrink,
+} from './masks';
 import type { Planes } from './pixels';
 
 // The piece is what has colours that the picture's rim lacks.
@@ -39,7 +47,10 @@ function mainShades(colors: Shade[]): Shade[] {
   let shades = [sample[0]!];
   const gaps = sample.map(() => Infinity);
   while (shades.length < SHADES) {
-    sample.forEach((color, at) => (gaps[at] = Math.min(gaps[at]!, gap(color, shades.at(-1)!))));
+    sample.forEach(
+      (color, at) =>
+        (gaps[at] = Math.min(gaps[at]!, gap(color, shades.at(-1)!))),
+    );
     shades.push(sample[gaps.indexOf(Math.max(...gaps))]!);
   }
   for (let round = 0; round < 4; round++) {
@@ -47,7 +58,14 @@ function mainShades(colors: Shade[]): Shade[] {
     for (const color of sample) members[nearest(shades, color)]!.push(color);
     shades = members
       .filter(group => group.length > 0)
-      .map(group => [0, 1, 2].map(axis => group.reduce((sum, color) => sum + color[axis]!, 0) / group.length) as Shade);
+      .map(
+        group =>
+          [0, 1, 2].map(
+            axis =>
+              group.reduce((sum, color) => sum + color[axis]!, 0) /
+              group.length,
+          ) as Shade,
+      );
   }
   return shades;
 }
@@ -64,9 +82,17 @@ function unlikeTheRim(planes: Planes): Mask {
     if (depthOf(planes, at) < RIM) onRim[label]!++;
   });
   const rimPart = onRim.reduce((sum, count) => sum + count) / labels.length;
-  const background = shades.filter((_, label) => onRim[label]! >= RIM_SHARE * rimPart * everywhere[label]!);
-  const isPiece = shades.map(shade => background.every(other => gap(shade, other) > SAME_SHADE ** 2));
-  return { width, height, on: Uint8Array.from(labels, label => Number(isPiece[label])) };
+  const background = shades.filter(
+    (_, label) => onRim[label]! >= RIM_SHARE * rimPart * everywhere[label]!,
+  );
+  const isPiece = shades.map(shade =>
+    background.every(other => gap(shade, other) > SAME_SHADE ** 2),
+  );
+  return {
+    width,
+    height,
+    on: Uint8Array.from(labels, label => Number(isPiece[label])),
+  };
 }
 
 /** Keeps the largest area and any that rivals it, such as the other shoe. */
@@ -86,5 +112,8 @@ export function findPiece(planes: Planes): Mask {
   const piece = withoutSpecks(grow(shrink(fillHoles(closed))));
   if (pixelsOf(piece).length > SMALLEST_PIECE * piece.on.length) return piece;
   const margin = Math.floor(Math.min(piece.width, piece.height) / 4);
-  return { ...piece, on: piece.on.map((_, at) => Number(depthOf(piece, at) >= margin)) };
+  return {
+    ...piece,
+    on: piece.on.map((_, at) => Number(depthOf(piece, at) >= margin)),
+  };
 }

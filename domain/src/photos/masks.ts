@@ -5,7 +5,11 @@ export interface Mask {
   on: Uint8Array;
 }
 
-function neighbours({ width, height }: Mask, at: number, visit: (at: number) => void): void {
+function neighbours(
+  { width, height }: Mask,
+  at: number,
+  visit: (at: number) => void,
+): void {
   const x = at % width;
   if (x > 0) visit(at - 1);
   if (x < width - 1) visit(at + 1);
@@ -47,7 +51,10 @@ export function areasOf(mask: Mask, value: number): number[][] {
 }
 
 /** How many pixels lie between this one and the picture's nearest edge. */
-export function depthOf({ width, height }: Omit<Mask, 'on'>, at: number): number {
+export function depthOf(
+  { width, height }: Omit<Mask, 'on'>,
+  at: number,
+): number {
   const x = at % width;
   const y = (at - x) / width;
   return Math.min(x, y, width - 1 - x, height - 1 - y);
@@ -56,7 +63,8 @@ export function depthOf({ width, height }: Omit<Mask, 'on'>, at: number): number
 export function fillHoles(mask: Mask): Mask {
   const on = mask.on.slice();
   for (const area of areasOf(mask, 0)) {
-    if (area.every(at => depthOf(mask, at) > 0)) area.forEach(at => (on[at] = 1));
+    if (area.every(at => depthOf(mask, at) > 0))
+      area.forEach(at => (on[at] = 1));
   }
   return { ...mask, on };
 }

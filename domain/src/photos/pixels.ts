@@ -25,7 +25,13 @@ export function toPlanes(source: Pixels): Planes {
   const width = Math.max(1, Math.floor(source.width / step));
   const height = Math.max(1, Math.floor(source.height / step));
   const plane = () => new Float32Array(width * height);
-  const planes = { width, height, light: plane(), warm: plane(), green: plane() };
+  const planes = {
+    width,
+    height,
+    light: plane(),
+    warm: plane(),
+    green: plane(),
+  };
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const [red, green, blue] = logMean(source, x * step, y * step, step);
@@ -38,7 +44,12 @@ export function toPlanes(source: Pixels): Planes {
   return planes;
 }
 
-function logMean({ width, height, data }: Pixels, left: number, top: number, side: number): [number, number, number] {
+function logMean(
+  { width, height, data }: Pixels,
+  left: number,
+  top: number,
+  side: number,
+): [number, number, number] {
   const right = Math.min(width, Math.floor(left + side));
   const bottom = Math.min(height, Math.floor(top + side));
   let [red, green, blue, count] = [0, 0, 0, 0];

@@ -8,7 +8,8 @@ import { descriptor, photoSize } from './schemas';
 export const putPhoto = defineRoute({
   method: 'PUT',
   path: '/photos/:id',
-  summary: 'Store a photo’s thumbnail and descriptor. A known id changes nothing',
+  summary:
+    'Store a photo’s thumbnail and descriptor. A known id changes nothing',
   access: 'staff',
   params: idParams,
   query: z.object({ descriptor }),

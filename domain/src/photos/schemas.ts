@@ -21,10 +21,15 @@ export type PhotoSize = z.infer<typeof photoSize>;
 export const PHOTO_SIDES = { small: 128, large: 1440 };
 
 /** The size at which a picture is kept. It is never enlarged. */
-export function fitPhoto(width: number, height: number, size: PhotoSize): { width: number; height: number } {
+export function fitPhoto(
+  width: number,
+  height: number,
+  size: PhotoSize,
+): { width: number; height: number } {
   const longer = Math.max(width, height);
   // A panorama's thumbnail must stay small too.
-  const side = size === 'large' ? longer : Math.max(Math.min(width, height), longer / 2);
+  const side =
+    size === 'large' ? longer : Math.max(Math.min(width, height), longer / 2);
   const scale = Math.min(1, PHOTO_SIDES[size] / side);
   return {
     width: Math.max(1, Math.round(width * scale)),

@@ -16,13 +16,26 @@ import { type BarcodeViewProps, CameraUnavailable } from './types';
 // vision-camera's own barcode package brings ML Kit, which reports to Google.
 // So iOS uses the system's reader, and Android decodes snapshots with ZXing.
 
-const TYPES: ScannedObjectType[] = ['code-128', 'code-39', 'ean-13', 'ean-8', 'qr'];
+const TYPES: ScannedObjectType[] = [
+  'code-128',
+  'code-39',
+  'ean-13',
+  'ean-8',
+  'qr',
+];
 const PAUSE_MS = 150;
 const SNAPSHOT_WIDTH = 800;
 
-const preview = { device: 'back', isActive: true, style: StyleSheet.absoluteFill } as const;
+const preview = {
+  device: 'back',
+  isActive: true,
+  style: StyleSheet.absoluteFill,
+} as const;
 
-function SystemReader({ onCode, onUnavailable }: BarcodeViewProps): JSX.Element {
+function SystemReader({
+  onCode,
+  onUnavailable,
+}: BarcodeViewProps): JSX.Element {
   const output = useObjectOutput({
     types: TYPES,
     onObjectsScanned(objects) {
@@ -31,14 +44,23 @@ function SystemReader({ onCode, onUnavailable }: BarcodeViewProps): JSX.Element 
     },
   });
   const outputs = useMemo(() => [output], [output]);
-  return <Camera {...preview} outputs={outputs} onError={() => onUnavailable(new CameraUnavailable(false))} />;
+  return (
+    <Camera
+      {...preview}
+      outputs={outputs}
+      onError={() => onUnavailable(new CameraUnavailable(false))}
+    />
+  );
 }
 
 async function codeInView(camera: CameraRef): Promise<string | null> {
   const { readSnapshot } = await import('./read-snapshot');
   const shot = await camera.takeSnapshot();
   const scale = Math.min(1, SNAPSHOT_WIDTH / shot.width);
-  const small = await shot.resizeAsync(Math.round(shot.width * scale), Math.round(shot.height * scale));
+  const small = await shot.resizeAsync(
+    Math.round(shot.width * scale),
+    Math.round(shot.height * scale),
+  );
   const pixels = toRgba(await small.toRawPixelDataAsync());
   // The collector does not see how large native pictures are.
   shot.dispose();
@@ -46,14 +68,18 @@ async function codeInView(camera: CameraRef): Promise<string | null> {
   return readSnapshot(pixels);
 }
 
-function SnapshotReader({ onCode, onUnavailable }: BarcodeViewProps): JSX.Element {
+function SnapshotReader({
+  onCode,
+  onUnavailable,
+}: BarcodeViewProps): JSX.Element {
   const camera = useRef<CameraRef>(null);
   const report = useEffectEvent(onCode);
   useEffect(() => {
     let open = true;
     async function look() {
       // There is no snapshot until the preview has started.
-      const code = camera.current && (await codeInView(camera.current).catch(() => null));
+      const code =
+        camera.current && (await codeInView(camera.current).catch(() => null));
       if (!open) return;
       if (code) report(code);
       timer = setTimeout(look, PAUSE_MS);
@@ -77,10 +103,17 @@ function SnapshotReader({ onCode, onUnavailable }: BarcodeViewProps): JSX.Elemen
 export function BarcodeView(props: BarcodeViewProps): JSX.Element | null {
   const { hasPermission, requestPermission } = useCameraPermission();
   const device = useCameraDevice('back');
-  const refuse = useEffectEvent(() => props.onUnavailable(new CameraUnavailable(true)));
+  const refuse = useEffectEvent(() =>
+    props.onUnavailable(new CameraUnavailable(true)),
+  );
   useEffect(() => {
-    if (!hasPermission) void requestPermission().then(granted => granted || refuse());
+    if (!hasPermission)
+      void requestPermission().then(granted => granted || refuse());
   }, [hasPermission, requestPermission]);
   if (!hasPermission || !device) return null;
-  return Platform.OS === 'ios' ? <SystemReader {...props} /> : <SnapshotReader {...props} />;
+  return Platform.OS === 'ios' ? (
+    <SystemReader {...props} />
+  ) : (
+    <SnapshotReader {...props} />
+  );
 }

@@ -4,7 +4,11 @@ import { type BarcodeViewProps, CameraUnavailable } from './types';
 
 const PAUSE_MS = 60;
 
-async function scan(video: HTMLVideoElement, stop: AbortSignal, onCode: (code: string) => void): Promise<void> {
+async function scan(
+  video: HTMLVideoElement,
+  stop: AbortSignal,
+  onCode: (code: string) => void,
+): Promise<void> {
   const stream = await navigator.mediaDevices.getUserMedia({
     video: { facingMode: 'environment', width: { ideal: 1280 } },
   });
@@ -13,7 +17,10 @@ async function scan(video: HTMLVideoElement, stop: AbortSignal, onCode: (code: s
   try {
     if (stop.aborted) return;
     video.srcObject = stream;
-    const [{ readFrame }] = await Promise.all([import('./read-frame.web'), video.play()]);
+    const [{ readFrame }] = await Promise.all([
+      import('./read-frame.web'),
+      video.play(),
+    ]);
     while (!stop.aborted) {
       if (!stream.active) throw new Error('The camera was unplugged.');
       const codes = await readFrame(video);
@@ -25,7 +32,10 @@ async function scan(video: HTMLVideoElement, stop: AbortSignal, onCode: (code: s
   }
 }
 
-export function BarcodeView({ onCode, onUnavailable }: BarcodeViewProps): JSX.Element {
+export function BarcodeView({
+  onCode,
+  onUnavailable,
+}: BarcodeViewProps): JSX.Element {
   const video = useRef<HTMLVideoElement>(null);
   const report = useEffectEvent(onCode);
   const giveUp = useEffectEvent(onUnavailable);
@@ -33,13 +43,21 @@ export function BarcodeView({ onCode, onUnavailable }: BarcodeViewProps): JSX.El
   useEffect(() => {
     if (!video.current) return;
     const stop = new AbortController();
-    scan(video.current, stop.signal, code => report(code)).catch((error: Error) => {
-      if (!stop.signal.aborted) giveUp(new CameraUnavailable(error.name === 'NotAllowedError'));
-    });
+    scan(video.current, stop.signal, code => report(code)).catch(
+      (error: Error) => {
+        if (!stop.signal.aborted)
+          giveUp(new CameraUnavailable(error.name === 'NotAllowedError'));
+      },
+    );
     return () => stop.abort();
   }, []);
 
   return <video ref={video} muted playsInline aria-hidden style={fill} />;
 }
 
-const fill = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const fill = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+} as const;

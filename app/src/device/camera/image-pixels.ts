@@ -3,13 +3,21 @@ import type { RawPixelData } from 'react-native-nitro-image';
 import type { Pixels } from '@consign/domain/photos/pixels';
 
 /** Reorders the channels: iOS gives BGRA, Android RGBA. */
-export function toRgba({ buffer, width, height, pixelFormat }: RawPixelData): Pixels {
-  if (pixelFormat === 'unknown') throw new Error('This picture cannot be read.');
+export function toRgba({
+  buffer,
+  width,
+  height,
+  pixelFormat,
+}: RawPixelData): Pixels {
+  if (pixelFormat === 'unknown')
+    throw new Error('This picture cannot be read.');
   const source = new Uint8Array(buffer);
   const data = new Uint8Array(width * height * 4);
   // Rows may be padded.
   const rowBytes = Math.floor(source.length / height);
-  const [red = 0, green = 1, blue = 2] = [...'RGB'].map(name => pixelFormat.indexOf(name));
+  const [red = 0, green = 1, blue = 2] = [...'RGB'].map(name =>
+    pixelFormat.indexOf(name),
+  );
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const from = y * rowBytes + x * pixelFormat.length;

@@ -2,10 +2,19 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { type Image, Images } from 'react-native-nitro-image';
 
-import { fitPhoto, PHOTO_SIDES, type PhotoSize } from '@consign/domain/photos/schemas';
+import {
+  fitPhoto,
+  PHOTO_SIDES,
+  type PhotoSize,
+} from '@consign/domain/photos/schemas';
 
 import { toRgba } from './image-pixels';
-import { CameraUnavailable, JPEG_QUALITY, type PhotoSource, type TakenPhoto } from './types';
+import {
+  CameraUnavailable,
+  JPEG_QUALITY,
+  type PhotoSource,
+  type TakenPhoto,
+} from './types';
 
 export const offersCamera = (): boolean => true;
 
@@ -15,12 +24,17 @@ function resized(image: Image, size: PhotoSize): Promise<Image> {
 }
 
 async function jpegOf(image: Image): Promise<Uint8Array> {
-  const { buffer } = await image.toEncodedImageDataAsync('jpg', JPEG_QUALITY * 100);
+  const { buffer } = await image.toEncodedImageDataAsync(
+    'jpg',
+    JPEG_QUALITY * 100,
+  );
   return new Uint8Array(buffer).slice();
 }
 
 async function prepare(uri: string): Promise<TakenPhoto> {
-  const picture = await Images.loadFromFileAsync(decodeURI(uri).replace('file://', ''));
+  const picture = await Images.loadFromFileAsync(
+    decodeURI(uri).replace('file://', ''),
+  );
   const small = await resized(picture, 'small');
   return {
     small: await jpegOf(small),
@@ -37,17 +51,26 @@ async function askForCamera(): Promise<void> {
 }
 
 /** Empty if the user cancels. */
-export async function takePhotos(source: PhotoSource, most: number): Promise<TakenPhoto[]> {
+export async function takePhotos(
+  source: PhotoSource,
+  most: number,
+): Promise<TakenPhoto[]> {
   if (source === 'camera') await askForCamera();
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
-  const { assets = [], errorCode, errorMessage } = await launch({
+  const {
+    assets = [],
+    errorCode,
+    errorMessage,
+  } = await launch({
     mediaType: 'photo',
     selectionLimit: most,
     maxWidth: PHOTO_SIDES.large,
     maxHeight: PHOTO_SIDES.large,
   });
-  if (errorCode && source === 'camera') throw new CameraUnavailable(errorCode === 'permission');
-  if (errorCode) throw new Error(errorMessage ?? 'The photo library could not be opened.');
+  if (errorCode && source === 'camera')
+    throw new CameraUnavailable(errorCode === 'permission');
+  if (errorCode)
+    throw new Error(errorMessage ?? 'The photo library could not be opened.');
   const photos: TakenPhoto[] = [];
   for (const { uri } of assets.slice(0, most)) {
     if (uri) photos.push(await prepare(uri));

@@ -3,10 +3,15 @@ import { fitPhoto, type PhotoSize } from '@consign/domain/photos/schemas';
 import { JPEG_QUALITY, type PhotoSource, type TakenPhoto } from './types';
 
 /** Phones and tablets open their camera from a file input; a desktop cannot. */
-export const offersCamera = (): boolean => matchMedia('(pointer: coarse)').matches;
+export const offersCamera = (): boolean =>
+  matchMedia('(pointer: coarse)').matches;
 
 function chooseFiles(source: PhotoSource, multiple: boolean): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', multiple });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple,
+  });
   if (source === 'camera') input.setAttribute('capture', 'environment');
   return new Promise(resolve => {
     input.onchange = () => resolve(Array.from(input.files ?? []));
@@ -15,8 +20,14 @@ function chooseFiles(source: PhotoSource, multiple: boolean): Promise<File[]> {
   });
 }
 
-function drawn(source: ImageBitmap | HTMLCanvasElement, size: PhotoSize): CanvasRenderingContext2D {
-  const canvas = Object.assign(document.createElement('canvas'), fitPhoto(source.width, source.height, size));
+function drawn(
+  source: ImageBitmap | HTMLCanvasElement,
+  size: PhotoSize,
+): CanvasRenderingContext2D {
+  const canvas = Object.assign(
+    document.createElement('canvas'),
+    fitPhoto(source.width, source.height, size),
+  );
   const pen = canvas.getContext('2d', { willReadFrequently: true });
   if (!pen) throw new Error('This browser cannot prepare photos.');
   // JPEG has no transparency, and would turn it black.
@@ -27,25 +38,43 @@ function drawn(source: ImageBitmap | HTMLCanvasElement, size: PhotoSize): Canvas
   return pen;
 }
 
-async function jpegOf({ canvas }: CanvasRenderingContext2D): Promise<Uint8Array> {
-  const blob = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
+async function jpegOf({
+  canvas,
+}: CanvasRenderingContext2D): Promise<Uint8Array> {
+  const blob = await new Promise<Blob | null>(resolve =>
+    canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
+  );
   if (!blob) throw new Error('This photo could not be prepared.');
   return new Uint8Array(await blob.arrayBuffer());
 }
 
 async function prepare(file: File): Promise<TakenPhoto> {
   const picture = await createImageBitmap(file).catch(() => {
-    throw new Error(`“${file.name}” cannot be read as a picture here. Use a JPEG or PNG file.`);
+    throw new Error(
+      `“${file.name}” cannot be read as a picture here. Use a JPEG or PNG file.`,
+    );
   });
   const large = drawn(picture, 'large');
   picture.close();
   const small = drawn(large.canvas, 'small');
-  const { width, height, data } = small.getImageData(0, 0, small.canvas.width, small.canvas.height);
-  return { small: await jpegOf(small), large: () => jpegOf(large), pixels: { width, height, data } };
+  const { width, height, data } = small.getImageData(
+    0,
+    0,
+    small.canvas.width,
+    small.canvas.height,
+  );
+  return {
+    small: await jpegOf(small),
+    large: () => jpegOf(large),
+    pixels: { width, height, data },
+  };
 }
 
 /** Empty if the user cancels. */
-export async function takePhotos(source: PhotoSource, most: number): Promise<TakenPhoto[]> {
+export async function takePhotos(
+  source: PhotoSource,
+  most: number,
+): Promise<TakenPhoto[]> {
   const photos: TakenPhoto[] = [];
   const files = await chooseFiles(source, most > 1);
   for (const file of files.slice(0, most)) photos.push(await prepare(file));

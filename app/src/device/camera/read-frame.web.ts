@@ -15,10 +15,17 @@ export async function readFrame(video: HTMLVideoElement): Promise<string[]> {
   const zoom = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
   canvas.width = Math.ceil(clientWidth / zoom);
   canvas.height = Math.ceil(clientHeight / zoom);
-  pen.drawImage(video, (canvas.width - videoWidth) / 2, (canvas.height - videoHeight) / 2);
-  const found = await readBarcodes(pen.getImageData(0, 0, canvas.width, canvas.height), {
-    formats: ['Code128', 'Code39', 'EAN13', 'EAN8', 'UPCA', 'QRCode'],
-    maxNumberOfSymbols: 1,
-  });
+  pen.drawImage(
+    video,
+    (canvas.width - videoWidth) / 2,
+    (canvas.height - videoHeight) / 2,
+  );
+  const found = await readBarcodes(
+    pen.getImageData(0, 0, canvas.width, canvas.height),
+    {
+      formats: ['Code128', 'Code39', 'EAN13', 'EAN8', 'UPCA', 'QRCode'],
+      maxNumberOfSymbols: 1,
+    },
+  );
   return found.filter(code => code.isValid).map(code => code.text);
 }

@@ -14,13 +14,25 @@ reader.setHints(
   new Map([
     [
       DecodeHintType.POSSIBLE_FORMATS,
-      [BarcodeFormat.CODE_128, BarcodeFormat.CODE_39, BarcodeFormat.EAN_13, BarcodeFormat.EAN_8, BarcodeFormat.QR_CODE],
+      [
+        BarcodeFormat.CODE_128,
+        BarcodeFormat.CODE_39,
+        BarcodeFormat.EAN_13,
+        BarcodeFormat.EAN_8,
+        BarcodeFormat.QR_CODE,
+      ],
     ],
   ]),
 );
 
-function decode(grey: Uint8ClampedArray, width: number, height: number): string | null {
-  const bitmap = new BinaryBitmap(new HybridBinarizer(new RGBLuminanceSource(grey, width, height)));
+function decode(
+  grey: Uint8ClampedArray,
+  width: number,
+  height: number,
+): string | null {
+  const bitmap = new BinaryBitmap(
+    new HybridBinarizer(new RGBLuminanceSource(grey, width, height)),
+  );
   try {
     return reader.decodeWithState(bitmap).getText();
   } catch {

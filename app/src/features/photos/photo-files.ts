@@ -1,7 +1,11 @@
 import { base64 } from '@scure/base';
 
 import { describePhoto } from '@consign/domain/photos/describe';
-import { getPhoto, putLargePhoto, putPhoto } from '@consign/domain/photos/routes';
+import {
+  getPhoto,
+  putLargePhoto,
+  putPhoto,
+} from '@consign/domain/photos/routes';
 import type { PhotoSize } from '@consign/domain/photos/schemas';
 
 import { call } from '@app/api/client';
@@ -20,8 +24,16 @@ interface PhotoFile {
 const KEPT: Record<PhotoSize, number> = { small: 20_000, large: 200 };
 
 /** Dropping the oldest loses nothing: the outbox holds its own copy until it is sent. */
-async function keep(db: Sql, id: string, size: PhotoSize, { type, bytes }: PhotoFile): Promise<void> {
-  await db.run('INSERT OR REPLACE INTO photo_files (id, size, type, bytes, saved_at) VALUES (?, ?, ?, ?, ?)', [id, size, type, bytes, Date.now()]);
+async function keep(
+  db: Sql,
+  id: string,
+  size: PhotoSize,
+  { type, bytes }: PhotoFile,
+): Promise<void> {
+  await db.run(
+    'INSERT OR REPLACE INTO photo_files (id, size, type, bytes, saved_at) VALUES (?, ?, ?, ?, ?)',
+    [id, size, type, bytes, Date.now()],
+  );
   await db.run(
     `DELETE FROM photo_files WHERE size = ? AND saved_at < (
        SELECT saved_at FROM photo_files WHERE size = ?
@@ -37,13 +49,24 @@ export async function savePhoto(photo: TakenPhoto): Promise<string> {
   const large = await photo.large();
   const db = await localDb();
   await db.transaction(async tx => {
-    await tx.run('INSERT INTO photos (id, descriptor) VALUES (?, ?)', [id, descriptor]);
+    await tx.run('INSERT INTO photos (id, descriptor) VALUES (?, ?)', [
+      id,
+      descriptor,
+    ]);
     await keep(tx, id, 'small', { type: 'image/jpeg', bytes: photo.small });
     await keep(tx, id, 'large', { type: 'image/jpeg', bytes: large });
   });
   const params = { id };
-  await queueWrite(putPhoto, { params, query: { descriptor }, body: photo.small }, { label: 'Send a photo’s thumbnail' });
-  await queueWrite(putLargePhoto, { params, body: large }, { label: 'Send a photo' });
+  await queueWrite(
+    putPhoto,
+    { params, query: { descriptor }, body: photo.small },
+    { label: 'Send a photo’s thumbnail' },
+  );
+  await queueWrite(
+    putLargePhoto,
+    { params, body: large },
+    { label: 'Send a photo' },
+  );
   return id;
 }
 

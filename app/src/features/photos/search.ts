@@ -57,12 +57,19 @@ async function piecesShownIn(db: Sql, rows: number[]): Promise<Item[]> {
 }
 
 /** The pieces in stock that look most like a photo, the closest first. */
-export async function searchByPhoto(db: Sql, descriptor: string): Promise<Item[]> {
+export async function searchByPhoto(
+  db: Sql,
+  descriptor: string,
+): Promise<Item[]> {
   const { values, rows } = await loadIndex(db);
   // In an old shop, most of the closest photos are of pieces long sold.
   for (let count = 60; ; count *= 10) {
     const matches = closest(values, descriptor, count);
-    const pieces = await piecesShownIn(db, matches.map(match => rows[match.place]!));
-    if (pieces.length >= RESULTS || count >= rows.length) return pieces.slice(0, RESULTS);
+    const pieces = await piecesShownIn(
+      db,
+      matches.map(match => rows[match.place]!),
+    );
+    if (pieces.length >= RESULTS || count >= rows.length)
+      return pieces.slice(0, RESULTS);
   }
 }

@@ -4,7 +4,13 @@ import { type GarmentKind, type Outline, outlines } from './outlines';
 
 /** A band that is 1 for `part` of every `period`, with soft edges. */
 const band = (place: number, period: number, part: number) =>
-  Math.min(1, Math.max(0, 0.5 + 2 * period * (part / 2 - Math.abs(((place / period) % 1) - 0.5))));
+  Math.min(
+    1,
+    Math.max(
+      0,
+      0.5 + 2 * period * (part / 2 - Math.abs(((place / period) % 1) - 0.5)),
+    ),
+  );
 
 /** How much of the accent colour shows at a point of the cloth. */
 const patterns = {
@@ -45,10 +51,13 @@ export interface Shot {
 
 export type Point = [x: number, y: number];
 
-const rgb = (hex: string) => [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)) as Rgb;
+const rgb = (hex: string) =>
+  [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)) as Rgb;
 
 function polygon(path: string, whole?: boolean): Point[] {
-  const half = path.split(' ').map(pair => pair.split(',').map(Number) as Point);
+  const half = path
+    .split(' ')
+    .map(pair => pair.split(',').map(Number) as Point);
   const mirror = half.map(([x, y]): Point => [-x, y]).reverse();
   return (whole ? half : [...half, ...mirror]).map(([x, y]) => [x + 50, y]);
 }
@@ -64,7 +73,10 @@ function coverage(polygons: Point[][], side: number): Float32Array {
       const crossings: number[] = [];
       corners.forEach(([x1, y1], at) => {
         const [x2, y2] = corners[(at + 1) % corners.length]!;
-        if (y1 <= y !== y2 <= y) crossings.push(((x1 + ((y - y1) * (x2 - x1)) / (y2 - y1)) * side) / 100);
+        if (y1 <= y !== y2 <= y)
+          crossings.push(
+            ((x1 + ((y - y1) * (x2 - x1)) / (y2 - y1)) * side) / 100,
+          );
       });
       crossings.sort((a, b) => a - b);
       const row = Math.floor(line / SUBROWS) * side;
@@ -72,7 +84,8 @@ function coverage(polygons: Point[][], side: number): Float32Array {
         const from = Math.max(0, crossings[at]!);
         const to = Math.min(side, crossings[at + 1]!);
         for (let x = Math.floor(from); x < to; x++) {
-          covered[row + x]! += (Math.min(to, x + 1) - Math.max(from, x)) / SUBROWS;
+          covered[row + x]! +=
+            (Math.min(to, x + 1) - Math.max(from, x)) / SUBROWS;
         }
       }
     }
@@ -84,10 +97,18 @@ const PALE_GROUND: Rgb = [240, 237, 231];
 const DEEP_GROUND: Rgb = [150, 160, 168];
 
 /** A flat picture of a garment, for practice shops and tests. */
-export function drawGarment(garment: Garment, { side, backdrop, pose, unpose }: Shot): Pixels {
+export function drawGarment(
+  garment: Garment,
+  { side, backdrop, pose, unpose }: Shot,
+): Pixels {
   const { cloth, trim, whole }: Outline = outlines[garment.kind];
   const cover = (paths: string[]) =>
-    coverage(paths.map(path => polygon(path, whole).map(point => pose?.(point) ?? point)), side);
+    coverage(
+      paths.map(path =>
+        polygon(path, whole).map(point => pose?.(point) ?? point),
+      ),
+      side,
+    );
   const [onCloth, onTrim] = [cover(cloth), cover(trim)];
   const color = rgb(garment.color);
   const pale = color[0] + color[1] + color[2] > 590;
@@ -103,8 +124,10 @@ export function drawGarment(garment: Garment, { side, backdrop, pose, unpose }: 
     const woven = solid && weave(clothX + 100, clothY + 100) * (1 - trimmed);
     const shade = (1.06 - clothX / 800) * (1 - 0.28 * trimmed);
     for (let channel = 0; channel < 3; channel++) {
-      const dyed = color[channel]! + (accent[channel]! - color[channel]!) * woven;
-      data[at * 4 + channel] = ground[channel]! + (dyed * shade - ground[channel]!) * solid;
+      const dyed =
+        color[channel]! + (accent[channel]! - color[channel]!) * woven;
+      data[at * 4 + channel] =
+        ground[channel]! + (dyed * shade - ground[channel]!) * solid;
     }
   }
   return { width: side, height: side, data };

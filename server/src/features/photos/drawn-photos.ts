@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { PNG } from 'pngjs';
 
 import { describePhoto } from '@consign/domain/photos/describe';
-import { drawGarment, type Garment } from '@consign/domain/photos/garments/draw';
+import {
+  drawGarment,
+  type Garment,
+} from '@consign/domain/photos/garments/draw';
 
 import type { ShopWrite } from '../../db/shop-write';
 
@@ -18,22 +21,36 @@ type Picture = Omit<NewPhoto, 'id'>;
 const drawn = new Map<string, Picture>();
 
 function pictureOf(garment: Garment): Picture {
-  const key = [garment.kind, garment.color, garment.pattern, garment.accent].join();
+  const key = [
+    garment.kind,
+    garment.color,
+    garment.pattern,
+    garment.accent,
+  ].join();
   const known = drawn.get(key);
   if (known) return known;
   const pixels = drawGarment(garment, { side: SIDE });
-  const png = Object.assign(new PNG(), pixels, { data: Buffer.from(pixels.data.buffer) });
+  const png = Object.assign(new PNG(), pixels, {
+    data: Buffer.from(pixels.data.buffer),
+  });
   const picture: Picture = {
     descriptor: describePhoto(pixels),
     type: 'image/png',
-    bytes: PNG.sync.write(png, { filterType: 2, deflateLevel: 3, deflateStrategy: 0 }),
+    bytes: PNG.sync.write(png, {
+      filterType: 2,
+      deflateLevel: 3,
+      deflateStrategy: 0,
+    }),
   };
   if (drawn.size < MOST_KEPT) drawn.set(key, picture);
   return picture;
 }
 
 /** Draws and stores a picture of each garment. Gives the photos' ids, in order. */
-export async function addDrawnPhotos(write: ShopWrite, garments: readonly Garment[]): Promise<string[]> {
+export async function addDrawnPhotos(
+  write: ShopWrite,
+  garments: readonly Garment[],
+): Promise<string[]> {
   const ids: string[] = [];
   for (const garment of garments) {
     const id = randomUUID();

@@ -1,5 +1,9 @@
 import { badInput } from '@consign/domain/api/refusal';
-import { getPhoto, putLargePhoto, putPhoto } from '@consign/domain/photos/routes';
+import {
+  getPhoto,
+  putLargePhoto,
+  putPhoto,
+} from '@consign/domain/photos/routes';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
@@ -18,14 +22,21 @@ export const photosFeature: Feature = {
       checkJpeg(body);
       await writeShop(ctx, session, async write => {
         if (await hasPhoto(write, params.id)) return;
-        await insertPhoto(write, { ...params, ...query, type: 'image/jpeg', bytes: body });
+        await insertPhoto(write, {
+          ...params,
+          ...query,
+          type: 'image/jpeg',
+          bytes: body,
+        });
       });
       return {};
     });
 
     api.handle(putLargePhoto, async ({ session, params, body }) => {
       checkJpeg(body);
-      await writeShop(ctx, session, write => addLargePicture(write, params.id, body));
+      await writeShop(ctx, session, write =>
+        addLargePicture(write, params.id, body),
+      );
       return {};
     });
 

@@ -10,7 +10,10 @@ export interface NewPhoto extends Photo {
   bytes: Uint8Array;
 }
 
-async function insertFile({ db, shopId }: ShopWrite, file: Omit<NewPhoto, 'descriptor'> & { size: PhotoSize }): Promise<void> {
+async function insertFile(
+  { db, shopId }: ShopWrite,
+  file: Omit<NewPhoto, 'descriptor'> & { size: PhotoSize },
+): Promise<void> {
   await db
     .insertInto('photoFiles')
     .values({ ...file, shopId, bytes: Buffer.from(file.bytes) })
@@ -18,7 +21,10 @@ async function insertFile({ db, shopId }: ShopWrite, file: Omit<NewPhoto, 'descr
     .execute();
 }
 
-export async function hasPhoto({ db, shopId }: ShopWrite, id: string): Promise<boolean> {
+export async function hasPhoto(
+  { db, shopId }: ShopWrite,
+  id: string,
+): Promise<boolean> {
   const row = await db
     .selectFrom('photos')
     .select('id')
@@ -29,21 +35,39 @@ export async function hasPhoto({ db, shopId }: ShopWrite, id: string): Promise<b
 }
 
 /** Stores a new photo's descriptor and thumbnail. */
-export async function insertPhoto(write: ShopWrite, { descriptor, ...file }: NewPhoto): Promise<void> {
+export async function insertPhoto(
+  write: ShopWrite,
+  { descriptor, ...file }: NewPhoto,
+): Promise<void> {
   await write.db
     .insertInto('photos')
-    .values({ shopId: write.shopId, id: file.id, descriptor, createdAt: write.now, version: write.nextVersion() })
+    .values({
+      shopId: write.shopId,
+      id: file.id,
+      descriptor,
+      createdAt: write.now,
+      version: write.nextVersion(),
+    })
     .execute();
   await insertFile(write, { ...file, size: 'small' });
 }
 
-export async function addLargePicture(write: ShopWrite, id: string, bytes: Uint8Array): Promise<void> {
+export async function addLargePicture(
+  write: ShopWrite,
+  id: string,
+  bytes: Uint8Array,
+): Promise<void> {
   if (!(await hasPhoto(write, id))) throw notFound('photo');
   await insertFile(write, { id, size: 'large', type: 'image/jpeg', bytes });
 }
 
 /** The file's name says which size it is. */
-export async function readPhoto(db: Db, shopId: string, id: string, wanted: PhotoSize): Promise<FileReply> {
+export async function readPhoto(
+  db: Db,
+  shopId: string,
+  id: string,
+  wanted: PhotoSize,
+): Promise<FileReply> {
   const file = await db
     .selectFrom('photoFiles')
     .select(['size', 'type', 'bytes'])

@@ -18,7 +18,11 @@ interface Props {
 }
 
 /** A strip of live camera that reads one label after another. */
-export function CameraScanner({ onScan, onClose, onUnavailable }: Props): JSX.Element {
+export function CameraScanner({
+  onScan,
+  onClose,
+  onUnavailable,
+}: Props): JSX.Element {
   const [isNew] = useState(createScanGate);
   return (
     <View style={styles.strip}>
@@ -31,7 +35,12 @@ export function CameraScanner({ onScan, onClose, onUnavailable }: Props): JSX.El
         Hold a label in the frame
       </Text>
       <View style={styles.close}>
-        <IconButton icon="close" label="Close camera" color="white" onPress={onClose} />
+        <IconButton
+          icon="close"
+          label="Close camera"
+          color="white"
+          onPress={onClose}
+        />
       </View>
     </View>
   );
@@ -52,7 +61,27 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: BLACK,
   },
-  aim: { width: '64%', maxWidth: 340, height: 116, borderWidth: 2, borderColor: WHITE, borderRadius: radius.button },
-  hint: { color: WHITE, backgroundColor: shade, paddingHorizontal: space.s, paddingVertical: 2, borderRadius: radius.thumbnail, zIndex: 1 },
-  close: { position: 'absolute', top: 6, right: 6, borderRadius: 22, backgroundColor: shade },
+  aim: {
+    width: '64%',
+    maxWidth: 340,
+    height: 116,
+    borderWidth: 2,
+    borderColor: WHITE,
+    borderRadius: radius.button,
+  },
+  hint: {
+    color: WHITE,
+    backgroundColor: shade,
+    paddingHorizontal: space.s,
+    paddingVertical: 2,
+    borderRadius: radius.thumbnail,
+    zIndex: 1,
+  },
+  close: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    borderRadius: 22,
+    backgroundColor: shade,
+  },
 });

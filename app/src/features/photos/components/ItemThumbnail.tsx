@@ -10,5 +10,11 @@ interface Props {
 }
 
 export function ItemThumbnail({ item, size }: Props): JSX.Element {
-  return <Thumbnail uri={usePhoto(item.photos[0], 'small')} seed={item.title} size={size} />;
+  return (
+    <Thumbnail
+      uri={usePhoto(item.photos[0], 'small')}
+      seed={item.title}
+      size={size}
+    />
+  );
 }

@@ -14,12 +14,27 @@ function Photo({ id, label }: { id: string; label: string }): JSX.Element {
   const uri = usePhoto(id, 'large') ?? small;
   return (
     <>
-      <Tappable aria-label={label} disabled={!uri} onPress={() => setOpen(true)} style={styles.photo}>
+      <Tappable
+        aria-label={label}
+        disabled={!uri}
+        onPress={() => setOpen(true)}
+        style={styles.photo}
+      >
         <Thumbnail uri={uri} size={168} />
       </Tappable>
       {open && (
-        <Popup title={label} cancelLabel="Close" scroll={false} onClose={() => setOpen(false)}>
-          <Image aria-label={label} source={{ uri }} resizeMode="contain" style={styles.whole} />
+        <Popup
+          title={label}
+          cancelLabel="Close"
+          scroll={false}
+          onClose={() => setOpen(false)}
+        >
+          <Image
+            aria-label={label}
+            source={{ uri }}
+            resizeMode="contain"
+            style={styles.whole}
+          />
         </Popup>
       )}
     </>
@@ -27,13 +42,21 @@ function Photo({ id, label }: { id: string; label: string }): JSX.Element {
 }
 
 /** A piece's photos in a line. Each opens at full size. */
-export function PhotoGallery({ photos }: { photos: readonly string[] }): JSX.Element | null {
+export function PhotoGallery({
+  photos,
+}: {
+  photos: readonly string[];
+}): JSX.Element | null {
   if (photos.length === 0) return null;
   return (
     <View style={styles.gallery}>
       <ScrollView horizontal contentContainerStyle={styles.line}>
         {photos.map((id, place) => (
-          <Photo key={id} id={id} label={`Photo ${place + 1} of ${photos.length}`} />
+          <Photo
+            key={id}
+            id={id}
+            label={`Photo ${place + 1} of ${photos.length}`}
+          />
         ))}
       </ScrollView>
     </View>

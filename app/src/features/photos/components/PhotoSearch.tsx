@@ -23,6 +23,7 @@ import { space } from '@app/theme/metrics';
 
 import { pictureUri } from '../photo-files';
 import { loadIndex, searchByPhoto } from '../search';
+
 import { ItemThumbnail } from './ItemThumbnail';
 
 async function search(source: PhotoSource) {
@@ -41,10 +42,22 @@ interface Props {
 
 /** Takes or picks a photo, and offers the closest pieces in stock. It works offline. */
 export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
-  const { mutate, data: found, error, isPending, variables } = useMutation({ mutationFn: search });
+  const {
+    mutate,
+    data: found,
+    error,
+    isPending,
+    variables,
+  } = useMutation({ mutationFn: search });
 
   // The index loads while the user aims. If that fails, the search will say so.
-  useEffect(() => void localDb().then(loadIndex).catch(() => {}), []);
+  useEffect(
+    () =>
+      void localDb()
+        .then(loadIndex)
+        .catch(() => {}),
+    [],
+  );
 
   const camera = offersCamera();
   const button = (source: PhotoSource, main: boolean) => (
@@ -64,7 +77,9 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
       bottom={
         <Buttons>
           {camera && button('camera', true)}
-          {error ? <Button kind="secondary" label="Search by text" onPress={onClose} /> : null}
+          {error ? (
+            <Button kind="secondary" label="Search by text" onPress={onClose} />
+          ) : null}
           {button('library', !camera)}
         </Buttons>
       }

@@ -1,6 +1,11 @@
 import { type JSX, useRef, useState } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { errorMessage } from '@app/api/errors';
 import { type Choice, choose } from '@app/components/Dialog/dialogs';
@@ -15,6 +20,7 @@ import { radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import { savePhoto } from '../photo-files';
+
 import { ItemThumbnail } from './ItemThumbnail';
 
 const MOST_PHOTOS = 12;
@@ -31,7 +37,10 @@ interface Props<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
-export function PhotosField<Values extends FieldValues, Output>({ control, name }: Props<Values, Output>): JSX.Element {
+export function PhotosField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: Props<Values, Output>): JSX.Element {
   const { field, fieldState } = useController({ control, name });
   const photos: string[] = field.value ?? [];
   // The list may change while a photo is being prepared.
@@ -50,7 +59,10 @@ export function PhotosField<Values extends FieldValues, Output>({ control, name 
     setFailure(undefined);
     setAdding(source);
     try {
-      for (const photo of await takePhotos(source, MOST_PHOTOS - photos.length)) {
+      for (const photo of await takePhotos(
+        source,
+        MOST_PHOTOS - photos.length,
+      )) {
         const id = await savePhoto(photo);
         change([...latest.current, id].slice(0, MOST_PHOTOS));
       }
@@ -65,7 +77,10 @@ export function PhotosField<Values extends FieldValues, Output>({ control, name 
       { value: 'first', label: 'Make it the main photo' },
       { value: 'remove', label: 'Remove photo', kind: 'danger' },
     ];
-    const choice = await choose({ title: `Photo ${place + 1}`, choices: choices.slice(place === 0 ? 1 : 0) });
+    const choice = await choose({
+      title: `Photo ${place + 1}`,
+      choices: choices.slice(place === 0 ? 1 : 0),
+    });
     const others = latest.current.filter(other => other !== id);
     if (choice) change(choice === 'first' ? [id, ...others] : others);
   }
@@ -75,13 +90,22 @@ export function PhotosField<Values extends FieldValues, Output>({ control, name 
     <FieldFrame label="Photos" error={failure ?? fieldState.error?.message}>
       <View style={styles.grid}>
         {photos.map((id, place) => (
-          <Tappable key={id} aria-label={`Photo ${place + 1}`} onPress={() => edit(id, place)}>
+          <Tappable
+            key={id}
+            aria-label={`Photo ${place + 1}`}
+            onPress={() => edit(id, place)}
+          >
             <ItemThumbnail item={{ title: '', photos: [id] }} size={SIDE} />
           </Tappable>
         ))}
         {photos.length < MOST_PHOTOS &&
           offered.map(({ source, icon, word, label }) => (
-            <Tappable key={source} aria-label={label} onPress={() => add(source)} style={[styles.add, { backgroundColor }]}>
+            <Tappable
+              key={source}
+              aria-label={label}
+              onPress={() => add(source)}
+              style={[styles.add, { backgroundColor }]}
+            >
               {adding === source ? <Spinner /> : <Icon name={icon} />}
               <Text variant="footnote" color="tint">
                 {word}
@@ -94,6 +118,19 @@ export function PhotosField<Values extends FieldValues, Output>({ control, name 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: 6, paddingBottom: space.m },
-  add: { minWidth: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.thumbnail },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    paddingTop: 6,
+    paddingBottom: space.m,
+  },
+  add: {
+    minWidth: SIDE,
+    height: SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.thumbnail,
+  },
 });

@@ -7,7 +7,10 @@ import { SERVER_DATA } from '@app/api/query-client';
 import { loadPhoto } from '../photo-files';
 
 /** A photo's picture, once it is there. */
-export function usePhoto(id: string | undefined, size: PhotoSize): string | undefined {
+export function usePhoto(
+  id: string | undefined,
+  size: PhotoSize,
+): string | undefined {
   return useQuery({
     queryKey: [SERVER_DATA, 'photo', id, size],
     queryFn: () => loadPhoto(id ?? '', size),
