@@ -17,8 +17,8 @@ const changes = z.object({
   user,
   cursor: z.int(),
   more: z.boolean(),
-  /** How many pieces later pages hold. */
-  itemsLeft: z.int(),
+  /** The cursor that the last page will reach. */
+  latest: z.int(),
 });
 export type Changes = z.infer<typeof changes>;
 

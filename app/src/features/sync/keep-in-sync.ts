@@ -52,7 +52,6 @@ export function keepInSync(
 ): () => void {
   let stopped = false;
   let busy = false;
-  let received = 0;
   const report = (change: Partial<SyncState>) => {
     if (!stopped) dispatch(syncChanged(change));
   };
@@ -71,13 +70,9 @@ export function keepInSync(
 
   function onPage(page: Changes, moved: boolean) {
     if (stopped) return;
-    const { shop, user, more, items, itemsLeft } = page;
-    received = more ? received + items.length : 0;
+    const { shop, user, more, cursor, latest } = page;
     dispatch(accountRefreshed({ shop, user }));
-    report({
-      progress:
-        itemsLeft > 0 ? { done: received, total: received + itemsLeft } : null,
-    });
+    report({ progress: more ? Math.floor((100 * cursor) / latest) : null });
     if (moved && !more) {
       void queryClient.invalidateQueries(
         { queryKey: [SERVER_DATA] },

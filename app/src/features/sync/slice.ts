@@ -4,8 +4,8 @@ export interface SyncState {
   /** Writes not sent yet, and writes that the server turned down. */
   waiting: number;
   refused: number;
-  /** Pieces received so far, while a download takes several pages. */
-  progress: { done: number; total: number } | null;
+  /** In percent, while a download takes several pages. */
+  progress: number | null;
   /** False until the device holds the whole shop; null while that is not known. */
   filled: boolean | null;
   syncedAt: string | null;

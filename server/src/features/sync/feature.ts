@@ -1,3 +1,34 @@
+import { getChanges, registerDevice } from '@consign/domain/sync/routes';
+
+import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 
-export const syncFeature: Feature = { routes() {} };
+import { readChanges } from './changes';
+
+async function deviceNumber(write: ShopWrite, id: string): Promise<number> {
+  const { db, shopId } = write;
+  const known = await db
+    .selectFrom('devices')
+    .select('number')
+    .where('shopId', '=', shopId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (known) return known.number;
+  const number = write.shop.lastDeviceNumber + 1;
+  write.setShop({ lastDeviceNumber: number });
+  await db.insertInto('devices').values({ shopId, id, number }).execute();
+  return number;
+}
+
+export const syncFeature: Feature = {
+  routes(api, ctx) {
+    api.handle(getChanges, ({ session, query }) =>
+      readChanges(ctx, session, query.since),
+    );
+
+    api.handle(registerDevice, async ({ session, body: { id } }) => ({
+      id,
+      number: await writeShop(ctx, session, write => deviceNumber(write, id)),
+    }));
+  },
+};

@@ -1,1 +1,3 @@
-export type SyncTables = object;
+export interface SyncTables {
+  devices: { shopId: string; id: string; number: number };
+}

@@ -21,10 +21,10 @@ function statusOf(sync: SyncState, online: boolean): SyncStatus {
     };
   }
   if (problem) return { kind: 'attention', word: 'Failed' };
-  if (progress) {
+  if (progress !== null) {
     return {
       kind: 'syncing',
-      word: `Syncing ${Math.floor((100 * progress.done) / progress.total)}%`,
+      word: `Syncing ${progress}%`,
     };
   }
   return waiting > 0 || !filled

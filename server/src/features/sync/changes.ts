@@ -1,0 +1,73 @@
+import { conflict } from '@consign/domain/api/refusal';
+import type { Changes } from '@consign/domain/sync/routes';
+
+import type { Context } from '../../context';
+import type { Tables } from '../../db/tables';
+import type { Session } from '../accounts/sessions';
+import { readShop, toShop } from '../accounts/shops';
+import { readUser } from '../accounts/users';
+import { toConsignor } from '../consignors/consignors';
+import { toItem } from '../items/rows';
+import { toLot } from '../lots/rows';
+import { toRegisterLine } from '../police-register/rows';
+
+/** Rows have a version each, so a range of versions bounds a page's size. */
+export const VERSIONS_PER_PAGE = 4000;
+
+/** The rows whose version is above `since`, a page at a time. */
+export async function readChanges(
+  ctx: Context,
+  session: Session,
+  since: number,
+): Promise<Changes> {
+  const { db } = ctx;
+  const { shopId } = session;
+  // Read first: every version up to the shop's is committed by now.
+  const shop = await readShop(db, shopId);
+  if (since > shop.version) {
+    throw conflict(
+      'cursor_ahead',
+      'The server was restored from a backup. Sync again from 0.',
+    );
+  }
+  const cursor = Math.min(since + VERSIONS_PER_PAGE, shop.version);
+  const more = cursor < shop.version;
+  const page: Changes = {
+    items: [],
+    registerLines: [],
+    consignors: [],
+    lots: [],
+    shop: toShop(shop, ctx.now()),
+    user: await readUser(db, session),
+    cursor,
+    more,
+    latest: shop.version,
+  };
+  if (cursor === since) return page;
+
+  // The last page has no upper end, or a row that changes while it is read
+  // would be missing from it. Such a row simply comes again next time.
+  const upTo = more ? cursor : Number.MAX_SAFE_INTEGER;
+  const changed = <
+    Table extends 'items' | 'registerLines' | 'consignors' | 'lots',
+  >(
+    table: Table,
+  ) =>
+    db
+      .selectFrom(table as 'lots')
+      .selectAll()
+      .where('shopId', '=', shopId)
+      .where('version', '>', since)
+      .where('version', '<=', upTo)
+      .orderBy('version')
+      .$castTo<Tables[Table]>()
+      .execute();
+
+  return {
+    ...page,
+    items: (await changed('items')).map(toItem),
+    registerLines: (await changed('registerLines')).map(toRegisterLine),
+    consignors: (await changed('consignors')).map(toConsignor),
+    lots: (await changed('lots')).map(toLot),
+  };
+}
