@@ -1,6 +1,21 @@
-import { Text } from 'react-native';
-import type { ReactElement } from 'react';
+import type { JSX } from 'react';
+import { Provider } from 'react-redux';
 
-export function App(): ReactElement {
-  return <Text>Consign Till</Text>;
+import { QueryClientProvider } from '@tanstack/react-query';
+
+import { queryClient } from './api/query-client';
+import { KitProvider } from './components/KitProvider/KitProvider';
+import { SessionGate } from './features/session/components/SessionGate';
+import { store } from './features/session/session';
+
+export function App(): JSX.Element {
+  return (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <KitProvider>
+          <SessionGate />
+        </KitProvider>
+      </QueryClientProvider>
+    </Provider>
+  );
 }

@@ -9,13 +9,13 @@ import {
   type Send,
   sendRequest,
 } from './request';
-import { createSignal } from './signal';
+import { createEvent } from './event';
 
 let connection: Connection = { server: '', token: null };
 
 /** The current sign-in was turned down. */
-export const signInRefused = createSignal<Refusal>();
-export const planLimitReached = createSignal<Refusal>();
+export const signInRefused = createEvent<Refusal>();
+export const planLimitReached = createEvent<Refusal>();
 
 export const currentConnection = (): Connection => connection;
 

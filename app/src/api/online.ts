@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from 'react';
 
-import { createSignal } from './signal';
+import { createEvent } from './event';
 
 let online = true;
 
-export const onlineChanged = createSignal<boolean>();
+export const onlineChanged = createEvent<boolean>();
 
 /** Whether our server answered lately, whatever the network claims. */
 export const isOnline = (): boolean => online;

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { createSignal } from './signal';
+import { createEvent } from './event';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
 export const SERVER_DATA = 'server';
 export const LOCAL_DATA = 'local';
 
-export const serverWritten = createSignal();
+export const serverWritten = createEvent();
 
 /** After a write: refreshes what is on screen, and the device's own copy. */
 export function refreshServerData(): Promise<void> {

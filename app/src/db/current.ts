@@ -1,4 +1,4 @@
-import { createSignal } from '../api/signal';
+import { createEvent } from '../api/event';
 
 import type { LocalDb } from './database';
 import type { Replica } from './replica';
@@ -6,7 +6,7 @@ import type { Replica } from './replica';
 let current: Promise<Replica> | null = null;
 
 /** Asks for a sync, whose outcome goes to `done`. Nobody answers while signed out. */
-export const syncWanted = createSignal<(finished: Promise<void>) => void>();
+export const syncWanted = createEvent<(finished: Promise<void>) => void>();
 
 /** Set as the shop opens, so that screens can ask before the file is ready. */
 export function setReplica(replica: Promise<Replica> | null): void {

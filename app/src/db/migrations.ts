@@ -26,8 +26,21 @@ const migrations: string[][] = [
     `CREATE INDEX items_consignor ON items (consignor_id, created_at)
        WHERE consignor_id IS NOT NULL`,
     'CREATE INDEX items_lot ON items (lot_id) WHERE lot_id IS NOT NULL',
+    `CREATE INDEX items_reprint
+       ON items (status, label_printed_price IS NULL, created_at)
+       WHERE label_printed_price IS NOT sale_price`,
     `CREATE VIRTUAL TABLE item_words USING fts5 (
        words, content = '', contentless_delete = 1, detail = none)`,
+
+    `CREATE TABLE photos (
+       n INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, descriptor TEXT NOT NULL)`,
+    // Every piece that ever showed a photo: readers check the piece itself.
+    `CREATE TABLE item_photos (
+       photo_id TEXT, item_id TEXT, PRIMARY KEY (photo_id, item_id)) WITHOUT ROWID`,
+    `CREATE TABLE photo_files (
+       id TEXT NOT NULL, size TEXT NOT NULL, type TEXT NOT NULL,
+       bytes BLOB NOT NULL, saved_at INTEGER NOT NULL, PRIMARY KEY (id, size))`,
+    'CREATE INDEX photo_files_age ON photo_files (size, saved_at)',
 
     `CREATE TABLE consignors (
        id TEXT PRIMARY KEY, name TEXT NOT NULL, name_key TEXT NOT NULL,

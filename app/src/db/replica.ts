@@ -1,5 +1,5 @@
 import type { Send } from '../api/request';
-import { createSignal, type Signal } from '../api/signal';
+import { createEvent, type AppEvent } from '../api/event';
 
 import { createQueue, type LocalDb, type Queue } from './database';
 
@@ -14,7 +14,7 @@ interface Parts {
 /** One device's copy of one shop, with its way to the server. */
 export interface Replica extends Parts {
   /** Its records or its outbox changed. */
-  changed: Signal<void>;
+  changed: AppEvent<void>;
   /** Writes go one at a time, whoever asks, so that they keep their order. */
   sending: Queue;
   pulling: Queue;
@@ -22,7 +22,7 @@ export interface Replica extends Parts {
 
 export const createReplica = (parts: Parts): Replica => ({
   ...parts,
-  changed: createSignal(),
+  changed: createEvent(),
   sending: createQueue(),
   pulling: createQueue(),
 });

@@ -3,6 +3,7 @@ import type { Item } from '@consign/domain/items/schemas';
 import { itemWords } from '@consign/domain/items/search';
 import { brandKey } from '@consign/domain/items/suggested-price';
 import type { Lot } from '@consign/domain/lots/schemas';
+import type { Photo } from '@consign/domain/photos/schemas';
 import type { RegisterContent } from '@consign/domain/police-register/schemas';
 import { fold } from '@consign/domain/text/words';
 
@@ -37,6 +38,14 @@ async function upsert<T extends { id: string }>(
   );
 }
 
+async function insertPairs(tx: Sql, into: string, pairs: string[][]) {
+  if (pairs.length === 0) return;
+  await tx.run(
+    `INSERT OR IGNORE INTO ${into} SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+    [JSON.stringify(pairs)],
+  );
+}
+
 export async function storeItems(
   tx: Sql,
   items: readonly Item[],
@@ -64,6 +73,8 @@ export async function storeItems(
      ORDER BY n`,
     [JSON.stringify(Object.fromEntries(words))],
   );
+  const photos = items.flatMap(item => item.photos.map(id => [id, item.id]));
+  await insertPairs(tx, 'item_photos', photos);
 }
 
 export async function removeItems(
@@ -117,3 +128,6 @@ export const storeRegisterLines = (
     },
     'seq IS NULL AND excluded.seq IS NOT NULL',
   );
+
+export const storePhotos = (tx: Sql, photos: readonly Photo[]): Promise<void> =>
+  insertPairs(tx, 'photos (id, descriptor)', photos.map(photo => [photo.id, photo.descriptor]));

@@ -6,6 +6,7 @@ import type { SignedIn } from '@consign/domain/accounts/schemas';
 import { call, connect, signInRefused } from '@app/api/client';
 import { createQueue } from '@app/db/database';
 import { eraseShopFile, shopsOnDevice } from '@app/db/shop-files';
+import { clearAddress } from '@app/device/address-bar';
 import { readSecret, writeSecret } from '@app/device/secrets';
 import { forgetShopState } from '@app/store/persistence';
 import { createStore } from '@app/store/store';
@@ -57,8 +58,9 @@ const revokeToken = () =>
 /** Picks up the last sign-in, with no call to the server. */
 export const resumeSession = (): Promise<void> =>
   inTurn(async () => {
+    await close();
     const [token, saved] = await Promise.all([
-      readSecret('token'),
+      readSecret('token').catch(() => null),
       AsyncStorage.getMany(['server', 'account']),
     ]);
     connect({ server: saved.server ?? '' });
@@ -81,11 +83,9 @@ export const signOut = (): Promise<void> =>
   inTurn(async () => {
     store.dispatch(sessionClosing());
     await revokeToken();
+    clearAddress();
     await end(null, await shopsOnDevice());
   });
-
-/** Leaves the open shop's data and outbox on the device. */
-export const leaveShop = (): Promise<void> => inTurn(() => end(null, []));
 
 export async function setServer(server: string): Promise<void> {
   connect({ server });

@@ -1,10 +1,10 @@
-export interface Signal<T> {
+export interface AppEvent<T> {
   emit(value: T): void;
   /** Gives the function that stops listening. */
   listen(listener: (value: T) => void): () => void;
 }
 
-export function createSignal<T = void>(): Signal<T> {
+export function createEvent<T = void>(): AppEvent<T> {
   const listeners = new Set<(value: T) => void>();
   return {
     emit: value => [...listeners].forEach(listener => listener(value)),

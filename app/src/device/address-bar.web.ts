@@ -1,0 +1,1 @@
+export const clearAddress = (): void => history.replaceState(null, '', '/app/');

@@ -1,0 +1,34 @@
+const CHECK_EVERY_MS = 3_600_000;
+
+/** Installs the offline copy of the app. A new one waits until `restart` is called. */
+export function watchForUpdate(onReady: (restart: () => void) => void): () => void {
+  const workers = navigator.serviceWorker;
+  if (__DEV__ || !workers) return () => {};
+  let watching = true;
+
+  const registered = workers.register('/app/sw.js').then(registration => {
+    function offer() {
+      const { waiting } = registration;
+      if (!watching || !waiting || !workers.controller) return;
+      onReady(() => {
+        workers.addEventListener('controllerchange', () => location.reload());
+        registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+      });
+    }
+    const follow = () => registration.installing?.addEventListener('statechange', offer);
+    registration.addEventListener('updatefound', follow);
+    follow();
+    offer();
+    return registration;
+  });
+  // Offline, or in a private window, the app simply runs as it is.
+  registered.catch(() => {});
+  const timer = setInterval(
+    () => registered.then(registration => registration.update()).catch(() => {}),
+    CHECK_EVERY_MS,
+  );
+  return () => {
+    watching = false;
+    clearInterval(timer);
+  };
+}

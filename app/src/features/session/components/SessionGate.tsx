@@ -1,0 +1,59 @@
+import { type JSX, lazy, Suspense, useEffect, useState } from 'react';
+
+import { Button } from '@app/components/Button/Button';
+import { Block } from '@app/components/Group/Block';
+import { clearAddress } from '@app/device/address-bar';
+import { claimStorage, type StorageBlock } from '@app/device/storage';
+import { useAppSelector } from '@app/store/hooks';
+
+import { useCodeLink } from '../hooks/useCodeLink';
+import { SignedOut } from '../screens/SignedOut';
+import { resumeSession } from '../session';
+
+import { StorageBlocked } from './StorageBlocked';
+import { WelcomePage } from './WelcomePage';
+
+// Apart, so that the sign-in page loads no navigator and no screen.
+const ShopApp = lazy(() => import('./ShopApp').then(file => ({ default: file.ShopApp })));
+
+/** Shows the shop, or what stands in its way. */
+export function SessionGate(): JSX.Element | null {
+  const status = useAppSelector(state => state.session.status);
+  const storageProblem = useAppSelector(state => state.session.storageProblem);
+  const [block, setBlock] = useState<StorageBlock | null>(null);
+  const [link, forgetLink] = useCodeLink();
+
+  useEffect(() => {
+    void claimStorage(setBlock).then(() => {
+      setBlock(null);
+      return resumeSession();
+    });
+  }, []);
+
+  if (block) return <StorageBlocked block={block} />;
+  if (status === 'starting') return null;
+  if (status === 'signedOut' || link) {
+    const leaveLink = () => {
+      clearAddress();
+      forgetLink();
+    };
+    return <SignedOut key={link?.code} link={link} onLeaveLink={leaveLink} />;
+  }
+  if (storageProblem) {
+    return (
+      <WelcomePage
+        title="The shop would not open"
+        message={`This device’s storage is full or switched off, as in a private window. ${storageProblem}`}
+      >
+        <Block>
+          <Button label="Try again" onPress={resumeSession} />
+        </Block>
+      </WelcomePage>
+    );
+  }
+  return (
+    <Suspense>
+      <ShopApp />
+    </Suspense>
+  );
+}

@@ -1,0 +1,16 @@
+import { type JSX, useEffect } from 'react';
+
+import { protectStorage } from '@app/device/storage';
+import { useUpgradePrompt } from '@app/features/settings/hooks/useUpgradePrompt';
+import { AppNavigator } from '@app/navigation/AppNavigator';
+
+import { useShop } from '../hooks/useSession';
+import { useUpdateOffer } from '../hooks/useUpdateOffer';
+
+export function ShopApp(): JSX.Element {
+  const shop = useShop();
+  useEffect(protectStorage, []);
+  useUpgradePrompt();
+  useUpdateOffer();
+  return <AppNavigator shop={shop} />;
+}

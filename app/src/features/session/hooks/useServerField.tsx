@@ -1,0 +1,36 @@
+import { type JSX, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { currentConnection } from '@app/api/client';
+import { Group } from '@app/components/Group/Group';
+import { TextRow } from '@app/components/Input/TextRow';
+
+import { serverAddress } from '../server-address';
+import { setServer } from '../session';
+
+interface ServerField {
+  field: JSX.Element | null;
+  /** Points the app at the address typed. False, with an error shown, if it is wrong. */
+  apply: () => Promise<boolean>;
+}
+
+/** A phone is asked where its server is. The web app knows: it came from there. */
+export function useServerField(): ServerField {
+  const [typed, setTyped] = useState(currentConnection().server);
+  const [error, setError] = useState<string>();
+  if (Platform.OS === 'web') return { field: null, apply: async () => true };
+
+  return {
+    field: (
+      <Group footer="The address at which your shop opens in a browser.">
+        <TextRow label="Server" kind="url" placeholder="till.example.com" value={typed} onChange={setTyped} error={error} />
+      </Group>
+    ),
+    async apply() {
+      const address = serverAddress.safeParse(typed);
+      setError(address.error?.issues[0]?.message);
+      if (address.success) await setServer(address.data);
+      return address.success;
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { createPracticeShop, createShop, signIn } from '@consign/domain/accounts/routes';
+import { newPassword } from '@consign/domain/accounts/schemas';
+
+import { call } from '@app/api/client';
+import { Banner } from '@app/components/Banner/Banner';
+import { Button } from '@app/components/Button/Button';
+import { TextField } from '@app/components/Fields/Fields';
+import { Block } from '@app/components/Group/Block';
+import { Group } from '@app/components/Group/Group';
+import { Row } from '@app/components/Row/Row';
+import { clearAddress } from '@app/device/address-bar';
+import { useAppSelector } from '@app/store/hooks';
+
+import { WelcomePage } from '../components/WelcomePage';
+import { useAttempt } from '../hooks/useAttempt';
+import { useServerField } from '../hooks/useServerField';
+import { adoptSignIn } from '../session';
+import { NEW_SHOP_NAME } from '../slice';
+
+const endNotices = {
+  expired: 'Your sign-in has ended. Sign in again: nothing on this device is lost.',
+  removed: 'You were removed from this shop, so its data has been erased from this device.',
+};
+
+interface Props {
+  onJoin: () => void;
+  onForgot: () => void;
+}
+
+export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
+  const { account, endReason } = useAppSelector(state => state.session);
+  const expired = endReason === 'expired' && !account?.shop.practice ? account : null;
+  const server = useServerField();
+  const { running, problem, attempt } = useAttempt<'sign-in' | 'create' | 'practice'>();
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(signIn.body),
+    defaultValues: { email: expired?.user.email ?? '', password: '' },
+  });
+
+  const enter = handleSubmit(credentials =>
+    attempt('sign-in', async () => {
+      if (!(await server.apply())) return;
+      const body = { ...credentials, shopId: expired?.shop.id };
+      await adoptSignIn(await call(signIn, { body }));
+    }),
+  );
+
+  const create = handleSubmit(({ email, password }) =>
+    attempt('create', async () => {
+      const weak = newPassword.safeParse(password).error?.issues[0];
+      if (weak) return setError('password', { message: weak.message }, { shouldFocus: true });
+      if (!(await server.apply())) return;
+      const signedIn = await call(createShop, { body: { name: NEW_SHOP_NAME, email, password } });
+      clearAddress();
+      await adoptSignIn(signedIn);
+    }),
+  );
+
+  const practise = () =>
+    attempt('practice', async () => {
+      if (!(await server.apply())) return;
+      const signedIn = await call(createPracticeShop, {}, { timeoutMs: 120_000 });
+      clearAddress();
+      await adoptSignIn(signedIn);
+    });
+
+  return (
+    <WelcomePage title="Consign Till" message="The till and back office for consignment and second-hand shops.">
+      {problem ? (
+        <Banner tone="danger" message={problem} />
+      ) : (
+        endReason && <Banner message={endNotices[endReason]} />
+      )}
+      {server.field}
+      <Group>
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          placeholder="name@example.com"
+          autoComplete="username"
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <TextField
+          control={control}
+          name="password"
+          label="Password"
+          kind="password"
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={() => enter()}
+        />
+      </Group>
+      <Block>
+        <Button label="Sign in" busy={running === 'sign-in'} onPress={() => enter()} />
+        <Button label="Create shop" kind="secondary" busy={running === 'create'} onPress={() => create()} />
+      </Block>
+      <Group footer="A practice shop is full of samples. Nothing in it is real, and it needs no account.">
+        <Row label="Forgot your password?" icon="password" iconColor="grey" onPress={onForgot} />
+        <Row label="Join a shop" icon="users" iconColor="green" onPress={onJoin} />
+        <Row label="Try a practice shop" icon="practice" iconColor="orange" busy={running === 'practice'} onPress={practise} />
+      </Group>
+    </WelcomePage>
+  );
+}

@@ -1,0 +1,39 @@
+import { type JSX, useState } from 'react';
+
+import type { CodeLink } from '../hooks/useCodeLink';
+
+import { CodeScreen } from './CodeScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { SignInScreen } from './SignInScreen';
+
+interface Props {
+  link: CodeLink | null;
+  onLeaveLink: () => void;
+}
+
+/** The pages that need no sign-in. */
+export function SignedOut({ link, onLeaveLink }: Props): JSX.Element {
+  const [page, setPage] = useState<CodeLink['page'] | 'sign-in' | 'forgot'>(link?.page ?? 'sign-in');
+  const [notice, setNotice] = useState<string>();
+  const back = () => setPage('sign-in');
+
+  if (page === 'sign-in') {
+    return <SignInScreen onJoin={() => setPage('join')} onForgot={() => setPage('forgot')} />;
+  }
+  if (page === 'forgot') {
+    const askForCode = (text?: string) => {
+      setNotice(text);
+      setPage('reset-password');
+    };
+    return <ForgotPasswordScreen onNext={askForCode} onBack={back} />;
+  }
+  return (
+    <CodeScreen
+      page={page}
+      code={link?.code}
+      notice={page === 'reset-password' ? notice : undefined}
+      onDone={onLeaveLink}
+      onBack={link ? onLeaveLink : back}
+    />
+  );
+}
