@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import {
   type BrowserContext,
   expect,
@@ -12,6 +14,8 @@ import { launchServer } from './server';
 import { signInAs } from './sign-in';
 
 export { expect };
+
+const root = fileURLToPath(new URL('../..', import.meta.url));
 
 export const phone = { width: 390, height: 844 };
 export const tablet = { width: 1180, height: 820 };
@@ -70,7 +74,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   server: [
     async ({ inbox, serverEnv }, provide) => {
-      const server = await launchServer({
+      const server = await launchServer(root, {
         SMTP_URL: inbox.url,
         MAIL_FROM: 'till@example.com',
         SUPPORT_EMAIL: 'support@example.com',

@@ -1,16 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-
-const root = fileURLToPath(new URL('../..', import.meta.url));
 
 /** The real server as its own process, on a free port and an empty database. */
-export async function launchServer(env: Record<string, string>) {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'consign-till-e2e-'));
+export async function launchServer(
+  root: string,
+  env: Record<string, string> = {},
+) {
+  const dataDir = mkdtempSync(path.join(tmpdir(), 'consign-till-test-'));
   const child = spawn(
     process.execPath,
     ['--import', 'tsx', 'server/src/cli.ts'],
@@ -21,6 +21,7 @@ export async function launchServer(env: Record<string, string>) {
         PORT: '0',
         DATA_DIR: dataDir,
         RATE_LIMITS: 'off',
+        MAILBOXES: 'off',
         ...env,
       },
       stdio: ['ignore', 'pipe', 'inherit'],
@@ -41,7 +42,7 @@ export async function launchServer(env: Record<string, string>) {
     async stop() {
       child.kill();
       await exited;
-      await rm(dataDir, { recursive: true, force: true });
+      rmSync(dataDir, { recursive: true, force: true });
     },
   };
 }

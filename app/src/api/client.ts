@@ -1,6 +1,7 @@
 import { isRefusal, type Refusal } from '@consign/domain/api/refusal';
 
 import { isUnreachable } from './errors';
+import { createEvent } from './event';
 import { setOnline } from './online';
 import {
   type Call,
@@ -9,7 +10,6 @@ import {
   type Send,
   sendRequest,
 } from './request';
-import { createEvent } from './event';
 
 let connection: Connection = { server: '', token: null };
 

@@ -1,5 +1,5 @@
+import { type AppEvent, createEvent } from '../api/event';
 import type { Send } from '../api/request';
-import { createEvent, type AppEvent } from '../api/event';
 
 import { createQueue, type LocalDb, type Queue } from './database';
 

@@ -24,7 +24,11 @@ async function filesAreHeld(): Promise<boolean> {
 export async function claimStorage(
   onBlocked: (block: 'insecure' | 'unsupported' | 'otherTab') => void,
 ): Promise<void> {
-  if (!isSecureContext || !navigator.locks || !navigator.storage?.getDirectory) {
+  if (
+    !isSecureContext ||
+    !navigator.locks ||
+    !navigator.storage?.getDirectory
+  ) {
     onBlocked(isSecureContext ? 'unsupported' : 'insecure');
     return new Promise(() => {});
   }

@@ -1,7 +1,9 @@
 const CHECK_EVERY_MS = 3_600_000;
 
 /** Installs the offline copy of the app. A new one waits until `restart` is called. */
-export function watchForUpdate(onReady: (restart: () => void) => void): () => void {
+export function watchForUpdate(
+  onReady: (restart: () => void) => void,
+): () => void {
   const workers = navigator.serviceWorker;
   if (__DEV__ || !workers) return () => {};
   let watching = true;
@@ -15,7 +17,8 @@ export function watchForUpdate(onReady: (restart: () => void) => void): () => vo
         registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
       });
     }
-    const follow = () => registration.installing?.addEventListener('statechange', offer);
+    const follow = () =>
+      registration.installing?.addEventListener('statechange', offer);
     registration.addEventListener('updatefound', follow);
     follow();
     offer();
@@ -24,7 +27,8 @@ export function watchForUpdate(onReady: (restart: () => void) => void): () => vo
   // Offline, or in a private window, the app simply runs as it is.
   registered.catch(() => {});
   const timer = setInterval(
-    () => registered.then(registration => registration.update()).catch(() => {}),
+    () =>
+      registered.then(registration => registration.update()).catch(() => {}),
     CHECK_EVERY_MS,
   );
   return () => {

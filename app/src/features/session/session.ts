@@ -97,7 +97,9 @@ signInRefused.listen(({ code }) => {
   if (status !== 'signedIn' || !account) return;
   store.dispatch(sessionClosing());
   void inTurn(() =>
-    code === 'user_removed' ? end('removed', [account.shop.id]) : end('expired', []),
+    code === 'user_removed'
+      ? end('removed', [account.shop.id])
+      : end('expired', []),
   );
 });
 

@@ -2,7 +2,7 @@ import type { SignedIn } from '@consign/domain/accounts/schemas';
 import { Refusal } from '@consign/domain/api/refusal';
 
 import type { Context } from '../../context';
-import { type ShopWrite, transact, writeShop } from '../../db/shop-write';
+import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken, shopOfToken } from '../../secrets';
 import { hashPassword, passwordMatches } from '../accounts/passwords';
@@ -54,7 +54,9 @@ export async function replacePassword(
     );
   }
   const passwordHash = await hashPassword(password);
-  await transact(ctx, db => savePassword(db, userId, passwordHash, tokenHash));
+  await ctx.db
+    .transaction()
+    .execute(db => savePassword(db, userId, passwordHash, tokenHash));
 }
 
 /** Gives a code that works once, for an hour; null if the address has no account. */
@@ -105,7 +107,7 @@ export async function redeemResetCode(
   { code, password }: { code: string; password: string },
 ): Promise<SignedIn> {
   const passwordHash = await hashPassword(password);
-  return transact(ctx, async db => {
+  return ctx.db.transaction().execute(async db => {
     const reset = await db
       .deleteFrom('passwordResets')
       .where('shopId', '=', shopOfToken(code))

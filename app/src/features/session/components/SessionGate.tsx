@@ -14,7 +14,9 @@ import { StorageBlocked } from './StorageBlocked';
 import { WelcomePage } from './WelcomePage';
 
 // Apart, so that the sign-in page loads no navigator and no screen.
-const ShopApp = lazy(() => import('./ShopApp').then(file => ({ default: file.ShopApp })));
+const ShopApp = lazy(() =>
+  import('./ShopApp').then(file => ({ default: file.ShopApp })),
+);
 
 /** Shows the shop, or what stands in its way. */
 export function SessionGate(): JSX.Element | null {

@@ -9,7 +9,8 @@ import { WelcomePage } from './WelcomePage';
 const wording = {
   otherTab: {
     title: 'Open in another tab',
-    message: 'Consign Till runs in one tab at a time. Go back to the other one, or continue here.',
+    message:
+      'Consign Till runs in one tab at a time. Go back to the other one, or continue here.',
   },
   insecure: {
     title: 'This needs HTTPS',
@@ -18,11 +19,16 @@ const wording = {
   },
   unsupported: {
     title: 'This browser is too old',
-    message: 'It cannot keep the shop’s stock. Use a recent Chrome, Edge, Firefox or Safari.',
+    message:
+      'It cannot keep the shop’s stock. Use a recent Chrome, Edge, Firefox or Safari.',
   },
 };
 
-export function StorageBlocked({ block }: { block: StorageBlock }): JSX.Element {
+export function StorageBlocked({
+  block,
+}: {
+  block: StorageBlock;
+}): JSX.Element {
   return (
     <WelcomePage {...wording[block]}>
       {block === 'otherTab' && (

@@ -1,5 +1,11 @@
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import type { JSX, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
@@ -15,11 +21,23 @@ interface Props {
 }
 
 /** The shell of every page that shows before a shop does. */
-export function WelcomePage({ title, message, icon = 'label', children }: Props): JSX.Element {
+export function WelcomePage({
+  title,
+  message,
+  icon = 'label',
+  children,
+}: Props): JSX.Element {
   return (
     <SafeAreaView style={styles.fill}>
-      <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={styles.fill}>
-        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'web' ? undefined : 'padding'}
+        style={styles.fill}
+      >
+        <ScrollView
+          role="main"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <View style={styles.heading}>
             <IconSquare name={icon} color="blue" size={64} />
             <Text role="heading" variant="largeTitle" centered>
@@ -46,5 +64,10 @@ const styles = StyleSheet.create({
     maxWidth: 460,
     paddingVertical: space.xl,
   },
-  heading: { alignItems: 'center', gap: space.s, paddingHorizontal: space.xxl, paddingBottom: space.xl },
+  heading: {
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.xxl,
+    paddingBottom: space.xl,
+  },
 });

@@ -8,14 +8,16 @@ export interface CodeLink {
 }
 
 function readLink(url: string | null | undefined): CodeLink | null {
-  const [, page, code = ''] = /\/(join|reset-password)\?code=([\w.-]+)/.exec(url ?? '') ?? [];
+  const [, page, code = ''] =
+    /\/(join|reset-password)\?code=([\w.-]+)/.exec(url ?? '') ?? [];
   return page ? { page: page as CodeLink['page'], code } : null;
 }
 
 export function useCodeLink(): [link: CodeLink | null, forget: () => void] {
   const [link, setLink] = useState<CodeLink | null>(null);
   useEffect(() => {
-    const take = (url?: string | null) => setLink(open => readLink(url) ?? open);
+    const take = (url?: string | null) =>
+      setLink(open => readLink(url) ?? open);
     Linking.getInitialURL().then(take, () => {});
     const links = Linking.addEventListener('url', ({ url }) => take(url));
     return () => links.remove();

@@ -23,7 +23,14 @@ export function useServerField(): ServerField {
   return {
     field: (
       <Group footer="The address at which your shop opens in a browser.">
-        <TextRow label="Server" kind="url" placeholder="till.example.com" value={typed} onChange={setTyped} error={error} />
+        <TextRow
+          label="Server"
+          kind="url"
+          placeholder="till.example.com"
+          value={typed}
+          onChange={setTyped}
+          error={error}
+        />
       </Group>
     ),
     async apply() {

@@ -9,18 +9,24 @@ const ASK_AGAIN_MS = 3_600_000;
 /** Offers a new version on Home alone, and never restarts unasked: a sale may be under way. */
 export function useUpdateOffer(): void {
   const [update, setUpdate] = useState<{ restart: () => void } | null>(null);
-  useEffect(() => watchForUpdate(restart => setUpdate(known => known ?? { restart })), []);
+  useEffect(
+    () => watchForUpdate(restart => setUpdate(known => known ?? { restart })),
+    [],
+  );
 
   useEffect(() => {
     if (!update) return;
     let askedAt = -Infinity;
     async function offer() {
-      const atHome = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Home';
+      const atHome =
+        navigationRef.isReady() &&
+        navigationRef.getCurrentRoute()?.name === 'Home';
       if (!atHome || Date.now() - askedAt < ASK_AGAIN_MS) return;
       askedAt = Date.now();
       const agreed = await confirm({
         title: 'A new version is ready',
-        message: 'Updating takes a moment. Your cart and unsent changes are kept.',
+        message:
+          'Updating takes a moment. Your cart and unsent changes are kept.',
         confirmLabel: 'Update now',
         cancelLabel: 'Later',
       });

@@ -20,13 +20,21 @@ import { adoptSignIn } from '../session';
 
 const pages = {
   join: {
-    heading: { icon: 'users', title: 'Join a shop', message: 'Use the invitation that its owner sent you.' },
+    heading: {
+      icon: 'users',
+      title: 'Join a shop',
+      message: 'Use the invitation that its owner sent you.',
+    },
     password: 'Password',
     help: 'Choose at least 8 characters. If you already have an account, enter its password.',
     action: 'Join',
   },
   'reset-password': {
-    heading: { icon: 'password', title: 'New password', message: 'This signs you out on your other devices.' },
+    heading: {
+      icon: 'password',
+      title: 'New password',
+      message: 'This signs you out on your other devices.',
+    },
     password: 'New password',
     help: 'Choose at least 8 characters.',
     action: 'Save password',
@@ -43,7 +51,13 @@ interface Props {
 }
 
 /** Turns an e-mailed code and a password into a sign-in. */
-export function CodeScreen({ page, code, notice, onDone, onBack }: Props): JSX.Element {
+export function CodeScreen({
+  page,
+  code,
+  notice,
+  onDone,
+  onBack,
+}: Props): JSX.Element {
   const { heading, password, help, action } = pages[page];
   const server = useServerField();
   const { running, problem, attempt } = useAttempt();
@@ -55,7 +69,9 @@ export function CodeScreen({ page, code, notice, onDone, onBack }: Props): JSX.E
   const submit = handleSubmit(body =>
     attempt('submit', async () => {
       if (!(await server.apply())) return;
-      const signedIn = await (page === 'join' ? call(acceptInvitation, { body }) : call(resetPassword, { body }));
+      const signedIn = await (page === 'join'
+        ? call(acceptInvitation, { body })
+        : call(resetPassword, { body }));
       const adopted = adoptSignIn(signedIn);
       onDone();
       await adopted;
@@ -64,17 +80,47 @@ export function CodeScreen({ page, code, notice, onDone, onBack }: Props): JSX.E
 
   return (
     <WelcomePage {...heading}>
-      {problem ? <Banner tone="danger" message={problem} /> : notice && <Banner tone="tint" icon="email" message={notice} />}
+      {problem ? (
+        <Banner tone="danger" message={problem} />
+      ) : (
+        notice && <Banner tone="tint" icon="email" message={notice} />
+      )}
       {server.field}
       <Group footer={help}>
         {!code && (
-          <TextField control={control} name="code" label="Code" placeholder="Paste it from the e-mail" autoCapitalize="none" autoCorrect={false} />
+          <TextField
+            control={control}
+            name="code"
+            label="Code"
+            placeholder="Paste it from the e-mail"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
         )}
-        {page === 'join' && <TextField control={control} name="name" label="Your name" autoComplete="name" />}
-        <TextField control={control} name="password" label={password} kind="password" autoComplete="new-password" onSubmitEditing={() => submit()} />
+        {page === 'join' && (
+          <TextField
+            control={control}
+            name="name"
+            label="Your name"
+            kind="name"
+            autoComplete="name"
+          />
+        )}
+        <TextField
+          control={control}
+          name="password"
+          label={password}
+          kind="password"
+          autoComplete="new-password"
+          onSubmitEditing={() => submit()}
+        />
       </Group>
       <Block>
-        <Button label={action} busy={running !== null} onPress={() => submit()} />
+        <Button
+          label={action}
+          busy={running !== null}
+          onPress={() => submit()}
+        />
         <Button label="Back" kind="plain" onPress={onBack} />
       </Block>
     </WelcomePage>

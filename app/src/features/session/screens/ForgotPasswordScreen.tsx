@@ -43,15 +43,34 @@ export function ForgotPasswordScreen({ onNext, onBack }: Props): JSX.Element {
   );
 
   return (
-    <WelcomePage icon="password" title="Reset your password" message="We e-mail you a code with which to choose a new one.">
+    <WelcomePage
+      icon="password"
+      title="Reset your password"
+      message="We e-mail you a code with which to choose a new one."
+    >
       {problem && <Banner tone="danger" message={problem} />}
       {server.field}
       <Group>
-        <TextField control={control} name="email" label="E-mail" kind="email" autoFocus onSubmitEditing={() => send()} />
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          autoFocus
+          onSubmitEditing={() => send()}
+        />
       </Group>
       <Block>
-        <Button label="Send the code" busy={running !== null} onPress={() => send()} />
-        <Button label="I have a code" kind="secondary" onPress={() => onNext()} />
+        <Button
+          label="Send the code"
+          busy={running !== null}
+          onPress={() => send()}
+        />
+        <Button
+          label="I have a code"
+          kind="secondary"
+          onPress={() => onNext()}
+        />
         <Button label="Back" kind="plain" onPress={onBack} />
       </Block>
     </WelcomePage>

@@ -3,7 +3,11 @@ import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { createPracticeShop, createShop, signIn } from '@consign/domain/accounts/routes';
+import {
+  createPracticeShop,
+  createShop,
+  signIn,
+} from '@consign/domain/accounts/routes';
 import { newPassword } from '@consign/domain/accounts/schemas';
 
 import { call } from '@app/api/client';
@@ -23,8 +27,10 @@ import { adoptSignIn } from '../session';
 import { NEW_SHOP_NAME } from '../slice';
 
 const endNotices = {
-  expired: 'Your sign-in has ended. Sign in again: nothing on this device is lost.',
-  removed: 'You were removed from this shop, so its data has been erased from this device.',
+  expired:
+    'Your sign-in has ended. Sign in again: nothing on this device is lost.',
+  removed:
+    'You were removed from this shop, so its data has been erased from this device.',
 };
 
 interface Props {
@@ -34,9 +40,12 @@ interface Props {
 
 export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
   const { account, endReason } = useAppSelector(state => state.session);
-  const expired = endReason === 'expired' && !account?.shop.practice ? account : null;
+  const expired =
+    endReason === 'expired' && !account?.shop.practice ? account : null;
   const server = useServerField();
-  const { running, problem, attempt } = useAttempt<'sign-in' | 'create' | 'practice'>();
+  const { running, problem, attempt } = useAttempt<
+    'sign-in' | 'create' | 'practice'
+  >();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(signIn.body),
     defaultValues: { email: expired?.user.email ?? '', password: '' },
@@ -53,9 +62,16 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
   const create = handleSubmit(({ email, password }) =>
     attempt('create', async () => {
       const weak = newPassword.safeParse(password).error?.issues[0];
-      if (weak) return setError('password', { message: weak.message }, { shouldFocus: true });
+      if (weak)
+        return setError(
+          'password',
+          { message: weak.message },
+          { shouldFocus: true },
+        );
       if (!(await server.apply())) return;
-      const signedIn = await call(createShop, { body: { name: NEW_SHOP_NAME, email, password } });
+      const signedIn = await call(createShop, {
+        body: { name: NEW_SHOP_NAME, email, password },
+      });
       clearAddress();
       await adoptSignIn(signedIn);
     }),
@@ -64,13 +80,20 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
   const practise = () =>
     attempt('practice', async () => {
       if (!(await server.apply())) return;
-      const signedIn = await call(createPracticeShop, {}, { timeoutMs: 120_000 });
+      const signedIn = await call(
+        createPracticeShop,
+        {},
+        { timeoutMs: 120_000 },
+      );
       clearAddress();
       await adoptSignIn(signedIn);
     });
 
   return (
-    <WelcomePage title="Consign Till" message="The till and back office for consignment and second-hand shops.">
+    <WelcomePage
+      title="Consign Till"
+      message="The till and back office for consignment and second-hand shops."
+    >
       {problem ? (
         <Banner tone="danger" message={problem} />
       ) : (
@@ -99,13 +122,38 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
         />
       </Group>
       <Block>
-        <Button label="Sign in" busy={running === 'sign-in'} onPress={() => enter()} />
-        <Button label="Create shop" kind="secondary" busy={running === 'create'} onPress={() => create()} />
+        <Button
+          label="Sign in"
+          busy={running === 'sign-in'}
+          onPress={() => enter()}
+        />
+        <Button
+          label="Create shop"
+          kind="secondary"
+          busy={running === 'create'}
+          onPress={() => create()}
+        />
       </Block>
       <Group footer="A practice shop is full of samples. Nothing in it is real, and it needs no account.">
-        <Row label="Forgot your password?" icon="password" iconColor="grey" onPress={onForgot} />
-        <Row label="Join a shop" icon="users" iconColor="green" onPress={onJoin} />
-        <Row label="Try a practice shop" icon="practice" iconColor="orange" busy={running === 'practice'} onPress={practise} />
+        <Row
+          label="Forgot your password?"
+          icon="password"
+          iconColor="grey"
+          onPress={onForgot}
+        />
+        <Row
+          label="Join a shop"
+          icon="users"
+          iconColor="green"
+          onPress={onJoin}
+        />
+        <Row
+          label="Try a practice shop"
+          icon="practice"
+          iconColor="orange"
+          busy={running === 'practice'}
+          onPress={practise}
+        />
       </Group>
     </WelcomePage>
   );

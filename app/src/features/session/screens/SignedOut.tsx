@@ -13,12 +13,19 @@ interface Props {
 
 /** The pages that need no sign-in. */
 export function SignedOut({ link, onLeaveLink }: Props): JSX.Element {
-  const [page, setPage] = useState<CodeLink['page'] | 'sign-in' | 'forgot'>(link?.page ?? 'sign-in');
+  const [page, setPage] = useState<CodeLink['page'] | 'sign-in' | 'forgot'>(
+    link?.page ?? 'sign-in',
+  );
   const [notice, setNotice] = useState<string>();
   const back = () => setPage('sign-in');
 
   if (page === 'sign-in') {
-    return <SignInScreen onJoin={() => setPage('join')} onForgot={() => setPage('forgot')} />;
+    return (
+      <SignInScreen
+        onJoin={() => setPage('join')}
+        onForgot={() => setPage('forgot')}
+      />
+    );
   }
   if (page === 'forgot') {
     const askForCode = (text?: string) => {

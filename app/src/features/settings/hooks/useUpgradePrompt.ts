@@ -16,8 +16,18 @@ export function useUpgradePrompt(): void {
       if (asking) return;
       asking = true;
       if (!isOwner) {
-        await tell({ title, message: `${message} Only the owner can change the plan.` });
-      } else if (await confirm({ title, message, confirmLabel: 'See plans', cancelLabel: 'Not now' })) {
+        await tell({
+          title,
+          message: `${message} Only the owner can change the plan.`,
+        });
+      } else if (
+        await confirm({
+          title,
+          message,
+          confirmLabel: 'See plans',
+          cancelLabel: 'Not now',
+        })
+      ) {
         go('Plan');
       }
       asking = false;
