@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
@@ -29,30 +30,35 @@ function usedGlyphs(): Record<string, number> {
 /** Declares the icon font. A build keeps only the glyphs in use, of 7,000. */
 export function iconFont(): Plugin {
   let building = false;
+  let base = '/';
+  let file = `@fs${fontPath}`;
   return {
     name: 'icon-font',
     enforce: 'pre',
     configResolved(config) {
       building = config.command === 'build';
+      base = config.base;
+    },
+    async buildStart() {
+      if (!building) return;
+      const text = String.fromCodePoint(32, ...Object.values(usedGlyphs()));
+      const source = await subsetFont(readFileSync(fontPath), text, {
+        targetFormat: 'woff2',
+      });
+      const hash = createHash('sha256').update(source).digest('hex');
+      file = `assets/icons-${hash.slice(0, 8)}.woff2`;
+      this.emitFile({ type: 'asset', fileName: file, source });
     },
     load: id =>
       building && id.endsWith('/glyphmaps/MaterialDesignIcons.json')
         ? JSON.stringify(usedGlyphs())
         : null,
-    async transformIndexHtml() {
-      const whole = readFileSync(fontPath);
-      const text = String.fromCodePoint(32, ...Object.values(usedGlyphs()));
-      const font = building
-        ? await subsetFont(whole, text, { targetFormat: 'woff2' })
-        : whole;
-      const url = `data:font/${building ? 'woff2' : 'ttf'};base64,${font.toString('base64')}`;
-      return [
-        {
-          tag: 'style',
-          injectTo: 'head',
-          children: `@font-face{font-family:MaterialDesignIcons;src:url(${url})}`,
-        },
-      ];
-    },
+    transformIndexHtml: () => [
+      {
+        tag: 'style',
+        injectTo: 'head',
+        children: `@font-face{font-family:MaterialDesignIcons;font-display:block;src:url(${base}${file})}`,
+      },
+    ],
   };
 }

@@ -54,7 +54,7 @@ function watch(context: BrowserContext, origin: string, faults: string[]) {
       message.type() === 'error' &&
       /Content Security Policy/.test(message.text())
     ) {
-      faults.push(message.text());
+      faults.push(message.text().slice(0, 300));
     }
   });
 }
