@@ -7,6 +7,7 @@ export const journalKind = z.enum([
   'refund',
   'void',
   'correction',
+  'float',
   'close',
 ]);
 export type JournalKind = z.infer<typeof journalKind>;
@@ -20,7 +21,7 @@ export const journalEntry = z.object({
   number: z.int().nullable(),
   saleId: id.nullable(),
   userId: id.nullable(),
-  /** Negative on a refund or a void; 0 on a correction or a close. */
+  /** Negative on a refund or a void, and 0 where nothing was sold. */
   amount: z.int(),
   vat: z.int(),
   /** The sum of every amount so far. It never resets. */

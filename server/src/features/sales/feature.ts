@@ -1,3 +1,120 @@
-import type { Feature } from '../../feature';
+import { userLabel } from '@consign/domain/accounts/schemas';
+import { filterDays } from '@consign/domain/sales/filter';
+import * as routes from '@consign/domain/sales/routes';
+import { shopDay } from '@consign/domain/time/shop-time';
 
-export const salesFeature: Feature = { routes() {} };
+import type { Context } from '../../context';
+import { writeShop } from '../../db/shop-write';
+import type { Feature } from '../../feature';
+import type { Api } from '../../http/api';
+import { readShop } from '../accounts/shops';
+
+import * as actions from './actions';
+import { approveDiscount } from './approvals';
+import { createSale } from './create-sale';
+import { readCreditNote } from './credit-notes';
+import { findCustomers } from './customers';
+import { listSales } from './list-sales';
+import { readSale } from './read-sales';
+import { latestRefunds, salesFigures } from './reports';
+import { listUnsettled } from './todo';
+
+function writeRoutes(api: Api, ctx: Context) {
+  api.handle(routes.createSale, ({ session, body }) =>
+    writeShop(ctx, session, write => createSale(write, body)),
+  );
+
+  api.handle(routes.addPayment, ({ session, params, body }) =>
+    writeShop(ctx, session, write => actions.addPayment(write, params.id, body)),
+  );
+
+  api.handle(routes.confirmPayment, ({ session, params, body }) =>
+    writeShop(ctx, session, write =>
+      actions.confirmFromTill(write, params.id, body),
+    ),
+  );
+
+  api.handle(routes.cancelSale, ({ session, params }) =>
+    writeShop(ctx, session, write => actions.cancelSale(write, params.id)),
+  );
+
+  api.handle(routes.refundSale, ({ session, params, body }) =>
+    writeShop(ctx, session, write => actions.refundSale(write, params.id, body)),
+  );
+
+  api.handle(routes.returnMoney, ({ session, params, body }) =>
+    writeShop(ctx, session, write => actions.returnMoney(write, params.id, body)),
+  );
+
+  api.handle(routes.correctMethod, ({ session, params, body }) =>
+    writeShop(ctx, session, write =>
+      actions.correctMethod(write, params.id, body),
+    ),
+  );
+
+  api.handle(routes.voidSale, ({ session, params }) =>
+    writeShop(ctx, session, write => actions.voidSale(write, params.id)),
+  );
+
+  api.handle(routes.reviewSale, ({ session, params }) =>
+    writeShop(ctx, session, write => actions.reviewSale(write, params.id)),
+  );
+
+  api.handle(routes.approveDiscount, async ({ session, body }) => ({
+    approvalId: await approveDiscount(ctx, session, body),
+  }));
+}
+
+function readRoutes(api: Api, ctx: Context) {
+  const { db } = ctx;
+  const todayIn = async (shopId: string) =>
+    shopDay(ctx.now(), (await readShop(db, shopId)).timeZone);
+
+  api.handle(routes.getSale, ({ session, params }) =>
+    readSale(db, session.shopId, params.id),
+  );
+
+  api.handle(routes.listSales, async ({ session: { shopId }, query }) =>
+    listSales(db, { id: shopId, today: await todayIn(shopId) }, query),
+  );
+
+  api.handle(routes.getSalesSummary, async ({ session: { shopId }, query }) => {
+    const filter = { ...query, ...filterDays(query, await todayIn(shopId)) };
+    return {
+      ...(await salesFigures(db, shopId, filter)),
+      latestRefunds: await latestRefunds(db, shopId, filter),
+    };
+  });
+
+  api.handle(routes.listUnsettled, async ({ session }) => ({
+    unsettled: await listUnsettled(db, session.shopId),
+  }));
+
+  api.handle(routes.getCreditNote, ({ session, params }) =>
+    readCreditNote(db, session.shopId, params.code),
+  );
+
+  api.handle(routes.listCustomers, async ({ session, query }) => ({
+    customers: await findCustomers(db, session.shopId, query),
+  }));
+
+  api.handle(routes.listSellers, async ({ session }) => {
+    const members = await db
+      .selectFrom('members')
+      .innerJoin('users', 'users.id', 'members.userId')
+      .select(['id', 'name', 'email'])
+      .where('shopId', '=', session.shopId)
+      .orderBy('members.createdAt')
+      .execute();
+    return {
+      sellers: members.map(user => ({ id: user.id, name: userLabel(user) })),
+    };
+  });
+}
+
+export const salesFeature: Feature = {
+  routes(api, ctx) {
+    writeRoutes(api, ctx);
+    readRoutes(api, ctx);
+  },
+};

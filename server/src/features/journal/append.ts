@@ -1,0 +1,44 @@
+import { nextLink } from '@consign/domain/chain/hash-chain';
+import { journalText } from '@consign/domain/journal/content';
+import type { JournalEntry } from '@consign/domain/journal/schemas';
+
+import type { ShopWrite } from '../../db/shop-write';
+
+type NewEntry = Pick<JournalEntry, 'kind'> &
+  Partial<Pick<JournalEntry, 'number' | 'saleId' | 'amount' | 'vat'>> & {
+    details: object;
+  };
+
+/** Gives the entry's `seq`. */
+export async function appendToJournal(
+  write: ShopWrite,
+  { kind, number, saleId, amount = 0, vat = 0, details }: NewEntry,
+): Promise<number> {
+  const { journalSeq, journalHash } = write.shop;
+  const content = {
+    kind,
+    at: write.now,
+    day: write.today,
+    number: number ?? null,
+    saleId: saleId ?? null,
+    userId: write.userId,
+    amount,
+    vat,
+    grandTotal: write.shop.grandTotal + amount,
+    details: JSON.stringify(details),
+  };
+  const link = nextLink(
+    { seq: journalSeq, hash: journalHash },
+    journalText(content),
+  );
+  await write.db
+    .insertInto('journal')
+    .values({ shopId: write.shopId, ...link, ...content })
+    .execute();
+  write.setShop({
+    journalSeq: link.seq,
+    journalHash: link.hash,
+    grandTotal: content.grandTotal,
+  });
+  return link.seq;
+}

@@ -1,0 +1,161 @@
+import { conflict } from '@consign/domain/api/refusal';
+import { maskCardNumbers } from '@consign/domain/card-devices/card-numbers';
+import { type Answer, takeAnswer } from '@consign/domain/sales/answers';
+import {
+  changeMethod,
+  markReviewed,
+  undoSale,
+} from '@consign/domain/sales/corrections';
+import { startRefund, startReturn } from '@consign/domain/sales/giving-back';
+import { abandonSale, startPayment } from '@consign/domain/sales/paying';
+import type {
+  ConfirmRequest,
+  MethodCorrection,
+  PaymentRequest,
+  RefundRequest,
+  ReturnRequest,
+} from '@consign/domain/sales/requests';
+import type {
+  Sale,
+  SaleRecord,
+  TransferKind,
+} from '@consign/domain/sales/schemas';
+import { findTransfer } from '@consign/domain/sales/transfers';
+
+import type { ShopWrite } from '../../db/shop-write';
+import { noteAnswer } from '../card-devices/payment-hook';
+import { appendToJournal } from '../journal/append';
+
+import { readSale } from './read-sales';
+import { saveSale } from './save-sale';
+import { paymentStart, stepOf, userStepOf } from './steps';
+
+// What can happen to a sale once it exists. Each is safe to repeat.
+
+type Rule = (sale: Sale) => SaleRecord | Promise<SaleRecord>;
+
+async function changeSale(write: ShopWrite, saleId: string, rule: Rule) {
+  const before = await readSale(write.db, write.shopId, saleId);
+  return saveSale(write, before, await rule(before));
+}
+
+/** Leaves the sale alone if it has this transfer already. */
+const once =
+  (kind: TransferKind, id: string | undefined, start: Rule): Rule =>
+  sale => {
+    const known = findTransfer(sale, id ?? '');
+    if (!known) return start(sale);
+    if (known.kind === kind) return sale;
+    throw conflict('id_taken', `This id belongs to a ${known.kind}.`);
+  };
+
+export const addPayment = (
+  write: ShopWrite,
+  saleId: string,
+  request: PaymentRequest,
+): Promise<Sale> =>
+  changeSale(
+    write,
+    saleId,
+    once('payment', request.id, async sale =>
+      startPayment(sale, await paymentStart(write, request), userStepOf(write)),
+    ),
+  );
+
+async function recordAnswer(write: ShopWrite, before: Sale, answer: Answer) {
+  const providerRef = answer.providerRef && maskCardNumbers(answer.providerRef);
+  const after = takeAnswer(before, { ...answer, providerRef }, stepOf(write));
+  const sale = await saveSale(write, before, after);
+  await noteAnswer(write, {
+    paymentId: answer.paymentId,
+    status: answer.status === 'timeout' ? 'unknown' : answer.status,
+    by: answer.source,
+    reason: answer.reason ?? undefined,
+  });
+  return sale;
+}
+
+/** Records a result for a card payment, refund or return. It needs no user. */
+export const confirmPayment = async (
+  write: ShopWrite,
+  saleId: string,
+  answer: Answer,
+): Promise<Sale> =>
+  recordAnswer(write, await readSale(write.db, write.shopId, saleId), answer);
+
+/** A till speaks for a device only on the links that it drives itself. */
+export async function confirmFromTill(
+  write: ShopWrite,
+  saleId: string,
+  request: ConfirmRequest,
+): Promise<Sale> {
+  const sale = await readSale(write.db, write.shopId, saleId);
+  const link = findTransfer(sale, request.paymentId)?.link;
+  const driven = link === 'direct' || link === 'stand_in';
+  const source = (driven && request.source) || 'hand';
+  return recordAnswer(write, sale, { ...request, source });
+}
+
+export const cancelSale = (write: ShopWrite, saleId: string): Promise<Sale> =>
+  changeSale(write, saleId, abandonSale);
+
+export const refundSale = (
+  write: ShopWrite,
+  saleId: string,
+  request: RefundRequest,
+): Promise<Sale> =>
+  changeSale(
+    write,
+    saleId,
+    once('refund', request.id, sale =>
+      startRefund(sale, request, userStepOf(write)),
+    ),
+  );
+
+export const returnMoney = (
+  write: ShopWrite,
+  saleId: string,
+  request: ReturnRequest,
+): Promise<Sale> =>
+  changeSale(
+    write,
+    saleId,
+    once('return', request.id, sale =>
+      startReturn(sale, request, userStepOf(write)),
+    ),
+  );
+
+export const correctMethod = (
+  write: ShopWrite,
+  saleId: string,
+  { paymentId, method }: MethodCorrection,
+): Promise<Sale> =>
+  changeSale(write, saleId, async sale => {
+    const after = changeMethod(sale, { paymentId, method }, stepOf(write));
+    if (after === sale) return sale;
+    const { method: from, amount } = findTransfer(sale, paymentId) ?? {};
+    await appendToJournal(write, {
+      kind: 'correction',
+      number: sale.number,
+      saleId,
+      details: { paymentId, amount, from, to: method },
+    });
+    return after;
+  });
+
+export const voidSale = (write: ShopWrite, saleId: string): Promise<Sale> =>
+  changeSale(write, saleId, async sale => {
+    const after = undoSale(sale, stepOf(write));
+    // A numbered sale's void is booked with its lines; any other leaves this trace.
+    if (after !== sale && sale.number === null) {
+      const undone = after.payments
+        .filter(payment => payment.voided)
+        .map(({ id, method, amount }) => ({ id, method, amount }));
+      const details = { undone };
+      await appendToJournal(write, { kind: 'correction', saleId, details });
+    }
+    return after;
+  });
+
+export const reviewSale = (write: ShopWrite, saleId: string): Promise<Sale> =>
+  changeSale(write, saleId, markReviewed);

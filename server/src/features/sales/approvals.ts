@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+import { forbidden, Refusal } from '@consign/domain/api/refusal';
+import type { ApprovalRequest } from '@consign/domain/sales/requests';
+
+import type { Context } from '../../context';
+import { type ShopWrite, writeShop } from '../../db/shop-write';
+import { forgetRate, limitRate } from '../../http/rate-limit';
+import { passwordMatches } from '../accounts/passwords';
+import type { Session } from '../accounts/sessions';
+
+const VALID_MS = 3_600_000;
+
+async function signedByOwner(
+  ctx: Context,
+  session: Session,
+  { email, password }: ApprovalRequest,
+): Promise<string> {
+  const guesses = `approve ${session.shopId} ${session.userId}`;
+  await limitRate(ctx, guesses, { max: 10, minutes: 15 });
+  const owner = await ctx.db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['users.id', 'passwordHash'])
+    .where('shopId', '=', session.shopId)
+    .where('role', '=', 'owner')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!(await passwordMatches(owner?.passwordHash, password)) || !owner) {
+    // Not 401, which would sign the cashier out.
+    throw forbidden(
+      'That is not the owner’s e-mail and password.',
+      'wrong_credentials',
+    );
+  }
+  await forgetRate(ctx, guesses);
+  return owner.id;
+}
+
+/** Gives the approval's id. */
+export async function approveDiscount(
+  ctx: Context,
+  session: Session,
+  request: ApprovalRequest,
+): Promise<string> {
+  const ownerId = await signedByOwner(ctx, session, request);
+  const id = randomUUID();
+  await writeShop(ctx, session, write =>
+    write.db
+      .insertInto('discountApprovals')
+      .values({
+        shopId: write.shopId,
+        id,
+        ownerId,
+        staffId: session.userId,
+        itemIds: JSON.stringify(request.itemIds),
+        discount: request.discount,
+        expiresAt: new Date(Date.parse(write.now) + VALID_MS).toISOString(),
+      })
+      .execute(),
+  );
+  return id;
+}
+
+/**
+ * The owner who allowed this cart's discount. An approval is tied to pieces and
+ * not to a sale, so it outlives a declined card and serves no other cart.
+ */
+export async function requireApproval(
+  write: ShopWrite,
+  approvalId: string | null | undefined,
+  cart: { itemIds: readonly string[]; discount: number },
+): Promise<string> {
+  const approval = await write.db
+    .selectFrom('discountApprovals')
+    .selectAll()
+    .where('shopId', '=', write.shopId)
+    .where('id', '=', approvalId ?? '')
+    .executeTakeFirst();
+  const covers =
+    approval?.staffId === write.userId &&
+    approval.expiresAt > write.now &&
+    approval.discount >= cart.discount &&
+    (JSON.parse(approval.itemIds) as string[]).every(id =>
+      cart.itemIds.includes(id),
+    );
+  if (covers) return approval.ownerId;
+  const ceiling = write.shop.staffDiscountCeiling;
+  throw new Refusal(
+    403,
+    'discount_ceiling',
+    `A discount above ${ceiling}% needs the owner’s approval.`,
+    { ceiling, discount: cart.discount },
+  );
+}

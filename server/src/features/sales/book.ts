@@ -1,0 +1,119 @@
+import { sql } from 'kysely';
+
+import { brandKey } from '@consign/domain/items/suggested-price';
+import { sum } from '@consign/domain/money/arithmetic';
+import { type SalesFigures, salesFigures } from '@consign/domain/sales/figures';
+import type { Sale, SaleLine, Transfer } from '@consign/domain/sales/schemas';
+
+import type { ShopWrite } from '../../db/shop-write';
+import { appendToJournal } from '../journal/append';
+
+import { customerKey } from './customers';
+import { accountToOwners } from './owners';
+import type { FactKind, SaleLineRow } from './tables';
+
+/** Lines that are sold, refunded or voided under one receipt number. */
+export interface Booking {
+  kind: FactKind;
+  number: number;
+  lines: readonly SaleLine[];
+  transfers: readonly Transfer[];
+}
+
+function figuresOf({ kind, lines }: Booking): SalesFigures {
+  const sign = kind === 'sale' ? 1 : -1;
+  const total = (amountOf: (line: SaleLine) => number | null) =>
+    sum(lines.map(line => sign * (amountOf(line) ?? 0)));
+  const net = total(line => line.price);
+  return {
+    count: kind === 'refund' ? 0 : sign,
+    pieces: sign * lines.length,
+    gross: kind === 'refund' ? 0 : net,
+    refunds: kind === 'refund' ? 0 - net : 0,
+    net,
+    discounts: total(line => line.discount),
+    vat: total(line => line.vat),
+    cost: total(line => line.cost),
+    commission: total(line => line.commission),
+    consignorShare: total(line => line.consignorShare),
+  };
+}
+
+const addedToTheDay = Object.fromEntries(
+  salesFigures.keyof().options.map(name => [
+    name,
+    sql<number>`${sql.ref(`saleDays.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
+  ]),
+);
+
+function factsOf(
+  write: ShopWrite,
+  sale: Sale,
+  { kind, number, lines }: Booking,
+  journalSeq: number,
+): SaleLineRow[] {
+  const signed = (amount: number) => (kind === 'sale' ? amount : 0 - amount);
+  return lines.map(({ listPrice: _, ...line }, position) => ({
+    ...line,
+    shopId: write.shopId,
+    day: write.today,
+    journalSeq,
+    position,
+    kind,
+    at: write.now,
+    saleId: sale.id,
+    number,
+    userId: sale.userId,
+    customerKey: customerKey(sale.customer),
+    method: sale.method,
+    brandKey: brandKey(line.brand),
+    quantity: signed(1),
+    price: signed(line.price),
+    discount: signed(line.discount),
+    cost: line.cost === null ? null : signed(line.cost),
+    vat: signed(line.vat),
+    commission: signed(line.commission ?? 0),
+    consignorShare: signed(line.consignorShare ?? 0),
+  }));
+}
+
+const journalDetails = ({ lines, transfers }: Booking) => ({
+  lines: lines.map(({ sku, title, discount, price, scheme, vatRate, vat }) => ({
+    sku,
+    title,
+    discount,
+    price,
+    scheme,
+    vatRate,
+    vat,
+  })),
+  payments: transfers.map(({ id, method, amount }) => ({ id, method, amount })),
+});
+
+/** Writes lines into the journal, the reports' tables and the ledger. */
+export async function bookLines(
+  write: ShopWrite,
+  sale: Sale,
+  booking: Booking,
+): Promise<void> {
+  const { kind, number, lines } = booking;
+  const figures = figuresOf(booking);
+  const journalSeq = await appendToJournal(write, {
+    kind,
+    number,
+    saleId: sale.id,
+    amount: figures.net,
+    vat: figures.vat,
+    details: journalDetails(booking),
+  });
+  await write.db
+    .insertInto('saleLines')
+    .values(factsOf(write, sale, booking, journalSeq))
+    .execute();
+  await write.db
+    .insertInto('saleDays')
+    .values({ shopId: write.shopId, day: write.today, ...figures })
+    .onConflict(day => day.columns(['shopId', 'day']).doUpdateSet(addedToTheDay))
+    .execute();
+  await accountToOwners(write, sale.id, lines, kind === 'sale');
+}

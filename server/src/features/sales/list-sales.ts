@@ -1,0 +1,72 @@
+import { sql, type SqlBool } from 'kysely';
+
+import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
+import { filterDays } from '@consign/domain/sales/filter';
+import type * as routes from '@consign/domain/sales/routes';
+
+import type { Db } from '../../db/tables';
+
+import { customerMatches } from './customers';
+import { readSales } from './read-sales';
+
+type ListQuery = RouteParsed<typeof routes.listSales>['query'];
+
+/** The sale whose own receipt, or one of whose refunds, has this number. */
+async function saleWithNumber(db: Db, shopId: string, number: number) {
+  const found = await db
+    .selectFrom('sales')
+    .select('id')
+    .where('shopId', '=', shopId)
+    .where('number', '=', number)
+    .unionAll(
+      db
+        .selectFrom('payments')
+        .select('saleId as id')
+        .where('shopId', '=', shopId)
+        .where('number', '=', number),
+    )
+    .executeTakeFirst();
+  return found?.id ?? '';
+}
+
+export async function listSales(
+  db: Db,
+  shop: { id: string; today: string },
+  filter: ListQuery,
+): Promise<RouteReply<typeof routes.listSales>> {
+  const { status, method, userId, customer, number, after, limit } = filter;
+  const { from, to } = filterDays(filter, shop.today);
+  let query = db
+    .selectFrom('sales')
+    .select(['day', 'at', 'id'])
+    .where('shopId', '=', shop.id);
+  if (from) query = query.where('day', '>=', from);
+  if (to) query = query.where('day', '<=', to);
+  if (userId) query = query.where('userId', '=', userId);
+  if (method) query = query.where('methods', 'like', `%${method}%`);
+  if (customer) query = query.where(customerMatches(db, shop.id, customer));
+  if (status) query = query.where('status', '=', status);
+  if (status && status !== 'paid') {
+    // Spelled out, so that the partial index is seen to apply.
+    query = query.where('status', '<>', sql.lit('paid' as const));
+  }
+  if (number !== undefined) {
+    query = query.where('id', '=', await saleWithNumber(db, shop.id, number));
+  }
+  if (after) {
+    const [day = '', at = '', id = ''] = after.split('_');
+    query = query.where(sql<SqlBool>`(day, at, id) < (${day}, ${at}, ${id})`);
+  }
+  const rows = await query
+    .orderBy('day', 'desc')
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  const ids = rows.slice(0, limit).map(row => row.id);
+  return {
+    sales: await readSales(db, shop.id, ids),
+    next: last ? [last.day, last.at, last.id].join('_') : null,
+  };
+}

@@ -1,0 +1,170 @@
+import { isLive, isPaid } from '@consign/domain/sales/transfers';
+import type {
+  Sale,
+  SaleRecord,
+  Transfer,
+} from '@consign/domain/sales/schemas';
+import { unsettledOf } from '@consign/domain/sales/unsettled';
+import { shopDay } from '@consign/domain/time/shop-time';
+
+import type { ShopWrite } from '../../db/shop-write';
+
+import { customerKey } from './customers';
+import type { PaymentRow, SaleRow } from './tables';
+
+const flag = (value: boolean) => (value ? 1 : 0);
+const json = (value: object | null) => value && JSON.stringify(value);
+const parsed = <T>(text: string | null) =>
+  text === null ? null : (JSON.parse(text) as T);
+
+const dayOf = (write: ShopWrite, at: string) =>
+  at === write.now ? write.today : shopDay(at, write.shop.timeZone);
+
+/** The columns that change after a sale is created. */
+export function saleState(
+  write: ShopWrite,
+  sale: Sale,
+): Omit<
+  SaleRow,
+  | 'shopId'
+  | 'id'
+  | `user${string}`
+  | `customer${string}`
+  | 'approvedBy'
+  | 'lines'
+  | 'total'
+  | 'createdAt'
+> {
+  const at = sale.paidAt ?? sale.createdAt;
+  const used = sale.payments.filter(each => isPaid(each) || isLive(each));
+  const methods = new Set([sale.method, ...used.map(each => each.method)]);
+  return {
+    version: sale.version,
+    status: sale.status,
+    number: sale.number,
+    paidAt: sale.paidAt,
+    voidedAt: sale.voidedAt,
+    overpaidReviewed: sale.overpaidReviewed,
+    at,
+    day: dayOf(write, at),
+    methods: [...methods].join(),
+    unsettled: flag(unsettledOf(sale).length > 0),
+  };
+}
+
+export const saleRow = (write: ShopWrite, sale: Sale): SaleRow => ({
+  shopId: sale.shopId,
+  id: sale.id,
+  userId: sale.userId,
+  userName: sale.userName,
+  customerKey: customerKey(sale.customer),
+  customerName: sale.customer?.name ?? '',
+  customerEmail: sale.customer?.email ?? '',
+  approvedBy: sale.approvedBy,
+  lines: JSON.stringify(sale.lines),
+  total: sale.total,
+  createdAt: sale.createdAt,
+  ...saleState(write, sale),
+});
+
+/** All but `position`, which is set once. */
+export function paymentRow(
+  write: ShopWrite,
+  saleId: string,
+  transfer: Transfer,
+): Omit<PaymentRow, 'position'> {
+  const payment = transfer.kind === 'payment' ? transfer : null;
+  const refund = transfer.kind === 'refund' ? transfer : null;
+  return {
+    shopId: write.shopId,
+    id: transfer.id,
+    saleId,
+    kind: transfer.kind,
+    method: transfer.method,
+    amount: transfer.amount,
+    status: transfer.status,
+    providerRef: transfer.providerRef,
+    reason: transfer.reason,
+    code: transfer.code ?? null,
+    deviceId: transfer.deviceId,
+    link: transfer.link,
+    card: json(transfer.card),
+    userId: transfer.userId,
+    confirmedBy: transfer.confirmedBy,
+    confirmedByUserId: transfer.confirmedByUserId,
+    deviceCheck: json(transfer.check),
+    createdAt: transfer.createdAt,
+    paidAt: transfer.paidAt,
+    day: dayOf(write, transfer.paidAt ?? transfer.createdAt),
+    voided: flag(transfer.voided),
+    drawerId: transfer.drawerId,
+    applied: payment?.applied ?? refund?.value ?? 0,
+    tendered: payment?.tendered ?? null,
+    notResident: flag(payment?.notResident ?? false),
+    itemIds: json(refund?.itemIds ?? null),
+    number: refund?.number ?? null,
+  };
+}
+
+function toTransfer(row: PaymentRow): Transfer {
+  const fields = {
+    id: row.id,
+    method: row.method,
+    amount: row.amount,
+    status: row.status,
+    providerRef: row.providerRef,
+    reason: row.reason,
+    ...(row.code !== null && { code: row.code }),
+    deviceId: row.deviceId,
+    link: row.link,
+    card: parsed<Transfer['card']>(row.card),
+    userId: row.userId,
+    confirmedBy: row.confirmedBy,
+    confirmedByUserId: row.confirmedByUserId,
+    check: parsed<Transfer['check']>(row.deviceCheck),
+    createdAt: row.createdAt,
+    paidAt: row.paidAt,
+    voided: row.voided === 1,
+    drawerId: row.drawerId,
+  };
+  const { kind, applied, tendered, number } = row;
+  if (kind === 'payment') {
+    const notResident = row.notResident === 1;
+    return { ...fields, kind, applied, tendered, notResident };
+  }
+  if (kind === 'return') return { ...fields, kind };
+  const itemIds = parsed<string[]>(row.itemIds) ?? [];
+  return { ...fields, kind, itemIds, value: applied, number };
+}
+
+export type StoredSale = Omit<SaleRow, 'day' | 'at' | 'methods' | 'unsettled'>;
+
+export function toSaleRecord(
+  row: StoredSale,
+  paymentRows: readonly PaymentRow[],
+): SaleRecord {
+  const transfers = [...paymentRows]
+    .sort((a, b) => a.position - b.position)
+    .map(toTransfer);
+  const { customerName: name, customerEmail: email } = row;
+  return {
+    id: row.id,
+    shopId: row.shopId,
+    version: row.version,
+    userId: row.userId,
+    userName: row.userName,
+    customer: row.customerKey === null ? null : { name, email },
+    approvedBy: row.approvedBy,
+    lines: JSON.parse(row.lines) as SaleRecord['lines'],
+    total: row.total,
+    status: row.status,
+    number: row.number,
+    createdAt: row.createdAt,
+    paidAt: row.paidAt,
+    voidedAt: row.voidedAt,
+    overpaidReviewed: row.overpaidReviewed,
+    payments: transfers.filter(transfer => transfer.kind === 'payment'),
+    refunds: transfers.filter(transfer => transfer.kind === 'refund'),
+    returns: transfers.filter(transfer => transfer.kind === 'return'),
+  };
+}
