@@ -8,7 +8,10 @@ export function filterDays(
   today: string,
 ): Partial<DayRange> {
   if (!day) return { from, to };
-  const named: Record<string, string> = { today, yesterday: addDays(today, -1) };
+  const named: Record<string, string> = {
+    today,
+    yesterday: addDays(today, -1),
+  };
   const only = named[day] ?? day;
   return { from: only, to: only };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { cents, day, id, percent, text } from '../api/fields';
 import { answerReason, cardDetails } from '../card-devices/answer';
-import { itemDraft } from '../items/schemas';
+import { type ItemDraft, itemDraft } from '../items/schemas';
 
 import { paymentMethod, tillMethod } from './methods';
 import { customer, saleStatus } from './schemas';
@@ -68,7 +68,9 @@ export const saleRequest = z.object({
   /** Pieces of this cart that the server may not know yet. No plan limit applies. */
   newItems: z.array(itemDraft).max(MAX_LINES).optional(),
 });
-export type SaleRequest = z.input<typeof saleRequest>;
+export type SaleRequest = Omit<z.input<typeof saleRequest>, 'newItems'> & {
+  newItems?: ItemDraft[];
+};
 
 export const answerStatus = z.enum([
   'paid',

@@ -95,7 +95,15 @@ export async function closeRegister(
   const { seq, openingFloat, salesCount, sales, refunds, methods } = report;
   await appendToJournal(write, {
     kind: 'close',
-    details: { seq, openingFloat, salesCount, sales, refunds, methods, ...cash },
+    details: {
+      seq,
+      openingFloat,
+      salesCount,
+      sales,
+      refunds,
+      methods,
+      ...cash,
+    },
   });
   write.setShop({ openDrawerId: null });
   return close;

@@ -9,7 +9,8 @@ import type { ShopRow } from '../accounts/tables';
 
 import { currentDrawer } from './open';
 
-const total = (value: string) => sql<number>`coalesce(sum(${sql.raw(value)}), 0)`;
+const total = (value: string) =>
+  sql<number>`coalesce(sum(${sql.raw(value)}), 0)`;
 
 async function methodTotals(db: Db, shopId: string, drawerId: string) {
   // Only paid rows have a drawer.
@@ -38,7 +39,9 @@ export async function runningReport(
   const journal = await db
     .selectFrom('journal')
     .select([
-      total(`case kind when 'sale' then 1 when 'void' then -1 end`).as('salesCount'),
+      total(`case kind when 'sale' then 1 when 'void' then -1 end`).as(
+        'salesCount',
+      ),
       total(`case when kind <> 'refund' then amount end`).as('sales'),
       total(`case when kind = 'refund' then -amount end`).as('refunds'),
       total('vat').as('vat'),

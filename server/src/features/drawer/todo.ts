@@ -8,7 +8,9 @@ export async function unclosedSince(
   const drawer = await db
     .selectFrom('shops')
     .innerJoin('drawers as d', join =>
-      join.onRef('d.shopId', '=', 'shops.id').onRef('d.id', '=', 'openDrawerId'),
+      join
+        .onRef('d.shopId', '=', 'shops.id')
+        .onRef('d.id', '=', 'openDrawerId'),
     )
     .select('d.openedAt')
     .where('shops.id', '=', shopId)

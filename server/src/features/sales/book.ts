@@ -40,10 +40,12 @@ function figuresOf({ kind, lines }: Booking): SalesFigures {
 }
 
 const addedToTheDay = Object.fromEntries(
-  salesFigures.keyof().options.map(name => [
-    name,
-    sql<number>`${sql.ref(`saleDays.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
-  ]),
+  salesFigures
+    .keyof()
+    .options.map(name => [
+      name,
+      sql<number>`${sql.ref(`saleDays.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
+    ]),
 );
 
 function factsOf(
@@ -113,7 +115,9 @@ export async function bookLines(
   await write.db
     .insertInto('saleDays')
     .values({ shopId: write.shopId, day: write.today, ...figures })
-    .onConflict(day => day.columns(['shopId', 'day']).doUpdateSet(addedToTheDay))
+    .onConflict(day =>
+      day.columns(['shopId', 'day']).doUpdateSet(addedToTheDay),
+    )
     .execute();
   await accountToOwners(write, sale.id, lines, kind === 'sale');
 }

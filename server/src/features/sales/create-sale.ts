@@ -32,7 +32,9 @@ const readSeller = (write: ShopWrite, userId: string, saleId: string) =>
     .select(['m.role', 'u.name', 'u.email', 's.id as knownSaleId'])
     .where('m.shopId', '=', write.shopId)
     .where('m.userId', '=', userId)
-    .executeTakeFirstOrThrow(() => forbidden('You were removed from this shop.'));
+    .executeTakeFirstOrThrow(() =>
+      forbidden('You were removed from this shop.'),
+    );
 
 async function addNewPieces(write: ShopWrite, request: SaleRequest) {
   if (!request.newItems?.length) return;

@@ -25,7 +25,9 @@ function writeRoutes(api: Api, ctx: Context) {
   );
 
   api.handle(routes.addPayment, ({ session, params, body }) =>
-    writeShop(ctx, session, write => actions.addPayment(write, params.id, body)),
+    writeShop(ctx, session, write =>
+      actions.addPayment(write, params.id, body),
+    ),
   );
 
   api.handle(routes.confirmPayment, ({ session, params, body }) =>
@@ -39,11 +41,15 @@ function writeRoutes(api: Api, ctx: Context) {
   );
 
   api.handle(routes.refundSale, ({ session, params, body }) =>
-    writeShop(ctx, session, write => actions.refundSale(write, params.id, body)),
+    writeShop(ctx, session, write =>
+      actions.refundSale(write, params.id, body),
+    ),
   );
 
   api.handle(routes.returnMoney, ({ session, params, body }) =>
-    writeShop(ctx, session, write => actions.returnMoney(write, params.id, body)),
+    writeShop(ctx, session, write =>
+      actions.returnMoney(write, params.id, body),
+    ),
   );
 
   api.handle(routes.correctMethod, ({ session, params, body }) =>

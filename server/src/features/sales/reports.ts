@@ -32,9 +32,8 @@ const inDays = ({ from, to }: Partial<DayRange>) =>
 const summed = (valueOf: (name: Figure) => RawBuilder<unknown>) =>
   figuresSchema
     .keyof()
-    .options.map(
-      (name): AliasedRawBuilder<number, Figure> =>
-        sql<number>`coalesce(sum(${valueOf(name)}), 0)`.as(name),
+    .options.map((name): AliasedRawBuilder<number, Figure> =>
+      sql<number>`coalesce(sum(${valueOf(name)}), 0)`.as(name),
     );
 
 const daySums = summed(name => sql.ref(name));
@@ -83,7 +82,10 @@ async function monthByMonth<Row>(
   const { from: first = '', to: last = '9999' } = range;
   for (const { period } of await figuresByPeriod(db, shopId, 'month', range)) {
     const { from, to } = monthDays(period);
-    const days = { from: from < first ? first : from, to: to > last ? last : to };
+    const days = {
+      from: from < first ? first : from,
+      to: to > last ? last : to,
+    };
     rows.push(...(await read(days)));
     await letOthersRun();
   }
@@ -175,17 +177,19 @@ export function latestRefunds(
     .whereRef('sales.id', '=', sql.ref('payments.saleId'));
   if (userId) sales = sales.where('sales.userId', '=', userId);
   if (customer) sales = sales.where(customerMatches(db, shopId, customer));
-  return db
-    .selectFrom('payments')
-    .select(['saleId', 'number', 'method', 'applied as value', 'paidAt'])
-    .where('shopId', '=', shopId)
-    .where('number', 'is not', null)
-    // As an expression, this keeps SQLite on the small index of refunds.
-    .where(sql`day || ''`, '>=', range.from ?? '')
-    .where(sql`day || ''`, '<=', range.to ?? '9999')
-    .where(({ exists }) => exists(sales))
-    .orderBy('number', 'desc')
-    .limit(50)
-    .$narrowType<{ number: number; paidAt: string }>()
-    .execute();
+  return (
+    db
+      .selectFrom('payments')
+      .select(['saleId', 'number', 'method', 'applied as value', 'paidAt'])
+      .where('shopId', '=', shopId)
+      .where('number', 'is not', null)
+      // As an expression, this keeps SQLite on the small index of refunds.
+      .where(sql`day || ''`, '>=', range.from ?? '')
+      .where(sql`day || ''`, '<=', range.to ?? '9999')
+      .where(({ exists }) => exists(sales))
+      .orderBy('number', 'desc')
+      .limit(50)
+      .$narrowType<{ number: number; paidAt: string }>()
+      .execute()
+  );
 }

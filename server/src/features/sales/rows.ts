@@ -1,9 +1,5 @@
+import type { Sale, SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
-import type {
-  Sale,
-  SaleRecord,
-  Transfer,
-} from '@consign/domain/sales/schemas';
 import { unsettledOf } from '@consign/domain/sales/unsettled';
 import { shopDay } from '@consign/domain/time/shop-time';
 

@@ -2,11 +2,7 @@ import { conflict } from '@consign/domain/api/refusal';
 import { takesCards } from '@consign/domain/plans/plans';
 import { withBalances } from '@consign/domain/sales/balances';
 import { isCard } from '@consign/domain/sales/methods';
-import type {
-  Sale,
-  SaleRecord,
-  Transfer,
-} from '@consign/domain/sales/schemas';
+import type { Sale, SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 import { withTransfer } from '@consign/domain/sales/step';
 import {
   findTransfer,
@@ -33,7 +29,10 @@ async function connect(
   if (deviceId) {
     const action = kind === 'payment' ? 'debit' : 'refund';
     const claim = { deviceId, method, paymentId, saleId, amount };
-    return { ...transfer, link: await claimDevice(write, { ...claim, action }) };
+    return {
+      ...transfer,
+      link: await claimDevice(write, { ...claim, action }),
+    };
   }
   if (method !== 'credit_note') return transfer;
   if (!code) {
@@ -68,7 +67,12 @@ async function updateTransfer(
   sale: SaleRecord,
   transfer: Transfer,
 ) {
-  const { shopId, id, saleId: _, ...row } = paymentRow(write, sale.id, transfer);
+  const {
+    shopId,
+    id,
+    saleId: _,
+    ...row
+  } = paymentRow(write, sale.id, transfer);
   await write.db
     .updateTable('payments')
     .set(row)
@@ -93,7 +97,8 @@ async function transferChanged(
 ) {
   if (!isPaid(transfer)) return;
   const wasPaid = before !== undefined && isPaid(before);
-  const newCard = isCard(transfer.method) && !(wasPaid && isCard(before.method));
+  const newCard =
+    isCard(transfer.method) && !(wasPaid && isCard(before.method));
   if (transfer.kind === 'payment' && newCard) noteCardPayment(write);
   if (wasPaid) return;
   await openDrawer(write, transfer.drawerId);
@@ -140,11 +145,15 @@ export async function saveSale(
   if (after === before) return withBalances(after);
   let record = { ...after, version: after.version + 1 };
   const changes = transfersOf(after)
-    .map(next => ({ next, old: before ? findTransfer(before, next.id) : undefined }))
+    .map(next => ({
+      next,
+      old: before ? findTransfer(before, next.id) : undefined,
+    }))
     .filter(({ old, next }) => old !== next);
   for (const { old, next } of changes) {
     if (old) await updateTransfer(write, record, next);
-    else record = withTransfer(record, await insertTransfer(write, record, next));
+    else
+      record = withTransfer(record, await insertTransfer(write, record, next));
   }
 
   const sale = withBalances(record);
