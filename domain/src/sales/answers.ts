@@ -107,7 +107,9 @@ function answerLive(
 /** What the device said, if it and a cashier disagree on the money moved. */
 function contradiction(transfer: Transfer, answer: Answer): Transfer['check'] {
   if (answer.status === 'timeout') return null;
-  const before = { status: transfer.status, amount: transfer.amount };
+  // A card payment since corrected to cash is taken to have moved nothing by card.
+  const status = isCard(transfer.method) ? transfer.status : 'cancelled';
+  const before = { status, amount: transfer.amount };
   const now = { status: answer.status, amount: answer.amount ?? before.amount };
   const agree = isPaid(before)
     ? isPaid(now) && now.amount === before.amount
@@ -139,7 +141,6 @@ function answerClosed(
   if (raised) return withTransfer(sale, checked);
   const seconded =
     answer.status === 'paid' &&
-    isCard(transfer.method) &&
     transfer.confirmedBy === 'hand' &&
     isDevice(answer.source) &&
     !transfer.check;

@@ -1,0 +1,163 @@
+import { randomUUID as uuid } from 'node:crypto';
+
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { sum } from '@consign/domain/money/arithmetic';
+
+import { PRICE, ShopModel } from '../../../test/shop-model';
+import { testServer } from '../../../test/test-server';
+import { pay, tillOf } from '../../../test/till';
+
+const server = testServer();
+const PIECES = 6;
+
+const often = (weight, value) => ({ weight, arbitrary: fc.constant(value) });
+const action = fc.record({
+  does: fc.oneof(
+    often(3, 'sell'),
+    often(4, 'pay'),
+    often(9, 'answer'),
+    often(1, 'cancel'),
+    often(3, 'refund'),
+    often(2, 'giveBack'),
+    often(2, 'repeat'),
+  ),
+  till: fc.nat(1),
+  // Counted from the latest, so that most actions meet a sale still in play.
+  sale: fc.constantFrom(0, 0, 0, 0, 1, 1, 2, 3),
+  transfer: fc.constantFrom(0, 0, 0, 1, 1, 2),
+  piece: fc.nat(PIECES - 1),
+  twoPieces: fc.boolean(),
+  method: fc.constantFrom('cash', 'tap', 'terminal', 'terminal'),
+  status: fc.constantFrom('paid', 'paid', 'declined', 'timeout', 'cancelled'),
+  amount: fc.constantFrom(undefined, undefined, 300, 700),
+  /** The request arrives twice at once. */
+  doubled: fc.boolean(),
+});
+
+const fromEnd = (list, back) => list.at(-1 - (back % list.length));
+
+/** Plays one action on the server and on the model, which must agree on it. */
+async function play(world, step) {
+  const { model, items, sent } = world;
+  const { attempt } = world.tills[step.till];
+  const sale = fromEnd(model.sales, step.sale);
+  const transfer = pay(step.method, { amount: step.amount });
+  async function send(request) {
+    const replies = await Promise.all([request(), step.doubled && request()]);
+    expect(replies[0].status).toBeLessThan(500);
+    if (replies[0].status === 200) sent.push(request);
+    return replies[0];
+  }
+  const allowed = async request => (await send(request)).status === 200;
+
+  if (step.does === 'sell' || !sale) {
+    const pieces = [step.piece, (step.piece + 1) % PIECES]
+      .slice(0, step.twoPieces ? 2 : 1)
+      .map(n => items[n]);
+    const id = uuid();
+    expect(await allowed(() => attempt.sell(pieces, transfer, { id }))).toBe(
+      model.sell(id, pieces, transfer),
+    );
+  } else if (step.does === 'pay') {
+    expect(await allowed(() => attempt.pay(sale, transfer))).toBe(
+      model.pay(sale, transfer),
+    );
+  } else if (step.does === 'cancel') {
+    expect(await allowed(() => attempt.cancel(sale))).toBe(model.cancel(sale));
+  } else if (step.does === 'answer') {
+    const all = [...sale.payments, ...sale.refunds, ...sale.returns];
+    const asked = fromEnd(all, step.transfer);
+    const amount = step.amount && Math.min(step.amount, asked.amount);
+    const answer = () => attempt.answer(sale, asked, step.status, { amount });
+    expect(await allowed(answer)).toBe(true);
+    model.answer(sale, asked, step.status, amount);
+  } else if (step.does === 'refund') {
+    const piece = fromEnd(sale.kept, step.piece) ?? items[0];
+    const request = { ...transfer, inParts: true };
+    const { body } = await send(() => attempt.refund(sale, [piece], request));
+    if (body.error?.code === 'method_too_low') return;
+    expect(!body.error).toBe(model.mayRefund(sale, piece));
+    if (body.error) return;
+    model.start(sale, 'refunds', { ...body.refunds.at(-1), pieces: [piece] });
+  } else if (step.does === 'giveBack') {
+    const { body } = await send(() => attempt.giveBack(sale, transfer));
+    if (body.error) return;
+    expect(body.returns.at(-1).amount).toBeLessThanOrEqual(model.surplus(sale));
+    model.start(sale, 'returns', body.returns.at(-1));
+  } else {
+    // A till that lost a reply sends its request again, however much later.
+    expect((await fromEnd(sent, step.piece)()).status).toBe(200);
+  }
+}
+
+const shown = transfers =>
+  transfers.map(({ id, status, amount }) => ({ id, status, amount }));
+
+async function compare({ model, items, tills: [till], ada }) {
+  const { sales } = await till.read('/sales');
+  expect(sales).toHaveLength(model.sales.length);
+  for (const expected of model.sales) {
+    const sale = sales.find(each => each.id === expected.id);
+    expect(sale).toMatchObject({
+      status: expected.status,
+      number: expected.number,
+      balance: model.balance(expected),
+      toReturn: Math.max(model.surplus(expected), 0),
+      refundedTwice: Math.max(-model.surplus(expected), 0),
+      payments: shown(expected.payments),
+      refunds: shown(expected.refunds),
+      returns: shown(expected.returns),
+    });
+    expect(sum(sale.toReturnBy.map(part => part.amount))).toBe(sale.toReturn);
+  }
+
+  const stock = (await till.read('/items')).items;
+  for (const piece of items) {
+    expect(stock.find(item => item.id === piece.id)).toMatchObject({
+      status: model.statusOf(piece),
+      saleId: model.holderOf(piece)?.id ?? null,
+    });
+  }
+
+  const sold = items.filter(piece => model.statusOf(piece) === 'sold').length;
+  const drawer = await till.read('/drawer');
+  expect(drawer.grandTotal).toBe(sold * PRICE);
+  expect(drawer.expectedCash).toBe(model.net('cash'));
+  expect((await till.read(`/consignors/${ada.id}`)).dueLater).toBe(sold * 600);
+
+  // Every cent is in a paid sale, in a pending one, or is to be returned.
+  const held = sum(drawer.methods.map(by => by.taken - by.givenBack));
+  const waiting = sales.filter(sale => sale.status === 'pending');
+  expect(held).toBe(
+    sold * PRICE +
+      sum(waiting.map(sale => sale.total - sale.balance)) +
+      sum(sales.map(sale => sale.toReturn - sale.refundedTwice)),
+  );
+
+  const { entries } = await till.read('/journal');
+  expect(entries.map(entry => entry.number).reverse()).toEqual(
+    Array.from({ length: model.lastNumber }, (_, n) => n + 1),
+  );
+  expect((await till.read('/journal/check')).brokenAt).toBeNull();
+}
+
+it('sells no piece twice and loses no cent, whatever two tills and their devices do', async () => {
+  const day = fc.array(action, { minLength: 25, maxLength: 50 });
+  await fc.assert(
+    fc.asyncProperty(day, async steps => {
+      const owner = await server.newShop();
+      const tills = [tillOf(owner), tillOf(await server.newStaff(owner))];
+      const ada = await tills[0].consignor(40);
+      const items = await tills[0].stock(...Array(PIECES).fill(ada.piece(PRICE)));
+      const world = { model: new ShopModel(), tills, ada, items, sent: [] };
+      for (const [index, step] of steps.entries()) {
+        await play(world, step);
+        if (index % 10 === 9) await compare(world);
+      }
+      await compare(world);
+    }),
+    { numRuns: 40 },
+  );
+}, 240_000);
