@@ -1,5 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  // Jest runs CommonJS, in which screens still load on demand.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   plugins: [
     ['module-resolver', { alias: { '@app': `${__dirname}/src` } }],
     '@babel/plugin-transform-export-namespace-from',

@@ -10,6 +10,7 @@ import type { Replica } from './replica';
 import {
   storeConsignors,
   storeLots,
+  storePhotos,
   storeRegisterLines,
 } from './store-records';
 
@@ -20,6 +21,7 @@ async function storePage(tx: Sql, page: Changes) {
   await storeRegisterLines(tx, page.registerLines, null);
   await storeConsignors(tx, page.consignors);
   await storeLots(tx, page.lots, null);
+  await storePhotos(tx, page.photos);
   await writeMeta(tx, 'cursor', page.cursor);
   if (!page.more) await writeMeta(tx, 'filled', true);
 

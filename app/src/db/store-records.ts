@@ -3,6 +3,7 @@ import type { Item } from '@consign/domain/items/schemas';
 import { itemWords } from '@consign/domain/items/search';
 import { brandKey } from '@consign/domain/items/suggested-price';
 import type { Lot } from '@consign/domain/lots/schemas';
+import type { Photo } from '@consign/domain/photos/schemas';
 import type { RegisterContent } from '@consign/domain/police-register/schemas';
 import { fold } from '@consign/domain/text/words';
 
@@ -126,4 +127,11 @@ export const storeRegisterLines = (
       write_id: () => writeId,
     },
     'seq IS NULL AND excluded.seq IS NOT NULL',
+  );
+
+export const storePhotos = (tx: Sql, photos: readonly Photo[]): Promise<void> =>
+  insertPairs(
+    tx,
+    'photos (id, descriptor)',
+    photos.map(photo => [photo.id, photo.descriptor]),
   );

@@ -6,6 +6,7 @@ import { defineRoute } from '../api/route';
 import { consignor } from '../consignors/schemas';
 import { item } from '../items/schemas';
 import { lot } from '../lots/schemas';
+import { photo } from '../photos/schemas';
 import { registerLine } from '../police-register/schemas';
 
 const changes = z.object({
@@ -13,6 +14,7 @@ const changes = z.object({
   registerLines: z.array(registerLine),
   consignors: z.array(consignor),
   lots: z.array(lot),
+  photos: z.array(photo),
   shop,
   user,
   cursor: z.int(),

@@ -37,6 +37,7 @@ export async function readChanges(
     registerLines: [],
     consignors: [],
     lots: [],
+    photos: [],
     shop: toShop(shop, ctx.now()),
     user: await readUser(db, session),
     cursor,
@@ -49,7 +50,7 @@ export async function readChanges(
   // would be missing from it. Such a row simply comes again next time.
   const upTo = more ? cursor : Number.MAX_SAFE_INTEGER;
   const changed = <
-    Table extends 'items' | 'registerLines' | 'consignors' | 'lots',
+    Table extends 'items' | 'registerLines' | 'consignors' | 'lots' | 'photos',
   >(
     table: Table,
   ) =>
@@ -69,5 +70,9 @@ export async function readChanges(
     registerLines: (await changed('registerLines')).map(toRegisterLine),
     consignors: (await changed('consignors')).map(toConsignor),
     lots: (await changed('lots')).map(toLot),
+    photos: (await changed('photos')).map(({ id, descriptor }) => ({
+      id,
+      descriptor,
+    })),
   };
 }
