@@ -1,4 +1,4 @@
-import { notFound } from '@consign/domain/api/refusal';
+import { conflict, notFound } from '@consign/domain/api/refusal';
 import type {
   ConsignorChanges,
   NewConsignor,
@@ -60,6 +60,7 @@ export async function createConsignor(
     ...fields,
     shopId: write.shopId,
     contractId: null,
+    contractMailId: null,
     contractSignedAt: null,
     createdAt: write.now,
     version: write.nextVersion(),
@@ -72,7 +73,7 @@ export async function changeConsignor(
   write: ShopWrite,
   id: string,
   changes: ConsignorChanges &
-    Partial<Pick<ConsignorRow, 'contractId' | 'contractSignedAt'>>,
+    Partial<Pick<ConsignorRow, 'contractId' | 'contractMailId' | 'contractSignedAt'>>,
 ): Promise<ConsignorRow> {
   const row = await write.db
     .updateTable('consignors')
@@ -83,4 +84,10 @@ export async function changeConsignor(
     .executeTakeFirst();
   if (!row) throw notFound('consignor');
   return row;
+}
+
+/** Where to e-mail a consignor. */
+export function addressOf(consignor: ConsignorRow): string {
+  if (consignor.email) return consignor.email;
+  throw conflict('no_email', 'Add an e-mail address to this consignor’s record first.');
 }

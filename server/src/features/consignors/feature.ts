@@ -1,28 +1,95 @@
 import { forbidden } from '@consign/domain/api/refusal';
+import { signatureImage } from '@consign/domain/consignors/contract';
 import * as routes from '@consign/domain/consignors/routes';
+import type { ConsignorRecord } from '@consign/domain/consignors/schemas';
 
-import { writeShop } from '../../db/shop-write';
+import type { Context } from '../../context';
+import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
+import type { Session } from '../accounts/sessions';
+import { readShop } from '../accounts/shops';
+import { attachmentFile } from '../mail/letter';
+import { findMail } from '../mail/outbox';
 
-import { createConsignor, toConsignor } from './consignors';
+import { balanceOf, consignorSummaries, totalBalance } from './balances';
+import { changeConsignor, createConsignor, readConsignor, toConsignor } from './consignors';
+import { contractAttachment, findContract, latestContract, mailContract, signContract, termsFor } from './contracts';
+import { latestEntries, ledgerScope, todayIn } from './entries';
+import type { ConsignorRow } from './tables';
+
+async function recordOf(ctx: Context, session: Session, row: ConsignorRow): Promise<ConsignorRecord> {
+  const { db } = ctx;
+  const { shopId } = session;
+  const contract = await findContract(db, shopId, row.contractId);
+  return {
+    ...toConsignor(row),
+    ...(await balanceOf(db, shopId, await todayIn(ctx, shopId), row.id)),
+    ...(session.role === 'owner' && { iban: row.iban }),
+    contractSignature: contract && signatureImage(contract.signature),
+    contractCommissionPct: contract?.commissionPct ?? null,
+    contractMail: await findMail(db, shopId, row.contractMailId),
+  };
+}
+
+function checkIbanRight(session: Session, body: routes.ConsignorChanges): void {
+  if (session.role !== 'owner' && body.iban !== undefined) {
+    throw forbidden('Only the shop’s owner can set an IBAN.');
+  }
+}
 
 export const consignorsFeature: Feature = {
   routes(api, ctx) {
+    const written = async (session: Session, work: (write: ShopWrite) => Promise<ConsignorRow>) =>
+      recordOf(ctx, session, await writeShop(ctx, session, work));
+    const read = (session: Session, id: string) => readConsignor(ctx.db, session.shopId, id);
+
     api.handle(routes.createConsignor, async ({ session, body }) => {
-      if (session.role !== 'owner' && body.iban !== undefined) {
-        throw forbidden('Only the shop’s owner can set an IBAN.');
-      }
-      const row = await writeShop(ctx, session, write =>
-        createConsignor(write, body),
-      );
-      return {
-        ...toConsignor(row),
-        dueLater: 0,
-        toPay: 0,
-        contractSignature: null,
-        contractCommissionPct: null,
-        contractMail: null,
-      };
+      checkIbanRight(session, body);
+      return written(session, write => createConsignor(write, body));
     });
+
+    api.handle(routes.updateConsignor, ({ session, params, body }) =>
+      written(session, async write => {
+        const { commissionPct } = await readConsignor(write.db, write.shopId, params.id);
+        checkIbanRight(session, body);
+        if (session.role !== 'owner' && (body.commissionPct ?? commissionPct) !== commissionPct) {
+          throw forbidden('Only the shop’s owner can change a commission.');
+        }
+        return changeConsignor(write, params.id, body);
+      }),
+    );
+
+    api.handle(routes.listConsignors, async ({ session: { shopId } }) => {
+      const today = await todayIn(ctx, shopId);
+      const consignors = await consignorSummaries(ctx.db, shopId, today);
+      return { ...totalBalance(consignors), consignors };
+    });
+
+    api.handle(routes.getConsignor, async ({ session, params }) =>
+      recordOf(ctx, session, await read(session, params.id)),
+    );
+
+    api.handle(routes.listLedgerEntries, async ({ session, params, query }) =>
+      latestEntries(ctx.db, await ledgerScope(ctx, session.shopId, params.id), query),
+    );
+
+    api.handle(routes.getContractTerms, async ({ session, params }) =>
+      termsFor(await readShop(ctx.db, session.shopId), await read(session, params.id)),
+    );
+
+    api.handle(routes.signContract, ({ session, params, body }) =>
+      written(session, write => signContract(write, params.id, body)),
+    );
+
+    api.handle(routes.getContractPdf, async ({ session, params }) => {
+      const contract = await latestContract(ctx.db, await read(session, params.id));
+      return attachmentFile(contractAttachment(contract));
+    });
+
+    api.handle(routes.sendContract, ({ session, params }) =>
+      written(session, async write =>
+        mailContract(write, await readConsignor(write.db, write.shopId, params.id)),
+      ),
+    );
   },
 };

@@ -15,6 +15,7 @@ export const consignorsMigration: Migration = engine => [
     commission_pct double precision not null,
     iban text,
     contract_id text,
+    contract_mail_id text,
     contract_signed_at text,
     created_at text not null,
     version bigint not null,

@@ -5,6 +5,7 @@ export interface ConsignorRow extends Consignor {
   iban: string | null;
   /** The latest one. */
   contractId: string | null;
+  contractMailId: string | null;
   version: number;
 }
 

@@ -1,3 +1,5 @@
+import type { FileReply } from '@consign/domain/api/route';
+
 import type { Letter } from '../../outside/mail/mailer';
 
 import type { Attachment, MailContent } from './outbox';
@@ -6,7 +8,7 @@ import type { MailRow } from './tables';
 const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 // The PDF library loads with the first attachment, not with the server.
-export async function attachmentPdf(
+async function attachmentPdf(
   attachment: Attachment,
 ): Promise<Uint8Array> {
   if ('slip' in attachment) {
@@ -16,6 +18,13 @@ export async function attachmentPdf(
   const { sheetPdf } = await import('@consign/documents/sheet/pdf');
   return sheetPdf(attachment.sheet);
 }
+
+/** The same PDF, as a download. */
+export const attachmentFile = async (attachment: Attachment): Promise<FileReply> => ({
+  name: attachment.name,
+  type: 'application/pdf',
+  bytes: await attachmentPdf(attachment),
+});
 
 export async function writeLetter(row: MailRow, from: string): Promise<Letter> {
   const content = JSON.parse(row.content ?? '') as MailContent;

@@ -1,3 +1,75 @@
-import type { Feature } from '../../feature';
+import { conflict, notFound } from '@consign/domain/api/refusal';
+import * as routes from '@consign/domain/payouts/routes';
+import { payoutReference } from '@consign/domain/payouts/rules';
 
-export const payoutsFeature: Feature = { routes() {} };
+import { writeShop } from '../../db/shop-write';
+import type { Feature } from '../../feature';
+import { readShop } from '../accounts/shops';
+import { addressOf, readConsignor } from '../consignors/consignors';
+import { dueEntries, ledgerScope } from '../consignors/entries';
+import { attachmentFile } from '../mail/letter';
+
+import { payOut, reopenPayout } from './pay-out';
+import { findPayouts, readPayout, readPayoutRow } from './read-payouts';
+import { mailReceipt, receiptAttachment } from './receipt';
+import type { PayoutRow } from './tables';
+
+/** Its entries are owed again, so its file could pay them twice. */
+function checkStillStands(row: PayoutRow): void {
+  if (row.reopenedAt) {
+    throw conflict('payout_reopened', 'This payout was reopened. Make a new one.');
+  }
+}
+
+export const payoutsFeature: Feature = {
+  routes(api, ctx) {
+    api.handle(routes.listDueEntries, async ({ session, params }) => {
+      const scope = await ledgerScope(ctx, session.shopId, params.id);
+      return { entries: await dueEntries(ctx.db, scope) };
+    });
+
+    api.handle(routes.createPayout, ({ session, body }) =>
+      writeShop(ctx, session, write => payOut(write, body)),
+    );
+
+    api.handle(routes.listPayouts, async ({ session, query }) => ({
+      payouts: await findPayouts(ctx.db, session.shopId, query),
+    }));
+
+    api.handle(routes.getPayout, ({ session, params }) =>
+      readPayout(ctx.db, session.shopId, params.id),
+    );
+
+    api.handle(routes.getPayoutFile, async ({ session, params }) => {
+      const row = await readPayoutRow(ctx.db, session.shopId, params.id);
+      if (!row.sepaFile) throw notFound('payout’s SEPA file');
+      checkStillStands(row);
+      return {
+        name: `sepa-${payoutReference(row.number)}.xml`,
+        type: 'application/xml',
+        bytes: Buffer.from(row.sepaFile),
+      };
+    });
+
+    api.handle(routes.getPayoutReceipt, async ({ session, params }) => {
+      const row = await readPayoutRow(ctx.db, session.shopId, params.id);
+      const shop = await readShop(ctx.db, session.shopId);
+      return attachmentFile(receiptAttachment(row, shop));
+    });
+
+    api.handle(routes.sendPayoutReceipt, ({ session, params }) =>
+      writeShop(ctx, session, async write => {
+        const { db, shopId } = write;
+        const row = await readPayoutRow(db, shopId, params.id);
+        checkStillStands(row);
+        const consignor = await readConsignor(db, shopId, row.consignorId);
+        await mailReceipt(write, row, addressOf(consignor));
+        return readPayout(db, shopId, row.id);
+      }),
+    );
+
+    api.handle(routes.reopenPayout, ({ session, params }) =>
+      writeShop(ctx, session, write => reopenPayout(write, params.id)),
+    );
+  },
+};

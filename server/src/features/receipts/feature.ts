@@ -1,3 +1,65 @@
-import type { Feature } from '../../feature';
+import { receiptSlip } from '@consign/documents/receipts/receipt';
+import { slipText } from '@consign/documents/slip/plain-text';
+import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
+import { issueReceipt } from '@consign/domain/receipts/routes';
+import { findReceipt } from '@consign/domain/receipts/rules';
+import { formatReceiptNumber } from '@consign/domain/sales/codes';
 
-export const receiptsFeature: Feature = { routes() {} };
+import { type ShopWrite, writeShop } from '../../db/shop-write';
+import type { Feature } from '../../feature';
+import { findMail, queueMail } from '../mail/outbox';
+import { readSale } from '../sales/read-sales';
+
+import { letterheadOf } from './letterhead';
+
+async function issue(
+  write: ShopWrite,
+  { params, body }: RouteParsed<typeof issueReceipt>,
+): Promise<RouteReply<typeof issueReceipt>> {
+  const { db, shopId, shop } = write;
+  const { id, refundId, email } = body;
+  const sale = await readSale(db, shopId, params.id);
+  const { number } = findReceipt(sale, refundId);
+  const earlier = await db
+    .selectFrom('receiptIssues')
+    .select(['id', 'copy', 'mailId'])
+    .where('shopId', '=', shopId)
+    .where('number', '=', number)
+    .execute();
+  const known = earlier.find(row => row.id === id);
+  if (known) {
+    return { copy: known.copy === 1, mail: await findMail(db, shopId, known.mailId) };
+  }
+
+  const copy = earlier.length > 0;
+  const slip = receiptSlip(sale, letterheadOf(shop), { refundId, copy });
+  const mail = email
+    ? await queueMail(write, {
+        to: email,
+        subject: `${slip.title} - ${shop.name}`,
+        text: slipText(slip),
+        attachment: { name: `receipt-${formatReceiptNumber(number)}.pdf`, slip },
+      })
+    : null;
+  await db
+    .insertInto('receiptIssues')
+    .values({
+      shopId,
+      number,
+      id,
+      copy: copy ? 1 : 0,
+      mailId: mail?.id ?? null,
+      userId: write.userId,
+      createdAt: write.now,
+    })
+    .execute();
+  return { copy, mail };
+}
+
+export const receiptsFeature: Feature = {
+  routes(api, ctx) {
+    api.handle(issueReceipt, call =>
+      writeShop(ctx, call.session, write => issue(write, call)),
+    );
+  },
+};

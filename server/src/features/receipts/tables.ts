@@ -1,1 +1,15 @@
-export type ReceiptsTables = object;
+/** One print or e-mail of a receipt. */
+export interface ReceiptIssueRow {
+  shopId: string;
+  id: string;
+  /** The sale's or the refund's number. */
+  number: number;
+  copy: 0 | 1;
+  mailId: string | null;
+  userId: string | null;
+  createdAt: string;
+}
+
+export interface ReceiptsTables {
+  receiptIssues: ReceiptIssueRow;
+}

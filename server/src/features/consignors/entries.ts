@@ -1,0 +1,63 @@
+import { entryState } from '@consign/domain/ledger/rules';
+import type { LedgerEntry } from '@consign/domain/ledger/schemas';
+
+import { shopDay } from '@consign/domain/time/shop-time';
+
+import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import { readShop } from '../accounts/shops';
+
+import { readConsignor } from './consignors';
+
+export interface LedgerScope {
+  shopId: string;
+  consignorId: string;
+  today: string;
+}
+
+export const todayIn = async (ctx: Context, shopId: string): Promise<string> =>
+  shopDay(ctx.now(), (await readShop(ctx.db, shopId)).timeZone);
+
+/** Refuses a consignor who is not this shop's. */
+export async function ledgerScope(ctx: Context, shopId: string, consignorId: string): Promise<LedgerScope> {
+  await readConsignor(ctx.db, shopId, consignorId);
+  return { shopId, consignorId, today: await todayIn(ctx, shopId) };
+}
+
+const entriesOf = (db: Db, { shopId, consignorId }: LedgerScope) =>
+  db
+    .selectFrom('ledgerEntries')
+    .select(['id', 'consignorId', 'saleId', 'itemId', 'sku', 'title', 'price', 'amount', 'day', 'dueDate', 'payoutId', 'createdAt'])
+    .where('shopId', '=', shopId)
+    .where('consignorId', '=', consignorId);
+
+const withStates = (rows: Omit<LedgerEntry, 'state'>[], today: string) =>
+  rows.map(row => ({ ...row, state: entryState(row, today) }));
+
+/** Unpaid and due, oldest first. */
+export async function dueEntries(db: Db, scope: LedgerScope): Promise<LedgerEntry[]> {
+  const rows = await entriesOf(db, scope)
+    .where('payoutId', 'is', null)
+    .where('dueDate', '<=', scope.today)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return withStates(rows, scope.today);
+}
+
+export async function latestEntries(
+  db: Db,
+  scope: LedgerScope,
+  { limit, offset }: { limit: number; offset: number },
+): Promise<{ entries: LedgerEntry[]; more: boolean }> {
+  const rows = await entriesOf(db, scope)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .limit(limit + 1)
+    .offset(offset)
+    .execute();
+  return {
+    entries: withStates(rows.slice(0, limit), scope.today),
+    more: rows.length > limit,
+  };
+}

@@ -1,0 +1,51 @@
+import { notFound } from '@consign/domain/api/refusal';
+import type { Payout } from '@consign/domain/payouts/schemas';
+
+import type { Db } from '../../db/tables';
+import { mailStates } from '../mail/outbox';
+
+import type { PayoutRow } from './tables';
+
+interface Filter {
+  id?: string;
+  consignorId?: string;
+  limit: number;
+}
+
+/** Newest first. */
+export async function findPayouts(
+  db: Db,
+  shopId: string,
+  { id, consignorId, limit }: Filter,
+): Promise<Payout[]> {
+  let query = db
+    .selectFrom('payouts')
+    .select(['id', 'number', 'consignorId', 'amount', 'method', 'createdAt', 'reopenedAt', 'mailId'])
+    .where('shopId', '=', shopId);
+  if (id) query = query.where('id', '=', id);
+  if (consignorId) query = query.where('consignorId', '=', consignorId);
+  const rows = await query.orderBy('number', 'desc').limit(limit).execute();
+  const mails = await mailStates(db, shopId, rows.flatMap(row => row.mailId ?? []));
+  const mailOf = new Map(mails.map(mail => [mail.id, mail]));
+  return rows.map(({ mailId, ...row }) => {
+    const receipt = mailOf.get(mailId ?? '') ?? null;
+    return { ...row, receipt, receiptSentAt: receipt?.sentAt ?? null };
+  });
+}
+
+export async function readPayout(db: Db, shopId: string, id: string): Promise<Payout> {
+  const [payout] = await findPayouts(db, shopId, { id, limit: 1 });
+  if (!payout) throw notFound('payout');
+  return payout;
+}
+
+export async function readPayoutRow(db: Db, shopId: string, id: string): Promise<PayoutRow> {
+  const row = await db
+    .selectFrom('payouts')
+    .selectAll()
+    .where('shopId', '=', shopId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('payout');
+  return row;
+}
