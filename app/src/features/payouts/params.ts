@@ -1,1 +1,4 @@
-export type PayoutsParams = Record<never, never>;
+export type PayoutsParams = {
+  NewPayout: { consignorId: string };
+  Payout: { id: string };
+};

@@ -72,6 +72,6 @@ export function methodName(transfer: Transfer, shop: Letterhead): string {
   const [name, ending] =
     transfer.method === 'credit_note'
       ? [words.creditNote, transfer.code?.slice(-4)]
-      : [words.card, transfer.card?.last4];
+      : [words.card, transfer.card?.lastFour];
   return ending ? `${name} …${ending}` : name;
 }

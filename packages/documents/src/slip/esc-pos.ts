@@ -96,6 +96,3 @@ export function slipEscPos(slip: Slip, { columns }: EscPosOptions): Uint8Array {
   for (const block of slip.blocks) write(printer, block);
   return printer.cut('partial').encode();
 }
-
-/** `ESC p`: a pulse on pin 2, which opens the drawer and moves no paper. */
-export const DRAWER_KICK = Uint8Array.of(0x1b, 0x70, 0, 50, 250);

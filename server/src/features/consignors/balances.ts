@@ -21,11 +21,15 @@ export async function balancesByConsignor(
     .select([
       'consignorId',
       sql<number>`sum(amount)`.as('owed'),
-      sql<number>`sum(case when due_date <= ${today} then amount else 0 end)`.as('toPay'),
+      sql<number>`sum(case when due_date <= ${today} then amount else 0 end)`.as(
+        'toPay',
+      ),
     ])
     .where('shopId', '=', shopId)
     .where('payoutId', 'is', null)
-    .$if(onlyId !== undefined, query => query.where('consignorId', '=', onlyId ?? ''))
+    .$if(onlyId !== undefined, query =>
+      query.where('consignorId', '=', onlyId ?? ''),
+    )
     .groupBy('consignorId')
     .execute();
   return new Map(
@@ -67,5 +71,8 @@ export async function consignorSummaries(
   return people
     .map(person => ({ key: `${fold(person.name)} ${person.id}`, person }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ person }) => ({ ...person, ...(balances.get(person.id) ?? nothing) }));
+    .map(({ person }) => ({
+      ...person,
+      ...(balances.get(person.id) ?? nothing),
+    }));
 }

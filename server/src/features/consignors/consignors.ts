@@ -73,7 +73,9 @@ export async function changeConsignor(
   write: ShopWrite,
   id: string,
   changes: ConsignorChanges &
-    Partial<Pick<ConsignorRow, 'contractId' | 'contractMailId' | 'contractSignedAt'>>,
+    Partial<
+      Pick<ConsignorRow, 'contractId' | 'contractMailId' | 'contractSignedAt'>
+    >,
 ): Promise<ConsignorRow> {
   const row = await write.db
     .updateTable('consignors')
@@ -89,5 +91,8 @@ export async function changeConsignor(
 /** Where to e-mail a consignor. */
 export function addressOf(consignor: ConsignorRow): string {
   if (consignor.email) return consignor.email;
-  throw conflict('no_email', 'Add an e-mail address to this consignor’s record first.');
+  throw conflict(
+    'no_email',
+    'Add an e-mail address to this consignor’s record first.',
+  );
 }

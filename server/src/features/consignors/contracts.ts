@@ -7,7 +7,10 @@ import {
 } from '@consign/documents/consignors/contract';
 import { contractTermsFor } from '@consign/documents/consignors/contract-terms';
 import { conflict } from '@consign/domain/api/refusal';
-import type { ContractTerms, Signature } from '@consign/domain/consignors/contract';
+import type {
+  ContractTerms,
+  Signature,
+} from '@consign/domain/consignors/contract';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -18,7 +21,10 @@ import { letterheadOf } from '../receipts/letterhead';
 import { addressOf, changeConsignor, readConsignor } from './consignors';
 import type { ConsignorRow } from './tables';
 
-export const termsFor = (shop: Readonly<ShopRow>, consignor: ConsignorRow): ContractTerms =>
+export const termsFor = (
+  shop: Readonly<ShopRow>,
+  consignor: ConsignorRow,
+): ContractTerms =>
   contractTermsFor(
     { ...letterheadOf(shop), payoutDelayDays: shop.payoutDelayDays },
     consignor,
@@ -48,8 +54,15 @@ export async function findContract(
   };
 }
 
-export async function latestContract(db: Db, consignor: ConsignorRow): Promise<SignedContract> {
-  const contract = await findContract(db, consignor.shopId, consignor.contractId);
+export async function latestContract(
+  db: Db,
+  consignor: ConsignorRow,
+): Promise<SignedContract> {
+  const contract = await findContract(
+    db,
+    consignor.shopId,
+    consignor.contractId,
+  );
   if (contract) return contract;
   throw conflict('not_signed', 'This consignor has not signed a contract yet.');
 }
@@ -59,7 +72,10 @@ export const contractAttachment = (contract: SignedContract): Attachment => ({
   sheet: contractSheet(contract),
 });
 
-export async function mailContract(write: ShopWrite, consignor: ConsignorRow): Promise<ConsignorRow> {
+export async function mailContract(
+  write: ShopWrite,
+  consignor: ConsignorRow,
+): Promise<ConsignorRow> {
   const contract = await latestContract(write.db, consignor);
   const mail = await queueMail(write, {
     to: addressOf(consignor),
@@ -93,7 +109,10 @@ export async function signContract(
       id: signed.id,
       consignorId,
       terms: JSON.stringify(terms),
-      parties: JSON.stringify({ shop: letterheadOf(shop), signer: consignor.name }),
+      parties: JSON.stringify({
+        shop: letterheadOf(shop),
+        signer: consignor.name,
+      }),
       signature: JSON.stringify(signed.signature),
       commissionPct: consignor.commissionPct,
       userId: write.userId,

@@ -1,6 +1,5 @@
 import { entryState } from '@consign/domain/ledger/rules';
 import type { LedgerEntry } from '@consign/domain/ledger/schemas';
-
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
@@ -19,7 +18,11 @@ export const todayIn = async (ctx: Context, shopId: string): Promise<string> =>
   shopDay(ctx.now(), (await readShop(ctx.db, shopId)).timeZone);
 
 /** Refuses a consignor who is not this shop's. */
-export async function ledgerScope(ctx: Context, shopId: string, consignorId: string): Promise<LedgerScope> {
+export async function ledgerScope(
+  ctx: Context,
+  shopId: string,
+  consignorId: string,
+): Promise<LedgerScope> {
   await readConsignor(ctx.db, shopId, consignorId);
   return { shopId, consignorId, today: await todayIn(ctx, shopId) };
 }
@@ -27,7 +30,20 @@ export async function ledgerScope(ctx: Context, shopId: string, consignorId: str
 const entriesOf = (db: Db, { shopId, consignorId }: LedgerScope) =>
   db
     .selectFrom('ledgerEntries')
-    .select(['id', 'consignorId', 'saleId', 'itemId', 'sku', 'title', 'price', 'amount', 'day', 'dueDate', 'payoutId', 'createdAt'])
+    .select([
+      'id',
+      'consignorId',
+      'saleId',
+      'itemId',
+      'sku',
+      'title',
+      'price',
+      'amount',
+      'day',
+      'dueDate',
+      'payoutId',
+      'createdAt',
+    ])
     .where('shopId', '=', shopId)
     .where('consignorId', '=', consignorId);
 
@@ -35,7 +51,10 @@ const withStates = (rows: Omit<LedgerEntry, 'state'>[], today: string) =>
   rows.map(row => ({ ...row, state: entryState(row, today) }));
 
 /** Unpaid and due, oldest first. */
-export async function dueEntries(db: Db, scope: LedgerScope): Promise<LedgerEntry[]> {
+export async function dueEntries(
+  db: Db,
+  scope: LedgerScope,
+): Promise<LedgerEntry[]> {
   const rows = await entriesOf(db, scope)
     .where('payoutId', 'is', null)
     .where('dueDate', '<=', scope.today)

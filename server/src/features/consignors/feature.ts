@@ -12,12 +12,28 @@ import { attachmentFile } from '../mail/letter';
 import { findMail } from '../mail/outbox';
 
 import { balanceOf, consignorSummaries, totalBalance } from './balances';
-import { changeConsignor, createConsignor, readConsignor, toConsignor } from './consignors';
-import { contractAttachment, findContract, latestContract, mailContract, signContract, termsFor } from './contracts';
+import {
+  changeConsignor,
+  createConsignor,
+  readConsignor,
+  toConsignor,
+} from './consignors';
+import {
+  contractAttachment,
+  findContract,
+  latestContract,
+  mailContract,
+  signContract,
+  termsFor,
+} from './contracts';
 import { latestEntries, ledgerScope, todayIn } from './entries';
 import type { ConsignorRow } from './tables';
 
-async function recordOf(ctx: Context, session: Session, row: ConsignorRow): Promise<ConsignorRecord> {
+async function recordOf(
+  ctx: Context,
+  session: Session,
+  row: ConsignorRow,
+): Promise<ConsignorRecord> {
   const { db } = ctx;
   const { shopId } = session;
   const contract = await findContract(db, shopId, row.contractId);
@@ -39,9 +55,12 @@ function checkIbanRight(session: Session, body: routes.ConsignorChanges): void {
 
 export const consignorsFeature: Feature = {
   routes(api, ctx) {
-    const written = async (session: Session, work: (write: ShopWrite) => Promise<ConsignorRow>) =>
-      recordOf(ctx, session, await writeShop(ctx, session, work));
-    const read = (session: Session, id: string) => readConsignor(ctx.db, session.shopId, id);
+    const written = async (
+      session: Session,
+      work: (write: ShopWrite) => Promise<ConsignorRow>,
+    ) => recordOf(ctx, session, await writeShop(ctx, session, work));
+    const read = (session: Session, id: string) =>
+      readConsignor(ctx.db, session.shopId, id);
 
     api.handle(routes.createConsignor, async ({ session, body }) => {
       checkIbanRight(session, body);
@@ -50,9 +69,16 @@ export const consignorsFeature: Feature = {
 
     api.handle(routes.updateConsignor, ({ session, params, body }) =>
       written(session, async write => {
-        const { commissionPct } = await readConsignor(write.db, write.shopId, params.id);
+        const { commissionPct } = await readConsignor(
+          write.db,
+          write.shopId,
+          params.id,
+        );
         checkIbanRight(session, body);
-        if (session.role !== 'owner' && (body.commissionPct ?? commissionPct) !== commissionPct) {
+        if (
+          session.role !== 'owner' &&
+          (body.commissionPct ?? commissionPct) !== commissionPct
+        ) {
           throw forbidden('Only the shop’s owner can change a commission.');
         }
         return changeConsignor(write, params.id, body);
@@ -70,11 +96,18 @@ export const consignorsFeature: Feature = {
     );
 
     api.handle(routes.listLedgerEntries, async ({ session, params, query }) =>
-      latestEntries(ctx.db, await ledgerScope(ctx, session.shopId, params.id), query),
+      latestEntries(
+        ctx.db,
+        await ledgerScope(ctx, session.shopId, params.id),
+        query,
+      ),
     );
 
     api.handle(routes.getContractTerms, async ({ session, params }) =>
-      termsFor(await readShop(ctx.db, session.shopId), await read(session, params.id)),
+      termsFor(
+        await readShop(ctx.db, session.shopId),
+        await read(session, params.id),
+      ),
     );
 
     api.handle(routes.signContract, ({ session, params, body }) =>
@@ -82,13 +115,19 @@ export const consignorsFeature: Feature = {
     );
 
     api.handle(routes.getContractPdf, async ({ session, params }) => {
-      const contract = await latestContract(ctx.db, await read(session, params.id));
+      const contract = await latestContract(
+        ctx.db,
+        await read(session, params.id),
+      );
       return attachmentFile(contractAttachment(contract));
     });
 
     api.handle(routes.sendContract, ({ session, params }) =>
       written(session, async write =>
-        mailContract(write, await readConsignor(write.db, write.shopId, params.id)),
+        mailContract(
+          write,
+          await readConsignor(write.db, write.shopId, params.id),
+        ),
       ),
     );
   },

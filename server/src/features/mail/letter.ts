@@ -8,9 +8,7 @@ import type { MailRow } from './tables';
 const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 // The PDF library loads with the first attachment, not with the server.
-async function attachmentPdf(
-  attachment: Attachment,
-): Promise<Uint8Array> {
+async function attachmentPdf(attachment: Attachment): Promise<Uint8Array> {
   if ('slip' in attachment) {
     const { slipPdf } = await import('@consign/documents/slip/pdf');
     return slipPdf(attachment.slip);
@@ -20,7 +18,9 @@ async function attachmentPdf(
 }
 
 /** The same PDF, as a download. */
-export const attachmentFile = async (attachment: Attachment): Promise<FileReply> => ({
+export const attachmentFile = async (
+  attachment: Attachment,
+): Promise<FileReply> => ({
   name: attachment.name,
   type: 'application/pdf',
   bytes: await attachmentPdf(attachment),

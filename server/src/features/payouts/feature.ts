@@ -17,7 +17,10 @@ import type { PayoutRow } from './tables';
 /** Its entries are owed again, so its file could pay them twice. */
 function checkStillStands(row: PayoutRow): void {
   if (row.reopenedAt) {
-    throw conflict('payout_reopened', 'This payout was reopened. Make a new one.');
+    throw conflict(
+      'payout_reopened',
+      'This payout was reopened. Make a new one.',
+    );
   }
 }
 

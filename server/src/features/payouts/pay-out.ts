@@ -1,6 +1,14 @@
 import { conflict } from '@consign/domain/api/refusal';
-import { payoutReference, planPayout, totalOf } from '@consign/domain/payouts/rules';
-import type { Payout, PayoutLine, PayoutRequest } from '@consign/domain/payouts/schemas';
+import {
+  payoutReference,
+  planPayout,
+  totalOf,
+} from '@consign/domain/payouts/rules';
+import type {
+  Payout,
+  PayoutLine,
+  PayoutRequest,
+} from '@consign/domain/payouts/schemas';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
@@ -14,14 +22,22 @@ import { sepaFile } from './sepa-file';
 import type { PayoutRow } from './tables';
 
 const toLine = ({ id, sku, title, price, amount, createdAt }: PayoutLine) => ({
-  id, sku, title, price, amount, createdAt,
+  id,
+  sku,
+  title,
+  price,
+  amount,
+  createdAt,
 });
 
 /**
  * Pays a consignor and queues the receipt. The shop's lock is what keeps two
  * devices from paying one entry twice. The caller checks that the owner asks.
  */
-export async function payOut(write: ShopWrite, request: PayoutRequest): Promise<Payout> {
+export async function payOut(
+  write: ShopWrite,
+  request: PayoutRequest,
+): Promise<Payout> {
   const { db, shopId, shop, today, now } = write;
   const { id, consignorId, method } = request;
   const [known] = await findPayouts(db, shopId, { id, limit: 1 });
@@ -31,7 +47,11 @@ export async function payOut(write: ShopWrite, request: PayoutRequest): Promise<
   const due = await dueEntries(db, { shopId, consignorId, today });
   const entries = planPayout(due, request);
   const [last] = await findPayouts(db, shopId, { limit: 1 });
-  const facts = { number: (last?.number ?? 0) + 1, amount: totalOf(entries), createdAt: now };
+  const facts = {
+    number: (last?.number ?? 0) + 1,
+    amount: totalOf(entries),
+    createdAt: now,
+  };
   const byFile = method === 'sepa_file';
   const row: PayoutRow = {
     ...facts,
@@ -66,7 +86,10 @@ export async function payOut(write: ShopWrite, request: PayoutRequest): Promise<
 }
 
 /** Undoes a transfer that the bank rejected. The payout stays on record. */
-export async function reopenPayout(write: ShopWrite, id: string): Promise<Payout> {
+export async function reopenPayout(
+  write: ShopWrite,
+  id: string,
+): Promise<Payout> {
   const { db, shopId, now } = write;
   const payout = await readPayout(db, shopId, id);
   if (payout.reopenedAt) return payout;

@@ -20,12 +20,25 @@ export async function findPayouts(
 ): Promise<Payout[]> {
   let query = db
     .selectFrom('payouts')
-    .select(['id', 'number', 'consignorId', 'amount', 'method', 'createdAt', 'reopenedAt', 'mailId'])
+    .select([
+      'id',
+      'number',
+      'consignorId',
+      'amount',
+      'method',
+      'createdAt',
+      'reopenedAt',
+      'mailId',
+    ])
     .where('shopId', '=', shopId);
   if (id) query = query.where('id', '=', id);
   if (consignorId) query = query.where('consignorId', '=', consignorId);
   const rows = await query.orderBy('number', 'desc').limit(limit).execute();
-  const mails = await mailStates(db, shopId, rows.flatMap(row => row.mailId ?? []));
+  const mails = await mailStates(
+    db,
+    shopId,
+    rows.flatMap(row => row.mailId ?? []),
+  );
   const mailOf = new Map(mails.map(mail => [mail.id, mail]));
   return rows.map(({ mailId, ...row }) => {
     const receipt = mailOf.get(mailId ?? '') ?? null;
@@ -33,13 +46,21 @@ export async function findPayouts(
   });
 }
 
-export async function readPayout(db: Db, shopId: string, id: string): Promise<Payout> {
+export async function readPayout(
+  db: Db,
+  shopId: string,
+  id: string,
+): Promise<Payout> {
   const [payout] = await findPayouts(db, shopId, { id, limit: 1 });
   if (!payout) throw notFound('payout');
   return payout;
 }
 
-export async function readPayoutRow(db: Db, shopId: string, id: string): Promise<PayoutRow> {
+export async function readPayoutRow(
+  db: Db,
+  shopId: string,
+  id: string,
+): Promise<PayoutRow> {
   const row = await db
     .selectFrom('payouts')
     .selectAll()

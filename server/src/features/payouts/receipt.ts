@@ -18,12 +18,19 @@ const factsOf = (row: PayoutRow): PayoutFacts => ({
   lines: JSON.parse(row.lines) as PayoutLine[],
 });
 
-export const receiptAttachment = (row: PayoutRow, shop: Readonly<ShopRow>): Attachment => ({
+export const receiptAttachment = (
+  row: PayoutRow,
+  shop: Readonly<ShopRow>,
+): Attachment => ({
   name: `payout-${payoutReference(row.number)}.pdf`,
   sheet: payoutSheet(factsOf(row), letterheadOf(shop)),
 });
 
-export async function mailReceipt(write: ShopWrite, row: PayoutRow, to: string): Promise<void> {
+export async function mailReceipt(
+  write: ShopWrite,
+  row: PayoutRow,
+  to: string,
+): Promise<void> {
   const mail = await queueMail(write, {
     to,
     ...payoutNote(factsOf(row), letterheadOf(write.shop)),

@@ -2,7 +2,12 @@ import * as SEPA from 'sepa';
 
 import { badInput } from '@consign/domain/api/refusal';
 import { payoutReference } from '@consign/domain/payouts/rules';
-import { type AccountHolder, MAX_SEPA_NAME, sepaProblem, sepaText } from '@consign/domain/payouts/sepa';
+import {
+  type AccountHolder,
+  MAX_SEPA_NAME,
+  sepaProblem,
+  sepaText,
+} from '@consign/domain/payouts/sepa';
 import { shopClock } from '@consign/domain/time/shop-time';
 
 interface Transfer {
@@ -14,14 +19,22 @@ interface Transfer {
 }
 
 /** A pain.001.001.09 file that holds one transfer. */
-export function sepaFile({ shop, consignor, number, amount, createdAt }: Transfer): string {
+export function sepaFile({
+  shop,
+  consignor,
+  number,
+  amount,
+  createdAt,
+}: Transfer): string {
   const problem = sepaProblem(shop, consignor);
   if (problem) throw badInput(problem);
 
   const reference = payoutReference(number);
   const shopName = sepaText(shop.name, MAX_SEPA_NAME);
   // The library reads dates on this computer's clock, so give it the shop's.
-  const created = new Date(shopClock(createdAt, shop.timeZone).replace(' ', 'T'));
+  const created = new Date(
+    shopClock(createdAt, shop.timeZone).replace(' ', 'T'),
+  );
 
   const document = new SEPA.Document('pain.001.001.09');
   // A bank turns down an id that it has seen, which stops a second upload.

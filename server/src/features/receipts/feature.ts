@@ -28,7 +28,10 @@ async function issue(
     .execute();
   const known = earlier.find(row => row.id === id);
   if (known) {
-    return { copy: known.copy === 1, mail: await findMail(db, shopId, known.mailId) };
+    return {
+      copy: known.copy === 1,
+      mail: await findMail(db, shopId, known.mailId),
+    };
   }
 
   const copy = earlier.length > 0;
@@ -38,7 +41,10 @@ async function issue(
         to: email,
         subject: `${slip.title} - ${shop.name}`,
         text: slipText(slip),
-        attachment: { name: `receipt-${formatReceiptNumber(number)}.pdf`, slip },
+        attachment: {
+          name: `receipt-${formatReceiptNumber(number)}.pdf`,
+          slip,
+        },
       })
     : null;
   await db

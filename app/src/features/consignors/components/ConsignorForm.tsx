@@ -1,0 +1,184 @@
+import { type JSX, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { z } from 'zod';
+
+import { describeCommission } from '@consign/domain/consignors/contract';
+import {
+  createConsignor,
+  getConsignor,
+  updateConsignor,
+} from '@consign/domain/consignors/routes';
+import {
+  blankContact,
+  consignorFields,
+  type ConsignorRecord,
+} from '@consign/domain/consignors/schemas';
+import { formatIban, optionalIban } from '@consign/domain/money/iban';
+
+import { setApiData, useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
+import {
+  DateField,
+  PercentField,
+  TextField,
+} from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { Fold } from '@app/components/Row/Fold';
+import { useSession } from '@app/features/session/hooks/useSession';
+
+const USUAL_COMMISSION = 40;
+
+const formFields = consignorFields.extend({
+  iban: optionalIban,
+  // The date row gives null once it is cleared.
+  documentDate: consignorFields.shape.documentDate
+    .nullable()
+    .transform(day => day ?? ''),
+});
+type Values = z.output<typeof formFields>;
+
+interface Props {
+  consignor?: ConsignorRecord;
+  onSaved: (id: string) => void;
+}
+
+export function ConsignorForm({ consignor, onSaved }: Props): JSX.Element {
+  const { isOwner } = useSession();
+  const [id] = useState(() => consignor?.id ?? newId());
+  const create = useApiMutation(createConsignor);
+  const update = useApiMutation(updateConsignor);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formFields),
+    defaultValues: {
+      name: '',
+      commissionPct: USUAL_COMMISSION,
+      ...blankContact,
+      ...consignor,
+      documentDate: consignor?.documentDate || null,
+      iban: formatIban(consignor?.iban ?? ''),
+    },
+  });
+  const { dirtyFields, errors, isDirty } = formState;
+  const commission = consignorFields.shape.commissionPct.safeParse(
+    useWatch({ control, name: 'commissionPct' }),
+  );
+
+  async function save({ iban, ...fields }: Values) {
+    const values = isOwner ? { ...fields, iban: iban || null } : fields;
+    // Only what was changed here is sent, so two devices' edits merge.
+    const changes = Object.fromEntries(
+      Object.entries(values).filter(([name]) => name in dirtyFields),
+    );
+    const retrying = create.isError;
+    let saved =
+      consignor ?? (await create.mutateAsync({ body: { id, ...values } }));
+    // A first try whose reply was lost has made the record, with older values.
+    if (consignor || retrying)
+      saved = await update.mutateAsync({ params: { id }, body: changes });
+    setApiData(getConsignor, { params: { id } }, saved);
+    onSaved(id);
+  }
+
+  return (
+    <ModalScreen
+      title={consignor ? 'Edit consignor' : 'New consignor'}
+      dirty={isDirty}
+      onSave={handleSubmit(save)}
+    >
+      <Group footer="The contract and payout receipts go to this e-mail address.">
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          kind="name"
+          autoComplete="off"
+          autoFocus={!consignor}
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label="Phone"
+          kind="phone"
+          autoComplete="off"
+        />
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          autoComplete="off"
+        />
+      </Group>
+      <Group
+        footer={
+          consignor &&
+          'A new commission applies to sales from now on. Only the owner can change it.'
+        }
+      >
+        <PercentField
+          control={control}
+          name="commissionPct"
+          label="Commission"
+          hint={
+            commission.success ? describeCommission(commission.data) : undefined
+          }
+          readOnly={Boolean(consignor) && !isOwner}
+        />
+        {isOwner && (
+          <TextField
+            control={control}
+            name="iban"
+            label="IBAN"
+            kind="code"
+            autoComplete="off"
+            placeholder="For transfers and SEPA files"
+          />
+        )}
+      </Group>
+      <Group caption="For the police register">
+        <Fold
+          label="Address and identity document"
+          open={Boolean(
+            consignor?.address ||
+            consignor?.documentNumber ||
+            errors.documentDate,
+          )}
+        >
+          <TextField
+            control={control}
+            name="address"
+            label="Address"
+            multiline
+            autoComplete="off"
+          />
+          <TextField
+            control={control}
+            name="documentType"
+            label="Type of document"
+            placeholder="Identity card, passport…"
+          />
+          <TextField
+            control={control}
+            name="documentNumber"
+            label="Document number"
+            kind="code"
+            autoComplete="off"
+          />
+          <DateField
+            control={control}
+            name="documentDate"
+            label="Date of issue"
+          />
+          <TextField
+            control={control}
+            name="documentIssuer"
+            label="Issued by"
+          />
+        </Fold>
+      </Group>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { JSX } from 'react';
+
+import { getConsignor } from '@consign/domain/consignors/routes';
+
+import { useApi } from '@app/api/hooks';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { goBack, goInstead } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { ConsignorForm } from '../components/ConsignorForm';
+
+export function ConsignorFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'ConsignorForm'>): JSX.Element {
+  const consignorId = route.params?.consignorId;
+  const query = useApi(
+    getConsignor,
+    { params: { id: consignorId ?? '' } },
+    { enabled: Boolean(consignorId) },
+  );
+
+  function leave(id: string) {
+    // Opened over another form, it goes back there and leaves that draft alone.
+    const overAnotherModal = navigation.getState().routes.length > 2;
+    if (consignorId || overAnotherModal) goBack();
+    else goInstead('Consignor', { id });
+  }
+
+  if (consignorId && !query.data) {
+    return (
+      <ModalScreen>
+        <Loaded query={query}>{() => null}</Loaded>
+      </ModalScreen>
+    );
+  }
+  return <ConsignorForm consignor={query.data} onSaved={leave} />;
+}

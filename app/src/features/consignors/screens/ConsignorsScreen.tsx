@@ -1,0 +1,97 @@
+import { type JSX, useMemo, useState } from 'react';
+
+import { listConsignors } from '@consign/domain/consignors/routes';
+import type { ConsignorSummary } from '@consign/domain/consignors/schemas';
+import { counted, fold, searchWords } from '@consign/domain/text/words';
+
+import { useApi } from '@app/api/hooks';
+import { LongList } from '@app/components/LongList/LongList';
+import { optionsOf } from '@app/components/Picker/option';
+import { Screen } from '@app/components/Screen/Screen';
+import { SearchField } from '@app/components/SearchField/SearchField';
+import { Segments } from '@app/components/Segments/Segments';
+import { go } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { BalanceTiles } from '../components/BalanceTiles';
+import { ConsignorRow } from '../components/ConsignorRow';
+
+const views = optionsOf({ all: 'All', now: 'To pay', later: 'Due later' });
+
+const shows = {
+  all: () => true,
+  now: (person: ConsignorSummary) => person.toPay > 0,
+  later: (person: ConsignorSummary) => person.dueLater > 0,
+};
+
+const add = () => go('ConsignorForm');
+
+const nobody = {
+  all: {
+    message:
+      'No consignors yet. Add the people who leave pieces with you to sell.',
+    action: { label: 'Add a consignor', onPress: add },
+  },
+  now: { message: 'Nobody is waiting to be paid.' },
+  later: { message: 'Nothing is due later.' },
+};
+
+export function ConsignorsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Consignors'>): JSX.Element {
+  const due = route.params?.due;
+  const view = due === 'later' ? due : due ? 'now' : 'all';
+  const [typed, setTyped] = useState('');
+  const query = useApi(listConsignors, {}, { keepSaved: true });
+  const { data } = query;
+  const shown = useMemo(() => {
+    const words = searchWords(typed);
+    return data?.consignors.filter(
+      person =>
+        shows[view](person) &&
+        words.every(word => fold(person.name).includes(word)),
+    );
+  }, [data, typed, view]);
+  const hasAny = Boolean(data?.consignors.length);
+
+  return (
+    <Screen
+      scroll={false}
+      actions={[{ icon: 'add', label: 'New consignor', onPress: add }]}
+      top={
+        hasAny && (
+          <>
+            <SearchField
+              label="Search by name"
+              value={typed}
+              onChangeText={setTyped}
+            />
+            <Segments
+              label="Show"
+              options={views}
+              value={view}
+              onChange={next =>
+                navigation.setParams({ due: next === 'all' ? undefined : next })
+              }
+            />
+          </>
+        )
+      }
+    >
+      <LongList
+        data={shown}
+        query={query}
+        header={data && hasAny && <BalanceTiles {...data} />}
+        caption={counted(shown?.length ?? 0, 'consignor')}
+        keyOf={person => person.id}
+        renderRow={person => <ConsignorRow {...person} />}
+        empty={
+          typed
+            ? { message: 'No consignor has this name.' }
+            : nobody[hasAny ? view : 'all']
+        }
+      />
+    </Screen>
+  );
+}

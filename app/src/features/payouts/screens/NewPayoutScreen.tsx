@@ -1,0 +1,137 @@
+import { type JSX, useState } from 'react';
+
+import { useMutation } from '@tanstack/react-query';
+
+import { getShop } from '@consign/domain/accounts/routes';
+import { getConsignor } from '@consign/domain/consignors/routes';
+import { formatMoney } from '@consign/domain/money/format';
+import {
+  createPayout,
+  getPayout,
+  listDueEntries,
+} from '@consign/domain/payouts/routes';
+import { entriesTaken, totalOf } from '@consign/domain/payouts/rules';
+import type { PayoutMethod } from '@consign/domain/payouts/schemas';
+import { sepaProblem } from '@consign/domain/payouts/sepa';
+import { counted } from '@consign/domain/text/words';
+
+import { isUnreachable } from '@app/api/errors';
+import { setApiData, useApi, useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
+import { Button } from '@app/components/Button/Button';
+import { LongList } from '@app/components/LongList/LongList';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { Row } from '@app/components/Row/Row';
+import { Text } from '@app/components/Text/Text';
+import { toastError } from '@app/components/Toast/toast';
+import { entryRowProps } from '@app/features/consignors/components/EntryRow';
+import { goInstead } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { MethodChoice } from '../components/MethodChoice';
+import { saveSepaFile } from '../sepa-download';
+
+const verbs: Record<PayoutMethod, string> = {
+  cash: 'in cash',
+  transfer: 'by transfer',
+  sepa_file: 'by SEPA file',
+};
+
+export function NewPayoutScreen({
+  route,
+}: ScreenProps<'NewPayout'>): JSX.Element {
+  const { consignorId } = route.params;
+  const params = { id: consignorId };
+  const [id] = useState(newId);
+  const [method, setMethod] = useState<PayoutMethod>('cash');
+  const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
+  const create = useApiMutation(createPayout);
+  // After a lost reply the list holds still, so the same payout can be sent again.
+  const due = useApi(
+    listDueEntries,
+    { params },
+    { enabled: !isUnreachable(create.error) },
+  );
+  const consignor = useApi(getConsignor, { params }).data;
+  const shop = useApi(getShop).data;
+  const entries = entriesTaken(
+    due.data?.entries ?? [],
+    entryId => !leftOut.has(entryId),
+  );
+  const amount = totalOf(entries);
+
+  const pay = useMutation({
+    async mutationFn() {
+      const entryIds = entries.map(entry => entry.id);
+      const payout = await create.mutateAsync({
+        body: { id, consignorId, method, entryIds, expectedAmount: amount },
+      });
+      setApiData(getPayout, { params: { id } }, payout);
+      goInstead('Payout', { id });
+      if (payout.method === 'sepa_file') saveSepaFile(id).catch(toastError);
+    },
+  });
+
+  function toggle(entryId: string) {
+    const next = new Set(leftOut);
+    if (!next.delete(entryId)) next.add(entryId);
+    setLeftOut(next);
+  }
+
+  return (
+    <ModalScreen
+      title={consignor && `Pay ${consignor.name}`}
+      scroll={false}
+      error={pay.error}
+      bottom={
+        <>
+          {consignor && (
+            <Text variant="footnote" color="secondary" centered>
+              {consignor.email
+                ? `The receipt goes to ${consignor.email}`
+                : 'No e-mail address: print the receipt afterwards.'}
+            </Text>
+          )}
+          <Button
+            label={`Pay ${formatMoney(Math.max(amount, 0))} ${verbs[method]}`}
+            disabled={amount <= 0}
+            busy={pay.isPending}
+            onPress={() => pay.mutate()}
+          />
+        </>
+      }
+    >
+      <LongList
+        data={due.data?.entries}
+        query={due}
+        header={
+          <MethodChoice
+            method={method}
+            onChange={setMethod}
+            iban={consignor?.iban}
+            sepaProblem={
+              shop && consignor ? sepaProblem(shop, consignor) : null
+            }
+          />
+        }
+        caption={`${counted(entries.length, 'entry', 'entries')} to pay`}
+        footer={
+          entries.some(entry => entry.amount < 0)
+            ? 'Refunds are always deducted.'
+            : undefined
+        }
+        keyOf={entry => entry.id}
+        renderRow={entry => (
+          <Row
+            {...entryRowProps(entry)}
+            role="checkbox"
+            checked={entry.amount < 0 || !leftOut.has(entry.id)}
+            disabled={entry.amount < 0}
+            onPress={() => toggle(entry.id)}
+          />
+        )}
+        empty={{ message: 'Nothing is due to this consignor today.' }}
+      />
+    </ModalScreen>
+  );
+}

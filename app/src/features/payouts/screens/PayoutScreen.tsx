@@ -1,0 +1,144 @@
+import type { JSX } from 'react';
+
+import { useMutation } from '@tanstack/react-query';
+
+import { getConsignor } from '@consign/domain/consignors/routes';
+import { describeMail } from '@consign/domain/mail/schemas';
+import { formatMoney } from '@consign/domain/money/format';
+import {
+  getPayout,
+  getPayoutReceipt,
+  reopenPayout,
+  sendPayoutReceipt,
+} from '@consign/domain/payouts/routes';
+import { payoutReference } from '@consign/domain/payouts/rules';
+import {
+  type Payout,
+  payoutMethodLabels,
+} from '@consign/domain/payouts/schemas';
+import { formatInstant } from '@consign/domain/time/format';
+
+import { call } from '@app/api/client';
+import { useApi, useApiMutation } from '@app/api/hooks';
+import { Banner } from '@app/components/Banner/Banner';
+import { confirm } from '@app/components/Dialog/dialogs';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { Row } from '@app/components/Row/Row';
+import { Screen } from '@app/components/Screen/Screen';
+import { toastError } from '@app/components/Toast/toast';
+import { printPdf } from '@app/device/print';
+import { useMailState } from '@app/features/receipts/hooks/useMailState';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { saveSepaFile } from '../sepa-download';
+
+const onError = toastError;
+
+function Details({ payout }: { payout: Payout }): JSX.Element {
+  const { id, consignorId, method, reopenedAt } = payout;
+  const params = { id };
+  const { timeZone } = useShop();
+  const consignor = useApi(getConsignor, { params: { id: consignorId } }).data;
+  const mail = useMailState(payout.receipt);
+  const send = useApiMutation(sendPayoutReceipt);
+  const reopen = useApiMutation(reopenPayout);
+  const download = useMutation({ mutationFn: saveSepaFile, onError });
+  const print = useMutation({
+    mutationFn: () => call(getPayoutReceipt, { params }).then(printPdf),
+    onError,
+  });
+
+  async function askToReopen() {
+    const sure = await confirm({
+      title: 'Reopen this payout?',
+      message: `${formatMoney(payout.amount)} will be to pay again. Do this only if the money has not reached the consignor, and will not.`,
+      confirmLabel: 'Reopen',
+      destructive: true,
+    });
+    if (sure) reopen.mutate({ params }, { onError });
+  }
+
+  return (
+    <>
+      {reopenedAt && (
+        <Banner
+          message={`Reopened on ${formatInstant(reopenedAt, timeZone)}. Its entries went back to be paid.`}
+        />
+      )}
+      <Group>
+        <Row
+          bold
+          label={reopenedAt ? 'Amount' : 'Paid'}
+          value={formatMoney(payout.amount)}
+        />
+        <Row
+          label="To"
+          value={consignor?.name}
+          onPress={() => go('Consignor', { id: consignorId })}
+        />
+        <Row label="Method" value={payoutMethodLabels[method]} />
+        <Row label="Date" value={formatInstant(payout.createdAt, timeZone)} />
+      </Group>
+      {method === 'sepa_file' && !reopenedAt && (
+        <Group footer="No money moves until you upload this file to your bank. Upload it once.">
+          <Row
+            label="Download the SEPA file"
+            icon="download"
+            tone="tint"
+            busy={download.isPending}
+            onPress={() => download.mutate(id)}
+          />
+        </Group>
+      )}
+      <Group
+        caption="Receipt"
+        footer={
+          mail
+            ? describeMail(mail)
+            : 'Not e-mailed: the consignor had no e-mail address.'
+        }
+      >
+        <Row
+          label="Print the receipt"
+          icon="print"
+          tone="tint"
+          busy={print.isPending}
+          onPress={() => print.mutate()}
+        />
+        {!reopenedAt && (
+          <Row
+            label={mail ? 'E-mail it again' : 'E-mail it'}
+            icon="email"
+            tone="tint"
+            busy={send.isPending}
+            onPress={() => send.mutate({ params }, { onError })}
+          />
+        )}
+      </Group>
+      {method !== 'cash' && !reopenedAt && (
+        <Group footer="If the bank rejected the transfer, reopen the payout and pay again.">
+          <Row
+            label="Reopen this payout"
+            tone="danger"
+            busy={reopen.isPending}
+            onPress={askToReopen}
+          />
+        </Group>
+      )}
+    </>
+  );
+}
+
+export function PayoutScreen({ route }: ScreenProps<'Payout'>): JSX.Element {
+  const query = useApi(getPayout, { params: { id: route.params.id } });
+  return (
+    <Screen
+      title={query.data && `Payout ${payoutReference(query.data.number)}`}
+    >
+      <Loaded query={query}>{payout => <Details payout={payout} />}</Loaded>
+    </Screen>
+  );
+}

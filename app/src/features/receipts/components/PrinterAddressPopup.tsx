@@ -1,0 +1,60 @@
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { z } from 'zod';
+
+import { deviceSettings } from '@consign/domain/card-devices/schemas';
+
+import { NumberField, TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+
+const printerAddress = z.object({
+  host: deviceSettings.shape.host.min(
+    1,
+    'Enter an address such as 192.168.1.60',
+  ),
+  port: deviceSettings.shape.port,
+});
+type Address = z.infer<typeof printerAddress>;
+
+interface Props {
+  address: Address;
+  onSave: (address: Address) => void;
+  onClose: () => void;
+}
+
+export function PrinterAddressPopup({
+  address,
+  onSave,
+  onClose,
+}: Props): JSX.Element {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(printerAddress),
+    defaultValues: { host: address.host, port: address.port },
+  });
+  return (
+    <Popup
+      title="Network printer"
+      dirty={formState.isDirty}
+      onClose={onClose}
+      onSave={handleSubmit(values => {
+        onSave(values);
+        onClose();
+      })}
+    >
+      <Group footer="Most printers print their address when you switch them on while holding Feed. The port is nearly always 9100.">
+        <TextField
+          control={control}
+          name="host"
+          label="Printer’s address"
+          kind="url"
+          placeholder="192.168.1.60"
+          autoFocus
+        />
+        <NumberField control={control} name="port" label="Port" />
+      </Group>
+    </Popup>
+  );
+}

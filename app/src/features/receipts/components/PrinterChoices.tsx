@@ -1,0 +1,146 @@
+import { type JSX, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  listBridgePrinters,
+  removePrinterBridge,
+} from '@consign/domain/bridge/routes';
+import type { BridgePrinter } from '@consign/domain/bridge/schemas';
+
+import { useApi, useApiMutation } from '@app/api/hooks';
+import { confirm } from '@app/components/Dialog/dialogs';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { Row } from '@app/components/Row/Row';
+import { toastError } from '@app/components/Toast/toast';
+import { canOpenSockets } from '@app/device/socket';
+import { PrinterBridgeSetup } from '@app/features/card-devices/components/PrinterBridgeSetup';
+import { useSession } from '@app/features/session/hooks/useSession';
+
+import type { PrinterSettings } from '../printer';
+
+import { PrinterAddressPopup } from './PrinterAddressPopup';
+
+interface Props {
+  printer: PrinterSettings;
+  onChange: (changes: Partial<PrinterSettings>) => void;
+}
+
+function bridgeLabel(
+  { deviceName }: BridgePrinter,
+  place: number,
+  count: number,
+) {
+  if (deviceName) return `Printer beside ${deviceName}`;
+  return count > 1 ? `Receipt printer ${place + 1}` : 'Receipt printer';
+}
+
+export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
+  const { isOwner } = useSession();
+  const [open, setOpen] = useState<'address' | 'bridge' | null>(null);
+  const close = () => setOpen(null);
+  const { data } = useApi(
+    listBridgePrinters,
+    {},
+    { refetchInterval: 5000, keepSaved: true },
+  );
+  const remove = useApiMutation(removePrinterBridge);
+  const bridges = data?.printers ?? [];
+  const chosen = bridges.find(
+    ({ id }) => printer.via === 'bridge' && id === printer.bridgeId,
+  );
+
+  async function removeChosen(id: string) {
+    const sure = await confirm({
+      title: 'Remove this printer?',
+      message: 'No till will print on it until its bridge is paired again.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (!sure) return;
+    remove.mutate(
+      { params: { id } },
+      {
+        onSuccess: () => onChange({ via: 'system', bridgeId: null }),
+        onError: toastError,
+      },
+    );
+  }
+
+  return (
+    <>
+      <Group
+        caption="This till prints on"
+        footer="Labels and A4 documents always use the system’s print dialog."
+      >
+        <View role="radiogroup" aria-label="This till prints on">
+          <Row
+            label="The system’s print dialog"
+            detail="An 80 mm PDF, for any printer"
+            checked={printer.via === 'system'}
+            onPress={() => onChange({ via: 'system' })}
+          />
+          {canOpenSockets && (
+            <Row
+              label="Network printer"
+              detail={
+                printer.host
+                  ? `${printer.host}:${printer.port}`
+                  : 'ESC/POS, on the shop’s Wi-Fi'
+              }
+              checked={printer.via === 'network'}
+              onPress={() => setOpen('address')}
+            />
+          )}
+          {bridges.map((bridge, place) => (
+            <Row
+              key={bridge.id}
+              label={bridgeLabel(bridge, place, bridges.length)}
+              detail={
+                bridge.online
+                  ? 'Its bridge is running'
+                  : 'Its bridge is not running'
+              }
+              checked={bridge === chosen}
+              onPress={() => onChange({ via: 'bridge', bridgeId: bridge.id })}
+            />
+          ))}
+        </View>
+      </Group>
+      {isOwner && (
+        <Group footer="A browser reaches a network receipt printer through the bridge, a small program on a computer in the shop.">
+          <Row
+            label="Add a receipt printer"
+            tone="tint"
+            onPress={() => setOpen('bridge')}
+          />
+          {chosen && !chosen.deviceName && (
+            <Row
+              label="Remove this printer"
+              tone="danger"
+              busy={remove.isPending}
+              onPress={() => removeChosen(chosen.id)}
+            />
+          )}
+        </Group>
+      )}
+      {open === 'address' && (
+        <PrinterAddressPopup
+          address={printer}
+          onSave={address => onChange({ via: 'network', ...address })}
+          onClose={close}
+        />
+      )}
+      {open === 'bridge' && (
+        <Popup title="Add a receipt printer" compact={false} onClose={close}>
+          <PrinterBridgeSetup
+            onPaired={bridgeId => {
+              onChange({ via: 'bridge', bridgeId });
+              close();
+            }}
+          />
+        </Popup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { Slip } from '@consign/documents/slip/slip';
+
+import { errorMessage } from '@app/api/errors';
+import { toastError } from '@app/components/Toast/toast';
+
+import { printSlip } from '../printing';
+
+import { usePrinter } from './usePrinter';
+
+interface SlipPrinting {
+  /** Never throws: it says whether the slip went out, and sets `problem` if not. */
+  print(
+    slip: Slip | (() => Promise<Slip>),
+    options?: { system?: boolean },
+  ): Promise<boolean>;
+  printing: boolean;
+  problem: string | null;
+}
+
+/** Prints on the till's receipt printer, or through the system's dialog. */
+export function usePrintSlip(): SlipPrinting {
+  const printer = usePrinter();
+  const [printing, setPrinting] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+  const shown = useRef(true);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
+
+  const print: SlipPrinting['print'] = async (slip, { system } = {}) => {
+    setPrinting(true);
+    setProblem(null);
+    try {
+      await printSlip(
+        system ? { ...printer, via: 'system' } : printer,
+        typeof slip === 'function' ? await slip() : slip,
+      );
+      return true;
+    } catch (error) {
+      // The cashier may be on the next sale by now.
+      if (shown.current) setProblem(errorMessage(error));
+      else toastError(error);
+      return false;
+    } finally {
+      setPrinting(false);
+    }
+  };
+  return { print, printing, problem };
+}

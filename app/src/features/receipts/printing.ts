@@ -1,0 +1,63 @@
+import type { Slip } from '@consign/documents/slip/slip';
+import { searchWords } from '@consign/domain/text/words';
+
+import { printPdf } from '@app/device/print';
+import { connect } from '@app/device/socket';
+import { printThroughBridge } from '@app/features/card-devices/bridge-jobs';
+
+import type { PrinterSettings } from './printer';
+
+/** `ESC p`: a pulse on pin 2, which opens the drawer and moves no paper. */
+const DRAWER_KICK = Uint8Array.of(0x1b, 0x70, 0, 50, 250);
+
+async function sendDirect({ host, port }: PrinterSettings, bytes: Uint8Array) {
+  let closed = (): void => {};
+  const done = new Promise<void>(resolve => (closed = resolve));
+  const line = await connect(
+    { host, port },
+    { onData() {}, onClose: () => closed() },
+  ).catch((cause: unknown) => {
+    throw new Error(
+      'The printer did not answer. Check that it is on, and on the same network.',
+      { cause },
+    );
+  });
+  line.write(bytes);
+  line.close();
+  await Promise.race([
+    done,
+    new Promise<void>(resolve => setTimeout(resolve, 3000)),
+  ]);
+}
+
+/** A printer takes one connection at a time, so jobs wait their turn. */
+let lastJob: Promise<unknown> = Promise.resolve();
+
+function send(printer: PrinterSettings, bytes: Uint8Array): Promise<void> {
+  const job = lastJob.then(() => {
+    if (printer.via === 'network' && printer.host)
+      return sendDirect(printer, bytes);
+    if (printer.via === 'bridge' && printer.bridgeId) {
+      return printThroughBridge(printer.bridgeId, bytes);
+    }
+    throw new Error('No printer is chosen. Choose one in Settings, Printer.');
+  });
+  lastJob = job.catch(() => {});
+  return job;
+}
+
+export const openDrawer = (printer: PrinterSettings): Promise<void> =>
+  send(printer, DRAWER_KICK);
+
+export async function printSlip(
+  printer: PrinterSettings,
+  slip: Slip,
+): Promise<void> {
+  if (printer.via === 'system') {
+    const { slipPdf } = await import('@consign/documents/slip/pdf');
+    const name = `${searchWords(slip.title).join('-')}.pdf`;
+    return printPdf({ name, bytes: await slipPdf(slip) });
+  }
+  const { slipEscPos } = await import('@consign/documents/slip/esc-pos');
+  return send(printer, slipEscPos(slip, printer));
+}

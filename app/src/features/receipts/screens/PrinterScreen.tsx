@@ -1,0 +1,92 @@
+import type { JSX } from 'react';
+
+import { testSlip } from '@consign/documents/slip/test-slip';
+
+import { Banner } from '@app/components/Banner/Banner';
+import { Group } from '@app/components/Group/Group';
+import { PickerRow } from '@app/components/Picker/PickerRow';
+import { Row } from '@app/components/Row/Row';
+import { SwitchRow } from '@app/components/Row/SwitchRow';
+import { Screen } from '@app/components/Screen/Screen';
+import { toast, toastError } from '@app/components/Toast/toast';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { useAppDispatch } from '@app/store/hooks';
+
+import { PrinterChoices } from '../components/PrinterChoices';
+import { usePrinter } from '../hooks/usePrinter';
+import { usePrintSlip } from '../hooks/usePrintSlip';
+import type { PrinterSettings } from '../printer';
+import { openDrawer } from '../printing';
+import { printerChanged } from '../slice';
+
+const papers = [
+  { value: '48', label: '80 mm, wide', detail: '48 characters a line' },
+  { value: '42', label: '80 mm', detail: '42 characters a line' },
+  { value: '32', label: '58 mm', detail: '32 characters a line' },
+];
+
+export function PrinterScreen(): JSX.Element {
+  const shop = useShop();
+  const printer = usePrinter();
+  const dispatch = useAppDispatch();
+  const { print, printing, problem } = usePrintSlip();
+  const change = (changes: Partial<PrinterSettings>) =>
+    void dispatch(printerChanged(changes));
+  const direct = printer.via !== 'system';
+
+  async function printTest() {
+    if ((await print(testSlip(shop))) && direct) toast('Sent to the printer');
+  }
+
+  return (
+    <Screen>
+      {shop.practice ? (
+        <Banner
+          tone="tint"
+          message="A practice shop prints through the system’s dialog only, and opens no drawer."
+        />
+      ) : (
+        <PrinterChoices printer={printer} onChange={change} />
+      )}
+      <Group caption="Receipts">
+        <SwitchRow
+          label="Print after every sale"
+          value={printer.printsEverySale}
+          onChange={printsEverySale => change({ printsEverySale })}
+        />
+        {direct && (
+          <>
+            <SwitchRow
+              label="Open the drawer for cash"
+              detail="For a drawer plugged into the printer"
+              value={printer.opensDrawer}
+              onChange={opensDrawer => change({ opensDrawer })}
+            />
+            <PickerRow
+              label="Paper"
+              options={papers}
+              value={String(printer.columns)}
+              onChange={columns => change({ columns: Number(columns) })}
+            />
+          </>
+        )}
+      </Group>
+      {problem && <Banner tone="danger" message={`Not printed. ${problem}`} />}
+      <Group>
+        <Row
+          label="Print a test"
+          tone="tint"
+          busy={printing}
+          onPress={printTest}
+        />
+        {direct && printer.opensDrawer && (
+          <Row
+            label="Open the drawer"
+            tone="tint"
+            onPress={() => openDrawer(printer).catch(toastError)}
+          />
+        )}
+      </Group>
+    </Screen>
+  );
+}
