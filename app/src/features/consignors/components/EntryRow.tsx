@@ -29,7 +29,7 @@ export function EntryRow({ entry }: { entry: LedgerEntry }): JSX.Element {
     <Row
       {...row}
       detail={`${row.detail} | ${stateOf(entry)}`}
-      onPress={() => go('Sale', { id: entry.saleId })}
+      onPress={() => go('Item', { id: entry.itemId })}
     />
   );
 }
