@@ -4,6 +4,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { Shop } from '@consign/domain/accounts/schemas';
 
 import { PracticeContext } from '@app/components/Screen/frame';
+import { FindHost } from '@app/features/find/components/FindHost';
 import { usePalette } from '@app/theme/usePalette';
 
 import { knownScreens, linkingFor } from './links';
@@ -54,6 +55,7 @@ export function AppNavigator({ shop }: Props): JSX.Element {
         documentTitle={documentTitle}
       >
         <RootStack shopName={shop.name} />
+        <FindHost />
       </NavigationContainer>
     </PracticeContext>
   );

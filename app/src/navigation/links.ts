@@ -8,7 +8,7 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 
-import { createSignal } from '@app/components/KitProvider/signal';
+import { createShared } from '@app/components/KitProvider/shared-value';
 
 import { isTab, stackOf } from './menu';
 import { goToRoute, TABS } from './navigate';
@@ -20,7 +20,7 @@ type Leaf = { name: string; params?: object };
 const BASE = '/app';
 
 /** Set by the navigator, since screens cannot import the list that holds them. */
-export const knownScreens = createSignal<ScreenList>([]);
+export const knownScreens = createShared<ScreenList>([]);
 
 // Any pushed screen can sit in any tab, so a URL names only the screen on top.
 const flatConfig = (screens: ScreenList) => ({

@@ -5,7 +5,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 
-import { createSignal } from '@app/components/KitProvider/signal';
+import { createShared } from '@app/components/KitProvider/shared-value';
 
 import { deliberate } from './deliberate';
 import { isTab, stackOf } from './menu';
@@ -16,7 +16,7 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>();
 /** The root stack's first route, which holds the tabs. Modals follow it. */
 export const TABS = 'Tabs';
 
-export const findIsOpen = createSignal(false);
+export const findIsOpen = createShared(false);
 
 export const openFind = (): void => findIsOpen.set(true);
 

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { errorMessage } from '@app/api/errors';
 import { usePalette } from '@app/theme/usePalette';
 
 import { Group } from '../Group/Group';
-import { errorMessage } from '../Loaded/error-message';
 import { Notice } from '../Notice/Notice';
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps): JSX.Element {

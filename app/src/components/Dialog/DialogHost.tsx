@@ -5,14 +5,14 @@ import { HAIRLINE, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import { Button } from '../Button/Button';
-import { useSignal } from '../KitProvider/signal';
+import { useShared } from '../KitProvider/shared-value';
 import { TopLayer } from '../KitProvider/TopLayer';
 import { Text } from '../Text/Text';
 
 import { type OpenDialog, openDialogs } from './dialogs';
 
 export function DialogHost(): JSX.Element | null {
-  const [dialog] = useSignal(openDialogs);
+  const [dialog] = useShared(openDialogs);
   if (!dialog) return null;
   const card = <DialogCard dialog={dialog} />;
   // iOS cannot present a Modal from the root while another one is up.

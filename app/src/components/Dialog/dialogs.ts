@@ -1,4 +1,4 @@
-import { createSignal } from '../KitProvider/signal';
+import { createShared } from '../KitProvider/shared-value';
 
 interface Wording {
   title: string;
@@ -20,7 +20,7 @@ export interface OpenDialog extends Wording {
 }
 
 /** The first is on screen; the others wait their turn. */
-export const openDialogs = createSignal<OpenDialog[]>([]);
+export const openDialogs = createShared<OpenDialog[]>([]);
 let lastId = 0;
 
 /** Asks for one of several actions. Resolves to null when dismissed. */

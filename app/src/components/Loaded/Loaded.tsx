@@ -1,10 +1,10 @@
 import type { JSX, ReactNode } from 'react';
 
+import { errorMessage } from '@app/api/errors';
+
 import { Banner } from '../Banner/Banner';
 import { Group } from '../Group/Group';
 import { Notice, type NoticeProps } from '../Notice/Notice';
-
-import { errorMessage } from './error-message';
 
 /** The part of a TanStack query that the kit reads. */
 export interface QueryState<Data = unknown> {

@@ -7,12 +7,12 @@ import {
 import type { JSX, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { errorMessage } from '@app/api/errors';
 import { HAIRLINE, MODAL_WIDTH, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 import { useWide } from '@app/theme/useWide';
 
 import { Banner } from '../Banner/Banner';
-import { errorMessage } from '../Loaded/error-message';
 
 import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
 

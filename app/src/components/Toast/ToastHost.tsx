@@ -8,7 +8,7 @@ import { SchemeContext } from '@app/theme/usePalette';
 
 import { Button } from '../Button/Button';
 import { Icon } from '../Icon/Icon';
-import { useSignal } from '../KitProvider/signal';
+import { useShared } from '../KitProvider/shared-value';
 import { TopLayer } from '../KitProvider/TopLayer';
 import { Text } from '../Text/Text';
 
@@ -19,7 +19,7 @@ const LONG_MS = 7000;
 
 /** Toasts show at the top, where they never cover Pay or the keyboard. */
 export function ToastHost(): JSX.Element {
-  const shown = useSignal(shownToast);
+  const shown = useShared(shownToast);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {

@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { createSignal } from '../KitProvider/signal';
-import { errorMessage } from '../Loaded/error-message';
+import { errorMessage } from '@app/api/errors';
+
+import { createShared } from '../KitProvider/shared-value';
 
 interface Toast {
   message: string;
@@ -9,7 +10,7 @@ interface Toast {
   failed?: boolean;
 }
 
-export const shownToast = createSignal<Toast | null>(null);
+export const shownToast = createShared<Toast | null>(null);
 
 /** Says briefly what just happened. A newer toast replaces it. */
 export function toast(message: string, options?: Omit<Toast, 'message'>): void {

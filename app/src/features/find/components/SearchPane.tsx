@@ -1,0 +1,93 @@
+import { type JSX, useRef, useState } from 'react';
+
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+
+import { Banner } from '@app/components/Banner/Banner';
+import type { InputHandle } from '@app/components/Input/input';
+import { SearchField } from '@app/components/SearchField/SearchField';
+import { toastError } from '@app/components/Toast/toast';
+import { haptic } from '@app/device/haptics';
+import { CameraScanner } from '@app/features/photos/components/CameraScanner';
+import { PhotoSearch } from '@app/features/photos/components/PhotoSearch';
+import { go } from '@app/navigation/navigate';
+import { space } from '@app/theme/metrics';
+
+import { openCode } from '../open-code';
+
+import { FindResults } from './FindResults';
+import { Recents } from './Recents';
+
+export function SearchPane({
+  onAsk,
+}: {
+  onAsk: (question: string) => void;
+}): JSX.Element {
+  const field = useRef<InputHandle>(null);
+  const [typed, setTyped] = useState('');
+  const [tool, setTool] = useState<'scan' | 'photo' | null>(null);
+  const [cameraProblem, setCameraProblem] = useState<string>();
+  const text = typed.trim();
+
+  return (
+    <>
+      <SearchField
+        ref={field}
+        label="Search the shop"
+        autoFocus
+        value={typed}
+        onChangeText={setTyped}
+        submitBehavior="submit"
+        onSubmitEditing={() => openCode(text).catch(toastError)}
+        actions={[
+          {
+            icon: 'photoSearch',
+            label: 'Search by photo',
+            onPress: () => setTool('photo'),
+          },
+          {
+            icon: 'scan',
+            label: 'Scan with the camera',
+            onPress: () => setTool(tool === 'scan' ? null : 'scan'),
+          },
+        ]}
+      />
+      {tool === 'scan' && (
+        <CameraScanner
+          onScan={code => {
+            haptic('scan');
+            setTyped(code);
+            openCode(code).catch(toastError);
+          }}
+          onClose={() => setTool(null)}
+          onUnavailable={message => {
+            setTool(null);
+            setCameraProblem(message);
+            field.current?.focus();
+          }}
+        />
+      )}
+      {tool === 'photo' && (
+        <PhotoSearch
+          onPick={({ id }) => go('Item', { id })}
+          onClose={() => setTool(null)}
+        />
+      )}
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={content}
+      >
+        {cameraProblem && !text && (
+          <Banner message={cameraProblem} icon="camera" />
+        )}
+        {text ? (
+          <FindResults text={text} onAsk={() => onAsk(text)} />
+        ) : (
+          <Recents onPick={setTyped} />
+        )}
+      </BottomSheetScrollView>
+    </>
+  );
+}
+
+const content = { paddingVertical: space.s };

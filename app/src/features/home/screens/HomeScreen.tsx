@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { JSX } from 'react';
+
+import { getHome, type Home } from '@consign/domain/home/routes';
+import { formatMoney } from '@consign/domain/money/format';
+import { formatDay } from '@consign/domain/time/format';
+import { shopDay } from '@consign/domain/time/shop-time';
+
+import { useApi } from '@app/api/hooks';
+import { Block } from '@app/components/Group/Block';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { Notice } from '@app/components/Notice/Notice';
+import { Row } from '@app/components/Row/Row';
+import { Screen } from '@app/components/Screen/Screen';
+import { Tile } from '@app/components/Tile/Tile';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
+import { go } from '@app/navigation/navigate';
+
+import { FirstSteps } from '../components/FirstSteps';
+import { syncIcons } from '../sync-icons';
+import { todosOf } from '../todos';
+
+/** Midnight and new parcels change Home without any write to tell of them. */
+const REFRESH_MS = 60_000;
+
+function Summary({ home }: { home: Home }): JSX.Element {
+  const { timeZone } = useShop();
+  const todos = todosOf(home, timeZone);
+  // Offline, the saved figures may be another day's.
+  const isToday = home.today >= shopDay(Date.now(), timeZone);
+  const openSales = () => go('Sales', { day: isToday ? 'today' : home.today });
+  return (
+    <>
+      <Block row>
+        <Tile
+          icon="euro"
+          tone="success"
+          value={formatMoney(home.total)}
+          label={isToday ? 'Sales today' : `Sales, ${formatDay(home.today)}`}
+          onPress={openSales}
+        />
+        <Tile
+          icon="sales"
+          value={String(home.count)}
+          label="Number of sales"
+          onPress={openSales}
+        />
+      </Block>
+      <Group caption="To do">
+        {todos.map(({ id, ...row }) => (
+          <Row key={id} {...row} />
+        ))}
+        {todos.length === 0 && <Notice message="Nothing to do right now." />}
+      </Group>
+    </>
+  );
+}
+
+export function HomeScreen(): JSX.Element {
+  const sync = useSyncStatus();
+  // Hidden behind the till, Home would be read again after every sale.
+  const enabled = useIsFocused();
+  const query = useApi(
+    getHome,
+    {},
+    { enabled, keepSaved: true, refetchInterval: REFRESH_MS },
+  );
+  return (
+    <Screen
+      actions={[
+        {
+          ...syncIcons[sync.kind],
+          label: `Sync: ${sync.word}`,
+          onPress: () => go('Sync'),
+        },
+      ]}
+    >
+      <Loaded query={query}>{home => <Summary home={home} />}</Loaded>
+      <FirstSteps />
+    </Screen>
+  );
+}

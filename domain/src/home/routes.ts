@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { day, instant } from '../api/fields';
+import { defineRoute } from '../api/route';
+import { unsettled } from '../sales/unsettled';
+
+const home = z.object({
+  today: day,
+  /** Today's sales, net of today's refunds. */
+  total: z.int(),
+  count: z.int(),
+  /** Payments and refunds that somebody must still see to. */
+  unsettled: z.array(unsettled),
+  consignorsToPay: z.object({ count: z.int(), amount: z.int() }),
+  /** When cash first moved since the register was last closed. */
+  registerOpenSince: instant.nullable(),
+  parcelsReady: z.int(),
+  itemsToReceive: z.int(),
+});
+export type Home = z.infer<typeof home>;
+
+export const getHome = defineRoute({
+  method: 'GET',
+  path: '/home',
+  summary: 'Today’s sales, and what is left to do',
+  access: 'staff',
+  reply: home,
+});
