@@ -48,7 +48,7 @@ export function todosOf(home: Home, timeZone: string): Todo[] {
       value: `${consignorsToPay.count} | ${formatMoney(consignorsToPay.amount)}`,
       icon: 'consignor',
       iconColor: 'green',
-      onPress: () => go('Consignors', { due: 'to_pay' }),
+      onPress: () => go('Consignors', { due: 'now' }),
     },
     registerOpenSince !== null && {
       id: 'register',

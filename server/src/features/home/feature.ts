@@ -1,3 +1,23 @@
-import type { Feature } from '../../feature';
+import { getHome } from '@consign/domain/home/routes';
+import { shopDay } from '@consign/domain/time/shop-time';
 
-export const homeFeature: Feature = { routes() {} };
+import type { Feature } from '../../feature';
+import { readShop } from '../accounts/shops';
+import { unclosedSince } from '../drawer/todo';
+import { salesTodo } from '../sales/todo';
+
+export const homeFeature: Feature = {
+  routes(api, { db, now }) {
+    api.handle(getHome, async ({ session: { shopId } }) => {
+      const today = shopDay(now(), (await readShop(db, shopId)).timeZone);
+      return {
+        today,
+        ...(await salesTodo(db, shopId, today)),
+        consignorsToPay: { count: 0, amount: 0 },
+        registerOpenSince: await unclosedSince(db, shopId),
+        parcelsReady: 0,
+        itemsToReceive: 0,
+      };
+    });
+  },
+};
