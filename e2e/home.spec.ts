@@ -25,26 +25,41 @@ test('acceptance 1: a fresh shop’s Home shows no sales and no to-do cards', as
   await shot('home-empty');
 });
 
-test('Home follows the day’s sales, and each card opens its screen', async ({ page, owner, shot }) => {
+test('Home follows the day’s sales, and each card opens its screen', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await owner.patch('/shop', { payoutDelayDays: 0 });
   const consignor = await owner.addConsignor();
-  const pieces = await owner.addItems({ ownership: 'consigned', consignorId: consignor.id }, { salePrice: 1499 });
+  const pieces = await owner.addItems(
+    { ownership: 'consigned', consignorId: consignor.id },
+    { salePrice: 1499 },
+  );
   await page.goto('home');
   await expect(button(page, 'Number of sales: 0')).toBeVisible();
 
   await owner.sellForCash(...pieces);
   await expect(button(page, 'Sales today: €64.99')).toBeVisible();
   await expect(button(page, 'Number of sales: 1')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Register not closed/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Register not closed/ }),
+  ).toBeVisible();
   await shot('home');
 
-  await page.getByRole('button', { name: /Consignors to pay.*€30\.00/ }).click();
+  await page
+    .getByRole('button', { name: /Consignors to pay.*€30\.00/ })
+    .click();
   await expect(page).toHaveURL(/\/app\/consignors\?due=now$/);
   await button(page, 'Back').click();
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
-test('every screen has an address, and the browser’s Back follows the tabs', async ({ page, owner, shot }) => {
+test('every screen has an address, and the browser’s Back follows the tabs', async ({
+  page,
+  owner,
+  shot,
+}) => {
   const { id } = await owner.addConsignor();
   await page.goto('home');
   await button(page, 'More').click();
@@ -70,17 +85,27 @@ test('every screen has an address, and the browser’s Back follows the tabs', a
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
-test('on a tablet the sidebar replaces the tabs, and a form asks before losing its draft', async ({ page, owner, shot }) => {
+test('on a tablet the sidebar replaces the tabs, and a form asks before losing its draft', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await page.setViewportSize(tablet);
   await page.goto('home');
   await expect(page.getByRole('navigation')).toContainText(owner.shop.name);
   await expect(button(page, 'More')).toHaveCount(0);
   await button(page, 'Consignors').click();
-  await expect(button(page, 'Consignors')).toHaveAttribute('aria-current', 'page');
+  await expect(button(page, 'Consignors')).toHaveAttribute(
+    'aria-current',
+    'page',
+  );
   await expect(button(page, 'Back')).toHaveCount(0);
   await shot('tablet');
 
-  await page.getByRole('button', { name: /(New|Add).* consignor/ }).first().click();
+  await page
+    .getByRole('button', { name: /(New|Add).* consignor/ })
+    .first()
+    .click();
   const name = page.getByRole('textbox', { name: 'Name' });
   await name.fill('Inès');
   await shot('tablet-form');
@@ -95,9 +120,16 @@ test('on a tablet the sidebar replaces the tabs, and a form asks before losing i
   await expect(page).toHaveURL(/\/app\/consignors$/);
 });
 
-test('Find searches pieces, consignors, receipts and screens', async ({ page, owner, shot }) => {
+test('Find searches pieces, consignors, receipts and screens', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await owner.addConsignor({ name: 'Sézanne Roux' });
-  const [sold] = await owner.addItems({ title: 'Wool coat', brand: 'Sézane' }, { title: 'Mohair cardigan', brand: 'Sézane' });
+  const [sold] = await owner.addItems(
+    { title: 'Wool coat', brand: 'Sézane' },
+    { title: 'Mohair cardigan', brand: 'Sézane' },
+  );
   await owner.sellForCash(sold);
   await page.goto('home');
   await button(page, 'Find').click();
@@ -106,11 +138,17 @@ test('Find searches pieces, consignors, receipts and screens', async ({ page, ow
   await expect(field).toBeFocused();
 
   await field.fill('seza');
-  await expect(sheet.getByRole('button', { name: /Wool coat.*Sold/ })).toBeVisible();
-  await expect(sheet.getByRole('button', { name: /Mohair cardigan/ })).toBeVisible();
+  await expect(
+    sheet.getByRole('button', { name: /Wool coat.*Sold/ }),
+  ).toBeVisible();
+  await expect(
+    sheet.getByRole('button', { name: /Mohair cardigan/ }),
+  ).toBeVisible();
   await shot('find');
   await field.fill('#1');
-  await expect(sheet.getByRole('button', { name: /Receipt 000001/ })).toBeVisible();
+  await expect(
+    sheet.getByRole('button', { name: /Receipt 000001/ }),
+  ).toBeVisible();
   await field.fill('consig');
   await expect(sheet.getByRole('button', { name: 'Consignors' })).toBeVisible();
   await field.fill('roux');

@@ -3,6 +3,7 @@ import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Feature } from '../../feature';
 import { readShop } from '../accounts/shops';
+import { consignorsToPay } from '../consignors/todo';
 import { unclosedSince } from '../drawer/todo';
 import { salesTodo } from '../sales/todo';
 
@@ -13,7 +14,7 @@ export const homeFeature: Feature = {
       return {
         today,
         ...(await salesTodo(db, shopId, today)),
-        consignorsToPay: { count: 0, amount: 0 },
+        consignorsToPay: await consignorsToPay(db, shopId, today),
         registerOpenSince: await unclosedSince(db, shopId),
         parcelsReady: 0,
         itemsToReceive: 0,
