@@ -1,4 +1,4 @@
-import { conflict } from '../api/refusal';
+import { conflict, type Refusal } from '../api/refusal';
 
 import type { Item } from './schemas';
 
@@ -6,18 +6,17 @@ import type { Item } from './schemas';
 export const isOnShelf = (item: Item): boolean =>
   item.status === 'in_stock' && item.popUpId === null;
 
-export function requireOnShelf(item: Item): void {
-  if (isOnShelf(item)) return;
-  const reason = item.popUpId ? 'is part of a pop-up' : 'is no longer in stock';
-  throw conflict('item_unavailable', `“${item.title}” ${reason}.`, {
-    itemIds: [item.id],
-  });
-}
+export const notOnShelf = (item: Item): Refusal =>
+  conflict(
+    'item_unavailable',
+    `“${item.title}” ${item.popUpId ? 'is part of a pop-up' : 'is no longer in stock'}.`,
+    { itemIds: [item.id] },
+  );
 
 /** Asked again, it gives the piece back unchanged. */
 export function giveBack(item: Item, now: string): Item {
   if (item.status === 'returned') return item;
-  requireOnShelf(item);
+  if (!isOnShelf(item)) throw notOnShelf(item);
   if (item.ownership !== 'consigned') {
     throw conflict(
       'not_consigned',

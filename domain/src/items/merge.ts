@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { id } from '../api/fields';
-import { badInput, conflict } from '../api/refusal';
+import { badInput, conflict, type Refusal } from '../api/refusal';
 
 import { editItem } from './drafts';
-import { requireOnShelf } from './give-back';
+import { isOnShelf, notOnShelf } from './give-back';
 import { type Item, itemFields } from './schemas';
 
-export const mergeableFields = itemFields.pick({
+const mergeableFields = itemFields.pick({
   title: true,
   brand: true,
   size: true,
@@ -25,6 +25,16 @@ export const mergeRequest = z.object({
 });
 export type MergeRequest = z.infer<typeof mergeRequest>;
 
+/** Why two pieces cannot be merged, or null if they can. */
+export function mergeProblem(kept: Item, other: Item): Refusal | null {
+  if (kept.id === other.id) return badInput('Choose two different pieces.');
+  const away = [kept, other].find(item => !isOnShelf(item));
+  if (away) return notOnShelf(away);
+  return kept.consignorId === other.consignorId
+    ? null
+    : conflict('different_owners', 'Only pieces with the same owner can be merged.');
+}
+
 /** Gives `[kept, merged]`. Asked again, it gives both back unchanged. */
 export function mergePair(
   kept: Item,
@@ -32,16 +42,9 @@ export function mergePair(
   fields: MergeRequest['fields'],
   now: string,
 ): [Item, Item] {
-  if (kept.id === other.id) throw badInput('Choose two different pieces.');
   if (other.mergedIntoId === kept.id) return [kept, other];
-  requireOnShelf(kept);
-  requireOnShelf(other);
-  if (kept.consignorId !== other.consignorId) {
-    throw conflict(
-      'different_owners',
-      'Only pieces with the same owner can be merged.',
-    );
-  }
+  const problem = mergeProblem(kept, other);
+  if (problem) throw problem;
   return [
     editItem(kept, fields, now),
     { ...other, status: 'merged', mergedIntoId: kept.id, updatedAt: now },

@@ -1,3 +1,5 @@
+import type { VatScheme } from '../accounts/schemas';
+
 import type { Condition, Item, ItemStatus } from './schemas';
 
 export const conditionNames: Record<Condition, string> = {
@@ -23,3 +25,15 @@ export const itemFacts = (
   [item.brand, item.size, item.condition && conditionNames[item.condition]]
     .map(fact => fact ?? '')
     .filter(Boolean);
+
+/** The status in words, which tell a pop-up's pieces apart. */
+export function statusName(item: Item): string {
+  if (item.popUpId && item.status === 'in_stock') return 'Borrowed';
+  if (item.popUpId && item.status === 'reserved' && !item.saleId) return 'Lent';
+  return statusNames[item.status];
+}
+
+export const vatSchemeNames: Record<VatScheme, string> = {
+  margin: 'On the margin',
+  standard: 'Standard',
+};

@@ -18,6 +18,8 @@ export const itemStatus = z.enum([
 ]);
 export type ItemStatus = z.infer<typeof itemStatus>;
 
+export const MAX_PHOTOS = 12;
+
 /** What a user can edit. */
 export const itemFields = z.object({
   title: requiredText(200),
@@ -25,7 +27,7 @@ export const itemFields = z.object({
   size: text(40),
   condition: condition.nullable(),
   /** Photo ids, the main one first. */
-  photos: z.array(text(64)).max(12),
+  photos: z.array(text(64)).max(MAX_PHOTOS),
   purchasePrice: cents.nullable(),
   salePrice: cents,
   ownership: z.enum(['own', 'consigned']),

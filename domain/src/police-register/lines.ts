@@ -4,6 +4,7 @@ import type { Item } from '../items/schemas';
 
 import {
   type Correction,
+  type PaidBy,
   type RegisterContent,
   type Seller,
   seller as sellerSchema,
@@ -15,17 +16,18 @@ export const unknownSeller: Seller = sellerSchema.parse({});
 const joined = (parts: (string | null)[], separator: string) =>
   parts.filter(Boolean).join(separator);
 
-export const sellerIdentity = (seller: Seller): string =>
+export const identityDocument = (seller: Seller): string =>
   joined(
     [
-      seller.name,
-      seller.address,
       joined([seller.documentType, seller.documentNumber], ' '),
       seller.documentDate,
       seller.documentIssuer,
     ],
     ', ',
   );
+
+const sellerIdentity = (seller: Seller) =>
+  joined([seller.name, seller.address, identityDocument(seller)], ', ');
 
 /** The line that a piece's entry writes, the same on a device and the server. */
 export function entryLine(
@@ -110,23 +112,26 @@ export const hashedText = (line: RegisterContent): string =>
     line.enteredAt,
   ]);
 
+/** A gift or a deposit has an estimated value in place of a price. */
+export const isUnpaid = (paidBy: PaidBy | null): boolean =>
+  paidBy === 'gift' || paidBy === 'deposit';
+
+export type Detail = 'seller' | 'address' | 'document' | 'price' | 'paidBy' | 'value';
+
 /** What a line should hold and does not. A gap never blocks an entry. */
-export function missingDetails(line: RegisterContent): string[] {
+export function missingDetails(line: RegisterContent): Detail[] {
   const { seller, paidBy } = line;
-  const unpaid = paidBy === 'gift' || paidBy === 'deposit';
-  const known = {
-    'seller’s name': seller.name,
-    'seller’s address': seller.address,
-    'identity document':
+  const known: Record<Detail, unknown> = {
+    seller: seller.name,
+    address: seller.address,
+    document:
       seller.documentType &&
       seller.documentNumber &&
       seller.documentDate &&
       seller.documentIssuer,
-    price: unpaid || line.purchasePrice !== null,
-    'payment method': paidBy,
-    'estimated value': !unpaid || line.estimatedValue !== null,
+    price: isUnpaid(paidBy) || line.purchasePrice !== null,
+    paidBy,
+    value: !isUnpaid(paidBy) || line.estimatedValue !== null,
   };
-  return Object.entries(known)
-    .filter(([, value]) => !value)
-    .map(([name]) => name);
+  return (Object.keys(known) as Detail[]).filter(name => !known[name]);
 }

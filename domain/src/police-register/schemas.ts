@@ -69,3 +69,12 @@ export const correction = z.object({
   ...stockEntry.shape,
 });
 export type Correction = z.infer<typeof correction>;
+
+/** A line on a device, which has no number or hash until the server gives them. */
+export interface HeldLine extends RegisterContent {
+  seq?: number;
+  hash?: string;
+  correctsSeq: number | null;
+  /** The latest line that corrects this one. */
+  correction: { id: string; seq: number | null } | null;
+}

@@ -1,4 +1,5 @@
 export type LabelsParams = {
   Labels: undefined;
-  PrintLabels: { ids: string };
+  /** `ids` are joined by commas. */
+  PrintLabels: { ids?: string; lotId?: string };
 };

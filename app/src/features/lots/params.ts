@@ -1,3 +1,5 @@
 export type LotsParams = {
   Lots: undefined;
+  Lot: { id: string };
+  LotForm: undefined;
 };

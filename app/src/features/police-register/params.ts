@@ -1,3 +1,5 @@
 export type PoliceRegisterParams = {
   PoliceRegister: undefined;
+  RegisterLine: { id: string };
+  Correction: { id: string };
 };

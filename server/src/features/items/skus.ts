@@ -1,6 +1,6 @@
 import { conflict } from '@consign/domain/api/refusal';
 import type { ItemDraft } from '@consign/domain/items/schemas';
-import { makeSku, SERVER_DEVICE_NUMBER } from '@consign/domain/items/sku';
+import { makeSku } from '@consign/domain/items/sku';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
@@ -29,7 +29,7 @@ export async function nextSkus(
   while (skus.length < count) {
     const last = write.shop.lastSkuCounter;
     const next = Array.from({ length: count - skus.length }, (_, index) =>
-      makeSku(SERVER_DEVICE_NUMBER, last + index + 1),
+      makeSku(write.shop.firstDeviceNumber, last + index + 1),
     );
     write.setShop({ lastSkuCounter: last + next.length });
     const taken = await takenSkus(write, next);

@@ -1,0 +1,60 @@
+import type { JSX } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Svg, { Rect, Text } from 'react-native-svg';
+
+import type { LabelFormatId } from '@consign/documents/labels/formats';
+import { layoutLabel } from '@consign/documents/labels/layout';
+import type { Item } from '@consign/domain/items/schemas';
+import { formatMoney } from '@consign/domain/money/format';
+
+import { useShop } from '@app/features/session/hooks/useSession';
+import { BLACK, WHITE } from '@app/theme/colors';
+import { usePalette } from '@app/theme/usePalette';
+
+const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+
+/** Draws the very layout that the PDF gets. */
+export function LabelPreview({ item, format }: { item: Item; format: LabelFormatId }): JSX.Element {
+  const { width, height, marks } = layoutLabel(item, { format, shop: useShop() });
+  const borderColor = usePalette().separator;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Label of ${item.title} at ${formatMoney(item.salePrice)}`}
+      style={[styles.label, { aspectRatio: width / height, borderColor }]}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        {marks.map((mark, index) =>
+          mark.kind === 'box' ? (
+            <Rect key={index} x={mark.x} y={mark.y} width={mark.width} height={mark.height} fill={BLACK} />
+          ) : (
+            <Text
+              key={index}
+              x={mark.x}
+              y={mark.y}
+              fill={BLACK}
+              fontFamily={FONT}
+              fontSize={mark.size}
+              fontWeight={mark.bold ? '700' : '400'}
+              textAnchor={mark.anchor}
+            >
+              {mark.text}
+            </Text>
+          ),
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    width: '100%',
+    maxWidth: 300,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderRadius: 8,
+    backgroundColor: WHITE,
+  },
+});

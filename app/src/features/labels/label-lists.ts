@@ -1,0 +1,17 @@
+import type { RecordSource } from '@app/features/stock/record-source';
+import { itemsWhere } from '@app/features/stock/stock-queries';
+
+// Worded as the `items_reprint` index is, so that SQLite uses it.
+const unlikeTheirLabel = (neverPrinted: boolean) =>
+  itemsWhere([
+    `status = 'in_stock' AND label_printed_price IS NOT sale_price
+     AND (label_printed_price IS NULL) = ${Number(neverPrinted)}`,
+  ]);
+
+/** The pieces on sale whose price is not the one on their label. */
+export const labelLists = {
+  changed: unlikeTheirLabel(false),
+  unprinted: unlikeTheirLabel(true),
+} satisfies Record<string, RecordSource>;
+
+export type LabelList = keyof typeof labelLists;

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { itemFields } from '@consign/domain/items/schemas';
+import { lotDraft } from '@consign/domain/lots/schemas';
+import { splitProblem } from '@consign/domain/lots/split';
+
+import { blankEntry, entryForm } from '@app/features/police-register/entry-form';
+import { neededAmount } from '@app/features/stock/item-form';
+
+const piece = itemFields
+  .pick({ title: true, brand: true, size: true, condition: true, purchasePrice: true })
+  .extend({ salePrice: neededAmount });
+
+export const lotForm = lotDraft
+  .pick({ supplier: true, splitMode: true })
+  .extend({ totalCost: neededAmount, entry: entryForm, items: z.array(piece) })
+  .superRefine(({ splitMode, totalCost, items }, context) => {
+    const costs = items.map(item => item.purchasePrice ?? 0);
+    const message = splitMode === 'manual' && splitProblem(totalCost, costs);
+    if (message) context.addIssue({ code: 'custom', path: ['totalCost'], message });
+  });
+export type LotValues = z.input<typeof lotForm>;
+export type LotPiece = LotValues['items'][number];
+
+export const blankPiece: LotPiece = {
+  title: '',
+  brand: '',
+  size: '',
+  condition: null,
+  purchasePrice: null,
+  salePrice: null,
+};
+
+export const blankLot: LotValues = {
+  supplier: '',
+  totalCost: null,
+  splitMode: 'equal',
+  entry: blankEntry,
+  items: [blankPiece],
+};

@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { HeldLine } from '@consign/domain/police-register/schemas';
+
+import type { NoticeProps } from '@app/components/Notice/Notice';
+import { useLocalQuery } from '@app/db/useLocalQuery';
+
+import { readLine } from '../register-queries';
+
+export const NO_SUCH_LINE: NoticeProps = {
+  icon: 'policeRegister',
+  message: 'This line is not on this device. It may come with the next sync.',
+};
+
+export const useRegisterLine = (id: string): UseQueryResult<HeldLine | null> =>
+  useLocalQuery(['register-line', id], db => readLine(db, id));

@@ -1,0 +1,93 @@
+import { type JSX, useState } from 'react';
+
+import { missingDetails } from '@consign/domain/police-register/lines';
+import { checkRegister } from '@consign/domain/police-register/routes';
+import type { HeldLine } from '@consign/domain/police-register/schemas';
+import { counted } from '@consign/domain/text/words';
+import { formatDay } from '@consign/domain/time/format';
+import { shopDay } from '@consign/domain/time/shop-time';
+
+import { call } from '@app/api/client';
+import { isOnline } from '@app/api/online';
+import { Badge } from '@app/components/Badge/Badge';
+import { tell } from '@app/components/Dialog/dialogs';
+import { Group } from '@app/components/Group/Group';
+import { Row } from '@app/components/Row/Row';
+import { Screen } from '@app/components/Screen/Screen';
+import { toastError } from '@app/components/Toast/toast';
+import { localDb } from '@app/db/current';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { RecordList } from '@app/features/stock/components/RecordList';
+import { go } from '@app/navigation/navigate';
+
+import { ExportPopup } from '../components/ExportPopup';
+import { allLines, checkHeldChain } from '../register-queries';
+
+async function checkChain() {
+  const online = isOnline();
+  const { entries, brokenAt } = online
+    ? await call(checkRegister, undefined, { timeoutMs: 120_000 })
+    : await checkHeldChain(await localDb());
+  const where = online ? 'on the server' : 'on this device';
+  return brokenAt === null
+    ? {
+        title: 'The register is intact',
+        message: `${counted(entries, 'numbered line')} checked ${where}. None was changed or removed.`,
+      }
+    : {
+        title: `Line ${brokenAt} was changed or removed`,
+        message: `The chain is broken ${where}. Tell whoever runs your server, and keep your earlier exports.`,
+      };
+}
+
+export function PoliceRegisterScreen(): JSX.Element {
+  const [exporting, setExporting] = useState(false);
+  const [checking, setChecking] = useState(false);
+
+  async function check() {
+    setChecking(true);
+    await checkChain()
+      .finally(() => setChecking(false))
+      .then(tell, toastError);
+  }
+  return (
+    <Screen scroll={false}>
+      <RecordList<HeldLine>
+        source={allLines}
+        caption={count => counted(count, 'line')}
+        header={
+          <Group footer="The legal log of second-hand goods. It fills in by itself, and a saved line can never be edited.">
+            <Row tone="tint" icon="export" label="Export" onPress={() => setExporting(true)} />
+            <Row tone="tint" icon="verified" label="Check that nothing was changed" busy={checking} onPress={check} />
+          </Group>
+        }
+        empty={{
+          icon: 'policeRegister',
+          message: 'The first line is written when a piece enters stock.',
+          action: { label: 'Add a piece', onPress: () => go('ItemForm') },
+        }}
+        renderRecord={line => <LineRow line={line} />}
+      />
+      {exporting && <ExportPopup onClose={() => setExporting(false)} />}
+    </Screen>
+  );
+}
+
+function LineRow({ line }: { line: HeldLine }) {
+  const { timeZone } = useShop();
+  const facts = [
+    line.seq ? `No. ${line.seq}` : 'Not numbered yet',
+    formatDay(shopDay(line.enteredAt, timeZone)),
+    line.correctsId && 'Correction',
+    line.seller.name,
+  ];
+  const incomplete = missingDetails(line).length > 0 && <Badge label="Incomplete" tone="warning" />;
+  return (
+    <Row
+      label={line.description}
+      detail={facts.filter(Boolean).join(' | ')}
+      trailing={line.correction ? <Badge label="Corrected" /> : incomplete}
+      onPress={() => go('RegisterLine', { id: line.id })}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { type JSX, useState } from 'react';
+
+import { statusNames } from '@consign/domain/items/names';
+import { formatDay } from '@consign/domain/time/format';
+
+import { Chip, Chips } from '@app/components/Chips/Chips';
+import { FilterChip } from '@app/components/Chips/FilterChip';
+import { optionsOf } from '@app/components/Picker/option';
+import { useLocalQuery } from '@app/db/useLocalQuery';
+
+import { useConsignorOptions } from '../hooks/useConsignorOptions';
+import type { StockFilters } from '../params';
+import { filteredStatus, usedValues } from '../stock-queries';
+
+import { DaysPopup } from './DaysPopup';
+
+// Marketplace orders have their own screen until they enter stock.
+const statuses = optionsOf(statusNames).filter(
+  ({ value }) => value !== 'to_receive',
+);
+
+export const NO_FILTERS: StockFilters = {
+  status: undefined,
+  brand: undefined,
+  size: undefined,
+  consignorId: undefined,
+  from: undefined,
+  to: undefined,
+};
+
+function datesLabel({ from, to }: StockFilters) {
+  if (from && to) return `${formatDay(from)} – ${formatDay(to)}`;
+  if (from) return `From ${formatDay(from)}`;
+  return to ? `Until ${formatDay(to)}` : 'Date';
+}
+
+const useUsed = (column: 'brand' | 'size') =>
+  useLocalQuery(['used-values', column], async db =>
+    (await usedValues(db, column)).map(value => ({ value, label: value })),
+  ).data ?? [];
+
+interface Props {
+  filters: StockFilters;
+  onChange: (change: StockFilters) => void;
+}
+
+export function StockChips({ filters, onChange }: Props): JSX.Element {
+  const [choosingDays, setChoosingDays] = useState(false);
+  const lists = [
+    { name: 'brand', label: 'Brand', options: useUsed('brand') },
+    { name: 'size', label: 'Size', options: useUsed('size') },
+    { name: 'consignorId', label: 'Consignor', options: useConsignorOptions() },
+  ] as const;
+  return (
+    <Chips>
+      {Object.values(filters).some(Boolean) && (
+        <Chip label="Reset" icon="close" onPress={() => onChange(NO_FILTERS)} />
+      )}
+      <FilterChip<string>
+        label="Status"
+        options={statuses}
+        value={filteredStatus(filters)}
+        onChange={status =>
+          onChange({ status: status === 'in_stock' ? undefined : status ?? 'all' })
+        }
+      />
+      {lists.map(({ name, ...chip }) => (
+        <FilterChip
+          key={name}
+          {...chip}
+          value={filters[name] || undefined}
+          onChange={value => onChange({ [name]: value })}
+        />
+      ))}
+      <Chip
+        label={datesLabel(filters)}
+        selected={Boolean(filters.from || filters.to)}
+        icon="expand"
+        onPress={() => setChoosingDays(true)}
+      />
+      {choosingDays && (
+        <DaysPopup
+          title="Date"
+          saveLabel="Show"
+          days={filters}
+          onSave={onChange}
+          onClose={() => setChoosingDays(false)}
+        />
+      )}
+    </Chips>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ComponentProps, JSX } from 'react';
+
+import { itemFacts, statusName } from '@consign/domain/items/names';
+import type { Item } from '@consign/domain/items/schemas';
+import { formatMoney } from '@consign/domain/money/format';
+
+import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { go } from '@app/navigation/navigate';
+
+type Props = { item: Item } & Partial<ComponentProps<typeof ItemRow>>;
+
+/** A piece in a list. It opens the piece's page unless told otherwise. */
+export function StockRow({ item, ...row }: Props): JSX.Element {
+  const ordinary = item.status === 'in_stock' && !item.popUpId;
+  const tone = item.status === 'sold' ? 'success' : undefined;
+  return (
+    <ItemRow
+      title={item.title}
+      facts={[...itemFacts(item), item.consignorId && 'Consigned']}
+      price={formatMoney(item.soldPrice ?? item.salePrice)}
+      thumbnail={<ItemThumbnail item={item} />}
+      badge={ordinary ? undefined : { label: statusName(item), tone }}
+      onPress={() => go('Item', { id: item.id })}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { day } from '@consign/domain/api/fields';
+import { type Condition, itemStatus } from '@consign/domain/items/schemas';
+import { brandKey, suggestPrice } from '@consign/domain/items/suggested-price';
+import { addDays, dayStart } from '@consign/domain/time/shop-time';
+
+import type { Sql, SqlValue } from '@app/db/database';
+import { wordsCondition } from '@app/db/items';
+
+import type { StockFilters } from './params';
+import type { RecordSource } from './record-source';
+
+export type Clause = [sql: string, ...params: SqlValue[]];
+
+export const itemsWhere = (
+  ...clauses: (Clause | false | '' | undefined)[]
+): RecordSource => {
+  const given = clauses.filter(clause => Array.isArray(clause));
+  return {
+    table: 'items',
+    where: given.map(([sql]) => sql).join(' AND ') || 'true',
+    params: given.flatMap(([, ...params]) => params),
+    orderBy: 'created_at DESC, n DESC',
+  };
+};
+
+export function textClause(text: string): Clause | undefined {
+  const typed = text.trim();
+  if (!typed) return undefined;
+  const [words, param] = wordsCondition(typed);
+  return [
+    `n IN (SELECT n FROM items WHERE ${words} OR sku = ? OR code = ?)`,
+    param,
+    typed,
+    typed,
+  ];
+}
+
+/** The status that a URL asks for; undefined stands for all of them. */
+export const filteredStatus = ({ status }: StockFilters): string | undefined =>
+  status === 'all' ? undefined : itemStatus.catch('in_stock').parse(status);
+
+export function stockSource(
+  filters: StockFilters,
+  text: string,
+  timeZone: string,
+): RecordSource {
+  const { brand, size, consignorId } = filters;
+  const status = filteredStatus(filters);
+  const from = day.safeParse(filters.from).data;
+  const to = day.safeParse(filters.to).data;
+  // Without statistics, SQLite would walk a status's pieces to find a consignor's.
+  const statusColumn = consignorId ? '+status' : 'status';
+  return itemsWhere(
+    status && [`${statusColumn} = ?`, status],
+    brand && ['brand_key = ?', brandKey(brand)],
+    size && ['size = ?', size],
+    consignorId && ['consignor_id = ?', consignorId],
+    from && ['created_at >= ?', dayStart(from, timeZone)],
+    to && ['created_at < ?', dayStart(addDays(to, 1), timeZone)],
+    textClause(text),
+  );
+}
+
+/** Every brand or size in the shop, by jumping through its index. */
+export async function usedValues(
+  db: Sql,
+  column: 'brand' | 'size',
+): Promise<string[]> {
+  const key = column === 'brand' ? 'brand_key' : column;
+  const rows = await db.all<{ value: string }>(
+    `WITH RECURSIVE used (key) AS (
+       SELECT min(${key}) FROM items WHERE ${key} > ''
+       UNION ALL
+       SELECT (SELECT min(${key}) FROM items WHERE ${key} > key)
+       FROM used WHERE key IS NOT NULL)
+     SELECT (SELECT ${column} FROM items WHERE ${key} = key LIMIT 1) AS value
+     FROM used WHERE key IS NOT NULL`,
+  );
+  return rows.map(row => row.value);
+}
+
+export async function suggestedPrice(
+  db: Sql,
+  brand: string,
+  condition: Condition | null,
+): Promise<number | null> {
+  if (!brandKey(brand) || !condition) return null;
+  const sold = await db.all<{ price: number }>(
+    `SELECT sold_price AS price FROM items
+     WHERE brand_key = ? AND status = 'sold' AND condition = ?
+       AND sold_price IS NOT NULL`,
+    [brandKey(brand), condition],
+  );
+  return suggestPrice(sold.map(row => row.price));
+}
