@@ -32,7 +32,10 @@ export function mergeProblem(kept: Item, other: Item): Refusal | null {
   if (away) return notOnShelf(away);
   return kept.consignorId === other.consignorId
     ? null
-    : conflict('different_owners', 'Only pieces with the same owner can be merged.');
+    : conflict(
+        'different_owners',
+        'Only pieces with the same owner can be merged.',
+      );
 }
 
 /** Gives `[kept, merged]`. Asked again, it gives both back unchanged. */

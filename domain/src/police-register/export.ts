@@ -34,7 +34,8 @@ function remarks(line: HeldLine, language: Language): string {
   const missing = missingText(line, language);
   return [
     line.seq === undefined && words.pending,
-    line.correctsId && `${words.corrects} ${line.correctsSeq ?? '…'}: ${line.note}`,
+    line.correctsId &&
+      `${words.corrects} ${line.correctsSeq ?? '…'}: ${line.note}`,
     line.correction && `${words.correctedBy} ${line.correction.seq ?? '…'}`,
     missing && !line.correction && `${words.missing}: ${missing}`,
   ]

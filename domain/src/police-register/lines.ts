@@ -116,7 +116,8 @@ export const hashedText = (line: RegisterContent): string =>
 export const isUnpaid = (paidBy: PaidBy | null): boolean =>
   paidBy === 'gift' || paidBy === 'deposit';
 
-export type Detail = 'seller' | 'address' | 'document' | 'price' | 'paidBy' | 'value';
+export type Detail =
+  'seller' | 'address' | 'document' | 'price' | 'paidBy' | 'value';
 
 /** What a line should hold and does not. A gap never blocks an entry. */
 export function missingDetails(line: RegisterContent): Detail[] {

@@ -1,6 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { defaultLabelFormat, type LabelFormatId } from '@consign/documents/labels/formats';
+import {
+  defaultLabelFormat,
+  type LabelFormatId,
+} from '@consign/documents/labels/formats';
 
 interface LabelsState {
   format: LabelFormatId;

@@ -4,11 +4,20 @@ import { itemFields } from '@consign/domain/items/schemas';
 import { lotDraft } from '@consign/domain/lots/schemas';
 import { splitProblem } from '@consign/domain/lots/split';
 
-import { blankEntry, entryForm } from '@app/features/police-register/entry-form';
+import {
+  blankEntry,
+  entryForm,
+} from '@app/features/police-register/entry-form';
 import { neededAmount } from '@app/features/stock/item-form';
 
 const piece = itemFields
-  .pick({ title: true, brand: true, size: true, condition: true, purchasePrice: true })
+  .pick({
+    title: true,
+    brand: true,
+    size: true,
+    condition: true,
+    purchasePrice: true,
+  })
   .extend({ salePrice: neededAmount });
 
 export const lotForm = lotDraft
@@ -17,7 +26,8 @@ export const lotForm = lotDraft
   .superRefine(({ splitMode, totalCost, items }, context) => {
     const costs = items.map(item => item.purchasePrice ?? 0);
     const message = splitMode === 'manual' && splitProblem(totalCost, costs);
-    if (message) context.addIssue({ code: 'custom', path: ['totalCost'], message });
+    if (message)
+      context.addIssue({ code: 'custom', path: ['totalCost'], message });
   });
 export type LotValues = z.input<typeof lotForm>;
 export type LotPiece = LotValues['items'][number];

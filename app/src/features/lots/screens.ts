@@ -1,10 +1,24 @@
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const lotsScreens: ScreenList = [
-{
-name: 'Lots', path: 'lots', title: 'Purchase lots',  load: () => import('./screens/LotsScreen').then(file => file.LotsScreen) },
-{
-name: 'Lot', path: 'lots/:id', title: 'Purchase lot',  load: () => import('./screens/LotScreen').then(file => file.LotScreen) },
-{
-name: 'LotForm', path: 'lots/new', title: 'New lot', modal: true, load: () => import('./screens/LotFormScreen').then(file => file.LotFormScreen) },
+  {
+    name: 'Lots',
+    path: 'lots',
+    title: 'Purchase lots',
+    load: () => import('./screens/LotsScreen').then(file => file.LotsScreen),
+  },
+  {
+    name: 'Lot',
+    path: 'lots/:id',
+    title: 'Purchase lot',
+    load: () => import('./screens/LotScreen').then(file => file.LotScreen),
+  },
+  {
+    name: 'LotForm',
+    path: 'lots/new',
+    title: 'New lot',
+    modal: true,
+    load: () =>
+      import('./screens/LotFormScreen').then(file => file.LotFormScreen),
+  },
 ];

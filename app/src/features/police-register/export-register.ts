@@ -3,7 +3,11 @@ import { badInput } from '@consign/domain/api/refusal';
 import type { FileReply } from '@consign/domain/api/route';
 import { CSV_TYPE, type CsvCell, csvText } from '@consign/domain/csv/write';
 import { formatMoney } from '@consign/domain/money/format';
-import { exportCells, type ExportColumn, exportColumns } from '@consign/domain/police-register/export';
+import {
+  exportCells,
+  type ExportColumn,
+  exportColumns,
+} from '@consign/domain/police-register/export';
 import type { HeldLine } from '@consign/domain/police-register/schemas';
 import { registerWords } from '@consign/domain/police-register/words';
 import type { DayRange } from '@consign/domain/time/shop-time';
@@ -34,7 +38,12 @@ const pdfWeights: Record<ExportColumn, number> = {
   hash: 7,
 };
 
-async function readRows(db: Sql, shop: Shop, days: Partial<DayRange>, most: number) {
+async function readRows(
+  db: Sql,
+  shop: Shop,
+  days: Partial<DayRange>,
+  most: number,
+) {
   const source = linesEntered(days, shop.timeZone);
   const keys = await db.all<{ n: number }>(
     `SELECT n FROM register_lines WHERE ${source.where} ORDER BY ${source.orderBy}`,
@@ -42,13 +51,19 @@ async function readRows(db: Sql, shop: Shop, days: Partial<DayRange>, most: numb
   );
   if (keys.length === 0) throw badInput('No line was entered on these days.');
   if (keys.length > most) {
-    throw badInput('A PDF holds up to 10,000 lines. Choose fewer days, or CSV.');
+    throw badInput(
+      'A PDF holds up to 10,000 lines. Choose fewer days, or CSV.',
+    );
   }
   const rows: Record<ExportColumn, CsvCell>[] = [];
   for (let start = 0; start < keys.length; start += PAGE) {
     const page = keys.slice(start, start + PAGE).map(key => key.n);
     const params = [JSON.stringify(page)];
-    const lines = await readRecords<HeldLine>(db, { ...source, where: `n IN ${LIST}`, params }, PAGE);
+    const lines = await readRecords<HeldLine>(
+      db,
+      { ...source, where: `n IN ${LIST}`, params },
+      PAGE,
+    );
     rows.push(...lines.map(line => exportCells(line, shop)));
   }
   return rows;
@@ -62,28 +77,51 @@ export async function exportRegister(
   format: ExportFormat,
 ): Promise<FileReply> {
   const words = registerWords[shop.language];
-  const rows = await readRows(db, shop, days, format === 'pdf' ? MAX_PDF_LINES : Infinity);
-  const parts = [shop.practice && 'practice', 'police-register', days.from, days.to];
+  const rows = await readRows(
+    db,
+    shop,
+    days,
+    format === 'pdf' ? MAX_PDF_LINES : Infinity,
+  );
+  const parts = [
+    shop.practice && 'practice',
+    'police-register',
+    days.from,
+    days.to,
+  ];
   const name = `${parts.filter(Boolean).join('-')}.${format}`;
   if (format === 'csv') {
-    const table = [words, ...rows].map(row => exportColumns.map(column => row[column]));
-    return { name, type: CSV_TYPE, bytes: new TextEncoder().encode(csvText(table, shop.language)) };
+    const table = [words, ...rows].map(row =>
+      exportColumns.map(column => row[column]),
+    );
+    return {
+      name,
+      type: CSV_TYPE,
+      bytes: new TextEncoder().encode(csvText(table, shop.language)),
+    };
   }
 
   const shown = (cell: CsvCell) =>
-    typeof cell === 'object' && cell ? formatMoney(cell.cents, shop.language) : String(cell ?? '');
+    typeof cell === 'object' && cell
+      ? formatMoney(cell.cents, shop.language)
+      : String(cell ?? '');
   const { tablePdf } = await import('@consign/documents/sheet/pdf');
   const bytes = await tablePdf({
     shop,
     title: words.title,
-    subtitle: days.from || days.to ? `${days.from ?? '…'} – ${days.to ?? '…'}` : undefined,
+    subtitle:
+      days.from || days.to
+        ? `${days.from ?? '…'} – ${days.to ?? '…'}`
+        : undefined,
     columns: exportColumns.map(column => ({
       heading: words[column],
       weight: pdfWeights[column],
       align: column === 'price' || column === 'value' ? 'right' : undefined,
     })),
     rows: rows.map(row =>
-      exportColumns.map(column => shown(row[column]).slice(0, column === 'hash' ? 8 : undefined)),
+      exportColumns.map(column =>
+        shown(row[column]).slice(0, column === 'hash' ? 8 : undefined),
+      ),
     ),
   });
   return { name, type: 'application/pdf', bytes };

@@ -1,11 +1,25 @@
-import { type ChainHead, emptyChain, firstBrokenLink } from '@consign/domain/chain/hash-chain';
+import {
+  type ChainHead,
+  emptyChain,
+  firstBrokenLink,
+} from '@consign/domain/chain/hash-chain';
 import type { ChainCheck } from '@consign/domain/chain/schemas';
 import { hashedText } from '@consign/domain/police-register/lines';
-import type { HeldLine, RegisterLine } from '@consign/domain/police-register/schemas';
-import { addDays, type DayRange, dayStart } from '@consign/domain/time/shop-time';
+import type {
+  HeldLine,
+  RegisterLine,
+} from '@consign/domain/police-register/schemas';
+import {
+  addDays,
+  type DayRange,
+  dayStart,
+} from '@consign/domain/time/shop-time';
 
 import { selectRecords, type Sql } from '@app/db/database';
-import { readRecords, type RecordSource } from '@app/features/stock/record-source';
+import {
+  readRecords,
+  type RecordSource,
+} from '@app/features/stock/record-source';
 
 /** Every line, those that wait for a number first, then the newest. */
 export const allLines: RecordSource = {
@@ -33,7 +47,10 @@ export const linesEntered = (
 ): RecordSource => ({
   ...allLines,
   where: 'entered_at >= ? AND entered_at < ?',
-  params: [from ? dayStart(from, timeZone) : '', to ? dayStart(addDays(to, 1), timeZone) : 'Z'],
+  params: [
+    from ? dayStart(from, timeZone) : '',
+    to ? dayStart(addDays(to, 1), timeZone) : 'Z',
+  ],
   orderBy: 'seq NULLS LAST, n',
 });
 

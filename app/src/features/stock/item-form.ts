@@ -4,13 +4,16 @@ import { cents, id } from '@consign/domain/api/fields';
 import {
   condition,
   type Item,
-  itemDraft,
   type ItemDraft,
+  itemDraft,
   itemFields,
 } from '@consign/domain/items/schemas';
 import { paidBy } from '@consign/domain/police-register/schemas';
 
-import { blankEntry, entryForm } from '@app/features/police-register/entry-form';
+import {
+  blankEntry,
+  entryForm,
+} from '@app/features/police-register/entry-form';
 
 import type { ItemPrefill } from './params';
 
@@ -29,7 +32,10 @@ export const itemForm = itemFields
 export type ItemValues = z.input<typeof itemForm>;
 export type CheckedValues = z.output<typeof itemForm>;
 
-export const valuesOf = (item: Item): ItemValues => ({ ...item, entry: blankEntry });
+export const valuesOf = (item: Item): ItemValues => ({
+  ...item,
+  entry: blankEntry,
+});
 
 /** A link may hold anything, so what does not fit is left empty. */
 export function prefilledValues(prefill: ItemPrefill): ItemValues {
@@ -40,7 +46,10 @@ export function prefilledValues(prefill: ItemPrefill): ItemValues {
     brand: prefill.brand ?? '',
     size: prefill.size ?? '',
     condition: condition.safeParse(prefill.condition).data ?? null,
-    photos: itemFields.shape.photos.safeParse(prefill.photos?.split(',').filter(Boolean)).data ?? [],
+    photos:
+      itemFields.shape.photos.safeParse(
+        prefill.photos?.split(',').filter(Boolean),
+      ).data ?? [],
     purchasePrice: cents.safeParse(price).data ?? null,
     salePrice: null,
     ownership: consignorId ? 'consigned' : 'own',

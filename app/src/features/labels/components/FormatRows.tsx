@@ -1,6 +1,9 @@
 import type { JSX } from 'react';
 
-import { type LabelFormatId, labelFormats } from '@consign/documents/labels/formats';
+import {
+  type LabelFormatId,
+  labelFormats,
+} from '@consign/documents/labels/formats';
 
 import { NumberRow } from '@app/components/Input/NumberRow';
 import { PickerRow } from '@app/components/Picker/PickerRow';
@@ -12,7 +15,11 @@ const formats = (Object.keys(labelFormats) as LabelFormatId[]).map(value => ({
   label: labelFormats[value].name,
 }));
 
-export function FormatRows({ printing }: { printing: LabelPrinting }): JSX.Element {
+export function FormatRows({
+  printing,
+}: {
+  printing: LabelPrinting;
+}): JSX.Element {
   return (
     <>
       <PickerRow

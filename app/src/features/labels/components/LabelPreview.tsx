@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
 import Svg, { Rect, Text } from 'react-native-svg';
 
 import type { LabelFormatId } from '@consign/documents/labels/formats';
@@ -14,8 +14,17 @@ import { usePalette } from '@app/theme/usePalette';
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 /** Draws the very layout that the PDF gets. */
-export function LabelPreview({ item, format }: { item: Item; format: LabelFormatId }): JSX.Element {
-  const { width, height, marks } = layoutLabel(item, { format, shop: useShop() });
+export function LabelPreview({
+  item,
+  format,
+}: {
+  item: Item;
+  format: LabelFormatId;
+}): JSX.Element {
+  const { width, height, marks } = layoutLabel(item, {
+    format,
+    shop: useShop(),
+  });
   const borderColor = usePalette().separator;
   return (
     <View
@@ -27,7 +36,14 @@ export function LabelPreview({ item, format }: { item: Item; format: LabelFormat
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {marks.map((mark, index) =>
           mark.kind === 'box' ? (
-            <Rect key={index} x={mark.x} y={mark.y} width={mark.width} height={mark.height} fill={BLACK} />
+            <Rect
+              key={index}
+              x={mark.x}
+              y={mark.y}
+              width={mark.width}
+              height={mark.height}
+              fill={BLACK}
+            />
           ) : (
             <Text
               key={index}

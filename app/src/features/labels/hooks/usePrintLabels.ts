@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { type LabelFormat, type LabelFormatId, labelFormats } from '@consign/documents/labels/formats';
+import {
+  type LabelFormat,
+  type LabelFormatId,
+  labelFormats,
+} from '@consign/documents/labels/formats';
 import { badInput } from '@consign/domain/api/refusal';
 import type { Item } from '@consign/domain/items/schemas';
 import { counted } from '@consign/domain/text/words';
@@ -24,8 +28,13 @@ export interface LabelPrinting {
   print: (items: readonly Item[]) => Promise<void>;
 }
 
-const notePrinted = (items: readonly Item[], price: 'salePrice' | 'labelPrintedPrice') =>
-  saveItems(items.map(item => ({ id: item.id, labelPrintedPrice: item[price] })));
+const notePrinted = (
+  items: readonly Item[],
+  price: 'salePrice' | 'labelPrintedPrice',
+) =>
+  saveItems(
+    items.map(item => ({ id: item.id, labelPrintedPrice: item[price] })),
+  );
 
 export function usePrintLabels(): LabelPrinting {
   const shop = useShop();
@@ -34,8 +43,11 @@ export function usePrintLabels(): LabelPrinting {
   const [used, setUsed] = useState<number | null>(null);
   const { sheet }: LabelFormat = labelFormats[format];
   const places = sheet ? sheet.columns * sheet.rows : 0;
-  const skip = sheet ? used ?? 0 : 0;
-  const usedError = !sheet || skip < places ? undefined : `Enter 0 to ${places - 1} used labels`;
+  const skip = sheet ? (used ?? 0) : 0;
+  const usedError =
+    !sheet || skip < places
+      ? undefined
+      : `Enter 0 to ${places - 1} used labels`;
 
   async function print(items: readonly Item[]) {
     if (usedError) throw badInput(usedError);

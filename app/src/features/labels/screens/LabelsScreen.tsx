@@ -25,7 +25,8 @@ import { type LabelList, labelLists } from '../label-lists';
 const MOST_AT_ONCE = 600;
 
 const emptyMessages: Record<LabelList, string> = {
-  changed: 'Nothing to reprint. A piece shows here when its price differs from its label.',
+  changed:
+    'Nothing to reprint. A piece shows here when its price differs from its label.',
   unprinted: 'Every piece in stock has a label.',
 };
 
@@ -37,14 +38,18 @@ export function LabelsScreen(): JSX.Element {
     changed: await countRecords(db, labelLists.changed),
     unprinted: await countRecords(db, labelLists.unprinted),
   })).data ?? { changed: 0, unprinted: 0 };
-  const list = chosen ?? (counts.changed === 0 && counts.unprinted > 0 ? 'unprinted' : 'changed');
+  const list =
+    chosen ??
+    (counts.changed === 0 && counts.unprinted > 0 ? 'unprinted' : 'changed');
   const count = Math.min(counts[list], MOST_AT_ONCE);
 
   async function print() {
     setChosen(list);
     setBusy(true);
     try {
-      await printing.print(await readRecords<Item>(await localDb(), labelLists[list], count));
+      await printing.print(
+        await readRecords<Item>(await localDb(), labelLists[list], count),
+      );
     } catch (error) {
       toastError(error);
     }
@@ -63,7 +68,10 @@ export function LabelsScreen(): JSX.Element {
             onChange={setChosen}
             options={[
               { value: 'changed', label: `Reprint (${counts.changed})` },
-              { value: 'unprinted', label: `No label yet (${counts.unprinted})` },
+              {
+                value: 'unprinted',
+                label: `No label yet (${counts.unprinted})`,
+              },
             ]}
           />
         </Block>
@@ -71,7 +79,12 @@ export function LabelsScreen(): JSX.Element {
       bottom={
         count > 0 && (
           <BottomBar>
-            <Button icon="print" label={`${verb} ${part}${counted(count, 'label')}`} busy={busy} onPress={print} />
+            <Button
+              icon="print"
+              label={`${verb} ${part}${counted(count, 'label')}`}
+              busy={busy}
+              onPress={print}
+            />
           </BottomBar>
         )
       }
@@ -87,7 +100,11 @@ export function LabelsScreen(): JSX.Element {
         renderRecord={item => (
           <StockRow
             item={item}
-            formerPrice={item.labelPrintedPrice === null ? undefined : formatMoney(item.labelPrintedPrice)}
+            formerPrice={
+              item.labelPrintedPrice === null
+                ? undefined
+                : formatMoney(item.labelPrintedPrice)
+            }
           />
         )}
       />

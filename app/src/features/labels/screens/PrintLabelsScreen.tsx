@@ -15,12 +15,18 @@ import { FormatRows } from '../components/FormatRows';
 import { LabelPreview } from '../components/LabelPreview';
 import { usePrintLabels } from '../hooks/usePrintLabels';
 
-export function PrintLabelsScreen({ route }: ScreenProps<'PrintLabels'>): JSX.Element {
+export function PrintLabelsScreen({
+  route,
+}: ScreenProps<'PrintLabels'>): JSX.Element {
   const { ids = '', lotId } = route.params ?? {};
   const printing = usePrintLabels();
   const query = useLocalQuery(['labels-to-print', ids, lotId], db =>
     lotId
-      ? selectItems(db, "WHERE lot_id = ? AND +status = 'in_stock' ORDER BY n", [lotId])
+      ? selectItems(
+          db,
+          "WHERE lot_id = ? AND +status = 'in_stock' ORDER BY n",
+          [lotId],
+        )
       : getItems(db, ids.split(',')),
   );
   const items = query.data ?? [];
@@ -36,10 +42,17 @@ export function PrintLabelsScreen({ route }: ScreenProps<'PrintLabels'>): JSX.El
       saveLabel="Print"
       onSave={first && print}
     >
-      <Loaded query={query} isEmpty={() => !first} empty={{ icon: 'label', message: 'None of these pieces is in stock.' }}>
+      <Loaded
+        query={query}
+        isEmpty={() => !first}
+        empty={{ icon: 'label', message: 'None of these pieces is in stock.' }}
+      >
         {() => (
           <>
-            <Group padded caption={items.length > 1 ? 'First label' : 'Preview'}>
+            <Group
+              padded
+              caption={items.length > 1 ? 'First label' : 'Preview'}
+            >
               {first && <LabelPreview item={first} format={printing.format} />}
             </Group>
             <Group footer="Print at 100% (actual size), so that the barcode scans.">

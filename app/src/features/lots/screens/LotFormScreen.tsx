@@ -1,5 +1,11 @@
 import { type JSX, useCallback, useState } from 'react';
-import { FormProvider, useFieldArray, useForm, useFormContext, useWatch } from 'react-hook-form';
+import {
+  FormProvider,
+  useFieldArray,
+  useForm,
+  useFormContext,
+  useWatch,
+} from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
@@ -10,7 +16,11 @@ import { counted } from '@consign/domain/text/words';
 import { newId } from '@app/api/ids';
 import { Button } from '@app/components/Button/Button';
 import { confirm } from '@app/components/Dialog/dialogs';
-import { AmountField, ChoiceField, TextField } from '@app/components/Fields/Fields';
+import {
+  AmountField,
+  ChoiceField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { optionsOf } from '@app/components/Picker/option';
@@ -27,22 +37,37 @@ const splitModes = optionsOf({ equal: 'Equal', manual: 'Manual' });
 
 export function LotFormScreen(): JSX.Element {
   const [id] = useState(newId);
-  const form = useForm({ resolver: zodResolver(lotForm), defaultValues: blankLot });
+  const form = useForm({
+    resolver: zodResolver(lotForm),
+    defaultValues: blankLot,
+  });
   const { control, getValues } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
-  const [splitMode, totalCost] = useWatch({ control, name: ['splitMode', 'totalCost'] });
-  const shares = splitMode === 'equal' ? equalCosts(totalCost || 0, fields.length) : [];
+  const [splitMode, totalCost] = useWatch({
+    control,
+    name: ['splitMode', 'totalCost'],
+  });
+  const shares =
+    splitMode === 'equal' ? equalCosts(totalCost || 0, fields.length) : [];
 
   const removePiece = useCallback(
     async (index: number) => {
       const title = getValues(`items.${index}.title`);
-      const question = { title: `Remove “${title}”?`, confirmLabel: 'Remove', destructive: true };
+      const question = {
+        title: `Remove “${title}”?`,
+        confirmLabel: 'Remove',
+        destructive: true,
+      };
       if (!title || (await confirm(question))) remove(index);
     },
     [getValues, remove],
   );
   const save = form.handleSubmit(async ({ items, ...lot }) => {
-    await saveLot({ ...lot, id, items: items.map(item => ({ ...item, id: newId() })) });
+    await saveLot({
+      ...lot,
+      id,
+      items: items.map(item => ({ ...item, id: newId() })),
+    });
     toast(`${counted(items.length, 'piece')} added to stock`);
     goInstead('Lot', { id });
   });
@@ -60,15 +85,30 @@ export function LotFormScreen(): JSX.Element {
               icon="add"
               label="Add a piece"
               disabled={fields.length >= MAX_DRAFTS}
-              onPress={() => append(blankPiece, { focusName: `items.${fields.length}.title` })}
+              onPress={() =>
+                append(blankPiece, {
+                  focusName: `items.${fields.length}.title`,
+                })
+              }
             />
           </>
         }
       >
         <Group>
-          <TextField control={control} name="supplier" label="Supplier" kind="name" autoFocus />
+          <TextField
+            control={control}
+            name="supplier"
+            label="Supplier"
+            kind="name"
+            autoFocus
+          />
           <AmountField control={control} name="totalCost" label="Total cost" />
-          <ChoiceField control={control} name="splitMode" label="Cost split" options={splitModes} />
+          <ChoiceField
+            control={control}
+            name="splitMode"
+            label="Cost split"
+            options={splitModes}
+          />
           <SellerFields withoutName />
         </Group>
         {fields.map((field, index) => (
@@ -86,10 +126,21 @@ export function LotFormScreen(): JSX.Element {
 
 function LeftToShare() {
   const { control } = useFormContext<LotValues>();
-  const [totalCost, items] = useWatch({ control, name: ['totalCost', 'items'] });
-  const problem = splitProblem(totalCost || 0, items.map(item => item.purchasePrice || 0));
+  const [totalCost, items] = useWatch({
+    control,
+    name: ['totalCost', 'items'],
+  });
+  const problem = splitProblem(
+    totalCost || 0,
+    items.map(item => item.purchasePrice || 0),
+  );
   return (
-    <Text role="status" variant="subhead" centered color={problem ? 'warning' : 'success'}>
+    <Text
+      role="status"
+      variant="subhead"
+      centered
+      color={problem ? 'warning' : 'success'}
+    >
       {problem ?? 'The costs add up to the total.'}
     </Text>
   );

@@ -23,25 +23,47 @@ export function LotScreen({ route }: ScreenProps<'Lot'>): JSX.Element {
   const { id } = route.params;
   const { timeZone } = useShop();
   const [lot] =
-    useLocalQuery(['lot', id], db => selectRecords<Lot>(db, 'SELECT data FROM lots WHERE id = ?', [id])).data ?? [];
+    useLocalQuery(['lot', id], db =>
+      selectRecords<Lot>(db, 'SELECT data FROM lots WHERE id = ?', [id]),
+    ).data ?? [];
   return (
     <Screen title={lot?.supplier} scroll={false}>
       <RecordList<Item>
         source={{ ...itemsWhere(['lot_id = ?', id]), orderBy: 'n' }}
         caption={count => counted(count, 'piece')}
-        empty={{ icon: 'lot', message: 'This lot is not on this device. It may come with the next sync.' }}
+        empty={{
+          icon: 'lot',
+          message:
+            'This lot is not on this device. It may come with the next sync.',
+        }}
         header={
           lot && (
             <Group>
               <Row bold label="Total cost" value={formatMoney(lot.totalCost)} />
-              <Row label="Cost split" value={lot.splitMode === 'equal' ? 'Equal' : 'Manual'} />
-              <Row label="Entered" value={formatInstant(lot.createdAt, timeZone)} />
-              <Row tone="tint" label="Print labels" onPress={() => go('PrintLabels', { lotId: id })} />
+              <Row
+                label="Cost split"
+                value={lot.splitMode === 'equal' ? 'Equal' : 'Manual'}
+              />
+              <Row
+                label="Entered"
+                value={formatInstant(lot.createdAt, timeZone)}
+              />
+              <Row
+                tone="tint"
+                label="Print labels"
+                onPress={() => go('PrintLabels', { lotId: id })}
+              />
             </Group>
           )
         }
         renderRecord={item => (
-          <StockRow item={item} facts={[`Cost ${formatMoney(item.purchasePrice ?? 0)}`, ...itemFacts(item)]} />
+          <StockRow
+            item={item}
+            facts={[
+              `Cost ${formatMoney(item.purchasePrice ?? 0)}`,
+              ...itemFacts(item),
+            ]}
+          />
         )}
       />
     </Screen>

@@ -27,7 +27,10 @@ export function LotsScreen(): JSX.Element {
     ),
   );
   return (
-    <Screen scroll={false} actions={[{ icon: 'add', label: 'New lot', onPress: addLot }]}>
+    <Screen
+      scroll={false}
+      actions={[{ icon: 'add', label: 'New lot', onPress: addLot }]}
+    >
       <LongList
         data={query.data}
         query={query}
@@ -35,7 +38,8 @@ export function LotsScreen(): JSX.Element {
         empty={{
           icon: 'lot',
           title: 'No lots yet',
-          message: 'Bought several pieces for one price? Enter them together and share out the cost.',
+          message:
+            'Bought several pieces for one price? Enter them together and share out the cost.',
           action: { label: 'Enter a lot', onPress: addLot },
         }}
         renderRow={lot => (

@@ -20,15 +20,32 @@ export function ExportPopup({ onClose }: { onClose: () => void }): JSX.Element {
 
   async function save(days: Partial<DayRange>) {
     if (filled === false) {
-      throw badInput('This device has not received every line yet. Export once it has synced.');
+      throw badInput(
+        'This device has not received every line yet. Export once it has synced.',
+      );
     }
     await saveFile(await exportRegister(await localDb(), shop, days, format));
   }
   return (
-    <DaysPopup title="Export register" saveLabel="Export" onSave={save} onClose={onClose}>
+    <DaysPopup
+      title="Export register"
+      saveLabel="Export"
+      onSave={save}
+      onClose={onClose}
+    >
       <Group caption="Format">
-        <Row label="PDF" detail="To print or show" checked={format === 'pdf'} onPress={() => setFormat('pdf')} />
-        <Row label="CSV" detail="For a spreadsheet" checked={format === 'csv'} onPress={() => setFormat('csv')} />
+        <Row
+          label="PDF"
+          detail="To print or show"
+          checked={format === 'pdf'}
+          onPress={() => setFormat('pdf')}
+        />
+        <Row
+          label="CSV"
+          detail="For a spreadsheet"
+          checked={format === 'csv'}
+          onPress={() => setFormat('csv')}
+        />
       </Group>
     </DaysPopup>
   );

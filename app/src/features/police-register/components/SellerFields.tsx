@@ -4,7 +4,12 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { isUnpaid } from '@consign/domain/police-register/lines';
 import { registerWords } from '@consign/domain/police-register/words';
 
-import { AmountField, DateField, PickerField, TextField } from '@app/components/Fields/Fields';
+import {
+  AmountField,
+  DateField,
+  PickerField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { optionsOf } from '@app/components/Picker/option';
 import { Fold } from '@app/components/Row/Fold';
 
@@ -23,7 +28,14 @@ export function SellerFields({ withoutName, unfolded }: Props): JSX.Element {
   const { errors } = useFormState({ control });
   return (
     <>
-      {!withoutName && <TextField control={control} name="entry.seller.name" label="Seller’s name" kind="name" />}
+      {!withoutName && (
+        <TextField
+          control={control}
+          name="entry.seller.name"
+          label="Seller’s name"
+          kind="name"
+        />
+      )}
       <PickerField
         control={control}
         name="entry.paidBy"
@@ -31,13 +43,44 @@ export function SellerFields({ withoutName, unfolded }: Props): JSX.Element {
         noneLabel="Not known"
         options={optionsOf(registerWords.en.methods)}
       />
-      {isUnpaid(paidBy) && <AmountField control={control} name="entry.estimatedValue" label="Estimated value" />}
-      <Fold label="Address and identity document" open={unfolded || Boolean(errors.entry?.seller)}>
-        <TextField control={control} name="entry.seller.address" label="Address" />
-        <TextField control={control} name="entry.seller.documentType" label="Document type" placeholder="Identity card, passport…" />
-        <TextField control={control} name="entry.seller.documentNumber" label="Document number" kind="code" />
-        <DateField control={control} name="entry.seller.documentDate" label="Issued on" />
-        <TextField control={control} name="entry.seller.documentIssuer" label="Issued by" />
+      {isUnpaid(paidBy) && (
+        <AmountField
+          control={control}
+          name="entry.estimatedValue"
+          label="Estimated value"
+        />
+      )}
+      <Fold
+        label="Address and identity document"
+        open={unfolded || Boolean(errors.entry?.seller)}
+      >
+        <TextField
+          control={control}
+          name="entry.seller.address"
+          label="Address"
+        />
+        <TextField
+          control={control}
+          name="entry.seller.documentType"
+          label="Document type"
+          placeholder="Identity card, passport…"
+        />
+        <TextField
+          control={control}
+          name="entry.seller.documentNumber"
+          label="Document number"
+          kind="code"
+        />
+        <DateField
+          control={control}
+          name="entry.seller.documentDate"
+          label="Issued on"
+        />
+        <TextField
+          control={control}
+          name="entry.seller.documentIssuer"
+          label="Issued by"
+        />
       </Fold>
     </>
   );

@@ -57,8 +57,19 @@ export function PoliceRegisterScreen(): JSX.Element {
         caption={count => counted(count, 'line')}
         header={
           <Group footer="The legal log of second-hand goods. It fills in by itself, and a saved line can never be edited.">
-            <Row tone="tint" icon="export" label="Export" onPress={() => setExporting(true)} />
-            <Row tone="tint" icon="verified" label="Check that nothing was changed" busy={checking} onPress={check} />
+            <Row
+              tone="tint"
+              icon="export"
+              label="Export"
+              onPress={() => setExporting(true)}
+            />
+            <Row
+              tone="tint"
+              icon="verified"
+              label="Check that nothing was changed"
+              busy={checking}
+              onPress={check}
+            />
           </Group>
         }
         empty={{
@@ -81,7 +92,9 @@ function LineRow({ line }: { line: HeldLine }) {
     line.correctsId && 'Correction',
     line.seller.name,
   ];
-  const incomplete = missingDetails(line).length > 0 && <Badge label="Incomplete" tone="warning" />;
+  const incomplete = missingDetails(line).length > 0 && (
+    <Badge label="Incomplete" tone="warning" />
+  );
   return (
     <Row
       label={line.description}

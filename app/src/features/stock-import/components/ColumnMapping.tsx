@@ -1,7 +1,11 @@
 import type { JSX } from 'react';
 
 import { mappingText } from '@consign/domain/csv/mapping';
-import type { CsvColumns, CsvFields, CsvOptions } from '@consign/domain/csv/schemas';
+import type {
+  CsvColumns,
+  CsvFields,
+  CsvOptions,
+} from '@consign/domain/csv/schemas';
 
 import { Group } from '@app/components/Group/Group';
 import { optionsOf } from '@app/components/Picker/option';
@@ -23,7 +27,12 @@ interface Props {
 }
 
 /** Lets the user correct how a CSV file is read. */
-export function ColumnMapping({ fields, columns, options, onChange }: Props): JSX.Element {
+export function ColumnMapping({
+  fields,
+  columns,
+  options,
+  onChange,
+}: Props): JSX.Element {
   const choices = columns?.headings.map((heading, index) => ({
     value: String(index),
     label: heading || `Column ${index + 1}`,
@@ -32,12 +41,18 @@ export function ColumnMapping({ fields, columns, options, onChange }: Props): JS
   const choose = (name: string, column: string | null) =>
     onChange({
       ...options,
-      mapping: mappingText({ ...columns?.mapping, [name]: column === null ? null : Number(column) }),
+      mapping: mappingText({
+        ...columns?.mapping,
+        [name]: column === null ? null : Number(column),
+      }),
     });
   return (
     <>
       {columns && choices && (
-        <Group caption="Columns" footer="Guessed from the headings. Tap one to change it.">
+        <Group
+          caption="Columns"
+          footer="Guessed from the headings. Tap one to change it."
+        >
           {Object.entries(fields).map(([name, field]) => {
             const column = columns.mapping[name] ?? null;
             return (
@@ -47,7 +62,11 @@ export function ColumnMapping({ fields, columns, options, onChange }: Props): JS
                 options={choices}
                 noneLabel="No column"
                 value={column === null ? null : String(column)}
-                error={field.required && column === null ? 'Choose its column' : undefined}
+                error={
+                  field.required && column === null
+                    ? 'Choose its column'
+                    : undefined
+                }
                 onChange={picked => choose(name, picked)}
               />
             );
@@ -59,14 +78,18 @@ export function ColumnMapping({ fields, columns, options, onChange }: Props): JS
           label="Encoding"
           options={encodings}
           value={options.encoding ?? 'utf-8'}
-          onChange={encoding => onChange({ ...options, encoding: encoding ?? undefined })}
+          onChange={encoding =>
+            onChange({ ...options, encoding: encoding ?? undefined })
+          }
         />
         <PickerRow
           label="Decimal mark"
           options={marks}
           noneLabel="As the file shows"
           value={options.decimalMark ?? null}
-          onChange={mark => onChange({ ...options, decimalMark: mark ?? undefined })}
+          onChange={mark =>
+            onChange({ ...options, decimalMark: mark ?? undefined })
+          }
         />
       </Group>
     </>

@@ -12,7 +12,11 @@ import { StockRow } from '@app/features/stock/components/StockRow';
 
 import { RowProblems } from './RowProblems';
 
-export const LeftOutRows = ({ result }: { result: ImportResult }): JSX.Element => (
+export const LeftOutRows = ({
+  result,
+}: {
+  result: ImportResult;
+}): JSX.Element => (
   <RowProblems
     caption={`${counted(result.problems.length, 'row')} left out`}
     footer="Mend them in the file and import it again. Only the missing pieces are added."
@@ -27,24 +31,50 @@ interface Props {
 }
 
 /** What importing the file would do. */
-export function ImportReport({ preview, addRepeats, onAddRepeats }: Props): JSX.Element {
+export function ImportReport({
+  preview,
+  addRepeats,
+  onAddRepeats,
+}: Props): JSX.Element {
   const { items, count, repeatedRows, alreadyImported } = preview;
-  const rowNumbers = repeatedRows.slice(0, 10).join(', ') + (repeatedRows.length > 10 ? '…' : '');
+  const rowNumbers =
+    repeatedRows.slice(0, 10).join(', ') +
+    (repeatedRows.length > 10 ? '…' : '');
   return (
     <>
       {alreadyImported > 0 && (
-        <Banner tone="tint" message={`This file has already brought in ${counted(alreadyImported, 'piece')}. Nothing is added twice.`} />
+        <Banner
+          tone="tint"
+          message={`This file has already brought in ${counted(alreadyImported, 'piece')}. Nothing is added twice.`}
+        />
       )}
       {count > 0 && (
-        <Group caption="Preview" footer={count > items.length ? `And ${count - items.length} more.` : undefined}>
-          <Row bold label={counted(count, 'piece')} value={formatMoney(preview.total)} />
+        <Group
+          caption="Preview"
+          footer={
+            count > items.length
+              ? `And ${count - items.length} more.`
+              : undefined
+          }
+        >
+          <Row
+            bold
+            label={counted(count, 'piece')}
+            value={formatMoney(preview.total)}
+          />
           {items.map(item => (
             <StockRow key={item.id} item={item} onPress={undefined} />
           ))}
         </Group>
       )}
       {(addRepeats || repeatedRows.length > 0) && (
-        <Group footer={addRepeats ? undefined : `Left out, as an earlier file had the same pieces: row ${rowNumbers}.`}>
+        <Group
+          footer={
+            addRepeats
+              ? undefined
+              : `Left out, as an earlier file had the same pieces: row ${rowNumbers}.`
+          }
+        >
           <SwitchRow
             label="Add repeated rows too"
             detail="If they are new pieces that only look the same"

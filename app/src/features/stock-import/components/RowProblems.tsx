@@ -21,7 +21,11 @@ export function RowProblems({ problems, ...group }: Props): JSX.Element | null {
         <Row key={`${row} ${message}`} label={`Row ${row}`} detail={message} />
       ))}
       {problems.length > shown && (
-        <Row tone="tint" label={`Show more (${problems.length - shown} left)`} onPress={() => setShown(shown + 100)} />
+        <Row
+          tone="tint"
+          label={`Show more (${problems.length - shown} left)`}
+          onPress={() => setShown(shown + 100)}
+        />
       )}
     </Group>
   );

@@ -37,9 +37,12 @@ type Picked = FileReply & { id: string };
 export function ImportStockScreen(): JSX.Element {
   const [file, setFile] = useState<Picked>();
   async function pick() {
-    const picked = await pickFile({ types: ['text/csv', 'text/plain', 'text/tab-separated-values'] }).catch(toastError);
+    const picked = await pickFile({
+      types: ['text/csv', 'text/plain', 'text/tab-separated-values'],
+    }).catch(toastError);
     if (!picked) return;
-    if (picked.bytes.length <= MAX_CSV_BYTES) setFile({ ...picked, id: newId() });
+    if (picked.bytes.length <= MAX_CSV_BYTES)
+      setFile({ ...picked, id: newId() });
     else toast('This file is above 10 MB. Split it in two.', { failed: true });
   }
   if (file) return <FileImport key={file.id} file={file} onPick={pick} />;
@@ -61,10 +64,19 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
   const online = useOnline();
   const [options, setOptions] = useState<CsvOptions>({});
   const [addRepeats, setAddRepeats] = useState(false);
-  const query = { ...options, addRepeats: String(addRepeats), limit: PREVIEWED };
+  const query = {
+    ...options,
+    addRepeats: String(addRepeats),
+    limit: PREVIEWED,
+  };
   const preview = useQuery({
     queryKey: ['stock-import', file.id, query],
-    queryFn: () => call(importItems, { query: { ...query, preview: '1' }, body: file.bytes }, SLOW_CALL),
+    queryFn: () =>
+      call(
+        importItems,
+        { query: { ...query, preview: '1' }, body: file.bytes },
+        SLOW_CALL,
+      ),
     placeholderData: last => last,
     staleTime: Infinity,
     gcTime: 0,
@@ -75,7 +87,10 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
     const { count, total } = saving.data;
     return (
       <Screen>
-        <Banner tone="success" message={`${counted(count, 'piece')} imported, worth ${formatMoney(total)}.`} />
+        <Banner
+          tone="success"
+          message={`${counted(count, 'piece')} imported, worth ${formatMoney(total)}.`}
+        />
         <Group>
           <Row label="See the stock" onPress={() => go('Stock')} />
           <Row label="Print their labels" onPress={() => go('Labels')} />
@@ -91,11 +106,23 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
     <Screen
       bottom={
         <>
-          {!online && <Banner flush icon="offline" message="Importing needs a connection" />}
-          {online && saving.error && <Banner flush tone="danger" message={errorMessage(saving.error)} />}
+          {!online && (
+            <Banner
+              flush
+              icon="offline"
+              message="Importing needs a connection"
+            />
+          )}
+          {online && saving.error && (
+            <Banner flush tone="danger" message={errorMessage(saving.error)} />
+          )}
           <BottomBar>
             <Button
-              label={count > 0 ? `Import ${counted(count, 'piece')}` : 'Nothing to import'}
+              label={
+                count > 0
+                  ? `Import ${counted(count, 'piece')}`
+                  : 'Nothing to import'
+              }
               disabled={!online || count === 0}
               busy={saving.isPending || preview.isFetching}
               onPress={() => saving.mutate({ query, body: file.bytes })}
@@ -105,12 +132,28 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
       }
     >
       <Group>
-        <Row label="File" value={file.name} disabled={saving.isPending} onPress={onPick} />
+        <Row
+          label="File"
+          value={file.name}
+          disabled={saving.isPending}
+          onPress={onPick}
+        />
       </Group>
       <Loaded query={preview}>
-        {result => <ImportReport preview={result} addRepeats={addRepeats} onAddRepeats={setAddRepeats} />}
+        {result => (
+          <ImportReport
+            preview={result}
+            addRepeats={addRepeats}
+            onAddRepeats={setAddRepeats}
+          />
+        )}
       </Loaded>
-      <ColumnMapping fields={stockFields} columns={preview.data?.columns} options={options} onChange={setOptions} />
+      <ColumnMapping
+        fields={stockFields}
+        columns={preview.data?.columns}
+        options={options}
+        onChange={setOptions}
+      />
     </Screen>
   );
 }

@@ -18,7 +18,10 @@ export function ConsignorField(): JSX.Element {
     const added = known && options.find(({ value }) => !known.has(value));
     if (!added) return;
     knownBefore.current = null;
-    setValue('consignorId', added.value, { shouldDirty: true, shouldValidate: true });
+    setValue('consignorId', added.value, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }, [options, setValue]);
 
   function addConsignor() {

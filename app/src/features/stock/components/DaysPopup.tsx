@@ -17,7 +17,12 @@ interface Props {
 }
 
 /** Asks between which days pieces were entered. Either end may stay open. */
-export function DaysPopup({ days, onSave, children, ...popup }: Props): JSX.Element {
+export function DaysPopup({
+  days,
+  onSave,
+  children,
+  ...popup
+}: Props): JSX.Element {
   const [from, setFrom] = useState(days?.from ?? null);
   const [to, setTo] = useState(days?.to ?? null);
   const [tried, setTried] = useState(false);
@@ -37,8 +42,18 @@ export function DaysPopup({ days, onSave, children, ...popup }: Props): JSX.Elem
   return (
     <Popup {...popup} onSave={save}>
       <Group caption="Entered" footer="Leave a date empty for no limit.">
-        <DateRow label="From" value={from} onChange={setFrom} error={tried ? fromError : undefined} />
-        <DateRow label="To" value={to} onChange={setTo} error={tried ? toError : undefined} />
+        <DateRow
+          label="From"
+          value={from}
+          onChange={setFrom}
+          error={tried ? fromError : undefined}
+        />
+        <DateRow
+          label="To"
+          value={to}
+          onChange={setTo}
+          error={tried ? toError : undefined}
+        />
       </Group>
       {children}
     </Popup>

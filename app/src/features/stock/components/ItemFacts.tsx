@@ -1,6 +1,10 @@
 import type { JSX } from 'react';
 
-import { conditionNames, statusName, vatSchemeNames } from '@consign/domain/items/names';
+import {
+  conditionNames,
+  statusName,
+  vatSchemeNames,
+} from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatInstant } from '@consign/domain/time/format';
@@ -37,7 +41,10 @@ export function ItemStanding({ item }: { item: Item }): JSX.Element {
         />
       )}
       {mergedIntoId && (
-        <Row label="The record that was kept" onPress={() => go('Item', { id: mergedIntoId })} />
+        <Row
+          label="The record that was kept"
+          onPress={() => go('Item', { id: mergedIntoId })}
+        />
       )}
       {item.status === 'in_stock' && (
         <Row
@@ -55,7 +62,9 @@ export function ItemStanding({ item }: { item: Item }): JSX.Element {
 export function ItemFacts({ item }: { item: Item }): JSX.Element {
   const shop = useShop();
   const { id, consignorId, lotId, purchasePrice } = item;
-  const consignor = useConsignorOptions().find(({ value }) => value === consignorId);
+  const consignor = useConsignorOptions().find(
+    ({ value }) => value === consignorId,
+  );
   const details = {
     Brand: item.brand,
     Size: item.size,
@@ -67,29 +76,58 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
   return (
     <>
       <Group caption="Details">
-        {Object.entries(details).map(
-          ([label, value]) => value ? <Row key={label} label={label} value={value} /> : null,
+        {Object.entries(details).map(([label, value]) =>
+          value ? <Row key={label} label={label} value={value} /> : null,
         )}
       </Group>
       <Group caption="Origin">
         {consignor ? (
-          <Row label="Consignor" value={consignor.label} onPress={() => go('Consignor', { id: consignor.value })} />
+          <Row
+            label="Consignor"
+            value={consignor.label}
+            onPress={() => go('Consignor', { id: consignor.value })}
+          />
         ) : (
-          <Row label="Owner" value={borrowed ? 'Another shop' : consignorId ? 'A consignor' : 'The shop'} />
+          <Row
+            label="Owner"
+            value={
+              borrowed
+                ? 'Another shop'
+                : consignorId
+                  ? 'A consignor'
+                  : 'The shop'
+            }
+          />
         )}
         {!consignorId && (
           <Row
             label="Purchase price"
-            value={purchasePrice === null ? 'Not known' : formatMoney(purchasePrice)}
+            value={
+              purchasePrice === null ? 'Not known' : formatMoney(purchasePrice)
+            }
           />
         )}
         <Row
           label="VAT"
-          value={consignorId ? 'On the commission' : vatSchemeNames[item.vatScheme ?? shop.vatMode]}
+          value={
+            consignorId
+              ? 'On the commission'
+              : vatSchemeNames[item.vatScheme ?? shop.vatMode]
+          }
         />
-        <Row label="Entered" value={formatInstant(item.createdAt, shop.timeZone)} />
-        {lotId && !borrowed && <Row label="Purchase lot" onPress={() => go('Lot', { id: lotId })} />}
-        {!borrowed && <Row label="Police register line" onPress={() => go('RegisterLine', { id })} />}
+        <Row
+          label="Entered"
+          value={formatInstant(item.createdAt, shop.timeZone)}
+        />
+        {lotId && !borrowed && (
+          <Row label="Purchase lot" onPress={() => go('Lot', { id: lotId })} />
+        )}
+        {!borrowed && (
+          <Row
+            label="Police register line"
+            onPress={() => go('RegisterLine', { id })}
+          />
+        )}
       </Group>
     </>
   );

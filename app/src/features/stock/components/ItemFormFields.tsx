@@ -4,7 +4,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { conditionNames, vatSchemeNames } from '@consign/domain/items/names';
 import { formatMoney } from '@consign/domain/money/format';
 
-import { AmountField, ChoiceField, PickerField, TextField } from '@app/components/Fields/Fields';
+import {
+  AmountField,
+  ChoiceField,
+  PickerField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { optionsOf } from '@app/components/Picker/option';
 import { Fold } from '@app/components/Row/Fold';
@@ -34,23 +39,59 @@ export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
   const own = ownership === 'own';
   const enterGoesTo = (name: keyof ItemValues) => ({
     enterKeyHint: 'next' as const,
-    blurOnSubmit: false,
+    submitBehavior: 'submit' as const,
     onSubmitEditing: () => setFocus(name),
   });
   return (
     <>
       <Group>
         <PhotosField control={control} name="photos" />
-        <TextField control={control} name="title" label="Title" autoFocus={isNew} {...enterGoesTo('brand')} />
-        <TextField control={control} name="brand" label="Brand" kind="name" {...enterGoesTo('size')} />
-        <TextField control={control} name="size" label="Size" kind="code" {...enterGoesTo('salePrice')} />
-        <ChoiceField control={control} name="condition" label="Condition" options={optionsOf(conditionNames)} />
+        <TextField
+          control={control}
+          name="title"
+          label="Title"
+          autoFocus={isNew}
+          {...enterGoesTo('brand')}
+        />
+        <TextField
+          control={control}
+          name="brand"
+          label="Brand"
+          kind="name"
+          {...enterGoesTo('size')}
+        />
+        <TextField
+          control={control}
+          name="size"
+          label="Size"
+          kind="code"
+          {...enterGoesTo('salePrice')}
+        />
+        <ChoiceField
+          control={control}
+          name="condition"
+          label="Condition"
+          options={optionsOf(conditionNames)}
+        />
         <AmountField control={control} name="salePrice" label="Sale price" />
         <SuggestedPrice />
       </Group>
       <Group>
-        {!ownerIsFixed && <ChoiceField control={control} name="ownership" label="Ownership" options={owners} />}
-        {own && <AmountField control={control} name="purchasePrice" label="Purchase price" />}
+        {!ownerIsFixed && (
+          <ChoiceField
+            control={control}
+            name="ownership"
+            label="Ownership"
+            options={owners}
+          />
+        )}
+        {own && (
+          <AmountField
+            control={control}
+            name="purchasePrice"
+            label="Purchase price"
+          />
+        )}
         {own && (
           <PickerField
             control={control}
@@ -61,12 +102,24 @@ export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
           />
         )}
         {!own && !ownerIsFixed && <ConsignorField />}
-        <Fold label="It already has a barcode" open={Boolean(code || formState.errors.code)}>
-          <TextField control={control} name="code" label="Earlier barcode" kind="code" hint="The till finds the piece by this code too." />
+        <Fold
+          label="It already has a barcode"
+          open={Boolean(code || formState.errors.code)}
+        >
+          <TextField
+            control={control}
+            name="code"
+            label="Earlier barcode"
+            kind="code"
+            hint="The till finds the piece by this code too."
+          />
         </Fold>
       </Group>
       {isNew && own && (
-        <Group caption="For the police register" footer="Leave empty what you do not know. It can be added later, as a correction.">
+        <Group
+          caption="For the police register"
+          footer="Leave empty what you do not know. It can be added later, as a correction."
+        >
           <SellerFields />
         </Group>
       )}
@@ -76,7 +129,10 @@ export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
 
 function SuggestedPrice() {
   const { control, setValue } = useFormContext<ItemValues>();
-  const [brand, condition] = useWatch({ control, name: ['brand', 'condition'] });
+  const [brand, condition] = useWatch({
+    control,
+    name: ['brand', 'condition'],
+  });
   const price = useLocalQuery(['suggested-price', brand, condition], db =>
     suggestedPrice(db, brand, condition),
   ).data;
@@ -88,7 +144,12 @@ function SuggestedPrice() {
       detail="From your sales of this brand and condition"
       value={formatMoney(price)}
       valueTone="tint"
-      onPress={() => setValue('salePrice', price, { shouldDirty: true, shouldValidate: true })}
+      onPress={() =>
+        setValue('salePrice', price, {
+          shouldDirty: true,
+          shouldValidate: true,
+        })
+      }
     />
   );
 }

@@ -22,16 +22,30 @@ const fields: [Field, string, (item: Item) => string | null | false][] = [
   ['title', 'Title', item => item.title],
   ['brand', 'Brand', item => item.brand],
   ['size', 'Size', item => item.size],
-  ['condition', 'Condition', item => item.condition && conditionNames[item.condition]],
+  [
+    'condition',
+    'Condition',
+    item => item.condition && conditionNames[item.condition],
+  ],
   ['salePrice', 'Sale price', item => formatMoney(item.salePrice)],
-  ['purchasePrice', 'Purchase price', item => item.purchasePrice !== null && formatMoney(item.purchasePrice)],
-  ['vatScheme', 'VAT scheme', item => item.vatScheme && vatSchemeNames[item.vatScheme]],
+  [
+    'purchasePrice',
+    'Purchase price',
+    item => item.purchasePrice !== null && formatMoney(item.purchasePrice),
+  ],
+  [
+    'vatScheme',
+    'VAT scheme',
+    item => item.vatScheme && vatSchemeNames[item.vatScheme],
+  ],
 ];
 
 /** Which record stays, and which value it takes wherever the two differ. */
 export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
   const [keptId, setKeptId] = useState(pair[0].id);
-  const [takenFrom, setTakenFrom] = useState<Partial<Record<Field, string>>>({});
+  const [takenFrom, setTakenFrom] = useState<Partial<Record<Field, string>>>(
+    {},
+  );
   const [keepPhotos, setKeepPhotos] = useState(true);
   const [kept, other] = pair[0].id === keptId ? pair : [pair[1], pair[0]];
   const problem = mergeProblem(kept, other);
@@ -42,15 +56,21 @@ export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
       name,
       label,
       show,
-      chosen: pair.find(item => item.id === takenFrom[name]) ?? (show(kept) ? kept : other),
+      chosen:
+        pair.find(item => item.id === takenFrom[name]) ??
+        (show(kept) ? kept : other),
     }));
 
   async function save() {
-    const photos = [...new Set([...kept.photos, ...(keepPhotos ? other.photos : [])])];
+    const photos = [
+      ...new Set([...kept.photos, ...(keepPhotos ? other.photos : [])]),
+    ];
     await saveMerge(kept.id, {
       otherId: other.id,
       fields: {
-        ...Object.fromEntries(differences.map(({ name, chosen }) => [name, chosen[name]])),
+        ...Object.fromEntries(
+          differences.map(({ name, chosen }) => [name, chosen[name]]),
+        ),
         photos: photos.slice(0, MAX_PHOTOS),
       },
     });
@@ -66,7 +86,13 @@ export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
         footer="This cannot be undone. Both labels will find the kept piece, and both police register lines stay."
       >
         {pair.map(item => (
-          <StockRow key={item.id} item={item} facts={[item.sku]} checked={item === kept} onPress={() => setKeptId(item.id)} />
+          <StockRow
+            key={item.id}
+            item={item}
+            facts={[item.sku]}
+            checked={item === kept}
+            onPress={() => setKeptId(item.id)}
+          />
         ))}
       </Group>
       {!problem &&

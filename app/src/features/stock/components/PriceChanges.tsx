@@ -10,9 +10,14 @@ import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
 
 /** Only the server keeps this log, so it is left out when offline. */
-export function PriceChanges({ itemId }: { itemId: string }): JSX.Element | null {
+export function PriceChanges({
+  itemId,
+}: {
+  itemId: string;
+}): JSX.Element | null {
   const { timeZone } = useShop();
-  const changes = useApi(listPriceChanges, { params: { id: itemId } }).data?.priceChanges;
+  const changes = useApi(listPriceChanges, { params: { id: itemId } }).data
+    ?.priceChanges;
   if (!changes?.length) return null;
   return (
     <Group caption="Price changes">

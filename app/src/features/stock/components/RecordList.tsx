@@ -52,7 +52,9 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
     const record = shown?.records[place];
     if (record) return renderRecord(record);
     return (
-      shown && <LaterRow {...{ place, enabled, renderRecord }} source={shown.source} />
+      shown && (
+        <LaterRow {...{ place, enabled, renderRecord }} source={shown.source} />
+      )
     );
   }
   return (
@@ -66,7 +68,9 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
       renderRow={renderRow}
       caption={shown && caption?.(shown.count)}
       empty={filling ? STILL_SYNCING : empty}
-      onEndReached={() => setReach(Math.min(reach, shown?.count ?? 0) + FIRST_REACH)}
+      onEndReached={() =>
+        setReach(Math.min(reach, shown?.count ?? 0) + FIRST_REACH)
+      }
     />
   );
 }

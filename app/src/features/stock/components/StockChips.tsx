@@ -61,7 +61,9 @@ export function StockChips({ filters, onChange }: Props): JSX.Element {
         options={statuses}
         value={filteredStatus(filters)}
         onChange={status =>
-          onChange({ status: status === 'in_stock' ? undefined : status ?? 'all' })
+          onChange({
+            status: status === 'in_stock' ? undefined : (status ?? 'all'),
+          })
         }
       />
       {lists.map(({ name, ...chip }) => (

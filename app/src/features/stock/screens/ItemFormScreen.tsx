@@ -33,7 +33,9 @@ import {
 } from '../item-form';
 import type { ItemPrefill } from '../params';
 
-export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): JSX.Element {
+export function ItemFormScreen({
+  route,
+}: ScreenProps<'ItemForm'>): JSX.Element {
   const { id, ...prefill } = route.params ?? {};
   const query = useItem(id);
   if (!id) return <NewPiece prefill={prefill} />;
@@ -50,7 +52,10 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): JSX.Element 
 function EditPiece({ item }: { item: Item }) {
   // Compared with the piece as it was opened, so others' edits are not undone.
   const [opened] = useState(() => itemForm.parse(valuesOf(item)));
-  const form = useForm({ resolver: zodResolver(itemForm), defaultValues: opened });
+  const form = useForm({
+    resolver: zodResolver(itemForm),
+    defaultValues: opened,
+  });
 
   async function save(values: CheckedValues) {
     const changes = changedFields(draftFields(opened), draftFields(values));
@@ -58,7 +63,11 @@ function EditPiece({ item }: { item: Item }) {
     goBack();
   }
   return (
-    <ModalScreen title="Edit piece" dirty={form.formState.isDirty} onSave={form.handleSubmit(save)}>
+    <ModalScreen
+      title="Edit piece"
+      dirty={form.formState.isDirty}
+      onSave={form.handleSubmit(save)}
+    >
       <FormProvider {...form}>
         <ItemFormFields isNew={false} ownerIsFixed={!isOnShelf(item)} />
       </FormProvider>
@@ -82,7 +91,11 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
 
   const add = (values: CheckedValues) =>
     saveItems([
-      { ...draftFields(values), id: givenId ?? newId(), source: prefilledSource(prefill) },
+      {
+        ...draftFields(values),
+        id: givenId ?? newId(),
+        source: prefilledSource(prefill),
+      },
     ]);
   const saveAndClose = form.handleSubmit(async values => {
     const [item] = await add(values);
@@ -106,7 +119,13 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
       error={next.failure}
       bottom={
         !givenId && (
-          <Button kind="secondary" icon="batch" label="Save and add another" busy={next.saving} onPress={next.save} />
+          <Button
+            kind="secondary"
+            icon="batch"
+            label="Save and add another"
+            busy={next.saving}
+            onPress={next.save}
+          />
         )
       }
     >
@@ -116,7 +135,8 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
           message={`${last.title} is in stock.`}
           action={{
             label: `Print ${counted(batch.length, 'label')}`,
-            onPress: () => go('PrintLabels', { ids: batch.map(item => item.id).join() }),
+            onPress: () =>
+              go('PrintLabels', { ids: batch.map(item => item.id).join() }),
           }}
         />
       )}

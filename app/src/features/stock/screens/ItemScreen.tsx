@@ -36,7 +36,17 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): JSX.Element {
   return (
     <Screen
       title={query.data?.title}
-      actions={editable ? [{ icon: 'edit', label: 'Edit', onPress: () => go('ItemForm', { id }) }] : []}
+      actions={
+        editable
+          ? [
+              {
+                icon: 'edit',
+                label: 'Edit',
+                onPress: () => go('ItemForm', { id }),
+              },
+            ]
+          : []
+      }
     >
       <Loaded query={query} isEmpty={item => !item} empty={NO_SUCH_PIECE}>
         {item =>
@@ -48,9 +58,17 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): JSX.Element {
               <PriceChanges itemId={id} />
               {isOnShelf(item) && (
                 <Group>
-                  <Row tone="tint" label="Merge with another record" onPress={() => go('MergeItems', { id })} />
+                  <Row
+                    tone="tint"
+                    label="Merge with another record"
+                    onPress={() => go('MergeItems', { id })}
+                  />
                   {item.ownership === 'consigned' && (
-                    <Row tone="danger" label="Give back to consignor" onPress={() => giveBack(item)} />
+                    <Row
+                      tone="danger"
+                      label="Give back to consignor"
+                      onPress={() => giveBack(item)}
+                    />
                   )}
                 </Group>
               )}

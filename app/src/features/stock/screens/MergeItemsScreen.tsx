@@ -13,28 +13,51 @@ import { StockRow } from '../components/StockRow';
 import { NO_SUCH_PIECE, useItem } from '../hooks/useItem';
 import { itemsWhere, textClause } from '../stock-queries';
 
-export function MergeItemsScreen({ route, navigation }: ScreenProps<'MergeItems'>): JSX.Element {
+export function MergeItemsScreen({
+  route,
+  navigation,
+}: ScreenProps<'MergeItems'>): JSX.Element {
   const { id, otherId } = route.params;
   const first = useItem(id);
   const second = useItem(otherId);
-  if (first.data && second.data) return <MergeChoices pair={[first.data, second.data]} />;
+  if (first.data && second.data)
+    return <MergeChoices pair={[first.data, second.data]} />;
   if (first.data && !otherId) {
-    return <PickOther item={first.data} onPick={other => navigation.setParams({ otherId: other.id })} />;
+    return (
+      <PickOther
+        item={first.data}
+        onPick={other => navigation.setParams({ otherId: other.id })}
+      />
+    );
   }
   return (
     <ModalScreen>
-      <Loaded query={first.data ? second : first} isEmpty={() => true} empty={NO_SUCH_PIECE}>
+      <Loaded
+        query={first.data ? second : first}
+        isEmpty={() => true}
+        empty={NO_SUCH_PIECE}
+      >
         {() => null}
       </Loaded>
     </ModalScreen>
   );
 }
 
-function PickOther({ item, onPick }: { item: Item; onPick: (other: Item) => void }) {
+function PickOther({
+  item,
+  onPick,
+}: {
+  item: Item;
+  onPick: (other: Item) => void;
+}) {
   const [text, setText] = useState('');
   return (
     <ModalScreen scroll={false}>
-      <SearchField label="Search for the other record" value={text} onChangeText={setText} />
+      <SearchField
+        label="Search for the other record"
+        value={text}
+        onChangeText={setText}
+      />
       <RecordList<Item>
         source={itemsWhere(
           ["status = 'in_stock' AND id <> ?", item.id],
@@ -42,8 +65,13 @@ function PickOther({ item, onPick }: { item: Item; onPick: (other: Item) => void
           textClause(text),
         )}
         caption={() => `Same piece as ${item.title}`}
-        empty={{ message: 'No other piece in stock matches. Both must have the same owner.' }}
-        renderRecord={other => <StockRow item={other} query={text} onPress={() => onPick(other)} />}
+        empty={{
+          message:
+            'No other piece in stock matches. Both must have the same owner.',
+        }}
+        renderRecord={other => (
+          <StockRow item={other} query={text} onPress={() => onPick(other)} />
+        )}
       />
     </ModalScreen>
   );

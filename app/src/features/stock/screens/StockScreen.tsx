@@ -31,7 +31,10 @@ const NO_STOCK: NoticeProps = {
   action: { label: 'Add the first piece', onPress: () => go('ItemForm') },
 };
 
-export function StockScreen({ route, navigation }: ScreenProps<'Stock'>): JSX.Element {
+export function StockScreen({
+  route,
+  navigation,
+}: ScreenProps<'Stock'>): JSX.Element {
   const filters = route.params ?? {};
   const { timeZone } = useShop();
   const [text, setText] = useState('');
@@ -43,7 +46,9 @@ export function StockScreen({ route, navigation }: ScreenProps<'Stock'>): JSX.El
 
   const toggle = (id: string) =>
     setSelected(ids =>
-      ids?.includes(id) ? ids.filter(other => other !== id) : [...(ids ?? []), id],
+      ids?.includes(id)
+        ? ids.filter(other => other !== id)
+        : [...(ids ?? []), id],
     );
   async function takeScanned(code: string) {
     const item = await findItemByCode(await localDb(), code);
@@ -54,15 +59,32 @@ export function StockScreen({ route, navigation }: ScreenProps<'Stock'>): JSX.El
   }
 
   const actions: IconAction[] = selected
-    ? [{ icon: 'close', label: 'Stop selecting', onPress: () => setSelected(null) }]
+    ? [
+        {
+          icon: 'close',
+          label: 'Stop selecting',
+          onPress: () => setSelected(null),
+        },
+      ]
     : [
-        { icon: 'import', label: 'Import stock', onPress: () => go('ImportStock') },
-        { icon: 'select', label: 'Select pieces', disabled: isBare, onPress: () => setSelected([]) },
+        {
+          icon: 'import',
+          label: 'Import stock',
+          onPress: () => go('ImportStock'),
+        },
+        {
+          icon: 'select',
+          label: 'Select pieces',
+          disabled: isBare,
+          onPress: () => setSelected([]),
+        },
         { icon: 'add', label: 'Add a piece', onPress: () => go('ItemForm') },
       ];
   const noMatch: NoticeProps = {
     icon: 'find',
-    message: text ? 'No piece matches. Try fewer letters.' : 'No piece matches these filters.',
+    message: text
+      ? 'No piece matches. Try fewer letters.'
+      : 'No piece matches these filters.',
     action: {
       label: 'Look among all pieces',
       onPress: () => navigation.setParams({ ...NO_FILTERS, status: 'all' }),
@@ -81,19 +103,27 @@ export function StockScreen({ route, navigation }: ScreenProps<'Stock'>): JSX.El
               label="Search stock"
               value={text}
               onChangeText={setText}
-              blurOnSubmit={false}
+              submitBehavior="submit"
               onSubmitEditing={event => takeScanned(event.nativeEvent.text)}
             />
             <StockChips filters={filters} onChange={navigation.setParams} />
           </>
         )
       }
-      bottom={selected && <SelectionBar ids={selected} onDone={() => setSelected(null)} />}
+      bottom={
+        selected && (
+          <SelectionBar ids={selected} onDone={() => setSelected(null)} />
+        )
+      }
     >
       <RecordList<Item>
         source={stockSource(filters, text, timeZone)}
         caption={count => counted(count, 'piece')}
-        empty={isBare ? NO_STOCK : { ...noMatch, ...(seesAll && { action: undefined }) }}
+        empty={
+          isBare
+            ? NO_STOCK
+            : { ...noMatch, ...(seesAll && { action: undefined }) }
+        }
         header={
           isBare && (
             <Group>
@@ -138,7 +168,11 @@ function SelectionBar({ ids, onDone }: { ids: string[]; onDone: () => void }) {
           }}
         />
         <Button
-          label={ids.length ? `Print ${counted(ids.length, 'label')}` : 'Print labels'}
+          label={
+            ids.length
+              ? `Print ${counted(ids.length, 'label')}`
+              : 'Print labels'
+          }
           disabled={ids.length === 0}
           onPress={() => {
             onDone();
