@@ -1,7 +1,11 @@
-import { expect, test } from './support/fixtures';
 import { choose, chooseFile, press, row, shown } from './stock-steps';
+import { expect, test } from './support/fixtures';
 
-test('a French Excel file is previewed, its mapping corrected, and imported once', async ({ page, owner, shot }) => {
+test('a French Excel file is previewed, its mapping corrected, and imported once', async ({
+  page,
+  owner,
+  shot,
+}) => {
   const file = Buffer.from(
     'Désignation;Marque;Montant;Qté\r\nManteau;Sézane;120,50;1\r\nFoulard;Hermès;80;2\r\nSac;;à voir;1\r\n',
     'latin1',
@@ -15,15 +19,21 @@ test('a French Excel file is previewed, its mapping corrected, and imported once
     await choose(page, /Windows/);
     await row(page, /^Sale price/).click();
     await choose(page, /Montant/);
-    await expect(shown(page, '“à voir” is not an amount in euros.')).toBeVisible();
+    await expect(
+      shown(page, '“à voir” is not an amount in euros.'),
+    ).toBeVisible();
     if (again) break;
     await shot('import-preview');
     await press(page, 'Import 3 pieces');
-    await expect(shown(page, '3 pieces imported, worth €280.50.')).toBeVisible();
+    await expect(
+      shown(page, '3 pieces imported, worth €280.50.'),
+    ).toBeVisible();
     await shot('import-done');
     await page.reload();
   }
   await expect(shown(page, /already brought in 3 pieces/)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+  await expect(
+    page.getByRole('button', { name: 'Nothing to import' }),
+  ).toBeDisabled();
   expect((await owner.get('/items?q=hermes')).items).toHaveLength(2);
 });

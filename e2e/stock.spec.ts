@@ -1,23 +1,35 @@
-import { expect, test } from './support/fixtures';
 import { choose, field, fill, press, row, shown } from './stock-steps';
+import { expect, test } from './support/fixtures';
 
-test('acceptance 2: the 51st piece on Free is blocked with an upgrade prompt', async ({ page, owner, shot }) => {
+test('acceptance 2: the 51st piece on Free is blocked with an upgrade prompt', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await owner.addItems(...Array(50).fill({}));
   await page.goto('stock');
   await expect(shown(page, '50 pieces')).toBeVisible();
   await press(page, 'Add a piece');
   await fill(page, { Title: 'One too many', 'Sale price': '10' });
   await press(page, 'Save');
-  await expect(page.getByRole('alertdialog')).toContainText('The Free plan allows 50 pieces');
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'The Free plan allows 50 pieces',
+  );
   await shot('stock-limit');
   await press(page, 'Not now');
   await expect(field(page, 'Title')).toHaveValue('One too many');
   expect((await owner.get('/items')).items).toHaveLength(50);
 });
 
-test('acceptance 8: three sales at 10, 12 and 20 suggest €12', async ({ page, owner, shot }) => {
+test('acceptance 8: three sales at 10, 12 and 20 suggest €12', async ({
+  page,
+  owner,
+  shot,
+}) => {
   const like = { brand: 'Sézane', condition: 'good' };
-  const sold = await owner.addItems(...[1000, 1200, 2000].map(salePrice => ({ ...like, salePrice })));
+  const sold = await owner.addItems(
+    ...[1000, 1200, 2000].map(salePrice => ({ ...like, salePrice })),
+  );
   await owner.sellForCash(...sold);
   await page.goto('stock');
   await press(page, 'Add a piece');
@@ -27,19 +39,31 @@ test('acceptance 8: three sales at 10, 12 and 20 suggest €12', async ({ page, 
   await expect(field(page, 'Sale price')).toHaveValue('12.00');
   await shot('stock-form');
   await press(page, 'Save');
-  await expect(page.getByRole('heading', { name: 'Silk blouse' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Silk blouse' }),
+  ).toBeVisible();
   await shot('stock-item');
-  await expect.poll(async () => (await owner.get('/items?q=silk')).items).toMatchObject([
-    { salePrice: 1200, suggestedPrice: 1200 },
-  ]);
+  await expect
+    .poll(async () => (await owner.get('/items?q=silk')).items)
+    .toMatchObject([{ salePrice: 1200, suggestedPrice: 1200 }]);
 });
 
-test('a batch keeps brand, size, condition and seller, and filters live in the URL', async ({ page, owner, shot }) => {
+test('a batch keeps brand, size, condition and seller, and filters live in the URL', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await page.goto('stock');
   await expect(shown(page, 'No pieces yet')).toBeVisible();
   await shot('stock-empty');
   await press(page, 'Add the first piece');
-  await fill(page, { Title: 'Jeans', Brand: 'Levi’s', Size: 'W29', 'Sale price': '35,5', 'Seller’s name': 'Ana Roy' });
+  await fill(page, {
+    Title: 'Jeans',
+    Brand: 'Levi’s',
+    Size: 'W29',
+    'Sale price': '35,5',
+    'Seller’s name': 'Ana Roy',
+  });
   await choose(page, 'Very good');
   await press(page, 'Save and add another');
   await expect(field(page, 'Title')).toBeFocused();
@@ -47,9 +71,15 @@ test('a batch keeps brand, size, condition and seller, and filters live in the U
   await shot('stock-batch');
   await fill(page, { Title: 'Denim jacket', 'Sale price': '60' });
   await press(page, 'Save');
-  await expect(row(page, /Denim jacket.*Levi’s \| W29 \| Very good/)).toBeVisible();
+  await expect(
+    row(page, /Denim jacket.*Levi’s \| W29 \| Very good/),
+  ).toBeVisible();
   await expect
-    .poll(async () => (await owner.get('/register-lines')).registerLines.map(line => line.sellerIdentity))
+    .poll(async () =>
+      (await owner.get('/register-lines')).registerLines.map(
+        line => line.sellerIdentity,
+      ),
+    )
     .toEqual(['Ana Roy', 'Ana Roy']);
 
   await owner.addItems({ brand: 'Sézane' });
@@ -66,7 +96,11 @@ test('a batch keeps brand, size, condition and seller, and filters live in the U
   await expect(row(page, /Denim jacket/)).toBeVisible();
 });
 
-test('two records merge, the old label finds the kept one, and it is given back', async ({ page, owner, shot }) => {
+test('two records merge, the old label finds the kept one, and it is given back', async ({
+  page,
+  owner,
+  shot,
+}) => {
   const { id: consignorId } = await owner.addConsignor();
   const [kept, other] = await owner.addItems(
     { consignorId },
@@ -81,9 +115,9 @@ test('two records merge, the old label finds the kept one, and it is given back'
   await choose(page, '€45.00');
   await shot('stock-merge');
   await press(page, 'Merge');
-  await expect.poll(async () => (await owner.get(`/items?id=${kept.id}`)).items).toMatchObject([
-    { title: 'Wool coat', size: 'M', salePrice: 4500 },
-  ]);
+  await expect
+    .poll(async () => (await owner.get(`/items?id=${kept.id}`)).items)
+    .toMatchObject([{ title: 'Wool coat', size: 'M', salePrice: 4500 }]);
 
   await page.goto('stock');
   await field(page, 'Search stock').fill(other.sku);
@@ -91,10 +125,16 @@ test('two records merge, the old label finds the kept one, and it is given back'
   await expect(page).toHaveURL(new RegExp(kept.id));
   await press(page, 'Give back to consignor');
   await press(page, 'Give back');
-  await expect.poll(async () => (await owner.get('/items?status=returned')).items).toHaveLength(1);
+  await expect
+    .poll(async () => (await owner.get('/items?status=returned')).items)
+    .toHaveLength(1);
 });
 
-test('a lot is split equally, or by hand to the cent', async ({ page, owner, shot }) => {
+test('a lot is split equally, or by hand to the cent', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await page.goto('lots');
   await press(page, 'Enter a lot');
   await fill(page, { Supplier: 'House clearance', 'Total cost': '100' });
@@ -103,19 +143,27 @@ test('a lot is split equally, or by hand to the cent', async ({ page, owner, sho
     await field(page, 'Title').nth(index).fill(title);
     await field(page, 'Sale price').nth(index).fill('60');
   }
-  await expect(shown(page, /cost €33\.3[34]/)).toHaveText([/33\.34/, /33\.33/, /33\.33/]);
+  await expect(shown(page, /cost €33\.3[34]/)).toHaveText([
+    /33\.34/,
+    /33\.33/,
+    /33\.33/,
+  ]);
   await choose(page, 'Manual');
   for (const [index, cost] of ['50', '30', '19.99'].entries()) {
     await field(page, 'Cost').nth(index).fill(cost);
   }
   await press(page, 'Save');
-  await expect(shown(page, '€0.01 of the total is left to share out.')).toHaveCount(2);
+  await expect(
+    shown(page, '€0.01 of the total is left to share out.'),
+  ).toHaveCount(2);
   await shot('lot-form');
   await field(page, 'Cost').nth(2).fill('20');
   await press(page, 'Save');
   await expect(row(page, /Rug.*Cost €20\.00/)).toBeVisible();
   await shot('lot');
   await expect
-    .poll(async () => (await owner.get('/items')).items.map(item => item.purchasePrice))
+    .poll(async () =>
+      (await owner.get('/items')).items.map(item => item.purchasePrice),
+    )
     .toEqual([2000, 3000, 5000]);
 });
