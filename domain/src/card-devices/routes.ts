@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idParams } from '../api/fields';
-import { defineRoute, emptyReply } from '../api/route';
+import { defineRoute, emptyReply, fileReply } from '../api/route';
 
 import { callbackKind, handOffPlatform } from './hand-off';
 import {
@@ -91,16 +91,25 @@ export const startHandOff = defineRoute({
   reply: z.object({ token: z.string() }),
 });
 
-export const callbackParams = z.object({
+const callbackParams = z.object({
   token: z.string().max(100),
   kind: callbackKind,
+});
+
+export const handOffCallback = defineRoute({
+  method: 'GET',
+  path: '/hand-off/:token/:kind',
+  summary: 'Where a payment app sends the browser back. Gives a page',
+  access: 'public',
+  params: callbackParams,
+  reply: fileReply,
 });
 
 export const forwardHandOff = defineRoute({
   method: 'POST',
   path: '/hand-off/:token/:kind',
   summary:
-    'Pass on a payment app’s callback. Browsers reach the same path with GET',
+    'Pass on a callback that reached the phone app',
   access: 'public',
   params: callbackParams,
   body: z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cents, id, instant, percent, requiredText, text } from '../api/fields';
+import { paymentStatus, sale } from '../sales/schemas';
 
 import { answerReason, cardDetails } from './answer';
 import { handOffTemplate } from './hand-off';
@@ -99,9 +100,10 @@ export const cardProgress = z.object({
   saleId: id,
   stage: requestStage,
   /** The payment's own status, as on its sale. */
-  status: z.enum(['open', 'unknown', 'paid', 'declined', 'cancelled']),
+  status: paymentStatus,
   reason: answerReason.nullable(),
   card: cardDetails,
   deviceOnline: z.boolean(),
+  sale,
 });
 export type CardProgress = z.infer<typeof cardProgress>;

@@ -30,7 +30,7 @@ async function handOverPayment(
   if (liveForMs <= 0) return [];
 
   const { paymentId: id, action, amount } = request;
-  await updateRequest(write, id, { stage: 'handed' });
+  await updateRequest(write, id, { stage: 'handed', handedAt: write.now });
   return [
     {
       kind: 'payment',

@@ -1,7 +1,8 @@
 import { notFound } from '@consign/domain/api/refusal';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
-import type { ShopWrite } from '../../db/shop-write';
+import type { Context } from '../../context';
+import type { ShopWrite, Writer } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { isOnline } from '../bridge/bridges';
 
@@ -9,6 +10,12 @@ import type { CardDeviceRow } from './tables';
 
 /** A write, or a plain read of one shop. */
 export type ShopView = Pick<ShopWrite, 'db' | 'shopId' | 'now'>;
+
+export const viewShop = (ctx: Context, { shopId }: Writer): ShopView => ({
+  db: ctx.db,
+  shopId,
+  now: ctx.now().toISOString(),
+});
 
 const selectDevices = (db: Db, shopId: string) =>
   db

@@ -29,6 +29,7 @@ export const cardDevicesMigration: Migration = () => [
     amount integer not null,
     stage text not null,
     reason text,
+    handed_at text,
     fee_percent double precision not null,
     fee_fixed integer not null,
     deadline text,

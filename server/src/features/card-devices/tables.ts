@@ -36,6 +36,8 @@ export interface CardRequestRow {
   amount: number;
   stage: RequestStage;
   reason: AnswerReason | null;
+  /** When a bridge took it. */
+  handedAt: string | null;
   /** The device's fee at the time. */
   feePercent: number;
   feeFixed: number;

@@ -1,0 +1,61 @@
+import type { DeviceAnswer } from '@consign/domain/card-devices/answer';
+import type { CardDevice } from '@consign/domain/card-devices/schemas';
+import type { AnswerSource, Sale } from '@consign/domain/sales/schemas';
+
+import type { Context } from '../../context';
+import { type ShopWrite, writeShop } from '../../db/shop-write';
+import { confirmPayment } from '../sales/actions';
+
+import { readDevice, updateDeviceRow } from './device-rows';
+import { findRequest } from './request-rows';
+import type { CardRequestRow } from './tables';
+
+/** Gives a sale an answer that reached the server without passing through a till. */
+export function recordAnswer(
+  write: ShopWrite,
+  { saleId, paymentId }: CardRequestRow,
+  source: AnswerSource,
+  { status, ...answer }: DeviceAnswer & { providerRef?: string },
+): Promise<Sale> {
+  return confirmPayment(write, saleId, {
+    paymentId,
+    source,
+    status: status === 'unknown' ? 'timeout' : status,
+    providerRef: answer.card?.authorisation,
+    ...answer,
+  });
+}
+
+export async function clearDevice(write: ShopWrite, id: string): Promise<CardDevice> {
+  const device = await readDevice(write, id);
+  const request = device.busyWith && (await findRequest(write, device.busyWith.paymentId));
+  if (request?.stage === 'waiting') {
+    await recordAnswer(write, request, 'server', { status: 'cancelled', reason: 'not_sent' });
+  }
+  await updateDeviceRow(write, id, { busyPaymentId: null });
+  return { ...device, busyWith: null };
+}
+
+/** What was never handed over cannot have been charged. Anything else may have. */
+function overdueAnswer({ stage, link }: CardRequestRow): DeviceAnswer {
+  if (stage !== 'waiting') return { status: 'unknown', reason: 'no_answer' };
+  return { status: 'cancelled', reason: link === 'bridge' ? 'unreachable' : 'not_sent' };
+}
+
+/** The server owns the time limit, so it holds when a till or a bridge has died. */
+export async function timeOutPayments(ctx: Context): Promise<void> {
+  const overdue = await ctx.db
+    .selectFrom('cardRequests')
+    .select(['shopId', 'paymentId'])
+    .where('deadline', '<=', ctx.now().toISOString())
+    .orderBy('deadline')
+    .limit(100)
+    .execute();
+  for (const { shopId, paymentId } of overdue) {
+    await writeShop(ctx, { shopId }, async write => {
+      const request = await findRequest(write, paymentId);
+      if (!request?.deadline) return;
+      await recordAnswer(write, request, 'server', overdueAnswer(request));
+    }).catch((err: unknown) => ctx.log.error({ err }, 'Could not time a payment out'));
+  }
+}
