@@ -30,6 +30,9 @@ export const bridgeJob = z.object({
 });
 export type BridgeJob = z.infer<typeof bridgeJob>;
 
+export const isRunning = ({ status }: BridgeJob): boolean =>
+  status === 'waiting' || status === 'handed';
+
 export const pairing = z.object({
   pairingCode: z.string(),
   pairingExpiresAt: instant,

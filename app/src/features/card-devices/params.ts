@@ -1,3 +1,8 @@
+import type { CardOption } from '@consign/domain/card-devices/links';
+
 export type CardDevicesParams = {
   CardDevices: undefined;
+  CardDevice: { id: string };
+  /** `deviceId` to edit a device, or `method` to add one. */
+  CardDeviceForm: { deviceId?: string; method?: CardOption } | undefined;
 };

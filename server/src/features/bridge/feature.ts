@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { notFound } from '@consign/domain/api/refusal';
 import * as protocol from '@consign/domain/bridge/protocol';
 import * as routes from '@consign/domain/bridge/routes';
+import { isRunning } from '@consign/domain/bridge/schemas';
 import { WATCH_MS } from '@consign/domain/card-devices/routes';
 
 import type { Context } from '../../context';
@@ -16,7 +17,7 @@ import { assertFree } from '../card-devices/payment-hook';
 import { findRequest, updateRequest } from '../card-devices/request-rows';
 
 import { bridgeOfToken } from './bridges';
-import { endJob, findJob, isRunning, queueJob } from './jobs';
+import { endJob, findJob, queueJob } from './jobs';
 import { longPoll } from './long-poll';
 import { redeemPairingCode } from './pairing';
 import { newPrinterCode, readPrinters, removePrinter } from './printers';

@@ -1,5 +1,5 @@
 import { conflict, notFound } from '@consign/domain/api/refusal';
-import type { BridgeJob, BridgeWork } from '@consign/domain/bridge/schemas';
+import { type BridgeJob, type BridgeWork, isRunning } from '@consign/domain/bridge/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -17,9 +17,6 @@ const selectJobs = (db: Db, shopId: string) =>
 
 const later = (now: string, ms: number) =>
   new Date(Date.parse(now) + ms).toISOString();
-
-export const isRunning = ({ status }: BridgeJob): boolean =>
-  status === 'waiting' || status === 'handed';
 
 export async function findJob(
   { db, shopId, now }: Pick<ShopWrite, 'db' | 'shopId' | 'now'>,

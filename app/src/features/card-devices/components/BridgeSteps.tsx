@@ -1,0 +1,72 @@
+import type { JSX } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { type BridgeCommand, bridgeCommandLine } from '@consign/domain/bridge/command';
+import { formatTime } from '@consign/domain/time/format';
+
+import { currentConnection } from '@app/api/client';
+import { Group } from '@app/components/Group/Group';
+import { Row } from '@app/components/Row/Row';
+import { Text } from '@app/components/Text/Text';
+import { toast, toastError } from '@app/components/Toast/toast';
+import { passText, passVerb } from '@app/device/pass-text';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { space } from '@app/theme/metrics';
+
+interface Props extends Omit<BridgeCommand, 'server'> {
+  expiresAt: string;
+  online: boolean;
+  onNewCode: () => unknown;
+}
+
+/** How to start a bridge, with its exact command. */
+export function BridgeSteps({ expiresAt, online, onNewCode, ...parts }: Props): JSX.Element {
+  const { timeZone } = useShop();
+  // The web app calls its own origin, and so has no server setting.
+  const server = currentConnection().server || window.location.origin;
+  const command = bridgeCommandLine({ server, ...parts });
+
+  async function pass() {
+    await passText(command);
+    if (passVerb === 'Copy') toast('Command copied');
+  }
+
+  return (
+    <Group
+      caption="Start the bridge"
+      footer={`Run it for the first time before ${formatTime(expiresAt, timeZone)}. After that, the same command starts the bridge each morning, on that computer only.`}
+    >
+      <Row
+        label="1. Pick a computer in the shop"
+        detail="It must be on the same network as the device, with Node.js and a copy of Consign Till. The one that runs your server will do."
+      />
+      <Row
+        label="2. Open a command window in the Consign Till folder"
+        detail="Right-click the folder, then “Open in Terminal” on Windows, or “New Terminal at Folder” on a Mac."
+      />
+      <Row label="3. Paste this command and press Enter" />
+      <Text selectable variant="subhead" style={styles.command}>
+        {command}
+      </Text>
+      <Row
+        label={`${passVerb} the command`}
+        tone="tint"
+        icon={passVerb === 'Copy' ? 'copy' : 'share'}
+        onPress={() => pass().catch(toastError)}
+      />
+      <Row
+        label="4. Leave that window open"
+        value={online ? 'Connected' : 'Waiting for it'}
+        valueTone={online ? 'success' : undefined}
+      />
+      {!online && <Row label="Too late? Make a new code" tone="tint" onPress={onNewCode} />}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  command: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    padding: space.l,
+  },
+});

@@ -1,0 +1,70 @@
+import type { JSX } from 'react';
+
+import { type CardOption, cardOptionNames } from '@consign/domain/card-devices/links';
+import type { CardDevice } from '@consign/domain/card-devices/schemas';
+
+import { Group } from '@app/components/Group/Group';
+import { PickerRow } from '@app/components/Picker/PickerRow';
+import { Row } from '@app/components/Row/Row';
+import { useSession } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
+import { useAppDispatch } from '@app/store/hooks';
+
+import { useTillDevice } from '../hooks/useCardDevices';
+import { deviceChosen } from '../slice';
+import { usableDevices } from '../till-device';
+import { BY_HAND, deviceStatus, linkWording, optionWording } from '../wording';
+
+const COLORS = { tap: 'blue', terminal: 'green', reader: 'orange' } as const;
+
+interface Props {
+  option: CardOption;
+  devices: CardDevice[];
+}
+
+/** One card option: its devices, and which of them this till uses. */
+export function OptionGroup({ option, devices }: Props): JSX.Element {
+  const dispatch = useAppDispatch();
+  const { isOwner } = useSession();
+  const used = useTillDevice(option);
+  const usable = usableDevices(devices, option);
+  return (
+    <Group caption={cardOptionNames[option]} footer={optionWording[option].about}>
+      {devices
+        .filter(device => device.method === option)
+        .map(device => (
+          <Row
+            key={device.id}
+            label={device.name}
+            detail={linkWording[device.link].label}
+            icon={option}
+            iconColor={COLORS[option]}
+            {...deviceStatus(device)}
+            onPress={() => go('CardDevice', { id: device.id })}
+          />
+        ))}
+      {usable.length === 0 ? (
+        <Row label="On this till" value={BY_HAND} />
+      ) : (
+        <PickerRow
+          label="On this till"
+          options={usable.map(({ id, name, link }) => ({
+            value: id,
+            label: name,
+            detail: linkWording[link].label,
+          }))}
+          noneLabel={BY_HAND}
+          value={used?.id ?? null}
+          onChange={id => dispatch(deviceChosen({ option, id }))}
+        />
+      )}
+      {isOwner && (
+        <Row
+          label={optionWording[option].add}
+          tone="tint"
+          onPress={() => go('CardDeviceForm', { method: option })}
+        />
+      )}
+    </Group>
+  );
+}

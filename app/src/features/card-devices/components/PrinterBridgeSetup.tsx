@@ -1,0 +1,64 @@
+import { type JSX, useEffect, useEffectEvent, useState } from 'react';
+
+import { DEFAULT_PRINTER_PORT } from '@consign/domain/bridge/command';
+import { listBridgePrinters, pairPrinterBridge } from '@consign/domain/bridge/routes';
+import { deviceSettings } from '@consign/domain/card-devices/schemas';
+
+import { useApi, useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
+import { Group } from '@app/components/Group/Group';
+import { TextRow } from '@app/components/Input/TextRow';
+import { Row } from '@app/components/Row/Row';
+import { toastError } from '@app/components/Toast/toast';
+
+import { BridgeSteps } from './BridgeSteps';
+
+const address = deviceSettings.shape.host.min(1, 'Enter the printer’s address');
+
+/** Pairs a bridge that only prints. For the owner. */
+export function PrinterBridgeSetup({ onPaired }: { onPaired: (id: string) => unknown }): JSX.Element {
+  const [id] = useState(newId);
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+  const pair = useApiMutation(pairPrinterBridge);
+  const printers = useApi(listBridgePrinters, {}, { refetchInterval: pair.data ? 2000 : false });
+  const online = Boolean(printers.data?.printers.find(printer => printer.id === id)?.online);
+  const host = address.safeParse(typed);
+
+  const paired = useEffectEvent(() => onPaired(id));
+  useEffect(() => {
+    if (online) paired();
+  }, [online]);
+
+  function makeCode() {
+    setTried(true);
+    if (host.success) pair.mutate({ params: { id } }, { onError: toastError });
+  }
+
+  return (
+    <>
+      <Group caption="Printer on the shop’s network">
+        <TextRow
+          label="Printer’s IP address"
+          kind="url"
+          placeholder="192.168.1.60"
+          hint="Four numbers with dots. Most printers print it if you hold Feed while switching on."
+          value={typed}
+          onChange={setTyped}
+          onSubmitEditing={makeCode}
+          error={tried ? host.error?.issues[0]?.message : undefined}
+        />
+        {!pair.data && <Row label="Show the steps" tone="tint" busy={pair.isPending} onPress={makeCode} />}
+      </Group>
+      {pair.data && host.success && (
+        <BridgeSteps
+          code={pair.data.pairingCode}
+          expiresAt={pair.data.pairingExpiresAt}
+          printer={{ host: host.data, port: DEFAULT_PRINTER_PORT }}
+          online={online}
+          onNewCode={makeCode}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { CardOption } from '@consign/domain/card-devices/links';
+import type { CardDevice } from '@consign/domain/card-devices/schemas';
+
+import { handOffPlatform } from '@app/device/hand-off-platform';
+import { canOpenSockets } from '@app/device/socket';
+
+/** Why this till cannot use a device, in a few words, or null if it can. */
+export function whyUnusable({ link, handOff, paired }: CardDevice): string | null {
+  if (link === 'direct' && !canOpenSockets) return 'Phone app only';
+  if (link !== 'hand_off') return paired ? null : 'Not paired yet';
+  if (!handOffPlatform) return 'Phones only';
+  return handOff[handOffPlatform] ? null : 'No link for this phone';
+}
+
+export const usableDevices = (devices: readonly CardDevice[], option: CardOption): CardDevice[] =>
+  devices.filter(device => device.method === option && !whyUnusable(device));
+
+/**
+ * The device that this till uses for an option: the one chosen here, or else
+ * the first that can work here. Null means that the amount is typed by hand.
+ */
+export function tillDevice(
+  devices: readonly CardDevice[],
+  option: CardOption,
+  chosen: string | null | undefined,
+): CardDevice | null {
+  if (chosen === null) return null;
+  const usable = usableDevices(devices, option);
+  return usable.find(device => device.id === chosen) ?? usable[0] ?? null;
+}
