@@ -108,8 +108,7 @@ export const handOffCallback = defineRoute({
 export const forwardHandOff = defineRoute({
   method: 'POST',
   path: '/hand-off/:token/:kind',
-  summary:
-    'Pass on a callback that reached the phone app',
+  summary: 'Pass on a callback that reached the phone app',
   access: 'public',
   params: callbackParams,
   body: z.object({

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { handOffTemplate } from '@consign/domain/card-devices/hand-off';
-import { type CardLink, cardLink, speaksCaisseAp } from '@consign/domain/card-devices/links';
+import {
+  type CardLink,
+  cardLink,
+  speaksCaisseAp,
+} from '@consign/domain/card-devices/links';
 import {
   defaultDeviceSettings,
   type DeviceSettings,
@@ -11,16 +15,26 @@ import {
 
 type TemplateDraft = z.output<typeof handOffTemplate>;
 
-export interface DeviceDraft extends Omit<DeviceSettings, 'handOff' | 'feePercent' | 'feeFixed'> {
+export interface DeviceDraft extends Omit<
+  DeviceSettings,
+  'handOff' | 'feePercent' | 'feeFixed'
+> {
   link: CardLink;
   feePercent: number | null;
   feeFixed: number | null;
   handOff: { ios: TemplateDraft; android: TemplateDraft };
 }
 
-const noTemplate = { link: '', successField: '', successValue: '', referenceField: '' };
+const noTemplate = {
+  link: '',
+  successField: '',
+  successValue: '',
+  referenceField: '',
+};
 
-export const draftOf = (device: DeviceSettings & { link: CardLink }): DeviceDraft => ({
+export const draftOf = (
+  device: DeviceSettings & { link: CardLink },
+): DeviceDraft => ({
   ...device,
   feePercent: device.feePercent || null,
   feeFixed: device.feeFixed || null,
@@ -52,7 +66,8 @@ export const deviceForm = z
       const link = settings.link === 'bridge' ? 'direct' : settings.link;
       const missing = missingSetting(link, settings);
       if (!missing) return;
-      const path = missing.field === 'host' ? ['host'] : ['handOff', 'ios', 'link'];
+      const path =
+        missing.field === 'host' ? ['host'] : ['handOff', 'ios', 'link'];
       check.addIssue({ code: 'custom', path, message: missing.message });
     }),
   );

@@ -18,7 +18,10 @@ export const cardDevicesSlice = createSlice({
   name: 'cardDevices',
   initialState,
   reducers: {
-    deviceChosen(state, { payload }: PayloadAction<{ option: CardOption; id: string | null }>) {
+    deviceChosen(
+      state,
+      { payload }: PayloadAction<{ option: CardOption; id: string | null }>,
+    ) {
       state.chosen[payload.option] = payload.id;
     },
     codeMade(state, { payload }: PayloadAction<Code & { id: string }>) {

@@ -5,14 +5,21 @@ import { handOffPlatform } from '@app/device/hand-off-platform';
 import { canOpenSockets } from '@app/device/socket';
 
 /** Why this till cannot use a device, in a few words, or null if it can. */
-export function whyUnusable({ link, handOff, paired }: CardDevice): string | null {
+export function whyUnusable({
+  link,
+  handOff,
+  paired,
+}: CardDevice): string | null {
   if (link === 'direct' && !canOpenSockets) return 'Phone app only';
   if (link !== 'hand_off') return paired ? null : 'Not paired yet';
   if (!handOffPlatform) return 'Phones only';
   return handOff[handOffPlatform] ? null : 'No link for this phone';
 }
 
-export const usableDevices = (devices: readonly CardDevice[], option: CardOption): CardDevice[] =>
+export const usableDevices = (
+  devices: readonly CardDevice[],
+  option: CardOption,
+): CardDevice[] =>
   devices.filter(device => device.method === option && !whyUnusable(device));
 
 /**

@@ -56,11 +56,18 @@ function serveBridges(api: Api, ctx: Context): void {
   );
   api.handle(protocol.reportAnswer, ({ params: { id }, body, request }) =>
     asBridge(request, async (write, bridgeId) =>
-      recordAnswer(write, await handedRequest(write, bridgeId, id), 'device', body),
+      recordAnswer(
+        write,
+        await handedRequest(write, bridgeId, id),
+        'device',
+        body,
+      ),
     ),
   );
   api.handle(protocol.reportJob, ({ params, body, request }) =>
-    asBridge(request, (write, bridgeId) => endJob(write, bridgeId, { ...params, ...body })),
+    asBridge(request, (write, bridgeId) =>
+      endJob(write, bridgeId, { ...params, ...body }),
+    ),
   );
 }
 
@@ -85,18 +92,21 @@ function serveTills(api: Api, ctx: Context): void {
   api.handle(routes.printOnBridge, ({ session, params, body }) =>
     writeShop(ctx, session, write => queueJob(write, params.id, body)),
   );
-  api.handle(routes.watchBridgeJob, async ({ session, params: { id }, reply }) => {
-    const job = await longPoll(ctx, {
-      shopId: session.shopId,
-      id,
-      reply,
-      waitMs: WATCH_MS,
-      read: () => findJob(viewShop(ctx, session), id),
-      ready: found => !found || !isRunning(found),
-    });
-    if (!job) throw notFound('job');
-    return job;
-  });
+  api.handle(
+    routes.watchBridgeJob,
+    async ({ session, params: { id }, reply }) => {
+      const job = await longPoll(ctx, {
+        shopId: session.shopId,
+        id,
+        reply,
+        waitMs: WATCH_MS,
+        read: () => findJob(viewShop(ctx, session), id),
+        ready: found => !found || !isRunning(found),
+      });
+      if (!job) throw notFound('job');
+      return job;
+    },
+  );
 }
 
 export const bridgeFeature: Feature = {

@@ -1,5 +1,9 @@
 import { conflict, notFound } from '@consign/domain/api/refusal';
-import { type BridgeJob, type BridgeWork, isRunning } from '@consign/domain/bridge/schemas';
+import {
+  type BridgeJob,
+  type BridgeWork,
+  isRunning,
+} from '@consign/domain/bridge/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';

@@ -26,11 +26,18 @@ export function recordAnswer(
   });
 }
 
-export async function clearDevice(write: ShopWrite, id: string): Promise<CardDevice> {
+export async function clearDevice(
+  write: ShopWrite,
+  id: string,
+): Promise<CardDevice> {
   const device = await readDevice(write, id);
-  const request = device.busyWith && (await findRequest(write, device.busyWith.paymentId));
+  const request =
+    device.busyWith && (await findRequest(write, device.busyWith.paymentId));
   if (request?.stage === 'waiting') {
-    await recordAnswer(write, request, 'server', { status: 'cancelled', reason: 'not_sent' });
+    await recordAnswer(write, request, 'server', {
+      status: 'cancelled',
+      reason: 'not_sent',
+    });
   }
   await updateDeviceRow(write, id, { busyPaymentId: null });
   return { ...device, busyWith: null };
@@ -39,7 +46,10 @@ export async function clearDevice(write: ShopWrite, id: string): Promise<CardDev
 /** What was never handed over cannot have been charged. Anything else may have. */
 function overdueAnswer({ stage, link }: CardRequestRow): DeviceAnswer {
   if (stage !== 'waiting') return { status: 'unknown', reason: 'no_answer' };
-  return { status: 'cancelled', reason: link === 'bridge' ? 'unreachable' : 'not_sent' };
+  return {
+    status: 'cancelled',
+    reason: link === 'bridge' ? 'unreachable' : 'not_sent',
+  };
 }
 
 /** The server owns the time limit, so it holds when a till or a bridge has died. */
@@ -56,6 +66,8 @@ export async function timeOutPayments(ctx: Context): Promise<void> {
       const request = await findRequest(write, paymentId);
       if (!request?.deadline) return;
       await recordAnswer(write, request, 'server', overdueAnswer(request));
-    }).catch((err: unknown) => ctx.log.error({ err }, 'Could not time a payment out'));
+    }).catch((err: unknown) =>
+      ctx.log.error({ err }, 'Could not time a payment out'),
+    );
   }
 }

@@ -14,7 +14,10 @@ const HEADINGS: Record<PaymentStatus, string> = {
  * What a browser shows when a payment app calls back. That is often a new tab,
  * where the till cannot open, so the page stands alone. It holds no user's text.
  */
-export function callbackPage(saleId: string, { status, amount }: Transfer): FileReply {
+export function callbackPage(
+  saleId: string,
+  { status, amount }: Transfer,
+): FileReply {
   const html = `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -34,5 +37,9 @@ export function callbackPage(saleId: string, { status, amount }: Transfer): File
   <a href="/app/payment/${saleId}">Open the till here instead</a>
 </main>
 </html>`;
-  return { name: 'payment.html', type: 'text/html; charset=utf-8', bytes: Buffer.from(html) };
+  return {
+    name: 'payment.html',
+    type: 'text/html; charset=utf-8',
+    bytes: Buffer.from(html),
+  };
 }

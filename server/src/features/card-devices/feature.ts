@@ -8,20 +8,22 @@ import * as routes from '@consign/domain/card-devices/routes';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
-
 import { repeat } from '../../repeat';
+
 import { clearDevice, timeOutPayments } from './answers';
 import { callbackPage } from './callback-page';
 import { readDevices, viewShop } from './device-rows';
+import { addDevice, changeDevice, removeDevice, renewCode } from './devices';
 import { receiveCallback, startHandOff } from './hand-off';
 import { watchPayment } from './progress';
-import { addDevice, changeDevice, removeDevice, renewCode } from './devices';
 
 const PRACTICE_FEES = { tap: 1.75, terminal: 1.5, reader: 0.9 };
 
 export const cardDevicesFeature: Feature = {
   routes(api, ctx) {
-    api.handle(routes.listCardDevices, async ({ session }) => ({ devices: await readDevices(viewShop(ctx, session)) }));
+    api.handle(routes.listCardDevices, async ({ session }) => ({
+      devices: await readDevices(viewShop(ctx, session)),
+    }));
     api.handle(routes.addCardDevice, ({ session, body }) =>
       writeShop(ctx, session, write => addDevice(write, body)),
     );
@@ -40,18 +42,31 @@ export const cardDevicesFeature: Feature = {
     );
 
     api.handle(routes.watchCardPayment, ({ session, params, query, reply }) =>
-      watchPayment(ctx, { shopId: session.shopId, id: params.id, seen: query.seen, reply }),
+      watchPayment(ctx, {
+        shopId: session.shopId,
+        id: params.id,
+        seen: query.seen,
+        reply,
+      }),
     );
     api.handle(routes.startHandOff, async ({ session, params, body }) => ({
-      token: await writeShop(ctx, session, write => startHandOff(write, params.id, body.platform)),
+      token: await writeShop(ctx, session, write =>
+        startHandOff(write, params.id, body.platform),
+      ),
     }));
     api.handle(routes.forwardHandOff, async ({ params, body }) => {
-      const { saleId, payment } = await receiveCallback(ctx, { ...params, ...body });
+      const { saleId, payment } = await receiveCallback(ctx, {
+        ...params,
+        ...body,
+      });
       return { saleId, status: payment.status };
     });
     api.handle(routes.handOffCallback, async ({ params, request }) => {
       const query = request.url.replace(/^[^?]*/, '');
-      const { saleId, payment } = await receiveCallback(ctx, { ...params, query });
+      const { saleId, payment } = await receiveCallback(ctx, {
+        ...params,
+        query,
+      });
       return callbackPage(saleId, payment);
     });
   },

@@ -30,11 +30,15 @@ export async function startHandOff(
   const request = await findRequest(write, paymentId);
   if (request?.link !== 'hand_off') throw notFound('payment');
   if (request.stage !== 'waiting') {
-    throw conflict('already_sent', 'This payment can no longer be sent to the payment app.');
+    throw conflict(
+      'already_sent',
+      'This payment can no longer be sent to the payment app.',
+    );
   }
   const device = await readDevice(write, request.deviceId);
   const template = device.handOff[platform];
-  if (!template) throw badInput(`${device.name} has no link for this kind of phone.`);
+  if (!template)
+    throw badInput(`${device.name} has no link for this kind of phone.`);
 
   const token = newShopToken(write.shopId);
   await updateRequest(write, paymentId, {

@@ -22,14 +22,22 @@ async function readState(ctx: Context, shopId: string, paymentId: string) {
     .leftJoin('bridges as b', join =>
       join.onRef('b.shopId', '=', 'p.shopId').onRef('b.id', '=', 'p.deviceId'),
     )
-    .select(['p.saleId', 'p.link', 's.version', 'r.stage', 'r.reason', 'b.onlineUntil'])
+    .select([
+      'p.saleId',
+      'p.link',
+      's.version',
+      'r.stage',
+      'r.reason',
+      'b.onlineUntil',
+    ])
     .where('p.shopId', '=', shopId)
     .where('p.id', '=', paymentId)
     .executeTakeFirst();
   if (!row) throw notFound('payment');
   const { saleId, reason } = row;
   const stage = row.stage ?? 'handed';
-  const deviceOnline = row.link !== 'bridge' || isOnline(row.onlineUntil, ctx.now().toISOString());
+  const deviceOnline =
+    row.link !== 'bridge' || isOnline(row.onlineUntil, ctx.now().toISOString());
   const version = [row.version, stage, reason, deviceOnline].join('.');
   return { version, saleId, stage, reason, deviceOnline };
 }
@@ -41,7 +49,10 @@ export interface Watch {
   reply: FastifyReply;
 }
 
-export async function watchPayment(ctx: Context, { seen, ...watch }: Watch): Promise<CardProgress> {
+export async function watchPayment(
+  ctx: Context,
+  { seen, ...watch }: Watch,
+): Promise<CardProgress> {
   const state = await longPoll(ctx, {
     ...watch,
     waitMs: WATCH_MS,

@@ -1,7 +1,10 @@
-import type { JSX } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import type { JSX } from 'react';
 
-import { type BridgeCommand, bridgeCommandLine } from '@consign/domain/bridge/command';
+import {
+  type BridgeCommand,
+  bridgeCommandLine,
+} from '@consign/domain/bridge/command';
 import { formatTime } from '@consign/domain/time/format';
 
 import { currentConnection } from '@app/api/client';
@@ -20,7 +23,12 @@ interface Props extends Omit<BridgeCommand, 'server'> {
 }
 
 /** How to start a bridge, with its exact command. */
-export function BridgeSteps({ expiresAt, online, onNewCode, ...parts }: Props): JSX.Element {
+export function BridgeSteps({
+  expiresAt,
+  online,
+  onNewCode,
+  ...parts
+}: Props): JSX.Element {
   const { timeZone } = useShop();
   // The web app calls its own origin, and so has no server setting.
   const server = currentConnection().server || window.location.origin;
@@ -59,7 +67,13 @@ export function BridgeSteps({ expiresAt, online, onNewCode, ...parts }: Props): 
         value={online ? 'Connected' : 'Waiting for it'}
         valueTone={online ? 'success' : undefined}
       />
-      {!online && <Row label="Too late? Make a new code" tone="tint" onPress={onNewCode} />}
+      {!online && (
+        <Row
+          label="Too late? Make a new code"
+          tone="tint"
+          onPress={onNewCode}
+        />
+      )}
     </Group>
   );
 }

@@ -20,9 +20,17 @@ import { go } from '@app/navigation/navigate';
 import { bridgeReachesTerminal } from '../bridge-jobs';
 import { whyUnusable } from '../till-device';
 
-async function testDevice({ id, name, link, host, port }: CardDevice): Promise<void> {
+async function testDevice({
+  id,
+  name,
+  link,
+  host,
+  port,
+}: CardDevice): Promise<void> {
   const reached =
-    link === 'bridge' ? await bridgeReachesTerminal(id) : await canReach(connect, { host, port });
+    link === 'bridge'
+      ? await bridgeReachesTerminal(id)
+      : await canReach(connect, { host, port });
   if (reached) return;
   throw new Error(
     `${name} does not answer. Check that it is on, that it is on the shop’s network, and that its IP address has not changed.`,
@@ -30,7 +38,11 @@ async function testDevice({ id, name, link, host, port }: CardDevice): Promise<v
 }
 
 /** For a Caisse-AP device: tests the line or, while it is busy, clears it. */
-export function ConnectionGroup({ device }: { device: CardDevice }): JSX.Element | null {
+export function ConnectionGroup({
+  device,
+}: {
+  device: CardDevice;
+}): JSX.Element | null {
   const { id, name, busyWith } = device;
   const test = useMutation({ mutationFn: testDevice });
   const clear = useApiMutation(clearCardDevice);
@@ -38,7 +50,8 @@ export function ConnectionGroup({ device }: { device: CardDevice }): JSX.Element
   async function askToClear() {
     const sure = await confirm({
       title: `Is ${name} back on its start screen?`,
-      message: 'If it still shows the amount, press its red key first. A late approval will still be recorded.',
+      message:
+        'If it still shows the amount, press its red key first. A late approval will still be recorded.',
       confirmLabel: 'Clear it',
     });
     if (sure) clear.mutate({ params: { id } }, { onError: toastError });
@@ -46,13 +59,21 @@ export function ConnectionGroup({ device }: { device: CardDevice }): JSX.Element
 
   if (busyWith) {
     return (
-      <Group caption="Busy" footer="It takes no new payment until it answers or is cleared.">
+      <Group
+        caption="Busy"
+        footer="It takes no new payment until it answers or is cleared."
+      >
         <Row
           label="Payment that it may still show"
           value={formatMoney(busyWith.amount)}
           onPress={() => go('Payment', { saleId: busyWith.saleId })}
         />
-        <Row label="Clear the device" tone="tint" busy={clear.isPending} onPress={askToClear} />
+        <Row
+          label="Clear the device"
+          tone="tint"
+          busy={clear.isPending}
+          onPress={askToClear}
+        />
       </Group>
     );
   }
@@ -60,10 +81,23 @@ export function ConnectionGroup({ device }: { device: CardDevice }): JSX.Element
   return (
     <>
       <Group footer="The test charges nothing.">
-        <Row label="Test the connection" tone="tint" busy={test.isPending} onPress={() => test.mutate(device)} />
+        <Row
+          label="Test the connection"
+          tone="tint"
+          busy={test.isPending}
+          onPress={() => test.mutate(device)}
+        />
       </Group>
-      {test.isSuccess && <Banner tone="success" icon="done" message={`${name} answers. It is ready for payments.`} />}
-      {test.isError && <Banner tone="danger" message={errorMessage(test.error)} />}
+      {test.isSuccess && (
+        <Banner
+          tone="success"
+          icon="done"
+          message={`${name} answers. It is ready for payments.`}
+        />
+      )}
+      {test.isError && (
+        <Banner tone="danger" message={errorMessage(test.error)} />
+      )}
     </>
   );
 }

@@ -17,7 +17,10 @@ interface Props {
 const BLANKS = [
   ['{amount} or {cents}', 'The amount, as 19.99 or as 1999'],
   ['{callback}', 'Where the app sends its answer'],
-  ['{success} and {failure}', 'Instead, for an app that wants one address for each'],
+  [
+    '{success} and {failure}',
+    'Instead, for an app that wants one address for each',
+  ],
   ['{reference}', 'Our reference for the payment, if the app takes one'],
   ['{currency}', 'EUR'],
 ] as const;

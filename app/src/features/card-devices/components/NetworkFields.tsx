@@ -1,7 +1,11 @@
 import type { JSX } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 
-import { NumberField, SwitchField, TextField } from '@app/components/Fields/Fields';
+import {
+  NumberField,
+  SwitchField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Fold } from '@app/components/Row/Fold';
 
@@ -26,8 +30,16 @@ export function NetworkFields({ control }: Props): JSX.Element {
         placeholder="192.168.1.50"
         hint="Four numbers with dots, shown in the device’s network or Wi-Fi menu."
       />
-      <Fold label="If your provider gave other settings" open={Boolean(errors.port ?? errors.tillNumber)}>
-        <NumberField control={control} name="port" label="Port" hint="Nearly always 8888." />
+      <Fold
+        label="If your provider gave other settings"
+        open={Boolean(errors.port ?? errors.tillNumber)}
+      >
+        <NumberField
+          control={control}
+          name="port"
+          label="Port"
+          hint="Nearly always 8888."
+        />
         <NumberField control={control} name="tillNumber" label="Till number" />
         <SwitchField
           control={control}

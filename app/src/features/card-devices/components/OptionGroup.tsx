@@ -1,6 +1,9 @@
 import type { JSX } from 'react';
 
-import { type CardOption, cardOptionNames } from '@consign/domain/card-devices/links';
+import {
+  type CardOption,
+  cardOptionNames,
+} from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
 import { Group } from '@app/components/Group/Group';
@@ -29,7 +32,10 @@ export function OptionGroup({ option, devices }: Props): JSX.Element {
   const used = useTillDevice(option);
   const usable = usableDevices(devices, option);
   return (
-    <Group caption={cardOptionNames[option]} footer={optionWording[option].about}>
+    <Group
+      caption={cardOptionNames[option]}
+      footer={optionWording[option].about}
+    >
       {devices
         .filter(device => device.method === option)
         .map(device => (

@@ -19,7 +19,10 @@ export function PairingGroup({ device }: { device: CardDevice }): JSX.Element {
   const code = useAppSelector(state => state.cardDevices.codes[id]);
   const renew = useApiMutation(renewPairingCode);
   const makeCode = () =>
-    renew.mutate({ params: { id } }, { onSuccess: made => dispatch(codeMade(made)), onError: toastError });
+    renew.mutate(
+      { params: { id } },
+      { onSuccess: made => dispatch(codeMade(made)), onError: toastError },
+    );
 
   if (code?.pairingCode && code.pairingExpiresAt) {
     return (

@@ -1,7 +1,10 @@
 import { type JSX, useEffect, useEffectEvent, useState } from 'react';
 
 import { DEFAULT_PRINTER_PORT } from '@consign/domain/bridge/command';
-import { listBridgePrinters, pairPrinterBridge } from '@consign/domain/bridge/routes';
+import {
+  listBridgePrinters,
+  pairPrinterBridge,
+} from '@consign/domain/bridge/routes';
 import { deviceSettings } from '@consign/domain/card-devices/schemas';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
@@ -16,13 +19,23 @@ import { BridgeSteps } from './BridgeSteps';
 const address = deviceSettings.shape.host.min(1, 'Enter the printer’s address');
 
 /** Pairs a bridge that only prints. For the owner. */
-export function PrinterBridgeSetup({ onPaired }: { onPaired: (id: string) => unknown }): JSX.Element {
+export function PrinterBridgeSetup({
+  onPaired,
+}: {
+  onPaired: (id: string) => unknown;
+}): JSX.Element {
   const [id] = useState(newId);
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const pair = useApiMutation(pairPrinterBridge);
-  const printers = useApi(listBridgePrinters, {}, { refetchInterval: pair.data ? 2000 : false });
-  const online = Boolean(printers.data?.printers.find(printer => printer.id === id)?.online);
+  const printers = useApi(
+    listBridgePrinters,
+    {},
+    { refetchInterval: pair.data ? 2000 : false },
+  );
+  const online = Boolean(
+    printers.data?.printers.find(printer => printer.id === id)?.online,
+  );
   const host = address.safeParse(typed);
 
   const paired = useEffectEvent(() => onPaired(id));
@@ -48,7 +61,14 @@ export function PrinterBridgeSetup({ onPaired }: { onPaired: (id: string) => unk
           onSubmitEditing={makeCode}
           error={tried ? host.error?.issues[0]?.message : undefined}
         />
-        {!pair.data && <Row label="Show the steps" tone="tint" busy={pair.isPending} onPress={makeCode} />}
+        {!pair.data && (
+          <Row
+            label="Show the steps"
+            tone="tint"
+            busy={pair.isPending}
+            onPress={makeCode}
+          />
+        )}
       </Group>
       {pair.data && host.success && (
         <BridgeSteps

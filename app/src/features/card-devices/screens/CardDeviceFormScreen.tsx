@@ -3,13 +3,29 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { type CardOption, cardOption, linksFor, speaksCaisseAp } from '@consign/domain/card-devices/links';
-import { addCardDevice, updateCardDevice } from '@consign/domain/card-devices/routes';
-import { type CardDevice, defaultDeviceSettings } from '@consign/domain/card-devices/schemas';
+import {
+  type CardOption,
+  cardOption,
+  linksFor,
+  speaksCaisseAp,
+} from '@consign/domain/card-devices/links';
+import {
+  addCardDevice,
+  updateCardDevice,
+} from '@consign/domain/card-devices/routes';
+import {
+  type CardDevice,
+  defaultDeviceSettings,
+} from '@consign/domain/card-devices/schemas';
 
 import { useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
-import { AmountField, ChoiceField, PercentField, TextField } from '@app/components/Fields/Fields';
+import {
+  AmountField,
+  ChoiceField,
+  PercentField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
@@ -26,7 +42,13 @@ import { useCardDevices } from '../hooks/useCardDevices';
 import { codeMade } from '../slice';
 import { linkWording, optionWording } from '../wording';
 
-function DeviceForm({ method, device }: { method: CardOption; device?: CardDevice }): JSX.Element {
+function DeviceForm({
+  method,
+  device,
+}: {
+  method: CardOption;
+  device?: CardDevice;
+}): JSX.Element {
   const dispatch = useAppDispatch();
   const links = linksFor(method, useShop().practice);
   const [id] = useState(() => device?.id ?? newId());
@@ -35,7 +57,13 @@ function DeviceForm({ method, device }: { method: CardOption; device?: CardDevic
   const update = useApiMutation(updateCardDevice);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(deviceForm),
-    defaultValues: draftOf(device ?? { ...defaultDeviceSettings, name: '', link: links[0] ?? 'keyed' }),
+    defaultValues: draftOf(
+      device ?? {
+        ...defaultDeviceSettings,
+        name: '',
+        link: links[0] ?? 'keyed',
+      },
+    ),
   });
   const link = useWatch({ control, name: 'link' });
 
@@ -44,7 +72,9 @@ function DeviceForm({ method, device }: { method: CardOption; device?: CardDevic
       await update.mutateAsync({ params: { id }, body: values });
       return goBack();
     }
-    dispatch(codeMade(await add.mutateAsync({ body: { ...values, id, method } })));
+    dispatch(
+      codeMade(await add.mutateAsync({ body: { ...values, id, method } })),
+    );
     // The device's own screen reads the list, which must hold it by then.
     await devices.refetch();
     if (speaksCaisseAp(values.link)) goInstead('CardDevice', { id });
@@ -58,7 +88,12 @@ function DeviceForm({ method, device }: { method: CardOption; device?: CardDevic
       onSave={handleSubmit(save)}
     >
       <Group>
-        <TextField control={control} name="name" label="Name" placeholder={optionWording[method].example} />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder={optionWording[method].example}
+        />
       </Group>
       {!device && (
         <Group caption="How the amount reaches it">
@@ -77,17 +112,30 @@ function DeviceForm({ method, device }: { method: CardOption; device?: CardDevic
         caption="Your provider’s fee"
         footer="Optional, from your contract. It shows in the monthly reconciliation and never touches a consignor’s share. A changed fee applies from now on."
       >
-        <PercentField control={control} name="feePercent" label="Share of each payment" placeholder="0" />
-        <AmountField control={control} name="feeFixed" label="Plus, for each payment" placeholder="0.00" />
+        <PercentField
+          control={control}
+          name="feePercent"
+          label="Share of each payment"
+          placeholder="0"
+        />
+        <AmountField
+          control={control}
+          name="feeFixed"
+          label="Plus, for each payment"
+          placeholder="0.00"
+        />
       </Group>
     </ModalScreen>
   );
 }
 
-export function CardDeviceFormScreen({ route }: ScreenProps<'CardDeviceForm'>): JSX.Element {
+export function CardDeviceFormScreen({
+  route,
+}: ScreenProps<'CardDeviceForm'>): JSX.Element {
   const { deviceId, method } = route.params ?? {};
   const query = useCardDevices();
-  if (!deviceId) return <DeviceForm method={cardOption.catch('terminal').parse(method)} />;
+  if (!deviceId)
+    return <DeviceForm method={cardOption.catch('terminal').parse(method)} />;
 
   const device = query.data?.devices.find(({ id }) => id === deviceId);
   if (device) return <DeviceForm method={device.method} device={device} />;

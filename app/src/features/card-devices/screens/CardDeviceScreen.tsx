@@ -1,6 +1,9 @@
 import type { JSX } from 'react';
 
-import { cardOptionNames, speaksCaisseAp } from '@consign/domain/card-devices/links';
+import {
+  cardOptionNames,
+  speaksCaisseAp,
+} from '@consign/domain/card-devices/links';
 import { removeCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
@@ -22,7 +25,11 @@ import { PairingGroup } from '../components/PairingGroup';
 import { useCardDevices } from '../hooks/useCardDevices';
 import { deviceStatus, feeText, linkWording } from '../wording';
 
-function RemoveGroup({ device: { id, name, link } }: { device: CardDevice }): JSX.Element {
+function RemoveGroup({
+  device: { id, name, link },
+}: {
+  device: CardDevice;
+}): JSX.Element {
   const remove = useApiMutation(removeCardDevice);
 
   async function askToRemove() {
@@ -41,7 +48,12 @@ function RemoveGroup({ device: { id, name, link } }: { device: CardDevice }): JS
 
   return (
     <Group>
-      <Row label="Remove device" tone="danger" busy={remove.isPending} onPress={() => askToRemove().catch(toastError)} />
+      <Row
+        label="Remove device"
+        tone="danger"
+        busy={remove.isPending}
+        onPress={() => askToRemove().catch(toastError)}
+      />
     </Group>
   );
 }
@@ -59,7 +71,10 @@ function Details({ device }: { device: CardDevice }): JSX.Element {
       )}
       <Group>
         <Row label="Status" {...deviceStatus(device)} />
-        <Row label="Button at the till" value={cardOptionNames[device.method]} />
+        <Row
+          label="Button at the till"
+          value={cardOptionNames[device.method]}
+        />
         <Row label="Amount" value={linkWording[link].label} />
         {host ? <Row label="IP address" value={host} /> : null}
         <Row label="Fee" value={feeText(device)} />
@@ -71,12 +86,18 @@ function Details({ device }: { device: CardDevice }): JSX.Element {
   );
 }
 
-export function CardDeviceScreen({ route }: ScreenProps<'CardDevice'>): JSX.Element {
+export function CardDeviceScreen({
+  route,
+}: ScreenProps<'CardDevice'>): JSX.Element {
   const { isOwner } = useSession();
   const { id } = route.params;
   const query = useCardDevices(2000);
   const device = query.data?.devices.find(found => found.id === id);
-  const edit = { icon: 'edit', label: 'Edit', onPress: () => go('CardDeviceForm', { deviceId: id }) } as const;
+  const edit = {
+    icon: 'edit',
+    label: 'Edit',
+    onPress: () => go('CardDeviceForm', { deviceId: id }),
+  } as const;
   return (
     <Screen title={device?.name} actions={device && isOwner ? [edit] : []}>
       <Loaded query={query}>
@@ -87,7 +108,10 @@ export function CardDeviceScreen({ route }: ScreenProps<'CardDevice'>): JSX.Elem
             <Group>
               <Notice
                 title="This device was removed"
-                action={{ label: 'See all card devices', onPress: () => go('CardDevices') }}
+                action={{
+                  label: 'See all card devices',
+                  onPress: () => go('CardDevices'),
+                }}
               />
             </Group>
           )
