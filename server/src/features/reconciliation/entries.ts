@@ -1,0 +1,115 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import {
+  cardOption,
+  cardOptionNames,
+} from '@consign/domain/card-devices/links';
+import type {
+  CardEntry,
+  CardMark,
+} from '@consign/domain/reconciliation/schemas';
+import { feeOn } from '@consign/domain/reconciliation/totals';
+import type { Transfer } from '@consign/domain/sales/schemas';
+import { formatTime } from '@consign/domain/time/format';
+import { addDays, type DayRange } from '@consign/domain/time/shop-time';
+
+import type { Db } from '../../db/tables';
+import type { ShopRow } from '../accounts/tables';
+import type { PaymentRow } from '../sales/tables';
+
+type Shop = Pick<ShopRow, 'id' | 'timeZone'>;
+
+function markOf({
+  status,
+  confirmedBy,
+  deviceCheck,
+}: Pick<
+  PaymentRow,
+  'status' | 'confirmedBy' | 'deviceCheck'
+>): CardMark | null {
+  const check = JSON.parse(deviceCheck ?? 'null') as Transfer['check'];
+  if (status !== 'paid' || (check && !check.reviewed)) return 'unsettled';
+  if (confirmedBy === 'callback') return 'unverified';
+  return confirmedBy === 'device' ? null : 'handConfirmed';
+}
+
+/** A day's card payments, refunds and returns that moved money, or may have. */
+export async function entriesOfDay(
+  db: Db,
+  shop: Shop,
+  day: string,
+): Promise<CardEntry[]> {
+  const rows = await db
+    .selectFrom('payments as p')
+    .leftJoin('cardRequests as r', join =>
+      join
+        .onRef('r.shopId', '=', 'p.shopId')
+        .onRef('r.paymentId', '=', 'p.id')
+        // A payment whose method was corrected has left its device.
+        .onRef('r.deviceId', '=', 'p.deviceId'),
+    )
+    .leftJoin('cardDevices as d', join =>
+      join.onRef('d.shopId', '=', 'p.shopId').onRef('d.id', '=', 'p.deviceId'),
+    )
+    .select([
+      'p.id',
+      'p.saleId',
+      'p.kind',
+      'p.method',
+      'p.amount',
+      'p.status',
+      'p.providerRef',
+      'p.deviceId',
+      'p.confirmedBy',
+      'p.deviceCheck',
+      'd.name',
+      'r.feePercent',
+      'r.feeFixed',
+    ])
+    .select(({ fn }) => fn.coalesce('p.paidAt', 'p.createdAt').as('at'))
+    .where('p.shopId', '=', shop.id)
+    .where('p.day', '=', day)
+    .where('p.method', 'in', cardOption.options)
+    .where('p.status', 'in', ['paid', 'open', 'unknown'])
+    .where('p.voided', '=', 0)
+    .orderBy('at')
+    .execute();
+
+  return rows.map(row => {
+    const method = cardOption.parse(row.method);
+    const amount = row.kind === 'payment' ? row.amount : -row.amount;
+    const paid = row.status === 'paid';
+    const fee = {
+      feePercent: row.feePercent ?? 0,
+      feeFixed: row.feeFixed ?? 0,
+    };
+    return {
+      id: row.id,
+      saleId: row.saleId,
+      day,
+      time: formatTime(row.at, shop.timeZone),
+      amount,
+      reference: row.providerRef ?? '',
+      method,
+      deviceId: row.deviceId,
+      deviceName: row.name ?? cardOptionNames[method],
+      paid,
+      fee: paid ? feeOn(amount, fee) : 0,
+      mark: markOf(row),
+    };
+  });
+}
+
+/** A day at a time, so that a busy month never holds up a till. */
+export async function entriesOfDays(
+  db: Db,
+  shop: Shop,
+  { from, to }: DayRange,
+): Promise<CardEntry[]> {
+  const days: CardEntry[][] = [];
+  for (let day = from; day <= to; day = addDays(day, 1)) {
+    days.push(await entriesOfDay(db, shop, day));
+    await nextTurn();
+  }
+  return days.flat();
+}

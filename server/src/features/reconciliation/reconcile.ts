@@ -1,0 +1,84 @@
+import { sum } from '@consign/domain/money/arithmetic';
+import {
+  mergeStatements,
+  unmatched,
+} from '@consign/domain/reconciliation/matching';
+import {
+  type CardEntry,
+  type Comparison,
+  MAX_LISTED,
+  type Movement,
+  type Reconciliation,
+  type StatementRow,
+} from '@consign/domain/reconciliation/schemas';
+import { daysAround } from '@consign/domain/reconciliation/statement';
+import { groupBy, totalsOf } from '@consign/domain/reconciliation/totals';
+
+import type { Db } from '../../db/tables';
+import { readShop } from '../accounts/shops';
+
+import { entriesOfDays } from './entries';
+import { readStatements } from './statements';
+
+const within = <T extends Movement>(period: string, movements: T[]) =>
+  movements.filter(({ day }) => day.startsWith(period));
+
+const byDevice = (entries: CardEntry[]) =>
+  [...groupBy(entries, entry => entry.deviceId ?? entry.method).values()]
+    .map(group => {
+      const [{ method, deviceId, deviceName }] = group;
+      return { method, deviceId, deviceName, ...totalsOf(group) };
+    })
+    .sort((a, b) => a.deviceName.localeCompare(b.deviceName));
+
+function compare(
+  period: string,
+  entries: CardEntry[],
+  rows: StatementRow[],
+): Comparison {
+  const left = unmatched(
+    entries.filter(entry => entry.paid),
+    rows,
+  );
+  const onlyInTill = within(period, left.entries);
+  const onlyInStatement = within(period, left.rows);
+  const month = within(period, rows);
+  const fees = month.flatMap(row => row.fee ?? []);
+  return {
+    matched: month.length - onlyInStatement.length,
+    total: sum(month.map(row => row.amount)),
+    fees: fees.length ? sum(fees) : null,
+    onlyInTillCount: onlyInTill.length,
+    onlyInTill: onlyInTill.slice(0, MAX_LISTED),
+    onlyInStatementCount: onlyInStatement.length,
+    onlyInStatement: onlyInStatement.slice(0, MAX_LISTED),
+  };
+}
+
+export async function reconcile(
+  db: Db,
+  shopId: string,
+  period: string,
+): Promise<Reconciliation> {
+  const shop = await readShop(db, shopId);
+  const statements = await readStatements(db, shopId, period);
+  const around = await entriesOfDays(db, shop, daysAround(period));
+  const entries = within(period, around);
+  const rows = mergeStatements(statements.map(statement => statement.rows));
+  return {
+    period,
+    ...totalsOf(entries),
+    devices: byDevice(entries),
+    days: [...groupBy(entries, entry => entry.day)].flatMap(([day, group]) =>
+      byDevice(group).map(totals => ({ day, ...totals })),
+    ),
+    unsettledPayments: entries
+      .filter(entry => entry.mark === 'unsettled')
+      .slice(0, MAX_LISTED),
+    statements: statements.map(statement => ({
+      ...statement,
+      rows: within(period, statement.rows).length,
+    })),
+    comparison: statements.length ? compare(period, around, rows) : null,
+  };
+}

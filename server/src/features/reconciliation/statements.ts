@@ -1,0 +1,77 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { badInput, notFound } from '@consign/domain/api/refusal';
+import { maskCardNumbers } from '@consign/domain/card-devices/card-numbers';
+import type { StatementRow } from '@consign/domain/reconciliation/schemas';
+
+import type { ShopWrite } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
+
+const MAX_STATEMENTS = 40;
+
+export interface Statement {
+  id: string;
+  name: string;
+  rows: StatementRow[];
+}
+
+const ofMonth = (db: Db, shopId: string, period: string) =>
+  db
+    .selectFrom('cardStatements')
+    .where('shopId', '=', shopId)
+    .where('period', '=', period);
+
+export async function readStatements(
+  db: Db,
+  shopId: string,
+  period: string,
+): Promise<Statement[]> {
+  const saved = await ofMonth(db, shopId, period)
+    .select(['id', 'name', 'entries'])
+    .orderBy('createdAt')
+    .execute();
+  return saved.map(({ id, name, entries }) => ({
+    id,
+    name,
+    rows: JSON.parse(entries) as StatementRow[],
+  }));
+}
+
+export async function saveStatement(
+  { db, shopId, now }: ShopWrite,
+  { period, name, rows }: Omit<Statement, 'id'> & { period: string },
+): Promise<void> {
+  const entries = JSON.stringify(rows);
+  const hash = createHash('sha256').update(entries).digest('hex');
+  const loaded = await ofMonth(db, shopId, period).select('hash').execute();
+  if (loaded.some(statement => statement.hash === hash)) return;
+  if (loaded.length >= MAX_STATEMENTS) {
+    throw badInput(
+      `A month can have ${MAX_STATEMENTS} statements at most. Remove one first.`,
+    );
+  }
+  await db
+    .insertInto('cardStatements')
+    .values({
+      shopId,
+      id: randomUUID(),
+      period,
+      name: maskCardNumbers(name),
+      entries,
+      hash,
+      createdAt: now,
+    })
+    .execute();
+}
+
+export async function deleteStatement(
+  { db, shopId }: ShopWrite,
+  id: string,
+): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom('cardStatements')
+    .where('shopId', '=', shopId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (!numDeletedRows) throw notFound('statement');
+}
