@@ -7,7 +7,7 @@ function passesLuhn(digits: string): boolean {
 }
 
 const CARD_LIKE =
-  /\b[2-6](?:\d{12,18}|\d{3}(?:[ .-]\d{4}){3}|\d{3}[ .-]\d{6}[ .-]\d{5})\b/g;
+  /(?<!\d)[2-6](?:\d{12,18}|\d{3}(?:[ .-]\d{4}){3}|\d{3}[ .-]\d{6}[ .-]\d{5})(?!\d)/g;
 
 /** Text from a person, an app or a file, with any card number cut to its last four digits. */
 export const maskCardNumbers = (text: string): string =>

@@ -99,12 +99,12 @@ export interface CallbackResult {
 
 /** What a callback says. One that lacks its success field proves nothing. */
 export function readCallback(
-  { successField, successValue, referenceField }: HandOffTemplate,
+  { link, successField, successValue, referenceField }: HandOffTemplate,
   kind: CallbackKind,
   fields: ReadonlyMap<string, string>,
 ): CallbackResult {
   const reference = referenceField ? (fields.get(referenceField) ?? '') : '';
-  if (kind !== 'answer') {
+  if (kind !== 'answer' && link.includes(`{${kind}}`)) {
     return { status: kind === 'success' ? 'paid' : 'declined', reference };
   }
   const said = successField ? fields.get(successField)?.toLowerCase() : '';

@@ -113,12 +113,10 @@ export function readStatement(
       otherMonths: all.length - rows.length,
       skipped: missing ? 0 : table.rows.length - all.length - problems.length,
       problemCount: problems.length,
-      problems: problems
-        .slice(0, MAX_LISTED)
-        .map(({ row, message }) => ({
-          row,
-          message: maskCardNumbers(message),
-        })),
+      problems: problems.slice(0, MAX_LISTED).map(({ row, message }) => ({
+        row,
+        message: maskCardNumbers(message),
+      })),
     },
   };
 }

@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { sum } from '../money/arithmetic';
+
+import { mergeStatements, unmatched } from './matching';
+
+const at = (
+  time: string | null,
+  amount: number,
+  reference = '',
+  day = '2027-01-05',
+) => ({
+  id: `id-${time}-${amount}`,
+  day,
+  time,
+  amount,
+  reference,
+});
+const nothing = { entries: [], rows: [] };
+
+test('a reference wins over a nearer time', () => {
+  const near = at('10:00', 2500, 'B2');
+  const left = unmatched(
+    [near, at('16:00', 2500, '00a1')],
+    [at('10:00', 2500, 'A1')],
+  );
+  expect(left).toEqual({ entries: [near], rows: [] });
+});
+
+test('a payment app may give our own id as its reference', () => {
+  const ours = at('10:00', 2500, 'T9');
+  expect(unmatched([ours], [at(null, 2500, ours.id, '2027-01-08')])).toEqual(
+    nothing,
+  );
+});
+
+test('without a reference, the amount and the time decide', () => {
+  const morning = at('09:00', 2500);
+  const left = unmatched(
+    [morning, at('15:02', 2500)],
+    [at('15:00', 2500, 'X')],
+  );
+  expect(left).toEqual({ entries: [morning], rows: [] });
+  expect(unmatched([morning], [at('17:00', 2500)]).rows).toHaveLength(1);
+  expect(
+    unmatched([at('23:59', 900)], [at('00:01', 900, '', '2027-01-06')]),
+  ).toEqual(nothing);
+});
+
+test('a row with no time matches within its day only', () => {
+  expect(unmatched([at('19:00', 2500)], [at(null, 2500)])).toEqual(nothing);
+  expect(
+    unmatched([at('19:00', 2500)], [at(null, 2500, '', '2027-01-06')]).rows,
+  ).toHaveLength(1);
+});
+
+test('a mistyped amount, a refund and a second charge are left over', () => {
+  const rows = [
+    at('10:00', 2050, 'A1'),
+    at('11:00', -900),
+    at('12:00', 700),
+    at('12:01', 700),
+  ];
+  const left = unmatched(
+    [at('10:00', 2500, 'A1'), at('11:00', 900), at('12:00', 700)],
+    rows,
+  );
+  expect(left.entries.map(entry => entry.amount)).toEqual([2500, 900]);
+  expect(left.rows.map(row => row.amount)).toEqual([2050, -900, 700]);
+});
+
+test('what is left always explains the whole difference', () => {
+  const movements = fc.array(
+    fc
+      .tuple(
+        fc.constantFrom('09:00', '09:10', '11:00', '18:00', null),
+        fc.constantFrom(-500, 500, 900),
+        fc.constantFrom('', 'A', 'B'),
+        fc.constantFrom('2027-01-05', '2027-01-09'),
+      )
+      .map(parts => at(...parts)),
+  );
+  const total = (list: { amount: number }[]) =>
+    sum(list.map(one => one.amount));
+  fc.assert(
+    fc.property(movements, movements, (ours, theirs) => {
+      const left = unmatched(ours, theirs);
+      expect(total(left.entries) - total(left.rows)).toBe(
+        total(ours) - total(theirs),
+      );
+      expect(left.entries.length - left.rows.length).toBe(
+        ours.length - theirs.length,
+      );
+      expect(unmatched(ours, ours)).toEqual(nothing);
+    }),
+  );
+});
+
+test('overlapping statements count a row once, and twins within one twice', () => {
+  const twin = at('10:00', 500);
+  expect(
+    mergeStatements([[twin], [twin, twin, at('11:00', 700)]]),
+  ).toHaveLength(3);
+  expect(mergeStatements([[at(null, 500)], [at(null, 500)]])).toHaveLength(2);
+});
