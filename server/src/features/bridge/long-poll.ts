@@ -47,9 +47,13 @@ export async function longPoll<T>(
       // Armed before the read, so that a change during it is not missed.
       const changed = new Promise<void>(resolve => (resume = resolve));
       const value = await read();
-      const over =
-        performance.now() >= until || ctx.closing.aborted || hasHungUp(reply);
-      if (over || ready(value)) return value;
+      if (ready(value) || performance.now() >= until || hasHungUp(reply))
+        return value;
+      // Or the caller would come straight back on the same connection.
+      if (ctx.closing.aborted) {
+        reply.header('connection', 'close');
+        return value;
+      }
       timer = setTimeout(onChange, RECHECK_MS);
       await changed;
       clearTimeout(timer);
