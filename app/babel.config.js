@@ -3,7 +3,6 @@ module.exports = {
   // Jest runs CommonJS, in which screens still load on demand.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   plugins: [
-    ['module-resolver', { alias: { '@app': `${__dirname}/src` } }],
     '@babel/plugin-transform-export-namespace-from',
     // This one must stay last.
     'react-native-worklets/plugin',
