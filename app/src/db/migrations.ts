@@ -76,10 +76,11 @@ const migrations: string[][] = [
        WHEN OLD.seq IS NOT NULL OR NEW.seq IS NULL OR NEW.id <> OLD.id
          OR NEW.data ->> 'hash' IS NULL
        BEGIN ${refuse}; END`,
-    // It goes only with a discarded write, so it never was in the register.
+    // It goes only to be downloaded again, or with a write that the server refused.
     `CREATE TRIGGER register_lines_no_delete BEFORE DELETE ON register_lines
-       WHEN OLD.seq IS NOT NULL OR NOT EXISTS
-         (SELECT 1 FROM outbox WHERE id = OLD.write_id AND state = 'discarded')
+       WHEN NOT EXISTS (SELECT 1 FROM meta WHERE name = 'startingOver')
+         AND (OLD.seq IS NOT NULL OR NOT EXISTS
+           (SELECT 1 FROM outbox WHERE id = OLD.write_id AND state = 'discarded'))
        BEGIN ${refuse}; END`,
 
     `CREATE TABLE saved_replies (

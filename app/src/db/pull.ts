@@ -1,3 +1,4 @@
+import { isRefusal } from '@consign/domain/api/refusal';
 import { type Changes, getChanges } from '@consign/domain/sync/routes';
 
 import { callWith } from '../api/request';
@@ -7,6 +8,7 @@ import { readMeta, writeMeta } from './meta';
 import { removeWrites, retryWrites, selectWriteIds } from './outbox';
 import { storeServerItems } from './overlay';
 import type { Replica } from './replica';
+import { startOver } from './start-over';
 import {
   storeConsignors,
   storeLots,
@@ -31,40 +33,48 @@ async function storePage(tx: Sql, page: Changes) {
   }
 }
 
-/** Takes in the server's changes. `onPage` hears whether the shop had moved on. */
-export const pull = (
-  replica: Replica,
-  onPage: (page: Changes, moved: boolean) => void = () => {},
-): Promise<void> =>
-  replica.pulling(async () => {
-    const { db } = replica;
-    const fetchPage = (since: number) =>
-      callWith(replica.send)(
-        getChanges,
-        { query: { since } },
-        { timeoutMs: PAGE_TIMEOUT_MS },
-      );
-    // The last page holds the result of every write that was sent before now.
-    const sent = await selectWriteIds(db, "state = 'sent'");
-    const plan = await readMeta(db, 'plan');
-    let cursor = await readMeta(db, 'cursor');
+/** Hears of each page, and whether the shop had moved on. */
+type PageListener = (page: Changes, moved: boolean) => void;
 
-    let next: Promise<Changes> | null = fetchPage(cursor ?? 0);
-    while (next) {
-      const page: Changes = await next;
-      // The next page downloads while this one is stored.
-      next = page.more ? fetchPage(page.cursor) : null;
-      next?.catch(() => {});
+async function pullPages(replica: Replica, onPage?: PageListener) {
+  const { db } = replica;
+  const fetchPage = (since: number) =>
+    callWith(replica.send)(
+      getChanges,
+      { query: { since } },
+      { timeoutMs: PAGE_TIMEOUT_MS },
+    );
+  // The last page holds the result of every write that was sent before now.
+  const sent = await selectWriteIds(db, "state = 'sent'");
+  const plan = await readMeta(db, 'plan');
+  let cursor = await readMeta(db, 'cursor');
 
-      const moved = page.cursor !== cursor;
-      if (moved || sent.length > 0 || page.shop.effectivePlan !== plan) {
-        await db.transaction(async tx => {
-          await storePage(tx, page);
-          if (!page.more) await removeWrites(tx, sent);
-        });
-        replica.changed.emit();
-      }
-      cursor = page.cursor;
-      onPage(page, moved);
+  let next: Promise<Changes> | null = fetchPage(cursor ?? 0);
+  while (next) {
+    const page: Changes = await next;
+    // The next page downloads while this one is stored.
+    next = page.more ? fetchPage(page.cursor) : null;
+    next?.catch(() => {});
+
+    const moved = page.cursor !== cursor;
+    if (moved || sent.length > 0 || page.shop.effectivePlan !== plan) {
+      await db.transaction(async tx => {
+        await storePage(tx, page);
+        if (!page.more) await removeWrites(tx, sent);
+      });
+      replica.changed.emit();
     }
-  });
+    cursor = page.cursor;
+    onPage?.(page, moved);
+  }
+}
+
+/** Takes in the server's changes, or all of it again if it went back in time. */
+export const pull = (replica: Replica, onPage?: PageListener): Promise<void> =>
+  replica.pulling(() =>
+    pullPages(replica, onPage).catch(async error => {
+      if (!isRefusal(error, 'cursor_ahead')) throw error;
+      await startOver(replica);
+      await pullPages(replica, onPage);
+    }),
+  );

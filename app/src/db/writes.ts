@@ -6,7 +6,9 @@ import { prepare } from '@app/api/request';
 
 import { currentReplica, syncWanted } from './current';
 import * as flush from './flush';
+import { discardWrite, retryWrites, selectWriteIds } from './outbox';
 import type { Replica } from './replica';
+import { startOver } from './start-over';
 import * as stock from './stock-writes';
 
 // The writes that work offline, on the shop that is open.
@@ -50,6 +52,25 @@ export function queueWrite<R extends Route>(
   };
   return onOpenShop(stock.commit<void>)(async () => [[write], undefined]);
 }
+
+/** Sends a refused write again; with no id, all of them. */
+export const retryRefused = onOpenShop((replica, id?: number) =>
+  stock.commit(replica, async tx => [
+    [],
+    await retryWrites(
+      tx,
+      id ? [id] : await selectWriteIds(tx, "state = 'refused'"),
+    ),
+  ]),
+);
+
+export const discardRefused = onOpenShop((replica, id: number) =>
+  stock.commit(replica, async tx => [[], await discardWrite(tx, id)]),
+);
+
+export const downloadAgain = onOpenShop(replica =>
+  replica.pulling(() => startOver(replica)),
+);
 
 /** Resolves once a sync that began after this call has ended, well or not. */
 export function syncNow(): Promise<void> {

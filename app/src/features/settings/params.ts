@@ -1,5 +1,8 @@
 export type SettingsParams = {
   Settings: undefined;
+  ShopDetails: undefined;
+  MoneyRules: undefined;
   Plan: undefined;
   Users: undefined;
+  Support: undefined;
 };

@@ -12,9 +12,9 @@ import { TextField } from '@app/components/Fields/Fields';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 
+import type { CodeLink } from '../code-links';
 import { WelcomePage } from '../components/WelcomePage';
 import { useAttempt } from '../hooks/useAttempt';
-import type { CodeLink } from '../hooks/useCodeLink';
 import { useServerField } from '../hooks/useServerField';
 import { adoptSignIn } from '../session';
 

@@ -1,6 +1,6 @@
 import { type JSX, useState } from 'react';
 
-import type { CodeLink } from '../hooks/useCodeLink';
+import type { CodeLink } from '../code-links';
 
 import { CodeScreen } from './CodeScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';

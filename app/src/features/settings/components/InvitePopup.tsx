@@ -1,0 +1,92 @@
+import { type JSX, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { isRefusal } from '@consign/domain/api/refusal';
+import { inviteUser } from '@consign/domain/team/routes';
+
+import { useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
+import { ChoiceField, TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { Text } from '@app/components/Text/Text';
+import { joinLink } from '@app/features/session/code-links';
+
+import { roleNames } from '../names';
+
+const roles = [
+  {
+    value: 'staff',
+    label: roleNames.staff,
+    detail: 'Sells, enters stock and prints labels',
+  },
+  {
+    value: 'owner',
+    label: roleNames.owner,
+    detail: 'Also pays consignors, and changes settings and users',
+  },
+];
+
+export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
+  const invite = useApiMutation(inviteUser);
+  const [made, setMade] = useState<{ email: string; code: string | null }>();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(inviteUser.body.omit({ id: true })),
+    defaultValues: { email: '', role: 'staff' as const },
+  });
+  const send = handleSubmit(async fields => {
+    try {
+      setMade(await invite.mutateAsync({ body: { ...fields, id: newId() } }));
+    } catch (error) {
+      if (!isRefusal(error, 'plan_limit')) throw error;
+      // The upgrade prompt takes over.
+      onClose();
+    }
+  });
+
+  if (made?.code) {
+    return (
+      <Popup title="Invitation made" cancelLabel="Done" onClose={onClose}>
+        <Group
+          padded
+          caption={`Link for ${made.email}`}
+          footer="If the e-mail does not reach them, pass this link on yourself. They open it, or paste it under “Join a shop”. It works once, for 7 days."
+        >
+          <Text selectable variant="subhead">
+            {joinLink(made.code)}
+          </Text>
+        </Group>
+      </Popup>
+    );
+  }
+  return (
+    <Popup
+      title="Invite a user"
+      saveLabel="Invite"
+      dirty={formState.isDirty}
+      onSave={send}
+      onClose={onClose}
+    >
+      <Group>
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          autoFocus
+        />
+      </Group>
+      <Group caption="Role">
+        <ChoiceField
+          list
+          control={control}
+          name="role"
+          label="Role"
+          options={roles}
+        />
+      </Group>
+    </Popup>
+  );
+}

@@ -1,0 +1,64 @@
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { isRefusal } from '@consign/domain/api/refusal';
+import { changePassword } from '@consign/domain/team/routes';
+
+import { call } from '@app/api/client';
+import { TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { toast } from '@app/components/Toast/toast';
+
+export function PasswordPopup({
+  onClose,
+}: {
+  onClose: () => void;
+}): JSX.Element {
+  const { control, handleSubmit, formState, setError } = useForm({
+    resolver: zodResolver(changePassword.body),
+    defaultValues: { current: '', password: '' },
+  });
+  const save = handleSubmit(async body => {
+    try {
+      await call(changePassword, { body });
+    } catch (error) {
+      if (!isRefusal(error, 'wrong_password')) throw error;
+      return setError(
+        'current',
+        { message: error.message },
+        { shouldFocus: true },
+      );
+    }
+    toast('Password changed');
+    onClose();
+  });
+  return (
+    <Popup
+      title="Change password"
+      dirty={formState.isDirty}
+      onSave={save}
+      onClose={onClose}
+    >
+      <Group footer="Choose at least 8 characters. Your other devices will ask you to sign in again.">
+        <TextField
+          control={control}
+          name="current"
+          label="Current password"
+          kind="password"
+          autoComplete="current-password"
+          autoFocus
+        />
+        <TextField
+          control={control}
+          name="password"
+          label="New password"
+          kind="password"
+          autoComplete="new-password"
+        />
+      </Group>
+    </Popup>
+  );
+}

@@ -1,0 +1,127 @@
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { z } from 'zod';
+
+import { getShop } from '@consign/domain/accounts/routes';
+import { type Shop, shopSettings } from '@consign/domain/accounts/schemas';
+import { iban } from '@consign/domain/money/iban';
+
+import { useApi } from '@app/api/hooks';
+import {
+  ChoiceField,
+  NumberField,
+  PercentField,
+  TextField,
+} from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { pendingNotice } from '@app/components/Loaded/Loaded';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { Notice } from '@app/components/Notice/Notice';
+import { goBack } from '@app/navigation/navigate';
+
+import { useSaveShop } from '../hooks/useSaveShop';
+import { vatModeNames } from '../names';
+
+const rules = shopSettings
+  .pick({
+    vatMode: true,
+    vatRate: true,
+    payoutDelayDays: true,
+    staffDiscountCeiling: true,
+  })
+  .extend({
+    iban: z
+      .string()
+      .transform(typed => typed.trim() || null)
+      .pipe(iban.nullable()),
+  });
+
+const vatModes = [
+  {
+    value: 'margin',
+    label: vatModeNames.margin,
+    detail: 'On the sale price less the purchase price',
+  },
+  {
+    value: 'standard',
+    label: vatModeNames.standard,
+    detail: 'On the whole sale price',
+  },
+];
+
+function MoneyRulesForm({ shop }: { shop: Shop }): JSX.Element {
+  const saveShop = useSaveShop();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields },
+  } = useForm({
+    resolver: zodResolver(rules),
+    values: { ...shop, iban: shop.iban ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+
+  const save = handleSubmit(async values => {
+    await saveShop(values, dirtyFields);
+    goBack();
+  });
+
+  return (
+    <ModalScreen dirty={isDirty} onSave={save}>
+      <Group
+        caption="VAT"
+        footer="On a consigned piece, VAT is due on the commission only. Enter 0 if the shop is exempt. Past sales do not change."
+      >
+        <ChoiceField
+          list
+          control={control}
+          name="vatMode"
+          label="VAT mode"
+          options={vatModes}
+        />
+        <PercentField control={control} name="vatRate" label="VAT rate" />
+      </Group>
+      <Group
+        caption="Payouts"
+        footer="A consignor’s share is “due later” for this many days after the sale. SEPA files are paid from the shop’s IBAN."
+      >
+        <NumberField
+          control={control}
+          name="payoutDelayDays"
+          label="Days before a consignor is paid"
+        />
+        <TextField
+          control={control}
+          name="iban"
+          label="The shop’s IBAN"
+          kind="code"
+        />
+      </Group>
+      <Group
+        caption="Discounts"
+        footer="An owner can approve more at the till."
+      >
+        <PercentField
+          control={control}
+          name="staffDiscountCeiling"
+          label="Most that staff may take off"
+        />
+      </Group>
+    </ModalScreen>
+  );
+}
+
+/** It reads the shop from the server, since a device never keeps the IBAN. */
+export function MoneyRulesScreen(): JSX.Element {
+  const query = useApi(getShop);
+  if (query.data) return <MoneyRulesForm shop={query.data} />;
+  return (
+    <ModalScreen>
+      <Group>
+        <Notice {...pendingNotice(query)} />
+      </Group>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { type JSX, useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { shopSettings } from '@consign/domain/accounts/schemas';
+
+import {
+  ChoiceField,
+  PickerField,
+  TextField,
+} from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { goBack } from '@app/navigation/navigate';
+
+import { useSaveShop } from '../hooks/useSaveShop';
+import { timeZoneOptions } from '../time-zones';
+
+const details = shopSettings.pick({
+  name: true,
+  address: true,
+  phone: true,
+  email: true,
+  registrationNumber: true,
+  vatNumber: true,
+  language: true,
+  timeZone: true,
+});
+
+const languages = [
+  { value: 'en', label: 'English' },
+  { value: 'fr', label: 'French' },
+];
+
+export function ShopDetailsScreen(): JSX.Element {
+  const shop = useShop();
+  const saveShop = useSaveShop();
+  const zones = useMemo(() => timeZoneOptions(shop.timeZone), [shop.timeZone]);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields },
+  } = useForm({ resolver: zodResolver(details), defaultValues: shop });
+
+  const save = handleSubmit(async values => {
+    await saveShop(values, dirtyFields);
+    goBack();
+  });
+
+  return (
+    <ModalScreen dirty={isDirty} onSave={save}>
+      <Group footer="These are printed on receipts and contracts. Replies to the shop’s e-mails go to this address.">
+        <TextField control={control} name="name" label="Name" kind="name" />
+        <TextField control={control} name="address" label="Address" multiline />
+        <TextField control={control} name="phone" label="Phone" kind="phone" />
+        <TextField control={control} name="email" label="E-mail" kind="email" />
+      </Group>
+      <Group>
+        <TextField
+          control={control}
+          name="registrationNumber"
+          label="Company number (SIRET)"
+          kind="code"
+        />
+        <TextField
+          control={control}
+          name="vatNumber"
+          label="VAT number"
+          kind="code"
+        />
+      </Group>
+      <Group footer="The time zone decides which day a sale belongs to.">
+        <ChoiceField
+          control={control}
+          name="language"
+          label="Language of documents and e-mails"
+          options={languages}
+        />
+        <PickerField
+          control={control}
+          name="timeZone"
+          label="Time zone"
+          options={zones}
+        />
+      </Group>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,113 @@
+import { type JSX, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { describeMail } from '@consign/domain/mail/schemas';
+import {
+  listSupportMessages,
+  type SupportMessage,
+  writeToSupport,
+} from '@consign/domain/team/routes';
+import { formatInstant } from '@consign/domain/time/format';
+
+import { useApi, useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
+import { TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { Popup } from '@app/components/Modal/Popup';
+import { Row } from '@app/components/Row/Row';
+import { Screen } from '@app/components/Screen/Screen';
+import { Text } from '@app/components/Text/Text';
+import { useSession } from '@app/features/session/hooks/useSession';
+
+const fate = ({ mail }: SupportMessage) =>
+  mail
+    ? describeMail(mail)
+    : 'Saved, not sent: this server has no support address set.';
+
+function MessagePopup({ onClose }: { onClose: () => void }): JSX.Element {
+  const write = useApiMutation(writeToSupport);
+  const [id] = useState(newId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(writeToSupport.body),
+    defaultValues: { id, text: '' },
+  });
+  const send = handleSubmit(async body => {
+    await write.mutateAsync({ body });
+    onClose();
+  });
+  return (
+    <Popup
+      title="Write to support"
+      saveLabel="Send"
+      dirty={formState.isDirty}
+      onSave={send}
+      onClose={onClose}
+    >
+      <Group footer="Say what you did, and what you expected to happen.">
+        <TextField
+          control={control}
+          name="text"
+          label="Message"
+          multiline
+          numberOfLines={6}
+          autoFocus
+        />
+      </Group>
+    </Popup>
+  );
+}
+
+export function SupportScreen(): JSX.Element {
+  const { shop, user } = useSession();
+  const [writing, setWriting] = useState(false);
+  const query = useApi(
+    listSupportMessages,
+    {},
+    { refetchInterval: 3000, keepSaved: true },
+  );
+
+  return (
+    <Screen>
+      <Group
+        footer={
+          shop.practice
+            ? 'A practice shop sends no e-mail.'
+            : `The answer comes by e-mail, to ${user.email}.`
+        }
+      >
+        <Row
+          label="Write to support"
+          icon="send"
+          tone="tint"
+          onPress={() => setWriting(true)}
+        />
+      </Group>
+      <Loaded
+        query={query}
+        isEmpty={({ messages }) => messages.length === 0}
+        empty={{
+          icon: 'support',
+          message:
+            'A question, a fault or an idea? Write to us, and your messages show here.',
+        }}
+      >
+        {({ messages }) =>
+          messages.map(message => (
+            <Group
+              key={message.id}
+              padded
+              caption={formatInstant(message.createdAt, shop.timeZone)}
+              footer={fate(message)}
+            >
+              <Text selectable>{message.text}</Text>
+            </Group>
+          ))
+        }
+      </Loaded>
+      {writing && <MessagePopup onClose={() => setWriting(false)} />}
+    </Screen>
+  );
+}
