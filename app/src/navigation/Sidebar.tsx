@@ -1,6 +1,6 @@
+import { type JSX, useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { JSX } from 'react';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { Tappable } from '@app/components/Tappable/Tappable';
@@ -16,7 +16,7 @@ import { usePalette } from '@app/theme/usePalette';
 
 import { current } from './current';
 import { menu, type MenuEntry, tabs } from './menu';
-import { goToSection, openFind } from './navigate';
+import { goToSection, navigationRef, openFind, openStack } from './navigate';
 
 interface EntryProps extends Omit<MenuEntry, 'name'> {
   selected?: boolean;
@@ -53,14 +53,14 @@ function Entry({
 
 const listed = new Set<string>(menu.flat().map(entry => entry.name));
 
-/** The topmost open screen that has an entry. */
-function openSection({
-  routes,
-  index,
-}: BottomTabBarProps['state']): string | undefined {
-  const names = routes[index]?.state?.routes.map(route => route.name) ?? [];
-  return names.filter(name => listed.has(name)).at(-1) ?? tabs[index]?.name;
+/** The topmost open screen that has an entry. The bar's own `state` lacks a fresh stack's. */
+function openSection(): string | undefined {
+  const names = openStack()?.state?.routes.map(route => route.name) ?? [];
+  return names.filter(name => listed.has(name)).at(-1);
 }
+
+const onMove = (listener: () => void) =>
+  navigationRef.addListener('state', listener);
 
 export function Sidebar({
   state,
@@ -68,7 +68,8 @@ export function Sidebar({
   shopName,
 }: BottomTabBarProps & { shopName: string }): JSX.Element {
   const { bar, separator } = usePalette();
-  const section = openSection(state);
+  const section =
+    useSyncExternalStore(onMove, openSection) ?? tabs[state.index]?.name;
   const look = {
     backgroundColor: bar,
     borderColor: separator,

@@ -1,6 +1,7 @@
 import {
   CommonActions,
   createNavigationContainerRef,
+  type NavigationState,
   type ParamListBase,
   StackActions,
 } from '@react-navigation/native';
@@ -26,6 +27,16 @@ type Destination<Name extends ScreenName> = undefined extends AppParams[Name]
   ? [name: Name, params?: AppParams[Name]]
   : [name: Name, params: AppParams[Name]];
 
+const rootState = () =>
+  navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+
+/** The route of the open tab, whose state is its stack of screens. */
+export function openStack():
+  Pick<NavigationState['routes'][number], 'name' | 'state'> | undefined {
+  const tabState = rootState()?.routes[0]?.state;
+  return tabState?.routes[tabState.index ?? 0];
+}
+
 function showInTab(stack: string, params: object): void {
   navigationRef.dispatch(
     CommonActions.navigate(TABS, { screen: stack, params }, { pop: true }),
@@ -34,9 +45,7 @@ function showInTab(stack: string, params: object): void {
 
 /** `go`, for a name and parameters that were read from a link. */
 export function goToRoute(name: string, params?: object): void {
-  const root = navigationRef.isReady()
-    ? navigationRef.getRootState()
-    : undefined;
+  const root = rootState();
   if (!root) return;
   closeFind();
   if (root.routeNames.includes(name)) {
@@ -52,10 +61,14 @@ export function goToRoute(name: string, params?: object): void {
       merge: !params,
     });
   } else {
-    const tabState = root.routes[0]?.state;
-    const stack =
-      tabState?.routes[tabState.index ?? 0]?.name ?? stackOf('Home');
-    showInTab(stack, { screen: name, params, initial: false });
+    // A record that is open lower down is gone back to, not opened twice.
+    const pop = params !== undefined && 'id' in params;
+    showInTab(openStack()?.name ?? stackOf('Home'), {
+      screen: name,
+      params,
+      pop,
+      initial: false,
+    });
   }
 }
 

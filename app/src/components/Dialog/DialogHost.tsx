@@ -46,7 +46,7 @@ function DialogCard({ dialog }: { dialog: OpenDialog }): JSX.Element {
         contentContainerStyle={styles.content}
       >
         {/* It takes the focus first, so that a scanner's Enter answers nothing. */}
-        <View tabIndex={-1} style={styles.wording}>
+        <View tabIndex={0} style={styles.wording}>
           <Text role="heading" variant="headline" centered>
             {dialog.title}
           </Text>

@@ -1,6 +1,7 @@
 import { type JSX, useState } from 'react';
 import {
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -22,6 +23,10 @@ import { SearchPane } from './SearchPane';
 
 const modes = optionsOf({ search: 'Search', ask: 'Ask' });
 const snapPoints = ['94%'];
+// A browser scrolls any frame with hidden overflow to reach the field as it slides
+// in. So there the sheet is detached, which shows its overflow, and the root clips it.
+const onWeb = Platform.OS === 'web';
+const unscrollable: object = onWeb ? { overflow: 'clip' } : {};
 const motion = { duration: MOTION_MS };
 
 /** It keeps one height, so that the field stays put while results come and go. */
@@ -42,7 +47,7 @@ export function FindSheet(): JSX.Element {
       aria-label="Find"
       onRequestClose={closeFind}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView style={[styles.fill, unscrollable]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -61,6 +66,7 @@ export function FindSheet(): JSX.Element {
           animationConfigs={motion}
           onClose={closeFind}
           containerStyle={{ marginHorizontal }}
+          detached={onWeb}
           backgroundComponent={Ground}
           handleComponent={Grip}
         >
