@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { newItem } from '../items/drafts';
+import { sum } from '../money/arithmetic';
+import { paymentRequest, saleRequest } from '../sales/requests';
+
+import { afterSale, whyNotForSale } from './availability';
+import {
+  emptyCart,
+  itemIdsOf,
+  priceOf,
+  refreshed,
+  repriced,
+  saleRequestOf,
+  withCreditNote,
+  withDiscount,
+  withoutPieces,
+  withPiece,
+} from './cart';
+import { planPayment } from './payment-plan';
+
+const now = '2027-01-05T10:00:00.000Z';
+function piece(salePrice: number) {
+  const item = newItem(
+    { id: randomUUID(), title: 'Wool coat', salePrice },
+    { shopId: randomUUID(), sku: '1001', now },
+  );
+  return { item, listPrice: salePrice };
+}
+const cartOf = (...pieces) =>
+  pieces.reduce((cart, next) => withPiece(cart, next), emptyCart);
+
+describe('a cart', () => {
+  it('adds nothing on a second scan', () => {
+    const coat = piece(12_000);
+    expect(priceOf(cartOf(coat, coat)).total).toBe(12_000);
+  });
+
+  it('puts a removed piece back where it was', () => {
+    const cart = cartOf(piece(1), piece(2), piece(3));
+    const removed = withoutPieces(cart, [itemIdsOf(cart)[1]]);
+    expect(withPiece(removed, cart.pieces[1], 1)).toEqual(cart);
+  });
+
+  it('holds a credit note once, at its latest balance', () => {
+    const once = withCreditNote(emptyCart, { code: '02', balance: 500 });
+    expect(
+      withCreditNote(once, { code: '02', balance: 300 }).creditNotes,
+    ).toEqual([{ code: '02', balance: 300 }]);
+  });
+
+  it('asks the server for exactly the total that it shows', () => {
+    const coat = piece(5000);
+    let cart = cartOf(coat, piece(1000));
+    cart = withDiscount(cart, coat.item.id, { percent: 10 });
+    cart = withDiscount(cart, null, { amount: 500, borneBy: 'shop' });
+    const request = saleRequestOf(cart, randomUUID(), {
+      id: randomUUID(),
+      method: 'cash',
+    });
+    expect(saleRequest.parse(request)).toMatchObject({
+      expectedTotal: 5000,
+      lines: [{ discount: { percent: 10 } }, {}],
+    });
+  });
+
+  it('remembers the first price seen when it changes', () => {
+    const coat = piece(2000);
+    const lowered = refreshed(coat, { ...coat.item, salePrice: 1500 });
+    expect(lowered).toMatchObject({ listPrice: 1500, earlierPrice: 2000 });
+    expect(repriced(lowered, 1000).earlierPrice).toBe(2000);
+    expect(repriced(lowered, 2000).earlierPrice).toBeUndefined();
+  });
+
+  it('keeps the server’s price while this device’s copy is behind', () => {
+    const coat = piece(2000);
+    expect(refreshed(repriced(coat, 1500), coat.item).listPrice).toBe(1500);
+  });
+});
+
+describe('planPayment', () => {
+  const cash = { method: 'cash', part: null, tendered: null } as const;
+
+  it('gives change on cash, and none on a card', () => {
+    expect(planPayment(6000, [], { ...cash, tendered: 10_000 })).toMatchObject({
+      payment: { amount: 6000, tendered: 10_000 },
+      change: 4000,
+    });
+    expect(
+      planPayment(6000, [], { ...cash, method: 'tap', tendered: 10_000 }),
+    ).toMatchObject({ payment: { tendered: undefined }, change: 0 });
+  });
+
+  it('takes a free sale as cash', () => {
+    expect(planPayment(0, [], { ...cash, method: 'reader' }).payment).toEqual({
+      method: 'cash',
+      amount: 0,
+    });
+  });
+
+  it('never asks for more than the balance, nor for nothing', () => {
+    const amount = fc.integer({ min: 1, max: 50_000 });
+    fc.assert(
+      fc.property(
+        amount,
+        fc.array(amount, { maxLength: 3 }),
+        fc.option(amount),
+        (balance, notes, part) => {
+          const held = notes.map((left, i) => ({
+            code: `${i}`,
+            balance: left,
+          }));
+          const plan = planPayment(balance, held, { ...cash, part });
+          const amounts = [...plan.credit, plan.payment ?? []]
+            .flat()
+            .map(step => step.amount);
+          expect(Math.min(...amounts)).toBeGreaterThan(0);
+          if (part === null) expect(sum(amounts)).toBe(balance);
+          else expect(sum(amounts)).toBeLessThanOrEqual(balance);
+          if (plan.payment) {
+            paymentRequest.parse({ id: randomUUID(), ...plan.payment });
+          }
+        },
+      ),
+    );
+  });
+});
+
+describe('availability', () => {
+  it('says when a piece was sold, on the shop’s clock', () => {
+    expect(whyNotForSale({ status: 'sold', soldAt: now }, 'Europe/Paris')).toBe(
+      'was sold on 5 Jan 2027, 11:00',
+    );
+    expect(whyNotForSale(piece(1).item, 'Europe/Paris')).toBeNull();
+  });
+
+  it('counts a piece as sold before the sync, but not after its refund', () => {
+    const { item } = piece(1);
+    const sale = { id: 's', itemIds: [item.id], paidAt: '2027-01-05T11:00Z' };
+    expect(afterSale(item, sale).status).toBe('sold');
+    const refunded = { ...item, updatedAt: '2027-01-05T12:00Z' };
+    expect(afterSale(refunded, sale).status).toBe('in_stock');
+  });
+});

@@ -1,0 +1,129 @@
+import type { Item, ItemDraft } from '../items/schemas';
+import { priceCart, type PricedCart } from '../sales/pricing';
+import {
+  type Discount,
+  MAX_LINES,
+  type PaymentRequest,
+  type SaleRequest,
+} from '../sales/requests';
+import type { Customer } from '../sales/schemas';
+
+export interface CartPiece {
+  /** As this device last saw it. */
+  item: Item;
+  /** What it sells for. The server may have corrected it before a sync does. */
+  listPrice: number;
+  /** The price that the cashier first saw, once it has changed. */
+  earlierPrice?: number;
+  discount?: Discount;
+  /** For a piece made at the till, which enters stock with the sale. */
+  draft?: ItemDraft;
+}
+
+export interface HeldCreditNote {
+  code: string;
+  balance: number;
+}
+
+export interface Cart {
+  pieces: CartPiece[];
+  discount: Discount | null;
+  /** An owner's approval of discounts above the staff ceiling. */
+  approvalId: string | null;
+  customer: Customer | null;
+  creditNotes: HeldCreditNote[];
+}
+
+export const emptyCart: Cart = {
+  pieces: [],
+  discount: null,
+  approvalId: null,
+  customer: null,
+  creditNotes: [],
+};
+
+export const isEmpty = (cart: Cart): boolean =>
+  cart.pieces.length === 0 && cart.creditNotes.length === 0;
+
+export const isFull = (cart: Cart): boolean => cart.pieces.length >= MAX_LINES;
+
+export const itemIdsOf = (cart: Cart): string[] =>
+  cart.pieces.map(piece => piece.item.id);
+
+export const holds = (cart: Cart, itemId: string): boolean =>
+  cart.pieces.some(piece => piece.item.id === itemId);
+
+export const priceOf = (cart: Cart): PricedCart =>
+  priceCart(cart.pieces, cart.discount);
+
+/** Each piece is unique, so adding one that is there changes nothing. */
+export function withPiece(
+  cart: Cart,
+  piece: CartPiece,
+  index = cart.pieces.length,
+): Cart {
+  if (holds(cart, piece.item.id) || isFull(cart)) return cart;
+  const { pieces } = cart;
+  return {
+    ...cart,
+    pieces: [...pieces.slice(0, index), piece, ...pieces.slice(index)],
+  };
+}
+
+export const withoutPieces = (cart: Cart, itemIds: string[]): Cart => ({
+  ...cart,
+  pieces: cart.pieces.filter(piece => !itemIds.includes(piece.item.id)),
+});
+
+/** `itemId` null means the whole cart, and `discount` null removes it. */
+export function withDiscount(
+  cart: Cart,
+  itemId: string | null,
+  discount: Discount | null,
+): Cart {
+  if (itemId === null) return { ...cart, discount };
+  return {
+    ...cart,
+    pieces: cart.pieces.map(piece =>
+      piece.item.id === itemId
+        ? { ...piece, discount: discount ?? undefined }
+        : piece,
+    ),
+  };
+}
+
+export const withCreditNote = (cart: Cart, note: HeldCreditNote): Cart => ({
+  ...cart,
+  creditNotes: [...cart.creditNotes.filter(n => n.code !== note.code), note],
+});
+
+export function repriced(piece: CartPiece, listPrice: number): CartPiece {
+  if (listPrice === piece.listPrice) return piece;
+  const first = piece.earlierPrice ?? piece.listPrice;
+  const earlierPrice = first === listPrice ? undefined : first;
+  return { ...piece, listPrice, earlierPrice };
+}
+
+/** Takes in this device's latest copy of the piece. */
+export function refreshed(piece: CartPiece, item: Item): CartPiece {
+  const changed = item.salePrice !== piece.item.salePrice;
+  return { ...(changed ? repriced(piece, item.salePrice) : piece), item };
+}
+
+export const saleRequestOf = (
+  cart: Cart,
+  id: string,
+  payment: PaymentRequest,
+): SaleRequest => ({
+  id,
+  lines: cart.pieces.map(({ item, discount }) => ({
+    itemId: item.id,
+    discount,
+  })),
+  discount: cart.discount,
+  expectedTotal: priceOf(cart).total,
+  customer: cart.customer,
+  approvalId: cart.approvalId,
+  newItems: cart.pieces.flatMap(piece => piece.draft ?? []),
+  payment,
+});
