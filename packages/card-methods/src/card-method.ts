@@ -1,0 +1,81 @@
+import type { CardAction } from '@consign/domain/card-devices/answer';
+import type { HandOffPlatform } from '@consign/domain/card-devices/hand-off';
+import type { CardLink, CardOption } from '@consign/domain/card-devices/links';
+import type { CardDevice } from '@consign/domain/card-devices/schemas';
+import type { AnswerStatus } from '@consign/domain/sales/requests';
+import type { Transfer } from '@consign/domain/sales/schemas';
+
+export interface CardResult {
+  status: AnswerStatus;
+  providerRef?: string;
+}
+
+/** The payment, refund or return, as the server has just saved it. */
+export type SavedTransfer = Pick<Transfer, 'id' | 'kind' | 'status' | 'link'>;
+
+/** What this phone, tablet or browser can do. */
+export interface TillAbilities {
+  /** Null where no payment app can be opened. */
+  handOffPlatform: HandOffPlatform | null;
+  canOpenSockets: boolean;
+}
+
+export interface Prompt {
+  title: string;
+  detail: string;
+}
+
+export interface CardPrompts {
+  /** As it reads inside a sentence: `the terminal`. */
+  device: string;
+  /** While the device has the amount, or the cashier must type it. */
+  asking: Prompt;
+  /** How to make the device give up an amount that it still shows. */
+  stop: string;
+  /** What to try after a decline. */
+  afterDecline: string;
+}
+
+/** One way to take a card. With no device, the amount is keyed by hand. */
+export interface CardMethod {
+  readonly name: CardOption;
+  /** Why this till cannot drive the device, which is then keyed; else null. */
+  unavailable(): string | null;
+  /** What the cashier should know before Pay; null when all is well. */
+  check(amount: number): string | null;
+  prompts(link: CardLink, action: CardAction): CardPrompts;
+  /**
+   * Asks the device, once, and gives its answer or `timeout` after 60 s. The
+   * answer is confirmed to the server, also when it comes later than that.
+   */
+  start(
+    amount: number,
+    saleId: string,
+    transfer: SavedTransfer,
+  ): Promise<CardResult>;
+  /** Listens again after a reload, or from another till. It never asks. */
+  resume(
+    amount: number,
+    saleId: string,
+    transfer: SavedTransfer,
+  ): Promise<CardResult>;
+}
+
+/** What a method is made with. */
+export interface MethodSetup {
+  flow: {
+    start(request: CardRequest): Promise<CardResult>;
+    resume(request: CardRequest): Promise<CardResult>;
+  };
+  abilities: TillAbilities;
+  device: CardDevice | null;
+}
+
+export interface CardRequest {
+  saleId: string;
+  paymentId: string;
+  amount: number;
+  action: CardAction;
+  link: CardLink;
+  device: CardDevice | null;
+}

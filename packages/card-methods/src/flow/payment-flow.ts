@@ -1,0 +1,184 @@
+import type {
+  AnswerReason,
+  DeviceAnswer,
+} from '@consign/domain/card-devices/answer';
+import type { CardLink } from '@consign/domain/card-devices/links';
+import type { CardProgress } from '@consign/domain/card-devices/schemas';
+import type { AnswerStatus } from '@consign/domain/sales/requests';
+import type { PaymentStatus } from '@consign/domain/sales/schemas';
+import { findTransfer } from '@consign/domain/sales/transfers';
+
+import type { CardRequest, CardResult } from '../card-method';
+
+import {
+  type Callback,
+  type Confirmation,
+  createAnswerOutbox,
+  type OutboxSetup,
+} from './answer-outbox';
+import { type DeviceLink, type LinkReport, unknown } from './device-link';
+import { watchServer } from './watch-server';
+
+export const ANSWER_TIMEOUT_MS = 60_000;
+/** How long the server is watched for a late answer. */
+const LISTEN_MS = 600_000;
+
+/** What this till knows of a request, beyond the sale's own record. */
+export interface Attempt {
+  phase: 'connecting' | 'waiting' | 'unanswered';
+  reason?: AnswerReason;
+  /** The bridge that should take the request is not running. */
+  deviceOffline?: boolean;
+}
+
+export interface FlowSetup extends OutboxSetup {
+  links: Record<CardLink, DeviceLink>;
+  timeoutMs?: number;
+  onAttempt(paymentId: string, attempt: Attempt): void;
+}
+
+export interface PaymentFlow {
+  start(request: CardRequest): Promise<CardResult>;
+  resume(request: CardRequest): Promise<CardResult>;
+  /** The cashier's word on a payment. Resolves once the server has it. */
+  answerByHand(
+    saleId: string,
+    paymentId: string,
+    result: CardResult,
+  ): Promise<void>;
+  passOnCallback(callback: Callback): Promise<void>;
+  stop(): void;
+}
+
+interface Running {
+  result: Promise<CardResult>;
+  /** Only the first result is the outcome of `start`. */
+  settle(result: CardResult): void;
+  withdrawn: boolean;
+}
+
+const asAnswerStatus = (
+  status: Exclude<PaymentStatus, 'open'>,
+): AnswerStatus => (status === 'unknown' ? 'timeout' : status);
+
+const confirmationOf = (
+  { saleId, paymentId }: CardRequest,
+  { status, amount, card, reason }: DeviceAnswer,
+): Confirmation => ({
+  saleId,
+  body: {
+    paymentId,
+    status: asAnswerStatus(status),
+    providerRef: card?.authorisation,
+    source: 'device',
+    amount,
+    card,
+    reason,
+  },
+});
+
+/** The waiting, timing out and confirming that every method and link share. */
+export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
+  const outbox = createAnswerOutbox(setup);
+  const running = new Map<string, Running>();
+  let stopped = false;
+
+  function run(request: CardRequest, step: 'ask' | 'resume') {
+    const { paymentId } = request;
+    const earlier = running.get(paymentId);
+    if (earlier) return earlier.result;
+
+    const link = setup.links[request.link];
+    let attempt: Attempt = { phase: 'connecting' };
+    const show = (change: Partial<Attempt>) => {
+      const late = attempt.phase === 'unanswered';
+      attempt = { ...attempt, ...change, ...(late && { phase: 'unanswered' }) };
+      if (!stopped) setup.onAttempt(paymentId, attempt);
+    };
+
+    let settle: Running['settle'] = () => {};
+    const result = new Promise<CardResult>(resolve => (settle = resolve));
+    const state: Running = { result, settle, withdrawn: false };
+    running.set(paymentId, state);
+
+    const answered = (answer: DeviceAnswer) => {
+      const { reason } = answer;
+      show(
+        answer.status === 'unknown'
+          ? { phase: 'unanswered', reason }
+          : { reason },
+      );
+      const confirmation = confirmationOf(request, answer);
+      outbox.deliver(confirmation);
+      settle({
+        status: confirmation.body.status,
+        providerRef: answer.card?.authorisation,
+      });
+    };
+
+    const heard = ({
+      sale,
+      stage,
+      status,
+      reason,
+      deviceOnline,
+    }: CardProgress) => {
+      if (stopped) return;
+      setup.onSale(sale);
+      show({
+        ...(stage === 'sent' && { phase: 'waiting' }),
+        reason: reason ?? attempt.reason,
+        deviceOffline: stage === 'waiting' && !deviceOnline,
+      });
+      if (status === 'open') return;
+      settle({
+        status: asAnswerStatus(status),
+        providerRef: findTransfer(sale, paymentId)?.providerRef ?? undefined,
+      });
+    };
+
+    const timer = setTimeout(() => {
+      if (stopped) return;
+      if (!link.timedByServer) return answered(unknown('no_answer'));
+      show({ phase: 'unanswered' });
+      settle({ status: 'timeout' });
+    }, setup.timeoutMs ?? ANSWER_TIMEOUT_MS);
+    result.then(() => clearTimeout(timer));
+
+    const listenUntil = Date.now() + LISTEN_MS;
+    const report: LinkReport = {
+      sent: () => show({ phase: 'waiting' }),
+      answered,
+      stillWanted: () => !state.withdrawn && !stopped,
+      watchServer: () =>
+        watchServer({
+          call: setup.call,
+          paymentId,
+          retryMs: setup.retryMs,
+          listening: () => !stopped && Date.now() < listenUntil,
+          onProgress: heard,
+        }),
+    };
+    show({});
+    link[step](request, report);
+    return result;
+  }
+
+  return {
+    start: request => run(request, 'ask'),
+    resume: request => run(request, 'resume'),
+    answerByHand(saleId, paymentId, result) {
+      const state = running.get(paymentId);
+      if (state) state.withdrawn = true;
+      state?.settle(result);
+      const body = { paymentId, ...result, source: 'hand' } as const;
+      return outbox.deliver({ saleId, body });
+    },
+    passOnCallback: outbox.deliver,
+    stop() {
+      stopped = true;
+      outbox.stop();
+      for (const { settle } of running.values()) settle({ status: 'timeout' });
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { Sale, Transfer } from '@consign/domain/sales/schemas';
+import { isLive, isPaid, transfersOf } from '@consign/domain/sales/transfers';
+
+import type { CardResult } from './card-method';
+import type { OutboxStatus } from './flow/answer-outbox';
+import type { Attempt } from './flow/payment-flow';
+
+/** Where a sale stands for the person at the till. */
+export type Stage =
+  /** A result is saved on this till, and on its way to the server. */
+  | { name: 'confirming'; transfer: Transfer; result: CardResult['status'] }
+  | { name: 'connecting' | 'waiting' | 'unanswered'; transfer: Transfer }
+  /** Still pending with nothing live: cancelled, or paid in part. */
+  | { name: 'balance'; transfer: Transfer }
+  | { name: 'declined' | 'abandoned' | 'paid'; transfer: Transfer }
+  | { name: 'to_return'; transfer: Transfer }
+  /** The last thing done was a refund or a return. */
+  | { name: 'given_back' | 'not_given_back'; transfer: Transfer };
+
+export type StageName = Stage['name'];
+
+export interface TillKnowledge {
+  attempts: Record<string, Attempt | undefined>;
+  outbox: OutboxStatus;
+}
+
+function latest(sale: Sale): Transfer {
+  const byAge = transfersOf(sale).sort((a, b) =>
+    a.createdAt.localeCompare(b.createdAt),
+  );
+  const last = byAge[byAge.length - 1];
+  if (!last) throw new Error('A sale always has a payment');
+  return last;
+}
+
+function liveStage(transfer: Transfer, till: TillKnowledge): Stage {
+  const saved = till.outbox.waiting.find(
+    ({ body }) => body.paymentId === transfer.id && body.status !== 'timeout',
+  );
+  if (saved) return { name: 'confirming', transfer, result: saved.body.status };
+  if (transfer.status === 'unknown') return { name: 'unanswered', transfer };
+  const keyed = transfer.deviceId === null;
+  const phase = till.attempts[transfer.id]?.phase;
+  return { name: phase ?? (keyed ? 'waiting' : 'connecting'), transfer };
+}
+
+/** Drawn from the server's record, so that any till shows the same thing. */
+export function stageOf(sale: Sale, till: TillKnowledge): Stage {
+  const live = transfersOf(sale).find(isLive);
+  if (live) return liveStage(live, till);
+
+  const transfer = latest(sale);
+  if (sale.status === 'pending') return { name: 'balance', transfer };
+  if (sale.toReturn > 0) return { name: 'to_return', transfer };
+  if (transfer.kind !== 'payment') {
+    return {
+      name: isPaid(transfer) ? 'given_back' : 'not_given_back',
+      transfer,
+    };
+  }
+  if (sale.status !== 'failed') return { name: 'paid', transfer };
+  return {
+    name: transfer.status === 'declined' ? 'declined' : 'abandoned',
+    transfer,
+  };
+}
