@@ -1,10 +1,199 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Item } from '@consign/domain/items/schemas';
+import type { TillMethod } from '@consign/domain/sales/methods';
+import type { Discount } from '@consign/domain/sales/requests';
+import type { Customer } from '@consign/domain/sales/schemas';
+import { isPaid } from '@consign/domain/sales/transfers';
+import type { FinishedSale } from '@consign/domain/till/availability';
+import {
+  type Cart,
+  type CartPiece,
+  emptyCart,
+  type HeldCreditNote,
+  isEmpty,
+  refreshed,
+  repriced,
+  withCreditNote,
+  withDiscount,
+  withoutPieces,
+  withPiece,
+} from '@consign/domain/till/cart';
+
+import { saleSeen } from '@app/features/payment/slice';
+
+export interface ParkedCart {
+  id: string;
+  name: string;
+  cart: Cart;
+}
+
+/** The one message above the Pay button, until the next thing happens. */
+export interface Notice {
+  tone: 'info' | 'warning';
+  text: string;
+  /** The cart that Undo brings back. */
+  undo?: Cart;
+  /** The sale that it speaks of. */
+  sale?: { id: string; finished: boolean };
+}
+
+export interface TillState {
+  cart: Cart;
+  parked: ParkedCart[];
+  /** Kept from sale to sale, which saves a step. */
+  method: TillMethod;
+  /** The first part of a split. */
+  part: number | null;
+  /** The latest sale made from this cart. Each try at paying is a new one. */
+  saleId: string | null;
+  /** That sale is not settled, so the cart cannot change. */
+  paying: boolean;
+  lastSale: FinishedSale | null;
+  notice: Notice | null;
+}
+
+const fresh = {
+  cart: emptyCart,
+  part: null,
+  saleId: null,
+  paying: false,
+  notice: null,
+};
+
+const initialState: TillState = {
+  ...fresh,
+  parked: [],
+  method: 'cash',
+  lastSale: null,
+};
+
+function edit(state: TillState, cart: Cart, notice: Notice | null = null) {
+  if (state.paying) return;
+  state.cart = cart;
+  state.notice = notice;
+  if (isEmpty(cart)) Object.assign(state, { ...fresh, notice });
+}
 
 export const tillSlice = createSlice({
   name: 'till',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    pieceAdded(state, { payload }: PayloadAction<CartPiece>) {
+      edit(state, withPiece(state.cart, payload));
+    },
+    piecesRemoved(state, { payload: itemIds }: PayloadAction<string[]>) {
+      const undo = state.cart;
+      const first = undo.pieces.find(({ item }) => item.id === itemIds[0]);
+      const what = itemIds.length > 1 ? 'Pieces' : first?.item.title;
+      const text = `${what} removed`;
+      edit(state, withoutPieces(undo, itemIds), { tone: 'info', text, undo });
+    },
+    cartCleared(state) {
+      const undo = state.cart;
+      edit(state, emptyCart, { tone: 'info', text: 'Cart cleared', undo });
+    },
+    undone(state) {
+      if (state.notice?.undo) edit(state, state.notice.undo);
+    },
+    discountSet(
+      state,
+      action: PayloadAction<{ itemId: string | null; discount: Discount | null }>,
+    ) {
+      const { itemId, discount } = action.payload;
+      edit(state, withDiscount(state.cart, itemId, discount));
+    },
+    discountApproved(state, { payload }: PayloadAction<string>) {
+      state.cart.approvalId = payload;
+    },
+    customerSet(state, { payload }: PayloadAction<Customer | null>) {
+      edit(state, { ...state.cart, customer: payload });
+    },
+    /** Also how an exchange starts. */
+    creditNoteAdded(state, { payload }: PayloadAction<HeldCreditNote>) {
+      const { code, balance } = payload;
+      edit(state, withCreditNote(state.cart, { code, balance }));
+    },
+    creditNoteRemoved(state, { payload }: PayloadAction<string>) {
+      const creditNotes = state.cart.creditNotes.filter(n => n.code !== payload);
+      edit(state, { ...state.cart, creditNotes });
+    },
+    itemsRefreshed(state, { payload }: PayloadAction<Item[]>) {
+      const latest = new Map(payload.map(item => [item.id, item]));
+      state.cart.pieces = state.cart.pieces.map(piece => {
+        const item = latest.get(piece.item.id);
+        return item ? refreshed(piece, item) : piece;
+      });
+    },
+    pricesCorrected(
+      state,
+      { payload }: PayloadAction<{ itemId: string; salePrice: number }[]>,
+    ) {
+      const prices = new Map(payload.map(p => [p.itemId, p.salePrice]));
+      state.cart.pieces = state.cart.pieces.map(piece =>
+        repriced(piece, prices.get(piece.item.id) ?? piece.listPrice),
+      );
+    },
+    cartParked(state, { payload }: PayloadAction<Omit<ParkedCart, 'cart'>>) {
+      if (state.paying) return;
+      state.parked.push({ ...payload, cart: state.cart });
+      const text = `Parked as “${payload.name}”`;
+      edit(state, emptyCart, { tone: 'info', text });
+    },
+    cartResumed(state, { payload: id }: PayloadAction<string>) {
+      const parked = state.parked.find(other => other.id === id);
+      if (!parked || !isEmpty(state.cart)) return;
+      state.parked = state.parked.filter(other => other.id !== id);
+      edit(state, parked.cart);
+    },
+    parkedCartDeleted(state, { payload: id }: PayloadAction<string>) {
+      state.parked = state.parked.filter(other => other.id !== id);
+    },
+    methodChosen(state, { payload }: PayloadAction<TillMethod>) {
+      state.method = payload;
+    },
+    partSet(state, { payload }: PayloadAction<number | null>) {
+      state.part = payload;
+    },
+    noticeSet(state, { payload }: PayloadAction<Notice | null>) {
+      state.notice = payload;
+    },
+    checkoutStarted(state, { payload: saleId }: PayloadAction<string>) {
+      Object.assign(state, { saleId, paying: true, notice: null });
+    },
+    /** No sale came of it, as far as this till knows. The cart stays. */
+    checkoutDropped(state, { payload: saleId }: PayloadAction<string>) {
+      if (state.saleId === saleId) state.paying = false;
+    },
+    /** The pending sale waits on Home, and the till is free. */
+    saleSetAside(state, { payload: saleId }: PayloadAction<string>) {
+      if (state.saleId === saleId) Object.assign(state, fresh);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(saleSeen, (state, { payload: sale }) => {
+      if (sale.id !== state.saleId || !state.paying) return;
+      if (sale.status === 'failed') {
+        // What a credit note paid comes back as a new one.
+        const spent = sale.payments.filter(isPaid).map(({ code }) => code);
+        const { cart } = state;
+        cart.creditNotes = cart.creditNotes.filter(n => !spent.includes(n.code));
+        state.paying = false;
+      } else if (sale.paidAt) {
+        const itemIds = sale.lines.map(line => line.itemId);
+        state.lastSale = { id: sale.id, itemIds, paidAt: sale.paidAt };
+        Object.assign(state, fresh);
+      }
+    }),
 });
 
-/** The fields that the device keeps between launches. */
-export const savedKeys: string[] = [];
+export const tillActions = tillSlice.actions;
+
+export const savedKeys: (keyof TillState)[] = [
+  'cart',
+  'parked',
+  'method',
+  'part',
+  'saleId',
+  'paying',
+];

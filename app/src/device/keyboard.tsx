@@ -1,0 +1,57 @@
+import { type JSX, useEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+
+import { codeReadings } from '@consign/domain/till/scanner';
+
+import type { InputHandle } from '@app/components/Input/input';
+
+import type { ScannerProps, Shortcuts } from './keyboard-props';
+
+export const hasKeyboard: boolean = false;
+
+export function useShortcuts(_shortcuts: Shortcuts): void {}
+
+const RETAKE_MS = 400;
+
+/**
+ * A phone gives a scanner's keys only to a text field. This unseen one takes
+ * the focus whenever no other has it, without raising the on-screen keyboard.
+ */
+export function KeyboardScanner({ onScan }: ScannerProps): JSX.Element | null {
+  const input = useRef<InputHandle>(null);
+  const onTop = useIsFocused();
+
+  useEffect(() => {
+    if (!onTop) return;
+    const retake = () => {
+      if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
+    };
+    retake();
+    const timer = setInterval(retake, RETAKE_MS);
+    return () => clearInterval(timer);
+  }, [onTop]);
+
+  if (!onTop) return null;
+  return (
+    <TextInput
+      ref={input}
+      testID="keyboard-scanner"
+      aria-hidden
+      caretHidden
+      showSoftInputOnFocus={false}
+      autoCapitalize="none"
+      autoCorrect={false}
+      submitBehavior="submit"
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        input.current?.clear();
+        if (text) onScan({ typed: text, readings: codeReadings(text) });
+      }}
+      style={styles.unseen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});
