@@ -56,7 +56,7 @@ export function closeCardFlow(): void {
 
 /** The open shop's flow. Making it sends the answers that a crash left behind. */
 export const cardFlow = (): AppThunk<PaymentFlow> => (dispatch, getState) => {
-  const openShop = () => getState().session.current?.shop.id ?? '';
+  const openShop = () => getState().session.account?.shop.id ?? '';
   const shopId = openShop();
   if (open?.shopId === shopId) return open.flow;
   closeCardFlow();

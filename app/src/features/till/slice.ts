@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Item } from '@consign/domain/items/schemas';
 import type { TillMethod } from '@consign/domain/sales/methods';
@@ -71,8 +71,10 @@ const initialState: TillState = {
 function edit(state: TillState, cart: Cart, notice: Notice | null = null) {
   if (state.paying) return;
   state.cart = cart;
+  if (isEmpty(cart)) state.part = null;
   state.notice = notice;
-  if (isEmpty(cart)) Object.assign(state, { ...fresh, notice });
+  // A changed cart is no longer the one that the last try was made from.
+  state.saleId = null;
 }
 
 export const tillSlice = createSlice({
@@ -87,7 +89,8 @@ export const tillSlice = createSlice({
       const first = undo.pieces.find(({ item }) => item.id === itemIds[0]);
       const what = itemIds.length > 1 ? 'Pieces' : first?.item.title;
       const text = `${what} removed`;
-      edit(state, withoutPieces(undo, itemIds), { tone: 'info', text, undo });
+      const rest = withoutPieces(undo, itemIds);
+      edit(state, isEmpty(rest) ? emptyCart : rest, { tone: 'info', text, undo });
     },
     cartCleared(state) {
       const undo = state.cart;
@@ -101,7 +104,8 @@ export const tillSlice = createSlice({
       action: PayloadAction<{ itemId: string | null; discount: Discount | null }>,
     ) {
       const { itemId, discount } = action.payload;
-      edit(state, withDiscount(state.cart, itemId, discount));
+      const cart = withDiscount(state.cart, itemId, discount);
+      edit(state, { ...cart, approvalId: null });
     },
     discountApproved(state, { payload }: PayloadAction<string>) {
       state.cart.approvalId = payload;
@@ -120,9 +124,11 @@ export const tillSlice = createSlice({
     },
     itemsRefreshed(state, { payload }: PayloadAction<Item[]>) {
       const latest = new Map(payload.map(item => [item.id, item]));
-      state.cart.pieces = state.cart.pieces.map(piece => {
+      current(state.cart.pieces).forEach((piece, index) => {
         const item = latest.get(piece.item.id);
-        return item ? refreshed(piece, item) : piece;
+        if (item && JSON.stringify(item) !== JSON.stringify(piece.item)) {
+          state.cart.pieces[index] = refreshed(piece, item);
+        }
       });
     },
     pricesCorrected(

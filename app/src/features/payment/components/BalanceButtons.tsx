@@ -1,0 +1,75 @@
+import { type JSX, useState } from 'react';
+
+import type { Sale } from '@consign/domain/sales/schemas';
+
+import { Button } from '@app/components/Button/Button';
+import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { choose } from '@app/components/Dialog/dialogs';
+
+import type { SaleActions } from '../hooks/useSaleActions';
+
+import { CreditNotePopup } from './CreditNotePopup';
+import { OfflineBanner } from './OfflineBanner';
+import { PayPanel } from './PayPanel';
+import { SplitPopup } from './SplitPopup';
+
+interface Props {
+  sale: Sale;
+  hasCart: boolean;
+  actions: SaleActions;
+}
+
+/** Takes what is left of a pending sale: a retry, a switch or the next part. */
+export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
+  const [part, setPart] = useState<number | null>(null);
+  const [popup, setPopup] = useState<'split' | 'credit' | null>(null);
+  const close = () => setPopup(null);
+  const untouched = hasCart && sale.balance === sale.total;
+
+  async function more() {
+    const choice = await choose({
+      title: 'This sale',
+      choices: [
+        { value: 'split', label: 'Split payment' },
+        { value: 'credit', label: 'Use a credit note' },
+        { value: 'next', label: 'Serve next customer' },
+      ],
+      cancelLabel: 'Close',
+    });
+    if (choice === 'next') actions.serveNext();
+    else setPopup(choice);
+  }
+
+  return (
+    <>
+      <OfflineBanner />
+      <PayPanel
+        balance={sale.balance}
+        creditNotes={[]}
+        part={part}
+        busy={actions.busy}
+        onPay={actions.pay}
+      />
+      <ButtonRow>
+        <Button
+          kind="plain"
+          label={untouched ? 'Back to the cart' : 'Cancel the sale'}
+          onPress={actions.abandon}
+        />
+        <Button kind="plain" label="Other options" onPress={more} />
+      </ButtonRow>
+      {popup === 'split' && (
+        <SplitPopup due={sale.balance} part={part} onDone={setPart} onClose={close} />
+      )}
+      {popup === 'credit' && (
+        <CreditNotePopup
+          onClose={close}
+          onDone={({ code, balance }) => {
+            const credit = [{ code, amount: Math.min(balance, sale.balance) }];
+            actions.pay({ plan: { credit, payment: null }, device: null });
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { JSX } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { methodLabels } from '@consign/domain/sales/methods';
+
+import { Button } from '@app/components/Button/Button';
+import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
+import { tillActions } from '@app/features/till/slice';
+import { go, goBack } from '@app/navigation/navigate';
+import { useAppDispatch } from '@app/store/hooks';
+
+import type { SaleActions } from '../hooks/useSaleActions';
+import { keys } from '../shortcuts';
+import type { Situation } from '../wording';
+
+import { KeyButton } from './KeyButton';
+
+interface Props {
+  situation: Situation;
+  actions: SaleActions;
+  /** It became paid on this till, just now. */
+  justPaid: boolean;
+}
+
+/** The way on once no device has anything more to say. */
+export function EndButtons({ situation, actions, justPaid }: Props): JSX.Element {
+  const { sale, stage, hasCart } = situation;
+  const { transfer } = stage;
+  const dispatch = useAppDispatch();
+  const next = (label: string, onPress: () => unknown, first = true) => (
+    <KeyButton
+      kind={first ? 'primary' : 'secondary'}
+      label={label}
+      shortcut={keys.next}
+      onPress={onPress}
+    />
+  );
+  const again = (label: string) => (
+    <KeyButton label={label} shortcut={keys.pay} busy={actions.busy} onPress={actions.again} />
+  );
+
+  switch (stage.name) {
+    case 'paid':
+      return (
+        <>
+          <ReceiptActions sale={sale} justPaid={justPaid} />
+          {next('New sale', () => go('Till'))}
+        </>
+      );
+    case 'declined':
+      if (!hasCart) return next('Done', goBack);
+      return (
+        <>
+          {again('Try another card')}
+          {next('Pay another way', () => go('Till'), false)}
+        </>
+      );
+    case 'to_return':
+      return (
+        <>
+          {sale.toReturnBy.map(part => (
+            <Button
+              key={part.method}
+              label={`Return ${formatMoney(part.amount)} by ${methodLabels[part.method].toLowerCase()}`}
+              disabled={actions.busy}
+              onPress={() => actions.giveBack(part)}
+            />
+          ))}
+          {next('Later: keep it on Home', goBack, false)}
+        </>
+      );
+    case 'given_back': {
+      const { code, amount: balance } = transfer;
+      return (
+        <>
+          {(transfer.kind === 'refund' || code) && (
+            <ReceiptActions sale={sale} refundId={transfer.id} />
+          )}
+          {code ? (
+            <Button
+              kind="secondary"
+              icon="exchange"
+              label="Spend it now"
+              onPress={() => {
+                dispatch(tillActions.creditNoteAdded({ code, balance }));
+                go('Till');
+              }}
+            />
+          ) : null}
+          {next('Done', goBack)}
+        </>
+      );
+    }
+    case 'not_given_back':
+      return (
+        <>
+          {again('Try again')}
+          {next('Done', goBack, false)}
+        </>
+      );
+    default:
+      return hasCart ? next('Back to the cart', () => go('Till')) : next('Done', goBack);
+  }
+}

@@ -1,0 +1,99 @@
+import { type JSX, type ReactNode, useEffect, useState } from 'react';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { formatMoney } from '@consign/domain/money/format';
+
+import { Banner } from '@app/components/Banner/Banner';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { Outcome } from '@app/components/Outcome/Outcome';
+import { haptic } from '@app/device/haptics';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { space } from '@app/theme/metrics';
+import { useWide } from '@app/theme/useWide';
+
+import { refusalChanged } from '../slice';
+import type { Wording } from '../wording';
+
+interface Props {
+  title: string;
+  wording: Wording;
+  /** Under the wording. */
+  children?: ReactNode;
+  buttons: ReactNode;
+}
+
+/** Long enough for the second half of a double tap on Pay to land on nothing. */
+const SETTLE_MS = 350;
+
+const haptics = { success: 'success', danger: 'error', warning: 'warning' } as const;
+
+/** The shell of every payment state, which holds the amount in one place. */
+export function PaymentFrame({ title, wording, children, buttons }: Props): JSX.Element {
+  const dispatch = useAppDispatch();
+  const refusal = useAppSelector(state => state.payment.refusal);
+  const { height } = useWindowDimensions();
+  const wide = useWide();
+  const [settled, setSettled] = useState(false);
+  const { icon, tone } = wording;
+  const amount = wording.amount === undefined ? undefined : formatMoney(wording.amount);
+  const headline = [wording.title, amount].filter(Boolean).join(', ');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(headline);
+    if (tone !== 'tint') haptic(haptics[tone]);
+  }, [headline, tone]);
+
+  const paddingTop = wide ? 0 : Math.max(0, (height - 720) / 2);
+  return (
+    <ModalScreen
+      title={title}
+      cancelLabel={null}
+      scroll={false}
+      bottom={
+        <View style={[styles.buttons, !settled && styles.deaf]}>{buttons}</View>
+      }
+    >
+      {refusal ? (
+        <Banner
+          tone="danger"
+          message={refusal}
+          action={{ label: 'OK', onPress: () => dispatch(refusalChanged(null)) }}
+        />
+      ) : null}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.content}
+        contentContainerStyle={{ paddingTop }}
+      >
+        <View role="status" aria-live="polite">
+          <Outcome
+            icon={icon}
+            tone={tone}
+            amount={amount}
+            title={wording.title}
+            message={wording.lines.filter(Boolean).join('\n')}
+          />
+        </View>
+        {children}
+      </ScrollView>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { marginTop: -space.l, outlineOffset: -2 },
+  buttons: { gap: space.s },
+  deaf: { pointerEvents: 'none' },
+});

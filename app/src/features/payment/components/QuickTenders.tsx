@@ -1,0 +1,120 @@
+import { type JSX, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { cents } from '@consign/domain/api/fields';
+import { formatMoney } from '@consign/domain/money/format';
+import { quickTenders } from '@consign/domain/till/tender';
+
+import { Tappable } from '@app/components/Tappable/Tappable';
+import { Text } from '@app/components/Text/Text';
+import { useShortcuts } from '@app/device/keyboard';
+import { radius, space, TARGET } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { useShowsShortcuts } from '../hooks/useShowsShortcuts';
+import { keys } from '../shortcuts';
+
+import { AmountPopup } from './AmountPopup';
+
+interface Props {
+  amount: number;
+  /** Null is the exact amount. */
+  tendered: number | null;
+  onChange: (tendered: number | null) => void;
+}
+
+const short = (sum: number) => formatMoney(sum).replace(/\.00$/, '');
+
+/** The cash that the customer hands over, in one tap. */
+export function QuickTenders({ amount, tendered, onChange }: Props): JSX.Element {
+  const [typing, setTyping] = useState(false);
+  const showsKeys = useShowsShortcuts();
+  useShortcuts({ [keys.tendered]: () => setTyping(true) });
+  const sums = quickTenders(amount, 3);
+  const other = tendered !== null && !sums.includes(tendered);
+
+  return (
+    <View role="group" aria-label="Cash handed over" style={styles.tenders}>
+      <View style={styles.caption}>
+        <Text variant="footnote" color="secondary">
+          Handed over{tendered === null && ': the exact amount, or'}
+        </Text>
+        {tendered !== null && (
+          <Text variant="footnote" bold>
+            Change {formatMoney(tendered - amount)}
+          </Text>
+        )}
+      </View>
+      <View style={styles.row}>
+        {sums.map(sum => (
+          <Tender
+            key={sum}
+            label={short(sum)}
+            chosen={sum === tendered}
+            onPress={() => onChange(sum === tendered ? null : sum)}
+          />
+        ))}
+        <Tender
+          label={other ? short(tendered) : 'Other'}
+          shortcut={showsKeys ? keys.tendered : undefined}
+          chosen={other}
+          onPress={() => setTyping(true)}
+        />
+      </View>
+      {typing && (
+        <AmountPopup
+          title="Cash"
+          label="Handed over"
+          help={`To pay: ${formatMoney(amount)}.`}
+          initial={tendered}
+          rule={cents.min(amount, 'This is too little. To take a part, split the payment.')}
+          onDone={sum => onChange(sum === amount ? null : sum)}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+function Tender(props: {
+  label: string;
+  shortcut?: string;
+  chosen: boolean;
+  onPress: () => void;
+}): JSX.Element {
+  const { label, shortcut, chosen, onPress } = props;
+  const palette = usePalette();
+  const look = chosen
+    ? { backgroundColor: palette.tintSoft, borderColor: palette.tint }
+    : { borderColor: palette.separator };
+  const state = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen };
+  return (
+    <Tappable aria-label={label} {...state} onPress={onPress} style={[styles.tender, look]}>
+      <Text variant="subhead" bold={chosen} color={chosen ? 'tint' : 'text'}>
+        {label}
+      </Text>
+      {shortcut ? (
+        <Text variant="tiny" color="onFill">
+          {shortcut}
+        </Text>
+      ) : null}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tenders: { gap: 6 },
+  caption: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', gap: space.s },
+  tender: {
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.button,
+    outlineOffset: 1,
+  },
+});

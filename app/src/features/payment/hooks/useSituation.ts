@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+
+import { actionOf, linkOf } from '@consign/card-methods/methods/shared';
+import { stageOf } from '@consign/card-methods/stage';
+import { isCard } from '@consign/domain/sales/methods';
+import type { Sale } from '@consign/domain/sales/schemas';
+import { isLive } from '@consign/domain/sales/transfers';
+
+import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { cardMethod } from '../card-flow';
+import type { Situation } from '../wording';
+
+/** Where a sale stands. It also listens again to a payment that it finds live. */
+export function useSituation(
+  sale: Sale,
+): [Situation, setStopping: (stopping: boolean) => void] {
+  const dispatch = useAppDispatch();
+  const { attempts, outbox, sending } = useAppSelector(state => state.payment);
+  const hasCart = useAppSelector(state => state.till.saleId === sale.id);
+  const devices = useCardDevices().data?.devices;
+  const [stoppingId, setStoppingId] = useState<string | null>(null);
+
+  const stage = stageOf(sale, { attempts, outbox });
+  const { transfer } = stage;
+  const attempt = attempts[transfer.id];
+  const method = dispatch(
+    cardMethod(
+      isCard(transfer.method) ? transfer.method : 'terminal',
+      devices?.find(({ id }) => id === transfer.deviceId) ?? null,
+    ),
+  );
+
+  // While it is being sent, a payment is about to be started, not resumed.
+  const unheard = isLive(transfer) && !attempt && !sending;
+  useEffect(() => {
+    if (unheard) method.resume(transfer.amount, sale.id, transfer);
+  });
+
+  const situation = {
+    sale,
+    stage,
+    attempt,
+    hasCart,
+    prompts: method.prompts(linkOf(transfer), actionOf(transfer)),
+    cutOff: outbox.cutOff,
+    stopping: stoppingId === transfer.id,
+  };
+  return [situation, stopping => setStoppingId(stopping ? transfer.id : null)];
+}

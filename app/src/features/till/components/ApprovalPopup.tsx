@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { approvalRequest } from '@consign/domain/sales/requests';
+import { approveDiscount } from '@consign/domain/sales/routes';
+import { itemIdsOf, priceOf } from '@consign/domain/till/cart';
+
+import { call } from '@app/api/client';
+import { TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { tillActions } from '../slice';
+
+interface Props {
+  onApproved: () => void;
+  onClose: () => void;
+}
+
+const signIn = approvalRequest.pick({ email: true, password: true });
+
+/** The owner allows a discount above the staff ceiling, on the cashier's till. */
+export function ApprovalPopup({ onApproved, onClose }: Props): JSX.Element {
+  const dispatch = useAppDispatch();
+  const cart = useAppSelector(state => state.till.cart);
+  const { discount, listTotal } = priceOf(cart);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signIn),
+    defaultValues: { email: '', password: '' },
+  });
+  const save = handleSubmit(async owner => {
+    const body = { ...owner, itemIds: itemIdsOf(cart), discount };
+    const { approvalId } = await call(approveDiscount, { body });
+    dispatch(tillActions.discountApproved(approvalId));
+    onClose();
+    onApproved();
+  });
+
+  return (
+    <Popup title="Owner’s approval" saveLabel="Approve" onSave={save} onClose={onClose}>
+      <Group
+        caption={`${formatMoney(discount)} off ${formatMoney(listTotal)}`}
+        footer="This is more than staff can give. The owner approves this cart only, and is not signed in."
+      >
+        <TextField control={control} name="email" label="Owner’s e-mail" kind="email" autoComplete="off" autoFocus />
+        <TextField control={control} name="password" label="Owner’s password" kind="password" autoComplete="off" />
+      </Group>
+    </Popup>
+  );
+}

@@ -1,0 +1,56 @@
+import { type JSX, memo } from 'react';
+
+import { statusNames } from '@consign/domain/items/names';
+import { formatMoney } from '@consign/domain/money/format';
+import { discountOn } from '@consign/domain/sales/pricing';
+import { type CartPiece, holds } from '@consign/domain/till/cart';
+
+import type { BadgeProps } from '@app/components/Badge/Badge';
+import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import type { OpenPopup } from '../popups';
+import { tillActions } from '../slice';
+
+interface Props {
+  piece: CartPiece;
+  open: OpenPopup;
+}
+
+/** Tapping a line gives it a discount of its own. */
+export const CartLine = memo(function Line({ piece, open }: Props): JSX.Element {
+  const { item, listPrice, earlierPrice, discount } = piece;
+  const dispatch = useAppDispatch();
+  const problem = useAppSelector(({ till }) => {
+    // This cart's own try at paying holds its pieces for a moment.
+    const ours = item.saleId !== null && item.saleId === till.saleId;
+    if (item.status !== 'in_stock' && !ours) return statusNames[item.status];
+    if (earlierPrice !== undefined) return 'New price';
+    return till.parked.some(({ cart }) => holds(cart, item.id)) ? 'Also parked' : null;
+  });
+  const badge: BadgeProps | undefined = problem ? { label: problem, tone: 'warning' } : undefined;
+  const price = listPrice - discountOn(listPrice, discount);
+  const former = price < listPrice ? listPrice : earlierPrice;
+
+  return (
+    <ItemRow
+      title={item.title}
+      facts={[
+        item.brand || 'No brand',
+        item.size,
+        item.ownership === 'consigned' ? 'Consigned' : 'Own',
+      ]}
+      price={formatMoney(price)}
+      formerPrice={former === undefined ? undefined : formatMoney(former)}
+      thumbnail={<ItemThumbnail item={item} />}
+      badge={badge}
+      onPress={() => open({ name: 'discount', itemId: item.id })}
+      action={{
+        icon: 'remove',
+        label: `Remove ${item.title}`,
+        onPress: () => dispatch(tillActions.piecesRemoved([item.id])),
+      }}
+    />
+  );
+});

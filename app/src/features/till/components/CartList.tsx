@@ -1,0 +1,68 @@
+import { type ComponentRef, type JSX, memo, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { counted } from '@consign/domain/text/words';
+import { isEmpty } from '@consign/domain/till/cart';
+
+import { Group } from '@app/components/Group/Group';
+import { Notice } from '@app/components/Notice/Notice';
+import { Row } from '@app/components/Row/Row';
+import { useAppSelector } from '@app/store/hooks';
+import { space } from '@app/theme/metrics';
+
+import type { OpenPopup } from '../popups';
+
+import { CartLine } from './CartLine';
+import { CartOptions } from './CartOptions';
+
+interface Props {
+  open: OpenPopup;
+  /** True beside the search results, which offer a piece with no label themselves. */
+  beside?: boolean;
+}
+
+export const CartList = memo(function List({ open, beside }: Props): JSX.Element {
+  const cart = useAppSelector(state => state.till.cart);
+  const parked = useAppSelector(state => state.till.parked.length);
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
+  const shown = useRef(0);
+  const count = cart.pieces.length;
+
+  function followNewLine() {
+    if (count > shown.current) list.current?.scrollToEnd({ animated: false });
+    shown.current = count;
+  }
+
+  return (
+    <ScrollView
+      ref={list}
+      role="region"
+      aria-label="Cart"
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={followNewLine}
+      contentContainerStyle={styles.content}
+    >
+      <Group caption={count > 0 ? counted(count, 'piece') : undefined}>
+        {cart.pieces.map(piece => (
+          <CartLine key={piece.item.id} piece={piece} open={open} />
+        ))}
+        {count === 0 && (
+          <Notice icon="scan" title="The cart is empty" message="Scan a label, or search by name, brand or size." />
+        )}
+      </Group>
+      {!isEmpty(cart) && <CartOptions open={open} />}
+      {count === 0 && (parked > 0 || !beside) && (
+        <Group>
+          {parked > 0 && (
+            <Row label="Parked carts" value={String(parked)} onPress={() => open({ name: 'parked' })} />
+          )}
+          {!beside && (
+            <Row label="Sell a piece with no label" tone="tint" onPress={() => open({ name: 'new-piece' })} />
+          )}
+        </Group>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({ content: { paddingTop: space.s } });

@@ -1,0 +1,47 @@
+import { type JSX, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isEmpty } from '@consign/domain/till/cart';
+
+import { Button } from '@app/components/Button/Button';
+import { Text } from '@app/components/Text/Text';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { space, TARGET } from '@app/theme/metrics';
+
+import type { OpenPopup } from '../popups';
+import { tillActions } from '../slice';
+
+import { CartList } from './CartList';
+import { PayBar } from './PayBar';
+
+/** The right-hand pane of a tablet or desktop. */
+export const CartPane = memo(function Pane({ open }: { open: OpenPopup }): JSX.Element {
+  const dispatch = useAppDispatch();
+  const empty = useAppSelector(state => isEmpty(state.till.cart));
+  return (
+    <>
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="title">
+          Cart
+        </Text>
+        {!empty && (
+          <Button kind="plain" label="Clear" onPress={() => dispatch(tillActions.cartCleared())} />
+        )}
+      </View>
+      <CartList open={open} beside />
+      <PayBar open={open} showTotal />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TARGET,
+    marginTop: space.l,
+    marginLeft: space.l,
+    marginRight: space.xs,
+  },
+});

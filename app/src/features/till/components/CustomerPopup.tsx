@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { JSX } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { listCustomers } from '@consign/domain/sales/routes';
+import { type Customer, customer } from '@consign/domain/sales/schemas';
+
+import { useApi } from '@app/api/hooks';
+import { TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { Row } from '@app/components/Row/Row';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { tillActions } from '../slice';
+
+export function CustomerPopup({ onClose }: { onClose: () => void }): JSX.Element {
+  const dispatch = useAppDispatch();
+  const given = useAppSelector(state => state.till.cart.customer);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(customer),
+    defaultValues: given ?? { name: '', email: '' },
+  });
+  const q = useWatch({ control, name: 'name' })?.trim() ?? '';
+  const looking = formState.isDirty && q.length > 1;
+  const { data } = useApi(listCustomers, { query: { q, limit: 4 } }, { enabled: looking, keepPrevious: true });
+  const earlier = (looking && data?.customers) || [];
+
+  function choose(chosen: Customer | null) {
+    dispatch(tillActions.customerSet(chosen?.name || chosen?.email ? chosen : null));
+    onClose();
+  }
+  const save = handleSubmit(choose);
+
+  return (
+    <Popup title="Customer" saveLabel="Done" compact={false} dirty={formState.isDirty} onSave={save} onClose={onClose}>
+      <Group footer="Both are optional. They help to find this sale later, and to e-mail its receipt.">
+        <TextField control={control} name="name" label="Name" kind="name" autoFocus onSubmitEditing={() => save()} />
+        <TextField control={control} name="email" label="E-mail" kind="email" onSubmitEditing={() => save()} />
+      </Group>
+      {earlier.length > 0 && (
+        <Group caption="Earlier customers">
+          {earlier.map(known => (
+            <Row
+              key={`${known.name} ${known.email}`}
+              label={known.name || known.email}
+              detail={known.name && known.email}
+              chevron={false}
+              onPress={() => choose(known)}
+            />
+          ))}
+        </Group>
+      )}
+      {given && (
+        <Group>
+          <Row label="Remove customer" tone="danger" onPress={() => choose(null)} />
+        </Group>
+      )}
+    </Popup>
+  );
+}

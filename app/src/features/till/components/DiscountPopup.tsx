@@ -1,0 +1,119 @@
+import { type JSX, useState } from 'react';
+
+import { cents, percent } from '@consign/domain/api/fields';
+import { formatMoney } from '@consign/domain/money/format';
+import { aboveCeiling } from '@consign/domain/sales/pricing';
+import type { Discount } from '@consign/domain/sales/requests';
+import { priceOf, withDiscount } from '@consign/domain/till/cart';
+
+import { Button } from '@app/components/Button/Button';
+import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { Block } from '@app/components/Group/Block';
+import { Group } from '@app/components/Group/Group';
+import { NumberRow } from '@app/components/Input/NumberRow';
+import { Popup } from '@app/components/Modal/Popup';
+import { optionsOf } from '@app/components/Picker/option';
+import { Row } from '@app/components/Row/Row';
+import { SwitchRow } from '@app/components/Row/SwitchRow';
+import { Segments } from '@app/components/Segments/Segments';
+import { hasKeyboard } from '@app/device/keyboard';
+import { useSession } from '@app/features/session/hooks/useSession';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { tillActions } from '../slice';
+
+interface Props {
+  /** Null for the whole cart. */
+  itemId: string | null;
+  onClose: () => void;
+}
+
+const units = optionsOf({ percent: 'Percent', amount: 'Amount' });
+const USUAL_PERCENTS = [10, 20, 30, 50];
+
+export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
+  const dispatch = useAppDispatch();
+  const { shop, isOwner } = useSession();
+  const cart = useAppSelector(state => state.till.cart);
+  const piece = cart.pieces.find(({ item }) => item.id === itemId);
+  const given = piece ? piece.discount : cart.discount;
+  const start = given && ('amount' in given ? given.amount : given.percent);
+
+  const [unit, setUnit] = useState<'percent' | 'amount'>(given && 'amount' in given ? 'amount' : 'percent');
+  const [value, setValue] = useState(start ?? null);
+  const [shopBears, setShopBears] = useState(given?.borneBy === 'shop');
+  const [tried, setTried] = useState(false);
+
+  const before = piece?.listPrice ?? priceOf(withDiscount(cart, null, null)).total;
+  const rule = unit === 'percent' ? percent : cents.max(before, `Cannot be above ${formatMoney(before)}`);
+  const checked = rule.safeParse(value);
+  const borneBy = shopBears ? 'shop' : 'shared';
+  const off = checked.data ?? 0;
+  const discount: Discount | null =
+    off === 0 ? null : unit === 'percent' ? { percent: off, borneBy } : { amount: off, borneBy };
+  const priced = priceOf(withDiscount(cart, itemId, discount));
+  const needsOwner = !isOwner && aboveCeiling(priced, shop.staffDiscountCeiling);
+  const consigned = (piece ? [piece] : cart.pieces).some(({ item }) => item.ownership === 'consigned');
+
+  function apply(chosen: Discount | null) {
+    dispatch(tillActions.discountSet({ itemId, discount: chosen }));
+    onClose();
+  }
+  const save = () => (checked.success ? apply(discount) : setTried(true));
+
+  return (
+    <Popup title="Discount" saveLabel="Apply" onSave={save} onClose={onClose}>
+      <Block>
+        <Segments
+          label="Kind of discount"
+          options={units}
+          value={unit}
+          onChange={next => {
+            setUnit(next);
+            setValue(null);
+          }}
+        />
+        {unit === 'percent' && (
+          <ButtonRow>
+            {USUAL_PERCENTS.map(usual => (
+              <Button key={usual} kind="secondary" label={`${usual}%`} onPress={() => setValue(usual)} />
+            ))}
+          </ButtonRow>
+        )}
+      </Block>
+      <Group
+        caption={piece?.item.title ?? 'The whole cart'}
+        footer={
+          needsOwner
+            ? `Above ${shop.staffDiscountCeiling}%, the owner must approve it on this till.`
+            : undefined
+        }
+      >
+        <NumberRow
+          key={unit}
+          unit={unit}
+          label={unit === 'percent' ? 'Percent off' : 'Amount off'}
+          autoFocus={hasKeyboard || unit === 'amount'}
+          value={value}
+          error={tried ? checked.error?.issues[0]?.message : undefined}
+          onChange={setValue}
+          onSubmitEditing={save}
+        />
+        {consigned && (
+          <SwitchRow
+            label="The shop bears it"
+            detail={shopBears ? 'The consignor gets their full share.' : 'Otherwise the consignor shares it.'}
+            value={shopBears}
+            onChange={setShopBears}
+          />
+        )}
+        <Row bold label="New total" value={formatMoney(priced.total)} />
+      </Group>
+      {given && (
+        <Group>
+          <Row label="Remove discount" tone="danger" onPress={() => apply(null)} />
+        </Group>
+      )}
+    </Popup>
+  );
+}

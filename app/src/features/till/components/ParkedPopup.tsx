@@ -1,0 +1,96 @@
+import { type JSX, useState } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { counted } from '@consign/domain/text/words';
+import { isEmpty, priceOf } from '@consign/domain/till/cart';
+import { formatTime } from '@consign/domain/time/format';
+
+import { newId } from '@app/api/ids';
+import { confirm } from '@app/components/Dialog/dialogs';
+import { Group } from '@app/components/Group/Group';
+import { TextRow } from '@app/components/Input/TextRow';
+import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { Popup } from '@app/components/Modal/Popup';
+import { Notice } from '@app/components/Notice/Notice';
+import { hasKeyboard } from '@app/device/keyboard';
+import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { type ParkedCart, tillActions } from '../slice';
+
+/** Parks the cart under a name, and brings a parked one back. */
+export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
+  const dispatch = useAppDispatch();
+  const { timeZone } = useShop();
+  const { cart, parked } = useAppSelector(state => state.till);
+  const [name, setName] = useState(cart.customer?.name ?? '');
+  const [fallback] = useState(() => `Cart of ${formatTime(new Date().toISOString(), timeZone)}`);
+  const canPark = !isEmpty(cart);
+
+  function park() {
+    if (canPark) dispatch(tillActions.cartParked({ id: newId(), name: name.trim() || fallback }));
+    onClose();
+  }
+
+  function resume(id: string) {
+    park();
+    dispatch(tillActions.cartResumed(id));
+  }
+
+  async function remove({ id, name: parkedAs }: ParkedCart) {
+    const sure = await confirm({
+      title: `Delete “${parkedAs}”?`,
+      message: 'Its pieces stay in stock.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (sure) dispatch(tillActions.parkedCartDeleted(id));
+  }
+
+  return (
+    <Popup
+      title={canPark ? 'Park this cart' : 'Parked carts'}
+      cancelLabel={canPark ? 'Cancel' : 'Close'}
+      saveLabel="Park"
+      onSave={canPark ? park : undefined}
+      onClose={onClose}
+    >
+      {canPark && (
+        <Group footer="It waits on this till while you serve someone else. Its pieces stay on sale.">
+          <TextRow
+            label="Name"
+            kind="name"
+            placeholder={fallback}
+            maxLength={60}
+            autoFocus={hasKeyboard || parked.length === 0}
+            value={name}
+            onChange={setName}
+            onSubmitEditing={park}
+          />
+        </Group>
+      )}
+      {(parked.length > 0 || !canPark) && (
+        <Group caption={parked.length > 0 ? (canPark ? 'Or swap it for' : 'Tap one to go on with it') : undefined}>
+          {parked.map(other => {
+            const { pieces } = other.cart;
+            return (
+              <ItemRow
+                key={other.id}
+                title={other.name}
+                facts={[counted(pieces.length, 'piece'), pieces[0]?.item.title]}
+                price={formatMoney(priceOf(other.cart).total)}
+                thumbnail={pieces[0] && <ItemThumbnail item={pieces[0].item} />}
+                onPress={() => resume(other.id)}
+                action={{ icon: 'delete', label: `Delete ${other.name}`, onPress: () => remove(other) }}
+              />
+            );
+          })}
+          {parked.length === 0 && (
+            <Notice icon="park" message="When a customer steps away, park their cart here and serve the next one." />
+          )}
+        </Group>
+      )}
+    </Popup>
+  );
+}

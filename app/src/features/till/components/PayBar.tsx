@@ -1,0 +1,59 @@
+import { type JSX, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { priceOf } from '@consign/domain/till/cart';
+
+import { BottomBar } from '@app/components/Screen/BottomBar';
+import { Text } from '@app/components/Text/Text';
+import { OfflineBanner } from '@app/features/payment/components/OfflineBanner';
+import { PayPanel } from '@app/features/payment/components/PayPanel';
+import { useAppSelector } from '@app/store/hooks';
+
+import { usePayCart } from '../hooks/usePayCart';
+import type { OpenPopup } from '../popups';
+
+import { TillNotice } from './TillNotice';
+
+interface Props {
+  open: OpenPopup;
+  showTotal?: boolean;
+}
+
+export const PayBar = memo(function Bar({ open, showTotal }: Props): JSX.Element {
+  const cart = useAppSelector(state => state.till.cart);
+  const part = useAppSelector(state => state.till.part);
+  const paying = useAppSelector(state => state.till.paying);
+  const pay = usePayCart(open);
+  const { total } = priceOf(cart);
+  return (
+    <View>
+      <TillNotice />
+      <OfflineBanner />
+      <BottomBar>
+        {showTotal && (
+          <View style={styles.total}>
+            <Text>Total</Text>
+            <Text variant="largeTitle">{formatMoney(total)}</Text>
+          </View>
+        )}
+        <PayPanel
+          balance={cart.pieces.length > 0 ? total : null}
+          creditNotes={cart.creditNotes}
+          part={part}
+          busy={paying}
+          onPay={pay}
+        />
+      </BottomBar>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  total: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -4,
+  },
+});

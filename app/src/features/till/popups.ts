@@ -1,0 +1,11 @@
+import type { PayOrder } from '@app/features/payment/payments';
+
+/** What can be open over the till. */
+export type TillPopup =
+  | { name: 'discount'; itemId: string | null }
+  /** `order` is paid as soon as the owner has approved. */
+  | { name: 'approval'; order?: PayOrder }
+  | { name: 'new-piece'; title?: string }
+  | { name: 'split' | 'customer' | 'credit-note' | 'parked' | 'photo' };
+
+export type OpenPopup = (popup: TillPopup) => void;
