@@ -1,9 +1,11 @@
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import type { PaymentApp } from '@consign/card-methods/links/hand-off';
 
+import { handOffPlatform } from './hand-off-platform';
+
 export const paymentApp: PaymentApp = {
-  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  platform: handOffPlatform,
   callbackBase: () => 'consigntill:/',
   open: async link => void (await Linking.openURL(link)),
   untilBack: () =>

@@ -1,15 +1,9 @@
 import type { PaymentApp } from '@consign/card-methods/links/hand-off';
 
-function platform(): PaymentApp['platform'] {
-  const { userAgent, maxTouchPoints } = navigator;
-  if (/Android/.test(userAgent)) return 'android';
-  // An iPad says that it is a Mac.
-  const iPad = /Macintosh/.test(userAgent) && maxTouchPoints > 1;
-  return iPad || /iPhone|iPad/.test(userAgent) ? 'ios' : null;
-}
+import { handOffPlatform } from './hand-off-platform';
 
 export const paymentApp: PaymentApp = {
-  platform: platform(),
+  platform: handOffPlatform,
   callbackBase: () => window.location.origin,
   async open(link) {
     // A web address would replace the till; an app's own link leaves it be.

@@ -3,7 +3,8 @@ import { formatInstant } from '../time/format';
 
 /** Why a piece cannot go into a cart, as the end of a sentence; else null. */
 export function whyNotForSale(
-  item: Pick<Item, 'status' | 'soldAt'> & Partial<Pick<Item, 'popUpId' | 'saleId'>>,
+  item: Pick<Item, 'status' | 'soldAt'> &
+    Partial<Pick<Item, 'popUpId' | 'saleId'>>,
   timeZone: string,
 ): string | null {
   switch (item.status) {
@@ -14,7 +15,9 @@ export function whyNotForSale(
         ? `was sold on ${formatInstant(item.soldAt, timeZone)}`
         : 'is already sold';
     case 'reserved':
-      return item.popUpId && !item.saleId ? 'is lent to a pop-up' : 'is held by a sale that is not finished';
+      return item.popUpId && !item.saleId
+        ? 'is lent to a pop-up'
+        : 'is held by a sale that is not finished';
     case 'to_receive':
       return 'has not been checked into stock yet';
     case 'returned':

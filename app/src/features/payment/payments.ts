@@ -55,7 +55,14 @@ export function transfersFor(
     const id = newId();
     const { method, amount } = payment;
     const save = index === 0 && first ? first : add;
-    return { id, saleId, method, amount, device, send: () => save({ ...payment, id }) };
+    return {
+      id,
+      saleId,
+      method,
+      amount,
+      device,
+      send: () => save({ ...payment, id }),
+    };
   });
 }
 

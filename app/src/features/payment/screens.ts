@@ -6,6 +6,7 @@ export const paymentScreens: ScreenList = [
     path: 'payment/:saleId',
     title: 'Payment',
     modal: true,
-    load: () => import('./screens/PaymentScreen').then(file => file.PaymentScreen),
+    load: () =>
+      import('./screens/PaymentScreen').then(file => file.PaymentScreen),
   },
 ];

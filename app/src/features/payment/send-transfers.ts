@@ -92,7 +92,8 @@ export const sendTransfers =
     } finally {
       if (sale) go('Payment', { saleId: sale.id });
       const sendingId = getState().payment.sending?.id;
-      if (transfers.some(({ id }) => id === sendingId)) dispatch(sendingEnded());
+      if (transfers.some(({ id }) => id === sendingId))
+        dispatch(sendingEnded());
     }
     return sale;
   };

@@ -55,7 +55,8 @@ function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
   if (stopping) return { title: `Stop it on ${prompts.device}`, lines: [look] };
   const reason = attempt?.reason ?? transfer.reason;
   if (reason === 'link_lost' || reason === 'unclear') {
-    const title = reason === 'unclear' ? 'The answer was unclear' : 'The link broke';
+    const title =
+      reason === 'unclear' ? 'The answer was unclear' : 'The link broke';
     return { title, lines: ['The card may have been charged.', look] };
   }
   const listening = transfer.deviceId === null ? '' : ' We keep listening.';
@@ -78,7 +79,8 @@ function whyNot({ stage: { transfer }, prompts }: Situation) {
   }
   const mayShow = transfer.confirmedBy === 'hand';
   return {
-    title: transfer.kind === 'payment' ? 'Payment cancelled' : 'Refund cancelled',
+    title:
+      transfer.kind === 'payment' ? 'Payment cancelled' : 'Refund cancelled',
     advice: mayShow && `If ${prompts.device} still shows it, ${prompts.stop}.`,
   };
 }
@@ -95,12 +97,16 @@ function balance(situation: Situation): Wording {
   const amount = sale.balance;
   if (isPaid(stage.transfer)) {
     const change = changeOf(stage.transfer);
-    const lines = [progress, change > 0 && `Give ${formatMoney(change)} change.`];
+    const lines = [
+      progress,
+      change > 0 && `Give ${formatMoney(change)} change.`,
+    ];
     return { icon: 'split', tone: 'tint', amount, title: 'Left to pay', lines };
   }
   const { title, advice } = whyNot(situation);
   const lines = [paid > 0 ? progress : 'Nothing was charged.', advice];
-  const icon = stage.transfer.reason === 'unreachable' ? 'unreachable' : 'declined';
+  const icon =
+    stage.transfer.reason === 'unreachable' ? 'unreachable' : 'declined';
   return { icon, tone: 'warning', amount, title, lines };
 }
 
@@ -129,10 +135,13 @@ function toReturn({ sale }: Situation): Wording {
     icon: 'refund',
     tone: 'warning',
     amount,
-    title: twice ? `Charged twice: return ${formatMoney(amount)}` : 'Money to return',
+    title: twice
+      ? `Charged twice: return ${formatMoney(amount)}`
+      : 'Money to return',
     lines: [
       twice && 'The sale is paid, and more money was taken as well.',
-      sale.status === 'failed' && 'This was taken for a sale that did not go through.',
+      sale.status === 'failed' &&
+        'This was taken for a sale that did not go through.',
       'It goes back the way it came.',
       receipt(sale.number),
     ],
@@ -154,14 +163,17 @@ function givenBack({ stage: { transfer } }: Situation): Wording {
 }
 
 export function wordingOf(situation: Situation): Wording {
-  const { sale, stage, prompts, attempt, cutOff, stopping, hasCart } = situation;
+  const { sale, stage, prompts, attempt, cutOff, stopping, hasCart } =
+    situation;
   const { transfer } = stage;
   const { amount } = transfer;
   const icon = isCard(transfer.method) ? transfer.method : 'card';
   const asking = { icon, tone: 'tint', amount } as const;
   const doubt = { icon: 'unknown', tone: 'warning', amount } as const;
   const failure = { icon: 'declined', tone: 'danger', amount } as const;
-  const pieces = hasCart ? 'The cart is kept.' : 'The pieces are back in stock.';
+  const pieces = hasCart
+    ? 'The cart is kept.'
+    : 'The pieces are back in stock.';
 
   switch (stage.name) {
     case 'connecting':
@@ -170,13 +182,24 @@ export function wordingOf(situation: Situation): Wording {
             ...doubt,
             icon: 'unreachable',
             title: `${capital(prompts.device)} is not connected`,
-            lines: ['Check that the computer with its bridge is on.', 'Nothing has been sent.'],
+            lines: [
+              'Check that the computer with its bridge is on.',
+              'Nothing has been sent.',
+            ],
           }
-        : { ...asking, title: 'Connecting', lines: [`Sending the amount to ${prompts.device}.`] };
+        : {
+            ...asking,
+            title: 'Connecting',
+            lines: [`Sending the amount to ${prompts.device}.`],
+          };
     case 'waiting':
       return stopping
         ? { ...doubt, ...unanswered(situation) }
-        : { ...asking, title: prompts.asking.title, lines: [prompts.asking.detail] };
+        : {
+            ...asking,
+            title: prompts.asking.title,
+            lines: [prompts.asking.detail],
+          };
     case 'unanswered':
       return { ...doubt, ...unanswered(situation) };
     case 'confirming':
@@ -197,10 +220,19 @@ export function wordingOf(situation: Situation): Wording {
       return paidInFull(situation);
     case 'declined': {
       const { title, advice } = whyNot(situation);
-      return { ...failure, title, lines: ['Nothing was charged.', pieces, advice] };
+      return {
+        ...failure,
+        title,
+        lines: ['Nothing was charged.', pieces, advice],
+      };
     }
     case 'abandoned':
-      return { ...failure, amount: sale.total, title: 'Sale cancelled', lines: [pieces] };
+      return {
+        ...failure,
+        amount: sale.total,
+        title: 'Sale cancelled',
+        lines: [pieces],
+      };
     case 'to_return':
       return toReturn(situation);
     case 'given_back':

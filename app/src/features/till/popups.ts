@@ -6,6 +6,10 @@ export type TillPopup =
   /** `order` is paid as soon as the owner has approved. */
   | { name: 'approval'; order?: PayOrder }
   | { name: 'new-piece'; title?: string }
-  | { name: 'split' | 'customer' | 'credit-note' | 'parked' | 'photo' };
+  | { name: 'split' }
+  | { name: 'customer' }
+  | { name: 'credit-note' }
+  | { name: 'parked' }
+  | { name: 'photo' };
 
 export type OpenPopup = (popup: TillPopup) => void;

@@ -54,7 +54,10 @@ export const addPiece =
     dispatch(tillActions.pieceAdded({ item, listPrice: item.salePrice }));
     const parked = till.parked.find(({ cart }) => holds(cart, item.id));
     if (parked) {
-      notice('warning', `“${item.title}” is also in the parked cart “${parked.name}”`);
+      notice(
+        'warning',
+        `“${item.title}” is also in the parked cart “${parked.name}”`,
+      );
     }
     return true;
   };
@@ -63,7 +66,9 @@ const takeSaleCode =
   (code: SaleCode): AppThunk<Promise<void>> =>
   async dispatch => {
     if (code.kind === 'credit_note') {
-      dispatch(tillActions.creditNoteAdded(await spendableCreditNote(code.code)));
+      dispatch(
+        tillActions.creditNoteAdded(await spendableCreditNote(code.code)),
+      );
       return haptic('scan');
     }
     const query = { number: code.number };
@@ -96,7 +101,8 @@ const lookAgain =
     await Promise.race([syncNow(), pause(SECOND_LOOK_MS)]);
     const item = await dispatch(findByCode(readings));
     const { till } = getState();
-    const forSale = item && afterSale(item, till.lastSale).status === 'in_stock';
+    const forSale =
+      item && afterSale(item, till.lastSale).status === 'in_stock';
     if (forSale && till.notice === notice) dispatch(addPiece(item));
   };
 
@@ -110,10 +116,12 @@ export const takeScan =
     async function take() {
       const item = await dispatch(findByCode(readings));
       const saleCode = readings.map(readSaleCode).find(Boolean);
-      if (!item && saleCode) return void dispatch(takeSaleCode(saleCode)).catch(fail);
+      if (!item && saleCode)
+        return void dispatch(takeSaleCode(saleCode)).catch(fail);
       if (item && dispatch(addPiece(item))) return;
       if (!item) {
-        const code = readings.find(reading => /^\d+$/.test(reading)) ?? readings[0];
+        const code =
+          readings.find(reading => /^\d+$/.test(reading)) ?? readings[0];
         dispatch(warn(`No piece has the code ${code}. Try its name.`));
       }
       if (isOnline()) dispatch(lookAgain(readings)).catch(fail);

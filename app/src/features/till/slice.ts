@@ -90,7 +90,11 @@ export const tillSlice = createSlice({
       const what = itemIds.length > 1 ? 'Pieces' : first?.item.title;
       const text = `${what} removed`;
       const rest = withoutPieces(undo, itemIds);
-      edit(state, isEmpty(rest) ? emptyCart : rest, { tone: 'info', text, undo });
+      edit(state, isEmpty(rest) ? emptyCart : rest, {
+        tone: 'info',
+        text,
+        undo,
+      });
     },
     cartCleared(state) {
       const undo = state.cart;
@@ -101,7 +105,10 @@ export const tillSlice = createSlice({
     },
     discountSet(
       state,
-      action: PayloadAction<{ itemId: string | null; discount: Discount | null }>,
+      action: PayloadAction<{
+        itemId: string | null;
+        discount: Discount | null;
+      }>,
     ) {
       const { itemId, discount } = action.payload;
       const cart = withDiscount(state.cart, itemId, discount);
@@ -119,7 +126,9 @@ export const tillSlice = createSlice({
       edit(state, withCreditNote(state.cart, { code, balance }));
     },
     creditNoteRemoved(state, { payload }: PayloadAction<string>) {
-      const creditNotes = state.cart.creditNotes.filter(n => n.code !== payload);
+      const creditNotes = state.cart.creditNotes.filter(
+        n => n.code !== payload,
+      );
       edit(state, { ...state.cart, creditNotes });
     },
     itemsRefreshed(state, { payload }: PayloadAction<Item[]>) {
@@ -183,7 +192,9 @@ export const tillSlice = createSlice({
         // What a credit note paid comes back as a new one.
         const spent = sale.payments.filter(isPaid).map(({ code }) => code);
         const { cart } = state;
-        cart.creditNotes = cart.creditNotes.filter(n => !spent.includes(n.code));
+        cart.creditNotes = cart.creditNotes.filter(
+          n => !spent.includes(n.code),
+        );
         state.paying = false;
       } else if (sale.paidAt) {
         const itemIds = sale.lines.map(line => line.itemId);

@@ -2,20 +2,14 @@ import { speaksCaisseAp } from '@consign/domain/card-devices/links';
 
 import type { CardMethod, MethodSetup } from '../card-method';
 
-import {
-  handOffUnavailable,
-  keyedPrompt,
-  networkCheck,
-  networkUnavailable,
-  sentTo,
-  throughFlow,
-} from './shared';
+import { deviceUnavailable } from './availability';
+import { keyedPrompt, networkCheck, sentTo, throughFlow } from './shared';
 
 /** A small reader: driven by its maker's app, or on the shop's Wi-Fi. */
 export const createReader = (setup: MethodSetup): CardMethod => ({
   name: 'reader',
   ...throughFlow(setup),
-  unavailable: () => handOffUnavailable(setup) ?? networkUnavailable(setup),
+  unavailable: () => deviceUnavailable(setup.device, setup.abilities),
   check: () => networkCheck(setup),
   prompts: (link, action) => ({
     device: link === 'hand_off' ? 'the reader’s app' : 'the reader',

@@ -48,32 +48,6 @@ export function throughFlow({
   };
 }
 
-export function handOffUnavailable({
-  abilities: { handOffPlatform },
-  device,
-}: MethodSetup): string | null {
-  if (device?.link !== 'hand_off') return null;
-  if (!handOffPlatform)
-    return `${device.name} opens only on a phone or tablet.`;
-  return device.handOff[handOffPlatform]
-    ? null
-    : `${device.name} is not set up for this kind of phone.`;
-}
-
-export function networkUnavailable({
-  abilities,
-  device,
-}: MethodSetup): string | null {
-  if (device?.link === 'bridge' && !device.paired) {
-    return `${device.name} is not paired yet.`;
-  }
-  if (device?.link !== 'direct') return null;
-  if (!abilities.canOpenSockets) {
-    return `${device.name} can be reached only from the phone app.`;
-  }
-  return device.host ? null : `${device.name} has no address yet.`;
-}
-
 export function networkCheck({ device }: MethodSetup): string | null {
   if (device?.busyWith) {
     return `${device.name} may still show ${formatMoney(device.busyWith.amount)}.`;

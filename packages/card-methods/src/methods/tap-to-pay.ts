@@ -1,6 +1,7 @@
 import type { CardMethod, MethodSetup } from '../card-method';
 
-import { handOffUnavailable, keyedPrompt, throughFlow } from './shared';
+import { handOffUnavailable } from './availability';
+import { keyedPrompt, throughFlow } from './shared';
 
 /** Above this, French banks want a PIN unless the customer pays by phone. */
 const CONTACTLESS_LIMIT = 5000;
@@ -9,7 +10,7 @@ const CONTACTLESS_LIMIT = 5000;
 export const createTapToPay = (setup: MethodSetup): CardMethod => ({
   name: 'tap',
   ...throughFlow(setup),
-  unavailable: () => handOffUnavailable(setup),
+  unavailable: () => handOffUnavailable(setup.device, setup.abilities),
   check: amount =>
     amount > CONTACTLESS_LIMIT
       ? 'Above €50, a card may ask for its PIN.'

@@ -1,18 +1,13 @@
 import type { CardMethod, MethodSetup } from '../card-method';
 
-import {
-  keyedPrompt,
-  networkCheck,
-  networkUnavailable,
-  sentTo,
-  throughFlow,
-} from './shared';
+import { networkUnavailable } from './availability';
+import { keyedPrompt, networkCheck, sentTo, throughFlow } from './shared';
 
 /** The bank's counter terminal. */
 export const createTerminal = (setup: MethodSetup): CardMethod => ({
   name: 'terminal',
   ...throughFlow(setup),
-  unavailable: () => networkUnavailable(setup),
+  unavailable: () => networkUnavailable(setup.device, setup.abilities),
   check: () => networkCheck(setup),
   prompts: (link, action) => ({
     device: 'the terminal',

@@ -1,6 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
 import { z } from 'zod';
 
 import { AmountField } from '@app/components/Fields/Fields';
@@ -20,7 +21,7 @@ interface Props {
 /** Asks for one amount. */
 export function AmountPopup(props: Props): JSX.Element {
   const { title, label, help, initial, rule, onDone, onClose } = props;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<{ amount: number }>({
     resolver: zodResolver(z.object({ amount: rule })),
     defaultValues: { amount: initial ?? undefined },
   });

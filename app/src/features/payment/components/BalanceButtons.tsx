@@ -59,7 +59,12 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
         <Button kind="plain" label="Other options" onPress={more} />
       </ButtonRow>
       {popup === 'split' && (
-        <SplitPopup due={sale.balance} part={part} onDone={setPart} onClose={close} />
+        <SplitPopup
+          due={sale.balance}
+          part={part}
+          onDone={setPart}
+          onClose={close}
+        />
       )}
       {popup === 'credit' && (
         <CreditNotePopup

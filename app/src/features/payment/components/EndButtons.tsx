@@ -23,7 +23,11 @@ interface Props {
 }
 
 /** The way on once no device has anything more to say. */
-export function EndButtons({ situation, actions, justPaid }: Props): JSX.Element {
+export function EndButtons({
+  situation,
+  actions,
+  justPaid,
+}: Props): JSX.Element {
   const { sale, stage, hasCart } = situation;
   const { transfer } = stage;
   const dispatch = useAppDispatch();
@@ -36,7 +40,12 @@ export function EndButtons({ situation, actions, justPaid }: Props): JSX.Element
     />
   );
   const again = (label: string) => (
-    <KeyButton label={label} shortcut={keys.pay} busy={actions.busy} onPress={actions.again} />
+    <KeyButton
+      label={label}
+      shortcut={keys.pay}
+      busy={actions.busy}
+      onPress={actions.again}
+    />
   );
 
   switch (stage.name) {
@@ -99,6 +108,8 @@ export function EndButtons({ situation, actions, justPaid }: Props): JSX.Element
         </>
       );
     default:
-      return hasCart ? next('Back to the cart', () => go('Till')) : next('Done', goBack);
+      return hasCart
+        ? next('Back to the cart', () => go('Till'))
+        : next('Done', goBack);
   }
 }

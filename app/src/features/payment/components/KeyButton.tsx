@@ -10,6 +10,8 @@ type Props = ComponentProps<typeof Button> & { shortcut: string };
 /** A button that a function key also presses. */
 export function KeyButton({ shortcut, ...button }: Props): JSX.Element {
   const shown = useShowsShortcuts();
-  useShortcuts({ [shortcut]: !button.disabled && !button.busy && button.onPress });
+  useShortcuts({
+    [shortcut]: !button.disabled && !button.busy && button.onPress,
+  });
   return <Button {...button} shortcut={shown ? shortcut : undefined} />;
 }

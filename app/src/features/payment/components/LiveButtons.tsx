@@ -19,12 +19,18 @@ interface Props {
 }
 
 /** What the cashier can do while a card device may still answer. */
-export function LiveButtons({ situation, actions, onStopping }: Props): JSX.Element {
+export function LiveButtons({
+  situation,
+  actions,
+  onStopping,
+}: Props): JSX.Element {
   const { sale, stage, attempt, stopping } = situation;
   const { transfer } = stage;
-  const button = (label: string, onPress: () => unknown, kind: 'secondary' | 'plain' = 'secondary') => (
-    <Button kind={kind} label={label} onPress={onPress} />
-  );
+  const button = (
+    label: string,
+    onPress: () => unknown,
+    kind: 'secondary' | 'plain' = 'secondary',
+  ) => <Button kind={kind} label={label} onPress={onPress} />;
   const serveNext = button('Serve next customer', actions.serveNext, 'plain');
 
   const paying = transfer.kind === 'payment';
@@ -73,13 +79,18 @@ export function LiveButtons({ situation, actions, onStopping }: Props): JSX.Elem
   return (
     <>
       {unsent && paying && (
-        <Button label="Type the amount on it instead" onPress={() => actions.retry(true)} />
+        <Button
+          label="Type the amount on it instead"
+          onPress={() => actions.retry(true)}
+        />
       )}
       <KeyButton
         kind="secondary"
         label="Cancel"
         shortcut={keys.next}
-        onPress={() => (unsent ? actions.answer('cancelled') : onStopping(true))}
+        onPress={() =>
+          unsent ? actions.answer('cancelled') : onStopping(true)
+        }
       />
     </>
   );
@@ -101,7 +112,11 @@ function KeyedButtons(props: {
           onPress={() => setTyping(true)}
         />
       )}
-      <KeyButton label="Accepted" shortcut={keys.accepted} onPress={() => answer('paid', slip)} />
+      <KeyButton
+        label="Accepted"
+        shortcut={keys.accepted}
+        onPress={() => answer('paid', slip)}
+      />
       <ButtonRow>
         <KeyButton
           kind="secondary"
@@ -116,7 +131,13 @@ function KeyedButtons(props: {
           onPress={() => answer('cancelled')}
         />
       </ButtonRow>
-      {typing && <SlipPopup initial={slip} onDone={setSlip} onClose={() => setTyping(false)} />}
+      {typing && (
+        <SlipPopup
+          initial={slip}
+          onDone={setSlip}
+          onClose={() => setTyping(false)}
+        />
+      )}
     </>
   );
 }

@@ -33,7 +33,10 @@ export function PayPanel(props: Props): JSX.Element {
   const online = useOnline();
   const method = useAppSelector(state => state.till.method);
   const choiceFor = useCardChoice();
-  const [handed, setHanded] = useState({ amount: 0, tendered: null as number | null });
+  const [handed, setHanded] = useState({
+    amount: 0,
+    tendered: null as number | null,
+  });
 
   const planWith = (tendered: number | null) =>
     planPayment(balance ?? 0, creditNotes, { method, part, tendered });
@@ -41,7 +44,10 @@ export function PayPanel(props: Props): JSX.Element {
   // A sum chosen for another amount would show the wrong change.
   if (handed.amount !== amount) setHanded({ amount, tendered: null });
   const plan = planWith(handed.tendered);
-  const { device, note } = choiceFor(plan.payment?.method ?? 'credit_note', amount);
+  const { device, note } = choiceFor(
+    plan.payment?.method ?? 'credit_note',
+    amount,
+  );
 
   let label = `Pay ${formatMoney(amount)}`;
   if (!plan.payment) label = `Pay ${formatMoney(balance ?? 0)} by credit note`;

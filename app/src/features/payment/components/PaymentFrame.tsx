@@ -31,17 +31,27 @@ interface Props {
 /** Long enough for the second half of a double tap on Pay to land on nothing. */
 const SETTLE_MS = 350;
 
-const haptics = { success: 'success', danger: 'error', warning: 'warning' } as const;
+const haptics = {
+  success: 'success',
+  danger: 'error',
+  warning: 'warning',
+} as const;
 
 /** The shell of every payment state, which holds the amount in one place. */
-export function PaymentFrame({ title, wording, children, buttons }: Props): JSX.Element {
+export function PaymentFrame({
+  title,
+  wording,
+  children,
+  buttons,
+}: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const refusal = useAppSelector(state => state.payment.refusal);
   const { height } = useWindowDimensions();
   const wide = useWide();
   const [settled, setSettled] = useState(false);
   const { icon, tone } = wording;
-  const amount = wording.amount === undefined ? undefined : formatMoney(wording.amount);
+  const amount =
+    wording.amount === undefined ? undefined : formatMoney(wording.amount);
   const headline = [wording.title, amount].filter(Boolean).join(', ');
 
   useEffect(() => {
@@ -68,7 +78,10 @@ export function PaymentFrame({ title, wording, children, buttons }: Props): JSX.
         <Banner
           tone="danger"
           message={refusal}
-          action={{ label: 'OK', onPress: () => dispatch(refusalChanged(null)) }}
+          action={{
+            label: 'OK',
+            onPress: () => dispatch(refusalChanged(null)),
+          }}
         />
       ) : null}
       <ScrollView

@@ -26,7 +26,11 @@ interface Props {
 const short = (sum: number) => formatMoney(sum).replace(/\.00$/, '');
 
 /** The cash that the customer hands over, in one tap. */
-export function QuickTenders({ amount, tendered, onChange }: Props): JSX.Element {
+export function QuickTenders({
+  amount,
+  tendered,
+  onChange,
+}: Props): JSX.Element {
   const [typing, setTyping] = useState(false);
   const showsKeys = useShowsShortcuts();
   useShortcuts({ [keys.tendered]: () => setTyping(true) });
@@ -67,7 +71,10 @@ export function QuickTenders({ amount, tendered, onChange }: Props): JSX.Element
           label="Handed over"
           help={`To pay: ${formatMoney(amount)}.`}
           initial={tendered}
-          rule={cents.min(amount, 'This is too little. To take a part, split the payment.')}
+          rule={cents.min(
+            amount,
+            'This is too little. To take a part, split the payment.',
+          )}
           onDone={sum => onChange(sum === amount ? null : sum)}
           onClose={() => setTyping(false)}
         />
@@ -87,9 +94,16 @@ function Tender(props: {
   const look = chosen
     ? { backgroundColor: palette.tintSoft, borderColor: palette.tint }
     : { borderColor: palette.separator };
-  const state = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen };
+  const state = {
+    [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen,
+  };
   return (
-    <Tappable aria-label={label} {...state} onPress={onPress} style={[styles.tender, look]}>
+    <Tappable
+      aria-label={label}
+      {...state}
+      onPress={onPress}
+      style={[styles.tender, look]}
+    >
       <Text variant="subhead" bold={chosen} color={chosen ? 'tint' : 'text'}>
         {label}
       </Text>

@@ -39,9 +39,13 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
   const soldHere = useAppSelector(state => state.till.lastSale?.id === sale.id);
   const [sawPending] = useState(sale.status === 'pending');
   const paid = stage.name === 'paid';
-  const onDevice = stage.name === 'waiting' && !stopping && transfer.link !== 'keyed';
+  const onDevice =
+    stage.name === 'waiting' && !stopping && transfer.link !== 'keyed';
   const byHand = sale.payments.some(
-    payment => isPaid(payment) && isCard(payment.method) && payment.confirmedBy === 'hand',
+    payment =>
+      isPaid(payment) &&
+      isCard(payment.method) &&
+      payment.confirmedBy === 'hand',
   );
 
   function buttons() {
@@ -55,12 +59,28 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
       );
     }
     if (isLive(transfer)) {
-      return <LiveButtons key={transfer.id} situation={situation} actions={actions} onStopping={setStopping} />;
+      return (
+        <LiveButtons
+          key={transfer.id}
+          situation={situation}
+          actions={actions}
+          onStopping={setStopping}
+        />
+      );
     }
     return stage.name === 'balance' ? (
-      <BalanceButtons key={transfer.id} sale={sale} hasCart={hasCart} actions={actions} />
+      <BalanceButtons
+        key={transfer.id}
+        sale={sale}
+        hasCart={hasCart}
+        actions={actions}
+      />
     ) : (
-      <EndButtons situation={situation} actions={actions} justPaid={soldHere || sawPending} />
+      <EndButtons
+        situation={situation}
+        actions={actions}
+        justPaid={soldHere || sawPending}
+      />
     );
   }
 

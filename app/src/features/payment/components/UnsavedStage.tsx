@@ -36,9 +36,19 @@ function wordingFor({ lost, problem }: Props): Wording {
   }
   if (problem === 'missing') {
     const lines = ['Nothing was charged.'];
-    return { icon: 'declined', tone: 'warning', title: 'This payment never started', lines };
+    return {
+      icon: 'declined',
+      tone: 'warning',
+      title: 'This payment never started',
+      lines,
+    };
   }
-  return { icon: 'waiting', tone: 'tint', title: 'Opening the payment', lines: [] };
+  return {
+    icon: 'waiting',
+    tone: 'tint',
+    title: 'Opening the payment',
+    lines: [],
+  };
 }
 
 /** The payment screen while the server has not said what became of a sale. */

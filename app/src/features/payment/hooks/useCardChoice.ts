@@ -1,8 +1,9 @@
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import { isCard, type PaymentMethod } from '@consign/domain/sales/methods';
 
-import { useTillDevice } from '@app/features/card-devices/hooks/useCardDevices';
-import { useAppDispatch } from '@app/store/hooks';
+import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
+import { tillDevice } from '@app/features/card-devices/till-device';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { cardMethod } from '../card-flow';
 
@@ -13,24 +14,26 @@ export interface CardChoice {
   note: string | null;
 }
 
-/** The device that this till would use for a method, if it can drive it. */
+/** The device that this till would use for a method. */
 export function useCardChoice(): (
   method: PaymentMethod,
   amount: number,
 ) => CardChoice {
   const dispatch = useAppDispatch();
-  const devices = {
-    tap: useTillDevice('tap'),
-    terminal: useTillDevice('terminal'),
-    reader: useTillDevice('reader'),
-  };
+  const devices = useCardDevices().data?.devices ?? [];
+  const chosen = useAppSelector(state => state.cardDevices.chosen);
   return (option, amount) => {
     if (!isCard(option)) return { device: null, note: null };
-    const device = devices[option];
-    const method = dispatch(cardMethod(option, device));
-    const unavailable = method.unavailable();
-    return unavailable
-      ? { device: null, note: `${unavailable} You will type the amount on it.` }
-      : { device, note: method.check(amount) };
+    const device = tillDevice(devices, option, chosen[option]);
+    const passedOver =
+      !device &&
+      chosen[option] !== null &&
+      devices.find(({ method }) => method === option);
+    const why =
+      passedOver && dispatch(cardMethod(option, passedOver)).unavailable();
+    const note = why
+      ? `${passedOver.name}: ${why.toLowerCase()}. You will type the amount.`
+      : dispatch(cardMethod(option, device)).check(amount);
+    return { device, note };
   };
 }

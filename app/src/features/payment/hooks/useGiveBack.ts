@@ -33,14 +33,19 @@ export function useGiveBack(): GiveBack {
     const { device } = choiceFor(method, amount);
     const body = { id, method, deviceId: device?.id };
     return dispatch(
-      sendTransfers([{ id, saleId, method, amount, device, send: () => send(body) }]),
+      sendTransfers([
+        { id, saleId, method, amount, device, send: () => send(body) },
+      ]),
     );
   }
 
   return {
     refund: (id, { itemIds, inParts, ...part }) =>
       start(id, part, body =>
-        call(refundSale, { params: { id }, body: { ...body, itemIds, inParts } }),
+        call(refundSale, {
+          params: { id },
+          body: { ...body, itemIds, inParts },
+        }),
       ),
     giveBack: (id, part) =>
       start(id, part, body => call(returnMoney, { params: { id }, body })),

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { speaksCaisseAp } from '@consign/domain/card-devices/links';
 import { linkOf } from '@consign/card-methods/methods/shared';
+import { speaksCaisseAp } from '@consign/domain/card-devices/links';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import { formatMoney } from '@consign/domain/money/format';
 import { isCard, type MethodAmount } from '@consign/domain/sales/methods';
@@ -92,13 +92,20 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
     if (transfer.kind === 'return') return giveBack(sale.id, transfer);
     if (transfer.kind === 'refund') {
       const { itemIds, value } = transfer;
-      return refund(sale.id, { itemIds, method, amount, inParts: value > amount });
+      return refund(sale.id, {
+        itemIds,
+        method,
+        amount,
+        inParts: value > amount,
+      });
     }
     const order = {
       plan: { credit: [], payment: { method, amount } },
       device: keyed ? null : choiceFor(method, amount).device,
     };
-    return dispatch(now.status === 'failed' ? payCart(order) : payBalance(now, order));
+    return dispatch(
+      now.status === 'failed' ? payCart(order) : payBalance(now, order),
+    );
   }
 
   async function retry(keyed?: boolean) {
@@ -125,7 +132,8 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
     if (!sure) return;
     const failed = await call(cancelSale, { params: { id: sale.id } });
     dispatch(noteSale(failed));
-    if (failed.toReturn === 0 && store.getState().till.saleId === sale.id) go('Till');
+    if (failed.toReturn === 0 && store.getState().till.saleId === sale.id)
+      go('Till');
   }
 
   return {

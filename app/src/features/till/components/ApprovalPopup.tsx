@@ -1,6 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
 
 import { formatMoney } from '@consign/domain/money/format';
 import { approvalRequest } from '@consign/domain/sales/requests';
@@ -40,13 +41,31 @@ export function ApprovalPopup({ onApproved, onClose }: Props): JSX.Element {
   });
 
   return (
-    <Popup title="Owner’s approval" saveLabel="Approve" onSave={save} onClose={onClose}>
+    <Popup
+      title="Owner’s approval"
+      saveLabel="Approve"
+      onSave={save}
+      onClose={onClose}
+    >
       <Group
         caption={`${formatMoney(discount)} off ${formatMoney(listTotal)}`}
         footer="This is more than staff can give. The owner approves this cart only, and is not signed in."
       >
-        <TextField control={control} name="email" label="Owner’s e-mail" kind="email" autoComplete="off" autoFocus />
-        <TextField control={control} name="password" label="Owner’s password" kind="password" autoComplete="off" />
+        <TextField
+          control={control}
+          name="email"
+          label="Owner’s e-mail"
+          kind="email"
+          autoComplete="off"
+          autoFocus
+        />
+        <TextField
+          control={control}
+          name="password"
+          label="Owner’s password"
+          kind="password"
+          autoComplete="off"
+        />
       </Group>
     </Popup>
   );

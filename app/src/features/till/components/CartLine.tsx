@@ -19,7 +19,10 @@ interface Props {
 }
 
 /** Tapping a line gives it a discount of its own. */
-export const CartLine = memo(function Line({ piece, open }: Props): JSX.Element {
+export const CartLine = memo(function Line({
+  piece,
+  open,
+}: Props): JSX.Element {
   const { item, listPrice, earlierPrice, discount } = piece;
   const dispatch = useAppDispatch();
   const problem = useAppSelector(({ till }) => {
@@ -27,9 +30,13 @@ export const CartLine = memo(function Line({ piece, open }: Props): JSX.Element 
     const ours = item.saleId !== null && item.saleId === till.saleId;
     if (item.status !== 'in_stock' && !ours) return statusNames[item.status];
     if (earlierPrice !== undefined) return 'New price';
-    return till.parked.some(({ cart }) => holds(cart, item.id)) ? 'Also parked' : null;
+    return till.parked.some(({ cart }) => holds(cart, item.id))
+      ? 'Also parked'
+      : null;
   });
-  const badge: BadgeProps | undefined = problem ? { label: problem, tone: 'warning' } : undefined;
+  const badge: BadgeProps | undefined = problem
+    ? { label: problem, tone: 'warning' }
+    : undefined;
   const price = listPrice - discountOn(listPrice, discount);
   const former = price < listPrice ? listPrice : earlierPrice;
 

@@ -21,7 +21,10 @@ interface Props {
   beside?: boolean;
 }
 
-export const CartList = memo(function List({ open, beside }: Props): JSX.Element {
+export const CartList = memo(function List({
+  open,
+  beside,
+}: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const parked = useAppSelector(state => state.till.parked.length);
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -47,17 +50,29 @@ export const CartList = memo(function List({ open, beside }: Props): JSX.Element
           <CartLine key={piece.item.id} piece={piece} open={open} />
         ))}
         {count === 0 && (
-          <Notice icon="scan" title="The cart is empty" message="Scan a label, or search by name, brand or size." />
+          <Notice
+            icon="scan"
+            title="The cart is empty"
+            message="Scan a label, or search by name, brand or size."
+          />
         )}
       </Group>
       {!isEmpty(cart) && <CartOptions open={open} />}
       {count === 0 && (parked > 0 || !beside) && (
         <Group>
           {parked > 0 && (
-            <Row label="Parked carts" value={String(parked)} onPress={() => open({ name: 'parked' })} />
+            <Row
+              label="Parked carts"
+              value={String(parked)}
+              onPress={() => open({ name: 'parked' })}
+            />
           )}
           {!beside && (
-            <Row label="Sell a piece with no label" tone="tint" onPress={() => open({ name: 'new-piece' })} />
+            <Row
+              label="Sell a piece with no label"
+              tone="tint"
+              onPress={() => open({ name: 'new-piece' })}
+            />
           )}
         </Group>
       )}

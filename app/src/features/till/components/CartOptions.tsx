@@ -26,7 +26,9 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
   const { discount, customer, pieces } = cart;
   const priced = priceOf(cart);
   const needsOwner =
-    !isOwner && !cart.approvalId && aboveCeiling(priced, shop.staffDiscountCeiling);
+    !isOwner &&
+    !cart.approvalId &&
+    aboveCeiling(priced, shop.staffDiscountCeiling);
   const editDiscount = () => open({ name: 'discount', itemId: null });
   const editSplit = () => open({ name: 'split' });
 
@@ -71,7 +73,11 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
         <>
           {discount ? (
             <Row
-              label={'percent' in discount ? `Discount ${discount.percent}%` : 'Discount'}
+              label={
+                'percent' in discount
+                  ? `Discount ${discount.percent}%`
+                  : 'Discount'
+              }
               value={formatMoney(-priced.cartDiscount)}
               valueTone="text"
               onPress={editDiscount}
@@ -85,9 +91,19 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
             />
           )}
           {part === null ? (
-            <Row label="Split payment" tone="tint" disabled={priced.total < 2} onPress={editSplit} />
+            <Row
+              label="Split payment"
+              tone="tint"
+              disabled={priced.total < 2}
+              onPress={editSplit}
+            />
           ) : (
-            <Row label="First part" value={formatMoney(part)} valueTone="text" onPress={editSplit} />
+            <Row
+              label="First part"
+              value={formatMoney(part)}
+              valueTone="text"
+              onPress={editSplit}
+            />
           )}
         </>
       )}

@@ -15,7 +15,11 @@ import { CartList } from './CartList';
 import { PayBar } from './PayBar';
 
 /** The right-hand pane of a tablet or desktop. */
-export const CartPane = memo(function Pane({ open }: { open: OpenPopup }): JSX.Element {
+export const CartPane = memo(function Pane({
+  open,
+}: {
+  open: OpenPopup;
+}): JSX.Element {
   const dispatch = useAppDispatch();
   const empty = useAppSelector(state => isEmpty(state.till.cart));
   return (
@@ -25,7 +29,11 @@ export const CartPane = memo(function Pane({ open }: { open: OpenPopup }): JSX.E
           Cart
         </Text>
         {!empty && (
-          <Button kind="plain" label="Clear" onPress={() => dispatch(tillActions.cartCleared())} />
+          <Button
+            kind="plain"
+            label="Clear"
+            onPress={() => dispatch(tillActions.cartCleared())}
+          />
         )}
       </View>
       <CartList open={open} beside />

@@ -1,6 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { JSX } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
 
 import { listCustomers } from '@consign/domain/sales/routes';
 import { type Customer, customer } from '@consign/domain/sales/schemas';
@@ -14,7 +15,11 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { tillActions } from '../slice';
 
-export function CustomerPopup({ onClose }: { onClose: () => void }): JSX.Element {
+export function CustomerPopup({
+  onClose,
+}: {
+  onClose: () => void;
+}): JSX.Element {
   const dispatch = useAppDispatch();
   const given = useAppSelector(state => state.till.cart.customer);
   const { control, handleSubmit, formState } = useForm({
@@ -23,20 +28,46 @@ export function CustomerPopup({ onClose }: { onClose: () => void }): JSX.Element
   });
   const q = useWatch({ control, name: 'name' })?.trim() ?? '';
   const looking = formState.isDirty && q.length > 1;
-  const { data } = useApi(listCustomers, { query: { q, limit: 4 } }, { enabled: looking, keepPrevious: true });
+  const { data } = useApi(
+    listCustomers,
+    { query: { q, limit: 4 } },
+    { enabled: looking, keepPrevious: true },
+  );
   const earlier = (looking && data?.customers) || [];
 
   function choose(chosen: Customer | null) {
-    dispatch(tillActions.customerSet(chosen?.name || chosen?.email ? chosen : null));
+    dispatch(
+      tillActions.customerSet(chosen?.name || chosen?.email ? chosen : null),
+    );
     onClose();
   }
   const save = handleSubmit(choose);
 
   return (
-    <Popup title="Customer" saveLabel="Done" compact={false} dirty={formState.isDirty} onSave={save} onClose={onClose}>
+    <Popup
+      title="Customer"
+      saveLabel="Done"
+      compact={false}
+      dirty={formState.isDirty}
+      onSave={save}
+      onClose={onClose}
+    >
       <Group footer="Both are optional. They help to find this sale later, and to e-mail its receipt.">
-        <TextField control={control} name="name" label="Name" kind="name" autoFocus onSubmitEditing={() => save()} />
-        <TextField control={control} name="email" label="E-mail" kind="email" onSubmitEditing={() => save()} />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          kind="name"
+          autoFocus
+          onSubmitEditing={() => save()}
+        />
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          onSubmitEditing={() => save()}
+        />
       </Group>
       {earlier.length > 0 && (
         <Group caption="Earlier customers">
@@ -53,7 +84,11 @@ export function CustomerPopup({ onClose }: { onClose: () => void }): JSX.Element
       )}
       {given && (
         <Group>
-          <Row label="Remove customer" tone="danger" onPress={() => choose(null)} />
+          <Row
+            label="Remove customer"
+            tone="danger"
+            onPress={() => choose(null)}
+          />
         </Group>
       )}
     </Popup>

@@ -39,21 +39,34 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
   const given = piece ? piece.discount : cart.discount;
   const start = given && ('amount' in given ? given.amount : given.percent);
 
-  const [unit, setUnit] = useState<'percent' | 'amount'>(given && 'amount' in given ? 'amount' : 'percent');
+  const [unit, setUnit] = useState<'percent' | 'amount'>(
+    given && 'amount' in given ? 'amount' : 'percent',
+  );
   const [value, setValue] = useState(start ?? null);
   const [shopBears, setShopBears] = useState(given?.borneBy === 'shop');
   const [tried, setTried] = useState(false);
 
-  const before = piece?.listPrice ?? priceOf(withDiscount(cart, null, null)).total;
-  const rule = unit === 'percent' ? percent : cents.max(before, `Cannot be above ${formatMoney(before)}`);
+  const before =
+    piece?.listPrice ?? priceOf(withDiscount(cart, null, null)).total;
+  const rule =
+    unit === 'percent'
+      ? percent
+      : cents.max(before, `Cannot be above ${formatMoney(before)}`);
   const checked = rule.safeParse(value);
   const borneBy = shopBears ? 'shop' : 'shared';
   const off = checked.data ?? 0;
   const discount: Discount | null =
-    off === 0 ? null : unit === 'percent' ? { percent: off, borneBy } : { amount: off, borneBy };
+    off === 0
+      ? null
+      : unit === 'percent'
+        ? { percent: off, borneBy }
+        : { amount: off, borneBy };
   const priced = priceOf(withDiscount(cart, itemId, discount));
-  const needsOwner = !isOwner && aboveCeiling(priced, shop.staffDiscountCeiling);
-  const consigned = (piece ? [piece] : cart.pieces).some(({ item }) => item.ownership === 'consigned');
+  const needsOwner =
+    !isOwner && aboveCeiling(priced, shop.staffDiscountCeiling);
+  const consigned = (piece ? [piece] : cart.pieces).some(
+    ({ item }) => item.ownership === 'consigned',
+  );
 
   function apply(chosen: Discount | null) {
     dispatch(tillActions.discountSet({ itemId, discount: chosen }));
@@ -76,7 +89,12 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
         {unit === 'percent' && (
           <ButtonRow>
             {USUAL_PERCENTS.map(usual => (
-              <Button key={usual} kind="secondary" label={`${usual}%`} onPress={() => setValue(usual)} />
+              <Button
+                key={usual}
+                kind="secondary"
+                label={`${usual}%`}
+                onPress={() => setValue(usual)}
+              />
             ))}
           </ButtonRow>
         )}
@@ -102,7 +120,11 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
         {consigned && (
           <SwitchRow
             label="The shop bears it"
-            detail={shopBears ? 'The consignor gets their full share.' : 'Otherwise the consignor shares it.'}
+            detail={
+              shopBears
+                ? 'The consignor gets their full share.'
+                : 'Otherwise the consignor shares it.'
+            }
             value={shopBears}
             onChange={setShopBears}
           />
@@ -111,7 +133,11 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
       </Group>
       {given && (
         <Group>
-          <Row label="Remove discount" tone="danger" onPress={() => apply(null)} />
+          <Row
+            label="Remove discount"
+            tone="danger"
+            onPress={() => apply(null)}
+          />
         </Group>
       )}
     </Popup>

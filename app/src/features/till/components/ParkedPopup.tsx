@@ -25,11 +25,16 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
   const { timeZone } = useShop();
   const { cart, parked } = useAppSelector(state => state.till);
   const [name, setName] = useState(cart.customer?.name ?? '');
-  const [fallback] = useState(() => `Cart of ${formatTime(new Date().toISOString(), timeZone)}`);
+  const [fallback] = useState(
+    () => `Cart of ${formatTime(new Date().toISOString(), timeZone)}`,
+  );
   const canPark = !isEmpty(cart);
 
   function park() {
-    if (canPark) dispatch(tillActions.cartParked({ id: newId(), name: name.trim() || fallback }));
+    if (canPark)
+      dispatch(
+        tillActions.cartParked({ id: newId(), name: name.trim() || fallback }),
+      );
     onClose();
   }
 
@@ -71,7 +76,15 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
         </Group>
       )}
       {(parked.length > 0 || !canPark) && (
-        <Group caption={parked.length > 0 ? (canPark ? 'Or swap it for' : 'Tap one to go on with it') : undefined}>
+        <Group
+          caption={
+            parked.length > 0
+              ? canPark
+                ? 'Or swap it for'
+                : 'Tap one to go on with it'
+              : undefined
+          }
+        >
           {parked.map(other => {
             const { pieces } = other.cart;
             return (
@@ -82,12 +95,19 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
                 price={formatMoney(priceOf(other.cart).total)}
                 thumbnail={pieces[0] && <ItemThumbnail item={pieces[0].item} />}
                 onPress={() => resume(other.id)}
-                action={{ icon: 'delete', label: `Delete ${other.name}`, onPress: () => remove(other) }}
+                action={{
+                  icon: 'delete',
+                  label: `Delete ${other.name}`,
+                  onPress: () => remove(other),
+                }}
               />
             );
           })}
           {parked.length === 0 && (
-            <Notice icon="park" message="When a customer steps away, park their cart here and serve the next one." />
+            <Notice
+              icon="park"
+              message="When a customer steps away, park their cart here and serve the next one."
+            />
           )}
         </Group>
       )}

@@ -20,7 +20,10 @@ interface Props {
   showTotal?: boolean;
 }
 
-export const PayBar = memo(function Bar({ open, showTotal }: Props): JSX.Element {
+export const PayBar = memo(function Bar({
+  open,
+  showTotal,
+}: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const part = useAppSelector(state => state.till.part);
   const paying = useAppSelector(state => state.till.paying);

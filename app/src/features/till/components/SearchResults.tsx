@@ -14,7 +14,10 @@ import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
-import { RESULT_LIMIT, type SearchResults as Results } from '../hooks/useTillSearch';
+import {
+  RESULT_LIMIT,
+  type SearchResults as Results,
+} from '../hooks/useTillSearch';
 import type { OpenPopup } from '../popups';
 
 interface Props {
@@ -43,7 +46,11 @@ export const SearchResults = memo(function Results({
   if (error) {
     return (
       <Group>
-        <Notice icon="error" title="The search failed" message={error.message} />
+        <Notice
+          icon="error"
+          title="The search failed"
+          message={error.message}
+        />
       </Group>
     );
   }
@@ -58,7 +65,13 @@ export const SearchResults = memo(function Results({
       >
         {/* Keyed by place: a keystroke then rewrites rows instead of remaking them. */}
         {items.map((item, place) => (
-          <ResultRow key={place} found={item} query={text} active={place === active} onPick={onPick} />
+          <ResultRow
+            key={place}
+            found={item}
+            query={text}
+            active={place === active}
+            onPick={onPick}
+          />
         ))}
         {items.length === 0 &&
           (text === '' ? (
@@ -69,7 +82,10 @@ export const SearchResults = memo(function Results({
               action={{ label: 'Open Stock', onPress: () => go('Stock') }}
             />
           ) : (
-            <Notice title="No piece matches" message="Try fewer words, or the digits on its label." />
+            <Notice
+              title="No piece matches"
+              message="Try fewer words, or the digits on its label."
+            />
           ))}
       </Group>
       <Group>
@@ -91,7 +107,9 @@ const ResultRow = memo(function Result(props: {
 }): JSX.Element {
   const { found, query, active, onPick } = props;
   const inCart = useAppSelector(({ till }) => holds(till.cart, found.id));
-  const status = useAppSelector(({ till }) => afterSale(found, till.lastSale).status);
+  const status = useAppSelector(
+    ({ till }) => afterSale(found, till.lastSale).status,
+  );
   const forSale = status === 'in_stock';
   const mark = inCart
     ? ({ icon: 'done', color: 'success' } as const)
@@ -99,10 +117,14 @@ const ResultRow = memo(function Result(props: {
   return (
     <ItemRow
       title={found.title}
-      facts={inCart ? [found.brand, found.size, 'In the cart'] : itemFacts(found)}
+      facts={
+        inCart ? [found.brand, found.size, 'In the cart'] : itemFacts(found)
+      }
       price={formatMoney(found.salePrice)}
       thumbnail={<ItemThumbnail item={found} />}
-      badge={forSale ? undefined : { label: statusNames[status], tone: 'warning' }}
+      badge={
+        forSale ? undefined : { label: statusNames[status], tone: 'warning' }
+      }
       mark={forSale ? mark : undefined}
       query={query}
       active={active}

@@ -21,8 +21,12 @@ export function TillNotice(): JSX.Element | null {
 
   if (notice) {
     const { text, tone, undo, sale } = notice;
-    let action = { label: 'OK', onPress: (): unknown => dispatch(tillActions.noticeSet(null)) };
-    if (undo) action = { label: 'Undo', onPress: () => dispatch(tillActions.undone()) };
+    let action = {
+      label: 'OK',
+      onPress: (): unknown => dispatch(tillActions.noticeSet(null)),
+    };
+    if (undo)
+      action = { label: 'Undo', onPress: () => dispatch(tillActions.undone()) };
     if (sale) {
       action = {
         label: 'Open sale',
@@ -33,7 +37,14 @@ export function TillNotice(): JSX.Element | null {
         },
       };
     }
-    return <Banner flush tone={tone === 'info' ? 'tint' : tone} message={text} action={action} />;
+    return (
+      <Banner
+        flush
+        tone={tone === 'info' ? 'tint' : tone}
+        message={text}
+        action={action}
+      />
+    );
   }
 
   // The customer may still be in the shop.
@@ -46,7 +57,10 @@ export function TillNotice(): JSX.Element | null {
       flush
       icon="refund"
       message={`${unsettledLabels[urgent.reason]}: ${formatMoney(urgent.amount)}`}
-      action={{ label: 'Open', onPress: () => go('Payment', { saleId: urgent.saleId }) }}
+      action={{
+        label: 'Open',
+        onPress: () => go('Payment', { saleId: urgent.saleId }),
+      }}
     />
   );
 }

@@ -27,7 +27,12 @@ interface Props {
   onAdded: () => void;
 }
 
-export function TillPopups({ popup, open, onClose, onAdded }: Props): JSX.Element {
+export function TillPopups({
+  popup,
+  open,
+  onClose,
+  onAdded,
+}: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const { cart, part, method } = useAppSelector(state => state.till);
   const pay = usePayCart(open);
@@ -36,22 +41,47 @@ export function TillPopups({ popup, open, onClose, onAdded }: Props): JSX.Elemen
     case 'discount':
       return <DiscountPopup itemId={popup.itemId} onClose={onClose} />;
     case 'approval':
-      return <ApprovalPopup onApproved={() => popup.order && pay(popup.order)} onClose={onClose} />;
+      return (
+        <ApprovalPopup
+          onApproved={() => popup.order && pay(popup.order)}
+          onClose={onClose}
+        />
+      );
     case 'new-piece':
-      return <NewPiecePopup title={popup.title} onAdded={onAdded} onClose={onClose} />;
+      return (
+        <NewPiecePopup
+          title={popup.title}
+          onAdded={onAdded}
+          onClose={onClose}
+        />
+      );
     case 'customer':
       return <CustomerPopup onClose={onClose} />;
     case 'parked':
       return <ParkedPopup onClose={onClose} />;
     case 'split': {
       const choice = { method, part, tendered: null };
-      const { due } = planPayment(priceOf(cart).total, cart.creditNotes, choice);
+      const { due } = planPayment(
+        priceOf(cart).total,
+        cart.creditNotes,
+        choice,
+      );
       return (
-        <SplitPopup due={due} part={part} onDone={next => dispatch(tillActions.partSet(next))} onClose={onClose} />
+        <SplitPopup
+          due={due}
+          part={part}
+          onDone={next => dispatch(tillActions.partSet(next))}
+          onClose={onClose}
+        />
       );
     }
     case 'credit-note':
-      return <CreditNotePopup onDone={note => dispatch(tillActions.creditNoteAdded(note))} onClose={onClose} />;
+      return (
+        <CreditNotePopup
+          onDone={note => dispatch(tillActions.creditNoteAdded(note))}
+          onClose={onClose}
+        />
+      );
     case 'photo':
       return (
         <PhotoSearch

@@ -20,9 +20,13 @@ export function useCartUpkeep(): void {
   );
 
   const ids = itemIdsOf(cart);
-  const { data: items } = useLocalQuery(['cart', ids], db => getItems(db, ids), {
-    enabled: ids.length > 0,
-  });
+  const { data: items } = useLocalQuery(
+    ['cart', ids],
+    db => getItems(db, ids),
+    {
+      enabled: ids.length > 0,
+    },
+  );
   useEffect(() => {
     if (items) dispatch(tillActions.itemsRefreshed(items));
   }, [dispatch, items]);

@@ -77,7 +77,8 @@ export function useTillSearch(browse: boolean): TillSearch {
     setActive(0);
     clearTimeout(digitsTimer.current);
     const show = () => setWanted(next.trim());
-    if (looksLikeCode(next)) digitsTimer.current = setTimeout(show, DIGITS_WAIT_MS);
+    if (looksLikeCode(next))
+      digitsTimer.current = setTimeout(show, DIGITS_WAIT_MS);
     else show();
   }, []);
 
@@ -89,14 +90,17 @@ export function useTillSearch(browse: boolean): TillSearch {
   async function submit(scan?: Scan) {
     const words = typed.current.trim();
     if (scan && isSurelyCode(scan)) return takeCode(scan.readings);
-    const readings = [...new Set([...codeReadings(words), ...(scan?.readings ?? [])])];
+    const readings = [
+      ...new Set([...codeReadings(words), ...(scan?.readings ?? [])]),
+    ];
     if (readings.length === 0) return;
     if (readings.some(readSaleCode) || (await dispatch(findByCode(readings)))) {
       return takeCode(readings);
     }
     const item = words && (await search(await localDb(), words))[active];
     if (item) {
-      if (dispatch(addPiece(item)) && typed.current.trim() === words) setText('');
+      if (dispatch(addPiece(item)) && typed.current.trim() === words)
+        setText('');
     } else if (words === '' || looksLikeCode(words)) {
       await takeCode(readings);
     }

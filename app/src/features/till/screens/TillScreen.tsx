@@ -10,7 +10,11 @@ import { choose } from '@app/components/Dialog/dialogs';
 import type { InputHandle } from '@app/components/Input/input';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
-import { hasKeyboard, KeyboardScanner, useShortcuts } from '@app/device/keyboard';
+import {
+  hasKeyboard,
+  KeyboardScanner,
+  useShortcuts,
+} from '@app/device/keyboard';
 import { keys } from '@app/features/payment/shortcuts';
 import { CameraScanner } from '@app/features/photos/components/CameraScanner';
 import { go } from '@app/navigation/navigate';
@@ -26,7 +30,7 @@ import { TillNotice } from '../components/TillNotice';
 import { TillPopups } from '../components/TillPopups';
 import { useCartUpkeep } from '../hooks/useCartUpkeep';
 import { useTillSearch } from '../hooks/useTillSearch';
-import type { TillPopup } from '../popups';
+import type { OpenPopup, TillPopup } from '../popups';
 import { addPiece, takeScan } from '../scanning';
 import { tillActions } from '../slice';
 
@@ -41,7 +45,8 @@ export function TillScreen(): JSX.Element {
   const search = useTillSearch(twoPanes);
   const { setText, searching } = search;
   const field = useRef<InputHandle>(null);
-  const [popup, open] = useState<TillPopup | null>(null);
+  const [popup, setPopup] = useState<TillPopup | null>(null);
+  const open: OpenPopup = setPopup;
   const [camera, setCamera] = useState(false);
   useCartUpkeep();
 
@@ -53,7 +58,8 @@ export function TillScreen(): JSX.Element {
 
   const hasPieces = () => store.getState().till.cart.pieces.length > 0;
   useShortcuts({
-    [keys.discount]: () => hasPieces() && open({ name: 'discount', itemId: null }),
+    [keys.discount]: () =>
+      hasPieces() && open({ name: 'discount', itemId: null }),
     [keys.park]: () => open({ name: 'parked' }),
     Escape: () => setText(''),
     ...(searching && {
@@ -80,7 +86,15 @@ export function TillScreen(): JSX.Element {
         { value: 'new-piece', label: 'Sell a piece with no label' },
         { value: 'customer', label: 'Name the customer' },
         { value: 'credit-note', label: 'Use a credit note' },
-        ...(empty ? [] : [{ value: 'clear', label: 'Clear the cart', kind: 'danger' } as const]),
+        ...(empty
+          ? []
+          : [
+              {
+                value: 'clear',
+                label: 'Clear the cart',
+                kind: 'danger',
+              } as const,
+            ]),
       ],
     });
     if (name === 'clear') dispatch(tillActions.cartCleared());
@@ -93,14 +107,23 @@ export function TillScreen(): JSX.Element {
     field.current?.focus();
   }
 
-  const showResults = twoPanes || (searching && Boolean(search.results?.text || search.error));
+  const showResults =
+    twoPanes || (searching && Boolean(search.results?.text || search.error));
   const bottom = showResults ? <TillNotice /> : <PayBar open={open} />;
   return (
     <Screen
       scroll={false}
       actions={[
-        { icon: 'park', label: 'Park or resume a cart', onPress: () => open({ name: 'parked' }) },
-        { icon: 'receipt', label: 'Today’s sales', onPress: () => go('Sales', { day: 'today' }) },
+        {
+          icon: 'park',
+          label: 'Park or resume a cart',
+          onPress: () => open({ name: 'parked' }),
+        },
+        {
+          icon: 'receipt',
+          label: 'Today’s sales',
+          onPress: () => go('Sales', { day: 'today' }),
+        },
         { icon: 'more', label: 'Other options', onPress: showMore },
       ]}
       top={
@@ -113,8 +136,16 @@ export function TillScreen(): JSX.Element {
           submitBehavior="submit"
           onSubmitEditing={() => search.submit()}
           actions={[
-            { icon: 'photoSearch', label: 'Search by photo', onPress: () => open({ name: 'photo' }) },
-            { icon: 'scan', label: 'Use the camera', onPress: () => setCamera(!camera) },
+            {
+              icon: 'photoSearch',
+              label: 'Search by photo',
+              onPress: () => open({ name: 'photo' }),
+            },
+            {
+              icon: 'scan',
+              label: 'Use the camera',
+              onPress: () => setCamera(!camera),
+            },
           ]}
         />
       }
@@ -130,7 +161,10 @@ export function TillScreen(): JSX.Element {
         />
       )}
       {showResults ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.results}
+        >
           <SearchResults
             results={search.results}
             error={search.error}
@@ -143,7 +177,12 @@ export function TillScreen(): JSX.Element {
         <CartList open={open} />
       )}
       {popup && (
-        <TillPopups popup={popup} open={open} onClose={() => open(null)} onAdded={() => setText('')} />
+        <TillPopups
+          popup={popup}
+          open={open}
+          onClose={() => setPopup(null)}
+          onAdded={() => setText('')}
+        />
       )}
     </Screen>
   );
