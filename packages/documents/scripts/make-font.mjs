@@ -1,5 +1,5 @@
-// Rewrites src/font/*.json from the inter-ui package. The font is kept as JSON
-// because that is the one kind of asset that Node, Vite and Metro all import.
+// Rewrites src/font/{inter,widths}.ts from the inter-ui package. The font is
+// kept in a module, the one thing that Node, Vite and Metro all import alike.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { URL } from 'node:url';
@@ -51,16 +51,18 @@ const widths = ({ font }) =>
     ),
   );
 
+const header =
+  '// Made by scripts/make-font.mjs from Inter, whose licence is in LICENSE.txt.';
 const save = (name, value) =>
   writeFileSync(
-    new URL(`../src/font/${name}`, import.meta.url),
-    `${JSON.stringify(value, null, 2)}\n`,
+    new URL(`../src/font/${name}.ts`, import.meta.url),
+    `${header}\nexport const ${name} = ${JSON.stringify(value, null, 2)};\n`,
   );
-save('inter.json', {
+save('inter', {
   regular: regular.bytes.toString('base64'),
   bold: bold.bytes.toString('base64'),
 });
-save('widths.json', {
+save('widths', {
   characters: characters.join(''),
   regular: widths(regular).join(' '),
   bold: widths(bold).join(' '),

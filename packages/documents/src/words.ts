@@ -3,7 +3,7 @@ import type { Language } from '@consign/domain/money/format';
 const en = {
   size: 'Size',
   practice: 'PRACTICE',
-  practiceNotice: 'PRACTICE SHOP - NOT A REAL DOCUMENT',
+  practiceNotice: 'PRACTICE SHOP - NOT VALID',
   registrationNumber: 'SIRET',
   vatNumber: 'VAT no.',
   page: 'Page',
@@ -12,7 +12,7 @@ const en = {
 const fr: typeof en = {
   size: 'Taille',
   practice: 'ESSAI',
-  practiceNotice: 'BOUTIQUE D’ESSAI - DOCUMENT SANS VALEUR',
+  practiceNotice: 'BOUTIQUE D’ESSAI - SANS VALEUR',
   registrationNumber: 'SIRET',
   vatNumber: 'N° TVA',
   page: 'Page',

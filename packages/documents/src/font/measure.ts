@@ -1,4 +1,4 @@
-import widths from './widths.json';
+import { widths } from './widths';
 
 export interface TextStyle {
   /** In points. */

@@ -6,7 +6,7 @@ import {
   PrintScaling,
 } from '@cantoo/pdf-lib';
 
-import inter from '../font/inter.json';
+import { inter } from '../font/inter';
 import { textWidth } from '../font/measure';
 
 import type { Mark, Page } from './page';
