@@ -131,7 +131,7 @@ test('acceptance 11: a payout by SEPA file makes the file, pays the entries and 
   await button(page, 'Reopen this payout').click();
   await button(page, 'Reopen').click();
   await expect(page.getByText(/^Reopened on/)).toBeVisible();
-  await page.goBack();
+  await page.getByRole('button', { name: /^To Camille/ }).click();
   await expect(button(page, 'Pay out €47.99')).toBeVisible();
 });
 
@@ -145,7 +145,9 @@ test('staff see a consignor’s balance, but no IBAN and no payout', async ({
   const page = await newDevice(await owner.addStaff());
 
   await page.goto(`consignors/${camille.id}`);
-  await expect(page.getByText('€30.00').first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Wool coat.*€30.00/ }),
+  ).toBeVisible();
   await button(page, 'Edit consignor').click();
   await page.getByLabel('Phone').fill('01 99 00 12 34');
   await expect(page.getByText(/IBAN|DE89|Pay out/)).toHaveCount(0);

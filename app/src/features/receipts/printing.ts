@@ -3,6 +3,7 @@ import { searchWords } from '@consign/domain/text/words';
 
 import { printPdf } from '@app/device/print';
 import { connect } from '@app/device/socket';
+import { printThroughBridge } from '@app/features/card-devices/bridge-jobs';
 
 import type { PrinterSettings } from './printer';
 
@@ -36,6 +37,9 @@ function send(printer: PrinterSettings, bytes: Uint8Array): Promise<void> {
   const job = lastJob.then(() => {
     if (printer.via === 'network' && printer.host)
       return sendDirect(printer, bytes);
+    if (printer.via === 'bridge' && printer.bridgeId) {
+      return printThroughBridge(printer.bridgeId, bytes);
+    }
     throw new Error('No printer is chosen. Choose one in Settings, Printer.');
   });
   lastJob = job.catch(() => {});

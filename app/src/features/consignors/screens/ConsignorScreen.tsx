@@ -57,7 +57,11 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
           value={pieces?.toString()}
           onPress={() => go('Stock', { consignorId: id, status: 'in_stock' })}
         />
-        <Row label="Add a piece" tone="tint" onPress={() => go('ItemForm')} />
+        <Row
+          label="Add a piece"
+          tone="tint"
+          onPress={() => go('ItemForm', { consignorId: id })}
+        />
       </Group>
       <ContractGroup consignor={consignor} />
       <LatestEntries id={id} />

@@ -1,4 +1,5 @@
 import { type JSX, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { listConsignors } from '@consign/domain/consignors/routes';
 import type { ConsignorSummary } from '@consign/domain/consignors/schemas';
@@ -12,6 +13,7 @@ import { SearchField } from '@app/components/SearchField/SearchField';
 import { Segments } from '@app/components/Segments/Segments';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
+import { space } from '@app/theme/metrics';
 
 import { BalanceTiles } from '../components/BalanceTiles';
 import { ConsignorRow } from '../components/ConsignorRow';
@@ -67,14 +69,18 @@ export function ConsignorsScreen({
               value={typed}
               onChangeText={setTyped}
             />
-            <Segments
-              label="Show"
-              options={views}
-              value={view}
-              onChange={next =>
-                navigation.setParams({ due: next === 'all' ? undefined : next })
-              }
-            />
+            <View style={styles.views}>
+              <Segments
+                label="Show"
+                options={views}
+                value={view}
+                onChange={next =>
+                  navigation.setParams({
+                    due: next === 'all' ? undefined : next,
+                  })
+                }
+              />
+            </View>{' '}
           </>
         )
       }
@@ -95,3 +101,5 @@ export function ConsignorsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ views: { marginHorizontal: space.l } });

@@ -27,6 +27,9 @@ import { space } from '@app/theme/metrics';
 
 import { SignaturePad } from '../components/SignaturePad';
 
+const problemOf = (strokes: Signature) =>
+  signature.safeParse(strokes).error?.issues[0]?.message;
+
 function Terms({ title, clauses }: ContractTerms): JSX.Element {
   return (
     <Group padded>
@@ -59,10 +62,13 @@ export function ContractScreen({
   );
   const sign = useApiMutation(signContract);
   const terms = query.data;
+  const [tried, setTried] = useState(false);
+  const problem = tried ? problemOf(strokes) : undefined;
 
   async function save() {
-    const problem = signature.safeParse(strokes).error?.issues[0];
-    if (problem || !terms) throw new Error(problem?.message);
+    setTried(true);
+    if (problemOf(strokes) || !terms) return;
+    setTried(false);
     try {
       const saved = await sign.mutateAsync({
         params,
@@ -80,6 +86,7 @@ export function ContractScreen({
   return (
     <ModalScreen
       saveLabel="Sign"
+      error={problem}
       onSave={terms && save}
       dirty={strokes.length > 0}
       bottom={

@@ -12,7 +12,7 @@ import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 
 interface Props {
-  method: PayoutMethod;
+  method: PayoutMethod | null;
   onChange: (method: PayoutMethod) => void;
   iban: string | null | undefined;
   /** Why there can be no SEPA file, if so. */

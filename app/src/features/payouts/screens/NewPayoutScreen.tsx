@@ -43,7 +43,8 @@ export function NewPayoutScreen({
   const { consignorId } = route.params;
   const params = { id: consignorId };
   const [id] = useState(newId);
-  const [method, setMethod] = useState<PayoutMethod>('cash');
+  // None is chosen at first: a cash payout cannot be undone.
+  const [method, setMethod] = useState<PayoutMethod | null>(null);
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
   const create = useApiMutation(createPayout);
   // After a lost reply the list holds still, so the same payout can be sent again.
@@ -61,10 +62,16 @@ export function NewPayoutScreen({
   const amount = totalOf(entries);
 
   const pay = useMutation({
-    async mutationFn() {
+    async mutationFn(chosen: PayoutMethod) {
       const entryIds = entries.map(entry => entry.id);
       const payout = await create.mutateAsync({
-        body: { id, consignorId, method, entryIds, expectedAmount: amount },
+        body: {
+          id,
+          consignorId,
+          method: chosen,
+          entryIds,
+          expectedAmount: amount,
+        },
       });
       setApiData(getPayout, { params: { id } }, payout);
       goInstead('Payout', { id });
@@ -93,10 +100,14 @@ export function NewPayoutScreen({
             </Text>
           )}
           <Button
-            label={`Pay ${formatMoney(Math.max(amount, 0))} ${verbs[method]}`}
-            disabled={amount <= 0}
+            label={
+              method
+                ? `Pay ${formatMoney(Math.max(amount, 0))} ${verbs[method]}`
+                : 'Choose a method'
+            }
+            disabled={!method || amount <= 0}
             busy={pay.isPending}
-            onPress={() => pay.mutate()}
+            onPress={() => method && pay.mutate(method)}
           />
         </>
       }

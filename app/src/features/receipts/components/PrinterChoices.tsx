@@ -10,9 +10,11 @@ import type { BridgePrinter } from '@consign/domain/bridge/schemas';
 import { useApi, useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { canOpenSockets } from '@app/device/socket';
+import { PrinterBridgeSetup } from '@app/features/card-devices/components/PrinterBridgeSetup';
 import { useSession } from '@app/features/session/hooks/useSession';
 
 import type { PrinterSettings } from '../printer';
@@ -128,6 +130,16 @@ export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
           onSave={address => onChange({ via: 'network', ...address })}
           onClose={close}
         />
+      )}
+      {open === 'bridge' && (
+        <Popup title="Add a receipt printer" compact={false} onClose={close}>
+          <PrinterBridgeSetup
+            onPaired={bridgeId => {
+              onChange({ via: 'bridge', bridgeId });
+              close();
+            }}
+          />
+        </Popup>
       )}
     </>
   );
