@@ -5,7 +5,12 @@ import { sum } from '../money/arithmetic';
 
 import { aboveCeiling, priceCart, splitLine } from './pricing';
 
-const own = { vatRate: 20, vatScheme: 'margin', cost: null, commissionPct: null };
+const own = {
+  vatRate: 20,
+  vatScheme: 'margin',
+  cost: null,
+  commissionPct: null,
+};
 
 function sell(cart, discount?) {
   const { lines, total } = priceCart(cart, discount);

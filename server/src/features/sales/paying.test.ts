@@ -20,14 +20,23 @@ async function waitingSale(card = pay('terminal')) {
 describe('a card payment', () => {
   it('holds the piece, and sells it once however often it is confirmed', async () => {
     const { owner, till, sale, card, status, owed } = await waitingSale();
-    expect(sale).toMatchObject({ status: 'pending', number: null, balance: 5000 });
+    expect(sale).toMatchObject({
+      status: 'pending',
+      number: null,
+      balance: 5000,
+    });
     expect([await status(), await owed()]).toEqual(['reserved', 0]);
     expect(await till.unsettled()).toEqual([['pending', 5000]]);
 
-    const confirm = () => till.answer(sale, card, 'paid', { providerRef: 'A1' });
+    const confirm = () =>
+      till.answer(sale, card, 'paid', { providerRef: 'A1' });
     const [paid, again] = await Promise.all([confirm(), confirm()]);
     expect(again).toEqual(paid);
-    expect(paid).toMatchObject({ status: 'paid', number: 1, providerRef: 'A1' });
+    expect(paid).toMatchObject({
+      status: 'paid',
+      number: 1,
+      providerRef: 'A1',
+    });
     expect(paid.payments).toMatchObject([
       { link: 'keyed', confirmedBy: 'hand', confirmedByUserId: owner.user.id },
     ]);
@@ -141,9 +150,9 @@ describe('a card payment', () => {
     expect(short).toMatchObject({ status: 'pending', balance: 3000 });
     const rest = pay('tap');
     await till.pay(sale, rest);
-    expect(await till.answer(sale, rest, 'paid', { amount: 3500 })).toMatchObject(
-      { status: 'paid', method: 'tap', toReturn: 500 },
-    );
+    expect(
+      await till.answer(sale, rest, 'paid', { amount: 3500 }),
+    ).toMatchObject({ status: 'paid', method: 'tap', toReturn: 500 });
   });
 
   it('keeps no card number typed as the slip number', async () => {
@@ -168,9 +177,11 @@ describe('a card payment', () => {
 
 describe('a split', () => {
   it('survives a decline, and repeats no part', async () => {
-    const { till, sale, card: cash } = await waitingSale(
-      pay('cash', { amount: 2000, tendered: 5000 }),
-    );
+    const {
+      till,
+      sale,
+      card: cash,
+    } = await waitingSale(pay('cash', { amount: 2000, tendered: 5000 }));
     expect(await till.pay(sale, cash)).toEqual(sale);
     const [refused, accepted] = [pay('tap'), pay('reader')];
     await till.pay(sale, refused);

@@ -30,7 +30,9 @@ describe('a refund', () => {
     const { till, coat, scarf, sale, balance } = await paidSale();
     expect(await till.refund(sale, [coat])).toMatchObject({
       status: 'paid',
-      refunds: [{ itemIds: [coat.id], amount: 5000, status: 'paid', number: 2 }],
+      refunds: [
+        { itemIds: [coat.id], amount: 5000, status: 'paid', number: 2 },
+      ],
     });
     expect(await till.item(coat)).toMatchObject({
       status: 'in_stock',
@@ -84,7 +86,11 @@ describe('a refund', () => {
     expect(await refusal(till.attempt.refund(sale, [coat]))).toBe(
       '409 method_too_low',
     );
-    const first = await till.refund(sale, [coat], pay('cash', { inParts: true }));
+    const first = await till.refund(
+      sale,
+      [coat],
+      pay('cash', { inParts: true }),
+    );
     expect(first).toMatchObject({
       refunds: [{ amount: 3000, value: 5000, number: 2 }],
       toReturnBy: [{ method: 'tap', amount: 2000 }],
@@ -102,9 +108,12 @@ describe('a refund', () => {
   });
 
   it('is due at once from a consignor who was paid already', async () => {
-    const { owner, till, ada, coat, sale, balance } = await paidSale(undefined, {
-      payoutDelayDays: 0,
-    });
+    const { owner, till, ada, coat, sale, balance } = await paidSale(
+      undefined,
+      {
+        payoutDelayDays: 0,
+      },
+    );
     const payout = { id: uuid(), consignorId: ada.id, method: 'cash' };
     await ok(owner.post('/payouts', payout));
     expect(await till.expectedCash()).toBe(4000);
@@ -135,9 +144,9 @@ describe('a card refund', () => {
     const { till, coat, sale } = await paidSale([pay('tap')]);
     const card = pay('tap');
     await till.refund(sale, [coat], card);
-    expect(await till.answer(sale, card, 'paid', { amount: 4000 })).toMatchObject(
-      { toReturnBy: [{ method: 'tap', amount: 1000 }] },
-    );
+    expect(
+      await till.answer(sale, card, 'paid', { amount: 4000 }),
+    ).toMatchObject({ toReturnBy: [{ method: 'tap', amount: 1000 }] });
     expect((await till.item(coat)).status).toBe('in_stock');
   });
 

@@ -150,7 +150,9 @@ it('sells no piece twice and loses no cent, whatever two tills and their devices
       const owner = await server.newShop();
       const tills = [tillOf(owner), tillOf(await server.newStaff(owner))];
       const ada = await tills[0].consignor(40);
-      const items = await tills[0].stock(...Array(PIECES).fill(ada.piece(PRICE)));
+      const items = await tills[0].stock(
+        ...Array(PIECES).fill(ada.piece(PRICE)),
+      );
       const world = { model: new ShopModel(), tills, ada, items, sent: [] };
       for (const [index, step] of steps.entries()) {
         await play(world, step);
