@@ -1,31 +1,36 @@
 import { sum } from '../money/arithmetic';
 
-import type { CashCount, CashMove, DrawerReport } from './schemas';
+import type { CashMove, DrawerReport } from './schemas';
 
 type CashParts = Pick<DrawerReport, 'openingFloat' | 'methods' | 'moves'>;
 
+export interface CashLine {
+  kind: 'float' | 'taken' | 'givenBack' | CashMove['kind'];
+  amount: number;
+}
+
 /** The signed amounts that add up to the cash that should be in the drawer. */
-export function cashLines(
-  report: CashParts,
-): Record<'float' | 'taken' | 'givenBack' | CashMove['kind'], number> {
+export function cashLines(report: CashParts): CashLine[] {
   const cash = report.methods.find(totals => totals.method === 'cash');
-  const moved = (kind: CashMove['kind']) =>
-    sum(report.moves.filter(move => move.kind === kind).map(m => m.amount));
-  return {
-    float: report.openingFloat,
-    taken: cash?.taken ?? 0,
-    givenBack: 0 - (cash?.givenBack ?? 0),
-    payout: moved('payout'),
-    in: moved('in'),
-    out: moved('out'),
-  };
+  const moved = (kind: CashMove['kind']) => ({
+    kind,
+    amount: sum(report.moves.filter(m => m.kind === kind).map(m => m.amount)),
+  });
+  const occasional: CashLine[] = [
+    { kind: 'givenBack', amount: -(cash?.givenBack ?? 0) },
+    moved('payout'),
+    moved('in'),
+    moved('out'),
+  ];
+  return [
+    { kind: 'float', amount: report.openingFloat },
+    { kind: 'taken', amount: cash?.taken ?? 0 },
+    ...occasional.filter(line => line.amount !== 0),
+  ];
 }
 
 export const expectedCash = (report: CashParts): number =>
-  sum(Object.values(cashLines(report)));
-
-export const countTotal = (count: CashCount): number =>
-  sum(count.map(pile => pile.value * pile.count));
+  sum(cashLines(report).map(line => line.amount));
 
 export const usualFloatLeft = (openingFloat: number, counted: number): number =>
   Math.min(openingFloat, counted);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cents, id, instant, requiredText, text } from '../api/fields';
+import { sum } from '../money/arithmetic';
 import { paymentMethod } from '../sales/methods';
 
 export const cashMove = z.object({
@@ -46,15 +47,23 @@ export const denominations = [
   50_000, 20_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1,
 ];
 
+export const pileSize = z
+  .int('Enter a whole number')
+  .min(0)
+  .max(99_999, 'That is too many');
+
 const cashCount = z
   .array(
     z.object({
       value: z.literal(denominations),
-      count: z.int().min(0).max(99_999),
+      count: pileSize,
     }),
   )
   .max(denominations.length);
 export type CashCount = z.infer<typeof cashCount>;
+
+export const countTotal = (count: CashCount): number =>
+  sum(count.map(pile => pile.value * pile.count));
 
 export const registerClose = z.object({
   id,
@@ -83,15 +92,28 @@ export const cashMoveRequest = z.object({
 });
 export type CashMoveRequest = z.infer<typeof cashMoveRequest>;
 
-export const closeRequest = z.object({
-  id,
-  countedCash: cents,
-  /** The notes and coins, if they were counted one by one. */
-  count: cashCount.optional(),
-  /** By default the opening float again, or all that was counted if less. */
-  floatLeft: cents.optional(),
-  /** What the screen showed. The close is refused if cash has moved since. */
-  expectedCash: z.int().optional(),
-  note: text(500).optional(),
-});
+export const closeRequest = z
+  .object({
+    id,
+    countedCash: cents,
+    /** The notes and coins, if they were counted one by one. */
+    count: cashCount.optional(),
+    /** By default the opening float again, or all that was counted if less. */
+    floatLeft: cents.nullish(),
+    /** What the screen showed. The close is refused if cash has moved since. */
+    expectedCash: z.int().optional(),
+    note: text(500).optional(),
+  })
+  .refine(
+    ({ count, countedCash }) =>
+      !count?.length || countTotal(count) === countedCash,
+    {
+      path: ['countedCash'],
+      message: 'The notes and coins do not add up to this',
+    },
+  )
+  .refine(({ floatLeft, countedCash }) => (floatLeft ?? 0) <= countedCash, {
+    path: ['floatLeft'],
+    message: 'Cannot be more than the counted cash',
+  });
 export type CloseRequest = z.infer<typeof closeRequest>;

@@ -1,3 +1,5 @@
 export type DrawerParams = {
   CloseRegister: undefined;
+  PastCloses: undefined;
+  DayReport: { id: string };
 };

@@ -11,4 +11,7 @@ export type SalesParams = {
       }
     | undefined;
   Sale: { id: string };
+  Refund: { id: string };
+  Exchange: { id: string };
+  PutRight: { id: string };
 };

@@ -1,3 +1,40 @@
 import type { ScreenList } from '@app/navigation/screen-list';
 
-export const salesScreens: ScreenList = [];
+export const salesScreens: ScreenList = [
+  {
+    name: 'Sales',
+    path: 'sales',
+    title: 'Sales',
+    load: () => import('./screens/SalesScreen').then(file => file.SalesScreen),
+  },
+  {
+    name: 'Sale',
+    path: 'sales/:id',
+    title: 'Sale',
+    load: () => import('./screens/SaleScreen').then(file => file.SaleScreen),
+  },
+  {
+    name: 'Refund',
+    path: 'sales/:id/refund',
+    title: 'Refund',
+    modal: true,
+    load: () =>
+      import('./screens/RefundScreen').then(file => file.RefundScreen),
+  },
+  {
+    name: 'Exchange',
+    path: 'sales/:id/exchange',
+    title: 'Exchange',
+    modal: true,
+    load: () =>
+      import('./screens/ExchangeScreen').then(file => file.ExchangeScreen),
+  },
+  {
+    name: 'PutRight',
+    path: 'sales/:id/put-right',
+    title: 'Put right',
+    modal: true,
+    load: () =>
+      import('./screens/PutRightScreen').then(file => file.PutRightScreen),
+  },
+];

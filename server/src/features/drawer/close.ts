@@ -1,5 +1,5 @@
-import { badInput, conflict } from '@consign/domain/api/refusal';
-import { countTotal, usualFloatLeft } from '@consign/domain/drawer/rules';
+import { conflict } from '@consign/domain/api/refusal';
+import { usualFloatLeft } from '@consign/domain/drawer/rules';
 import type {
   CloseRequest,
   RegisterClose,
@@ -35,15 +35,6 @@ export async function readCloses(
   return rows.map(row => JSON.parse(row.closeRecord) as RegisterClose);
 }
 
-function checkCount({ countedCash, count, floatLeft = 0 }: CloseRequest) {
-  if (count?.length && countTotal(count) !== countedCash) {
-    throw badInput('The notes and coins do not add up to the counted cash.');
-  }
-  if (floatLeft > countedCash) {
-    throw badInput('The float left cannot be more than the counted cash.');
-  }
-}
-
 export async function closeRegister(
   write: ShopWrite,
   request: CloseRequest,
@@ -52,7 +43,6 @@ export async function closeRegister(
   const { id, countedCash } = request;
   const [known] = await readCloses(db, shopId, { id });
   if (known) return known;
-  checkCount(request);
 
   const drawerId = await openDrawer(write);
   const report = await runningReport(db, write.shop);

@@ -64,7 +64,7 @@ export const salesMigration: Migration = engine => [
     primary key (shop_id, id)
   )`,
   'create index payments_by_sale on payments (shop_id, sale_id)',
-  'create index payments_by_day on payments (shop_id, day)',
+  'create index payments_by_day on payments (shop_id, day, created_at, id)',
   'create index payments_by_drawer on payments (shop_id, drawer_id, method, kind, amount)',
   `create unique index refunds_by_number on payments (shop_id, number)
    where number is not null`,

@@ -1,0 +1,84 @@
+import type { JSX } from 'react';
+
+import { dayReportSlip } from '@consign/documents/drawer/day-report';
+import { getClose } from '@consign/domain/drawer/routes';
+import { formatMoney } from '@consign/domain/money/format';
+import { formatInstant } from '@consign/domain/time/format';
+
+import { useApi } from '@app/api/hooks';
+import { Banner } from '@app/components/Banner/Banner';
+import { Button } from '@app/components/Button/Button';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { Row } from '@app/components/Row/Row';
+import { BottomBar } from '@app/components/Screen/BottomBar';
+import { Screen } from '@app/components/Screen/Screen';
+import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
+import { useShop } from '@app/features/session/hooks/useSession';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { ActivityGroups, CashGroup } from '../components/ReportGroups';
+import { shownDifference, words } from '../wording';
+
+export function DayReportScreen({
+  route,
+}: ScreenProps<'DayReport'>): JSX.Element {
+  const shop = useShop();
+  const query = useApi(getClose, { params: route.params });
+  const { print, printing, problem } = usePrintSlip();
+  const { data } = query;
+  const bottom = data && (
+    <>
+      {problem && <Banner flush message={`Not printed. ${problem}`} />}
+      <BottomBar>
+        <Button
+          icon="print"
+          label="Print day report"
+          busy={printing}
+          onPress={() => print(dayReportSlip(data, shop))}
+        />
+      </BottomBar>
+    </>
+  );
+  return (
+    <Screen
+      title={data && `${words.dayReport} ${data.report.seq}`}
+      bottom={bottom}
+    >
+      <Loaded query={query}>
+        {close => (
+          <>
+            <Banner
+              tone="success"
+              icon="locked"
+              message={`Register closed on ${formatInstant(close.closedAt, shop.timeZone)}, by ${close.userName}.`}
+            />
+            <Group caption="The count" footer={close.note}>
+              <Row
+                label={words.counted}
+                value={formatMoney(close.countedCash)}
+              />
+              <Row
+                bold
+                label={words.difference}
+                {...shownDifference(close.difference)}
+              />
+              <Row
+                label={words.floatLeft}
+                value={formatMoney(close.floatLeft)}
+              />
+              {close.unsettledCount > 0 && (
+                <Row
+                  label={words.unsettled}
+                  value={String(close.unsettledCount)}
+                />
+              )}
+            </Group>
+            <CashGroup report={close.report} />
+            <ActivityGroups report={close.report} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { type JSX, useState } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { formatReceiptNumber } from '@consign/domain/sales/codes';
+import { methodLabels } from '@consign/domain/sales/methods';
+import { getCreditNote } from '@consign/domain/sales/routes';
+import type { Sale, Transfer } from '@consign/domain/sales/schemas';
+import { isPaid } from '@consign/domain/sales/transfers';
+import { formatInstant } from '@consign/domain/time/format';
+
+import { useApi } from '@app/api/hooks';
+import { Badge } from '@app/components/Badge/Badge';
+import { Block } from '@app/components/Group/Block';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { Row } from '@app/components/Row/Row';
+import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
+import { useShop } from '@app/features/session/hooks/useSession';
+
+import { facts, methodIcon, transferFacts, unpaidLabel } from '../wording';
+
+function titleOf(transfer: Transfer): string {
+  if (transfer.kind === 'payment') return methodLabels[transfer.method];
+  if (transfer.kind === 'return') return 'Money returned';
+  const { number } = transfer;
+  return number === null ? 'Refund' : `Refund ${formatReceiptNumber(number)}`;
+}
+
+function TransferRow(props: { transfer: Transfer; onPress?: () => void }) {
+  const { transfer, onPress } = props;
+  const { timeZone } = useShop();
+  const { kind, method, amount, paidAt, createdAt } = transfer;
+  const outgoing = kind !== 'payment';
+  const unpaid = unpaidLabel(transfer);
+  return (
+    <Row
+      icon={methodIcon(method)}
+      label={titleOf(transfer)}
+      detail={facts(
+        outgoing && methodLabels[method],
+        outgoing && formatInstant(paidAt ?? createdAt, timeZone),
+        transferFacts(transfer),
+      )}
+      value={formatMoney(outgoing ? -amount : amount)}
+      valueTone={unpaid ? undefined : 'text'}
+      trailing={unpaid && <Badge label={unpaid} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function CreditLeft({ code }: { code: string }) {
+  const { data } = useApi(getCreditNote, { params: { code } });
+  const value = data ? formatMoney(data.balance) : '–';
+  return <Row bold label="Left to spend" value={value} />;
+}
+
+const hasReceipt = (transfer: Transfer) =>
+  isPaid(transfer) &&
+  (transfer.kind === 'refund' ? transfer.number !== null : 'code' in transfer);
+
+/** A sale's payments, and what was given back, each with its own receipt. */
+export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
+  const givenBack = [...sale.refunds, ...sale.returns];
+  const [opened, setOpened] = useState<Transfer | null>(null);
+  return (
+    <>
+      <Group caption={sale.payments.length > 1 ? 'Payments' : 'Payment'}>
+        {sale.payments.map(payment => (
+          <TransferRow key={payment.id} transfer={payment} />
+        ))}
+      </Group>
+      {givenBack.length > 0 && (
+        <Group caption="Given back">
+          {givenBack.map(each => (
+            <TransferRow
+              key={each.id}
+              transfer={each}
+              onPress={hasReceipt(each) ? () => setOpened(each) : undefined}
+            />
+          ))}
+        </Group>
+      )}
+      {opened && (
+        <Popup
+          title={titleOf(opened)}
+          cancelLabel="Close"
+          onClose={() => setOpened(null)}
+        >
+          <Group>
+            <TransferRow transfer={opened} />
+            {opened.code && <CreditLeft code={opened.code} />}
+          </Group>
+          <Block>
+            <ReceiptActions sale={sale} refundId={opened.id} />
+          </Block>
+        </Popup>
+      )}
+    </>
+  );
+}

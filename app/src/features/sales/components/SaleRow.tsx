@@ -1,0 +1,42 @@
+import type { JSX } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { formatReceiptNumber } from '@consign/domain/sales/codes';
+import type { Sale } from '@consign/domain/sales/schemas';
+import { formatTime } from '@consign/domain/time/format';
+
+import { IconSquare } from '@app/components/Icon/IconSquare';
+import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
+
+import { methodIcon, methodsUsed, saleBadge } from '../wording';
+
+function squareColor({ status, method }: Sale) {
+  if (status !== 'paid') return 'grey';
+  if (method === 'credit_note') return 'orange';
+  return method === 'cash' ? 'green' : 'blue';
+}
+
+export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
+  const { timeZone } = useShop();
+  const [first, ...others] = sale.lines;
+  const more = others.length > 0 ? ` and ${others.length} more` : '';
+  return (
+    <ItemRow
+      title={`${first?.title}${more}`}
+      facts={[
+        formatTime(sale.paidAt ?? sale.createdAt, timeZone),
+        sale.number !== null && formatReceiptNumber(sale.number),
+        methodsUsed(sale),
+        sale.customer?.name || sale.customer?.email,
+      ]}
+      price={formatMoney(sale.total)}
+      badge={saleBadge(sale) ?? undefined}
+      thumbnail={
+        <IconSquare name={methodIcon(sale.method)} color={squareColor(sale)} />
+      }
+      onPress={() => go('Sale', { id: sale.id })}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { type JSX, useEffect, useEffectEvent, useState } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { getSale, refundSale } from '@consign/domain/sales/routes';
+import { findTransfer } from '@consign/domain/sales/transfers';
+
+import { errorMessage } from '@app/api/errors';
+import { useApi, useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
+import { Button } from '@app/components/Button/Button';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { BottomBar } from '@app/components/Screen/BottomBar';
+import { toast } from '@app/components/Toast/toast';
+import { tillActions } from '@app/features/till/slice';
+import { goInstead } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+import { useAppDispatch } from '@app/store/hooks';
+
+import { LineChooser } from '../components/LineChooser';
+import { useLineChoice } from '../hooks/useLineChoice';
+
+/** An exchange is a refund to a credit note, which the till then spends. */
+export function ExchangeScreen({
+  route,
+}: ScreenProps<'Exchange'>): JSX.Element {
+  const { params } = route;
+  const dispatch = useAppDispatch();
+  const query = useApi(getSale, { params });
+  const { mutate, isPending, error } = useApiMutation(refundSale);
+  const choice = useLineChoice(query.data);
+  const [id] = useState(newId);
+
+  // Read from the sale, so that the exchange goes on even if its reply was lost.
+  const made = query.data && findTransfer(query.data, id);
+  const carryOn = useEffectEvent(() => {
+    if (!made) return;
+    const { code, amount } = made;
+    if (code) dispatch(tillActions.creditNoteAdded({ code, balance: amount }));
+    goInstead('Till');
+    toast(`${formatMoney(amount)} of credit. Scan the new pieces.`);
+  });
+  const madeId = made?.id;
+  useEffect(() => carryOn(), [madeId]);
+
+  const { itemIds, value } = choice;
+  const bottom = (
+    <BottomBar>
+      <Button
+        label={
+          itemIds.length > 0
+            ? `Take back for ${formatMoney(value)} of credit`
+            : 'Choose a piece'
+        }
+        disabled={itemIds.length === 0}
+        busy={isPending}
+        onPress={() =>
+          mutate({ params, body: { id, itemIds, method: 'credit_note' } })
+        }
+      />
+    </BottomBar>
+  );
+
+  return (
+    <ModalScreen
+      error={error ? errorMessage(error) : undefined}
+      bottom={choice.lines.length > 0 && bottom}
+    >
+      <Loaded query={query}>
+        {sale => (
+          <LineChooser
+            sale={sale}
+            choice={choice}
+            footer="The till opens next, with their price as credit. What is not spent stays on a credit note."
+          />
+        )}
+      </Loaded>
+    </ModalScreen>
+  );
+}

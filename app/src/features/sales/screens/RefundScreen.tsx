@@ -1,0 +1,118 @@
+import { type JSX, useState } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { refundPart } from '@consign/domain/sales/giving-back';
+import {
+  methodLabels,
+  type PaymentMethod,
+} from '@consign/domain/sales/methods';
+import { getSale } from '@consign/domain/sales/routes';
+import type { Sale } from '@consign/domain/sales/schemas';
+
+import { errorMessage } from '@app/api/errors';
+import { useApi } from '@app/api/hooks';
+import { useOnline } from '@app/api/online';
+import { Banner } from '@app/components/Banner/Banner';
+import { Button } from '@app/components/Button/Button';
+import { tell } from '@app/components/Dialog/dialogs';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { Row } from '@app/components/Row/Row';
+import { BottomBar } from '@app/components/Screen/BottomBar';
+import { useGiveBack } from '@app/features/payment/hooks/useGiveBack';
+import { goBack } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { LineChooser } from '../components/LineChooser';
+import { useLineChoice } from '../hooks/useLineChoice';
+import { methodIcon } from '../wording';
+
+/** The sale's own methods, the one that can give most first, then a credit note. */
+function refundMethods(sale: Sale): PaymentMethod[] {
+  const own = [...sale.refundable].sort((a, b) => b.amount - a.amount);
+  return [
+    ...new Set([...own.map(each => each.method), 'credit_note' as const]),
+  ];
+}
+
+function methodHint(sale: Sale, method: PaymentMethod, value: number) {
+  if (method === 'credit_note')
+    return 'To spend in the shop, at once or in parts';
+  const part = refundPart(sale, method, value);
+  if (part === value) return undefined;
+  return `${formatMoney(part)} this way, then ${formatMoney(value - part)} the way the rest was paid`;
+}
+
+export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
+  const query = useApi(getSale, { params: route.params });
+  const online = useOnline();
+  const { refund } = useGiveBack();
+  const choice = useLineChoice(query.data);
+  const { itemIds, value } = choice;
+  const [picked, setPicked] = useState<PaymentMethod | null>(null);
+  const methods = query.data ? refundMethods(query.data) : [];
+  const method = methods.find(each => each === picked) ?? methods[0];
+
+  async function start() {
+    if (!query.data || !method) return;
+    const amount = refundPart(query.data, method, value);
+    // The Payment screen takes over from here.
+    goBack();
+    try {
+      const order = { itemIds, method, amount, inParts: amount < value };
+      await refund(route.params.id, order);
+    } catch (error) {
+      await tell({ title: 'Not refunded', message: errorMessage(error) });
+    }
+  }
+
+  const bottom = (
+    <>
+      {!online && (
+        <Banner flush icon="offline" message="A refund needs a connection" />
+      )}
+      <BottomBar>
+        <Button
+          label={
+            itemIds.length > 0
+              ? `Refund ${formatMoney(value)}`
+              : 'Choose a piece'
+          }
+          disabled={!online || itemIds.length === 0}
+          onPress={start}
+        />
+      </BottomBar>
+    </>
+  );
+
+  return (
+    <ModalScreen bottom={choice.lines.length > 0 && bottom}>
+      <Loaded query={query}>
+        {sale => (
+          <>
+            <LineChooser
+              sale={sale}
+              choice={choice}
+              footer="They go back in stock once the refund is made."
+            />
+            {choice.lines.length > 0 && (
+              <Group caption="Give back by">
+                {methods.map(each => (
+                  <Row
+                    key={each}
+                    icon={methodIcon(each)}
+                    label={methodLabels[each]}
+                    detail={methodHint(sale, each, value)}
+                    checked={each === method}
+                    onPress={() => setPicked(each)}
+                  />
+                ))}
+              </Group>
+            )}
+          </>
+        )}
+      </Loaded>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { JSX } from 'react';
+
+import { getSale } from '@consign/domain/sales/routes';
+import type { Sale } from '@consign/domain/sales/schemas';
+import { isLive } from '@consign/domain/sales/transfers';
+
+import { useApi } from '@app/api/hooks';
+import { Button } from '@app/components/Button/Button';
+import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { Row } from '@app/components/Row/Row';
+import { BottomBar } from '@app/components/Screen/BottomBar';
+import { Screen } from '@app/components/Screen/Screen';
+import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
+import { go } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { SaleFacts } from '../components/SaleFacts';
+import { SaleLines } from '../components/SaleLines';
+import { SaleMoney } from '../components/SaleMoney';
+import { SaleWarnings } from '../components/SaleWarnings';
+import { useCorrectable } from '../hooks/useCorrectable';
+import { saleTitle } from '../wording';
+
+function WrongTap({ sale }: { sale: Sale }) {
+  if (!useCorrectable(sale)?.length) return null;
+  return (
+    <Group footer="For a wrong method, or a sale that was never paid. Possible until the register is closed.">
+      <Row
+        label="Put right a wrong tap"
+        tone="tint"
+        onPress={() => go('PutRight', { id: sale.id })}
+      />
+    </Group>
+  );
+}
+
+function Actions({ sale }: { sale: Sale }) {
+  if (sale.status === 'pending' || sale.status === 'failed') return null;
+  const { id } = sale;
+  return (
+    <BottomBar>
+      <ReceiptActions sale={sale} />
+      {sale.status === 'paid' && !sale.refunds.some(isLive) && (
+        <ButtonRow>
+          <Button
+            kind="secondary"
+            icon="exchange"
+            label="Exchange"
+            onPress={() => go('Exchange', { id })}
+          />
+          <Button
+            kind="secondary"
+            icon="refund"
+            label="Refund"
+            onPress={() => go('Refund', { id })}
+          />
+        </ButtonRow>
+      )}
+    </BottomBar>
+  );
+}
+
+export function SaleScreen({ route }: ScreenProps<'Sale'>): JSX.Element {
+  const query = useApi(getSale, { params: route.params });
+  return (
+    <Screen
+      title={query.data && saleTitle(query.data)}
+      bottom={query.data && <Actions sale={query.data} />}
+    >
+      <Loaded query={query}>
+        {sale => (
+          <>
+            <SaleWarnings sale={sale} />
+            <SaleLines sale={sale} />
+            <SaleMoney sale={sale} />
+            <SaleFacts sale={sale} />
+            <WrongTap sale={sale} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
