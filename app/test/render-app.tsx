@@ -16,6 +16,11 @@ import { launchServer } from '../../e2e/support/server';
 export function appOnRealServer() {
   let server: Awaited<ReturnType<typeof launchServer>>;
   beforeAll(async () => {
+    // A real server answers when it likes, so its updates cannot sit in act().
+    const report = console.error;
+    jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+      if (!String(message).includes('act(...)')) report(message, ...rest);
+    });
     server = await launchServer(path.resolve(__dirname, '../..'));
   });
   afterEach(async () => {

@@ -1,7 +1,9 @@
 import { type JSX, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { currentConnection } from '@app/api/client';
+import { health } from '@consign/domain/accounts/routes';
+import { call, currentConnection } from '@app/api/client';
+import { allowLocalNetwork } from '@app/device/local-network';
 import { Group } from '@app/components/Group/Group';
 import { TextRow } from '@app/components/Input/TextRow';
 
@@ -36,8 +38,11 @@ export function useServerField(): ServerField {
     async apply() {
       const address = serverAddress.safeParse(typed);
       setError(address.error?.issues[0]?.message);
-      if (address.success) await setServer(address.data);
-      return address.success;
+      if (!address.success) return false;
+      await setServer(address.data);
+      // A server that does not answer may be on the shop's own network.
+      await call(health, {}, { timeoutMs: 3000 }).catch(allowLocalNetwork);
+      return true;
     },
   };
 }

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ConsignTill</string>
+    <string name="app_name">Consign Till</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="tint">#1F63E0</color>
+</resources>

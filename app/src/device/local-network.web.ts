@@ -1,0 +1,1 @@
+export const allowLocalNetwork = async (): Promise<void> => {};
