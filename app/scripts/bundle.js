@@ -11,9 +11,14 @@ const hermesBinaries = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-const hermes = path.join(folderOf('hermes-compiler'), 'hermesc', hermesBinaries[process.platform]);
+const hermes = path.join(
+  folderOf('hermes-compiler'),
+  'hermesc',
+  hermesBinaries[process.platform],
+);
 const cli = path.join(folderOf('react-native'), 'cli.js');
-const run = (command, args) => execFileSync(command, args, { cwd: app, stdio: 'inherit' });
+const run = (command, args) =>
+  execFileSync(command, args, { cwd: app, stdio: 'inherit' });
 
 for (const platform of ['ios', 'android']) {
   const folder = path.join(app, 'dist', platform);

@@ -1,6 +1,7 @@
 import { type JSX, useEffect } from 'react';
 
 import { protectStorage } from '@app/device/storage';
+import { PaymentRecovery } from '@app/features/payment/components/PaymentRecovery';
 import { useUpgradePrompt } from '@app/features/settings/hooks/useUpgradePrompt';
 import { AppNavigator } from '@app/navigation/AppNavigator';
 
@@ -12,5 +13,10 @@ export function ShopApp(): JSX.Element {
   useEffect(protectStorage, []);
   useUpgradePrompt();
   useUpdateOffer();
-  return <AppNavigator shop={shop} />;
+  return (
+    <>
+      <AppNavigator shop={shop} />
+      <PaymentRecovery />
+    </>
+  );
 }

@@ -2,10 +2,11 @@ import { type JSX, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { health } from '@consign/domain/accounts/routes';
+
 import { call, currentConnection } from '@app/api/client';
-import { allowLocalNetwork } from '@app/device/local-network';
 import { Group } from '@app/components/Group/Group';
 import { TextRow } from '@app/components/Input/TextRow';
+import { allowLocalNetwork } from '@app/device/local-network';
 
 import { serverAddress } from '../server-address';
 import { setServer } from '../session';
