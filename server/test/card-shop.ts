@@ -1,16 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ok } from './test-server';
-
-/** Reads until the value fits. Only the test's own time limit ends the wait. */
-export async function until(read, fits = Boolean) {
-  for (;;) {
-    const value = await read();
-    if (fits(value)) return value;
-    await sleep(25);
-  }
-}
 
 /** What card tests do in a shop, through any client with `get`, `post` and `put`. */
 export function cardShop(client) {

@@ -1,3 +1,4 @@
 export type ReconciliationParams = {
-  Reconciliation: undefined;
+  Reconciliation: { period?: string } | undefined;
+  CardDay: { day: string };
 };

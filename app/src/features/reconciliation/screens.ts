@@ -1,3 +1,20 @@
 import type { ScreenList } from '@app/navigation/screen-list';
 
-export const reconciliationScreens: ScreenList = [];
+export const reconciliationScreens: ScreenList = [
+  {
+    name: 'Reconciliation',
+    path: 'accounting/cards',
+    title: 'Card reconciliation',
+    load: () =>
+      import('./screens/ReconciliationScreen').then(
+        file => file.ReconciliationScreen,
+      ),
+  },
+  {
+    name: 'CardDay',
+    path: 'accounting/cards/:day',
+    title: 'Card payments',
+    load: () =>
+      import('./screens/CardDayScreen').then(file => file.CardDayScreen),
+  },
+];

@@ -11,8 +11,9 @@ import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startBridge } from '@consign/bridge/bridge';
 import { SIMULATED_CARD, startSimulator } from '@consign/caisse-ap/simulator';
 
-import { cardShop, skip, until } from '../../../test/card-shop';
+import { cardShop, skip } from '../../../test/card-shop';
 import { ok, testServer } from '../../../test/test-server';
+import { until } from '../../../test/until';
 
 // The server, the bridge and the simulator, joined by real sockets.
 

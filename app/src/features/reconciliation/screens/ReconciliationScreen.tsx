@@ -1,0 +1,126 @@
+import type { JSX } from 'react';
+
+import { month as monthSchema } from '@consign/domain/api/fields';
+import { formatMoney } from '@consign/domain/money/format';
+import { getReconciliation } from '@consign/domain/reconciliation/routes';
+import type { Reconciliation } from '@consign/domain/reconciliation/schemas';
+import { counted } from '@consign/domain/text/words';
+import { formatDay, formatMonth } from '@consign/domain/time/format';
+import { shopDay } from '@consign/domain/time/shop-time';
+
+import { useApi } from '@app/api/hooks';
+import { Group } from '@app/components/Group/Group';
+import { Loaded } from '@app/components/Loaded/Loaded';
+import { Notice } from '@app/components/Notice/Notice';
+import { Row } from '@app/components/Row/Row';
+import { Screen } from '@app/components/Screen/Screen';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
+
+import { EntryRow } from '../components/EntryRow';
+import { MonthStepper } from '../components/MonthStepper';
+import { StatementGroups } from '../components/StatementGroups';
+import { breakdown } from '../wording';
+
+function Totals({ month }: { month: Reconciliation }): JSX.Element {
+  const { period, days, payments, gross, refunds, fees, net } = month;
+  if (days.length === 0) {
+    return (
+      <Group>
+        <Notice
+          icon="card"
+          title={`No card payments in ${formatMonth(period)}`}
+          message="Payments by tap to pay, terminal and reader add up here."
+        />
+      </Group>
+    );
+  }
+  return (
+    <Group footer="Net is what should reach your bank. Fees come from the rates that you entered in Card devices.">
+      <Row
+        label="Gross"
+        detail={counted(payments, 'payment')}
+        value={formatMoney(gross)}
+      />
+      <Row label="Refunds" value={formatMoney(-refunds)} />
+      <Row label="Fees" value={formatMoney(-fees)} />
+      <Row bold label="Net" value={formatMoney(net)} />
+    </Group>
+  );
+}
+
+function Breakdowns({
+  month: { devices, days },
+}: {
+  month: Reconciliation;
+}): JSX.Element | null {
+  if (days.length === 0) return null;
+  return (
+    <>
+      <Group
+        caption="Net by device"
+        footer="“Confirmed by hand” rests on a cashier’s tap, and “unverified” on a payment app’s word. Only a statement proves them."
+      >
+        {devices.map(device => (
+          <Row
+            key={device.deviceId ?? device.method}
+            label={device.deviceName}
+            detail={breakdown(device)}
+            value={formatMoney(device.net)}
+            valueTone="text"
+          />
+        ))}
+      </Group>
+      <Group caption="Net by day">
+        {days.map(line => (
+          <Row
+            key={`${line.day} ${line.deviceId ?? line.method}`}
+            label={`${formatDay(line.day)}, ${line.deviceName}`}
+            detail={breakdown(line)}
+            value={formatMoney(line.net)}
+            valueTone={line.unsettled ? 'warning' : 'text'}
+            onPress={() => go('CardDay', { day: line.day })}
+          />
+        ))}
+      </Group>
+    </>
+  );
+}
+
+export function ReconciliationScreen({
+  route,
+  navigation,
+}: ScreenProps<'Reconciliation'>): JSX.Element {
+  const thisMonth = shopDay(new Date(), useShop().timeZone).slice(0, 7);
+  const period = monthSchema.catch(thisMonth).parse(route.params?.period);
+  const query = useApi(getReconciliation, { query: { period } });
+  return (
+    <Screen>
+      <MonthStepper
+        month={period}
+        latest={thisMonth}
+        onChange={month => navigation.setParams({ period: month })}
+      />
+      <Loaded query={query}>
+        {month => (
+          <>
+            <Totals month={month} />
+            {month.unsettled > 0 && (
+              <Group
+                caption={`Not settled: ${month.unsettled}`}
+                footer="These have no result yet, or their device disagrees with the cashier. Open each one to settle it."
+              >
+                {month.unsettledPayments.map(entry => (
+                  <EntryRow key={entry.id} entry={entry} />
+                ))}
+              </Group>
+            )}
+            <StatementGroups month={month} />
+            <Breakdowns month={month} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

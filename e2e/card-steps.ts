@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startBridge } from '@consign/bridge/bridge';
+import { type Simulator, startSimulator } from '@consign/caisse-ap/simulator';
+
+import { expect, test as base } from './support/fixtures';
+
+interface CardFixtures {
+  /** Adds a bridged terminal to the owner's shop. It answers only when told to. */
+  addTerminal: (name?: string) => Promise<Simulator>;
+}
+
+export const test = base.extend<CardFixtures>({
+  async addTerminal({ owner, server }, provide) {
+    const dataDir = mkdtempSync(path.join(tmpdir(), 'consign-bridge-'));
+    const stops: (() => unknown)[] = [];
+    await provide(async (name = 'Counter terminal') => {
+      const terminal = await startSimulator({ behaviours: ['hold'] });
+      const device = await owner.post('/card-devices', {
+        id: randomUUID(),
+        name,
+        method: 'terminal',
+        link: 'bridge',
+      });
+      const lines: string[] = [];
+      const bridge = await startBridge({
+        server: server.url,
+        code: device.pairingCode,
+        terminal: terminal.address,
+        dataDir,
+        log: line => lines.push(line),
+      });
+      stops.push(bridge.stop, terminal.close);
+      await expect.poll(() => lines.join()).toContain('Connected');
+      return terminal;
+    });
+    for (const stop of stops) await stop();
+    rmSync(dataDir, { recursive: true, force: true, maxRetries: 3 });
+  },
+});
