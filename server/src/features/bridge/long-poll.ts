@@ -57,6 +57,7 @@ export async function longPoll<T>(
       timer = setTimeout(onChange, RECHECK_MS);
       await changed;
       clearTimeout(timer);
+      if (hasHungUp(reply)) return value;
     }
   } finally {
     changes.off(key, onChange);
