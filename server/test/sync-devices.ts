@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import { Refusal } from '@consign/domain/api/refusal';
+
+import { isUnreachable, Unreachable } from '../../app/src/api/errors';
+import { createLocalDb } from '../../app/src/db/database';
+import { migrate } from '../../app/src/db/migrations';
+import { pull } from '../../app/src/db/pull';
+import { push } from '../../app/src/db/push';
+import { createReplica } from '../../app/src/db/replica';
+import { claimDeviceNumber } from '../../app/src/db/skus';
+import { nodeSqlite } from '../../app/test/node-sqlite';
+
+/** What the network does to a request. A `late` one arrives long after its sender gave up. */
+export type Fate = 'fine' | 'lost' | 'replyLost' | 'repeated' | 'late';
+
+/** The app's own database and sync, on a network that meets `fates` one request at a time. */
+export async function newDevice(client, file?: string) {
+  const db = createLocalDb(nodeSqlite(file));
+  await migrate(db);
+  const fates: Fate[] = [];
+  const late: (() => Promise<unknown>)[] = [];
+
+  async function send({ method, url, type, body }) {
+    const payload = body instanceof Uint8Array ? Buffer.from(body) : body;
+    const deliver = () =>
+      client.send(method, url, payload, type ? { 'content-type': type } : {});
+    const fate = fates.shift() ?? 'fine';
+    if (fate === 'late') late.push(deliver);
+    if (fate === 'late' || fate === 'lost') throw new Unreachable();
+    if (fate === 'repeated') await deliver();
+    const reply = await deliver();
+    if (fate === 'replyLost') throw new Unreachable();
+    if (reply.status < 300) return reply.body;
+    const { code, message, details } = reply.body.error;
+    throw new Refusal(reply.status, code, message, details);
+  }
+
+  const replica = createReplica({
+    shopId: client.shop.id,
+    db,
+    send,
+    newId: randomUUID,
+    now: () => new Date().toISOString(),
+  });
+  const records = async (table: string) =>
+    (await db.all(`SELECT data FROM ${table} ORDER BY id`)).map(row =>
+      JSON.parse(row.data),
+    );
+
+  return {
+    ...replica,
+    fates,
+    records,
+    /** Sends and receives at once, as a payment does during a download. */
+    async syncBothWays() {
+      for (const result of await Promise.allSettled([
+        push(replica),
+        pull(replica),
+      ])) {
+        if (result.status === 'rejected' && !isUnreachable(result.reason))
+          throw result.reason;
+      }
+    },
+    async sync() {
+      await claimDeviceNumber(replica);
+      await push(replica);
+      await pull(replica);
+    },
+    async deliverLate() {
+      for (const deliver of late.splice(0)) await deliver();
+    },
+  };
+}
+
+export const draft = (fields = {}) => ({
+  id: randomUUID(),
+  title: 'Wool coat',
+  salePrice: 5000,
+  ...fields,
+});
+
+export const cashSale = (itemId: string, newItems = []) => ({
+  id: randomUUID(),
+  lines: [{ itemId }],
+  newItems,
+  payment: { id: randomUUID(), method: 'cash' },
+});
