@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { pdfText, printedPdf } from './printed';
+import { expect, test } from './support/fixtures';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+const text = (page: Page, shown: string | RegExp) =>
+  page.getByText(shown, { exact: true }).filter({ visible: true }).first();
+
+test('the drawer takes a float and a cash move, and a close keeps its difference', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  await page.goto('close-register');
+  await button(page, /Opening float/).click();
+  await page.getByLabel('Amount').fill('50');
+  await button(page, 'Save').click();
+  await expect(button(page, /Opening float/)).toContainText('€50.00');
+
+  const [coat, scarf, bag] = await owner.addItems(
+    { salePrice: 5450 },
+    { salePrice: 1000 },
+    { salePrice: 8000 },
+  );
+  await owner.sellForCash(coat);
+  await owner.post('/sales', {
+    id: randomUUID(),
+    lines: [{ itemId: bag.id }],
+    payment: { id: randomUUID(), method: 'terminal' },
+  });
+  await button(page, 'Cash out').click();
+  await page.getByLabel('Amount').fill('4,50');
+  await button(page, 'Save').click();
+  await expect(text(page, 'This is needed')).toBeVisible();
+  await page.getByLabel('Reason').fill('Stamps');
+  await shot('cash-out');
+  await button(page, 'Save').click();
+  await expect(text(page, '€100.00')).toBeVisible();
+  await expect(button(page, /Payment to check/)).toBeVisible();
+  await shot('drawer');
+
+  await button(page, 'Count by notes and coins').click();
+  await page.getByLabel('€20', { exact: true }).fill('4');
+  await page.getByLabel('€5', { exact: true }).fill('2');
+  await page.getByLabel('50 cent').fill('10');
+  await shot('count');
+  await button(page, 'Done').click();
+  await expect(page.getByLabel('Counted cash')).toHaveValue('95.00');
+  await expect(text(page, '€5.00 short')).toBeVisible();
+  await page.getByLabel('Note (optional)').fill('A note was torn');
+  await shot('counted');
+  await button(page, 'Close register').click();
+  await shot('close-question');
+  await page.getByRole('alertdialog').getByText('Close register', { exact: true }).click();
+
+  await expect(text(page, 'Day report 1')).toBeVisible();
+  await shot('day-report');
+  const pdf = await printedPdf(page, () =>
+    button(page, 'Print day report').click(),
+  );
+  for (const line of [
+    'Stamps (€4.50)',
+    'Expected cash €100.00',
+    '4 x €20.00',
+    'Difference −€5.00',
+    'Left as float €50.00',
+  ]) {
+    expect(pdfText(pdf)).toContain(line);
+  }
+
+  await owner.sellForCash(scarf);
+  await page.goto('close-register');
+  await expect(text(page, '€60.00')).toBeVisible();
+  await button(page, 'Past closes').click();
+  await expect(button(page, /€5.00 short/)).toBeVisible();
+  await shot('past-closes');
+
+  await page.goto('journal');
+  await button(page, 'Check that nothing was altered').click();
+  await expect(text(page, '4 entries checked')).toBeVisible();
+  await expect(button(page, /2 sales/)).toContainText('€64.50');
+  await shot('journal');
+  await page.getByRole('radio', { name: 'Entries' }).click();
+  await expect(text(page, 'Register closed')).toBeVisible();
+  await shot('journal-entries');
+});
