@@ -55,7 +55,7 @@ test('the drawer takes a float and a cash move, and a close keeps its difference
   await shot('counted');
   await button(page, 'Close register').click();
   await shot('close-question');
-  await page.getByRole('alertdialog').getByText('Close register', { exact: true }).click();
+  await button(page, 'Close register').last().click();
 
   await expect(text(page, 'Day report 1')).toBeVisible();
   await shot('day-report');

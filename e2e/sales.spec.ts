@@ -128,7 +128,7 @@ test('a split sale is refunded in parts, to cash and then to the card', async ({
   await page.goto(`sales/${sale.id}`);
   await button(page, 'Refund').click();
   await page.getByRole('checkbox', { name: /Wool coat/ }).click();
-  await expect(text(page, /€35.00 this way, then €15.00/)).toBeVisible();
+  await expect(text(page, /€35.00 now, then €15.00/)).toBeVisible();
   await shot('refund');
   await button(page, 'Refund €50.00').click();
   await shot('refund-rest');

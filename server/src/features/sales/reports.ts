@@ -26,7 +26,7 @@ export interface FiguresFilter extends Partial<DayRange> {
   customer?: string;
 }
 
-const inDays = ({ from, to }: Partial<DayRange>) =>
+export const inDays = ({ from, to }: Partial<DayRange>): RawBuilder<boolean> =>
   sql<boolean>`day between ${from ?? '0000-00-00'} and ${to ?? '9999-99-99'}`;
 
 const summed = (valueOf: (name: Figure) => RawBuilder<unknown>) =>
@@ -39,7 +39,7 @@ const summed = (valueOf: (name: Figure) => RawBuilder<unknown>) =>
 const daySums = summed(name => sql.ref(name));
 
 /** What one row of `saleLines` adds to each figure. */
-const lineValues: Record<Figure, string> = {
+export const lineValues: Record<Figure, string> = {
   count: `case when position = 0 and kind <> 'refund' then quantity end`,
   pieces: 'quantity',
   gross: `case when kind <> 'refund' then price end`,
@@ -72,7 +72,7 @@ export function figuresByPeriod(
 }
 
 /** Reads lines a month at a time, so that a long range never holds up a till. */
-async function monthByMonth<Row>(
+export async function monthByMonth<Row>(
   db: Db,
   shopId: string,
   range: Partial<DayRange>,

@@ -12,8 +12,7 @@ import { formatMoney } from '@consign/domain/money/format';
 import { Group } from '@app/components/Group/Group';
 import { NumberRow } from '@app/components/Input/NumberRow';
 import { Popup } from '@app/components/Modal/Popup';
-import { Row } from '@app/components/Row/Row';
-import { BottomBar } from '@app/components/Screen/BottomBar';
+import { Text } from '@app/components/Text/Text';
 
 const SMALLEST_NOTE = 500;
 
@@ -57,9 +56,9 @@ export function CountPopup({ count, onDone, onClose }: Props): JSX.Element {
       onSave={save}
       onClose={onClose}
       bottom={
-        <BottomBar>
-          <Row bold label="Counted" value={formatMoney(countTotal(piles))} />
-        </BottomBar>
+        <Text variant="headline" centered aria-live="polite">
+          {formatMoney(countTotal(piles))} counted
+        </Text>
       }
     >
       {Object.entries(sections).map(([caption, values]) => (

@@ -9,7 +9,6 @@ import {
   type DrawerReport,
 } from '@consign/domain/drawer/schemas';
 import { formatMoney } from '@consign/domain/money/format';
-import { counted } from '@consign/domain/text/words';
 
 import { errorMessage } from '@app/api/errors';
 import { useApiMutation } from '@app/api/hooks';
@@ -31,9 +30,7 @@ function question(countedCash: number, expected: number, unsettled: number) {
   const { value } = shownDifference(countedCash - expected);
   const result =
     countedCash === expected ? 'as expected' : `so the drawer is ${value}`;
-  const left = unsettled
-    ? ` ${counted(unsettled, 'thing')} still to settle will stay on Home.`
-    : '';
+  const left = unsettled ? ' What is still to settle stays on Home.' : '';
   return {
     title: 'Close the register?',
     message: `You counted ${formatMoney(countedCash)}, ${result}. A close cannot be changed.${left}`,

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
 import { formatMoney } from '@consign/domain/money/format';
@@ -7,6 +8,7 @@ import { formatTime } from '@consign/domain/time/format';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { THUMBNAIL_SIZE } from '@app/components/Thumbnail/Thumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 
@@ -34,9 +36,18 @@ export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
       price={formatMoney(sale.total)}
       badge={saleBadge(sale) ?? undefined}
       thumbnail={
-        <IconSquare name={methodIcon(sale.method)} color={squareColor(sale)} />
+        <View style={styles.square}>
+          <IconSquare
+            name={methodIcon(sale.method)}
+            color={squareColor(sale)}
+          />
+        </View>
       }
       onPress={() => go('Sale', { id: sale.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  square: { width: THUMBNAIL_SIZE, alignItems: 'center' },
+});

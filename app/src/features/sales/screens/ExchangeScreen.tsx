@@ -10,7 +10,6 @@ import { newId } from '@app/api/ids';
 import { Button } from '@app/components/Button/Button';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
-import { BottomBar } from '@app/components/Screen/BottomBar';
 import { toast } from '@app/components/Toast/toast';
 import { tillActions } from '@app/features/till/slice';
 import { goInstead } from '@app/navigation/navigate';
@@ -45,20 +44,18 @@ export function ExchangeScreen({
 
   const { itemIds, value } = choice;
   const bottom = (
-    <BottomBar>
-      <Button
-        label={
-          itemIds.length > 0
-            ? `Take back for ${formatMoney(value)} of credit`
-            : 'Choose a piece'
-        }
-        disabled={itemIds.length === 0}
-        busy={isPending}
-        onPress={() =>
-          mutate({ params, body: { id, itemIds, method: 'credit_note' } })
-        }
-      />
-    </BottomBar>
+    <Button
+      label={
+        itemIds.length > 0
+          ? `Take back for ${formatMoney(value)} of credit`
+          : 'Choose a piece'
+      }
+      disabled={itemIds.length === 0}
+      busy={isPending}
+      onPress={() =>
+        mutate({ params, body: { id, itemIds, method: 'credit_note' } })
+      }
+    />
   );
 
   return (

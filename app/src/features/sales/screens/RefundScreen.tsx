@@ -19,7 +19,6 @@ import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Row } from '@app/components/Row/Row';
-import { BottomBar } from '@app/components/Screen/BottomBar';
 import { useGiveBack } from '@app/features/payment/hooks/useGiveBack';
 import { goBack } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -41,7 +40,7 @@ function methodHint(sale: Sale, method: PaymentMethod, value: number) {
     return 'To spend in the shop, at once or in parts';
   const part = refundPart(sale, method, value);
   if (part === value) return undefined;
-  return `${formatMoney(part)} this way, then ${formatMoney(value - part)} the way the rest was paid`;
+  return `${formatMoney(part)} now, then ${formatMoney(value - part)} by the sale’s other method`;
 }
 
 export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
@@ -68,22 +67,13 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
   }
 
   const bottom = (
-    <>
-      {!online && (
-        <Banner flush icon="offline" message="A refund needs a connection" />
-      )}
-      <BottomBar>
-        <Button
-          label={
-            itemIds.length > 0
-              ? `Refund ${formatMoney(value)}`
-              : 'Choose a piece'
-          }
-          disabled={!online || itemIds.length === 0}
-          onPress={start}
-        />
-      </BottomBar>
-    </>
+    <Button
+      label={
+        itemIds.length > 0 ? `Refund ${formatMoney(value)}` : 'Choose a piece'
+      }
+      disabled={!online || itemIds.length === 0}
+      onPress={start}
+    />
   );
 
   return (
@@ -91,6 +81,9 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
       <Loaded query={query}>
         {sale => (
           <>
+            {!online && (
+              <Banner icon="offline" message="A refund needs a connection" />
+            )}
             <LineChooser
               sale={sale}
               choice={choice}
