@@ -17,6 +17,7 @@ import { payoutsFeature } from './features/payouts/feature';
 import { photosFeature } from './features/photos/feature';
 import { policeRegisterFeature } from './features/police-register/feature';
 import { popUpsFeature } from './features/pop-ups/feature';
+import { practiceFeature } from './features/practice/feature';
 import { receiptsFeature } from './features/receipts/feature';
 import { reconciliationFeature } from './features/reconciliation/feature';
 import { salesFeature } from './features/sales/feature';
@@ -24,7 +25,7 @@ import { stockImportFeature } from './features/stock-import/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
 
-export const features: Feature[] = [
+const shopFeatures: Feature[] = [
   accountsFeature,
   teamFeature,
   mailFeature,
@@ -49,4 +50,9 @@ export const features: Feature[] = [
   marketplaceFeature,
   parcelsFeature,
   homeFeature,
+];
+
+export const features: Feature[] = [
+  ...shopFeatures,
+  practiceFeature(shopFeatures),
 ];

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 
 import { bridgeCommand } from './commands/bridge';
+import { operationCommands } from './commands/operations';
 import { terminalCommand } from './commands/terminal';
 
 // This file runs from server/src, and bundled from dist/server: both two deep.
@@ -17,6 +18,7 @@ program
   .action(async () => (await import('./commands/serve')).serve(webDir))
   .addCommand(bridgeCommand)
   .addCommand(terminalCommand);
+for (const command of operationCommands) program.addCommand(command);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message || error : error);

@@ -10,7 +10,7 @@ export interface Context {
   db: Db;
   engine: Engine;
   config: Config;
-  log: FastifyBaseLogger;
+  log: Pick<FastifyBaseLogger, 'error' | 'warn' | 'info'>;
   /** The only clock, so that tests and the practice shop can set it. */
   now(): Date;
   /** Aborts when the server starts to shut down: end long waits on it. */

@@ -12,6 +12,9 @@ import { createApi } from './http/api';
 import { createApp } from './http/create-app';
 import { serveWebApp } from './http/web-app';
 
+/** How long requests have to finish at a shutdown. */
+const GRACE_MS = 5000;
+
 export interface ServerOptions {
   /** The built web app. */
   webDir?: string;
@@ -49,10 +52,12 @@ export async function createServer(
 
   async function close(): Promise<void> {
     closing.abort();
-    // A connection that was busy would otherwise stay open for its keep-alive.
+    // Connections close as they fall idle. One that never sends a request is cut.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    const cut = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await Promise.all([app.close(), ...stops.map(stop => stop())]);
     clearInterval(sweep);
+    clearTimeout(cut);
     await ctx.db.destroy();
   }
 

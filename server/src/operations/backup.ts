@@ -8,37 +8,53 @@ import Sqlite from 'better-sqlite3';
 import type { Config } from '../config';
 import { sqlitePath } from '../db/open-database';
 
+import { checkDatabaseExists } from './with-context';
+
 const dumpPath = (folder: string) => path.join(folder, 'consign-till.dump');
 
-const exists = (file: string) => fs.access(file).then(() => true, () => false);
+const exists = (file: string) =>
+  fs.access(file).then(
+    () => true,
+    () => false,
+  );
 
-async function runPostgresTool(tool: string, databaseUrl: string, args: string[]): Promise<void> {
+async function runPostgresTool(
+  tool: string,
+  databaseUrl: string,
+  args: string[],
+): Promise<void> {
   // Other users of the machine can read a command line, but not its environment.
   const url = new URL(databaseUrl);
-  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
+  const env = {
+    ...process.env,
+    ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }),
+  };
   url.password = '';
   await promisify(execFile)(tool, ['--dbname', url.href, ...args], { env });
 }
 
 /** The keys and saved e-mails: everything in a folder but its database. */
 function copyFiles(from: string, to: string): Promise<void> {
-  const filter = (file: string) => !file.startsWith(sqlitePath(from)) && file !== dumpPath(from);
+  const filter = (file: string) =>
+    !file.startsWith(sqlitePath(from)) && file !== dumpPath(from);
   return fs.cp(from, to, { recursive: true, filter });
 }
 
 /** Copies one consistent moment into a new folder, while the shop trades. */
 export async function backUp(config: Config, target: string): Promise<void> {
   const folder = path.resolve(target);
-  if (await exists(folder)) throw new Error(`${folder} exists already. Name a new folder.`);
-  if (!config.DATABASE_URL && !(await exists(sqlitePath(config.DATA_DIR)))) {
-    throw new Error(`There is no database in ${config.DATA_DIR}. Set DATA_DIR as for the server.`);
-  }
+  if (await exists(folder))
+    throw new Error(`${folder} exists already. Name a new folder.`);
+  checkDatabaseExists(config);
   // Under another name until it is whole, so that no half backup is trusted.
   await fs.mkdir(path.dirname(folder), { recursive: true });
   const draft = await fs.mkdtemp(`${folder}.unfinished-`);
   try {
     if (config.DATABASE_URL) {
-      await runPostgresTool('pg_dump', config.DATABASE_URL, ['--format=custom', `--file=${dumpPath(draft)}`]);
+      await runPostgresTool('pg_dump', config.DATABASE_URL, [
+        '--format=custom',
+        `--file=${dumpPath(draft)}`,
+      ]);
     } else {
       const live = new Sqlite(sqlitePath(config.DATA_DIR), { readonly: true });
       live.prepare('vacuum into ?').run(sqlitePath(draft));
@@ -56,14 +72,22 @@ export async function restore(config: Config, source: string): Promise<void> {
   const folder = path.resolve(source);
   const saved = config.DATABASE_URL ? dumpPath(folder) : sqlitePath(folder);
   if (!(await exists(saved))) {
-    throw new Error(`${saved} is missing. A backup restores to the kind of database that it came from.`);
+    throw new Error(
+      `${saved} is missing. A backup restores to the kind of database that it came from.`,
+    );
   }
   await fs.mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
   if ((await fs.readdir(config.DATA_DIR)).length > 0) {
-    throw new Error(`${config.DATA_DIR} is not empty. Stop the server and move that folder aside first.`);
+    throw new Error(
+      `${config.DATA_DIR} is not empty. Stop the server and move that folder aside first.`,
+    );
   }
   if (config.DATABASE_URL) {
-    await runPostgresTool('pg_restore', config.DATABASE_URL, ['--single-transaction', '--no-owner', saved]);
+    await runPostgresTool('pg_restore', config.DATABASE_URL, [
+      '--single-transaction',
+      '--no-owner',
+      saved,
+    ]);
   } else {
     await fs.copyFile(saved, sqlitePath(config.DATA_DIR));
   }

@@ -1,3 +1,4 @@
 export type AccountingParams = {
-  Accounting: undefined;
+  /** `period` is a month, a quarter or a year; this month by default. */
+  Accounting: { period?: string } | undefined;
 };

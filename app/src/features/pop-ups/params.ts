@@ -1,3 +1,5 @@
 export type PopUpsParams = {
   Shops: undefined;
+  NewShop: undefined;
+  NewPopUp: undefined;
 };

@@ -1,3 +1,26 @@
 import type { ScreenList } from '@app/navigation/screen-list';
 
-export const popUpsScreens: ScreenList = [];
+export const popUpsScreens: ScreenList = [
+  {
+    name: 'Shops',
+    path: 'shops',
+    title: 'Shops and pop-ups',
+    load: () => import('./screens/ShopsScreen').then(file => file.ShopsScreen),
+  },
+  {
+    name: 'NewShop',
+    path: 'shops/new',
+    title: 'New shop',
+    modal: true,
+    load: () =>
+      import('./screens/NewShopScreen').then(file => file.NewShopScreen),
+  },
+  {
+    name: 'NewPopUp',
+    path: 'shops/pop-up',
+    title: 'New pop-up',
+    modal: true,
+    load: () =>
+      import('./screens/NewPopUpScreen').then(file => file.NewPopUpScreen),
+  },
+];

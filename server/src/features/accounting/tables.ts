@@ -1,1 +1,5 @@
-export type AccountingTables = object;
+import type { AccountantNote } from '@consign/domain/accounting/schemas';
+
+export interface AccountingTables {
+  accountantNotes: AccountantNote;
+}

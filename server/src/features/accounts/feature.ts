@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import * as routes from '@consign/domain/accounts/routes';
 import type { Shop } from '@consign/domain/accounts/schemas';
 import { updateShop } from '@consign/domain/accounts/settings-route';
-import { forbidden, Refusal } from '@consign/domain/api/refusal';
+import { Refusal } from '@consign/domain/api/refusal';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
@@ -16,7 +16,7 @@ import { repeat } from '../../repeat';
 
 import { hashPassword, passwordMatches } from './passwords';
 import { endSession, type Session, startSession } from './sessions';
-import { insertShop, readShop, toShop } from './shops';
+import { checkSignUpsOpen, insertShop, readShop, toShop } from './shops';
 import type { ShopRow } from './tables';
 import { findUserByEmail, insertUser, readMember, readUser } from './users';
 
@@ -33,9 +33,7 @@ export const accountsFeature: Feature = {
     });
 
     api.handle(routes.createShop, async ({ body, ip }) => {
-      if (!ctx.config.SIGN_UPS) {
-        throw forbidden('This server takes no new shops.', 'sign_ups_closed');
-      }
+      checkSignUpsOpen(ctx.config);
       await limitRate(ctx, `create-shop ${ip}`, { max: 20, minutes: 60 });
       const passwordHash = await hashPassword(body.password);
       const createdAt = ctx.now().toISOString();

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { defaultSettings, type Shop } from '@consign/domain/accounts/schemas';
-import { notFound } from '@consign/domain/api/refusal';
+import { forbidden, notFound } from '@consign/domain/api/refusal';
 import { emptyChain } from '@consign/domain/chain/hash-chain';
 import { SERVER_DEVICE_NUMBER } from '@consign/domain/items/sku';
 import { effectivePlan, takesCards } from '@consign/domain/plans/plans';
 
+import type { Config } from '../../config';
 import type { Db } from '../../db/tables';
 
 import type { ShopRow } from './tables';
@@ -43,6 +44,11 @@ export async function readShop(db: Db, shopId: string): Promise<ShopRow> {
     .executeTakeFirst();
   if (!row) throw notFound('shop');
   return row;
+}
+
+export function checkSignUpsOpen(config: Config): void {
+  if (!config.SIGN_UPS)
+    throw forbidden('This server takes no new shops.', 'sign_ups_closed');
 }
 
 /** Adds an empty shop with its owner. */

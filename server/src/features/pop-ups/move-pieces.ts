@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import type { Item } from '@consign/domain/items/schemas';
 import {
   entryLine,
@@ -41,6 +43,28 @@ async function clashingSkus(
       if ((owners.get(sku) ?? id) !== id) clashing.add(sku);
   }
   return clashing;
+}
+
+/** A picture is served only to the shop that holds it, so the host gets copies. */
+async function copyPhotos(
+  host: ShopWrite,
+  lenderId: string,
+  pieces: Item[],
+): Promise<void> {
+  for (const ids of batches(
+    pieces.flatMap(piece => piece.photos),
+    100,
+  )) {
+    const from = sql`where shop_id = ${lenderId} and id in (${sql.join(ids)}) on conflict do nothing`;
+    await sql`insert into photos (shop_id, id, descriptor, created_at, version)
+      select ${host.shopId}, id, descriptor, created_at, cast(${host.nextVersion()} as bigint) from photos ${from}`.execute(
+      host.db,
+    );
+    await sql`insert into photo_files (shop_id, id, size, type, bytes)
+      select ${host.shopId}, id, size, type, bytes from photo_files ${from}`.execute(
+      host.db,
+    );
+  }
 }
 
 /** The host's register names the lending shop as the seller. */
@@ -99,6 +123,7 @@ export async function lendPieces(
     host,
     copies.filter(copy => !earlier.has(copy.id)),
   );
+  await copyPhotos(host, lender.shopId, copies);
   await appendLines(
     host,
     copies.map(copy => hostLine(copy, lender)),

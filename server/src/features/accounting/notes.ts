@@ -1,0 +1,58 @@
+import { periodMonths } from '@consign/domain/accounting/period';
+import type {
+  AccountantNote,
+  NoteDraft,
+} from '@consign/domain/accounting/schemas';
+import { conflict, notFound } from '@consign/domain/api/refusal';
+
+import type { ShopWrite } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
+
+const NOTES_A_MONTH = 200;
+
+export const readNotes = (
+  db: Db,
+  shopId: string,
+  period: string,
+): Promise<AccountantNote[]> =>
+  db
+    .selectFrom('accountantNotes')
+    .selectAll()
+    .where('shopId', '=', shopId)
+    .where('period', 'in', periodMonths(period))
+    .orderBy('period')
+    .orderBy('createdAt')
+    .execute();
+
+export async function saveNote(
+  { db, shopId, now }: ShopWrite,
+  { id, ...note }: NoteDraft,
+): Promise<AccountantNote> {
+  const others = (await readNotes(db, shopId, note.period)).filter(
+    each => each.id !== id,
+  );
+  if (others.length >= NOTES_A_MONTH) {
+    throw conflict(
+      'too_many_notes',
+      `A month holds ${NOTES_A_MONTH} notes at most.`,
+    );
+  }
+  return db
+    .insertInto('accountantNotes')
+    .values({ ...note, id, shopId, createdAt: now })
+    .onConflict(clash => clash.columns(['shopId', 'id']).doUpdateSet(note))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteNote(
+  { db, shopId }: ShopWrite,
+  id: string,
+): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom('accountantNotes')
+    .where('shopId', '=', shopId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!numDeletedRows) throw notFound('note');
+}

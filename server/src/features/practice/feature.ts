@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import { createPracticeShop } from '@consign/domain/accounts/routes';
+
+import { writeShop } from '../../db/shop-write';
+import type { Feature } from '../../feature';
+import { limitRate } from '../../http/rate-limit';
+import { repeat } from '../../repeat';
+import { startSession } from '../accounts/sessions';
+import { checkSignUpsOpen, insertShop } from '../accounts/shops';
+import { insertUser } from '../accounts/users';
+
+import { removeExpired } from './remove-expired';
+import { playHistory } from './sample-history';
+import { SAMPLE_IBAN } from './sample-people';
+
+/** Practice shops, which take samples from each of the other features. */
+export const practiceFeature = (others: Feature[]): Feature => ({
+  routes(api, ctx) {
+    api.handle(createPracticeShop, async ({ ip }) => {
+      checkSignUpsOpen(ctx.config);
+      await limitRate(ctx, `practice ${ip}`, { max: 10, minutes: 60 });
+      await limitRate(ctx, 'practice', { max: 60, minutes: 60 });
+      const createdAt = ctx.now().toISOString();
+      const { shop, userId } = await ctx.db.transaction().execute(async db => {
+        const email = `practice-${randomUUID()}@example.com`;
+        const ownerId = await insertUser(db, {
+          email,
+          name: 'Manon',
+          passwordHash: null,
+          createdAt,
+        });
+        const row = await insertShop(db, ownerId, {
+          name: 'Practice shop',
+          address: '12 rue Mercière, 69002 Lyon',
+          practice: 1,
+          plan: 'shop',
+          iban: SAMPLE_IBAN,
+          createdAt,
+        });
+        return { shop: row, userId: ownerId };
+      });
+      const writer = { shopId: shop.id, userId };
+      await playHistory(ctx, writer, shop.timeZone);
+      for (const { fillPractice } of others) {
+        if (fillPractice) await writeShop(ctx, writer, fillPractice);
+      }
+      return startSession(ctx.db, writer, ctx.now());
+    });
+  },
+
+  start: ctx => repeat(ctx, 3_600_000, () => removeExpired(ctx)),
+});

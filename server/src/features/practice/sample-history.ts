@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as otherWork } from 'node:timers/promises';
+
+import type { Item } from '@consign/domain/items/schemas';
+import { addDays, dayStart, shopDay } from '@consign/domain/time/shop-time';
+
+import type { Context } from '../../context';
+import { type ShopWrite, type Writer, writeShop } from '../../db/shop-write';
+import { setFloat } from '../drawer/moves';
+import { saveItems } from '../items/save-items';
+import { addDrawnPhotos } from '../photos/drawn-photos';
+import { refundSale } from '../sales/actions';
+
+import { type Dice, diceFor } from './dice';
+import { addSampleConsignors } from './sample-people';
+import { samplePiece } from './sample-pieces';
+import { closeDay, payConsignor, sellFrom } from './sample-trade';
+
+const HISTORY_DAYS = 91;
+const HOUR_MS = 3_600_000;
+const FLOAT = 10_000;
+/** Pieces to a write: drawing them takes a while, and real tills wait meanwhile. */
+const ARMFUL = 4;
+
+async function receive(
+  write: ShopWrite,
+  dice: Dice,
+  consignorIds: string[],
+): Promise<Item[]> {
+  const pieces = Array.from({ length: ARMFUL }, () =>
+    samplePiece(dice, consignorIds),
+  );
+  const photos = await addDrawnPhotos(
+    write,
+    pieces.map(piece => piece.garment),
+  );
+  return saveItems(
+    write,
+    pieces.map(({ draft }, index) => ({
+      ...draft,
+      photos: photos.slice(index, index + 1),
+    })),
+  );
+}
+
+/** Plays three months of trade through the real rules, on a clock set back. */
+export async function playHistory(
+  ctx: Context,
+  writer: Writer,
+  timeZone: string,
+): Promise<void> {
+  const dice = diceFor('practice');
+  const now = ctx.now().getTime();
+  const today = shopDay(now, timeZone);
+  const rail: Item[] = [];
+  let consignorIds: string[] = [];
+
+  for (let daysAgo = HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
+    const day = addDays(today, -daysAgo);
+    const midnight = Date.parse(dayStart(day, timeZone));
+    async function at<T>(
+      hour: number,
+      work: (write: ShopWrite) => Promise<T>,
+    ): Promise<T> {
+      await otherWork();
+      ctx.closing.throwIfAborted();
+      const moment = new Date(Math.min(midnight + hour * HOUR_MS, now));
+      return writeShop({ ...ctx, now: () => moment }, writer, work);
+    }
+
+    const opening = daysAgo === HISTORY_DAYS;
+    if (opening) {
+      consignorIds = await at(8, addSampleConsignors);
+      await at(8, write => setFloat(write, FLOAT, true));
+    }
+    const armfuls = opening ? 15 : daysAgo % 2;
+    for (let n = 0; n < armfuls; n++)
+      rail.push(...(await at(9, write => receive(write, dice, consignorIds))));
+    if (daysAgo === 55 || daysAgo === 25) {
+      for (const id of consignorIds)
+        await at(9.5, write => payConsignor(write, id));
+    }
+
+    // Saturdays are busy, and the last two days always have something to show.
+    const weekday = new Date(day).getUTCDay();
+    const usual =
+      weekday < 2 ? 0 : dice.between(0, 1) + (weekday === 6 ? 2 : 0);
+    const count = daysAgo < 2 ? 3 : usual;
+    for (let n = 0; n < count; n++) {
+      const hour = 10 + n * 2 + dice.between(0, 110) / 60;
+      const sale = await at(hour, write => sellFrom(write, dice, rail));
+      if (n === 0 && daysAgo % 20 === 1) {
+        const itemIds = sale.lines.slice(0, 1).map(line => line.itemId);
+        await at(hour + 0.1, write =>
+          refundSale(write, sale.id, {
+            id: randomUUID(),
+            itemIds,
+            method: 'credit_note',
+          }),
+        );
+      }
+    }
+    if (count > 0 && daysAgo > 0) await at(19, write => closeDay(write, dice));
+  }
+
+  // A few prices have dropped since their labels were printed.
+  const reduced = rail
+    .slice(0, 5)
+    .map(({ id, salePrice }) => ({
+      id,
+      salePrice: Math.round(salePrice / 125) * 100,
+    }));
+  await writeShop(ctx, writer, write => saveItems(write, reduced));
+}
