@@ -104,11 +104,9 @@ export async function playHistory(
   }
 
   // A few prices have dropped since their labels were printed.
-  const reduced = rail
-    .slice(0, 5)
-    .map(({ id, salePrice }) => ({
-      id,
-      salePrice: Math.round(salePrice / 125) * 100,
-    }));
+  const reduced = rail.slice(0, 5).map(({ id, salePrice }) => ({
+    id,
+    salePrice: Math.round(salePrice / 125) * 100,
+  }));
   await writeShop(ctx, writer, write => saveItems(write, reduced));
 }

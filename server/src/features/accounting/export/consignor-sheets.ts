@@ -2,11 +2,11 @@ import { amountCell } from '@consign/domain/csv/write';
 
 import { pages } from '../../../db/pages';
 
-import { pieceColumns, sheet } from './sheet';
+import { pieceColumns, type Scope, sheet } from './sheet';
 
 export const ledgerSheet = sheet(
   { en: 'consignor-ledger', fr: 'comptes-deposants' },
-  async function* ({ db, shop, start, end }) {
+  async function* ({ db, shop, start, end }: Scope) {
     const consignors = await db
       .selectFrom('consignors')
       .select('id')

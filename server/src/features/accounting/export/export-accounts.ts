@@ -11,6 +11,7 @@ import type { Db } from '../../../db/tables';
 import type { ShopRow } from '../../accounts/tables';
 import { readNotes } from '../notes';
 
+import { cardSheet } from './card-sheet';
 import { ledgerSheet, payoutsSheet } from './consignor-sheets';
 import {
   closesSheet,
@@ -43,6 +44,7 @@ const sheets = [
   stockValueSheet,
   ledgerSheet,
   payoutsSheet,
+  cardSheet,
   closesSheet,
   journalSheet,
 ];

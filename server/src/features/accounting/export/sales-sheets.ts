@@ -50,13 +50,13 @@ const lineColumns: Column<SaleLineRow>[] = [
 
 export const salesSheet = sheet(
   { en: 'sales', fr: 'ventes' },
-  scope => lines(scope, ['sale', 'void']),
+  (scope: Scope) => lines(scope, ['sale', 'void']),
   lineColumns,
 );
 
 export const refundsSheet = sheet(
   { en: 'refunds', fr: 'remboursements' },
-  scope => lines(scope, ['refund']),
+  (scope: Scope) => lines(scope, ['refund']),
   lineColumns,
 );
 

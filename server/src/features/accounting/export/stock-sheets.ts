@@ -72,7 +72,7 @@ async function onHandBeforeLaterSales({
 
 export const purchasesSheet = sheet(
   { en: 'purchases', fr: 'achats' },
-  scope => ownPieces(scope, scope.start),
+  (scope: Scope) => ownPieces(scope, scope.start),
   [
     ['Date', 'Date', (row, { clock }) => clock(row.createdAt)],
     ...pieceColumns,
@@ -85,7 +85,7 @@ export const purchasesSheet = sheet(
 /** The shop's own pieces that were unsold at the period's end. */
 export const stockValueSheet = sheet(
   { en: 'stock-value', fr: 'valeur-du-stock' },
-  async function* (scope) {
+  async function* (scope: Scope) {
     const onHand = await onHandBeforeLaterSales(scope);
     for await (const rows of ownPieces(scope)) {
       // A piece sold at a pop-up has no line in this shop, only its date.
