@@ -1,25 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { pdfText, printedPdf } from './printed';
+import { shownOn } from './shown';
 import { expect, test } from './support/fixtures';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
-const text = (page: Page, shown: string | RegExp) =>
-  page.getByText(shown, { exact: true }).filter({ visible: true }).first();
 
 test('the drawer takes a float and a cash move, and a close keeps its difference', async ({
   page,
   owner,
   shot,
 }) => {
+  const { button, text } = shownOn(page);
   await page.goto('close-register');
-  await button(page, /Opening float/).click();
+  await button(/Opening float/).click();
   await page.getByLabel('Amount').fill('50');
-  await button(page, 'Save').click();
-  await expect(button(page, /Opening float/)).toContainText('€50.00');
+  await button('Save').click();
+  await expect(button(/Opening float/)).toContainText('€50.00');
 
   const [coat, scarf, bag] = await owner.addItems(
     { salePrice: 5450 },
@@ -32,36 +27,34 @@ test('the drawer takes a float and a cash move, and a close keeps its difference
     lines: [{ itemId: bag.id }],
     payment: { id: randomUUID(), method: 'terminal' },
   });
-  await button(page, 'Cash out').click();
+  await button('Cash out').click();
   await page.getByLabel('Amount').fill('4,50');
-  await button(page, 'Save').click();
-  await expect(text(page, 'This is needed')).toBeVisible();
+  await button('Save').click();
+  await expect(text('This is needed')).toBeVisible();
   await page.getByLabel('Reason').fill('Stamps');
   await shot('cash-out');
-  await button(page, 'Save').click();
-  await expect(text(page, '€100.00')).toBeVisible();
-  await expect(button(page, /Payment to check/)).toBeVisible();
+  await button('Save').click();
+  await expect(text('€100.00')).toBeVisible();
+  await expect(button(/Payment to check/)).toBeVisible();
   await shot('drawer');
 
-  await button(page, 'Count by notes and coins').click();
+  await button('Count by notes and coins').click();
   await page.getByLabel('€20', { exact: true }).fill('4');
   await page.getByLabel('€5', { exact: true }).fill('2');
   await page.getByLabel('50 cent').fill('10');
   await shot('count');
-  await button(page, 'Done').click();
+  await button('Done').click();
   await expect(page.getByLabel('Counted cash')).toHaveValue('95.00');
-  await expect(text(page, '€5.00 short')).toBeVisible();
+  await expect(text('€5.00 short')).toBeVisible();
   await page.getByLabel('Note (optional)').fill('A note was torn');
   await shot('counted');
-  await button(page, 'Close register').click();
+  await button('Close register').click();
   await shot('close-question');
-  await button(page, 'Close register').last().click();
+  await button('Close register').click();
 
-  await expect(text(page, 'Day report 1')).toBeVisible();
+  await expect(text('Day report 1')).toBeVisible();
   await shot('day-report');
-  const pdf = await printedPdf(page, () =>
-    button(page, 'Print day report').click(),
-  );
+  const pdf = await printedPdf(page, () => button('Print day report').click());
   for (const line of [
     'Stamps (€4.50)',
     'Expected cash €100.00',
@@ -74,17 +67,17 @@ test('the drawer takes a float and a cash move, and a close keeps its difference
 
   await owner.sellForCash(scarf);
   await page.goto('close-register');
-  await expect(text(page, '€60.00')).toBeVisible();
-  await button(page, 'Past closes').click();
-  await expect(button(page, /€5.00 short/)).toBeVisible();
+  await expect(text('€60.00')).toBeVisible();
+  await button('Past closes').click();
+  await expect(button(/€5.00 short/)).toBeVisible();
   await shot('past-closes');
 
   await page.goto('journal');
-  await button(page, 'Check that nothing was altered').click();
-  await expect(text(page, '4 entries checked')).toBeVisible();
-  await expect(button(page, /2 sales/)).toContainText('€64.50');
+  await button('Check that nothing was altered').click();
+  await expect(text('4 entries checked')).toBeVisible();
+  await expect(button(/2 sales/)).toContainText('€64.50');
   await shot('journal');
   await page.getByRole('radio', { name: 'Entries' }).click();
-  await expect(text(page, 'Register closed')).toBeVisible();
+  await expect(text('Register closed')).toBeVisible();
   await shot('journal-entries');
 });

@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
+import { shownOn } from './shown';
 import { expect, test } from './support/fixtures';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
-const text = (page: Page, shown: string | RegExp) =>
-  page.getByText(shown, { exact: true }).filter({ visible: true }).first();
 
 /** A sale whose card payments, if any, were confirmed by hand. */
 async function sell(account, items, payments, extra = {}) {
@@ -31,6 +25,7 @@ test('acceptance 4: a consigned €50 piece sold for cash leaves €30 due later
   page,
   owner,
 }) => {
+  const { button, text } = shownOn(page);
   const camille = await owner.addConsignor({ commissionPct: 40 });
   const [coat] = await owner.addItems({
     salePrice: 5000,
@@ -39,16 +34,16 @@ test('acceptance 4: a consigned €50 piece sold for cash leaves €30 due later
   });
   await page.goto('till');
   await page.getByLabel('Scan or search').fill(coat.sku);
-  await expect(text(page, 'Wool coat')).toBeVisible();
+  await expect(text('Wool coat')).toBeVisible();
   await page.keyboard.press('Enter');
   await page.getByRole('radio', { name: 'Cash' }).click();
-  await button(page, 'Pay €50.00').click();
-  await expect(button(page, 'New sale')).toBeVisible();
+  await button('Pay €50.00').click();
+  await expect(button('New sale')).toBeVisible();
 
   await page.goto(`consignors/${camille.id}`);
-  await expect(text(page, 'Due later').locator('..')).toContainText('€30.00');
+  await expect(text('Due later').locator('..')).toContainText('€30.00');
   await page.goto(`stock/${coat.id}`);
-  await expect(text(page, 'Sold')).toBeVisible();
+  await expect(text('Sold')).toBeVisible();
   expect(await owner.get(`/consignors/${camille.id}`)).toMatchObject({
     dueLater: 3000,
     toPay: 0,
@@ -60,8 +55,9 @@ test('the list follows its link, its filters and its search', async ({
   owner,
   shot,
 }) => {
+  const { button, text } = shownOn(page);
   await page.goto('sales');
-  await expect(text(page, 'No sales yet')).toBeVisible();
+  await expect(text('No sales yet')).toBeVisible();
 
   const [coat, scarf, jeans, boots, bag] = await owner.addItems(
     { title: 'Wool coat', salePrice: 12_000 },
@@ -84,31 +80,31 @@ test('the list follows its link, its filters and its search', async ({
   });
 
   await page.goto('sales?day=yesterday&method=nonsense');
-  await expect(text(page, 'No sale matches these filters.')).toBeVisible();
-  await button(page, 'Yesterday').click();
+  await expect(text('No sale matches these filters.')).toBeVisible();
+  await button('Yesterday').click();
   await shot('sales-dates');
   await page.getByRole('radio', { name: 'Today' }).click();
   await expect(page).toHaveURL(/day=today/);
-  await expect(text(page, '€155.00')).toBeVisible();
-  await expect(text(page, 'Payment to check')).toBeVisible();
+  await expect(text('€155.00')).toBeVisible();
+  await expect(text('Payment to check')).toBeVisible();
   await shot('sales');
 
-  await button(page, 'Status').click();
+  await button('Status').click();
   await page.getByRole('radio', { name: 'Failed' }).click();
-  await expect(text(page, '501 jeans')).toBeHidden();
-  await expect(text(page, 'Ankle boots')).toBeVisible();
+  await expect(text('501 jeans')).toBeHidden();
+  await expect(text('Ankle boots')).toBeVisible();
 
   const search = page.getByLabel('Customer or receipt number');
   await search.fill('zoe');
-  await button(page, 'Show all sales').click();
+  await button('Show all sales').click();
   await expect(search).toHaveValue('');
   await search.fill('3');
-  await expect(text(page, '501 jeans')).toBeHidden();
-  await button(page, /Wool coat and 1 more/).click();
-  await expect(text(page, 'Receipt 000001')).toBeVisible();
+  await expect(text('501 jeans')).toBeHidden();
+  await button(/Wool coat and 1 more/).click();
+  await expect(text('Receipt 000001')).toBeVisible();
   await shot('sale');
-  await button(page, /Refund 000003/).click();
-  await expect(text(page, 'Left to spend')).toBeVisible();
+  await button(/Refund 000003/).click();
+  await expect(text('Left to spend')).toBeVisible();
   await shot('sale-credit-note');
 });
 
@@ -117,6 +113,7 @@ test('a split sale is refunded in parts, to cash and then to the card', async ({
   owner,
   shot,
 }) => {
+  const { button, text } = shownOn(page);
   const items = await owner.addItems(
     { title: 'Wool coat', salePrice: 5000 },
     { title: 'Silk scarf', salePrice: 1000 },
@@ -126,18 +123,18 @@ test('a split sale is refunded in parts, to cash and then to the card', async ({
     { method: 'terminal' },
   ]);
   await page.goto(`sales/${sale.id}`);
-  await button(page, 'Refund').click();
+  await button('Refund').click();
   await page.getByRole('checkbox', { name: /Wool coat/ }).click();
-  await expect(text(page, /€35.00 now, then €15.00/)).toBeVisible();
+  await expect(text(/€35.00 now, then €15.00/)).toBeVisible();
   await shot('refund');
-  await button(page, 'Refund €50.00').click();
+  await button('Refund €50.00').click();
   await shot('refund-rest');
-  await button(page, /€15.00/).click();
-  await button(page, 'Accepted').click();
+  await button(/€15.00/).click();
+  await button('Accepted').click();
   await shot('refund-done');
-  await button(page, 'Done').click();
+  await button('Done').click();
 
-  await expect(text(page, 'Money returned')).toBeVisible();
+  await expect(text('Money returned')).toBeVisible();
   await shot('sale-refunded');
   expect(await owner.get(`/sales/${sale.id}`)).toMatchObject({
     toReturn: 0,
@@ -151,21 +148,22 @@ test('an exchange spends the returned piece’s price on the next sale', async (
   owner,
   shot,
 }) => {
+  const { button } = shownOn(page);
   const [small, large] = await owner.addItems(
     { title: 'Small cardigan', salePrice: 4000 },
     { title: 'Large cardigan', salePrice: 5500 },
   );
   const sale = await owner.sellForCash(small);
   await page.goto(`sales/${sale.id}`);
-  await button(page, 'Exchange').click();
+  await button('Exchange').click();
   await shot('exchange');
-  await button(page, 'Take back for €40.00 of credit').click();
+  await button('Take back for €40.00 of credit').click();
 
   await page.getByLabel('Scan or search').fill('large');
-  await button(page, /Large cardigan/).click();
+  await button(/Large cardigan/).click();
   await shot('exchange-till');
-  await button(page, 'Pay €15.00').click();
-  await expect(button(page, 'New sale')).toBeVisible();
+  await button('Pay €15.00').click();
+  await expect(button('New sale')).toBeVisible();
   const { sales } = await owner.get('/sales');
   expect(sales).toMatchObject([
     { status: 'paid', lines: [{ itemId: large.id }], method: 'credit_note' },
@@ -174,19 +172,20 @@ test('an exchange spends the returned piece’s price on the next sale', async (
 });
 
 test('the owner puts a wrong tap right', async ({ page, owner, shot }) => {
+  const { button, text } = shownOn(page);
   const sale = await owner.sellForCash(...(await owner.addItems({})));
   await page.goto(`sales/${sale.id}`);
-  await button(page, 'Put right a wrong tap').click();
+  await button('Put right a wrong tap').click();
   await page.getByRole('radio', { name: 'Reader' }).click();
   await shot('put-right');
-  await button(page, 'Change method').click();
-  await expect(text(page, 'Confirmed by hand')).toBeVisible();
+  await button('Change method').click();
+  await expect(text('Confirmed by hand')).toBeVisible();
   expect((await owner.get('/drawer')).expectedCash).toBe(0);
 
-  await button(page, 'Put right a wrong tap').click();
-  await button(page, 'Void this sale').click();
-  await button(page, 'Void sale').click();
-  await expect(text(page, /This sale was voided/)).toBeVisible();
-  await expect(button(page, 'Refund')).toBeHidden();
+  await button('Put right a wrong tap').click();
+  await button('Void this sale').click();
+  await button('Void sale').click();
+  await expect(text(/This sale was voided/)).toBeVisible();
+  await expect(button('Refund')).toBeHidden();
   await shot('sale-voided');
 });
