@@ -12,7 +12,7 @@ test('acceptance 2: the 51st piece on Free is blocked with an upgrade prompt', a
   await press(page, 'Add a piece');
   await fill(page, { Title: 'One too many', 'Sale price': '10' });
   await press(page, 'Save');
-  await expect(page.getByRole('alertdialog')).toContainText(
+  await expect(page.getByRole('dialog', { name: /upgrade/ })).toContainText(
     'The Free plan allows 50 pieces',
   );
   await shot('stock-limit');

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { itemFields } from '@consign/domain/items/schemas';
 import { lotDraft } from '@consign/domain/lots/schemas';
-import { splitProblem } from '@consign/domain/lots/split';
 
 import {
   blankEntry,
@@ -22,13 +21,7 @@ const piece = itemFields
 
 export const lotForm = lotDraft
   .pick({ supplier: true, splitMode: true })
-  .extend({ totalCost: neededAmount, entry: entryForm, items: z.array(piece) })
-  .superRefine(({ splitMode, totalCost, items }, context) => {
-    const costs = items.map(item => item.purchasePrice ?? 0);
-    const message = splitMode === 'manual' && splitProblem(totalCost, costs);
-    if (message)
-      context.addIssue({ code: 'custom', path: ['totalCost'], message });
-  });
+  .extend({ totalCost: neededAmount, entry: entryForm, items: z.array(piece) });
 export type LotValues = z.input<typeof lotForm>;
 export type LotPiece = LotValues['items'][number];
 

@@ -119,30 +119,31 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
       error={next.failure}
       bottom={
         !givenId && (
-          <Button
-            kind="secondary"
-            icon="batch"
-            label="Save and add another"
-            busy={next.saving}
-            onPress={next.save}
-          />
+          <>
+            {last && <BatchSoFar batch={batch} />}
+            <Button kind="secondary" icon="batch" label="Save and add another" busy={next.saving} onPress={next.save} />
+          </>
         )
       }
     >
-      {last && (
-        <Banner
-          tone="success"
-          message={`${last.title} is in stock.`}
-          action={{
-            label: `Print ${counted(batch.length, 'label')}`,
-            onPress: () =>
-              go('PrintLabels', { ids: batch.map(item => item.id).join() }),
-          }}
-        />
-      )}
       <FormProvider {...form}>
         <ItemFormFields isNew ownerIsFixed={false} />
       </FormProvider>
     </ModalScreen>
+  );
+}
+
+function BatchSoFar({ batch }: { batch: Item[] }) {
+  const ids = batch.map(item => item.id).join();
+  return (
+    <Banner
+      flush
+      tone="success"
+      message={`${batch.at(-1)?.title} is in stock.`}
+      action={{
+        label: `Print ${counted(batch.length, 'label')}`,
+        onPress: () => go('PrintLabels', { ids }),
+      }}
+    />
   );
 }
