@@ -9,19 +9,6 @@ import {
 
 const fieldNames = itemFields.keyof().options;
 
-const blankFields: Omit<ItemFields, 'title' | 'salePrice'> = {
-  brand: '',
-  size: '',
-  condition: null,
-  photos: [],
-  purchasePrice: null,
-  ownership: 'own',
-  consignorId: null,
-  vatScheme: null,
-  code: null,
-  labelPrintedPrice: null,
-};
-
 const same = (a: unknown, b: unknown) =>
   a === b || (Array.isArray(a) && JSON.stringify(a) === JSON.stringify(b));
 
@@ -42,9 +29,12 @@ export function changedFields(
 type Owner = Pick<ItemFields, 'ownership' | 'consignorId'>;
 
 /** Either field implies the other, so that they can never disagree. */
-function ownerAfter(before: Owner, draft: Partial<ItemFields>): Owner {
+function ownerAfter(
+  consignorId: string | null,
+  draft: Partial<ItemFields>,
+): Owner {
   const named =
-    draft.consignorId === undefined ? before.consignorId : draft.consignorId;
+    draft.consignorId === undefined ? consignorId : draft.consignorId;
   if (draft.ownership === 'own' && draft.consignorId) {
     throw badInput('A piece that the shop owns cannot have a consignor.');
   }
@@ -72,15 +62,22 @@ export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
       itemId: draft.id,
     });
   }
+  const { ownership, consignorId } = ownerAfter(null, draft);
   return {
-    ...blankFields,
-    ...changedFields(blankFields, draft),
-    ...ownerAfter(blankFields, draft),
     id: draft.id,
     shopId: facts.shopId,
     sku: facts.sku,
     title,
+    brand: draft.brand ?? '',
+    size: draft.size ?? '',
+    condition: draft.condition ?? null,
+    photos: draft.photos ?? [],
+    purchasePrice: draft.purchasePrice ?? null,
     salePrice,
+    labelPrintedPrice: draft.labelPrintedPrice ?? null,
+    ownership,
+    consignorId,
+    vatScheme: draft.vatScheme ?? null,
     code: draft.code || null,
     status: 'in_stock',
     source: draft.source ?? (draft.lotId ? 'lot' : 'manual'),
@@ -110,7 +107,7 @@ export function editItem(
 ): Item {
   const changes = changedFields(item, {
     ...edit,
-    ...ownerAfter(item, edit),
+    ...ownerAfter(item.consignorId, edit),
     code: edit.code === '' ? null : edit.code,
   });
   if (Object.keys(changes).length === 0) return item;

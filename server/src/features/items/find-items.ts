@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 
 import type { RouteParsed } from '@consign/domain/api/route';
 import type { listItems } from '@consign/domain/items/routes';
@@ -30,6 +30,15 @@ const matching = (db: Db, shopId: string, query: Query) =>
       }),
     );
 
+async function newestOf(pieces: ReturnType<typeof matching>, limit: number) {
+  const rows = await pieces
+    .orderBy('createdAt', 'desc')
+    .orderBy('sku', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(toItem);
+}
+
 const fits = (item: Item, query: Query) =>
   (['id', 'status', 'consignorId'] as const).every(
     name => query[name] === undefined || query[name] === item[name],
@@ -42,41 +51,72 @@ const startingWith = (db: Db, shopId: string, word: string) =>
     .where('word', '>=', word)
     .where('word', '<', word + LAST_CHARACTER);
 
-async function rarestWord(db: Db, shopId: string, words: string[]) {
-  let rarest = { word: words[0] ?? '', count: COMMON };
-  for (const word of words.length > 1 ? words : []) {
-    const found = startingWith(db, shopId, word)
-      .select('word')
-      .limit(rarest.count);
-    const { count } = await db
-      .selectFrom(found.as('found'))
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow();
-    if (count < rarest.count) rarest = { word, count };
-  }
-  return rarest.word;
+/** How many rows a query has, counting no further than `most`. */
+async function countUpTo(
+  db: Db,
+  rows: { limit(most: number): Expression<unknown> },
+  most: number,
+) {
+  const counted = await sql<{ count: number }>`
+    select count(*) as count from ${rows.limit(most)} as found`.execute(db);
+  return counted.rows[0]?.count ?? 0;
 }
 
-/** Walks the rarest word's pieces and stops at the limit, so nothing is sorted. */
+/** The word with the fewest pieces; null if the filters leave fewer still. */
+async function rarestWord(
+  db: Db,
+  shopId: string,
+  words: string[],
+  query: Query,
+) {
+  const filtered = Boolean(query.id ?? query.status ?? query.consignorId);
+  let rarest = words[0] ?? null;
+  if (!filtered && words.length === 1) return rarest;
+  let fewest = COMMON;
+  for (const word of words) {
+    const count = await countUpTo(
+      db,
+      startingWith(db, shopId, word).select('word'),
+      fewest,
+    );
+    if (count < fewest) [rarest, fewest] = [word, count];
+  }
+  const kept = matching(db, shopId, query).clearSelect().select('shopId');
+  return filtered && (await countUpTo(db, kept, fewest)) < fewest
+    ? null
+    : rarest;
+}
+
+/** Walks the shortest list that holds every match, and stops at the limit. */
 async function byWords(db: Db, shopId: string, text: string, query: Query) {
   const words = [...new Set(searchWords(text))].slice(0, MAX_WORDS);
   if (words.length === 0) return [];
-  const lead = await rarestWord(db, shopId, words);
-  let piece = matching(db, shopId, query)
+  const hasWords = sql<boolean>`${sql.join(
+    words.map(word => sql`words like ${`% ${word}%`}`),
+    sql` and `,
+  )}`;
+  const lead = await rarestWord(db, shopId, words, query);
+  if (lead === null)
+    return newestOf(matching(db, shopId, query).where(hasWords), query.limit);
+
+  // As a scalar subquery, it is a lookup by key whatever the planner believes.
+  const piece = matching(db, shopId, query)
     .clearSelect()
     .select('id')
-    .where('id', '=', sql.ref<string>('itemWords.itemId'));
-  for (const word of words) piece = piece.where('words', 'like', `% ${word}%`);
-  // As a scalar subquery, it is a lookup by key whatever the planner believes.
+    .where('sku', '=', sql.ref<string>('itemWords.sku'));
   const rows = await startingWith(db, shopId, lead)
-    .select('itemId')
+    .select(piece.as('id'))
+    .where(hasWords)
     .where(piece, 'is not', null)
     .orderBy('word')
-    .orderBy('itemId')
+    .orderBy('sku')
     // A piece with two words that start alike comes twice.
     .limit(query.limit * 2)
     .execute();
-  const ids = [...new Set(rows.map(row => row.itemId))].slice(0, query.limit);
+  const ids = [...new Set(rows.flatMap(row => row.id ?? []))].slice(
+    0,
+    query.limit,
+  );
   return [...(await readItems(db, shopId, ids)).values()].sort((a, b) =>
     b.createdAt + b.sku > a.createdAt + a.sku ? 1 : -1,
   );
@@ -120,10 +160,5 @@ export async function findItems(
       sql<boolean>`(created_at, sku) < (${last.createdAt}, ${last.sku})`,
     );
   }
-  const rows = await page
-    .orderBy('createdAt', 'desc')
-    .orderBy('sku', 'desc')
-    .limit(query.limit)
-    .execute();
-  return rows.map(toItem);
+  return newestOf(page, query.limit);
 }

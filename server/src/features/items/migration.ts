@@ -45,11 +45,13 @@ export const itemsMigration: Migration = engine => [
   `create index items_sold on items (shop_id, brand_key, condition, sold_price)
    where sold_price is not null`,
   // In byte order on both engines, so that a prefix is one range of the key.
+  // SKUs rise where ids scatter, so a batch of new pieces touches few pages.
   `create table item_words (
     shop_id text not null,
     word text ${engine === 'postgres' ? 'collate "C"' : ''} not null,
-    item_id text not null,
-    primary key (shop_id, word, item_id)
+    sku text not null,
+    words text not null,
+    primary key (shop_id, word, sku)
   ) ${engine === 'sqlite' ? 'without rowid' : ''}`,
   `create table price_changes (
     shop_id text not null,

@@ -1,5 +1,4 @@
 import type { Item } from '@consign/domain/items/schemas';
-import { itemWords } from '@consign/domain/items/search';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
@@ -7,14 +6,13 @@ import type { ShopWrite } from '../../db/shop-write';
 import { toItemRow } from './rows';
 import type { ItemRow } from './tables';
 
-async function indexWords(write: ShopWrite, items: readonly Item[]) {
-  const rows = items.flatMap(item =>
-    itemWords(item).map(word => ({
-      shopId: write.shopId,
-      word,
-      itemId: item.id,
-    })),
-  );
+const wordsOf = (row: ItemRow) => row.words.split(' ').slice(1);
+
+async function indexWords(write: ShopWrite, items: readonly ItemRow[]) {
+  const rows = items.flatMap(item => {
+    const { shopId, sku, words } = item;
+    return wordsOf(item).map(word => ({ shopId, word, sku, words }));
+  });
   for (const batch of batches(rows)) {
     await write.db.insertInto('itemWords').values(batch).execute();
   }
@@ -29,7 +27,7 @@ export async function insertItems(
   for (const batch of batches(rows, 50)) {
     await write.db.insertInto('items').values(batch).execute();
   }
-  await indexWords(write, items);
+  await indexWords(write, rows);
 }
 
 /** Stores a changed piece, with its search words and any price change. */
@@ -52,14 +50,14 @@ export async function updateItem(
     .where('shopId', '=', shopId)
     .where('id', '=', row.id)
     .execute();
-  if (row.words !== old.words) {
+  if (row.words !== old.words || row.sku !== old.sku) {
     await db
       .deleteFrom('itemWords')
       .where('shopId', '=', shopId)
       .where('word', 'in', old.words.split(' '))
-      .where('itemId', '=', row.id)
+      .where('sku', '=', old.sku)
       .execute();
-    await indexWords(write, [after]);
+    await indexWords(write, [row]);
   }
   if (row.salePrice === old.salePrice) return;
   await db

@@ -21,6 +21,7 @@ export interface PriceChangeRow {
 
 export interface ItemsTables {
   items: ItemRow;
-  itemWords: { shopId: string; word: string; itemId: string };
+  /** Each row repeats its piece's `words`, so a search reads nothing else. */
+  itemWords: { shopId: string; word: string; sku: string; words: string };
   priceChanges: PriceChangeRow;
 }

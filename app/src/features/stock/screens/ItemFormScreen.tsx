@@ -121,7 +121,13 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
         !givenId && (
           <>
             {last && <BatchSoFar batch={batch} />}
-            <Button kind="secondary" icon="batch" label="Save and add another" busy={next.saving} onPress={next.save} />
+            <Button
+              kind="secondary"
+              icon="batch"
+              label="Save and add another"
+              busy={next.saving}
+              onPress={next.save}
+            />
           </>
         )
       }
