@@ -1,5 +1,5 @@
-import {
-  CommonActions,
+import { Platform } from 'react-native';
+import { CommonActions,
   createNavigationContainerRef,
   type NavigationState,
   type ParamListBase,
@@ -90,8 +90,14 @@ export function goBack(): void {
 export function goInstead<Name extends ScreenName>(
   ...destination: Destination<Name>
 ): void {
-  goBack();
-  go<Name>(...destination);
+  const closesModal = (rootState()?.index ?? 0) > 0;
+goBack();
+if (Platform.OS !== 'web' || !closesModal) return go<Name>(...destination);
+// Made as one move, the browser's history would lose the screen under the modal.
+const stop = navigationRef.addListener('state', () => {
+  stop();
+  setTimeout(() => go<Name>(...destination));
+});
 }
 
 /** Opens a sidebar entry afresh, instead of over the current screen. */

@@ -1,5 +1,5 @@
 import { findPiece } from './find-piece';
-import { type Mask, pixelsOf, shrink } from './masks';
+import { type Mask, pixelsOf } from './masks';
 import { DIGITS, HUES, OUTLINE } from './measures';
 import { type Pixels, type Planes, toPlanes } from './pixels';
 
@@ -68,9 +68,10 @@ function pattern(
   pixels: number[],
 ): number[] {
   const directions = [0, 0, 0, 0];
+const reach = [1, 2, width, width + 1, 2 * width];
   let [near, far, edged, count] = [0, 0, 0, 1];
   for (const at of pixels) {
-    if (!inside.on[at + 2] || !inside.on[at + 2 * width]) continue;
+    if (reach.some(by => !inside.on[at + by])) continue;
     const step = (by: number) => light[at + by]! - light[at]!;
     const corner = step(width + 1);
     const across = (step(1) + corner - step(width)) / 2;
@@ -111,16 +112,13 @@ function outline(piece: Mask): number[] {
 /** Sums a picture up, so that another picture of the same piece lands close to it. */
 export function describePhoto(picture: Pixels): string {
   const planes = toPlanes(picture);
-  const piece = findPiece(planes);
-  // The piece's own edge is mixed with the background.
-  const inner = shrink(piece);
-  const inside = inner.on.includes(1) ? inner : piece;
-  const pixels = pixelsOf(inside);
+  const { silhouette, cloth } = findPiece(planes);
+const pixels = pixelsOf(cloth);
   return [
     ...colors(planes, pixels),
     ...hues(planes, pixels),
-    ...pattern(planes, inside, pixels),
-    ...outline(piece),
+    ...pattern(planes, cloth, pixels),
+    ...outline(silhouette),
   ]
     .map(
       measure =>

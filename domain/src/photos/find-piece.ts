@@ -19,7 +19,7 @@ const LIGHT_WEIGHT = 0.55;
 const RIM_SHARE = 0.3;
 /** Closer than this to a background shade, it is the background in other light. */
 const SAME_SHADE = 0.055;
-const SMALLEST_PIECE = 0.03;
+const SMALLEST_PIECE = 0.02;
 
 type Shade = [light: number, warm: number, green: number];
 
@@ -33,10 +33,13 @@ const gap = (a: Shade, b: Shade) =>
   (a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2;
 
 function nearest(shades: Shade[], color: Shade): number {
-  let [best, bestGap] = [0, Infinity];
+  let best = 0;
+let bestGap = Infinity;
   for (let place = 0; place < shades.length; place++) {
     const distance = gap(shades[place]!, color);
-    if (distance < bestGap) [best, bestGap] = [place, distance];
+    if (distance >= bestGap) continue;
+best = place;
+bestGap = distance;
   }
   return best;
 }
@@ -106,14 +109,20 @@ function withoutSpecks(mask: Mask): Mask {
   return { ...mask, on };
 }
 
+export interface Piece {
+  silhouette: Mask;
+  /** What is surely cloth: not its edge, nor the wall between its sleeves. */
+  cloth: Mask;
+}
+
 /** Where the piece is. One that fills the frame, or blends in, is taken to be the middle. */
-export function findPiece(planes: Planes): Mask {
-  const closed = shrink(grow(unlikeTheRim(planes)));
-  const piece = withoutSpecks(grow(shrink(fillHoles(closed))));
-  if (pixelsOf(piece).length > SMALLEST_PIECE * piece.on.length) return piece;
-  const margin = Math.floor(Math.min(piece.width, piece.height) / 4);
-  return {
-    ...piece,
-    on: piece.on.map((_, at) => Number(depthOf(piece, at) >= margin)),
-  };
+export function findPiece(planes: Planes): Piece {
+  const unlike = unlikeTheRim(planes);
+  const silhouette = withoutSpecks(grow(shrink(fillHoles(shrink(grow(unlike))))));
+  const { width, height, on } = shrink(silhouette);
+  const cloth = { width, height, on: on.map((inside, at) => inside & unlike.on[at]!) };
+  if (pixelsOf(cloth).length > SMALLEST_PIECE * on.length) return { silhouette, cloth };
+  const margin = Math.floor(Math.min(width, height) / 4);
+  const middle = { width, height, on: on.map((_, at) => Number(depthOf(planes, at) >= margin)) };
+  return { silhouette: middle, cloth: middle };
 }

@@ -11,12 +11,12 @@ export const OUTLINE = 32;
 /** How much a difference counts, for each measure before the outline. */
 export const WEIGHTS = [
   // Overall light, warmth and green. A lamp changes the first two most.
-  ...[5, 12, 18],
+  ...[9, 14, 30],
   // The same for the darkest, middle and lightest parts.
   ...[3, 4, 4, 2, 2, 2, 3, 4, 4],
   ...Array<number>(HUES).fill(1),
   // Edges by direction, then their strength and scale.
-  ...[3, 3, 3, 3, 2, 2, 2, 2],
+  ...[3, 3, 3, 3, 1, 1, 2, 1],
 ];
 
 export const OUTLINE_WEIGHT = 2;

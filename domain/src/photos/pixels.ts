@@ -52,7 +52,10 @@ function logMean(
 ): [number, number, number] {
   const right = Math.min(width, Math.floor(left + side));
   const bottom = Math.min(height, Math.floor(top + side));
-  let [red, green, blue, count] = [0, 0, 0, 0];
+  let red = 0;
+let green = 0;
+let blue = 0;
+let count = 0;
   for (let y = Math.floor(top); y < bottom; y++) {
     for (let x = Math.floor(left); x < right; x++) {
       const at = (y * width + x) * 4;
@@ -62,6 +65,5 @@ function logMean(
       count++;
     }
   }
-  const log = (sum: number) => Math.log(sum / count + FLOOR);
-  return [log(red), log(green), log(blue)];
+  return [Math.log(red / count + FLOOR), Math.log(green / count + FLOOR), Math.log(blue / count + FLOOR)];
 }

@@ -54,12 +54,11 @@ export type Point = [x: number, y: number];
 const rgb = (hex: string) =>
   [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)) as Rgb;
 
-function polygon(path: string, whole?: boolean): Point[] {
-  const half = path
-    .split(' ')
-    .map(pair => pair.split(',').map(Number) as Point);
-  const mirror = half.map(([x, y]): Point => [-x, y]).reverse();
-  return (whole ? half : [...half, ...mirror]).map(([x, y]) => [x + 50, y]);
+function polygonsOf(path: string, whole?: boolean): Point[][] {
+  const half = path.split(' ').map(pair => pair.split(',').map(Number) as Point);
+  const right = half.map(([x, y]): Point => [50 + x, y]);
+  const left = half.map(([x, y]): Point => [50 - x, y]);
+  return whole ? [right] : [right, left];
 }
 
 const SUBROWS = 3;
@@ -68,7 +67,9 @@ const SUBROWS = 3;
 function coverage(polygons: Point[][], side: number): Float32Array {
   const covered = new Float32Array(side * side);
   for (const corners of polygons) {
-    for (let line = 0; line < side * SUBROWS; line++) {
+    const lines = corners.map(([, y]) => (y * side * SUBROWS) / 100);
+const last = Math.min(side * SUBROWS, Math.max(...lines));
+for (let line = Math.max(0, Math.floor(Math.min(...lines))); line < last; line++) {
       const y = (((line + 0.5) / SUBROWS) * 100) / side;
       const crossings: number[] = [];
       corners.forEach(([x1, y1], at) => {
@@ -104,9 +105,7 @@ export function drawGarment(
   const { cloth, trim, whole }: Outline = outlines[garment.kind];
   const cover = (paths: string[]) =>
     coverage(
-      paths.map(path =>
-        polygon(path, whole).map(point => pose?.(point) ?? point),
-      ),
+      paths.flatMap(path => polygonsOf(path, whole)).map(corners => (pose ? corners.map(pose) : corners)),
       side,
     );
   const [onCloth, onTrim] = [cover(cloth), cover(trim)];
@@ -116,11 +115,14 @@ export function drawGarment(
   const weave = patterns[garment.pattern ?? 'plain'];
   const data = new Uint8ClampedArray(side * side * 4).fill(255);
   for (let at = 0; at < side * side; at++) {
-    const [x, y] = [(at % side) / side, Math.floor(at / side) / side];
+    const x = (at % side) / side;
+const y = Math.floor(at / side) / side;
     const ground = backdrop?.(x, y) ?? (pale ? DEEP_GROUND : PALE_GROUND);
     const trimmed = Math.min(1, onTrim[at]!);
     const solid = Math.max(trimmed, Math.min(1, onCloth[at]!));
-    const [clothX, clothY] = unpose?.([x * 100, y * 100]) ?? [x * 100, y * 100];
+    const posed = solid ? unpose?.([x * 100, y * 100]) : undefined;
+const clothX = posed?.[0] ?? x * 100;
+const clothY = posed?.[1] ?? y * 100;
     const woven = solid && weave(clothX + 100, clothY + 100) * (1 - trimmed);
     const shade = (1.06 - clothX / 800) * (1 - 0.28 * trimmed);
     for (let channel = 0; channel < 3; channel++) {
