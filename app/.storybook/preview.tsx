@@ -8,7 +8,9 @@ import { space } from '@app/theme/metrics';
 const preview: Preview = {
   parameters: { layout: 'fullscreen' },
   globalTypes: {
-    scheme: { toolbar: { icon: 'mirror', items: ['light', 'dark'], dynamicTitle: true } },
+    scheme: {
+      toolbar: { icon: 'mirror', items: ['light', 'dark'], dynamicTitle: true },
+    },
   },
   initialGlobals: { scheme: 'light' },
   decorators: (Story, { globals }) => (

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { CommonActions,
+import {
+  CommonActions,
   createNavigationContainerRef,
   type NavigationState,
   type ParamListBase,
@@ -91,13 +92,13 @@ export function goInstead<Name extends ScreenName>(
   ...destination: Destination<Name>
 ): void {
   const closesModal = (rootState()?.index ?? 0) > 0;
-goBack();
-if (Platform.OS !== 'web' || !closesModal) return go<Name>(...destination);
-// Made as one move, the browser's history would lose the screen under the modal.
-const stop = navigationRef.addListener('state', () => {
-  stop();
-  setTimeout(() => go<Name>(...destination));
-});
+  goBack();
+  if (Platform.OS !== 'web' || !closesModal) return go<Name>(...destination);
+  // Made as one move, the browser's history would lose the screen under the modal.
+  const stop = navigationRef.addListener('state', () => {
+    stop();
+    setTimeout(() => go<Name>(...destination));
+  });
 }
 
 /** Opens a sidebar entry afresh, instead of over the current screen. */

@@ -68,7 +68,7 @@ function pattern(
   pixels: number[],
 ): number[] {
   const directions = [0, 0, 0, 0];
-const reach = [1, 2, width, width + 1, 2 * width];
+  const reach = [1, 2, width, width + 1, 2 * width];
   let [near, far, edged, count] = [0, 0, 0, 1];
   for (const at of pixels) {
     if (reach.some(by => !inside.on[at + by])) continue;
@@ -113,7 +113,7 @@ function outline(piece: Mask): number[] {
 export function describePhoto(picture: Pixels): string {
   const planes = toPlanes(picture);
   const { silhouette, cloth } = findPiece(planes);
-const pixels = pixelsOf(cloth);
+  const pixels = pixelsOf(cloth);
   return [
     ...colors(planes, pixels),
     ...hues(planes, pixels),

@@ -34,12 +34,12 @@ const gap = (a: Shade, b: Shade) =>
 
 function nearest(shades: Shade[], color: Shade): number {
   let best = 0;
-let bestGap = Infinity;
+  let bestGap = Infinity;
   for (let place = 0; place < shades.length; place++) {
     const distance = gap(shades[place]!, color);
     if (distance >= bestGap) continue;
-best = place;
-bestGap = distance;
+    best = place;
+    bestGap = distance;
   }
   return best;
 }
@@ -118,11 +118,22 @@ export interface Piece {
 /** Where the piece is. One that fills the frame, or blends in, is taken to be the middle. */
 export function findPiece(planes: Planes): Piece {
   const unlike = unlikeTheRim(planes);
-  const silhouette = withoutSpecks(grow(shrink(fillHoles(shrink(grow(unlike))))));
+  const silhouette = withoutSpecks(
+    grow(shrink(fillHoles(shrink(grow(unlike))))),
+  );
   const { width, height, on } = shrink(silhouette);
-  const cloth = { width, height, on: on.map((inside, at) => inside & unlike.on[at]!) };
-  if (pixelsOf(cloth).length > SMALLEST_PIECE * on.length) return { silhouette, cloth };
+  const cloth = {
+    width,
+    height,
+    on: on.map((inside, at) => inside & unlike.on[at]!),
+  };
+  if (pixelsOf(cloth).length > SMALLEST_PIECE * on.length)
+    return { silhouette, cloth };
   const margin = Math.floor(Math.min(width, height) / 4);
-  const middle = { width, height, on: on.map((_, at) => Number(depthOf(planes, at) >= margin)) };
+  const middle = {
+    width,
+    height,
+    on: on.map((_, at) => Number(depthOf(planes, at) >= margin)),
+  };
   return { silhouette: middle, cloth: middle };
 }

@@ -53,9 +53,9 @@ function logMean(
   const right = Math.min(width, Math.floor(left + side));
   const bottom = Math.min(height, Math.floor(top + side));
   let red = 0;
-let green = 0;
-let blue = 0;
-let count = 0;
+  let green = 0;
+  let blue = 0;
+  let count = 0;
   for (let y = Math.floor(top); y < bottom; y++) {
     for (let x = Math.floor(left); x < right; x++) {
       const at = (y * width + x) * 4;
@@ -65,5 +65,9 @@ let count = 0;
       count++;
     }
   }
-  return [Math.log(red / count + FLOOR), Math.log(green / count + FLOOR), Math.log(blue / count + FLOOR)];
+  return [
+    Math.log(red / count + FLOOR),
+    Math.log(green / count + FLOOR),
+    Math.log(blue / count + FLOOR),
+  ];
 }

@@ -1,7 +1,15 @@
-import { AroundACrash } from './Boundary.stories';
-import { renderPart } from '../../../test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
-test('a crash shows its cause, and can be recovered from', async () => { jest.spyOn(console, 'error').mockImplementation(() => {}); await renderPart(<AroundACrash />); await userEvent.press(screen.getByRole('button', { name: 'Crash' })); expect(screen.getByText('A sample fault')).toBeOnTheScreen();
+import { renderPart } from '../../../test/render';
 
-await userEvent.press(screen.getByRole('button', { name: 'Try again' })); expect(screen.getByRole('button', { name: 'Crash' })).toBeOnTheScreen(); });
+import { AroundACrash } from './Boundary.stories';
+
+test('a crash shows its cause, and can be recovered from', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderPart(<AroundACrash />);
+  await userEvent.press(screen.getByRole('button', { name: 'Crash' }));
+  expect(screen.getByText('A sample fault')).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(screen.getByRole('button', { name: 'Crash' })).toBeOnTheScreen();
+});

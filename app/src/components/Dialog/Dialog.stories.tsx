@@ -1,10 +1,24 @@
 import type { JSX } from 'react';
-import { Block } from '../Group/Block';
+
 import { Button } from '../Button/Button';
+import { Block } from '../Group/Block';
+
 import { confirm } from './dialogs';
 
 export default { title: 'Dialog' };
 
-const ask = () => confirm({ title: 'Clear the cart?', message: 'Its 3 pieces stay in stock.', confirmLabel: 'Clear', destructive: true });
+const ask = () =>
+  confirm({
+    title: 'Clear the cart?',
+    message: 'Its 3 pieces stay in stock.',
+    confirmLabel: 'Clear',
+    destructive: true,
+  });
 
-export function Question(): JSX.Element { return <Block><Button label="Open" onPress={ask} /></Block>; }
+export function Question(): JSX.Element {
+  return (
+    <Block>
+      <Button label="Open" onPress={ask} />
+    </Block>
+  );
+}

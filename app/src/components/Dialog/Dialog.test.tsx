@@ -1,7 +1,23 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { choose, confirm } from './dialogs';
+
 import { renderPart } from '../../../test/render';
 
-test('questions wait their turn, and each gets its own answer', async () => { await renderPart(<></>); let answers; await act(() => { answers = Promise.all([confirm({ title: 'First?', confirmLabel: 'Do it' }), choose({ title: 'Second?', choices: [{ value: 0, label: 'Zero' }] }), confirm({ title: 'Third?', confirmLabel: 'Do it' })]); }); expect(screen.queryByText('Second?')).toBeNull();
+import { choose, confirm } from './dialogs';
 
-for (const name of ['Do it', 'Zero', 'Cancel']) { await userEvent.press(screen.getByRole('button', { name })); } expect(await answers).toEqual([true, 0, false]); });
+test('questions wait their turn, and each gets its own answer', async () => {
+  await renderPart(<></>);
+  let answers;
+  await act(() => {
+    answers = Promise.all([
+      confirm({ title: 'First?', confirmLabel: 'Do it' }),
+      choose({ title: 'Second?', choices: [{ value: 0, label: 'Zero' }] }),
+      confirm({ title: 'Third?', confirmLabel: 'Do it' }),
+    ]);
+  });
+  expect(screen.queryByText('Second?')).toBeNull();
+
+  for (const name of ['Do it', 'Zero', 'Cancel']) {
+    await userEvent.press(screen.getByRole('button', { name }));
+  }
+  expect(await answers).toEqual([true, 0, false]);
+});

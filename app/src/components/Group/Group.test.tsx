@@ -1,5 +1,10 @@
-import { WithCaptionAndFooter } from './Group.stories';
-import { renderPart } from '../../../test/render';
 import { screen } from '@testing-library/react-native';
 
-test('the caption is a heading', async () => { await renderPart(<WithCaptionAndFooter />); expect(screen.getByRole('heading', { name: 'Balance' })).toBeOnTheScreen(); });
+import { renderPart } from '../../../test/render';
+
+import { WithCaptionAndFooter } from './Group.stories';
+
+test('the caption is a heading', async () => {
+  await renderPart(<WithCaptionAndFooter />);
+  expect(screen.getByRole('heading', { name: 'Balance' })).toBeOnTheScreen();
+});

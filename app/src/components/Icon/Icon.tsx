@@ -17,6 +17,8 @@ export function Icon({ name, size = 24, color = 'tint' }: Props): JSX.Element {
   return (
     <MaterialDesignIcons
       aria-hidden
+      // iOS names a button from the texts inside it, hidden or not.
+      aria-label=" "
       name={icons[name]}
       size={size}
       color={color === 'white' ? WHITE : palette[color]}

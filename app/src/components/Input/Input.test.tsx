@@ -1,5 +1,20 @@
-import { Rows } from './Input.stories';
-import { renderPart } from '../../../test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
-test.each([['7', '700', '7.00'], ['7,', '700', '7.00'], ['1 200.5', '120050', '1200.50'], ['7.555', 'NaN', '7.555'], ['-3', 'NaN', '-3']])('%s is read as %s and left as %s', async (typed, read, left) => { await renderPart(<Rows />); const field = screen.getByLabelText('Float'); await userEvent.clear(field); await userEvent.type(field, typed); expect(screen.getByText(read)).toBeOnTheScreen(); expect(field).toHaveDisplayValue(left); });
+import { renderPart } from '../../../test/render';
+
+import { Rows } from './Input.stories';
+
+test.each([
+  ['7', '700', '7.00'],
+  ['7,', '700', '7.00'],
+  ['1 200.5', '120050', '1200.50'],
+  ['7.555', 'NaN', '7.555'],
+  ['-3', 'NaN', '-3'],
+])('%s is read as %s and left as %s', async (typed, read, left) => {
+  await renderPart(<Rows />);
+  const field = screen.getByLabelText('Float');
+  await userEvent.clear(field);
+  await userEvent.type(field, typed);
+  expect(screen.getByText(read)).toBeOnTheScreen();
+  expect(field).toHaveDisplayValue(left);
+});

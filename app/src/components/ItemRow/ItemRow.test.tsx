@@ -1,5 +1,14 @@
-import { Pieces } from './ItemRow.stories';
-import { renderPart } from '../../../test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
-test('its own button does not press the row', async () => { await renderPart(<Pieces />); expect(screen.getByText('Sézane | 38')).toBeOnTheScreen(); await userEvent.press(screen.getByRole('button', { name: 'Remove Wool coat' })); expect(screen.getByText('Removed')).toBeOnTheScreen(); });
+import { renderPart } from '../../../test/render';
+
+import { Pieces } from './ItemRow.stories';
+
+test('its own button does not press the row', async () => {
+  await renderPart(<Pieces />);
+  expect(screen.getByText('Sézane | 38')).toBeOnTheScreen();
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Remove Wool coat' }),
+  );
+  expect(screen.getByText('Removed')).toBeOnTheScreen();
+});

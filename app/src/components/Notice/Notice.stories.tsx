@@ -1,8 +1,21 @@
 import type { JSX } from 'react';
+
 import { Group } from '../Group/Group';
-import { Notice } from './Notice';
 import { toast } from '../Toast/toast';
+
+import { Notice } from './Notice';
 
 export default { title: 'Notice' };
 
-export function NothingYet(): JSX.Element { return <Group><Notice icon="mailbox" title="No mailbox" message="Link one to follow your parcels." action={{ label: 'Link mailbox', onPress: () => toast('Linking') }} /></Group>; }
+export function NothingYet(): JSX.Element {
+  return (
+    <Group>
+      <Notice
+        icon="mailbox"
+        title="No mailbox"
+        message="Link one to follow your parcels."
+        action={{ label: 'Link mailbox', onPress: () => toast('Linking') }}
+      />
+    </Group>
+  );
+}

@@ -1,5 +1,13 @@
-import { PushedInAPracticeShop } from './Screen.stories';
-import { renderPart } from '../../../test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
-test('it takes its title, its way back and the practice mark from around it', async () => { await renderPart(<PushedInAPracticeShop />); expect(screen.getByRole('heading', { name: 'Sale' })).toBeOnTheScreen(); expect(screen.getByText('Practice')).toBeOnTheScreen(); await userEvent.press(screen.getByRole('button', { name: 'Back' })); expect(screen.getByText('Went back')).toBeOnTheScreen(); });
+import { renderPart } from '../../../test/render';
+
+import { PushedInAPracticeShop } from './Screen.stories';
+
+test('it takes its title, its way back and the practice mark from around it', async () => {
+  await renderPart(<PushedInAPracticeShop />);
+  expect(screen.getByRole('heading', { name: 'Sale' })).toBeOnTheScreen();
+  expect(screen.getByText('Practice')).toBeOnTheScreen();
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(screen.getByText('Went back')).toBeOnTheScreen();
+});

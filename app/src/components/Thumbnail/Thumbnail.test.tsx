@@ -1,4 +1,8 @@
-import { Thumbnail } from './Thumbnail';
 import { render, screen } from '@testing-library/react-native';
 
-test('screen readers skip it, since its row names the piece', async () => { await render(<Thumbnail seed="Wool coat" />); expect(screen.root).toHaveProp('aria-hidden', true); });
+import { Thumbnail } from './Thumbnail';
+
+test('screen readers skip it, since its row names the piece', async () => {
+  await render(<Thumbnail seed="Wool coat" />);
+  expect(screen.root).toHaveProp('aria-hidden', true);
+});

@@ -1,8 +1,16 @@
-import { WithUndo } from './Toast.stories';
 import { act, screen, userEvent } from '@testing-library/react-native';
+
 import { renderPart } from '../../../test/render';
 
-test('Undo works, and a toast leaves by itself', async () => { jest.useFakeTimers(); await renderPart(<WithUndo />); await userEvent.press(screen.getByRole('button', { name: 'Open' })); await userEvent.press(screen.getByRole('button', { name: 'Undo' })); expect(screen.getByText('Put back')).toBeOnTheScreen();
+import { WithUndo } from './Toast.stories';
 
-await act(() => jest.advanceTimersByTime(10_000)); expect(screen.queryByText('Put back')).toBeNull(); });
+test('Undo works, and a toast leaves by itself', async () => {
+  jest.useFakeTimers();
+  await renderPart(<WithUndo />);
+  await userEvent.press(screen.getByRole('button', { name: 'Open' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(screen.getByText('Put back')).toBeOnTheScreen();
 
+  await act(() => jest.advanceTimersByTime(10_000));
+  expect(screen.queryByText('Put back')).toBeNull();
+});

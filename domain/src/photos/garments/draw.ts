@@ -55,7 +55,9 @@ const rgb = (hex: string) =>
   [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)) as Rgb;
 
 function polygonsOf(path: string, whole?: boolean): Point[][] {
-  const half = path.split(' ').map(pair => pair.split(',').map(Number) as Point);
+  const half = path
+    .split(' ')
+    .map(pair => pair.split(',').map(Number) as Point);
   const right = half.map(([x, y]): Point => [50 + x, y]);
   const left = half.map(([x, y]): Point => [50 - x, y]);
   return whole ? [right] : [right, left];
@@ -68,8 +70,12 @@ function coverage(polygons: Point[][], side: number): Float32Array {
   const covered = new Float32Array(side * side);
   for (const corners of polygons) {
     const lines = corners.map(([, y]) => (y * side * SUBROWS) / 100);
-const last = Math.min(side * SUBROWS, Math.max(...lines));
-for (let line = Math.max(0, Math.floor(Math.min(...lines))); line < last; line++) {
+    const last = Math.min(side * SUBROWS, Math.max(...lines));
+    for (
+      let line = Math.max(0, Math.floor(Math.min(...lines)));
+      line < last;
+      line++
+    ) {
       const y = (((line + 0.5) / SUBROWS) * 100) / side;
       const crossings: number[] = [];
       corners.forEach(([x1, y1], at) => {
@@ -105,7 +111,9 @@ export function drawGarment(
   const { cloth, trim, whole }: Outline = outlines[garment.kind];
   const cover = (paths: string[]) =>
     coverage(
-      paths.flatMap(path => polygonsOf(path, whole)).map(corners => (pose ? corners.map(pose) : corners)),
+      paths
+        .flatMap(path => polygonsOf(path, whole))
+        .map(corners => (pose ? corners.map(pose) : corners)),
       side,
     );
   const [onCloth, onTrim] = [cover(cloth), cover(trim)];
@@ -116,13 +124,13 @@ export function drawGarment(
   const data = new Uint8ClampedArray(side * side * 4).fill(255);
   for (let at = 0; at < side * side; at++) {
     const x = (at % side) / side;
-const y = Math.floor(at / side) / side;
+    const y = Math.floor(at / side) / side;
     const ground = backdrop?.(x, y) ?? (pale ? DEEP_GROUND : PALE_GROUND);
     const trimmed = Math.min(1, onTrim[at]!);
     const solid = Math.max(trimmed, Math.min(1, onCloth[at]!));
     const posed = solid ? unpose?.([x * 100, y * 100]) : undefined;
-const clothX = posed?.[0] ?? x * 100;
-const clothY = posed?.[1] ?? y * 100;
+    const clothX = posed?.[0] ?? x * 100;
+    const clothY = posed?.[1] ?? y * 100;
     const woven = solid && weave(clothX + 100, clothY + 100) * (1 - trimmed);
     const shade = (1.06 - clothX / 800) * (1 - 0.28 * trimmed);
     for (let channel = 0; channel < 3; channel++) {
