@@ -20,6 +20,7 @@ export function Layer({ seenThrough, children }: Props): JSX.Element {
   const covered = Platform.OS === 'web' && !onTop;
   const web: object = {
     inert: covered,
+    'aria-hidden': covered || undefined,
     style: [styles.fill, covered && !seenThrough && HIDDEN],
   };
   return <View {...web}>{children}</View>;

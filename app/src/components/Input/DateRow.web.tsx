@@ -39,5 +39,5 @@ const inputStyle = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: '17px system-ui, sans-serif',
+  font: '17px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 } as const;

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
   tall: { height: 720 },
   sheet: {
     maxHeight: '94%',
+    borderTopWidth: HAIRLINE,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
