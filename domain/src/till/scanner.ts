@@ -51,13 +51,14 @@ export interface KeyPress {
 }
 
 export interface Scan {
-  /** What the scan typed into a field, if one had the focus. */
+  /** The last quick run of keys, as the device read them. */
   typed: string;
   readings: string[];
 }
 
-/** Bluetooth scanners are the slowest, and still beat a fast typist. */
-const LONGEST_GAP_MS = 120;
+/** Scanners beat this even over Bluetooth, except when something stalls. */
+const QUICK_GAP_MS = 120;
+const LONGEST_STALL_MS = 1500;
 
 const punctuation: Record<string, string> = {
   Minus: '-',
@@ -75,15 +76,30 @@ function americanKey({ code, key, shift }: KeyPress): string {
 
 const isCharacter = ({ key }: KeyPress) => key.length === 1 || key === 'Dead';
 
+function readKeys(keys: KeyPress[]): Scan {
+  const typed = keys.map(({ key }) => (key === 'Dead' ? '' : key)).join('');
+  const byPlace = keys.map(americanKey).join('');
+  return { typed, readings: [byPlace, ...codeReadings(typed)] };
+}
+
+/** The keys since the last pause. */
+function lastBurst(keys: KeyPress[]): KeyPress[] {
+  const paused = keys.map(
+    ({ at }, index) => at - (keys[index - 1]?.at ?? at) > QUICK_GAP_MS,
+  );
+  return keys.slice(Math.max(paused.lastIndexOf(true), 0));
+}
+
 /**
- * Tells a scanner from a person. Give it every key: it returns the scan when
- * Enter or Tab ends a quick run of characters, and null otherwise.
+ * Give it every key: it returns what may be a scan when Enter ends a run of
+ * characters, and null otherwise. A pause inside the run is either a scanner
+ * that stalled or the end of a person's typing, so both readings are given.
  */
 export function createScanReader(): (press: KeyPress) => Scan | null {
   let run: KeyPress[] = [];
   return press => {
-    const last = run[run.length - 1];
-    if (last && press.at - last.at > LONGEST_GAP_MS) run = [];
+    const gap = press.at - (run[run.length - 1]?.at ?? press.at);
+    if (gap > LONGEST_STALL_MS || press.key === 'Backspace') run = [];
     if (isCharacter(press)) {
       run = [...run.slice(1 - LONGEST_CODE), press];
       return null;
@@ -92,8 +108,15 @@ export function createScanReader(): (press: KeyPress) => Scan | null {
     const keys = run;
     run = [];
     if (keys.length < SHORTEST_CODE) return null;
-    const typed = keys.map(({ key }) => (key === 'Dead' ? '' : key)).join('');
-    const byPlace = keys.map(americanKey).join('');
-    return { typed, readings: [...new Set([byPlace, ...codeReadings(typed)])] };
+
+    const burst = lastBurst(keys);
+    const whole = readKeys(keys);
+    const tail = burst.length < SHORTEST_CODE ? whole : readKeys(burst);
+    // Some scanners end with Tab, which people also press after a word.
+    const byScanner =
+      gap <= QUICK_GAP_MS && tail.readings.some(r => /\d/.test(r));
+    if (press.key === 'Tab' && !byScanner) return null;
+    const readings = [...new Set([...whole.readings, ...tail.readings])];
+    return { typed: tail.typed, readings };
   };
 }

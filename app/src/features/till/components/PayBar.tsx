@@ -26,7 +26,7 @@ export const PayBar = memo(function Bar({
 }: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const part = useAppSelector(state => state.till.part);
-  const paying = useAppSelector(state => state.till.paying);
+  const sending = useAppSelector(state => state.payment.sending !== null);
   const pay = usePayCart(open);
   const { total } = priceOf(cart);
   return (
@@ -44,7 +44,7 @@ export const PayBar = memo(function Bar({
           balance={cart.pieces.length > 0 ? total : null}
           creditNotes={cart.creditNotes}
           part={part}
-          busy={paying}
+          busy={sending}
           onPay={pay}
         />
       </BottomBar>

@@ -31,9 +31,13 @@ async function search(db: Sql, text: string): Promise<Item[]> {
   return inStock.length > 0 ? inStock : searchItems(db, text, { limit });
 }
 
+/** Fewer digits may be a size or a model, as in 501. */
+const LONG_CODE = 8;
+
 /** A fast typist's last keys also pass for a scan, but not for a long code. */
 const isSurelyCode = ({ typed }: Scan) =>
-  typed.length >= 8 && (looksLikeCode(typed) || /^\S*\d\S*$/.test(typed));
+  typed.length >= LONG_CODE &&
+  (looksLikeCode(typed) || /^\S*\d\S*$/.test(typed));
 
 export interface SearchResults {
   /** The text that `items` answer. */
@@ -89,11 +93,17 @@ export function useTillSearch(browse: boolean): TillSearch {
 
   async function submit(scan?: Scan) {
     const words = typed.current.trim();
-    if (scan && isSurelyCode(scan)) return takeCode(scan.readings);
+
     const readings = [
       ...new Set([...codeReadings(words), ...(scan?.readings ?? [])]),
     ];
     if (readings.length === 0) return;
+    if (
+      looksLikeCode(words)
+        ? words.length >= LONG_CODE
+        : scan && isSurelyCode(scan)
+    )
+      return takeCode(readings);
     if (readings.some(readSaleCode) || (await dispatch(findByCode(readings)))) {
       return takeCode(readings);
     }
