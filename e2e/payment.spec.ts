@@ -34,7 +34,7 @@ for (const method of ['Tap to pay', 'Terminal', 'Reader']) {
 
     await till.press('Try another card');
     await till.press('Add a slip number');
-    await page.getByLabel('Slip number').fill('A41207');
+    await page.getByRole('textbox', { name: 'Slip number' }).fill('A41207');
     await till.press('Done');
     await till.press('Accepted');
     await till.says('Paid');

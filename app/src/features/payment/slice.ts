@@ -19,6 +19,8 @@ export interface PaymentState {
   /** The newest known copy of the last few sales, oldest first. */
   sales: Sale[];
   sending: Sending | null;
+  /** The last one that this till began, whose receipt and drawer are its own. */
+  lastSentId: string | null;
   attempts: Record<string, Attempt | undefined>;
   outbox: OutboxStatus;
   /** Why the server turned a result down. */
@@ -30,6 +32,7 @@ const KEPT_SALES = 10;
 const initialState: PaymentState = {
   sales: [],
   sending: null,
+  lastSentId: null,
   attempts: {},
   outbox: { waiting: [], cutOff: false },
   refusal: null,
@@ -48,6 +51,7 @@ export const paymentSlice = createSlice({
     },
     sendingStarted(state, { payload }: PayloadAction<Sending>) {
       state.sending = payload;
+      state.lastSentId = payload.id;
       state.refusal = null;
     },
     sendingLost(state) {

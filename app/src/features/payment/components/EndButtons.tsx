@@ -18,7 +18,7 @@ import { KeyButton } from './KeyButton';
 interface Props {
   situation: Situation;
   actions: SaleActions;
-  /** It became paid on this till, just now. */
+  /** The money moved on this till, just now. */
   justPaid: boolean;
 }
 
@@ -82,9 +82,11 @@ export function EndButtons({
       const { code, amount: balance } = transfer;
       return (
         <>
-          {(transfer.kind === 'refund' || code) && (
-            <ReceiptActions sale={sale} refundId={transfer.id} />
-          )}
+          <ReceiptActions
+            sale={sale}
+            refundId={transfer.id}
+            justPaid={justPaid}
+          />
           {code ? (
             <Button
               kind="secondary"

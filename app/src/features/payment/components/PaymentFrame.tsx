@@ -71,7 +71,12 @@ export function PaymentFrame({
       cancelLabel={null}
       scroll={false}
       bottom={
-        <View style={[styles.buttons, !settled && styles.deaf]}>{buttons}</View>
+        <View
+          testID="payment-buttons"
+          style={[styles.buttons, !settled && styles.deaf]}
+        >
+          {buttons}
+        </View>
       }
     >
       {refusal ? (

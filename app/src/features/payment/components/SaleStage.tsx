@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import type { JSX } from 'react';
 
 import { isCard, methodLabels } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
@@ -36,8 +36,9 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
   const { stage, hasCart, stopping, cutOff } = situation;
   const { transfer } = stage;
   const actions = useSaleActions(sale, transfer);
-  const soldHere = useAppSelector(state => state.till.lastSale?.id === sale.id);
-  const [sawPending] = useState(sale.status === 'pending');
+  const justPaid = useAppSelector(
+    state => state.payment.lastSentId === transfer.id,
+  );
   const paid = stage.name === 'paid';
   const onDevice =
     stage.name === 'waiting' && !stopping && transfer.link !== 'keyed';
@@ -76,11 +77,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         actions={actions}
       />
     ) : (
-      <EndButtons
-        situation={situation}
-        actions={actions}
-        justPaid={soldHere || sawPending}
-      />
+      <EndButtons situation={situation} actions={actions} justPaid={justPaid} />
     );
   }
 

@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+
+import { Linking } from 'react-native';
+
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { type Simulator, startSimulator } from '@consign/caisse-ap/simulator';
+
+import { syncNow } from '@app/db/writes';
+
+import { appOnRealServer } from '../../../test/render-app';
+
+// The native socket has the shape of Node's, which takes its place.
+jest.mock('react-native-tcp-socket', () => ({
+  __esModule: true,
+  default: jest.requireActual('node:net'),
+}));
+
+const app = appOnRealServer();
+
+/** The payment screen ignores the first moment's taps, as a double tap's. */
+async function press(name: string | RegExp, role = 'button') {
+  await waitFor(() => {
+    const blocked = screen.queryByTestId('payment-buttons');
+    if (blocked) expect(blocked).not.toHaveStyle({ pointerEvents: 'none' });
+  });
+  await userEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
+}
+
+async function scan(text: string) {
+  const field = screen
+    .getAllByTestId('keyboard-scanner', { includeHiddenElements: true })
+    .at(-1)!;
+  await fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+}
+
+const says = (name: string | RegExp) => screen.findByRole('heading', { name });
+
+async function tillWithCoat(device?: object) {
+  const owner = await app.newShop();
+  const [item] = await owner.addItems({ title: 'Wool coat', salePrice: 6000 });
+  if (device)
+    await owner.post('/card-devices', {
+      id: randomUUID(),
+      name: 'Counter',
+      ...device,
+    });
+  await app.start(owner);
+  await act(syncNow);
+  await userEvent.press(await screen.findByText('Till'));
+  await screen.findByLabelText('Scan or search');
+  await scan(
+    item.sku.replace(/\d/g, (digit: string) => `à&é"'(-è_ç`[Number(digit)]),
+  );
+  await screen.findByRole('button', { name: 'Remove Wool coat' });
+  return { item, sales: async () => (await owner.get('/sales')).sales };
+}
+
+test('a scanned piece is sold for cash, with its change', async () => {
+  const { sales } = await tillWithCoat();
+  await press('€100');
+  await press('Pay €60.00');
+  await says('Change to give');
+  expect(screen.getByText('€40.00')).toBeOnTheScreen();
+  await press('New sale');
+  await screen.findByText('The cart is empty');
+  expect(await sales()).toMatchObject([{ status: 'paid', change: 4000 }]);
+});
+
+describe('with a terminal on the shop’s network', () => {
+  let terminal: Simulator;
+  beforeEach(async () => {
+    terminal = await startSimulator({ behaviours: ['hold'] });
+  });
+  afterEach(() => terminal.close());
+
+  async function payByTerminal() {
+    const till = await tillWithCoat({
+      method: 'terminal',
+      link: 'direct',
+      ...terminal.address,
+    });
+    await press('Terminal', 'radio');
+    await press('Pay €60.00');
+    await says('Follow the terminal');
+    return { ...till, asked: await terminal.request(0) };
+  }
+
+  test('a decline keeps the cart, and the next card is approved in pieces', async () => {
+    const { asked, sales } = await payByTerminal();
+    expect(asked.text).toBe(
+      'CZ0040300CJ012012345678901CA00201CB0046000CD0010CE003978',
+    );
+    await asked.answer('decline');
+    await says('Card declined');
+    terminal.behave('split');
+    await press('Try another card');
+    await says('Paid');
+    expect(await sales()).toMatchObject([
+      {
+        status: 'paid',
+        providerRef: 'A41208',
+        payments: [{ confirmedBy: 'device' }],
+      },
+      { status: 'failed' },
+    ]);
+  });
+
+  test('an approval after a switch to cash is shown as charged twice', async () => {
+    const { asked, item } = await payByTerminal();
+    await scan(item.sku);
+    await press('Cancel');
+    await screen.findByText(/press its red key/);
+    await press('Not paid: pay another way');
+    await says('Payment cancelled');
+    await press('Cash', 'radio');
+    await press('Pay €60.00');
+    await says('Paid');
+    await asked.answer('approve');
+    await says('Charged twice: return €60.00');
+    expect(terminal.asked).toHaveLength(1);
+  });
+
+  test('a dropped link is never taken for a refusal, nor sent again', async () => {
+    const { asked, sales } = await payByTerminal();
+    await asked.answer('drop');
+    await says('The link broke');
+    await press('It shows accepted');
+    await says('Paid');
+    expect(await sales()).toMatchObject([
+      { payments: [{ confirmedBy: 'hand' }] },
+    ]);
+    expect(terminal.asked).toHaveLength(1);
+  });
+});
+
+test('tap to pay opens the shop’s payment app, whose callback pays the sale', async () => {
+  const template = {
+    link: 'payapp://pay?amount={amount}&ok={success}&no={failure}',
+    referenceField: 'tx',
+  };
+  const { sales } = await tillWithCoat({
+    method: 'tap',
+    link: 'hand_off',
+    handOff: { ios: template, android: template },
+  });
+  await press('Tap to pay', 'radio');
+  await press('Pay €60.00');
+  await says('Hold the card to the phone');
+
+  const [link] = jest.mocked(Linking.openURL).mock.calls.at(-1)!;
+  expect(link).toContain('payapp://pay?amount=60.00&');
+  const url = `${decodeURIComponent(/ok=([^&]+)/.exec(link)![1])}?tx=TX42`;
+  await act(async () => {
+    for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls)
+      listener({ url });
+  });
+  await says('Paid');
+  expect(await sales()).toMatchObject([
+    { status: 'paid', providerRef: 'TX42' },
+  ]);
+});
