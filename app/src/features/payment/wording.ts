@@ -31,6 +31,8 @@ export interface Situation {
   stopping: boolean;
   /** This till still has the sale's cart. */
   hasCart: boolean;
+  /** The stage's transfer is the last one that this till began. */
+  justMoved: boolean;
 }
 
 const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -91,7 +93,7 @@ const changeOf = (transfer: Transfer) =>
     : 0;
 
 function balance(situation: Situation): Wording {
-  const { sale, stage } = situation;
+  const { sale, stage, justMoved } = situation;
   const paid = sale.total - sale.balance;
   const progress = `${formatMoney(paid)} of ${formatMoney(sale.total)} is paid.`;
   const amount = sale.balance;
@@ -99,7 +101,7 @@ function balance(situation: Situation): Wording {
     const change = changeOf(stage.transfer);
     const lines = [
       progress,
-      change > 0 && `Give ${formatMoney(change)} change.`,
+      justMoved && change > 0 && `Give ${formatMoney(change)} change.`,
     ];
     return { icon: 'split', tone: 'tint', amount, title: 'Left to pay', lines };
   }
@@ -128,7 +130,15 @@ function paidInFull({ sale, stage: { transfer } }: Situation): Wording {
   return { ...look, amount: sale.total, title: 'Paid', lines };
 }
 
-function toReturn({ sale }: Situation): Wording {
+/** Cash that the last step left the cashier to hand over. */
+function cashToHandOver(transfer: Transfer) {
+  const paidCash = transfer.method === 'cash' && isPaid(transfer);
+  const cash =
+    transfer.kind === 'payment' ? changeOf(transfer) : transfer.amount;
+  return paidCash && cash > 0 && `First give ${formatMoney(cash)} in cash.`;
+}
+
+function toReturn({ sale, stage, justMoved }: Situation): Wording {
   const twice = sale.status === 'paid' && !sale.refunds.some(isPaid);
   const amount = sale.toReturn;
   return {
@@ -139,7 +149,9 @@ function toReturn({ sale }: Situation): Wording {
       ? `Charged twice: return ${formatMoney(amount)}`
       : 'Money to return',
     lines: [
+      justMoved && cashToHandOver(stage.transfer),
       twice && 'The sale is paid, and more money was taken as well.',
+      sale.refunds.some(isPaid) && 'This is the rest of the refund.',
       sale.status === 'failed' &&
         'This was taken for a sale that did not go through.',
       'It goes back the way it came.',
@@ -230,7 +242,7 @@ export function wordingOf(situation: Situation): Wording {
       return {
         ...failure,
         amount: sale.total,
-        title: 'Sale cancelled',
+        title: sale.voidedAt ? 'Sale voided' : 'Sale cancelled',
         lines: [pieces],
       };
     case 'to_return':

@@ -81,7 +81,7 @@ export function createHandOffLink(
 /** Reads `consigntill://hand-off/TOKEN/KIND?QUERY`; null for any other link. */
 export function readCallbackLink(link: string): Callback | null {
   const [, token, named, query = ''] =
-    /^consigntill:\/+hand-off\/([\w-]+)\/(\w+)\/?(?:\?([^#]*))?/.exec(link) ??
+    /^consigntill:\/+hand-off\/([\w.-]+)\/(\w+)\/?(?:\?([^#]*))?/.exec(link) ??
     [];
   const { data: kind } = callbackKind.safeParse(named);
   return token && kind ? { token, kind, query } : null;

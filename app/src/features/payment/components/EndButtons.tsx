@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 
 import { formatMoney } from '@consign/domain/money/format';
 import { methodLabels } from '@consign/domain/sales/methods';
+import { isPaid } from '@consign/domain/sales/transfers';
 
 import { Button } from '@app/components/Button/Button';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
@@ -18,17 +19,11 @@ import { KeyButton } from './KeyButton';
 interface Props {
   situation: Situation;
   actions: SaleActions;
-  /** The money moved on this till, just now. */
-  justPaid: boolean;
 }
 
 /** The way on once no device has anything more to say. */
-export function EndButtons({
-  situation,
-  actions,
-  justPaid,
-}: Props): JSX.Element {
-  const { sale, stage, hasCart } = situation;
+export function EndButtons({ situation, actions }: Props): JSX.Element {
+  const { sale, stage, hasCart, justMoved: justPaid } = situation;
   const { transfer } = stage;
   const dispatch = useAppDispatch();
   const next = (label: string, onPress: () => unknown, first = true) => (
@@ -67,6 +62,13 @@ export function EndButtons({
     case 'to_return':
       return (
         <>
+          {transfer.kind !== 'payment' && isPaid(transfer) && (
+            <ReceiptActions
+              sale={sale}
+              refundId={transfer.id}
+              justPaid={justPaid}
+            />
+          )}
           {sale.toReturnBy.map(part => (
             <Button
               key={part.method}

@@ -8,14 +8,15 @@ import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { KeyboardScanner } from '@app/device/keyboard';
 import { takeScan } from '@app/features/till/scanning';
-import { go, goInstead } from '@app/navigation/navigate';
-import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { go } from '@app/navigation/navigate';
+import { useAppDispatch } from '@app/store/hooks';
 
 import { useSaleActions } from '../hooks/useSaleActions';
 import { useSituation } from '../hooks/useSituation';
 import { wordingOf } from '../wording';
 
 import { BalanceButtons } from './BalanceButtons';
+import { CreditLeft } from './CreditLeft';
 import { EndButtons } from './EndButtons';
 import { LiveButtons } from './LiveButtons';
 import { PaymentFrame } from './PaymentFrame';
@@ -36,9 +37,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
   const { stage, hasCart, stopping, cutOff } = situation;
   const { transfer } = stage;
   const actions = useSaleActions(sale, transfer);
-  const justPaid = useAppSelector(
-    state => state.payment.lastSentId === transfer.id,
-  );
+
   const paid = stage.name === 'paid';
   const onDevice =
     stage.name === 'waiting' && !stopping && transfer.link !== 'keyed';
@@ -77,7 +76,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         actions={actions}
       />
     ) : (
-      <EndButtons situation={situation} actions={actions} justPaid={justPaid} />
+      <EndButtons situation={situation} actions={actions} />
     );
   }
 
@@ -101,12 +100,16 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         ) : (
           <WaitingTime key={transfer.id} />
         ))}
+      {paid &&
+        sale.payments.map(
+          ({ id, code }) => code && <CreditLeft key={id} code={code} />,
+        )}
       {paid && byHand && (
         <Block>
           <Button
             kind="plain"
             label="Wrong tap? Put it right"
-            onPress={() => goInstead('Sale', { id: sale.id })}
+            onPress={() => go('PutRight', { id: sale.id })}
           />
         </Block>
       )}

@@ -17,7 +17,9 @@ export function useSituation(
   sale: Sale,
 ): [Situation, setStopping: (stopping: boolean) => void] {
   const dispatch = useAppDispatch();
-  const { attempts, outbox, sending } = useAppSelector(state => state.payment);
+  const { attempts, outbox, sending, lastSentId } = useAppSelector(
+    state => state.payment,
+  );
   const hasCart = useAppSelector(state => state.till.saleId === sale.id);
   const devices = useCardDevices().data?.devices;
   const [stoppingId, setStoppingId] = useState<string | null>(null);
@@ -43,6 +45,7 @@ export function useSituation(
     stage,
     attempt,
     hasCart,
+    justMoved: lastSentId === transfer.id,
     prompts: method.prompts(linkOf(transfer), actionOf(transfer)),
     cutOff: outbox.cutOff,
     stopping: stoppingId === transfer.id,

@@ -162,6 +162,7 @@ export function TillScreen(): JSX.Element {
       )}
       {showResults ? (
         <ScrollView
+          testID={`results for ${search.results?.text}`}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.results}
         >

@@ -1,0 +1,28 @@
+import type { JSX } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import { formatCode } from '@consign/domain/sales/codes';
+import { getCreditNote } from '@consign/domain/sales/routes';
+
+import { useApi } from '@app/api/hooks';
+import { Banner } from '@app/components/Banner/Banner';
+import { go } from '@app/navigation/navigate';
+
+/** After an exchange for something cheaper, the customer needs the note's paper. */
+export function CreditLeft({ code }: { code: string }): JSX.Element | null {
+  const { data: note, isFetchedAfterMount } = useApi(getCreditNote, {
+    params: { code },
+  });
+  if (!note || !isFetchedAfterMount || note.balance === 0) return null;
+  return (
+    <Banner
+      tone="tint"
+      icon="creditNote"
+      message={`${formatMoney(note.balance)} stays on credit note ${formatCode(code)}`}
+      action={{
+        label: 'Open to print',
+        onPress: () => go('Sale', { id: note.saleId }),
+      }}
+    />
+  );
+}
