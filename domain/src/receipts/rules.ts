@@ -1,23 +1,22 @@
 import { conflict, notFound } from '../api/refusal';
-import type { Refund, Sale } from '../sales/schemas';
+import type { MoneyReturn, Refund, Sale } from '../sales/schemas';
 
 export interface Receipt {
-  number: number;
+  /** Money returned that a sale did not need has no number of its own. */
+  number: number | null;
   paidAt: string;
-  /** Set on a refund's receipt. */
-  refund?: Refund;
+  /** Set unless it is the sale's own receipt. */
+  givenBack?: Refund | MoneyReturn;
 }
 
-/** A sale or a refund has a receipt once it has been given its number. */
+/** The sale's receipt, or that of one of its refunds or returns. */
 export function findReceipt(sale: Sale, refundId?: string): Receipt {
-  const refund = sale.refunds.find(each => each.id === refundId);
-  if (refundId && !refund) throw notFound('refund');
-  const { number, paidAt } = refund ?? sale;
-  if (number === null || paidAt === null) {
-    throw conflict(
-      'no_receipt',
-      'There is no receipt until the money has moved.',
-    );
+  const givenBack = [...sale.refunds, ...sale.returns].find(each => each.id === refundId);
+  if (refundId && !givenBack) throw notFound('refund');
+  const subject = givenBack ?? sale;
+  if (subject.paidAt === null) {
+    throw conflict('no_receipt', 'There is no receipt until the money has moved.');
   }
-  return { number, paidAt, refund };
+  const number = 'number' in subject ? subject.number : null;
+  return { number, paidAt: subject.paidAt, givenBack };
 }

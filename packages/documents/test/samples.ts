@@ -86,7 +86,7 @@ export const refundedSale = () =>
   sampleSale({
     refunds: [
       paid({
-        id: 'cash',
+        kind: 'refund', id: 'cash',
         number: 413,
         method: 'cash',
         itemIds: ['3'],
@@ -94,7 +94,7 @@ export const refundedSale = () =>
         amount: 1349,
       }),
       paid({
-        id: 'note',
+        kind: 'refund', id: 'note',
         number: 414,
         method: 'credit_note',
         code: creditCode,

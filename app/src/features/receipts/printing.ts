@@ -1,5 +1,5 @@
-import type { Slip } from '@consign/documents/slip/slip';
-import { searchWords } from '@consign/domain/text/words';
+import { type Slip, slipFileName } from '@consign/documents/slip/slip';
+
 
 import { printPdf } from '@app/device/print';
 import { connect } from '@app/device/socket';
@@ -55,8 +55,8 @@ export async function printSlip(
 ): Promise<void> {
   if (printer.via === 'system') {
     const { slipPdf } = await import('@consign/documents/slip/pdf');
-    const name = `${searchWords(slip.title).join('-')}.pdf`;
-    return printPdf({ name, bytes: await slipPdf(slip) });
+    
+    return printPdf({ name: slipFileName(slip), bytes: await slipPdf(slip) });
   }
   const { slipEscPos } = await import('@consign/documents/slip/esc-pos');
   return send(printer, slipEscPos(slip, printer));

@@ -1,3 +1,5 @@
+import { searchWords } from '@consign/domain/text/words';
+
 import { identityLines, type Letterhead } from '../letterhead';
 import { wordsIn } from '../words';
 
@@ -18,6 +20,9 @@ export interface Slip {
   title: string;
   blocks: SlipBlock[];
 }
+
+/** `receipt-000412.pdf` */
+export const slipFileName = ({ title }: Slip): string => `${searchWords(title).join('-')}.pdf`;
 
 export const line = (text: string, emphasis?: Emphasis): SlipBlock => ({
   kind: 'text',

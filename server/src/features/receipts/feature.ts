@@ -3,7 +3,7 @@ import { slipText } from '@consign/documents/slip/plain-text';
 import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
 import { issueReceipt } from '@consign/domain/receipts/routes';
 import { findReceipt } from '@consign/domain/receipts/rules';
-import { formatReceiptNumber } from '@consign/domain/sales/codes';
+import { slipFileName } from '@consign/documents/slip/slip';
 
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
@@ -19,12 +19,12 @@ async function issue(
   const { db, shopId, shop } = write;
   const { id, refundId, email } = body;
   const sale = await readSale(db, shopId, params.id);
-  const { number } = findReceipt(sale, refundId);
+  const subjectId = findReceipt(sale, refundId).givenBack?.id ?? sale.id;
   const earlier = await db
     .selectFrom('receiptIssues')
     .select(['id', 'copy', 'mailId'])
     .where('shopId', '=', shopId)
-    .where('number', '=', number)
+    .where('subjectId', '=', subjectId)
     .execute();
   const known = earlier.find(row => row.id === id);
   if (known) {
@@ -42,7 +42,7 @@ async function issue(
         subject: `${slip.title} - ${shop.name}`,
         text: slipText(slip),
         attachment: {
-          name: `receipt-${formatReceiptNumber(number)}.pdf`,
+          name: slipFileName(slip),
           slip,
         },
       })
@@ -51,8 +51,7 @@ async function issue(
     .insertInto('receiptIssues')
     .values({
       shopId,
-      number,
-      id,
+      subjectId, id,
       copy: copy ? 1 : 0,
       mailId: mail?.id ?? null,
       userId: write.userId,

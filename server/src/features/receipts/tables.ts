@@ -2,8 +2,8 @@
 export interface ReceiptIssueRow {
   shopId: string;
   id: string;
-  /** The sale's or the refund's number. */
-  number: number;
+  /** The sale's, the refund's or the return's id. */
+  subjectId: string;
   copy: 0 | 1;
   mailId: string | null;
   userId: string | null;

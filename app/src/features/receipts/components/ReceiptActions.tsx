@@ -2,7 +2,7 @@ import { type JSX, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MailState } from '@consign/domain/mail/schemas';
-import { isPaid } from '@consign/domain/sales/transfers';
+import { isPaid, transfersOf } from '@consign/domain/sales/transfers';
 
 import { errorMessage } from '@app/api/errors';
 import { Banner } from '@app/components/Banner/Banner';
@@ -22,7 +22,7 @@ import { MailNote } from './MailNote';
 
 function movedCash({ sale, refundId }: ReceiptProps): boolean {
   const transfers = refundId
-    ? sale.refunds.filter(refund => refund.id === refundId)
+    ? transfersOf(sale).filter(each => each.id === refundId)
     : sale.payments;
   return transfers.some(
     each => each.method === 'cash' && isPaid(each) && each.amount > 0,

@@ -17,7 +17,7 @@ const ASK_MS = 2000;
 
 export interface ReceiptProps {
   sale: Sale;
-  /** For a refund's receipt or a credit note, instead of the sale's. */
+  /** A refund's or a return's id, for its receipt instead of the sale's. */
   refundId?: string;
   /** The money has just moved on this till: open the drawer, and print if set to. */
   justPaid?: boolean;

@@ -1,0 +1,118 @@
+import type { Page } from '@playwright/test';
+
+import { startBridge } from '@consign/bridge/bridge';
+import { receiptCode } from '@consign/domain/sales/codes';
+
+import { pdfBarcodes, pdfText, printedPdf } from './printed';
+import type { Account } from './support/api';
+import { expect, test } from './support/fixtures';
+import { DRAWER_KICK, startPrinter } from './support/network-printer';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function sellAtTill(page: Page, owner: Account) {
+  const [item] = await owner.addItems({ title: 'Robe d’été <b>x</b>', salePrice: 4250 });
+  await page.goto('till');
+  const search = page.getByLabel('Scan or search');
+  await search.fill(item.sku);
+  await page.getByRole('button', { name: /Robe d’été/ }).first().click();
+  await page.getByRole('radio', { name: 'Cash' }).click();
+  await page.getByRole('button', { name: 'Pay €42.50' }).click();
+  await expect(button(page, 'New sale')).toBeVisible();
+}
+
+test('a receipt is printed, printed again as a copy, and e-mailed', async ({ page, owner, inbox, shot }) => {
+  await owner.patch('/shop', { language: 'fr' });
+  await sellAtTill(page, owner);
+  const print = () => printedPdf(page, () => button(page, 'Print').click());
+
+  const first = await print();
+  expect(pdfText(first)).toContain('Robe d’été <b>x</b> 42,50 €');
+  expect(pdfText(first)).not.toContain('DUPLICATA');
+  expect(pdfBarcodes(first)).toEqual([receiptCode(1)]);
+  expect(pdfText(await print())).toContain('DUPLICATA');
+
+  await button(page, 'E-mail').click();
+  const address = page.getByLabel('Customer’s e-mail');
+  await address.fill('client@example');
+  await address.press('Enter');
+  await expect(page.getByText('Enter an e-mail address')).toBeVisible();
+  await shot('email-receipt');
+  await address.fill('client@example.com');
+  await address.press('Enter');
+  await expect(page.getByText('Sent to client@example.com')).toBeVisible();
+  await shot('receipt-sent');
+  const mail = await inbox.waitFor('client@example.com');
+  expect(pdfText(mail.attachments[0].content)).toContain('Total TTC 42,50 €');
+});
+
+test('a receipt still prints when the connection drops after paying', async ({ page, context, owner }) => {
+  await sellAtTill(page, owner);
+  await context.route('**/sales/*/receipts', route => route.abort());
+  const print = () => printedPdf(page, () => button(page, 'Print').click());
+  expect(pdfText(await print())).not.toContain('COPY');
+  expect(pdfText(await print())).toContain('COPY');
+});
+
+test('the web app prints and opens the drawer through the bridge, and a dead printer spoils no sale', async ({ page, owner, server, shot }, info) => {
+  const printer = await startPrinter();
+  await page.goto('settings/printer');
+  await button(page, 'Add a receipt printer').click();
+  await page.getByLabel('Printer’s IP address').fill(printer.address.host);
+  await button(page, 'Show the steps').click();
+  const command = await page.getByText(/--code/).innerText();
+  await shot('printer-setup');
+  const bridge = await startBridge({
+    server: server.url,
+    code: /--code (\S+)/.exec(command)?.[1],
+    printer: printer.address,
+    dataDir: info.outputPath('bridge'),
+    log() {},
+  });
+  try {
+    await expect(page.getByRole('radio', { name: /Receipt printer/ })).toBeChecked();
+    await page.getByRole('switch', { name: /Open the drawer for cash/ }).click();
+    await page.getByRole('switch', { name: 'Print after every sale' }).click();
+    await button(page, 'Print a test').click();
+    await expect(page.getByText('Sent to the printer')).toBeVisible();
+    await shot('printer');
+
+    await sellAtTill(page, owner);
+    await expect.poll(() => printer.jobs.length).toBe(3);
+    expect(printer.jobs[1]).toBe(DRAWER_KICK);
+    // Code page 858: é is 82 and € is D5.
+    expect(printer.jobs[2]).toMatch(/Robe d'\x82t\x82 <b>x<\/b> +\xd542\.50/);
+
+    await page.reload();
+    await expect(button(page, 'Print')).toBeVisible();
+    await printer.switchOff();
+    await button(page, 'Print').click();
+    await expect(page.getByText(/^Not printed\./)).toBeVisible();
+    await shot('not-printed');
+    expect(pdfText(await printedPdf(page, () => button(page, 'Use PDF').click()))).toContain('Receipt 000001');
+    expect(printer.jobs).toHaveLength(3);
+    expect((await owner.get('/sales')).sales).toMatchObject([{ status: 'paid', total: 4250 }]);
+  } finally {
+    bridge.stop();
+    await bridge.running;
+    await printer.switchOff();
+  }
+});
+
+test('a desktop browser gets the PDF in its print dialog, not as a download', async ({ page, owner }) => {
+  await owner.patch('/shop', { name: 'Été' });
+  await page.goto('settings/printer');
+  await expect(button(page, 'Print a test')).toBeVisible();
+  // The dialog itself cannot be driven, so the call that opens it is counted.
+  await page.evaluate(`{
+    const real = Object.getOwnPropertyDescriptor(HTMLIFrameElement.prototype, 'contentWindow').get;
+    Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
+      get() {
+        const { document, print } = real.call(this);
+        return { print: () => (window.printed = [document.contentType, typeof print]) };
+      },
+    });
+  }`);
+  await button(page, 'Print a test').click();
+  await expect.poll(() => page.evaluate('window.printed')).toEqual(['application/pdf', 'function']);
+});
