@@ -8,20 +8,32 @@ import type { Account } from './support/api';
 import { expect, test } from './support/fixtures';
 import { DRAWER_KICK, startPrinter } from './support/network-printer';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
 
 async function sellAtTill(page: Page, owner: Account) {
-  const [item] = await owner.addItems({ title: 'Robe d’été <b>x</b>', salePrice: 4250 });
+  const [item] = await owner.addItems({
+    title: 'Robe d’été <b>x</b>',
+    salePrice: 4250,
+  });
   await page.goto('till');
   const search = page.getByLabel('Scan or search');
   await search.fill(item.sku);
-  await page.getByRole('button', { name: /Robe d’été/ }).first().click();
+  await page
+    .getByRole('button', { name: /Robe d’été/ })
+    .first()
+    .click();
   await page.getByRole('radio', { name: 'Cash' }).click();
   await page.getByRole('button', { name: 'Pay €42.50' }).click();
   await expect(button(page, 'New sale')).toBeVisible();
 }
 
-test('a receipt is printed, printed again as a copy, and e-mailed', async ({ page, owner, inbox, shot }) => {
+test('a receipt is printed, printed again as a copy, and e-mailed', async ({
+  page,
+  owner,
+  inbox,
+  shot,
+}) => {
   await owner.patch('/shop', { language: 'fr' });
   await sellAtTill(page, owner);
   const print = () => printedPdf(page, () => button(page, 'Print').click());
@@ -46,7 +58,11 @@ test('a receipt is printed, printed again as a copy, and e-mailed', async ({ pag
   expect(pdfText(mail.attachments[0].content)).toContain('Total TTC 42,50 €');
 });
 
-test('a receipt still prints when the connection drops after paying', async ({ page, context, owner }) => {
+test('a receipt still prints when the connection drops after paying', async ({
+  page,
+  context,
+  owner,
+}) => {
   await sellAtTill(page, owner);
   await context.route('**/sales/*/receipts', route => route.abort());
   const print = () => printedPdf(page, () => button(page, 'Print').click());
@@ -54,7 +70,12 @@ test('a receipt still prints when the connection drops after paying', async ({ p
   expect(pdfText(await print())).toContain('COPY');
 });
 
-test('the web app prints and opens the drawer through the bridge, and a dead printer spoils no sale', async ({ page, owner, server, shot }, info) => {
+test('the web app prints and opens the drawer through the bridge, and a dead printer spoils no sale', async ({
+  page,
+  owner,
+  server,
+  shot,
+}, info) => {
   const printer = await startPrinter();
   await page.goto('settings/printer');
   await button(page, 'Add a receipt printer').click();
@@ -70,8 +91,12 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     log() {},
   });
   try {
-    await expect(page.getByRole('radio', { name: /Receipt printer/ })).toBeChecked();
-    await page.getByRole('switch', { name: /Open the drawer for cash/ }).click();
+    await expect(
+      page.getByRole('radio', { name: /Receipt printer/ }),
+    ).toBeChecked();
+    await page
+      .getByRole('switch', { name: /Open the drawer for cash/ })
+      .click();
     await page.getByRole('switch', { name: 'Print after every sale' }).click();
     await button(page, 'Print a test').click();
     await expect(page.getByText('Sent to the printer')).toBeVisible();
@@ -89,9 +114,13 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     await button(page, 'Print').click();
     await expect(page.getByText(/^Not printed\./)).toBeVisible();
     await shot('not-printed');
-    expect(pdfText(await printedPdf(page, () => button(page, 'Use PDF').click()))).toContain('Receipt 000001');
+    expect(
+      pdfText(await printedPdf(page, () => button(page, 'Use PDF').click())),
+    ).toContain('Receipt 000001');
     expect(printer.jobs).toHaveLength(3);
-    expect((await owner.get('/sales')).sales).toMatchObject([{ status: 'paid', total: 4250 }]);
+    expect((await owner.get('/sales')).sales).toMatchObject([
+      { status: 'paid', total: 4250 },
+    ]);
   } finally {
     bridge.stop();
     await bridge.running;
@@ -99,7 +128,10 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
   }
 });
 
-test('a desktop browser gets the PDF in its print dialog, not as a download', async ({ page, owner }) => {
+test('a desktop browser gets the PDF in its print dialog, not as a download', async ({
+  page,
+  owner,
+}) => {
   await owner.patch('/shop', { name: 'Été' });
   await page.goto('settings/printer');
   await expect(button(page, 'Print a test')).toBeVisible();
@@ -114,5 +146,7 @@ test('a desktop browser gets the PDF in its print dialog, not as a download', as
     });
   }`);
   await button(page, 'Print a test').click();
-  await expect.poll(() => page.evaluate('window.printed')).toEqual(['application/pdf', 'function']);
+  await expect
+    .poll(() => page.evaluate('window.printed'))
+    .toEqual(['application/pdf', 'function']);
 });

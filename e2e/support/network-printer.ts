@@ -11,7 +11,8 @@ export async function startPrinter() {
     socket.on('error', () => {});
     socket.on('close', () => jobs.push(job));
   });
-  const listen = (port: number) => once(server.listen(port, '127.0.0.1'), 'listening');
+  const listen = (port: number) =>
+    once(server.listen(port, '127.0.0.1'), 'listening');
   await listen(0);
   const { port } = server.address() as AddressInfo;
   return {

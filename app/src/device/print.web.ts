@@ -26,6 +26,8 @@ async function printInFrame(bytes: Uint8Array): Promise<void> {
     document.body.append(frame);
   });
   frame.contentWindow?.print();
+  // The till must go on hearing its keyboard scanner.
+  frame.blur();
 }
 
 /** Opens the print dialog, or downloads the PDF where the browser has none for it. */

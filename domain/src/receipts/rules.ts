@@ -11,11 +11,16 @@ export interface Receipt {
 
 /** The sale's receipt, or that of one of its refunds or returns. */
 export function findReceipt(sale: Sale, refundId?: string): Receipt {
-  const givenBack = [...sale.refunds, ...sale.returns].find(each => each.id === refundId);
+  const givenBack = [...sale.refunds, ...sale.returns].find(
+    each => each.id === refundId,
+  );
   if (refundId && !givenBack) throw notFound('refund');
   const subject = givenBack ?? sale;
   if (subject.paidAt === null) {
-    throw conflict('no_receipt', 'There is no receipt until the money has moved.');
+    throw conflict(
+      'no_receipt',
+      'There is no receipt until the money has moved.',
+    );
   }
   const number = 'number' in subject ? subject.number : null;
   return { number, paidAt: subject.paidAt, givenBack };

@@ -86,7 +86,8 @@ export const refundedSale = () =>
   sampleSale({
     refunds: [
       paid({
-        kind: 'refund', id: 'cash',
+        kind: 'refund',
+        id: 'cash',
         number: 413,
         method: 'cash',
         itemIds: ['3'],
@@ -94,7 +95,8 @@ export const refundedSale = () =>
         amount: 1349,
       }),
       paid({
-        kind: 'refund', id: 'note',
+        kind: 'refund',
+        id: 'note',
         number: 414,
         method: 'credit_note',
         code: creditCode,

@@ -4,18 +4,26 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openLink } from '@app/navigation/links';
 
-import { DRAWER_KICK, startPrinter } from '../../../../e2e/support/network-printer';
+import {
+  DRAWER_KICK,
+  startPrinter,
+} from '../../../../e2e/support/network-printer';
 import { appOnRealServer } from '../../../test/render-app';
 
 // The library copies Node's own sockets, which therefore stand in for it.
 jest.mock('react-native-tcp-socket', () => ({
   __esModule: true,
-  default: require('node:net'),
+  default: jest.requireActual('node:net'),
+}));
+jest.mock('react-native-share', () => ({
+  __esModule: true,
+  default: { open: jest.fn() },
 }));
 
 const app = appOnRealServer();
 const patient = { timeout: 60_000 };
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }, patient));
+const press = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }, patient));
 
 async function openPrinterSettings() {
   await app.start(await app.newShop());
@@ -27,8 +35,14 @@ test('a phone prints ESC/POS and opens the drawer over the shop’s network', as
   const printer = await startPrinter();
   await openPrinterSettings();
   await press('radio', /Network printer/);
-  await fireEvent.changeText(screen.getByLabelText('Printer’s address'), printer.address.host);
-  await fireEvent.changeText(screen.getByLabelText('Port'), String(printer.address.port));
+  await fireEvent.changeText(
+    screen.getByLabelText('Printer’s address'),
+    printer.address.host,
+  );
+  await fireEvent.changeText(
+    screen.getByLabelText('Port'),
+    String(printer.address.port),
+  );
   await press('button', 'Save');
   await press('switch', /Open the drawer for cash/);
   await press('button', 'Print a test');

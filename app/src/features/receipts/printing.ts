@@ -1,6 +1,5 @@
 import { type Slip, slipFileName } from '@consign/documents/slip/slip';
 
-
 import { printPdf } from '@app/device/print';
 import { connect } from '@app/device/socket';
 import { printThroughBridge } from '@app/features/card-devices/bridge-jobs';
@@ -55,7 +54,7 @@ export async function printSlip(
 ): Promise<void> {
   if (printer.via === 'system') {
     const { slipPdf } = await import('@consign/documents/slip/pdf');
-    
+
     return printPdf({ name: slipFileName(slip), bytes: await slipPdf(slip) });
   }
   const { slipEscPos } = await import('@consign/documents/slip/esc-pos');

@@ -78,9 +78,23 @@ test('a credit note’s code is on the note alone', async () => {
 
 test('a credit note given back on an abandoned sale is printed, though nothing has a number', async () => {
   const [, , cash] = sampleSale().payments;
-  const back = { ...cash, kind: 'return', id: 'back', method: 'credit_note', code: creditCode, amount: 2000 };
-  const abandoned = sampleSale({ status: 'failed', number: null, paidAt: null, returns: [back] });
-  expect(await printed(abandoned, shop, { refundId: 'back' })).toContain(`Credit note €20.00 ${creditCode}`);
+  const back = {
+    ...cash,
+    kind: 'return',
+    id: 'back',
+    method: 'credit_note',
+    code: creditCode,
+    amount: 2000,
+  };
+  const abandoned = sampleSale({
+    status: 'failed',
+    number: null,
+    paidAt: null,
+    returns: [back],
+  });
+  expect(await printed(abandoned, shop, { refundId: 'back' })).toContain(
+    `Credit note €20.00 ${creditCode}`,
+  );
 });
 
 test('a sale that is not paid has no receipt', () => {

@@ -5,7 +5,15 @@ import type { MoneyReturn, Refund, Sale } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
 
 import { documentTime, type Letterhead } from '../letterhead';
-import { centred, pair, rule, shopSlip, type Slip, type SlipBlock, space } from '../slip/slip';
+import {
+  centred,
+  pair,
+  rule,
+  shopSlip,
+  type Slip,
+  type SlipBlock,
+  space,
+} from '../slip/slip';
 
 import { methodName, pieceBlocks, vatBlocks } from './parts';
 import { receiptWords } from './words';
@@ -18,10 +26,22 @@ const numbered = (name: string, number: number | null) =>
 function saleBlocks(sale: Sale, shop: Letterhead): SlipBlock[] {
   const words = receiptWords(shop.language);
   const money = (cents: number) => formatMoney(cents, shop.language);
-  const ifAny = (label: string, cents: number) => (cents > 0 ? [pair(label, money(cents))] : []);
+  const ifAny = (label: string, cents: number) =>
+    cents > 0 ? [pair(label, money(cents))] : [];
   const since = [
-    ...sale.refunds.filter(isPaid).map(refund => pair(numbered(words.refund, refund.number), money(-refund.amount))),
-    ...sale.returns.filter(isPaid).map(back => pair(`${words.givenBack}, ${methodName(back, shop)}`, money(-back.amount))),
+    ...sale.refunds
+      .filter(isPaid)
+      .map(refund =>
+        pair(numbered(words.refund, refund.number), money(-refund.amount)),
+      ),
+    ...sale.returns
+      .filter(isPaid)
+      .map(back =>
+        pair(
+          `${words.givenBack}, ${methodName(back, shop)}`,
+          money(-back.amount),
+        ),
+      ),
     ...ifAny(words.toReturn, sale.toReturn),
   ];
   return [
@@ -30,17 +50,28 @@ function saleBlocks(sale: Sale, shop: Letterhead): SlipBlock[] {
     ...pieceBlocks(sale.lines, shop, 1),
     rule,
     pair(words.total, money(sale.total), strong),
-    ...sale.payments.filter(isPaid).map(paid => pair(methodName(paid, shop), money(paid.tendered ?? paid.amount))),
+    ...sale.payments
+      .filter(isPaid)
+      .map(paid =>
+        pair(methodName(paid, shop), money(paid.tendered ?? paid.amount)),
+      ),
     ...ifAny(words.change, sale.change),
     ...vatBlocks(sale.lines, shop, 1),
     ...(since.length > 0 ? [rule, ...since] : []),
   ];
 }
 
-function givenBackBlocks(sale: Sale, back: Refund | MoneyReturn, shop: Letterhead): SlipBlock[] {
+function givenBackBlocks(
+  sale: Sale,
+  back: Refund | MoneyReturn,
+  shop: Letterhead,
+): SlipBlock[] {
   const words = receiptWords(shop.language);
   const money = (cents: number) => formatMoney(cents, shop.language);
-  const origin = sale.number === null ? [] : [centred(numbered(words.forReceipt, sale.number))];
+  const origin =
+    sale.number === null
+      ? []
+      : [centred(numbered(words.forReceipt, sale.number))];
   const moved = pair(methodName(back, shop), money(-back.amount));
   if (back.kind === 'return') return [...origin, rule, moved];
 
@@ -60,7 +91,11 @@ function givenBackBlocks(sale: Sale, back: Refund | MoneyReturn, shop: Letterhea
 }
 
 /** A slip has one barcode: on a credit note, it is the one that pays. */
-function endBlocks(sale: Sale, { number, givenBack }: Receipt, shop: Letterhead): SlipBlock[] {
+function endBlocks(
+  sale: Sale,
+  { number, givenBack }: Receipt,
+  shop: Letterhead,
+): SlipBlock[] {
   const words = receiptWords(shop.language);
   if (givenBack?.code) {
     const value = formatMoney(givenBack.amount, shop.language);
@@ -72,7 +107,9 @@ function endBlocks(sale: Sale, { number, givenBack }: Receipt, shop: Letterhead)
   }
   const opens = number ?? sale.number;
   const thanks = centred(words.thanks);
-  return opens === null ? [thanks] : [{ kind: 'barcode', code: receiptCode(opens) }, thanks];
+  return opens === null
+    ? [thanks]
+    : [{ kind: 'barcode', code: receiptCode(opens) }, thanks];
 }
 
 /** A sale's receipt, or with `refundId` a refund's or a return's, which may be a credit note. */
@@ -84,15 +121,23 @@ export function receiptSlip(
   const words = receiptWords(shop.language);
   const receipt = findReceipt(sale, refundId);
   const { givenBack } = receipt;
-  const names = { sale: words.receipt, refund: words.refund, return: words.givenBack };
-  const name = givenBack?.code ? words.creditNote : names[givenBack?.kind ?? 'sale'];
+  const names = {
+    sale: words.receipt,
+    refund: words.refund,
+    return: words.givenBack,
+  };
+  const name = givenBack?.code
+    ? words.creditNote
+    : names[givenBack?.kind ?? 'sale'];
   const customer = sale.customer?.name;
   return shopSlip(shop, numbered(name, receipt.number), [
     ...(copy ? [centred(words.copy, strong)] : []),
     ...(sale.voidedAt ? [centred(words.voided, strong)] : []),
     centred(documentTime(receipt.paidAt, shop)),
     ...(customer ? [centred(`${words.customer} ${customer}`)] : []),
-    ...(givenBack ? givenBackBlocks(sale, givenBack, shop) : saleBlocks(sale, shop)),
+    ...(givenBack
+      ? givenBackBlocks(sale, givenBack, shop)
+      : saleBlocks(sale, shop)),
     space,
     ...endBlocks(sale, receipt, shop),
   ]);

@@ -22,7 +22,8 @@ export interface Slip {
 }
 
 /** `receipt-000412.pdf` */
-export const slipFileName = ({ title }: Slip): string => `${searchWords(title).join('-')}.pdf`;
+export const slipFileName = ({ title }: Slip): string =>
+  `${searchWords(title).join('-')}.pdf`;
 
 export const line = (text: string, emphasis?: Emphasis): SlipBlock => ({
   kind: 'text',

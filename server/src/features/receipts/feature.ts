@@ -1,9 +1,9 @@
 import { receiptSlip } from '@consign/documents/receipts/receipt';
 import { slipText } from '@consign/documents/slip/plain-text';
+import { slipFileName } from '@consign/documents/slip/slip';
 import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
 import { issueReceipt } from '@consign/domain/receipts/routes';
 import { findReceipt } from '@consign/domain/receipts/rules';
-import { slipFileName } from '@consign/documents/slip/slip';
 
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
@@ -51,7 +51,8 @@ async function issue(
     .insertInto('receiptIssues')
     .values({
       shopId,
-      subjectId, id,
+      subjectId,
+      id,
       copy: copy ? 1 : 0,
       mailId: mail?.id ?? null,
       userId: write.userId,
