@@ -1,7 +1,6 @@
-import Share from 'react-native-share';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { saveFile } from '@app/device/files';
 import { openLink } from '@app/navigation/links';
 
 import {
@@ -14,10 +13,6 @@ import { appOnRealServer } from '../../../test/render-app';
 jest.mock('react-native-tcp-socket', () => ({
   __esModule: true,
   default: jest.requireActual('node:net'),
-}));
-jest.mock('react-native-share', () => ({
-  __esModule: true,
-  default: { open: jest.fn() },
 }));
 
 const app = appOnRealServer();
@@ -60,7 +55,8 @@ test('a phone prints ESC/POS and opens the drawer over the shop’s network', as
 test('with no receipt printer, a phone hands a PDF to the share sheet', async () => {
   await openPrinterSettings();
   await press('button', 'Print a test');
-  await waitFor(() => expect(Share.open).toHaveBeenCalled(), patient);
-  const [{ url }] = jest.mocked(Share.open).mock.calls[0];
-  expect(url).toMatch(/^data:application\/pdf;base64,JVBERi/);
+  await waitFor(() => expect(saveFile).toHaveBeenCalled(), patient);
+  const [{ name, bytes }] = jest.mocked(saveFile).mock.calls[0];
+  expect(name).toBe('printer-test.pdf');
+  expect(Buffer.from(bytes).toString('latin1')).toMatch(/^%PDF-.*%%EOF/s);
 });
