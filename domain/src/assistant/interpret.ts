@@ -1,0 +1,71 @@
+import { type Guide, guides } from './guides';
+import { Clues, type ShopContext } from './language/clues';
+import { normalize } from './language/normalize';
+import { readAction } from './language/read-action';
+import { readQuery } from './language/read-query';
+import { words } from './language/sentence';
+import { type ActionRequest, type Query, Unclear } from './query';
+
+export type Meaning =
+  | { kind: 'query'; query: Query }
+  | { kind: 'guide'; guide: Guide }
+  | { kind: 'action'; request: ActionRequest }
+  | { kind: 'screen'; title: string; link: string }
+  | { kind: 'unclear'; reason: string };
+
+const asksHow = words(
+  'how (?:to|(?:do|can|should|would) (?:i|we|you)|does .* work)|where (?:do|can|is|are)|(?:can|may) (?:i|we)(?! (?:see|get|have|know))|explain|help|steps|comment(?! (?:se|s|vont|va|evolue\\w*|marchent|sont|ont|a|cela|etait|etaient))|ou (?:est|sont|puis|trouver|voir)|explique[rz]?|aide',
+);
+const wantsTo = words('(?:want|need|like) to|je (?:veux|voudrais|souhaite)');
+const opens =
+  /^(?:please )?(?:open|go to|take me to|ouvr(?:e|ez|ir)|(?:aller|va) (?:a|au|aux|dans))(?: (?:the|my|our|le|la|les|l|mon|ma|mes))? (.+?)(?: (?:screen|page|list))?$/;
+
+const screens: [string, string, RegExp][] = [
+  ['Till', 'till', /^(till|caisse)$/],
+  ['Sales', 'sales', /^(sales|ventes)$/],
+  ['Stock', 'stock', /^(stock|inventory)$/],
+  ['Consignors', 'consignors', /^(consignors|deposants)$/],
+];
+
+const guideFor = (text: string) =>
+  guides.find(guide => guide.about.every(pattern => words(pattern).test(text)));
+
+function read(text: string, question: string, shop: ShopContext): Meaning {
+  const target = opens.exec(text)?.[1];
+  const screen = screens.find(([, , pattern]) => pattern.test(target ?? ''));
+  if (screen) return { kind: 'screen', title: screen[0], link: screen[1] };
+
+  if (asksHow.test(text) && !/^how m(uch|any) /.test(text)) {
+    const guide = guideFor(text);
+    if (guide) return { kind: 'guide', guide };
+    throw new Unclear(
+      'I answer questions about your sales, stock, purchases, consignors and customers, and explain the main tasks.',
+    );
+  }
+  try {
+    const request = readAction(text, question, shop);
+    if (request) return { kind: 'action', request };
+    return {
+      kind: 'query',
+      query: readQuery(new Clues(target ?? text, question, shop), shop.today),
+    };
+  } catch (error) {
+    const guide =
+      (target ?? wantsTo.test(text)) &&
+      !/know|savoir|see|voir/.test(text) &&
+      guideFor(text);
+    if (guide && error instanceof Unclear) return { kind: 'guide', guide };
+    throw error;
+  }
+}
+
+/** What a question in English or French asks for. It never guesses. */
+export function interpret(question: string, shop: ShopContext): Meaning {
+  try {
+    return read(normalize(question), question, shop);
+  } catch (error) {
+    if (error instanceof Unclear)
+      return { kind: 'unclear', reason: error.message };
+    throw error;
+  }
+}

@@ -1,0 +1,216 @@
+import { monthIndex } from '../../time/month-names';
+import {
+  type Filters,
+  type NameKind,
+  type Period,
+  type ShopNames,
+  Unclear,
+} from '../query';
+import {
+  type Concept,
+  conceptPatterns,
+  patternsOf,
+} from '../vocabulary/concepts';
+import {
+  fillerPhrases,
+  fillerWords,
+  misleadingPhrases,
+} from '../vocabulary/fillers';
+import { weekdayIndex } from '../vocabulary/time';
+
+import { filterNames, takeNumberFilters, takeWordFilters } from './filters';
+import { chooseName, type NameMatch, takeNames } from './names';
+import { takePeriods } from './periods';
+import { Sentence, words } from './sentence';
+
+export interface ShopContext {
+  today: string;
+  names: ShopNames;
+}
+
+const whole = (pattern: string) => new RegExp(`(?:${pattern})(?= |$)`, 'y');
+const lexicon = [
+  ...conceptPatterns.map(({ concept, pattern }) => ({
+    concept,
+    pattern: whole(pattern),
+  })),
+  ...patternsOf(fillerPhrases).map(pattern => ({
+    concept: null,
+    pattern: whole(pattern),
+  })),
+];
+const misleading = words(patternsOf(misleadingPhrases).join('|'));
+
+/** Wordings that are simpler to read once put another way. */
+const rewrites: [RegExp, string][] = [
+  [
+    words(
+      'combien (?!de? )(.+) de?(?= (?:ventes|articles|pieces|clientes?|clients|deposants|remboursements|tickets|transactions|lots|robes|sacs)(?: |$))',
+    ),
+    'combien de $1',
+  ],
+  [
+    words(
+      '(?:day (?:by|to) day|jour par jour|daily|quotidien(?:ne)?s?|journaliere?s?)',
+    ),
+    'per day',
+  ],
+  [
+    words(
+      '(?:week (?:by|on) week|semaine par semaine|weekly|hebdo|hebdomadaires?)',
+    ),
+    'per week',
+  ],
+  [
+    words('(?:month (?:by|on) month|mois par mois|monthly|mensuel(?:le)?s?)'),
+    'per month',
+  ],
+  [words('(?:year (?:by|on) year|yearly)'), 'per year'],
+  [
+    words(
+      '(?<=(?:sell|make|take|sales|pieces|items|average) )(?:in |on )?an? (?:typical |normal |average )?(day|week|month)(?! ago)',
+    ),
+    'average per $1',
+  ],
+  [
+    words(
+      '(?<=(?:best|worst|busiest|quietest|slowest|which|what|per|by|each) )days? of the week',
+    ),
+    'weekday',
+  ],
+  [
+    words(
+      '(?:(?<=par )|(?<=quel )|(?<=meilleur ))jours? de (?:la )?semaine(?! (?:derniere|passee))',
+    ),
+    'weekday',
+  ],
+  [
+    words(
+      '(?:what|quelle) (?:is|s|was|est) (?:the |my |our |la )?(?:share|part) (?:of|des?|du)(?! deposant)',
+    ),
+    'proportion',
+  ],
+];
+
+function conceptAt(text: string, position: number) {
+  let best: { concept: Concept | null; end: number } | null = null;
+  for (const { concept, pattern } of lexicon) {
+    pattern.lastIndex = position;
+    if (pattern.test(text) && pattern.lastIndex > (best?.end ?? 0))
+      best = { concept, end: pattern.lastIndex };
+  }
+  return best;
+}
+
+const isCalendarWord = (word: string) =>
+  monthIndex(word) >= 0 || weekdayIndex(word) >= 0;
+
+function isEveryday(phrase: string): boolean {
+  const sentence = new Sentence(phrase);
+  takeWordFilters(sentence);
+  return sentence.left.every(
+    word =>
+      fillerWords.has(word) ||
+      /^(?:only|not|no|new|next|good|other|more|less)$/.test(word) ||
+      isCalendarWord(word) ||
+      conceptAt(word, 0),
+  );
+}
+
+/** All that was recognized in a question, with a note of what has been used. */
+export class Clues {
+  readonly periods: Period[];
+  readonly filters: Filters;
+  /** In the order said. */
+  readonly concepts: Concept[] = [];
+  readonly numbers: number[] = [];
+  readonly unknown: string[] = [];
+  readonly text: string;
+  private readonly used = new Set<Concept>();
+
+  constructor(text: string, question: string, { today, names }: ShopContext) {
+    const sentence = new Sentence(text);
+    const named = takeNames(
+      sentence,
+      question,
+      names,
+      isEveryday,
+      isCalendarWord,
+    );
+    for (const [pattern, replacement] of rewrites)
+      sentence.text = sentence.text.replace(pattern, replacement);
+    this.text = sentence.text;
+    const trap = misleading.exec(sentence.text);
+    if (trap) throw new Unclear(`I have no figure for “${trap[0]}”.`);
+
+    const numberFilters = takeNumberFilters(sentence, today);
+    this.periods = takePeriods(sentence, today);
+    this.filters = { ...numberFilters, ...takeWordFilters(sentence) };
+    this.readConcepts(sentence.text);
+    if (this.take('marketplace')) this.filters.marketplace = true;
+    for (const matches of named) this.addName(matches);
+  }
+
+  has(...concepts: Concept[]): boolean {
+    return concepts.some(concept => this.concepts.includes(concept));
+  }
+
+  /** Like `has`, and marks them as accounted for. */
+  take(...concepts: Concept[]): boolean {
+    for (const concept of concepts) this.used.add(concept);
+    return this.has(...concepts);
+  }
+
+  /** Whether `second` comes straight after `first`, leaving out filler. */
+  follows(first: Concept, second: Concept): boolean {
+    return this.concepts.some(
+      (concept, at) => concept === first && this.concepts[at + 1] === second,
+    );
+  }
+
+  hasFilter(...names: (keyof Filters)[]): boolean {
+    return filterNames(this.filters).some(name => names.includes(name));
+  }
+
+  get unused(): Concept[] {
+    return this.concepts.filter(concept => !this.used.has(concept));
+  }
+
+  private readConcepts(text: string): void {
+    for (let at = 0; at < text.length;) {
+      const found = conceptAt(text, at);
+      const [word = ''] = text.slice(at).split(' ', 1);
+      if (found?.concept) this.concepts.push(found.concept);
+      else if (!found && /^\d{1,3}$/.test(word))
+        this.numbers.push(Number(word));
+      else if (!found && word !== '_' && !fillerWords.has(word))
+        this.unknown.push(word);
+      at = (found?.end ?? at + word.length) + 1;
+    }
+  }
+
+  private addName(matches: NameMatch[]): void {
+    const kinds: NameKind[] = [
+      'consignor',
+      'staff',
+      'customer',
+      'supplier',
+      'brand',
+    ];
+    const said = kinds.filter(kind => this.has(kind));
+    const implied: NameKind[] = this.has(
+      'owe',
+      'toPay',
+      'dueLater',
+      'payout',
+      'commission',
+    )
+      ? ['consignor']
+      : [];
+    const { kind, ...named } = chooseName(matches, [...said, ...implied]);
+    this.filters[kind] = [
+      ...(this.filters[kind] ?? []).filter(other => other.id !== named.id),
+      named,
+    ];
+  }
+}

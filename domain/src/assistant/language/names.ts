@@ -1,0 +1,126 @@
+import { type Named, type NameKind, type ShopNames, Unclear } from '../query';
+
+import { normalize } from './normalize';
+import type { Sentence } from './sentence';
+
+export interface NameMatch extends Named {
+  kind: NameKind;
+}
+
+const people: NameKind[] = ['consignor', 'staff', 'customer', 'supplier'];
+const LONGEST_NAME = 8;
+
+/** The ways in which a name may be typed, whole. */
+function spellings(name: string): string[] {
+  const plain = normalize(name);
+  return [
+    plain,
+    normalize(name.replace(/['’]/g, '')),
+    normalize(name.replace(/[&+]/g, ' and ')),
+    normalize(name.replace(/[&+]/g, ' et ')),
+    plain.replace(/ /g, ''),
+  ];
+}
+
+/** The shop's names that share a word with the question, by each spelling. */
+function indexNames(names: ShopNames): Map<string, NameMatch[]> {
+  const whole = new Map<string, NameMatch[]>();
+  const partial = new Map<string, NameMatch[]>();
+  const add = (index: typeof whole, keys: string[], match: NameMatch) => {
+    for (const key of new Set(keys))
+      index.set(key, [...(index.get(key) ?? []), match]);
+  };
+  for (const [kind, list] of Object.entries(names) as [NameKind, Named[]][]) {
+    for (const named of list) {
+      add(whole, spellings(named.name), { ...named, kind });
+      if (!people.includes(kind) || named.name.includes('@')) continue;
+      const parts = normalize(named.name)
+        .split(' ')
+        .filter(part => part.length > 2);
+      add(partial, parts, { ...named, kind });
+    }
+  }
+  for (const [key, matches] of partial) {
+    const exact = whole.get(key) ?? [];
+    whole.set(key, [
+      ...exact,
+      ...matches.filter(
+        match => !exact.some(other => other.kind === match.kind),
+      ),
+    ]);
+  }
+  return whole;
+}
+
+/** The words written with a capital, other than the first. */
+function capitalized(question: string): Set<string> {
+  if (question === question.toUpperCase()) return new Set();
+  const found =
+    question.trim().match(/(?<=[\s'’"“«])\p{Lu}[\p{L}\p{N}]*/gu) ?? [];
+  return new Set(found.map(normalize));
+}
+
+/**
+ * Takes the shop's own names out of a sentence. Each gives everything that it
+ * may mean. A name made of everyday words, such as the brand Only, counts when
+ * it has a capital or follows "brand".
+ */
+export function takeNames(
+  sentence: Sentence,
+  question: string,
+  names: ShopNames,
+  isEveryday: (phrase: string) => boolean,
+  isCalendarWord: (word: string) => boolean,
+): NameMatch[][] {
+  const index = indexNames(names);
+  const capitals = capitalized(question);
+  const found: NameMatch[][] = [];
+
+  for (let at = 0; at < sentence.text.length; at = sentence.nextWord(at)) {
+    const ahead = sentence.text.slice(at).split(' ', LONGEST_NAME);
+    const behind = sentence.text.slice(0, at);
+    for (let length = ahead.length; length > 0; length--) {
+      const phrase = ahead.slice(0, length).join(' ');
+      const matches =
+        index.get(phrase) ?? index.get(phrase.replace(/(?<=\p{L}{3})s$/u, ''));
+      if (!matches || /^[\d ]*$/.test(phrase)) continue;
+      const isDate =
+        isCalendarWord(phrase) &&
+        /(?:^| )(?:in|en|since|depuis|last|this|of|de|d|\d+\w*) $/.test(behind);
+      const marked =
+        capitals.has(ahead[0] ?? '') || /(?:brand|marque) $/.test(behind);
+      if (isDate || (isEveryday(phrase) && !marked)) continue;
+      found.push(matches);
+      sentence.cut(at, phrase.length);
+      break;
+    }
+  }
+  return found;
+}
+
+const kindNames: Record<NameKind, string> = {
+  brand: 'the brand',
+  consignor: 'the consignor',
+  staff: 'the staff member',
+  customer: 'the customer',
+  supplier: 'the supplier',
+};
+
+/** The one meaning of a name, given the kinds that the question points to. */
+export function chooseName(
+  matches: NameMatch[],
+  likely: NameKind[],
+): NameMatch {
+  const kind = likely.find(wanted =>
+    matches.some(match => match.kind === wanted),
+  );
+  const left = kind ? matches.filter(match => match.kind === kind) : matches;
+  const [only] = left;
+  if (only && left.length === 1) return only;
+  const choices = left
+    .slice(0, 4)
+    .map(match => `${kindNames[match.kind]} ${match.name}`);
+  throw new Unclear(
+    `Do you mean ${choices.join(' or ')}? Ask again with those words.`,
+  );
+}

@@ -1,0 +1,71 @@
+import { type Measure, measures, type Query, Unclear } from '../query';
+
+import { checkQuery, hasPeriod } from './check-query';
+import { chooseMeasure } from './choose-measure';
+import { chooseShape } from './choose-shape';
+import type { Clues } from './clues';
+
+/** "Best item" and "what did I sell" list pieces, while "best sale" lists receipts. */
+function listedMeasure(clues: Clues, measure: Measure): Measure {
+  if (measure !== 'revenue') return measure;
+  const ofPieces =
+    clues.has('piece', 'bestSeller', 'dearest', 'cheapest') ||
+    clues.hasFilter(
+      'title',
+      'sku',
+      'brand',
+      'size',
+      'condition',
+      'consignor',
+      'ownership',
+    );
+  return (ofPieces && !clues.follows('dearest', 'sale')) ||
+    !clues.has('sale', 'payment')
+    ? 'piecesSold'
+    : 'revenue';
+}
+
+/** The figure that a question asks for. Every word must be accounted for. */
+export function readQuery(clues: Clues, today: string): Query {
+  if (clues.unknown.length > 0) {
+    const quoted = clues.unknown.slice(0, 3).map(word => `“${word}”`);
+    throw new Unclear(
+      `I did not understand ${quoted.join(', ')}, and it could change the answer.`,
+    );
+  }
+  let measure = chooseMeasure(clues);
+  const shape = chooseShape(clues, measure);
+  if (shape.kind === 'records') measure = listedMeasure(clues, measure);
+
+  clues.take('howMuch', 'howMany', 'total', 'list', 'show', 'which', 'what');
+  if (
+    measures[measure].source !== 'shop' &&
+    clues.hasFilter(
+      'consignor',
+      'staff',
+      'customer',
+      'supplier',
+      'brand',
+      'method',
+    )
+  )
+    clues.take('per');
+  if (clues.unused.length > 0 || clues.numbers.length > 0) {
+    throw new Unclear('I understood the words, but not how they go together.');
+  }
+
+  const [said] = clues.periods;
+  const meansNow =
+    said?.from === today &&
+    !said.hours &&
+    !hasPeriod(measure) &&
+    shape.kind !== 'comparison';
+  const query = {
+    measure,
+    period: meansNow ? null : (said ?? null),
+    filters: clues.filters,
+    shape,
+  };
+  checkQuery(query);
+  return query;
+}

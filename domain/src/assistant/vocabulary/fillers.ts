@@ -1,0 +1,32 @@
+/**
+ * Words that never change an answer. Negations, tenses to come and words such
+ * as "only" or "again" are left out on purpose, so that they are refused.
+ */
+export const fillerWords = new Set(
+  `a an the of in on at to for from with into across during over throughout within through via using use used as and
+  i we my our me us you your it its this that these those there here their them they she he her his mine ours
+  is are was were be been being am do does did done have has had got get gets getting go going went gone m re ve d s t
+  can could would should please pls thanks thank hi hello hey ok okay so well just really actually exactly roughly approximately about
+  tell give gave given know want need like let lets look check say wondering wonder remind work calculate
+  all any some whole entire full currently current now still already yet up out
+  shop store boutique figure figures numbers report summary recap overview results stats status period different distinct
+  le la les l un une des de du au aux en dans sur pour avec chez et y ne n c ce cet cette ces cela
+  je j nous on me moi mon ma mes notre nos tu vous il elle ils elles se son sa ses leur leurs lui qui que qu dont
+  ai as avons avez ont eu est sont suis sommes etait etaient ete etre avait avais fut eleve elevent monte represente representent
+  quel quelle quels quelles peux peut pouvez pourrais pourriez veux voudrais aimerais savoir connaitre dire dis dites donne donnez donner indique calcule
+  svp stp merci bonjour salut donc alors environ exactement pendant durant lors
+  tout tous toute toutes actuel actuelle actuellement maintenant deja encore
+  magasin bilan resume rapport resultats periode differents differentes accorde accordee accordes accordees effectue effectues effectuee effectuees collecte collectee percu percue percues touche touchee degage degagee passe passee passees €`.split(
+    /\s+/,
+  ),
+);
+
+export const fillerPhrases = `so far, to date, right now, at (the|this) moment, at present, as of (now|today), in (the|my|our) (shop|store|boutique), by the way, on (the |my |our )?(books|file|record), work with, end of day,
+  net(?= (sales|revenue|takings|turnover)), (after|net of|minus|less) (refunds|returns), (incl|including|inc) (vat|tax), in terms of,
+  s il (te|vous) plait, est ce qu[e]?, en ce moment, a ce jour, a l heure actuelle, pour (l instant|le moment), jusqu (ici|a (present|maintenant)), au cours d[eu]s?, ttc, (?<=(ca|affaires|ventes) )net(te)?s?, apres remboursements, en termes? de`;
+
+/** Built from known words, yet asking for something that the records do not hold. */
+export const misleadingPhrases = `owes? (me|us), owed to (me|us), me doi(t|vent), nous doivent, (am i|are we) owed, net (profit|margin|income), (benefice|marge) net(te)?,
+  (vat|tax|tva) (on|sur|sur la|on the) (margin|marge|commissions?|purchases|achats), (margin|standard) vat, income tax, (vat|tax) (rate|number), (taux|numero) de tva,
+  commission (rate|percentage), (taux|pourcentage) de commission, (card|bank) (fees|commissions?), en solde, les soldes, out of stock, sold out,
+  to sell, pour vendre, new (customers?|clients?|consignors?), stock turnover, inventory turnover, up or down, (give|gave|given|returned) (back )?to (their |the )?consignors?`;
