@@ -9,7 +9,7 @@ import type { InvoiceReading } from './schemas';
 const LONGEST_LINE = 300;
 
 const numberLabel =
-  /(?:(?:invoice|facture)\s*(?:number|num[ée]ro|no\b\.?|n[°º]|#|:)|(?:num[ée]ro|n[°º]) de (?:la )?facture|^(?:invoice|facture))[\s:#]*([A-Z0-9][\w/.-]{0,58}\w)/gim;
+  /(?:(?:invoice|facture)\s*(?:number|num[ée]ro|no\b\.?|n[°º]|#|:)|(?:num[ée]ro|n[°º]) de (?:la )?facture|^(?:invoice|facture))[\s:#]*((?=[\w/.-]*\d)[A-Z0-9][\w/.-]{0,58}\w)/im;
 
 // Not a rate, and not part of a date.
 const amount =
@@ -115,16 +115,14 @@ function vatOf(lines: string[]): number | null {
 export function readInvoice(text: string): InvoiceReading {
   const raw = text.split('\n').map(line => line.slice(0, LONGEST_LINE).trim());
   const lines = raw.map(fold).filter(Boolean);
-  const numbers = [...raw.join('\n').matchAll(numberLabel)].map(
-    ([, number = '']) => number,
-  );
+  const [, number = null] = numberLabel.exec(raw.join('\n')) ?? [];
   const total =
     totalLabels
       .map(label => amountsOf(lines, line => label.test(line)).at(-1))
       .find(found => found !== undefined) ?? null;
   const vat = vatOf(lines);
   return {
-    number: numbers.find(number => /\d/.test(number)) ?? null,
+    number,
     date: invoiceDate(lines),
     total,
     vat: vat !== null && total !== null && vat > total ? null : vat,
