@@ -8,12 +8,29 @@ import type { Api } from '../../http/api';
 import { limitRate } from '../../http/rate-limit';
 
 import { readInvoiceFile, saveInvoice } from './invoices';
-import { fetchInvoices, fetchRecords, marketplaceFor, reach, readStatus, saveRecords, setLinked } from './link';
-import { changeOrder, deleteOrder, importOrders, insertOrder, readOrder, readOrders } from './orders';
+import {
+  fetchInvoices,
+  fetchRecords,
+  marketplaceFor,
+  reach,
+  readStatus,
+  saveRecords,
+  setLinked,
+} from './link';
+import {
+  changeOrder,
+  deleteOrder,
+  importOrders,
+  insertOrder,
+  readOrder,
+  readOrders,
+} from './orders';
 import { readThreadRow, readThreads, saveThread, toThread } from './threads';
 
 function linkRoutes(api: Api, ctx: Context): void {
-  api.handle(routes.getMarketplace, ({ session }) => readStatus(ctx.db, session.shopId));
+  api.handle(routes.getMarketplace, ({ session }) =>
+    readStatus(ctx.db, session.shopId),
+  );
 
   api.handle(routes.linkMarketplace, async ({ session, body }) => {
     await writeShop(ctx, session, write => setLinked(write, body.linked));
@@ -29,9 +46,13 @@ function linkRoutes(api: Api, ctx: Context): void {
 }
 
 function orderRoutes(api: Api, ctx: Context): void {
-  api.handle(routes.listOrders, async ({ session }) => ({ orders: await readOrders(ctx.db, session.shopId) }));
+  api.handle(routes.listOrders, async ({ session }) => ({
+    orders: await readOrders(ctx.db, session.shopId),
+  }));
 
-  api.handle(routes.getOrder, ({ session, params }) => readOrder(ctx.db, session.shopId, params.id));
+  api.handle(routes.getOrder, ({ session, params }) =>
+    readOrder(ctx.db, session.shopId, params.id),
+  );
 
   api.handle(routes.addOrder, ({ session, body }) =>
     writeShop(ctx, session, async write => {
@@ -46,20 +67,42 @@ function orderRoutes(api: Api, ctx: Context): void {
   });
 
   api.handle(routes.confirmReceipt, async ({ session, params }) => {
-    const { externalId, receivedConfirmed } = await readOrder(ctx.db, session.shopId, params.id);
-    if (externalId && !receivedConfirmed) await reach(ctx, session.shopId, marketplace => marketplace.confirmReceipt(externalId));
-    return writeShop(ctx, session, write => changeOrder(write, params.id, { receivedConfirmed: 1 }));
+    const { externalId, receivedConfirmed } = await readOrder(
+      ctx.db,
+      session.shopId,
+      params.id,
+    );
+    if (externalId && !receivedConfirmed)
+      await reach(ctx, session.shopId, marketplace =>
+        marketplace.confirmReceipt(externalId),
+      );
+    return writeShop(ctx, session, write =>
+      changeOrder(write, params.id, { receivedConfirmed: 1 }),
+    );
   });
 }
 
 function invoiceRoutes(api: Api, ctx: Context): void {
   api.handle(routes.requestInvoice, async ({ session, params }) => {
-    const { externalId, sellerIsPro, invoiceStatus } = await readOrder(ctx.db, session.shopId, params.id);
-    if (!sellerIsPro) throw conflict('private_seller', 'A private seller gives no invoice.');
-    if (!externalId) throw conflict('added_by_hand', 'Ask the seller yourself, then add the PDF here.');
+    const { externalId, sellerIsPro, invoiceStatus } = await readOrder(
+      ctx.db,
+      session.shopId,
+      params.id,
+    );
+    if (!sellerIsPro)
+      throw conflict('private_seller', 'A private seller gives no invoice.');
+    if (!externalId)
+      throw conflict(
+        'added_by_hand',
+        'Ask the seller yourself, then add the PDF here.',
+      );
     if (invoiceStatus === 'none') {
-      await reach(ctx, session.shopId, marketplace => marketplace.requestInvoice(externalId));
-      await writeShop(ctx, session, write => changeOrder(write, params.id, { invoiceStatus: 'requested' }));
+      await reach(ctx, session.shopId, marketplace =>
+        marketplace.requestInvoice(externalId),
+      );
+      await writeShop(ctx, session, write =>
+        changeOrder(write, params.id, { invoiceStatus: 'requested' }),
+      );
     }
     await fetchInvoices(ctx, session);
     return readOrder(ctx.db, session.shopId, params.id);
@@ -67,51 +110,89 @@ function invoiceRoutes(api: Api, ctx: Context): void {
 
   api.handle(routes.uploadInvoice, async ({ session, params, body }) => {
     await readOrder(ctx.db, session.shopId, params.id);
-    await limitRate(ctx, `invoice ${session.shopId}`, { max: 100, minutes: 60 });
+    await limitRate(ctx, `invoice ${session.shopId}`, {
+      max: 100,
+      minutes: 60,
+    });
     return saveInvoice(ctx, session, params.id, body);
   });
 
-  api.handle(routes.getInvoiceFile, ({ session, params }) => readInvoiceFile(ctx.db, session.shopId, params.id));
+  api.handle(routes.getInvoiceFile, ({ session, params }) =>
+    readInvoiceFile(ctx.db, session.shopId, params.id),
+  );
 
   api.handle(routes.confirmInvoice, ({ session, params, body }) =>
     writeShop(ctx, session, async write => {
-      const { invoiceStatus } = await readOrder(write.db, write.shopId, params.id);
-      if (invoiceStatus !== 'received') throw conflict('no_invoice', 'Add the invoice first.');
-      return changeOrder(write, params.id, { invoice: JSON.stringify(body), invoiceConfirmed: 1 });
+      const { invoiceStatus } = await readOrder(
+        write.db,
+        write.shopId,
+        params.id,
+      );
+      if (invoiceStatus !== 'received')
+        throw conflict('no_invoice', 'Add the invoice first.');
+      return changeOrder(write, params.id, {
+        invoice: JSON.stringify(body),
+        invoiceConfirmed: 1,
+      });
     }),
   );
 }
 
 function threadRoutes(api: Api, ctx: Context): void {
-  api.handle(routes.listThreads, async ({ session }) => ({ threads: await readThreads(ctx.db, session.shopId) }));
+  api.handle(routes.listThreads, async ({ session }) => ({
+    threads: await readThreads(ctx.db, session.shopId),
+  }));
 
   api.handle(routes.replyToThread, async ({ session, params, body }) => {
-    const { externalId } = await readThreadRow(ctx.db, session.shopId, params.id);
-    await reach(ctx, session.shopId, marketplace => marketplace.reply(externalId, body));
+    const { externalId } = await readThreadRow(
+      ctx.db,
+      session.shopId,
+      params.id,
+    );
+    await reach(ctx, session.shopId, marketplace =>
+      marketplace.reply(externalId, body),
+    );
     return writeShop(ctx, session, async write => {
       const row = await readThreadRow(write.db, write.shopId, params.id);
-      return saveThread(write, row, [{ ...body, from: 'shop', sentAt: write.now }]);
+      return saveThread(write, row, [
+        { ...body, from: 'shop', sentAt: write.now },
+      ]);
     });
   });
 
-  api.handle(routes.answerOffer, async ({ session, params, body: { accept, price } }) => {
-    const status = accept ? 'accepted' : 'declined';
-    const before = await readThreadRow(ctx.db, session.shopId, params.id);
-    if (before.offerPrice === price && before.offerStatus === status) return toThread(before);
-    if (before.offerPrice !== price || before.offerStatus !== 'open') {
-      throw conflict('offer_changed', 'This offer has changed or was already answered.');
-    }
-    const order = await reach(ctx, session.shopId, marketplace => marketplace.answerOffer(before.externalId, accept));
-    return writeShop(ctx, session, async write => {
-      if (order) await importOrders(write, [order]);
-      return saveThread(write, await readThreadRow(write.db, write.shopId, params.id), [], { price, status });
-    });
-  });
+  api.handle(
+    routes.answerOffer,
+    async ({ session, params, body: { accept, price } }) => {
+      const status = accept ? 'accepted' : 'declined';
+      const before = await readThreadRow(ctx.db, session.shopId, params.id);
+      if (before.offerPrice === price && before.offerStatus === status)
+        return toThread(before);
+      if (before.offerPrice !== price || before.offerStatus !== 'open') {
+        throw conflict(
+          'offer_changed',
+          'This offer has changed or was already answered.',
+        );
+      }
+      const order = await reach(ctx, session.shopId, marketplace =>
+        marketplace.answerOffer(before.externalId, accept),
+      );
+      return writeShop(ctx, session, async write => {
+        if (order) await importOrders(write, [order]);
+        return saveThread(
+          write,
+          await readThreadRow(write.db, write.shopId, params.id),
+          [],
+          { price, status },
+        );
+      });
+    },
+  );
 }
 
 export const marketplaceFeature: Feature = {
   routes(api, ctx) {
-    for (const add of [linkRoutes, orderRoutes, invoiceRoutes, threadRoutes]) add(api, ctx);
+    for (const add of [linkRoutes, orderRoutes, invoiceRoutes, threadRoutes])
+      add(api, ctx);
   },
 
   async fillPractice(write) {

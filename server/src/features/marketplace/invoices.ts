@@ -14,12 +14,19 @@ const MAX_PAGES = 20;
 async function pdfText(pdf: Uint8Array): Promise<string> {
   const { extractText, getDocumentProxy } = await import('unpdf');
   // The reader takes over the bytes that it is given, so it gets a copy.
-  const document = await getDocumentProxy(new Uint8Array(pdf), { verbosity: 0 }).catch((error: unknown) => {
+  const document = await getDocumentProxy(new Uint8Array(pdf), {
+    verbosity: 0,
+  }).catch((error: unknown) => {
     const locked = error instanceof Error && error.name === 'PasswordException';
-    throw badInput(locked ? 'This PDF needs a password. Save a copy without one.' : 'This file is not a PDF, or is damaged.');
+    throw badInput(
+      locked
+        ? 'This PDF needs a password. Save a copy without one.'
+        : 'This file is not a PDF, or is damaged.',
+    );
   });
   try {
-    if (document.numPages > MAX_PAGES) throw badInput(`An invoice can have at most ${MAX_PAGES} pages.`);
+    if (document.numPages > MAX_PAGES)
+      throw badInput(`An invoice can have at most ${MAX_PAGES} pages.`);
     // Without text, as in a scan, the file is kept and the user types its figures.
     const { text } = await extractText(document).catch(() => ({ text: [] }));
     return text.join('\n').replace(/[\0\ud800-\udfff]/gu, '');
@@ -29,23 +36,47 @@ async function pdfText(pdf: Uint8Array): Promise<string> {
 }
 
 /** Keeps an order's invoice, with what could be read from it. */
-export async function saveInvoice(ctx: Context, writer: Writer, orderId: string, bytes: Uint8Array): Promise<Order> {
+export async function saveInvoice(
+  ctx: Context,
+  writer: Writer,
+  orderId: string,
+  bytes: Uint8Array,
+): Promise<Order> {
   const invoice = JSON.stringify(readInvoice(await pdfText(bytes)));
   const pdf = Buffer.from(bytes);
   return writeShop(ctx, writer, async write => {
-    const order = await changeOrder(write, orderId, { invoiceStatus: 'received', invoice, invoiceConfirmed: 0 });
+    const order = await changeOrder(write, orderId, {
+      invoiceStatus: 'received',
+      invoice,
+      invoiceConfirmed: 0,
+    });
     await write.db
       .insertInto('marketplaceInvoices')
       .values({ shopId: write.shopId, orderId, pdf })
-      .onConflict(clash => clash.columns(['shopId', 'orderId']).doUpdateSet({ pdf }))
+      .onConflict(clash =>
+        clash.columns(['shopId', 'orderId']).doUpdateSet({ pdf }),
+      )
       .execute();
     return order;
   });
 }
 
-export async function readInvoiceFile(db: Db, shopId: string, orderId: string): Promise<FileReply> {
+export async function readInvoiceFile(
+  db: Db,
+  shopId: string,
+  orderId: string,
+): Promise<FileReply> {
   const { invoice } = await readOrder(db, shopId, orderId);
-  const file = await db.selectFrom('marketplaceInvoices').select('pdf').where('shopId', '=', shopId).where('orderId', '=', orderId).executeTakeFirst();
+  const file = await db
+    .selectFrom('marketplaceInvoices')
+    .select('pdf')
+    .where('shopId', '=', shopId)
+    .where('orderId', '=', orderId)
+    .executeTakeFirst();
   if (!file) throw notFound('invoice');
-  return { name: `invoice-${invoice?.number ?? orderId}.pdf`, type: 'application/pdf', bytes: file.pdf };
+  return {
+    name: `invoice-${invoice?.number ?? orderId}.pdf`,
+    type: 'application/pdf',
+    bytes: file.pdf,
+  };
 }

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { conflict, notFound } from '@consign/domain/api/refusal';
-import type { InvoiceReading, NewOrder, Order, OrderedPiece } from '@consign/domain/marketplace/schemas';
+import type {
+  InvoiceReading,
+  NewOrder,
+  Order,
+  OrderedPiece,
+} from '@consign/domain/marketplace/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -16,10 +21,18 @@ import type { OrderRow } from './tables';
 export const selectOrders = (db: Db, shopId: string) =>
   db
     .selectFrom('marketplaceOrders as orders')
-    .leftJoin('items', join => join.onRef('items.shopId', '=', 'orders.shopId').onRef('items.id', '=', 'orders.id'))
+    .leftJoin('items', join =>
+      join
+        .onRef('items.shopId', '=', 'orders.shopId')
+        .onRef('items.id', '=', 'orders.id'),
+    )
     .where('orders.shopId', '=', shopId);
 
-function toOrder({ shopId: _, itemId, ...row }: OrderRow & { itemId: string | null }): Order {
+function toOrder({
+  shopId: _,
+  itemId,
+  ...row
+}: OrderRow & { itemId: string | null }): Order {
   return {
     ...row,
     itemDraft: JSON.parse(row.itemDraft) as OrderedPiece,
@@ -42,8 +55,16 @@ export async function readOrders(db: Db, shopId: string): Promise<Order[]> {
   return rows.map(toOrder);
 }
 
-export async function readOrder(db: Db, shopId: string, id: string): Promise<Order> {
-  const row = await selectOrders(db, shopId).selectAll('orders').select('items.id as itemId').where('orders.id', '=', id).executeTakeFirst();
+export async function readOrder(
+  db: Db,
+  shopId: string,
+  id: string,
+): Promise<Order> {
+  const row = await selectOrders(db, shopId)
+    .selectAll('orders')
+    .select('items.id as itemId')
+    .where('orders.id', '=', id)
+    .executeTakeFirst();
   if (!row) throw notFound('order');
   return toOrder(row);
 }
@@ -69,26 +90,73 @@ export async function insertOrder(
 }
 
 /** Saves the orders that the shop does not have yet. */
-export async function importOrders(write: ShopWrite, orders: RemoteOrder[]): Promise<void> {
-  const saved = await write.db.selectFrom('marketplaceOrders').select('externalId').where('shopId', '=', write.shopId).execute();
+export async function importOrders(
+  write: ShopWrite,
+  orders: RemoteOrder[],
+): Promise<void> {
+  const saved = await write.db
+    .selectFrom('marketplaceOrders')
+    .select('externalId')
+    .where('shopId', '=', write.shopId)
+    .execute();
   const known = new Set(saved.map(row => row.externalId));
-  for (const { externalId, picture, sellerName, sellerIsPro, orderedAt, ...piece } of orders) {
+  for (const {
+    externalId,
+    picture,
+    sellerName,
+    sellerIsPro,
+    orderedAt,
+    ...piece
+  } of orders) {
     if (known.has(externalId)) continue;
-    const itemDraft = { ...piece, photos: await addDrawnPhotos(write, [picture]) };
-    await insertOrder(write, { id: randomUUID(), externalId, itemDraft, sellerName, sellerIsPro, orderedAt });
+    const itemDraft = {
+      ...piece,
+      photos: await addDrawnPhotos(write, [picture]),
+    };
+    await insertOrder(write, {
+      id: randomUUID(),
+      externalId,
+      itemDraft,
+      sellerName,
+      sellerIsPro,
+      orderedAt,
+    });
   }
 }
 
-export async function changeOrder({ db, shopId }: ShopWrite, id: string, changes: Partial<OrderRow>): Promise<Order> {
-  await db.updateTable('marketplaceOrders').set(changes).where('shopId', '=', shopId).where('id', '=', id).execute();
+export async function changeOrder(
+  { db, shopId }: ShopWrite,
+  id: string,
+  changes: Partial<OrderRow>,
+): Promise<Order> {
+  await db
+    .updateTable('marketplaceOrders')
+    .set(changes)
+    .where('shopId', '=', shopId)
+    .where('id', '=', id)
+    .execute();
   return readOrder(db, shopId, id);
 }
 
-export async function deleteOrder({ db, shopId }: ShopWrite, id: string): Promise<void> {
+export async function deleteOrder(
+  { db, shopId }: ShopWrite,
+  id: string,
+): Promise<void> {
   const order = await readOrder(db, shopId, id);
   if (order.externalId || order.inStock) {
-    throw conflict('order_kept', 'Only an order added by hand, and not yet in stock, can be removed.');
+    throw conflict(
+      'order_kept',
+      'Only an order added by hand, and not yet in stock, can be removed.',
+    );
   }
-  await db.deleteFrom('marketplaceInvoices').where('shopId', '=', shopId).where('orderId', '=', id).execute();
-  await db.deleteFrom('marketplaceOrders').where('shopId', '=', shopId).where('id', '=', id).execute();
+  await db
+    .deleteFrom('marketplaceInvoices')
+    .where('shopId', '=', shopId)
+    .where('orderId', '=', id)
+    .execute();
+  await db
+    .deleteFrom('marketplaceOrders')
+    .where('shopId', '=', shopId)
+    .where('id', '=', id)
+    .execute();
 }

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { notFound } from '@consign/domain/api/refusal';
-import type { Message, Offer, Thread } from '@consign/domain/marketplace/schemas';
+import type {
+  Message,
+  Offer,
+  Thread,
+} from '@consign/domain/marketplace/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -12,33 +16,63 @@ import type { ThreadRow } from './tables';
 /** Older messages stay on the marketplace. */
 const MESSAGES_KEPT = 200;
 
-export const toThread = ({ id, sellerName, subject, offerPrice, offerStatus, messages, updatedAt }: ThreadRow): Thread => ({
+export const toThread = ({
   id,
   sellerName,
   subject,
-  offer: offerPrice !== null && offerStatus ? { price: offerPrice, status: offerStatus } : null,
+  offerPrice,
+  offerStatus,
+  messages,
+  updatedAt,
+}: ThreadRow): Thread => ({
+  id,
+  sellerName,
+  subject,
+  offer:
+    offerPrice !== null && offerStatus
+      ? { price: offerPrice, status: offerStatus }
+      : null,
   messages: JSON.parse(messages) as Message[],
   updatedAt,
 });
 
-const selectThreads = (db: Db, shopId: string) => db.selectFrom('marketplaceThreads').selectAll().where('shopId', '=', shopId);
+const selectThreads = (db: Db, shopId: string) =>
+  db.selectFrom('marketplaceThreads').selectAll().where('shopId', '=', shopId);
 
 export async function readThreads(db: Db, shopId: string): Promise<Thread[]> {
-  const rows = await selectThreads(db, shopId).orderBy('updatedAt', 'desc').limit(200).execute();
+  const rows = await selectThreads(db, shopId)
+    .orderBy('updatedAt', 'desc')
+    .limit(200)
+    .execute();
   return rows.map(toThread);
 }
 
-export async function readThreadRow(db: Db, shopId: string, id: string): Promise<ThreadRow> {
-  const row = await selectThreads(db, shopId).where('id', '=', id).executeTakeFirst();
+export async function readThreadRow(
+  db: Db,
+  shopId: string,
+  id: string,
+): Promise<ThreadRow> {
+  const row = await selectThreads(db, shopId)
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!row) throw notFound('conversation');
   return row;
 }
 
 /** Saves a thread with these messages added, each once, and its offer if given. */
-export async function saveThread({ db }: ShopWrite, row: ThreadRow, added: Message[], offer?: Offer | null): Promise<Thread> {
+export async function saveThread(
+  { db }: ShopWrite,
+  row: ThreadRow,
+  added: Message[],
+  offer?: Offer | null,
+): Promise<Thread> {
   const before = toThread(row).messages;
-  const fresh = added.filter(message => !before.some(({ id }) => id === message.id));
-  const messages = [...before, ...fresh].sort((a, b) => a.sentAt.localeCompare(b.sentAt)).slice(-MESSAGES_KEPT);
+  const fresh = added.filter(
+    message => !before.some(({ id }) => id === message.id),
+  );
+  const messages = [...before, ...fresh]
+    .sort((a, b) => a.sentAt.localeCompare(b.sentAt))
+    .slice(-MESSAGES_KEPT);
   const changes = {
     messages: JSON.stringify(messages),
     updatedAt: messages.at(-1)?.sentAt ?? row.updatedAt,
@@ -52,11 +86,27 @@ export async function saveThread({ db }: ShopWrite, row: ThreadRow, added: Messa
   return toThread({ ...row, ...changes });
 }
 
-export async function importThreads(write: ShopWrite, threads: RemoteThread[]): Promise<void> {
+export async function importThreads(
+  write: ShopWrite,
+  threads: RemoteThread[],
+): Promise<void> {
   const { db, shopId, now } = write;
-  const saved = new Map((await selectThreads(db, shopId).execute()).map(row => [row.externalId, row]));
+  const saved = new Map(
+    (await selectThreads(db, shopId).execute()).map(row => [
+      row.externalId,
+      row,
+    ]),
+  );
   for (const { offer, messages, ...thread } of threads) {
-    const row = saved.get(thread.externalId) ?? { ...thread, shopId, id: randomUUID(), offerPrice: null, offerStatus: null, messages: '[]', updatedAt: now };
+    const row = saved.get(thread.externalId) ?? {
+      ...thread,
+      shopId,
+      id: randomUUID(),
+      offerPrice: null,
+      offerStatus: null,
+      messages: '[]',
+      updatedAt: now,
+    };
     // The marketplace may lag behind our answer, which must not reopen the offer.
     const answered = offer?.status === 'open' && offer.price === row.offerPrice;
     await saveThread(write, row, messages, answered ? null : offer);

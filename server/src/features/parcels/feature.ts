@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { conflict } from '@consign/domain/api/refusal';
 import type { RouteReply } from '@consign/domain/api/route';
-import { collectParcel, getMailbox, linkMailbox, listParcels, refreshMailbox, unlinkMailbox } from '@consign/domain/parcels/routes';
+import {
+  collectParcel,
+  getMailbox,
+  linkMailbox,
+  listParcels,
+  refreshMailbox,
+  unlinkMailbox,
+} from '@consign/domain/parcels/routes';
 import { providerNames } from '@consign/domain/parcels/schemas';
 
 import type { Context } from '../../context';
@@ -19,20 +26,45 @@ import { providersFor } from './providers';
 import { sealSecret } from './sealed-secret';
 import { readDueMailboxes } from './worker';
 
-async function mailboxStatus(ctx: Context, { shopId, role }: Session): Promise<RouteReply<typeof getMailbox>> {
+async function mailboxStatus(
+  ctx: Context,
+  { shopId, role }: Session,
+): Promise<RouteReply<typeof getMailbox>> {
   const providers = providersFor(ctx.config, await readShop(ctx.db, shopId));
-  const row = await ctx.db.selectFrom('mailboxes').selectAll().where('shopId', '=', shopId).executeTakeFirst();
+  const row = await ctx.db
+    .selectFrom('mailboxes')
+    .selectAll()
+    .where('shopId', '=', shopId)
+    .executeTakeFirst();
   if (!row) return { mailbox: null, providers };
-  const { provider, address, state, problem, readAt, userCode, signInUrl: url } = row;
-  const signIn = role === 'owner' && state === 'waiting' && userCode && url ? { userCode, url } : null;
-  return { mailbox: { provider, address, state, problem, readAt, signIn }, providers };
+  const {
+    provider,
+    address,
+    state,
+    problem,
+    readAt,
+    userCode,
+    signInUrl: url,
+  } = row;
+  const signIn =
+    role === 'owner' && state === 'waiting' && userCode && url
+      ? { userCode, url }
+      : null;
+  return {
+    mailbox: { provider, address, state, problem, readAt, signIn },
+    providers,
+  };
 }
 
 export const parcelsFeature: Feature = {
   routes(api, ctx) {
-    api.handle(listParcels, async ({ session }) => ({ parcels: await readParcels(ctx.db, session.shopId) }));
+    api.handle(listParcels, async ({ session }) => ({
+      parcels: await readParcels(ctx.db, session.shopId),
+    }));
 
-    api.handle(collectParcel, ({ session, params }) => writeShop(ctx, session, write => markCollected(write, params.id)));
+    api.handle(collectParcel, ({ session, params }) =>
+      writeShop(ctx, session, write => markCollected(write, params.id)),
+    );
 
     api.handle(getMailbox, ({ session }) => mailboxStatus(ctx, session));
 
@@ -40,28 +72,49 @@ export const parcelsFeature: Feature = {
       const { shopId } = session;
       const shop = await readShop(ctx.db, shopId);
       if (!providersFor(ctx.config, shop).includes(body.provider)) {
-        const reason = shop.practice ? 'A practice shop cannot link a mailbox.' : `${providerNames[body.provider]} is not set up on this server.`;
+        const reason = shop.practice
+          ? 'A practice shop cannot link a mailbox.'
+          : `${providerNames[body.provider]} is not set up on this server.`;
         throw conflict('provider_unavailable', reason);
       }
       await limitRate(ctx, `link mailbox ${shopId}`, { max: 10, minutes: 60 });
-      const secret = body.provider === 'gmail' ? await sealSecret(ctx.config, shopId, { appPassword: body.appPassword }) : null;
+      const secret =
+        body.provider === 'gmail'
+          ? await sealSecret(ctx.config, shopId, {
+              appPassword: body.appPassword,
+            })
+          : null;
       await writeShop(ctx, session, async ({ db, now }) => {
         await db.deleteFrom('mailboxes').where('shopId', '=', shopId).execute();
         await db
           .insertInto('mailboxes')
-          .values({ shopId, linkId: randomUUID(), provider: body.provider, address: body.address, secret, state: 'checking', nextTryAt: now, turn: 0 })
+          .values({
+            shopId,
+            linkId: randomUUID(),
+            provider: body.provider,
+            address: body.address,
+            secret,
+            state: 'checking',
+            nextTryAt: now,
+            turn: 0,
+          })
           .execute();
       });
       return mailboxStatus(ctx, session);
     });
 
     api.handle(unlinkMailbox, async ({ session }) => {
-      await writeShop(ctx, session, ({ db, shopId }) => db.deleteFrom('mailboxes').where('shopId', '=', shopId).execute());
+      await writeShop(ctx, session, ({ db, shopId }) =>
+        db.deleteFrom('mailboxes').where('shopId', '=', shopId).execute(),
+      );
       return mailboxStatus(ctx, session);
     });
 
     api.handle(refreshMailbox, async ({ session }) => {
-      await limitRate(ctx, `read mailbox ${session.shopId}`, { max: 30, minutes: 10 });
+      await limitRate(ctx, `read mailbox ${session.shopId}`, {
+        max: 30,
+        minutes: 10,
+      });
       await writeShop(ctx, session, ({ db, shopId, now }) =>
         db
           .updateTable('mailboxes')

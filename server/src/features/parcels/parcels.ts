@@ -9,30 +9,49 @@ import type { Parcel, ParcelNotice } from '@consign/domain/parcels/schemas';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
-const columns = ['id', 'carrier', 'tracking', 'status', 'pickupPoint', 'updatedAt'] as const;
+const columns = [
+  'id',
+  'carrier',
+  'tracking',
+  'status',
+  'pickupPoint',
+  'updatedAt',
+] as const;
 
 export const readParcels = (db: Db, shopId: string): Promise<Parcel[]> =>
   db
     .selectFrom('parcels')
     .select(columns)
     .where('shopId', '=', shopId)
-    .orderBy(sql`case status when 'ready' then 0 when 'in_transit' then 1 else 2 end`)
+    .orderBy(
+      sql`case status when 'ready' then 0 when 'in_transit' then 1 else 2 end`,
+    )
     .orderBy('updatedAt', 'desc')
     .limit(200)
     .execute();
 
-export async function saveNotices({ db, shopId }: ShopWrite, notices: ParcelNotice[]): Promise<void> {
+export async function saveNotices(
+  { db, shopId }: ShopWrite,
+  notices: ParcelNotice[],
+): Promise<void> {
   if (notices.length === 0) return;
   const known = await db
     .selectFrom('parcels')
     .select(columns)
     .where('shopId', '=', shopId)
-    .where('tracking', 'in', notices.map(notice => notice.tracking))
+    .where(
+      'tracking',
+      'in',
+      notices.map(notice => notice.tracking),
+    )
     .execute();
   const parcels = new Map(known.map(parcel => [parcel.tracking, parcel]));
   for (const notice of notices) {
     const parcel = parcels.get(notice.tracking);
-    parcels.set(notice.tracking, parcel ? applyNotice(parcel, notice) : { ...notice, id: randomUUID() });
+    parcels.set(
+      notice.tracking,
+      parcel ? applyNotice(parcel, notice) : { ...notice, id: randomUUID() },
+    );
   }
   await db
     .insertInto('parcels')
@@ -47,7 +66,10 @@ export async function saveNotices({ db, shopId }: ShopWrite, notices: ParcelNoti
     .execute();
 }
 
-export async function markCollected({ db, shopId, now }: ShopWrite, id: string): Promise<Parcel> {
+export async function markCollected(
+  { db, shopId, now }: ShopWrite,
+  id: string,
+): Promise<Parcel> {
   const parcel = await db
     .updateTable('parcels')
     .set({ status: 'collected', updatedAt: now })

@@ -11,10 +11,15 @@ export const imapUrl = (config: Config, provider: MailboxProvider): string =>
 
 export const outlookApp = (config: Config): OutlookApp => ({
   clientId: config.OUTLOOK_CLIENT_ID ?? '',
-  loginUrl: config.OUTLOOK_LOGIN_URL?.replace(/\/+$/, '') ?? 'https://login.microsoftonline.com/common',
+  loginUrl:
+    config.OUTLOOK_LOGIN_URL?.replace(/\/+$/, '') ??
+    'https://login.microsoftonline.com/common',
 });
 
-export function providersFor(config: Config, shop: { practice: number }): MailboxProvider[] {
+export function providersFor(
+  config: Config,
+  shop: { practice: number },
+): MailboxProvider[] {
   if (shop.practice || !config.MAILBOXES) return [];
   return config.OUTLOOK_CLIENT_ID ? ['gmail', 'outlook'] : ['gmail'];
 }

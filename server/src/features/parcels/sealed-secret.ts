@@ -1,4 +1,9 @@
-import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  randomBytes,
+  randomUUID,
+} from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -20,7 +25,10 @@ async function readKey({ SECRET_KEY, DATA_DIR }: Config): Promise<Buffer> {
     // Linked into place, so that nobody reads half a key or replaces another's.
     const draft = `${file}.${randomUUID()}`;
     await mkdir(DATA_DIR, { recursive: true });
-    await writeFile(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    await writeFile(draft, randomBytes(32).toString('hex'), {
+      mode: 0o600,
+      flush: true,
+    });
     await link(draft, file)
       .catch((error: unknown) => {
         if (!existsSync(file)) throw error;
@@ -31,20 +39,41 @@ async function readKey({ SECRET_KEY, DATA_DIR }: Config): Promise<Buffer> {
 }
 
 /** Encrypts a secret for one shop: it cannot be opened for another. */
-export async function sealSecret(config: Config, shopId: string, secret: MailboxSecret): Promise<string> {
+export async function sealSecret(
+  config: Config,
+  shopId: string,
+  secret: MailboxSecret,
+): Promise<string> {
   const nonce = randomBytes(12);
-  const cipher = createCipheriv(CIPHER, await readKey(config), nonce).setAAD(Buffer.from(shopId));
-  const sealed = Buffer.concat([cipher.update(JSON.stringify(secret)), cipher.final()]);
+  const cipher = createCipheriv(CIPHER, await readKey(config), nonce).setAAD(
+    Buffer.from(shopId),
+  );
+  const sealed = Buffer.concat([
+    cipher.update(JSON.stringify(secret)),
+    cipher.final(),
+  ]);
   return Buffer.concat([nonce, cipher.getAuthTag(), sealed]).toString('base64');
 }
 
-export async function openSecret(config: Config, shopId: string, sealed: string): Promise<MailboxSecret> {
+export async function openSecret(
+  config: Config,
+  shopId: string,
+  sealed: string,
+): Promise<MailboxSecret> {
   const bytes = Buffer.from(sealed, 'base64');
-  const decipher = createDecipheriv(CIPHER, await readKey(config), bytes.subarray(0, 12), { authTagLength: 16 })
+  const decipher = createDecipheriv(
+    CIPHER,
+    await readKey(config),
+    bytes.subarray(0, 12),
+    { authTagLength: 16 },
+  )
     .setAAD(Buffer.from(shopId))
     .setAuthTag(bytes.subarray(12, 28));
   try {
-    const plain = Buffer.concat([decipher.update(bytes.subarray(28)), decipher.final()]);
+    const plain = Buffer.concat([
+      decipher.update(bytes.subarray(28)),
+      decipher.final(),
+    ]);
     return JSON.parse(plain.toString()) as MailboxSecret;
   } catch {
     throw new SignInRefused('The server’s secret key has changed.');

@@ -1,4 +1,8 @@
-import type { MailboxProvider, MailboxState, Parcel } from '@consign/domain/parcels/schemas';
+import type {
+  MailboxProvider,
+  MailboxState,
+  Parcel,
+} from '@consign/domain/parcels/schemas';
 
 export interface ParcelRow extends Parcel {
   shopId: string;

@@ -3,8 +3,16 @@ import type { ParcelNotice } from '@consign/domain/parcels/schemas';
 import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import { imapMailbox } from '../../outside/mailbox/imap-mailbox';
-import { type MailboxLogin, SignInRefused } from '../../outside/mailbox/mailbox';
-import { askDeviceCode, pollDeviceCode, refreshTokens, type Tokens } from '../../outside/mailbox/outlook-sign-in';
+import {
+  type MailboxLogin,
+  SignInRefused,
+} from '../../outside/mailbox/mailbox';
+import {
+  askDeviceCode,
+  pollDeviceCode,
+  refreshTokens,
+  type Tokens,
+} from '../../outside/mailbox/outlook-sign-in';
 
 import { saveNotices } from './parcels';
 import { imapUrl, outlookApp } from './providers';
@@ -34,32 +42,63 @@ class Visit {
     } catch (error) {
       if (ctx.closing.aborted) return this.save({ nextTryAt: later(ctx, 0) });
       if (error instanceof SignInRefused) {
-        return this.save({ state: 'refused', problem: error.message, secret: null, nextTryAt: null });
+        return this.save({
+          state: 'refused',
+          problem: error.message,
+          secret: null,
+          nextTryAt: null,
+        });
       }
-      ctx.log.warn({ shopId: row.shopId, cause: String(error) }, 'A mailbox could not be read');
-      await this.save({ state: 'unreachable', problem: 'The mailbox is not answering.', nextTryAt: later(ctx, RETRY_AFTER) });
+      ctx.log.warn(
+        { shopId: row.shopId, cause: String(error) },
+        'A mailbox could not be read',
+      );
+      await this.save({
+        state: 'unreachable',
+        problem: 'The mailbox is not answering.',
+        nextTryAt: later(ctx, RETRY_AFTER),
+      });
     }
   }
 
   /** Null while the user has yet to type the code at Microsoft. */
   private async signIn(): Promise<MailboxLogin | null> {
     const { ctx, row, stop } = this;
-    const secret = row.secret ? await openSecret(ctx.config, row.shopId, row.secret) : null;
-    if (secret && 'appPassword' in secret) return { user: row.address, pass: secret.appPassword };
+    const secret = row.secret
+      ? await openSecret(ctx.config, row.shopId, row.secret)
+      : null;
+    if (secret && 'appPassword' in secret)
+      return { user: row.address, pass: secret.appPassword };
 
     const app = outlookApp(ctx.config);
     if (!secret) {
       const code = await askDeviceCode(app, stop);
-      return this.wait({ deviceCode: code.device_code, interval: code.interval }, { userCode: code.user_code, signInUrl: code.verification_uri });
+      return this.wait(
+        { deviceCode: code.device_code, interval: code.interval },
+        { userCode: code.user_code, signInUrl: code.verification_uri },
+      );
     }
-    if ('refreshToken' in secret) return this.keep(await refreshTokens(app, secret.refreshToken, stop));
+    if ('refreshToken' in secret)
+      return this.keep(await refreshTokens(app, secret.refreshToken, stop));
     const answer = await pollDeviceCode(app, secret.deviceCode, stop);
     if (typeof answer !== 'string') return this.keep(answer);
-    return this.wait({ ...secret, interval: secret.interval + (answer === 'slow_down' ? 5 : 0) });
+    return this.wait({
+      ...secret,
+      interval: secret.interval + (answer === 'slow_down' ? 5 : 0),
+    });
   }
 
-  private async wait(secret: { deviceCode: string; interval: number }, shown: Partial<MailboxRow> = {}): Promise<null> {
-    await this.save({ ...shown, state: 'waiting', problem: null, secret: await this.seal(secret), nextTryAt: later(this.ctx, secret.interval) });
+  private async wait(
+    secret: { deviceCode: string; interval: number },
+    shown: Partial<MailboxRow> = {},
+  ): Promise<null> {
+    await this.save({
+      ...shown,
+      state: 'waiting',
+      problem: null,
+      secret: await this.seal(secret),
+      nextTryAt: later(this.ctx, secret.interval),
+    });
     return null;
   }
 
@@ -67,7 +106,12 @@ class Visit {
   private async keep(tokens: Tokens): Promise<MailboxLogin> {
     if (tokens.refresh_token) {
       const secret = await this.seal({ refreshToken: tokens.refresh_token });
-      await this.save({ secret, state: 'checking', userCode: null, signInUrl: null });
+      await this.save({
+        secret,
+        state: 'checking',
+        userCode: null,
+        signInUrl: null,
+      });
     }
     return { user: this.row.address, accessToken: tokens.access_token };
   }
@@ -76,9 +120,18 @@ class Visit {
     const { ctx, row } = this;
     const since = new Date(later(ctx, -DAYS_BACK * 86_400));
     const mailbox = imapMailbox(imapUrl(ctx.config, row.provider), login);
-    const { notices, cursor, more } = await mailbox.read({ cursor: row.cursor, since }, this.stop);
+    const { notices, cursor, more } = await mailbox.read(
+      { cursor: row.cursor, since },
+      this.stop,
+    );
     await this.save(
-      { state: more ? 'checking' : 'linked', problem: null, cursor, readAt: later(ctx, 0), nextTryAt: later(ctx, more ? 0 : READ_EVERY) },
+      {
+        state: more ? 'checking' : 'linked',
+        problem: null,
+        cursor,
+        readAt: later(ctx, 0),
+        nextTryAt: later(ctx, more ? 0 : READ_EVERY),
+      },
       notices,
     );
   }
@@ -88,7 +141,10 @@ class Visit {
   }
 
   /** Does nothing if the mailbox was unlinked, or taken by another server, meanwhile. */
-  private save(changes: Partial<MailboxRow>, notices: ParcelNotice[] = []): Promise<void> {
+  private save(
+    changes: Partial<MailboxRow>,
+    notices: ParcelNotice[] = [],
+  ): Promise<void> {
     const { shopId, linkId, turn } = this.row;
     return writeShop(this.ctx, { shopId }, async write => {
       const { numUpdatedRows } = await write.db
@@ -101,9 +157,13 @@ class Visit {
   }
 }
 
-const later = (ctx: Context, seconds: number) => new Date(ctx.now().getTime() + seconds * 1000).toISOString();
+const later = (ctx: Context, seconds: number) =>
+  new Date(ctx.now().getTime() + seconds * 1000).toISOString();
 
-async function visit(ctx: Context, { shopId, linkId, turn }: MailboxRow): Promise<void> {
+async function visit(
+  ctx: Context,
+  { shopId, linkId, turn }: MailboxRow,
+): Promise<void> {
   const taken = await ctx.db
     .updateTable('mailboxes')
     .set({ turn: turn + 1, nextTryAt: later(ctx, LEASE) })

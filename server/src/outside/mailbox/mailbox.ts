@@ -1,6 +1,8 @@
 import type { ParcelNotice } from '@consign/domain/parcels/schemas';
 
-export type MailboxLogin = { user: string } & ({ pass: string } | { accessToken: string });
+export type MailboxLogin = { user: string } & (
+  { pass: string } | { accessToken: string }
+);
 
 export interface MailboxReading {
   notices: ParcelNotice[];
@@ -11,7 +13,10 @@ export interface MailboxReading {
 
 /** A mailbox, read for carriers' notices and never changed. */
 export interface Mailbox {
-  read(from: { cursor: string | null; since: Date }, stop: AbortSignal): Promise<MailboxReading>;
+  read(
+    from: { cursor: string | null; since: Date },
+    stop: AbortSignal,
+  ): Promise<MailboxReading>;
 }
 
 /** The provider turned the sign-in down, so trying again is of no use. */

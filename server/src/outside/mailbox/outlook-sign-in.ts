@@ -16,7 +16,10 @@ const deviceCodeReply = z.object({
   verification_uri: z.url({ protocol: /^https?$/ }),
   interval: z.number().default(5),
 });
-const tokenReply = z.object({ access_token: z.string(), refresh_token: z.string().optional() });
+const tokenReply = z.object({
+  access_token: z.string(),
+  refresh_token: z.string().optional(),
+});
 const errorReply = z.object({ error: z.string() });
 
 export type DeviceCode = z.infer<typeof deviceCodeReply>;
@@ -33,7 +36,12 @@ const refusals: Record<string, string> = {
   unauthorized_client: 'Microsoft does not accept this server’s client id.',
 };
 
-async function post(app: OutlookApp, path: string, fields: Record<string, string>, stop: AbortSignal): Promise<unknown> {
+async function post(
+  app: OutlookApp,
+  path: string,
+  fields: Record<string, string>,
+  stop: AbortSignal,
+): Promise<unknown> {
   const response = await fetch(`${app.loginUrl}/oauth2/v2.0/${path}`, {
     method: 'POST',
     body: new URLSearchParams({ client_id: app.clientId, ...fields }),
@@ -47,18 +55,40 @@ async function post(app: OutlookApp, path: string, fields: Record<string, string
 }
 
 /** Starts the OAuth device-code flow (RFC 8628). */
-export async function askDeviceCode(app: OutlookApp, stop: AbortSignal): Promise<DeviceCode> {
-  return deviceCodeReply.parse(await post(app, 'devicecode', { scope: SCOPE }, stop));
+export async function askDeviceCode(
+  app: OutlookApp,
+  stop: AbortSignal,
+): Promise<DeviceCode> {
+  return deviceCodeReply.parse(
+    await post(app, 'devicecode', { scope: SCOPE }, stop),
+  );
 }
 
-export async function pollDeviceCode(app: OutlookApp, deviceCode: string, stop: AbortSignal): Promise<Tokens | 'authorization_pending' | 'slow_down'> {
-  const fields = { grant_type: 'urn:ietf:params:oauth:grant-type:device_code', device_code: deviceCode };
+export async function pollDeviceCode(
+  app: OutlookApp,
+  deviceCode: string,
+  stop: AbortSignal,
+): Promise<Tokens | 'authorization_pending' | 'slow_down'> {
+  const fields = {
+    grant_type: 'urn:ietf:params:oauth:grant-type:device_code',
+    device_code: deviceCode,
+  };
   const reply = await post(app, 'token', fields, stop);
   const error = errorReply.safeParse(reply).data?.error;
-  return error === 'authorization_pending' || error === 'slow_down' ? error : tokenReply.parse(reply);
+  return error === 'authorization_pending' || error === 'slow_down'
+    ? error
+    : tokenReply.parse(reply);
 }
 
-export async function refreshTokens(app: OutlookApp, refreshToken: string, stop: AbortSignal): Promise<Tokens> {
-  const fields = { grant_type: 'refresh_token', refresh_token: refreshToken, scope: SCOPE };
+export async function refreshTokens(
+  app: OutlookApp,
+  refreshToken: string,
+  stop: AbortSignal,
+): Promise<Tokens> {
+  const fields = {
+    grant_type: 'refresh_token',
+    refresh_token: refreshToken,
+    scope: SCOPE,
+  };
   return tokenReply.parse(await post(app, 'token', fields, stop));
 }

@@ -1,4 +1,8 @@
-import type { Message, Offer, OrderedPiece } from '@consign/domain/marketplace/schemas';
+import type {
+  Message,
+  Offer,
+  OrderedPiece,
+} from '@consign/domain/marketplace/schemas';
 import type { Garment } from '@consign/domain/photos/garments/garment';
 
 export interface RemoteOrder extends Omit<OrderedPiece, 'photos'> {

@@ -7,27 +7,97 @@ import type { Marketplace, RemoteOrder, RemoteThread } from './marketplace';
 type Sample = Omit<RemoteOrder, 'orderedAt'> & { hoursAgo: number };
 
 const bought: Sample[] = [
-  { externalId: 'PM-7041', title: 'Wool wrap coat', brand: 'Maje', size: '38', condition: 'very_good', purchasePrice: 6600, picture: { kind: 'coat', color: '#A9825A' }, sellerName: 'Atelier Seconde Vie', sellerIsPro: true, hoursAgo: 76 },
-  { externalId: 'PM-7058', title: 'Striped sailor jumper', brand: 'Saint James', size: 'M', condition: 'good', purchasePrice: 1850, picture: { kind: 'sweater', color: '#F1ECE0', pattern: 'stripes', accent: '#22335B' }, sellerName: 'lucie_lyon', sellerIsPro: false, hoursAgo: 52 },
-  { externalId: 'PM-7093', title: 'Leather shoulder bag', brand: 'Longchamp', size: '', condition: 'good', purchasePrice: 4200, picture: { kind: 'bag', color: '#6B3E26' }, sellerName: 'Le Grenier Chic', sellerIsPro: true, hoursAgo: 27 },
+  {
+    externalId: 'PM-7041',
+    title: 'Wool wrap coat',
+    brand: 'Maje',
+    size: '38',
+    condition: 'very_good',
+    purchasePrice: 6600,
+    picture: { kind: 'coat', color: '#A9825A' },
+    sellerName: 'Atelier Seconde Vie',
+    sellerIsPro: true,
+    hoursAgo: 76,
+  },
+  {
+    externalId: 'PM-7058',
+    title: 'Striped sailor jumper',
+    brand: 'Saint James',
+    size: 'M',
+    condition: 'good',
+    purchasePrice: 1850,
+    picture: {
+      kind: 'sweater',
+      color: '#F1ECE0',
+      pattern: 'stripes',
+      accent: '#22335B',
+    },
+    sellerName: 'lucie_lyon',
+    sellerIsPro: false,
+    hoursAgo: 52,
+  },
+  {
+    externalId: 'PM-7093',
+    title: 'Leather shoulder bag',
+    brand: 'Longchamp',
+    size: '',
+    condition: 'good',
+    purchasePrice: 4200,
+    picture: { kind: 'bag', color: '#6B3E26' },
+    sellerName: 'Le Grenier Chic',
+    sellerIsPro: true,
+    hoursAgo: 27,
+  },
 ];
 
 /** What the open offer turns into. */
-const offered: Sample = { externalId: 'PM-7120', title: 'Dotted midi dress', brand: 'Sézane', size: '36', condition: 'new_tags', purchasePrice: 3800, picture: { kind: 'dress', color: '#2F5D50', pattern: 'dots', accent: '#F1ECE0' }, sellerName: 'dressing_de_nina', sellerIsPro: false, hoursAgo: 0 };
+const offered: Sample = {
+  externalId: 'PM-7120',
+  title: 'Dotted midi dress',
+  brand: 'Sézane',
+  size: '36',
+  condition: 'new_tags',
+  purchasePrice: 3800,
+  picture: {
+    kind: 'dress',
+    color: '#2F5D50',
+    pattern: 'dots',
+    accent: '#F1ECE0',
+  },
+  sellerName: 'dressing_de_nina',
+  sellerIsPro: false,
+  hoursAgo: 0,
+};
 
 async function invoiceFor(order: RemoteOrder): Promise<Uint8Array> {
   const { sheetPdf } = await import('@consign/documents/sheet/pdf');
   const total = order.purchasePrice;
   const vat = vatWithin(total, 20);
   return sheetPdf({
-    shop: { name: order.sellerName, address: '', phone: '', email: '', registrationNumber: '', vatNumber: '', language: 'en', timeZone: 'UTC', practice: true },
+    shop: {
+      name: order.sellerName,
+      address: '',
+      phone: '',
+      email: '',
+      registrationNumber: '',
+      vatNumber: '',
+      language: 'en',
+      timeZone: 'UTC',
+      practice: true,
+    },
     title: `Invoice No. F-${order.externalId.slice(3)}`,
     subtitle: `Date: ${formatDay(order.orderedAt.slice(0, 10))}`,
     blocks: [
       {
         kind: 'table',
-        columns: [{ heading: 'Description', weight: 4 }, { heading: 'Amount', weight: 1, align: 'right' }],
-        rows: [[`${order.title}, ${order.brand}`, formatMoney(total - vat)], ['VAT 20%', formatMoney(vat)]],
+        columns: [
+          { heading: 'Description', weight: 4 },
+          { heading: 'Amount', weight: 1, align: 'right' },
+        ],
+        rows: [
+          [`${order.title}, ${order.brand}`, formatMoney(total - vat)],
+          ['VAT 20%', formatMoney(vat)],
+        ],
         total: ['Total', formatMoney(total)],
       },
     ],
@@ -36,8 +106,12 @@ async function invoiceFor(order: RemoteOrder): Promise<Uint8Array> {
 
 /** The stand-in of practice shops: fixed records, dated from when the shop was made. */
 export function practiceMarketplace(createdAt: string): Marketplace {
-  const ago = (hours: number) => new Date(Date.parse(createdAt) - hours * 3_600_000).toISOString();
-  const dated = ({ hoursAgo, ...order }: Sample): RemoteOrder => ({ ...order, orderedAt: ago(hoursAgo) });
+  const ago = (hours: number) =>
+    new Date(Date.parse(createdAt) - hours * 3_600_000).toISOString();
+  const dated = ({ hoursAgo, ...order }: Sample): RemoteOrder => ({
+    ...order,
+    orderedAt: ago(hoursAgo),
+  });
   const threads: RemoteThread[] = [
     {
       externalId: 'T-1',
@@ -45,8 +119,18 @@ export function practiceMarketplace(createdAt: string): Marketplace {
       subject: offered.title,
       offer: { price: offered.purchasePrice, status: 'open' },
       messages: [
-        { id: 'T-1-1', from: 'shop', text: 'Hello, would you take €35 for the dress?', sentAt: ago(6) },
-        { id: 'T-1-2', from: 'seller', text: 'It still has its tags. I can do €38, and post it tomorrow.', sentAt: ago(2) },
+        {
+          id: 'T-1-1',
+          from: 'shop',
+          text: 'Hello, would you take €35 for the dress?',
+          sentAt: ago(6),
+        },
+        {
+          id: 'T-1-2',
+          from: 'seller',
+          text: 'It still has its tags. I can do €38, and post it tomorrow.',
+          sentAt: ago(2),
+        },
       ],
     },
     {
@@ -54,7 +138,14 @@ export function practiceMarketplace(createdAt: string): Marketplace {
       sellerName: 'lucie_lyon',
       subject: 'Striped sailor jumper',
       offer: null,
-      messages: [{ id: 'T-2-1', from: 'seller', text: 'Posted this morning. Could you tell me when it arrives?', sentAt: ago(45) }],
+      messages: [
+        {
+          id: 'T-2-1',
+          from: 'seller',
+          text: 'Posted this morning. Could you tell me when it arrives?',
+          sentAt: ago(45),
+        },
+      ],
     },
   ];
   return {

@@ -1,0 +1,40 @@
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { confirmInvoice } from '@consign/domain/marketplace/routes';
+import { invoiceDetails, type InvoiceReading } from '@consign/domain/marketplace/schemas';
+
+import { useApiMutation } from '@app/api/hooks';
+import { AmountField, DateField, TextField } from '@app/components/Fields/Fields';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+
+interface Props {
+  orderId: string;
+  reading: InvoiceReading;
+  onClose: () => void;
+}
+
+export function InvoiceForm({ orderId, reading, onClose }: Props): JSX.Element {
+  const save = useApiMutation(confirmInvoice);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(invoiceDetails),
+    defaultValues: { number: reading.number ?? '', date: reading.date ?? undefined, total: reading.total ?? undefined, vat: reading.vat ?? undefined },
+  });
+  const onSave = handleSubmit(async body => {
+    await save.mutateAsync({ params: { id: orderId }, body });
+    onClose();
+  });
+  return (
+    <Popup title="Invoice" saveLabel="Confirm" dirty={formState.isDirty} onSave={onSave} onClose={onClose}>
+      <Group footer="These were read from the PDF. Compare them with it, and fill in what is missing.">
+        <TextField control={control} name="number" label="Invoice number" />
+        <DateField control={control} name="date" label="Date" />
+        <AmountField control={control} name="total" label="Total" />
+        <AmountField control={control} name="vat" label="VAT" />
+      </Group>
+    </Popup>
+  );
+}
