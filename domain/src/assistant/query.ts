@@ -55,6 +55,25 @@ export const measures = {
   parcelsReady: measure('shop', 'count', 'Parcels ready to collect'),
 };
 export type Measure = keyof typeof measures;
+const ratios: Measure[] = [
+  'averageSale',
+  'averagePiece',
+  'piecesPerSale',
+  'marginRate',
+  'stockAveragePrice',
+  'stockAge',
+  'averagePurchase',
+];
+
+/** Whether a measure is an average or a rate, which cannot be added up. */
+export const isRatio = (measure: Measure): boolean => ratios.includes(measure);
+
+/** Whether a measure is a sum over days, rather than the state of things now. */
+export const hasPeriod = (measure: Measure): boolean =>
+  ['sales', 'entries', 'payouts'].includes(measures[measure].source) ||
+  measure === 'lotCount' ||
+  measure === 'lotTotal';
+
 export type MeasureOf<S extends Source> = {
   [M in Measure]: (typeof measures)[M]['source'] extends S ? M : never;
 }[Measure];
@@ -119,6 +138,9 @@ export type Grouping =
   | 'size'
   | 'condition'
   | 'ownership';
+
+/** Stands for "no start" in a period such as "before March". */
+export const EARLIEST_DAY = '2000-01-01';
 
 export interface Period extends DayRange {
   /** Part of a single day: from the first hour up to, not including, the second. */

@@ -1,6 +1,8 @@
 import {
   type Filters,
   type Grouping,
+  hasPeriod,
+  isRatio,
   isTimeGrouping,
   type Measure,
   measures,
@@ -48,15 +50,6 @@ const byMethod: Measure[] = [
   'refundTotal',
   'refundCount',
 ];
-const notSums: Measure[] = [
-  'averageSale',
-  'averagePiece',
-  'piecesPerSale',
-  'marginRate',
-  'stockAveragePrice',
-  'stockAge',
-  'averagePurchase',
-];
 const withRecords: Measure[] = [
   'revenue',
   'saleCount',
@@ -75,11 +68,6 @@ const withRecords: Measure[] = [
   'consignorCount',
 ];
 
-/** Whether a measure is a sum over days, rather than the state of things now. */
-export const hasPeriod = (measure: Measure): boolean =>
-  ['sales', 'entries', 'payouts'].includes(measures[measure].source) ||
-  measure === 'lotCount' ||
-  measure === 'lotTotal';
 
 const filterLabels: Partial<Record<keyof Filters | Grouping, string>> = {
   method: 'payment method',
@@ -122,6 +110,8 @@ export function checkQuery({ measure, period, filters, shape }: Query): void {
     measure !== 'saleCount'
   )
     throw refuse('by price');
+  if (used.includes('method') && used.includes('customer')) throw refuse('by customer and payment method at once');
+  if (source === 'entries' && measure !== 'piecesEntered' && filters.consignor) throw refuse('for a consignor, whose pieces the shop does not buy');
   const wrongMethods =
     source === 'sales'
       ? ['transfer', 'sepa_file']
@@ -133,12 +123,12 @@ export function checkQuery({ measure, period, filters, shape }: Query): void {
     throw refuse('piece by piece');
   if (
     shape.kind === 'average' &&
-    (!hasPeriod(measure) || source === 'shop' || notSums.includes(measure))
+    (!hasPeriod(measure) || source === 'shop' || isRatio(measure))
   )
     throw refuse(`per ${shape.per}`);
   if (
     shape.kind === 'share' &&
-    (notSums.includes(measure) || used.length !== 1)
+    (isRatio(measure) || used.length !== 1)
   )
     throw refuse('as that percentage');
   if (

@@ -105,7 +105,8 @@ function conceptAt(text: string, position: number) {
 const isCalendarWord = (word: string) =>
   monthIndex(word) >= 0 || weekdayIndex(word) >= 0;
 
-function isEveryday(phrase: string): boolean {
+/** Whether every word of a phrase has a meaning of its own, whatever the shop. */
+export function isVocabulary(phrase: string): boolean {
   const sentence = new Sentence(phrase);
   takeWordFilters(sentence);
   return sentence.left.every(
@@ -134,7 +135,7 @@ export class Clues {
       sentence,
       question,
       names,
-      isEveryday,
+      isVocabulary,
       isCalendarWord,
     );
     for (const [pattern, replacement] of rewrites)
@@ -207,6 +208,7 @@ export class Clues {
     )
       ? ['consignor']
       : [];
+    if (this.has('buy', 'spend')) implied.push('supplier', 'brand', 'customer');
     const { kind, ...named } = chooseName(matches, [...said, ...implied]);
     this.filters[kind] = [
       ...(this.filters[kind] ?? []).filter(other => other.id !== named.id),

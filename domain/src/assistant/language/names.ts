@@ -1,3 +1,4 @@
+import { searchWords } from '../../text/words';
 import { type Named, type NameKind, type ShopNames, Unclear } from '../query';
 
 import { normalize } from './normalize';
@@ -23,7 +24,7 @@ function spellings(name: string): string[] {
 }
 
 /** The shop's names that share a word with the question, by each spelling. */
-function indexNames(names: ShopNames): Map<string, NameMatch[]> {
+function indexNames(names: ShopNames, text: string): Map<string, NameMatch[]> {
   const whole = new Map<string, NameMatch[]>();
   const partial = new Map<string, NameMatch[]>();
   const add = (index: typeof whole, keys: string[], match: NameMatch) => {
@@ -32,6 +33,7 @@ function indexNames(names: ShopNames): Map<string, NameMatch[]> {
   };
   for (const [kind, list] of Object.entries(names) as [NameKind, Named[]][]) {
     for (const named of list) {
+      if (!searchWords(named.name).some(word => text.includes(word.slice(0, 3)))) continue;
       add(whole, spellings(named.name), { ...named, kind });
       if (!people.includes(kind) || named.name.includes('@')) continue;
       const parts = normalize(named.name)
@@ -72,7 +74,7 @@ export function takeNames(
   isEveryday: (phrase: string) => boolean,
   isCalendarWord: (word: string) => boolean,
 ): NameMatch[][] {
-  const index = indexNames(names);
+  const index = indexNames(names, sentence.text);
   const capitals = capitalized(question);
   const found: NameMatch[][] = [];
 
@@ -114,7 +116,9 @@ export function chooseName(
   const kind = likely.find(wanted =>
     matches.some(match => match.kind === wanted),
   );
-  const left = kind ? matches.filter(match => match.kind === kind) : matches;
+  // Customers are many, and are meant only when the question says so or nobody else fits.
+  const others = matches.filter(match => match.kind !== 'customer');
+  const left = kind ? matches.filter(match => match.kind === kind) : others.length > 0 ? others : matches;
   const [only] = left;
   if (only && left.length === 1) return only;
   const choices = left

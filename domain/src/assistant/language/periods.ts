@@ -1,14 +1,11 @@
 import { dateOf, oneDay, unitAround } from '../../time/calendar';
 import { MONTH } from '../../time/month-names';
 import { addDays, type DayRange } from '../../time/shop-time';
-import { type Period, Unclear } from '../query';
+import { EARLIEST_DAY, type Period, Unclear } from '../query';
 import { UNIT, unitOf } from '../vocabulary/time';
 
 import { dateAt, DAY_NUMBER, dayNumber, type FoundDate } from './dates';
 import { type Sentence, words } from './sentence';
-
-/** Stands for "no start" in a period such as "before March". */
-export const EARLIEST_DAY = '2000-01-01';
 
 const allTime = words(
   'of all time|all time|ever|in all|overall|since (?:the (?:very )?(?:start|beginning)(?! of)|(?:we|i|the shop) (?:opened|started|began)|opening|day one)|depuis (?:toujours|l ouverture|le (?:tout )?debut(?! (?:d|de|du)(?: |$)))|de tous les temps|jamais(?= (?:fait|realise|vendu|enregistre))',

@@ -1,6 +1,6 @@
-import { type Measure, measures, type Query, Unclear } from '../query';
+import { hasPeriod, type Measure, measures, type Query, Unclear } from '../query';
 
-import { checkQuery, hasPeriod } from './check-query';
+import { checkQuery } from './check-query';
 import { chooseMeasure } from './choose-measure';
 import { chooseShape } from './choose-shape';
 import type { Clues } from './clues';

@@ -3,7 +3,7 @@ import type {
   Offer,
   OrderedPiece,
 } from '@consign/domain/marketplace/schemas';
-import type { Garment } from '@consign/domain/photos/garments/garment';
+import type { Garment } from '@consign/domain/photos/garments/draw';
 
 export interface RemoteOrder extends Omit<OrderedPiece, 'photos'> {
   externalId: string;

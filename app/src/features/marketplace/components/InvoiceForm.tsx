@@ -4,10 +4,18 @@ import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 
 import { confirmInvoice } from '@consign/domain/marketplace/routes';
-import { invoiceDetails, type InvoiceReading } from '@consign/domain/marketplace/schemas';
+import {
+  type InvoiceDetails,
+  invoiceDetails,
+  type InvoiceReading,
+} from '@consign/domain/marketplace/schemas';
 
 import { useApiMutation } from '@app/api/hooks';
-import { AmountField, DateField, TextField } from '@app/components/Fields/Fields';
+import {
+  AmountField,
+  DateField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
 
@@ -19,16 +27,27 @@ interface Props {
 
 export function InvoiceForm({ orderId, reading, onClose }: Props): JSX.Element {
   const save = useApiMutation(confirmInvoice);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<InvoiceDetails>({
     resolver: zodResolver(invoiceDetails),
-    defaultValues: { number: reading.number ?? '', date: reading.date ?? undefined, total: reading.total ?? undefined, vat: reading.vat ?? undefined },
+    defaultValues: {
+      number: reading.number ?? '',
+      date: reading.date ?? undefined,
+      total: reading.total ?? undefined,
+      vat: reading.vat ?? undefined,
+    },
   });
   const onSave = handleSubmit(async body => {
     await save.mutateAsync({ params: { id: orderId }, body });
     onClose();
   });
   return (
-    <Popup title="Invoice" saveLabel="Confirm" dirty={formState.isDirty} onSave={onSave} onClose={onClose}>
+    <Popup
+      title="Invoice"
+      saveLabel="Confirm"
+      dirty={formState.isDirty}
+      onSave={onSave}
+      onClose={onClose}
+    >
       <Group footer="These were read from the PDF. Compare them with it, and fill in what is missing.">
         <TextField control={control} name="number" label="Invoice number" />
         <DateField control={control} name="date" label="Date" />

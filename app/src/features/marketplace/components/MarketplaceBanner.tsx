@@ -6,10 +6,27 @@ import { go } from '@app/navigation/navigate';
 import type { MarketplaceState } from '../hooks/useMarketplace';
 
 /** Says why a list may lack the marketplace's latest news. */
-export function MarketplaceBanner({ status, unreachable, refresh }: MarketplaceState): JSX.Element | null {
+export function MarketplaceBanner({
+  status,
+  unreachable,
+  refresh,
+}: MarketplaceState): JSX.Element | null {
   if (unreachable) {
-    return <Banner icon="unreachable" message="The marketplace is not answering. This is what was last saved." action={{ label: 'Try again', onPress: refresh }} />;
+    return (
+      <Banner
+        icon="unreachable"
+        message="The marketplace is not answering. This is what was last saved."
+        action={{ label: 'Try again', onPress: refresh }}
+      />
+    );
   }
   if (!status?.name || status.linked) return null;
-  return <Banner tone="tint" icon="link" message="The marketplace is not linked, so nothing new arrives." action={{ label: 'Link', onPress: () => go('MarketplaceLink') }} />;
+  return (
+    <Banner
+      tone="tint"
+      icon="link"
+      message="The marketplace is not linked, so nothing new arrives."
+      action={{ label: 'Link', onPress: () => go('MarketplaceLink') }}
+    />
+  );
 }

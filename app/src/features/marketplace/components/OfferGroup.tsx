@@ -11,9 +11,19 @@ import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { go } from '@app/navigation/navigate';
 
-const labels = { open: 'Seller’s offer', accepted: 'Offer accepted', declined: 'Offer declined' };
+const labels = {
+  open: 'Seller’s offer',
+  accepted: 'Offer accepted',
+  declined: 'Offer declined',
+};
 
-export function OfferGroup({ threadId, offer }: { threadId: string; offer: Offer }): JSX.Element {
+export function OfferGroup({
+  threadId,
+  offer,
+}: {
+  threadId: string;
+  offer: Offer;
+}): JSX.Element {
   const answering = useApiMutation(answerOffer);
   const price = formatMoney(offer.price);
 
@@ -21,9 +31,19 @@ export function OfferGroup({ threadId, offer }: { threadId: string; offer: Offer
     const sure = await confirm(
       accept
         ? { title: `Buy it for ${price}?`, confirmLabel: 'Accept' }
-        : { title: 'Decline this offer?', confirmLabel: 'Decline', destructive: true },
+        : {
+            title: 'Decline this offer?',
+            confirmLabel: 'Decline',
+            destructive: true,
+          },
     );
-    if (sure) await answering.mutateAsync({ params: { id: threadId }, body: { accept, price: offer.price } }).catch(toastError);
+    if (sure)
+      await answering
+        .mutateAsync({
+          params: { id: threadId },
+          body: { accept, price: offer.price },
+        })
+        .catch(toastError);
   }
 
   return (
@@ -31,11 +51,23 @@ export function OfferGroup({ threadId, offer }: { threadId: string; offer: Offer
       <Row bold label={labels[offer.status]} value={price} valueTone="text" />
       {offer.status === 'open' && (
         <>
-          <Row tone="tint" label="Accept offer" disabled={answering.isPending} onPress={() => answer(true)} />
-          <Row tone="danger" label="Decline offer" disabled={answering.isPending} onPress={() => answer(false)} />
+          <Row
+            tone="tint"
+            label="Accept offer"
+            disabled={answering.isPending}
+            onPress={() => answer(true)}
+          />
+          <Row
+            tone="danger"
+            label="Decline offer"
+            disabled={answering.isPending}
+            onPress={() => answer(false)}
+          />
         </>
       )}
-      {offer.status === 'accepted' && <Row label="See it in To receive" onPress={() => go('ToReceive')} />}
+      {offer.status === 'accepted' && (
+        <Row label="See it in To receive" onPress={() => go('ToReceive')} />
+      )}
     </Group>
   );
 }

@@ -32,17 +32,43 @@ export function OrderButtons({ order }: { order: Order }): JSX.Element | null {
   const receipt = useApiMutation(confirmReceipt);
   if (order.inStock && order.receivedConfirmed) return null;
 
-  const confirm = () => receipt.mutateAsync({ params: { id: order.id } }).then(() => toast('Receipt confirmed'), toastError);
+  const confirm = () =>
+    receipt
+      .mutateAsync({ params: { id: order.id } })
+      .then(() => toast('Receipt confirmed'), toastError);
   return (
-    <View role="group" aria-label={order.itemDraft.title} style={[styles.buttons, { borderColor: palette.separator }]}>
+    <View
+      role="group"
+      aria-label={order.itemDraft.title}
+      style={[styles.buttons, { borderColor: palette.separator }]}
+    >
       <ButtonRow>
-        {!order.inStock && <Button kind="secondary" icon="edit" label="Check" onPress={() => check(order)} />}
-        {!order.receivedConfirmed && <Button kind="secondary" icon="check" label="Received" busy={receipt.isPending} onPress={confirm} />}
+        {!order.inStock && (
+          <Button
+            kind="secondary"
+            icon="edit"
+            label="Check"
+            onPress={() => check(order)}
+          />
+        )}
+        {!order.receivedConfirmed && (
+          <Button
+            kind="secondary"
+            icon="check"
+            label="Received"
+            busy={receipt.isPending}
+            onPress={confirm}
+          />
+        )}
       </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { paddingHorizontal: space.l, paddingVertical: space.s, borderBottomWidth: HAIRLINE },
+  buttons: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderBottomWidth: HAIRLINE,
+  },
 });

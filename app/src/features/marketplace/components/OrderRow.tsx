@@ -7,12 +7,22 @@ import { formatMoney } from '@consign/domain/money/format';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 
-export function OrderRow({ order, onPress }: { order: Order; onPress?: () => void }): JSX.Element {
+export function OrderRow({
+  order,
+  onPress,
+}: {
+  order: Order;
+  onPress?: () => void;
+}): JSX.Element {
   const piece = order.itemDraft;
   return (
     <ItemRow
       title={piece.title}
-      facts={[piece.brand, piece.size, piece.condition && conditionNames[piece.condition]]}
+      facts={[
+        piece.brand,
+        piece.size,
+        piece.condition && conditionNames[piece.condition],
+      ]}
       price={formatMoney(piece.purchasePrice)}
       thumbnail={<ItemThumbnail item={piece} />}
       mark={onPress && { icon: 'forward', color: 'secondary' }}

@@ -16,7 +16,10 @@ const drafts = new Map<string, string>();
 export function ReplyGroup({ threadId }: { threadId: string }): JSX.Element {
   const reply = useApiMutation(replyToThread);
   // A retry of the same text keeps its id, and so is sent once.
-  const [message, setMessage] = useState(() => ({ id: newId(), text: drafts.get(threadId) ?? '' }));
+  const [message, setMessage] = useState(() => ({
+    id: newId(),
+    text: drafts.get(threadId) ?? '',
+  }));
 
   function type(text: string) {
     drafts.set(threadId, text);
@@ -39,7 +42,12 @@ export function ReplyGroup({ threadId }: { threadId: string }): JSX.Element {
         label="Send"
         busy={reply.isPending}
         disabled={!message.text.trim()}
-        onPress={() => reply.mutate({ params: { id: threadId }, body: message }, { onSuccess: () => type('') })}
+        onPress={() =>
+          reply.mutate(
+            { params: { id: threadId }, body: message },
+            { onSuccess: () => type('') },
+          )
+        }
       />
     </Group>
   );

@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 
-import { getMarketplace, refreshMarketplace } from '@consign/domain/marketplace/routes';
+import {
+  getMarketplace,
+  refreshMarketplace,
+} from '@consign/domain/marketplace/routes';
 import type { MarketplaceStatus } from '@consign/domain/marketplace/schemas';
 
 import { isUnreachable } from '@app/api/errors';

@@ -18,12 +18,24 @@ import { usePalette } from '@app/theme/usePalette';
 import { OfferGroup } from '../components/OfferGroup';
 import { ReplyGroup } from '../components/ReplyGroup';
 
-function Bubble({ message, sellerName }: { message: Message; sellerName: string }) {
+function Bubble({
+  message,
+  sellerName,
+}: {
+  message: Message;
+  sellerName: string;
+}) {
   const palette = usePalette();
   const { timeZone } = useShop();
   const ours = message.from === 'shop';
   return (
-    <View style={[styles.bubble, ours && styles.ours, { backgroundColor: ours ? palette.tintSoft : palette.fill }]}>
+    <View
+      style={[
+        styles.bubble,
+        ours && styles.ours,
+        { backgroundColor: ours ? palette.tintSoft : palette.fill },
+      ]}
+    >
       <Text variant="footnote" color="onFill">
         {ours ? 'You' : sellerName} | {formatInstant(message.sentAt, timeZone)}
       </Text>
@@ -32,21 +44,33 @@ function Bubble({ message, sellerName }: { message: Message; sellerName: string 
   );
 }
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): JSX.Element {
+export function ConversationScreen({
+  route,
+}: ScreenProps<'Conversation'>): JSX.Element {
   const query = useApi(listThreads, {}, { keepSaved: true });
   const thread = query.data?.threads.find(({ id }) => id === route.params.id);
   return (
     <Screen title={thread?.subject}>
-      <Loaded query={query} isEmpty={() => !thread} empty={{ message: 'This conversation was not found.' }}>
+      <Loaded
+        query={query}
+        isEmpty={() => !thread}
+        empty={{ message: 'This conversation was not found.' }}
+      >
         {() =>
           thread && (
             <>
               <Group padded>
                 {thread.messages.map(message => (
-                  <Bubble key={message.id} message={message} sellerName={thread.sellerName} />
+                  <Bubble
+                    key={message.id}
+                    message={message}
+                    sellerName={thread.sellerName}
+                  />
                 ))}
               </Group>
-              {thread.offer && <OfferGroup threadId={thread.id} offer={thread.offer} />}
+              {thread.offer && (
+                <OfferGroup threadId={thread.id} offer={thread.offer} />
+              )}
               <ReplyGroup key={thread.id} threadId={thread.id} />
             </>
           )
@@ -57,6 +81,12 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): JSX.
 }
 
 const styles = StyleSheet.create({
-  bubble: { alignSelf: 'flex-start', maxWidth: '88%', paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.card },
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '88%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.card,
+  },
   ours: { alignSelf: 'flex-end' },
 });

@@ -1,6 +1,9 @@
 import type { JSX } from 'react';
 
-import { getMarketplace, linkMarketplace } from '@consign/domain/marketplace/routes';
+import {
+  getMarketplace,
+  linkMarketplace,
+} from '@consign/domain/marketplace/routes';
 import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
@@ -24,20 +27,42 @@ export function MarketplaceLinkScreen(): JSX.Element {
         empty={{
           icon: 'marketplace',
           title: 'No marketplace to link yet',
-          message: 'You can add what you buy online by hand, with its invoice, and check it into stock when it arrives.',
+          message:
+            'You can add what you buy online by hand, with its invoice, and check it into stock when it arrives.',
           action: { label: 'Open To receive', onPress: () => go('ToReceive') },
         }}
       >
         {({ name, linked, syncedAt }) => (
-          <Group footer={isOwner ? 'While it is linked, your orders show in To receive and sellers’ messages in Messages.' : 'Only the owner can link or unlink it.'}>
-            <Row icon="marketplace" iconColor="purple" label={name} value={linked ? 'Linked' : 'Not linked'} valueTone={linked ? 'success' : undefined} />
-            {syncedAt && <Row label="Last fetched" value={formatInstant(syncedAt, shop.timeZone)} />}
+          <Group
+            footer={
+              isOwner
+                ? 'While it is linked, your orders show in To receive and sellers’ messages in Messages.'
+                : 'Only the owner can link or unlink it.'
+            }
+          >
+            <Row
+              icon="marketplace"
+              iconColor="purple"
+              label={name}
+              value={linked ? 'Linked' : 'Not linked'}
+              valueTone={linked ? 'success' : undefined}
+            />
+            {syncedAt && (
+              <Row
+                label="Last fetched"
+                value={formatInstant(syncedAt, shop.timeZone)}
+              />
+            )}
             {isOwner && (
               <Row
                 tone={linked ? 'danger' : 'tint'}
                 label={linked ? 'Unlink' : 'Link marketplace'}
                 busy={link.isPending}
-                onPress={() => link.mutateAsync({ body: { linked: !linked } }).catch(toastError)}
+                onPress={() =>
+                  link
+                    .mutateAsync({ body: { linked: !linked } })
+                    .catch(toastError)
+                }
               />
             )}
           </Group>

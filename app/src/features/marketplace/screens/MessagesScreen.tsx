@@ -22,7 +22,21 @@ export function MessagesScreen(): JSX.Element {
   const query = useApi(listThreads, {}, { keepSaved: true });
   const today = shopDay(Date.now(), timeZone);
   return (
-    <Screen scroll={false} actions={marketplace.status?.linked ? [{ icon: 'retry', label: 'Refresh', disabled: marketplace.refreshing, onPress: marketplace.refresh }] : []}>
+    <Screen
+      scroll={false}
+      actions={
+        marketplace.status?.linked
+          ? [
+              {
+                icon: 'retry',
+                label: 'Refresh',
+                disabled: marketplace.refreshing,
+                onPress: marketplace.refresh,
+              },
+            ]
+          : []
+      }
+    >
       <LongList
         data={query.data?.threads}
         query={query}
@@ -32,7 +46,14 @@ export function MessagesScreen(): JSX.Element {
           <Row
             label={subject}
             detail={`${sellerName} | ${formatNearDay(shopDay(updatedAt, timeZone), today)}`}
-            trailing={offer?.status === 'open' ? <Badge tone="tint" label={`Offer ${formatMoney(offer.price)}`} /> : undefined}
+            trailing={
+              offer?.status === 'open' ? (
+                <Badge
+                  tone="tint"
+                  label={`Offer ${formatMoney(offer.price)}`}
+                />
+              ) : undefined
+            }
             onPress={() => go('Conversation', { id })}
           />
         )}

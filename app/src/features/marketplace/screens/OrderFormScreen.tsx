@@ -9,7 +9,12 @@ import { newOrder } from '@consign/domain/marketplace/schemas';
 
 import { useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
-import { AmountField, PickerField, SwitchField, TextField } from '@app/components/Fields/Fields';
+import {
+  AmountField,
+  PickerField,
+  SwitchField,
+  TextField,
+} from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { optionsOf } from '@app/components/Picker/option';
@@ -21,7 +26,18 @@ export function OrderFormScreen(): JSX.Element {
   const add = useApiMutation(addOrder);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(newOrder),
-    defaultValues: { id, itemDraft: { title: '', brand: '', size: '', condition: null, photos: [] }, sellerName: '', sellerIsPro: false },
+    defaultValues: {
+      id,
+      itemDraft: {
+        title: '',
+        brand: '',
+        size: '',
+        condition: null,
+        photos: [],
+      },
+      sellerName: '',
+      sellerIsPro: false,
+    },
   });
   const onSave = handleSubmit(async body => {
     await add.mutateAsync({ body });
@@ -34,12 +50,28 @@ export function OrderFormScreen(): JSX.Element {
         <TextField control={control} name="itemDraft.title" label="Title" />
         <TextField control={control} name="itemDraft.brand" label="Brand" />
         <TextField control={control} name="itemDraft.size" label="Size" />
-        <PickerField control={control} name="itemDraft.condition" label="Condition" options={optionsOf(conditionNames)} />
-        <AmountField control={control} name="itemDraft.purchasePrice" label="Price paid" />
+        <PickerField
+          control={control}
+          name="itemDraft.condition"
+          label="Condition"
+          options={optionsOf(conditionNames)}
+        />
+        <AmountField
+          control={control}
+          name="itemDraft.purchasePrice"
+          label="Price paid"
+        />
       </Group>
-      <Group caption="Seller" footer="Once it is saved, open the order to add its invoice.">
+      <Group
+        caption="Seller"
+        footer="Once it is saved, open the order to add its invoice."
+      >
         <TextField control={control} name="sellerName" label="Seller’s name" />
-        <SwitchField control={control} name="sellerIsPro" label="Professional seller" />
+        <SwitchField
+          control={control}
+          name="sellerIsPro"
+          label="Professional seller"
+        />
       </Group>
     </ModalScreen>
   );

@@ -27,8 +27,18 @@ function OrderDetails({ saved }: { saved: Order }) {
   const removal = useApiMutation(removeOrder);
 
   async function remove() {
-    if (!(await confirm({ title: 'Remove this order?', message: 'Its invoice goes with it.', confirmLabel: 'Remove', destructive: true }))) return;
-    await removal.mutateAsync({ params: { id: order.id } }).then(goBack, toastError);
+    if (
+      !(await confirm({
+        title: 'Remove this order?',
+        message: 'Its invoice goes with it.',
+        confirmLabel: 'Remove',
+        destructive: true,
+      }))
+    )
+      return;
+    await removal
+      .mutateAsync({ params: { id: order.id } })
+      .then(goBack, toastError);
   }
 
   return (
@@ -38,15 +48,37 @@ function OrderDetails({ saved }: { saved: Order }) {
         <OrderButtons order={order} />
       </Group>
       <Group>
-        <Row label="Seller" detail={order.sellerIsPro ? 'Professional' : 'Private'} value={order.sellerName || 'Not given'} />
-        <Row label="Ordered" value={formatDay(shopDay(order.orderedAt, timeZone))} />
-        <Row label="Receipt" value={order.receivedConfirmed ? 'Confirmed' : 'Not confirmed'} />
-        {order.inStock && <Row label="See the piece in stock" onPress={() => go('Item', { id: order.id })} />}
+        <Row
+          label="Seller"
+          detail={order.sellerIsPro ? 'Professional' : 'Private'}
+          value={order.sellerName || 'Not given'}
+        />
+        <Row
+          label="Ordered"
+          value={formatDay(shopDay(order.orderedAt, timeZone))}
+        />
+        <Row
+          label="Receipt"
+          value={order.receivedConfirmed ? 'Confirmed' : 'Not confirmed'}
+        />
+        {order.inStock && (
+          <Row
+            label="See the piece in stock"
+            onPress={() => go('Item', { id: order.id })}
+          />
+        )}
       </Group>
-      {(order.sellerIsPro || !order.externalId) && <InvoiceGroup order={order} />}
+      {(order.sellerIsPro || !order.externalId) && (
+        <InvoiceGroup order={order} />
+      )}
       {!order.externalId && !order.inStock && (
         <Group>
-          <Row tone="danger" label="Remove order" busy={removal.isPending} onPress={remove} />
+          <Row
+            tone="danger"
+            label="Remove order"
+            busy={removal.isPending}
+            onPress={remove}
+          />
         </Group>
       )}
     </>
@@ -54,7 +86,11 @@ function OrderDetails({ saved }: { saved: Order }) {
 }
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): JSX.Element {
-  const query = useApi(getOrder, { params: { id: route.params.id } }, { keepSaved: true });
+  const query = useApi(
+    getOrder,
+    { params: { id: route.params.id } },
+    { keepSaved: true },
+  );
   return (
     <Screen>
       <Loaded query={query}>{order => <OrderDetails saved={order} />}</Loaded>

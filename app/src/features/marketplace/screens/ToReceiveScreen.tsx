@@ -16,17 +16,32 @@ import { useEntered } from '../hooks/useEntered';
 import { useMarketplace } from '../hooks/useMarketplace';
 
 const stages = ['To check', 'In stock, receipt to confirm', 'Done'];
-const stageOf = (order: Order) => (order.inStock ? 1 + Number(order.receivedConfirmed) : 0);
+const stageOf = (order: Order) =>
+  order.inStock ? 1 + Number(order.receivedConfirmed) : 0;
 
 export function ToReceiveScreen(): JSX.Element {
   const marketplace = useMarketplace();
   const query = useApi(listOrders, {}, { keepSaved: true });
-  const orders = useEntered(query.data?.orders)?.sort((a, b) => stageOf(a) - stageOf(b));
+  const orders = useEntered(query.data?.orders)?.sort(
+    (a, b) => stageOf(a) - stageOf(b),
+  );
 
-  const add: IconAction = { icon: 'add', label: 'Add an order', onPress: () => go('OrderForm') };
-  const refresh: IconAction = { icon: 'retry', label: 'Refresh', disabled: marketplace.refreshing, onPress: marketplace.refresh };
+  const add: IconAction = {
+    icon: 'add',
+    label: 'Add an order',
+    onPress: () => go('OrderForm'),
+  };
+  const refresh: IconAction = {
+    icon: 'retry',
+    label: 'Refresh',
+    disabled: marketplace.refreshing,
+    onPress: marketplace.refresh,
+  };
   return (
-    <Screen scroll={false} actions={marketplace.status?.linked ? [refresh, add] : [add]}>
+    <Screen
+      scroll={false}
+      actions={marketplace.status?.linked ? [refresh, add] : [add]}
+    >
       <LongList
         data={orders}
         query={query}
@@ -35,7 +50,10 @@ export function ToReceiveScreen(): JSX.Element {
         sectionOf={order => stages[stageOf(order)] ?? ''}
         renderRow={order => (
           <>
-            <OrderRow order={order} onPress={() => go('Order', { id: order.id })} />
+            <OrderRow
+              order={order}
+              onPress={() => go('Order', { id: order.id })}
+            />
             <OrderButtons key={order.id} order={order} />
           </>
         )}

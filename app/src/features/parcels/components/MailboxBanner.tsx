@@ -17,12 +17,29 @@ export function MailboxBanner({ mailbox, onRetry }: Props): JSX.Element | null {
     case 'linked':
       return null;
     case 'checking':
-      return <Banner tone="tint" icon="syncing" message="Reading the mailbox…" />;
+      return (
+        <Banner tone="tint" icon="syncing" message="Reading the mailbox…" />
+      );
     case 'unreachable':
-      return <Banner icon="unreachable" message="The mailbox is not answering. This is what was last saved." action={{ label: 'Try again', onPress: onRetry }} />;
+      return (
+        <Banner
+          icon="unreachable"
+          message="The mailbox is not answering. This is what was last saved."
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      );
     case 'refused':
-      return <Banner message="The mailbox has to be linked again." action={link} />;
+      return (
+        <Banner message="The mailbox has to be linked again." action={link} />
+      );
     default:
-      return <Banner tone="tint" icon="link" message="No mailbox is linked, so nothing new arrives." action={link} />;
+      return (
+        <Banner
+          tone="tint"
+          icon="link"
+          message="No mailbox is linked, so nothing new arrives."
+          action={link}
+        />
+      );
   }
 }

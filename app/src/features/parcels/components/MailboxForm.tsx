@@ -4,7 +4,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 
 import { linkMailbox } from '@consign/domain/parcels/routes';
-import { type Mailbox, mailboxLink, type MailboxProvider, providerNames } from '@consign/domain/parcels/schemas';
+import {
+  type Mailbox,
+  mailboxLink,
+  type MailboxProvider,
+  providerNames,
+} from '@consign/domain/parcels/schemas';
 
 import { errorMessage } from '@app/api/errors';
 import { useApiMutation } from '@app/api/hooks';
@@ -18,7 +23,8 @@ import { optionsOf } from '@app/components/Picker/option';
 const help = {
   gmail:
     'In your Google Account, turn on 2-Step Verification, then search for “App passwords” and create one. An app password opens the whole mailbox. We only read carriers’ notices and keep no mail, and you can revoke it at Google at any time.',
-  outlook: 'You will get a code to type at Microsoft, which opens the whole mailbox to this server. We only read carriers’ notices and keep no mail.',
+  outlook:
+    'You will get a code to type at Microsoft, which opens the whole mailbox to this server. We only read carriers’ notices and keep no mail.',
 };
 
 interface Props {
@@ -31,21 +37,61 @@ export function MailboxForm({ providers, refused }: Props): JSX.Element {
   const link = useApiMutation(linkMailbox);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(mailboxLink),
-    defaultValues: { provider: refused?.provider ?? 'gmail', address: refused?.address ?? '', appPassword: '' },
+    defaultValues: {
+      provider: refused?.provider ?? 'gmail',
+      address: refused?.address ?? '',
+      appPassword: '',
+    },
   });
   const provider = useWatch({ control, name: 'provider' });
   const isOffered = providers.includes(provider);
-  const problem = link.error ? errorMessage(link.error) : refused?.problem && `${refused.problem} Check the details, then link it again.`;
+  const problem = link.error
+    ? errorMessage(link.error)
+    : refused?.problem &&
+      `${refused.problem} Check the details, then link it again.`;
   return (
     <>
       {problem ? <Banner tone="danger" message={problem} /> : null}
-      <Group footer={isOffered ? help[provider] : 'Outlook is not set up on this server. Ask whoever runs it to set OUTLOOK_CLIENT_ID.'}>
-        <ChoiceField control={control} name="provider" label="Mailbox" options={optionsOf(providerNames)} />
-        {isOffered && <TextField control={control} name="address" label="E-mail address" kind="email" />}
-        {provider === 'gmail' && <TextField control={control} name="appPassword" label="App password" secureTextEntry autoComplete="off" autoCapitalize="none" />}
+      <Group
+        footer={
+          isOffered
+            ? help[provider]
+            : 'Outlook is not set up on this server. Ask whoever runs it to set OUTLOOK_CLIENT_ID.'
+        }
+      >
+        <ChoiceField
+          control={control}
+          name="provider"
+          label="Mailbox"
+          options={optionsOf(providerNames)}
+        />
+        {isOffered && (
+          <TextField
+            control={control}
+            name="address"
+            label="E-mail address"
+            kind="email"
+          />
+        )}
+        {provider === 'gmail' && (
+          <TextField
+            control={control}
+            name="appPassword"
+            label="App password"
+            secureTextEntry
+            autoComplete="off"
+            autoCapitalize="none"
+          />
+        )}
       </Group>
       <Block>
-        <Button kind="primary" label="Link mailbox" disabled={!isOffered} busy={link.isPending} onPress={handleSubmit(body => link.mutate({ body }))} />
+        <Button
+          kind="primary"
+          label="Link mailbox"
+          disabled={!isOffered}
+          busy={link.isPending}
+          onPress={handleSubmit(body => link.mutate({ body }))}
+        />
       </Block>
     </>
   );

@@ -19,9 +19,17 @@ export function MailboxLinkScreen(): JSX.Element {
       : 'Ask the owner to link the shop’s mailbox.';
   return (
     <Screen>
-      <Loaded query={query} isEmpty={({ mailbox }) => !mailbox && !canLink} empty={{ icon: 'mailbox', title: 'No mailbox linked', message: reason }}>
+      <Loaded
+        query={query}
+        isEmpty={({ mailbox }) => !mailbox && !canLink}
+        empty={{ icon: 'mailbox', title: 'No mailbox linked', message: reason }}
+      >
         {({ mailbox, providers }) =>
-          mailbox && !(mailbox.state === 'refused' && canLink) ? <LinkedMailbox mailbox={mailbox} /> : <MailboxForm providers={providers} refused={mailbox} />
+          mailbox && !(mailbox.state === 'refused' && canLink) ? (
+            <LinkedMailbox mailbox={mailbox} />
+          ) : (
+            <MailboxForm providers={providers} refused={mailbox} />
+          )
         }
       </Loaded>
     </Screen>

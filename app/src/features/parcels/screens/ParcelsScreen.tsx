@@ -1,6 +1,10 @@
 import { type JSX, useEffect } from 'react';
 
-import { collectParcel, listParcels, refreshMailbox } from '@consign/domain/parcels/routes';
+import {
+  collectParcel,
+  listParcels,
+  refreshMailbox,
+} from '@consign/domain/parcels/routes';
 import type { Parcel } from '@consign/domain/parcels/schemas';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
@@ -35,20 +39,45 @@ export function ParcelsScreen(): JSX.Element {
   }, [readAt, refetch]);
 
   async function markCollected({ id, carrier, tracking }: Parcel) {
-    if (await confirm({ title: 'Mark as collected?', message: `${carrier} ${tracking}`, confirmLabel: 'Collected' })) {
+    if (
+      await confirm({
+        title: 'Mark as collected?',
+        message: `${carrier} ${tracking}`,
+        confirmLabel: 'Collected',
+      })
+    ) {
       await collect.mutateAsync({ params: { id } }).catch(toastError);
     }
   }
 
   const readNow = () => refresh.mutateAsync({}).catch(toastError);
   const parcels = query.data?.parcels;
-  const showsBanner = !practice && (mailbox || (mailbox === null && Boolean(parcels?.length)));
+  const showsBanner =
+    !practice && (mailbox || (mailbox === null && Boolean(parcels?.length)));
   return (
-    <Screen scroll={false} actions={mailbox?.readAt ? [{ icon: 'retry', label: 'Refresh', disabled: mailbox.state === 'checking', onPress: readNow }] : []}>
+    <Screen
+      scroll={false}
+      actions={
+        mailbox?.readAt
+          ? [
+              {
+                icon: 'retry',
+                label: 'Refresh',
+                disabled: mailbox.state === 'checking',
+                onPress: readNow,
+              },
+            ]
+          : []
+      }
+    >
       <LongList
         data={parcels}
         query={query}
-        header={showsBanner ? <MailboxBanner mailbox={mailbox} onRetry={readNow} /> : undefined}
+        header={
+          showsBanner ? (
+            <MailboxBanner mailbox={mailbox} onRetry={readNow} />
+          ) : undefined
+        }
         keyOf={parcel => parcel.id}
         sectionOf={parcel => looks[parcel.status].section}
         renderRow={parcel => (
@@ -57,18 +86,30 @@ export function ParcelsScreen(): JSX.Element {
             iconColor={looks[parcel.status].iconColor}
             label={`${parcel.carrier} ${parcel.tracking}`}
             detail={parcel.pickupPoint ?? undefined}
-            onPress={parcel.status === 'collected' ? undefined : () => markCollected(parcel)}
+            onPress={
+              parcel.status === 'collected'
+                ? undefined
+                : () => markCollected(parcel)
+            }
           />
         )}
         footer={`${practice ? 'These are samples. A real shop’s parcels come from its mailbox. ' : ''}Pick a parcel to mark it as collected.`}
         empty={
           mailbox
-            ? { icon: 'parcel', title: 'No parcels', message: `Carriers’ notices sent to ${mailbox.address} show here.` }
+            ? {
+                icon: 'parcel',
+                title: 'No parcels',
+                message: `Carriers’ notices sent to ${mailbox.address} show here.`,
+              }
             : {
                 icon: 'mailbox',
                 title: 'Follow your parcels',
-                message: 'Link the Gmail or Outlook mailbox that carriers write to.',
-                action: { label: 'Link mailbox', onPress: () => go('MailboxLink') },
+                message:
+                  'Link the Gmail or Outlook mailbox that carriers write to.',
+                action: {
+                  label: 'Link mailbox',
+                  onPress: () => go('MailboxLink'),
+                },
               }
         }
       />

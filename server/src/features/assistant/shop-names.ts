@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+
+import { userLabel } from '@consign/domain/accounts/schemas';
+import type { Named, ShopNames } from '@consign/domain/assistant/query';
+import { isVocabulary } from '@consign/domain/assistant/language/clues';
+import { fold } from '@consign/domain/text/words';
+
+import type { Db } from '../../db/tables';
+
+/** Hops along the index from one brand to the next, instead of reading every piece. */
+async function brands(db: Db, shopId: string): Promise<Named[]> {
+  const { rows } = await sql<Named>`
+    with recursive brands (id) as (
+      select min(brand_key) from items where shop_id = ${shopId} and brand_key > ''
+      union all
+      select (select min(brand_key) from items where shop_id = ${shopId} and brand_key > brands.id)
+      from brands where brands.id is not null
+    )
+    select id, (select brand from items where shop_id = ${shopId} and brand_key = brands.id limit 1) as name
+    from brands where id is not null`.execute(db);
+  return rows;
+}
+
+async function staff(db: Db, shopId: string): Promise<Named[]> {
+  const rows = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['users.id', 'users.name', 'users.email'])
+    .where('members.shopId', '=', shopId)
+    .execute();
+  return rows.map(row => ({ id: row.id, name: userLabel(row) }));
+}
+
+/** One entry for each spelling; those of one supplier share their id. */
+export async function supplierSpellings(db: Db, shopId: string): Promise<Named[]> {
+  const rows = await db.selectFrom('lots').select('supplier').distinct().where('shopId', '=', shopId).execute();
+  return rows.map(({ supplier }) => ({ id: fold(supplier), name: supplier }));
+}
+
+/** Customers can be very many, so only those that share a word with the question are read. */
+async function customers(db: Db, shopId: string, question: string): Promise<Named[]> {
+  const typed = fold(question.replace(/['’]s?\b/g, ' ')).match(/[\p{L}\d][\p{L}\d@._+-]+[\p{L}\d]/gu) ?? [];
+  const words = typed.filter(word => !isVocabulary(word)).slice(0, 6);
+  if (words.length === 0) return [];
+  const rows = await db
+    .selectFrom('customers')
+    .select(['key as id', 'name', 'email'])
+    .where('shopId', '=', shopId)
+    .where(eb => eb.or(words.map(word => eb(sql`' ' || search || ' '`, 'like', `% ${word} %`))))
+    .limit(1000)
+    .execute();
+  return rows.map(({ id, name, email }) => ({ id, name: !name || words.includes(email) ? email : name }));
+}
+
+/** The names that a question may use. */
+export async function readShopNames(db: Db, shopId: string, question: string): Promise<ShopNames> {
+  const suppliers = await supplierSpellings(db, shopId);
+  return {
+    brand: await brands(db, shopId),
+    consignor: await db.selectFrom('consignors').select(['id', 'name']).where('shopId', '=', shopId).execute(),
+    staff: await staff(db, shopId),
+    supplier: [...new Map(suppliers.map(named => [named.id, named])).values()],
+    customer: await customers(db, shopId, question),
+  };
+}
