@@ -29,7 +29,12 @@ export function mergeTallies(tallies: readonly Tally[]): Tally[] {
   const merged = new Map<string, Tally>();
   for (const tally of tallies) {
     const known = merged.get(tally.key);
-    merged.set(tally.key, known ? { ...known, top: known.top + tally.top, per: known.per + tally.per } : tally);
+    merged.set(
+      tally.key,
+      known
+        ? { ...known, top: known.top + tally.top, per: known.per + tally.per }
+        : tally,
+    );
   }
   return [...merged.values()];
 }
@@ -38,7 +43,9 @@ export function mergeTallies(tallies: readonly Tally[]): Tally[] {
 export function divide(top: number, per: number, decimals = 0): number | null {
   if (per <= 0) return null;
   const scale = 10 ** decimals;
-  return (top < 0 ? 0 - share(-top, scale, per) : share(top, scale, per)) / scale;
+  return (
+    (top < 0 ? 0 - share(-top, scale, per) : share(top, scale, per)) / scale
+  );
 }
 
 /** Null for an average of nothing. */
@@ -59,15 +66,36 @@ const labelFormats: Record<TimeGrouping, string> = {
 
 /** The first day of each week, month and so on that a range touches. */
 function startsIn(range: DayRange, by: TimeGrouping): string[] {
-  if (by === 'weekday') return [0, 1, 2, 3, 4, 5, 6].map(day => addDays(latestWeekday(range.to, 0), day));
+  if (by === 'weekday')
+    return [0, 1, 2, 3, 4, 5, 6].map(day =>
+      addDays(latestWeekday(range.to, 0), day),
+    );
   const starts: string[] = [];
-  for (let unit = unitAround(range.from, by); unit.from <= range.to; unit = unitAround(unit.from, by, 1)) starts.push(unit.from);
+  for (
+    let unit = unitAround(range.from, by);
+    unit.from <= range.to;
+    unit = unitAround(unit.from, by, 1)
+  )
+    starts.push(unit.from);
   return starts;
 }
 
 /** Gathers tallies keyed by day, in order of time and with the empty stretches filled in. */
-export function overTime(days: readonly Tally[], by: TimeGrouping, range: DayRange): Tally[] {
-  const keyOf = (day: string) => (by === 'weekday' ? String(weekdayOf(day)) : unitAround(day, by).from);
-  const empty = startsIn(range, by).map(start => ({ key: keyOf(start), label: dayjs(start).format(labelFormats[by]), top: 0, per: 0 }));
-  return mergeTallies([...empty, ...days.map(day => ({ ...day, key: keyOf(day.key) }))]);
+export function overTime(
+  days: readonly Tally[],
+  by: TimeGrouping,
+  range: DayRange,
+): Tally[] {
+  const keyOf = (day: string) =>
+    by === 'weekday' ? String(weekdayOf(day)) : unitAround(day, by).from;
+  const empty = startsIn(range, by).map(start => ({
+    key: keyOf(start),
+    label: dayjs(start).format(labelFormats[by]),
+    top: 0,
+    per: 0,
+  }));
+  return mergeTallies([
+    ...empty,
+    ...days.map(day => ({ ...day, key: keyOf(day.key) })),
+  ]);
 }

@@ -68,7 +68,6 @@ const withRecords: Measure[] = [
   'consignorCount',
 ];
 
-
 const filterLabels: Partial<Record<keyof Filters | Grouping, string>> = {
   method: 'payment method',
   title: 'kind of piece',
@@ -110,8 +109,10 @@ export function checkQuery({ measure, period, filters, shape }: Query): void {
     measure !== 'saleCount'
   )
     throw refuse('by price');
-  if (used.includes('method') && used.includes('customer')) throw refuse('by customer and payment method at once');
-  if (source === 'entries' && measure !== 'piecesEntered' && filters.consignor) throw refuse('for a consignor, whose pieces the shop does not buy');
+  if (used.includes('method') && used.includes('customer'))
+    throw refuse('by customer and payment method at once');
+  if (source === 'entries' && measure !== 'piecesEntered' && filters.consignor)
+    throw refuse('for a consignor, whose pieces the shop does not buy');
   const wrongMethods =
     source === 'sales'
       ? ['transfer', 'sepa_file']
@@ -126,10 +127,7 @@ export function checkQuery({ measure, period, filters, shape }: Query): void {
     (!hasPeriod(measure) || source === 'shop' || isRatio(measure))
   )
     throw refuse(`per ${shape.per}`);
-  if (
-    shape.kind === 'share' &&
-    (isRatio(measure) || used.length !== 1)
-  )
+  if (shape.kind === 'share' && (isRatio(measure) || used.length !== 1))
     throw refuse('as that percentage');
   if (
     shape.kind === 'groupCount' &&

@@ -33,7 +33,10 @@ function indexNames(names: ShopNames, text: string): Map<string, NameMatch[]> {
   };
   for (const [kind, list] of Object.entries(names) as [NameKind, Named[]][]) {
     for (const named of list) {
-      if (!searchWords(named.name).some(word => text.includes(word.slice(0, 3)))) continue;
+      if (
+        !searchWords(named.name).some(word => text.includes(word.slice(0, 3)))
+      )
+        continue;
       add(whole, spellings(named.name), { ...named, kind });
       if (!people.includes(kind) || named.name.includes('@')) continue;
       const parts = normalize(named.name)
@@ -118,7 +121,11 @@ export function chooseName(
   );
   // Customers are many, and are meant only when the question says so or nobody else fits.
   const others = matches.filter(match => match.kind !== 'customer');
-  const left = kind ? matches.filter(match => match.kind === kind) : others.length > 0 ? others : matches;
+  const left = kind
+    ? matches.filter(match => match.kind === kind)
+    : others.length > 0
+      ? others
+      : matches;
   const [only] = left;
   if (only && left.length === 1) return only;
   const choices = left

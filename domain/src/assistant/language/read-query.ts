@@ -1,4 +1,10 @@
-import { hasPeriod, type Measure, measures, type Query, Unclear } from '../query';
+import {
+  hasPeriod,
+  type Measure,
+  measures,
+  type Query,
+  Unclear,
+} from '../query';
 
 import { checkQuery } from './check-query';
 import { chooseMeasure } from './choose-measure';

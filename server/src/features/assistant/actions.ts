@@ -1,13 +1,20 @@
+import type { Role } from '@consign/domain/accounts/schemas';
 import { MAX_CENTS } from '@consign/domain/api/fields';
 import { conflict, forbidden } from '@consign/domain/api/refusal';
-import type { Role } from '@consign/domain/accounts/schemas';
 import { describeFilters } from '@consign/domain/assistant/describe';
 import { stockLink } from '@consign/domain/assistant/links';
 import { changedPrice } from '@consign/domain/assistant/price-change';
 import type { ActionRequest } from '@consign/domain/assistant/query';
-import type { ActionResult, AnswerRow } from '@consign/domain/assistant/schemas';
+import type {
+  ActionResult,
+  AnswerRow,
+} from '@consign/domain/assistant/schemas';
 import { formatMoney } from '@consign/domain/money/format';
-import { type PayoutMethod, payoutMethod, payoutMethodLabels } from '@consign/domain/payouts/schemas';
+import {
+  type PayoutMethod,
+  payoutMethod,
+  payoutMethodLabels,
+} from '@consign/domain/payouts/schemas';
 import { counted } from '@consign/domain/text/words';
 
 import type { ShopWrite } from '../../db/shop-write';
@@ -24,8 +31,17 @@ const ROWS_SHOWN = 20;
 
 /** An action with the figures that the user saw. It runs only while they hold. */
 export type Plan =
-  | { kind: 'payout'; consignorId: string; name: string; method: PayoutMethod; amount: number }
-  | { kind: 'price_change'; pieces: { id: string; from: number; to: number }[] };
+  | {
+      kind: 'payout';
+      consignorId: string;
+      name: string;
+      method: PayoutMethod;
+      amount: number;
+    }
+  | {
+      kind: 'price_change';
+      pieces: { id: string; from: number; to: number }[];
+    };
 
 export interface Proposal {
   reading: string;
@@ -38,31 +54,63 @@ export interface Proposal {
 
 type Request<Kind> = Extract<ActionRequest, { kind: Kind }>;
 
-async function proposePayout({ db, shop, today, role }: Scope, request: Request<'payout'>): Promise<Proposal> {
-  const due = (await consignorSummaries(db, shop.id, today)).filter(({ id, toPay }) => toPay > 0 && id === (request.consignor?.id ?? id));
+async function proposePayout(
+  { db, shop, today, role }: Scope,
+  request: Request<'payout'>,
+): Promise<Proposal> {
+  const due = (await consignorSummaries(db, shop.id, today)).filter(
+    ({ id, toPay }) => toPay > 0 && id === (request.consignor?.id ?? id),
+  );
   const [first, second] = due;
   const shown = {
-    reading: request.consignor ? `Payout to ${request.consignor.name}` : 'Payout',
-    rows: due.slice(0, ROWS_SHOWN).map(({ id, name, toPay }) => ({ label: name, value: toPay, link: `consignors/${id}` })),
-    link: request.consignor ? `consignors/${request.consignor.id}` : 'consignors?due=now',
+    reading: request.consignor
+      ? `Payout to ${request.consignor.name}`
+      : 'Payout',
+    rows: due
+      .slice(0, ROWS_SHOWN)
+      .map(({ id, name, toPay }) => ({
+        label: name,
+        value: toPay,
+        link: `consignors/${id}`,
+      })),
+    link: request.consignor
+      ? `consignors/${request.consignor.id}`
+      : 'consignors?due=now',
   };
   // Guessing cash would take money out of the register, so a transfer is the default.
   const method = payoutMethod.safeParse(request.method ?? 'transfer').data;
   if (!first) return { ...shown, note: 'Nothing is to pay yet.' };
-  if (role !== 'owner') return { ...shown, note: 'Only the owner can make a payout.' };
-  if (second) return { ...shown, note: `Say whom to pay, such as “Pay ${first.name}”.` };
-  if (!method) return { ...shown, note: 'A payout is made in cash, by transfer or by SEPA file.' };
+  if (role !== 'owner')
+    return { ...shown, note: 'Only the owner can make a payout.' };
+  if (second)
+    return { ...shown, note: `Say whom to pay, such as “Pay ${first.name}”.` };
+  if (!method)
+    return {
+      ...shown,
+      note: 'A payout is made in cash, by transfer or by SEPA file.',
+    };
   return {
     ...shown,
-    note: request.method ? 'This is all that is due today.' : 'This is all that is due today. For another way to pay, add “in cash” or “by SEPA file”.',
+    note: request.method
+      ? 'This is all that is due today.'
+      : 'This is all that is due today. For another way to pay, add “in cash” or “by SEPA file”.',
     action: {
-      plan: { kind: 'payout', consignorId: first.id, name: first.name, method, amount: first.toPay },
+      plan: {
+        kind: 'payout',
+        consignorId: first.id,
+        name: first.name,
+        method,
+        amount: first.toPay,
+      },
       summary: `Pay ${first.name} ${formatMoney(first.toPay)} (${payoutMethodLabels[method]})`,
     },
   };
 }
 
-async function proposePrices(scope: Scope, { filters, change }: Request<'price_change'>): Promise<Proposal> {
+async function proposePrices(
+  scope: Scope,
+  { filters, change }: Request<'price_change'>,
+): Promise<Proposal> {
   const found = await scope.db
     .selectFrom('items')
     .select(['id', 'title', 'salePrice as from'])
@@ -71,41 +119,101 @@ async function proposePrices(scope: Scope, { filters, change }: Request<'price_c
     .orderBy('createdAt')
     .limit(MOST_PIECES + 1)
     .execute();
-  const pieces = found.map(piece => ({ ...piece, to: changedPrice(piece.from, change) })).filter(({ from, to }) => from !== to);
-  const shown = { reading: ['Price change', ...describeFilters(filters)].join(', '), link: stockLink(filters, scope.today), rows: [] };
-  if (found.length > MOST_PIECES) return { ...shown, note: `I can change ${MOST_PIECES} prices at a time. Narrow it down.` };
-  if (pieces.length === 0) return { ...shown, note: 'No piece in stock would change.' };
-  if (pieces.some(({ to }) => to <= 0 || to > MAX_CENTS)) return { ...shown, note: 'This would make a price 0 or less, or above €1,000,000.' };
+  const pieces = found
+    .map(piece => ({ ...piece, to: changedPrice(piece.from, change) }))
+    .filter(({ from, to }) => from !== to);
+  const shown = {
+    reading: ['Price change', ...describeFilters(filters)].join(', '),
+    link: stockLink(filters, scope.today),
+    rows: [],
+  };
+  if (found.length > MOST_PIECES)
+    return {
+      ...shown,
+      note: `I can change ${MOST_PIECES} prices at a time. Narrow it down.`,
+    };
+  if (pieces.length === 0)
+    return { ...shown, note: 'No piece in stock would change.' };
+  if (pieces.some(({ to }) => to <= 0 || to > MAX_CENTS))
+    return {
+      ...shown,
+      note: 'This would make a price 0 or less, or above €1,000,000.',
+    };
   return {
     ...shown,
-    rows: pieces.slice(0, ROWS_SHOWN).map(({ id, title, from, to }) => ({ label: title, detail: `Now ${formatMoney(from)}`, value: to, link: `stock/${id}` })),
+    rows: pieces
+      .slice(0, ROWS_SHOWN)
+      .map(({ id, title, from, to }) => ({
+        label: title,
+        detail: `Now ${formatMoney(from)}`,
+        value: to,
+        link: `stock/${id}`,
+      })),
     note: `${pieces.length > ROWS_SHOWN ? `These are the first ${ROWS_SHOWN}. ` : ''}Afterwards, reprint the labels.`,
     action: {
-      plan: { kind: 'price_change', pieces: pieces.map(({ id, from, to }) => ({ id, from, to })) },
+      plan: {
+        kind: 'price_change',
+        pieces: pieces.map(({ id, from, to }) => ({ id, from, to })),
+      },
       summary: `Change the price of ${counted(pieces.length, 'piece')}`,
     },
   };
 }
 
 /** Works out what an action would do, and does none of it. */
-export const propose = (scope: Scope, request: ActionRequest): Promise<Proposal> =>
-  request.kind === 'payout' ? proposePayout(scope, request) : proposePrices(scope, request);
+export const propose = (
+  scope: Scope,
+  request: ActionRequest,
+): Promise<Proposal> =>
+  request.kind === 'payout'
+    ? proposePayout(scope, request)
+    : proposePrices(scope, request);
 
-const changed = () => conflict('figures_changed', 'The figures have changed since this was proposed. Ask again.');
+const changed = () =>
+  conflict(
+    'figures_changed',
+    'The figures have changed since this was proposed. Ask again.',
+  );
 
-export async function carryOut(write: ShopWrite, role: Role, id: string, plan: Plan): Promise<ActionResult> {
+export async function carryOut(
+  write: ShopWrite,
+  role: Role,
+  id: string,
+  plan: Plan,
+): Promise<ActionResult> {
   const { db, shopId, today } = write;
   if (plan.kind === 'payout') {
     const { consignorId, method, amount, name } = plan;
-    if (role !== 'owner') throw forbidden('Only the shop’s owner can make a payout.');
-    if ((await balanceOf(db, shopId, today, consignorId)).toPay !== amount) throw changed();
+    if (role !== 'owner')
+      throw forbidden('Only the shop’s owner can make a payout.');
+    if ((await balanceOf(db, shopId, today, consignorId)).toPay !== amount)
+      throw changed();
     await payOut(write, { id, consignorId, method });
-    return { id, kind: plan.kind, amount, summary: `Payout of ${formatMoney(amount)} to ${name} recorded.`, screenLink: `payouts/${id}` };
+    return {
+      id,
+      kind: plan.kind,
+      amount,
+      summary: `Payout of ${formatMoney(amount)} to ${name} recorded.`,
+      screenLink: `payouts/${id}`,
+    };
   }
   const itemIds = plan.pieces.map(piece => piece.id);
   const items = await readItems(db, shopId, itemIds);
-  const holds = plan.pieces.every(piece => items.get(piece.id)?.status === 'in_stock' && items.get(piece.id)?.salePrice === piece.from);
+  const holds = plan.pieces.every(
+    piece =>
+      items.get(piece.id)?.status === 'in_stock' &&
+      items.get(piece.id)?.salePrice === piece.from,
+  );
   if (!holds) throw changed();
-  await saveItems(write, plan.pieces.map(piece => ({ id: piece.id, salePrice: piece.to })));
-  return { id, kind: plan.kind, itemIds, summary: `${counted(itemIds.length, 'price')} changed. Now reprint the labels.`, screenLink: 'labels' };
+  await saveItems(
+    write,
+    plan.pieces.map(piece => ({ id: piece.id, salePrice: piece.to })),
+  );
+  return {
+    id,
+    kind: plan.kind,
+    itemIds,
+    summary: `${counted(itemIds.length, 'price')} changed. Now reprint the labels.`,
+    screenLink: 'labels',
+  };
 }

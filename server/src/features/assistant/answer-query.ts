@@ -1,8 +1,30 @@
-import { describePeriod, describeQuery, formatValue, measureNotes } from '@consign/domain/assistant/describe';
+import {
+  describePeriod,
+  describeQuery,
+  formatValue,
+  measureNotes,
+} from '@consign/domain/assistant/describe';
 import { screenLinkFor } from '@consign/domain/assistant/links';
-import { EARLIEST_DAY, isRatio, isTimeGrouping, measures, type Query, type Shape } from '@consign/domain/assistant/query';
-import type { Answer, AnswerPayload, AnswerRow } from '@consign/domain/assistant/schemas';
-import { divide, overTime, type Tally, totalOf, valueOf } from '@consign/domain/assistant/tallies';
+import {
+  EARLIEST_DAY,
+  isRatio,
+  isTimeGrouping,
+  measures,
+  type Query,
+  type Shape,
+} from '@consign/domain/assistant/query';
+import type {
+  Answer,
+  AnswerPayload,
+  AnswerRow,
+} from '@consign/domain/assistant/schemas';
+import {
+  divide,
+  overTime,
+  type Tally,
+  totalOf,
+  valueOf,
+} from '@consign/domain/assistant/tallies';
 import { counted } from '@consign/domain/text/words';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
@@ -15,44 +37,81 @@ const MOST_ROWS = 50;
 const MOST_BARS = 400;
 const NOTHING = 'Nothing is recorded for this.';
 
-type Body = Omit<AnswerPayload, 'reading' | 'understood'> & { type: Answer['answerType'] };
+type Body = Omit<AnswerPayload, 'reading' | 'understood'> & {
+  type: Answer['answerType'];
+};
 type ShapeOf<Kind> = Extract<Shape, { kind: Kind }>;
 
-const figure = (value: number | null, unit: AnswerPayload['unit'], note?: string): Body =>
-  value === null ? { type: 'list', rows: [], note: NOTHING } : { type: 'number', value, unit, note };
+const figure = (
+  value: number | null,
+  unit: AnswerPayload['unit'],
+  note?: string,
+): Body =>
+  value === null
+    ? { type: 'list', rows: [], note: NOTHING }
+    : { type: 'number', value, unit, note };
 
 const hasActivity = ({ top, per }: Tally) => top !== 0 || per !== 0;
 
-const total = async (scope: Scope, query: Query) => totalOf(await tally(scope, query));
+const total = async (scope: Scope, query: Query) =>
+  totalOf(await tally(scope, query));
 
 /** The period asked for or, if it has no start, the days since the first record. */
-function daysCovered({ today }: Scope, { period }: Query, days: Tally[]): DayRange {
+function daysCovered(
+  { today }: Scope,
+  { period }: Query,
+  days: Tally[],
+): DayRange {
   const to = period?.to ?? today;
   if (period && period.from !== EARLIEST_DAY) return period;
   return { from: days.map(day => day.key).sort()[0] ?? to, to };
 }
 
-async function groups(scope: Scope, query: Query, { by, order, limit }: ShapeOf<'groups'>): Promise<Body> {
+async function groups(
+  scope: Scope,
+  query: Query,
+  { by, order, limit }: ShapeOf<'groups'>,
+): Promise<Body> {
   const { measure } = query;
   const { unit } = measures[measure];
   const found = await tally(scope, query, isTimeGrouping(by) ? 'day' : by);
   // Sales with no customer, and pieces with no brand, belong to no group.
   const unnamed = valueOf(measure, totalOf(found.filter(({ key }) => !key)));
-  const all = isTimeGrouping(by) ? overTime(found, by, daysCovered(scope, query, found)) : found.filter(({ key }) => key);
+  const all = isTimeGrouping(by)
+    ? overTime(found, by, daysCovered(scope, query, found))
+    : found.filter(({ key }) => key);
   const isChart = !order && (isTimeGrouping(by) || by === 'hour');
 
   const value = (group: Tally) => valueOf(measure, group) ?? 0;
-  const ranked = all.filter(hasActivity).sort((a, b) => (value(b) - value(a)) * (order === 'lowest' ? -1 : 1) || a.key.localeCompare(b.key));
+  const ranked = all
+    .filter(hasActivity)
+    .sort(
+      (a, b) =>
+        (value(b) - value(a)) * (order === 'lowest' ? -1 : 1) ||
+        a.key.localeCompare(b.key),
+    );
   if (ranked.length === 0) return figure(null, unit);
   // "The best" is all of those that tie for it.
-  const ties = limit === 1 ? ranked.filter(group => value(group) === value(ranked[0] ?? group)).length : 0;
-  const wanted = Math.min(Math.max(limit ?? (order ? USUAL_ROWS : MOST_ROWS), ties), MOST_ROWS);
-  const shown = isChart ? all.sort((a, b) => a.key.localeCompare(b.key)).slice(-MOST_BARS) : ranked.slice(0, wanted);
+  const ties =
+    limit === 1
+      ? ranked.filter(group => value(group) === value(ranked[0] ?? group))
+          .length
+      : 0;
+  const wanted = Math.min(
+    Math.max(limit ?? (order ? USUAL_ROWS : MOST_ROWS), ties),
+    MOST_ROWS,
+  );
+  const shown = isChart
+    ? all.sort((a, b) => a.key.localeCompare(b.key)).slice(-MOST_BARS)
+    : ranked.slice(0, wanted);
 
   const rows = (await labelled(scope, by, shown)).map((group): AnswerRow => ({
     label: group.label,
     value: value(group),
-    ...(unit === 'money' && !isRatio(measure) && measure !== 'refundTotal' && group.per > 0 && { detail: counted(group.per, 'piece') }),
+    ...(unit === 'money' &&
+      !isRatio(measure) &&
+      measure !== 'refundTotal' &&
+      group.per > 0 && { detail: counted(group.per, 'piece') }),
     ...(by === 'consignor' && { link: `consignors/${group.key}` }),
   }));
   const count = isChart ? all.length : ranked.length;
@@ -70,14 +129,29 @@ async function groups(scope: Scope, query: Query, { by, order, limit }: ShapeOf<
   };
 }
 
-async function groupCount(scope: Scope, query: Query, { by }: ShapeOf<'groupCount'>): Promise<Body> {
+async function groupCount(
+  scope: Scope,
+  query: Query,
+  { by }: ShapeOf<'groupCount'>,
+): Promise<Body> {
   const found = await tally(scope, query, by);
   const unnamed = totalOf(found.filter(({ key }) => !key)).top;
-  const note = by === 'customer' && query.measure === 'saleCount' ? `Only those who gave a name or an e-mail address. ${counted(unnamed, 'other sale')} had none.` : undefined;
-  return figure(found.filter(({ key, top }) => key && top > 0).length, 'count', note);
+  const note =
+    by === 'customer' && query.measure === 'saleCount'
+      ? `Only those who gave a name or an e-mail address. ${counted(unnamed, 'other sale')} had none.`
+      : undefined;
+  return figure(
+    found.filter(({ key, top }) => key && top > 0).length,
+    'count',
+    note,
+  );
 }
 
-async function average(scope: Scope, query: Query, { per }: ShapeOf<'average'>): Promise<Body> {
+async function average(
+  scope: Scope,
+  query: Query,
+  { per }: ShapeOf<'average'>,
+): Promise<Body> {
   const days = await tally(scope, query, 'day');
   const units = overTime(days, per, daysCovered(scope, query, days));
   const { top } = totalOf(units);
@@ -85,40 +159,82 @@ async function average(scope: Scope, query: Query, { per }: ShapeOf<'average'>):
   const unit = isMoney ? 'money' : 'decimal';
   const over = (count: number) => divide(top, count, isMoney ? 0 : 1);
   const active = units.filter(hasActivity).length;
-  const whenActive = active > 0 && active < units.length ? ` Over the ${active} with any: ${formatValue(over(active) ?? 0, unit)}.` : '';
-  return figure(over(units.length), unit, `Over ${counted(units.length, `calendar ${per}`)}.${whenActive}`);
+  const whenActive =
+    active > 0 && active < units.length
+      ? ` Over the ${active} with any: ${formatValue(over(active) ?? 0, unit)}.`
+      : '';
+  return figure(
+    over(units.length),
+    unit,
+    `Over ${counted(units.length, `calendar ${per}`)}.${whenActive}`,
+  );
 }
 
 async function share(scope: Scope, query: Query): Promise<Body> {
   const { unit } = measures[query.measure];
   const part = (await total(scope, query)).top;
   const whole = (await total(scope, { ...query, filters: {} })).top;
-  return figure(divide(part * 100, whole, 1), 'percent', `${formatValue(part, unit)} of ${formatValue(whole, unit)}.`);
+  return figure(
+    divide(part * 100, whole, 1),
+    'percent',
+    `${formatValue(part, unit)} of ${formatValue(whole, unit)}.`,
+  );
 }
 
-async function comparison(scope: Scope, query: Query, { other }: ShapeOf<'comparison'>): Promise<Body> {
+async function comparison(
+  scope: Scope,
+  query: Query,
+  { other }: ShapeOf<'comparison'>,
+): Promise<Body> {
   const rows: AnswerRow[] = [];
   for (const period of [query.period ?? other, other]) {
-    const value = valueOf(query.measure, await total(scope, { ...query, period }));
-    rows.push({ label: describePeriod(period, scope.today), value: value ?? undefined });
+    const value = valueOf(
+      query.measure,
+      await total(scope, { ...query, period }),
+    );
+    rows.push({
+      label: describePeriod(period, scope.today),
+      value: value ?? undefined,
+    });
   }
-  return { type: 'list', unit: measures[query.measure].unit, rows, note: measureNotes[query.measure] };
+  return {
+    type: 'list',
+    unit: measures[query.measure].unit,
+    rows,
+    note: measureNotes[query.measure],
+  };
 }
 
-async function records(scope: Scope, query: Query, { order, limit }: ShapeOf<'records'>): Promise<Body> {
+async function records(
+  scope: Scope,
+  query: Query,
+  { order, limit }: ShapeOf<'records'>,
+): Promise<Body> {
   const wanted = Math.min(limit ?? 2 * USUAL_ROWS, MOST_ROWS);
   const found = await readRecords(scope, query, { order, limit: wanted + 1 });
   if (found.length === 0) return figure(null, 'money');
   const rows = found.slice(0, wanted);
   const cut = found.length > wanted && wanted !== limit;
-  return { type: 'list', unit: 'money', rows, ...(limit === 1 && { value: rows[0]?.value }), note: cut ? `These are the first ${wanted}. Open the screen for the rest.` : undefined };
+  return {
+    type: 'list',
+    unit: 'money',
+    rows,
+    ...(limit === 1 && { value: rows[0]?.value }),
+    note: cut
+      ? `These are the first ${wanted}. Open the screen for the rest.`
+      : undefined,
+  };
 }
 
 async function bodyFor(scope: Scope, query: Query): Promise<Body> {
   const { shape, measure } = query;
   switch (shape.kind) {
     case 'total':
-      return figure(valueOf(measure, await total(scope, query)), measures[measure].unit, measureNotes[measure]);
+      return figure(
+        valueOf(measure, await total(scope, query)),
+        measures[measure].unit,
+        measureNotes[measure],
+      );
     case 'groups':
       return groups(scope, query, shape);
     case 'groupCount':
@@ -138,7 +254,11 @@ export async function answerQuery(scope: Scope, query: Query): Promise<Answer> {
   const { type, ...payload } = await bodyFor(scope, query);
   return {
     answerType: type,
-    payload: { reading: describeQuery(query, scope.today), understood: true, ...payload },
+    payload: {
+      reading: describeQuery(query, scope.today),
+      understood: true,
+      ...payload,
+    },
     screenLink: screenLinkFor(query, scope.today),
     proposedAction: null,
   };

@@ -18,7 +18,8 @@ import { shopAssistant } from './assistant';
 import { readShopNames } from './shop-names';
 
 async function checkConsent(db: Db, session: Session): Promise<void> {
-  if (!(await readUser(db, session)).aiConsent) throw forbidden('Turn the assistant on first.');
+  if (!(await readUser(db, session)).aiConsent)
+    throw forbidden('Turn the assistant on first.');
 }
 
 export const assistantFeature: Feature = {
@@ -31,7 +32,10 @@ export const assistantFeature: Feature = {
       const shop = await readShop(db, shopId);
       const names = await readShopNames(db, shopId, question);
       const id = randomUUID();
-      const { answer, plan } = await shopAssistant({ db, shop, role, names, today: shopDay(ctx.now(), shop.timeZone) }, { id, question });
+      const { answer, plan } = await shopAssistant(
+        { db, shop, role, names, today: shopDay(ctx.now(), shop.timeZone) },
+        { id, question },
+      );
       await writeShop(ctx, session, write =>
         write.db
           .insertInto('assistantTurns')
@@ -54,13 +58,27 @@ export const assistantFeature: Feature = {
     api.handle(confirmAction, ({ session, body: { id } }) =>
       writeShop(ctx, session, async write => {
         const { db, shopId } = write;
-        const turn = await db.selectFrom('assistantTurns').select(['userId', 'proposedAction', 'result']).where(eb => eb.and({ shopId, id })).executeTakeFirst();
+        const turn = await db
+          .selectFrom('assistantTurns')
+          .select(['userId', 'proposedAction', 'result'])
+          .where(eb => eb.and({ shopId, id }))
+          .executeTakeFirst();
         if (!turn?.proposedAction) throw notFound('proposal');
-        if (turn.userId !== session.userId) throw forbidden('Only the person who asked can confirm this.');
+        if (turn.userId !== session.userId)
+          throw forbidden('Only the person who asked can confirm this.');
         await checkConsent(db, session);
         if (turn.result) return JSON.parse(turn.result) as ActionResult;
-        const result = await carryOut(write, session.role, id, JSON.parse(turn.proposedAction) as Plan);
-        await db.updateTable('assistantTurns').set({ confirmed: 1, result: JSON.stringify(result) }).where(eb => eb.and({ shopId, id })).execute();
+        const result = await carryOut(
+          write,
+          session.role,
+          id,
+          JSON.parse(turn.proposedAction) as Plan,
+        );
+        await db
+          .updateTable('assistantTurns')
+          .set({ confirmed: 1, result: JSON.stringify(result) })
+          .where(eb => eb.and({ shopId, id }))
+          .execute();
         return result;
       }),
     );

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import { userLabel } from '@consign/domain/accounts/schemas';
-import type { Named, ShopNames } from '@consign/domain/assistant/query';
 import { isVocabulary } from '@consign/domain/assistant/language/clues';
+import type { Named, ShopNames } from '@consign/domain/assistant/query';
 import { fold } from '@consign/domain/text/words';
 
 import type { Db } from '../../db/tables';
@@ -32,32 +32,62 @@ async function staff(db: Db, shopId: string): Promise<Named[]> {
 }
 
 /** One entry for each spelling; those of one supplier share their id. */
-export async function supplierSpellings(db: Db, shopId: string): Promise<Named[]> {
-  const rows = await db.selectFrom('lots').select('supplier').distinct().where('shopId', '=', shopId).execute();
+export async function supplierSpellings(
+  db: Db,
+  shopId: string,
+): Promise<Named[]> {
+  const rows = await db
+    .selectFrom('lots')
+    .select('supplier')
+    .distinct()
+    .where('shopId', '=', shopId)
+    .execute();
   return rows.map(({ supplier }) => ({ id: fold(supplier), name: supplier }));
 }
 
 /** Customers can be very many, so only those that share a word with the question are read. */
-async function customers(db: Db, shopId: string, question: string): Promise<Named[]> {
-  const typed = fold(question.replace(/['’]s?\b/g, ' ')).match(/[\p{L}\d][\p{L}\d@._+-]+[\p{L}\d]/gu) ?? [];
+async function customers(
+  db: Db,
+  shopId: string,
+  question: string,
+): Promise<Named[]> {
+  const typed =
+    fold(question.replace(/['’]s?\b/g, ' ')).match(
+      /[\p{L}\d][\p{L}\d@._+-]+[\p{L}\d]/gu,
+    ) ?? [];
   const words = typed.filter(word => !isVocabulary(word)).slice(0, 6);
   if (words.length === 0) return [];
   const rows = await db
     .selectFrom('customers')
     .select(['key as id', 'name', 'email'])
     .where('shopId', '=', shopId)
-    .where(eb => eb.or(words.map(word => eb(sql`' ' || search || ' '`, 'like', `% ${word} %`))))
+    .where(eb =>
+      eb.or(
+        words.map(word => eb(sql`' ' || search || ' '`, 'like', `% ${word} %`)),
+      ),
+    )
     .limit(1000)
     .execute();
-  return rows.map(({ id, name, email }) => ({ id, name: !name || words.includes(email) ? email : name }));
+  return rows.map(({ id, name, email }) => ({
+    id,
+    name: !name || words.includes(email) ? email : name,
+  }));
 }
 
 /** The names that a question may use. */
-export async function readShopNames(db: Db, shopId: string, question: string): Promise<ShopNames> {
+export async function readShopNames(
+  db: Db,
+  shopId: string,
+  question: string,
+): Promise<ShopNames> {
   const suppliers = await supplierSpellings(db, shopId);
   return {
     brand: await brands(db, shopId),
-    consignor: await db.selectFrom('consignors').select(['id', 'name']).where('shopId', '=', shopId).execute(),
+    consignor: await db
+      .selectFrom('consignors')
+      .select(['id', 'name'])
+      .where('shopId', '=', shopId)
+      .execute(),
     staff: await staff(db, shopId),
     supplier: [...new Map(suppliers.map(named => [named.id, named])).values()],
     customer: await customers(db, shopId, question),

@@ -10,24 +10,53 @@ import type { Scope } from '../scope';
 import { allOf, type Condition, oneOf, tallyRows } from './sql-parts';
 
 /** By consignor, as the Consignors screen adds them up. */
-export async function ledgerTallies({ db, shop, today }: Scope, { measure, filters }: Query): Promise<Tally[]> {
+export async function ledgerTallies(
+  { db, shop, today }: Scope,
+  { measure, filters }: Query,
+): Promise<Tally[]> {
   const [first, second] = filters.consignor ?? [];
-  const balances = await balancesByConsignor(db, shop.id, today, second ? undefined : first?.id);
+  const balances = await balancesByConsignor(
+    db,
+    shop.id,
+    today,
+    second ? undefined : first?.id,
+  );
   return [...balances]
     .filter(([id]) => filters.consignor?.some(named => named.id === id) ?? true)
     .map(([key, balance]) => {
-      const { dueLater, toPay } = first && !second ? balance : totalBalance([balance]);
-      return { key, label: '', top: (measure === 'toPay' ? 0 : dueLater) + (measure === 'dueLater' ? 0 : toPay), per: 0 };
+      const { dueLater, toPay } =
+        first && !second ? balance : totalBalance([balance]);
+      return {
+        key,
+        label: '',
+        top:
+          (measure === 'toPay' ? 0 : dueLater) +
+          (measure === 'dueLater' ? 0 : toPay),
+        per: 0,
+      };
     });
 }
 
 /** A payout that the bank rejected was never paid. */
 export const payoutConditions = ({ period, filters }: Query): Condition =>
-  allOf([sql`reopened_at is null`, inDays({ ...period }), oneOf('consignor_id', filters.consignor), oneOf('method', filters.method)]);
+  allOf([
+    sql`reopened_at is null`,
+    inDays({ ...period }),
+    oneOf('consignor_id', filters.consignor),
+    oneOf('method', filters.method),
+  ]);
 
-const payoutKeys: Partial<Record<Grouping, string>> = { consignor: 'consignor_id', method: 'method', day: 'day' };
+const payoutKeys: Partial<Record<Grouping, string>> = {
+  consignor: 'consignor_id',
+  method: 'method',
+  day: 'day',
+};
 
-export const payoutTallies = (scope: Scope, query: Query, by?: Grouping): Promise<Tally[]> =>
+export const payoutTallies = (
+  scope: Scope,
+  query: Query,
+  by?: Grouping,
+): Promise<Tally[]> =>
   tallyRows(scope, {
     table: 'payouts',
     where: payoutConditions(query),

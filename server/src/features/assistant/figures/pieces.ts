@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 
-import { type Filters, type Grouping, type MeasureOf, measures, type Period, type Query } from '@consign/domain/assistant/query';
+import {
+  type Filters,
+  type Grouping,
+  type MeasureOf,
+  measures,
+  type Period,
+  type Query,
+} from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
 import { fold } from '@consign/domain/text/words';
 import { daysBetween } from '@consign/domain/time/calendar';
@@ -9,12 +16,25 @@ import { addDays, dayStart } from '@consign/domain/time/shop-time';
 import type { Scope } from '../scope';
 import { supplierSpellings } from '../shop-names';
 
-import { allOf, type Condition, instantKey, oneOf, onShopClock, pieceConditions, pieceKeys, tallyRows, within } from './sql-parts';
+import {
+  allOf,
+  type Condition,
+  instantKey,
+  oneOf,
+  onShopClock,
+  pieceConditions,
+  pieceKeys,
+  tallyRows,
+  within,
+} from './sql-parts';
 
 const COST = 'sum(case when consignor_id is null then purchase_price end)';
 
 /** `top`, then `per`. */
-const sums: Record<Exclude<MeasureOf<'stock' | 'entries'>, 'stockAge'>, [string, string]> = {
+const sums: Record<
+  Exclude<MeasureOf<'stock' | 'entries'>, 'stockAge'>,
+  [string, string]
+> = {
   stockCount: ['count(*)', 'count(*)'],
   stockValue: ['sum(sale_price)', 'count(*)'],
   stockCost: [COST, 'count(case when consignor_id is null then 1 end)'],
@@ -25,34 +45,57 @@ const sums: Record<Exclude<MeasureOf<'stock' | 'entries'>, 'stockAge'>, [string,
   averagePurchase: [COST, 'count(purchase_price)'],
 };
 
-const SUPPLIER = '(select supplier from lots where lots.shop_id = items.shop_id and lots.id = items.lot_id)';
+const SUPPLIER =
+  '(select supplier from lots where lots.shop_id = items.shop_id and lots.id = items.lot_id)';
 
-export function createdIn({ shop }: Scope, days: Partial<Period> | null): Condition {
+export function createdIn(
+  { shop }: Scope,
+  days: Partial<Period> | null,
+): Condition {
   return allOf([
     days?.from && sql`created_at >= ${dayStart(days.from, shop.timeZone)}`,
-    days?.to && sql`created_at < ${dayStart(addDays(days.to, 1), shop.timeZone)}`,
+    days?.to &&
+      sql`created_at < ${dayStart(addDays(days.to, 1), shop.timeZone)}`,
   ]);
 }
 
-async function filterConditions(scope: Scope, filters: Filters): Promise<Condition> {
+async function filterConditions(
+  scope: Scope,
+  filters: Filters,
+): Promise<Condition> {
   const { db, shop, today } = scope;
   const { age, supplier } = filters;
-  const daysAgo = (days?: number) => (days === undefined ? undefined : addDays(today, -days));
-  const spellings = supplier && (await supplierSpellings(db, shop.id)).filter(({ id }) => supplier.some(named => named.id === id));
+  const daysAgo = (days?: number) =>
+    days === undefined ? undefined : addDays(today, -days);
+  const spellings =
+    supplier &&
+    (await supplierSpellings(db, shop.id)).filter(({ id }) =>
+      supplier.some(named => named.id === id),
+    );
   return allOf([
     pieceConditions(shop.id, 'id', filters),
     within('sale_price', filters.price),
     age && createdIn(scope, { from: daysAgo(age.max), to: daysAgo(age.min) }),
-    spellings && sql`lot_id in (select id from lots where shop_id = ${shop.id} and ${oneOf('supplier', spellings.map(({ name }) => name))})`,
+    spellings &&
+      sql`lot_id in (select id from lots where shop_id = ${shop.id} and ${oneOf(
+        'supplier',
+        spellings.map(({ name }) => name),
+      )})`,
     filters.marketplace && sql`source = 'marketplace'`,
   ]);
 }
 
-export const inStock = async (scope: Scope, filters: Filters): Promise<Condition> =>
+export const inStock = async (
+  scope: Scope,
+  filters: Filters,
+): Promise<Condition> =>
   allOf([sql`status = 'in_stock'`, await filterConditions(scope, filters)]);
 
 /** Which of `items` a query is about. */
-export async function itemConditions(scope: Scope, { measure, period, filters }: Query): Promise<Condition> {
+export async function itemConditions(
+  scope: Scope,
+  { measure, period, filters }: Query,
+): Promise<Condition> {
   if (measures[measure].source === 'stock') return inStock(scope, filters);
   return allOf([
     sql`status <> 'merged'`,
@@ -63,18 +106,50 @@ export async function itemConditions(scope: Scope, { measure, period, filters }:
 }
 
 /** Days in stock, added up from how many pieces were entered on each day. */
-async function ageTallies(scope: Scope, where: Condition, key = `''`): Promise<Tally[]> {
+async function ageTallies(
+  scope: Scope,
+  where: Condition,
+  key = `''`,
+): Promise<Tally[]> {
   const both = `${instantKey('created_at', scope)} || '|' || coalesce(${key}, '')`;
-  const rows = await tallyRows(scope, { table: 'items', where, top: 'count(*)', per: 'count(*)', key: both });
-  const split = rows.map(row => ({ ...row, key: row.key.slice(0, row.key.indexOf('|')), label: row.key.slice(row.key.indexOf('|') + 1) }));
-  return onShopClock(split, 'day', scope).map(({ key: day, label, per }) => ({ key: label, label: '', top: per * daysBetween(day, scope.today), per }));
+  const rows = await tallyRows(scope, {
+    table: 'items',
+    where,
+    top: 'count(*)',
+    per: 'count(*)',
+    key: both,
+  });
+  const split = rows.map(row => ({
+    ...row,
+    key: row.key.slice(0, row.key.indexOf('|')),
+    label: row.key.slice(row.key.indexOf('|') + 1),
+  }));
+  return onShopClock(split, 'day', scope).map(({ key: day, label, per }) => ({
+    key: label,
+    label: '',
+    top: per * daysBetween(day, scope.today),
+    per,
+  }));
 }
 
-export async function pieceTallies(scope: Scope, query: Query, by?: Grouping): Promise<Tally[]> {
+export async function pieceTallies(
+  scope: Scope,
+  query: Query,
+  by?: Grouping,
+): Promise<Tally[]> {
   const where = await itemConditions(scope, query);
-  const key = by && { ...pieceKeys, supplier: SUPPLIER, day: instantKey('created_at', scope) }[by];
+  const key =
+    by &&
+    { ...pieceKeys, supplier: SUPPLIER, day: instantKey('created_at', scope) }[
+      by
+    ];
   const [top, per] = sums[query.measure as keyof typeof sums] ?? [];
-  const tallies = top && per ? await tallyRows(scope, { table: 'items', where, top, per, key }) : await ageTallies(scope, where, key);
+  const tallies =
+    top && per
+      ? await tallyRows(scope, { table: 'items', where, top, per, key })
+      : await ageTallies(scope, where, key);
   if (by === 'day') return onShopClock(tallies, 'day', scope);
-  return by === 'supplier' ? tallies.map(tally => ({ ...tally, key: fold(tally.key) })) : tallies;
+  return by === 'supplier'
+    ? tallies.map(tally => ({ ...tally, key: fold(tally.key) }))
+    : tallies;
 }

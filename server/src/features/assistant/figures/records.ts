@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 
 import { methodNames } from '@consign/domain/assistant/describe';
-import { measures, type Order, type Query } from '@consign/domain/assistant/query';
+import {
+  measures,
+  type Order,
+  type Query,
+} from '@consign/domain/assistant/query';
 import type { AnswerRow } from '@consign/domain/assistant/schemas';
 import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
@@ -23,15 +27,32 @@ const isRising = (order: Order) => order === 'lowest' || order === 'oldest';
 const byAmount = (order: Order) => order === 'highest' || order === 'lowest';
 
 /** For a query that selects `value` and `at`. */
-const sorting = (order: Order) => sql.raw(`${byAmount(order) ? 'value' : 'at'} ${isRising(order) ? 'asc' : 'desc'}, at desc`);
+const sorting = (order: Order) =>
+  sql.raw(
+    `${byAmount(order) ? 'value' : 'at'} ${isRising(order) ? 'asc' : 'desc'}, at desc`,
+  );
 
 const facts = (...parts: string[]) => parts.filter(Boolean).join(' | ');
 
-async function pieceRecords(scope: Scope, query: Query, { order, limit }: Wanted): Promise<AnswerRow[]> {
-  const bought = query.measure === 'purchases' || query.measure === 'piecesBought';
+async function pieceRecords(
+  scope: Scope,
+  query: Query,
+  { order, limit }: Wanted,
+): Promise<AnswerRow[]> {
+  const bought =
+    query.measure === 'purchases' || query.measure === 'piecesBought';
   const rows = await scope.db
     .selectFrom('items')
-    .select(['id', 'title', 'brand', 'size', 'createdAt as at', sql<number>`${sql.raw(bought ? 'purchase_price' : 'sale_price')}`.as('value')])
+    .select([
+      'id',
+      'title',
+      'brand',
+      'size',
+      'createdAt as at',
+      sql<number>`${sql.raw(bought ? 'purchase_price' : 'sale_price')}`.as(
+        'value',
+      ),
+    ])
     .where('shopId', '=', scope.shop.id)
     .where(await itemConditions(scope, query))
     .$if(bought, found => found.where('purchasePrice', 'is not', null))
@@ -40,7 +61,11 @@ async function pieceRecords(scope: Scope, query: Query, { order, limit }: Wanted
     .execute();
   return rows.map(({ id, title, brand, size, at, value }) => ({
     label: title,
-    detail: facts(brand, size, `Entered ${formatDay(shopDay(at, scope.shop.timeZone))}`),
+    detail: facts(
+      brand,
+      size,
+      `Entered ${formatDay(shopDay(at, scope.shop.timeZone))}`,
+    ),
     value,
     link: `stock/${id}`,
   }));
@@ -55,10 +80,16 @@ interface Sold {
   value: number;
 }
 
-async function salesRecords(scope: Scope, query: Query, { order, limit }: Wanted): Promise<AnswerRow[]> {
+async function salesRecords(
+  scope: Scope,
+  query: Query,
+  { order, limit }: Wanted,
+): Promise<AnswerRow[]> {
   const { db, shop } = scope;
   const { measure, period, filters } = query;
-  const refunds = ['refundTotal', 'refundCount', 'piecesRefunded'].includes(measure);
+  const refunds = ['refundTotal', 'refundCount', 'piecesRefunded'].includes(
+    measure,
+  );
   const ofPieces = measure === 'piecesSold' || measure === 'piecesRefunded';
   const methods = oneOf('payments.method', expandMethods(filters.method));
   const columns = ofPieces
@@ -72,26 +103,54 @@ async function salesRecords(scope: Scope, query: Query, { order, limit }: Wanted
     methods &&
     sql<boolean>`exists (select 1 from payments where payments.shop_id = sale_lines.shop_id and payments.sale_id = sale_lines.sale_id
       and payments.status = 'paid' and payments.kind = ${refunds ? 'refund' : 'payment'} and ${methods})`;
-  const where = allOf([sql`kind = ${refunds ? 'refund' : 'sale'}`, lineConditions(scope, query), paidBy, !refunds && sql`${stands}`]);
+  const where = allOf([
+    sql`kind = ${refunds ? 'refund' : 'sale'}`,
+    lineConditions(scope, query),
+    paidBy,
+    !refunds && sql`${stands}`,
+  ]);
 
-  const found = await monthByMonth(db, shop.id, { from: period?.from, to: period?.to }, async days => {
-    const { rows } = await sql<Sold>`
+  const found = await monthByMonth(
+    db,
+    shop.id,
+    { from: period?.from, to: period?.to },
+    async days => {
+      const { rows } = await sql<Sold>`
       select ${columns} from sale_lines where shop_id = ${shop.id} and ${inDays(days)} and ${where}
       ${sql.raw(ofPieces ? '' : 'group by day, journal_seq')}
       order by ${sorting(order)} limit ${limit}`.execute(db);
-    return rows;
-  });
-  const rank = (row: Sold) => (byAmount(order) ? row.value : Date.parse(row.at)) * (isRising(order) ? 1 : -1);
+      return rows;
+    },
+  );
+  const rank = (row: Sold) =>
+    (byAmount(order) ? row.value : Date.parse(row.at)) *
+    (isRising(order) ? 1 : -1);
   return found
     .sort((a, b) => rank(a) - rank(b))
     .slice(0, limit)
-    .map(({ saleId, label, brand, day, value }) => ({ label, detail: facts(brand, formatDay(day)), value, link: `sales/${saleId}` }));
+    .map(({ saleId, label, brand, day, value }) => ({
+      label,
+      detail: facts(brand, formatDay(day)),
+      value,
+      link: `sales/${saleId}`,
+    }));
 }
 
-async function payoutRecords({ db, shop }: Scope, query: Query, { order, limit }: Wanted): Promise<AnswerRow[]> {
+async function payoutRecords(
+  { db, shop }: Scope,
+  query: Query,
+  { order, limit }: Wanted,
+): Promise<AnswerRow[]> {
   const rows = await db
     .selectFrom('payouts')
-    .select(['consignorId', 'consignorName', 'method', 'day', 'createdAt as at', 'amount as value'])
+    .select([
+      'consignorId',
+      'consignorName',
+      'method',
+      'day',
+      'createdAt as at',
+      'amount as value',
+    ])
     .where('shopId', '=', shop.id)
     .where(payoutConditions(query))
     .orderBy(sorting(order))
@@ -106,7 +165,11 @@ async function payoutRecords({ db, shop }: Scope, query: Query, { order, limit }
 }
 
 /** The pieces, receipts, payouts or consignors behind a query. Values are in cents. */
-export async function readRecords(scope: Scope, query: Query, wanted: Wanted): Promise<AnswerRow[]> {
+export async function readRecords(
+  scope: Scope,
+  query: Query,
+  wanted: Wanted,
+): Promise<AnswerRow[]> {
   const { source } = measures[query.measure];
   if (source === 'sales') return salesRecords(scope, query, wanted);
   if (source === 'payouts') return payoutRecords(scope, query, wanted);

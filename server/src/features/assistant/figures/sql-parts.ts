@@ -1,6 +1,11 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-import type { Bounds, Filters, Grouping, Named } from '@consign/domain/assistant/query';
+import type {
+  Bounds,
+  Filters,
+  Grouping,
+  Named,
+} from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
 import { withPlurals } from '@consign/domain/assistant/vocabulary/pieces';
 import { shopClock } from '@consign/domain/time/shop-time';
@@ -9,21 +14,37 @@ import type { Scope } from '../scope';
 
 export type Condition = RawBuilder<SqlBool>;
 
-export const allOf = (conditions: (Condition | undefined | false | null | '')[]): Condition =>
+export const allOf = (
+  conditions: (Condition | undefined | false | null | '')[],
+): Condition =>
   sql`${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)}`;
 
 /** Undefined, and so no condition, without values. `column` is never a user's text. */
-export const oneOf = (column: string, values?: readonly (string | Named)[]): Condition | undefined =>
-  values && sql`${sql.raw(column)} in (${sql.join(values.map(value => (typeof value === 'string' ? value : value.id)))})`;
+export const oneOf = (
+  column: string,
+  values?: readonly (string | Named)[],
+): Condition | undefined =>
+  values &&
+  sql`${sql.raw(column)} in (${sql.join(values.map(value => (typeof value === 'string' ? value : value.id)))})`;
 
-export const within = (column: string, bounds?: Bounds): Condition | undefined =>
-  bounds && sql`${sql.raw(column)} between ${bounds.min ?? 0} and ${bounds.max ?? 2_000_000_000}`;
+export const within = (
+  column: string,
+  bounds?: Bounds,
+): Condition | undefined =>
+  bounds &&
+  sql`${sql.raw(column)} between ${bounds.min ?? 0} and ${bounds.max ?? 2_000_000_000}`;
 
 /** The word index finds the pieces; it also holds brands, so the title itself is then checked. */
 function titled(shopId: string, idColumn: string, group: string[]): Condition {
-  const indexed = [...group, ...(group.includes('tshirt') ? ['shirt'] : [])].flatMap(withPlurals);
+  const indexed = [
+    ...group,
+    ...(group.includes('tshirt') ? ['shirt'] : []),
+  ].flatMap(withPlurals);
   // SQLite cannot ignore accents, so any letter that may carry one is a wildcard.
-  const inTitle = group.map(word => sql`replace(lower(title), '-', '') like ${`%${word.replace(/[aeiouc]/g, '_')}%`}`);
+  const inTitle = group.map(
+    word =>
+      sql`replace(lower(title), '-', '') like ${`%${word.replace(/[aeiouc]/g, '_')}%`}`,
+  );
   return sql`${sql.raw(idColumn)} in (select item_id from item_words where shop_id = ${shopId} and word in (${sql.join(indexed)}))
     and (${sql.join(inTitle, sql` or `)})`;
 }
@@ -39,7 +60,11 @@ export const pieceKeys: Partial<Record<Grouping, string>> = {
   consignor: 'consignor_id',
 };
 
-export const pieceConditions = (shopId: string, idColumn: string, filters: Filters): Condition =>
+export const pieceConditions = (
+  shopId: string,
+  idColumn: string,
+  filters: Filters,
+): Condition =>
   allOf([
     oneOf('brand_key', filters.brand),
     oneOf('lower(size)', filters.size),
@@ -52,15 +77,24 @@ export const pieceConditions = (shopId: string, idColumn: string, filters: Filte
 
 /** A key that cuts UTC instants finely enough for `onShopClock` to place them. */
 export function instantKey(column: string, { shop }: Scope): string {
-  const isWholeHours = shopClock(shop.createdAt, shop.timeZone).slice(14) === shop.createdAt.slice(14, 16);
+  const isWholeHours =
+    shopClock(shop.createdAt, shop.timeZone).slice(14) ===
+    shop.createdAt.slice(14, 16);
   return `substr(${column}, 1, ${isWholeHours ? 13 : 16})`;
 }
 
 /** Turns `instantKey`s into the shop's days or hours. */
-export const onShopClock = (tallies: Tally[], part: 'day' | 'hour', { shop }: Scope): Tally[] =>
+export const onShopClock = (
+  tallies: Tally[],
+  part: 'day' | 'hour',
+  { shop }: Scope,
+): Tally[] =>
   tallies.map(tally => {
     const clock = shopClock(`${tally.key.padEnd(16, ':00')}Z`, shop.timeZone);
-    return { ...tally, key: part === 'day' ? clock.slice(0, 10) : clock.slice(11, 13) };
+    return {
+      ...tally,
+      key: part === 'day' ? clock.slice(0, 10) : clock.slice(11, 13),
+    };
   });
 
 export interface Sums {
@@ -72,9 +106,14 @@ export interface Sums {
   key?: string;
 }
 
-export async function tallyRows({ db, shop }: Scope, { table, where, top, per, key }: Sums): Promise<Tally[]> {
+export async function tallyRows(
+  { db, shop }: Scope,
+  { table, where, top, per, key }: Sums,
+): Promise<Tally[]> {
   const { rows } = await sql<Omit<Tally, 'key'> & { key: string | null }>`
     select ${sql.raw(key ?? `''`)} as key, '' as label, coalesce(${sql.raw(top)}, 0) as top, coalesce(${sql.raw(per)}, 0) as per
-    from ${sql.raw(table)} where shop_id = ${shop.id} and ${where} ${sql.raw(key ? 'group by 1' : '')}`.execute(db);
+    from ${sql.raw(table)} where shop_id = ${shop.id} and ${where} ${sql.raw(key ? 'group by 1' : '')}`.execute(
+    db,
+  );
   return rows.map(row => ({ ...row, key: row.key ?? '' }));
 }

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
+
+import { formatValue } from '@consign/domain/assistant/describe';
+import type { Answer } from '@consign/domain/assistant/schemas';
+
+import { Group } from '@app/components/Group/Group';
+import { Fold } from '@app/components/Row/Fold';
+import { Row } from '@app/components/Row/Row';
+import { Text } from '@app/components/Text/Text';
+import { HAIRLINE, space } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/usePalette';
+
+import { BarChart } from './BarChart';
+
+interface Props {
+  answer: Answer;
+  onOpenLink: (link: string) => void;
+}
+
+export function AnswerCard({ answer: { answerType, payload, screenLink }, onOpenLink }: Props): JSX.Element {
+  const palette = usePalette();
+  const { reading, value, unit = 'count', rows = [], note } = payload;
+  const listed = rows.map(({ link, ...row }, at) => (
+    <Row
+      key={at}
+      label={row.label}
+      detail={row.detail}
+      value={row.value === undefined ? undefined : formatValue(row.value, unit)}
+      valueTone="text"
+      onPress={link ? () => onOpenLink(link) : undefined}
+    />
+  ));
+  return (
+    <Group footer={screenLink ? 'The assistant can be wrong. Check the screen that it opens.' : undefined}>
+      <View role="status" style={[styles.head, { borderColor: palette.separator }]}>
+        <Text variant={answerType === 'list' ? 'headline' : 'subhead'} color={answerType === 'list' ? 'text' : 'secondary'}>{reading}</Text>
+        {answerType === 'number' && value !== undefined && <Text variant="largeTitle" selectable>{formatValue(value, unit)}</Text>}
+        {answerType === 'chart' && <BarChart rows={rows} unit={unit} />}
+        {note ? <Text variant="subhead" color="secondary">{note}</Text> : null}
+      </View>
+      {answerType === 'chart' ? <Fold label="Figures">{listed}</Fold> : listed}
+      {screenLink && <Row tone="tint" icon="open" label="Open screen" onPress={() => onOpenLink(screenLink)} />}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { padding: space.l, gap: space.xs, borderBottomWidth: HAIRLINE },
+});
