@@ -66,13 +66,11 @@ async function proposePayout(
     reading: request.consignor
       ? `Payout to ${request.consignor.name}`
       : 'Payout',
-    rows: due
-      .slice(0, ROWS_SHOWN)
-      .map(({ id, name, toPay }) => ({
-        label: name,
-        value: toPay,
-        link: `consignors/${id}`,
-      })),
+    rows: due.slice(0, ROWS_SHOWN).map(({ id, name, toPay }) => ({
+      label: name,
+      value: toPay,
+      link: `consignors/${id}`,
+    })),
     link: request.consignor
       ? `consignors/${request.consignor.id}`
       : 'consignors?due=now',
@@ -141,14 +139,12 @@ async function proposePrices(
     };
   return {
     ...shown,
-    rows: pieces
-      .slice(0, ROWS_SHOWN)
-      .map(({ id, title, from, to }) => ({
-        label: title,
-        detail: `Now ${formatMoney(from)}`,
-        value: to,
-        link: `stock/${id}`,
-      })),
+    rows: pieces.slice(0, ROWS_SHOWN).map(({ id, title, from, to }) => ({
+      label: title,
+      detail: `Now ${formatMoney(from)}`,
+      value: to,
+      link: `stock/${id}`,
+    })),
     note: `${pieces.length > ROWS_SHOWN ? `These are the first ${ROWS_SHOWN}. ` : ''}Afterwards, reprint the labels.`,
     action: {
       plan: {

@@ -1,5 +1,5 @@
-import { measures } from '@consign/domain/assistant/query';
 import { interpret } from '@consign/domain/assistant/interpret';
+import { measures } from '@consign/domain/assistant/query';
 import {
   type Answer,
   type AnswerPayload,
@@ -32,8 +32,16 @@ export const shopAssistant: Assistant = async (scope, { id, question }) => {
   const meaning = interpret(question, scope);
   switch (meaning.kind) {
     case 'query':
-      if (measures[meaning.query.measure].source === 'payouts' && scope.role !== 'owner') {
-        return { answer: list({ reading: 'Payouts', note: 'Only the owner can see payouts.' }, null) };
+      if (
+        measures[meaning.query.measure].source === 'payouts' &&
+        scope.role !== 'owner'
+      ) {
+        return {
+          answer: list(
+            { reading: 'Payouts', note: 'Only the owner can see payouts.' },
+            null,
+          ),
+        };
       }
       return { answer: await answerQuery(scope, meaning.query) };
     case 'guide': {

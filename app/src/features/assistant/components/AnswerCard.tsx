@@ -18,7 +18,10 @@ interface Props {
   onOpenLink: (link: string) => void;
 }
 
-export function AnswerCard({ answer: { answerType, payload, screenLink }, onOpenLink }: Props): JSX.Element {
+export function AnswerCard({
+  answer: { answerType, payload, screenLink },
+  onOpenLink,
+}: Props): JSX.Element {
   const palette = usePalette();
   const { reading, value, unit = 'count', rows = [], note } = payload;
   const listed = rows.map(({ link, ...row }, at) => (
@@ -32,15 +35,44 @@ export function AnswerCard({ answer: { answerType, payload, screenLink }, onOpen
     />
   ));
   return (
-    <Group footer={screenLink ? 'The assistant can be wrong. Check the screen that it opens.' : undefined}>
-      <View role="status" style={[styles.head, { borderColor: palette.separator }]}>
-        <Text variant={answerType === 'list' ? 'headline' : 'subhead'} color={answerType === 'list' ? 'text' : 'secondary'}>{reading}</Text>
-        {answerType === 'number' && value !== undefined && <Text variant="largeTitle" selectable>{formatValue(value, unit)}</Text>}
+    <Group
+      footer={
+        screenLink
+          ? 'The assistant can be wrong. Check the screen that it opens.'
+          : undefined
+      }
+    >
+      <View
+        role="status"
+        style={[styles.head, { borderColor: palette.separator }]}
+      >
+        <Text
+          variant={answerType === 'list' ? 'headline' : 'subhead'}
+          color={answerType === 'list' ? 'text' : 'secondary'}
+        >
+          {reading}
+        </Text>
+        {answerType === 'number' && value !== undefined && (
+          <Text variant="largeTitle" selectable>
+            {formatValue(value, unit)}
+          </Text>
+        )}
         {answerType === 'chart' && <BarChart rows={rows} unit={unit} />}
-        {note ? <Text variant="subhead" color="secondary">{note}</Text> : null}
+        {note ? (
+          <Text variant="subhead" color="secondary">
+            {note}
+          </Text>
+        ) : null}
       </View>
       {answerType === 'chart' ? <Fold label="Figures">{listed}</Fold> : listed}
-      {screenLink && <Row tone="tint" icon="open" label="Open screen" onPress={() => onOpenLink(screenLink)} />}
+      {screenLink && (
+        <Row
+          tone="tint"
+          icon="open"
+          label="Open screen"
+          onPress={() => onOpenLink(screenLink)}
+        />
+      )}
     </Group>
   );
 }

@@ -1,11 +1,14 @@
-import { View } from 'react-native';
 import { type JSX, useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
 
 import { useMutation } from '@tanstack/react-query';
 
 import { isRefusal } from '@consign/domain/api/refusal';
 import { ask } from '@consign/domain/assistant/routes';
-import { exampleQuestions, question as questionField } from '@consign/domain/assistant/schemas';
+import {
+  exampleQuestions,
+  question as questionField,
+} from '@consign/domain/assistant/schemas';
 
 import { call } from '@app/api/client';
 import { useOnline } from '@app/api/online';
@@ -28,7 +31,10 @@ interface Props {
   onOpenLink: (link: string) => void;
 }
 
-export function AskPanel({ initialQuestion = '', onOpenLink }: Props): JSX.Element {
+export function AskPanel({
+  initialQuestion = '',
+  onOpenLink,
+}: Props): JSX.Element {
   const online = useOnline();
   const consent = useConsent();
   const [typed, setTyped] = useState(initialQuestion);
@@ -38,7 +44,8 @@ export function AskPanel({ initialQuestion = '', onOpenLink }: Props): JSX.Eleme
       return call(ask, { body: { question } });
     },
     // Consent was withdrawn on another device: the next try asks for it again.
-    onError: error => isRefusal(error, 'forbidden') && consent.save(false).catch(toastError),
+    onError: error =>
+      isRefusal(error, 'forbidden') && consent.save(false).catch(toastError),
   });
 
   function submit(question: string) {
@@ -62,30 +69,62 @@ export function AskPanel({ initialQuestion = '', onOpenLink }: Props): JSX.Eleme
           value={typed}
           onChange={setTyped}
           onSubmitEditing={() => submit(typed)}
-          suffix={<IconButton icon="send" label="Send question" disabled={!online || !typed.trim()} onPress={() => submit(typed)} />}
+          suffix={
+            <IconButton
+              icon="send"
+              label="Send question"
+              disabled={!online || !typed.trim()}
+              onPress={() => submit(typed)}
+            />
+          }
         />
       </Group>
-      {!online && <Banner icon="offline" message="The assistant needs a connection" />}
+      {!online && (
+        <Banner icon="offline" message="The assistant needs a connection" />
+      )}
       {asking.isError && online && (
-        <Banner tone="danger" message="Couldn't answer, try again" action={{ label: 'Try again', onPress: () => submit(asking.variables) }} />
+        <Banner
+          tone="danger"
+          message="Couldn't answer, try again"
+          action={{
+            label: 'Try again',
+            onPress: () => submit(asking.variables),
+          }}
+        />
       )}
       {asking.isPending && consent.given && (
         <Group>
           <Notice loading />
         </Group>
       )}
-      {answer?.proposedAction && <Proposal key={answer.proposedAction.id} action={answer.proposedAction} onOpenLink={onOpenLink} />}
+      {answer?.proposedAction && (
+        <Proposal
+          key={answer.proposedAction.id}
+          action={answer.proposedAction}
+          onOpenLink={onOpenLink}
+        />
+      )}
       {answer && <AnswerCard answer={answer} onOpenLink={onOpenLink} />}
       {showsExamples && (
         <Group caption="Try asking">
           {(answer?.payload.examples ?? exampleQuestions).map(example => (
-            <Row key={example} label={example} disabled={!online} onPress={() => submit(example)} />
+            <Row
+              key={example}
+              label={example}
+              disabled={!online}
+              onPress={() => submit(example)}
+            />
           ))}
         </Group>
       )}
       {consent.given && showsExamples && (
         <Group footer="This withdraws your consent. Nothing more is sent until you allow it again.">
-          <Row tone="danger" label="Turn off the assistant" disabled={!online} onPress={() => consent.save(false).catch(toastError)} />
+          <Row
+            tone="danger"
+            label="Turn off the assistant"
+            disabled={!online}
+            onPress={() => consent.save(false).catch(toastError)}
+          />
         </Group>
       )}
     </View>

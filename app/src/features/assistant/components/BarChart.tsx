@@ -1,6 +1,6 @@
+import { type JSX, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { type JSX, useState } from 'react';
 
 import { formatValue } from '@consign/domain/assistant/describe';
 import type { Unit } from '@consign/domain/assistant/query';
@@ -13,7 +13,13 @@ import { usePalette } from '@app/theme/usePalette';
 const HEIGHT = 130;
 const WIDEST_BAR = 48;
 
-export function BarChart({ rows, unit }: { rows: AnswerRow[]; unit: Unit }): JSX.Element {
+export function BarChart({
+  rows,
+  unit,
+}: {
+  rows: AnswerRow[];
+  unit: Unit;
+}): JSX.Element {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const values = rows.map(row => row.value ?? 0);
@@ -27,17 +33,41 @@ export function BarChart({ rows, unit }: { rows: AnswerRow[]; unit: Unit }): JSX
   return (
     <View style={styles.chart}>
       <Text variant="headline">{peak}</Text>
-      <View role="img" aria-label={`Bar chart. ${peak}`} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        role="img"
+        aria-label={`Bar chart. ${peak}`}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <Svg width={width} height={HEIGHT}>
           {values.map((value, at) => (
-            <Rect key={at} x={at * step + (step - bar) / 2} y={(top - Math.max(value, 0)) * scale} width={bar} height={Math.abs(value) * scale} rx={Math.min(bar / 4, 3)} fill={value < 0 ? palette.danger : palette.tint} />
+            <Rect
+              key={at}
+              x={at * step + (step - bar) / 2}
+              y={(top - Math.max(value, 0)) * scale}
+              width={bar}
+              height={Math.abs(value) * scale}
+              rx={Math.min(bar / 4, 3)}
+              fill={value < 0 ? palette.danger : palette.tint}
+            />
           ))}
-          <Line x1={0} x2={width} y1={top * scale} y2={top * scale} stroke={palette.separator} />
+          <Line
+            x1={0}
+            x2={width}
+            y1={top * scale}
+            y2={top * scale}
+            stroke={palette.separator}
+          />
         </Svg>
       </View>
       <View style={styles.ends}>
-        <Text variant="footnote" color="secondary">{rows[0]?.label}</Text>
-        {rows.length > 1 && <Text variant="footnote" color="secondary">{rows.at(-1)?.label}</Text>}
+        <Text variant="footnote" color="secondary">
+          {rows[0]?.label}
+        </Text>
+        {rows.length > 1 && (
+          <Text variant="footnote" color="secondary">
+            {rows.at(-1)?.label}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -19,19 +19,45 @@ interface Props {
 /** An action that the assistant offers to carry out. */
 export function Proposal({ action, onOpenLink }: Props): JSX.Element {
   const [dismissed, setDismissed] = useState(false);
-  const { mutate, data: result, error, isPending } = useApiMutation(confirmAction);
+  const {
+    mutate,
+    data: result,
+    error,
+    isPending,
+  } = useApiMutation(confirmAction);
 
   if (result) {
-    return <Banner tone="success" icon="done" message={result.summary} action={{ label: 'Open', onPress: () => onOpenLink(result.screenLink) }} />;
+    return (
+      <Banner
+        tone="success"
+        icon="done"
+        message={result.summary}
+        action={{ label: 'Open', onPress: () => onOpenLink(result.screenLink) }}
+      />
+    );
   }
   if (dismissed) return <Banner tone="tint" icon="info" message="Dismissed." />;
   return (
     <Group padded footer="Nothing changes until you confirm.">
       <Text variant="headline">{action.summary}</Text>
-      {error && <Text role="alert" color="danger">{errorMessage(error)}</Text>}
+      {error && (
+        <Text role="alert" color="danger">
+          {errorMessage(error)}
+        </Text>
+      )}
       <ButtonRow>
-        <Button kind="secondary" label="Dismiss" disabled={isPending} onPress={() => setDismissed(true)} />
-        <Button kind="primary" label="Confirm" busy={isPending} onPress={() => mutate({ body: { id: action.id } })} />
+        <Button
+          kind="secondary"
+          label="Dismiss"
+          disabled={isPending}
+          onPress={() => setDismissed(true)}
+        />
+        <Button
+          kind="primary"
+          label="Confirm"
+          busy={isPending}
+          onPress={() => mutate({ body: { id: action.id } })}
+        />
       </ButtonRow>
     </Group>
   );

@@ -18,7 +18,9 @@ export function useConsent(): Consent {
   const dispatch = useAppDispatch();
 
   async function save(aiConsent: boolean) {
-    dispatch(accountRefreshed({ user: await call(updateMe, { body: { aiConsent } }) }));
+    dispatch(
+      accountRefreshed({ user: await call(updateMe, { body: { aiConsent } }) }),
+    );
   }
 
   async function obtain() {
