@@ -8,13 +8,23 @@ async function practiceShop(page, server) {
   return apiAt(server.url, signedIn.token);
 }
 
-test('acceptance 12: a checked order is in stock, with its register line', async ({ page, server, shot }) => {
+test('acceptance 12: a checked order is in stock, with its register line', async ({
+  page,
+  server,
+  shot,
+}) => {
   const shop = await practiceShop(page, server);
   const { orders } = await shop.get('/marketplace/orders');
-  const { id } = orders.find(order => order.itemDraft.title === 'Wool wrap coat');
+  const { id } = orders.find(
+    order => order.itemDraft.title === 'Wool wrap coat',
+  );
 
   await page.goto('to-receive');
-  await expect(page.getByRole('button', { name: /Wool wrap coat.*Maje.*38.*Very good.*€66.00/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', {
+      name: /Wool wrap coat.*Maje.*38.*Very good.*€66.00/,
+    }),
+  ).toBeVisible();
   await shot('to-receive');
   const buttons = page.getByRole('group', { name: 'Wool wrap coat' });
   await buttons.getByRole('button', { name: 'Check' }).click();
@@ -22,11 +32,20 @@ test('acceptance 12: a checked order is in stock, with its register line', async
   await page.getByLabel('Sale price').fill('129');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
-  await expect.poll(async () => (await shop.get(`/items?id=${id}`)).items).toMatchObject([
-    { status: 'in_stock', source: 'marketplace', purchasePrice: 6600, salePrice: 12900 },
-  ]);
+  await expect
+    .poll(async () => (await shop.get(`/items?id=${id}`)).items)
+    .toMatchObject([
+      {
+        status: 'in_stock',
+        source: 'marketplace',
+        purchasePrice: 6600,
+        salePrice: 12900,
+      },
+    ]);
   const { registerLines } = await shop.get('/register-lines?limit=1000');
-  expect(registerLines.filter(line => line.itemId === id)).toMatchObject([{ purchasePrice: 6600, seller: { name: 'Atelier Seconde Vie' } }]);
+  expect(registerLines.filter(line => line.itemId === id)).toMatchObject([
+    { purchasePrice: 6600, seller: { name: 'Atelier Seconde Vie' } },
+  ]);
 
   await page.goto('to-receive');
   await buttons.getByRole('button', { name: 'Received' }).click();
@@ -42,7 +61,11 @@ test('acceptance 12: a checked order is in stock, with its register line', async
   await shot('order');
 });
 
-test('a reply is sent, and an accepted offer shows in To receive', async ({ page, server, shot }) => {
+test('a reply is sent, and an accepted offer shows in To receive', async ({
+  page,
+  server,
+  shot,
+}) => {
   await practiceShop(page, server);
   await page.goto('messages');
   await page.getByRole('button', { name: /Dotted midi dress/ }).click();
@@ -54,17 +77,27 @@ test('a reply is sent, and an accepted offer shows in To receive', async ({ page
   await page.getByRole('button', { name: 'Accept offer' }).click();
   await page.getByRole('button', { name: 'Accept', exact: true }).click();
   await page.getByRole('button', { name: 'See it in To receive' }).click();
-  await expect(page.getByRole('group', { name: 'Dotted midi dress' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Dotted midi dress' }),
+  ).toBeVisible();
 });
 
-test('a real shop is told that there is no marketplace, and adds an order by hand', async ({ page, owner, shot }) => {
+test('a real shop is told that there is no marketplace, and adds an order by hand', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await page.goto('to-receive');
-  await expect(page.getByText('There is no marketplace to link yet')).toBeVisible();
+  await expect(
+    page.getByText('There is no marketplace to link yet'),
+  ).toBeVisible();
   await page.getByRole('button', { name: 'Add an order' }).first().click();
   await page.getByLabel('Title').fill('Silk scarf');
   await page.getByLabel('Price paid').fill('12,50');
   await shot('order-form');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: /Silk scarf.*€12.50/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Silk scarf.*€12.50/ }),
+  ).toBeVisible();
   expect((await owner.get('/marketplace/orders')).orders).toHaveLength(1);
 });

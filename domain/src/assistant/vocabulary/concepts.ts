@@ -19,7 +19,7 @@ const asking = {
   who: 'who, whom, whose, whos, qui est ce qui?, (?<=^|(^| )(a|de|chez) )qui',
   when: 'when, quand',
   howLong:
-    'how long, how old, age, time in stock, days in stock, combien de temps, anciennete, duree',
+    'how long, how old, age, (time|days|number of days)(?= in stock), combien de temps, anciennete, duree',
   per: 'per, by, each, every, par, chaque, selon, chacun',
   breakdown:
     'breakdown, break down, broken down, split, distribution, grouped, mix, repartition, ventilation, repartie?s?',

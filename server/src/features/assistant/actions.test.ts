@@ -5,9 +5,16 @@ import { refusal, tillOf } from '../../../test/till';
 
 const server = testServer();
 
-const ask = (client, question) => ok(client.post('/assistant/ask', { question }));
-const confirm = (client, answer) => client.post('/assistant/confirm', { id: answer.proposedAction.id });
-const rows = (owner, table) => server.ctx.db.selectFrom(table).selectAll().where('shopId', '=', owner.shop.id).execute();
+const ask = (client, question) =>
+  ok(client.post('/assistant/ask', { question }));
+const confirm = (client, answer) =>
+  client.post('/assistant/confirm', { id: answer.proposedAction.id });
+const rows = (owner, table) =>
+  server.ctx.db
+    .selectFrom(table)
+    .selectAll()
+    .where('shopId', '=', owner.shop.id)
+    .execute();
 
 /** Ada is owed €30 now, and has a second coat in stock. */
 async function shopOwingAda() {
@@ -24,9 +31,13 @@ it('needs consent, keeps nothing without it, and stops when it is withdrawn', as
   const { owner } = await shopOwingAda();
   const proposal = await ask(owner, 'pay Ada');
   await ok(owner.patch('/me', { aiConsent: false }));
-  expect(await refusal(owner.post('/assistant/ask', { question: 'sales today' }))).toBe('403 forbidden');
+  expect(
+    await refusal(owner.post('/assistant/ask', { question: 'sales today' })),
+  ).toBe('403 forbidden');
   expect(await refusal(confirm(owner, proposal))).toBe('403 forbidden');
-  expect(await rows(owner, 'assistantTurns')).toMatchObject([{ question: 'pay Ada', confirmed: 0 }]);
+  expect(await rows(owner, 'assistantTurns')).toMatchObject([
+    { question: 'pay Ada', confirmed: 0 },
+  ]);
 });
 
 it('makes a payout only on Confirm, and once', async () => {
@@ -35,17 +46,26 @@ it('makes a payout only on Confirm, and once', async () => {
   expect(proposal.proposedAction.summary).toBe('Pay Ada Marsh €30.00 (Cash)');
   expect(await rows(owner, 'payouts')).toEqual([]);
 
-  const [first, second] = await Promise.all([ok(confirm(owner, proposal)), ok(confirm(owner, proposal))]);
+  const [first, second] = await Promise.all([
+    ok(confirm(owner, proposal)),
+    ok(confirm(owner, proposal)),
+  ]);
   expect(second).toEqual(first);
-  expect(await rows(owner, 'payouts')).toMatchObject([{ id: first.id, amount: 3000, method: 'cash' }]);
+  expect(await rows(owner, 'payouts')).toMatchObject([
+    { id: first.id, amount: 3000, method: 'cash' },
+  ]);
   expect((await ask(owner, 'pay Ada')).proposedAction).toBeNull();
 });
 
 it('refuses a proposal whose figures have changed', async () => {
   const { owner, till, coat } = await shopOwingAda();
-  const proposals = [await ask(owner, 'pay Ada'), await ask(owner, 'lower the coats by 10%')];
+  const proposals = [
+    await ask(owner, 'pay Ada'),
+    await ask(owner, 'lower the coats by 10%'),
+  ];
   await till.sell([coat]);
-  for (const proposal of proposals) expect(await refusal(confirm(owner, proposal))).toBe('409 figures_changed');
+  for (const proposal of proposals)
+    expect(await refusal(confirm(owner, proposal))).toBe('409 figures_changed');
   expect(await rows(owner, 'payouts')).toEqual([]);
 });
 
@@ -54,18 +74,28 @@ it('applies the role that the user has when confirming', async () => {
   const staff = await server.newStaff(owner);
   await ok(staff.patch('/me', { aiConsent: true }));
   expect((await ask(staff, 'pay Ada')).proposedAction).toBeNull();
-  expect((await ask(staff, 'how much did we pay out')).payload.value).toBeUndefined();
+  expect(
+    (await ask(staff, 'how much did we pay out')).payload.value,
+  ).toBeUndefined();
 
   const proposal = await ask(owner, 'pay Ada');
   expect(await refusal(confirm(staff, proposal))).toBe('403 forbidden');
-  expect(await refusal(confirm(await server.newShop(), proposal))).toBe('404 not_found');
-  await server.ctx.db.updateTable('members').set({ role: 'staff' }).where('userId', '=', owner.user.id).execute();
+  expect(await refusal(confirm(await server.newShop(), proposal))).toBe(
+    '404 not_found',
+  );
+  await server.ctx.db
+    .updateTable('members')
+    .set({ role: 'staff' })
+    .where('userId', '=', owner.user.id)
+    .execute();
   expect(await refusal(confirm(owner, proposal))).toBe('403 forbidden');
 });
 
 it('changes prices once, and never to nothing', async () => {
   const { owner, till, coat } = await shopOwingAda();
-  expect((await ask(owner, 'lower the coats by €25')).proposedAction).toBeNull();
+  expect(
+    (await ask(owner, 'lower the coats by €25')).proposedAction,
+  ).toBeNull();
   const proposal = await ask(owner, `baisse le prix de ${coat.sku} de 25 %`);
   await ok(confirm(owner, proposal));
   await ok(confirm(owner, proposal));

@@ -20,22 +20,55 @@ beforeAll(async () => {
   const ada = await till.consignor(40);
   const [coat, dress, jeans, scarf, bag, voided] = await till.stock(
     { ...ada.piece(5000), title: 'Wool coat', brand: 'Sézane', size: 'M' },
-    { title: 'Robe longue', brand: 'sezane', salePrice: 4000, purchasePrice: 1000, condition: 'good' },
-    { title: '501 jeans', brand: 'Levi’s', salePrice: 3000, purchasePrice: 600 },
+    {
+      title: 'Robe longue',
+      brand: 'sezane',
+      salePrice: 4000,
+      purchasePrice: 1000,
+      condition: 'good',
+    },
+    {
+      title: '501 jeans',
+      brand: 'Levi’s',
+      salePrice: 3000,
+      purchasePrice: 600,
+    },
     { title: 'Écharpe', salePrice: 1500, purchasePrice: 300 },
     { ...ada.piece(10000), title: 'Leather bag' },
     { title: 'T-shirt', salePrice: 20000, purchasePrice: 100 },
-    { title: 'Jacket', brand: 'Jean Paul Gaultier', size: 'm', salePrice: 9000, purchasePrice: 2000 },
+    {
+      title: 'Jacket',
+      brand: 'Jean Paul Gaultier',
+      size: 'm',
+      salePrice: 9000,
+      purchasePrice: 2000,
+    },
   );
 
   server.setTime('2026-12-05T10:00Z');
-  await till.sell([coat, dress], pay('cash'), { customer: { name: 'Nina Roy', email: 'nina@example.com' } });
+  await till.sell([coat, dress], pay('cash'), {
+    customer: { name: 'Nina Roy', email: 'nina@example.com' },
+  });
   server.setTime('2026-12-24T10:00Z');
-  await ok(owner.post('/payouts', { id: uuid(), consignorId: ada.id, method: 'transfer' }));
+  await ok(
+    owner.post('/payouts', {
+      id: uuid(),
+      consignorId: ada.id,
+      method: 'transfer',
+    }),
+  );
 
   // 00:30 on 1 January in Paris.
   server.setTime('2026-12-31T23:30Z');
-  await ok(owner.post('/lots', { id: uuid(), supplier: 'Friperie Nord', totalCost: 2400, splitMode: 'equal', items: [{ id: uuid(), title: 'Blue jeans', salePrice: 2500 }] }));
+  await ok(
+    owner.post('/lots', {
+      id: uuid(),
+      supplier: 'Friperie Nord',
+      totalCost: 2400,
+      splitMode: 'equal',
+      items: [{ id: uuid(), title: 'Blue jeans', salePrice: 2500 }],
+    }),
+  );
   const card = pay('terminal', { amount: 3500 });
   const split = await till.sell([jeans, scarf], card);
   await till.answer(split, card, 'paid');
@@ -104,20 +137,34 @@ it.each([
 it.each([
   ['sales by month', 'chart', { 'December 2026': 9000, 'January 2027': 12000 }],
   ['sales by hour on 1 January', 'chart', { '00:00 to 00:59': 4500 }],
-  ['purchases by month', 'chart', { 'December 2026': 4000, 'January 2027': 2400 }],
+  [
+    'purchases by month',
+    'chart',
+    { 'December 2026': 4000, 'January 2027': 2400 },
+  ],
   ['cash vs card this year', 'list', { Cash: 10000, Card: 3500 }],
   ['sales per staff member', 'list', { Odile: 12000, Sam: 9000 }],
   ['best customers', 'list', { 'Nina Roy': 9000 }],
   ['busiest day of the week', 'list', { Tuesday: 1, Friday: 1, Saturday: 1 }],
-  ['this month compared to last month', 'list', { '1 to 6 January': 12000, 'December 2026': 9000 }],
-  ['what did I sell this year', 'list', { 'Leather bag': 9000, '501 jeans': 3000 }],
+  [
+    'this month compared to last month',
+    'list',
+    { '1 to 6 January': 12000, 'December 2026': 9000 },
+  ],
+  [
+    'what did I sell this year',
+    'list',
+    { 'Leather bag': 9000, '501 jeans': 3000 },
+  ],
   ['who do I owe', 'list', { 'Ada Marsh': 5400 }],
   ['purchases by supplier', 'list', { 'Friperie Nord': 2400 }],
   ['list payouts', 'list', { 'Ada Marsh': 3000 }],
 ])('%s', async (question, answerType, expected) => {
   const answer = await ask(question);
   expect(answer.answerType).toBe(answerType);
-  expect(answer.payload.rows.map(row => [row.label, row.value])).toEqual(Object.entries(expected));
+  expect(answer.payload.rows.map(row => [row.label, row.value])).toEqual(
+    Object.entries(expected),
+  );
 });
 
 it('says how it read the question, and links to the filtered screen', async () => {
@@ -127,12 +174,18 @@ it('says how it read the question, and links to the filtered screen', async () =
     screenLink: 'sales?day=yesterday',
     proposedAction: null,
   });
-  expect((await ask('stock older than 30 days in size m')).screenLink).toBe('stock?status=in_stock&size=M&to=2026-12-06');
+  expect((await ask('stock older than 30 days in size m')).screenLink).toBe(
+    'stock?status=in_stock&size=M&to=2026-12-06',
+  );
 });
 
 it('gives examples, and no figure, for what it does not understand', async () => {
   const { payload } = await ask('how many Gucci bags did I sell');
-  expect(payload).toMatchObject({ understood: false, note: expect.stringContaining('“gucci”') });
+  expect(payload).toMatchObject({
+    understood: false,
+    note: expect.stringContaining('“gucci”'),
+  });
   expect(payload.value).toBeUndefined();
-  for (const example of payload.examples) expect((await ask(example)).payload.understood).toBe(true);
+  for (const example of payload.examples)
+    expect((await ask(example)).payload.understood).toBe(true);
 });

@@ -26,17 +26,35 @@ const server = testServer({
   OUTLOOK_CLIENT_ID: 'test-client',
 });
 
-const gmail = { provider: 'gmail', address, appPassword: 'abcd efgh ijkl mnop' };
-const notice = (status, pickupPoint = null) => ({ carrier: 'DPD', tracking: '25007811402233', status, pickupPoint, updatedAt: new Date().toISOString() });
+const gmail = {
+  provider: 'gmail',
+  address,
+  appPassword: 'abcd efgh ijkl mnop',
+};
+const notice = (status, pickupPoint = null) => ({
+  carrier: 'DPD',
+  tracking: '25007811402233',
+  status,
+  pickupPoint,
+  updatedAt: new Date().toISOString(),
+});
 const reading = (...notices) => ({ notices, cursor: '1:9', more: false });
 
 const reaches = (owner, state) =>
-  vi.waitUntil(async () => {
-    const { mailbox } = await ok(owner.get('/mailbox'));
-    return mailbox.state === state && mailbox;
-  }, { timeout: 20_000 });
+  vi.waitUntil(
+    async () => {
+      const { mailbox } = await ok(owner.get('/mailbox'));
+      return mailbox.state === state && mailbox;
+    },
+    { timeout: 20_000 },
+  );
 const parcelsOf = async owner => (await ok(owner.get('/parcels'))).parcels;
-const rowOf = owner => server.ctx.db.selectFrom('mailboxes').selectAll().where('shopId', '=', owner.shop.id).executeTakeFirst();
+const rowOf = owner =>
+  server.ctx.db
+    .selectFrom('mailboxes')
+    .selectAll()
+    .where('shopId', '=', owner.shop.id)
+    .executeTakeFirst();
 
 async function linked(...notices) {
   const owner = await server.newShop();
@@ -55,9 +73,14 @@ describe('a Gmail mailbox', { timeout: 60_000 }, () => {
     await ok(owner.post('/mailbox/refresh'));
     await reaches(owner, 'linked');
 
-    expect(read).toHaveBeenLastCalledWith({ user: address, pass: 'abcdefghijklmnop' }, expect.objectContaining({ cursor: '1:9' }));
+    expect(read).toHaveBeenLastCalledWith(
+      { user: address, pass: 'abcdefghijklmnop' },
+      expect.objectContaining({ cursor: '1:9' }),
+    );
     const parcels = await parcelsOf(owner);
-    expect(parcels).toMatchObject([{ status: 'ready', pickupPoint: 'Corner News' }]);
+    expect(parcels).toMatchObject([
+      { status: 'ready', pickupPoint: 'Corner News' },
+    ]);
     expect(await countParcelsReady(server.ctx.db, owner.shop.id)).toBe(1);
     await ok(owner.post(`/parcels/${parcels[0].id}/collect`));
     expect(await countParcelsReady(server.ctx.db, owner.shop.id)).toBe(0);
@@ -67,11 +90,23 @@ describe('a Gmail mailbox', { timeout: 60_000 }, () => {
     const owner = await linked();
     const { config } = server.ctx;
     const { secret } = await rowOf(owner);
-    expect(Buffer.from(secret, 'base64').toString('latin1')).not.toContain('abcdefgh');
-    await expect(openSecret(config, 'another shop', secret)).rejects.toThrow(SignInRefused);
-    await expect(openSecret({ ...config, SECRET_KEY: 'a'.repeat(64) }, owner.shop.id, secret)).rejects.toThrow(/key has changed/);
+    expect(Buffer.from(secret, 'base64').toString('latin1')).not.toContain(
+      'abcdefgh',
+    );
+    await expect(openSecret(config, 'another shop', secret)).rejects.toThrow(
+      SignInRefused,
+    );
+    await expect(
+      openSecret(
+        { ...config, SECRET_KEY: 'a'.repeat(64) },
+        owner.shop.id,
+        secret,
+      ),
+    ).rejects.toThrow(/key has changed/);
 
-    expect((await (await server.newStaff(owner)).delete('/mailbox')).status).toBe(403);
+    expect(
+      (await (await server.newStaff(owner)).delete('/mailbox')).status,
+    ).toBe(403);
     await ok(owner.delete('/mailbox'));
     expect(await rowOf(owner)).toBeUndefined();
   });
@@ -91,8 +126,15 @@ describe('a Gmail mailbox', { timeout: 60_000 }, () => {
 
   it('is not linked with an ordinary password, nor by a practice shop', async () => {
     const owner = await server.newShop();
-    expect((await owner.put('/mailbox', { ...gmail, appPassword: 'hunter2!' })).status).toBe(400);
-    await server.ctx.db.updateTable('shops').set({ practice: 1 }).where('id', '=', owner.shop.id).execute();
+    expect(
+      (await owner.put('/mailbox', { ...gmail, appPassword: 'hunter2!' }))
+        .status,
+    ).toBe(400);
+    await server.ctx.db
+      .updateTable('shops')
+      .set({ practice: 1 })
+      .where('id', '=', owner.shop.id)
+      .execute();
     expect((await owner.put('/mailbox', gmail)).status).toBe(409);
   });
 });
@@ -103,13 +145,18 @@ describe('an Outlook mailbox', { timeout: 60_000 }, () => {
     read.mockResolvedValue(reading());
     await ok(owner.put('/mailbox', { provider: 'outlook', address }));
     expect((await reaches(owner, 'waiting')).signIn.userCode).toBe('ABCD-1234');
-    expect((await reaches(await server.newStaff(owner), 'waiting')).signIn).toBeNull();
+    expect(
+      (await reaches(await server.newStaff(owner), 'waiting')).signIn,
+    ).toBeNull();
 
     oauth.state.answer = 'granted';
     await reaches(owner, 'linked');
     await ok(owner.post('/mailbox/refresh'));
     await reaches(owner, 'linked');
-    expect(read.mock.calls.map(([login]) => login.accessToken)).toEqual(['access-1', 'access-2']);
+    expect(read.mock.calls.map(([login]) => login.accessToken)).toEqual([
+      'access-1',
+      'access-2',
+    ]);
   });
 
   it('says so when the code runs out', async () => {
