@@ -31,6 +31,25 @@ const keyOf = (route: Route, input: object = {}) => [
   input,
 ];
 
+/** Shows the saved reply while there is no other, and saves the new one when it comes. */
+async function keepOnDevice(
+  queryKey: unknown[],
+  url: string,
+  reply: Promise<unknown>,
+) {
+  const isEmpty = () =>
+    queryClient.getQueryState(queryKey)?.dataUpdatedAt === 0;
+  try {
+    const db = await localDb();
+    reply.then(fresh => saveReply(db, url, fresh, Date.now())).catch(() => {});
+    const saved = isEmpty() && (await readSavedReply(db, url));
+    if (saved && isEmpty())
+      queryClient.setQueryData(queryKey, saved.reply, { updatedAt: saved.at });
+  } catch {
+    // The saved reply is a convenience: a fault here must not hide the server's.
+  }
+}
+
 /** Reads a route, and reads it again whenever the shop's data changes. */
 export function useApi<R extends Route>(
   route: R,
@@ -41,22 +60,14 @@ export function useApi<R extends Route>(
 
   async function read() {
     const request = prepare(route, input as object | undefined);
-    const send = sendAs(currentConnection());
-    if (!keepSaved) return send(request, { timeoutMs });
-
-    const db = await localDb();
-    if (queryClient.getQueryData(queryKey) === undefined) {
-      const saved = await readSavedReply(db, request.url);
-      if (saved) {
-        queryClient.setQueryData(queryKey, saved.reply, {
-          updatedAt: saved.at,
-        });
-      }
-    }
-    const reply = await send(request, { timeoutMs });
-    // A full disk should not hide a reply that did come.
-    saveReply(db, request.url, reply, Date.now()).catch(console.warn);
-    return reply;
+    const reply = sendAs(currentConnection())(request, { timeoutMs });
+    if (!keepSaved) return reply;
+    const shown = keepOnDevice(queryKey, request.url, reply);
+    // A failure waits for the saved reply, or an error would flash before it.
+    return reply.catch(async error => {
+      await shown;
+      throw error;
+    });
   }
 
   return useQuery({

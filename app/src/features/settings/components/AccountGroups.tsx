@@ -7,7 +7,6 @@ import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
-import { SwitchRow } from '@app/components/Row/SwitchRow';
 import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
 import { countUnsent } from '@app/db/outbox';
@@ -61,7 +60,7 @@ export function AccountGroups(): JSX.Element {
   const [editing, setEditing] = useState<'name' | 'password' | null>(null);
   const close = () => setEditing(null);
 
-  const save = async (body: { name?: string; aiConsent?: boolean }) =>
+  const save = async (body: { name?: string }) =>
     void dispatch(accountRefreshed({ user: await me.mutateAsync({ body }) }));
 
   async function leave() {
@@ -86,12 +85,6 @@ export function AccountGroups(): JSX.Element {
         {!shop.practice && (
           <Row label="Change password" onPress={() => setEditing('password')} />
         )}
-        <SwitchRow
-          label="Allow the assistant"
-          detail="Your questions are sent to the server"
-          value={user.aiConsent}
-          onChange={aiConsent => save({ aiConsent }).catch(toastError)}
-        />
       </Group>
       <Group>
         <Row

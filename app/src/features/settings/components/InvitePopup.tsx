@@ -8,10 +8,14 @@ import { inviteUser } from '@consign/domain/team/routes';
 
 import { useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
+import { Button } from '@app/components/Button/Button';
 import { ChoiceField, TextField } from '@app/components/Fields/Fields';
+import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
 import { Text } from '@app/components/Text/Text';
+import { toastError } from '@app/components/Toast/toast';
+import { shareLink, shareLinkLabel } from '@app/device/share-link';
 import { joinLink } from '@app/features/session/code-links';
 
 import { roleNames } from '../names';
@@ -47,6 +51,7 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
   });
 
   if (made?.code) {
+    const link = joinLink(made.code);
     return (
       <Popup title="Invitation made" cancelLabel="Done" onClose={onClose}>
         <Group
@@ -55,9 +60,16 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
           footer="If the e-mail does not reach them, pass this link on yourself. They open it, or paste it under “Join a shop”. It works once, for 7 days."
         >
           <Text selectable variant="subhead">
-            {joinLink(made.code)}
+            {link}
           </Text>
         </Group>
+        <Block>
+          <Button
+            label={shareLinkLabel}
+            kind="secondary"
+            onPress={() => shareLink(link).catch(toastError)}
+          />
+        </Block>
       </Popup>
     );
   }
