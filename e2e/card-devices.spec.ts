@@ -84,10 +84,10 @@ test('a payment app’s link is checked, and each till keeps its own choice', as
   await page.getByLabel('Name', { exact: true }).fill('Pocket reader');
   await press(page, 'Save');
   await row(page, /^On this till Pocket reader/).click();
-  await choose(page, /^Typed by hand/);
+  await choose(page, 'No device');
   await shot('devices-list');
   await page.reload();
-  await expect(row(page, /^On this till Typed by hand/)).toBeVisible();
+  await expect(row(page, /^On this till No device/)).toBeVisible();
 
   const other = await newDevice(owner);
   await other.goto('settings/card-devices');

@@ -1,9 +1,12 @@
 import { type Connect, CONNECT_MS } from '@consign/caisse-ap/line';
 
+import { allowLocalNetwork } from './local-network';
+
 export const canOpenSockets: boolean = true;
 
 /** A TCP line to a terminal or a printer on the shop's network. */
 export const connect: Connect = async (address, events) => {
+  await allowLocalNetwork();
   // A legacy native module: it is loaded only by a till that needs it.
   const { default: tcp } = await import('react-native-tcp-socket');
   return new Promise((resolve, reject) => {

@@ -39,7 +39,7 @@ function TemplateFields({
         {...field}
         name={`${at}.link`}
         label={`Link for ${phone}`}
-        placeholder="payapp://pay?amount={amount}&back={callback}"
+        hint="For example payapp://pay?amount={amount}&back={callback}"
       />
       {link.includes('{callback}') && (
         <>
@@ -47,13 +47,13 @@ function TemplateFields({
             {...field}
             name={`${at}.successField`}
             label="Field that holds the result"
-            placeholder="status"
+            placeholder="For example status"
           />
           <TextField
             {...field}
             name={`${at}.successValue`}
             label="Its value when paid"
-            placeholder="success"
+            placeholder="For example success"
             hint="Leave empty only if the app sends this field for paid payments alone."
           />
         </>

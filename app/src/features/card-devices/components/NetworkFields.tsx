@@ -27,7 +27,7 @@ export function NetworkFields({ control }: Props): JSX.Element {
         name="host"
         label="IP address"
         kind="url"
-        placeholder="192.168.1.50"
+        placeholder="For example 192.168.1.50"
         hint="Four numbers with dots, shown in the device’s network or Wi-Fi menu."
       />
       <Fold

@@ -59,7 +59,7 @@ export function OptionGroup({ option, devices }: Props): JSX.Element {
             label: name,
             detail: linkWording[link].label,
           }))}
-          noneLabel={BY_HAND}
+          noneLabel="No device"
           value={used?.id ?? null}
           onChange={id => dispatch(deviceChosen({ option, id }))}
         />

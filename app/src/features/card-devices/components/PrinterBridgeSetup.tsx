@@ -54,7 +54,7 @@ export function PrinterBridgeSetup({
         <TextRow
           label="Printer’s IP address"
           kind="url"
-          placeholder="192.168.1.60"
+          placeholder="For example 192.168.1.60"
           hint="Four numbers with dots. Most printers print it if you hold Feed while switching on."
           value={typed}
           onChange={setTyped}

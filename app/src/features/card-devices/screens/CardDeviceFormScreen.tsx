@@ -92,7 +92,7 @@ function DeviceForm({
           control={control}
           name="name"
           label="Name"
-          placeholder={optionWording[method].example}
+          placeholder={`For example ${optionWording[method].example}`}
         />
       </Group>
       {!device && (
