@@ -97,9 +97,9 @@ test('with A cancelled and the next sale’s B approved, only B is paid', async 
   await a.till.press('Serve next customer');
 
   const b = await startPaying(page, owner, { title: 'Silk scarf' });
-  await expect(page.getByText(/may still be showing €25\.00/)).toBeVisible();
+  await expect(page.getByText(/It may still show €25\.00/)).toBeVisible();
   expect(await statusOf(owner, b.item)).toBe('in_stock');
-  await b.till.press(/clear/i);
+  await b.till.press('It is free: continue');
   await (await terminal.request(1)).answer('approve');
   await b.till.says('Paid');
   await (await terminal.request(0)).answer('red-key');
