@@ -99,6 +99,12 @@ export function readMoment(
   order: DateOrder | undefined,
   timeZone: string,
 ): Pick<Movement, 'day' | 'time'> {
+  if (!cells.date) throw badInput('It has no date.');
+  if (/^\d{5}([.,]\d+)?$/.test(cells.date)) {
+    throw badInput(
+      `${quoted(cells.date)} is a spreadsheet’s number for a date. Format the column as dates, and save it again.`,
+    );
+  }
   const inDate = splitTime(cells.date);
   const day = readDay(inDate.date, order);
   if (!day)

@@ -2,15 +2,17 @@ import { expect, test } from 'vitest';
 
 import { readStatement } from './statement';
 
-const read = (text: string, options = {}) =>
-  readStatement(new TextEncoder().encode(text), {
-    period: '2027-01',
-    timeZone: 'Europe/Paris',
-    ...options,
-  }).reading;
+const read = async (text: string, options = {}) =>
+  (
+    await readStatement(new TextEncoder().encode(text), {
+      period: '2027-01',
+      timeZone: 'Europe/Paris',
+      ...options,
+    })
+  ).reading;
 
-test('a French statement, with a title, failures, a payout and a total', () => {
-  const reading = read(
+test('a French statement, with a title, failures, a payout and a total', async () => {
+  const reading = await read(
     [
       'Relevé des transactions',
       '',
@@ -63,38 +65,48 @@ test.each([
   ['05-Jan-27', '2027-01-05', null],
   ['20270105', '2027-01-05', null],
   ['2027/01/05 00:00:00', '2027-01-05', null],
-])('the date %s', (date, day, time) => {
-  expect(read(`Date;Amount\n${date};25.00`).rows).toMatchObject([
+])('the date %s', async (date, day, time) => {
+  expect((await read(`Date;Amount\n${date};25.00`)).rows).toMatchObject([
     { day, time },
   ]);
 });
 
-test('dates that could go either way are asked about, not guessed', () => {
+test('dates that could go either way are asked about, not guessed', async () => {
   const file = 'Date,Amount\n01/02/2027,5\n02/01/2027,7';
-  expect(read(file).blocker).toMatch(
+  expect((await read(file)).blocker).toMatch(
     /Row 2: “01\/02\/2027” could have its day or its month first/,
   );
-  expect(read(file, { dateOrder: 'day-first' }).total).toBe(700);
-  expect(read(file, { dateOrder: 'month-first' }).total).toBe(500);
+  expect((await read(file, { dateOrder: 'day-first' })).total).toBe(700);
+  expect((await read(file, { dateOrder: 'month-first' })).total).toBe(500);
 });
 
-test('a row that cannot be read is named, and the others are kept', () => {
-  const reading = read(
+test('a row that cannot be read is named, and the others are kept', async () => {
+  const reading = await read(
     'Date,Amount,Currency\n2027-01-05,5,EUR\n2027-02-30,5,EUR\n2027-01-05 25:61,5,\n2027-01-05,,\n2027-01-05,5,GBP',
   );
   expect(reading.rowCount).toBe(1);
   expect(reading.problems.map(problem => problem.row)).toEqual([3, 4, 5, 6]);
 });
 
-test('unknown headings can be mapped by hand', () => {
+test('unknown headings can be mapped by hand', async () => {
   const file = 'When,How much\n2027-01-05,5';
-  expect(read(file).blocker).toMatch(/No column was found for “Date”/);
-  expect(read(file, { mapping: 'date:0,amount:1' }).total).toBe(500);
+  expect((await read(file)).blocker).toMatch(/No column was found for “Date”/);
+  expect((await read(file, { mapping: 'date:0,amount:1' })).total).toBe(500);
 });
 
-test('a card’s number is neither kept nor shown', () => {
-  const reading = read(
+test('a card’s number is neither kept nor shown', async () => {
+  const reading = await read(
     'Date,Amount,Reference,Card\n2027-01-05,5,4111111111111111,4111111111111111',
   );
   expect(JSON.stringify(reading)).not.toContain('411111');
+});
+
+test('a long file is read whole, up to its limit', async () => {
+  const file = (rows: number) =>
+    `Date,Amount\n${'2027-01-05,1\n'.repeat(rows)}`;
+  expect(await read(file(1234))).toMatchObject({
+    rowCount: 1234,
+    total: 123_400,
+  });
+  await expect(read(file(50_001))).rejects.toThrow('50,000 rows at most');
 });

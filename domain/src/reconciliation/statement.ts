@@ -1,15 +1,15 @@
-import { badInput } from '../api/refusal';
+import { badInput, tooLarge } from '../api/refusal';
 import { maskCardNumbers } from '../card-devices/card-numbers';
 import { amountReader } from '../csv/amounts';
-import { chooseMapping, missingColumns } from '../csv/mapping';
+import { chooseMapping, type Mapping, missingColumns } from '../csv/mapping';
 import {
   columnValues,
   describeColumns,
   quoted,
   readRecords,
 } from '../csv/records';
-import type { CsvOptions } from '../csv/schemas';
-import { readTable } from '../csv/table';
+import type { CsvOptions, RowProblem } from '../csv/schemas';
+import { type CsvTable, readTable } from '../csv/table';
 import { sum } from '../money/arithmetic';
 import { formatMonth } from '../time/format';
 import { addDays, type DayRange, monthDays } from '../time/shop-time';
@@ -23,6 +23,8 @@ import {
 import { readMoment, shownDateOrder } from './statement-dates';
 import { statementFields } from './statement-fields';
 
+const MAX_ROWS = 50_000;
+const PAGE_ROWS = 500;
 const SHOWN_ROWS = 20;
 
 const NOT_TAKEN =
@@ -45,19 +47,15 @@ export interface StatementOptions extends CsvOptions {
   dateOrder?: DateOrder;
 }
 
-/** Reads a statement: what to show its owner, and the rows to keep. */
-export function readStatement(
-  bytes: Uint8Array,
+type Columns = Mapping<keyof typeof statementFields>;
+
+/** Reads one row of this table. Null for one that is no card payment or refund. */
+function rowReader(
+  table: CsvTable,
+  mapping: Columns,
   options: StatementOptions,
-): { reading: StatementReading; kept: StatementRow[] } {
+) {
   const { period, timeZone, decimalMark } = options;
-  const table = readTable(bytes, statementFields, options);
-  const mapping = chooseMapping(
-    table.headings,
-    statementFields,
-    options.mapping,
-  );
-  const missing = missingColumns(mapping, statementFields);
   const amountIn = amountReader(
     columnValues(table, mapping.amount),
     decimalMark,
@@ -67,34 +65,67 @@ export function readStatement(
     options.dateOrder ??
     shownDateOrder(columnValues(table, mapping.date), period);
 
-  const cardRows = table.rows.filter(
-    ({ cells }) => !TOTAL_ROW.test(cells.find(Boolean) ?? ''),
-  );
-  const { records, problems } = readRecords(
-    { ...table, rows: missing ? [] : cardRows },
-    mapping,
-    (cells, row): StatementRow | null => {
-      if (NOT_TAKEN.test(cells.status) || NOT_A_CARD.test(cells.type))
-        return null;
-      if (!/^(eur(os?)?|€|978)?$/i.test(cells.currency)) {
-        throw badInput(`It is in ${quoted(cells.currency)}, not in euros.`);
-      }
-      const moment = readMoment(cells, order, timeZone);
-      const amount = amountIn(cells.amount);
-      if (amount === null) throw badInput('It has no amount.');
-      if (amount === 0) return null;
-      const fee = feeIn(cells.fee);
-      return {
-        row,
-        ...moment,
-        amount: GIVEN_BACK.test(cells.type) ? -Math.abs(amount) : amount,
-        reference: maskCardNumbers(cells.reference).slice(0, 100),
-        fee: fee === null ? null : Math.abs(fee),
-      };
-    },
-  );
+  return (
+    cells: Record<keyof Columns, string>,
+    row: number,
+  ): StatementRow | null => {
+    if (NOT_TAKEN.test(cells.status) || NOT_A_CARD.test(cells.type))
+      return null;
+    if (!/^(eur(os?)?|€|978)?$/i.test(cells.currency)) {
+      throw badInput(`It is in ${quoted(cells.currency)}, not in euros.`);
+    }
+    const moment = readMoment(cells, order, timeZone);
+    const amount = amountIn(cells.amount);
+    if (amount === null) throw badInput('It has no amount.');
+    if (amount === 0) return null;
+    const fee = feeIn(cells.fee);
+    return {
+      row,
+      ...moment,
+      amount: GIVEN_BACK.test(cells.type) ? -Math.abs(amount) : amount,
+      reference: maskCardNumbers(cells.reference).slice(0, 100),
+      fee: fee === null ? null : Math.abs(fee),
+    };
+  };
+}
 
-  const all = records.filter(row => row !== null);
+/**
+ * Reads a statement: what to show its owner, and the rows to keep. `pause` is
+ * awaited between pages, so that a long file does not hold up other work.
+ */
+export async function readStatement(
+  bytes: Uint8Array,
+  options: StatementOptions,
+  pause?: () => Promise<unknown>,
+): Promise<{ reading: StatementReading; kept: StatementRow[] }> {
+  const { period } = options;
+  const table = readTable(bytes, statementFields, options);
+  if (table.rows.length > MAX_ROWS) {
+    throw tooLarge(
+      'A statement can have 50,000 rows at most. Export one month at a time.',
+    );
+  }
+  await pause?.();
+  const mapping = chooseMapping(
+    table.headings,
+    statementFields,
+    options.mapping,
+  );
+  const missing = missingColumns(mapping, statementFields);
+  const readRow = rowReader(table, mapping, options);
+
+  const all: StatementRow[] = [];
+  const problems: RowProblem[] = [];
+  for (let at = 0; !missing && at < table.rows.length; at += PAGE_ROWS) {
+    await pause?.();
+    const page = table.rows
+      .slice(at, at + PAGE_ROWS)
+      .filter(({ cells }) => !TOTAL_ROW.test(cells.find(Boolean) ?? ''));
+    const read = readRecords({ ...table, rows: page }, mapping, readRow);
+    all.push(...read.records.filter(row => row !== null));
+    problems.push(...read.problems);
+  }
+
   const rows = all.filter(row => row.day.startsWith(period));
   const { from, to } = daysAround(period);
   const columns = describeColumns(table, mapping);

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as otherWork } from 'node:timers/promises';
 
 import {
   cardOption,
@@ -109,7 +109,7 @@ export async function entriesOfDays(
   const days: CardEntry[][] = [];
   for (let day = from; day <= to; day = addDays(day, 1)) {
     days.push(await entriesOfDay(db, shop, day));
-    await nextTurn();
+    await otherWork();
   }
   return days.flat();
 }

@@ -1,3 +1,5 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
+
 import { badInput } from '@consign/domain/api/refusal';
 import * as routes from '@consign/domain/reconciliation/routes';
 import { readStatement } from '@consign/domain/reconciliation/statement';
@@ -24,7 +26,11 @@ export const reconciliationFeature: Feature = {
     }));
     api.handle(routes.loadStatement, async ({ session, query, body }) => {
       const { timeZone } = await readShop(ctx.db, session.shopId);
-      const { reading, kept } = readStatement(body, { ...query, timeZone });
+      const { reading, kept } = await readStatement(
+        body,
+        { ...query, timeZone },
+        otherWork,
+      );
       if (query.preview === '1') return reading;
       if (reading.blocker) throw badInput(reading.blocker);
       await writeShop(ctx, session, write =>
