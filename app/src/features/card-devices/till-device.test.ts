@@ -35,7 +35,7 @@ test('the form drops what was typed for another kind of link', () => {
   const draft = draftOf(
     device('Counter', { link: 'keyed', host: 'not an address', port: NaN }),
   );
-  draft.handOff.ios = { ...draft.handOff.ios, link: 'javascript:' };
+  draft.handOff.ios = { ...draft.handOff.ios, link: 'not a link' };
   expect(deviceForm.parse(draft)).toEqual({
     ...defaultDeviceSettings,
     name: 'Counter',
