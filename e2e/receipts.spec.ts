@@ -42,7 +42,8 @@ test('a receipt is printed, printed again as a copy, and e-mailed', async ({
   expect(pdfText(first)).toContain('Robe d’été <b>x</b> 42,50 €');
   expect(pdfText(first)).not.toContain('DUPLICATA');
   expect(pdfBarcodes(first)).toEqual([receiptCode(1)]);
-  expect(pdfText(await print())).toContain('DUPLICATA');
+  const again = await printedPdf(page, () => page.keyboard.press('F7'));
+  expect(pdfText(again)).toContain('DUPLICATA');
 
   await button(page, 'E-mail').click();
   const address = page.getByLabel('Customer’s e-mail');

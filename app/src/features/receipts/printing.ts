@@ -9,24 +9,30 @@ import type { PrinterSettings } from './printer';
 /** `ESC p`: a pulse on pin 2, which opens the drawer and moves no paper. */
 const DRAWER_KICK = Uint8Array.of(0x1b, 0x70, 0, 50, 250);
 
-async function sendDirect({ host, port }: PrinterSettings, bytes: Uint8Array) {
-  let closed = (): void => {};
-  const done = new Promise<void>(resolve => (closed = resolve));
-  const line = await connect(
-    { host, port },
-    { onData() {}, onClose: () => closed() },
-  ).catch((cause: unknown) => {
-    throw new Error(
-      'The printer did not answer. Check that it is on, and on the same network.',
-      { cause },
-    );
+const SEND_MS = 10_000;
+
+function sendDirect({ host, port }: PrinterSettings, bytes: Uint8Array) {
+  return new Promise<void>((resolve, reject) => {
+    const fail = () => {
+      clearTimeout(giveUp);
+      reject(
+        new Error(
+          'The printer did not answer. Check that it is on, and on the same network.',
+        ),
+      );
+    };
+    const onClose = () => {
+      clearTimeout(giveUp);
+      resolve();
+    };
+    const giveUp = setTimeout(fail, SEND_MS);
+    connect({ host, port }, { onData() {}, onClose })
+      .then(line => {
+        line.write(bytes);
+        line.close();
+      })
+      .catch(fail);
   });
-  line.write(bytes);
-  line.close();
-  await Promise.race([
-    done,
-    new Promise<void>(resolve => setTimeout(resolve, 3000)),
-  ]);
 }
 
 /** A printer takes one connection at a time, so jobs wait their turn. */

@@ -11,7 +11,7 @@ import {
 import { shopClock } from '@consign/domain/time/shop-time';
 
 interface Transfer {
-  shop: AccountHolder & { id: string; timeZone: string };
+  shop: AccountHolder & { id: string; timeZone: string; practice: 0 | 1 };
   consignor: AccountHolder;
   number: number;
   amount: number;
@@ -53,7 +53,7 @@ export function sepaFile({
   transfer.creditorIBAN = consignor.iban ?? '';
   transfer.amount = amount / 100;
   transfer.end2endId = document.grpHdr.id;
-  transfer.remittanceInfo = `${shopName} ${reference}`;
+  transfer.remittanceInfo = `${shop.practice ? 'PRACTICE ' : ''}${shopName} ${reference}`;
   payment.addTransaction(transfer);
   return document.toString();
 }

@@ -1,4 +1,6 @@
+import { View } from 'react-native';
 import type { JSX } from 'react';
+import { SvgXml } from 'react-native-svg';
 
 import { useMutation } from '@tanstack/react-query';
 
@@ -19,6 +21,16 @@ import { printPdf } from '@app/device/print';
 import { useMailState } from '@app/features/receipts/hooks/useMailState';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
+import { usePalette } from '@app/theme/usePalette';
+
+function SignatureImage({ address }: { address: string }): JSX.Element {
+  const xml = decodeURIComponent(address.slice(address.indexOf(',') + 1));
+  return (
+    <View role="img" aria-label="Signature">
+      <SvgXml xml={xml} color={usePalette().text} width={120} height={52} />
+    </View>
+  );
+}
 
 export function ContractGroup({
   consignor,
@@ -48,7 +60,15 @@ export function ContractGroup({
   }
   return (
     <Group caption="Contract" footer={mail ? describeMail(mail) : undefined}>
-      <Row label="Signed" value={formatInstant(contractSignedAt, timeZone)} />
+      <Row
+        label="Signed"
+        detail={formatInstant(contractSignedAt, timeZone)}
+        trailing={
+          consignor.contractSignature && (
+            <SignatureImage address={consignor.contractSignature} />
+          )
+        }
+      />
       <Row
         label="Print the contract"
         tone="tint"

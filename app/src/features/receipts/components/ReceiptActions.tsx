@@ -1,4 +1,10 @@
-import { type JSX, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ComponentProps,
+  type JSX,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MailState } from '@consign/domain/mail/schemas';
@@ -9,6 +15,7 @@ import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { toast } from '@app/components/Toast/toast';
+import { KeyButton } from '@app/features/payment/components/KeyButton';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { radius, space } from '@app/theme/metrics';
 
@@ -57,6 +64,14 @@ function Actions(props: ReceiptProps): JSX.Element {
     if (justPaid) serve();
   }, [justPaid]);
 
+  // Keys are for the till's last screen: a sale's page may show several of these.
+  const action = (button: ComponentProps<typeof Button>, key: string) =>
+    justPaid ? (
+      <KeyButton kind="secondary" shortcut={key} {...button} />
+    ) : (
+      <Button kind="secondary" {...button} />
+    );
+
   return (
     <View style={styles.actions}>
       {problem && (
@@ -74,19 +89,19 @@ function Actions(props: ReceiptProps): JSX.Element {
       )}
       {mail && <MailNote mail={mail} />}
       <ButtonRow>
-        <Button
-          kind="secondary"
-          icon="print"
-          label="Print"
-          busy={printing}
-          onPress={() => print()}
-        />
-        <Button
-          kind="secondary"
-          icon="email"
-          label="E-mail"
-          onPress={() => setAsking(true)}
-        />
+        {action(
+          {
+            icon: 'print',
+            label: 'Print',
+            busy: printing,
+            onPress: () => print(),
+          },
+          'F7',
+        )}
+        {action(
+          { icon: 'email', label: 'E-mail', onPress: () => setAsking(true) },
+          'F10',
+        )}
       </ButtonRow>
       {asking && (
         <EmailReceiptPopup
