@@ -54,4 +54,12 @@ jest.mock('@app/device/secrets', () => {
   };
 });
 
+jest.mock('@app/device/camera/BarcodeView', () => ({
+  BarcodeView: jest.fn(() => null),
+}));
+jest.mock('@app/device/camera/pictures', () => ({
+  offersCamera: () => true,
+  takePhotos: jest.fn(),
+}));
+
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,17 +1,24 @@
+import { View } from 'react-native';
 import type { ComponentProps, JSX } from 'react';
 
 import { Button } from '@app/components/Button/Button';
 import { useShortcuts } from '@app/device/keyboard';
 
-import { useShowsShortcuts } from '../hooks/useShowsShortcuts';
+import { KeyHint } from './KeyHint';
 
 type Props = ComponentProps<typeof Button> & { shortcut: string };
 
 /** A button that a function key also presses. */
 export function KeyButton({ shortcut, ...button }: Props): JSX.Element {
-  const shown = useShowsShortcuts();
-  useShortcuts({
-    [shortcut]: !button.disabled && !button.busy && button.onPress,
-  });
-  return <Button {...button} shortcut={shown ? shortcut : undefined} />;
+  const { kind = 'primary', disabled, busy, onPress } = button;
+  useShortcuts({ [shortcut]: !disabled && !busy && onPress });
+  return (
+    <View>
+      <Button {...button} />
+      <KeyHint
+        shortcut={shortcut}
+        color={kind === 'primary' && !disabled ? 'onTint' : 'onFill'}
+      />
+    </View>
+  );
 }

@@ -14,8 +14,10 @@ import { useShortcuts } from '@app/device/keyboard';
 import { radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
-import { useShowsShortcuts } from '../hooks/useShowsShortcuts';
+
 import { keys } from '../shortcuts';
+
+import { KeyHint } from './KeyHint';
 
 interface Props {
   value: TillMethod;
@@ -24,7 +26,7 @@ interface Props {
 
 export function MethodPicker({ value, onChange }: Props): JSX.Element {
   const palette = usePalette();
-  const showsKeys = useShowsShortcuts();
+  
   useShortcuts(
     Object.fromEntries(
       tillMethod.options.map(method => [keys[method], () => onChange(method)]),
@@ -39,8 +41,7 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
           ? { backgroundColor: palette.tintSoft, borderColor: palette.tint }
           : { backgroundColor: palette.fill, borderColor: palette.fill };
         return (
-          <Tappable
-            key={method}
+          <View key={method} style={styles.cell}><Tappable
             role="radio"
             aria-label={methodLabels[method]}
             aria-checked={chosen}
@@ -51,12 +52,7 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
             <Text variant="footnote" color={ink} centered style={styles.label}>
               {methodLabels[method]}
             </Text>
-            {showsKeys && (
-              <Text variant="tiny" color="onFill" style={styles.key}>
-                {keys[method]}
-              </Text>
-            )}
-          </Tappable>
+</Tappable><KeyHint shortcut={keys[method]} /></View>
         );
       })}
     </View>
@@ -65,8 +61,8 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.s },
-  method: {
-    flex: 1,
+  cell: { flex: 1 },
+ method: { flexGrow: 1,,
     minHeight: 66,
     alignItems: 'center',
     justifyContent: 'center',
@@ -76,5 +72,5 @@ const styles = StyleSheet.create({
     outlineOffset: 1,
   },
   label: { fontWeight: '500' },
-  key: { position: 'absolute', top: 3, right: 5 },
+  
 });

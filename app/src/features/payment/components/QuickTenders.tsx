@@ -11,10 +11,11 @@ import { useShortcuts } from '@app/device/keyboard';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
-import { useShowsShortcuts } from '../hooks/useShowsShortcuts';
+
 import { keys } from '../shortcuts';
 
 import { AmountPopup } from './AmountPopup';
+import { KeyHint } from './KeyHint';
 
 interface Props {
   amount: number;
@@ -32,7 +33,7 @@ export function QuickTenders({
   onChange,
 }: Props): JSX.Element {
   const [typing, setTyping] = useState(false);
-  const showsKeys = useShowsShortcuts();
+  
   useShortcuts({ [keys.tendered]: () => setTyping(true) });
   const sums = quickTenders(amount, 3);
   const other = tendered !== null && !sums.includes(tendered);
@@ -60,7 +61,7 @@ export function QuickTenders({
         ))}
         <Tender
           label={other ? short(tendered) : 'Other'}
-          shortcut={showsKeys ? keys.tendered : undefined}
+          shortcut={keys.tendered}
           chosen={other}
           onPress={() => setTyping(true)}
         />
@@ -98,8 +99,7 @@ function Tender(props: {
     [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen,
   };
   return (
-    <Tappable
-      aria-label={label}
+    <View style={styles.cell}><Tappable aria-label={label}
       {...state}
       onPress={onPress}
       style={[styles.tender, look]}
@@ -107,12 +107,7 @@ function Tender(props: {
       <Text variant="subhead" bold={chosen} color={chosen ? 'tint' : 'text'}>
         {label}
       </Text>
-      {shortcut ? (
-        <Text variant="tiny" color="onFill">
-          {shortcut}
-        </Text>
-      ) : null}
-    </Tappable>
+</Tappable>{shortcut ? <KeyHint shortcut={shortcut} /> : null}</View>
   );
 }
 
@@ -120,13 +115,11 @@ const styles = StyleSheet.create({
   tenders: { gap: 6 },
   caption: { flexDirection: 'row', justifyContent: 'space-between' },
   row: { flexDirection: 'row', gap: space.s },
-  tender: {
-    flex: 1,
-    flexDirection: 'row',
+  cell: { flex: 1 },
+ tender: {,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
     borderWidth: 1,
     borderRadius: radius.button,
     outlineOffset: 1,

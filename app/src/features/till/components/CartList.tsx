@@ -1,5 +1,10 @@
 import { type ComponentRef, type JSX, memo, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { counted } from '@consign/domain/text/words';
 import { isEmpty } from '@consign/domain/till/cart';
@@ -21,6 +26,9 @@ interface Props {
   beside?: boolean;
 }
 
+/** A line of two rows of text, a caption and the gap under the group. */
+const LAST_LINE_ROOM = 130;
+
 export const CartList = memo(function List({
   open,
   beside,
@@ -31,8 +39,11 @@ export const CartList = memo(function List({
   const shown = useRef(0);
   const count = cart.pieces.length;
 
-  function followNewLine() {
-    if (count > shown.current) list.current?.scrollToEnd({ animated: false });
+  // The newest line stays in sight, with as much as fits of what follows it.
+  function followNewLine({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const y = layout.y + layout.height - LAST_LINE_ROOM;
+    if (count > shown.current)
+      list.current?.scrollTo({ y: Math.max(y, 0), animated: false });
     shown.current = count;
   }
 
@@ -42,21 +53,23 @@ export const CartList = memo(function List({
       role="region"
       aria-label="Cart"
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={followNewLine}
+
       contentContainerStyle={styles.content}
     >
-      <Group caption={count > 0 ? counted(count, 'piece') : undefined}>
-        {cart.pieces.map(piece => (
-          <CartLine key={piece.item.id} piece={piece} open={open} />
-        ))}
-        {count === 0 && (
-          <Notice
-            icon="scan"
-            title="The cart is empty"
-            message="Scan a label, or search by name, brand or size."
-          />
-        )}
-      </Group>
+      <View onLayout={followNewLine}>
+        <Group caption={count > 0 ? counted(count, 'piece') : undefined}>
+          {cart.pieces.map(piece => (
+            <CartLine key={piece.item.id} piece={piece} open={open} />
+          ))}
+          {count === 0 && (
+            <Notice
+              icon="scan"
+              title="The cart is empty"
+              message="Scan a label, or search for a piece."
+            />
+          )}
+        </Group>
+      </View>
       {!isEmpty(cart) && <CartOptions open={open} />}
       {count === 0 && (parked > 0 || !beside) && (
         <Group>
