@@ -4,8 +4,8 @@ import {
   Camera,
   type CameraRef,
   isScannedCode,
-  type ScannedObjectType,
-  useCameraDevice,
+  type ScannedObject, type ScannedObjectType,
+  
   useCameraPermission,
   useObjectOutput,
 } from 'react-native-vision-camera';
@@ -36,18 +36,27 @@ function SystemReader({
   onCode,
   onUnavailable,
 }: BarcodeViewProps): JSX.Element {
-  const output = useObjectOutput({
-    types: TYPES,
-    onObjectsScanned(objects) {
-      const value = objects.find(isScannedCode)?.value;
-      if (value) onCode(value);
+  const camera = useRef<CameraRef>(null);
+const height = useRef(0);
+// The system reads the whole frame, but a label outside the strip must not be sold.
+function inStrip(object: ScannedObject) {
+  const box = camera.current?.convertScannedObjectCoordinatesToViewCoordinates(object).boundingBox;
+  return box && box.y + box.height >= 0 && box.y <= height.current;
+}
+const output = useObjectOutput({
+types: TYPES,
+onObjectsScanned(objects) {
+const value = objects.filter(isScannedCode).find(inStrip)?.value;
+if (value) onCode(value);
     },
   });
   const outputs = useMemo(() => [output], [output]);
   return (
     <Camera
       {...preview}
-      outputs={outputs}
+      ref={camera}
+outputs={outputs}
+onLayout={event => (height.current = event.nativeEvent.layout.height)}
       onError={() => onUnavailable(new CameraUnavailable(false))}
     />
   );
@@ -102,7 +111,7 @@ function SnapshotReader({
 
 export function BarcodeView(props: BarcodeViewProps): JSX.Element | null {
   const { hasPermission, requestPermission } = useCameraPermission();
-  const device = useCameraDevice('back');
+  
   const refuse = useEffectEvent(() =>
     props.onUnavailable(new CameraUnavailable(true)),
   );
@@ -110,7 +119,7 @@ export function BarcodeView(props: BarcodeViewProps): JSX.Element | null {
     if (!hasPermission)
       void requestPermission().then(granted => granted || refuse());
   }, [hasPermission, requestPermission]);
-  if (!hasPermission || !device) return null;
+  if (!hasPermission) return null;
   return Platform.OS === 'ios' ? (
     <SystemReader {...props} />
   ) : (

@@ -46,7 +46,7 @@ export function SearchPane({
           },
           {
             icon: 'scan',
-            label: 'Scan with the camera',
+            label: 'Use the camera',
             onPress: () => setTool(tool === 'scan' ? null : 'scan'),
           },
         ]}

@@ -1,0 +1,32 @@
+import bwip from 'bwip-js/generic';
+
+import { toRgba } from './image-pixels';
+import { readSnapshot } from './read-snapshot';
+
+const SIDE = 400;
+
+/** Dark bars on pale paper, as a BGRA frame. */
+function frameOf(code: string, turned: boolean) {
+  const [{ sbs }] = bwip.raw({ bcid: 'code128', text: code });
+  const bars = sbs.flatMap((width, place) => Array(width * 3).fill(place % 2 === 0));
+  const bytes = new Uint8Array(SIDE * SIDE * 4).map((_, at) => {
+    const [x, y] = [(at >> 2) % SIDE, Math.floor(at / 4 / SIDE)];
+    const [along, across] = turned ? [y, x] : [x, y];
+    return across > 150 && across < 250 && bars[along - 60] ? 40 : 210;
+  });
+  return toRgba({ buffer: bytes.buffer, width: SIDE, height: SIDE, pixelFormat: 'BGRA' });
+}
+
+test.each([false, true])('a label is read (turned: %s)', turned => {
+  expect(readSnapshot(frameOf('1000004217', turned))).toBe('1000004217');
+});
+
+test('a frame with no label gives nothing', () => {
+  expect(readSnapshot({ width: 50, height: 50, data: new Uint8Array(10_000) })).toBeNull();
+});
+
+test('channels are put in order, and a row’s padding is skipped', () => {
+  const { buffer } = Uint8Array.of(3, 2, 1, 255, 9, 9, 6, 5, 4, 255, 9, 9);
+  const { data } = toRgba({ buffer, width: 1, height: 2, pixelFormat: 'BGRA' });
+  expect([...data]).toEqual([1, 2, 3, 0, 4, 5, 6, 0]);
+});

@@ -1,0 +1,15 @@
+import { receiptCode } from '@consign/domain/sales/codes';
+
+import { appScreens } from '@app/navigation/registry';
+
+import { receiptNumberIn, searchScreens } from './lookups';
+
+test('a receipt is known by its number or its barcode', () => {
+  const typed = ['412', '#412', 'Receipt 000412', receiptCode(412), 'coat 38', '0'];
+  expect(typed.map(receiptNumberIn)).toEqual([412, 412, 412, 412, null, null]);
+});
+
+test('only screens that need no record are offered', () => {
+  const names = searchScreens(appScreens, 'consig').map(screen => screen.name);
+  expect(names).toEqual(['Consignors']);
+});
