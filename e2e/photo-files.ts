@@ -5,10 +5,21 @@ import type { Page } from '@playwright/test';
 import type { Pixels } from '@consign/domain/photos/pixels';
 
 /** A JPEG file made by ImageMagick, after any `changes` of its own. */
-export const jpegOf = ({ width, height, data }: Pixels, changes: string[] = []) =>
+export const jpegOf = (
+  { width, height, data }: Pixels,
+  changes: string[] = [],
+) =>
   execFileSync(
     'convert',
-    ['-size', `${width}x${height}`, '-depth', '8', 'rgba:-', ...changes, 'jpeg:-'],
+    [
+      '-size',
+      `${width}x${height}`,
+      '-depth',
+      '8',
+      'rgba:-',
+      ...changes,
+      'jpeg:-',
+    ],
     { input: Buffer.from(data), maxBuffer: 2 ** 25 },
   );
 

@@ -2,7 +2,12 @@ import { execFileSync } from 'node:child_process';
 
 import type { Garment } from '@consign/domain/photos/garments/draw';
 
-import { atEntry, photograph, seeded, tunedOn } from '../domain/test/photo-recall';
+import {
+  atEntry,
+  photograph,
+  seeded,
+  tunedOn,
+} from '../domain/test/photo-recall';
 
 import { fakeCamera, holdUpLabels } from './fake-camera';
 import { choosePhoto, jpegOf } from './photo-files';
@@ -18,25 +23,46 @@ const pieces: Record<string, Garment> = {
   'Green dress': { kind: 'dress', color: '#2f6b4a' },
 };
 
-test('photos taken offline are found by photo, sent later without their metadata, and reach another till', async ({ page, context, owner, newDevice, shot }) => {
+test('photos taken offline are found by photo, sent later without their metadata, and reach another till', async ({
+  page,
+  context,
+  owner,
+  newDevice,
+  shot,
+}) => {
   const random = seeded(3);
   const second = await newDevice(owner);
   const isFound = async (till, title) => {
     await button(till, 'Search by photo').click();
     const popup = till.getByRole('dialog', { name: 'Search by photo' });
-    await choosePhoto(till, 'Choose a photo', jpegOf(photograph(pieces[title], tunedOn, random)));
+    await choosePhoto(
+      till,
+      'Choose a photo',
+      jpegOf(photograph(pieces[title], tunedOn, random)),
+    );
     await expect(popup.getByRole('button', { name: /€/ })).toHaveCount(3);
-    await expect(popup.getByRole('button', { name: /€/ }).first()).toContainText(title);
+    await expect(
+      popup.getByRole('button', { name: /€/ }).first(),
+    ).toContainText(title);
     return popup;
   };
 
   await page.goto('stock');
   for (const [title, garment] of Object.entries(pieces)) {
-    await page.getByRole('button', { name: /^(New|Add a) piece/ }).first().click();
+    await page
+      .getByRole('button', { name: /^(New|Add a) piece/ })
+      .first()
+      .click();
     await page.getByRole('textbox', { name: 'Title' }).fill(title);
     await context.setOffline(true);
     await page.getByRole('textbox', { name: 'Sale price' }).fill('40');
-    const file = jpegOf(photograph(garment, atEntry, random), ['-resize', '2000', '-set', 'comment', 'taken at home']);
+    const file = jpegOf(photograph(garment, atEntry, random), [
+      '-resize',
+      '2000',
+      '-set',
+      'comment',
+      'taken at home',
+    ]);
     expect(file.includes('taken at home')).toBe(true);
     await choosePhoto(page, 'Choose photos', file);
     await expect(button(page, 'Photo 1').locator('img')).toBeAttached();
@@ -56,10 +82,16 @@ test('photos taken offline are found by photo, sent later without their metadata
   await button(page, 'Home').click();
   await expect(button(page, 'Sync: Up to date')).toBeVisible();
   const [item] = (await owner.get('/items')).items;
-  const reply = await page.request.get(`/photos/${item.photos[0]}`, { headers: { authorization: `Bearer ${owner.token}` } });
+  const reply = await page.request.get(`/photos/${item.photos[0]}`, {
+    headers: { authorization: `Bearer ${owner.token}` },
+  });
   const stored = await reply.body();
   expect(stored.includes('taken at home')).toBe(false);
-  expect(execFileSync('identify', ['-format', '%wx%h', '-'], { input: stored }).toString()).toBe('1440x1440');
+  expect(
+    execFileSync('identify', ['-format', '%wx%h', '-'], {
+      input: stored,
+    }).toString(),
+  ).toBe('1440x1440');
 
   await second.goto(new URL('stock/' + item.id, page.url()).href);
   await expect(button(second, 'Photo 1 of 1').locator('img')).toBeAttached();
@@ -68,19 +100,32 @@ test('photos taken offline are found by photo, sent later without their metadata
   await isFound(second, 'Green dress');
 });
 
-test('a file that is no picture is named, and text search stays one press away', async ({ page, owner, shot }) => {
+test('a file that is no picture is named, and text search stays one press away', async ({
+  page,
+  owner,
+  shot,
+}) => {
   await owner.addItems({});
   await page.goto('till');
   await button(page, 'Search by photo').click();
   await shot('photo-start');
   await choosePhoto(page, 'Choose a photo', Buffer.from('not a picture'));
-  await expect(page.getByRole('alert')).toContainText('“photo.jpg” cannot be read');
+  await expect(page.getByRole('alert')).toContainText(
+    '“photo.jpg” cannot be read',
+  );
   await button(page, 'Search by text').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the camera reads one label after another, and Find opens a scanned piece', async ({ page, owner, shot }) => {
-  const items = await owner.addItems({ title: 'Wool coat', salePrice: 12_000 }, { title: 'Silk scarf', salePrice: 1499 });
+test('the camera reads one label after another, and Find opens a scanned piece', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  const items = await owner.addItems(
+    { title: 'Wool coat', salePrice: 12_000 },
+    { title: 'Silk scarf', salePrice: 1499 },
+  );
   await holdUpLabels(owner.shop, items);
   await page.goto('home');
   await expect(button(page, 'Sync: Up to date')).toBeVisible();
@@ -104,5 +149,7 @@ test('a refused camera falls back to text', async ({ page, owner }) => {
   await page.goto('till');
   await button(page, 'Use the camera').click();
   await expect(page.getByText(/The camera is not allowed/)).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Scan or search' })).toBeFocused();
+  await expect(
+    page.getByRole('textbox', { name: 'Scan or search' }),
+  ).toBeFocused();
 });

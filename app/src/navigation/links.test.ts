@@ -6,12 +6,17 @@ import { appScreens } from './registry';
 
 const { getStateFromPath, getPathFromState } = linkingFor(appScreens);
 
-test.each(appScreens.map(screen => screen.path))('/app/%s leads to its screen and back', path => {
-  const url = `/app/${path.replace(/:\w+\??/g, 'x1')}?day=yesterday`;
-  const state = getStateFromPath(url);
-  expect(findFocusedRoute(state).name).toBe(appScreens.find(screen => screen.path === path).name);
-  expect(getPathFromState(state)).toBe(url);
-});
+test.each(appScreens.map(screen => screen.path))(
+  '/app/%s leads to its screen and back',
+  path => {
+    const url = `/app/${path.replace(/:\w+\??/g, 'x1')}?shown=yesterday`;
+    const state = getStateFromPath(url);
+    expect(findFocusedRoute(state).name).toBe(
+      appScreens.find(screen => screen.path === path).name,
+    );
+    expect(getPathFromState(state)).toBe(url);
+  },
+);
 
 test('every entry of the menu is a screen', () => {
   const names = appScreens.map(screen => screen.name);
@@ -19,5 +24,7 @@ test('every entry of the menu is a screen', () => {
 });
 
 test('a link that names no screen leads nowhere', () => {
-  expect(['/app/nothing', '/app/sales/%E0%A4%A'].map(url => getStateFromPath(url))).toEqual([undefined, undefined]);
+  expect(
+    ['/app/nothing', '/app/sales/%E0%A4%A'].map(url => getStateFromPath(url)),
+  ).toEqual([undefined, undefined]);
 });

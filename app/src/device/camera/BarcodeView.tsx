@@ -4,8 +4,8 @@ import {
   Camera,
   type CameraRef,
   isScannedCode,
-  type ScannedObject, type ScannedObjectType,
-  
+  type ScannedObject,
+  type ScannedObjectType,
   useCameraPermission,
   useObjectOutput,
 } from 'react-native-vision-camera';
@@ -37,17 +37,20 @@ function SystemReader({
   onUnavailable,
 }: BarcodeViewProps): JSX.Element {
   const camera = useRef<CameraRef>(null);
-const height = useRef(0);
-// The system reads the whole frame, but a label outside the strip must not be sold.
-function inStrip(object: ScannedObject) {
-  const box = camera.current?.convertScannedObjectCoordinatesToViewCoordinates(object).boundingBox;
-  return box && box.y + box.height >= 0 && box.y <= height.current;
-}
-const output = useObjectOutput({
-types: TYPES,
-onObjectsScanned(objects) {
-const value = objects.filter(isScannedCode).find(inStrip)?.value;
-if (value) onCode(value);
+  const height = useRef(0);
+  // The system reads the whole frame, but a label outside the strip must not be sold.
+  function inStrip(object: ScannedObject) {
+    const box =
+      camera.current?.convertScannedObjectCoordinatesToViewCoordinates(
+        object,
+      ).boundingBox;
+    return box && box.y + box.height >= 0 && box.y <= height.current;
+  }
+  const output = useObjectOutput({
+    types: TYPES,
+    onObjectsScanned(objects) {
+      const value = objects.filter(isScannedCode).find(inStrip)?.value;
+      if (value) onCode(value);
     },
   });
   const outputs = useMemo(() => [output], [output]);
@@ -55,8 +58,8 @@ if (value) onCode(value);
     <Camera
       {...preview}
       ref={camera}
-outputs={outputs}
-onLayout={event => (height.current = event.nativeEvent.layout.height)}
+      outputs={outputs}
+      onLayout={event => (height.current = event.nativeEvent.layout.height)}
       onError={() => onUnavailable(new CameraUnavailable(false))}
     />
   );
@@ -111,7 +114,7 @@ function SnapshotReader({
 
 export function BarcodeView(props: BarcodeViewProps): JSX.Element | null {
   const { hasPermission, requestPermission } = useCameraPermission();
-  
+
   const refuse = useEffectEvent(() =>
     props.onUnavailable(new CameraUnavailable(true)),
   );

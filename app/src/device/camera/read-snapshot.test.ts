@@ -1,4 +1,4 @@
-import bwip from 'bwip-js/generic';
+import bwip from 'bwip-js';
 
 import { toRgba } from './image-pixels';
 import { readSnapshot } from './read-snapshot';
@@ -8,13 +8,20 @@ const SIDE = 400;
 /** Dark bars on pale paper, as a BGRA frame. */
 function frameOf(code: string, turned: boolean) {
   const [{ sbs }] = bwip.raw({ bcid: 'code128', text: code });
-  const bars = sbs.flatMap((width, place) => Array(width * 3).fill(place % 2 === 0));
+  const bars = sbs.flatMap((width, place) =>
+    Array(width * 3).fill(place % 2 === 0),
+  );
   const bytes = new Uint8Array(SIDE * SIDE * 4).map((_, at) => {
-    const [x, y] = [(at >> 2) % SIDE, Math.floor(at / 4 / SIDE)];
+    const [x, y] = [Math.floor(at / 4) % SIDE, Math.floor(at / 4 / SIDE)];
     const [along, across] = turned ? [y, x] : [x, y];
     return across > 150 && across < 250 && bars[along - 60] ? 40 : 210;
   });
-  return toRgba({ buffer: bytes.buffer, width: SIDE, height: SIDE, pixelFormat: 'BGRA' });
+  return toRgba({
+    buffer: bytes.buffer,
+    width: SIDE,
+    height: SIDE,
+    pixelFormat: 'BGRA',
+  });
 }
 
 test.each([false, true])('a label is read (turned: %s)', turned => {
@@ -22,7 +29,9 @@ test.each([false, true])('a label is read (turned: %s)', turned => {
 });
 
 test('a frame with no label gives nothing', () => {
-  expect(readSnapshot({ width: 50, height: 50, data: new Uint8Array(10_000) })).toBeNull();
+  expect(
+    readSnapshot({ width: 50, height: 50, data: new Uint8Array(10_000) }),
+  ).toBeNull();
 });
 
 test('channels are put in order, and a row’s padding is skipped', () => {

@@ -5,7 +5,14 @@ import { appScreens } from '@app/navigation/registry';
 import { receiptNumberIn, searchScreens } from './lookups';
 
 test('a receipt is known by its number or its barcode', () => {
-  const typed = ['412', '#412', 'Receipt 000412', receiptCode(412), 'coat 38', '0'];
+  const typed = [
+    '412',
+    '#412',
+    'Receipt 000412',
+    receiptCode(412),
+    'coat 38',
+    '0',
+  ];
   expect(typed.map(receiptNumberIn)).toEqual([412, 412, 412, 412, null, null]);
 });
 

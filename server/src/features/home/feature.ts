@@ -5,6 +5,8 @@ import type { Feature } from '../../feature';
 import { readShop } from '../accounts/shops';
 import { consignorsToPay } from '../consignors/todo';
 import { unclosedSince } from '../drawer/todo';
+import { countOrdersToReceive } from '../marketplace/todo';
+import { countParcelsReady } from '../parcels/todo';
 import { salesTodo } from '../sales/todo';
 
 export const homeFeature: Feature = {
@@ -16,8 +18,8 @@ export const homeFeature: Feature = {
         ...(await salesTodo(db, shopId, today)),
         consignorsToPay: await consignorsToPay(db, shopId, today),
         registerOpenSince: await unclosedSince(db, shopId),
-        parcelsReady: 0,
-        itemsToReceive: 0,
+        parcelsReady: await countParcelsReady(db, shopId),
+        itemsToReceive: await countOrdersToReceive(db, shopId),
       };
     });
   },

@@ -10,22 +10,35 @@ import { addDrawnPhotos } from './drawn-photos';
 
 const server = testServer();
 const descriptor = 'A'.repeat(64);
-const jpeg = (mark: string) => Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), Buffer.from(mark)]);
-const upload = (client, url, bytes) => client.put(url, bytes, { 'content-type': 'image/jpeg' });
+const jpeg = (mark: string) =>
+  Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), Buffer.from(mark)]);
+const upload = (client, url, bytes) =>
+  client.put(url, bytes, { 'content-type': 'image/jpeg' });
 
 test('a photo is stored once, in two sizes, and its descriptor is synced', async () => {
   const owner = await server.newShop();
   const id = randomUUID();
-  await ok(upload(owner, `/photos/${id}?descriptor=${descriptor}`, jpeg('small')));
+  await ok(
+    upload(owner, `/photos/${id}?descriptor=${descriptor}`, jpeg('small')),
+  );
   expect((await owner.get(`/photos/${id}`)).bytes).toEqual(jpeg('small'));
 
   await ok(upload(owner, `/photos/${id}/large`, jpeg('large')));
   await ok(upload(owner, `/photos/${id}/large`, jpeg('again')));
-  await ok(upload(owner, `/photos/${id}?descriptor=${'B'.repeat(64)}`, jpeg('again')));
+  await ok(
+    upload(owner, `/photos/${id}?descriptor=${'B'.repeat(64)}`, jpeg('again')),
+  );
   const large = await owner.get(`/photos/${id}`);
-  expect([large.bytes, large.headers['content-type']]).toEqual([jpeg('large'), 'image/jpeg']);
-  expect((await owner.get(`/photos/${id}?size=small`)).bytes).toEqual(jpeg('small'));
-  expect((await ok(owner.get('/sync?since=0'))).photos).toEqual([{ id, descriptor }]);
+  expect([large.bytes, large.headers['content-type']]).toEqual([
+    jpeg('large'),
+    'image/jpeg',
+  ]);
+  expect((await owner.get(`/photos/${id}?size=small`)).bytes).toEqual(
+    jpeg('small'),
+  );
+  expect((await ok(owner.get('/sync?since=0'))).photos).toEqual([
+    { id, descriptor },
+  ]);
 });
 
 test('a photo is served only to its own shop', async () => {
@@ -33,7 +46,9 @@ test('a photo is served only to its own shop', async () => {
   const url = `/photos/${randomUUID()}`;
   await ok(upload(owner, `${url}?descriptor=${descriptor}`, jpeg('ours')));
   expect((await other.get(url)).status).toBe(404);
-  expect((await upload(other, `${url}/large`, jpeg('theirs'))).status).toBe(404);
+  expect((await upload(other, `${url}/large`, jpeg('theirs'))).status).toBe(
+    404,
+  );
   expect((await server.as().get(url)).status).toBe(401);
   expect((await ok(other.get('/sync?since=0'))).photos).toEqual([]);
 });
@@ -44,7 +59,11 @@ test.each([
   ['a short descriptor', 'AAAA', jpeg(''), 400],
   ['an oversized thumbnail', descriptor, jpeg('x'.repeat(200_000)), 413],
 ])('%s is refused', async (_, sent, bytes, status) => {
-  const reply = await upload(await server.newShop(), `/photos/${randomUUID()}?descriptor=${sent}`, bytes);
+  const reply = await upload(
+    await server.newShop(),
+    `/photos/${randomUUID()}?descriptor=${sent}`,
+    bytes,
+  );
   expect(reply.status).toBe(status);
 });
 
@@ -53,7 +72,9 @@ test('a drawn garment is served in its own colour', async () => {
   const [id] = await writeShop(server.ctx, { shopId: owner.shop.id }, write =>
     addDrawnPhotos(write, [{ kind: 'tshirt', color: '#c00000' }]),
   );
-  const { width, data } = PNG.sync.read((await owner.get(`/photos/${id}`)).bytes);
+  const { width, data } = PNG.sync.read(
+    (await owner.get(`/photos/${id}`)).bytes,
+  );
   const middle = ((width * width + width) / 2) * 4;
   expect([...data.subarray(middle, middle + 3)]).toEqual([192, 0, 0]);
 });

@@ -15,6 +15,8 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { IconButton } from '@app/components/Button/IconButton';
 import { optionsOf } from '@app/components/Picker/option';
 import { Segments } from '@app/components/Segments/Segments';
+import { AskPanel } from '@app/features/assistant/components/AskPanel';
+import { openLink } from '@app/navigation/links';
 import { closeFind } from '@app/navigation/navigate';
 import { MODAL_WIDTH, MOTION_MS, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -101,7 +103,7 @@ export function FindSheet(): JSX.Element {
               keyboardShouldPersistTaps="handled"
               automaticallyAdjustKeyboardInsets
             >
-              {question && null}
+              <AskPanel initialQuestion={question} onOpenLink={openLink} />
             </BottomSheetScrollView>
           )}
         </BottomSheet>
