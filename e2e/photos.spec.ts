@@ -13,7 +13,7 @@ import { fakeCamera, holdUpLabels } from './fake-camera';
 import { choosePhoto, jpegOf } from './photo-files';
 import { expect, phone, test } from './support/fixtures';
 
-test.use({ ...fakeCamera, viewport: phone });
+test.use({ ...fakeCamera, viewport: phone, serviceWorkers: 'allow' });
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -47,14 +47,18 @@ test('photos taken offline are found by photo, sent later without their metadata
     return popup;
   };
 
-  await page.goto('stock');
+  await page.goto('home');
+  await page.evaluate('navigator.serviceWorker.ready.then(() => {})');
+  await page.reload();
+  await expect(button(page, 'Sync: Up to date')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Stock').click();
   for (const [title, garment] of Object.entries(pieces)) {
     await page
       .getByRole('button', { name: /^(New|Add a) piece/ })
       .first()
       .click();
     await page.getByRole('textbox', { name: 'Title' }).fill(title);
-    await context.setOffline(true);
     await page.getByRole('textbox', { name: 'Sale price' }).fill('40');
     const file = jpegOf(photograph(garment, atEntry, random), [
       '-resize',

@@ -42,7 +42,13 @@ export function ModalHeader({
         )}
       </View>
       <View style={styles.middle}>
-        <Text role="heading" variant="headline" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={2}
+          centered
+          style={styles.title}
+        >
           {title}
         </Text>
         <PracticeMark />
@@ -76,9 +82,15 @@ const styles = StyleSheet.create({
     minHeight: 56,
     borderBottomWidth: HAIRLINE,
   },
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: 92, alignItems: 'flex-start' },
+  side: { flexGrow: 1, flexShrink: 0, flexBasis: 88, alignItems: 'flex-start' },
   right: { alignItems: 'flex-end' },
-  middle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  middle: {
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 1,
+    paddingVertical: space.xs,
+  },
+  title: { maxWidth: '100%' },
   button: {
     minHeight: TARGET,
     justifyContent: 'center',

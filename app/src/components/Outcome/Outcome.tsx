@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
 import type { Tone } from '@app/theme/colors';
@@ -28,10 +28,14 @@ export function Outcome({
   children,
 }: Props): JSX.Element {
   const backgroundColor = usePalette()[`${tone}Soft`];
+  const low = useWindowDimensions().height < 680;
+  const side = low ? 56 : 104;
   return (
-    <View style={styles.outcome}>
-      <View style={[styles.disc, { backgroundColor }]}>
-        <Icon name={icon} color={tone} size={56} />
+    <View style={[styles.outcome, low && styles.tight]}>
+      <View
+        style={[styles.disc, { backgroundColor, width: side, height: side }]}
+      >
+        <Icon name={icon} color={tone} size={low ? 32 : 56} />
       </View>
       {amount ? (
         <Text
@@ -62,9 +66,8 @@ export function Outcome({
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: 10, padding: space.xl },
+  tight: { gap: 6, padding: space.m },
   disc: {
-    width: 104,
-    height: 104,
     borderRadius: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -57,6 +57,7 @@ export function BarcodeView({
 
 const fill = {
   position: 'absolute',
+  inset: 0,
   width: '100%',
   height: '100%',
   objectFit: 'cover',

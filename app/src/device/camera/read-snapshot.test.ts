@@ -1,4 +1,4 @@
-import bwip from 'bwip-js';
+import { barcodeMarks } from '@consign/documents/page/barcode';
 
 import { toRgba } from './image-pixels';
 import { readSnapshot } from './read-snapshot';
@@ -7,14 +7,15 @@ const SIDE = 400;
 
 /** Dark bars on pale paper, as a BGRA frame. */
 function frameOf(code: string, turned: boolean) {
-  const [{ sbs }] = bwip.raw({ bcid: 'code128', text: code });
-  const bars = sbs.flatMap((width, place) =>
-    Array(width * 3).fill(place % 2 === 0),
-  );
+  const bars = barcodeMarks(code, { x: 0, y: 0, width: 100, height: 1 });
+  const isBar = (x: number) =>
+    bars.some(bar => x >= bar.x && x < bar.x + bar.width);
   const bytes = new Uint8Array(SIDE * SIDE * 4).map((_, at) => {
     const [x, y] = [Math.floor(at / 4) % SIDE, Math.floor(at / 4 / SIDE)];
     const [along, across] = turned ? [y, x] : [x, y];
-    return across > 150 && across < 250 && bars[along - 60] ? 40 : 210;
+    return across > 150 && across < 250 && isBar((100 * along) / SIDE)
+      ? 40
+      : 210;
   });
   return toRgba({
     buffer: bytes.buffer,
