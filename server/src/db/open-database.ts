@@ -1,12 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { CamelCasePlugin, Kysely } from 'kysely';
+import { Kysely } from 'kysely';
 
 import type { Config } from '../config';
 import type { Engine } from '../context';
 
 import { migrate } from './migrate';
+import { names } from './snake-case';
 import { sqliteDialect } from './sqlite';
 import type { Db } from './tables';
 
@@ -22,7 +23,7 @@ export async function openDatabase(
   const dialect = config.DATABASE_URL
     ? (await import('./postgres')).postgresDialect(config.DATABASE_URL)
     : sqliteDialect(sqlitePath(config.DATA_DIR));
-  const db: Db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+  const db: Db = new Kysely({ dialect, plugins: [names] });
   try {
     await migrate(db, engine);
   } catch (error) {

@@ -6,6 +6,7 @@ import { shopDay } from '@consign/domain/time/shop-time';
 import type { Context } from '../context';
 import type { ShopRow } from '../features/accounts/tables';
 
+import { prepared } from './prepared';
 import type { Db } from './tables';
 
 /** Who writes: a signed-in user, or (with no user) a bridge or a worker. */
@@ -15,6 +16,10 @@ export interface Writer {
   /** A second shop to lock, for a write that spans two. */
   otherShopId?: string;
 }
+
+const saveShop = prepared((db, { id, changes }: { id: string; changes: Partial<ShopRow> }) =>
+  db.updateTable('shops').set(changes).where('id', '=', id),
+);
 
 /** One transaction that holds one shop's lock. */
 export class ShopWrite {
@@ -61,11 +66,7 @@ export class ShopWrite {
 
   async save(): Promise<void> {
     if (Object.keys(this.#changes).length === 0) return;
-    await this.db
-      .updateTable('shops')
-      .set(this.#changes)
-      .where('id', '=', this.shopId)
-      .execute();
+    await saveShop(this.db, { id: this.shopId, changes: this.#changes });
   }
 }
 
@@ -73,21 +74,22 @@ export class ShopWrite {
  * Locks shops along with those that lend them pieces, since a pop-up sale
  * credits the lender. Always in id order, so no two writes wait on each other.
  */
-function lockShops(ctx: Context, db: Db, ids: string[]): Promise<ShopRow[]> {
-  const named = sql.join(
-    ids.map(id => sql`select ${id}`),
-    sql` union all `,
-  );
-  // SQLite's `begin immediate` has locked the whole file already.
-  const lock = sql.raw(ctx.engine === 'postgres' ? 'for update' : '');
-  return sql<ShopRow>`
-    select * from shops where id in (
-      ${named} union all
-      select lender_id from pop_ups where shop_id in (${sql.join(ids)})
-    ) order by id ${lock}`
-    .execute(db)
-    .then(result => result.rows);
-}
+const selectShops = (db: Db, ids: string[]) =>
+  db
+    .selectFrom('shops')
+    .selectAll()
+    .where(
+      sql<boolean>`id in (
+        ${sql.join(ids.map(id => sql`select ${id} union all`), sql` `)}
+        select lender_id from pop_ups where shop_id in (${sql.join(ids)}))`,
+    )
+    .orderBy('id');
+
+const lockShops = {
+  postgres: prepared((db, ids: string[]) => selectShops(db, ids).forUpdate()),
+  // Its `begin immediate` has locked the whole file already.
+  sqlite: prepared(selectShops),
+};
 
 /**
  * Runs `work` with the shop locked, all or nothing. Await only the database
@@ -102,7 +104,7 @@ export async function writeShop<T>(
   const afterCommit = (run: () => void) => void committed.push(run);
   const result = await ctx.db.transaction().execute(async db => {
     const ids = otherShopId ? [shopId, otherShopId] : [shopId];
-    const writes: ShopWrite[] = (await lockShops(ctx, db, ids)).map(
+    const writes: ShopWrite[] = (await lockShops[ctx.engine](db, ids)).rows.map(
       shop => new ShopWrite(ctx, db, shop, userId ?? null, afterCommit, locked),
     );
     function locked(id: string): ShopWrite {

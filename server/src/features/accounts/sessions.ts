@@ -2,6 +2,7 @@ import type { Role, SignedIn } from '@consign/domain/accounts/schemas';
 import { Refusal } from '@consign/domain/api/refusal';
 
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken, shopOfToken } from '../../secrets';
 
@@ -41,13 +42,8 @@ export async function startSession(
   return { token, user, shop: toShop(await readShop(db, shopId), now) };
 }
 
-export async function findSession(
-  ctx: Context,
-  token: string,
-): Promise<Session> {
-  const shopId = shopOfToken(token);
-  const tokenHash = hashSecret(token);
-  const row = await ctx.db
+const readSession = prepared((db, { shopId, tokenHash }: Pick<Session, 'shopId' | 'tokenHash'>) =>
+db
     .selectFrom('sessions as s')
     .leftJoin('members as m', join =>
       join
@@ -56,8 +52,15 @@ export async function findSession(
     )
     .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
     .where('s.shopId', '=', shopId)
-    .where('s.tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('s.tokenHash', '=', tokenHash));
+
+export async function findSession(
+  ctx: Context,
+  token: string,
+): Promise<Session> {
+  const shopId = shopOfToken(token);
+  const tokenHash = hashSecret(token);
+  const [row] = (await readSession(ctx.db, { shopId, tokenHash })).rows;
   if (row && (row.removed || !row.role)) {
     throw new Refusal(401, 'user_removed', 'You were removed from this shop.');
   }
