@@ -238,7 +238,8 @@ const oddValues = [
 function spoil(value, dice, whole = false) {
   const keys = value && typeof value === 'object' ? Object.keys(value) : [];
   if (keys.length === 0 && !whole) return value;
-  if (keys.length === 0 || (whole && dice.chance(0.05))) return dice.pick(oddValues);
+  if (keys.length === 0 || (whole && dice.chance(0.05)))
+    return dice.pick(oddValues);
   const key = dice.pick(keys);
   return Object.assign(Array.isArray(value) ? [...value] : { ...value }, {
     [key]: spoil(value[key], dice, true),

@@ -48,3 +48,9 @@ export const tooLarge = (message: string): Refusal =>
 
 export const isRefusal = (error: unknown, code?: string): error is Refusal =>
   error instanceof Refusal && (code === undefined || error.code === code);
+
+/** Whether sending the same request again, even signed in anew, would change nothing. */
+export const isFinalRefusal = (error: unknown): error is Refusal =>
+  isRefusal(error) &&
+  error.status < 500 &&
+  ![401, 408, 429].includes(error.status);

@@ -40,7 +40,7 @@ export function refuse(
     `create function ${name}() returns trigger language plpgsql as $$
      begin
        if ${condition} then raise exception '${message}'; end if;
-       return old;
+       return ${change === 'update' ? 'new' : 'old'};
      end $$`,
     `create trigger ${name} before ${change} on ${table}
      for each ${change === 'truncate' ? 'statement' : 'row'} execute function ${name}()`,

@@ -1,4 +1,9 @@
-import { type Dialect, type IdentifierNode, PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import {
+  type Dialect,
+  type IdentifierNode,
+  PostgresDialect,
+  PostgresQueryCompiler,
+} from 'kysely';
 import pg from 'pg';
 
 import { names } from './snake-case';

@@ -17,15 +17,22 @@ function shapeOf(input: unknown, values: unknown[]): string {
     return ',';
   }
   let shape = '{';
-  for (const [key, inner] of Object.entries(input)) shape += key + shapeOf(inner, values);
+  for (const [key, inner] of Object.entries(input))
+    shape += key + shapeOf(inner, values);
   return `${shape}}`;
 }
 
 function withSlots(input: unknown, nextSlot: () => Slot): unknown {
   if (input === undefined) return undefined;
   if (typeof input !== 'object' || input === null) return nextSlot();
-  if (Array.isArray(input)) return input.map(inner => withSlots(inner, nextSlot));
-  return Object.fromEntries(Object.entries(input).map(([key, inner]) => [key, withSlots(inner, nextSlot)]));
+  if (Array.isArray(input))
+    return input.map(inner => withSlots(inner, nextSlot));
+  return Object.fromEntries(
+    Object.entries(input).map(([key, inner]) => [
+      key,
+      withSlots(inner, nextSlot),
+    ]),
+  );
 }
 
 /**
@@ -39,15 +46,21 @@ export function prepared<Input, Row>(
   const compiled = new Map<string, CompiledQuery<Row>>();
   return (db, input) => {
     const values: unknown[] = [];
-    const shape = db.getExecutor().adapter.constructor.name + shapeOf(input, values);
+    const shape =
+      db.getExecutor().adapter.constructor.name + shapeOf(input, values);
     let query = compiled.get(shape);
     if (!query) {
       let place = 0;
-      query = build(db, withSlots(input, () => new Slot(place++)) as Input).compile();
+      query = build(
+        db,
+        withSlots(input, () => new Slot(place++)) as Input,
+      ).compile();
       if (compiled.size >= MOST_SHAPES) compiled.clear();
       compiled.set(shape, query);
     }
-    const parameters = query.parameters.map(value => (value instanceof Slot ? values[value.place] : value));
+    const parameters = query.parameters.map(value =>
+      value instanceof Slot ? values[value.place] : value,
+    );
     return db.executeQuery({ ...query, parameters });
   };
 }

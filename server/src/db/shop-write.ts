@@ -17,8 +17,9 @@ export interface Writer {
   otherShopId?: string;
 }
 
-const saveShop = prepared((db, { id, changes }: { id: string; changes: Partial<ShopRow> }) =>
-  db.updateTable('shops').set(changes).where('id', '=', id),
+const saveShop = prepared(
+  (db, { id, changes }: { id: string; changes: Partial<ShopRow> }) =>
+    db.updateTable('shops').set(changes).where('id', '=', id),
 );
 
 /** One transaction that holds one shop's lock. */
@@ -80,7 +81,10 @@ const selectShops = (db: Db, ids: string[]) =>
     .selectAll()
     .where(
       sql<boolean>`id in (
-        ${sql.join(ids.map(id => sql`select ${id} union all`), sql` `)}
+        ${sql.join(
+          ids.map(id => sql`select ${id} union all`),
+          sql` `,
+        )}
         select lender_id from pop_ups where shop_id in (${sql.join(ids)}))`,
     )
     .orderBy('id');

@@ -1,11 +1,18 @@
-import { CamelCasePlugin, type IdentifierNode, type PluginTransformQueryArgs, type RootOperationNode } from 'kysely';
+import {
+  CamelCasePlugin,
+  type IdentifierNode,
+  type PluginTransformQueryArgs,
+  type RootOperationNode,
+} from 'kysely';
 
 /**
  * Kysely's plugin copies a query's whole tree to rename its columns. Ours
  * renames the results only, and each dialect's compiler renames as it writes.
  */
 class NamesPlugin extends CamelCasePlugin {
-  override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
+  override transformQuery({
+    node,
+  }: PluginTransformQueryArgs): RootOperationNode {
     return node;
   }
 

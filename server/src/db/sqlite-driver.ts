@@ -1,7 +1,12 @@
 import { statSync } from 'node:fs';
 
 import type Sqlite from 'better-sqlite3';
-import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import type {
+  CompiledQuery,
+  DatabaseConnection,
+  Driver,
+  QueryResult,
+} from 'kysely';
 
 const CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_SQL = 8000;
@@ -47,7 +52,10 @@ export class SqliteDriver implements DatabaseConnection, Driver {
     this.#prepare(sql).run();
   }
 
-  async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
+  async executeQuery<R>({
+    sql,
+    parameters,
+  }: CompiledQuery): Promise<QueryResult<R>> {
     try {
       const statement = this.#prepare(sql);
       if (statement.reader) return { rows: statement.all(parameters) as R[] };
@@ -119,8 +127,13 @@ export class SqliteDriver implements DatabaseConnection, Driver {
     try {
       if (!this.#batch) return;
       // SQLite would go on writing to a deleted file, and lose it all at the next start.
-      if (statSync(this.file.name, { throwIfNoEntry: false })?.ino !== this.#inode) {
-        throw Object.assign(new Error('The database file was moved or deleted'), { code: 'SQLITE_CANTOPEN' });
+      if (
+        statSync(this.file.name, { throwIfNoEntry: false })?.ino !== this.#inode
+      ) {
+        throw Object.assign(
+          new Error('The database file was moved or deleted'),
+          { code: 'SQLITE_CANTOPEN' },
+        );
       }
       this.#run('commit');
       this.#batch.succeed();

@@ -1,5 +1,11 @@
 import Sqlite from 'better-sqlite3';
-import { type Dialect, type IdentifierNode, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import {
+  type Dialect,
+  type IdentifierNode,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
 
 import { names } from './snake-case';
 import { SqliteDriver } from './sqlite-driver';

@@ -42,17 +42,19 @@ export async function startSession(
   return { token, user, shop: toShop(await readShop(db, shopId), now) };
 }
 
-const readSession = prepared((db, { shopId, tokenHash }: Pick<Session, 'shopId' | 'tokenHash'>) =>
-db
-    .selectFrom('sessions as s')
-    .leftJoin('members as m', join =>
-      join
-        .onRef('m.shopId', '=', 's.shopId')
-        .onRef('m.userId', '=', 's.userId'),
-    )
-    .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
-    .where('s.shopId', '=', shopId)
-    .where('s.tokenHash', '=', tokenHash));
+const readSession = prepared(
+  (db, { shopId, tokenHash }: Pick<Session, 'shopId' | 'tokenHash'>) =>
+    db
+      .selectFrom('sessions as s')
+      .leftJoin('members as m', join =>
+        join
+          .onRef('m.shopId', '=', 's.shopId')
+          .onRef('m.userId', '=', 's.userId'),
+      )
+      .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
+      .where('s.shopId', '=', shopId)
+      .where('s.tokenHash', '=', tokenHash),
+);
 
 export async function findSession(
   ctx: Context,
