@@ -1,7 +1,14 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // Jest runs CommonJS, in which screens still load on demand.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  // Jest runs CommonJS, which has neither import() nor import.meta.
+  env: {
+    test: {
+      plugins: [
+        '@babel/plugin-transform-dynamic-import',
+        'transform-import-meta',
+      ],
+    },
+  },
   plugins: [
     '@babel/plugin-transform-export-namespace-from',
     // This one must stay last.

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { act, render } from '@testing-library/react-native';
 
 import { queryClient } from '@app/api/query-client';
@@ -21,7 +19,7 @@ export function appOnRealServer() {
     jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
       if (!String(message).includes('act(...)')) report(message, ...rest);
     });
-    server = await launchServer(path.resolve(__dirname, '../..'));
+    server = await launchServer();
   });
   afterEach(async () => {
     await act(signOut);

@@ -1,5 +1,3 @@
-import { fileURLToPath } from 'node:url';
-
 import {
   type BrowserContext,
   expect,
@@ -14,8 +12,6 @@ import { launchServer } from './server';
 import { signInAs } from './sign-in';
 
 export { expect };
-
-const root = fileURLToPath(new URL('../..', import.meta.url));
 
 export const phone = { width: 390, height: 844 };
 export const tablet = { width: 1180, height: 820 };
@@ -74,7 +70,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   server: [
     async ({ inbox, serverEnv }, provide) => {
-      const server = await launchServer(root, {
+      const server = await launchServer({
         SMTP_URL: inbox.url,
         MAIL_FROM: 'till@example.com',
         SUPPORT_EMAIL: 'support@example.com',

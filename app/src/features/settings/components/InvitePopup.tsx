@@ -14,8 +14,8 @@ import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
 import { Text } from '@app/components/Text/Text';
-import { toastError } from '@app/components/Toast/toast';
-import { shareLink, shareLinkLabel } from '@app/device/share-link';
+import { toast, toastError } from '@app/components/Toast/toast';
+import { passText, passVerb } from '@app/device/pass-text';
 import { joinLink } from '@app/features/session/code-links';
 
 import { roleNames } from '../names';
@@ -65,9 +65,14 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
         </Group>
         <Block>
           <Button
-            label={shareLinkLabel}
+            label={`${passVerb} the link`}
             kind="secondary"
-            onPress={() => shareLink(link).catch(toastError)}
+            onPress={() =>
+              passText(link).then(
+                () => passVerb === 'Copy' && toast('Link copied'),
+                toastError,
+              )
+            }
           />
         </Block>
       </Popup>
