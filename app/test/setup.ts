@@ -29,6 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@app/device/files', () => ({
   pickFile: jest.fn(),
   saveFile: jest.fn(),
