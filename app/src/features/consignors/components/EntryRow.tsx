@@ -28,7 +28,7 @@ export function EntryRow({ entry }: { entry: LedgerEntry }): JSX.Element {
   return (
     <Row
       {...row}
-      detail={`${row.detail} | ${stateOf(entry)}`}
+      detail={`${stateOf(entry)} | ${row.detail}`}
       onPress={() => go('Item', { id: entry.itemId })}
     />
   );

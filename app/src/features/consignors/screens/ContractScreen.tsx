@@ -33,7 +33,8 @@ const problemOf = (strokes: Signature) =>
 function Terms({ title, clauses }: ContractTerms): JSX.Element {
   return (
     <Group padded>
-      <View style={styles.terms}>
+      {/* Focusable, so that a keyboard can scroll the text. */}
+      <View role="document" tabIndex={0} style={styles.terms}>
         <Text role="heading" aria-level={2} variant="title">
           {title}
         </Text>

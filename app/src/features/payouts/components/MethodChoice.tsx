@@ -9,7 +9,13 @@ import {
 } from '@consign/domain/payouts/schemas';
 
 import { Group } from '@app/components/Group/Group';
-import { Row } from '@app/components/Row/Row';
+import { Row, type RowProps } from '@app/components/Row/Row';
+
+const looks: Record<PayoutMethod, Pick<RowProps, 'icon' | 'iconColor'>> = {
+  cash: { icon: 'cash', iconColor: 'green' },
+  transfer: { icon: 'bank', iconColor: 'blue' },
+  sepa_file: { icon: 'document', iconColor: 'purple' },
+};
 
 interface Props {
   method: PayoutMethod | null;
@@ -36,6 +42,7 @@ export function MethodChoice({
         {payoutMethod.options.map(option => (
           <Row
             key={option}
+            {...looks[option]}
             label={payoutMethodLabels[option]}
             detail={details[option]}
             checked={option === method}
