@@ -1,5 +1,4 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import { startOAuthMock } from '../server/test/oauth-mock';
 
@@ -37,16 +36,13 @@ const test = base.extend<
   // Every mail host is one of the two local servers.
   server: [
     async ({ mail: { oauth, imap } }, provide) => {
-      const server = await launchServer(
-        fileURLToPath(new URL('..', import.meta.url)),
-        {
-          MAILBOXES: 'on',
-          GMAIL_IMAP_URL: imap.url,
-          OUTLOOK_IMAP_URL: imap.url,
-          OUTLOOK_LOGIN_URL: oauth.url,
-          OUTLOOK_CLIENT_ID: 'test-client',
-        },
-      );
+      const server = await launchServer({
+        MAILBOXES: 'on',
+        GMAIL_IMAP_URL: imap.url,
+        OUTLOOK_IMAP_URL: imap.url,
+        OUTLOOK_LOGIN_URL: oauth.url,
+        OUTLOOK_CLIENT_ID: 'test-client',
+      });
       await provide(server);
       await server.stop();
     },

@@ -1,9 +1,12 @@
-import { type Guide, guides } from './guides';
+import { generalGuides } from './guides/general';
+import type { Guide } from './guides/guide';
+import { particularGuides } from './guides/particular';
 import { Clues, type ShopContext } from './language/clues';
 import { normalize } from './language/normalize';
 import { readAction } from './language/read-action';
 import { readQuery } from './language/read-query';
 import { words } from './language/sentence';
+import { respell } from './language/spelling';
 import { type ActionRequest, type Query, Unclear } from './query';
 
 export type Meaning =
@@ -14,7 +17,7 @@ export type Meaning =
   | { kind: 'unclear'; reason: string };
 
 const asksHow = words(
-  'how (?:to|(?:do|can|should|would) (?:i|we|you)|does .* work)|where (?:do|can|is|are)|(?:can|may) (?:i|we)(?! (?:see|get|have|know))|explain|help|steps|comment(?! (?:se|s|vont|va|evolue\\w*|marchent|sont|ont|a|cela|etait|etaient))|ou (?:est|sont|puis|trouver|voir)|explique[rz]?|aide',
+  'how (?:to|(?:do|can|should|would) (?:i|we|you)|does .* work)|where (?:do|can|is|are)|(?:can|may) (?:i|we)(?! (?:see|get|have|know))|what can you|explain|help|steps|comment(?! (?:se|s|vont|va|evolue\\w*|marchent|sont|ont|a|cela|etait|etaient))|ou (?:est|sont|puis|trouver|voir)|explique[rz]?|aide',
 );
 const wantsTo = words('(?:want|need|like) to|je (?:veux|voudrais|souhaite)');
 const opens =
@@ -28,7 +31,9 @@ const screens: [string, string, RegExp][] = [
 ];
 
 const guideFor = (text: string) =>
-  guides.find(guide => guide.about.every(pattern => words(pattern).test(text)));
+  [...particularGuides, ...generalGuides].find(guide =>
+    guide.about.every(pattern => words(pattern).test(text)),
+  );
 
 function read(text: string, question: string, shop: ShopContext): Meaning {
   const target = opens.exec(text)?.[1];
@@ -45,10 +50,12 @@ function read(text: string, question: string, shop: ShopContext): Meaning {
   try {
     const request = readAction(text, question, shop);
     if (request) return { kind: 'action', request };
-    return {
-      kind: 'query',
-      query: readQuery(new Clues(target ?? text, question, shop), shop.today),
-    };
+    const typed = new Clues(target ?? text, question, shop);
+    const clues =
+      typed.unknown.length > 0
+        ? new Clues(respell(target ?? text, typed.unknown), question, shop)
+        : typed;
+    return { kind: 'query', query: readQuery(clues, shop.today) };
   } catch (error) {
     const guide =
       (target ?? wantsTo.test(text)) &&

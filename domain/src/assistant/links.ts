@@ -15,6 +15,7 @@ const fixedLinks: Partial<Record<Measure, string>> = {
   lotTotal: 'lots',
   drawerCash: 'close-register',
   pendingSales: 'sales?status=pending',
+  piecesReserved: 'stock?status=reserved',
   labelsToReprint: 'labels',
   ordersToReceive: 'to-receive',
   parcelsReady: 'parcels',

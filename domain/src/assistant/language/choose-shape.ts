@@ -25,32 +25,34 @@ const groupable = [
   'supplier',
 ] as const;
 
-/** Whether the best one is asked for, rather than a table of the best. */
-const asksForOne = (clues: Clues) =>
-  !/\b(?:top(?! (?:selling )?(?:brand|seller|customer|consignor|day|size)\b)|rank\w*|leaderboard|classement|palmares|meilleure?s|pires|quel(?:le)?s|les plus|days|weeks|months|hours|brands|sizes|sellers|bestsellers|customers|clients|consignors|suppliers|spenders|(?<!most |fewest )(?:items|pieces|sales|articles|payouts|refunds|purchases)|ventes(?<! de ventes))\b/.test(
-    clues.text,
-  );
+const manyGroups =
+  'days|weeks|months|years|hours|brands|sizes|conditions|methods|sellers|employees|staff(?! member)|members|customers|consignors|suppliers|spenders|jours|heures|marques|tailles|vendeu(?:r|se)s|clientes|clients|deposante?s|fournisseurs|meilleure?s|quel(?:le)?s|rank\\w*|leaderboard|classement|palmares|top des';
+const manyRecords =
+  'items|pieces|articles|products|things|sales|ventes|transactions|receipts|payouts|refunds|purchases|(?:best ?)?sellers|stock(?<!(?:in|en|du) stock)|meilleure?s|quel(?:le)?s|les plus';
 
-function takeLimit(clues: Clues): number | undefined {
+/** The number said, or 1 if the best one is asked for rather than a table of the best. */
+function takeLimit(clues: Clues, plurals: string): number | undefined {
   const limit = clues.numbers.shift();
   if (limit === 0) throw new Unclear('I could not make out that number.');
-  return limit ?? (asksForOne(clues) ? 1 : undefined);
+  return limit ?? (clues.says(plurals) ? undefined : 1);
 }
 
 function takeRank(clues: Clues): 'highest' | 'lowest' | undefined {
   const high = clues.take('top', 'popular', 'bestSeller');
   const low = clues.take('bottom', 'unpopular');
-  if (high && low && !/top \d/.test(clues.text))
+  if (high && low && !clues.says('top \\d+'))
     throw new Unclear('Please ask for the best or the worst, one at a time.');
   if (low) return 'lowest';
   return high ? 'highest' : undefined;
 }
 
+const unclearPeriod = () => new Unclear('I could not make out that period.');
+
 /** Whom "who" means. */
 function whoIs(clues: Clues, measure: Measure): Grouping {
   const { source } = measures[measure];
   if (source === 'sales') {
-    if (clues.has('commission', 'consignorShare') || /whose/.test(clues.text))
+    if (clues.has('commission', 'consignorShare') || clues.says('whose'))
       return 'consignor';
     return clues.has('buy', 'spend') ? 'customer' : 'staff';
   }
@@ -75,8 +77,10 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
     'chart',
     'compare',
   );
+  const spoken = clues.unused;
   const named = dimensionNames.filter(name => {
-    if (!clues.take(name)) return false;
+    if (!spoken.includes(name)) return false;
+    clues.take(name);
     if (
       clues.follows('per', name) ||
       clues.follows('howMany', name) ||
@@ -91,6 +95,9 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
       clues.filters.ownership ??= ['consigned'];
       return false;
     }
+    // A stray "week" or "day" is part of a period that was not understood.
+    if (isTimeGrouping(name) && !pointed && !clues.follows('average', name))
+      throw unclearPeriod();
     // "What did customers spend" is about every sale.
     return (
       name !== 'customer' ||
@@ -111,7 +118,7 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
     return 'day';
   if (
     source === 'ledger' &&
-    (clues.has('list', 'breakdown', 'top') || /each|chacun/.test(clues.text))
+    (clues.has('list', 'breakdown', 'top') || clues.says('each|chacun'))
   )
     return 'consignor';
   // "Cash or card" puts the two side by side.
@@ -142,11 +149,19 @@ function takeRecords(
   const order = said[0] ?? rank;
   const wantsFigure = clues.has('howMany', 'total', 'average');
   if (order) {
-    const limit = takeLimit(clues);
+    const limit = takeLimit(clues, manyRecords);
     if (wantsFigure || (clues.has('howMuch') && limit !== 1))
       throw new Unclear('I can list those, but not add them up.');
     clues.take('when');
     return { kind: 'records', order, limit };
+  }
+  if (
+    clues.hasFilter('title', 'sku') &&
+    measure === 'stockValue' &&
+    clues.says('how much (?:is|are) (?:the|this|that)') &&
+    !clues.has('value', 'total', 'stock')
+  ) {
+    return { kind: 'records', order: 'newest' };
   }
   if (
     wantsFigure ||
@@ -165,17 +180,27 @@ function takeRecords(
     (clues.has('what', 'show') && measure === 'stockCount') ||
     (clues.has('what') &&
       clues.has('sell', 'buy', 'enter') &&
-      !clues.has('sale') &&
+      !clues.has('sale', 'spend', 'pay') &&
       ['revenue', 'purchases', 'piecesEntered'].includes(measure));
   return listed ? { kind: 'records', order: 'newest' } : null;
 }
 
+/** "November and December combined" is one period. */
+function joinPeriods(clues: Clues): void {
+  const [first, second, third] = clues.periods;
+  if (!first || !second || third || !clues.has('total') || clues.has('compare'))
+    return;
+  if (daysBetween(first.to, second.from) === 1)
+    clues.periods.splice(0, 2, { from: first.from, to: second.to });
+}
+
 /** What to make of the measure: a total, a split, a ranking or a list. */
 export function chooseShape(clues: Clues, measure: Measure): Shape {
+  joinPeriods(clues);
   const [period, other, third] = clues.periods;
   if (other) {
-    if (third || !(clues.take('compare') || / (?:and|et) /.test(clues.text)))
-      throw new Unclear('I could not make out that period.');
+    if (third || !(clues.take('compare') || clues.says('and|et')))
+      throw unclearPeriod();
     return { kind: 'comparison', other };
   }
 
@@ -187,7 +212,8 @@ export function chooseShape(clues: Clues, measure: Measure): Shape {
 
   const grouping = takeGrouping(clues, measure);
   const rank = takeRank(clues);
-  if (clues.take('share') && !grouping) return { kind: 'share' };
+  if (clues.unused.includes('share') && clues.take('share') && !grouping)
+    return { kind: 'share' };
 
   if (
     (grouping === 'day' || grouping === 'week' || grouping === 'month') &&
@@ -198,23 +224,35 @@ export function chooseShape(clues: Clues, measure: Measure): Shape {
     return { kind: 'average', per: grouping };
   }
   if (grouping) {
+    // "Who made the biggest sale" is about one receipt, not about who sold most.
+    if (
+      clues.says(
+        '(?:biggest|largest|highest|best|smallest|grosse|petite|meilleure) (?:single )?(?:sale|transaction|basket|refund|vente|panier)',
+      )
+    ) {
+      throw new Unclear(
+        'Ask for the sale itself, then open it to see the rest.',
+      );
+    }
     clues.take('per', 'breakdown', 'chart', 'who');
     if (!isTimeGrouping(grouping)) clues.take('compare');
     if (clues.follows('howMany', grouping) && !rank)
       return { kind: 'groupCount', by: grouping };
+    // "How many Maje and Zara" adds the two up.
+    const isSum =
+      clues.has('howMany', 'total') &&
+      !clues.has('per', 'breakdown', 'compare', 'chart', 'who');
     if (
-      clues.has('howMany') &&
-      !clues.has('per', 'breakdown', 'compare', 'chart', 'who') &&
+      isSum &&
       !rank &&
       clues.hasFilter(...groupable.filter(name => name === grouping))
-    ) {
+    )
       return { kind: 'total' };
-    }
     return {
       kind: 'groups',
       by: grouping,
       order: rank,
-      limit: rank && takeLimit(clues),
+      limit: rank && takeLimit(clues, manyGroups),
     };
   }
   if (clues.take('chart', 'breakdown'))

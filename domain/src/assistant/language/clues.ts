@@ -16,6 +16,7 @@ import {
   fillerWords,
   misleadingPhrases,
 } from '../vocabulary/fillers';
+import { rewrites } from '../vocabulary/rewrites';
 import { weekdayIndex } from '../vocabulary/time';
 
 import { filterNames, takeNumberFilters, takeWordFilters } from './filters';
@@ -41,56 +42,10 @@ const lexicon = [
 ];
 const misleading = words(patternsOf(misleadingPhrases).join('|'));
 
-/** Wordings that are simpler to read once put another way. */
-const rewrites: [RegExp, string][] = [
-  [
-    words(
-      'combien (?!de? )(.+) de?(?= (?:ventes|articles|pieces|clientes?|clients|deposants|remboursements|tickets|transactions|lots|robes|sacs)(?: |$))',
-    ),
-    'combien de $1',
-  ],
-  [
-    words(
-      '(?:day (?:by|to) day|jour par jour|daily|quotidien(?:ne)?s?|journaliere?s?)',
-    ),
-    'per day',
-  ],
-  [
-    words(
-      '(?:week (?:by|on) week|semaine par semaine|weekly|hebdo|hebdomadaires?)',
-    ),
-    'per week',
-  ],
-  [
-    words('(?:month (?:by|on) month|mois par mois|monthly|mensuel(?:le)?s?)'),
-    'per month',
-  ],
-  [words('(?:year (?:by|on) year|yearly)'), 'per year'],
-  [
-    words(
-      '(?<=(?:sell|make|take|sales|pieces|items|average) )(?:in |on )?an? (?:typical |normal |average )?(day|week|month)(?! ago)',
-    ),
-    'average per $1',
-  ],
-  [
-    words(
-      '(?<=(?:best|worst|busiest|quietest|slowest|which|what|per|by|each) )days? of the week',
-    ),
-    'weekday',
-  ],
-  [
-    words(
-      '(?:(?<=par )|(?<=quel )|(?<=meilleur ))jours? de (?:la )?semaine(?! (?:derniere|passee))',
-    ),
-    'weekday',
-  ],
-  [
-    words(
-      '(?:what|quelle) (?:is|s|was|est) (?:the |my |our |la )?(?:share|part) (?:of|des?|du)(?! deposant)',
-    ),
-    'proportion',
-  ],
-];
+const rewriting = rewrites.map(([pattern, replacement]) => ({
+  pattern: words(pattern),
+  replacement,
+}));
 
 function conceptAt(text: string, position: number) {
   let best: { concept: Concept | null; end: number } | null = null;
@@ -126,7 +81,7 @@ export class Clues {
   readonly concepts: Concept[] = [];
   readonly numbers: number[] = [];
   readonly unknown: string[] = [];
-  readonly text: string;
+  private readonly text: string;
   private readonly used = new Set<Concept>();
 
   constructor(text: string, question: string, { today, names }: ShopContext) {
@@ -138,8 +93,10 @@ export class Clues {
       isVocabulary,
       isCalendarWord,
     );
-    for (const [pattern, replacement] of rewrites)
-      sentence.text = sentence.text.replace(pattern, replacement);
+    for (const { pattern, replacement } of rewriting)
+      sentence.text = sentence.text
+        .replace(pattern, replacement)
+        .replace('  ', ' ');
     this.text = sentence.text;
     const trap = misleading.exec(sentence.text);
     if (trap) throw new Unclear(`I have no figure for “${trap[0]}”.`);
@@ -160,6 +117,11 @@ export class Clues {
   take(...concepts: Concept[]): boolean {
     for (const concept of concepts) this.used.add(concept);
     return this.has(...concepts);
+  }
+
+  /** Whether the question has these very words, given as a pattern. A name reads as `_`. */
+  says(pattern: string): boolean {
+    return words(pattern).test(this.text);
   }
 
   /** Whether `second` comes straight after `first`, leaving out filler. */

@@ -22,7 +22,7 @@ const LESS =
 const PRICED =
   '(?:(?:priced|costing|cost|costs|worth|coutent|coute|valent) )?(?:at |a |de )?';
 // A bare number is a price only when nothing that it could count follows it.
-const EUROS = `${AMOUNT}(?: €|(?= (?:in|on|this|last|en|do|are|_)(?: |$)|$))`;
+const EUROS = `${AMOUNT}(?: €|(?<! 20\\d\\d)(?= (?:in|on|this|last|en|do|are|_)(?: |$)|$))`;
 
 const priceRules: [RegExp, (first: number, second: number) => Bounds][] = [
   [

@@ -4,7 +4,8 @@ import { addDays, type DayRange } from '../../time/shop-time';
 import { EARLIEST_DAY, type Period, Unclear } from '../query';
 import { UNIT, unitOf } from '../vocabulary/time';
 
-import { dateAt, DAY_NUMBER, dayNumber, type FoundDate } from './dates';
+import { DAY_NUMBER, dayNumber } from './calendar-dates';
+import { dateAt, type FoundDate } from './dates';
 import { type Sentence, words } from './sentence';
 
 const allTime = words(
@@ -19,6 +20,9 @@ const sticky = (source: string) => new RegExp(source, 'y');
 
 const since = sticky(
   '(?:since|depuis|a partir (?:de|du|d)|starting(?: from)?)(?: (?:the |le )?(?:start of|beginning of|debut(?: de| du| d)?))? ',
+);
+const weekOf = sticky(
+  `(?:the |la )?(?:week (?:of|commencing|starting|beginning)|semaine du) (?=(?:the )?(?:\\d|${MONTH} \\d{1,2}(?:st|nd|rd|th)?(?: |$)|monday|lundi))(?!.* au )`,
 );
 const before = sticky('(?:before|avant(?! hier| dernier)) ');
 const after = sticky('(?:after|apres(?! midi)) ');
@@ -111,6 +115,7 @@ function periodAt(text: string, position: number, today: string): Found | null {
   if (span) return span;
 
   const openEnded: [RegExp, (range: DayRange) => DayRange][] = [
+    [weekOf, ({ from }) => unitAround(from, 'week')],
     [since, ({ from }) => ({ from, to: today })],
     [after, ({ to }) => ({ from: addDays(to, 1), to: today })],
     [before, ({ from }) => ({ from: EARLIEST_DAY, to: addDays(from, -1) })],

@@ -1,3 +1,4 @@
+import { chooseMeasure } from '../measures/choose-measure';
 import {
   hasPeriod,
   type Measure,
@@ -7,7 +8,6 @@ import {
 } from '../query';
 
 import { checkQuery } from './check-query';
-import { chooseMeasure } from './choose-measure';
 import { chooseShape } from './choose-shape';
 import type { Clues } from './clues';
 

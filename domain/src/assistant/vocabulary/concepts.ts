@@ -6,7 +6,7 @@
 const asking = {
   howMuch: `how much, amount, amounts, sum, in €, how many €, in money,
     combien, montants?, sommes?, en €, combien d €, combien d argent`,
-  howMany: `how many, (the )?number of, no of, count, quantity, volume, headcount, by number, how often,
+  howMany: `how many, (the )?number of, no of, count, quantity, volume, headcount, by number, how often, how many times, combien de fois,
     combien de, combien d, nombres?, nb, nbre, quantites?`,
   total:
     'total, totals, altogether, combined, totale?s?, totaux, cumule?, en tout, globale?',
@@ -25,11 +25,11 @@ const asking = {
     'breakdown, break down, broken down, split, distribution, grouped, mix, repartition, ventilation, repartie?s?',
   chart: `chart, graph, plot, trends?, trending, over time, curve,
     graphiques?, graphe, courbe, evolution, evolue(nt)?, tendance`,
-  compare: `compare[ds]?, comparison, vs, versus, against, or, than,
+  compare: `compare[ds]?, comparison, vs, versus, against, or, than, (more|less|better|worse|higher|lower|up|down)(?= .*than), difference between, difference,
     comparer, comparee?s?, comparaison, par rapport, contre, ou`,
-  share: `share of, what share, proportion, percentage, %, fraction,
+  share: `share of, what share, proportion, percentage, %, rate, fraction,
     (quelle|la) part(?! (des?|du) deposant), pourcentage, taux`,
-  top: `best, top, most, highest, biggest, largest, greatest, strongest, leading, main, record, max, maximum, ranking, rank, ranked, number one, best performing, leaderboard,
+  top: `best, top, most, highest, biggest, largest, greatest, strongest, leading, main, record(?= (day|week|month|sale|de|du)), max, maximum, ranking, rank, ranked, number one, best performing, leaderboard,
     meilleure?s?, le plus, la plus, les plus, plus gros(se)?s?, plus grande?s?, plus elevee?s?, le mieux, les mieux, principaux, principale?s?, classement, palmares`,
   bottom: `worst, least, lowest, smallest, fewest, weakest, bottom, worst performing, minimum,
     pires?, le moins( bien)?, la moins, les moins, plus petite?s?, plus faibles?, moins bon(ne)?s?, plus mauvaise?s?`,
@@ -48,14 +48,14 @@ const asking = {
 };
 
 const selling = {
-  sale: `sales?, transactions?, receipts?, tickets?, baskets?, carts?, orders?, checkouts?, (customers|people|clients) (served|did (i|we) serve),
-    ventes?, paniers?, tickets? de caisse, encaissements?, commandes?, passages en caisse, clients servis`,
-  sell: `sell, sells, selling, sold, shift(ed)?, ring up, rang up, rung up,
+  sale: `sales?, transactions?, receipts?, tickets?, baskets?, carts?, orders?, checkouts?, 
+    ventes?, paniers?, tickets? de caisse, encaissements?, commandes?, passages en caisse`,
+  sell: `sell, sells, selling, sold, shift(ed)?, move, moved,
     vendue?s?, vendre, vends?, vendent, vendons, vendez, ecoulee?s?`,
   bestSeller: 'best ?sellers?, top sellers?, meilleures ventes',
   revenue: `revenues?, turnover, turn(ed)? over, takings?, income, proceeds, earnings, sales (total|figures?|revenue|amount|value), business, trade,
     chiffres? d affaires?, ca(?= |$), chiffres?, recettes?, revenus?`,
-  earn: `make, makes, made, making, take, takes, took, taken, earn(ed|s|ing)?, (bring|brings|brought|came|come|pull|pulled) in, bring, brings, brought, generate[ds]?, collect(ed)?, gross(ed)?(?= |$)(?! (sales|revenue|takings|turnover)), (did|are|am|have) (we|i) (do|doing|done), how (did|was|is|are|were|has), money, perform(ed|ing|s|ance)?,
+  earn: `make, makes, made, making, take, takes, took, taking, taken, earn(ed|s|ing)?, (bring|brings|brought|came|come) in, how(?= (business|trade|sales|the|my|our|_)), bring, brings, brought, came, comes?, (lose|lost)(?= (to|on|in) (refunds|returns|discounts)), generate[ds]?, collect(ed)?, gross(ed)?(?= |$)(?! (sales|revenue|takings|turnover)), (did|are|am|have) (we|i) (do|doing|done), how (did|was|is|are|were|has), money, perform(ed|ing|s|ance)?,
     fait, faite?s, faite, fais, faisons, font, gagnee?s?, gagnent, encaissee?s?, encaisses, realisee?s?, rapportee?s?, rapportent, generee?s?, rentree?s?(?! en stock), argent, marche(nt)?, comment`,
   beforeRefunds:
     'gross(?= (sales|revenue|takings|turnover)), before (refunds|returns), brute?s?, avant (remboursements|retours)',
@@ -68,7 +68,9 @@ const selling = {
   margin: `margins?, profits?, gross (margin|profit), profitable, profit margin,
     marges?, marge brute, benefices?, rentables?`,
   commission:
-    'commissions?, (my|our|shop) (cut|share), coms?, ma part, notre part',
+    'commissions?, (did|do) (i|we) keep, (my|our|shop) (cut|share), coms?, ma part, notre part',
+  costOfSales:
+    'cogs, cost of (the )?(goods|items|pieces|stock) sold, cost of sales, cout d achat des (marchandises|articles|pieces) vendue?s',
   consignorShare: 'consignors? (share|cut), part (des?|du) deposante?s?',
   discount: `discounts?, discounted, (give|gave|given) away in discounts?, knock(ed)? off,
     remises?, reductions?, ristournes?, rabais`,
@@ -90,11 +92,13 @@ const stocking = {
   cost: `(at )?cost( prices?| value)?, costs, (at )?(purchase|buying) (prices?|costs?|value), tied up,
     couts?, coute(nt)?, (au )?prix (d achat|coutant|de revient), (cout|valeur) d achat`,
   buy: 'buy, buys, buying, bought, purchases?, purchased, purchasing, sourced, sourcing, achats?, acheter, achetee?s?, achetent',
-  enter: `add, added, enter, entered, intake, arrivals, arrived?, received?, new(?= (items|pieces|stock|articles|arrivals)), (take|took|taken|book|booked) in, drop(ped)? off, deposit(ed)?, listed, logged, registered,
+  enter: `add, added, enter, entered, intake, arrivals, arrived?, received?, new(?= (items|pieces|stock|articles|arrivals)), (take|took|taken|book|booked|get|got) in(?! (cash|total|sales|on|by))(?<=(items|pieces|articles|stock) .*), put (in|into) stock, put out, (brought|bring) in(?= for consignment), mis(es)? en (stock|rayon|vente), apportee?s?, drop(ped)? off, deposit(ed)?, listed, logged, registered,
     ajoutee?s?, entree?s?, rentree?s? en stock, saisie?s?, enregistree?s?, deposee?s?, recue?s?, arrivee?s?, arrivages?, nouveautes, nouve(aux|lles)(?= (articles|pieces))`,
   lot: '(purchase )?lots?, job lots?, lots? d achat',
   marketplace: 'marketplaces?, place de marche',
-  reprint: 'reprint(ed|ing)?, labels?, relabel(led)?, reimprimer, etiquettes?',
+  reprint: 'reprint(ed|ing)?, relabel(l?ed|l?ing)?, new labels?, reimprimer',
+  label: 'labels?, etiquettes?',
+  reserved: 'reserved, on hold, reservee?s?',
   toReceive:
     '(waiting |still |left |need |have )?to (be )?received?, a (recevoir|receptionner)',
   parcel: 'parcels?, packages?, colis',
@@ -122,7 +126,7 @@ const dimensions = {
   condition: 'conditions?, etats?',
   method: `(payment|pay) (methods?|types?|modes?|options?), (methods?|means|types?|forms?|ways?) of (payment|paying), methods?, tenders?( types?)?, how (do|did|are) (my |our )?(customers|people|clients) (pay|paying),
     (moyens?|modes?|types?|methodes?) de (paiement|reglement)`,
-  staff: `staff( members?)?, members? of (my |our |the )?(staff|team), employees?, sellers?, cashiers?, team( members?)?, sales ?(person|people|assistants?), users?, colleagues?,
+  staff: `staff( members?)?, sales staff, members? of (my |our |the )?(staff|team), employees?, sellers?, cashiers?, team( members?)?, sales ?(person|people|assistants?), users?, colleagues?,
     vendeu(r|se)s?, employee?s?, caissiere?s?, equipe, salariee?s?, personnel`,
   consignor: 'consign[oe]rs?, depositors?, deposante?s?',
   customer:
@@ -134,7 +138,7 @@ const dimensions = {
   weekday: 'weekdays?, days? of (the )?week, jours? de (la )?semaine',
   week: 'weeks?, semaines?',
   month: 'months?, mois',
-  year: 'years?, annees?, ans?',
+  year: 'years?, annees?, (?<=(par|chaque) )an',
 };
 
 const source = {

@@ -8,6 +8,7 @@ export const fillerWords = new Set(
   is are was were be been being am do does did done have has had got get gets getting go going went gone m re ve d s t
   can could would should please pls thanks thank hi hello hey ok okay so well just really actually exactly roughly approximately about
   tell give gave given know want need like let lets look check say wondering wonder remind work calculate
+  anything something single individual till issue issued process processed complete completed close closed handle handled needs
   all any some whole entire full currently current now still already yet up out
   shop store boutique figure figures numbers report summary recap overview results stats status period different distinct
   le la les l un une des de du au aux en dans sur pour avec chez et y ne n c ce cet cette ces cela
@@ -21,7 +22,7 @@ export const fillerWords = new Set(
   ),
 );
 
-export const fillerPhrases = `so far, to date, right now, at (the|this) moment, at present, as of (now|today), in (the|my|our) (shop|store|boutique), by the way, on (the |my |our )?(books|file|record), work with, end of day,
+export const fillerPhrases = `so far, to date, right now, at (the|this) moment, at present, as of (now|today), in (the|my|our) (shop|store|boutique), by the way, on (the |my |our )?(books|file|record), work with, end of day, how (does|do|much of)(?= .*compare), (?<=consignors .*)(registered|signed up), what about, out of interest, all together, ou en (est|sont), all (methods|payment methods|staff),
   net(?= (sales|revenue|takings|turnover)), (after|net of|minus|less) (refunds|returns), (incl|including|inc) (vat|tax), in terms of,
   s il (te|vous) plait, est ce qu[e]?, en ce moment, a ce jour, a l heure actuelle, pour (l instant|le moment), jusqu (ici|a (present|maintenant)), au cours d[eu]s?, ttc, (?<=(ca|affaires|ventes) )net(te)?s?, apres remboursements, en termes? de`;
 
@@ -29,4 +30,5 @@ export const fillerPhrases = `so far, to date, right now, at (the|this) moment, 
 export const misleadingPhrases = `owes? (me|us), owed to (me|us), me doi(t|vent), nous doivent, (am i|are we) owed, net (profit|margin|income), (benefice|marge) net(te)?,
   (vat|tax|tva) (on|sur|sur la|on the) (margin|marge|commissions?|purchases|achats), (margin|standard) vat, income tax, (vat|tax) (rate|number), (taux|numero) de tva,
   commission (rate|percentage), (taux|pourcentage) de commission, (card|bank) (fees|commissions?), en solde, les soldes, out of stock, sold out,
+  (sales|revenue|takings|turnover|ventes|affaires|ca|sell|sold) (and|et|plus) (the |my |les |la )?(refunds?|returns|vat|tva|margin|marge|profit|commissions?|discounts|remises|remboursements),
   to sell, pour vendre, new (customers?|clients?|consignors?), stock turnover, inventory turnover, up or down, (give|gave|given|returned) (back )?to (their |the )?consignors?`;

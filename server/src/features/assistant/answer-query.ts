@@ -118,6 +118,7 @@ async function groups(
   const notes = [
     !limit && count > rows.length && `${rows.length} of ${count} are shown.`,
     unnamed && `With no ${by}: ${formatValue(unnamed, unit)}.`,
+    order === 'lowest' && 'Those with nothing at all are left out.',
     measureNotes[measure],
   ];
   return {
@@ -219,7 +220,8 @@ async function records(
     type: 'list',
     unit: 'money',
     rows,
-    ...(limit === 1 && { value: rows[0]?.value }),
+    // The oldest piece is asked for by its age, which its price must not be taken for.
+    ...(limit === 1 && order !== 'oldest' && { value: rows[0]?.value }),
     note: cut
       ? `These are the first ${wanted}. Open the screen for the rest.`
       : undefined,

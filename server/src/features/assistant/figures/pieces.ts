@@ -73,7 +73,7 @@ async function filterConditions(
       supplier.some(named => named.id === id),
     );
   return allOf([
-    pieceConditions(shop.id, 'id', filters),
+    pieceConditions(shop.id, filters),
     within('sale_price', filters.price),
     age && createdIn(scope, { from: daysAgo(age.max), to: daysAgo(age.min) }),
     spellings &&

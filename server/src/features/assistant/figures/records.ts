@@ -7,6 +7,8 @@ import {
   type Query,
 } from '@consign/domain/assistant/query';
 import type { AnswerRow } from '@consign/domain/assistant/schemas';
+import { counted } from '@consign/domain/text/words';
+import { daysBetween } from '@consign/domain/time/calendar';
 import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
@@ -33,6 +35,9 @@ const sorting = (order: Order) =>
   );
 
 const facts = (...parts: string[]) => parts.filter(Boolean).join(' | ');
+
+const entered = (day: string, today: string) =>
+  `Entered ${formatDay(day)}, ${counted(daysBetween(day, today), 'day')} ago`;
 
 async function pieceRecords(
   scope: Scope,
@@ -64,7 +69,7 @@ async function pieceRecords(
     detail: facts(
       brand,
       size,
-      `Entered ${formatDay(shopDay(at, scope.shop.timeZone))}`,
+      entered(shopDay(at, scope.shop.timeZone), scope.today),
     ),
     value,
     link: `stock/${id}`,

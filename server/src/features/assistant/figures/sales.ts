@@ -56,6 +56,7 @@ const formulas: Record<MeasureOf<'sales'>, { top: Figure[]; per?: Figure }> = {
   marginRate: { top: ['net', 'cost', 'consignorShare'], per: 'net' },
   commission: { top: ['commission'] },
   consignorShare: { top: ['consignorShare'] },
+  costOfSales: { top: ['cost'] },
   discounts: { top: ['discounts'] },
 };
 
@@ -117,7 +118,7 @@ export function lineConditions(
 ): Condition {
   const byTotal = filters.price && measure !== 'piecesSold';
   return allOf([
-    pieceConditions(shop.id, 'item_id', filters),
+    pieceConditions(shop.id, filters),
     oneOf('user_id', filters.staff),
     oneOf('customer_key', filters.customer),
     inHours('at', period, shop.timeZone),

@@ -31,6 +31,7 @@ const figures: Record<
     (await runningReport(db, shop)).expectedCash,
   pendingSales: scope =>
     addUp(scope, 'sales', sql`status = 'pending' and status <> 'paid'`),
+  piecesReserved: scope => addUp(scope, 'items', sql`status = 'reserved'`),
   labelsToReprint: scope =>
     addUp(
       scope,

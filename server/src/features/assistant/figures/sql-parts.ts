@@ -35,7 +35,7 @@ export const within = (
   sql`${sql.raw(column)} between ${bounds.min ?? 0} and ${bounds.max ?? 2_000_000_000}`;
 
 /** The word index finds the pieces; it also holds brands, so the title itself is then checked. */
-function titled(shopId: string, idColumn: string, group: string[]): Condition {
+function titled(shopId: string, group: string[]): Condition {
   const indexed = [
     ...group,
     ...(group.includes('tshirt') ? ['shirt'] : []),
@@ -45,7 +45,7 @@ function titled(shopId: string, idColumn: string, group: string[]): Condition {
     word =>
       sql`replace(lower(title), '-', '') like ${`%${word.replace(/[aeiouc]/g, '_')}%`}`,
   );
-  return sql`${sql.raw(idColumn)} in (select item_id from item_words where shop_id = ${shopId} and word in (${sql.join(indexed)}))
+  return sql`sku in (select sku from item_words where shop_id = ${shopId} and word in (${sql.join(indexed)}))
     and (${sql.join(inTitle, sql` or `)})`;
 }
 
@@ -60,11 +60,7 @@ export const pieceKeys: Partial<Record<Grouping, string>> = {
   consignor: 'consignor_id',
 };
 
-export const pieceConditions = (
-  shopId: string,
-  idColumn: string,
-  filters: Filters,
-): Condition =>
+export const pieceConditions = (shopId: string, filters: Filters): Condition =>
   allOf([
     oneOf('brand_key', filters.brand),
     oneOf('lower(size)', filters.size),
@@ -72,7 +68,7 @@ export const pieceConditions = (
     oneOf(OWNERSHIP, filters.ownership),
     oneOf('consignor_id', filters.consignor),
     filters.sku && sql`sku = ${filters.sku}`,
-    ...(filters.title ?? []).map(group => titled(shopId, idColumn, group)),
+    ...(filters.title ?? []).map(group => titled(shopId, group)),
   ]);
 
 /** A key that cuts UTC instants finely enough for `onShopClock` to place them. */

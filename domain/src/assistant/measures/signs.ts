@@ -1,0 +1,33 @@
+import type { Clues } from '../language/clues';
+import { type NameKind, Unclear } from '../query';
+
+export const noSubject = (): Unclear =>
+  new Unclear('I could not tell which figure you want.');
+
+export const twoSubjects = (): Unclear =>
+  new Unclear('Please ask for one figure at a time.');
+
+/** A kind of piece stands for "pieces", as in "how many coats". */
+export const aboutPieces = (clues: Clues): boolean =>
+  clues.has('piece') || clues.hasFilter('title', 'sku');
+
+/** By the word, or by someone's name. */
+export const mentions = (clues: Clues, kind: NameKind): boolean =>
+  clues.has(kind) || clues.hasFilter(kind);
+
+export const saysMoney = (clues: Clues): boolean =>
+  clues.says('money|argent|(?<!\\d )€');
+
+export const saysUnsold = (clues: Clues): boolean =>
+  clues.says('unsold|still|left|remain\\w*|invendue?s?|encore|reste\\w*');
+
+const countedNouns = {
+  piece: 'items|pieces|articles|things',
+  sale: 'sales|transactions|ventes',
+};
+
+/** Whether a ranking is by how many rather than how much: "most pieces", "le plus de ventes". */
+export const ranksByCount = (clues: Clues, noun: 'piece' | 'sale'): boolean =>
+  clues.says(
+    `(?:most|fewest|least|plus de?|moins de?) (?:_ )?(?:${countedNouns[noun]})`,
+  );
