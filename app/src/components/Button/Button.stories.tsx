@@ -12,7 +12,7 @@ export default { title: 'Button' };
 export function Kinds(): JSX.Element {
   return (
     <Block>
-      <Button label="Pay €169.99" shortcut="F9" />
+      <Button label="Pay €169.99" />
       <Button label="Pay €0.00" disabled />
       <Button label="Sending" busy />
       <ButtonRow>

@@ -5,9 +5,10 @@ import { renderPart } from '../../../test/render';
 import { Button } from './Button';
 import { Kinds } from './Button.stories';
 
-test('the shortcut is not part of the name', async () => {
+test('an icon button has a name', async () => {
   await renderPart(<Kinds />);
-  expect(screen.getByLabelText('Pay €169.99')).toHaveTextContent(/F9/);
+  await userEvent.press(screen.getByRole('button', { name: 'Park the cart' }));
+  expect(screen.getByText('Parked')).toBeOnTheScreen();
 });
 
 test.each([{ busy: true }, { disabled: true }])(

@@ -17,8 +17,6 @@ interface Props extends Pick<TappableProps, 'onPress' | 'style' | 'ref'> {
   label: string;
   kind?: Kind;
   icon?: IconName;
-  /** A keyboard shortcut, shown after the label and left out of the name. */
-  shortcut?: string;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -35,7 +33,7 @@ export function Button({
   label,
   kind = 'primary',
   icon,
-  shortcut,
+
   disabled,
   busy,
   style,
@@ -70,15 +68,6 @@ export function Button({
       >
         {label}
       </Text>
-      {shortcut ? (
-        <Text
-          variant="tiny"
-          color={ink}
-          style={[styles.shortcut, { borderColor: palette[ink] }]}
-        >
-          {shortcut}
-        </Text>
-      ) : null}
     </Tappable>
   );
 }
@@ -100,10 +89,4 @@ const styles = StyleSheet.create({
   plain: { minHeight: TARGET },
   label: { flexShrink: 1 },
   medium: { fontWeight: '500' },
-  shortcut: {
-    borderWidth: 1,
-    borderRadius: radius.thumbnail,
-    paddingHorizontal: space.xs,
-    paddingVertical: 1,
-  },
 });

@@ -3,27 +3,27 @@ import {
   BinaryBitmap,
   DecodeHintType,
   HybridBinarizer,
-  MultiFormatReader,
+  MultiFormatOneDReader,
+  QRCodeReader,
   RGBLuminanceSource,
 } from '@zxing/library';
 
 import type { Pixels } from '@consign/domain/photos/pixels';
 
-const reader = new MultiFormatReader();
-reader.setHints(
-  new Map([
-    [
-      DecodeHintType.POSSIBLE_FORMATS,
-      [
-        BarcodeFormat.CODE_128,
-        BarcodeFormat.CODE_39,
-        BarcodeFormat.EAN_13,
-        BarcodeFormat.EAN_8,
-        BarcodeFormat.QR_CODE,
-      ],
-    ],
-  ]),
-);
+const formats = [
+  BarcodeFormat.CODE_128,
+  BarcodeFormat.CODE_39,
+  BarcodeFormat.EAN_13,
+  BarcodeFormat.EAN_8,
+];
+
+// Not MultiFormatReader, which logs a warning for every frame without a code.
+const readers = [
+  new MultiFormatOneDReader(
+    new Map([[DecodeHintType.POSSIBLE_FORMATS, formats]]),
+  ),
+  new QRCodeReader(),
+];
 
 function decode(
   grey: Uint8ClampedArray,
@@ -33,12 +33,14 @@ function decode(
   const bitmap = new BinaryBitmap(
     new HybridBinarizer(new RGBLuminanceSource(grey, width, height)),
   );
-  try {
-    return reader.decodeWithState(bitmap).getText();
-  } catch {
-    // The library throws for every frame that holds no code.
-    return null;
+  for (const reader of readers) {
+    try {
+      return reader.decode(bitmap).getText();
+    } catch {
+      // A reader throws when it finds nothing.
+    }
   }
+  return null;
 }
 
 /** The code in a picture, upright or turned by a quarter. */
