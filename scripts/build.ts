@@ -7,11 +7,10 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { build } from 'esbuild';
+import { bundleServer } from './bundle-server';
 
-import manifest from '../package.json';
-
-const notSource = /^(node_modules|android|ios|storybook-static|\..*)$|\.(test|stories)\.tsx?$/;
+const notSource =
+  /^(node_modules|android|ios|storybook-static|\..*)$|\.(test|stories)\.tsx?$/;
 
 function filesIn(place: string): string[] {
   if (!fs.statSync(place).isDirectory()) return [place];
@@ -21,11 +20,16 @@ function filesIn(place: string): string[] {
     .flatMap(name => filesIn(path.join(place, name)));
 }
 
-async function rebuild(part: string, source: string, make: (outDir: string) => Promise<void>): Promise<void> {
+async function rebuild(
+  part: string,
+  source: string,
+  make: (outDir: string) => Promise<void>,
+): Promise<void> {
   const hash = createHash('sha256');
-  const sources = [source, 'domain/src', 'packages', 'scripts/build.ts', 'package.json'];
+  const sources = [source, 'domain/src', 'packages', 'scripts', 'package.json'];
   if (fs.existsSync('package-lock.json')) sources.push('package-lock.json');
-  for (const file of sources.flatMap(filesIn)) hash.update(file).update(fs.readFileSync(file));
+  for (const file of sources.flatMap(filesIn))
+    hash.update(file).update(fs.readFileSync(file));
   const digest = hash.digest('hex');
   const outDir = path.join('dist', part);
   const stamp = path.join(outDir, '.sources');
@@ -36,40 +40,26 @@ async function rebuild(part: string, source: string, make: (outDir: string) => P
   fs.writeFileSync(stamp, digest);
 }
 
-async function buildServer(outdir: string): Promise<void> {
-  await build({
-    entryPoints: ['server/src/cli.ts'],
-    outdir,
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    // Smaller files start sooner and hold less memory; names stay, for stack traces.
-    minifyWhitespace: true,
-    lineLimit: 200,
-    external: [...Object.keys(manifest.dependencies), 'pg-native'],
-    // Bundled CommonJS libraries still call require for Node's own modules.
-    banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-    },
-    logLevel: 'warning',
-  });
-}
-
 async function buildWeb(outDir: string): Promise<void> {
   // To standard error, so that `npm pack` prints only its tarball's name.
-  execSync('npm run --silent build --workspace app -- --logLevel warn', { stdio: ['ignore', 2, 2] });
+  execSync('npm run --silent build --workspace app -- --logLevel warn', {
+    stdio: ['ignore', 2, 2],
+  });
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  const compressible = filesIn(outDir).filter(file => /\.(js|css|html|wasm|ttf|svg)$/.test(file));
+  const compressible = filesIn(outDir).filter(file =>
+    /\.(js|css|html|wasm|ttf|svg)$/.test(file),
+  );
   await Promise.all(
     compressible.map(async file => {
       const bytes = fs.readFileSync(file);
-      fs.writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+      fs.writeFileSync(
+        `${file}.br`,
+        await promisify(brotliCompress)(bytes, { params }),
+      );
       fs.writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
     }),
   );
 }
 
-await rebuild('server', 'server/src', buildServer);
+await rebuild('server', 'server/src', bundleServer);
 await rebuild('web', 'app', buildWeb);
