@@ -14,7 +14,6 @@ import { useShortcuts } from '@app/device/keyboard';
 import { radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
-
 import { keys } from '../shortcuts';
 
 import { KeyHint } from './KeyHint';
@@ -26,7 +25,7 @@ interface Props {
 
 export function MethodPicker({ value, onChange }: Props): JSX.Element {
   const palette = usePalette();
-  
+
   useShortcuts(
     Object.fromEntries(
       tillMethod.options.map(method => [keys[method], () => onChange(method)]),
@@ -41,18 +40,26 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
           ? { backgroundColor: palette.tintSoft, borderColor: palette.tint }
           : { backgroundColor: palette.fill, borderColor: palette.fill };
         return (
-          <View key={method} style={styles.cell}><Tappable
-            role="radio"
-            aria-label={methodLabels[method]}
-            aria-checked={chosen}
-            onPress={() => onChange(method)}
-            style={[styles.method, look]}
-          >
-            <Icon name={method} color={ink} size={26} />
-            <Text variant="footnote" color={ink} centered style={styles.label}>
-              {methodLabels[method]}
-            </Text>
-</Tappable><KeyHint shortcut={keys[method]} /></View>
+          <View key={method} style={styles.cell}>
+            <Tappable
+              role="radio"
+              aria-label={methodLabels[method]}
+              aria-checked={chosen}
+              onPress={() => onChange(method)}
+              style={[styles.method, look]}
+            >
+              <Icon name={method} color={ink} size={26} />
+              <Text
+                variant="footnote"
+                color={ink}
+                centered
+                style={styles.label}
+              >
+                {methodLabels[method]}
+              </Text>
+            </Tappable>
+            <KeyHint shortcut={keys[method]} />
+          </View>
         );
       })}
     </View>
@@ -62,7 +69,8 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.s },
   cell: { flex: 1 },
- method: { flexGrow: 1,,
+  method: {
+    flexGrow: 1,
     minHeight: 66,
     alignItems: 'center',
     justifyContent: 'center',
@@ -72,5 +80,4 @@ const styles = StyleSheet.create({
     outlineOffset: 1,
   },
   label: { fontWeight: '500' },
-  
 });

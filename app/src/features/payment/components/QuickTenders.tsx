@@ -11,7 +11,6 @@ import { useShortcuts } from '@app/device/keyboard';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
-
 import { keys } from '../shortcuts';
 
 import { AmountPopup } from './AmountPopup';
@@ -33,7 +32,7 @@ export function QuickTenders({
   onChange,
 }: Props): JSX.Element {
   const [typing, setTyping] = useState(false);
-  
+
   useShortcuts({ [keys.tendered]: () => setTyping(true) });
   const sums = quickTenders(amount, 3);
   const other = tendered !== null && !sums.includes(tendered);
@@ -99,15 +98,19 @@ function Tender(props: {
     [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen,
   };
   return (
-    <View style={styles.cell}><Tappable aria-label={label}
-      {...state}
-      onPress={onPress}
-      style={[styles.tender, look]}
-    >
-      <Text variant="subhead" bold={chosen} color={chosen ? 'tint' : 'text'}>
-        {label}
-      </Text>
-</Tappable>{shortcut ? <KeyHint shortcut={shortcut} /> : null}</View>
+    <View style={styles.cell}>
+      <Tappable
+        aria-label={label}
+        {...state}
+        onPress={onPress}
+        style={[styles.tender, look]}
+      >
+        <Text variant="subhead" bold={chosen} color={chosen ? 'tint' : 'text'}>
+          {label}
+        </Text>
+      </Tappable>
+      {shortcut ? <KeyHint shortcut={shortcut} /> : null}
+    </View>
   );
 }
 
@@ -116,7 +119,7 @@ const styles = StyleSheet.create({
   caption: { flexDirection: 'row', justifyContent: 'space-between' },
   row: { flexDirection: 'row', gap: space.s },
   cell: { flex: 1 },
- tender: {,
+  tender: {
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
