@@ -51,7 +51,7 @@ test('Home follows the day’s sales, and each card opens its screen', async ({
     .getByRole('button', { name: /Consignors to pay.*€30\.00/ })
     .click();
   await expect(page).toHaveURL(/\/app\/consignors\?due=now$/);
-  await button(page, 'Back').click();
+  await button(page, 'Back to Home').click();
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
@@ -78,7 +78,7 @@ test('every screen has an address, and the browser’s Back follows the tabs', a
   await page.goto(`consignors/${id}`);
   await expect(heading(page, 'Camille Martin')).toBeVisible();
   await shot('pushed');
-  await button(page, 'Back').click();
+  await button(page, 'Back to Consignors').click();
   await expect(heading(page, 'Consignors')).toBeVisible();
 
   await page.goto('no/such/screen');
@@ -99,7 +99,7 @@ test('on a tablet the sidebar replaces the tabs, and a form asks before losing i
     'aria-current',
     'page',
   );
-  await expect(button(page, 'Back')).toHaveCount(0);
+  await expect(button(page, /^Back/)).toHaveCount(0);
   await shot('tablet');
 
   await page

@@ -44,9 +44,16 @@ test('Storybook builds, and every story passes axe in light and dark', async ({
       if (await opener.count()) await opener.click();
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
+        .options({
+          rules: {
+            'label-content-name-mismatch': { enabled: true },
+            // These are about Storybook's own page.
+            'meta-viewport': { enabled: false },
+            'document-title': { enabled: false },
+          },
+        })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-        // Storybook's own page.
-        .disableRules(['meta-viewport', 'document-title'])
+
         .analyze();
       const found = violations.map(
         ({ id, nodes }) => `${id}: ${nodes[0].html}`,

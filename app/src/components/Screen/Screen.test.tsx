@@ -8,6 +8,6 @@ test('it takes its title, its way back and the practice mark from around it', as
   await renderPart(<PushedInAPracticeShop />);
   expect(screen.getByRole('heading', { name: 'Sale' })).toBeOnTheScreen();
   expect(screen.getByText('Practice')).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Back to Sales' }));
   expect(screen.getByText('Went back')).toBeOnTheScreen();
 });

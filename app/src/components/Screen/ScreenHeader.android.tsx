@@ -17,7 +17,12 @@ export function ScreenHeader({
   return (
     <Appbar.Header style={{ backgroundColor: palette.tint }}>
       {back && (
-        <IconButton icon="back" label="Back" color="onTint" onPress={back.go} />
+        <IconButton
+          icon="back"
+          label={`Back to ${back.title}`}
+          color="onTint"
+          onPress={back.go}
+        />
       )}
       <Appbar.Content title={title} color={palette.onTint} />
       <PracticeMark />

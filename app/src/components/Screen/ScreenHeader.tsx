@@ -33,7 +33,11 @@ export function ScreenHeader({
     >
       {back && (
         <View style={styles.line}>
-          <Tappable aria-label="Back" onPress={back.go} style={styles.back}>
+          <Tappable
+            aria-label={`Back to ${back.title}`}
+            onPress={back.go}
+            style={styles.back}
+          >
             <Icon name="back" size={30} />
             <Text color="tint" numberOfLines={1} style={styles.shrinks}>
               {back.title}

@@ -29,15 +29,15 @@ export function Tile({
   const style = [styles.tile, { backgroundColor: usePalette().group }];
   const content = (
     <>
+      <Text variant="subhead" color="secondary">
+        {label}
+      </Text>
       <View style={styles.top}>
         <Icon name={icon} color={tone} size={26} />
         <Text variant="title" style={styles.value}>
           {value}
         </Text>
       </View>
-      <Text variant="subhead" color="secondary">
-        {label}
-      </Text>
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
@@ -55,6 +55,9 @@ export function Tile({
 
 const styles = StyleSheet.create({
   tile: {
+    // The label is read first, and shown last.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flexGrow: 1,
     flexBasis: 150,
     gap: space.s,
