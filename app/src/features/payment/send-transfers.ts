@@ -1,5 +1,9 @@
 import { pause } from '@consign/card-methods/flow/server-call';
-import { isRefusal, type Refusal } from '@consign/domain/api/refusal';
+import {
+  isFinalRefusal,
+  isRefusal,
+  type Refusal,
+} from '@consign/domain/api/refusal';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import { formatMoney } from '@consign/domain/money/format';
@@ -8,7 +12,6 @@ import type { Sale } from '@consign/domain/sales/schemas';
 import { findTransfer } from '@consign/domain/sales/transfers';
 
 import { call } from '@app/api/client';
-import { isFinalRefusal } from '@app/api/errors';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { go } from '@app/navigation/navigate';
 import type { AppThunk } from '@app/store/store';

@@ -1,10 +1,11 @@
+import { isFinalRefusal } from '@consign/domain/api/refusal';
 import type { CallbackKind } from '@consign/domain/card-devices/hand-off';
 import { forwardHandOff } from '@consign/domain/card-devices/routes';
 import type { ConfirmRequest } from '@consign/domain/sales/requests';
 import { confirmPayment, getSale } from '@consign/domain/sales/routes';
 import type { Sale } from '@consign/domain/sales/schemas';
 
-import { isFinalRefusal, pause, type ServerCall } from './server-call';
+import { pause, type ServerCall } from './server-call';
 
 export interface Confirmation {
   saleId: string;

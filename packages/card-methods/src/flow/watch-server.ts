@@ -1,10 +1,11 @@
+import { isFinalRefusal } from '@consign/domain/api/refusal';
 import {
   WATCH_MS,
   watchCardPayment,
 } from '@consign/domain/card-devices/routes';
 import type { CardProgress } from '@consign/domain/card-devices/schemas';
 
-import { isFinalRefusal, pause, type ServerCall } from './server-call';
+import { pause, type ServerCall } from './server-call';
 
 export interface Watch {
   call: ServerCall;
