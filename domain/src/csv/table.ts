@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
 import { badInput, Refusal, tooLarge } from '../api/refusal';
+import { counted } from '../text/words';
 
-import { guessMapping, headingKey } from './mapping';
+import { guessMapping } from './mapping';
 import { type CsvFields, type CsvOptions, MAX_CSV_COLUMNS } from './schemas';
 
 export interface CsvRow {
@@ -19,6 +20,9 @@ export interface CsvTable {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS = 200_000;
+const MAX_CELLS = 5_000_000;
+/** Longer than any field allows, so cutting a cell here hides no fault. */
+const LONGEST_CELL = 2000;
 /** Titles and notes may come before the headings. */
 const HEADING_SEARCH_ROWS = 30;
 
@@ -42,6 +46,7 @@ function decode(bytes: Uint8Array, encoding = 'utf-8'): string {
 
 const tidy = (cell: string) =>
   cell
+    .slice(0, LONGEST_CELL)
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
@@ -85,15 +90,23 @@ export function readTable(
   fields: CsvFields<string>,
   { encoding }: Pick<CsvOptions, 'encoding'> = {},
 ): CsvTable {
-  const text = decode(bytes, encoding).replace(/\r+\n|\r/g, '\n');
+  const text = decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n');
   if (text.includes('\0')) throw notText();
   const found = findHeadings(text, fields);
   if (!found) throw badInput('This file is empty.');
   if (found.cells.length > MAX_CSV_COLUMNS) {
     throw tooLarge(`A file can have at most ${MAX_CSV_COLUMNS} columns.`);
   }
-  const { rows, errors, count } = parse(text, found.delimiter, MAX_ROWS + 1);
-  if (count > MAX_ROWS) throw tooLarge('A file can have at most 200,000 rows.');
+  const mostRows = Math.min(
+    MAX_ROWS,
+    Math.floor(MAX_CELLS / found.cells.length),
+  );
+  const { rows, errors, count } = parse(text, found.delimiter, mostRows + 1);
+  if (count > mostRows) {
+    throw tooLarge(
+      `A file with these columns can have at most ${counted(mostRows, 'row')}. Split it in two.`,
+    );
+  }
   // A stray quote swallows the rows after it, so nothing below can be trusted.
   const [broken] = errors;
   if (broken) {
@@ -105,11 +118,7 @@ export function readTable(
   }
   const headings = found.cells;
   const repeatsHeadings = ({ cells }: CsvRow) =>
-    cells[0] === headings[0] &&
-    headings.every(
-      (heading, index) =>
-        headingKey(heading) === headingKey(cells[index] ?? ''),
-    );
+    headings.every((heading, index) => heading === (cells[index] ?? ''));
   return {
     headingRow: found.row,
     headings,

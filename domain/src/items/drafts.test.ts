@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { changedFields, editItem, newItem } from './drafts';
+import { applyDraft, changedFields, editItem, newItem } from './drafts';
 import { itemStatus } from './schemas';
 
 const now = '2027-01-05T10:00:00.000Z';
@@ -44,4 +44,13 @@ it('merges two devices’ edits in either order, and never changes a status', ()
       },
     ),
   );
+});
+
+it('keeps the label of a second device that entered the same piece', () => {
+  const again = { id: 'a', title: 'Other', entry: { enteredAt: now } };
+  expect(applyDraft(make(), { ...again, sku: '1' }, now)).toEqual(make());
+  expect(applyDraft(make(), { ...again, sku: '2' }, now)).toEqual({
+    ...make(),
+    code: '2',
+  });
 });

@@ -128,5 +128,9 @@ export function editItem(
  * What a draft does to a piece that exists. A draft dated by a device is a
  * creation sent again, which must not undo the edits made since.
  */
-export const applyDraft = (item: Item, draft: ItemDraft, now: string): Item =>
-  draft.entry?.enteredAt ? item : editItem(item, draft, now);
+export function applyDraft(item: Item, draft: ItemDraft, now: string): Item {
+  if (!draft.entry?.enteredAt) return editItem(item, draft, now);
+  // Two devices can check in one marketplace order, and each print its own SKU.
+  const secondLabel = draft.sku !== item.sku && !item.code;
+  return secondLabel ? editItem(item, { code: draft.sku }, now) : item;
+}
