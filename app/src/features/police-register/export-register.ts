@@ -21,20 +21,20 @@ export type ExportFormat = 'csv' | 'pdf';
 
 const PAGE = 1000;
 /** About 500 pages: more would not fit in a phone's memory. */
-const MAX_PDF_LINES = 10_000;
+const MAX_PDF_LINES = 5000;
 
 const pdfWeights: Record<ExportColumn, number> = {
   number: 4,
-  entered: 7,
-  sku: 9,
+  entered: 8,
+  sku: 10,
   description: 15,
   seller: 9,
   address: 11,
-  document: 11,
+  document: 17,
   price: 7,
   paidBy: 7,
   value: 7,
-  remarks: 14,
+  remarks: 12,
   hash: 7,
 };
 
@@ -51,9 +51,7 @@ async function readRows(
   );
   if (keys.length === 0) throw badInput('No line was entered on these days.');
   if (keys.length > most) {
-    throw badInput(
-      'A PDF holds up to 10,000 lines. Choose fewer days, or CSV.',
-    );
+    throw badInput('A PDF holds up to 5,000 lines. Choose fewer days, or CSV.');
   }
   const rows: Record<ExportColumn, CsvCell>[] = [];
   for (let start = 0; start < keys.length; start += PAGE) {
