@@ -135,6 +135,31 @@ test('acceptance 11: a payout by SEPA file makes the file, pays the entries and 
   await expect(button(page, 'Pay out €47.99')).toBeVisible();
 });
 
+test('a payout whose reply is lost is found again, and paid once', async ({
+  page,
+  owner,
+}) => {
+  await owner.patch('/shop', { payoutDelayDays: 0 });
+  const camille = await owner.addConsignor();
+  await sellFor(owner, camille, { salePrice: 5000 });
+  await page.route('**/payouts', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await page.goto(`consignors/${camille.id}`);
+  await button(page, 'Pay out €30.00').click();
+  await expect(
+    page.getByRole('radio', { name: /needs the consignor’s IBAN/ }),
+  ).toBeDisabled();
+  await page.getByRole('radio', { name: /^Cash/ }).click();
+  await button(page, 'Pay €30.00 in cash').click();
+  await expect(
+    page.getByRole('heading', { name: 'Payout P000001' }),
+  ).toBeVisible();
+  expect((await owner.get('/drawer')).expectedCash).toBe(2000);
+});
+
 test('staff see a consignor’s balance, but no IBAN and no payout', async ({
   owner,
   newDevice,

@@ -52,7 +52,7 @@ export const sampleSale = (changes = {}) =>
     number: 412,
     paidAt,
     voidedAt: null,
-    userName: 'Zoë',
+
     customer: null,
     total: 8999,
     lines: [

@@ -45,7 +45,6 @@ function saleBlocks(sale: Sale, shop: Letterhead): SlipBlock[] {
     ...ifAny(words.toReturn, sale.toReturn),
   ];
   return [
-    centred(`${words.servedBy} ${sale.userName}`),
     rule,
     ...pieceBlocks(sale.lines, shop, 1),
     rule,

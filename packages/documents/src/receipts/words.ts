@@ -6,7 +6,7 @@ const en = {
   creditNote: 'Credit note',
   copy: 'COPY',
   voided: 'VOIDED SALE',
-  servedBy: 'Served by',
+
   customer: 'Customer',
   discount: 'Discount',
   total: 'Total',
@@ -30,7 +30,7 @@ const fr: typeof en = {
   creditNote: 'Avoir',
   copy: 'DUPLICATA',
   voided: 'VENTE ANNULÉE',
-  servedBy: 'Servi par',
+
   customer: 'Client',
   discount: 'Remise',
   total: 'Total TTC',

@@ -1,6 +1,4 @@
-import { type JSX, useState } from 'react';
-
-import { useMutation } from '@tanstack/react-query';
+import { type JSX, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getShop } from '@consign/domain/accounts/routes';
 import { getConsignor } from '@consign/domain/consignors/routes';
@@ -11,7 +9,7 @@ import {
   listDueEntries,
 } from '@consign/domain/payouts/routes';
 import { entriesTaken, totalOf } from '@consign/domain/payouts/rules';
-import type { PayoutMethod } from '@consign/domain/payouts/schemas';
+import type { Payout, PayoutMethod } from '@consign/domain/payouts/schemas';
 import { sepaProblem } from '@consign/domain/payouts/sepa';
 import { counted } from '@consign/domain/text/words';
 
@@ -47,12 +45,7 @@ export function NewPayoutScreen({
   const [method, setMethod] = useState<PayoutMethod | null>(null);
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
   const create = useApiMutation(createPayout);
-  // After a lost reply the list holds still, so the same payout can be sent again.
-  const due = useApi(
-    listDueEntries,
-    { params },
-    { enabled: !isUnreachable(create.error) },
-  );
+  const due = useApi(listDueEntries, { params });
   const consignor = useApi(getConsignor, { params }).data;
   const shop = useApi(getShop).data;
   const entries = entriesTaken(
@@ -61,23 +54,32 @@ export function NewPayoutScreen({
   );
   const amount = totalOf(entries);
 
-  const pay = useMutation({
-    async mutationFn(chosen: PayoutMethod) {
-      const entryIds = entries.map(entry => entry.id);
-      const payout = await create.mutateAsync({
-        body: {
-          id,
-          consignorId,
-          method: chosen,
-          entryIds,
-          expectedAmount: amount,
-        },
-      });
-      setApiData(getPayout, { params: { id } }, payout);
-      goInstead('Payout', { id });
-      if (payout.method === 'sepa_file') saveSepaFile(id).catch(toastError);
-    },
+  // A payout whose reply was lost may have been made: it is looked for by its id.
+  const found = useApi(
+    getPayout,
+    { params: { id } },
+    { enabled: isUnreachable(create.error), refetchInterval: 3000 },
+  );
+  const made = create.data ?? found.data;
+  const leave = useEffectEvent((payout: Payout) => {
+    setApiData(getPayout, { params: { id } }, payout);
+    goInstead('Payout', { id });
+    if (payout.method === 'sepa_file') saveSepaFile(id).catch(toastError);
   });
+  const left = useRef(false);
+  useEffect(() => {
+    if (!made || left.current) return;
+    left.current = true;
+    leave(made);
+  }, [made]);
+
+  function pay() {
+    if (!method) return;
+    const entryIds = entries.map(entry => entry.id);
+    create.mutate({
+      body: { id, consignorId, method, entryIds, expectedAmount: amount },
+    });
+  }
 
   function toggle(entryId: string) {
     const next = new Set(leftOut);
@@ -89,7 +91,7 @@ export function NewPayoutScreen({
     <ModalScreen
       title={consignor && `Pay ${consignor.name}`}
       scroll={false}
-      error={pay.error}
+      error={create.error}
       bottom={
         <>
           {consignor && (
@@ -106,8 +108,8 @@ export function NewPayoutScreen({
                 : 'Choose a method'
             }
             disabled={!method || amount <= 0}
-            busy={pay.isPending}
-            onPress={() => method && pay.mutate(method)}
+            busy={create.isPending}
+            onPress={pay}
           />
         </>
       }
