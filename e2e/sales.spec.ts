@@ -79,6 +79,8 @@ test('the list follows its link, its filters and its search', async ({
     method: 'credit_note',
   });
 
+  // This device's clock is a day ahead, and must not matter.
+  await page.clock.setSystemTime(Date.now() + 86_400_000);
   await page.goto('sales?day=yesterday&method=nonsense');
   await expect(text('No sale matches these filters.')).toBeVisible();
   await button('Yesterday').click();
@@ -87,6 +89,7 @@ test('the list follows its link, its filters and its search', async ({
   await expect(page).toHaveURL(/day=today/);
   await expect(text('€155.00')).toBeVisible();
   await expect(text('Payment to check')).toBeVisible();
+  await expect(text('Yesterday')).toBeHidden();
   await shot('sales');
 
   await button('Status').click();

@@ -1,9 +1,9 @@
-import { notFound } from '../api/refusal';
+import { conflict, notFound } from '../api/refusal';
 import { sum } from '../money/arithmetic';
 
 import { balanceOf } from './balances';
 import { isCard } from './methods';
-import type { ConfirmRequest } from './requests';
+import { type ConfirmRequest, MAX_LINES } from './requests';
 import type {
   AnswerSource,
   Payment,
@@ -12,7 +12,13 @@ import type {
   Transfer,
 } from './schemas';
 import { failSale, type Step, withTransfer } from './step';
-import { findTransfer, isLive, isPaid, unrefundedLines } from './transfers';
+import {
+  findTransfer,
+  isLive,
+  isPaid,
+  transfersOf,
+  unrefundedLines,
+} from './transfers';
 
 export type Answer = Omit<ConfirmRequest, 'source'> & { source: AnswerSource };
 
@@ -68,12 +74,18 @@ function approve(
   return withTransfer(sale, paid);
 }
 
+/** Enough to refund the largest cart line by line, and to try each line twice. */
+const MAX_TRANSFERS = 4 * MAX_LINES;
+
 /** Adds a new transfer. Cash and credit notes are paid at once; a card waits. */
 export function addTransfer(
   sale: SaleRecord,
   transfer: Transfer,
   step: Step,
 ): SaleRecord {
+  if (transfersOf(sale).length >= MAX_TRANSFERS) {
+    throw conflict('too_many_payments', 'This sale has had too many attempts.');
+  }
   if (isCard(transfer.method)) return withTransfer(sale, transfer);
   const paymentId = transfer.id;
   const byHand: Answer = { paymentId, status: 'paid', source: 'hand' };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, idParams, pageSize, queryInt, text } from '../api/fields';
+import { day, id, idParams, pageSize, queryInt, text } from '../api/fields';
 import { defineRoute } from '../api/route';
 
 import { salesSummary } from './figures';
@@ -127,7 +127,12 @@ export const listSales = defineRoute({
     /** The `next` of the page before. */
     after: text(100).optional(),
   }),
-  reply: z.object({ sales: z.array(sale), next: z.string().nullable() }),
+  reply: z.object({
+    sales: z.array(sale),
+    next: z.string().nullable(),
+    /** By the server's clock, which a device's may not match. */
+    today: day,
+  }),
 });
 
 export const getSalesSummary = defineRoute({

@@ -38,7 +38,7 @@ export async function listSales(
   const { from, to } = filterDays(filter, shop.today);
   let query = db
     .selectFrom('sales')
-    .select(['day', 'at', 'id'])
+    .select(['day', 'rank', 'id'])
     .where('shopId', '=', shop.id);
   if (from) query = query.where('day', '>=', from);
   if (to) query = query.where('day', '<=', to);
@@ -54,19 +54,19 @@ export async function listSales(
     query = query.where('id', '=', await saleWithNumber(db, shop.id, number));
   }
   if (after) {
-    const [day = '', at = '', id = ''] = after.split('_');
-    query = query.where(sql<SqlBool>`(day, at, id) < (${day}, ${at}, ${id})`);
+    const [day = '', rank = ''] = after.split('_');
+    query = query.where(sql<SqlBool>`(day, rank) < (${day}, ${rank})`);
   }
   const rows = await query
     .orderBy('day', 'desc')
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('rank', 'desc')
     .limit(limit + 1)
     .execute();
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const ids = rows.slice(0, limit).map(row => row.id);
   return {
     sales: await readSales(db, shop.id, ids),
-    next: last ? [last.day, last.at, last.id].join('_') : null,
+    today: shop.today,
+    next: last ? `${last.day}_${last.rank}` : null,
   };
 }

@@ -19,18 +19,18 @@ export const salesMigration: Migration = engine => [
     voided_at text,
     overpaid_reviewed bigint not null,
     day text not null,
-    at text not null,
+    rank text not null,
     methods text not null,
     unsettled integer not null,
     lines text not null,
     primary key (shop_id, id)
   )`,
-  'create index sales_by_day on sales (shop_id, day, at, id, user_id, methods)',
+  // With the filters' columns, a search that finds little reads this index alone.
+  `create index sales_by_day
+   on sales (shop_id, day, rank, user_id, methods, customer_key)`,
   'create unique index sales_by_number on sales (shop_id, number)',
-  `create index sales_by_status on sales (shop_id, status, day, at, id)
+  `create index sales_by_status on sales (shop_id, status, day, rank)
    where status <> 'paid'`,
-  `create index sales_by_customer on sales (shop_id, customer_key)
-   where customer_key is not null`,
   'create index sales_unsettled on sales (shop_id, created_at) where unsettled = 1',
   `create table payments (
     shop_id text not null,

@@ -1,11 +1,12 @@
+import { sql } from 'kysely';
+
 import { notFound } from '@consign/domain/api/refusal';
 import { withBalances } from '@consign/domain/sales/balances';
 import type { Sale } from '@consign/domain/sales/schemas';
 
 import type { Db } from '../../db/tables';
 
-import { type StoredSale, toSaleRecord } from './rows';
-import type { PaymentRow } from './tables';
+import { toSaleRecord } from './rows';
 
 /**
  * Whole sales, in the order of their ids, which must not pass 1,000. It is one
@@ -31,7 +32,8 @@ export async function readSales(
       's.customerName',
       's.customerEmail',
       's.approvedBy',
-      's.lines',
+      // Once for each sale, however many payments it has.
+      sql<string>`case when p.position = 1 then s.lines end`.as('lines'),
       's.total',
       's.status as saleStatus',
       's.number as saleNumber',
@@ -43,23 +45,23 @@ export async function readSales(
     .where('p.shopId', '=', shopId)
     .where('p.saleId', 'in', ids)
     .execute();
-  const found = new Map<string, [StoredSale, PaymentRow[]]>();
-  for (const row of rows) {
-    const [, payments = []] = found.get(row.saleId) ?? [];
-    const sale = {
-      ...row,
-      id: row.saleId,
-      userId: row.sellerId,
-      status: row.saleStatus,
-      number: row.saleNumber,
-      createdAt: row.saleCreatedAt,
-      paidAt: row.salePaidAt,
-    };
-    found.set(row.saleId, [sale, [...payments, row]]);
+  const bySale = new Map<string, typeof rows>(ids.map(id => [id, []]));
+  for (const row of rows.sort((a, b) => a.position - b.position)) {
+    bySale.get(row.saleId)?.push(row);
   }
-  return ids.flatMap(id => {
-    const stored = found.get(id);
-    return stored ? withBalances(toSaleRecord(...stored)) : [];
+  return [...bySale].flatMap(([id, payments]) => {
+    const [first] = payments;
+    if (!first) return [];
+    const sale = {
+      ...first,
+      id,
+      userId: first.sellerId,
+      status: first.saleStatus,
+      number: first.saleNumber,
+      createdAt: first.saleCreatedAt,
+      paidAt: first.salePaidAt,
+    };
+    return withBalances(toSaleRecord(sale, payments));
   });
 }
 

@@ -1,7 +1,6 @@
 import type { Sale, SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
 import { unsettledOf } from '@consign/domain/sales/unsettled';
-import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { ShopWrite } from '../../db/shop-write';
 
@@ -13,25 +12,27 @@ const json = (value: object | null) => value && JSON.stringify(value);
 const parsed = <T>(text: string | null) =>
   text === null ? null : (JSON.parse(text) as T);
 
-const dayOf = (write: ShopWrite, at: string) =>
-  at === write.now ? write.today : shopDay(at, write.shop.timeZone);
+type Changing =
+  | 'version'
+  | 'status'
+  | 'number'
+  | 'paidAt'
+  | 'voidedAt'
+  | 'overpaidReviewed'
+  | 'methods'
+  | 'unsettled';
 
-/** The columns that change after a sale is created. */
-export function saleState(
+/** Where a sale stands in lists. It is set when created, and again when paid. */
+export const listedAt = (
   write: ShopWrite,
   sale: Sale,
-): Omit<
-  SaleRow,
-  | 'shopId'
-  | 'id'
-  | `user${string}`
-  | `customer${string}`
-  | 'approvedBy'
-  | 'lines'
-  | 'total'
-  | 'createdAt'
-> {
-  const at = sale.paidAt ?? sale.createdAt;
+): Pick<SaleRow, 'day' | 'rank'> => ({
+  day: write.today,
+  rank: `${write.now} ${String(sale.number ?? 0).padStart(9, '0')} ${sale.id}`,
+});
+
+/** The columns that follow every change. */
+export function saleState(sale: Sale): Pick<SaleRow, Changing> {
   const used = sale.payments.filter(each => isPaid(each) || isLive(each));
   const methods = new Set([sale.method, ...used.map(each => each.method)]);
   return {
@@ -41,8 +42,6 @@ export function saleState(
     paidAt: sale.paidAt,
     voidedAt: sale.voidedAt,
     overpaidReviewed: sale.overpaidReviewed,
-    at,
-    day: dayOf(write, at),
     methods: [...methods].join(),
     unsettled: flag(unsettledOf(sale).length > 0),
   };
@@ -60,21 +59,17 @@ export const saleRow = (write: ShopWrite, sale: Sale): SaleRow => ({
   lines: JSON.stringify(sale.lines),
   total: sale.total,
   createdAt: sale.createdAt,
-  ...saleState(write, sale),
+  ...saleState(sale),
+  ...listedAt(write, sale),
 });
 
-/** All but `position`, which is set once. */
-export function paymentRow(
-  write: ShopWrite,
-  saleId: string,
+/** The columns that hold the transfer itself. */
+export function transferColumns(
   transfer: Transfer,
-): Omit<PaymentRow, 'position'> {
+): Omit<PaymentRow, 'shopId' | 'id' | 'saleId' | 'position' | 'day'> {
   const payment = transfer.kind === 'payment' ? transfer : null;
   const refund = transfer.kind === 'refund' ? transfer : null;
   return {
-    shopId: write.shopId,
-    id: transfer.id,
-    saleId,
     kind: transfer.kind,
     method: transfer.method,
     amount: transfer.amount,
@@ -91,7 +86,6 @@ export function paymentRow(
     deviceCheck: json(transfer.check),
     createdAt: transfer.createdAt,
     paidAt: transfer.paidAt,
-    day: dayOf(write, transfer.paidAt ?? transfer.createdAt),
     voided: flag(transfer.voided),
     drawerId: transfer.drawerId,
     applied: payment?.applied ?? refund?.value ?? 0,
@@ -133,15 +127,13 @@ function toTransfer(row: PaymentRow): Transfer {
   return { ...fields, kind, itemIds, value: applied, number };
 }
 
-export type StoredSale = Omit<SaleRow, 'day' | 'at' | 'methods' | 'unsettled'>;
+type StoredSale = Omit<SaleRow, 'day' | 'rank' | 'methods' | 'unsettled'>;
 
 export function toSaleRecord(
   row: StoredSale,
   paymentRows: readonly PaymentRow[],
 ): SaleRecord {
-  const transfers = [...paymentRows]
-    .sort((a, b) => a.position - b.position)
-    .map(toTransfer);
+  const transfers = paymentRows.map(toTransfer);
   const { customerName: name, customerEmail: email } = row;
   return {
     id: row.id,

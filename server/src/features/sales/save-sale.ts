@@ -1,4 +1,3 @@
-import { conflict } from '@consign/domain/api/refusal';
 import { takesCards } from '@consign/domain/plans/plans';
 import { withBalances } from '@consign/domain/sales/balances';
 import { isCard } from '@consign/domain/sales/methods';
@@ -11,75 +10,12 @@ import {
 } from '@consign/domain/sales/transfers';
 
 import type { ShopWrite } from '../../db/shop-write';
-import { claimDevice } from '../card-devices/payment-hook';
 import { openDrawer } from '../drawer/open';
 
 import { bookLines } from './book';
-import { issueCreditNote, spendCreditNote } from './credit-notes';
 import { claimPieces, releasePieces } from './pieces';
-import { paymentRow, saleRow, saleState } from './rows';
-
-/** Brings in what a new transfer needs from outside the sale. */
-async function connect(
-  write: ShopWrite,
-  saleId: string,
-  transfer: Transfer,
-): Promise<Transfer> {
-  const { id: paymentId, kind, method, amount, deviceId, code } = transfer;
-  if (deviceId) {
-    const action = kind === 'payment' ? 'debit' : 'refund';
-    const claim = { deviceId, method, paymentId, saleId, amount };
-    return {
-      ...transfer,
-      link: await claimDevice(write, { ...claim, action }),
-    };
-  }
-  if (method !== 'credit_note') return transfer;
-  if (!code) {
-    return { ...transfer, code: await issueCreditNote(write, saleId, amount) };
-  }
-  await spendCreditNote(write, code, amount);
-  return transfer;
-}
-
-async function insertTransfer(
-  write: ShopWrite,
-  sale: SaleRecord,
-  transfer: Transfer,
-): Promise<Transfer> {
-  const insert = (saved: Transfer) =>
-    write.db
-      .insertInto('payments')
-      .values({ ...paymentRow(write, sale.id, saved), position: sale.version })
-      .onConflict(clash => clash.columns(['shopId', 'id']).doNothing())
-      .executeTakeFirstOrThrow();
-  // The id is taken first, so that no device is handed one that it has seen.
-  if (!(await insert(transfer)).numInsertedOrUpdatedRows) {
-    throw conflict('id_taken', 'This id belongs to another sale’s payment.');
-  }
-  const connected = await connect(write, sale.id, transfer);
-  if (connected !== transfer) await updateTransfer(write, sale, connected);
-  return connected;
-}
-
-async function updateTransfer(
-  write: ShopWrite,
-  sale: SaleRecord,
-  transfer: Transfer,
-) {
-  const {
-    shopId,
-    id,
-    saleId: _,
-    ...row
-  } = paymentRow(write, sale.id, transfer);
-  await write.db
-    .updateTable('payments')
-    .set(row)
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .execute();
-}
+import { listedAt, saleRow, saleState } from './rows';
+import { insertTransfer, updateTransfer } from './save-transfer';
 
 function noteCardPayment(write: ShopWrite) {
   // Devices learn that the Starter plan is included from the shop's version.
@@ -151,16 +87,21 @@ export async function saveSale(
     }))
     .filter(({ old, next }) => old !== next);
   for (const { old, next } of changes) {
-    if (old) await updateTransfer(write, record, next);
-    else
+    if (old) {
+      await updateTransfer(write, old, next);
+    } else {
       record = withTransfer(record, await insertTransfer(write, record, next));
+    }
   }
 
   const sale = withBalances(record);
   if (before) {
     await write.db
       .updateTable('sales')
-      .set(saleState(write, sale))
+      .set({
+        ...saleState(sale),
+        ...(sale.paidAt !== before.paidAt && listedAt(write, sale)),
+      })
       .where('shopId', '=', write.shopId)
       .where('id', '=', sale.id)
       .execute();

@@ -30,9 +30,10 @@ export interface SaleRow {
   paidAt: string | null;
   voidedAt: string | null;
   overpaidReviewed: number;
-  /** When it was paid or, until then, created: lists go by these two. */
+  /** The shop's day when it was paid or, until then, created. */
   day: string;
-  at: string;
+  /** Its time, number and id, which order a day's list. */
+  rank: string;
   /** The methods that paid, or else the one that was tried, joined by commas. */
   methods: string;
   unsettled: 0 | 1;
@@ -44,7 +45,7 @@ export interface PaymentRow {
   id: string;
   saleId: string;
   kind: TransferKind;
-  /** Its place among the sale's own. */
+  /** Rises within a sale, from 1 for its first payment. */
   position: number;
   method: PaymentMethod;
   amount: number;

@@ -95,6 +95,9 @@ async function play(world, step) {
 const shown = transfers =>
   transfers.map(({ id, status, amount }) => ({ id, status, amount }));
 
+/** The hard cases that the random days came upon. */
+const reached = new Set();
+
 async function compare({ model, items, tills: [till], ada }) {
   const { sales } = await till.read('/sales');
   expect(sales).toHaveLength(model.sales.length);
@@ -110,6 +113,9 @@ async function compare({ model, items, tills: [till], ada }) {
       refunds: shown(expected.refunds),
       returns: shown(expected.returns),
     });
+    reached.add(sale.status + (sale.toReturn > 0 ? ', to return' : ''));
+    if (sale.refundedTwice > 0) reached.add('refunded twice');
+    if (sale.returns.length > 0) reached.add('returned');
     expect(sum(sale.toReturnBy.map(part => part.amount))).toBe(sale.toReturn);
   }
 
@@ -161,5 +167,14 @@ it('sells no piece twice and loses no cent, whatever two tills and their devices
       await compare(world);
     }),
     { numRuns: 40 },
+  );
+  expect([...reached]).toEqual(
+    expect.arrayContaining([
+      'paid, to return',
+      'failed, to return',
+      'refunded',
+      'refunded twice',
+      'returned',
+    ]),
   );
 }, 240_000);

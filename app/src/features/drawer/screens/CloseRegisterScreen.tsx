@@ -18,6 +18,7 @@ import { Row } from '@app/components/Row/Row';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
+import { SidePane, useSidePane } from '@app/features/sales/components/SidePane';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -33,6 +34,7 @@ export function CloseRegisterScreen({
 }: ScreenProps<'CloseRegister'>): JSX.Element {
   const shop = useShop();
   const online = useOnline();
+  const twoPanes = useSidePane();
   const drawer = useApi(getDrawer);
   const unsettled = useApi(listUnsettled).data?.unsettled ?? [];
   const { form, close, closing } = useCloseForm(drawer.data, unsettled.length);
@@ -66,9 +68,12 @@ export function CloseRegisterScreen({
     </>
   );
 
+  const count = drawer.data && <CountGroup form={form} report={drawer.data} />;
+
   return (
     <Screen
-      bottom={bottom}
+      bottom={!twoPanes && bottom}
+      aside={twoPanes && <SidePane bottom={bottom}>{count}</SidePane>}
       actions={[
         {
           icon: 'print',
@@ -99,7 +104,7 @@ export function CloseRegisterScreen({
                 />
               </ButtonRow>
             </Block>
-            <CountGroup form={form} report={report} />
+            {!twoPanes && count}
             <ActivityGroups report={report} />
             <Group>
               <Row label="Past closes" onPress={() => go('PastCloses')} />

@@ -16,12 +16,11 @@ import { DateRow } from '@app/components/Input/DateRow';
 import { Popup } from '@app/components/Modal/Popup';
 import { Row } from '@app/components/Row/Row';
 
-import { useToday } from '../hooks/useToday';
-
 type Period = Pick<SalesFilter, 'day' | 'from' | 'to'>;
 
 interface Props {
   period: Period;
+  today: string;
   onChange: (period: Period) => void;
 }
 
@@ -43,8 +42,7 @@ function rangeLabel({ from, to }: Partial<DayRange>, today: string) {
   return from ? `From ${formatDay(from)}` : `Until ${formatDay(to ?? today)}`;
 }
 
-export function PeriodChip({ period, onChange }: Props): JSX.Element {
-  const today = useToday();
+export function PeriodChip({ period, today, onChange }: Props): JSX.Element {
   const [draft, setDraft] = useState<Partial<DayRange> | null>(null);
   const days = filterDays(period, today);
   const [preset] =

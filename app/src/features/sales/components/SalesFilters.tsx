@@ -15,10 +15,11 @@ import { PeriodChip } from './PeriodChip';
 
 interface Props {
   filter: SalesFilter;
+  today: string;
   onChange: (change: SalesFilter) => void;
 }
 
-export function SalesFilters({ filter, onChange }: Props): JSX.Element {
+export function SalesFilters({ filter, today, onChange }: Props): JSX.Element {
   const sellers = useApi(listSellers).data?.sellers ?? [];
   const staff = sellers.map(({ id, name }) => ({ value: id, label: name }));
   if (filter.userId && !staff.some(({ value }) => value === filter.userId)) {
@@ -26,7 +27,7 @@ export function SalesFilters({ filter, onChange }: Props): JSX.Element {
   }
   return (
     <Chips>
-      <PeriodChip period={filter} onChange={onChange} />
+      <PeriodChip period={filter} today={today} onChange={onChange} />
       <FilterChip
         label="Method"
         options={optionsOf(methodLabels)}

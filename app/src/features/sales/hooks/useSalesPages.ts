@@ -15,14 +15,17 @@ const PAGE = 50;
 
 export function useSalesPages(
   filter: SalesFilter & { number?: number },
-): UseInfiniteQueryResult<Sale[]> {
+): UseInfiniteQueryResult<{ sales: Sale[]; today?: string }> {
   return useInfiniteQuery({
     queryKey: [SERVER_DATA, 'sales pages', filter],
     queryFn: ({ pageParam: after }) =>
       call(listSales, { query: { ...filter, limit: PAGE, after } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.next,
-    select: ({ pages }) => pages.flatMap(page => page.sales),
+    select: ({ pages }) => ({
+      sales: pages.flatMap(page => page.sales),
+      today: pages[0]?.today,
+    }),
     placeholderData: keepPreviousData,
   });
 }

@@ -20,6 +20,7 @@ import { SaleFacts } from '../components/SaleFacts';
 import { SaleLines } from '../components/SaleLines';
 import { SaleMoney } from '../components/SaleMoney';
 import { SaleWarnings } from '../components/SaleWarnings';
+import { SidePane, useSidePane } from '../components/SidePane';
 import { useCorrectable } from '../hooks/useCorrectable';
 import { saleTitle } from '../wording';
 
@@ -64,10 +65,22 @@ function Actions({ sale }: { sale: Sale }) {
 
 export function SaleScreen({ route }: ScreenProps<'Sale'>): JSX.Element {
   const query = useApi(getSale, { params: route.params });
+  const twoPanes = useSidePane();
+  const { data } = query;
+  const actions = data && <Actions sale={data} />;
+  const details = data && (
+    <>
+      <SaleFacts sale={data} />
+      <WrongTap sale={data} />
+    </>
+  );
   return (
     <Screen
-      title={query.data && saleTitle(query.data)}
-      bottom={query.data && <Actions sale={query.data} />}
+      title={data && saleTitle(data)}
+      bottom={!twoPanes && actions}
+      aside={
+        twoPanes && data && <SidePane bottom={actions}>{details}</SidePane>
+      }
     >
       <Loaded query={query}>
         {sale => (
@@ -75,8 +88,7 @@ export function SaleScreen({ route }: ScreenProps<'Sale'>): JSX.Element {
             <SaleWarnings sale={sale} />
             <SaleLines sale={sale} />
             <SaleMoney sale={sale} />
-            <SaleFacts sale={sale} />
-            <WrongTap sale={sale} />
+            {!twoPanes && details}
           </>
         )}
       </Loaded>

@@ -17,7 +17,6 @@ import { SalesFilters } from '../components/SalesFilters';
 import { SalesTotals } from '../components/SalesTotals';
 import { filterFromLink, receiptNumberIn } from '../filter';
 import { useSalesPages } from '../hooks/useSalesPages';
-import { useToday } from '../hooks/useToday';
 
 const TYPING_MS = 200;
 
@@ -33,7 +32,6 @@ export function SalesScreen({
   navigation,
 }: ScreenProps<'Sales'>): JSX.Element {
   const { timeZone } = useShop();
-  const today = useToday();
   const filter = filterFromLink(route.params);
   const change = (part: SalesFilter) => navigation.setParams(part);
 
@@ -50,6 +48,7 @@ export function SalesScreen({
 
   const number = receiptNumberIn(filter.customer ?? '');
   const sales = useSalesPages(number === undefined ? filter : { number });
+  const today = sales.data?.today ?? shopDay(new Date(), timeZone);
   const hasTotals = number === undefined && !filter.method && !filter.status;
   const noMatch: NoticeProps = {
     icon: 'find',
@@ -80,12 +79,12 @@ export function SalesScreen({
             value={typing ?? route.params?.customer ?? ''}
             onChangeText={setTyping}
           />
-          <SalesFilters filter={filter} onChange={change} />
+          <SalesFilters filter={filter} today={today} onChange={change} />
         </>
       }
     >
       <LongList
-        data={sales.data}
+        data={sales.data?.sales}
         query={sales}
         keyOf={sale => sale.id}
         renderRow={sale => <SaleRow sale={sale} />}
