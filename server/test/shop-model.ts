@@ -55,6 +55,8 @@ export class ShopModel {
       payments: [],
       refunds: [],
       returns: [],
+      /** All three, in the order that they started. */
+      transfers: [],
     };
     this.sales.push(sale);
     return this.pay(sale, payment);
@@ -71,6 +73,7 @@ export class ShopModel {
   start(sale, list, { id, method, amount, pieces = [] }) {
     const transfer = { id, method, amount, pieces, status: 'open' };
     sale[list].push(transfer);
+    sale.transfers.push(transfer);
     if (!['tap', 'terminal'].includes(method)) {
       this.answer(sale, transfer, 'paid');
     }

@@ -2,12 +2,19 @@ import { nextLink } from '@consign/domain/chain/hash-chain';
 import { journalText } from '@consign/domain/journal/content';
 import type { JournalEntry } from '@consign/domain/journal/schemas';
 
+import { prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
+
+import type { JournalRow } from './tables';
 
 type NewEntry = Pick<JournalEntry, 'kind'> &
   Partial<Pick<JournalEntry, 'number' | 'saleId' | 'amount' | 'vat'>> & {
     details: object;
   };
+
+const insertEntry = prepared((db, row: JournalRow) =>
+  db.insertInto('journal').values(row),
+);
 
 /** Gives the entry's `seq`. */
 export async function appendToJournal(
@@ -31,10 +38,7 @@ export async function appendToJournal(
     { seq: journalSeq, hash: journalHash },
     journalText(content),
   );
-  await write.db
-    .insertInto('journal')
-    .values({ shopId: write.shopId, ...link, ...content })
-    .execute();
+  await insertEntry(write.db, { shopId: write.shopId, ...link, ...content });
   write.setShop({
     journalSeq: link.seq,
     journalHash: link.hash,

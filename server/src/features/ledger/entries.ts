@@ -1,74 +1,77 @@
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import { reversalDueDate } from '@consign/domain/ledger/rules';
 import type { SaleLine } from '@consign/domain/sales/schemas';
 import { addDays } from '@consign/domain/time/shop-time';
 
+import { prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 
 import type { LedgerEntryRow } from './tables';
 
-async function insertEntries(
-  write: ShopWrite,
-  entries: readonly Omit<LedgerEntryRow, 'id' | 'day' | 'createdAt'>[],
-) {
-  if (entries.length === 0) return;
-  const dated = { day: write.today, createdAt: write.now };
-  await write.db
-    .insertInto('ledgerEntries')
-    .values(entries.map(entry => ({ ...entry, ...dated, id: randomUUID() })))
-    .execute();
-}
+/** Made from the line, so that the table's key refuses a second credit or reversal. */
+const entryId = (kind: 'credit' | 'reversal', saleId: string, itemId: string) =>
+  createHash('sha256')
+    .update(`${kind} ${saleId} ${itemId}`)
+    .digest('hex')
+    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+
+const insertEntries = prepared((db, entries: LedgerEntryRow[]) =>
+  db.insertInto('ledgerEntries').values(entries),
+);
+
+const unpaidNow = (write: ShopWrite) => ({
+  day: write.today,
+  createdAt: write.now,
+  payoutId: null,
+});
 
 /** Credits the consignors of a paid sale's lines. */
-export function creditConsignors(
+export async function creditConsignors(
   write: ShopWrite,
   saleId: string,
   lines: readonly SaleLine[],
 ): Promise<void> {
-  const dueDate = addDays(write.today, write.shop.payoutDelayDays);
-  return insertEntries(
-    write,
-    lines.flatMap(({ itemId, sku, title, price, consignorId, ...line }) =>
-      consignorId === null || line.consignorShare === null
-        ? []
-        : {
-            shopId: write.shopId,
-            consignorId,
-            saleId,
-            itemId,
-            sku,
-            title,
-            price,
-            amount: line.consignorShare,
-            dueDate,
-            payoutId: null,
-          },
-    ),
+  const entries = lines.flatMap(({ itemId, sku, title, price, ...line }) =>
+    line.consignorId === null || line.consignorShare === null
+      ? []
+      : {
+          shopId: write.shopId,
+          id: entryId('credit', saleId, itemId),
+          consignorId: line.consignorId,
+          saleId,
+          itemId,
+          sku,
+          title,
+          price,
+          amount: line.consignorShare,
+          dueDate: addDays(write.today, write.shop.payoutDelayDays),
+          ...unpaidNow(write),
+        },
   );
+  if (entries.length > 0) await insertEntries(write.db, entries);
 }
 
-/** Negates what these pieces of a sale were credited. A line is reversed once. */
+/** Negates what these pieces of a sale were credited. */
 export async function reverseCredits(
   write: ShopWrite,
   saleId: string,
   itemIds: readonly string[],
 ): Promise<void> {
+  const ids = itemIds.map(itemId => entryId('credit', saleId, itemId));
   const credits = await write.db
     .selectFrom('ledgerEntries')
     .selectAll()
     .where('shopId', '=', write.shopId)
-    .where('saleId', '=', saleId)
-    .where('itemId', 'in', itemIds)
+    .where('id', 'in', ids)
     .execute();
-  await insertEntries(
-    write,
-    credits.map(credit => ({
-      ...credit,
-      price: 0 - credit.price,
-      amount: 0 - credit.amount,
-      dueDate: reversalDueDate(credit, write.today),
-      payoutId: null,
-    })),
-  );
+  const entries = credits.map(credit => ({
+    ...credit,
+    id: entryId('reversal', saleId, credit.itemId),
+    price: 0 - credit.price,
+    amount: 0 - credit.amount,
+    dueDate: reversalDueDate(credit, write.today),
+    ...unpaidNow(write),
+  }));
+  if (entries.length > 0) await insertEntries(write.db, entries);
 }

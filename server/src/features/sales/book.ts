@@ -5,12 +5,13 @@ import { sum } from '@consign/domain/money/arithmetic';
 import { type SalesFigures, salesFigures } from '@consign/domain/sales/figures';
 import type { Sale, SaleLine, Transfer } from '@consign/domain/sales/schemas';
 
+import { prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { appendToJournal } from '../journal/append';
 
 import { customerKey } from './customers';
 import { accountToOwners } from './owners';
-import type { FactKind, SaleLineRow } from './tables';
+import type { FactKind, SaleDayRow, SaleLineRow } from './tables';
 
 /** Lines that are sold, refunded or voided under one receipt number. */
 export interface Booking {
@@ -46,6 +47,19 @@ const addedToTheDay = Object.fromEntries(
       name,
       sql<number>`${sql.ref(`saleDays.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
     ]),
+);
+
+const addToDay = prepared((db, day: SaleDayRow) =>
+  db
+    .insertInto('saleDays')
+    .values(day)
+    .onConflict(clash =>
+      clash.columns(['shopId', 'day']).doUpdateSet(addedToTheDay),
+    ),
+);
+
+const insertFacts = prepared((db, facts: SaleLineRow[]) =>
+  db.insertInto('saleLines').values(facts),
 );
 
 function factsOf(
@@ -108,16 +122,11 @@ export async function bookLines(
     vat: figures.vat,
     details: journalDetails(booking),
   });
-  await write.db
-    .insertInto('saleLines')
-    .values(factsOf(write, sale, booking, journalSeq))
-    .execute();
-  await write.db
-    .insertInto('saleDays')
-    .values({ shopId: write.shopId, day: write.today, ...figures })
-    .onConflict(day =>
-      day.columns(['shopId', 'day']).doUpdateSet(addedToTheDay),
-    )
-    .execute();
+  await insertFacts(write.db, factsOf(write, sale, booking, journalSeq));
+  await addToDay(write.db, {
+    shopId: write.shopId,
+    day: write.today,
+    ...figures,
+  });
   await accountToOwners(write, sale.id, lines, kind === 'sale');
 }

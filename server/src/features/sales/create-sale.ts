@@ -11,6 +11,7 @@ import {
 import type { SaleRequest } from '@consign/domain/sales/requests';
 import type { Sale, SaleLine, SaleRecord } from '@consign/domain/sales/schemas';
 
+import { prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { saveItems } from '../items/save-items';
 
@@ -22,19 +23,18 @@ import { saveSale } from './save-sale';
 import { paymentStart, userStepOf } from './steps';
 
 /** Who sells, and whether this sale was sent before, in one statement. */
-const readSeller = (write: ShopWrite, userId: string, saleId: string) =>
-  write.db
-    .selectFrom('members as m')
-    .innerJoin('users as u', 'u.id', 'm.userId')
-    .leftJoin('sales as s', join =>
-      join.onRef('s.shopId', '=', 'm.shopId').on('s.id', '=', saleId),
-    )
-    .select(['m.role', 'u.name', 'u.email', 's.id as knownSaleId'])
-    .where('m.shopId', '=', write.shopId)
-    .where('m.userId', '=', userId)
-    .executeTakeFirstOrThrow(() =>
-      forbidden('You were removed from this shop.'),
-    );
+const selectSeller = prepared(
+  (db, ids: Record<'shopId' | 'userId' | 'saleId', string>) =>
+    db
+      .selectFrom('members as m')
+      .innerJoin('users as u', 'u.id', 'm.userId')
+      .leftJoin('sales as s', join =>
+        join.onRef('s.shopId', '=', 'm.shopId').on('s.id', '=', ids.saleId),
+      )
+      .select(['m.role', 'u.name', 'u.email', 's.id as knownSaleId'])
+      .where('m.shopId', '=', ids.shopId)
+      .where('m.userId', '=', ids.userId),
+);
 
 async function addNewPieces(write: ShopWrite, request: SaleRequest) {
   if (!request.newItems?.length) return;
@@ -88,7 +88,9 @@ export async function createSale(
   request: SaleRequest,
 ): Promise<Sale> {
   const step = userStepOf(write);
-  const seller = await readSeller(write, step.userId, request.id);
+  const ids = { shopId: write.shopId, userId: step.userId, saleId: request.id };
+  const [seller] = (await selectSeller(write.db, ids)).rows;
+  if (!seller) throw forbidden('You were removed from this shop.');
   if (seller.knownSaleId) return readSale(write.db, write.shopId, request.id);
 
   await addNewPieces(write, request);

@@ -99,7 +99,7 @@ export const salesMigration: Migration = engine => [
     commission integer not null,
     consignor_share integer not null,
     primary key (shop_id, day, journal_seq, position)
-  )`,
+  ) ${engine === 'sqlite' ? 'without rowid' : ''}`,
   `create index sale_lines_by_customer on sale_lines (shop_id, customer_key, day)
    where customer_key is not null`,
   ...appendOnly(engine, 'sale_lines'),
@@ -117,7 +117,7 @@ export const salesMigration: Migration = engine => [
     commission bigint not null,
     consignor_share bigint not null,
     primary key (shop_id, day)
-  )`,
+  ) ${engine === 'sqlite' ? 'without rowid' : ''}`,
   `create table customers (
     shop_id text not null,
     key text not null,

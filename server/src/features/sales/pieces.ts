@@ -4,6 +4,7 @@ import { conflict, notFound } from '@consign/domain/api/refusal';
 import type { ItemStatus } from '@consign/domain/items/schemas';
 import type { SaleLine } from '@consign/domain/sales/schemas';
 
+import { prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import type { ItemRow } from '../items/tables';
 import { lenderOf } from '../pop-ups/lent-sales';
@@ -52,22 +53,26 @@ async function withLendersTerms(write: ShopWrite, pieces: Piece[]) {
   return pieces;
 }
 
+const selectPieces = prepared(
+  (db, { shopId, ids }: { shopId: string; ids: readonly string[] }) =>
+    db
+      .selectFrom('items as i')
+      .leftJoin('consignors as c', join =>
+        join
+          .onRef('c.shopId', '=', 'i.shopId')
+          .onRef('c.id', '=', 'i.consignorId'),
+      )
+      .select([...columns.map(name => `i.${name}` as const), 'c.commissionPct'])
+      .where('i.shopId', '=', shopId)
+      .where('i.id', 'in', ids),
+);
+
 /** The cart's pieces in its order, or a refusal that names those that are gone. */
 export async function piecesOnSale(
   write: ShopWrite,
   ids: readonly string[],
 ): Promise<Piece[]> {
-  const rows = await write.db
-    .selectFrom('items as i')
-    .leftJoin('consignors as c', join =>
-      join
-        .onRef('c.shopId', '=', 'i.shopId')
-        .onRef('c.id', '=', 'i.consignorId'),
-    )
-    .select([...columns.map(name => `i.${name}` as const), 'c.commissionPct'])
-    .where('i.shopId', '=', write.shopId)
-    .where('i.id', 'in', ids)
-    .execute();
+  const { rows } = await selectPieces(write.db, { shopId: write.shopId, ids });
   const byId = new Map(rows.map(row => [row.id, row]));
   const pieces = ids.flatMap(id => byId.get(id) ?? []);
   if (pieces.length < ids.length) throw notFound('piece');
@@ -81,46 +86,56 @@ export async function piecesOnSale(
   throw conflict('item_unavailable', reasons.join(' '), { items: gone });
 }
 
-function updatePieces(write: ShopWrite, lines: readonly SaleLine[]) {
-  return write.db
-    .updateTable('items')
-    .set({ updatedAt: write.now, version: write.nextVersion() })
-    .where('shopId', '=', write.shopId)
-    .where(
-      'id',
-      'in',
-      lines.map(line => line.itemId),
-    );
+interface Claim {
+  shopId: string;
+  from: 'in_stock' | 'reserved';
+  /** The sale that must hold them already, if they are reserved. */
+  heldBy: string | undefined;
+  ids: string[];
+  changes: Partial<ItemRow>;
+  /** Given when they are sold. */
+  prices: [id: string, price: number][] | undefined;
 }
 
-function priceOfEach(lines: readonly SaleLine[]) {
-  const cases = lines.map(
-    line => sql`when ${line.itemId} then cast(${line.price} as integer)`,
+const updateClaimed = prepared((db, claim: Claim) => {
+  const cases = claim.prices?.map(
+    ([id, price]) => sql`when ${id} then cast(${price} as integer)`,
   );
-  return sql<number>`case id ${sql.join(cases, sql` `)} end`;
-}
+  const soldPrice =
+    cases && sql<number>`case id ${sql.join(cases, sql` `)} end`;
+  const update = db
+    .updateTable('items')
+    .set({ ...claim.changes, soldPrice })
+    .where('shopId', '=', claim.shopId)
+    .where('id', 'in', claim.ids)
+    // As an expression, this keeps SQLite on the primary key, off the status index.
+    .where(sql`status || ''`, '=', claim.from);
+  return claim.heldBy ? update.where('saleId', '=', claim.heldBy) : update;
+});
+
+const touched = (write: ShopWrite) => ({
+  updatedAt: write.now,
+  version: write.nextVersion(),
+});
 
 /** Reserves or sells all of a sale's pieces, or fails the whole transaction. */
 export async function claimPieces(
   write: ShopWrite,
   { id: saleId, lines }: { id: string; lines: readonly SaleLine[] },
-  from: 'in_stock' | 'reserved',
-  to: 'reserved' | 'sold',
+  from: Claim['from'],
+  status: 'reserved' | 'sold',
 ): Promise<void> {
-  const { numUpdatedRows } = await updatePieces(write, lines)
-    .set({
-      status: to,
-      saleId,
-      ...(to === 'sold' && {
-        soldAt: write.now,
-        soldPrice: priceOfEach(lines),
-      }),
-    })
-    // As an expression, this keeps SQLite on the primary key, off the status index.
-    .where(sql`status || ''`, '=', from)
-    .$if(from === 'reserved', query => query.where('saleId', '=', saleId))
-    .executeTakeFirstOrThrow();
-  if (Number(numUpdatedRows) !== lines.length) {
+  const sold = status === 'sold';
+  const soldAt = sold ? write.now : null;
+  const { numAffectedRows } = await updateClaimed(write.db, {
+    shopId: write.shopId,
+    from,
+    heldBy: from === 'reserved' ? saleId : undefined,
+    ids: lines.map(line => line.itemId),
+    changes: { status, saleId, soldAt, ...touched(write) },
+    prices: sold ? lines.map(line => [line.itemId, line.price]) : undefined,
+  });
+  if (Number(numAffectedRows) !== lines.length) {
     throw new Error(`Sale ${saleId} does not hold all of its pieces`);
   }
 }
@@ -130,8 +145,13 @@ export async function releasePieces(
   saleId: string,
   lines: readonly SaleLine[],
 ): Promise<void> {
-  await updatePieces(write, lines)
+  const ids = lines.map(line => line.itemId);
+  await write.db
+    .updateTable('items')
     .set({ status: 'in_stock', saleId: null, soldAt: null, soldPrice: null })
+    .set(touched(write))
+    .where('shopId', '=', write.shopId)
+    .where('id', 'in', ids)
     .where('saleId', '=', saleId)
     .execute();
 }

@@ -4,9 +4,40 @@ import { notFound } from '@consign/domain/api/refusal';
 import { withBalances } from '@consign/domain/sales/balances';
 import type { Sale } from '@consign/domain/sales/schemas';
 
+import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 
 import { toSaleRecord } from './rows';
+
+const selectSales = prepared(
+  (db, { shopId, ids }: { shopId: string; ids: readonly string[] }) =>
+    db
+      .selectFrom('payments as p')
+      .innerJoin('sales as s', join =>
+        join.onRef('s.shopId', '=', 'p.shopId').onRef('s.id', '=', 'p.saleId'),
+      )
+      .selectAll('p')
+      .select([
+        's.version',
+        's.userId as sellerId',
+        's.userName',
+        's.customerKey',
+        's.customerName',
+        's.customerEmail',
+        's.approvedBy',
+        // Once for each sale, however many payments it has.
+        sql<string>`case when p.position = 1 then s.lines end`.as('lines'),
+        's.total',
+        's.status as saleStatus',
+        's.number as saleNumber',
+        's.createdAt as saleCreatedAt',
+        's.paidAt as salePaidAt',
+        's.voidedAt',
+        's.overpaidReviewed',
+      ])
+      .where('p.shopId', '=', shopId)
+      .where('p.saleId', 'in', ids),
+);
 
 /**
  * Whole sales, in the order of their ids, which must not pass 1,000. It is one
@@ -18,33 +49,7 @@ export async function readSales(
   ids: readonly string[],
 ): Promise<Sale[]> {
   if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom('payments as p')
-    .innerJoin('sales as s', join =>
-      join.onRef('s.shopId', '=', 'p.shopId').onRef('s.id', '=', 'p.saleId'),
-    )
-    .selectAll('p')
-    .select([
-      's.version',
-      's.userId as sellerId',
-      's.userName',
-      's.customerKey',
-      's.customerName',
-      's.customerEmail',
-      's.approvedBy',
-      // Once for each sale, however many payments it has.
-      sql<string>`case when p.position = 1 then s.lines end`.as('lines'),
-      's.total',
-      's.status as saleStatus',
-      's.number as saleNumber',
-      's.createdAt as saleCreatedAt',
-      's.paidAt as salePaidAt',
-      's.voidedAt',
-      's.overpaidReviewed',
-    ])
-    .where('p.shopId', '=', shopId)
-    .where('p.saleId', 'in', ids)
-    .execute();
+  const { rows } = await selectSales(db, { shopId, ids });
   const bySale = new Map<string, typeof rows>(ids.map(id => [id, []]));
   for (const row of rows.sort((a, b) => a.position - b.position)) {
     bySale.get(row.saleId)?.push(row);

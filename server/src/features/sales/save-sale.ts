@@ -9,6 +9,7 @@ import {
   transfersOf,
 } from '@consign/domain/sales/transfers';
 
+import { prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { openDrawer } from '../drawer/open';
 
@@ -16,6 +17,27 @@ import { bookLines } from './book';
 import { claimPieces, releasePieces } from './pieces';
 import { listedAt, saleRow, saleState } from './rows';
 import { insertTransfer, updateTransfer } from './save-transfer';
+import type { SaleRow } from './tables';
+
+const insertSale = prepared((db, row: SaleRow) =>
+  db.insertInto('sales').values(row),
+);
+
+const updateSale = prepared(
+  (
+    db,
+    {
+      shopId,
+      id,
+      ...changes
+    }: Partial<SaleRow> & Pick<SaleRow, 'shopId' | 'id'>,
+  ) =>
+    db
+      .updateTable('sales')
+      .set(changes)
+      .where('shopId', '=', shopId)
+      .where('id', '=', id),
+);
 
 function noteCardPayment(write: ShopWrite) {
   // Devices learn that the Starter plan is included from the shop's version.
@@ -96,17 +118,14 @@ export async function saveSale(
 
   const sale = withBalances(record);
   if (before) {
-    await write.db
-      .updateTable('sales')
-      .set({
-        ...saleState(sale),
-        ...(sale.paidAt !== before.paidAt && listedAt(write, sale)),
-      })
-      .where('shopId', '=', write.shopId)
-      .where('id', '=', sale.id)
-      .execute();
+    await updateSale(write.db, {
+      shopId: write.shopId,
+      id: sale.id,
+      ...saleState(sale),
+      ...(sale.paidAt !== before.paidAt && listedAt(write, sale)),
+    });
   } else {
-    await write.db.insertInto('sales').values(saleRow(write, sale)).execute();
+    await insertSale(write.db, saleRow(write, sale));
   }
 
   for (const { old, next } of changes) {
