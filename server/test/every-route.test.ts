@@ -29,7 +29,7 @@ async function rowsOf(shopId) {
       await sql`select * from ${sql.table(name)} where shop_id = ${shopId}`.execute(
         db,
       )
-    ).rows;
+    ).rows.sort((a, b) => JSON.stringify(a).localeCompare(JSON.stringify(b)));
   }
   return rows;
 }

@@ -64,7 +64,9 @@ export async function playHistory(
     ): Promise<T> {
       await otherWork();
       ctx.closing.throwIfAborted();
-      const moment = new Date(Math.min(midnight + hour * HOUR_MS, now));
+      // Today's hours are squeezed into the part of the day that has passed.
+      const hourMs = Math.min(HOUR_MS, (now - midnight) / 20);
+      const moment = new Date(midnight + hour * hourMs);
       return writeShop({ ...ctx, now: () => moment }, writer, work);
     }
 
@@ -84,7 +86,7 @@ export async function playHistory(
     // Saturdays are busy, and the last two days always have something to show.
     const weekday = new Date(day).getUTCDay();
     const usual =
-      weekday < 2 ? 0 : dice.between(0, 1) + (weekday === 6 ? 2 : 0);
+      weekday < 2 ? 0 : dice.between(0, 2) + (weekday === 6 ? 2 : 0);
     const count = daysAgo < 2 ? 3 : usual;
     for (let n = 0; n < count; n++) {
       const hour = 10 + n * 2 + dice.between(0, 110) / 60;
