@@ -68,12 +68,12 @@ test('acceptance 10: a dismissed payout is not made', async ({
     commissionPct: 40,
   });
   await owner.sellForCash(
-    await owner.addItems({
+    ...(await owner.addItems({
       title: 'Coat',
       salePrice: 5000,
       ownership: 'consigned',
       consignorId: ada.id,
-    }),
+    })),
   );
 
   await openAssistant(page);
@@ -103,7 +103,7 @@ test('the assistant draws a chart, and says when it fails or is offline', async 
 }) => {
   await owner.patch('/me', { aiConsent: true });
   await owner.sellForCash(
-    await owner.addItems({ title: 'Coat', salePrice: 5000 }),
+    ...(await owner.addItems({ title: 'Coat', salePrice: 5000 })),
   );
   await openAssistant(page);
   await expect(

@@ -137,15 +137,21 @@ async function groupCount(
 ): Promise<Body> {
   const found = await tally(scope, query, by);
   const unnamed = totalOf(found.filter(({ key }) => !key)).top;
-  const note =
-    by === 'customer' && query.measure === 'saleCount'
-      ? `Only those who gave a name or an e-mail address. ${counted(unnamed, 'other sale')} had none.`
-      : undefined;
-  return figure(
-    found.filter(({ key, top }) => key && top > 0).length,
-    'count',
-    note,
-  );
+  const value = found.filter(({ key, top }) => key && top > 0).length;
+  if (by !== 'customer' || query.measure !== 'saleCount' || unnamed === 0)
+    return figure(value, 'count');
+  if (!query.period)
+    return figure(
+      value,
+      'count',
+      'Those who gave a name or an e-mail address.',
+    );
+  // Most customers give no name, so the number of sales may be what is meant.
+  const rows = [
+    { label: 'Customers known by name or e-mail', value },
+    { label: 'Sales, with or without a name', value: totalOf(found).top },
+  ];
+  return { type: 'list', unit: 'count', value, rows };
 }
 
 async function average(
