@@ -1,4 +1,4 @@
-import { isRefusal } from '@consign/domain/api/refusal';
+export { isFinalRefusal } from '@consign/domain/api/refusal';
 
 /** No answer came. The server may or may not have done what was asked. */
 export class Unreachable extends Error {
@@ -14,12 +14,6 @@ export class Unreachable extends Error {
 
 export const isUnreachable = (error: unknown): error is Unreachable =>
   error instanceof Unreachable;
-
-/** The server looked at the request and said no: sending it again won't help. */
-export const isFinalRefusal = (error: unknown): boolean =>
-  isRefusal(error) &&
-  error.status < 500 &&
-  ![401, 408, 429].includes(error.status);
 
 /** What to tell the user. */
 export const errorMessage = (error: unknown): string =>

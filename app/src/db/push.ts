@@ -1,8 +1,7 @@
-import { isRefusal } from '@consign/domain/api/refusal';
+import { isFinalRefusal, isRefusal } from '@consign/domain/api/refusal';
 import { putItems } from '@consign/domain/items/routes';
 import type { ItemDraft } from '@consign/domain/items/schemas';
 
-import { isFinalRefusal } from '../api/errors';
 import {
   type CallOptions,
   prepare,
