@@ -62,7 +62,7 @@ export const icons = {
   email: 'email-outline',
   share: 'export-variant',
   export: 'file-export-outline',
-  import: 'file-import-outline',
+  import: 'file-upload-outline',
   download: 'download',
   copy: 'content-copy',
   filter: 'filter-variant',

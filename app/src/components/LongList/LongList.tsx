@@ -1,7 +1,7 @@
+import { type JSX, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import type { JSX, ReactNode } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
 import { HAIRLINE, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -26,12 +26,18 @@ interface Props<Entry> {
   footer?: string;
   empty: NoticeProps;
   onEndReached?: () => unknown;
+  /** The list goes back to its top whenever this changes. */
+  scrollKey?: string;
 }
 
 /** Any number of rows, drawn as groups. Goes in `<Screen scroll={false}>`. */
 export function LongList<Entry>(props: Props<Entry>): JSX.Element {
   const { data, query, renderRow, caption, sectionOf, footer } = props;
   const backgroundColor = usePalette().group;
+  const list = useRef<FlashListRef<Entry>>(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [props.scrollKey]);
   const sectionAt = (index: number) => {
     const entry = data?.[index];
     return entry === undefined ? null : (sectionOf?.(entry) ?? caption ?? '');
@@ -39,6 +45,7 @@ export function LongList<Entry>(props: Props<Entry>): JSX.Element {
   const pending = query ? pendingNotice(query) : { loading: true };
   return (
     <FlashList
+      ref={list}
       data={data}
       keyExtractor={props.keyOf}
       keyboardShouldPersistTaps="handled"

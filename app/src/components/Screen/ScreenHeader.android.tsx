@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { Appbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@app/theme/usePalette';
 
@@ -14,8 +15,13 @@ export function ScreenHeader({
   actions,
 }: HeaderProps): JSX.Element {
   const palette = usePalette();
+  // The bar starts under the status bar, whose icons suit the page and not the tint.
+  const { top } = useSafeAreaInsets();
   return (
-    <Appbar.Header style={{ backgroundColor: palette.tint }}>
+    <Appbar.Header
+      statusBarHeight={0}
+      style={{ backgroundColor: palette.tint, marginTop: top }}
+    >
       {back && (
         <IconButton
           icon="back"

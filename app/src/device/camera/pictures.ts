@@ -11,6 +11,7 @@ import {
 import { toRgba } from './image-pixels';
 import {
   CameraUnavailable,
+  type ChosenPhoto,
   JPEG_QUALITY,
   type PhotoSource,
   type TakenPhoto,
@@ -54,7 +55,7 @@ async function askForCamera(): Promise<void> {
 export async function takePhotos(
   source: PhotoSource,
   most: number,
-): Promise<TakenPhoto[]> {
+): Promise<ChosenPhoto[]> {
   if (source === 'camera') await askForCamera();
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
   const {
@@ -71,9 +72,7 @@ export async function takePhotos(
     throw new CameraUnavailable(errorCode === 'permission');
   if (errorCode)
     throw new Error(errorMessage ?? 'The photo library could not be opened.');
-  const photos: TakenPhoto[] = [];
-  for (const { uri } of assets.slice(0, most)) {
-    if (uri) photos.push(await prepare(uri));
-  }
-  return photos;
+  return assets
+    .slice(0, most)
+    .flatMap(({ uri }) => (uri ? [() => prepare(uri)] : []));
 }

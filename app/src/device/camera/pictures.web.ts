@@ -1,6 +1,11 @@
 import { fitPhoto, type PhotoSize } from '@consign/domain/photos/schemas';
 
-import { JPEG_QUALITY, type PhotoSource, type TakenPhoto } from './types';
+import {
+  type ChosenPhoto,
+  JPEG_QUALITY,
+  type PhotoSource,
+  type TakenPhoto,
+} from './types';
 
 /** Phones and tablets open their camera from a file input; a desktop cannot. */
 export const offersCamera = (): boolean =>
@@ -74,9 +79,7 @@ async function prepare(file: File): Promise<TakenPhoto> {
 export async function takePhotos(
   source: PhotoSource,
   most: number,
-): Promise<TakenPhoto[]> {
-  const photos: TakenPhoto[] = [];
+): Promise<ChosenPhoto[]> {
   const files = await chooseFiles(source, most > 1);
-  for (const file of files.slice(0, most)) photos.push(await prepare(file));
-  return photos;
+  return files.slice(0, most).map(file => () => prepare(file));
 }

@@ -9,6 +9,9 @@ export interface TakenPhoto {
   pixels: Pixels;
 }
 
+/** Reads one chosen picture. They are read in turn, since each takes much memory. */
+export type ChosenPhoto = () => Promise<TakenPhoto>;
+
 export type PhotoSource = 'camera' | 'library';
 
 export interface BarcodeViewProps {

@@ -27,8 +27,9 @@ import { loadIndex, searchByPhoto } from '../search';
 import { ItemThumbnail } from './ItemThumbnail';
 
 async function search(source: PhotoSource) {
-  const [photo] = await takePhotos(source, 1);
-  if (!photo) return null;
+  const [read] = await takePhotos(source, 1);
+  if (!read) return null;
+  const photo = await read();
   return {
     uri: pictureUri({ type: 'image/jpeg', bytes: photo.small }),
     pieces: await searchByPhoto(await localDb(), describePhoto(photo.pixels)),

@@ -1,4 +1,4 @@
-import { type JSX, useRef, useState } from 'react';
+import { type JSX, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   type Control,
@@ -11,7 +11,8 @@ import { errorMessage } from '@app/api/errors';
 import { type Choice, choose } from '@app/components/Dialog/dialogs';
 import { Icon } from '@app/components/Icon/Icon';
 import { FieldFrame } from '@app/components/Input/FieldFrame';
-import { Spinner } from '@app/components/Spinner/Spinner';
+import { Popup } from '@app/components/Modal/Popup';
+import { Notice } from '@app/components/Notice/Notice';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
 import { offersCamera, takePhotos } from '@app/device/camera/pictures';
@@ -43,33 +44,25 @@ export function PhotosField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): JSX.Element {
   const { field, fieldState } = useController({ control, name });
   const photos: string[] = field.value ?? [];
-  // The list may change while a photo is being prepared.
-  const latest = useRef(photos);
-  latest.current = photos;
-  const [adding, setAdding] = useState<PhotoSource>();
+  const [progress, setProgress] = useState<string>();
   const [failure, setFailure] = useState<string>();
   const backgroundColor = usePalette().tintSoft;
 
-  function change(ids: string[]) {
-    latest.current = ids;
-    field.onChange(ids);
-  }
-
   async function add(source: PhotoSource) {
     setFailure(undefined);
-    setAdding(source);
-    try {
-      for (const photo of await takePhotos(
-        source,
-        MOST_PHOTOS - photos.length,
-      )) {
-        const id = await savePhoto(photo);
-        change([...latest.current, id].slice(0, MOST_PHOTOS));
-      }
-    } catch (error) {
-      setFailure(errorMessage(error));
+    const fail = (error: unknown) => setFailure(errorMessage(error));
+    const chosen =
+      (await takePhotos(source, MOST_PHOTOS - photos.length).catch(fail)) ?? [];
+    const ids = [...photos];
+    for (const [place, read] of chosen.entries()) {
+      setProgress(`Photo ${place + 1} of ${chosen.length}`);
+      // One unreadable file does not stop the others.
+      await read()
+        .then(savePhoto)
+        .then(id => ids.push(id), fail);
     }
-    setAdding(undefined);
+    if (ids.length > photos.length) field.onChange(ids);
+    setProgress(undefined);
   }
 
   async function edit(id: string, place: number) {
@@ -81,8 +74,8 @@ export function PhotosField<Values extends FieldValues, Output>({
       title: `Photo ${place + 1}`,
       choices: choices.slice(place === 0 ? 1 : 0),
     });
-    const others = latest.current.filter(other => other !== id);
-    if (choice) change(choice === 'first' ? [id, ...others] : others);
+    const others = photos.filter(other => other !== id);
+    if (choice) field.onChange(choice === 'first' ? [id, ...others] : others);
   }
 
   const offered = sources.slice(offersCamera() ? 0 : 1);
@@ -106,13 +99,19 @@ export function PhotosField<Values extends FieldValues, Output>({
               onPress={() => add(source)}
               style={[styles.add, { backgroundColor }]}
             >
-              {adding === source ? <Spinner /> : <Icon name={icon} />}
+              <Icon name={icon} />
               <Text variant="footnote" color="tint">
                 {word}
               </Text>
             </Tappable>
           ))}
       </View>
+      {/* It covers the form, which must not be saved without its photos. */}
+      {progress && (
+        <Popup title="Adding photos" cancelLabel={null} onClose={() => {}}>
+          <Notice loading message={progress} />
+        </Popup>
+      )}
     </FieldFrame>
   );
 }
