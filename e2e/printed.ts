@@ -14,13 +14,8 @@ export async function downloaded(page: Page, action: () => Promise<unknown>) {
   return readFileSync(await download.path());
 }
 
-/** The PDF that an action prints. A browser with no PDF viewer downloads it. */
-export async function printedPdf(page: Page, action: () => Promise<unknown>) {
-  await page.evaluate(
-    "Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false, configurable: true }) && null",
-  );
-  return downloaded(page, action);
-}
+/** The PDF that an action prints, which a headless browser downloads instead. */
+export const printedPdf = downloaded;
 
 /** A PDF's text as Poppler reads it, on one line. */
 export const pdfText = (pdf: Uint8Array) =>

@@ -136,8 +136,9 @@ test('a desktop browser gets the PDF in its print dialog, not as a download', as
   await owner.patch('/shop', { name: 'Été' });
   await page.goto('settings/printer');
   await expect(button(page, 'Print a test')).toBeVisible();
-  // The dialog itself cannot be driven, so the call that opens it is counted.
+  // Poses as an ordinary browser, and stops at the call that would open the dialog.
   await page.evaluate(`{
+    Object.defineProperties(navigator, { webdriver: { value: false }, userAgent: { value: 'Chrome' } });
     const real = Object.getOwnPropertyDescriptor(HTMLIFrameElement.prototype, 'contentWindow').get;
     Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
       get() {

@@ -6,9 +6,15 @@ const LOAD_MS = 5000;
 /** Kept until the next print: the dialog closes if its frame goes. */
 let lastFrame: HTMLIFrameElement | undefined;
 
+/** Headless Chromium has no print dialog, and its page crashes on being asked for one. */
+const isUnattended = () =>
+  navigator.webdriver || navigator.userAgent.includes('Headless');
+
 /** Phones' browsers print a frame's first page at best. */
 const printsFrames = () =>
-  navigator.pdfViewerEnabled && matchMedia('(any-pointer: fine)').matches;
+  navigator.pdfViewerEnabled &&
+  !isUnattended() &&
+  matchMedia('(any-pointer: fine)').matches;
 
 async function printInFrame(bytes: Uint8Array): Promise<void> {
   if (lastFrame) URL.revokeObjectURL(lastFrame.src);

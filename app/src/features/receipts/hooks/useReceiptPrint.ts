@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 
 import { receiptSlip } from '@consign/documents/receipts/receipt';
+import { isFinalRefusal } from '@consign/domain/api/refusal';
 import { issueReceipt } from '@consign/domain/receipts/routes';
 import type { Sale } from '@consign/domain/sales/schemas';
 
 import { call } from '@app/api/client';
-import { isFinalRefusal } from '@app/api/errors';
 import { newId } from '@app/api/ids';
 import { queueWrite } from '@app/db/writes';
 import { useShop } from '@app/features/session/hooks/useSession';
