@@ -1,3 +1,4 @@
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 // Making a formatter costs far more than using one.
@@ -30,11 +31,23 @@ export function isTimeZone(name: string): boolean {
 
 type Moment = Date | string | number;
 
+// Sales and report rows come in runs of one minute, and formatting is slow.
+let latest = { minute: NaN, timeZone: '', clock: '' };
+
 /** What the shop's wall clock shows: `YYYY-MM-DD HH:mm`. */
 export function shopClock(moment: Moment, timeZone: string): string {
-  const shown = formatterFor(timeZone).format(new Date(moment));
-  const [month, day, year, hour, minute] = shown.split(/\D+/);
-  return `${year}-${month}-${day} ${hour}:${minute}`;
+  const date = new Date(moment);
+  const minute = Math.floor(date.getTime() / MINUTE_MS);
+  if (minute !== latest.minute || timeZone !== latest.timeZone) {
+    const shown = formatterFor(timeZone).format(date);
+    const [month, day, year, hours, minutes] = shown.split(/\D+/);
+    latest = {
+      minute,
+      timeZone,
+      clock: `${year}-${month}-${day} ${hours}:${minutes}`,
+    };
+  }
+  return latest.clock;
 }
 
 export const shopDay = (moment: Moment, timeZone: string): string =>
@@ -62,7 +75,6 @@ export const monthDays = (month: string): DayRange => ({
 
 /** The first instant of a shop's day. Searched for, as midnight may be skipped. */
 export function dayStart(day: string, timeZone: string): string {
-  const MINUTE_MS = 60_000;
   let before = (Date.parse(day) - DAY_MS) / MINUTE_MS;
   let within = (Date.parse(day) + DAY_MS) / MINUTE_MS;
   while (within - before > 1) {

@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import type { Config } from '../config';
 
@@ -38,6 +38,14 @@ const directives = {
   frameAncestors: ["'self'"],
 };
 
+// Helmet's Fastify plugin would build these again for each request.
+const securityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives },
+  // The local database needs a cross-origin isolated page.
+  crossOriginEmbedderPolicy: true,
+  strictTransportSecurity: { includeSubDomains: false },
+});
+
 /** Fastify with our limits, headers, error shape and OpenAPI document, and no routes yet. */
 export async function createApp(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
@@ -58,12 +66,9 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     { parseAs: 'buffer' },
     (_request, bytes, done) => done(null, bytes),
   );
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives },
-    // The local database needs a cross-origin isolated page.
-    crossOriginEmbedderPolicy: true,
-    strictTransportSecurity: { includeSubDomains: false },
-  });
+  app.addHook('onRequest', (request, reply, done) =>
+    securityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
