@@ -101,6 +101,10 @@ test('on a tablet the sidebar replaces the tabs, and a form asks before losing i
   );
   await expect(button(page, /^Back/)).toHaveCount(0);
   await shot('tablet');
+  await button(page, 'Settings').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Consignors')).toBeVisible();
 
   await page
     .getByRole('button', { name: /(New|Add).* consignor/ })

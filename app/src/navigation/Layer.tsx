@@ -2,6 +2,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 
+/** Whether this is its own navigator's current route, whatever lies over that navigator. */
+export function useOnTop(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(state => state.routes[state.index]?.key === key);
+}
+
 interface Props {
   /** Stays in sight under the next route, as the tabs do under a modal. */
   seenThrough?: boolean;
@@ -13,10 +19,7 @@ interface Props {
  * hidden with `visibility`, as `display: none` would make lists lose their place.
  */
 export function Layer({ seenThrough, children }: Props): JSX.Element {
-  const { key } = useRoute();
-  const onTop = useNavigationState(
-    state => state.routes[state.index]?.key === key,
-  );
+  const onTop = useOnTop();
   const covered = Platform.OS === 'web' && !onTop;
   const web: object = {
     inert: covered,

@@ -15,7 +15,7 @@ import {
 import { usePalette } from '@app/theme/usePalette';
 
 import { current } from './current';
-import { menu, type MenuEntry, tabs } from './menu';
+import { menu, type MenuEntry, stackOf } from './menu';
 import { goToSection, navigationRef, openFind, openStack } from './navigate';
 
 interface EntryProps extends Omit<MenuEntry, 'name'> {
@@ -51,25 +51,27 @@ function Entry({
   );
 }
 
-const listed = new Set<string>(menu.flat().map(entry => entry.name));
+const listed: string[] = menu.flat().map(entry => entry.name);
 
 /** The topmost open screen that has an entry. The bar's own `state` lacks a fresh stack's. */
 function openSection(): string | undefined {
-  const names = openStack()?.state?.routes.map(route => route.name) ?? [];
-  return names.filter(name => listed.has(name)).at(-1);
+  const stack = openStack();
+  const names = stack?.state?.routes.map(route => route.name) ?? [];
+  return (
+    names.filter(name => listed.includes(name)).at(-1) ??
+    listed.find(name => stackOf(name) === stack?.name)
+  );
 }
 
 const onMove = (listener: () => void) =>
   navigationRef.addListener('state', listener);
 
 export function Sidebar({
-  state,
   insets,
   shopName,
 }: BottomTabBarProps & { shopName: string }): JSX.Element {
   const { bar, separator } = usePalette();
-  const section =
-    useSyncExternalStore(onMove, openSection) ?? tabs[state.index]?.name;
+  const section = useSyncExternalStore(onMove, openSection);
   const look = {
     backgroundColor: bar,
     borderColor: separator,

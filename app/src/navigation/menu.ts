@@ -72,3 +72,9 @@ export const menu = [
     { name: 'Settings', label: 'Settings', icon: 'settings', color: 'grey' },
   ],
 ] as const satisfies MenuEntry[][];
+
+/** Each has a stack of its own too, so that the browser's Back goes from one to another. */
+export const sidebarOnly = menu
+  .flat()
+  .map(entry => entry.name)
+  .filter(name => !isTab(name));

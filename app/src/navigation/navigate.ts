@@ -104,8 +104,5 @@ export function goInstead<Name extends ScreenName>(
 /** Opens a sidebar entry afresh, instead of over the current screen. */
 export function goToSection(name: ScreenName): void {
   if (isTab(name)) goToRoute(name);
-  else
-    showInTab(stackOf('More'), {
-      state: { routes: [{ name: 'More' }, { name }] },
-    });
+  else showInTab(stackOf(name), { screen: name, pop: true });
 }

@@ -13,8 +13,8 @@ import type { JSX } from 'react';
 import { MOTION_MS } from '@app/theme/metrics';
 import { useWide } from '@app/theme/useWide';
 
-import { Layer } from './Layer';
-import { isTab, stackOf, tabs } from './menu';
+import { Layer, useOnTop } from './Layer';
+import { isTab, sidebarOnly, stackOf, tabs } from './menu';
 import { TABS } from './navigate';
 import { appScreens } from './registry';
 import type { ScreenEntry } from './screen-list';
@@ -66,6 +66,15 @@ function TabStack({ root }: { root: string }): JSX.Element | null {
   );
 }
 
+/** Back-office screens close when left, or each would be read again after every sale. */
+function WhileOpen({
+  children,
+}: {
+  children: JSX.Element;
+}): JSX.Element | null {
+  return useOnTop() ? children : null;
+}
+
 function Tabs({ shopName }: { shopName: string }): JSX.Element {
   const wide = useWide();
   const bar = (props: BottomTabBarProps) =>
@@ -84,6 +93,15 @@ function Tabs({ shopName }: { shopName: string }): JSX.Element {
         {tabs.map(({ name }) => (
           <Tab.Screen key={name} name={stackOf(name)}>
             {() => <TabStack root={name} />}
+          </Tab.Screen>
+        ))}
+        {sidebarOnly.map(name => (
+          <Tab.Screen key={name} name={stackOf(name)}>
+            {() => (
+              <WhileOpen>
+                <TabStack root={name} />
+              </WhileOpen>
+            )}
           </Tab.Screen>
         ))}
       </Tab.Navigator>
