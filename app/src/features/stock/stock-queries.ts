@@ -28,7 +28,8 @@ export function textClause(text: string): Clause | undefined {
   if (!typed) return undefined;
   const [words, param] = wordsCondition(typed);
   return [
-    `n IN (SELECT n FROM items WHERE ${words} OR sku = ? OR code = ?)`,
+    // The plus signs keep SQLite on its index, from which it reads no record.
+    `(+${words} OR +n IN (SELECT n FROM items WHERE sku = ? OR code = ?))`,
     param,
     typed,
     typed,

@@ -10,7 +10,8 @@ import { useAppSelector } from '@app/store/hooks';
 import { countRecords, readRecords, type RecordSource } from '../record-source';
 
 const PAGE = 60;
-const FIRST_REACH = 5 * PAGE;
+/** How many places are added each time the end comes near. */
+const STRIDE = 5 * PAGE;
 
 interface Props<T> {
   source: RecordSource;
@@ -39,8 +40,11 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
     }),
     { keepPrevious: true, enabled },
   );
-  const [reach, setReach] = useState(FIRST_REACH);
   const shown = top.data;
+  const listed = JSON.stringify(shown?.source);
+  // Other filters start again from the top.
+  const [scrolled, setScrolled] = useState({ listed, reach: STRIDE });
+  const reach = scrolled.listed === listed ? scrolled.reach : STRIDE;
   const places = useMemo(
     () =>
       shown &&
@@ -60,8 +64,7 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
   return (
     <LongList
       {...list}
-      // Other filters start from the top.
-      key={JSON.stringify(shown?.source)}
+      scrollKey={listed}
       data={places}
       query={top}
       keyOf={String}
@@ -69,7 +72,7 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
       caption={shown && caption?.(shown.count)}
       empty={filling ? STILL_SYNCING : empty}
       onEndReached={() =>
-        setReach(Math.min(reach, shown?.count ?? 0) + FIRST_REACH)
+        setScrolled({ listed, reach: (places?.length ?? 0) + STRIDE })
       }
     />
   );
