@@ -25,10 +25,15 @@ function chooseFiles(source: PhotoSource, multiple: boolean): Promise<File[]> {
   });
 }
 
-function drawn(
-  source: ImageBitmap | HTMLCanvasElement,
+async function drawn(
+  file: File,
   size: PhotoSize,
-): CanvasRenderingContext2D {
+): Promise<CanvasRenderingContext2D> {
+  const source = await createImageBitmap(file).catch(() => {
+    throw new Error(
+      `“${file.name}” cannot be read as a picture here. Use a JPEG or PNG file.`,
+    );
+  });
   const canvas = Object.assign(
     document.createElement('canvas'),
     fitPhoto(source.width, source.height, size),
@@ -40,6 +45,7 @@ function drawn(
   pen.fillRect(0, 0, canvas.width, canvas.height);
   pen.imageSmoothingQuality = 'high';
   pen.drawImage(source, 0, 0, canvas.width, canvas.height);
+  source.close();
   return pen;
 }
 
@@ -54,14 +60,7 @@ async function jpegOf({
 }
 
 async function prepare(file: File): Promise<TakenPhoto> {
-  const picture = await createImageBitmap(file).catch(() => {
-    throw new Error(
-      `“${file.name}” cannot be read as a picture here. Use a JPEG or PNG file.`,
-    );
-  });
-  const large = drawn(picture, 'large');
-  picture.close();
-  const small = drawn(large.canvas, 'small');
+  const small = await drawn(file, 'small');
   const { width, height, data } = small.getImageData(
     0,
     0,
@@ -70,7 +69,8 @@ async function prepare(file: File): Promise<TakenPhoto> {
   );
   return {
     small: await jpegOf(small),
-    large: () => jpegOf(large),
+    // A search needs only the small one.
+    large: async () => jpegOf(await drawn(file, 'large')),
     pixels: { width, height, data },
   };
 }
