@@ -19,7 +19,9 @@ export type Meaning =
 const asksHow = words(
   'how (?:to|(?:do|can|should|would) (?:i|we|you)|does .* work)|where (?:do|can|is|are)|(?:can|may) (?:i|we)(?! (?:see|get|have|know))|what can you|explain|help|steps|comment(?! (?:se|s|vont|va|evolue\\w*|marchent|sont|ont|a|cela|etait|etaient))|ou (?:est|sont|puis|trouver|voir)|explique[rz]?|aide',
 );
-const wantsTo = words('(?:want|need|like) to|je (?:veux|voudrais|souhaite)');
+const wantsTo = words(
+  '(?:(?:want|need|like) to|je (?:veux|voudrais|souhaite))(?<=^(?:i|we|je) .*)(?! (?:know|see|check|find|compare|get|have|savoir|voir|connaitre|comparer|le|la|les|mon|ma|mes)(?: |$))',
+);
 const opens =
   /^(?:please )?(?:open|go to|take me to|ouvr(?:e|ez|ir)|(?:aller|va) (?:a|au|aux|dans))(?: (?:the|my|our|le|la|les|l|mon|ma|mes))? (.+?)(?: (?:screen|page|list))?$/;
 
@@ -50,6 +52,8 @@ function read(text: string, question: string, shop: ShopContext): Meaning {
   try {
     const request = readAction(text, question, shop);
     if (request) return { kind: 'action', request };
+    const task = wantsTo.test(text) && guideFor(text);
+    if (task) return { kind: 'guide', guide: task };
     const typed = new Clues(target ?? text, question, shop);
     const clues =
       typed.unknown.length > 0
@@ -57,10 +61,7 @@ function read(text: string, question: string, shop: ShopContext): Meaning {
         : typed;
     return { kind: 'query', query: readQuery(clues, shop.today) };
   } catch (error) {
-    const guide =
-      (target ?? wantsTo.test(text)) &&
-      !/know|savoir|see|voir/.test(text) &&
-      guideFor(text);
+    const guide = (target ?? wantsTo.test(text)) && guideFor(text);
     if (guide && error instanceof Unclear) return { kind: 'guide', guide };
     throw error;
   }

@@ -59,14 +59,9 @@ export const carriers: Carrier[] = [
   },
 ];
 
-/** A mailbox is searched for these, so that other mail is never fetched. */
+/** Only mail that holds one of these is fetched. */
 export const carrierSearchWords = [
-  'mondial',
-  'relais',
-  'chronopost',
-  'colissimo',
-  'ups.com',
-  'UPS',
-  'dhl',
-  'dpd',
+  ...carriers.map(({ name }) => name),
+  'mondialrelay',
+  'relaiscolis',
 ];

@@ -2,6 +2,8 @@ import { oftenMistyped } from '../vocabulary/rewrites';
 
 /** Whether one letter was added, dropped, changed, or swapped with the next. */
 function isOneSlipFrom(typed: string, word: string): boolean {
+  // "Saturdays" is no slip, and does not mean last Saturday.
+  if (typed === `${word}s`) return false;
   let at = 0;
   while (at < word.length && typed[at] === word[at]) at++;
   const [a, b] = [typed.slice(at), word.slice(at)];

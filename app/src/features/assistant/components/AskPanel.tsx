@@ -39,6 +39,8 @@ export function AskPanel({
   const consent = useConsent();
   const [typed, setTyped] = useState(initialQuestion);
   const asking = useMutation({
+    // An answer is not kept once the sheet has closed.
+    gcTime: 0,
     async mutationFn(question: string) {
       if (!(await consent.obtain())) return null;
       return call(ask, { body: { question } });
@@ -117,7 +119,7 @@ export function AskPanel({
           ))}
         </Group>
       )}
-      {consent.given && showsExamples && (
+      {consent.given && !asking.isPending && (
         <Group footer="This withdraws your consent. Nothing more is sent until you allow it again.">
           <Row
             tone="danger"

@@ -22,9 +22,9 @@ import { optionsOf } from '@app/components/Picker/option';
 
 const help = {
   gmail:
-    'In your Google Account, turn on 2-Step Verification, then search for “App passwords” and create one. An app password opens the whole mailbox. We only read carriers’ notices and keep no mail, and you can revoke it at Google at any time.',
+    'In your Google Account, turn on 2-Step Verification, then search for “App passwords” and create one. An app password opens the whole mailbox. We search it for carriers’ notices and keep no mail, and you can revoke it at Google at any time.',
   outlook:
-    'You will get a code to type at Microsoft, which opens the whole mailbox to this server. We only read carriers’ notices and keep no mail.',
+    'You will get a code to type at Microsoft, which opens the whole mailbox to this server. We search it for carriers’ notices and keep no mail.',
 };
 
 interface Props {
@@ -78,9 +78,8 @@ export function MailboxForm({ providers, refused }: Props): JSX.Element {
             control={control}
             name="appPassword"
             label="App password"
-            secureTextEntry
+            kind="password"
             autoComplete="off"
-            autoCapitalize="none"
           />
         )}
       </Group>
