@@ -1,14 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 
+import { fromSource, root } from './server-process';
 import { until } from './until';
 
-const cli = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
-
-/** Runs `consign-till` as a process of its own, which a test can kill. */
+/** Runs `consign-till` as a process that a test can read, type into and kill. */
 export function runCommand(args: string[], env = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, ...args], {
+  const child = spawn(process.execPath, [...fromSource, ...args], {
+    cwd: root,
     env: { PATH: process.env.PATH, ...env },
   });
   let output = '';

@@ -1,3 +1,4 @@
+import { deviceUnavailable } from '@consign/card-methods/methods/availability';
 import type { CardOption } from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
@@ -5,16 +6,8 @@ import { handOffPlatform } from '@app/device/hand-off-platform';
 import { canOpenSockets } from '@app/device/socket';
 
 /** Why this till cannot use a device, in a few words, or null if it can. */
-export function whyUnusable({
-  link,
-  handOff,
-  paired,
-}: CardDevice): string | null {
-  if (link === 'direct' && !canOpenSockets) return 'Phone app only';
-  if (link !== 'hand_off') return paired ? null : 'Not paired yet';
-  if (!handOffPlatform) return 'Phones only';
-  return handOff[handOffPlatform] ? null : 'No link for this phone';
-}
+export const whyUnusable = (device: CardDevice): string | null =>
+  deviceUnavailable(device, { handOffPlatform, canOpenSockets });
 
 export const usableDevices = (
   devices: readonly CardDevice[],
