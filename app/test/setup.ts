@@ -64,3 +64,8 @@ jest.mock('@app/device/camera/pictures', () => ({
 }));
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Jest's Android has no permission dialog to answer.
+jest.mock('@app/device/local-network', () => ({
+  allowLocalNetwork: async () => {},
+}));
