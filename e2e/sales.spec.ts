@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { AxeBuilder } from '@axe-core/playwright';
+
 import { shownOn } from './shown';
 import { expect, test } from './support/fixtures';
 
@@ -192,3 +194,63 @@ test('the owner puts a wrong tap right', async ({ page, owner, shot }) => {
   await expect(button('Refund')).toBeHidden();
   await shot('sale-voided');
 });
+
+test('another till’s late approval shows up, and is returned from the sale', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  const { button, text } = shownOn(page);
+  const sale = await sell(owner, await owner.addItems({}), [
+    { method: 'terminal', status: 'cancelled' },
+    { method: 'cash' },
+  ]);
+  await page.goto(`sales/${sale.id}`);
+  await expect(text('Cancelled')).toBeVisible();
+  await owner.post(`/sales/${sale.id}/confirm`, {
+    paymentId: sale.payments[0].id,
+    status: 'paid',
+  });
+  await expect(text('€50.00 must go back to the customer.')).toBeVisible();
+  await shot('sale-to-return');
+  await button('Settle').click();
+  await button(/^Return €50.00/).click();
+  await button('Accepted').click();
+  await button('Done').click();
+  await expect(text('Money returned')).toBeVisible();
+  await expect(button('Settle')).toBeHidden();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the sales and drawer screens pass axe, ${colorScheme}`, async ({
+    page,
+    owner,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    const [coat, scarf, bag] = await owner.addItems({}, {}, {});
+    await sell(owner, [bag], [{ method: 'tap', status: 'timeout' }]);
+    const close = await owner.post('/register-closes', {
+      id: randomUUID(),
+      countedCash: 100,
+    });
+    const { id } = await owner.sellForCash(coat, scarf);
+    const screens = {
+      sales: 'Payment to check',
+      [`sales/${id}`]: 'Put right a wrong tap',
+      [`sales/${id}/refund`]: 'Credit note',
+      [`sales/${id}/put-right`]: 'Void this sale',
+      'close-register': 'Expected cash',
+      [`closes/${close.id}`]: '€1.00 over',
+      journal: /^1 sale/,
+    };
+    for (const [url, loaded] of Object.entries(screens)) {
+      await page.goto(url);
+      await expect(shownOn(page).text(loaded)).toBeVisible();
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(fault => `${url}, ${fault.id}: ${fault.nodes[0].html}`);
+      expect.soft(serious).toEqual([]);
+    }
+  });
+}

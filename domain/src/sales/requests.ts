@@ -90,7 +90,7 @@ export const confirmRequest = z.object({
   card: cardDetails.optional(),
   reason: answerReason.nullish(),
   /** `device` when the app passes on a device's own answer; `hand` by default. */
-  source: z.enum(['hand', 'device', 'callback']).optional(),
+  source: z.enum(['hand', 'device']).optional(),
 });
 export type ConfirmRequest = z.input<typeof confirmRequest>;
 

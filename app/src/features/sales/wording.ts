@@ -14,6 +14,7 @@ import type {
 } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
 import { unsettledLabels, unsettledOf } from '@consign/domain/sales/unsettled';
+import { facts } from '@consign/domain/text/facts';
 
 import type { BadgeProps } from '@app/components/Badge/Badge';
 import type { IconName } from '@app/theme/icons';
@@ -47,10 +48,6 @@ export function methodsUsed(sale: Sale): string {
   const methods = new Set(paid.length > 0 ? paid : [sale.method]);
   return [...methods].map(method => methodLabels[method]).join(' + ');
 }
-
-export const facts = (
-  ...parts: (string | null | undefined | false)[]
-): string => parts.filter(Boolean).join(' | ');
 
 const unpaidLabels: Record<PaymentStatus, string | null> = {
   open: 'Waiting',

@@ -96,5 +96,6 @@ export async function closeRegister(
     },
   });
   write.setShop({ openDrawerId: null });
+  write.nextVersion();
   return close;
 }

@@ -93,6 +93,7 @@ it('asks to be closed only after cash has moved', async () => {
   const { till, unclosed } = await openShop();
   const card = pay('tap');
   await till.answer(await till.sell(await till.stock(900), card), card, 'paid');
+  await till.sell(await till.stock(0));
   expect(await unclosed()).toBeNull();
   await till.sell(await till.stock(500));
   expect(await unclosed()).toBe((await till.read('/drawer')).openedAt);

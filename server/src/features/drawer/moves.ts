@@ -25,6 +25,7 @@ async function addMove(
     .where('id', '=', move.id)
     .executeTakeFirst();
   if (known) return;
+  write.nextVersion();
   const drawerId = await openDrawer(write);
   const userName = await writerName(write);
   const made = { shopId: write.shopId, createdAt: write.now };
@@ -60,6 +61,7 @@ export async function setFloat(
       'Cash has moved since the drawer opened, so only the owner can change the float. Use Cash in or Cash out.',
     );
   }
+  write.nextVersion();
   const id = await openDrawer(write);
   await write.db
     .updateTable('drawers')

@@ -21,7 +21,8 @@ export async function unclosedSince(
             .select('p.method')
             .whereRef('p.shopId', '=', 'd.shopId')
             .whereRef('p.drawerId', '=', 'd.id')
-            .where('p.method', '=', 'cash'),
+            .where('p.method', '=', 'cash')
+            .where('p.amount', '>', 0),
         ),
         exists(
           selectFrom('cashMoves as m')

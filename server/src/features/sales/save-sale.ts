@@ -1,4 +1,3 @@
-import { takesCards } from '@consign/domain/plans/plans';
 import { withBalances } from '@consign/domain/sales/balances';
 import { isCard } from '@consign/domain/sales/methods';
 import type { Sale, SaleRecord, Transfer } from '@consign/domain/sales/schemas';
@@ -39,14 +38,6 @@ const updateSale = prepared(
       .where('id', '=', id),
 );
 
-function noteCardPayment(write: ShopWrite) {
-  // Devices learn that the Starter plan is included from the shop's version.
-  if (!takesCards(write.shop.lastCardPaymentAt, new Date(write.now))) {
-    write.nextVersion();
-  }
-  write.setShop({ lastCardPaymentAt: write.now });
-}
-
 async function transferChanged(
   write: ShopWrite,
   sale: Sale,
@@ -57,7 +48,9 @@ async function transferChanged(
   const wasPaid = before !== undefined && isPaid(before);
   const newCard =
     isCard(transfer.method) && !(wasPaid && isCard(before.method));
-  if (transfer.kind === 'payment' && newCard) noteCardPayment(write);
+  if (transfer.kind === 'payment' && newCard) {
+    write.setShop({ lastCardPaymentAt: write.now });
+  }
   if (wasPaid) return;
   await openDrawer(write, transfer.drawerId);
   if (transfer.kind !== 'refund' || transfer.number === null) return;
@@ -101,6 +94,8 @@ export async function saveSale(
   after: SaleRecord,
 ): Promise<Sale> {
   if (after === before) return withBalances(after);
+  // Other tills refresh their screens when the shop's version moves.
+  write.nextVersion();
   let record = { ...after, version: after.version + 1 };
   const changes = transfersOf(after)
     .map(next => ({

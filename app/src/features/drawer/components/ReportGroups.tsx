@@ -3,11 +3,12 @@ import type { JSX } from 'react';
 import { cashLines } from '@consign/domain/drawer/rules';
 import type { DrawerReport } from '@consign/domain/drawer/schemas';
 import { formatMoney } from '@consign/domain/money/format';
+import { facts } from '@consign/domain/text/facts';
 import { formatInstant } from '@consign/domain/time/format';
 
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
-import { facts, methodIcon } from '@app/features/sales/wording';
+import { methodIcon } from '@app/features/sales/wording';
 import { useShop } from '@app/features/session/hooks/useSession';
 
 import { words } from '../wording';

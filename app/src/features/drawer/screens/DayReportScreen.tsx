@@ -2,8 +2,10 @@ import type { JSX } from 'react';
 
 import { dayReportSlip } from '@consign/documents/drawer/day-report';
 import { getClose } from '@consign/domain/drawer/routes';
+import type { RegisterClose } from '@consign/domain/drawer/schemas';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatInstant } from '@consign/domain/time/format';
+import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
@@ -15,10 +17,16 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { ActivityGroups, CashGroup } from '../components/ReportGroups';
 import { shownDifference, words } from '../wording';
+
+const daysOf = ({ report, closedAt }: RegisterClose, timeZone: string) => ({
+  from: shopDay(report.openedAt ?? closedAt, timeZone),
+  to: shopDay(closedAt, timeZone),
+});
 
 export function DayReportScreen({
   route,
@@ -67,6 +75,10 @@ export function DayReportScreen({
                 label={words.floatLeft}
                 value={formatMoney(close.floatLeft)}
               />
+              <Row
+                label="Taken out of the drawer"
+                value={formatMoney(close.countedCash - close.floatLeft)}
+              />
               {close.unsettledCount > 0 && (
                 <Row
                   label={words.unsettled}
@@ -76,6 +88,12 @@ export function DayReportScreen({
             </Group>
             <CashGroup report={close.report} />
             <ActivityGroups report={close.report} />
+            <Group>
+              <Row
+                label="See the sales"
+                onPress={() => go('Sales', daysOf(close, shop.timeZone))}
+              />
+            </Group>
           </>
         )}
       </Loaded>

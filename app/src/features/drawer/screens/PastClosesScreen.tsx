@@ -2,6 +2,7 @@ import { type JSX, useState } from 'react';
 
 import { listCloses } from '@consign/domain/drawer/routes';
 import { formatMoney } from '@consign/domain/money/format';
+import { facts } from '@consign/domain/text/facts';
 import { counted } from '@consign/domain/text/words';
 import { formatInstant } from '@consign/domain/time/format';
 
@@ -9,7 +10,6 @@ import { useApi } from '@app/api/hooks';
 import { LongList } from '@app/components/LongList/LongList';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
-import { facts } from '@app/features/sales/wording';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 

@@ -9,13 +9,13 @@ import type {
 } from '@consign/domain/journal/schemas';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
+import { facts } from '@consign/domain/text/facts';
 import { formatDay, formatTime } from '@consign/domain/time/format';
 
 import { call } from '@app/api/client';
 import { SERVER_DATA } from '@app/api/query-client';
 import { LongList } from '@app/components/LongList/LongList';
 import { Row } from '@app/components/Row/Row';
-import { facts } from '@app/features/sales/wording';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 

@@ -3,6 +3,7 @@ import type { JSX, ReactNode } from 'react';
 import { getJournalTotals } from '@consign/domain/journal/routes';
 import type { TotalsPeriod } from '@consign/domain/journal/schemas';
 import { formatMoney } from '@consign/domain/money/format';
+import { facts } from '@consign/domain/text/facts';
 import { counted } from '@consign/domain/text/words';
 import { formatDay, formatMonth } from '@consign/domain/time/format';
 import { type DayRange, monthDays } from '@consign/domain/time/shop-time';
@@ -10,7 +11,6 @@ import { type DayRange, monthDays } from '@consign/domain/time/shop-time';
 import { useApi } from '@app/api/hooks';
 import { LongList } from '@app/components/LongList/LongList';
 import { Row } from '@app/components/Row/Row';
-import { facts } from '@app/features/sales/wording';
 import { go } from '@app/navigation/navigate';
 
 const periods: Record<

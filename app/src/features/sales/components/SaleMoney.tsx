@@ -6,6 +6,7 @@ import { methodLabels } from '@consign/domain/sales/methods';
 import { getCreditNote } from '@consign/domain/sales/routes';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
+import { facts } from '@consign/domain/text/facts';
 import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
@@ -17,7 +18,7 @@ import { Row } from '@app/components/Row/Row';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { useShop } from '@app/features/session/hooks/useSession';
 
-import { facts, methodIcon, transferFacts, unpaidLabel } from '../wording';
+import { methodIcon, transferFacts, unpaidLabel } from '../wording';
 
 function titleOf(transfer: Transfer): string {
   if (transfer.kind === 'payment') return methodLabels[transfer.method];

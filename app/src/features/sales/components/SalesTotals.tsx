@@ -5,6 +5,7 @@ import { formatReceiptNumber } from '@consign/domain/sales/codes';
 import { methodLabels } from '@consign/domain/sales/methods';
 import type { SalesFilter } from '@consign/domain/sales/requests';
 import { getSalesSummary } from '@consign/domain/sales/routes';
+import { facts } from '@consign/domain/text/facts';
 import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
@@ -15,8 +16,6 @@ import { Row } from '@app/components/Row/Row';
 import { Tile } from '@app/components/Tile/Tile';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
-
-import { facts } from '../wording';
 
 /** A refund counts on its own day, so it is listed apart from the sales. */
 export function SalesTotals({ filter }: { filter: SalesFilter }): JSX.Element {
