@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_CSV_BYTES = 10_000_000;
 export const MAX_CSV_COLUMNS = 500;
 
-export const csvEncoding = z.enum(['utf-8', 'windows-1252', 'utf-16le']);
+const csvEncoding = z.enum(['utf-8', 'windows-1252', 'utf-16le']);
 export const decimalMark = z.enum(['point', 'comma']);
 export type DecimalMark = z.infer<typeof decimalMark>;
 

@@ -34,7 +34,7 @@ export const stockEntry = z.object({
 export type StockEntry = z.infer<typeof stockEntry>;
 
 /** A line as a device saves it. A piece's first line has the piece's own id. */
-export const registerContent = z.object({
+const registerContent = z.object({
   id,
   itemId: id,
   sku: z.string(),

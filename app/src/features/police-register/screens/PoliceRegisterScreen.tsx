@@ -8,6 +8,7 @@ import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { call } from '@app/api/client';
+import { isUnreachable } from '@app/api/errors';
 import { isOnline } from '@app/api/online';
 import { Badge } from '@app/components/Badge/Badge';
 import { tell } from '@app/components/Dialog/dialogs';
@@ -23,12 +24,18 @@ import { go } from '@app/navigation/navigate';
 import { ExportPopup } from '../components/ExportPopup';
 import { allLines, checkHeldChain } from '../register-queries';
 
+/** The server's answer, or null if it cannot be reached. */
+const checkOnServer = () =>
+  call(checkRegister, undefined, { timeoutMs: 120_000 }).catch(error => {
+    if (isUnreachable(error)) return null;
+    throw error;
+  });
+
 async function checkChain() {
-  const online = isOnline();
-  const { entries, brokenAt } = online
-    ? await call(checkRegister, undefined, { timeoutMs: 120_000 })
-    : await checkHeldChain(await localDb());
-  const where = online ? 'on the server' : 'on this device';
+  const onServer = isOnline() ? await checkOnServer() : null;
+  const { entries, brokenAt } =
+    onServer ?? (await checkHeldChain(await localDb()));
+  const where = onServer ? 'on the server' : 'on this device';
   return brokenAt === null
     ? {
         title: 'The register is intact',
