@@ -5,6 +5,7 @@ import {
   type CardTotals,
   type Movement,
 } from '@consign/domain/reconciliation/schemas';
+import { facts } from '@consign/domain/text/facts';
 import { formatDay } from '@consign/domain/time/format';
 
 export const markNames: Record<CardMark, string> = {
@@ -12,9 +13,6 @@ export const markNames: Record<CardMark, string> = {
   unverified: 'unverified',
   unsettled: 'not settled',
 };
-
-export const facts = (...parts: (string | false | null)[]): string =>
-  parts.filter(Boolean).join(' | ');
 
 export const whenOf = ({ day, time }: Movement): string =>
   time ? `${formatDay(day)}, ${time}` : formatDay(day);

@@ -2,11 +2,12 @@ import type { JSX } from 'react';
 
 import { formatMoney } from '@consign/domain/money/format';
 import type { CardEntry } from '@consign/domain/reconciliation/schemas';
+import { facts } from '@consign/domain/text/facts';
 
 import { Row } from '@app/components/Row/Row';
 import { go } from '@app/navigation/navigate';
 
-import { facts, markNames, whenOf } from '../wording';
+import { markNames, whenOf } from '../wording';
 
 export function EntryRow({ entry }: { entry: CardEntry }): JSX.Element {
   const { amount, deviceName, reference, fee, mark, saleId } = entry;

@@ -2,10 +2,11 @@ import type { JSX } from 'react';
 
 import { formatMoney } from '@consign/domain/money/format';
 import type { StatementRow } from '@consign/domain/reconciliation/schemas';
+import { facts } from '@consign/domain/text/facts';
 
 import { Row } from '@app/components/Row/Row';
 
-import { facts, whenOf } from '../wording';
+import { whenOf } from '../wording';
 
 export function StatementLine({ row }: { row: StatementRow }): JSX.Element {
   return (
