@@ -51,6 +51,8 @@ describe('periods', () => {
     ['for Q4', '1 October 2026 to 31 December 2026'],
     ['de l’année dernière', '2026'],
     ['depuis le début de l’année', '1 to 6 January'],
+    ['till Monday', 'up to 4 January'],
+    ['at the till today', '6 January'],
     ['before December', 'up to 30 November 2026'],
     [
       'for November and December combined',
@@ -91,10 +93,7 @@ describe('figures', () => {
     ['How much did Marie spend?', 'Sales, customer Marie Curie, all time'],
     ['How much did May sell?', 'Sales, consignor May Chen, all time'],
     ['what do I owe Léa', 'Owed to consignors, consignor Léa Petit'],
-    [
-      'how much can Paul Roy be paid today',
-      'To pay to consignors now, consignor Paul Roy',
-    ],
+    ['how much can Paul Roy be paid today', 'To pay now, consignor Paul Roy'],
     [
       'how many levis jeans in size 32',
       'Pieces in stock, Levi’s, titled “jean”, size 32',
@@ -137,6 +136,7 @@ describe('what could give a wrong number', () => {
     'how much do I owe Paul',
     'how much did Léa sell',
     'who owes me money',
+    'how much do I owe Marie Martin',
     'pay Marie €20',
     'lower everything by 20%',
     'constructor',

@@ -63,20 +63,22 @@ function whoIs(clues: Clues, measure: Measure): Grouping {
 
 function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
   const { source } = measures[measure];
-  const pointed = clues.has(
-    'per',
-    'breakdown',
-    'top',
-    'bottom',
-    'popular',
-    'unpopular',
-    'bestSeller',
-    'which',
-    'who',
-    'list',
-    'chart',
-    'compare',
-  );
+  // "By card" and "quel montant" point at no group.
+  const pointed =
+    clues.has(
+      'breakdown',
+      'top',
+      'bottom',
+      'popular',
+      'unpopular',
+      'bestSeller',
+      'who',
+      'list',
+      'chart',
+      'compare',
+    ) ||
+    (clues.has('which') && !clues.follows('which', 'howMuch')) ||
+    (clues.has('per') && !clues.hasFilter('method'));
   const spoken = clues.unused;
   const named = dimensionNames.filter(name => {
     if (!spoken.includes(name)) return false;
@@ -95,6 +97,7 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
       clues.filters.ownership ??= ['consigned'];
       return false;
     }
+    if (name === 'supplier' && !pointed) return clues.has('show');
     // A stray "week" or "day" is part of a period that was not understood.
     if (isTimeGrouping(name) && !pointed && !clues.follows('average', name))
       throw unclearPeriod();

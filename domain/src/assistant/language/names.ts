@@ -8,7 +8,7 @@ export interface NameMatch extends Named {
   kind: NameKind;
 }
 
-const people: NameKind[] = ['consignor', 'staff', 'customer', 'supplier'];
+const people: NameKind[] = ['consignor', 'staff', 'customer'];
 const LONGEST_NAME = 8;
 
 /** The ways in which a name may be typed, whole. */
@@ -24,7 +24,11 @@ function spellings(name: string): string[] {
 }
 
 /** The shop's names that share a word with the question, by each spelling. */
-function indexNames(names: ShopNames, text: string): Map<string, NameMatch[]> {
+function indexNames(
+  names: ShopNames,
+  text: string,
+  isVocabulary: (word: string) => boolean,
+): Map<string, NameMatch[]> {
   const whole = new Map<string, NameMatch[]>();
   const partial = new Map<string, NameMatch[]>();
   const add = (index: typeof whole, keys: string[], match: NameMatch) => {
@@ -38,10 +42,15 @@ function indexNames(names: ShopNames, text: string): Map<string, NameMatch[]> {
       )
         continue;
       add(whole, spellings(named.name), { ...named, kind });
-      if (!people.includes(kind) || named.name.includes('@')) continue;
+      if (named.name.includes('@')) continue;
+      // "Kooples" is The Kooples, but "Vintage" is not American Vintage.
       const parts = normalize(named.name)
         .split(' ')
-        .filter(part => part.length > 2);
+        .filter(part =>
+          people.includes(kind)
+            ? part.length > 2
+            : part.length > 4 && !isVocabulary(part),
+        );
       add(partial, parts, { ...named, kind });
     }
   }
@@ -74,10 +83,10 @@ export function takeNames(
   sentence: Sentence,
   question: string,
   names: ShopNames,
-  isEveryday: (phrase: string) => boolean,
+  isVocabulary: (phrase: string) => boolean,
   isCalendarWord: (word: string) => boolean,
 ): NameMatch[][] {
-  const index = indexNames(names, sentence.text);
+  const index = indexNames(names, sentence.text, isVocabulary);
   const capitals = capitalized(question);
   const found: NameMatch[][] = [];
 
@@ -91,10 +100,22 @@ export function takeNames(
       if (!matches || /^[\d ]*$/.test(phrase)) continue;
       const isDate =
         isCalendarWord(phrase) &&
-        /(?:^| )(?:in|en|since|depuis|last|this|of|de|d|\d+\w*) $/.test(behind);
+        /(?:^| )(?:in|en|on|for|from|to|during|sur|since|depuis|last|this|of|de|d|\d+\w*) $/.test(
+          behind,
+        );
       const marked =
         capitals.has(ahead[0] ?? '') || /(?:brand|marque) $/.test(behind);
-      if (isDate || (isEveryday(phrase) && !marked)) continue;
+      if (isDate || (isVocabulary(phrase) && !marked)) continue;
+      // "Marie Martin" is someone else than Marie Dupont and Paul Martin.
+      if (
+        found.length > 0 &&
+        behind.endsWith('_ ') &&
+        [matches, found.at(-1) ?? []].every(list =>
+          list.every(match => people.includes(match.kind)),
+        )
+      ) {
+        throw new Unclear('I know nobody of that name.');
+      }
       found.push(matches);
       sentence.cut(at, phrase.length);
       break;

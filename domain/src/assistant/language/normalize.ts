@@ -1,4 +1,5 @@
 import { fold } from '../../text/words';
+import { MONTH } from '../../time/month-names';
 
 const numberWords: Record<string, number> = {
   two: 2,
@@ -38,6 +39,8 @@ const numberWords: Record<string, number> = {
   soixante: 60,
 };
 
+const monthRange = new RegExp(`\\b${MONTH} ?[-–] ?${MONTH}\\b`);
+
 const token =
   /\d{4}-\d\d(?:-\d\d)?|\d{1,2}\/\d{1,4}(?:\/\d{2,4})?|\d+\.\d+|[\p{L}\p{N}]+|[€%<>$£]/gu;
 
@@ -54,6 +57,7 @@ export function normalize(text: string): string {
     .replace(/'s\b/gi, '')
     .replace(/'/g, ' ');
   const plain = fold(spaced)
+    .replace(monthRange, '$1 to $2')
     .replace(/\bc\.a\b\.?/g, 'ca')
     .replace(/\b(\d{1,2})[.-](\d{1,2})[.-](\d{4})\b/g, '$1/$2/$3')
     .replace(/(\d),(\d{3})\b/g, '$1$2')

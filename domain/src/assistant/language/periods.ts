@@ -9,7 +9,7 @@ import { dateAt, type FoundDate } from './dates';
 import { type Sentence, words } from './sentence';
 
 const allTime = words(
-  'of all time|all time|ever|in all|overall|since (?:the (?:very )?(?:start|beginning)(?! of)|(?:we|i|the shop) (?:opened|started|began)|opening|day one)|depuis (?:toujours|l ouverture|le (?:tout )?debut(?! (?:d|de|du)(?: |$)))|de tous les temps|jamais(?= (?:fait|realise|vendu|enregistre))',
+  'of all time|lifetime|all time|ever|in all|overall|since (?:the (?:very )?(?:start|beginning)(?! of)|(?:we|i|the shop) (?:opened|started|began)|opening|day one)|depuis (?:toujours|l ouverture|le (?:tout )?debut(?! (?:d|de|du)(?: |$)))|de tous les temps|jamais(?= (?:fait|realise|vendu|enregistre))',
 );
 const sinceStartOfUnit = words(
   `(?:since|from|depuis) (?:the |le )?(?:start|beginning|debut) (?:of the|of|du|de la|de l|d) ${UNIT}(?! (?:d|de|of|derniere?|passee?)(?: |$))`,
@@ -26,7 +26,9 @@ const weekOf = sticky(
 );
 const before = sticky('(?:before|avant(?! hier| dernier)) ');
 const after = sticky('(?:after|apres(?! midi)) ');
-const until = sticky('(?:until|up to|jusqu (?:a|au|en)) ');
+const until = sticky(
+  '(?:until|(?<!(?:the|my|our) )till|up to|jusqu (?:a|au|en)) ',
+);
 const between = sticky('(?:between|entre) ');
 const rangeJoin = sticky(` ${TO} `);
 const betweenJoin = sticky(` ${AND} `);

@@ -10,7 +10,8 @@ const asking = {
     combien de, combien d, nombres?, nb, nbre, quantites?`,
   total:
     'total, totals, altogether, combined, totale?s?, totaux, cumule?, en tout, globale?',
-  average: 'average, averages, avg, mean, typical(ly)?, usually, moyen(ne)?s?',
+  average:
+    'average, averages, avg, mean, typical(ly)?, usually, usual, normally, moyen(ne)?s?',
   list: 'list, details?, history, listes?, lister, historique',
   show: 'show, display, see, view, find, montre[rz]?, affiche[rz]?, voir, cherche',
   which:
@@ -20,7 +21,7 @@ const asking = {
   when: 'when, quand',
   howLong:
     'how long, how old, age, (time|days|number of days)(?= in stock), combien de temps, anciennete, duree',
-  per: 'per, by, each, every, par, chaque, selon, chacun',
+  per: 'per, by, each, every, according to, par, chaque, selon, chacun',
   breakdown:
     'breakdown, break down, broken down, split, distribution, grouped, mix, repartition, ventilation, repartie?s?',
   chart: `chart, graph, plot, trends?, trending, over time, curve,
@@ -29,7 +30,7 @@ const asking = {
     comparer, comparee?s?, comparaison, par rapport, contre, ou`,
   share: `share of, what share, proportion, percentage, %, rate, fraction,
     (quelle|la) part(?! (des?|du) deposant), pourcentage, taux`,
-  top: `best, top, most, highest, biggest, largest, greatest, strongest, leading, main, record(?= (day|week|month|sale|de|du)), max, maximum, ranking, rank, ranked, number one, best performing, leaderboard,
+  top: `best, top, most, highest, biggest, largest, greatest, strongest, leading, main, record(?= (day|week|month|sale|de|du)), max, maximum, ranking, rank, ranked, number one, best performing, peak, leaderboard,
     meilleure?s?, le plus, la plus, les plus, plus gros(se)?s?, plus grande?s?, plus elevee?s?, le mieux, les mieux, principaux, principale?s?, classement, palmares`,
   bottom: `worst, least, lowest, smallest, fewest, weakest, bottom, worst performing, minimum,
     pires?, le moins( bien)?, la moins, les moins, plus petite?s?, plus faibles?, moins bon(ne)?s?, plus mauvaise?s?`,
@@ -48,14 +49,14 @@ const asking = {
 };
 
 const selling = {
-  sale: `sales?, transactions?, receipts?, tickets?, baskets?, carts?, orders?, checkouts?, 
+  sale: `sales?, transactions?, txns?, receipts?, tickets?, baskets?, carts?, orders?, checkouts?, 
     ventes?, paniers?, tickets? de caisse, encaissements?, commandes?, passages en caisse`,
   sell: `sell, sells, selling, sold, shift(ed)?, move, moved,
     vendue?s?, vendre, vends?, vendent, vendons, vendez, ecoulee?s?`,
   bestSeller: 'best ?sellers?, top sellers?, meilleures ventes',
   revenue: `revenues?, turnover, turn(ed)? over, takings?, income, proceeds, earnings, sales (total|figures?|revenue|amount|value), business, trade,
     chiffres? d affaires?, ca(?= |$), chiffres?, recettes?, revenus?`,
-  earn: `make, makes, made, making, take, takes, took, taking, taken, earn(ed|s|ing)?, (bring|brings|brought|came|come) in, how(?= (business|trade|sales|the|my|our|_)), bring, brings, brought, came, comes?, (lose|lost)(?= (to|on|in) (refunds|returns|discounts)), generate[ds]?, collect(ed)?, gross(ed)?(?= |$)(?! (sales|revenue|takings|turnover)), (did|are|am|have) (we|i) (do|doing|done), how (did|was|is|are|were|has), money, perform(ed|ing|s|ance)?,
+  earn: `make, makes, made, making, take, takes, took, taking, taken, earn(ed|s|ing)?, (bring|brings|brought|came|come) in, how(?= (business|trade|sales|the|my|our|_)), bring, brings, brought, came, comes?, (lose|lost)(?= (to|on|in) (refunds|returns|discounts)), generate[ds]?, generating, grossing, earners?, performers?, fetch(ed)?, netted, clear(ed)?, banked, pocket(ed)?, raised, contribute[ds]?, collect(ed)?, gross(ed)?(?= |$)(?! (sales|revenue|takings|turnover)), (did|are|am|have) (we|i) (do|doing|done), how (did|was|is|are|were|has), money, perform(ed|ing|s|ance)?,
     fait, faite?s, faite, fais, faisons, font, gagnee?s?, gagnent, encaissee?s?, encaisses, realisee?s?, rapportee?s?, rapportent, generee?s?, rentree?s?(?! en stock), argent, marche(nt)?, comment`,
   beforeRefunds:
     'gross(?= (sales|revenue|takings|turnover)), before (refunds|returns), brute?s?, avant (remboursements|retours)',
@@ -72,7 +73,7 @@ const selling = {
   costOfSales:
     'cogs, cost of (the )?(goods|items|pieces|stock) sold, cost of sales, cout d achat des (marchandises|articles|pieces) vendue?s',
   consignorShare: 'consignors? (share|cut), part (des?|du) deposante?s?',
-  discount: `discounts?, discounted, (give|gave|given) away in discounts?, knock(ed)? off,
+  discount: `discounts?, discounted, money off, (give|gave|given) away in discounts?, knock(ed)? off,
     remises?, reductions?, ristournes?, rabais`,
   payment: 'payments?, paiements?, reglements?',
   pay: 'pay, pays, paid, paying, payer, payee?s?, paie, paient, payent, regler, reglee?s?',
@@ -83,7 +84,7 @@ const selling = {
 const stocking = {
   piece: `items?, pieces?, articles?, products?, things?, units?, garments?, clothes, goods, stuff,
     produits?, vetements?, objets?, unites?, references?`,
-  stock: `stock, inventory, unsold, not (yet )?(been )?sold( yet)?, on (the )?(shel(f|ves)|rails?|racks?|floor|hand), for sale, on sale, available, left, remaining, remains?, sitting, still here, carry, hold, holding,
+  stock: `stock, inventory, unsold, not (yet )?(been )?sold( yet)?, on (the |my |our )?(shop |sales )?(shel(f|ves)|rails?|racks?|floor|hand|display), stocked, in store, lying around, waiting to (be sold|sell), yet to (be sold|sell), (that )?(remain|remains) unsold, for sale, on sale, available, left, remaining, remains?, sitting, still here, carry, hold, holding,
     stocks, inventaire, invendue?s?, (pas|non) (encore )?(ete )?vendue?s?, en rayon, en vente, a vendre, disponibles?, dispos?, reste(nt)?, restante?s?`,
   value: 'value, worth, valuation, valued, valeur, vaut, valent, valorisation',
   retail:
@@ -91,8 +92,8 @@ const stocking = {
   price: 'prices?, priced, prix, tarifs?',
   cost: `(at )?cost( prices?| value)?, costs, (at )?(purchase|buying) (prices?|costs?|value), tied up,
     couts?, coute(nt)?, (au )?prix (d achat|coutant|de revient), (cout|valeur) d achat`,
-  buy: 'buy, buys, buying, bought, purchases?, purchased, purchasing, sourced, sourcing, achats?, acheter, achetee?s?, achetent',
-  enter: `add, added, enter, entered, intake, arrivals, arrived?, received?, new(?= (items|pieces|stock|articles|arrivals)), (take|took|taken|book|booked|get|got) in(?! (cash|total|sales|on|by))(?<=(items|pieces|articles|stock) .*), put (in|into) stock, put out, (brought|bring) in(?= for consignment), mis(es)? en (stock|rayon|vente), apportee?s?, drop(ped)? off, deposit(ed)?, listed, logged, registered,
+  buy: 'acquired?, acquisitions?, buy, buys, buying, bought, purchases?, purchased, purchasing, sourced, sourcing, achats?, acheter, achetee?s?, achetent',
+  enter: `add, added, enter, entered, intake, arrivals, arrived?, received?, new(?= (items|pieces|stock|articles|arrivals)), (take|took|taken|book|booked|get|got) in(?! (cash|total|sales|on|by))(?<=(items|pieces|articles|stock) .*), put (in|into) stock, (came|come|went|gone|got|taken|took) into (the )?(stock|shop|inventory), catalogued, checked in, put out, (brought|bring) in(?= for consignment), mis(es)? en (stock|rayon|vente), apportee?s?, drop(ped)? off, deposit(ed)?, listed, logged, registered,
     ajoutee?s?, entree?s?, rentree?s? en stock, saisie?s?, enregistree?s?, deposee?s?, recue?s?, arrivee?s?, arrivages?, nouveautes, nouve(aux|lles)(?= (articles|pieces))`,
   lot: '(purchase )?lots?, job lots?, lots? d achat',
   marketplace: 'marketplaces?, place de marche',
@@ -112,7 +113,7 @@ const stocking = {
 const consigning = {
   owe: `owe, owes, owed, owing, debts?, balances?, outstanding, unpaid, not (yet )?(been )?paid( yet)?, liabilit(y|ies),
     dois, doit, devons, devez, dettes?, soldes?, dus, dues, (?<=(montant|total|est|solde|le|reste) )du(?= (a|aux?)( |$)|$)`,
-  toPay: `to (be )?(pay|paid)( out)?, due( now)?, payable, overdue, (need|needs|needing) paying, (should|must) (i|we) pay( out)?, (due|waiting|ready) (for )?(an? |their )?(payouts?|payments?),
+  toPay: `to (be )?(pay|paid)( out)?, due( now)?, ready (to be paid( out)?|to pay( out)?|for pay ?out), pending pay ?outs?, payable, overdue, (need|needs|needing) paying, (should|must) (i|we) pay( out)?, (due|waiting|ready) (for )?(an? |their )?(payouts?|payments?),
     a (payer|regler|reverser|verser), (dois|doit|devons|faut)( je| on| nous| il)? (payer|regler|reverser|verser), exigibles?, echue?s?`,
   dueLater: `(due|owed?|to pay|payable) later( on)?, not (yet )?(due|payable)( yet)?, later, upcoming,
     (du|dus|due|dues|a payer) plus tard, plus tard, a venir, pas encore (dus?|dues?|exigibles?|echue?s?)`,

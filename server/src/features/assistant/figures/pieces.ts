@@ -1,3 +1,5 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import {
@@ -10,8 +12,8 @@ import {
 } from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
 import { fold } from '@consign/domain/text/words';
-import { daysBetween } from '@consign/domain/time/calendar';
-import { addDays, dayStart } from '@consign/domain/time/shop-time';
+import { daysBetween, unitAround } from '@consign/domain/time/calendar';
+import { addDays, dayStart, shopDay } from '@consign/domain/time/shop-time';
 
 import type { Scope } from '../scope';
 import { supplierSpellings } from '../shop-names';
@@ -73,7 +75,7 @@ async function filterConditions(
       supplier.some(named => named.id === id),
     );
   return allOf([
-    pieceConditions(shop.id, filters),
+    pieceConditions(shop.id, 'items', filters),
     within('sale_price', filters.price),
     age && createdIn(scope, { from: daysAgo(age.max), to: daysAgo(age.min) }),
     spellings &&
@@ -132,22 +134,51 @@ async function ageTallies(
   }));
 }
 
+/** A query on entries cut into months, so that a long one never holds up a till. */
+async function inSlices(
+  { db, shop, today }: Scope,
+  query: Query,
+): Promise<Query[]> {
+  if (measures[query.measure].source === 'stock') return [query];
+  const oldest = await db
+    .selectFrom('items')
+    .select('createdAt')
+    .where('shopId', '=', shop.id)
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  const first = oldest ? shopDay(oldest.createdAt, shop.timeZone) : today;
+  const { from = first, to: last = today } = query.period ?? {};
+  const slices: Query[] = [];
+  for (let day = from < first ? first : from; day <= last;) {
+    const { to } = unitAround(day, 'month');
+    slices.push({ ...query, period: { from: day, to: to < last ? to : last } });
+    day = addDays(to, 1);
+  }
+  return slices;
+}
+
 export async function pieceTallies(
   scope: Scope,
   query: Query,
   by?: Grouping,
 ): Promise<Tally[]> {
-  const where = await itemConditions(scope, query);
   const key =
     by &&
     { ...pieceKeys, supplier: SUPPLIER, day: instantKey('created_at', scope) }[
       by
     ];
   const [top, per] = sums[query.measure as keyof typeof sums] ?? [];
-  const tallies =
-    top && per
-      ? await tallyRows(scope, { table: 'items', where, top, per, key })
-      : await ageTallies(scope, where, key);
+  const tallies: Tally[] = [];
+  for (const slice of await inSlices(scope, query)) {
+    const where = await itemConditions(scope, slice);
+    tallies.push(
+      ...(top && per
+        ? await tallyRows(scope, { table: 'items', where, top, per, key })
+        : await ageTallies(scope, where, key)),
+    );
+    await letOthersRun();
+  }
   if (by === 'day') return onShopClock(tallies, 'day', scope);
   return by === 'supplier'
     ? tallies.map(tally => ({ ...tally, key: fold(tally.key) }))

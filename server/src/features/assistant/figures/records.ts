@@ -98,47 +98,56 @@ async function salesRecords(
   const ofPieces = measure === 'piecesSold' || measure === 'piecesRefunded';
   const methods = oneOf('payments.method', expandMethods(filters.method));
   const columns = ofPieces
-    ? sql`sale_id, title as label, brand, day, at, abs(price) as value`
+    ? sql`sale_id, item_id, title as label, brand, day, at, abs(price) as value`
     : sql`min(sale_id) as sale_id, ${refunds ? sql`'Refund '` : sql`'Receipt '`} || min(number) as label, '' as brand, day, min(at) as at, abs(sum(price)) as value`;
   // A voided sale never happened, and a refunded piece was not sold in the end.
   const stands = ofPieces
-    ? sql`exists (select 1 from items where items.shop_id = sale_lines.shop_id and items.id = item_id and items.status = 'sold' and items.sale_id = sale_lines.sale_id)`
-    : sql`not exists (select 1 from sales where sales.shop_id = sale_lines.shop_id and sales.id = sale_id and voided_at is not null)`;
+    ? sql`exists (select 1 from items where items.shop_id = ${shop.id} and items.id = sold.item_id and items.status = 'sold' and items.sale_id = sold.sale_id)`
+    : sql`not exists (select 1 from sales where sales.shop_id = ${shop.id} and sales.id = sold.sale_id and voided_at is not null)`;
   const paidBy =
     methods &&
-    sql<boolean>`exists (select 1 from payments where payments.shop_id = sale_lines.shop_id and payments.sale_id = sale_lines.sale_id
+    sql<boolean>`exists (select 1 from payments where payments.shop_id = ${shop.id} and payments.sale_id = sold.sale_id
       and payments.status = 'paid' and payments.kind = ${refunds ? 'refund' : 'payment'} and ${methods})`;
   const where = allOf([
     sql`kind = ${refunds ? 'refund' : 'sale'}`,
     lineConditions(scope, query),
-    paidBy,
-    !refunds && sql`${stands}`,
   ]);
+  const rank = (row: Sold) =>
+    (byAmount(order) ? row.value : Date.parse(row.at)) *
+    (isRising(order) ? 1 : -1);
 
-  const found = await monthByMonth(
+  let best: Sold[] = [];
+  await monthByMonth(
     db,
     shop.id,
     { from: period?.from, to: period?.to },
     async days => {
+      // Months come latest first. Only rows that beat the list so far are looked up further.
+      const last = best[limit - 1];
+      if (last && order === 'newest') return [];
+      const beats =
+        last &&
+        byAmount(order) &&
+        sql<boolean>`value ${sql.raw(isRising(order) ? '<' : '>')} ${last.value}`;
       const { rows } = await sql<Sold>`
-      select ${columns} from sale_lines where shop_id = ${shop.id} and ${inDays(days)} and ${where}
-      ${sql.raw(ofPieces ? '' : 'group by day, journal_seq')}
+      select * from (
+        select ${columns} from sale_lines where shop_id = ${shop.id} and ${inDays(days)} and ${where}
+        ${sql.raw(ofPieces ? '' : 'group by day, journal_seq')}
+      ) as sold
+      where ${allOf([beats, paidBy, !refunds && sql`${stands}`])}
       order by ${sorting(order)} limit ${limit}`.execute(db);
-      return rows;
+      best = [...best, ...rows]
+        .sort((a, b) => rank(a) - rank(b))
+        .slice(0, limit);
+      return [];
     },
   );
-  const rank = (row: Sold) =>
-    (byAmount(order) ? row.value : Date.parse(row.at)) *
-    (isRising(order) ? 1 : -1);
-  return found
-    .sort((a, b) => rank(a) - rank(b))
-    .slice(0, limit)
-    .map(({ saleId, label, brand, day, value }) => ({
-      label,
-      detail: facts(brand, formatDay(day)),
-      value,
-      link: `sales/${saleId}`,
-    }));
+  return best.map(({ saleId, label, brand, day, value }) => ({
+    label,
+    detail: facts(brand, formatDay(day)),
+    value,
+    link: `sales/${saleId}`,
+  }));
 }
 
 async function payoutRecords(

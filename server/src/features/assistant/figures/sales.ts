@@ -118,7 +118,7 @@ export function lineConditions(
 ): Condition {
   const byTotal = filters.price && measure !== 'piecesSold';
   return allOf([
-    pieceConditions(shop.id, filters),
+    pieceConditions(shop.id, 'sale_lines', filters),
     oneOf('user_id', filters.staff),
     oneOf('customer_key', filters.customer),
     inHours('at', period, shop.timeZone),

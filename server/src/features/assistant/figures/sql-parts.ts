@@ -14,6 +14,8 @@ import type { Scope } from '../scope';
 
 export type Condition = RawBuilder<SqlBool>;
 
+type PieceTable = 'items' | 'sale_lines';
+
 export const allOf = (
   conditions: (Condition | undefined | false | null | '')[],
 ): Condition =>
@@ -34,19 +36,21 @@ export const within = (
   bounds &&
   sql`${sql.raw(column)} between ${bounds.min ?? 0} and ${bounds.max ?? 2_000_000_000}`;
 
-/** The word index finds the pieces; it also holds brands, so the title itself is then checked. */
-function titled(shopId: string, group: string[]): Condition {
+/** The title must hold the letters, and the word index says whether they are a whole word. */
+function titled(shopId: string, table: PieceTable, group: string[]): Condition {
   const indexed = [
     ...group,
     ...(group.includes('tshirt') ? ['shirt'] : []),
   ].flatMap(withPlurals);
-  // SQLite cannot ignore accents, so any letter that may carry one is a wildcard.
-  const inTitle = group.map(
-    word =>
-      sql`replace(lower(title), '-', '') like ${`%${word.replace(/[aeiouc]/g, '_')}%`}`,
+  // SQLite cannot ignore accents, so the one letter of these words that takes any is a wildcard.
+  const patterns = group.flatMap(word =>
+    word === 'tshirt' ? [word, 't_shirt'] : word.replace(/e/g, '_'),
   );
-  return sql`sku in (select sku from item_words where shop_id = ${shopId} and word in (${sql.join(indexed)}))
-    and (${sql.join(inTitle, sql` or `)})`;
+  const inTitle = patterns.map(
+    pattern => sql`lower(title) like ${`%${pattern}%`}`,
+  );
+  return sql`(${sql.join(inTitle, sql` or `)}) and exists (select 1 from item_words
+    where item_words.shop_id = ${shopId} and word in (${sql.join(indexed)}) and item_words.sku = ${sql.raw(table)}.sku)`;
 }
 
 const OWNERSHIP = `case when consignor_id is null then 'own' else 'consigned' end`;
@@ -60,7 +64,11 @@ export const pieceKeys: Partial<Record<Grouping, string>> = {
   consignor: 'consignor_id',
 };
 
-export const pieceConditions = (shopId: string, filters: Filters): Condition =>
+export const pieceConditions = (
+  shopId: string,
+  table: PieceTable,
+  filters: Filters,
+): Condition =>
   allOf([
     oneOf('brand_key', filters.brand),
     oneOf('lower(size)', filters.size),
@@ -68,7 +76,7 @@ export const pieceConditions = (shopId: string, filters: Filters): Condition =>
     oneOf(OWNERSHIP, filters.ownership),
     oneOf('consignor_id', filters.consignor),
     filters.sku && sql`sku = ${filters.sku}`,
-    ...(filters.title ?? []).map(group => titled(shopId, group)),
+    ...(filters.title ?? []).map(group => titled(shopId, table, group)),
   ]);
 
 /** A key that cuts UTC instants finely enough for `onShopClock` to place them. */
