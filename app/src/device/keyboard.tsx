@@ -12,6 +12,9 @@ export const hasKeyboard: boolean = false;
 
 export function useShortcuts(_shortcuts: Shortcuts): void {}
 
+/** Scrolls to what the arrow keys have reached, which only the web hears. */
+export function reveal(_view: unknown): void {}
+
 const RETAKE_MS = 400;
 
 /**

@@ -37,6 +37,11 @@ export function useShortcuts(shortcuts: Shortcuts): void {
   });
 }
 
+/** Scrolls to what the arrow keys have reached. */
+export function reveal(view: unknown): void {
+  if (view instanceof HTMLElement) view.scrollIntoView({ block: 'center' });
+}
+
 /** Some scanners end with two keys, and a space may sit inside a code. */
 const ECHO_MS = 120;
 const PRESSING_KEYS = ['Enter', 'Tab', ' '];

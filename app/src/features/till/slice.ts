@@ -178,7 +178,8 @@ export const tillSlice = createSlice({
     },
     /** No sale came of it, as far as this till knows. The cart stays. */
     checkoutDropped(state, { payload: saleId }: PayloadAction<string>) {
-      if (state.saleId === saleId) state.paying = false;
+      if (state.saleId === saleId)
+        Object.assign(state, { saleId: null, paying: false });
     },
     /** The pending sale waits on Home, and the till is free. */
     saleSetAside(state, { payload: saleId }: PayloadAction<string>) {

@@ -62,12 +62,13 @@ async function send(call: ServerCall, answer: SavedAnswer): Promise<Sale> {
   return call(getSale, { params: { id: saleId } });
 }
 
-/** Saves each answer, then confirms them in order until acknowledged. */
+/** Saves each answer, then confirms it until acknowledged. */
 export function createAnswerOutbox(setup: OutboxSetup): AnswerOutbox {
   let queue: SavedAnswer[] = [];
   let cutOff = false;
   let stopped = false;
-  let lastDelivery = Promise.resolve();
+  // In order within a sale, so that one sale's trouble holds up no other.
+  const lastDelivery = new Map<string, Promise<void>>();
 
   const report = () => {
     if (stopped) return;
@@ -108,15 +109,20 @@ export function createAnswerOutbox(setup: OutboxSetup): AnswerOutbox {
   function enqueue(answer: SavedAnswer, saved: Promise<void>) {
     queue = [...queue, answer];
     report();
-    lastDelivery = Promise.all([lastDelivery, saved]).then(async () => {
-      if (!(await sendUntilAcknowledged(answer))) return;
-      queue = queue.filter(other => other !== answer);
-      cutOff = false;
-      report();
-      const text = JSON.stringify(answer);
-      rewrite(all => all.filter(other => JSON.stringify(other) !== text));
-    });
-    return lastDelivery;
+    const line = isConfirmation(answer) ? answer.saleId : answer.token;
+    const delivery = Promise.all([lastDelivery.get(line), saved]).then(
+      async () => {
+        if (!(await sendUntilAcknowledged(answer))) return;
+        queue = queue.filter(other => other !== answer);
+        cutOff = false;
+        if (lastDelivery.get(line) === delivery) lastDelivery.delete(line);
+        report();
+        const text = JSON.stringify(answer);
+        rewrite(all => all.filter(other => JSON.stringify(other) !== text));
+      },
+    );
+    lastDelivery.set(line, delivery);
+    return delivery;
   }
 
   const loaded = setup.store.load().then(

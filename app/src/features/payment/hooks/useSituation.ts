@@ -20,7 +20,12 @@ export function useSituation(
   const { attempts, outbox, sending, lastSentId } = useAppSelector(
     state => state.payment,
   );
-  const hasCart = useAppSelector(state => state.till.saleId === sale.id);
+  // Trying another card makes a new sale of the cart while this one still shows.
+  const hasCart = useAppSelector(
+    ({ till }) =>
+      till.saleId === sale.id ||
+      (sale.status === 'failed' && till.saleId === sending?.saleId),
+  );
   const devices = useCardDevices().data?.devices;
   const [stoppingId, setStoppingId] = useState<string | null>(null);
 

@@ -10,18 +10,16 @@ import { StyleSheet, View } from 'react-native';
 import type { MailState } from '@consign/domain/mail/schemas';
 import { isPaid, transfersOf } from '@consign/domain/sales/transfers';
 
-import { errorMessage } from '@app/api/errors';
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
-import { toast } from '@app/components/Toast/toast';
 import { KeyButton } from '@app/features/payment/components/KeyButton';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { radius, space } from '@app/theme/metrics';
 
+import { useOpenDrawer } from '../hooks/useOpenDrawer';
 import { usePrinter } from '../hooks/usePrinter';
 import { type ReceiptProps, useReceiptPrint } from '../hooks/useReceiptPrint';
-import { openDrawer } from '../printing';
 import { served } from '../slice';
 
 import { EmailReceiptPopup } from './EmailReceiptPopup';
@@ -30,7 +28,8 @@ import { MailNote } from './MailNote';
 function movedCash({ sale, refundId }: ReceiptProps): boolean {
   const transfers = refundId
     ? transfersOf(sale).filter(each => each.id === refundId)
-    : sale.payments;
+    : // The cash part of a split opened it when it was taken.
+      sale.payments.slice(-1);
   return transfers.some(
     each => each.method === 'cash' && isPaid(each) && each.amount > 0,
   );
@@ -40,6 +39,7 @@ function Actions(props: ReceiptProps): JSX.Element {
   const { sale, refundId, justPaid } = props;
   const dispatch = useAppDispatch();
   const printer = usePrinter();
+  const openDrawer = useOpenDrawer();
   const lastServedId = useAppSelector(state => state.receipts.lastServedId);
   const { print, printing, problem } = useReceiptPrint(props);
   const [asking, setAsking] = useState(false);
@@ -51,13 +51,7 @@ function Actions(props: ReceiptProps): JSX.Element {
     // A reload of the last screen must not open the drawer again.
     if (lastServedId === id || !(direct || printer.printsEverySale)) return;
     dispatch(served(id));
-    if (direct && printer.opensDrawer && movedCash(props)) {
-      openDrawer(printer).catch((error: unknown) =>
-        toast(`The drawer did not open. ${errorMessage(error)}`, {
-          failed: true,
-        }),
-      );
-    }
+    if (movedCash(props)) openDrawer();
     if (printer.printsEverySale) void print();
   });
   useEffect(() => {

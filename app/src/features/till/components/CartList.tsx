@@ -70,7 +70,7 @@ export const CartList = memo(function List({
           )}
         </Group>
       </View>
-      {!isEmpty(cart) && <CartOptions open={open} />}
+      {(!isEmpty(cart) || cart.customer) && <CartOptions open={open} />}
       {count === 0 && (parked > 0 || !beside) && (
         <Group>
           {parked > 0 && (

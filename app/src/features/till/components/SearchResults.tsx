@@ -1,4 +1,5 @@
-import { type JSX, memo } from 'react';
+import { type ComponentRef, type JSX, memo, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import { itemFacts, statusNames } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
@@ -10,14 +11,12 @@ import { Group } from '@app/components/Group/Group';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
+import { reveal } from '@app/device/keyboard';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
-import {
-  RESULT_LIMIT,
-  type SearchResults as Results,
-} from '../hooks/useTillSearch';
+import type { SearchResults as Results } from '../hooks/useTillSearch';
 import type { OpenPopup } from '../popups';
 
 interface Props {
@@ -26,14 +25,15 @@ interface Props {
   /** The row that Enter takes, if that is worth showing. */
   active: number | null;
   onPick: (item: Item) => void;
+  onMore: () => void;
   open: OpenPopup;
 }
 
-function captionOf({ text, items }: Results): string | undefined {
+function captionOf({ text, items, more }: Results): string | undefined {
   if (items.length === 0) return undefined;
   if (text === '') return 'Newest in stock';
   if (!items.some(item => item.status === 'in_stock')) return 'None in stock';
-  return `${items.length}${items.length < RESULT_LIMIT ? '' : '+'} in stock`;
+  return `${items.length}${more ? '+' : ''} in stock`;
 }
 
 export const SearchResults = memo(function Results({
@@ -41,6 +41,7 @@ export const SearchResults = memo(function Results({
   error,
   active,
   onPick,
+  onMore,
   open,
 }: Props): JSX.Element | null {
   if (error) {
@@ -55,14 +56,10 @@ export const SearchResults = memo(function Results({
     );
   }
   if (!results) return null;
-  const { text, items } = results;
-  const more = text !== '' && items.length >= RESULT_LIMIT;
+  const { text, items, more } = results;
   return (
     <>
-      <Group
-        caption={captionOf(results)}
-        footer={more ? 'Add a brand or a size to narrow it down.' : undefined}
-      >
+      <Group caption={captionOf(results)}>
         {/* Keyed by place: a keystroke then rewrites rows instead of remaking them. */}
         {items.map((item, place) => (
           <ResultRow
@@ -70,9 +67,11 @@ export const SearchResults = memo(function Results({
             found={item}
             query={text}
             active={place === active}
+            follow={place === active && place > 0}
             onPick={onPick}
           />
         ))}
+        {more && <Row label="Show more" tone="tint" onPress={onMore} />}
         {items.length === 0 &&
           (text === '' ? (
             <Notice
@@ -103,32 +102,40 @@ const ResultRow = memo(function Result(props: {
   found: Item;
   query: string;
   active: boolean;
+  /** The arrow keys have reached it. */
+  follow: boolean;
   onPick: (item: Item) => void;
 }): JSX.Element {
-  const { found, query, active, onPick } = props;
+  const { found, query, active, follow, onPick } = props;
   const inCart = useAppSelector(({ till }) => holds(till.cart, found.id));
   const status = useAppSelector(
     ({ till }) => afterSale(found, till.lastSale).status,
   );
+  const row = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    if (follow) reveal(row.current);
+  }, [follow]);
   const forSale = status === 'in_stock';
   const mark = inCart
     ? ({ icon: 'done', color: 'success' } as const)
     : ({ icon: 'addFilled' } as const);
   return (
-    <ItemRow
-      title={found.title}
-      facts={
-        inCart ? [found.brand, found.size, 'In the cart'] : itemFacts(found)
-      }
-      price={formatMoney(found.salePrice)}
-      thumbnail={<ItemThumbnail item={found} />}
-      badge={
-        forSale ? undefined : { label: statusNames[status], tone: 'warning' }
-      }
-      mark={forSale ? mark : undefined}
-      query={query}
-      active={active}
-      onPress={() => onPick(found)}
-    />
+    <View ref={row}>
+      <ItemRow
+        title={found.title}
+        facts={
+          inCart ? [found.brand, found.size, 'In the cart'] : itemFacts(found)
+        }
+        price={formatMoney(found.salePrice)}
+        thumbnail={<ItemThumbnail item={found} />}
+        badge={
+          forSale ? undefined : { label: statusNames[status], tone: 'warning' }
+        }
+        mark={forSale ? mark : undefined}
+        query={query}
+        active={active}
+        onPress={() => onPick(found)}
+      />
+    </View>
   );
 });

@@ -8,6 +8,10 @@ import {
   type Scan,
 } from '@consign/domain/till/scanner';
 
+import {
+  createShared,
+  type Shared,
+} from '@app/components/KitProvider/shared-value';
 import { localDb } from '@app/db/current';
 import type { Sql } from '@app/db/database';
 import { searchItems, selectItems } from '@app/db/items';
@@ -16,42 +20,52 @@ import { useAppDispatch } from '@app/store/hooks';
 
 import { addPiece, findByCode, takeScan } from '../scanning';
 
-export const RESULT_LIMIT = 20;
+/** A screenful, which is quick to draw at each key. */
+const FIRST_RESULTS = 12;
+const MORE_RESULTS = 40;
 /** Digits may be a scan under way, which should not set off a search per key. */
 const DIGITS_WAIT_MS = 140;
-
-/** Pieces in stock; with none, the sold or held ones, which say why. */
-async function search(db: Sql, text: string): Promise<Item[]> {
-  const limit = RESULT_LIMIT;
-  if (text === '') {
-    const newest = 'WHERE status = ? ORDER BY created_at DESC LIMIT ?';
-    return selectItems(db, newest, ['in_stock', limit]);
-  }
-  const inStock = await searchItems(db, text, { status: 'in_stock', limit });
-  return inStock.length > 0 ? inStock : searchItems(db, text, { limit });
-}
-
 /** Fewer digits may be a size or a model, as in 501. */
 const LONG_CODE = 8;
-
-/** A fast typist's last keys also pass for a scan, but not for a long code. */
-const isSurelyCode = ({ typed }: Scan) =>
-  typed.length >= LONG_CODE &&
-  (looksLikeCode(typed) || /^\S*\d\S*$/.test(typed));
 
 export interface SearchResults {
   /** The text that `items` answer. */
   text: string;
   items: Item[];
+  more: boolean;
 }
 
+/** Pieces in stock; with none, the sold or held ones, which say why. */
+async function search(
+  db: Sql,
+  text: string,
+  count: number,
+): Promise<SearchResults> {
+  const limit = count + 1;
+  const newest = 'WHERE status = ? ORDER BY created_at DESC LIMIT ?';
+  const inStock = await (text === ''
+    ? selectItems(db, newest, ['in_stock', limit])
+    : searchItems(db, text, { status: 'in_stock', limit }));
+  const found =
+    inStock.length > 0 ? inStock : await searchItems(db, text, { limit });
+  return { text, items: found.slice(0, count), more: found.length > count };
+}
+
+const isLongCode = (text: string) =>
+  text.length >= LONG_CODE && looksLikeCode(text);
+
+/** A fast typist's last keys also pass for a scan, but not for a long code. */
+const isSurelyCode = ({ typed }: Scan) =>
+  isLongCode(typed) || (typed.length >= LONG_CODE && /^\S*\d\S*$/.test(typed));
+
 export interface TillSearch {
-  text: string;
+  typed: Shared<string>;
   setText(text: string): void;
   /** Whether there is something to show results for. */
   searching: boolean;
   results: SearchResults | undefined;
   error: Error | null;
+  showMore(): void;
   /** The result that Enter takes. */
   active: number;
   moveActive(by: number): void;
@@ -62,67 +76,74 @@ export interface TillSearch {
 /** With `browse`, an empty field lists the newest pieces. */
 export function useTillSearch(browse: boolean): TillSearch {
   const dispatch = useAppDispatch();
-  const [text, setShownText] = useState('');
+  const [typed] = useState(() => createShared(''));
   const [wanted, setWanted] = useState('');
+  const [count, setCount] = useState(FIRST_RESULTS);
   const [active, setActive] = useState(0);
-  const typed = useRef('');
   const digitsTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(digitsTimer.current), []);
 
   const { data: results, error } = useLocalQuery(
-    ['till-search', wanted],
-    async db => ({ text: wanted, items: await search(db, wanted) }),
+    ['till-search', wanted, count],
+    db => search(db, wanted, count),
     { keepPrevious: true, enabled: browse || wanted !== '' },
   );
 
-  const setText = useCallback((next: string) => {
-    typed.current = next;
-    setShownText(next);
-    setActive(0);
-    clearTimeout(digitsTimer.current);
-    const show = () => setWanted(next.trim());
-    if (looksLikeCode(next))
-      digitsTimer.current = setTimeout(show, DIGITS_WAIT_MS);
-    else show();
-  }, []);
-
-  function takeCode(readings: string[]) {
-    setText('');
-    return dispatch(takeScan(readings));
-  }
+  const setText = useCallback(
+    (next: string) => {
+      function show() {
+        setWanted(next.trim());
+        setCount(FIRST_RESULTS);
+        setActive(0);
+      }
+      typed.set(next);
+      clearTimeout(digitsTimer.current);
+      if (looksLikeCode(next))
+        digitsTimer.current = setTimeout(show, DIGITS_WAIT_MS);
+      else show();
+    },
+    [typed],
+  );
+  const showMore = useCallback(
+    () => setCount(shown => shown + MORE_RESULTS),
+    [],
+  );
 
   async function submit(scan?: Scan) {
-    const words = typed.current.trim();
-
+    const words = typed.get().trim();
     const readings = [
       ...new Set([...codeReadings(words), ...(scan?.readings ?? [])]),
     ];
     if (readings.length === 0) return;
+    const takeCode = () => {
+      setText('');
+      return dispatch(takeScan(readings));
+    };
     if (
-      looksLikeCode(words)
-        ? words.length >= LONG_CODE
-        : scan && isSurelyCode(scan)
-    )
-      return takeCode(readings);
-    if (readings.some(readSaleCode) || (await dispatch(findByCode(readings)))) {
-      return takeCode(readings);
+      isLongCode(words) ||
+      (scan && isSurelyCode(scan)) ||
+      readings.some(readSaleCode)
+    ) {
+      return takeCode();
     }
-    const item = words && (await search(await localDb(), words))[active];
-    if (item) {
-      if (dispatch(addPiece(item)) && typed.current.trim() === words)
-        setText('');
-    } else if (words === '' || looksLikeCode(words)) {
-      await takeCode(readings);
-    }
+    if (words === '' || (await dispatch(findByCode(readings))))
+      return takeCode();
+
+    const { items } = await search(await localDb(), words, count);
+    const item = items[words === wanted ? active : 0];
+    if (!item && looksLikeCode(words)) return takeCode();
+    if (item && dispatch(addPiece(item)) && typed.get().trim() === words)
+      setText('');
   }
 
   const last = (results?.items.length ?? 1) - 1;
   return {
-    text,
+    typed,
     setText,
     searching: wanted !== '',
     results,
     error,
+    showMore,
     active,
     moveActive: by => setActive(Math.max(0, Math.min(active + by, last))),
     submit,

@@ -9,7 +9,6 @@ import { codeReadings } from '@consign/domain/till/scanner';
 import { choose } from '@app/components/Dialog/dialogs';
 import type { InputHandle } from '@app/components/Input/input';
 import { Screen } from '@app/components/Screen/Screen';
-import { SearchField } from '@app/components/SearchField/SearchField';
 import {
   hasKeyboard,
   KeyboardScanner,
@@ -26,6 +25,7 @@ import { CartList } from '../components/CartList';
 import { CartPane } from '../components/CartPane';
 import { PayBar } from '../components/PayBar';
 import { SearchResults } from '../components/SearchResults';
+import { FIELD_ID, TillField } from '../components/TillField';
 import { TillNotice } from '../components/TillNotice';
 import { TillPopups } from '../components/TillPopups';
 import { useCartUpkeep } from '../hooks/useCartUpkeep';
@@ -34,7 +34,6 @@ import type { OpenPopup, TillPopup } from '../popups';
 import { addPiece, takeScan } from '../scanning';
 import { tillActions } from '../slice';
 
-const FIELD_ID = 'till-search';
 const TWO_PANES_FROM = 720;
 
 export function TillScreen(): JSX.Element {
@@ -127,26 +126,11 @@ export function TillScreen(): JSX.Element {
         { icon: 'more', label: 'Other options', onPress: showMore },
       ]}
       top={
-        <SearchField
+        <TillField
           ref={field}
-          id={FIELD_ID}
-          label="Scan or search"
-          value={search.text}
-          onChangeText={setText}
-          submitBehavior="submit"
-          onSubmitEditing={() => search.submit()}
-          actions={[
-            {
-              icon: 'photoSearch',
-              label: 'Search by photo',
-              onPress: () => open({ name: 'photo' }),
-            },
-            {
-              icon: 'scan',
-              label: 'Use the camera',
-              onPress: () => setCamera(!camera),
-            },
-          ]}
+          search={search}
+          onPhoto={() => open({ name: 'photo' })}
+          onCamera={() => setCamera(!camera)}
         />
       }
       aside={twoPanes && <CartPane open={open} />}
@@ -171,6 +155,7 @@ export function TillScreen(): JSX.Element {
             error={search.error}
             active={searching && hasKeyboard ? search.active : null}
             onPick={pick}
+            onMore={search.showMore}
             open={open}
           />
         </ScrollView>
