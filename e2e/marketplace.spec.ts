@@ -101,3 +101,32 @@ test('a real shop is told that there is no marketplace, and adds an order by han
   ).toBeVisible();
   expect((await owner.get('/marketplace/orders')).orders).toHaveLength(1);
 });
+
+test('saved orders show with a retry when the marketplace is down, and can be checked offline', async ({
+  page,
+  context,
+  server,
+}) => {
+  await practiceShop(page, server);
+  const error = { code: 'marketplace_unreachable', message: 'Down' };
+  await page.route(
+    '**/marketplace/refresh',
+    route => route.fulfill({ status: 424, json: { error } }),
+    { times: 1 },
+  );
+  await page.goto('to-receive');
+  const banner = page.getByText('This is what was last saved.');
+  await expect(banner).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(banner).toBeHidden();
+
+  const check = page
+    .getByRole('group', { name: 'Wool wrap coat' })
+    .getByRole('button', { name: 'Check' });
+  await check.click();
+  await page.getByLabel('Sale price').fill('129');
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('In stock, receipt to confirm')).toBeVisible();
+  await expect(check).toBeHidden();
+});

@@ -1,4 +1,4 @@
-import { badInput, notFound } from '@consign/domain/api/refusal';
+import { notFound } from '@consign/domain/api/refusal';
 import type { FileReply } from '@consign/domain/api/route';
 import { readInvoice } from '@consign/domain/marketplace/read-invoice';
 import type { Order } from '@consign/domain/marketplace/schemas';
@@ -8,32 +8,7 @@ import { type Writer, writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
 import { changeOrder, readOrder } from './orders';
-
-const MAX_PAGES = 20;
-
-async function pdfText(pdf: Uint8Array): Promise<string> {
-  const { extractText, getDocumentProxy } = await import('unpdf');
-  // The reader takes over the bytes that it is given, so it gets a copy.
-  const document = await getDocumentProxy(new Uint8Array(pdf), {
-    verbosity: 0,
-  }).catch((error: unknown) => {
-    const locked = error instanceof Error && error.name === 'PasswordException';
-    throw badInput(
-      locked
-        ? 'This PDF needs a password. Save a copy without one.'
-        : 'This file is not a PDF, or is damaged.',
-    );
-  });
-  try {
-    if (document.numPages > MAX_PAGES)
-      throw badInput(`An invoice can have at most ${MAX_PAGES} pages.`);
-    // Without text, as in a scan, the file is kept and the user types its figures.
-    const { text } = await extractText(document).catch(() => ({ text: [] }));
-    return text.join('\n').replace(/[\0\ud800-\udfff]/gu, '');
-  } finally {
-    await document.loadingTask.destroy();
-  }
-}
+import { pdfText } from './pdf-text';
 
 /** Keeps an order's invoice, with what could be read from it. */
 export async function saveInvoice(

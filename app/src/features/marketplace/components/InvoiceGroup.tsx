@@ -41,7 +41,7 @@ function footerFor({
 export function InvoiceGroup({ order }: { order: Order }): JSX.Element {
   const { invoice } = order;
   const params = { id: order.id };
-  const request = useApiMutation(requestInvoice);
+  const request = useApiMutation(requestInvoice, { timeoutMs: 60_000 });
   const upload = useApiMutation(uploadInvoice, { timeoutMs: 60_000 });
   const [checking, setChecking] = useState(false);
 

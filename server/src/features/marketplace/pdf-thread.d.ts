@@ -1,0 +1,4 @@
+export const threadUrl: string;
+
+export type ThreadResult =
+  { text: string } | { problem: 'long' | 'locked' | 'damaged' };
