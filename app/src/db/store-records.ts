@@ -11,7 +11,10 @@ import { LIST, type Sql } from './database';
 
 type Columns<T> = Record<string, (record: T) => unknown>;
 
-/** Writes any number of records by id in one statement: far faster than a batch. */
+/**
+ * Writes any number of records by id in one statement, far faster than a batch.
+ * With `json_each`, a row would be parsed again for each of its columns.
+ */
 async function upsert<T extends { id: string }>(
   tx: Sql,
   table: string,
@@ -30,7 +33,7 @@ async function upsert<T extends { id: string }>(
   await tx.run(
     `INSERT INTO ${table} (id, ${names.join()})
      SELECT value ->> 0, ${names.map((_, at) => `value ->> ${at + 1}`).join()}
-     FROM json_each(?) WHERE true
+     FROM jsonb_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE
      SET ${names.map(name => `${name} = excluded.${name}`).join()}
      WHERE ${replaceIf}`,
