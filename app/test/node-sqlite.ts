@@ -2,8 +2,8 @@ import Database from 'better-sqlite3';
 
 import type { SqlDriver } from '../src/db/database';
 
-/** The device's SQLite, for tests in Node. */
-export function nodeSqlite(file = ':memory:'): SqlDriver {
+/** The device's SQLite, for tests in Node: a path, or a database's bytes. */
+export function nodeSqlite(file: string | Buffer = ':memory:'): SqlDriver {
   const db = new Database(file);
   return {
     async execute(sql, params) {

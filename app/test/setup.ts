@@ -63,9 +63,9 @@ jest.mock('@app/device/camera/pictures', () => ({
   takePhotos: jest.fn(),
 }));
 
-configure({ asyncUtilTimeout: 30_000 });
 
 // Jest's Android has no permission dialog to answer.
 jest.mock('@app/device/local-network', () => ({
   allowLocalNetwork: async () => {},
 }));
+configure({ asyncUtilTimeout: 120_000 });

@@ -15,8 +15,8 @@ import { nodeSqlite } from '../../app/test/node-sqlite';
 export type Fate = 'fine' | 'lost' | 'replyLost' | 'repeated' | 'late';
 
 /** The app's own database and sync, on a network that meets `fates` one request at a time. */
-export async function newDevice(client, file?: string) {
-  const db = createLocalDb(nodeSqlite(file));
+export async function newDevice(client) {
+  const db = createLocalDb(nodeSqlite());
   await migrate(db);
   const fates: Fate[] = [];
   const late: (() => Promise<unknown>)[] = [];

@@ -1,5 +1,3 @@
-export { isFinalRefusal } from '@consign/domain/api/refusal';
-
 /** No answer came. The server may or may not have done what was asked. */
 export class Unreachable extends Error {
   constructor(readonly timedOut = false) {

@@ -10,11 +10,15 @@ async function filesAreHeld(): Promise<boolean> {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle('.opsqlite-opfs-sahpool');
     const files = await pool.getDirectoryHandle('.opaque');
-    const names = files as unknown as { keys(): AsyncIterable<string> };
-    for await (const name of names.keys()) {
-      const file = await files.getFileHandle(name);
-      await (await file.createWritable()).abort();
-    }
+    const listing = files as unknown as { keys(): AsyncIterable<string> };
+    const names: string[] = [];
+    for await (const name of listing.keys()) names.push(name);
+    await Promise.all(
+      names.map(async name => {
+        const file = await files.getFileHandle(name);
+        await (await file.createWritable()).abort();
+      }),
+    );
     return false;
   } catch (error) {
     return (error as Error).name === 'NoModificationAllowedError';

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { signOut as signOutRoute } from '@consign/domain/accounts/routes';
 import type { SignedIn } from '@consign/domain/accounts/schemas';
 
-import { call, connect, signInRefused } from '@app/api/client';
+import { connect, currentConnection, signInRefused } from '@app/api/client';
+import { prepare, sendRequest } from '@app/api/request';
 import { createQueue } from '@app/db/database';
 import { eraseShopFile, shopsOnDevice } from '@app/db/shop-files';
 import { clearAddress } from '@app/device/address-bar';
@@ -36,16 +37,20 @@ async function open(token: string, account: Account) {
   closeShop = await openShop(store, account);
 }
 
+async function eraseShops(shopIds: readonly string[]) {
+  for (const shopId of shopIds) {
+    await forgetShopState(shopId);
+    await eraseShopFile(shopId);
+  }
+}
+
 async function end(reason: EndReason | null, erasedShops: string[]) {
   connect({ token: null });
   try {
     await writeSecret('token', null);
     await AsyncStorage.removeItem('account');
     await close();
-    for (const shopId of erasedShops) {
-      await forgetShopState(shopId);
-      await eraseShopFile(shopId);
-    }
+    await eraseShops(erasedShops);
   } finally {
     store.dispatch(sessionEnded(reason));
   }
@@ -53,29 +58,42 @@ async function end(reason: EndReason | null, erasedShops: string[]) {
 
 /** Revokes the token if the server is there. It is forgotten either way. */
 const revokeToken = () =>
-  call(signOutRoute, {}, { timeoutMs: 3000 }).catch(() => {});
+  sendRequest(currentConnection(), prepare(signOutRoute), {
+    timeoutMs: 3000,
+  }).catch(() => {});
 
 /** Picks up the last sign-in, with no call to the server. */
 export const resumeSession = (): Promise<void> =>
   inTurn(async () => {
-    await close();
-    const [token, saved] = await Promise.all([
-      readSecret('token').catch(() => null),
-      AsyncStorage.getMany(['server', 'account']),
-    ]);
-    connect({ server: saved.server ?? '' });
-    if (token && saved.account) await open(token, JSON.parse(saved.account));
-    else store.dispatch(sessionEnded(null));
+    try {
+      await close();
+      const saved = await AsyncStorage.getMany(['server', 'account']);
+      connect({ server: saved.server ?? '' });
+      const token = await readSecret('token');
+      if (token && saved.account)
+        return await open(token, JSON.parse(saved.account));
+    } catch (error) {
+      // Signing in again mends what could not be read, and keeps the outbox.
+      console.warn(error);
+    }
+    store.dispatch(sessionEnded(null));
   });
 
 /** Signs in with what the server gave, or moves to another of the user's shops. */
 export const adoptSignIn = ({ token, shop, user }: SignedIn): Promise<void> =>
   inTurn(async () => {
-    await close();
-    // A crash between these steps must not pair one shop's token with another's data.
-    await AsyncStorage.removeItem('account');
-    await writeSecret('token', token);
-    await open(token, { shop, user });
+    const before = currentConnection().token;
+    try {
+      await close();
+      if (before && before !== token) void revokeToken();
+      // A crash between these steps must not pair one shop's token with another's data.
+      await AsyncStorage.removeItem('account');
+      await writeSecret('token', token);
+      await open(token, { shop, user });
+    } catch (error) {
+      store.dispatch(sessionEnded('unsaved'));
+      throw error;
+    }
   });
 
 /** Clears every shop's data from the device, unsent work included. */
@@ -96,17 +114,25 @@ signInRefused.listen(({ code }) => {
   const { status, account } = store.getState().session;
   if (status !== 'signedIn' || !account) return;
   store.dispatch(sessionClosing());
-  void inTurn(() =>
-    code === 'user_removed'
-      ? end('removed', [account.shop.id])
-      : end('expired', []),
-  );
+  const { id, practice } = account.shop;
+  void inTurn(() => {
+    // Nobody can sign in to a practice shop again.
+    if (practice) return end(null, [id]);
+    return code === 'user_removed' ? end('removed', [id]) : end('expired', []);
+  });
 });
 
-let savedAccount: Account | null = null;
+let lastAccount: Account | null = null;
 store.subscribe(() => {
   const { status, account } = store.getState().session;
-  if (status !== 'signedIn' || account === savedAccount) return;
-  savedAccount = account;
+  if (status !== 'signedIn' || !account || account === lastAccount) return;
+  // The user may have been removed from a shop other than the open one.
+  const { id, shopIds } = account.user;
+  const left =
+    lastAccount?.user.id === id
+      ? lastAccount.user.shopIds.filter(shopId => !shopIds.includes(shopId))
+      : [];
+  if (left.length > 0) inTurn(() => eraseShops(left)).catch(console.warn);
+  lastAccount = account;
   AsyncStorage.setItem('account', JSON.stringify(account)).catch(console.warn);
 });

@@ -10,7 +10,7 @@ export interface Account {
 }
 
 /** Why the sign-in screen shows, when the user did not ask for it. */
-export type EndReason = 'expired' | 'removed';
+export type EndReason = 'expired' | 'removed' | 'unsaved';
 
 interface SessionState {
   status: 'starting' | 'signedOut' | 'signedIn';

@@ -3,7 +3,7 @@ import type { Changes } from '@consign/domain/sync/routes';
 
 import { call } from '@app/api/client';
 import { errorMessage, isUnreachable } from '@app/api/errors';
-import { isOnline, onlineChanged, setOnline } from '@app/api/online';
+import { onlineChanged, setOnline } from '@app/api/online';
 import {
   LOCAL_DATA,
   queryClient,
@@ -24,6 +24,7 @@ import type { AppDispatch } from '@app/store/store';
 import { syncChanged, type SyncState } from './slice';
 
 const EVERY_MS = 4000;
+const SECOND_LOOK_MS = 1000;
 const PROBE_TIMEOUT_MS = 5000;
 
 const ignore = () => {};
@@ -39,10 +40,16 @@ function oneAtATime(work: () => Promise<void>): () => Promise<void> {
     }));
 }
 
+const refreshFromServer = () =>
+  void queryClient.invalidateQueries(
+    { queryKey: [SERVER_DATA] },
+    { cancelRefetch: false },
+  );
+
 /** Reads queries again, also those whose first read began before the change. */
-async function refresh(kind: string) {
-  await queryClient.cancelQueries({ queryKey: [kind], type: 'active' });
-  await queryClient.invalidateQueries({ queryKey: [kind] });
+async function refreshFromDevice() {
+  await queryClient.cancelQueries({ queryKey: [LOCAL_DATA], type: 'active' });
+  await queryClient.invalidateQueries({ queryKey: [LOCAL_DATA] });
 }
 
 /** Syncs now, after every write and every few seconds, until it is stopped. */
@@ -59,7 +66,7 @@ export function keepInSync(
   const showChanges = oneAtATime(async () => {
     if (stopped) return;
     const [, counts, filled] = await Promise.all([
-      refresh(LOCAL_DATA),
+      refreshFromDevice(),
       countUnsent(replica.db),
       readMeta(replica.db, 'filled'),
     ]);
@@ -74,10 +81,7 @@ export function keepInSync(
     dispatch(accountRefreshed({ shop, user }));
     report({ progress: more ? Math.floor((100 * cursor) / latest) : null });
     if (moved && !more) {
-      void queryClient.invalidateQueries(
-        { queryKey: [SERVER_DATA] },
-        { cancelRefetch: false },
-      );
+      refreshFromServer();
     }
   }
 
@@ -102,6 +106,7 @@ export function keepInSync(
 
   /** A sync that is still running may be a long one, or a dead link. */
   function tick() {
+    if (stopped) return;
     if (!busy) return void sync();
     call(health, {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() =>
       setOnline(false),
@@ -114,12 +119,10 @@ export function keepInSync(
     syncWanted.listen(tell => tell(sync())),
     serverWritten.listen(sync),
     watchNetwork(tick),
-    onlineChanged.listen(() => {
-      if (!isOnline()) return;
-      void queryClient.invalidateQueries(
-        { queryKey: [SERVER_DATA] },
-        { cancelRefetch: false },
-      );
+    onlineChanged.listen(online => {
+      if (online) refreshFromServer();
+      // One dropped call should not keep Pay switched off for long.
+      else setTimeout(tick, SECOND_LOOK_MS);
     }),
   ];
   void sync();

@@ -27,6 +27,8 @@ import { adoptSignIn } from '../session';
 import { NEW_SHOP_NAME } from '../slice';
 
 const endNotices = {
+  unsaved:
+    'This device could not keep the sign-in. Free some space, then sign in again.',
   expired:
     'Your sign-in has ended. Sign in again: nothing on this device is lost.',
   removed:

@@ -1,0 +1,19 @@
+import type { JSX } from 'react';
+
+import { Banner } from '@app/components/Banner/Banner';
+import { useAppSelector } from '@app/store/hooks';
+
+/** Says why a piece may not be found yet. */
+export function FirstSyncBanner(): JSX.Element | null {
+  const progress = useAppSelector(({ sync }) =>
+    sync.filled ? null : sync.progress,
+  );
+  if (progress === null) return null;
+  return (
+    <Banner
+      tone="tint"
+      icon="syncing"
+      message={`Downloading the stock: ${progress}%. Some pieces are not here yet.`}
+    />
+  );
+}
