@@ -108,9 +108,10 @@ test.describe('with the app installed', () => {
     await expect(button(page, 'Update now')).toBeHidden();
 
     await page.getByText('Home', { exact: true }).click();
-    const reloaded = page.waitForEvent('load');
+    const reloaded = page.waitForEvent('load', { timeout: 60_000 });
     await button(page, 'Update now').click();
     await reloaded;
+    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
   });
 });
 

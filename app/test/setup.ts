@@ -63,7 +63,6 @@ jest.mock('@app/device/camera/pictures', () => ({
   takePhotos: jest.fn(),
 }));
 
-
 // Jest's Android has no permission dialog to answer.
 jest.mock('@app/device/local-network', () => ({
   allowLocalNetwork: async () => {},

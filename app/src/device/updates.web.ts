@@ -1,4 +1,6 @@
 const CHECK_EVERY_MS = 3_600_000;
+/** Past the 30 s that Chrome may take to retire the old worker. */
+const GIVE_UP_MS = 40_000;
 
 /** Installs the offline copy of the app. A new one waits until `restart` is called. */
 export function watchForUpdate(
@@ -15,6 +17,7 @@ export function watchForUpdate(
       onReady(() => {
         workers.addEventListener('controllerchange', () => location.reload());
         registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+        setTimeout(() => location.reload(), GIVE_UP_MS);
       });
     }
     const follow = () =>

@@ -18,6 +18,7 @@ import {
   type EndReason,
   sessionClosing,
   sessionEnded,
+  updateStarted,
 } from './slice';
 
 export const store = createStore();
@@ -103,6 +104,13 @@ export const signOut = (): Promise<void> =>
     await revokeToken();
     clearAddress();
     await end(null, await shopsOnDevice());
+  });
+
+/** A browser lets a new version in only once the page is quiet. No sale can start meanwhile. */
+export const closeForUpdate = (): Promise<void> =>
+  inTurn(async () => {
+    await close();
+    store.dispatch(updateStarted());
   });
 
 export async function setServer(server: string): Promise<void> {

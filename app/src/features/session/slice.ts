@@ -13,7 +13,7 @@ export interface Account {
 export type EndReason = 'expired' | 'removed' | 'unsaved';
 
 interface SessionState {
-  status: 'starting' | 'signedOut' | 'signedIn';
+  status: 'starting' | 'signedOut' | 'signedIn' | 'updating';
   /** It outlasts the sign-in, for screens that are still closing. */
   account: Account | null;
   endReason: EndReason | null;
@@ -45,6 +45,9 @@ export const sessionSlice = createSlice({
     sessionClosing(state) {
       state.status = 'starting';
     },
+    updateStarted(state) {
+      state.status = 'updating';
+    },
     sessionEnded(state, { payload }: PayloadAction<EndReason | null>) {
       state.status = 'signedOut';
       state.endReason = payload;
@@ -73,6 +76,7 @@ export const sessionSlice = createSlice({
 export const {
   sessionOpened,
   sessionClosing,
+  updateStarted,
   sessionEnded,
   accountRefreshed,
   storageFailed,

@@ -34,6 +34,13 @@ export function SessionGate(): JSX.Element | null {
 
   if (block) return <StorageBlocked block={block} />;
   if (status === 'starting') return null;
+  if (status === 'updating')
+    return (
+      <WelcomePage
+        title="Updating"
+        message="The shop opens again in a moment."
+      />
+    );
   if (status === 'signedOut' || link) {
     const leaveLink = () => {
       clearAddress();

@@ -4,6 +4,8 @@ import { confirm } from '@app/components/Dialog/dialogs';
 import { watchForUpdate } from '@app/device/updates';
 import { navigationRef } from '@app/navigation/navigate';
 
+import { closeForUpdate } from '../session';
+
 const ASK_AGAIN_MS = 3_600_000;
 
 /** Offers a new version on Home alone, and never restarts unasked: a sale may be under way. */
@@ -30,7 +32,7 @@ export function useUpdateOffer(): void {
         confirmLabel: 'Update now',
         cancelLabel: 'Later',
       });
-      if (agreed) update?.restart();
+      if (agreed) await closeForUpdate().finally(update?.restart);
     }
     void offer();
     return navigationRef.addListener('state', offer);

@@ -94,7 +94,7 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
   return (
     <WelcomePage
       title="Consign Till"
-      message="The till and back office for consignment and second-hand shops."
+      message="The till and back office for consignment shops."
     >
       {problem ? (
         <Banner tone="danger" message={problem} />
