@@ -11,7 +11,11 @@ import { newId } from '@app/api/ids';
 
 import { appOnRealServer } from '../../../test/render-app';
 
-jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.unmock('@app/device/camera/pictures');
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 jest.mock('react-native-nitro-image', () => ({
   Images: { loadFromFileAsync: jest.fn() },
