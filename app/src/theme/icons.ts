@@ -53,7 +53,6 @@ export const icons = {
   // Actions
   add: 'plus',
   addFilled: 'plus-circle',
-  minus: 'minus',
   remove: 'close-circle',
   close: 'close',
   edit: 'pencil-outline',
@@ -65,7 +64,6 @@ export const icons = {
   import: 'file-upload-outline',
   download: 'download',
   copy: 'content-copy',
-  filter: 'filter-variant',
   merge: 'call-merge',
   batch: 'playlist-plus',
   select: 'checkbox-multiple-marked-outline',
@@ -75,17 +73,12 @@ export const icons = {
   photoSearch: 'image-search-outline',
   send: 'send',
   retry: 'refresh',
-  undo: 'undo',
   sign: 'draw-pen',
   link: 'link-variant',
   open: 'open-in-new',
-  signOut: 'logout',
-  show: 'eye-outline',
-  hide: 'eye-off-outline',
   back: 'chevron-left',
   forward: 'chevron-right',
   expand: 'chevron-down',
-  collapse: 'chevron-up',
 
   // States
   check: 'check',
@@ -97,7 +90,6 @@ export const icons = {
   warning: 'alert-outline',
   error: 'alert-circle-outline',
   info: 'information-outline',
-  help: 'help-circle-outline',
   waiting: 'clock-outline',
   recent: 'history',
   locked: 'lock-outline',
@@ -110,16 +102,12 @@ export const icons = {
   inTransit: 'truck-outline',
 
   // Things
-  person: 'account',
   document: 'file-document-outline',
   note: 'note-text-outline',
-  calendar: 'calendar',
-  place: 'map-marker-outline',
   phone: 'cellphone',
   printer: 'printer',
   server: 'server-network',
   password: 'key-variant',
-  keyboard: 'keyboard-outline',
 } as const;
 
 export type IconName = keyof typeof icons;

@@ -3,11 +3,14 @@ import type { JSX } from 'react';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { useLocalQuery } from '@app/db/useLocalQuery';
+import { useSession } from '@app/features/session/hooks/useSession';
+import { NEW_SHOP_NAME } from '@app/features/session/slice';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
 /** Where a shop with no stock begins. */
 export function FirstSteps(): JSX.Element | null {
+  const { shop, isOwner } = useSession();
   const synced = useAppSelector(state => state.sync.filled);
   const anyPiece = useLocalQuery(['any piece'], db =>
     db.first('SELECT 1 FROM items LIMIT 1'),
@@ -15,9 +18,17 @@ export function FirstSteps(): JSX.Element | null {
   if (!synced || anyPiece.data !== null) return null;
   return (
     <Group
-      caption="Start with your stock"
+      caption="First steps"
       footer="Each piece gets a label, which the till scans."
     >
+      {isOwner && shop.name === NEW_SHOP_NAME && (
+        <Row
+          label="Name your shop"
+          tone="tint"
+          icon="shop"
+          onPress={() => go('ShopDetails')}
+        />
+      )}
       <Row
         label="Add your first piece"
         tone="tint"
