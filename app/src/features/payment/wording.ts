@@ -150,7 +150,7 @@ function toReturn({ sale, stage, justMoved }: Situation): Wording {
       : 'Money to return',
     lines: [
       justMoved && cashToHandOver(stage.transfer),
-      twice && 'The sale is paid, and more money was taken as well.',
+      twice && 'The sale was paid more than once.',
       sale.refunds.some(isPaid) && 'This is the rest of the refund.',
       sale.status === 'failed' &&
         'This was taken for a sale that did not go through.',

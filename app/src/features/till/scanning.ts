@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { pause } from '@consign/card-methods/flow/server-call';
 import type { Item } from '@consign/domain/items/schemas';
 import { readSaleCode, type SaleCode } from '@consign/domain/sales/codes';
@@ -35,6 +37,7 @@ export const addPiece =
     const notice = (tone: Notice['tone'], text: string) =>
       dispatch(tillActions.noticeSet({ tone, text }));
 
+    if (till.paying) return false;
     if (holds(till.cart, item.id)) {
       notice('info', `“${item.title}” is already in the cart`);
       return true;
@@ -51,6 +54,7 @@ export const addPiece =
       return false;
     }
     haptic('scan');
+    AccessibilityInfo.announceForAccessibility(`${item.title} added`);
     dispatch(tillActions.pieceAdded({ item, listPrice: item.salePrice }));
     const parked = till.parked.find(({ cart }) => holds(cart, item.id));
     if (parked) {
@@ -111,9 +115,10 @@ let lastScan = Promise.resolve();
 /** Acts on a label, a receipt or a credit note. Scans are taken in their order. */
 export const takeScan =
   (readings: string[]): AppThunk<Promise<void>> =>
-  dispatch => {
+  (dispatch, getState) => {
     const fail = (error: unknown) => dispatch(warn(errorMessage(error)));
     async function take() {
+      if (getState().till.paying) return;
       const item = await dispatch(findByCode(readings));
       const saleCode = readings.map(readSaleCode).find(Boolean);
       if (!item && saleCode)

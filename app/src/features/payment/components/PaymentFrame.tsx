@@ -23,12 +23,14 @@ import type { Wording } from '../wording';
 interface Props {
   title: string;
   wording: Wording;
+  /** Differs whenever the buttons do. */
+  step?: string;
   /** Under the wording. */
   children?: ReactNode;
   buttons: ReactNode;
 }
 
-/** Long enough for the second half of a double tap on Pay to land on nothing. */
+/** The second half of a double tap on Pay must not land on Accepted. */
 const SETTLE_MS = 350;
 
 const haptics = {
@@ -41,6 +43,7 @@ const haptics = {
 export function PaymentFrame({
   title,
   wording,
+  step = '',
   children,
   buttons,
 }: Props): JSX.Element {
@@ -48,16 +51,17 @@ export function PaymentFrame({
   const refusal = useAppSelector(state => state.payment.refusal);
   const { height } = useWindowDimensions();
   const wide = useWide();
-  const [settled, setSettled] = useState(false);
+  const [settledStep, setSettledStep] = useState<string | null>(null);
+  const settled = settledStep === step;
   const { icon, tone } = wording;
   const amount =
     wording.amount === undefined ? undefined : formatMoney(wording.amount);
   const headline = [wording.title, amount].filter(Boolean).join(', ');
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    const timer = setTimeout(() => setSettledStep(step), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [step]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(headline);

@@ -85,6 +85,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
     <PaymentFrame
       title={titleOf(sale, transfer.method, transfer.kind)}
       wording={wordingOf(situation)}
+      step={`${transfer.id} ${stage.name} ${stopping}`}
       buttons={buttons()}
     >
       {/* A scan starts the next sale from the last screen, and does nothing before. */}

@@ -1,4 +1,4 @@
-import { type JSX, useCallback, useRef, useState } from 'react';
+import { type JSX, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 
@@ -17,7 +17,7 @@ import {
 import { keys } from '@app/features/payment/shortcuts';
 import { CameraScanner } from '@app/features/photos/components/CameraScanner';
 import { go } from '@app/navigation/navigate';
-import { useAppDispatch, useAppStore } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@app/store/hooks';
 import { space } from '@app/theme/metrics';
 import { useScreenWidth } from '@app/theme/useWide';
 
@@ -54,6 +54,10 @@ export function TillScreen(): JSX.Element {
       if (hasKeyboard) field.current?.focus();
     }, []),
   );
+
+  // The next customer starts with an empty search.
+  const lastSaleId = useAppSelector(state => state.till.lastSale?.id);
+  useEffect(() => setText(''), [lastSaleId, setText]);
 
   const hasPieces = () => store.getState().till.cart.pieces.length > 0;
   useShortcuts({
