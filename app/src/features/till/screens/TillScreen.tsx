@@ -16,6 +16,7 @@ import {
 } from '@app/device/keyboard';
 import { keys } from '@app/features/payment/shortcuts';
 import { CameraScanner } from '@app/features/photos/components/CameraScanner';
+import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector, useAppStore } from '@app/store/hooks';
 import { space } from '@app/theme/metrics';
@@ -141,6 +142,7 @@ export function TillScreen(): JSX.Element {
       bottom={!twoPanes && bottom}
     >
       {!popup && <KeyboardScanner fieldId={FIELD_ID} onScan={search.submit} />}
+      <FirstSyncBanner />
       {camera && onTop && !popup && (
         <CameraScanner
           onScan={code => dispatch(takeScan(codeReadings(code)))}
