@@ -89,6 +89,13 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
       clues.follows('what', name)
     )
       return true;
+    if (
+      name === 'consignor' &&
+      !clues.has('total', 'howMuch') &&
+      !clues.hasFilter(name) &&
+      clues.says('balances|soldes')
+    )
+      return true;
     // "The brand Sézane" and "payment method cash" only introduce a filter.
     if (groupable.some(filter => filter === name && clues.hasFilter(filter)))
       return false;

@@ -1,7 +1,9 @@
 import { daysBetween, unitsBefore } from '../../time/calendar';
 import { type Bounds, type Filters, Unclear } from '../query';
 import {
+  colorWords,
   conditionWords,
+  kindWords,
   methodWords,
   ownershipWords,
   titleWordGroups,
@@ -119,6 +121,16 @@ const titles = compile(
   ]),
 );
 
+const anyOf = (groups: string[][]) =>
+  `(?:${groups.flat().flatMap(withPlurals).join('|')})`;
+// A "trench coat" is one kind of piece, but "robes, jupes" are two.
+const kindAfterKinds = words(
+  `${anyOf(kindWords)}(?<=[sx]) ${anyOf(kindWords)}`,
+);
+const joinedTitles = words(
+  `${anyOf(titleWordGroups)} (?:and|or|et|ou) (?:en )?${anyOf(titleWordGroups)}|${anyOf(colorWords)} ${anyOf(colorWords)}`,
+);
+
 function takeValues<T>(
   sentence: Sentence,
   list: { value: T; pattern: RegExp }[],
@@ -181,7 +193,10 @@ export function takeNumberFilters(sentence: Sentence, today: string): Filters {
 
 export function takeWordFilters(sentence: Sentence): Filters {
   sentence.take(words('t shirts?'), 'tshirt');
-  const either = /(?:s|x) (?:and|or|et|ou|vs|versus) /.test(sentence.text);
+  const either =
+    /(?:s|x) (?:and|or|et|ou|vs|versus) /.test(sentence.text) ||
+    sentence.has(kindAfterKinds) ||
+    sentence.has(joinedTitles);
   const filters = {
     method: takeValues(sentence, methods),
     condition: takeValues(sentence, conditions),

@@ -1,5 +1,6 @@
 import { searchWords } from '../../text/words';
 import { type Named, type NameKind, type ShopNames, Unclear } from '../query';
+import { colorWords } from '../vocabulary/pieces';
 
 import { normalize } from './normalize';
 import type { Sentence } from './sentence';
@@ -105,6 +106,11 @@ export function takeNames(
         );
       const marked =
         capitals.has(ahead[0] ?? '') || /(?:brand|marque) $/.test(behind);
+      const person = matches.find(match => people.includes(match.kind));
+      if (person && !marked && colorWords.flat().includes(phrase))
+        throw new Unclear(
+          `Do you mean the colour, or ${person.name}? Ask again with the whole name.`,
+        );
       if (isDate || (isVocabulary(phrase) && !marked)) continue;
       // "Marie Martin" is someone else than Marie Dupont and Paul Martin.
       if (

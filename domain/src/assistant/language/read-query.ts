@@ -8,6 +8,7 @@ import {
 } from '../query';
 
 import { checkQuery } from './check-query';
+import { checkWording } from './check-wording';
 import { chooseShape } from './choose-shape';
 import type { Clues } from './clues';
 
@@ -36,7 +37,7 @@ export function readQuery(clues: Clues, today: string): Query {
   if (clues.unknown.length > 0) {
     const quoted = clues.unknown.slice(0, 3).map(word => `“${word}”`);
     throw new Unclear(
-      `I did not understand ${quoted.join(', ')}, and it could change the answer.`,
+      `I did not understand ${quoted.join(', ')}, and it could change the answer. If it is a brand or a name, the shop has no record of it.`,
     );
   }
   let measure = chooseMeasure(clues);
@@ -73,5 +74,6 @@ export function readQuery(clues: Clues, today: string): Query {
     shape,
   };
   checkQuery(query);
+  checkWording(clues, query);
   return query;
 }

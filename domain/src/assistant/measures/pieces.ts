@@ -88,7 +88,7 @@ function impliesStock(clues: Clues, today: boolean): boolean {
   if (clues.has('earn', 'pay', 'payment') || clues.hasFilter('method', 'staff'))
     return false;
   const saysHave = clues.says(
-    '(?:do|have) (?:i|we) (?:have|got)|(?:are|is) there|ai je|j ai|avons|y a',
+    '(?:do|have) (?:i|we) (?:still )?(?:have|got)|(?:are|is) there|ai je|j ai|avons|on a|a t on|y a',
   );
   if (clues.periods.length > 0 && !(today && clues.says('do (?:i|we) have')))
     return false;

@@ -41,24 +41,37 @@ export const ownershipWords: ['own' | 'consigned', string][] = [
   ],
   [
     'own',
-    '(?:shop )?owned(?: outright)?|own(?: outright)?|(?:belong|belongs|belonging) to (?:me|us|the shop)|(?:en )?propres?|achat ferme|(?:m|nous) appartiennent',
+    '(?:shop )?owned(?: outright)?|own(?: outright)?|(?:belong|belongs|belonging) to (?:me|us|the shop)|(?:en )?propres?|achat ferme|(?:m|nous) appartiennent|(?<=(?:pieces|items|articles|stock) (?:\\w+ ){0,2})(?:mine|ours|a (?:moi|nous))',
   ],
 ];
+
+const groupsOf = (list: string) =>
+  list.split(',').map(group => group.trim().split(' '));
+
+export const kindWords: string[][] =
+  groupsOf(`coat manteau, jacket veste blouson, blazer, trench, parka, dress robe, skirt jupe, jean, trouser pant pantalon, short,
+  shirt chemise, blouse chemisier, tshirt tee, jumper sweater pull pullover, cardigan gilet, sweatshirt hoodie sweat, suit costume, jumpsuit combinaison,
+  bag handbag sac, belt ceinture, scarf scarves foulard echarpe, hat chapeau, glove gant, tie cravate, wallet portefeuille,
+  shoe chaussure, boot botte bottine, sneaker trainer, sandal sandale, loafer mocassin, heel escarpin,
+  necklace collier, bracelet, ring bague, earring, brooch broche, watch, sunglasses lunette, book livre, toy jouet, lamp lampe, vase`);
+
+const materialWords = groupsOf(
+  `leather cuir, wool laine, silk soie, cashmere cachemire, linen lin, denim, cotton coton, velvet velours, suede daim, mohair, lace dentelle, vintage`,
+);
+
+export const colorWords: string[][] = groupsOf(
+  `black noir noire, white blanc blanche, red rouge, blue bleu bleue, green vert verte, pink rose, grey gray gris grise, brown marron, beige, yellow jaune`,
+);
 
 /**
  * Pieces have no category, so these are looked for in titles. Each group names
  * one thing, in both languages, as a title would: plurals are added for us.
  */
-export const titleWordGroups: string[][] =
-  `coat manteau, jacket veste blouson, blazer, trench, parka, dress robe, skirt jupe, jean, trouser pant pantalon, short,
-  shirt chemise, blouse chemisier, tshirt tee, jumper sweater pull pullover, cardigan gilet, sweatshirt hoodie sweat, suit costume, jumpsuit combinaison,
-  bag handbag sac, belt ceinture, scarf scarves foulard echarpe, hat chapeau, glove gant, tie cravate, wallet portefeuille,
-  shoe chaussure, boot botte bottine, sneaker trainer, sandal sandale, loafer mocassin, heel escarpin,
-  necklace collier, bracelet, ring bague, earring, brooch broche, watch, sunglasses lunette, book livre, toy jouet, lamp lampe, vase,
-  leather cuir, wool laine, silk soie, cashmere cachemire, linen lin, denim, cotton coton, velvet velours, suede daim, mohair, lace dentelle,
-  black noir noire, white blanc blanche, red rouge, blue bleu bleue, green vert verte, pink rose, grey gray gris grise, brown marron, beige, yellow jaune, vintage`
-    .split(',')
-    .map(group => group.trim().split(' '));
+export const titleWordGroups: string[][] = [
+  ...kindWords,
+  ...materialWords,
+  ...colorWords,
+];
 
 export const withPlurals = (word: string): string[] => [
   word,

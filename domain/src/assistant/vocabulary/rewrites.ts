@@ -10,6 +10,8 @@ export const rewrites: [pattern: string, replacement: string][] = [
   ['ajd', 'aujourd hui'],
   ['cmb', 'combien'],
   ['pcs', 'pieces'],
+  ['pairs? of|paires? de', ''],
+  ['(?:cela|qu est ce que cela) (?:a )?donne(?: quoi)?', 'combien'],
   ['qty', 'quantity'],
   ['aov', 'average basket'],
   ['rev', 'revenue'],

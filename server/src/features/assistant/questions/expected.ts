@@ -87,6 +87,7 @@ const daysFrom = (first: string, step: number, length: number) =>
 
 const matches: Record<string, (value: string) => string> = {
   brand: value => `brand in (${quoted(value.split(','))})`,
+  month: value => `day like '2027-${value}%'`,
   size: value => `size = '${value}'`,
   condition: value => `condition = '${value}'`,
   title: value => `lower(title) like '%${value}%'`,

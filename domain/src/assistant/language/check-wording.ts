@@ -1,0 +1,136 @@
+import { type Measure, measures, type Query, Unclear } from '../query';
+import { looseVerbs } from '../vocabulary/fillers';
+import { WEEKDAY } from '../vocabulary/time';
+
+import type { Clues } from './clues';
+
+/** Gives the reason to refuse, if its kind of misreading may have happened. */
+type Doubt = (clues: Clues, query: Query) => string | false;
+
+const takings: Measure[] = ['revenue', 'grossRevenue', 'revenueWithoutVat'];
+const partsOfSale: Measure[] = ['vat', 'discounts', 'commission', 'margin'];
+
+const sourceOf = ({ measure }: Query) => measures[measure].source;
+
+const SALES =
+  'sales?|revenue|takings|turnover|sell|sold|ventes?|vendue?s?|ca|affaires';
+const AND = '(?:and|et|plus)';
+const CONSIGNOR = '(?:_|consignors?|deposante?s?)';
+
+const saidOfPieces = `(?:items?|pieces?|articles?|stock|how many|combien) (?:\\S+ )*(?:${looseVerbs.join('|')})(?<!(?:tied|adds?) up|works? out|works?(?= out))(?! (?:me|moi|as|good|very|fair|new|size|at)(?: |$))`;
+
+/** "Can you check the stock" is politeness, but "pieces to check" is not. */
+const looseVerb: Doubt = (clues, query) =>
+  (sourceOf(query) === 'stock'
+    ? clues.says(saidOfPieces)
+    : takings.includes(query.measure) &&
+      clues.says(
+        '(?:i|we|j ai|ai je|on a|avons) (?:give|gave|given|handed|donne)',
+      )) && 'I understood the words, but not how they go together.';
+
+/** "Sézane and dresses" are two sets, where two filters would keep their overlap. */
+const twoSets: Doubt = (clues, { filters }) =>
+  filters.brand?.length === 1 &&
+  Boolean(filters.title) &&
+  clues.says(
+    `_ (?:${AND}|or|ou) (?!(?:in|en|size|taille) )\\S+|(?:${AND}|or|ou) _`,
+  ) &&
+  'Please ask about one kind of piece at a time.';
+
+/** Takings are money that came in. */
+const moneyGoingOut: Doubt = (clues, { measure }) =>
+  takings.includes(measure) &&
+  clues.says(
+    '(?<!(?:was|were|am|are) )(?:i|we) (?:have |ve )?(?:pay|paid)|(?:j ai|on a|nous avons|ai je|avons nous|a t on) (?:paye|regle)',
+  ) &&
+  'Do you mean purchases, or payouts to consignors? Ask with one of those words.';
+
+/** "How much cash do I have" is not all the cash ever taken. */
+const moneyInHand: Doubt = (clues, { measure, period }) =>
+  (takings.includes(measure) || measure === 'stockValue') &&
+  !period &&
+  !clues.has('sale', 'sell', 'revenue', 'piece', 'value') &&
+  !clues.says('stock|inventory') &&
+  clues.says(
+    '(?:money|cash) (?:do (?:i|we) have|is left|have (?:i|we) got)|(?:j ai|ai je|on a|reste) (?:en |de |d )?(?:liquide|especes|argent)',
+  ) &&
+  'Do you mean the cash in the register, or sales? Ask with one of those words.';
+
+/** A consignor's pieces are sold and a customer is sold to. Only consignors are owed. */
+const wrongRole: Doubt = (clues, query) => {
+  const { customer } = query.filters;
+  if (sourceOf(query) === 'ledger')
+    return (
+      (clues.has('customer') || clues.says('(?:does|do) _ owe')) &&
+      'I only know what the shop owes to consignors.'
+    );
+  if (sourceOf(query) !== 'sales') return false;
+  if (takings.includes(query.measure) && clues.says('_ (?:get|got)'))
+    return 'Do you mean their sales, or their payouts? Ask with one of those words.';
+  const swapped = customer
+    ? clues.says(
+        '(?<!(?:to|a) )_ (?:sell|sold|a vendu|a t (?:il|elle) vendu)',
+      ) && Object.values(query.filters).filter(Boolean).length === 1
+    : clues.says(`(?:${SALES}) (?:to|a|aux) ${CONSIGNOR}`);
+  return (
+    swapped &&
+    'I know what customers bought, and what was sold for consignors. Ask for one of those.'
+  );
+};
+
+/** "Sales with a discount" asks for sales, not for the discounts. */
+const conditionOnSales: Doubt = (clues, { measure, filters }) =>
+  ((partsOfSale.includes(measure) &&
+    clues.says(
+      `(?:${SALES}) (?:\\S+ )*(?:with|avec|${AND}) (?:an? |the |une |des |la |les )?(?:vat|tva|discounts?|remises?|reductions?|commissions?|margin|marge|profit)|discounted (?:items|pieces|sales)`,
+    )) ||
+    (!filters.customer &&
+      clues.says('(?:with|avec) (?:an? |une? )?(?:customer|cliente?)')) ||
+    (measures[measure].source === 'sales' &&
+      clues.says(`stock ${AND} (?:${SALES})|(?:${SALES}) ${AND} stock`))) &&
+  'Please ask for one figure at a time, such as “sales” or “discounts”.';
+
+/** "On a Saturday" and "le matin" are habits, not the latest one. */
+const habit: Doubt = (clues, { period }) =>
+  (clues.says(`(?:an?|any|un) ${WEEKDAY}`) ||
+    (Boolean(period?.hours) &&
+      clues.says(
+        '(?:in the|le|l) (?:morning|afternoon|evening|matin|apres midi|soir)',
+      ) &&
+      clues.says('(?:do|does) (?:i|we|_)|vends?|vendons|fais|faisons'))) &&
+  'I cannot pick out recurring days or hours. Try “sales by weekday” or “sales by hour”.';
+
+/** Pieces are dated when they are entered, but people are not counted that way. */
+const peopleAdded: Doubt = (clues, { measure, shape }) =>
+  measure === 'piecesEntered' &&
+  shape.kind === 'groupCount' &&
+  !clues.has('piece', 'stock') &&
+  clues.says('add|added|registered|entered|ajoutee?s?|enregistree?s?') &&
+  'I can count pieces entered, but not who or what was new.';
+
+/** What is in stock now says nothing of when it came. */
+const newInStock: Doubt = (clues, { measure, period }) =>
+  measure === 'piecesEntered' &&
+  !period &&
+  clues.says('new|nouve(?:aux|lles|autes)') &&
+  'Do you mean new with tags, or entered in a period such as this week?';
+
+const doubts = [
+  looseVerb,
+  twoSets,
+  moneyGoingOut,
+  moneyInHand,
+  wrongRole,
+  conditionOnSales,
+  habit,
+  peopleAdded,
+  newInStock,
+];
+
+/** Refuses a query that uses every word, yet may not be what the words ask for. */
+export function checkWording(clues: Clues, query: Query): void {
+  for (const doubt of doubts) {
+    const reason = doubt(clues, query);
+    if (reason) throw new Unclear(reason);
+  }
+}
