@@ -1,10 +1,10 @@
 import { EventEmitter, once } from 'node:events';
 
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 /** A real SMTP server on a free local port, which keeps what it receives. */
-export async function startInbox() {
+export async function startInbox(options: SMTPServerOptions = {}) {
   const mails: (ParsedMail & { recipients: string[] })[] = [];
   const arrivals = new EventEmitter();
   /** SMTP codes to answer these recipients with. */
@@ -30,6 +30,7 @@ export async function startInbox() {
         done();
       }, done);
     },
+    ...options,
   });
   server.listen(0, '127.0.0.1');
   await once(server.server, 'listening');

@@ -1,4 +1,5 @@
 import type { VatScheme } from '../accounts/schemas';
+import { isBorrowed, isLent } from '../pop-ups/rules';
 
 import type { Condition, Item, ItemStatus } from './schemas';
 
@@ -28,8 +29,8 @@ export const itemFacts = (
 
 /** The status in words, which tell a pop-up's pieces apart. */
 export function statusName(item: Item): string {
-  if (item.popUpId && item.status === 'in_stock') return 'Borrowed';
-  if (item.popUpId && item.status === 'reserved' && !item.saleId) return 'Lent';
+  if (isBorrowed(item) && item.status === 'in_stock') return 'Borrowed';
+  if (isLent(item)) return item.status === 'sold' ? 'Sold at a pop-up' : 'Lent';
   return statusNames[item.status];
 }
 

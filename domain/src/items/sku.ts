@@ -19,3 +19,6 @@ export function makeSku(deviceNumber: number, counter: number): string {
   const digits = `${deviceNumber}${String(counter).padStart(7, '0')}`;
   return digits + checkDigit(digits);
 }
+
+/** The device number that `makeSku` would need to make this SKU. */
+export const deviceNumberOf = (sku: string): number => Number(sku.slice(0, -8));

@@ -1,4 +1,5 @@
 import type { Item } from '../items/schemas';
+import { isBorrowed, isLent } from '../pop-ups/rules';
 import { formatInstant } from '../time/format';
 
 /** Why a piece cannot go into a cart, as the end of a sentence; else null. */
@@ -15,13 +16,15 @@ export function whyNotForSale(
         ? `was sold on ${formatInstant(item.soldAt, timeZone)}`
         : 'is already sold';
     case 'reserved':
-      return item.popUpId && !item.saleId
+      return isLent(item)
         ? 'is lent to a pop-up'
         : 'is held by a sale that is not finished';
     case 'to_receive':
       return 'has not been checked into stock yet';
     case 'returned':
-      return 'was given back to its consignor';
+      return isBorrowed(item)
+        ? 'went back to the shop that lent it'
+        : 'was given back to its consignor';
     case 'merged':
       return 'was merged into another piece';
   }

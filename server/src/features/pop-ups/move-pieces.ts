@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { isOnShelf } from '@consign/domain/items/give-back';
 import type { Item } from '@consign/domain/items/schemas';
 import {
   entryLine,
   unknownSeller,
 } from '@consign/domain/police-register/lines';
-import { canLend } from '@consign/domain/pop-ups/rules';
+import { isBorrowed } from '@consign/domain/pop-ups/rules';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
@@ -16,12 +17,13 @@ import { nextSkus } from '../items/skus';
 import { insertItems, updateItem } from '../items/store';
 import { appendLines } from '../police-register/lines';
 
+import { isKeptForDevices } from './owned-shops';
 import type { PopUpRow } from './tables';
 
 const piecesOf = (write: ShopWrite, popUp: PopUpRow) =>
   readItems(write.db, write.shopId, JSON.parse(popUp.itemIds) as string[]);
 
-/** SKUs that would scan as one of the host's own pieces. */
+/** SKUs that would scan as one of the host's own pieces, now or later. */
 async function clashingSkus(
   host: ShopWrite,
   pieces: Item[],
@@ -40,7 +42,8 @@ async function clashingSkus(
       .execute();
     const owners = new Map(rows.map(row => [row.sku, row.id]));
     for (const { id, sku } of batch)
-      if ((owners.get(sku) ?? id) !== id) clashing.add(sku);
+      if ((owners.get(sku) ?? id) !== id || isKeptForDevices(host.shop, sku))
+        clashing.add(sku);
   }
   return clashing;
 }
@@ -92,8 +95,13 @@ export async function lendPieces(
   popUp: PopUpRow,
 ): Promise<Pick<PopUpRow, 'piecesOut' | 'relabelled'>> {
   const lender = host.other(popUp.lenderId);
-  const pieces = [...(await piecesOf(lender, popUp)).values()].filter(canLend);
   const earlier = await piecesOf(host, popUp);
+  const pieces = [...(await piecesOf(lender, popUp)).values()].filter(piece => {
+    // Callers choose ids, so the host may have a piece of its own under this one.
+    const there = earlier.get(piece.id);
+    const isFree = !there || (isBorrowed(there) && there.status === 'returned');
+    return isOnShelf(piece) && isFree;
+  });
   const clashing = await clashingSkus(host, pieces);
   const freshSkus = await nextSkus(
     host,

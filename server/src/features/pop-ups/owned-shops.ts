@@ -1,14 +1,27 @@
 import { shopSettings } from '@consign/domain/accounts/schemas';
 import { conflict, forbidden } from '@consign/domain/api/refusal';
+import { deviceNumberOf } from '@consign/domain/items/sku';
 import { checkLimit } from '@consign/domain/plans/plans';
 import type { MemberShop } from '@consign/domain/pop-ups/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { insertShop } from '../accounts/shops';
+import type { ShopRow } from '../accounts/tables';
 
 /** Room for each shop's devices, so that a lent piece's label stays unique. */
 const DEVICE_NUMBERS_PER_SHOP = 10_000;
+
+/** Whether one of the shop's devices, present or future, may make this SKU offline. */
+export function isKeptForDevices(
+  { firstDeviceNumber: first }: Pick<ShopRow, 'firstDeviceNumber'>,
+  sku: string,
+): boolean {
+  const block = (number: number) =>
+    Math.floor(number / DEVICE_NUMBERS_PER_SHOP);
+  const device = deviceNumberOf(sku);
+  return device > first && block(device) === block(first);
+}
 
 export function shopsOf(db: Db, userId: string): Promise<MemberShop[]> {
   return db

@@ -1,8 +1,11 @@
 import { randomUUID as uuid } from 'node:crypto';
 
+import { strFromU8, unzipSync } from 'fflate';
 import { beforeEach, expect, test } from 'vitest';
 
+import { statusName } from '@consign/domain/items/names';
 import { makeSku } from '@consign/domain/items/sku';
+import { isBorrowed, isLent } from '@consign/domain/pop-ups/rules';
 
 import { ok, testServer } from '../../../test/test-server';
 import { pay, refusal, tillOf } from '../../../test/till';
@@ -149,4 +152,106 @@ test('two shops that lend to each other sell at once without blocking', async ()
     ours.flatMap((piece, n) => [host.sell([piece]), lender.sell([theirs[n]])]),
   );
   expect(sales.map(sale => sale.status)).toEqual(Array(20).fill('paid'));
+});
+
+test('a SKU that a device of the host may make later is replaced too', async () => {
+  const { hostOwner, lend, lender } = await twoShops();
+  const { number } = await ok(hostOwner.post('/devices', { id: uuid() }));
+  const pieces = await lender.stock(100, {
+    salePrice: 100,
+    sku: makeSku(number, 50),
+  });
+  expect(await ok(lend(pieces))).toMatchObject({ out: 2, relabelled: 1 });
+});
+
+test('a piece of the host’s own is never overwritten by one with the same id', async () => {
+  const { lend, lender, host } = await twoShops();
+  const [piece] = await lender.stock(9000);
+  const [own] = await host.stock({ id: piece.id, salePrice: 100 });
+  expect(await ok(lend([piece]))).toMatchObject({ out: 0 });
+  expect([await lender.item(piece), await host.item(own)]).toEqual([
+    piece,
+    own,
+  ]);
+});
+
+test('a piece goes from one pop-up to one that starts the next day', async () => {
+  const { lend, lender, host } = await twoShops();
+  const [piece] = await lender.stock(100);
+  const [first, second] = [uuid(), uuid()].sort();
+  await ok(lend([piece], { id: first, from: '2027-05-13', to: '2027-05-14' }));
+  await ok(lend([piece], { id: second }));
+  await passTo('2027-05-13');
+  expect(await host.item(piece)).toMatchObject({
+    status: 'in_stock',
+    popUpId: first,
+  });
+});
+
+test('neither shop can merge, give back, reassign or lend on a piece at a pop-up', async () => {
+  const { owner, hostOwner, lend, lender, host } = await twoShops();
+  const ada = await lender.consignor(40);
+  const [piece, twin] = await lender.stock(ada.piece(5000), ada.piece(5000));
+  const { id: thirdId } = await ok(
+    owner.post('/me/shops', { id: uuid(), name: 'Third' }),
+  );
+  await ok(lend([piece, twin]));
+  for (const client of [owner, hostOwner]) {
+    for (const call of [
+      client.post(`/items/${piece.id}/merge`, { otherId: twin.id }),
+      client.post(`/items/${piece.id}/give-back`),
+      client.put('/items', { items: [{ id: piece.id, ownership: 'own' }] }),
+      lend([piece], {}, [client, thirdId]),
+    ])
+      expect(await refusal(call)).toBe('409 item_unavailable');
+  }
+
+  const sides = async () => {
+    const [ours, theirs] = [await lender.item(piece), await host.item(piece)];
+    expect([ours, theirs].map(isLent)).toEqual([true, false]);
+    expect([ours, theirs].map(isBorrowed)).toEqual([false, true]);
+    const { dueLater } = await lender.read(`/consignors/${ada.id}`);
+    return [statusName(ours), statusName(theirs), dueLater];
+  };
+  const sale = await host.sell([piece]);
+  expect(await sides()).toEqual(['Sold at a pop-up', 'Sold', 3000]);
+  await host.undo(sale);
+  expect(await sides()).toEqual(['Lent', 'Borrowed', 0]);
+});
+
+test('a lent piece is the lender’s purchase and asset, never the host’s', async () => {
+  const { owner, hostOwner, lend, lender, host } = await twoShops();
+  const [sold, unsold] = await lender.stock(
+    { salePrice: 4000, purchasePrice: 1000 },
+    { salePrice: 900, purchasePrice: 300 },
+  );
+  await host.stock({ salePrice: 500, purchasePrice: 70 });
+  await ok(lend([sold, unsold], { to: '2027-06-30' }));
+  const sale = await host.sell([sold]);
+
+  await ok(owner.patch('/me', { aiConsent: true }));
+  const answers = question =>
+    Promise.all(
+      [owner, hostOwner].map(
+        async client =>
+          (await ok(client.post('/assistant/ask', { question }))).payload.value,
+      ),
+    );
+  expect(await answers('how much did I spend on purchases this month')).toEqual(
+    [1300, 70],
+  );
+  expect(await answers('stock value at cost')).toEqual([300, 70]);
+
+  await passTo('2027-06-02');
+  await host.refund(sale, [sold]);
+  async function listed(client, period) {
+    const files = unzipSync(
+      (await client.get(`/accounting/export?period=${period}`)).bytes,
+    );
+    const text = strFromU8(files[`accounts-${period}/stock-value.csv`]);
+    return [sold, unsold].map(piece => text.includes(piece.sku));
+  }
+  expect(await listed(owner, '2027-05')).toEqual([false, true]);
+  expect(await listed(owner, '2027-06')).toEqual([true, true]);
+  expect(await listed(hostOwner, '2027-06')).toEqual([false, false]);
 });

@@ -1,5 +1,6 @@
 import { badInput, conflict, notFound } from '@consign/domain/api/refusal';
-import { canLend, statusOn } from '@consign/domain/pop-ups/rules';
+import { isOnShelf } from '@consign/domain/items/give-back';
+import { statusOn } from '@consign/domain/pop-ups/rules';
 import type {
   PopUp,
   PopUpRequest,
@@ -96,7 +97,7 @@ export async function planPopUp(
   if (status === 'ended') throw badInput('The last day has passed already.');
   const pieces = await readItems(db, lender.shopId, itemIds);
   if (pieces.size < itemIds.length) throw notFound('piece');
-  const held = [...pieces.values()].find(piece => !canLend(piece));
+  const held = [...pieces.values()].find(piece => !isOnShelf(piece));
   if (held) {
     throw conflict(
       'item_unavailable',
@@ -140,6 +141,8 @@ export async function followDates(ctx: Context): Promise<void> {
     .where(row =>
       row.or([row('p.status', '!=', 'ended'), row('p.piecesOut', '>', 0)]),
     )
+    // Pieces come home from one pop-up before the next day's takes them.
+    .orderBy('p.toDay')
     .execute();
   for (const row of unfinished) {
     const status =

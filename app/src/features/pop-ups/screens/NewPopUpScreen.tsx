@@ -3,10 +3,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
+import { isOnShelf } from '@consign/domain/items/give-back';
 import { itemFacts } from '@consign/domain/items/names';
 import { formatMoney } from '@consign/domain/money/format';
 import { createPopUp, listMyShops } from '@consign/domain/pop-ups/routes';
-import { canLend } from '@consign/domain/pop-ups/rules';
 import { popUpRequest } from '@consign/domain/pop-ups/schemas';
 import { counted } from '@consign/domain/text/words';
 import { addDays, shopDay } from '@consign/domain/time/shop-time';
@@ -40,7 +40,7 @@ function useLendablePieces(search: string) {
             "WHERE status = 'in_stock' ORDER BY created_at DESC LIMIT ?",
             [SHOWN],
           );
-      return found.filter(canLend);
+      return found.filter(isOnShelf);
     },
     { keepPrevious: true },
   );

@@ -7,6 +7,7 @@ import {
 } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
 import { formatMoney } from '@consign/domain/money/format';
+import { isBorrowed, isLent } from '@consign/domain/pop-ups/rules';
 import { formatInstant } from '@consign/domain/time/format';
 
 import { Group } from '@app/components/Group/Group';
@@ -32,12 +33,13 @@ export function ItemStanding({ item }: { item: Item }): JSX.Element {
     <Group>
       <Row bold label="Sale price" value={formatMoney(item.salePrice)} />
       <Row label="Status" value={statusName(item)} />
-      {saleId && (
+      {(saleId || (soldAt && isLent(item))) && (
         <Row
           label={soldAt ? 'Sale' : 'Held by a pending sale'}
           detail={soldAt ? formatInstant(soldAt, timeZone) : undefined}
           value={soldPrice === null ? undefined : formatMoney(soldPrice)}
-          onPress={() => go('Sale', { id: saleId })}
+          // A pop-up's sale is the host's, and opens only there.
+          onPress={saleId ? () => go('Sale', { id: saleId }) : undefined}
         />
       )}
       {mergedIntoId && (
@@ -72,7 +74,7 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
     SKU: item.sku,
     'Earlier barcode': item.code,
   };
-  const borrowed = statusName(item) === 'Borrowed';
+  const borrowed = isBorrowed(item);
   return (
     <>
       <Group caption="Details">
@@ -119,7 +121,7 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
           label="Entered"
           value={formatInstant(item.createdAt, shop.timeZone)}
         />
-        {lotId && !borrowed && (
+        {lotId && (
           <Row label="Purchase lot" onPress={() => go('Lot', { id: lotId })} />
         )}
         {!borrowed && (

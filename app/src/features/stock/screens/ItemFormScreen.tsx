@@ -68,6 +68,9 @@ function EditPiece({ item }: { item: Item }) {
       dirty={form.formState.isDirty}
       onSave={form.handleSubmit(save)}
     >
+      {item.popUpId && (
+        <Banner message="This piece is part of a pop-up. Changes apply in this shop only." />
+      )}
       <FormProvider {...form}>
         <ItemFormFields isNew={false} ownerIsFixed={!isOnShelf(item)} />
       </FormProvider>

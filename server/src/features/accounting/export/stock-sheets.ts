@@ -1,6 +1,7 @@
 import { amountCell } from '@consign/domain/csv/write';
 
 import { pages } from '../../../db/pages';
+import type { SaleLineRow } from '../../sales/tables';
 
 import { pieceColumns, type Scope, sheet } from './sheet';
 
@@ -47,27 +48,45 @@ async function* ownPieces({ db, shop, end }: Scope, from?: string) {
   }
 }
 
-/** For each piece that was sold or refunded after the period: whether it was on hand before that. */
-async function onHandBeforeLaterSales({
-  db,
-  shop,
-  to,
-}: Scope): Promise<Map<string, boolean>> {
-  const onHand = new Map<string, boolean>();
-  const lines = db
-    .selectFrom('saleLines')
-    .select(['day', 'journalSeq', 'position', 'itemId', 'kind'])
-    .where('shopId', '=', shop.id);
-  for await (const rows of pages(
-    lines,
-    ['day', 'journalSeq', 'position'],
-    to,
-  )) {
-    for (const { day, itemId, kind } of rows) {
-      if (day > to && !onHand.has(itemId)) onHand.set(itemId, kind === 'sale');
+/**
+ * For each piece that was sold or refunded after the period, here or at a
+ * pop-up: the first such line, which tells whether it was on hand before.
+ */
+async function firstLaterLines({ db, shop, to }: Scope) {
+  const lent = await db
+    .selectFrom('popUps')
+    .select(['id', 'shopId'])
+    .where('lenderId', '=', shop.id)
+    .execute();
+  const lentIds = new Set<string | null>(lent.map(popUp => popUp.id));
+  const first = new Map<string, Pick<SaleLineRow, 'at' | 'kind'>>();
+  for (const shopId of new Set([shop.id, ...lent.map(popUp => popUp.shopId)])) {
+    const lines = db
+      .selectFrom('saleLines')
+      .select([
+        'day',
+        'journalSeq',
+        'position',
+        'itemId',
+        'kind',
+        'at',
+        'popUpId',
+      ])
+      .where('shopId', '=', shopId);
+    for await (const rows of pages(
+      lines,
+      ['day', 'journalSeq', 'position'],
+      to,
+    )) {
+      for (const { day, itemId, kind, at, popUpId } of rows) {
+        if (day <= to || (shopId !== shop.id && !lentIds.has(popUpId)))
+          continue;
+        const known = first.get(itemId);
+        if (!known || at < known.at) first.set(itemId, { at, kind });
+      }
     }
   }
-  return onHand;
+  return first;
 }
 
 export const purchasesSheet = sheet(
@@ -86,14 +105,14 @@ export const purchasesSheet = sheet(
 export const stockValueSheet = sheet(
   { en: 'stock-value', fr: 'valeur-du-stock' },
   async function* (scope: Scope) {
-    const onHand = await onHandBeforeLaterSales(scope);
+    const later = await firstLaterLines(scope);
     for await (const rows of ownPieces(scope)) {
-      // A piece sold at a pop-up has no line in this shop, only its date.
-      yield rows.filter(
-        row =>
-          onHand.get(row.id) ??
-          (row.soldAt === null || row.soldAt >= scope.end),
-      );
+      yield rows.filter(({ id, soldAt }) => {
+        const line = later.get(id);
+        return line
+          ? line.kind === 'sale'
+          : soldAt === null || soldAt >= scope.end;
+      });
     }
   },
   [

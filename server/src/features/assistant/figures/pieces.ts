@@ -98,10 +98,18 @@ export async function itemConditions(
   scope: Scope,
   { measure, period, filters }: Query,
 ): Promise<Condition> {
+  const notBorrowed = sql`(pop_up_id is null or pop_up_id not in (select id from pop_ups where shop_id = ${scope.shop.id}))`;
+  // As in the accountant's file, a piece at a pop-up is still its lender's.
+  if (measure === 'stockCost') {
+    return allOf([
+      sql`status in ('in_stock', 'reserved') and (status = 'in_stock' or pop_up_id is not null) and ${notBorrowed}`,
+      await filterConditions(scope, filters),
+    ]);
+  }
   if (measures[measure].source === 'stock') return inStock(scope, filters);
   return allOf([
     sql`status <> 'merged'`,
-    measure !== 'piecesEntered' && sql`consignor_id is null`,
+    measure !== 'piecesEntered' && sql`consignor_id is null and ${notBorrowed}`,
     createdIn(scope, period),
     await filterConditions(scope, filters),
   ]);
