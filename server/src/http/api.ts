@@ -15,6 +15,7 @@ import type { Context } from '../context';
 import { findSession, type Session } from '../features/accounts/sessions';
 
 import { checkPlainInput } from './plain-input';
+import { sendJson } from './send-json';
 
 export type Call<R extends Route> = RouteParsed<R> & {
   session: R['access'] extends 'public' ? undefined : Session;
@@ -133,7 +134,7 @@ export function createApi(
           const sent: unknown = JSON.parse(JSON.stringify(result));
           assert.deepStrictEqual(sent, route.reply.parse(sent));
         }
-        return result;
+        return sendJson(request, reply, result);
       },
     });
   }

@@ -1,6 +1,9 @@
+import { gunzipSync } from 'node:zlib';
+
 import { expect, test } from 'vitest';
 
 import { ok, testServer } from '../../test/test-server';
+import { tillOf } from '../../test/till';
 
 const server = testServer();
 const json = { 'content-type': 'application/json' };
@@ -51,4 +54,20 @@ test('the OpenAPI document lists every route', async () => {
       paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()].summary,
     ).toBe(summary);
   }
+});
+
+test('a long reply is compressed for a client that can read it', async () => {
+  const owner = await server.newShop();
+  await tillOf(owner).stock(...Array(50).fill(100));
+  const headers = {
+    authorization: `Bearer ${owner.token}`,
+    'accept-encoding': 'gzip, br',
+  };
+  const { rawPayload } = await server.app.inject({
+    url: '/sync?since=0',
+    headers,
+  });
+  expect(JSON.parse(gunzipSync(rawPayload).toString())).toEqual(
+    await ok(owner.get('/sync?since=0')),
+  );
 });
