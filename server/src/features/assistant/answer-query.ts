@@ -112,7 +112,11 @@ async function groups(
       !isRatio(measure) &&
       measure !== 'refundTotal' &&
       group.per > 0 && { detail: counted(group.per, 'piece') }),
-    ...(by === 'consignor' && { link: `consignors/${group.key}` }),
+    // The consignor of a borrowed piece has no record in this shop.
+    ...(by === 'consignor' &&
+      scope.names.consignor.some(({ id }) => id === group.key) && {
+        link: `consignors/${group.key}`,
+      }),
   }));
   const count = isChart ? all.length : ranked.length;
   const notes = [
