@@ -108,6 +108,9 @@ test('saved orders show with a retry when the marketplace is down, and can be ch
   server,
 }) => {
   await practiceShop(page, server);
+  // A device can add pieces offline only once it has synced.
+  await page.goto('stock');
+  await expect(page.getByText(/€\d/).first()).toBeVisible();
   const error = { code: 'marketplace_unreachable', message: 'Down' };
   await page.route(
     '**/marketplace/refresh',
