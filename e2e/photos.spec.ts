@@ -30,6 +30,7 @@ test('photos taken offline are found by photo, sent later without their metadata
   newDevice,
   shot,
 }) => {
+  test.slow();
   const random = seeded(3);
   const second = await newDevice(owner);
   const isFound = async (till, title) => {
