@@ -205,7 +205,17 @@ test('a backup taken while the shop trades restores with its photos and keys', a
   expect(readFileSync(path.join(target.DATA_DIR, 'secret.key'), 'utf8')).toBe(
     'ab'.repeat(32),
   );
-  expect(await photoOf((await serve(target)).url)).toBe(photo);
+  const restored = await serve(target);
+  expect(await photoOf(restored.url)).toBe(photo);
+
+  // A device from before must sync afresh, and then carries on as usual.
+  const device = apiAt(restored.url, token);
+  expect((await device.send('GET', '/sync?since=1')).status).toBe(409);
+  const { latest } = await device.get('/sync?since=0');
+  expect(await device.get(`/sync?since=${latest}`)).toMatchObject({
+    items: [],
+    more: false,
+  });
 });
 
 test('the check command names an altered entry, and the reset command lets a user back in', async () => {

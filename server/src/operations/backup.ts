@@ -1,14 +1,18 @@
 import { execFile } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
 import Sqlite from 'better-sqlite3';
 
+import { ERAS } from '@consign/domain/sync/cursor';
+
 import type { Config } from '../config';
+import type { Context } from '../context';
 import { sqlitePath } from '../db/open-database';
 
-import { checkDatabaseExists } from './with-context';
+import { checkDatabaseExists, withContext } from './with-context';
 
 const dumpPath = (folder: string) => path.join(folder, 'consign-till.dump');
 
@@ -67,6 +71,21 @@ export async function backUp(config: Config, target: string): Promise<void> {
   }
 }
 
+/**
+ * Devices have seen changes, and pieces wear labels, from after the backup.
+ * The devices must sync afresh, and those SKUs must never go to other pieces.
+ */
+async function leaveLostTimeBehind({ db }: Context): Promise<void> {
+  await db
+    .updateTable('shops')
+    .set(shop => ({
+      syncEra: randomInt(1, ERAS),
+      lastDeviceNumber: shop('lastDeviceNumber', '+', 100),
+      lastSkuCounter: shop('lastSkuCounter', '+', 200_000),
+    }))
+    .execute();
+}
+
 /** Puts a backup into an empty DATA_DIR and database. It never overwrites. */
 export async function restore(config: Config, source: string): Promise<void> {
   const folder = path.resolve(source);
@@ -92,4 +111,5 @@ export async function restore(config: Config, source: string): Promise<void> {
     await fs.copyFile(saved, sqlitePath(config.DATA_DIR));
   }
   await copyFiles(folder, config.DATA_DIR);
+  await withContext(config, leaveLostTimeBehind);
 }

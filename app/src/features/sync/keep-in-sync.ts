@@ -1,4 +1,5 @@
 import { health } from '@consign/domain/accounts/routes';
+import { versionOf } from '@consign/domain/sync/cursor';
 import type { Changes } from '@consign/domain/sync/routes';
 
 import { call } from '@app/api/client';
@@ -79,7 +80,11 @@ export function keepInSync(
     if (stopped) return;
     const { shop, user, more, cursor, latest } = page;
     dispatch(accountRefreshed({ shop, user }));
-    report({ progress: more ? Math.floor((100 * cursor) / latest) : null });
+    report({
+      progress: more
+        ? Math.floor((100 * versionOf(cursor)) / versionOf(latest))
+        : null,
+    });
     if (moved && !more) {
       refreshFromServer();
     }

@@ -20,6 +20,7 @@ export const accountsMigration: Migration = engine => [
     iban text,
     created_at text not null,
     version bigint not null,
+    sync_era integer not null,
     first_device_number integer not null,
     last_device_number integer not null,
     last_sku_counter integer not null,

@@ -63,6 +63,7 @@ export async function insertShop(
     practice: 0,
     iban: null,
     version: 0,
+    syncEra: 0,
     firstDeviceNumber: SERVER_DEVICE_NUMBER,
     lastDeviceNumber: SERVER_DEVICE_NUMBER,
     lastSkuCounter: 0,

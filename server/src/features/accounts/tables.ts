@@ -7,6 +7,8 @@ export interface ShopRow extends ShopSettings {
   createdAt: string;
   /** Rises with every change that devices sync. */
   version: number;
+  /** Changes when a backup is restored, so that devices start again. */
+  syncEra: number;
   /** The server's own device number in SKUs. An owner's shops start far apart. */
   firstDeviceNumber: number;
   lastDeviceNumber: number;

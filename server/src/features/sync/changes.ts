@@ -1,4 +1,5 @@
 import { conflict } from '@consign/domain/api/refusal';
+import { cursorAt, versionOf } from '@consign/domain/sync/cursor';
 import type { Changes } from '@consign/domain/sync/routes';
 
 import type { Context } from '../../context';
@@ -18,20 +19,22 @@ export const VERSIONS_PER_PAGE = 4000;
 export async function readChanges(
   ctx: Context,
   session: Session,
-  since: number,
+  lastCursor: number,
 ): Promise<Changes> {
   const { db } = ctx;
   const { shopId } = session;
   // Read first: every version up to the shop's is committed by now.
   const shop = await readShop(db, shopId);
-  if (since > shop.version) {
+  const since = versionOf(lastCursor);
+  const sameEra = since === 0 || lastCursor === cursorAt(shop.syncEra, since);
+  if (!sameEra || since > shop.version) {
     throw conflict(
       'cursor_ahead',
       'The server was restored from a backup. Sync again from 0.',
     );
   }
-  const cursor = Math.min(since + VERSIONS_PER_PAGE, shop.version);
-  const more = cursor < shop.version;
+  const reached = Math.min(since + VERSIONS_PER_PAGE, shop.version);
+  const more = reached < shop.version;
   const page: Changes = {
     items: [],
     registerLines: [],
@@ -40,15 +43,15 @@ export async function readChanges(
     photos: [],
     shop: toShop(shop, ctx.now()),
     user: await readUser(db, session),
-    cursor,
+    cursor: cursorAt(shop.syncEra, reached),
     more,
-    latest: shop.version,
+    latest: cursorAt(shop.syncEra, shop.version),
   };
-  if (cursor === since) return page;
+  if (reached === since) return page;
 
   // The last page has no upper end, or a row that changes while it is read
   // would be missing from it. Such a row simply comes again next time.
-  const upTo = more ? cursor : Number.MAX_SAFE_INTEGER;
+  const upTo = more ? reached : Number.MAX_SAFE_INTEGER;
   const changed = <
     Table extends 'items' | 'registerLines' | 'consignors' | 'lots' | 'photos',
   >(
