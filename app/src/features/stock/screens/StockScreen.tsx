@@ -16,6 +16,7 @@ import { localDb } from '@app/db/current';
 import { findItemByCode } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -116,6 +117,7 @@ export function StockScreen({
         )
       }
     >
+      <FirstSyncBanner />
       <RecordList<Item>
         source={stockSource(filters, text, timeZone)}
         caption={count => counted(count, 'piece')}
