@@ -1,6 +1,6 @@
 import { startSimulator } from '@consign/caisse-ap/simulator';
 
-import { runCommand } from '../server/test/run-command';
+import { runCommand } from '../server/test/server-process';
 
 import { choose, press, row, shown } from './stock-steps';
 import { expect, test } from './support/fixtures';

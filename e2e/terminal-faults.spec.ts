@@ -135,3 +135,53 @@ test('two tills, the same amount, answers in swapped order', async ({
     await statusOf(owner, second.item),
   ]).toEqual(['in_stock', 'sold']);
 });
+
+test('a retry is stopped when the first try is approved after all', async ({
+  page,
+  owner,
+  addTerminal,
+  shot,
+}) => {
+  const terminal = await addTerminal();
+  const { till } = await startPaying(page, owner);
+  await till.says('Follow the terminal');
+  await till.press('Cancel');
+  await till.press('Not paid: try again');
+  await terminal.request(1);
+  await till.says('Follow the terminal');
+
+  await (await terminal.request(0)).answer('approve');
+  await till.says('Stop this payment');
+  await shot('terminal-stop');
+  await (await terminal.request(1)).answer('red-key');
+  await till.says('Paid');
+  expect(await salesOf(owner)).toMatchObject([{ status: 'paid', toReturn: 0 }]);
+});
+
+test('with the terminal off the network, a payment and its return are typed on it', async ({
+  page,
+  owner,
+  addTerminal,
+  shot,
+}) => {
+  await (await addTerminal()).close();
+  const { till } = await startPaying(page, owner);
+  await till.says('The terminal cannot be reached');
+  await shot('terminal-unreachable');
+  await till.press('Type the amount on it instead');
+  await till.press('Accepted');
+  await till.says('Paid');
+
+  const [{ id, payments }] = await salesOf(owner);
+  const late = { paymentId: payments[0].id, status: 'paid' };
+  await owner.post(`/sales/${id}/confirm`, late);
+  await till.press('Return €25.00 by terminal');
+  await expect(
+    page.getByText(/cannot be reached\. Nothing was given back/),
+  ).toBeVisible();
+  await shot('terminal-return-failed');
+  await till.press('Type the amount on it instead');
+  await till.press('Accepted');
+  await till.says('Refunded to the card');
+  expect(await salesOf(owner)).toMatchObject([{ status: 'paid', toReturn: 0 }]);
+});

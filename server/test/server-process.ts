@@ -1,44 +1,66 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { EventEmitter, once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Node's arguments that run the command from its source. */
-export const fromSource = ['--import', 'tsx', 'server/src/cli.ts'];
+const fromSource = ['--import', 'tsx', 'server/src/cli.ts'];
 
-/** The server as its own process, on a free port unless `env` names one. */
-export async function launch(env: Record<string, string>, args = fromSource) {
-  const child = spawn(process.execPath, args, {
+/** Runs `consign-till` as a process that a test can read, type into and stop. */
+export function runCommand(args: string[], env = {}, program = fromSource) {
+  const child = spawn(process.execPath, [...program, ...args], {
     cwd: root,
-    env: {
-      PATH: process.env.PATH,
-      PORT: '0',
-      RATE_LIMITS: 'off',
-      MAILBOXES: 'off',
-      ...env,
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    env: { PATH: process.env.PATH, ...env },
   });
-  const exited = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', line => {
-      const origin = /open at (http:\/\/[^/]+)/.exec(line)?.[1];
-      if (origin) resolve(origin);
-      else console.log(line);
+  const news = new EventEmitter();
+  let output = '';
+  let ended = false;
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', text => {
+      output += text;
+      news.emit('change');
     });
-    void exited.then(() => reject(new Error('The server did not start.')));
+  }
+  /** The exit code, which is null when a signal ended the process. */
+  const exited = once(child, 'close').then(([code]) => {
+    ended = true;
+    news.emit('change');
+    return code;
   });
+  function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
+    return exited;
+  }
   return {
-    url,
-    pid: child.pid,
-    /** Gives the exit code, which is null when the signal ended the process. */
-    async stop(signal: NodeJS.Signals = 'SIGTERM') {
-      child.kill(signal);
-      return (await exited)[0];
+    child,
+    exited,
+    stop,
+    /** As a power cut would: with no chance to tidy up. */
+    kill: () => stop('SIGKILL'),
+    output: () => output,
+    type: (line: string) => child.stdin.write(`${line}\n`),
+    /** The first match in what it has printed, once there is one. */
+    async says(pattern: RegExp) {
+      for (;;) {
+        const match = pattern.exec(output);
+        if (match) return match;
+        if (ended) throw new Error(`It ended without ${pattern}:\n${output}`);
+        await once(news, 'change');
+      }
     },
   };
+}
+
+/** The server as its own process, on a free port unless `env` names one. */
+export async function launch(env: Record<string, string>, program?: string[]) {
+  const settings = { PORT: '0', RATE_LIMITS: 'off', MAILBOXES: 'off', ...env };
+  const { child, says, stop } = runCommand([], settings, program);
+  const [, url = ''] = await says(/open at (http:\/\/[^/\s]+)[/\s]/);
+  // Whatever it logs from here on shows beside the test that caused it.
+  child.stdout.on('data', text => process.stdout.write(text));
+  child.stderr.on('data', text => process.stderr.write(text));
+  return { url, pid: child.pid, stop };
 }
 
 export type Launched = Awaited<ReturnType<typeof launch>>;

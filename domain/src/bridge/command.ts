@@ -11,6 +11,16 @@ export const plainCode = (typed: string): string =>
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
 
+/** A bridge's token and amounts never cross a network unencrypted. */
+export const isSafeServer = (origin: string): boolean =>
+  /^(https:\/\/|http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/|$))/i.test(
+    origin,
+  );
+
+/** Without HTTPS, a bridge can only run beside its server. */
+export const needsServersComputer = (server: string): boolean =>
+  !/^https:/i.test(server);
+
 interface Address {
   host: string;
   port: number;
@@ -33,5 +43,8 @@ export function bridgeCommandLine({
     const address = devices[name];
     return address ? ` --${name} ${address.host}:${address.port}` : '';
   });
-  return `npm run bridge -- --server ${server} --code ${code}${flags.join('')}`;
+  const url = isSafeServer(server)
+    ? server
+    : server.replace(/^http:\/\/(\[.*?\]|[^:/]+)/i, 'http://localhost');
+  return `npm run bridge -- --server ${url} --code ${code}${flags.join('')}`;
 }

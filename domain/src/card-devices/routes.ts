@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idParams } from '../api/fields';
+import { id, idParams } from '../api/fields';
 import { defineRoute, emptyReply, fileReply } from '../api/route';
 
 import { callbackKind, handOffPlatform } from './hand-off';
@@ -66,6 +66,10 @@ export const clearCardDevice = defineRoute({
     'Free a busy device for new payments. A late answer to the last one still counts',
   access: 'staff',
   params: idParams,
+  body: z.object({
+    /** Frees it only of this payment, never of one that another till began since. */
+    paymentId: id.optional(),
+  }),
   reply: cardDevice,
 });
 

@@ -78,6 +78,8 @@ export const cardDevice = deviceSettings.extend({
   online: z.boolean(),
   /** Whether a bridge has used its code. Other links give true. */
   paired: z.boolean(),
+  /** Its newest pairing code is unused, so any bridge that runs is an older one. */
+  codeUnused: z.boolean(),
   /** The payment that it may still be showing, which makes it busy. */
   busyWith: z.object({ paymentId: id, saleId: id, amount: cents }).nullable(),
   /** Only in the reply that makes the code. */

@@ -1,4 +1,5 @@
 import type { Address } from '@consign/caisse-ap/line';
+import { isSafeServer } from '@consign/domain/bridge/command';
 
 /** `HOST:PORT`, or a host alone for the usual port. */
 export function readAddress(typed: string, usualPort: number): Address {
@@ -13,15 +14,10 @@ export function readAddress(typed: string, usualPort: number): Address {
   );
 }
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
-/** The server's address. Its token and amounts never cross a network unencrypted. */
+/** The server's address, as the bridge calls it. */
 export function readServerUrl(typed: string): string {
   const url = URL.canParse(typed) ? new URL(typed) : null;
-  const safe =
-    url?.protocol === 'https:' ||
-    (url?.protocol === 'http:' && LOOPBACK.test(url.hostname));
-  if (!url || !safe) {
+  if (!url || !isSafeServer(url.origin)) {
     throw new Error(
       'The server’s address must start with https://, unless the server runs on this computer.',
     );

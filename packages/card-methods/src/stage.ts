@@ -1,5 +1,10 @@
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
-import { isLive, isPaid, transfersOf } from '@consign/domain/sales/transfers';
+import {
+  isLive,
+  isPaid,
+  transfersOf,
+  unrefundedLines,
+} from '@consign/domain/sales/transfers';
 
 import type { CardResult } from './card-method';
 import type { OutboxStatus } from './flow/answer-outbox';
@@ -24,21 +29,39 @@ export interface TillKnowledge {
   outbox: OutboxStatus;
 }
 
-function latest(sale: Sale): Transfer {
+/** A refund stopped because an earlier try went through must not read as a failure. */
+function latestThatMatters(sale: Sale): Transfer {
   const byAge = transfersOf(sale).sort((a, b) =>
     a.createdAt.localeCompare(b.createdAt),
   );
   const last = byAge[byAge.length - 1];
   if (!last) throw new Error('A sale always has a payment');
-  return last;
+  if (last.kind === 'payment' || isPaid(last) || isNeeded(sale, last))
+    return last;
+  const done = byAge.filter(other => other.kind !== 'payment' && isPaid(other));
+  return done[done.length - 1] ?? last;
 }
 
-function liveStage(transfer: Transfer, till: TillKnowledge): Stage {
+/** False once a late approval of an earlier try has done this one's work. */
+export function isNeeded(sale: Sale, transfer: Transfer): boolean {
+  if (transfer.kind === 'payment') return sale.status === 'pending';
+  if (transfer.kind === 'return') return sale.toReturn >= transfer.amount;
+  const left = unrefundedLines(sale).map(line => line.itemId);
+  return transfer.itemIds.every(itemId => left.includes(itemId));
+}
+
+/** The amount never reached the device, or the device takes none by its link. */
+export const linkFailed = ({ status, reason }: Transfer): boolean =>
+  status === 'cancelled' && (reason === 'unreachable' || reason === 'set_up');
+
+function liveStage(sale: Sale, transfer: Transfer, till: TillKnowledge): Stage {
   const saved = till.outbox.waiting.find(
     ({ body }) => body.paymentId === transfer.id && body.status !== 'timeout',
   );
   if (saved) return { name: 'confirming', transfer, result: saved.body.status };
-  if (transfer.status === 'unknown') return { name: 'unanswered', transfer };
+  if (transfer.status === 'unknown' || !isNeeded(sale, transfer)) {
+    return { name: 'unanswered', transfer };
+  }
   const keyed = transfer.deviceId === null;
   const phase = till.attempts[transfer.id]?.phase;
   return { name: phase ?? (keyed ? 'waiting' : 'connecting'), transfer };
@@ -47,9 +70,9 @@ function liveStage(transfer: Transfer, till: TillKnowledge): Stage {
 /** Drawn from the server's record, so that any till shows the same thing. */
 export function stageOf(sale: Sale, till: TillKnowledge): Stage {
   const live = transfersOf(sale).find(isLive);
-  if (live) return liveStage(live, till);
+  if (live) return liveStage(sale, live, till);
 
-  const transfer = latest(sale);
+  const transfer = latestThatMatters(sale);
   if (sale.status === 'pending') return { name: 'balance', transfer };
   if (sale.toReturn > 0) return { name: 'to_return', transfer };
   if (transfer.kind !== 'payment') {

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { askTerminal } from '@consign/caisse-ap/client';
 import { connectFromNode } from '@consign/caisse-ap/node-line';
 
-import { runCommand } from '../../test/run-command';
+import { runCommand } from '../../test/server-process';
 
 test('the terminal command follows its list, then what is typed', async () => {
   const command = runCommand([

@@ -11,6 +11,7 @@ const device = (id, fields = {}) => ({
   link: 'bridge',
   online: true,
   paired: true,
+  codeUnused: false,
   busyWith: null,
   ...fields,
 });

@@ -38,7 +38,8 @@ async function freeDevice(device: CardDevice, busy: Refusal): Promise<boolean> {
     message: `It may still show ${amount}, from another payment. If that one is given up, press its red key first.`,
     confirmLabel: 'It is free: continue',
   });
-  if (free) await call(clearCardDevice, { params: { id: device.id } });
+  const body = { paymentId: String(busy.details?.paymentId) };
+  if (free) await call(clearCardDevice, { params: { id: device.id }, body });
   return free;
 }
 

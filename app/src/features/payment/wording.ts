@@ -1,6 +1,6 @@
 import type { CardPrompts } from '@consign/card-methods/card-method';
 import type { Attempt } from '@consign/card-methods/flow/payment-flow';
-import type { Stage } from '@consign/card-methods/stage';
+import { isNeeded, type Stage } from '@consign/card-methods/stage';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
 import { isCard } from '@consign/domain/sales/methods';
@@ -50,9 +50,11 @@ const results = {
 function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
   const { transfer } = stage;
   const look = `Look at ${prompts.device}. If it still shows the amount, ${prompts.stop} first.`;
-  if (transfer.kind === 'payment' && sale.status !== 'pending') {
-    const title = 'Stop this payment';
-    return { title, lines: ['The sale no longer needs it.', look] };
+  if (!isNeeded(sale, transfer)) {
+    const title = `Stop this ${transfer.kind === 'payment' ? 'payment' : 'refund'}`;
+    const why =
+      'An earlier try went through after all, so this one would count twice.';
+    return { title, lines: [why, look] };
   }
   if (stopping) return { title: `Stop it on ${prompts.device}`, lines: [look] };
   const reason = attempt?.reason ?? transfer.reason;
@@ -138,9 +140,11 @@ function cashToHandOver(transfer: Transfer) {
   return paidCash && cash > 0 && `First give ${formatMoney(cash)} in cash.`;
 }
 
-function toReturn({ sale, stage, justMoved }: Situation): Wording {
+function toReturn(situation: Situation): Wording {
+  const { sale, stage, justMoved } = situation;
   const twice = sale.status === 'paid' && !sale.refunds.some(isPaid);
   const amount = sale.toReturn;
+  const failed = stage.transfer.kind !== 'payment' && !isPaid(stage.transfer);
   return {
     icon: 'refund',
     tone: 'warning',
@@ -150,6 +154,7 @@ function toReturn({ sale, stage, justMoved }: Situation): Wording {
       : 'Money to return',
     lines: [
       justMoved && cashToHandOver(stage.transfer),
+      failed && `${whyNot(situation).title}. Nothing was given back.`,
       twice && 'The sale was paid more than once.',
       sale.refunds.some(isPaid) && 'This is the rest of the refund.',
       sale.status === 'failed' &&
@@ -202,7 +207,10 @@ export function wordingOf(situation: Situation): Wording {
         : {
             ...asking,
             title: 'Connecting',
-            lines: [`Sending the amount to ${prompts.device}.`],
+            lines: [
+              `Sending the amount to ${prompts.device}.`,
+              'If it does not appear in a few seconds, tap Cancel.',
+            ],
           };
     case 'waiting':
       return stopping

@@ -1,17 +1,24 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { SIMULATED_CARD, startSimulator } from '@consign/caisse-ap/simulator';
 
+import { bundleCommand } from '../../../test/bundled-command';
 import { cardShop } from '../../../test/card-shop';
-import { runCommand } from '../../../test/run-command';
+import { runCommand } from '../../../test/server-process';
 import { createTestDatabase } from '../../../test/test-database';
 import { ok, password } from '../../../test/test-server';
 import { until } from '../../../test/until';
 
 // The server and the bridge as real processes, killed without warning.
+
+let bundle;
+beforeAll(async () => {
+  bundle = await bundleCommand();
+});
+afterAll(() => bundle.remove());
 
 function clientAt(url, token?) {
   const send = method => async (route, body?) => {
@@ -41,11 +48,15 @@ async function openShop() {
     await database.remove();
   });
   function run(args, env = {}) {
-    const command = runCommand(args, {
-      ...database.env,
-      LOG_LEVEL: 'debug',
-      ...env,
-    });
+    const command = runCommand(
+      args,
+      {
+        ...database.env,
+        LOG_LEVEL: 'debug',
+        ...env,
+      },
+      [bundle.file],
+    );
     commands.push(command);
     return command;
   }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { badInput, Refusal } from '@consign/domain/api/refusal';
+import { badInput, conflict, Refusal } from '@consign/domain/api/refusal';
 import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
 import {
   CODE_LENGTH,
@@ -14,6 +14,7 @@ import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken } from '../../secrets';
+import { readDevice } from '../card-devices/device-rows';
 
 import { updateBridge } from './bridges';
 import { wake } from './long-poll';
@@ -64,6 +65,16 @@ async function bridgeOfCode(db: Db, code: string, now: string) {
   );
 }
 
+/** The bridge that is replaced could no longer report the answer that it waits for. */
+async function assertNoAnswerAwaited(write: ShopWrite, deviceId: string) {
+  const { name, online, busyWith } = await readDevice(write, deviceId);
+  if (!online || !busyWith) return;
+  throw conflict(
+    'device_busy',
+    `${name} is in the middle of a payment. Finish it, or clear the device in Settings, then run this command again.`,
+  );
+}
+
 export async function redeemPairingCode(
   ctx: Context,
   { code, terminal }: RouteParsed<typeof pairBridge>['body'],
@@ -79,11 +90,13 @@ export async function redeemPairingCode(
           : 'This code is for a card terminal. Add --terminal HOST:PORT.',
       );
     }
+    if (terminal) await assertNoAnswerAwaited(write, bridge.id);
     const token = newShopToken(shopId);
     await updateBridge(write, bridge.id, {
       tokenHash: hashSecret(token),
       codeHash: null,
       codeExpiresAt: null,
+      onlineUntil: null,
     });
     wake(write, bridge.id);
     return { bridgeId: bridge.id, token, shopName: write.shop.name };

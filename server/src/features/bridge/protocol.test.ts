@@ -57,6 +57,33 @@ test('a bridge is online while it calls', async () => {
   });
 });
 
+test('a new code is unused, and its bridge offline, whatever the old bridge does', async () => {
+  const { owner, shop, terminal, bridge } = await paired();
+  await bridge.work();
+  const state = () => shop.readDevice(terminal);
+  expect(await state()).toMatchObject({ online: true, codeUnused: false });
+
+  const renewed = await ok(
+    owner.post(`/card-devices/${terminal.id}/pairing-code`),
+  );
+  expect(await state()).toMatchObject({ online: true, codeUnused: true });
+  await bridgeFor(renewed);
+  expect(await state()).toMatchObject({ online: false, codeUnused: false });
+});
+
+test('a bridge that waits for an answer is not replaced until it has reported it', async () => {
+  const { owner, shop, terminal, bridge } = await paired();
+  const sale = await shop.sell(terminal);
+  await bridge.work();
+  const { pairingCode } = await ok(
+    owner.post(`/card-devices/${terminal.id}/pairing-code`),
+  );
+  expect((await pair(pairingCode)).body.error.code).toBe('device_busy');
+
+  await ok(bridge.answer(sale, { status: 'paid' }));
+  await ok(pair(pairingCode));
+});
+
 test('a payment is handed over at most once, without any address', async () => {
   const { owner, shop, terminal, bridge } = await paired();
   const sale = await shop.sell(terminal);

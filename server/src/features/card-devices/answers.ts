@@ -29,10 +29,12 @@ export function recordAnswer(
 export async function clearDevice(
   write: ShopWrite,
   id: string,
+  onlyOf?: string,
 ): Promise<CardDevice> {
   const device = await readDevice(write, id);
-  const request =
-    device.busyWith && (await findRequest(write, device.busyWith.paymentId));
+  const held = device.busyWith?.paymentId;
+  if (!held || held !== (onlyOf ?? held)) return device;
+  const request = await findRequest(write, held);
   if (request?.stage === 'waiting') {
     await recordAnswer(write, request, 'server', {
       status: 'cancelled',

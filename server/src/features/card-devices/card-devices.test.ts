@@ -137,3 +137,35 @@ test('a till that dies mid-payment leaves it unknown after 60 s', async () => {
   });
   expect(await shop.statusOfItem(sale)).toBe('reserved');
 });
+
+test('settling an old payment never frees the device of a newer one', async () => {
+  const owner = await server.newShop();
+  const shop = cardShop(owner);
+  const terminal = await shop.addDevice();
+  const clear = ({ paymentId }) =>
+    ok(owner.post(`/card-devices/${terminal.id}/clear`, { paymentId }));
+  const old = await shop.sell(terminal);
+  await clear(old);
+  const newer = await shop.sell(terminal);
+
+  expect((await clear(old)).busyWith.paymentId).toBe(newer.paymentId);
+  expect((await shop.readSale(newer)).payments[0].status).toBe('open');
+  await clear(newer);
+  expect((await shop.readDevice(terminal)).busyWith).toBeNull();
+});
+
+test('an approval of a payment since put right to cash raises a check', async () => {
+  const owner = await server.newShop();
+  const shop = cardShop(owner);
+  const sale = await shop.sell(await shop.addDevice(direct));
+  await shop.confirm(sale, 'paid');
+  const { saleId, paymentId } = sale;
+  await ok(
+    owner.post(`/sales/${saleId}/corrections`, { paymentId, method: 'cash' }),
+  );
+
+  const late = await shop.confirm(sale, 'paid', { source: 'device' });
+  expect(late.payments).toMatchObject([
+    { method: 'cash', check: { status: 'paid', reviewed: false } },
+  ]);
+});

@@ -29,7 +29,13 @@ const selectDevices = (db: Db, shopId: string) =>
         .onRef('r.paymentId', '=', 'd.busyPaymentId'),
     )
     .selectAll('d')
-    .select(['b.tokenHash', 'b.onlineUntil', 'r.saleId', 'r.amount'])
+    .select([
+      'b.tokenHash',
+      'b.codeHash',
+      'b.onlineUntil',
+      'r.saleId',
+      'r.amount',
+    ])
     .where('d.shopId', '=', shopId)
     .where('d.removedAt', 'is', null);
 
@@ -54,6 +60,7 @@ function toDevice(row: Joined, now: string): CardDevice {
     handOff: JSON.parse(row.handOff) as CardDevice['handOff'],
     online: !bridged || isOnline(row.onlineUntil, now),
     paired: !bridged || row.tokenHash !== null,
+    codeUnused: row.codeHash !== null,
     busyWith:
       paymentId && saleId && amount ? { paymentId, saleId, amount } : null,
   };

@@ -43,7 +43,8 @@ export async function renewCode(
   if (device.link !== 'bridge') {
     throw badInput(`${device.name} does not use the bridge.`);
   }
-  return { ...device, ...(await newPairingCode(write, { id, terminal: 1 })) };
+  const pairing = await newPairingCode(write, { id, terminal: 1 });
+  return { ...device, ...pairing, codeUnused: true };
 }
 
 export async function addDevice(

@@ -37,8 +37,10 @@ export const cardDevicesFeature: Feature = {
     api.handle(routes.renewPairingCode, ({ session, params }) =>
       writeShop(ctx, session, write => renewCode(write, params.id)),
     );
-    api.handle(routes.clearCardDevice, ({ session, params }) =>
-      writeShop(ctx, session, write => clearDevice(write, params.id)),
+    api.handle(routes.clearCardDevice, ({ session, params, body }) =>
+      writeShop(ctx, session, write =>
+        clearDevice(write, params.id, body.paymentId),
+      ),
     );
 
     api.handle(routes.watchCardPayment, ({ session, params, query, reply }) =>

@@ -24,6 +24,7 @@ import { findTransfer } from '@consign/domain/sales/transfers';
 
 import type { ShopWrite } from '../../db/shop-write';
 import { noteAnswer } from '../card-devices/payment-hook';
+import { findRequest } from '../card-devices/request-rows';
 import { appendToJournal } from '../journal/append';
 
 import { readSale } from './read-sales';
@@ -62,7 +63,13 @@ export const addPayment = (
     ),
   );
 
-async function recordAnswer(write: ShopWrite, before: Sale, answer: Answer) {
+/** Records a result for a card payment, refund or return. It needs no user. */
+export async function confirmPayment(
+  write: ShopWrite,
+  saleId: string,
+  answer: Answer,
+): Promise<Sale> {
+  const before = await readSale(write.db, write.shopId, saleId);
   const providerRef = answer.providerRef && maskCardNumbers(answer.providerRef);
   const after = takeAnswer(before, { ...answer, providerRef }, stepOf(write));
   const sale = await saveSale(write, before, after);
@@ -75,25 +82,20 @@ async function recordAnswer(write: ShopWrite, before: Sale, answer: Answer) {
   return sale;
 }
 
-/** Records a result for a card payment, refund or return. It needs no user. */
-export const confirmPayment = async (
-  write: ShopWrite,
-  saleId: string,
-  answer: Answer,
-): Promise<Sale> =>
-  recordAnswer(write, await readSale(write.db, write.shopId, saleId), answer);
-
 /** A till speaks for a device only on the links that it drives itself. */
 export async function confirmFromTill(
   write: ShopWrite,
   saleId: string,
   request: ConfirmRequest,
 ): Promise<Sale> {
-  const sale = await readSale(write.db, write.shopId, saleId);
-  const link = findTransfer(sale, request.paymentId)?.link;
-  const driven = link === 'direct' || link === 'stand_in';
-  const source = (driven && request.source) || 'hand';
-  return recordAnswer(write, sale, { ...request, source });
+  // The link that was asked, since a correction takes the payment's own away.
+  const asked =
+    request.source === 'device'
+      ? await findRequest(write, request.paymentId)
+      : undefined;
+  const driven = asked?.link === 'direct' || asked?.link === 'stand_in';
+  const source = driven ? 'device' : 'hand';
+  return confirmPayment(write, saleId, { ...request, source });
 }
 
 export const cancelSale = (write: ShopWrite, saleId: string): Promise<Sale> =>

@@ -4,6 +4,7 @@ import type { JSX } from 'react';
 import {
   type BridgeCommand,
   bridgeCommandLine,
+  needsServersComputer,
 } from '@consign/domain/bridge/command';
 import { formatTime } from '@consign/domain/time/format';
 
@@ -42,17 +43,27 @@ export function BridgeSteps({
   return (
     <Group
       caption="Start the bridge"
-      footer={`Run it for the first time before ${formatTime(expiresAt, timeZone)}. After that, the same command starts the bridge each morning, on that computer only.`}
+      footer={`Run it for the first time before ${formatTime(expiresAt, timeZone)}. Keep a copy: the same command then starts the bridge each morning, on that computer only.`}
     >
-      <Row
-        label="1. Pick a computer in the shop"
-        detail="It must be on the same network as the device, with Node.js and a copy of Consign Till. The one that runs your server will do."
-      />
+      {needsServersComputer(server) ? (
+        <Row
+          label="1. Go to the computer that runs Consign Till"
+          detail="It must be in the shop, on the same Wi-Fi or internet box as the device."
+        />
+      ) : (
+        <Row
+          label="1. Pick a computer in the shop"
+          detail="It must be on the same Wi-Fi or internet box as the device. Install Node.js on it, from nodejs.org, and copy the Consign Till folder to it. Whoever set up Consign Till for you has that folder."
+        />
+      )}
       <Row
         label="2. Open a command window in the Consign Till folder"
         detail="Right-click the folder, then “Open in Terminal” on Windows, or “New Terminal at Folder” on a Mac."
       />
-      <Row label="3. Paste this command and press Enter" />
+      <Row
+        label="3. Paste this command and press Enter"
+        detail="The first start can take a few minutes. It then says “Connected”."
+      />
       <Text selectable variant="subhead" style={styles.command}>
         {command}
       </Text>

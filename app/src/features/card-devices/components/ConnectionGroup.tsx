@@ -54,7 +54,8 @@ export function ConnectionGroup({
         'If it still shows the amount, press its red key first. A late approval will still be recorded.',
       confirmLabel: 'Clear it',
     });
-    if (sure) clear.mutate({ params: { id } }, { onError: toastError });
+    const body = { paymentId: busyWith?.paymentId };
+    if (sure) clear.mutate({ params: { id }, body }, { onError: toastError });
   }
 
   if (busyWith) {

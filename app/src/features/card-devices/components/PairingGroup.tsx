@@ -14,7 +14,7 @@ import { codeMade } from '../slice';
 import { BridgeSteps } from './BridgeSteps';
 
 export function PairingGroup({ device }: { device: CardDevice }): JSX.Element {
-  const { id, host, port, paired, online } = device;
+  const { id, host, port, paired, online, codeUnused } = device;
   const dispatch = useAppDispatch();
   const code = useAppSelector(state => state.cardDevices.codes[id]);
   const renew = useApiMutation(renewPairingCode);
@@ -30,7 +30,7 @@ export function PairingGroup({ device }: { device: CardDevice }): JSX.Element {
         code={code.pairingCode}
         expiresAt={code.pairingExpiresAt}
         terminal={{ host: host || 'ITS-IP-ADDRESS', port }}
-        online={online}
+        online={online && !codeUnused}
         onNewCode={makeCode}
       />
     );

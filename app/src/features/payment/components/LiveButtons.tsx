@@ -1,6 +1,7 @@
 import { type JSX, useState } from 'react';
 
 import { linkOf } from '@consign/card-methods/methods/shared';
+import { isNeeded } from '@consign/card-methods/stage';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
@@ -34,15 +35,17 @@ export function LiveButtons({
   const serveNext = button('Serve next customer', actions.serveNext, 'plain');
 
   const paying = transfer.kind === 'payment';
-  const needed = !paying || sale.status === 'pending';
+  const needed = isNeeded(sale, transfer);
   const not = paying ? 'Not paid' : 'Not refunded';
+  // The device may well show “accepted” for the earlier try alone.
+  const accepted = needed ? 'It shows accepted' : 'It was accepted twice';
   const retry = needed && button(`${not}: try again`, () => actions.retry());
   const giveUp = button(
     paying && needed ? 'Not paid: pay another way' : `${not}: stop`,
     () => actions.settle('cancelled'),
   );
 
-  if (linkOf(transfer) === 'keyed') {
+  if (linkOf(transfer) === 'keyed' && needed) {
     // The three main buttons stay put when the minute runs out.
     return (
       <KeyedButtons actions={actions}>
@@ -61,7 +64,7 @@ export function LiveButtons({
   if (stage.name === 'unanswered' || stopping) {
     return (
       <>
-        {button('It shows accepted', () => actions.settle('paid'))}
+        {button(accepted, () => actions.settle('paid'))}
         {retry}
         {giveUp}
         {stage.name === 'unanswered' ? (
@@ -78,7 +81,7 @@ export function LiveButtons({
   const unsent = stage.name === 'connecting' && attempt?.deviceOffline;
   return (
     <>
-      {unsent && paying && (
+      {unsent && (
         <Button
           label="Type the amount on it instead"
           onPress={() => actions.retry(true)}

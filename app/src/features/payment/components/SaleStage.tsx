@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 
+import { isNeeded, linkFailed } from '@consign/card-methods/stage';
 import { isCard, methodLabels } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
@@ -106,7 +107,17 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         sale.payments.map(
           ({ id, code }) => code && <CreditLeft key={id} code={code} />,
         )}
-      {paid && byHand && (
+      {linkFailed(transfer) && isNeeded(sale, transfer) && (
+        <Block>
+          <Button
+            kind="secondary"
+            label="Type the amount on it instead"
+            disabled={actions.busy}
+            onPress={actions.againKeyed}
+          />
+        </Block>
+      )}
+      {(paid || stage.name === 'balance') && byHand && (
         <Block>
           <Button
             kind="plain"

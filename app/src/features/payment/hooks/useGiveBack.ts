@@ -11,13 +11,15 @@ import { sendTransfers } from '../send-transfers';
 
 import { useCardChoice } from './useCardChoice';
 
-type RefundOrder = Pick<RefundRequest, 'itemIds' | 'inParts'> & MethodAmount;
+/** `keyed` leaves this till's card device out. */
+type Part = MethodAmount & { keyed?: boolean };
+type RefundOrder = Pick<RefundRequest, 'itemIds' | 'inParts'> & Part;
 
 /** Both open the Payment screen, throw a refusal, and give null if given up. */
 interface GiveBack {
   refund(saleId: string, order: RefundOrder): Promise<Sale | null>;
   /** Gives back money that the sale did not need. */
-  giveBack(saleId: string, part: MethodAmount): Promise<Sale | null>;
+  giveBack(saleId: string, part: Part): Promise<Sale | null>;
 }
 
 export function useGiveBack(): GiveBack {
@@ -26,11 +28,11 @@ export function useGiveBack(): GiveBack {
 
   function start(
     saleId: string,
-    { method, amount }: MethodAmount,
+    { method, amount, keyed }: Part,
     send: (body: Omit<RefundRequest, 'itemIds'>) => Promise<Sale>,
   ) {
     const id = newId();
-    const { device } = choiceFor(method, amount);
+    const device = keyed ? null : choiceFor(method, amount).device;
     const body = { id, method, deviceId: device?.id };
     return dispatch(
       sendTransfers([

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { linkOf } from '@consign/card-methods/methods/shared';
+import { isNeeded } from '@consign/card-methods/stage';
 import { speaksCaisseAp } from '@consign/domain/card-devices/links';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import { formatMoney } from '@consign/domain/money/format';
@@ -35,6 +36,8 @@ export interface SaleActions {
   retry(keyed?: boolean): void;
   /** Asks again after a transfer that moved no money. */
   again(): void;
+  /** The same, with the amount typed on the device by hand. */
+  againKeyed(): void;
   pay(order: PayOrder): void;
   abandon(): void;
   giveBack(part: MethodAmount): void;
@@ -80,7 +83,8 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
     const stillThere = Date.now() - asked < 20_000;
     const id = transfer.deviceId;
     if (id && stillThere && speaksCaisseAp(linkOf(transfer))) {
-      await call(clearCardDevice, { params: { id } });
+      const body = { paymentId: transfer.id };
+      await call(clearCardDevice, { params: { id }, body });
     }
     return stillThere;
   }
@@ -89,19 +93,25 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
     const now = latest();
     const { method, amount } = transfer;
     if (!isCard(method)) return;
-    if (transfer.kind === 'return') return giveBack(sale.id, transfer);
+    if (transfer.kind === 'return') {
+      return giveBack(sale.id, { method, amount, keyed });
+    }
     if (transfer.kind === 'refund') {
       const { itemIds, value } = transfer;
       return refund(sale.id, {
         itemIds,
         method,
         amount,
+        keyed,
         inParts: value > amount,
       });
     }
+    // A late approval of an earlier try may have paid a part since.
+    const due =
+      now.status === 'pending' ? Math.min(amount, now.balance) : amount;
     const order = {
-      plan: { credit: [], payment: { method, amount } },
-      device: keyed ? null : choiceFor(method, amount).device,
+      plan: { credit: [], payment: { method, amount: due } },
+      device: keyed ? null : choiceFor(method, due).device,
     };
     return dispatch(
       now.status === 'failed' ? payCart(order) : payBalance(now, order),
@@ -112,10 +122,8 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
     if (!(await settle('cancelled'))) return;
     // An approval may have come first.
     const now = latest();
-    const open = transfer.kind !== 'payment' || now.status === 'pending';
-    if (open && findTransfer(now, transfer.id)?.status === 'cancelled') {
-      await again(keyed);
-    }
+    const cancelled = findTransfer(now, transfer.id)?.status === 'cancelled';
+    if (cancelled && isNeeded(now, transfer)) await again(keyed);
   }
 
   async function abandon() {
@@ -142,6 +150,7 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
     settle: alone(settle),
     retry: alone(retry),
     again: alone(() => again()),
+    againKeyed: alone(() => again(true)),
     pay: alone((order: PayOrder) => dispatch(payBalance(sale, order))),
     abandon: alone(abandon),
     giveBack: alone((part: MethodAmount) => giveBack(sale.id, part)),
