@@ -129,6 +129,11 @@ test('a long export misses no row and its files agree', async () => {
     total(files['consignor-ledger'], 'Owed'),
     total(files.payouts, 'Amount'),
   ]).toEqual([payout.amount, payout.amount]);
+  // The reference that the bank statement shows.
+  expect([
+    files.payouts[0].Payout,
+    files['consignor-ledger'][0]['Paid by payout'],
+  ]).toEqual(['P000001', 'P000001']);
   expect(total(files.closes, 'Difference')).toBe(-500);
   const cards = await till.read(
     '/accounting/card-reconciliation?period=2027-06',

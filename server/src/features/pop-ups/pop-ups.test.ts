@@ -7,7 +7,7 @@ import { statusName } from '@consign/domain/items/names';
 import { makeSku } from '@consign/domain/items/sku';
 import { isBorrowed, isLent } from '@consign/domain/pop-ups/rules';
 
-import { ok, testServer } from '../../../test/test-server';
+import { ok, password, testServer } from '../../../test/test-server';
 import { pay, refusal, tillOf } from '../../../test/till';
 
 import { followDates } from './pop-ups';
@@ -244,14 +244,39 @@ test('a lent piece is the lender’s purchase and asset, never the host’s', as
 
   await passTo('2027-06-02');
   await host.refund(sale, [sold]);
+  async function sheetOf(client, period, name) {
+    const { bytes } = await client.get(`/accounting/export?period=${period}`);
+    return strFromU8(unzipSync(bytes)[`accounts-${period}/${name}.csv`]);
+  }
   async function listed(client, period) {
-    const files = unzipSync(
-      (await client.get(`/accounting/export?period=${period}`)).bytes,
-    );
-    const text = strFromU8(files[`accounts-${period}/stock-value.csv`]);
+    const text = await sheetOf(client, period, 'stock-value');
     return [sold, unsold].map(piece => text.includes(piece.sku));
   }
   expect(await listed(owner, '2027-05')).toEqual([false, true]);
   expect(await listed(owner, '2027-06')).toEqual([true, true]);
   expect(await listed(hostOwner, '2027-06')).toEqual([false, false]);
+  expect(await sheetOf(hostOwner, '2027-05', 'sales')).toContain(
+    'Lent by another shop',
+  );
+});
+
+test('pop-ups end when the two shops no longer share an owner', async () => {
+  const { owner, lend, lender, host } = await twoShops();
+  const [lent, promised] = await lender.stock(100, 200);
+  await ok(lend([lent]));
+  await ok(lend([promised], { from: '2027-05-11' }));
+  const email = `${uuid()}@example.com`;
+  const { code } = await ok(
+    owner.post('/invitations', { id: uuid(), email, role: 'owner' }),
+  );
+  const { token } = await ok(
+    server.as().post('/invitations/accept', { code, password }),
+  );
+  await ok(server.as(token).delete(`/users/${owner.user.id}`));
+
+  await passTo('2027-05-11');
+  expect((await host.read('/items?status=in_stock')).items).toEqual([]);
+  expect((await tillOf(server.as(token)).sell([lent, promised])).total).toBe(
+    300,
+  );
 });

@@ -138,6 +138,18 @@ export async function followDates(ctx: Context): Promise<void> {
       'p.toDay',
       'shops.timeZone',
     ])
+    .select(outer =>
+      outer
+        .selectFrom('members as here')
+        .innerJoin('members as there', 'there.userId', 'here.userId')
+        .select('here.userId')
+        .whereRef('here.shopId', '=', 'p.shopId')
+        .whereRef('there.shopId', '=', 'p.lenderId')
+        .where('here.role', '=', 'owner')
+        .where('there.role', '=', 'owner')
+        .limit(1)
+        .as('ownerOfBoth'),
+    )
     .where(row =>
       row.or([row('p.status', '!=', 'ended'), row('p.piecesOut', '>', 0)]),
     )
@@ -145,8 +157,9 @@ export async function followDates(ctx: Context): Promise<void> {
     .orderBy('p.toDay')
     .execute();
   for (const row of unfinished) {
+    // An owner who is removed from the lender does not keep its stock.
     const status =
-      row.status === 'ended'
+      row.status === 'ended' || row.ownerOfBoth === null
         ? 'ended'
         : statusOn(shopDay(ctx.now(), row.timeZone), row.fromDay, row.toDay);
     if (status === row.status && status !== 'ended') continue;

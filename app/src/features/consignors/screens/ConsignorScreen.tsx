@@ -26,7 +26,8 @@ import { usePieceCount } from '../hooks/usePieceCount';
 function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
   const { id, email, phone, address, iban, commissionPct, toPay } = consignor;
   const { isOwner } = useSession();
-  const pieces = usePieceCount(id);
+  const pieces = usePieceCount(id, 'in_stock');
+  const away = usePieceCount(id, 'reserved') ?? 0;
   return (
     <>
       <BalanceTiles {...consignor} />
@@ -57,6 +58,13 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
           value={pieces?.toString()}
           onPress={() => go('Stock', { consignorId: id, status: 'in_stock' })}
         />
+        {away > 0 && (
+          <Row
+            label="Lent or being sold"
+            value={String(away)}
+            onPress={() => go('Stock', { consignorId: id, status: 'reserved' })}
+          />
+        )}
         <Row
           label="Add a piece"
           tone="tint"

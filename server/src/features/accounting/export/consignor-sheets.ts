@@ -1,4 +1,5 @@
 import { amountCell } from '@consign/domain/csv/write';
+import { payoutReference } from '@consign/domain/payouts/rules';
 
 import { pages } from '../../../db/pages';
 
@@ -42,7 +43,11 @@ export const ledgerSheet = sheet(
     ['Price', 'Prix TTC', row => amountCell(row.price)],
     ['Owed', 'Montant dû', row => amountCell(row.amount)],
     ['Due on', 'Échéance', row => row.dueDate],
-    ['Paid by payout', 'Réglé par le versement', row => row.payoutNumber],
+    [
+      'Paid by payout',
+      'Réglé par le versement',
+      row => row.payoutNumber && payoutReference(row.payoutNumber),
+    ],
   ],
 );
 
@@ -67,7 +72,7 @@ export const payoutsSheet = sheet(
       from,
     ),
   [
-    ['Payout', 'Versement', row => row.number],
+    ['Payout', 'Versement', row => payoutReference(row.number)],
     ['Date', 'Date', (row, { clock }) => clock(row.createdAt)],
     ['Consignor', 'Déposant', row => row.consignorName],
     ['Method', 'Moyen de paiement', (row, { say }) => say(row.method)],

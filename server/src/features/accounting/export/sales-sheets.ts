@@ -1,4 +1,5 @@
 import { amountCell } from '@consign/domain/csv/write';
+import { facts } from '@consign/domain/text/facts';
 
 import { pages } from '../../../db/pages';
 import type { SaleLineRow } from '../../sales/tables';
@@ -44,7 +45,10 @@ const lineColumns: Column<SaleLineRow>[] = [
     'Remark',
     'Remarque',
     (row, { say }) =>
-      row.scheme === 'margin' && row.cost === null ? say('no_cost') : '',
+      facts(
+        row.scheme === 'margin' && row.cost === null && say('no_cost'),
+        row.popUpId && say('borrowed'),
+      ),
   ],
 ];
 

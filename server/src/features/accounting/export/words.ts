@@ -21,6 +21,7 @@ const words: Record<string, [english: string, french: string]> = {
   manual: ['Single purchase', 'Achat à l’unité'],
   lot: ['Lot', 'Lot'],
   marketplace: ['Marketplace', 'Place de marché'],
+  borrowed: ['Lent by another shop', 'Prêté par une autre boutique'],
   no_cost: ['Cost not known: counted as 0', 'Coût inconnu : compté pour 0'],
 };
 
