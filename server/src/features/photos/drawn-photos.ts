@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { PNG } from 'pngjs';
 
@@ -44,6 +45,14 @@ function pictureOf(garment: Garment): Picture {
   };
   if (drawn.size < MOST_KEPT) drawn.set(key, picture);
   return picture;
+}
+
+/** Draws pictures before a write needs them, one at a time, so that no till waits. */
+export async function drawAhead(garments: readonly Garment[]): Promise<void> {
+  for (const garment of garments) {
+    pictureOf(garment);
+    await otherWork();
+  }
 }
 
 /** Draws and stores a picture of each garment. Gives the photos' ids, in order. */

@@ -8,10 +8,10 @@ import type { Context } from '../../context';
 import { type ShopWrite, type Writer, writeShop } from '../../db/shop-write';
 import { setFloat } from '../drawer/moves';
 import { saveItems } from '../items/save-items';
-import { addDrawnPhotos } from '../photos/drawn-photos';
+import { addDrawnPhotos, drawAhead } from '../photos/drawn-photos';
 import { refundSale } from '../sales/actions';
 
-import { type Dice, diceFor } from './dice';
+import { diceFor } from './dice';
 import { addSampleConsignors } from './sample-people';
 import { samplePiece } from './sample-pieces';
 import { closeDay, payConsignor, sellFrom } from './sample-trade';
@@ -19,17 +19,13 @@ import { closeDay, payConsignor, sellFrom } from './sample-trade';
 const HISTORY_DAYS = 91;
 const HOUR_MS = 3_600_000;
 const FLOAT = 10_000;
-/** Pieces to a write: drawing them takes a while, and real tills wait meanwhile. */
+/** Pieces to a write. Real tills wait for each write, so they are short. */
 const ARMFUL = 4;
 
 async function receive(
   write: ShopWrite,
-  dice: Dice,
-  consignorIds: string[],
+  pieces: ReturnType<typeof samplePiece>[],
 ): Promise<Item[]> {
-  const pieces = Array.from({ length: ARMFUL }, () =>
-    samplePiece(dice, consignorIds),
-  );
   const photos = await addDrawnPhotos(
     write,
     pieces.map(piece => piece.garment),
@@ -76,8 +72,13 @@ export async function playHistory(
       await at(8, write => setFloat(write, FLOAT, true));
     }
     const armfuls = opening ? 15 : daysAgo % 2;
-    for (let n = 0; n < armfuls; n++)
-      rail.push(...(await at(9, write => receive(write, dice, consignorIds))));
+    for (let n = 0; n < armfuls; n++) {
+      const pieces = Array.from({ length: ARMFUL }, () =>
+        samplePiece(dice, consignorIds),
+      );
+      await drawAhead(pieces.map(piece => piece.garment));
+      rail.push(...(await at(9, write => receive(write, pieces))));
+    }
     if (daysAgo === 55 || daysAgo === 25) {
       for (const id of consignorIds)
         await at(9.5, write => payConsignor(write, id));

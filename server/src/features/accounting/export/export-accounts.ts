@@ -1,6 +1,6 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
 
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { Zip } from 'fflate';
 
 import { periodDays } from '@consign/domain/accounting/period';
 import type { FileReply } from '@consign/domain/api/route';
@@ -24,6 +24,7 @@ import {
 import { type Scope, sheet } from './sheet';
 import { purchasesSheet, stockValueSheet } from './stock-sheets';
 import { wordIn } from './words';
+import { ZipEntry } from './zip-entry';
 
 const notesSheet = sheet(
   { en: 'notes', fr: 'notes' },
@@ -93,12 +94,10 @@ export async function exportAccounts(
     chunks.push(chunk);
   });
   for (const each of sheets) {
-    const file = new ZipDeflate(`${name}/${each.names[language]}.csv`, {
-      level: 1,
-    });
+    const file = new ZipEntry(`${name}/${each.names[language]}.csv`);
     zip.add(file);
     for await (const text of each.text(scope, language)) {
-      file.push(strToU8(text));
+      file.push(Buffer.from(text));
       await otherWork();
     }
     file.push(new Uint8Array(), true);

@@ -7,11 +7,31 @@ import { readVatSummary } from '../vat-summary';
 
 import { type Column, pieceColumns, type Scope, sheet } from './sheet';
 
+const lineFields = [
+  'day',
+  'journalSeq',
+  'position',
+  'at',
+  'number',
+  'kind',
+  'sku',
+  'title',
+  'consignorId',
+  'scheme',
+  'vatRate',
+  'price',
+  'discount',
+  'cost',
+  'commission',
+  'consignorShare',
+  'vat',
+] as const;
+
 const lines = ({ db, shop, from, to }: Scope, kinds: SaleLineRow['kind'][]) =>
   pages(
     db
       .selectFrom('saleLines')
-      .selectAll()
+      .select(lineFields)
       .where('shopId', '=', shop.id)
       .where('day', '<=', to)
       .where('kind', 'in', kinds),
@@ -19,7 +39,7 @@ const lines = ({ db, shop, from, to }: Scope, kinds: SaleLineRow['kind'][]) =>
     from,
   );
 
-const lineColumns: Column<SaleLineRow>[] = [
+const lineColumns: Column<Pick<SaleLineRow, (typeof lineFields)[number]>>[] = [
   ['Date', 'Date', (row, { clock }) => clock(row.at)],
   ['Receipt', 'Ticket', row => row.number],
   ['Type', 'Type', (row, { say }) => say(row.kind)],

@@ -6,47 +6,31 @@ import type { SaleLineRow } from '../../sales/tables';
 import { pieceColumns, type Scope, sheet } from './sheet';
 
 /** The pieces that the shop bought before the period's end: none consigned, borrowed or entered twice. */
-async function* ownPieces({ db, shop, end }: Scope, from?: string) {
-  const entered = db
+const ownPieces = ({ db, shop, end }: Scope) =>
+  db
     .selectFrom('items as i')
-    .select([
-      'id',
-      'createdAt',
-      'sku',
-      'title',
-      'source',
-      'status',
-      'ownership',
-      'purchasePrice',
-      'salePrice',
-      'soldAt',
-      'popUpId',
-    ])
+    .select(['createdAt', 'sku', 'title', 'purchasePrice'])
+    .where('shopId', '=', shop.id)
+    .where('createdAt', '<', end)
+    .where('ownership', '=', 'own')
+    .where('status', '!=', 'merged')
+    .where(
+      ({ fn, val }) => fn.coalesce('popUpId', val('')),
+      'not in',
+      db.selectFrom('popUps').select('id').where('shopId', '=', shop.id),
+    );
+
+const purchases = (scope: Scope) =>
+  ownPieces(scope)
+    .select('source')
     .select(outer =>
       outer
         .selectFrom('registerLines as line')
         .select('line.sellerIdentity')
-        .where('line.shopId', '=', shop.id)
+        .where('line.shopId', '=', scope.shop.id)
         .whereRef('line.id', '=', 'i.id')
         .as('seller'),
-    )
-    .where('shopId', '=', shop.id)
-    .where('createdAt', '<', end);
-  const hosted = await db
-    .selectFrom('popUps')
-    .select('id')
-    .where('shopId', '=', shop.id)
-    .execute();
-  const borrowed = new Set<string | null>(hosted.map(popUp => popUp.id));
-  for await (const rows of pages(entered, ['createdAt', 'sku'], from)) {
-    yield rows.filter(
-      row =>
-        row.ownership === 'own' &&
-        row.status !== 'merged' &&
-        !borrowed.has(row.popUpId),
     );
-  }
-}
 
 /**
  * For each piece that was sold or refunded after the period, here or at a
@@ -91,7 +75,7 @@ async function firstLaterLines({ db, shop, to }: Scope) {
 
 export const purchasesSheet = sheet(
   { en: 'purchases', fr: 'achats' },
-  (scope: Scope) => ownPieces(scope, scope.start),
+  (scope: Scope) => pages(purchases(scope), ['createdAt', 'sku'], scope.start),
   [
     ['Date', 'Date', (row, { clock }) => clock(row.createdAt)],
     ...pieceColumns,
@@ -106,7 +90,8 @@ export const stockValueSheet = sheet(
   { en: 'stock-value', fr: 'valeur-du-stock' },
   async function* (scope: Scope) {
     const later = await firstLaterLines(scope);
-    for await (const rows of ownPieces(scope)) {
+    const pieces = ownPieces(scope).select(['id', 'salePrice', 'soldAt']);
+    for await (const rows of pages(pieces, ['createdAt', 'sku'])) {
       yield rows.filter(({ id, soldAt }) => {
         const line = later.get(id);
         return line
