@@ -13,6 +13,8 @@ export interface CsvRow {
 }
 
 export interface CsvTable {
+  /** Usually a title or notes. */
+  above: CsvRow[];
   headingRow: number;
   headings: string[];
   rows: CsvRow[];
@@ -120,6 +122,7 @@ export function readTable(
   const repeatsHeadings = ({ cells }: CsvRow) =>
     headings.every((heading, index) => heading === (cells[index] ?? ''));
   return {
+    above: rows.filter(({ row }) => row < found.row),
     headingRow: found.row,
     headings,
     rows: rows.filter(row => row.row > found.row && !repeatsHeadings(row)),

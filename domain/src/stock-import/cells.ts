@@ -1,14 +1,14 @@
 import { badInput } from '../api/refusal';
 import { quoted } from '../csv/records';
 import type { Condition } from '../items/schemas';
-import { searchWords } from '../text/words';
+import { fold, searchWords } from '../text/words';
 
 const MAX_QUANTITY = 1000;
 
 const conditionWords: [Condition, RegExp][] = [
   [
     'very_good',
-    /^(very good|tres bon|tbe|excellent|like new|as new|mint|comme neu|parfait|new without|neuf sans|nwot|great)/,
+    /^(very good|tres bon|tbe|excellent|like new|as new|mint|comme neu|parfait|new without|new w o|neuf sans|nwot|great)/,
   ],
   ['new_tags', /^(new|brand new|neuf|neuve|nwt|bnwt|etat neuf)\b/],
   ['good', /^(good|bon|be)\b/],
@@ -24,12 +24,21 @@ export const readCondition = (cell: string): Condition | null =>
   conditionWords.find(([, words]) => words.test(plain(cell)))?.[0] ?? null;
 
 export const hasLeftStock = (status: string): boolean =>
-  /^(sold|vendue?s?|returned|given back|rendue?|restituee?|merged|archived)\b/.test(
+  /^(sold|returned|given back|donated|lost|stolen|out of stock|merged|archived|(vendu|rendu|perdu|restitue|retourne|recupere|repris|donne|vole|epuise|archive)e?s?)\b/.test(
     plain(status),
   );
 
+export const isOnSale = (status: string): boolean =>
+  /^(|in stock|on sale|for sale|available|unsold|active|draft|en (stock|vente|rayon|boutique|depot)|a vendre|dispo(nible)?|invendue?|actif)$/.test(
+    plain(status),
+  );
+
+/** A “Sold” column holds a tick, a yes, a date or a price; anything but a no. */
+export const saysSold = (cell: string): boolean =>
+  !/^(|-|n|no|non|false|faux|n\/a|☐|[€ ]*0([.,]0+)?[€ ]*)$/i.test(cell);
+
 export const isTotalLabel = (cell: string): boolean =>
-  /^(grand |sous |sub ?)?(total|totals|totaux|somme|sum)( general| ttc| stock)?$/.test(
+  /^(grand |sous |sub ?)?((total|totals|totaux)\b(?! look)|(somme|sum)$)/.test(
     plain(cell),
   );
 
@@ -45,6 +54,20 @@ export function readQuantity(cell: string): number {
     throw badInput('A row can make at most 1,000 pieces.');
   }
   return quantity;
+}
+
+const MONTH =
+  '(jan|feb|fev|mar|apr|avr|ma[iy]|ju[inl]|aug|aou|sep|oct|nov|dec)[a-z]*';
+const SIZE_AS_DATE = new RegExp(
+  `^(\\d{1,2}-${MONTH}\\.?|${MONTH}\\.?-\\d\\d|\\d{1,2}/\\d{1,2}/\\d{4})$`,
+);
+
+/** A spreadsheet takes the size 10/12 for a day of the year. */
+export function readSize(cell: string): string {
+  if (!SIZE_AS_DATE.test(fold(cell))) return cell;
+  throw badInput(
+    `The spreadsheet turned its size into the date ${quoted(cell)}. Format that column as text, type the size again, and save.`,
+  );
 }
 
 /** Exports keep leading zeros by writing `'0123` or `="0123"`. */

@@ -48,13 +48,21 @@ export const stockFields = {
   },
   consignor: {
     label: 'Consignor',
-    headings: list('consignor, consigner, consignor name, déposant, déposante'),
+    headings: list(`consignor, consigner, consignor name, consignor email,
+      consigned by, consignment client, déposant, déposante, nom du déposant,
+      nom déposant, nom de la déposante, nom déposante, email déposant,
+      déposé par, owner, propriétaire`),
   },
   seller: {
     label: 'Seller',
     headings: list('seller, supplier, vendeur, fournisseur, bought from'),
   },
   status: { label: 'Status', headings: list('status, statut') },
+  sold: {
+    label: 'Sold (yes, or a date)',
+    headings: list(`sold, sold on, date sold, sold date, sale date, vendu,
+      vendue, vendu(e), vendu le, date de vente, date vente, date de sortie`),
+  },
 } satisfies CsvFields<string>;
 
 export type StockField = keyof typeof stockFields;

@@ -18,7 +18,7 @@ export function flattenShopify(table: CsvTable): {
     keys.findIndex(key => names.includes(key));
   const handle = column('handle', 'urlhandle');
   const title = column('title');
-  const vendor = column('vendor');
+  const inherited = [column('vendor'), column('status')].filter(at => at >= 0);
   const price = column('variantprice', 'price');
   const options = [1, 2, 3].map(n => ({
     name: column(`option${n}name`),
@@ -54,7 +54,7 @@ export function flattenShopify(table: CsvTable): {
     if (named) {
       whole[title] = [named, ...others.map(({ value }) => value)].join(', ');
     }
-    if (vendor >= 0) whole[vendor] ||= product[vendor] ?? '';
+    for (const at of inherited) whole[at] ||= product[at] ?? '';
     rows.push({
       row,
       cells: [...whole, size?.value ?? '', ...cells.slice(whole.length)],

@@ -52,8 +52,17 @@ it('makes each Shopify variant a piece', async () => {
     ['Top, Blue', 'Acme', 'M'],
     ['Hat', 'Acme', ''],
   ]);
-  expect(notes).toMatchObject([{ row: 4 }]);
+  expect(notes).toMatchObject([{ row: 1 }, { row: 4 }]);
   expect(problems).toEqual([{ row: 6, message: 'It has no title.' }]);
+});
+
+it('leaves out every variant of an archived Shopify product', async () => {
+  const { rows, problems } = await read([
+    'Handle,Title,Option1 Name,Option1 Value,Variant Price,Status',
+    'top,Top,Size,S,10,archived',
+    'top,,,M,12,',
+  ]);
+  expect([rows, problems]).toMatchObject([[], [{ row: 2 }, { row: 3 }]]);
 });
 
 it.each([
@@ -67,7 +76,9 @@ it.each([
   ['Coat,5,1,,Bob', 'No consignor is named “Bob”'],
   ['Coat,5,1,,,Vendu', 'status is “Vendu”'],
   ['Coat,5,50,1,,,In stock', 'more cells'],
+  ['Coat,5,1,,,Récupéré', 'status is “Récupéré”'],
   ['Total,500', 'a total'],
+  ['TOTAL (2 articles),500', 'a total'],
 ])('lists the row %j with its cause', async (line, cause) => {
   const { rows, problems } = await read([
     'Title,Price,Quantity,Barcode,Consignor,Status',
@@ -90,4 +101,67 @@ it('asks for columns that it cannot guess, and takes the answer', async () => {
   await expect(read(lines, { mapping: 'title:9' })).rejects.toThrow(
     'does not fit',
   );
+});
+
+const titles = ({ rows }) => rows.map(({ fields }) => fields.title);
+
+it.each([
+  ['Sold?', 'FALSE', 'TRUE'],
+  ['Vendu', 'non', 'x'],
+  ['Date de vente', '', '03/01/2027'],
+  ['État', 'Bon', 'Vendu'],
+])('leaves out what the column %s marks as sold', async (heading, no, yes) => {
+  const file = await read([
+    `Article;Prix;${heading}`,
+    `Total look Maje;10;${no}`,
+    `Sac;20;${yes}`,
+  ]);
+  expect(titles(file)).toEqual(['Total look Maje']);
+  expect(file.problems).toEqual([
+    { row: 3, message: expect.stringContaining(`“${yes}”`) },
+  ]);
+});
+
+it('says when it puts a piece of unknown status on sale', async () => {
+  const { notes } = await read([
+    'Article;Prix;Statut;Déposant',
+    'Robe;10;En vente',
+    'Sac;20;Pressing',
+  ]);
+  expect(notes).toEqual([
+    { row: 3, message: expect.stringContaining('“Pressing” is not known') },
+  ]);
+});
+
+it('finds the consignor’s column, or says that the pieces become the shop’s', async () => {
+  const under = heading =>
+    read([`Article;Prix;${heading}`, 'Robe;10;Anne Mérel']);
+  expect(await under('Nom du déposant')).toMatchObject({
+    rows: [{ fields: { consignorId: anne.id } }],
+    notes: [],
+  });
+  expect((await under('Qui')).notes).toEqual([
+    { row: 1, message: expect.stringContaining('the shop’s own') },
+  ]);
+});
+
+it('refuses a size that the spreadsheet turned into a date', async () => {
+  const sizes = ['10/12', '6-9 mois', '10-Dec', '06-août', '10/12/2026'];
+  const file = await read([
+    'Title;Price;Size',
+    ...sizes.map(size => `Top;5;${size}`),
+  ]);
+  expect(file.rows.map(({ fields }) => fields.size)).toEqual(sizes.slice(0, 2));
+  expect(file.problems.map(({ row }) => row)).toEqual([4, 5, 6]);
+});
+
+it('lists the pieces at the top of a file without headings', async () => {
+  const file = await read(
+    ['Mon stock', 'Robe;12,50', 'Sac;30;cuir', 'Pull;8'],
+    {
+      mapping: 'title:0,salePrice:1',
+    },
+  );
+  expect(titles(file)).toEqual(['Pull']);
+  expect(file.problems.map(({ row }) => row)).toEqual([2, 3]);
 });

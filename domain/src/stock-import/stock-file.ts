@@ -8,17 +8,20 @@ import {
   readRecords,
 } from '../csv/records';
 import type { CsvColumns, CsvOptions, RowProblem } from '../csv/schemas';
-import { readTable } from '../csv/table';
+import { type CsvTable, readTable } from '../csv/table';
 import { itemFields } from '../items/schemas';
 import { sum } from '../money/arithmetic';
 import { fold } from '../text/words';
 
 import {
   hasLeftStock,
+  isOnSale,
   isTotalLabel,
   readCode,
   readCondition,
   readQuantity,
+  readSize,
+  saysSold,
 } from './cells';
 import { type StockField, stockFields } from './fields';
 import { flattenShopify } from './shopify';
@@ -82,6 +85,21 @@ function checkedFields(fields: Record<string, unknown>) {
   throw badInput(`${label}: ${issue?.message}.`);
 }
 
+/** In a file without headings, a piece is taken for them. */
+const piecesAboveHeadings = (
+  { above, headingRow, headings }: CsvTable,
+  priceColumn: number | null,
+): RowProblem[] =>
+  [...above, { row: headingRow, cells: headings }]
+    .filter(({ cells }) =>
+      /^[€ ]*\d[\d., €]*$/.test(cells[priceColumn ?? -1] ?? ''),
+    )
+    .map(({ row }) => ({
+      row,
+      message:
+        'It has a price, but no heading row comes before it. Put the headings in the first row.',
+    }));
+
 /**
  * Reads a stock file. Only a file that is unusable as a whole throws. `pause`
  * is awaited between pages of rows, so that a long file holds nothing up.
@@ -103,6 +121,14 @@ export async function readStockFile(
     return { columns, rows: [], problems, notes: [] };
   }
 
+  if (mapping.consignor === null && consignors.length > 0) {
+    notes.unshift({
+      row: table.headingRow,
+      message:
+        'No column is taken for the consignor, so every piece will be the shop’s own.',
+    });
+  }
+
   const findConsignor = consignorFinder(consignors);
   const readAmount = amountReader(
     [mapping.salePrice, mapping.purchasePrice].flatMap(column =>
@@ -114,8 +140,11 @@ export async function readStockFile(
     if (isTotalLabel(cells.title))
       throw badInput('It is a total, not a piece.');
     if (!cells.title) throw badInput('It has no title.');
-    if (hasLeftStock(cells.status)) {
-      throw badInput(`Its status is ${quoted(cells.status)}.`);
+    // “État” heads a status as often as a condition.
+    const gone = [cells.status, cells.condition].find(hasLeftStock);
+    if (gone) throw badInput(`Its status is ${quoted(gone)}.`);
+    if (saysSold(cells.sold)) {
+      throw badInput(`It is marked as sold: ${quoted(cells.sold)}.`);
     }
     const salePrice = readAmount(cells.salePrice);
     if (salePrice === null) throw badInput('It has no sale price.');
@@ -123,7 +152,7 @@ export async function readStockFile(
     const fields = checkedFields({
       title: cells.title,
       brand: cells.brand,
-      size: cells.size,
+      size: readSize(cells.size),
       condition: readCondition(cells.condition),
       purchasePrice: readAmount(cells.purchasePrice),
       salePrice,
@@ -136,10 +165,14 @@ export async function readStockFile(
       )} is not known, so it is left empty.`;
       notes.push({ row, message });
     }
+    if (!isOnSale(cells.status)) {
+      const message = `The status ${quoted(cells.status)} is not known, so the piece goes on sale.`;
+      notes.push({ row, message });
+    }
     return { row, quantity, sellerName: cells.seller.slice(0, 120), fields };
   };
   const records: StockRow[] = [];
-  const problems: RowProblem[] = [];
+  const problems = piecesAboveHeadings(table, mapping.salePrice);
   for (let start = 0; start < table.rows.length; start += PAGE) {
     await pause?.();
     const rows = table.rows.slice(start, start + PAGE);

@@ -4,14 +4,18 @@ import { makeSku } from '@consign/domain/items/sku';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
 
-async function takenSkus(write: ShopWrite, skus: readonly string[]) {
+export async function takenSkus(
+  { db, shopId }: { db: Db; shopId: string },
+  skus: readonly string[],
+): Promise<Set<string>> {
   const taken = new Set<string>();
   for (const batch of batches(skus)) {
-    const rows = await write.db
+    const rows = await db
       .selectFrom('items')
       .select('sku')
-      .where('shopId', '=', write.shopId)
+      .where('shopId', '=', shopId)
       .where('sku', 'in', batch)
       .execute();
     for (const { sku } of rows) taken.add(sku);

@@ -6,6 +6,7 @@ import { lotItemDrafts, newLot } from '@consign/domain/lots/split';
 import type { ShopWrite } from '../../db/shop-write';
 import { toItem } from '../items/rows';
 import { saveItems } from '../items/save-items';
+import { updateItem } from '../items/store';
 
 import { toLot } from './rows';
 
@@ -38,9 +39,15 @@ export async function saveLot(
   const items = await saveItems(write, lotItemDrafts(draft), {
     createOnly: true,
   });
-  const older = items.find(item => item.lotId !== lot.id);
-  if (older) {
-    throw conflict('id_taken', `“${older.title}” is in stock already.`);
+  for (const [index, item] of items.entries()) {
+    if (item.lotId === lot.id) continue;
+    // A sale enters a piece by itself while the plan's limit holds its lot back.
+    if (item.source !== 'lot' || item.lotId) {
+      throw conflict('id_taken', `“${item.title}” is in stock already.`);
+    }
+    const joined = { ...item, lotId: lot.id, updatedAt: write.now };
+    await updateItem(write, item, joined);
+    items[index] = joined;
   }
   return { ...lot, items };
 }

@@ -80,7 +80,10 @@ async function importStock(
     made.total += sum(items.map(item => item.salePrice));
     await otherWork();
   }
-  return { ...made, ...report, ...skipped };
+  const problems = [...report.problems, ...skipped.problems].sort(
+    (a, b) => a.row - b.row,
+  );
+  return { ...made, ...report, ...skipped, problems };
 }
 
 export const stockImportFeature: Feature = {

@@ -2,6 +2,7 @@ import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { v5 as uuidFromName } from 'uuid';
 
+import type { RowProblem } from '@consign/domain/csv/schemas';
 import type { ItemDraft } from '@consign/domain/items/schemas';
 import { unknownSeller } from '@consign/domain/police-register/lines';
 import type { StockRow } from '@consign/domain/stock-import/stock-file';
@@ -9,6 +10,7 @@ import { fold } from '@consign/domain/text/words';
 
 import { batches } from '../../db/batches';
 import type { Db } from '../../db/tables';
+import { takenSkus } from '../items/skus';
 
 export interface PlannedRow {
   row: number;
@@ -19,6 +21,7 @@ export interface ImportPlan {
   rows: PlannedRow[];
   alreadyImported: number;
   repeatedRows: number[];
+  problems: RowProblem[];
 }
 
 export interface ImportSource {
@@ -94,11 +97,20 @@ export async function planImport(
   source: ImportSource,
   rows: readonly StockRow[],
 ): Promise<ImportPlan> {
-  const plan: ImportPlan = { rows: [], alreadyImported: 0, repeatedRows: [] };
+  const plan: ImportPlan = {
+    rows: [],
+    alreadyImported: 0,
+    repeatedRows: [],
+    problems: [],
+  };
   const draftsOf = draftMaker(source);
   for (const page of pagesOf(rows, row => row.quantity)) {
     const planned = page.map(row => ({ row: row.row, drafts: draftsOf(row) }));
     const known = await knownIds(db, source.shopId, planned);
+    const skus = await takenSkus(
+      { db, shopId: source.shopId },
+      page.flatMap(row => row.fields.code ?? []),
+    );
     // The very same file is known by its bytes, whatever mapping it is given.
     const imported = await db
       .selectFrom('importedRows')
@@ -112,6 +124,13 @@ export async function planImport(
     for (const { row, drafts } of planned) {
       if (done.has(row)) {
         plan.alreadyImported += drafts.length;
+        continue;
+      }
+      // As in a list that this shop exported: the piece would be there twice.
+      const code = drafts[0]?.code;
+      if (code && skus.has(code)) {
+        const message = `The shop already has a piece with the SKU ${code}.`;
+        plan.problems.push({ row, message });
         continue;
       }
       const fresh = drafts.filter(draft => !known.has(draft.id));

@@ -64,3 +64,14 @@ it('imports nothing beyond the plan, and a long file in pages', async () => {
     brokenAt: null,
   });
 });
+
+it('leaves out a row that carries the SKU of one of the shop’s pieces', async () => {
+  const owner = await server.newShop();
+  const [{ sku }] = (await ok(upload(owner, 'Title,Price\nCoat,50'))).items;
+  expect(
+    await ok(upload(owner, `SKU,Title,Price\n${sku},Coat,50\n7,Hat,5`)),
+  ).toMatchObject({
+    items: [{ title: 'Hat' }],
+    problems: [{ row: 2, message: expect.stringContaining(sku) }],
+  });
+});
