@@ -124,6 +124,37 @@ test('on a tablet the sidebar replaces the tabs, and a form asks before losing i
   await expect(page).toHaveURL(/\/app\/consignors$/);
 });
 
+test('the sidebar keeps a section’s place and a count, and a modal gives the focus back', async ({
+  page,
+  owner,
+}) => {
+  const sale = await owner.sellForCash(...(await owner.addItems({})));
+  await page.setViewportSize(tablet);
+  await page.goto('home');
+  const section = (name: string) =>
+    page.getByRole('navigation').getByRole('button', { name, exact: true });
+  const counted = page.getByRole('textbox', { name: 'Counted cash' });
+  await section('Close register').click();
+  await counted.fill('45');
+
+  await section('Sales').click();
+  await button(page, /Wool coat/).press('Enter');
+  await button(page, 'Refund').press('Enter');
+  await expect(button(page, 'Refund €50.00')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Refund')).toBeFocused();
+
+  await section('Till').click();
+  await expect(heading(page, 'Till')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Receipt 000001')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`/sales/${sale.id}$`));
+  await section('Close register').click();
+  await expect(counted).toHaveValue('45.00');
+  await section('Sales').click();
+  await expect(heading(page, 'Sales')).toBeVisible();
+});
+
 test('Find searches pieces, consignors, receipts and screens', async ({
   page,
   owner,

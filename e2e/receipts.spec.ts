@@ -122,6 +122,20 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     expect((await owner.get('/sales')).sales).toMatchObject([
       { status: 'paid', total: 4250 },
     ]);
+
+    await printer.switchOn();
+    await page.goto(`sales/${(await owner.get('/sales')).sales[0].id}/refund`);
+    await button(page, 'Refund €42.50').click();
+    await expect.poll(() => printer.jobs.length).toBe(5);
+    expect(printer.jobs[3]).toBe(DRAWER_KICK);
+    expect(printer.jobs[4]).toContain('000002');
+
+    await page.goto('close-register');
+    await button(page, 'Cash in').click();
+    await page.getByLabel('Amount').fill('20');
+    await page.getByLabel('Reason').fill('Coins');
+    await button(page, 'Save').click();
+    await expect.poll(() => printer.jobs.slice(5)).toEqual([DRAWER_KICK]);
   } finally {
     bridge.stop();
     await bridge.running;

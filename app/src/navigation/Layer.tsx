@@ -2,6 +2,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 
+import { useFocusReturn } from '@app/device/focus-return';
+
 /** Whether this is its own navigator's current route, whatever lies over that navigator. */
 export function useOnTop(): boolean {
   const { key } = useRoute();
@@ -21,7 +23,9 @@ interface Props {
 export function Layer({ seenThrough, children }: Props): JSX.Element {
   const onTop = useOnTop();
   const covered = Platform.OS === 'web' && !onTop;
+  const focus = useFocusReturn(covered);
   const web: object = {
+    ...focus,
     inert: covered,
     'aria-hidden': covered || undefined,
     style: [styles.fill, covered && !seenThrough && HIDDEN],

@@ -1,6 +1,8 @@
 import {
   type ComponentType,
+  createContext,
   type JSX,
+  useContext,
   useEffect,
   useMemo,
   useState,
@@ -24,6 +26,9 @@ import type { ScreenEntry } from './screen-list';
 
 type RouteProps = NativeStackScreenProps<ParamListBase>;
 type Props = RouteProps & { entry: ScreenEntry };
+
+/** The screens of a section that was left are closed. Its stack stays, for Back. */
+export const SectionLeft = createContext(false);
 
 const loaded = new Map<string, ComponentType<RouteProps>>();
 
@@ -61,9 +66,10 @@ function LazyScreen({ entry, ...props }: Props): JSX.Element {
 }
 
 /** Loads one screen, and tells its shell what to call it and where Back leads. */
-export function ScreenSlot(props: Props): JSX.Element {
+export function ScreenSlot(props: Props): JSX.Element | null {
   const { entry, route, navigation } = props;
   const wide = useWide();
+  const left = useContext(SectionLeft);
   const below = useNavigationState(
     state =>
       state.routes[state.routes.findIndex(other => other.key === route.key) - 1]
@@ -80,6 +86,7 @@ export function ScreenSlot(props: Props): JSX.Element {
       reachesBottom: wide || !navigation.getParent(),
     };
   }, [below, entry, navigation, wide]);
+  if (left && !entry.keepsDraft) return null;
   return (
     <Layer seenThrough={entry.modal && wide}>
       <FrameContext value={frame}>

@@ -18,7 +18,7 @@ import { isTab, sidebarOnly, stackOf, tabs } from './menu';
 import { TABS } from './navigate';
 import { appScreens } from './registry';
 import type { ScreenEntry } from './screen-list';
-import { ScreenSlot } from './ScreenSlot';
+import { ScreenSlot, SectionLeft } from './ScreenSlot';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 
@@ -67,12 +67,8 @@ function TabStack({ root }: { root: string }): JSX.Element | null {
 }
 
 /** Back-office screens close when left, or each would be read again after every sale. */
-function WhileOpen({
-  children,
-}: {
-  children: JSX.Element;
-}): JSX.Element | null {
-  return useOnTop() ? children : null;
+function WhileOpen({ children }: { children: JSX.Element }): JSX.Element {
+  return <SectionLeft value={!useOnTop()}>{children}</SectionLeft>;
 }
 
 function Tabs({ shopName }: { shopName: string }): JSX.Element {

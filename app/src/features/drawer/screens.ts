@@ -5,6 +5,7 @@ export const drawerScreens: ScreenList = [
     name: 'CloseRegister',
     path: 'close-register',
     title: 'Close register',
+    keepsDraft: true,
     load: () =>
       import('./screens/CloseRegisterScreen').then(
         file => file.CloseRegisterScreen,

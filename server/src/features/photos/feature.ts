@@ -5,8 +5,10 @@ import {
   putPhoto,
 } from '@consign/domain/photos/routes';
 
+import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
+import { limitRate } from '../../http/rate-limit';
 
 import { addLargePicture, hasPhoto, insertPhoto, readPhoto } from './store';
 
@@ -16,10 +18,17 @@ function checkJpeg(bytes: Uint8Array): void {
   }
 }
 
+/** Files, of which a photo has two. A device keeps the rest for the next day. */
+const DAILY_UPLOADS = { max: 10_000, minutes: 24 * 60 };
+
+const countUpload = (ctx: Context, shopId: string) =>
+  limitRate(ctx, `photos ${shopId}`, DAILY_UPLOADS);
+
 export const photosFeature: Feature = {
   routes(api, ctx) {
     api.handle(putPhoto, async ({ session, params, query, body }) => {
       checkJpeg(body);
+      await countUpload(ctx, session.shopId);
       await writeShop(ctx, session, async write => {
         if (await hasPhoto(write, params.id)) return;
         await insertPhoto(write, {
@@ -34,6 +43,7 @@ export const photosFeature: Feature = {
 
     api.handle(putLargePhoto, async ({ session, params, body }) => {
       checkJpeg(body);
+      await countUpload(ctx, session.shopId);
       await writeShop(ctx, session, write =>
         addLargePicture(write, params.id, body),
       );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { PNG } from 'pngjs';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { ok, testServer } from '../../../test/test-server';
 import { writeShop } from '../../db/shop-write';
@@ -77,4 +77,27 @@ test('a drawn garment is served in its own colour', async () => {
   );
   const middle = ((width * width + width) / 2) * 4;
   expect([...data.subarray(middle, middle + 3)]).toEqual([192, 0, 0]);
+});
+
+describe('with rate limits on', () => {
+  const limited = testServer({ RATE_LIMITS: 'on' });
+
+  test('a shop that has sent its day’s photos waits until the next day', async () => {
+    const owner = await limited.newShop();
+    const send = () =>
+      upload(
+        owner,
+        `/photos/${randomUUID()}?descriptor=${descriptor}`,
+        jpeg(''),
+      );
+    await ok(send());
+    await limited.ctx.db
+      .updateTable('rateLimits')
+      .set({ count: 9999 })
+      .execute();
+    await ok(send());
+    expect((await send()).status).toBe(429);
+    limited.setTime(Date.now() + 86_460_000);
+    await ok(send());
+  });
 });

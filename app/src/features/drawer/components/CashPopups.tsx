@@ -14,6 +14,7 @@ import { newId } from '@app/api/ids';
 import { AmountField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
+import { useOpenDrawer } from '@app/features/receipts/hooks/useOpenDrawer';
 
 import { words } from '../wording';
 
@@ -29,12 +30,14 @@ export function CashMovePopup(props: {
   const { kind, onClose } = props;
   const [id] = useState(newId);
   const { mutateAsync } = useApiMutation(moveCash);
+  const openDrawer = useOpenDrawer();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(cashMoveRequest),
     defaultValues: { id, kind, reason: '' },
   });
   const save = handleSubmit(async body => {
     await mutateAsync({ body });
+    openDrawer();
     onClose();
   });
   return (

@@ -105,6 +105,14 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
               onPress={editSplit}
             />
           )}
+          {showsKeys && (
+            <Row
+              label="Park this cart"
+              tone="tint"
+              value={keys.park}
+              onPress={() => open({ name: 'parked' })}
+            />
+          )}
         </>
       )}
     </Group>

@@ -1,0 +1,2 @@
+/** Phones put the focus back by themselves. */
+export const useFocusReturn = (_covered: boolean): object => ({});
