@@ -43,3 +43,25 @@ test('if cash was taken meanwhile, the second charge goes back through the termi
   expect(terminal.asked[1]).toMatchObject({ amount: 2500, refund: true });
   expect(await salesOf(owner)).toMatchObject([{ status: 'paid', toReturn: 0 }]);
 });
+
+test('a cashier who has moved on is told of a late charge, and finds it on Home', async ({
+  page,
+  owner,
+  addTerminal,
+  shot,
+}) => {
+  const terminal = await addTerminal();
+  const { till } = await startPaying(page, owner);
+  await till.press('Not paid: pay another way');
+  await till.press('Back to the cart');
+  await expect(till.cart).toContainText('Tweed cape');
+
+  await (await terminal.request(0)).answer('approve');
+  await expect(
+    page.getByText(/A card was charged €25.00/).first(),
+  ).toBeVisible();
+  await shot('terminal-late-charge');
+  await page.goto('home');
+  await till.press(/Money to return/);
+  await till.says('Money to return');
+});

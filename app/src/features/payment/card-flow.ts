@@ -14,13 +14,17 @@ import { createStandIn } from '@consign/card-methods/links/stand-in';
 import { createCardMethod } from '@consign/card-methods/methods/by-name';
 import type { CardOption } from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
+import { formatMoney } from '@consign/domain/money/format';
 import type { Sale } from '@consign/domain/sales/schemas';
+import { isPaid } from '@consign/domain/sales/transfers';
 
 import { call } from '@app/api/client';
 import { Unreachable } from '@app/api/errors';
 import { refreshServerData } from '@app/api/query-client';
+import { toast } from '@app/components/Toast/toast';
 import { paymentApp } from '@app/device/payment-app';
 import { canOpenSockets, connect } from '@app/device/socket';
+import { navigationRef } from '@app/navigation/navigate';
 import type { AppThunk } from '@app/store/store';
 
 import {
@@ -37,6 +41,20 @@ const REFRESH_AFTER_MS = 150;
 
 export const standIn = createStandIn();
 
+/** The customer may still be in the shop, though the cashier has moved on. */
+function warnOfLateCharge(before: Sale, sale: Sale): void {
+  const paidCount = ({ payments }: Sale) => payments.filter(isPaid).length;
+  const extra = sale.toReturn - before.toReturn;
+  if (extra <= 0 || paidCount(sale) <= paidCount(before)) return;
+  const shown = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  const params: { saleId?: string } = (shown && shown.params) || {};
+  if (params.saleId === sale.id) return;
+  toast(
+    `A card was charged ${formatMoney(extra)} after all. See Money to return on Home.`,
+    { failed: true },
+  );
+}
+
 /** Takes in a reply that holds a sale. */
 export const noteSale =
   (sale: Sale): AppThunk =>
@@ -44,6 +62,7 @@ export const noteSale =
     const known = knownSale(getState(), sale.id);
     if (known && known.version >= sale.version) return;
     dispatch(saleSeen(sale));
+    if (known) warnOfLateCharge(known, sale);
     setTimeout(refreshServerData, REFRESH_AFTER_MS);
   };
 
