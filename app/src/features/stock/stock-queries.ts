@@ -1,7 +1,11 @@
 import { day } from '@consign/domain/api/fields';
 import { type Condition, itemStatus } from '@consign/domain/items/schemas';
 import { brandKey, suggestPrice } from '@consign/domain/items/suggested-price';
-import { addDays, dayStart } from '@consign/domain/time/shop-time';
+import {
+  addDays,
+  type DayRange,
+  dayStart,
+} from '@consign/domain/time/shop-time';
 
 import type { Sql, SqlValue } from '@app/db/database';
 import { wordsCondition } from '@app/db/items';
@@ -40,6 +44,12 @@ export function textClause(text: string): Clause | undefined {
 export const filteredStatus = ({ status }: StockFilters): string | undefined =>
   status === 'all' ? undefined : itemStatus.catch('in_stock').parse(status);
 
+/** The days that a URL asks for; one that is no date is left out. */
+export const filteredDays = (filters: StockFilters): Partial<DayRange> => ({
+  from: day.safeParse(filters.from).data,
+  to: day.safeParse(filters.to).data,
+});
+
 export function stockSource(
   filters: StockFilters,
   text: string,
@@ -47,8 +57,7 @@ export function stockSource(
 ): RecordSource {
   const { brand, size, consignorId } = filters;
   const status = filteredStatus(filters);
-  const from = day.safeParse(filters.from).data;
-  const to = day.safeParse(filters.to).data;
+  const { from, to } = filteredDays(filters);
   // Without statistics, SQLite would walk a status's pieces to find a consignor's.
   const statusColumn = consignorId ? '+status' : 'status';
   return itemsWhere(

@@ -10,7 +10,7 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 
 import { useConsignorOptions } from '../hooks/useConsignorOptions';
 import type { StockFilters } from '../params';
-import { filteredStatus, usedValues } from '../stock-queries';
+import { filteredDays, filteredStatus, usedValues } from '../stock-queries';
 
 import { DaysPopup } from './DaysPopup';
 
@@ -46,6 +46,7 @@ interface Props {
 
 export function StockChips({ filters, onChange }: Props): JSX.Element {
   const [choosingDays, setChoosingDays] = useState(false);
+  const days = filteredDays(filters);
   const lists = [
     { name: 'brand', label: 'Brand', options: useUsed('brand') },
     { name: 'size', label: 'Size', options: useUsed('size') },
@@ -75,8 +76,8 @@ export function StockChips({ filters, onChange }: Props): JSX.Element {
         />
       ))}
       <Chip
-        label={datesLabel(filters)}
-        selected={Boolean(filters.from || filters.to)}
+        label={datesLabel(days)}
+        selected={Boolean(days.from || days.to)}
         icon="expand"
         onPress={() => setChoosingDays(true)}
       />
@@ -84,7 +85,7 @@ export function StockChips({ filters, onChange }: Props): JSX.Element {
         <DaysPopup
           title="Date"
           saveLabel="Show"
-          days={filters}
+          days={days}
           onSave={onChange}
           onClose={() => setChoosingDays(false)}
         />
