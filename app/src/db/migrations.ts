@@ -30,7 +30,8 @@ const migrations: string[][] = [
        ON items (status, label_printed_price IS NULL, created_at)
        WHERE label_printed_price IS NOT sale_price`,
     `CREATE VIRTUAL TABLE item_words USING fts5 (
-       words, content = '', contentless_delete = 1, detail = none)`,
+       words, content = '', contentless_delete = 1, detail = none,
+       prefix = '1 2 3 4')`,
 
     `CREATE TABLE photos (
        n INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, descriptor TEXT NOT NULL)`,
