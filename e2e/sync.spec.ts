@@ -68,6 +68,42 @@ test.describe('with the app installed', () => {
     expect(await titlesIn(apiAt(server.url, token))).toEqual(['Silk scarf']);
   });
 
+  test('leaving a practice shop keeps a real shop’s unsent work', async ({
+    page,
+    owner,
+  }) => {
+    await addPieceOffline(page, 'Silk scarf');
+    await owner.post('/auth/signout');
+    await page.context().setOffline(false);
+    await button(page, 'Try a practice shop').click();
+    await expect(shown(page, 'Practice').first()).toBeVisible();
+    await page.goto('settings');
+    await button(page, 'Leave the practice shop').click();
+    await button(page, 'Leave').click();
+
+    await page.getByLabel('E-mail').fill(owner.user.email);
+    await page.getByLabel('Password').fill(password);
+    await button(page, 'Sign in').click();
+    await expect(button(page, 'Sync: Up to date')).toBeVisible();
+    await page.goto('stock');
+    await expect(shown(page, 'Silk scarf')).toBeVisible();
+  });
+
+  test('a piece refused for the plan goes in once a sale has made room', async ({
+    page,
+    owner,
+  }) => {
+    await addPieceOffline(page, 'Silk scarf');
+    const [first] = await owner.addItems(...Array(50).fill({}));
+    await page.context().setOffline(false);
+    await button(page, 'Not now').click();
+    await owner.sellForCash(first);
+    await page.getByRole('button', { name: /Add Silk scarf/ }).click();
+    await button(page, 'Try again').click();
+    await expect(shown(page, 'Up to date')).toBeVisible();
+    expect(await titlesIn(owner)).toContain('Silk scarf');
+  });
+
   test('signing out warns of unsent work, then clears the device', async ({
     page,
     owner,

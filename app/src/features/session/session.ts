@@ -97,13 +97,20 @@ export const adoptSignIn = ({ token, shop, user }: SignedIn): Promise<void> =>
     }
   });
 
-/** Clears every shop's data from the device, unsent work included. */
+/**
+ * Clears every shop's data from the device, unsent work included. A practice
+ * user clears only their own: a real shop's work may be waiting for a sign-in.
+ */
 export const signOut = (): Promise<void> =>
   inTurn(async () => {
+    const { account } = store.getState().session;
     store.dispatch(sessionClosing());
     await revokeToken();
     clearAddress();
-    await end(null, await shopsOnDevice());
+    await end(
+      null,
+      account?.shop.practice ? account.user.shopIds : await shopsOnDevice(),
+    );
   });
 
 /** A browser lets a new version in only once the page is quiet. No sale can start meanwhile. */

@@ -31,9 +31,10 @@ async function decide({ id, label, code, reason }: UnsentWrite) {
     title: label,
     message: reason ?? undefined,
     choices: [
-      code === 'plan_limit'
-        ? { value: 'plans', label: 'See plans' }
-        : { value: 'retry', label: 'Try again' },
+      ...(code === 'plan_limit'
+        ? [{ value: 'plans', label: 'See plans' }]
+        : []),
+      { value: 'retry', label: 'Try again' },
       { value: 'discard', label: 'Discard', kind: 'danger' },
     ],
   });
