@@ -9,6 +9,10 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.resolve(__dirname, '..')],
   resolver: {
     resolveRequest: (context, name, platform) =>
-      context.resolveRequest(context, name.replace(/^@app\//, () => sources), platform),
+      context.resolveRequest(
+        context,
+        name.replace(/^@app\//, () => sources),
+        platform,
+      ),
   },
 });

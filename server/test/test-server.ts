@@ -54,7 +54,8 @@ export async function startServer(env = {}) {
   let offset = 0;
   const server = await createServer(
     readConfig({
-      RATE_LIMITS: 'off', MAILBOXES: 'off',
+      RATE_LIMITS: 'off',
+      MAILBOXES: 'off',
       LOG_LEVEL: 'error',
       ...database.env,
       ...env,

@@ -17,6 +17,7 @@ const lineFields = [
   'sku',
   'title',
   'consignorId',
+  'popUpId',
   'scheme',
   'vatRate',
   'price',
