@@ -248,3 +248,23 @@ test('in a practice shop, the pretend device declines, drops the link and approv
     toReturn: 0,
   });
 });
+
+test('another till can look at a keyed payment, and leave it as it is', async ({
+  page,
+  owner,
+  newDevice,
+}) => {
+  const { till } = await cartOfOne(page, owner);
+  await till.payBy('Terminal');
+  await till.says(TYPE_IT);
+  const otherPage = await newDevice(owner);
+  const other = tillOn(otherPage);
+  await otherPage.goto('home');
+  await other.press(/Payment to check/);
+  await other.press('Serve next customer');
+  await expect(other.cart).toContainText('The cart is empty');
+
+  await till.press('Accepted');
+  await till.says('Paid');
+  expect((await salesOf(owner)).map(statuses)).toEqual([['terminal paid']]);
+});

@@ -25,7 +25,7 @@ export function LiveButtons({
   actions,
   onStopping,
 }: Props): JSX.Element {
-  const { sale, stage, attempt, stopping } = situation;
+  const { sale, stage, attempt, stopping, hasCart, justMoved } = situation;
   const { transfer } = stage;
   const button = (
     label: string,
@@ -49,7 +49,7 @@ export function LiveButtons({
     // The three main buttons stay put when the minute runs out.
     return (
       <KeyedButtons actions={actions}>
-        {stage.name === 'unanswered' && (
+        {stage.name === 'unanswered' ? (
           <>
             {serveNext}
             <ButtonRow>
@@ -57,6 +57,9 @@ export function LiveButtons({
               {giveUp}
             </ButtonRow>
           </>
+        ) : (
+          // Another till's payment, opened from Home, can be left as it is.
+          !hasCart && !justMoved && serveNext
         )}
       </KeyedButtons>
     );
