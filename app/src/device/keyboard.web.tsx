@@ -1,4 +1,4 @@
-import { type JSX, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { type JSX, useEffectEvent, useLayoutEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import { createScanReader } from '@consign/domain/till/scanner';
@@ -46,13 +46,18 @@ export function reveal(view: unknown): void {
 const ECHO_MS = 120;
 const PRESSING_KEYS = ['Enter', 'Tab', ' '];
 
+/** Shared by all screens, so that a scan is not cut in two when one follows another. */
+const heard = {
+  read: createScanReader(),
+  at: -Infinity,
+  last: null as Event | null,
+};
+
 /** Catches a scan wherever the focus is, so that its Enter presses no button. */
 export function KeyboardScanner({
   onScan,
   fieldId,
 }: ScannerProps): JSX.Element | null {
-  const [heard] = useState(() => ({ read: createScanReader(), at: -Infinity }));
-
   useKeys(event => {
     const { key, code, shiftKey: shift, timeStamp: at, target } = event;
     const field = fieldId ? document.getElementById(fieldId) : null;
@@ -63,7 +68,8 @@ export function KeyboardScanner({
       if (code === 'KeyJ' && at - heard.at < ECHO_MS) event.preventDefault();
       return;
     }
-    if (event.metaKey || event.repeat) return;
+    if (event.metaKey || event.repeat || event === heard.last) return;
+    heard.last = event;
 
     const scan = heard.read({ key, code, shift, at });
     const inARun = at - heard.at < ECHO_MS;

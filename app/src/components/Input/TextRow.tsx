@@ -1,6 +1,7 @@
 import { type JSX, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { hasKeyboard } from '@app/device/keyboard';
 import { space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -22,6 +23,9 @@ const kinds = {
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
+
+/** At a desk there is no keyboard to put away, so Enter leaves the focus in place. */
+const enterKey: object = hasKeyboard ? { blurOnSubmit: false } : {};
 
 export interface TextRowProps
   extends
@@ -62,6 +66,7 @@ export function TextRow({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.secondary}
+          {...enterKey}
           {...kinds[kind]}
           {...input}
           onChangeText={onChange}

@@ -48,7 +48,7 @@ export function NewPiecePopup({
   const dispatch = useAppDispatch();
   const shopId = useShop().id;
   const consignors = useConsignorOptions();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(form),
     defaultValues: {
       title,
@@ -93,6 +93,7 @@ export function NewPiecePopup({
           name="title"
           label="Title"
           autoFocus={title === ''}
+          onSubmitEditing={() => setFocus('salePrice')}
         />
         <AmountField
           control={control}

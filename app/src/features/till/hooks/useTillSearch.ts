@@ -119,7 +119,10 @@ export function useTillSearch(browse: boolean): TillSearch {
       setText('');
       return dispatch(takeScan(readings));
     };
+    // Digits whose results nobody has seen must match a label whole.
+    const unseenDigits = scan && looksLikeCode(words) && words !== wanted;
     if (
+      unseenDigits ||
       isLongCode(words) ||
       (scan && isSurelyCode(scan)) ||
       readings.some(readSaleCode)

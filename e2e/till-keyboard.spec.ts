@@ -1,0 +1,77 @@
+import { expect, tablet, test } from './support/fixtures';
+import { tillOn } from './till-steps';
+
+test.use({ viewport: tablet });
+
+test('a scan that begins on the last screen and ends on the till is read whole', async ({
+  page,
+  owner,
+}) => {
+  const [coat, scarf] = await owner.addItems({}, { title: 'Silk scarf' });
+  const till = tillOn(page);
+  await till.open(coat);
+  await till.add(coat);
+  await till.pay.click();
+  await till.says('Paid');
+
+  // The keys carry their own times, so that a slow machine makes no pause.
+  const session = await page.context().newCDPSession(page);
+  const timestamp = Date.now() / 1000;
+  async function send(keys: string[]) {
+    for (const key of keys) {
+      const text = key.length === 1 ? key : undefined;
+      await session.send('Input.dispatchKeyEvent', {
+        type: 'keyDown',
+        key,
+        text,
+        timestamp,
+      });
+    }
+  }
+  await send([...scarf.sku.slice(0, 6)]);
+  await till.press('New sale');
+  await expect(till.field).toBeFocused();
+  await send([...scarf.sku.slice(6), 'Enter']);
+  await expect(till.cart).toContainText('Silk scarf');
+});
+
+test('an unknown label never adds a piece whose SKU merely starts like it', async ({
+  page,
+  owner,
+}) => {
+  const [coat] = await owner.addItems({});
+  const till = tillOn(page);
+  await page.clock.install();
+  await till.open(coat);
+  const code = coat.sku.slice(0, 6);
+  // A scanner is done before any result shows.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await till.scan(code);
+  await page.clock.resume();
+  await expect(page.getByText(`No piece has the code ${code}`)).toBeVisible();
+  await expect(till.button('Pay €0.00')).toBeDisabled();
+});
+
+test('Enter goes through a piece with no label, and stays in a field that is wrong', async ({
+  page,
+  owner,
+}) => {
+  const [coat] = await owner.addItems({});
+  const till = tillOn(page);
+  await till.open(coat);
+  await till.button('Sell a piece with no label').last().press('Enter');
+  await expect(page.getByLabel('Title')).toBeFocused();
+  await page.keyboard.type('Straw hat\n');
+  await expect(page.getByLabel('Price', { exact: true })).toBeFocused();
+  await page.keyboard.type('12,50\n');
+  await expect(till.button('Pay €12.50')).toBeEnabled();
+
+  await page.keyboard.press('F7');
+  const percent = page.getByLabel('Percent off');
+  await percent.fill('200');
+  await page.keyboard.press('Enter');
+  await expect(percent).toHaveAttribute('aria-invalid', 'true');
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.type('20\n');
+  await expect(till.button('Pay €10.00')).toBeEnabled();
+});
