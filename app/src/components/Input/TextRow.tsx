@@ -24,9 +24,6 @@ const kinds = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
-/** At a desk there is no keyboard to put away, so Enter leaves the focus in place. */
-const enterKey: object = hasKeyboard ? { blurOnSubmit: false } : {};
-
 export interface TextRowProps
   extends
     FieldText,
@@ -66,7 +63,10 @@ export function TextRow({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.secondary}
-          {...enterKey}
+          // At a desk there is no keyboard to put away, so Enter keeps the focus.
+          submitBehavior={
+            hasKeyboard && !input.multiline ? 'submit' : undefined
+          }
           {...kinds[kind]}
           {...input}
           onChangeText={onChange}
