@@ -1,4 +1,4 @@
-import { makeSku } from '@consign/domain/items/sku';
+import { lastCounterAmong, makeSku } from '@consign/domain/items/sku';
 import { registerDevice } from '@consign/domain/sync/routes';
 
 import { callWith } from '../api/request';
@@ -29,6 +29,17 @@ export async function takeSkus(tx: Sql, count: number): Promise<() => string> {
   if (!number)
     throw new Error('Connect to the server once before adding pieces.');
   let counter = (await readMeta(tx, 'skuCounter')) ?? 0;
+  const ahead = await tx.all<{ code: string }>(
+    'SELECT code FROM items WHERE code > ? AND code < ?',
+    [makeSku(number, counter), `${number}:`],
+  );
+  counter = Math.max(
+    counter,
+    lastCounterAmong(
+      ahead.map(row => row.code),
+      number,
+    ),
+  );
   await writeMeta(tx, 'skuCounter', counter + count);
   return () => makeSku(number, ++counter);
 }

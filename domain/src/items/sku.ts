@@ -22,3 +22,23 @@ export function makeSku(deviceNumber: number, counter: number): string {
 
 /** The device number that `makeSku` would need to make this SKU. */
 export const deviceNumberOf = (sku: string): number => Number(sku.slice(0, -8));
+
+/** Far above any shop's count, and low enough to leave room after it. */
+const HIGHEST_LIKELY_COUNTER = 5_000_000;
+
+/**
+ * The highest of a device's counters that these codes use. Labels from another
+ * shop can look like SKUs to come, and new SKUs must start after them.
+ */
+export function lastCounterAmong(
+  codes: readonly (string | null | undefined)[],
+  deviceNumber: number,
+): number {
+  return codes.reduce((last: number, code) => {
+    const counter = Number(code?.slice(-8, -1));
+    const isOurs =
+      counter < HIGHEST_LIKELY_COUNTER &&
+      code === makeSku(deviceNumber, counter);
+    return isOurs ? Math.max(last, counter) : last;
+  }, 0);
+}

@@ -10,7 +10,7 @@ import { appendLines } from '../police-register/lines';
 
 import { checkItemLimit } from './item-limit';
 import { readItems } from './rows';
-import { chooseSkus } from './skus';
+import { chooseSkus, passCodes } from './skus';
 import { insertItems, updateItem } from './store';
 import { suggestedPrices } from './suggested-prices';
 
@@ -100,6 +100,7 @@ export async function saveItems(
     const now = new Date(write.now);
     await checkItemLimit(write.db, write.shop, now, fresh.length);
   }
+  passCodes(write, drafts);
   const sellers = await readSellers(write, [...fresh, ...edits]);
   for (const draft of edits) {
     const before = items.get(draft.id);

@@ -1,6 +1,6 @@
 import { conflict } from '@consign/domain/api/refusal';
 import type { ItemDraft } from '@consign/domain/items/schemas';
-import { makeSku } from '@consign/domain/items/sku';
+import { lastCounterAmong, makeSku } from '@consign/domain/items/sku';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
@@ -40,6 +40,18 @@ export async function nextSkus(
     skus.push(...next.filter(sku => !taken.has(sku) && !avoid.has(sku)));
   }
   return skus;
+}
+
+/** Keeps the server from making a SKU that one of these pieces wears as its code. */
+export function passCodes(
+  write: ShopWrite,
+  drafts: readonly ItemDraft[],
+): void {
+  const last = lastCounterAmong(
+    drafts.map(draft => draft.code),
+    write.shop.firstDeviceNumber,
+  );
+  if (last > write.shop.lastSkuCounter) write.setShop({ lastSkuCounter: last });
 }
 
 /** One SKU for each new piece, in order: its own if it is free, or the next. */

@@ -17,6 +17,7 @@ import type { Feature } from '../../feature';
 import { readShop } from '../accounts/shops';
 import { checkItemLimit } from '../items/item-limit';
 import { saveItems } from '../items/save-items';
+import { passCodes } from '../items/skus';
 
 import { pagesOf, planImport, type PlannedRow } from './plan-import';
 
@@ -65,6 +66,8 @@ async function importStock(
   if (!query.preview) {
     const shop = await readShop(ctx.db, shopId);
     await checkItemLimit(ctx.db, shop, ctx.now(), sum(planned.map(size)));
+    const drafts = planned.flatMap(row => row.drafts);
+    await writeShop(ctx, writer, async write => passCodes(write, drafts));
   }
 
   const facts = { shopId, sku: '', now: ctx.now().toISOString() };

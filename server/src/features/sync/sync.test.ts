@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
+import { makeSku } from '@consign/domain/items/sku';
+
 import { flushWritesFor } from '../../../../app/src/db/flush';
 import {
   findItemByCode,
@@ -254,4 +256,22 @@ describe('a piece that the plan refuses', () => {
     expect(await device.records('register_lines')).toHaveLength(50);
     expect(await countUnsent(device.db)).toEqual({ waiting: 0, refused: 0 });
   });
+});
+
+test('a label from another shop never scans as a piece made later', async () => {
+  const { owner, device } = await shopWithDevice({ plan: 'shop' });
+  // The last rows wear what would be the server's and the device's first SKUs.
+  const codes = [makeSku(1000, 1), makeSku(1001, 1)];
+  const rows = [
+    ...Array.from({ length: 600 }, (_, n) => `Tee ${n},5,`),
+    ...codes.map(code => `Old coat,50,${code}`),
+  ];
+  const file = Buffer.from(['Title,Price,Barcode', ...rows].join('\n'));
+  await ok(owner.post('/items/import', file, { 'content-type': 'text/csv' }));
+  await device.sync();
+  await saveItems(device, drafts(1));
+  for (const code of codes)
+    expect(await findItemByCode(device.db, code)).toMatchObject({
+      title: 'Old coat',
+    });
 });
