@@ -43,6 +43,6 @@ test('the owner reads the VAT, leaves a note and exports the accountant’s file
     /Commission,20,50.00,.*,3.33,0\r\nMargin,20,40.00,.*,5.00,0/,
   );
 
-  await page.getByRole('button', { name: 'Earlier period' }).click();
+  await page.getByRole('button', { name: 'Earlier year' }).click();
   await expect(page.getByText('No sales in this period.')).toBeVisible();
 });

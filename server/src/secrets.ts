@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 /** 256 random bits, safe in a URL. */
-export const newSecret = (): string => randomBytes(32).toString('base64url');
+const newSecret = (): string => randomBytes(32).toString('base64url');
 
 /** Tokens and codes are stored only as this. They are random, so it can be fast. */
 export const hashSecret = (secret: string): string =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 /** The signing pad, in its own units. Screens and documents scale it. */
 export const SIGNATURE_PAD = { width: 600, height: 260 };
-export const MAX_SIGNATURE_POINTS = 10_000;
+const MAX_SIGNATURE_POINTS = 10_000;
 /** Less ink than this is a slip of the finger, not a signature. */
 const MIN_INK = 80;
 

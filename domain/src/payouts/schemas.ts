@@ -13,7 +13,7 @@ export const payoutMethodLabels: Record<PayoutMethod, string> = {
   sepa_file: 'SEPA file',
 };
 
-export const MAX_PAYOUT_ENTRIES = 20_000;
+const MAX_PAYOUT_ENTRIES = 20_000;
 
 export const payoutRequest = z.object({
   id,

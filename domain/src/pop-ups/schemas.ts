@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { role } from '../accounts/schemas';
 import { day, id } from '../api/fields';
 
-export const MAX_LENT = 2000;
+const MAX_LENT = 2000;
 
 export const memberShop = z.object({ id, name: z.string(), role });
 export type MemberShop = z.infer<typeof memberShop>;

@@ -5,7 +5,7 @@ import { id, instant } from '../api/fields';
 import type { Sale } from './schemas';
 import { isLive, transfersOf } from './transfers';
 
-export const unsettledReason = z.enum([
+const unsettledReason = z.enum([
   'pending',
   'live_payment',
   'live_refund',

@@ -5,7 +5,7 @@ import type {
 
 import { toLatin1, writeFields } from './fields';
 
-export const VERSION = '0300';
+const VERSION = '0300';
 export const EURO = '978';
 export const ACTION_CODES: Record<CardAction, string> = {
   debit: '0',

@@ -8,7 +8,7 @@ import { isDeliberate } from '@app/navigation/deliberate';
 import { FrameContext } from '../Screen/frame';
 
 import { ModalCard, type ModalCardProps } from './ModalCard';
-import { confirmDiscard, useSave } from './useSave';
+import { confirmDiscard, useSaving } from './useSaving';
 
 interface Props extends Omit<ModalCardProps, 'title'> {
   title?: string;
@@ -24,7 +24,7 @@ export function ModalScreen({
 }: Props): JSX.Element {
   const navigation = useNavigation();
   const frame = useContext(FrameContext);
-  const { save, saving, running, failure } = useSave(onSave);
+  const { save, saving, running, failure } = useSaving(onSave);
   const title = card.title ?? frame.title;
   const cancel = card.onCancel ?? (() => navigation.goBack());
 

@@ -2,7 +2,7 @@ import { Modal } from 'react-native';
 import type { JSX } from 'react';
 
 import { ModalCard, type ModalCardProps } from './ModalCard';
-import { confirmDiscard, useSave } from './useSave';
+import { confirmDiscard, useSaving } from './useSaving';
 
 interface Props extends Omit<ModalCardProps, 'onCancel'> {
   onClose: () => void;
@@ -12,7 +12,7 @@ interface Props extends Omit<ModalCardProps, 'onCancel'> {
 
 /** A modal with no URL, open while it is mounted. It can take callbacks. */
 export function Popup({ onClose, dirty, onSave, ...card }: Props): JSX.Element {
-  const { save, saving, failure } = useSave(onSave);
+  const { save, saving, failure } = useSaving(onSave);
   async function cancel() {
     if (!dirty || (await confirmDiscard())) onClose();
   }

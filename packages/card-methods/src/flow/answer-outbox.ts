@@ -21,7 +21,7 @@ export interface Callback {
 
 export type SavedAnswer = Confirmation | Callback;
 
-export const isConfirmation = (answer: SavedAnswer): answer is Confirmation =>
+const isConfirmation = (answer: SavedAnswer): answer is Confirmation =>
   'body' in answer;
 
 /** Storage that outlives the app. */

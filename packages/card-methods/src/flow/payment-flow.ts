@@ -19,7 +19,7 @@ import {
 import { type DeviceLink, type LinkReport, unknown } from './device-link';
 import { watchServer } from './watch-server';
 
-export const ANSWER_TIMEOUT_MS = 60_000;
+const ANSWER_TIMEOUT_MS = 60_000;
 /** How long the server is watched for a late answer. */
 const LISTEN_MS = 600_000;
 

@@ -13,7 +13,7 @@ import { toLot } from '../lots/rows';
 import { toRegisterLine } from '../police-register/rows';
 
 /** Rows have a version each, so a range of versions bounds a page's size. */
-export const VERSIONS_PER_PAGE = 4000;
+const VERSIONS_PER_PAGE = 4000;
 
 /** The rows whose version is above `since`, a page at a time. */
 export async function readChanges(

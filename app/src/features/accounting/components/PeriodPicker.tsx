@@ -1,19 +1,12 @@
-import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
-import {
-  formatPeriod,
-  lastMonth,
-  periodKind,
-  periodOf,
-  shiftPeriod,
-} from '@consign/domain/accounting/period';
+import { periodKind, periodOf } from '@consign/domain/accounting/period';
 
-import { IconButton } from '@app/components/Button/IconButton';
-import { Group } from '@app/components/Group/Group';
+import { Block } from '@app/components/Group/Block';
 import { optionsOf } from '@app/components/Picker/option';
 import { Segments } from '@app/components/Segments/Segments';
-import { Text } from '@app/components/Text/Text';
+
+import { PeriodStepper } from './PeriodStepper';
 
 const kinds = optionsOf({ month: 'Month', quarter: 'Quarter', year: 'Year' });
 
@@ -25,43 +18,18 @@ interface Props {
   onChange: (period: string) => void;
 }
 
-export function PeriodPicker({
-  period,
-  month,
-  thisMonth,
-  onChange,
-}: Props): JSX.Element {
+export function PeriodPicker({ month, ...stepper }: Props): JSX.Element {
   return (
-    <Group padded>
-      <Segments
-        label="Period"
-        options={kinds}
-        value={periodKind(period)}
-        onChange={kind => onChange(periodOf(month, kind))}
-      />
-      <View style={styles.stepper}>
-        <IconButton
-          icon="back"
-          label="Earlier period"
-          onPress={() => onChange(shiftPeriod(period, -1))}
+    <>
+      <Block>
+        <Segments
+          label="Period"
+          options={kinds}
+          value={periodKind(stepper.period)}
+          onChange={kind => stepper.onChange(periodOf(month, kind))}
         />
-        <Text variant="headline">{formatPeriod(period)}</Text>
-        <IconButton
-          icon="forward"
-          label="Later period"
-          disabled={lastMonth(period) >= thisMonth}
-          onPress={() => onChange(shiftPeriod(period, 1))}
-        />
-      </View>
-    </Group>
+      </Block>
+      <PeriodStepper {...stepper} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: -8,
-  },
-});

@@ -13,7 +13,7 @@ import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
-import { confirmDiscard } from '@app/components/Modal/useSave';
+import { confirmDiscard } from '@app/components/Modal/useSaving';
 import { Row } from '@app/components/Row/Row';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';

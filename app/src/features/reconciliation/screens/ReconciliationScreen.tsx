@@ -14,12 +14,12 @@ import { Loaded } from '@app/components/Loaded/Loaded';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
+import { PeriodStepper } from '@app/features/accounting/components/PeriodStepper';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { EntryRow } from '../components/EntryRow';
-import { MonthStepper } from '../components/MonthStepper';
 import { StatementGroups } from '../components/StatementGroups';
 import { breakdown } from '../wording';
 
@@ -97,9 +97,9 @@ export function ReconciliationScreen({
   const query = useApi(getReconciliation, { query: { period } });
   return (
     <Screen>
-      <MonthStepper
-        month={period}
-        latest={thisMonth}
+      <PeriodStepper
+        period={period}
+        thisMonth={thisMonth}
         onChange={month => navigation.setParams({ period: month })}
       />
       <Loaded query={query}>

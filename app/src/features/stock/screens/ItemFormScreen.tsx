@@ -14,7 +14,7 @@ import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
-import { useSave } from '@app/components/Modal/useSave';
+import { useSaving } from '@app/components/Modal/useSaving';
 import { toast } from '@app/components/Toast/toast';
 import { saveItems } from '@app/db/writes';
 import { go, goBack, goInstead } from '@app/navigation/navigate';
@@ -106,7 +106,7 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
     toast(`${counted(batch.length + 1, 'piece')} added to stock`);
     goBack();
   });
-  const next = useSave(
+  const next = useSaving(
     form.handleSubmit(async values => {
       setBatch([...batch, ...(await add(values))]);
       form.reset(nextInBatch(values));

@@ -11,7 +11,7 @@ interface Saving {
 }
 
 /** Runs a modal's save once at a time, and keeps what it throws. */
-export function useSave(onSave?: () => unknown): Saving {
+export function useSaving(onSave?: () => unknown): Saving {
   const running = useRef(false);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<unknown>();

@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
-import { formatMonth } from '@consign/domain/time/format';
-import { addMonths } from '@consign/domain/time/shop-time';
+import {
+  formatPeriod,
+  lastMonth,
+  periodKind,
+  shiftPeriod,
+} from '@consign/domain/accounting/period';
 
 import { IconButton } from '@app/components/Button/IconButton';
 import { Group } from '@app/components/Group/Group';
@@ -10,26 +14,30 @@ import { Text } from '@app/components/Text/Text';
 import { space } from '@app/theme/metrics';
 
 interface Props {
-  month: string;
-  latest: string;
-  onChange: (month: string) => void;
+  period: string;
+  thisMonth: string;
+  onChange: (period: string) => void;
 }
 
-export function MonthStepper({ month, latest, onChange }: Props): JSX.Element {
+export function PeriodStepper({
+  period,
+  thisMonth,
+  onChange,
+}: Props): JSX.Element {
   return (
     <Group>
       <View style={styles.stepper}>
         <IconButton
           icon="back"
-          label="Earlier month"
-          onPress={() => onChange(addMonths(month, -1))}
+          label={`Earlier ${periodKind(period)}`}
+          onPress={() => onChange(shiftPeriod(period, -1))}
         />
-        <Text variant="headline">{formatMonth(month)}</Text>
+        <Text variant="headline">{formatPeriod(period)}</Text>
         <IconButton
           icon="forward"
-          label="Later month"
-          disabled={month >= latest}
-          onPress={() => onChange(addMonths(month, 1))}
+          label={`Later ${periodKind(period)}`}
+          disabled={lastMonth(period) >= thisMonth}
+          onPress={() => onChange(shiftPeriod(period, 1))}
         />
       </View>
     </Group>
