@@ -67,6 +67,8 @@ function stateAround(screens: ScreenList, leaf: Leaf): State {
 }
 
 export function linkingFor(screens: ScreenList): LinkingOptions<ParamListBase> {
+  // Made once: the library compiles each new object, and is asked at every move.
+  const config = flatConfig(screens);
   return {
     prefixes: ['consigntill://'],
     getStateFromPath(path) {
@@ -79,7 +81,7 @@ export function linkingFor(screens: ScreenList): LinkingOptions<ParamListBase> {
       if (top)
         return (
           BASE +
-          getPathFromState({ routes: [{ name, params }] }, flatConfig(screens))
+          getPathFromState({ routes: [{ name, params }] }, config)
         );
       // A tab that is still mounting has no screen yet.
       const tab = screens.find(screen => stackOf(screen.name) === name);

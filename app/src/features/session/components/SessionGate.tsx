@@ -1,4 +1,4 @@
-import { type JSX, lazy, Suspense, useEffect, useState } from 'react';
+import { type JSX, lazy, useEffect, useState } from 'react';
 
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
@@ -60,9 +60,6 @@ export function SessionGate(): JSX.Element | null {
       </WelcomePage>
     );
   }
-  return (
-    <Suspense>
-      <ShopApp />
-    </Suspense>
-  );
+  // With no Suspense around it, whose fallback React would hold for 300 ms.
+  return <ShopApp />;
 }
