@@ -69,7 +69,6 @@ const migrations: string[][] = [
        corrects_id TEXT, seq INTEGER, entered_at TEXT NOT NULL,
        write_id INTEGER, data TEXT NOT NULL)`,
     'CREATE INDEX register_lines_seq ON register_lines (seq)',
-    'CREATE INDEX register_lines_item ON register_lines (item_id)',
     `CREATE INDEX register_lines_corrected ON register_lines (corrects_id)
        WHERE corrects_id IS NOT NULL`,
     // A line changes once, when the server's numbered and hashed copy arrives.
@@ -104,7 +103,6 @@ export async function migrate(db: LocalDb): Promise<void> {
     );
   }
   if (version === migrations.length) return;
-  if (version === 0) await db.run('PRAGMA page_size = 16384');
   await db.transaction(async tx => {
     for (const statement of migrations.slice(version).flat()) {
       await tx.run(statement);
@@ -125,5 +123,7 @@ export async function erase(db: LocalDb): Promise<void> {
       await tx.run(`DROP TABLE IF EXISTS "${name}"`);
     await tx.run('PRAGMA user_version = 0');
   });
+  // Every new file passes here. Large pages, as a browser is slow at each write.
+  await db.run('PRAGMA page_size = 32768');
   await db.run('VACUUM');
 }

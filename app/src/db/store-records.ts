@@ -54,7 +54,7 @@ export async function storeItems(
   items: readonly Item[],
 ): Promise<void> {
   if (items.length === 0) return;
-  await upsert(tx, 'items', items, {
+  const stored = upsert(tx, 'items', items, {
     sku: item => item.sku,
     code: item => item.code,
     status: item => item.status,
@@ -69,7 +69,9 @@ export async function storeItems(
     label_printed_price: item => item.labelPrintedPrice,
     sold_price: item => item.soldPrice,
   });
+  // Worked out while the database writes.
   const words = items.map(item => [item.id, itemWords(item).join(' ')]);
+  await stored;
   await tx.run(
     `INSERT OR REPLACE INTO item_words (rowid, words)
      SELECT n, value FROM json_each(?) CROSS JOIN items ON items.id = key

@@ -79,10 +79,7 @@ export function linkingFor(screens: ScreenList): LinkingOptions<ParamListBase> {
       const { name = '', params } = findFocusedRoute(state) ?? {};
       const top = screens.find(screen => screen.name === name);
       if (top)
-        return (
-          BASE +
-          getPathFromState({ routes: [{ name, params }] }, config)
-        );
+        return BASE + getPathFromState({ routes: [{ name, params }] }, config);
       // A tab that is still mounting has no screen yet.
       const tab = screens.find(screen => stackOf(screen.name) === name);
       return `${BASE}/${tab?.path ?? 'home'}`;
