@@ -1,5 +1,5 @@
+import { Fragment, type JSX } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import type { JSX } from 'react';
 
 import { fold, searchWords } from '@consign/domain/text/words';
 
@@ -17,10 +17,10 @@ export function Highlight({
     const match = wanted.find(start => fold(word).startsWith(start));
     if (!match) return word;
     return (
-      <Text key={place}>
+      <Fragment key={place}>
         <Text style={styles.match}>{word.slice(0, match.length)}</Text>
         {word.slice(match.length)}
-      </Text>
+      </Fragment>
     );
   });
   return <>{parts}</>;

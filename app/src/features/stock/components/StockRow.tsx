@@ -1,4 +1,4 @@
-import type { ComponentProps, JSX } from 'react';
+import { type ComponentProps, type JSX, memo } from 'react';
 
 import { itemFacts, statusName } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
@@ -11,7 +11,10 @@ import { go } from '@app/navigation/navigate';
 type Props = { item: Item } & Partial<ComponentProps<typeof ItemRow>>;
 
 /** A piece in a list. It opens the piece's page unless told otherwise. */
-export function StockRow({ item, ...row }: Props): JSX.Element {
+export const StockRow = memo(function Row({
+  item,
+  ...row
+}: Props): JSX.Element {
   const ordinary = item.status === 'in_stock' && !item.popUpId;
   const tone = item.status === 'sold' ? 'success' : undefined;
   return (
@@ -25,4 +28,4 @@ export function StockRow({ item, ...row }: Props): JSX.Element {
       {...row}
     />
   );
-}
+});
