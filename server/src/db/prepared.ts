@@ -9,17 +9,30 @@ class Slot {
   constructor(readonly place: number) {}
 }
 
-/** Collects the input's values, and describes all else about it. */
-function shapeOf(input: unknown, values: unknown[]): string {
-  if (input === undefined) return '-';
-  if (typeof input !== 'object' || input === null) {
-    values.push(input);
-    return ',';
+/** One step in a tree of the shapes seen so far. A whole shape ends at its query. */
+class Shape<Row> {
+  query?: CompiledQuery<Row>;
+  readonly #next = new Map<unknown, Shape<Row>>();
+
+  after(step: unknown): Shape<Row> {
+    let next = this.#next.get(step);
+    if (!next) this.#next.set(step, (next = new Shape()));
+    return next;
   }
-  let shape = '{';
-  for (const [key, inner] of Object.entries(input))
-    shape += key + shapeOf(inner, values);
-  return `${shape}}`;
+
+  /** Follows all of the input but its values, which it collects. */
+  follow(input: unknown, values: unknown[]): Shape<Row> {
+    if (input === undefined) return this.after(undefined);
+    if (typeof input !== 'object' || input === null) {
+      values.push(input);
+      return this.after(Slot);
+    }
+    const fields = input as Record<string, unknown>;
+    let shape = this.after('{');
+    for (const key of Object.keys(fields))
+      shape = shape.after(key).follow(fields[key], values);
+    return shape.after('}');
+  }
 }
 
 function withSlots(input: unknown, nextSlot: () => Slot): unknown {
@@ -43,21 +56,21 @@ function withSlots(input: unknown, nextSlot: () => Slot): unknown {
 export function prepared<Input, Row>(
   build: (db: Db, input: Input) => Compilable<Row>,
 ): (db: Db, input: Input) => Promise<QueryResult<Row>> {
-  const compiled = new Map<string, CompiledQuery<Row>>();
+  let shapes = new Shape<Row>();
+  let count = 0;
   return (db, input) => {
     const values: unknown[] = [];
-    const shape =
-      db.getExecutor().adapter.constructor.name + shapeOf(input, values);
-    let query = compiled.get(shape);
-    if (!query) {
+    const engine = db.getExecutor().adapter.constructor;
+    const shape = shapes.after(engine).follow(input, values);
+    if (!shape.query) {
       let place = 0;
-      query = build(
+      shape.query = build(
         db,
         withSlots(input, () => new Slot(place++)) as Input,
       ).compile();
-      if (compiled.size >= MOST_SHAPES) compiled.clear();
-      compiled.set(shape, query);
+      if (++count % MOST_SHAPES === 0) shapes = new Shape();
     }
+    const { query } = shape;
     const parameters = query.parameters.map(value =>
       value instanceof Slot ? values[value.place] : value,
     );

@@ -29,7 +29,7 @@ export function sqliteDialect(path: string): Dialect {
   // Savepoints keep the pages that they may have to restore here.
   file.pragma('temp_store = MEMORY');
   // Sales rewrite the same pages, so a longer log means fewer of them to copy back.
-  file.pragma('wal_autocheckpoint = 4000');
+  file.pragma('wal_autocheckpoint = 8000');
   return {
     createDriver: () => new SqliteDriver(file),
     createAdapter: () => new AtomicMigrationsAdapter(),

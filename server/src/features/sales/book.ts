@@ -69,8 +69,18 @@ function factsOf(
   journalSeq: number,
 ): SaleLineRow[] {
   const signed = (amount: number) => (kind === 'sale' ? amount : 0 - amount);
-  return lines.map(({ listPrice: _, ...line }, position) => ({
-    ...line,
+  // Field by field: adding this many to a spread is slow enough to show in a sale.
+  return lines.map((line, position) => ({
+    itemId: line.itemId,
+    sku: line.sku,
+    title: line.title,
+    brand: line.brand,
+    size: line.size,
+    condition: line.condition,
+    consignorId: line.consignorId,
+    popUpId: line.popUpId,
+    scheme: line.scheme,
+    vatRate: line.vatRate,
     shopId: write.shopId,
     day: write.today,
     journalSeq,
