@@ -23,7 +23,9 @@ export async function openDatabase(
   const dialect = config.DATABASE_URL
     ? (await import('./postgres')).postgresDialect(config.DATABASE_URL)
     : sqliteDialect(sqlitePath(config.DATA_DIR));
-  const db: Db = new Kysely({ dialect, plugins: [names] });
+  // The SQLite driver renames the columns of its rows itself.
+  const plugins = engine === 'postgres' ? [names] : [];
+  const db: Db = new Kysely({ dialect, plugins });
   try {
     await migrate(db, engine);
   } catch (error) {

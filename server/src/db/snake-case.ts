@@ -16,6 +16,10 @@ class NamesPlugin extends CamelCasePlugin {
     return node;
   }
 
+  inCode(column: string): string {
+    return this.camelCase(column);
+  }
+
   inSql(node: IdentifierNode): IdentifierNode {
     return { ...node, name: this.snakeCase(node.name) };
   }

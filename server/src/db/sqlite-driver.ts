@@ -8,6 +8,8 @@ import type {
   QueryResult,
 } from 'kysely';
 
+import { rowsOf } from './sqlite-rows';
+
 const CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_SQL = 8000;
 
@@ -58,7 +60,8 @@ export class SqliteDriver implements DatabaseConnection, Driver {
   }: CompiledQuery): Promise<QueryResult<R>> {
     try {
       const statement = this.#prepare(sql);
-      if (statement.reader) return { rows: statement.all(parameters) as R[] };
+      if (statement.reader)
+        return { rows: rowsOf(statement, parameters) as R[] };
       const { changes } = statement.run(parameters);
       return { rows: [], numAffectedRows: BigInt(changes) };
     } catch (error) {
