@@ -1,6 +1,6 @@
-import { percentOf } from '../money/arithmetic';
+import { percentOf, sum } from '../money/arithmetic';
 
-import type { CardEntry, CardTotals } from './schemas';
+import type { CardEntry, CardMark, CardTotals } from './schemas';
 
 /** Rounded once for each payment, as providers do. A refund has no fee and gives none back. */
 export const feeOn = (
@@ -9,23 +9,23 @@ export const feeOn = (
 ): number => (amount > 0 ? percentOf(amount, feePercent) + feeFixed : 0);
 
 export function totalsOf(entries: readonly CardEntry[]): CardTotals {
-  const totals = {
-    payments: 0,
-    gross: 0,
-    refunds: 0,
-    fees: 0,
-    handConfirmed: 0,
-    unverified: 0,
-    unsettled: 0,
+  const paid = entries.filter(entry => entry.paid);
+  const taken = paid.filter(entry => entry.amount > 0);
+  const gross = sum(taken.map(entry => entry.amount));
+  const refunds = gross - sum(paid.map(entry => entry.amount));
+  const fees = sum(paid.map(entry => entry.fee));
+  const marked = (mark: CardMark) =>
+    entries.filter(entry => entry.mark === mark).length;
+  return {
+    payments: taken.length,
+    gross,
+    refunds,
+    fees,
+    net: gross - refunds - fees,
+    handConfirmed: marked('handConfirmed'),
+    unverified: marked('unverified'),
+    unsettled: marked('unsettled'),
   };
-  for (const { amount, fee, paid, mark } of entries) {
-    if (mark) totals[mark] += 1;
-    if (!paid) continue;
-    totals.fees += fee;
-    totals.payments += amount > 0 ? 1 : 0;
-    totals[amount > 0 ? 'gross' : 'refunds'] += Math.abs(amount);
-  }
-  return { ...totals, net: totals.gross - totals.refunds - totals.fees };
 }
 
 /** The values under each key, in the order met. */

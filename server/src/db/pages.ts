@@ -2,7 +2,7 @@ import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-const PAGE = 250;
+const PAGE = 500;
 
 /**
  * Reads a long query a page at a time, letting other requests run in between.

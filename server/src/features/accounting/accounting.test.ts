@@ -93,11 +93,11 @@ test('a long export misses no row and its files agree', async () => {
   const till = tillOf(owner);
   const ada = await till.consignor(35);
   const pieces = await till.stock(
-    ...Array.from({ length: 600 }, (_, n) =>
+    ...Array.from({ length: 1000 }, (_, n) =>
       n % 2 ? ada.piece(999 + n) : 500 + n,
     ),
   );
-  for (let n = 0; n < 600; n += 2) {
+  for (let n = 0; n < 1000; n += 2) {
     const payment = pay(n % 10 ? 'cash' : 'reader');
     const sale = await till.sell(pieces.slice(n, n + 2), payment);
     if (sale.status === 'pending') await till.answer(sale, payment, 'paid');
@@ -115,7 +115,7 @@ test('a long export misses no row and its files agree', async () => {
   const files = await exported(owner, 'period=2027');
   const { net, vat } = await till.read('/accounting/vat?period=2027');
   const lines = [...files.sales, ...files.refunds];
-  expect(lines).toHaveLength(606);
+  expect(lines).toHaveLength(1010);
   expect([
     total(lines, 'Price'),
     total(files.payments, 'Amount'),
