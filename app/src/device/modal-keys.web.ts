@@ -1,4 +1,4 @@
-import { type KeyboardEvent, useEffect, useRef } from 'react';
+import { type KeyboardEvent, useEffect, useLayoutEffect, useRef } from 'react';
 
 /** Props that give a modal the focus and Escape, and guard its draft from a reload. */
 export function useModalKeys({
@@ -11,7 +11,8 @@ export function useModalKeys({
   const ref = useRef<HTMLElement>(null);
   const pressedHere = useRef(false);
 
-  useEffect(() => {
+  // Before the modal shows, or a quick key would miss it.
+  useLayoutEffect(() => {
     if (!ref.current?.contains(document.activeElement)) ref.current?.focus();
   }, []);
 
@@ -23,7 +24,7 @@ export function useModalKeys({
   }, [unsaved]);
 
   // Popups close as Escape comes up, and their events bubble here through React.
-  useEffect(() => {
+  useLayoutEffect(() => {
     const modal = ref.current;
     const down = (event: Pick<KeyboardEvent, 'key'>) => {
       pressedHere.current = event.key === 'Escape';

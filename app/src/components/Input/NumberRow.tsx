@@ -2,6 +2,8 @@ import { type JSX, useState } from 'react';
 
 import { decimalAmount, parseTypedAmount } from '@consign/domain/money/format';
 
+import { selectOnFocus } from '@app/device/select-on-focus';
+
 import { TextRow, type TextRowProps } from './TextRow';
 
 interface Unit {
@@ -55,7 +57,7 @@ export function NumberRow({
   return (
     <TextRow
       autoComplete="off"
-      selectTextOnFocus
+      {...selectOnFocus}
       maxLength={16}
       {...input}
       {...row}
