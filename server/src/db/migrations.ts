@@ -1,6 +1,9 @@
 import { accountingMigration } from '../features/accounting/migration';
 import { accountsMigration } from '../features/accounts/migration';
-import { assistantMigration } from '../features/assistant/migration';
+import {
+  assistantMigration,
+  copiesMigration,
+} from '../features/assistant/migration';
 import { bridgeMigration } from '../features/bridge/migration';
 import { cardDevicesMigration } from '../features/card-devices/migration';
 import { consignorsMigration } from '../features/consignors/migration';
@@ -51,4 +54,5 @@ export const migrations: Record<string, Migration> = {
   '0022-assistant': assistantMigration,
   '0023-marketplace': marketplaceMigration,
   '0024-parcels': parcelsMigration,
+  '0026-assistant-copies': copiesMigration,
 };

@@ -23,7 +23,7 @@ import { readItems } from '../items/rows';
 import { saveItems } from '../items/save-items';
 import { payOut } from '../payouts/pay-out';
 
-import { inStock } from './figures/pieces';
+import { rankedPieces } from './figures/piece-records';
 import type { Scope } from './scope';
 
 const MOST_PIECES = 500;
@@ -109,16 +109,18 @@ async function proposePrices(
   scope: Scope,
   { filters, change }: Request<'price_change'>,
 ): Promise<Proposal> {
-  const found = await scope.db
-    .selectFrom('items')
-    .select(['id', 'title', 'salePrice as from'])
-    .where('shopId', '=', scope.shop.id)
-    .where(await inStock(scope, filters))
-    .orderBy('createdAt')
-    .limit(MOST_PIECES + 1)
-    .execute();
+  const found = await rankedPieces(
+    scope,
+    { measure: 'stockValue', period: null, filters },
+    { order: 'oldest', limit: MOST_PIECES + 1 },
+  );
   const pieces = found
-    .map(piece => ({ ...piece, to: changedPrice(piece.from, change) }))
+    .map(({ id, title, salePrice: from }) => ({
+      id,
+      title,
+      from,
+      to: changedPrice(from, change),
+    }))
     .filter(({ from, to }) => from !== to);
   const shown = {
     reading: ['Price change', ...describeFilters(filters)].join(', '),

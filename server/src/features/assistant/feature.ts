@@ -9,12 +9,14 @@ import { writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
+import { repeat } from '../../repeat';
 import type { Session } from '../accounts/sessions';
 import { readShop } from '../accounts/shops';
 import { readUser } from '../accounts/users';
 
 import { carryOut, type Plan } from './actions';
 import { shopAssistant } from './assistant';
+import { copyKeeper } from './copies/make-copies';
 import { readShopNames } from './shop-names';
 
 async function checkConsent(db: Db, session: Session): Promise<void> {
@@ -23,6 +25,8 @@ async function checkConsent(db: Db, session: Session): Promise<void> {
 }
 
 export const assistantFeature: Feature = {
+  start: ctx => repeat(ctx, 30_000, copyKeeper(ctx)),
+
   routes(api, ctx) {
     api.handle(ask, async ({ session, body: { question } }) => {
       const { db } = ctx;

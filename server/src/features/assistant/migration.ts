@@ -16,3 +16,22 @@ export const assistantMigration: Migration = () => [
     primary key (shop_id, id)
   )`,
 ];
+
+export const copiesMigration: Migration = engine => [
+  `create table assistant_copies (
+    shop_id text not null,
+    source text not null,
+    month text not null,
+    name text not null,
+    layout text not null,
+    mark bigint not null,
+    since text not null,
+    until text not null,
+    data text not null,
+    primary key (shop_id, source, month, name)
+  )`,
+  // Unpacking compressed columns would take most of a question's time.
+  ...(engine === 'postgres'
+    ? ['alter table assistant_copies alter column data set storage external']
+    : []),
+];

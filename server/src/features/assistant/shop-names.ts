@@ -31,18 +31,16 @@ async function staff(db: Db, shopId: string): Promise<Named[]> {
   return rows.map(row => ({ id: row.id, name: userLabel(row) }));
 }
 
-/** One entry for each spelling; those of one supplier share their id. */
-export async function supplierSpellings(
-  db: Db,
-  shopId: string,
-): Promise<Named[]> {
+/** A supplier's different spellings are one name. */
+async function suppliers(db: Db, shopId: string): Promise<Named[]> {
   const rows = await db
     .selectFrom('lots')
     .select('supplier')
     .distinct()
     .where('shopId', '=', shopId)
     .execute();
-  return rows.map(({ supplier }) => ({ id: fold(supplier), name: supplier }));
+  const names = new Map(rows.map(({ supplier }) => [fold(supplier), supplier]));
+  return [...names].map(([id, name]) => ({ id, name }));
 }
 
 /** Customers can be very many, so only those that share a word with the question are read. */
@@ -80,7 +78,6 @@ export async function readShopNames(
   shopId: string,
   question: string,
 ): Promise<ShopNames> {
-  const suppliers = await supplierSpellings(db, shopId);
   return {
     brand: await brands(db, shopId),
     consignor: await db
@@ -89,7 +86,7 @@ export async function readShopNames(
       .where('shopId', '=', shopId)
       .execute(),
     staff: await staff(db, shopId),
-    supplier: [...new Map(suppliers.map(named => [named.id, named])).values()],
+    supplier: await suppliers(db, shopId),
     customer: await customers(db, shopId, question),
   };
 }

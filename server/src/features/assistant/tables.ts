@@ -18,6 +18,24 @@ export interface TurnRow {
   createdAt: string;
 }
 
+/** One column of one month of a table. It can be deleted at any time. */
+export interface CopyRow {
+  shopId: string;
+  source: string;
+  month: string;
+  name: string;
+  /** Stands for the source's columns and the time zone that it was made with. */
+  layout: string;
+  /** The source's mark, read before any row was. */
+  mark: number;
+  /** From `since` to the day before `until`, the source had no rows but these. */
+  since: string;
+  until: string;
+  /** JSON of a `PackedColumn`. */
+  data: string;
+}
+
 export interface AssistantTables {
+  assistantCopies: CopyRow;
   assistantTurns: TurnRow;
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Grouping, Query } from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
@@ -6,8 +6,6 @@ import type { Tally } from '@consign/domain/assistant/tallies';
 import { balancesByConsignor, totalBalance } from '../../consignors/balances';
 import { inDays } from '../../sales/reports';
 import type { Scope } from '../scope';
-
-import { allOf, type Condition, oneOf, tallyRows } from './sql-parts';
 
 /** By consignor, as the Consignors screen adds them up. */
 export async function ledgerTallies(
@@ -37,14 +35,20 @@ export async function ledgerTallies(
     });
 }
 
-/** A payout that the bank rejected was never paid. */
-export const payoutConditions = ({ period, filters }: Query): Condition =>
-  allOf([
-    sql`reopened_at is null`,
+/** The payouts that a query is about. One that the bank rejected was never paid. */
+export function payoutsIn(
+  { shop }: Scope,
+  { period, filters: { consignor, method } }: Query,
+): Expression<SqlBool> {
+  const conditions = [
+    sql`shop_id = ${shop.id} and reopened_at is null`,
     inDays({ ...period }),
-    oneOf('consignor_id', filters.consignor),
-    oneOf('method', filters.method),
-  ]);
+    consignor &&
+      sql`consignor_id in (${sql.join(consignor.map(({ id }) => id))})`,
+    method && sql`method in (${sql.join(method)})`,
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
 
 const payoutKeys: Partial<Record<Grouping, string>> = {
   consignor: 'consignor_id',
@@ -52,15 +56,15 @@ const payoutKeys: Partial<Record<Grouping, string>> = {
   day: 'day',
 };
 
-export const payoutTallies = (
+export async function payoutTallies(
   scope: Scope,
   query: Query,
   by?: Grouping,
-): Promise<Tally[]> =>
-  tallyRows(scope, {
-    table: 'payouts',
-    where: payoutConditions(query),
-    top: query.measure === 'payoutCount' ? 'count(*)' : 'sum(amount)',
-    per: '0',
-    key: by && payoutKeys[by],
-  });
+): Promise<Tally[]> {
+  const key = (by && payoutKeys[by]) ?? `''`;
+  const top = query.measure === 'payoutCount' ? 'count(*)' : 'sum(amount)';
+  const { rows } = await sql<Tally>`
+    select ${sql.raw(key)} as key, '' as label, ${sql.raw(top)} as top, 0 as per
+    from payouts where ${payoutsIn(scope, query)} group by 1`.execute(scope.db);
+  return rows;
+}

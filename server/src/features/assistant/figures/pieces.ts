@@ -1,169 +1,103 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
-import { sql } from 'kysely';
-
 import {
-  type Filters,
   type Grouping,
   type MeasureOf,
   measures,
-  type Period,
   type Query,
 } from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
 import { fold } from '@consign/domain/text/words';
-import { daysBetween, unitAround } from '@consign/domain/time/calendar';
-import { addDays, dayStart, shopDay } from '@consign/domain/time/shop-time';
+import { daysBetween } from '@consign/domain/time/calendar';
+import { addDays } from '@consign/domain/time/shop-time';
 
+import { Scan } from '../copies/scan';
+import { pieces } from '../copies/sources';
 import type { Scope } from '../scope';
-import { supplierSpellings } from '../shop-names';
 
-import {
-  allOf,
-  type Condition,
-  instantKey,
-  oneOf,
-  onShopClock,
-  pieceConditions,
-  pieceKeys,
-  tallyRows,
-  within,
-} from './sql-parts';
+import { addUp, summed } from './add-up';
+import { keepPieces, oneOf, within } from './filters';
 
-const COST = 'sum(case when consignor_id is null then purchase_price end)';
+type PieceScan = Scan<typeof pieces.columns>;
+export type PieceQuery = Omit<Query, 'shape'>;
+
+type Figure = 'count' | 'price' | 'cost' | 'withCost' | 'own' | 'age';
 
 /** `top`, then `per`. */
-const sums: Record<
-  Exclude<MeasureOf<'stock' | 'entries'>, 'stockAge'>,
-  [string, string]
-> = {
-  stockCount: ['count(*)', 'count(*)'],
-  stockValue: ['sum(sale_price)', 'count(*)'],
-  stockCost: [COST, 'count(case when consignor_id is null then 1 end)'],
-  stockAveragePrice: ['sum(sale_price)', 'count(*)'],
-  piecesEntered: ['count(*)', 'count(*)'],
-  piecesBought: ['count(*)', 'count(*)'],
-  purchases: [COST, 'count(*)'],
-  averagePurchase: [COST, 'count(purchase_price)'],
+const formulas: Record<MeasureOf<'stock' | 'entries'>, [Figure, Figure]> = {
+  stockCount: ['count', 'count'],
+  stockValue: ['price', 'count'],
+  stockCost: ['cost', 'own'],
+  stockAveragePrice: ['price', 'count'],
+  stockAge: ['age', 'count'],
+  piecesEntered: ['count', 'count'],
+  piecesBought: ['count', 'count'],
+  purchases: ['cost', 'count'],
+  averagePurchase: ['cost', 'withCost'],
 };
 
-const SUPPLIER =
-  '(select supplier from lots where lots.shop_id = items.shop_id and lots.id = items.lot_id)';
+const figures: Record<
+  Figure,
+  (scan: PieceScan, today: string) => () => number
+> = {
+  count: () => () => 1,
+  price: scan => scan.read('price'),
+  cost: scan => scan.read('cost', cost => Math.max(cost, 0)),
+  withCost: scan => scan.read('cost', cost => Number(cost >= 0)),
+  own: scan => scan.read('ownership', owner => Number(owner === 'own')),
+  age: (scan, today) => scan.read('day', day => daysBetween(day, today)),
+};
 
-export function createdIn(
-  { shop }: Scope,
-  days: Partial<Period> | null,
-): Condition {
-  return allOf([
-    days?.from && sql`created_at >= ${dayStart(days.from, shop.timeZone)}`,
-    days?.to &&
-      sql`created_at < ${dayStart(addDays(days.to, 1), shop.timeZone)}`,
-  ]);
-}
-
-async function filterConditions(
-  scope: Scope,
-  filters: Filters,
-): Promise<Condition> {
-  const { db, shop, today } = scope;
-  const { age, supplier } = filters;
-  const daysAgo = (days?: number) =>
-    days === undefined ? undefined : addDays(today, -days);
-  const spellings =
-    supplier &&
-    (await supplierSpellings(db, shop.id)).filter(({ id }) =>
-      supplier.some(named => named.id === id),
-    );
-  return allOf([
-    pieceConditions(shop.id, 'items', filters),
-    within('sale_price', filters.price),
-    age && createdIn(scope, { from: daysAgo(age.max), to: daysAgo(age.min) }),
-    spellings &&
-      sql`lot_id in (select id from lots where shop_id = ${shop.id} and ${oneOf(
-        'supplier',
-        spellings.map(({ name }) => name),
-      )})`,
-    filters.marketplace && sql`source = 'marketplace'`,
-  ]);
-}
-
-export const inStock = async (
-  scope: Scope,
-  filters: Filters,
-): Promise<Condition> =>
-  allOf([sql`status = 'in_stock'`, await filterConditions(scope, filters)]);
-
-/** Which of `items` a query is about. */
-export async function itemConditions(
-  scope: Scope,
-  { measure, period, filters }: Query,
-): Promise<Condition> {
-  const notBorrowed = sql`(pop_up_id is null or pop_up_id not in (select id from pop_ups where shop_id = ${scope.shop.id}))`;
-  // As in the accountant's file, a piece at a pop-up is still its lender's.
-  if (measure === 'stockCost') {
-    return allOf([
-      sql`status in ('in_stock', 'reserved') and (status = 'in_stock' or pop_up_id is not null) and ${notBorrowed}`,
-      await filterConditions(scope, filters),
-    ]);
-  }
-  if (measures[measure].source === 'stock') return inStock(scope, filters);
-  return allOf([
-    sql`status <> 'merged'`,
-    measure !== 'piecesEntered' && sql`consignor_id is null and ${notBorrowed}`,
-    createdIn(scope, period),
-    await filterConditions(scope, filters),
-  ]);
-}
-
-/** Days in stock, added up from how many pieces were entered on each day. */
-async function ageTallies(
-  scope: Scope,
-  where: Condition,
-  key = `''`,
-): Promise<Tally[]> {
-  const both = `${instantKey('created_at', scope)} || '|' || coalesce(${key}, '')`;
-  const rows = await tallyRows(scope, {
-    table: 'items',
-    where,
-    top: 'count(*)',
-    per: 'count(*)',
-    key: both,
-  });
-  const split = rows.map(row => ({
-    ...row,
-    key: row.key.slice(0, row.key.indexOf('|')),
-    label: row.key.slice(row.key.indexOf('|') + 1),
-  }));
-  return onShopClock(split, 'day', scope).map(({ key: day, label, per }) => ({
-    key: label,
-    label: '',
-    top: per * daysBetween(day, scope.today),
-    per,
-  }));
-}
-
-/** A query on entries cut into months, so that a long one never holds up a till. */
-async function inSlices(
-  { db, shop, today }: Scope,
-  query: Query,
-): Promise<Query[]> {
-  if (measures[query.measure].source === 'stock') return [query];
-  const oldest = await db
-    .selectFrom('items')
-    .select('createdAt')
+/** Gives a lot's supplier, as `ShopNames` knows it. */
+async function readSuppliers({ db, shop }: Scope) {
+  const lots = await db
+    .selectFrom('lots')
+    .select(['id', 'supplier'])
     .where('shopId', '=', shop.id)
-    .orderBy('createdAt')
-    .limit(1)
-    .executeTakeFirst();
-  const first = oldest ? shopDay(oldest.createdAt, shop.timeZone) : today;
-  const { from = first, to: last = today } = query.period ?? {};
-  const slices: Query[] = [];
-  for (let day = from < first ? first : from; day <= last;) {
-    const { to } = unitAround(day, 'month');
-    slices.push({ ...query, period: { from: day, to: to < last ? to : last } });
-    day = addDays(to, 1);
+    .execute();
+  const suppliers = new Map(lots.map(lot => [lot.id, fold(lot.supplier)]));
+  return (lotId: string) => suppliers.get(lotId) ?? '';
+}
+
+/** As in the accountant's file, a piece at a pop-up is still its lender's. */
+async function dropBorrowed({ db, shop }: Scope, scan: PieceScan) {
+  const hosted = await db
+    .selectFrom('popUps')
+    .select('id')
+    .where('shopId', '=', shop.id)
+    .execute();
+  if (hosted.length > 0)
+    scan.keep('popUp', popUp => !hosted.some(({ id }) => id === popUp));
+}
+
+/** The pieces that a query is about. */
+export async function scanPieces(
+  scope: Scope,
+  { measure, period, filters }: PieceQuery,
+): Promise<PieceScan> {
+  const { age, supplier, marketplace } = filters;
+  const daysAgo = (days?: number) =>
+    days === undefined ? undefined : addDays(scope.today, -days);
+  const scan = new Scan(scope, pieces)
+    .keepDays({ ...period })
+    .keepDays({ from: daysAgo(age?.max), to: daysAgo(age?.min) })
+    .keep('price', within(filters.price))
+    .keep('source', oneOf(marketplace && ['marketplace']));
+  keepPieces(scan, filters);
+  if (supplier) {
+    const supplierOf = await readSuppliers(scope);
+    scan.keep('lot', lot => supplier.some(({ id }) => id === supplierOf(lot)));
   }
-  return slices;
+
+  if (measure === 'stockCost') {
+    await dropBorrowed(scope, scan);
+    return scan.keep('status', oneOf(['in_stock', 'lent']));
+  }
+  if (measures[measure].source === 'stock')
+    return scan.keep('status', oneOf(['in_stock']));
+  if (measure !== 'piecesEntered') {
+    await dropBorrowed(scope, scan);
+    scan.keep('ownership', oneOf(['own']));
+  }
+  return scan.keep('status', status => status !== 'merged');
 }
 
 export async function pieceTallies(
@@ -171,24 +105,15 @@ export async function pieceTallies(
   query: Query,
   by?: Grouping,
 ): Promise<Tally[]> {
-  const key =
-    by &&
-    { ...pieceKeys, supplier: SUPPLIER, day: instantKey('created_at', scope) }[
-      by
-    ];
-  const [top, per] = sums[query.measure as keyof typeof sums] ?? [];
-  const tallies: Tally[] = [];
-  for (const slice of await inSlices(scope, query)) {
-    const where = await itemConditions(scope, slice);
-    tallies.push(
-      ...(top && per
-        ? await tallyRows(scope, { table: 'items', where, top, per, key })
-        : await ageTallies(scope, where, key)),
-    );
-    await letOthersRun();
-  }
-  if (by === 'day') return onShopClock(tallies, 'day', scope);
-  return by === 'supplier'
-    ? tallies.map(tally => ({ ...tally, key: fold(tally.key) }))
-    : tallies;
+  const scan = await scanPieces(scope, query);
+  const [top, per] = formulas[query.measure as keyof typeof formulas];
+  const term = (figure: Figure) => summed(figures[figure](scan, scope.today));
+  return addUp(scan, {
+    key:
+      by === 'supplier'
+        ? scan.read('lot', await readSuppliers(scope))
+        : by && scan.read(by as 'day'),
+    top: [term(top)],
+    per: term(per),
+  });
 }

@@ -1,8 +1,5 @@
-import { sql } from 'kysely';
-
 import { filterNames } from '@consign/domain/assistant/language/filters';
 import type {
-  Filters,
   Grouping,
   MeasureOf,
   Period,
@@ -12,28 +9,14 @@ import type { Tally } from '@consign/domain/assistant/tallies';
 import { cardOption } from '@consign/domain/card-devices/links';
 import { sum } from '@consign/domain/money/arithmetic';
 import type { SalesFigures } from '@consign/domain/sales/figures';
-import { dayStart, shopClock } from '@consign/domain/time/shop-time';
 
-import {
-  figuresByPeriod,
-  inDays,
-  lineValues,
-  monthByMonth,
-  salesFigures,
-} from '../../sales/reports';
+import { figuresByPeriod, lineValues, salesFigures } from '../../sales/reports';
+import { Scan } from '../copies/scan';
+import { paidMoney, pieceColumns, soldLines } from '../copies/sources';
 import type { Scope } from '../scope';
 
-import {
-  allOf,
-  type Condition,
-  instantKey,
-  oneOf,
-  onShopClock,
-  pieceConditions,
-  pieceKeys,
-  tallyRows,
-  within,
-} from './sql-parts';
+import { addUp, receipts, summed, type Term } from './add-up';
+import { keepPieces, oneOf, within } from './filters';
 
 type Figure =
   keyof SalesFigures | 'refundCount' | 'piecesRefunded' | 'piecesBeforeRefunds';
@@ -60,72 +43,108 @@ const formulas: Record<MeasureOf<'sales'>, { top: Figure[]; per?: Figure }> = {
   discounts: { top: ['discounts'] },
 };
 
+const formulaOf = ({ measure }: Query) =>
+  formulas[measure as MeasureOf<'sales'>];
+
 const isShared = (figure: Figure): figure is keyof SalesFigures =>
   figure in lineValues;
 
-function lineSum(figure: Figure, someLines: boolean): string {
-  const receipts = (kind: string) =>
-    `count(distinct case when kind = '${kind}' then journal_seq end)`;
-  // A sale is counted by its first line, which a filter on pieces may leave out.
-  if (figure === 'count' && someLines)
-    return `(${receipts('sale')} - ${receipts('void')})`;
-  if (figure === 'refundCount') return receipts('refund');
-  if (isShared(figure)) return `coalesce(sum(${lineValues[figure]}), 0)`;
-  return figure === 'piecesRefunded'
-    ? `count(case when kind = 'refund' then 1 end)`
-    : `sum(case when kind <> 'refund' then quantity end)`;
+const inHours = (hours: Period['hours']) =>
+  hours &&
+  ((hour: string) => Number(hour) >= hours[0] && Number(hour) < hours[1]);
+
+const signs =
+  (byKind: Record<string, number>) =>
+  (kind: string): number =>
+    byKind[kind] ?? 0;
+
+/** The lines that a query is about, its payment method aside. */
+export function scanLines(
+  scope: Scope,
+  { measure, filters, period }: Query,
+): Scan<typeof soldLines.columns> {
+  const scan = new Scan(scope, soldLines)
+    .keepDays({ ...period })
+    .keep('hour', inHours(period?.hours))
+    .keep('staff', oneOf(filters.staff))
+    .keep('customer', oneOf(filters.customer))
+    .keep(
+      measure === 'piecesSold' ? 'net' : 'saleTotal',
+      within(filters.price),
+    );
+  keepPieces(scan, filters);
+  return scan;
 }
 
-/** By method, money counts as it does at Close register: a split sale is in each of its methods. */
-const paymentSums: Partial<Record<Figure, string>> = {
-  net: `sum(case when kind = 'payment' then amount else -amount end)`,
-  gross: `sum(case when kind = 'payment' then applied end)`,
-  count: `count(distinct case when kind = 'payment' then sale_id end)`,
-  refunds: `sum(case when kind = 'refund' then amount end)`,
-  refundCount: `count(case when kind = 'refund' then 1 end)`,
-};
-
-function inHours(
-  column: string,
-  period: Period | null,
-  timeZone: string,
-): Condition | undefined {
-  if (!period?.hours) return undefined;
-  const start = Date.parse(dayStart(period.from, timeZone));
-  const [from, to] = period.hours.map(hour => {
-    const guess = start + hour * 3_600_000;
-    // On the two days when clocks change, the guess is an hour out.
-    const drift =
-      hour % 24 === 0
-        ? hour / -12
-        : Number(shopClock(guess, timeZone).slice(11, 13)) - hour;
-    return new Date(guess - drift * 3_600_000).toISOString();
+function lineTallies(scope: Scope, query: Query, by?: Grouping) {
+  const scan = scanLines(scope, query);
+  const { top, per = 'pieces' } = formulaOf(query);
+  const byKind = (kinds: Record<string, number>) =>
+    scan.read('kind', signs(kinds));
+  const someLines = [...filterNames(query.filters), by].some(
+    name => name && name in pieceColumns,
+  );
+  function term(figure: Figure): Term {
+    // A sale is counted by its first line, which a filter on pieces may leave out.
+    if (figure === 'count' && someLines)
+      return receipts(scan.read('receipt'), byKind({ sale: 1, void: -1 }));
+    if (figure === 'refundCount')
+      return receipts(scan.read('receipt'), byKind({ refund: 1 }));
+    if (figure === 'piecesRefunded') return summed(byKind({ refund: 1 }));
+    if (figure === 'piecesBeforeRefunds')
+      return summed(byKind({ sale: 1, void: -1 }));
+    return summed(scan.read(figure));
+  }
+  return addUp(scan, {
+    key: by && scan.read(by as 'day'),
+    top: top.map(term),
+    per: term(per),
   });
-  return sql`${sql.raw(column)} >= ${from} and ${sql.raw(column)} < ${to}`;
 }
 
-export const expandMethods = (
-  methods: Filters['method'],
-): string[] | undefined =>
-  methods?.flatMap<string>(method =>
-    method === 'card' ? cardOption.options : method,
+/** The money that moved by a query's payment methods, at any time. */
+export const scanMoney = (
+  scope: Scope,
+  { filters }: Query,
+): Scan<typeof paidMoney.columns> =>
+  new Scan(scope, paidMoney).keep(
+    'method',
+    oneOf(
+      filters.method?.flatMap<string>(method =>
+        method === 'card' ? cardOption.options : method,
+      ),
+    ),
   );
 
-/** Which of `sale_lines` a query is about, its days and payment method aside. */
-export function lineConditions(
-  { shop }: Scope,
-  { measure, filters, period }: Query,
-): Condition {
-  const byTotal = filters.price && measure !== 'piecesSold';
-  return allOf([
-    pieceConditions(shop.id, 'sale_lines', filters),
-    oneOf('user_id', filters.staff),
-    oneOf('customer_key', filters.customer),
-    inHours('at', period, shop.timeZone),
-    byTotal
-      ? sql`exists (select 1 from sales where sales.shop_id = sale_lines.shop_id and sales.id = sale_lines.sale_id and ${within('total', filters.price)})`
-      : within('abs(price)', filters.price),
-  ]);
+/** By method, money counts as it does at Close register: a split sale is in each of its methods. */
+function moneyTallies(scope: Scope, query: Query, by?: Grouping) {
+  const { filters, period } = query;
+  const scan = scanMoney(scope, query)
+    .keepDays({ ...period })
+    .keep('hour', inHours(period?.hours))
+    .keep('staff', oneOf(filters.staff));
+  const { top, per } = formulaOf(query);
+  function term(figure: Figure): Term {
+    if (figure === 'count')
+      return receipts(
+        scan.read('receipt'),
+        scan.read('kind', signs({ payment: 1 })),
+      );
+    if (figure === 'refundCount')
+      return summed(scan.read('kind', signs({ refund: 1 })));
+    return summed(scan.read(figure as 'net' | 'gross' | 'refunds'));
+  }
+  const cardsAsOne = by === 'method' && filters.method?.includes('card');
+  const isCardOption = oneOf(cardOption.options);
+  return addUp(scan, {
+    key:
+      by &&
+      scan.read(by as 'day', key =>
+        cardsAsOne && isCardOption?.(key) ? 'card' : key,
+      ),
+    top: top.map(term),
+    per: per && term(per),
+  });
 }
 
 /** From the day totals that Home and the Sales screen show. */
@@ -151,74 +170,19 @@ async function sharedTallies(
   });
 }
 
-function keyFor(
-  scope: Scope,
-  by: Grouping | undefined,
-  filters: Filters,
-  instant: string,
-): string | undefined {
-  if (by === 'hour') return instantKey(instant, scope);
-  if (by === 'method' && filters.method?.includes('card'))
-    return `case when method in ('cash', 'credit_note') then method else 'card' end`;
-  const keys = {
-    ...pieceKeys,
-    day: 'day',
-    method: 'method',
-    staff: 'user_id',
-    customer: 'customer_key',
-  };
-  return by && (keys as typeof pieceKeys)[by];
-}
-
-export async function salesTallies(
+export function salesTallies(
   scope: Scope,
   query: Query,
   by?: Grouping,
 ): Promise<Tally[]> {
-  const { db, shop } = scope;
   const { filters, period } = query;
-  const { top, per = 'pieces' } = formulas[query.measure as MeasureOf<'sales'>];
-  const used = filterNames(filters);
-  if (
-    used.length === 0 &&
+  if (filters.method || by === 'method') return moneyTallies(scope, query, by);
+  const { top, per = 'pieces' } = formulaOf(query);
+  const isPlain =
+    filterNames(filters).length === 0 &&
     !period?.hours &&
-    (!by || by === 'day') &&
-    top.every(isShared) &&
-    isShared(per)
-  ) {
-    return sharedTallies(scope, period, by === 'day', top, per);
-  }
-
-  const someLines = [...used, by].some(
-    name => name && (name in pieceKeys || name === 'title' || name === 'sku'),
-  );
-  const sums =
-    filters.method || by === 'method'
-      ? {
-          table: 'payments',
-          where: allOf([
-            sql`status = 'paid' and voided = 0`,
-            oneOf('method', expandMethods(filters.method)),
-            oneOf('user_id', filters.staff),
-            inHours('paid_at', period, shop.timeZone),
-          ]),
-          top: top.map(figure => paymentSums[figure]).join(' - '),
-          per: paymentSums[per] ?? '0',
-          key: keyFor(scope, by, filters, 'paid_at'),
-        }
-      : {
-          table: 'sale_lines',
-          where: lineConditions(scope, query),
-          top: top.map(figure => lineSum(figure, someLines)).join(' - '),
-          per: lineSum(per, someLines),
-          key: keyFor(scope, by, filters, 'at'),
-        };
-  const tallies = await monthByMonth(
-    db,
-    shop.id,
-    { from: period?.from, to: period?.to },
-    days =>
-      tallyRows(scope, { ...sums, where: allOf([inDays(days), sums.where]) }),
-  );
-  return by === 'hour' ? onShopClock(tallies, 'hour', scope) : tallies;
+    (!by || by === 'day');
+  return isPlain && top.every(isShared) && isShared(per)
+    ? sharedTallies(scope, period, by === 'day', top, per)
+    : lineTallies(scope, query, by);
 }
