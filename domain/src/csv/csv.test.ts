@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
 import { formatMoney } from '../money/format';
@@ -94,4 +95,21 @@ it('disarms formulas in text and leaves negative amounts alone', () => {
   const rows = [['=1+1', 'a,@b', amountCell(-1250), 5.5, null]];
   expect(csvText(rows, 'en')).toBe(`\ufeff'=1+1,"a,'@b",-12.50,5.5,\r\n`);
   expect(csvText(rows, 'fr')).toBe(`\ufeff'=1+1;a,'@b;-12,50;5,5;\r\n`);
+});
+
+it('writes any text as one cell, which no spreadsheet runs as a formula', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'a=+-@,;" \t\r\né') });
+  const separators = fc.constantFrom(['en', ','], ['fr', ';']);
+  fc.assert(
+    fc.property(text, text, separators, (one, two, [language, delimiter]) => {
+      const { data } = Papa.parse(csvText([[one, two]], language), {
+        delimiter,
+        newline: '\r\n',
+      });
+      expect(data[0].map(cell => cell.replaceAll("'", ''))).toEqual([one, two]);
+      for (const cell of data[0])
+        expect(cell).not.toMatch(/(^|[,;\t\r\n])[\s"]*[=+\-@]/);
+    }),
+    { numRuns: 1000 },
+  );
 });

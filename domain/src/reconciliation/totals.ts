@@ -1,6 +1,11 @@
 import { percentOf, sum } from '../money/arithmetic';
 
-import type { CardEntry, CardMark, CardTotals } from './schemas';
+import type {
+  CardEntry,
+  CardMark,
+  CardTotals,
+  Reconciliation,
+} from './schemas';
 
 /** Rounded once for each payment, as providers do. A refund has no fee and gives none back. */
 export const feeOn = (
@@ -42,3 +47,20 @@ export function groupBy<T>(
   }
   return groups;
 }
+
+export const totalsByDevice = (
+  entries: readonly CardEntry[],
+): Reconciliation['devices'] =>
+  [...groupBy(entries, entry => entry.deviceId ?? entry.method).values()]
+    .map(group => {
+      const [{ method, deviceId, deviceName }] = group;
+      return { method, deviceId, deviceName, ...totalsOf(group) };
+    })
+    .sort((a, b) => a.deviceName.localeCompare(b.deviceName));
+
+export const totalsByDay = (
+  entries: readonly CardEntry[],
+): Reconciliation['days'] =>
+  [...groupBy(entries, entry => entry.day)].flatMap(([day, group]) =>
+    totalsByDevice(group).map(totals => ({ day, ...totals })),
+  );

@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { formatInstant } from './format';
-import { addDays, dayStart, monthDays, shopDay } from './shop-time';
+import { addDays, dayStart, monthDays, shopClock, shopDay } from './shop-time';
 
 const paris = 'Europe/Paris';
 const hours = day =>
@@ -28,4 +29,23 @@ test('a month ends on its last day', () => {
     to: '2028-02-29',
   });
   expect(monthDays('2027-12').to).toBe('2027-12-31');
+});
+
+test('the clock is the platform’s own in any zone, around clock changes too', () => {
+  const zones = fc.constantFrom(
+    ...[paris, 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kathmandu'],
+  );
+  const changes = fc.constantFrom(
+    ...['2027-03-28', '2027-04-04', '2027-09-05', '2027-10-03', '2027-10-31'],
+  );
+  const seconds = fc.integer({ min: -130_000, max: 130_000 });
+  fc.assert(
+    fc.property(zones, changes, seconds, (timeZone, day, after) => {
+      const moment = new Date(Date.parse(day) + after * 1000);
+      expect(shopClock(moment, timeZone)).toBe(
+        moment.toLocaleString('sv-SE', { timeZone }).slice(0, 16),
+      );
+    }),
+    { numRuns: 1000 },
+  );
 });

@@ -31,21 +31,45 @@ export function isTimeZone(name: string): boolean {
 
 type Moment = Date | string | number;
 
-// Sales and report rows come in runs of one minute, and formatting is slow.
-let latest = { minute: NaN, timeZone: '', clock: '' };
+function formatClock(ms: number, timeZone: string): string {
+  const shown = formatterFor(timeZone).format(new Date(ms));
+  const [month, day, year, hours, minutes] = shown.split(/\D+/);
+  return `${year}-${month}-${day} ${hours}:${minutes}`;
+}
+
+const offsetAt = (ms: number, timeZone: string) =>
+  Date.parse(`${formatClock(ms, timeZone).replace(' ', 'T')}Z`) - ms;
+
+const MOST_OFFSETS = 2000;
+const offsets = new Map<string, number | null>();
+
+/** Formatting is slow, so a UTC day's offset is found once. Null if it changes that day. */
+function offsetOfDay(ms: number, timeZone: string): number | null {
+  const day = Math.floor(ms / DAY_MS);
+  const key = `${day} ${timeZone}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    const first = offsetAt(day * DAY_MS, timeZone);
+    offset = first === offsetAt((day + 1) * DAY_MS, timeZone) ? first : null;
+    if (offsets.size >= MOST_OFFSETS) offsets.clear();
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
+// Sales and a sale's lines come in runs of one minute.
+let latest = { ms: NaN, timeZone: '', clock: '' };
 
 /** What the shop's wall clock shows: `YYYY-MM-DD HH:mm`. */
 export function shopClock(moment: Moment, timeZone: string): string {
-  const date = new Date(moment);
-  const minute = Math.floor(date.getTime() / MINUTE_MS);
-  if (minute !== latest.minute || timeZone !== latest.timeZone) {
-    const shown = formatterFor(timeZone).format(date);
-    const [month, day, year, hours, minutes] = shown.split(/\D+/);
-    latest = {
-      minute,
-      timeZone,
-      clock: `${year}-${month}-${day} ${hours}:${minutes}`,
-    };
+  const ms = Math.floor(new Date(moment).getTime() / MINUTE_MS) * MINUTE_MS;
+  if (ms !== latest.ms || timeZone !== latest.timeZone) {
+    const offset = offsetOfDay(ms, timeZone);
+    const clock =
+      offset === null
+        ? formatClock(ms, timeZone)
+        : new Date(ms + offset).toISOString().slice(0, 16).replace('T', ' ');
+    latest = { ms, timeZone, clock };
   }
   return latest.clock;
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import type { Readable } from 'node:stream';
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -25,11 +26,17 @@ export type Call<R extends Route> = RouteParsed<R> & {
   reply: FastifyReply;
 };
 
+/** A long file can be sent while it is made. */
+export type SentFile = Omit<FileReply, 'bytes'> & {
+  bytes: Uint8Array | Readable;
+};
+
+type Handler<R extends Route> = (
+  call: Call<R>,
+) => Promise<RouteReply<R> extends FileReply ? SentFile : RouteReply<R>>;
+
 export interface Api {
-  handle<R extends Route>(
-    route: R,
-    handler: (call: Call<R>) => Promise<RouteReply<R>>,
-  ): void;
+  handle<R extends Route>(route: R, handler: Handler<R>): void;
   /** Every route that is served, for the OpenAPI document and for tests. */
   routes: Route[];
 }
@@ -57,8 +64,8 @@ function parsePart(
 
 function sendFile(
   reply: FastifyReply,
-  { name, type, bytes }: FileReply,
-): Uint8Array {
+  { name, type, bytes }: SentFile,
+): SentFile['bytes'] {
   const plainName = name.replace(/[^\w.-]+/g, '-');
   const shown = /^(image\/(jpeg|png)|text\/html)/.test(type);
   reply.type(type);
@@ -78,10 +85,7 @@ export function createApi(
   const routes: Route[] = [];
   const sessions = new WeakMap<FastifyRequest, Session>();
 
-  function handle<R extends Route>(
-    route: R,
-    handler: (call: Call<R>) => Promise<RouteReply<R>>,
-  ): void {
+  function handle<R extends Route>(route: R, handler: Handler<R>): void {
     routes.push(route);
     app.route({
       method: route.method,
@@ -129,7 +133,7 @@ export function createApi(
         };
         const result = await handler(call as unknown as Call<R>);
         if (route.reply === fileReply)
-          return sendFile(reply, result as FileReply);
+          return sendFile(reply, result as SentFile);
         if (checkReplies) {
           const sent: unknown = JSON.parse(JSON.stringify(result));
           assert.deepStrictEqual(sent, route.reply.parse(sent));

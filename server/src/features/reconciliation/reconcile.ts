@@ -12,7 +12,11 @@ import {
   type StatementRow,
 } from '@consign/domain/reconciliation/schemas';
 import { daysAround } from '@consign/domain/reconciliation/statement';
-import { groupBy, totalsOf } from '@consign/domain/reconciliation/totals';
+import {
+  totalsByDay,
+  totalsByDevice,
+  totalsOf,
+} from '@consign/domain/reconciliation/totals';
 
 import type { Db } from '../../db/tables';
 import { readShop } from '../accounts/shops';
@@ -22,14 +26,6 @@ import { readStatements } from './statements';
 
 const within = <T extends Movement>(period: string, movements: T[]) =>
   movements.filter(({ day }) => day.startsWith(period));
-
-const byDevice = (entries: CardEntry[]) =>
-  [...groupBy(entries, entry => entry.deviceId ?? entry.method).values()]
-    .map(group => {
-      const [{ method, deviceId, deviceName }] = group;
-      return { method, deviceId, deviceName, ...totalsOf(group) };
-    })
-    .sort((a, b) => a.deviceName.localeCompare(b.deviceName));
 
 function compare(
   period: string,
@@ -68,10 +64,8 @@ export async function reconcile(
   return {
     period,
     ...totalsOf(entries),
-    devices: byDevice(entries),
-    days: [...groupBy(entries, entry => entry.day)].flatMap(([day, group]) =>
-      byDevice(group).map(totals => ({ day, ...totals })),
-    ),
+    devices: totalsByDevice(entries),
+    days: totalsByDay(entries),
     unsettledPayments: entries
       .filter(entry => entry.mark === 'unsettled')
       .slice(0, MAX_LISTED),

@@ -1,15 +1,16 @@
-import { periodMonths } from '@consign/domain/accounting/period';
 import { amountCell } from '@consign/domain/csv/write';
+import { totalsByDay } from '@consign/domain/reconciliation/totals';
+import { addDays } from '@consign/domain/time/shop-time';
 
-import { reconcile } from '../../reconciliation/reconcile';
+import { entriesOfDay } from '../../reconciliation/entries';
 
 import { type Scope, sheet } from './sheet';
 
 export const cardSheet = sheet(
   { en: 'card-reconciliation', fr: 'rapprochement-cartes' },
-  async function* ({ db, shop, period }: Scope) {
-    for (const month of periodMonths(period))
-      yield (await reconcile(db, shop.id, month)).days;
+  async function* ({ db, shop, from, to }: Scope) {
+    for (let day = from; day <= to; day = addDays(day, 1))
+      yield totalsByDay(await entriesOfDay(db, shop, day));
   },
   [
     ['Day', 'Jour', row => row.day],

@@ -17,7 +17,16 @@ export const ledgerSheet = sheet(
     for (const { id } of consignors) {
       const entries = db
         .selectFrom('ledgerEntries as entry')
-        .selectAll()
+        .select([
+          'id',
+          'consignorId',
+          'createdAt',
+          'sku',
+          'title',
+          'price',
+          'amount',
+          'dueDate',
+        ])
         .select(outer =>
           outer
             .selectFrom('payouts')

@@ -1,13 +1,9 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
-import { Zip } from 'fflate';
-
 import { periodDays } from '@consign/domain/accounting/period';
-import type { FileReply } from '@consign/domain/api/route';
 import type { Language } from '@consign/domain/money/format';
 import { addDays, dayStart, shopClock } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../../db/tables';
+import type { SentFile } from '../../../http/api';
 import type { ShopRow } from '../../accounts/tables';
 import { readNotes } from '../notes';
 
@@ -24,7 +20,7 @@ import {
 import { type Scope, sheet } from './sheet';
 import { purchasesSheet, stockValueSheet } from './stock-sheets';
 import { wordIn } from './words';
-import { ZipEntry } from './zip-entry';
+import { zipStream } from './zip';
 
 const notesSheet = sheet(
   { en: 'notes', fr: 'notes' },
@@ -85,27 +81,16 @@ export async function exportAccounts(
   shop: ShopRow,
   period: string,
   language: Language,
-): Promise<FileReply> {
+): Promise<SentFile> {
   const scope = await scopeOf(db, shop, period, language);
   const name = `${shop.practice ? 'PRACTICE-' : ''}${language === 'fr' ? 'comptabilite' : 'accounts'}-${period}`;
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
-  for (const each of sheets) {
-    const file = new ZipEntry(`${name}/${each.names[language]}.csv`);
-    zip.add(file);
-    for await (const text of each.text(scope, language)) {
-      file.push(Buffer.from(text));
-      await otherWork();
-    }
-    file.push(new Uint8Array(), true);
-  }
-  zip.end();
+  const files = sheets.map(each => ({
+    name: `${name}/${each.names[language]}.csv`,
+    text: each.text(scope, language),
+  }));
   return {
     name: `${name}.zip`,
     type: 'application/zip',
-    bytes: Buffer.concat(chunks),
+    bytes: zipStream(files),
   };
 }

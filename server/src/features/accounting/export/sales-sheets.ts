@@ -1,5 +1,7 @@
+import { periodMonths } from '@consign/domain/accounting/period';
 import { amountCell } from '@consign/domain/csv/write';
 import { facts } from '@consign/domain/text/facts';
+import { monthDays } from '@consign/domain/time/shop-time';
 
 import { pages } from '../../../db/pages';
 import type { SaleLineRow } from '../../sales/tables';
@@ -28,17 +30,24 @@ const lineFields = [
   'vat',
 ] as const;
 
-const lines = ({ db, shop, from, to }: Scope, kinds: SaleLineRow['kind'][]) =>
-  pages(
-    db
-      .selectFrom('saleLines')
-      .select(lineFields)
-      .where('shopId', '=', shop.id)
-      .where('day', '<=', to)
-      .where('kind', 'in', kinds),
-    ['day', 'journalSeq', 'position'],
-    from,
-  );
+/** A month at a time: looking through a year for its few refunds would hold up a till. */
+async function* lines(
+  { db, shop, period }: Scope,
+  kinds: SaleLineRow['kind'][],
+) {
+  for (const { from, to } of periodMonths(period).map(monthDays)) {
+    yield* pages(
+      db
+        .selectFrom('saleLines')
+        .select(lineFields)
+        .where('shopId', '=', shop.id)
+        .where('day', '<=', to)
+        .where('kind', 'in', kinds),
+      ['day', 'journalSeq', 'position'],
+      from,
+    );
+  }
+}
 
 const lineColumns: Column<Pick<SaleLineRow, (typeof lineFields)[number]>>[] = [
   ['Date', 'Date', (row, { clock }) => clock(row.at)],

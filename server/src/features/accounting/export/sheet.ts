@@ -1,3 +1,5 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
+
 import { type CsvCell, csvLines, csvText } from '@consign/domain/csv/write';
 import type { Language } from '@consign/domain/money/format';
 import type { DayRange } from '@consign/domain/time/shop-time';
@@ -48,6 +50,7 @@ export function sheet<Row>(
         rows.map(row => columns.map(([, , cell]) => cell(row, scope))),
         language,
       );
+      await otherWork();
     }
   }
   return { names, text };

@@ -17,6 +17,7 @@ const words: Record<string, [english: string, french: string]> = {
   return: ['Money returned', 'Trop-perçu rendu'],
   void: ['Void', 'Annulation'],
   correction: ['Correction', 'Correction'],
+  float: ['Opening float', 'Fond de caisse'],
   close: ['Close', 'Clôture'],
   manual: ['Single purchase', 'Achat à l’unité'],
   lot: ['Lot', 'Lot'],
