@@ -1,5 +1,5 @@
 import { expect, tablet, test } from './support/fixtures';
-import { tillOn } from './till-steps';
+import { salesOf, tillOn } from './till-steps';
 
 test.use({ viewport: tablet });
 
@@ -74,4 +74,49 @@ test('Enter goes through a piece with no label, and stays in a field that is wro
   await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.type('20\n');
   await expect(till.button('Pay €10.00')).toBeEnabled();
+});
+
+test('a label scanned over a popup changes nothing, in a field or on a button', async ({
+  page,
+  owner,
+}) => {
+  const [coat, scarf] = await owner.addItems({}, { title: 'Silk scarf' });
+  const till = tillOn(page);
+  await till.open(coat);
+  await till.add(coat);
+  // With the clock held, a slow machine makes no pause between keys.
+  let now = Date.now();
+  const aSecondPasses = () => page.clock.setFixedTime((now += 1000));
+  await aSecondPasses();
+  async function scanInto(label: string, typed: string) {
+    const field = page.getByLabel(label, { exact: true });
+    await field.fill(typed);
+    await aSecondPasses();
+    await till.scan(scarf.sku);
+    await page.keyboard.press('Enter');
+    await expect(page.getByText(/A scan does not go here/)).toBeVisible();
+    await expect(field).toHaveValue(typed);
+    await aSecondPasses();
+  }
+
+  await till.press(/^Add discount/);
+  await scanInto('Percent off', '10');
+  await till.button('Cancel').focus();
+  await till.scan(scarf.sku);
+  await till.press('Apply');
+  await expect(till.button('Pay €45.00')).toBeEnabled();
+
+  await till.press('Park or resume a cart');
+  await scanInto('Name', 'Inès');
+  await till.press('Cancel');
+
+  await till.payBy('Terminal');
+  await till.press('Add a slip number');
+  await scanInto('Slip number', 'A41207');
+  await page.keyboard.press('Enter');
+  await till.press('Accepted');
+  await till.says('Paid');
+  expect(await salesOf(owner)).toMatchObject([
+    { total: 4500, providerRef: 'A41207' },
+  ]);
 });

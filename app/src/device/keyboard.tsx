@@ -15,6 +15,9 @@ export function useShortcuts(_shortcuts: Shortcuts): void {}
 /** Scrolls to what the arrow keys have reached, which only the web hears. */
 export function reveal(_view: unknown): void {}
 
+/** A phone's buttons do not answer to Enter. */
+export function useScanShield(): void {}
+
 const RETAKE_MS = 400;
 
 /**

@@ -46,6 +46,45 @@ export function reveal(view: unknown): void {
 const ECHO_MS = 120;
 const PRESSING_KEYS = ['Enter', 'Tab', ' '];
 
+const isCharacter = (key: string) => key.length === 1 && key !== ' ';
+
+const isInField = ({ target }: Event) =>
+  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+
+const pressOf = ({ key, code, shiftKey, timeStamp }: KeyboardEvent) => ({
+  key,
+  code,
+  shift: shiftKey,
+  at: timeStamp,
+});
+
+function swallow(event: Event): void {
+  event.preventDefault();
+  event.stopPropagation();
+}
+
+/** Keeps a scanner's Enter from pressing whichever button has the focus, on any screen or popup. */
+export function useScanShield(): void {
+  useLayoutEffect(() => {
+    let read = createScanReader();
+    let lastAt = -Infinity;
+    function hear(event: KeyboardEvent) {
+      if (isInField(event)) {
+        read = createScanReader();
+        return;
+      }
+      if (event.ctrlKey || event.metaKey) return;
+      const { key, timeStamp } = event;
+      const scan = read(pressOf(event));
+      if (scan || (timeStamp - lastAt < ECHO_MS && PRESSING_KEYS.includes(key)))
+        swallow(event);
+      if (scan || isCharacter(key)) lastAt = timeStamp;
+    }
+    window.addEventListener('keydown', hear, true);
+    return () => window.removeEventListener('keydown', hear, true);
+  }, []);
+}
+
 /** Shared by all screens, so that a scan is not cut in two when one follows another. */
 const heard = {
   read: createScanReader(),
@@ -53,15 +92,15 @@ const heard = {
   last: null as Event | null,
 };
 
-/** Catches a scan wherever the focus is, so that its Enter presses no button. */
+/** Takes a scan wherever the focus is, unless that is in another field. */
 export function KeyboardScanner({
   onScan,
   fieldId,
 }: ScannerProps): JSX.Element | null {
   useKeys(event => {
-    const { key, code, shiftKey: shift, timeStamp: at, target } = event;
+    const { key, code, timeStamp: at, target } = event;
     const field = fieldId ? document.getElementById(fieldId) : null;
-    const typing = target instanceof HTMLInputElement;
+    const typing = isInField(event);
     if (typing && target !== field) return;
     // Some scanners send their line feed as Ctrl+J.
     if (event.ctrlKey && !event.altKey) {
@@ -71,16 +110,12 @@ export function KeyboardScanner({
     if (event.metaKey || event.repeat || event === heard.last) return;
     heard.last = event;
 
-    const scan = heard.read({ key, code, shift, at });
-    const inARun = at - heard.at < ECHO_MS;
-    if (scan || (inARun && !typing && PRESSING_KEYS.includes(key))) {
-      event.preventDefault();
-      event.stopPropagation();
-    }
-    const character = key.length === 1 && key !== ' ';
-    if (scan || character) heard.at = at;
-    if (scan) onScan(scan);
-    else if (character && !typing) field?.focus();
+    const scan = heard.read(pressOf(event));
+    if (scan || isCharacter(key)) heard.at = at;
+    if (scan) {
+      swallow(event);
+      onScan(scan);
+    } else if (isCharacter(key) && !typing) field?.focus();
   });
   return null;
 }

@@ -40,6 +40,17 @@ export function codeReadings(typed: string): string[] {
 export const looksLikeCode = (typed: string): boolean =>
   codeReadings(typed).some(reading => /^\d+$/.test(reading));
 
+/** Fewer digits may be a size or a model, as in 501. */
+const LONG_CODE = 8;
+
+export const isLongCode = (typed: string): boolean =>
+  typed.length >= LONG_CODE && looksLikeCode(typed);
+
+/** A fast typist's last keys also pass for a scan, but not for a long code. */
+export const isSurelyCode = (quickKeys: string): boolean =>
+  isLongCode(quickKeys) ||
+  (quickKeys.length >= LONG_CODE && /^[^\s@]*\d[^\s@]*$/.test(quickKeys));
+
 export interface KeyPress {
   /** The character, or a name such as `Enter` or `Dead`. */
   key: string;
@@ -57,7 +68,7 @@ export interface Scan {
 }
 
 /** Scanners beat this even over Bluetooth, except when something stalls. */
-const QUICK_GAP_MS = 120;
+export const QUICK_GAP_MS = 120;
 const LONGEST_STALL_MS = 1500;
 
 const punctuation: Record<string, string> = {

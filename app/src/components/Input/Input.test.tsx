@@ -18,3 +18,13 @@ test.each([
   expect(screen.getByText(read)).toBeOnTheScreen();
   expect(field).toHaveDisplayValue(left);
 });
+
+test('a label scanned into an amount is left out', async () => {
+  jest.useFakeTimers();
+  await renderPart(<Rows />);
+  const field = screen.getByLabelText('Float');
+  await userEvent.type(field, '100000000018', { submitEditing: true });
+  expect(field).toHaveDisplayValue('12.50');
+  expect(screen.getByText('1250')).toBeOnTheScreen();
+  expect(screen.getByText(/A scan does not go here/)).toBeOnTheScreen();
+});

@@ -1,6 +1,15 @@
-import { type JSX, type ReactNode, type Ref, useState } from 'react';
+import {
+  type JSX,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { watchForStrayScans } from '@consign/domain/till/stray-scan';
+
+import { haptic } from '@app/device/haptics';
 import { hasKeyboard } from '@app/device/keyboard';
 import { space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -8,7 +17,7 @@ import { usePalette } from '@app/theme/usePalette';
 import { Text } from '../Text/Text';
 
 import { FieldFrame, type FieldText } from './FieldFrame';
-import { bareInput, type InputHandle } from './input';
+import { bareInput, EnterContext, type InputHandle } from './input';
 
 const kinds = {
   text: {},
@@ -23,6 +32,10 @@ const kinds = {
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
+
+/** A scanner or a password manager may rightly fill these. */
+const TAKE_CODES = ['code', 'password', 'phone', 'url'];
+const STRAY_SCAN = 'A scan does not go here, so it was left out';
 
 export interface TextRowProps
   extends
@@ -50,9 +63,34 @@ export function TextRow({
 }: TextRowProps): JSX.Element {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const [scans] = useState(watchForStrayScans);
+  const [stray, setStray] = useState(false);
+  const onEnter = useContext(EnterContext);
+
+  function change(text: string) {
+    if (!TAKE_CODES.includes(kind))
+      scans.changed(input.value, text, Date.now());
+    setStray(false);
+    onChange(text);
+  }
+
+  function undoScan(): boolean {
+    const before = scans.ended(Date.now());
+    if (before === null) return false;
+    haptic('error');
+    setStray(true);
+    onChange(before);
+    return true;
+  }
+
   const color = input.readOnly ? palette.secondary : palette.text;
   return (
-    <FieldFrame label={label} hint={hint} error={error} focused={focused}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={stray ? STRAY_SCAN : error}
+      focused={focused}
+    >
       <View style={styles.line}>
         {prefix ? (
           <Text aria-hidden color="secondary" style={styles.affix}>
@@ -69,13 +107,19 @@ export function TextRow({
           }
           {...kinds[kind]}
           {...input}
-          onChangeText={onChange}
+          onChangeText={change}
+          onSubmitEditing={event => {
+            if (undoScan()) return;
+            if (input.onSubmitEditing) input.onSubmitEditing(event);
+            else if (!input.multiline) onEnter?.();
+          }}
           onFocus={event => {
             setFocused(true);
             input.onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            undoScan();
             input.onBlur?.(event);
           }}
           style={[

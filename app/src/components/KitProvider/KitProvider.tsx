@@ -3,6 +3,7 @@ import type { JSX, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useScanShield } from '@app/device/keyboard';
 import { palettes } from '@app/theme/colors';
 import {
   type Scheme,
@@ -20,10 +21,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** What the kit needs once, above every screen: theme, dialogs and toasts. */
+/** What the kit needs once, above every screen: theme, dialogs, toasts and the scan shield. */
 export function KitProvider({ scheme, children }: Props): JSX.Element {
   const system = useSystemScheme();
   const shown = scheme ?? system;
+  useScanShield();
   return (
     <SchemeContext value={shown}>
       <StatusBar

@@ -1,17 +1,27 @@
 import { Modal } from 'react-native';
 import type { JSX } from 'react';
 
+import { EnterContext } from '../Input/input';
+
 import { ModalCard, type ModalCardProps } from './ModalCard';
 import { confirmDiscard, useSaving } from './useSaving';
 
-interface Props extends Omit<ModalCardProps, 'onCancel'> {
+export interface PopupProps extends Omit<ModalCardProps, 'onCancel'> {
   onClose: () => void;
   /** Asks before closing. */
   dirty?: boolean;
+  /** Enter in a field presses the save button. */
+  enterSaves?: boolean;
 }
 
 /** A modal with no URL, open while it is mounted. It can take callbacks. */
-export function Popup({ onClose, dirty, onSave, ...card }: Props): JSX.Element {
+export function Popup({
+  onClose,
+  dirty,
+  enterSaves,
+  onSave,
+  ...card
+}: PopupProps): JSX.Element {
   const { save, saving, failure } = useSaving(onSave);
   async function cancel() {
     if (!dirty || (await confirmDiscard())) onClose();
@@ -24,14 +34,16 @@ export function Popup({ onClose, dirty, onSave, ...card }: Props): JSX.Element {
       aria-label={card.title}
       onRequestClose={cancel}
     >
-      <ModalCard
-        compact
-        {...card}
-        onCancel={cancel}
-        onSave={save}
-        saving={saving || card.saving}
-        error={card.error ?? failure}
-      />
+      <EnterContext value={enterSaves ? save : undefined}>
+        <ModalCard
+          compact
+          {...card}
+          onCancel={cancel}
+          onSave={save}
+          saving={saving || card.saving}
+          error={card.error ?? failure}
+        />
+      </EnterContext>
     </Modal>
   );
 }

@@ -11,7 +11,7 @@ import { newId } from '@app/api/ids';
 import { confirm } from '@app/components/Dialog/dialogs';
 import type { AppThunk } from '@app/store/store';
 
-import { sendTransfers, type Transfer } from './send-transfers';
+import { sendTransfers, type UnsentTransfer } from './send-transfers';
 
 /** One tap on Pay. */
 export interface PayOrder {
@@ -42,7 +42,7 @@ export function transfersFor(
   saleId: string,
   { plan, device, notResident }: PayOrder,
   first?: (payment: PaymentRequest) => Promise<Sale>,
-): Transfer[] {
+): UnsentTransfer[] {
   const add = (body: PaymentRequest) =>
     call(addPayment, { params: { id: saleId }, body });
   const payments = [

@@ -13,6 +13,7 @@ import { findTransfer } from '@consign/domain/sales/transfers';
 
 import { call } from '@app/api/client';
 import { confirm } from '@app/components/Dialog/dialogs';
+import { openCashDrawer } from '@app/features/receipts/cash-drawer';
 import { go } from '@app/navigation/navigate';
 import type { AppThunk } from '@app/store/store';
 
@@ -25,7 +26,7 @@ import {
 } from './slice';
 
 /** A payment, refund or return to save on the server. */
-export interface Transfer extends Omit<Sending, 'lost'> {
+export interface UnsentTransfer extends Omit<Sending, 'lost'> {
   device: CardDevice | null;
   /** Safe to repeat, since it carries the transfer's id. */
   send(): Promise<Sale>;
@@ -45,7 +46,11 @@ async function freeDevice(device: CardDevice, busy: Refusal): Promise<boolean> {
 
 /** Null if the cashier gives up first. */
 const sendUntilAnswered =
-  ({ send, device, ...sending }: Transfer): AppThunk<Promise<Sale | null>> =>
+  ({
+    send,
+    device,
+    ...sending
+  }: UnsentTransfer): AppThunk<Promise<Sale | null>> =>
   async (dispatch, getState) => {
     const current = () => getState().payment.sending;
     dispatch(sendingStarted(sending));
@@ -74,10 +79,10 @@ const sendUntilAnswered =
 /**
  * Saves transfers on the server in turn, then shows the sale. A lost reply is
  * asked for again; a device is asked only once a reply shows its payment open.
- * Throws what the server refuses.
+ * Cash opens the drawer here, and so exactly once. Throws what the server refuses.
  */
 export const sendTransfers =
-  (transfers: Transfer[]): AppThunk<Promise<Sale | null>> =>
+  (transfers: UnsentTransfer[]): AppThunk<Promise<Sale | null>> =>
   async (dispatch, getState) => {
     if (getState().payment.sending) return null;
     let sale: Sale | null = null;
@@ -91,6 +96,8 @@ export const sendTransfers =
         if (saved && isCard(saved.method)) {
           const method = dispatch(cardMethod(saved.method, transfer.device));
           method.start(saved.amount, sale.id, saved);
+        } else if (saved?.method === 'cash' && saved.amount > 0) {
+          dispatch(openCashDrawer());
         }
       }
     } finally {

@@ -9,6 +9,8 @@ export const keys = {
   accepted: 'F6',
   discount: 'F7',
   refused: 'F7',
+  print: 'F7',
+  email: 'F10',
   park: 'F8',
   pay: 'F9',
   /** Apart from Pay, so that pressing that twice never hides the change. */

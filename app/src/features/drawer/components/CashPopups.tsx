@@ -13,8 +13,9 @@ import { useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { AmountField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
-import { useOpenDrawer } from '@app/features/receipts/hooks/useOpenDrawer';
+import { FormPopup } from '@app/components/Modal/FormPopup';
+import { openCashDrawer } from '@app/features/receipts/cash-drawer';
+import { useAppDispatch } from '@app/store/hooks';
 
 import { words } from '../wording';
 
@@ -30,33 +31,40 @@ export function CashMovePopup(props: {
   const { kind, onClose } = props;
   const [id] = useState(newId);
   const { mutateAsync } = useApiMutation(moveCash);
-  const openDrawer = useOpenDrawer();
-  const { control, handleSubmit, formState } = useForm({
+  const dispatch = useAppDispatch();
+  const form = useForm({
     resolver: zodResolver(cashMoveRequest),
     defaultValues: { id, kind, reason: '' },
   });
-  const save = handleSubmit(async body => {
+
+  async function save(body: CashMoveRequest) {
     await mutateAsync({ body });
-    openDrawer();
-    onClose();
-  });
+    dispatch(openCashDrawer());
+  }
+
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title={words.cash[kind]}
-      dirty={Object.keys(formState.dirtyFields).length > 0}
-      onSave={save}
+      onSubmit={save}
       onClose={onClose}
     >
       <Group footer="It changes the expected cash, and is not a sale or a refund.">
-        <AmountField control={control} name="amount" label="Amount" autoFocus />
+        <AmountField
+          control={form.control}
+          name="amount"
+          label="Amount"
+          autoFocus
+          onSubmitEditing={() => form.setFocus('reason')}
+        />
         <TextField
-          control={control}
+          control={form.control}
           name="reason"
           label="Reason"
           placeholder={examples[kind]}
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }
 
@@ -66,24 +74,25 @@ export function FloatPopup(props: {
 }): JSX.Element {
   const { amount, onClose } = props;
   const { mutateAsync } = useApiMutation(setFloat);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(setFloat.body),
     defaultValues: { amount },
   });
-  const save = handleSubmit(async body => {
-    await mutateAsync({ body });
-    onClose();
-  });
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title={words.cash.float}
-      dirty={formState.isDirty}
-      onSave={save}
+      onSubmit={body => mutateAsync({ body })}
       onClose={onClose}
     >
       <Group footer="The cash that was in the drawer before the first sale.">
-        <AmountField control={control} name="amount" label="Amount" autoFocus />
+        <AmountField
+          control={form.control}
+          name="amount"
+          label="Amount"
+          autoFocus
+        />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -53,7 +53,7 @@ export function CloseRegisterScreen({
 
   const bottom = (
     <>
-      {problem && <Banner flush message={`Not printed. ${problem}`} />}
+      {problem && <Banner flush message={problem} />}
       {!online && (
         <Banner flush icon="offline" message="Closing needs a connection" />
       )}

@@ -37,7 +37,7 @@ export function DayReportScreen({
   const { data } = query;
   const bottom = data && (
     <>
-      {problem && <Banner flush message={`Not printed. ${problem}`} />}
+      {problem && <Banner flush message={problem} />}
       <BottomBar>
         <Button
           icon="print"

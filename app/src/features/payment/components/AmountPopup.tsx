@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { AmountField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 
 interface Props {
   title: string;
@@ -21,25 +21,27 @@ interface Props {
 /** Asks for one amount. */
 export function AmountPopup(props: Props): JSX.Element {
   const { title, label, help, initial, rule, onDone, onClose } = props;
-  const { control, handleSubmit } = useForm<{ amount: number }>({
+  const form = useForm<{ amount: number }>({
     resolver: zodResolver(z.object({ amount: rule })),
     defaultValues: { amount: initial ?? undefined },
   });
-  const save = handleSubmit(({ amount }) => {
-    onDone(amount);
-    onClose();
-  });
   return (
-    <Popup title={title} saveLabel="Done" onSave={save} onClose={onClose}>
+    <FormPopup
+      form={form}
+      title={title}
+      saveLabel="Done"
+      dirty={false}
+      onSubmit={({ amount }) => onDone(amount)}
+      onClose={onClose}
+    >
       <Group footer={help}>
         <AmountField
-          control={control}
+          control={form.control}
           name="amount"
           label={label}
           autoFocus
-          onSubmitEditing={() => save()}
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -1,11 +1,10 @@
-import { type JSX, useEffect, useEffectEvent, useState } from 'react';
+import { type JSX, useState } from 'react';
 
 import type { Sale } from '@consign/domain/sales/schemas';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { choose } from '@app/components/Dialog/dialogs';
-import { useOpenDrawer } from '@app/features/receipts/hooks/useOpenDrawer';
 
 import type { SaleActions } from '../hooks/useSaleActions';
 
@@ -17,27 +16,15 @@ import { SplitPopup } from './SplitPopup';
 interface Props {
   sale: Sale;
   hasCart: boolean;
-  /** A part has just been paid in cash on this till. */
-  tookCash: boolean;
   actions: SaleActions;
 }
 
 /** Takes what is left of a pending sale: a retry, a switch or the next part. */
-export function BalanceButtons({
-  sale,
-  hasCart,
-  tookCash,
-  actions,
-}: Props): JSX.Element {
+export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
   const [part, setPart] = useState<number | null>(null);
   const [popup, setPopup] = useState<'split' | 'credit' | null>(null);
   const close = () => setPopup(null);
   const untouched = hasCart && sale.balance === sale.total;
-
-  const openDrawer = useEffectEvent(useOpenDrawer());
-  useEffect(() => {
-    if (tookCash) openDrawer();
-  }, [tookCash]);
 
   async function more() {
     const choice = await choose({

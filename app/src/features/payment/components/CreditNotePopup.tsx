@@ -30,17 +30,23 @@ export function CreditNotePopup({ onDone, onClose }: Props): JSX.Element {
   }
 
   return (
-    <Popup title="Credit note" saveLabel="Use" onSave={use} onClose={onClose}>
+    <Popup
+      title="Credit note"
+      saveLabel="Use"
+      enterSaves
+      onSave={use}
+      onClose={onClose}
+    >
       <Group footer="Scan its barcode, or type the digits under it.">
         <TextRow
           label="Credit note code"
+          kind="code"
           inputMode="numeric"
           maxLength={40}
           autoFocus
           value={typed}
           error={error}
           onChange={setTyped}
-          onSubmitEditing={use}
         />
       </Group>
     </Popup>

@@ -74,7 +74,6 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         key={transfer.id}
         sale={sale}
         hasCart={hasCart}
-        tookCash={situation.justMoved && transfer.method === 'cash'}
         actions={actions}
       />
     ) : (

@@ -1,8 +1,14 @@
-import { type JSX, useState } from 'react';
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
 
+import { zodResolver } from '@hookform/resolvers/zod';
+import { z } from 'zod';
+
+import { text } from '@consign/domain/api/fields';
+
+import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { TextRow } from '@app/components/Input/TextRow';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 
 interface Props {
   initial: string;
@@ -12,26 +18,32 @@ interface Props {
 
 /** Shorter than any card's number, so that one cannot be typed here by mistake. */
 const LONGEST_SLIP = 12;
+const slipForm = z.object({ slip: text(LONGEST_SLIP) });
 
 export function SlipPopup({ initial, onDone, onClose }: Props): JSX.Element {
-  const [slip, setSlip] = useState(initial);
-  function save() {
-    onDone(slip.trim());
-    onClose();
-  }
+  const form = useForm({
+    resolver: zodResolver(slipForm),
+    defaultValues: { slip: initial },
+  });
   return (
-    <Popup title="Card slip" saveLabel="Done" onSave={save} onClose={onClose}>
+    <FormPopup
+      form={form}
+      title="Card slip"
+      saveLabel="Done"
+      dirty={false}
+      onSubmit={({ slip }) => onDone(slip)}
+      onClose={onClose}
+    >
       <Group footer="The authorisation number on the slip. It helps to match the bank’s statement.">
-        <TextRow
+        <TextField
+          control={form.control}
+          name="slip"
           label="Slip number"
-          kind="code"
-          maxLength={LONGEST_SLIP}
+          autoCapitalize="characters"
+          autoCorrect={false}
           autoFocus
-          value={slip}
-          onChange={setSlip}
-          onSubmitEditing={save}
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

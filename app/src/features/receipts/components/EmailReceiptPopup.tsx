@@ -13,8 +13,7 @@ import { call } from '@app/api/client';
 import { newId } from '@app/api/ids';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
-import { toastError } from '@app/components/Toast/toast';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 
 const addressForm = z.object({ email });
 
@@ -31,7 +30,7 @@ export function EmailReceiptPopup({
   onQueued,
   onClose,
 }: Props): JSX.Element {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(addressForm),
     defaultValues: { email: sale.customer?.email ?? '' },
   });
@@ -46,29 +45,27 @@ export function EmailReceiptPopup({
       body: { ...tried.current, refundId },
     });
     onQueued(mail);
-    onClose();
   }
 
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title="E-mail the receipt"
       saveLabel="Send"
-      dirty={formState.isDirty}
-      onSave={() => handleSubmit(send)()}
+      onSubmit={send}
       onClose={onClose}
     >
       <Group>
         <TextField
-          control={control}
+          control={form.control}
           name="email"
           label="Customer’s e-mail"
           kind="email"
           autoComplete="off"
           autoFocus
           enterKeyHint="send"
-          onSubmitEditing={() => void handleSubmit(send)().catch(toastError)}
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -8,7 +8,7 @@ import { deviceSettings } from '@consign/domain/card-devices/schemas';
 
 import { NumberField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 
 const printerAddress = z.object({
   host: deviceSettings.shape.host.min(
@@ -30,31 +30,28 @@ export function PrinterAddressPopup({
   onSave,
   onClose,
 }: Props): JSX.Element {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(printerAddress),
     defaultValues: { host: address.host, port: address.port },
   });
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title="Network printer"
-      dirty={formState.isDirty}
       onClose={onClose}
-      onSave={handleSubmit(values => {
-        onSave(values);
-        onClose();
-      })}
+      onSubmit={onSave}
     >
       <Group footer="Most printers print their address when you switch them on while holding Feed. The port is nearly always 9100.">
         <TextField
-          control={control}
+          control={form.control}
           name="host"
           label="Printer’s address"
           kind="url"
           placeholder="192.168.1.60"
           autoFocus
         />
-        <NumberField control={control} name="port" label="Port" />
+        <NumberField control={form.control} name="port" label="Port" />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -8,38 +8,25 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import type { MailState } from '@consign/domain/mail/schemas';
-import { isPaid, transfersOf } from '@consign/domain/sales/transfers';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { KeyButton } from '@app/features/payment/components/KeyButton';
+import { keys } from '@app/features/payment/shortcuts';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { radius, space } from '@app/theme/metrics';
 
-import { useOpenDrawer } from '../hooks/useOpenDrawer';
-import { usePrinter } from '../hooks/usePrinter';
 import { type ReceiptProps, useReceiptPrint } from '../hooks/useReceiptPrint';
-import { served } from '../slice';
+import { served, tillPrinter } from '../slice';
 
 import { EmailReceiptPopup } from './EmailReceiptPopup';
 import { MailNote } from './MailNote';
 
-function movedCash({ sale, refundId }: ReceiptProps): boolean {
-  const transfers = refundId
-    ? transfersOf(sale).filter(each => each.id === refundId)
-    : // The cash part of a split opened it when it was taken.
-      sale.payments.slice(-1);
-  return transfers.some(
-    each => each.method === 'cash' && isPaid(each) && each.amount > 0,
-  );
-}
-
 function Actions(props: ReceiptProps): JSX.Element {
   const { sale, refundId, justPaid } = props;
   const dispatch = useAppDispatch();
-  const printer = usePrinter();
-  const openDrawer = useOpenDrawer();
+  const printer = useAppSelector(tillPrinter);
   const lastServedId = useAppSelector(state => state.receipts.lastServedId);
   const { print, printing, problem } = useReceiptPrint(props);
   const [asking, setAsking] = useState(false);
@@ -48,11 +35,10 @@ function Actions(props: ReceiptProps): JSX.Element {
 
   const serve = useEffectEvent(() => {
     const id = refundId ?? sale.id;
-    // A reload of the last screen must not open the drawer again.
-    if (lastServedId === id || !(direct || printer.printsEverySale)) return;
+    // Coming back to the last screen must not print again.
+    if (lastServedId === id || !printer.printsEverySale) return;
     dispatch(served(id));
-    if (movedCash(props)) openDrawer();
-    if (printer.printsEverySale) void print();
+    void print();
   });
   useEffect(() => {
     if (justPaid) serve();
@@ -72,7 +58,7 @@ function Actions(props: ReceiptProps): JSX.Element {
         <View style={styles.problem}>
           <Banner
             flush
-            message={`Not printed. ${problem}`}
+            message={problem}
             action={
               direct
                 ? { label: 'Use PDF', onPress: () => print({ system: true }) }
@@ -90,11 +76,11 @@ function Actions(props: ReceiptProps): JSX.Element {
             busy: printing,
             onPress: () => print(),
           },
-          'F7',
+          keys.print,
         )}
         {action(
           { icon: 'email', label: 'E-mail', onPress: () => setAsking(true) },
-          'F10',
+          keys.email,
         )}
       </ButtonRow>
       {asking && (

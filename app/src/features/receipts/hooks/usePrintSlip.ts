@@ -3,11 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { Slip } from '@consign/documents/slip/slip';
 
 import { errorMessage } from '@app/api/errors';
-import { toastError } from '@app/components/Toast/toast';
+import { toast } from '@app/components/Toast/toast';
+import { useAppSelector } from '@app/store/hooks';
 
 import { printSlip } from '../printing';
-
-import { usePrinter } from './usePrinter';
+import { tillPrinter } from '../slice';
 
 interface SlipPrinting {
   /** Never throws: it says whether the slip went out, and sets `problem` if not. */
@@ -21,7 +21,7 @@ interface SlipPrinting {
 
 /** Prints on the till's receipt printer, or through the system's dialog. */
 export function usePrintSlip(): SlipPrinting {
-  const printer = usePrinter();
+  const printer = useAppSelector(tillPrinter);
   const [printing, setPrinting] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
   const shown = useRef(true);
@@ -40,9 +40,10 @@ export function usePrintSlip(): SlipPrinting {
       );
       return true;
     } catch (error) {
+      const message = `Not printed. ${errorMessage(error)}`;
       // The cashier may be on the next sale by now.
-      if (shown.current) setProblem(errorMessage(error));
-      else toastError(error);
+      if (shown.current) setProblem(message);
+      else toast(message, { failed: true });
       return false;
     } finally {
       setPrinting(false);

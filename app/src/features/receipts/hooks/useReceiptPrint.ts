@@ -19,7 +19,7 @@ export interface ReceiptProps {
   sale: Sale;
   /** A refund's or a return's id, for its receipt instead of the sale's. */
   refundId?: string;
-  /** The money has just moved on this till: open the drawer, and print if set to. */
+  /** The money has just moved on this till: print, if set to. */
   justPaid?: boolean;
 }
 

@@ -10,14 +10,13 @@ import { SwitchRow } from '@app/components/Row/SwitchRow';
 import { Screen } from '@app/components/Screen/Screen';
 import { toast, toastError } from '@app/components/Toast/toast';
 import { useShop } from '@app/features/session/hooks/useSession';
-import { useAppDispatch } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { PrinterChoices } from '../components/PrinterChoices';
-import { usePrinter } from '../hooks/usePrinter';
 import { usePrintSlip } from '../hooks/usePrintSlip';
 import type { PrinterSettings } from '../printer';
 import { openDrawer } from '../printing';
-import { printerChanged } from '../slice';
+import { printerChanged, tillPrinter } from '../slice';
 
 const papers = [
   { value: '48', label: '80 mm, wide', detail: '48 characters a line' },
@@ -27,7 +26,7 @@ const papers = [
 
 export function PrinterScreen(): JSX.Element {
   const shop = useShop();
-  const printer = usePrinter();
+  const printer = useAppSelector(tillPrinter);
   const dispatch = useAppDispatch();
   const { print, printing, problem } = usePrintSlip();
   const change = (changes: Partial<PrinterSettings>) =>
@@ -71,7 +70,7 @@ export function PrinterScreen(): JSX.Element {
           </>
         )}
       </Group>
-      {problem && <Banner tone="danger" message={`Not printed. ${problem}`} />}
+      {problem && <Banner tone="danger" message={problem} />}
       <Group>
         <Row
           label="Print a test"

@@ -11,7 +11,7 @@ import { itemIdsOf, priceOf } from '@consign/domain/till/cart';
 import { call } from '@app/api/client';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { tillActions } from '../slice';
@@ -28,23 +28,25 @@ export function ApprovalPopup({ onApproved, onClose }: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const cart = useAppSelector(state => state.till.cart);
   const { discount, listTotal } = priceOf(cart);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(signIn),
     defaultValues: { email: '', password: '' },
   });
-  const save = handleSubmit(async owner => {
+
+  async function save(owner: { email: string; password: string }) {
     const body = { ...owner, itemIds: itemIdsOf(cart), discount };
     const { approvalId } = await call(approveDiscount, { body });
     dispatch(tillActions.discountApproved(approvalId));
-    onClose();
     onApproved();
-  });
+  }
 
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title="Owner’s approval"
       saveLabel="Approve"
-      onSave={save}
+      dirty={false}
+      onSubmit={save}
       onClose={onClose}
     >
       <Group
@@ -52,21 +54,22 @@ export function ApprovalPopup({ onApproved, onClose }: Props): JSX.Element {
         footer="This is more than staff can give. The owner approves this cart only, and is not signed in."
       >
         <TextField
-          control={control}
+          control={form.control}
           name="email"
           label="Owner’s e-mail"
           kind="email"
           autoComplete="off"
           autoFocus
+          onSubmitEditing={() => form.setFocus('password')}
         />
         <TextField
-          control={control}
+          control={form.control}
           name="password"
           label="Owner’s password"
           kind="password"
           autoComplete="off"
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -9,7 +9,7 @@ import { type Customer, customer } from '@consign/domain/sales/schemas';
 import { useApi } from '@app/api/hooks';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Row } from '@app/components/Row/Row';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
@@ -22,12 +22,12 @@ export function CustomerPopup({
 }): JSX.Element {
   const dispatch = useAppDispatch();
   const given = useAppSelector(state => state.till.cart.customer);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(customer),
     defaultValues: given ?? { name: '', email: '' },
   });
-  const q = useWatch({ control, name: 'name' })?.trim() ?? '';
-  const looking = formState.isDirty && q.length > 1;
+  const q = useWatch({ control: form.control, name: 'name' })?.trim() ?? '';
+  const looking = form.formState.isDirty && q.length > 1;
   const { data } = useApi(
     listCustomers,
     { query: { q, limit: 4 } },
@@ -35,38 +35,39 @@ export function CustomerPopup({
   );
   const earlier = (looking && data?.customers) || [];
 
-  function choose(chosen: Customer | null) {
+  function save(chosen: Customer | null) {
     dispatch(
       tillActions.customerSet(chosen?.name || chosen?.email ? chosen : null),
     );
+  }
+
+  function choose(chosen: Customer | null) {
+    save(chosen);
     onClose();
   }
-  const save = handleSubmit(choose);
 
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title="Customer"
       saveLabel="Done"
       compact={false}
-      dirty={formState.isDirty}
-      onSave={save}
+      onSubmit={save}
       onClose={onClose}
     >
       <Group footer="Both are optional. They help to find this sale later, and to e-mail its receipt.">
         <TextField
-          control={control}
+          control={form.control}
           name="name"
           label="Name"
           kind="name"
           autoFocus
-          onSubmitEditing={() => save()}
         />
         <TextField
-          control={control}
+          control={form.control}
           name="email"
           label="E-mail"
           kind="email"
-          onSubmitEditing={() => save()}
         />
       </Group>
       {earlier.length > 0 && (
@@ -91,6 +92,6 @@ export function CustomerPopup({
           />
         </Group>
       )}
-    </Popup>
+    </FormPopup>
   );
 }

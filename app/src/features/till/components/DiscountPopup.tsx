@@ -75,7 +75,13 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
   const save = () => (checked.success ? apply(discount) : setTried(true));
 
   return (
-    <Popup title="Discount" saveLabel="Apply" onSave={save} onClose={onClose}>
+    <Popup
+      title="Discount"
+      saveLabel="Apply"
+      enterSaves
+      onSave={save}
+      onClose={onClose}
+    >
       <Block>
         <Segments
           label="Kind of discount"
@@ -115,7 +121,6 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
           value={value}
           error={tried ? checked.error?.issues[0]?.message : undefined}
           onChange={setValue}
-          onSubmitEditing={save}
         />
         {consigned && (
           <SwitchRow

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { z } from 'zod';
 
 import { newItem } from '@consign/domain/items/drafts';
 import { type ItemDraft, itemFields } from '@consign/domain/items/schemas';
@@ -14,7 +15,7 @@ import {
   TextField,
 } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Fold } from '@app/components/Row/Fold';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { useConsignorOptions } from '@app/features/stock/hooks/useConsignorOptions';
@@ -28,7 +29,7 @@ interface Props {
   onClose: () => void;
 }
 
-const form = itemFields
+const pieceForm = itemFields
   .pick({
     title: true,
     salePrice: true,
@@ -48,8 +49,8 @@ export function NewPiecePopup({
   const dispatch = useAppDispatch();
   const shopId = useShop().id;
   const consignors = useConsignorOptions();
-  const { control, handleSubmit, formState, setFocus } = useForm({
-    resolver: zodResolver(form),
+  const form = useForm({
+    resolver: zodResolver(pieceForm),
     defaultValues: {
       title,
       consignorId: null,
@@ -59,9 +60,13 @@ export function NewPiecePopup({
       sellerName: '',
     },
   });
-  const own = !useWatch({ control, name: 'consignorId' });
+  const own = !useWatch({ control: form.control, name: 'consignorId' });
 
-  const save = handleSubmit(({ sellerName, purchasePrice, ...fields }) => {
+  function save({
+    sellerName,
+    purchasePrice,
+    ...fields
+  }: z.output<typeof pieceForm>) {
     const bought = {
       purchasePrice,
       entry: { seller: seller.parse({ name: sellerName }) },
@@ -76,35 +81,33 @@ export function NewPiecePopup({
       tillActions.pieceAdded({ item, listPrice: item.salePrice, draft }),
     );
     onAdded();
-    onClose();
-  });
+  }
 
   return (
-    <Popup
+    <FormPopup
+      form={form}
       title="Piece with no label"
       saveLabel="Add"
-      dirty={formState.isDirty}
-      onSave={save}
+      onSubmit={save}
       onClose={onClose}
     >
       <Group footer="It enters stock and the police register when you tap Pay.">
         <TextField
-          control={control}
+          control={form.control}
           name="title"
           label="Title"
           autoFocus={title === ''}
-          onSubmitEditing={() => setFocus('salePrice')}
+          onSubmitEditing={() => form.setFocus('salePrice')}
         />
         <AmountField
-          control={control}
+          control={form.control}
           name="salePrice"
           label="Price"
           autoFocus={title !== ''}
-          onSubmitEditing={() => save()}
         />
         {consignors.length > 0 && (
           <PickerField
-            control={control}
+            control={form.control}
             name="consignorId"
             label="Consignor"
             options={consignors}
@@ -113,17 +116,17 @@ export function NewPiecePopup({
         )}
         <Fold
           label="More details"
-          open={Boolean(formState.errors.purchasePrice)}
+          open={Boolean(form.formState.errors.purchasePrice)}
         >
           <TextField
-            control={control}
+            control={form.control}
             name="brand"
             label="Brand"
             kind="name"
             maxLength={100}
           />
           <TextField
-            control={control}
+            control={form.control}
             name="size"
             label="Size"
             maxLength={40}
@@ -131,12 +134,12 @@ export function NewPiecePopup({
           {own && (
             <>
               <AmountField
-                control={control}
+                control={form.control}
                 name="purchasePrice"
                 label="Purchase price"
               />
               <TextField
-                control={control}
+                control={form.control}
                 name="sellerName"
                 label="Bought from"
                 kind="name"
@@ -146,6 +149,6 @@ export function NewPiecePopup({
           )}
         </Fold>
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -29,6 +29,7 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
     () => `Cart of ${formatTime(new Date().toISOString(), timeZone)}`,
   );
   const canPark = !isEmpty(cart);
+  const invitation = canPark ? 'Or swap it for' : 'Tap one to go on with it';
 
   function park() {
     if (canPark)
@@ -58,6 +59,7 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
       title={canPark ? 'Park this cart' : 'Parked carts'}
       cancelLabel={canPark ? 'Cancel' : 'Close'}
       saveLabel="Park"
+      enterSaves
       onSave={canPark ? park : undefined}
       onClose={onClose}
     >
@@ -71,20 +73,11 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
             autoFocus={hasKeyboard || parked.length === 0}
             value={name}
             onChange={setName}
-            onSubmitEditing={park}
           />
         </Group>
       )}
       {(parked.length > 0 || !canPark) && (
-        <Group
-          caption={
-            parked.length > 0
-              ? canPark
-                ? 'Or swap it for'
-                : 'Tap one to go on with it'
-              : undefined
-          }
-        >
+        <Group caption={parked.length > 0 ? invitation : undefined}>
           {parked.map(other => {
             const { pieces } = other.cart;
             return (

@@ -4,6 +4,8 @@ import type { Item } from '@consign/domain/items/schemas';
 import { readSaleCode } from '@consign/domain/sales/codes';
 import {
   codeReadings,
+  isLongCode,
+  isSurelyCode,
   looksLikeCode,
   type Scan,
 } from '@consign/domain/till/scanner';
@@ -25,8 +27,6 @@ const FIRST_RESULTS = 12;
 const MORE_RESULTS = 40;
 /** Digits may be a scan under way, which should not set off a search per key. */
 const DIGITS_WAIT_MS = 140;
-/** Fewer digits may be a size or a model, as in 501. */
-const LONG_CODE = 8;
 
 export interface SearchResults {
   /** The text that `items` answer. */
@@ -50,13 +50,6 @@ async function search(
     inStock.length > 0 ? inStock : await searchItems(db, text, { limit });
   return { text, items: found.slice(0, count), more: found.length > count };
 }
-
-const isLongCode = (text: string) =>
-  text.length >= LONG_CODE && looksLikeCode(text);
-
-/** A fast typist's last keys also pass for a scan, but not for a long code. */
-const isSurelyCode = ({ typed }: Scan) =>
-  isLongCode(typed) || (typed.length >= LONG_CODE && /^\S*\d\S*$/.test(typed));
 
 export interface TillSearch {
   typed: Shared<string>;
@@ -124,7 +117,7 @@ export function useTillSearch(browse: boolean): TillSearch {
     if (
       unseenDigits ||
       isLongCode(words) ||
-      (scan && isSurelyCode(scan)) ||
+      (scan && isSurelyCode(scan.typed)) ||
       readings.some(readSaleCode)
     ) {
       return takeCode();

@@ -1,0 +1,15 @@
+import { errorMessage } from '@app/api/errors';
+import { toast } from '@app/components/Toast/toast';
+import type { AppThunk } from '@app/store/store';
+
+import { openDrawer } from './printing';
+import { tillPrinter } from './slice';
+
+/** Does nothing unless this till's printer has a drawer. */
+export const openCashDrawer = (): AppThunk => (_, getState) => {
+  const printer = tillPrinter(getState());
+  if (printer.via === 'system' || !printer.opensDrawer) return;
+  openDrawer(printer).catch((error: unknown) =>
+    toast(`The drawer did not open. ${errorMessage(error)}`, { failed: true }),
+  );
+};
