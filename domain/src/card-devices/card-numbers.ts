@@ -1,10 +1,7 @@
-function passesLuhn(digits: string): boolean {
-  const total = [...digits].reverse().reduce((sum, digit, place) => {
-    const value = Number(digit) * (place % 2 ? 2 : 1);
-    return sum + (value > 9 ? value - 9 : value);
-  }, 0);
-  return total % 10 === 0;
-}
+import { checkDigit } from '../items/sku';
+
+const passesLuhn = (digits: string) =>
+  digits.endsWith(checkDigit(digits.slice(0, -1)));
 
 const CARD_LIKE =
   /(?<!\d)[2-6](?:\d{12,18}|\d{3}(?:[ .-]\d{4}){3}|\d{3}[ .-]\d{6}[ .-]\d{5})(?!\d)/g;

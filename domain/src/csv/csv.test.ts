@@ -34,6 +34,7 @@ describe('reading a table', () => {
   it('reads another encoding only when told to', () => {
     const text = 'Name;Price\nC\x9cur;5 \x80\n';
     expect(() => read(text, 'latin1')).toThrow('CSV UTF-8');
+    expect(() => read('Price,Name\n5,Chloé', 'latin1')).toThrow('CSV UTF-8');
     expect(cells(read(text, 'latin1', { encoding: 'windows-1252' }))).toEqual([
       ['Cœur', '5 €'],
     ]);

@@ -46,15 +46,22 @@ function namedCells<Name extends string>(
   ) as Record<Name, string>;
 }
 
-/** Reads each row with `read`. A `Refusal` that it throws becomes a problem. */
-export function readRecords<Name extends string, Value>(
+const PAGE = 500;
+
+/**
+ * Reads each row with `read`. A `Refusal` that it throws becomes a problem.
+ * `pause` is awaited between pages, so that a long file holds up no other work.
+ */
+export async function readRecords<Name extends string, Value>(
   table: CsvTable,
   mapping: Mapping<Name>,
   read: (cells: Record<Name, string>, row: number) => Value,
-): { records: Value[]; problems: RowProblem[] } {
+  pause?: () => Promise<unknown>,
+): Promise<{ records: Value[]; problems: RowProblem[] }> {
   const records: Value[] = [];
   const problems: RowProblem[] = [];
-  for (const row of table.rows) {
+  for (const [index, row] of table.rows.entries()) {
+    if (index % PAGE === 0) await pause?.();
     try {
       records.push(
         read(namedCells(row, table.headings.length, mapping), row.row),

@@ -37,10 +37,9 @@ const notText = () =>
 
 function decode(bytes: Uint8Array, encoding = 'utf-8'): string {
   try {
+    const decoder = new TextDecoder(encoding, { fatal: true });
     // Without `stream`, Node 20 reads windows-1252 as Latin-1 and loses the €.
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes, {
-      stream: true,
-    });
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     throw notText();
   }

@@ -1,25 +1,11 @@
 import { day as daySchema } from '../api/fields';
 import { badInput } from '../api/refusal';
 import { quoted } from '../csv/records';
+import { fold } from '../text/words';
+import { monthIndex } from '../time/month-names';
 import { shopClock } from '../time/shop-time';
 
 import type { DateOrder, Movement } from './schemas';
-
-/** How each month's name starts, in English and French. */
-const MONTHS = [
-  /^jan/,
-  /^f[eé][bv]/,
-  /^mar/,
-  /^a[pv]r/,
-  /^ma[yi]/,
-  /^jui?n/,
-  /^jui?l/,
-  /^a(ug|o)/,
-  /^sep/,
-  /^oct/,
-  /^nov/,
-  /^d[eé]c/,
-];
 
 const TIME =
   /(?:^|[\st,]+)(?:(?:at|à|-)\s)?(\d{1,2})[:h](\d\d)(?::\d\d(?:[.,]\d+)?)?\s?(?:([ap])\.?m\.?)?\s?(?:(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?|cest|cet)$/;
@@ -44,8 +30,7 @@ function dayIn(date: string, order: DateOrder): string | null {
     .filter(Boolean);
   if (parts.length !== 3) return null;
   const [first = '', second = '', third = ''] = parts;
-  const named = (part: string) =>
-    MONTHS.findIndex(start => start.test(part)) + 1;
+  const named = (part: string) => monthIndex(fold(part)) + 1;
   const monthFirst =
     named(first) > 0 || (order === 'month-first' && !named(second));
   let [day, month, year] = monthFirst

@@ -8,7 +8,7 @@ import {
   quoted,
   readRecords,
 } from '../csv/records';
-import type { CsvOptions, RowProblem } from '../csv/schemas';
+import type { CsvOptions } from '../csv/schemas';
 import { type CsvTable, readTable } from '../csv/table';
 import { sum } from '../money/arithmetic';
 import { formatMonth } from '../time/format';
@@ -24,7 +24,6 @@ import { readMoment, shownDateOrder } from './statement-dates';
 import { statementFields } from './statement-fields';
 
 const MAX_ROWS = 50_000;
-const PAGE_ROWS = 500;
 const SHOWN_ROWS = 20;
 
 const NOT_TAKEN =
@@ -89,10 +88,7 @@ function rowReader(
   };
 }
 
-/**
- * Reads a statement: what to show its owner, and the rows to keep. `pause` is
- * awaited between pages, so that a long file does not hold up other work.
- */
+/** Reads a statement: what to show its owner, and the rows to keep. */
 export async function readStatement(
   bytes: Uint8Array,
   options: StatementOptions,
@@ -114,18 +110,16 @@ export async function readStatement(
   const missing = missingColumns(mapping, statementFields);
   const readRow = rowReader(table, mapping, options);
 
-  const all: StatementRow[] = [];
-  const problems: RowProblem[] = [];
-  for (let at = 0; !missing && at < table.rows.length; at += PAGE_ROWS) {
-    await pause?.();
-    const page = table.rows
-      .slice(at, at + PAGE_ROWS)
-      .filter(({ cells }) => !TOTAL_ROW.test(cells.find(Boolean) ?? ''));
-    const read = readRecords({ ...table, rows: page }, mapping, readRow);
-    all.push(...read.records.filter(row => row !== null));
-    problems.push(...read.problems);
-  }
-
+  const movements = table.rows.filter(
+    ({ cells }) => !missing && !TOTAL_ROW.test(cells.find(Boolean) ?? ''),
+  );
+  const { records, problems } = await readRecords(
+    { ...table, rows: movements },
+    mapping,
+    readRow,
+    pause,
+  );
+  const all = records.filter(row => row !== null);
   const rows = all.filter(row => row.day.startsWith(period));
   const { from, to } = daysAround(period);
   const columns = describeColumns(table, mapping);

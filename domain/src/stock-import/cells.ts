@@ -2,6 +2,7 @@ import { badInput } from '../api/refusal';
 import { quoted } from '../csv/records';
 import type { Condition } from '../items/schemas';
 import { fold, searchWords } from '../text/words';
+import { MONTH } from '../time/month-names';
 
 const MAX_QUANTITY = 1000;
 
@@ -56,8 +57,6 @@ export function readQuantity(cell: string): number {
   return quantity;
 }
 
-const MONTH =
-  '(jan|feb|fev|mar|apr|avr|ma[iy]|ju[inl]|aug|aou|sep|oct|nov|dec)[a-z]*';
 const SIZE_AS_DATE = new RegExp(
   `^(\\d{1,2}-${MONTH}\\.?|${MONTH}\\.?-\\d\\d|\\d{1,2}/\\d{1,2}/\\d{4})$`,
 );

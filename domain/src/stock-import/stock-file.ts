@@ -27,7 +27,6 @@ import { type StockField, stockFields } from './fields';
 import { flattenShopify } from './shopify';
 
 const MAX_PIECES = 100_000;
-const PAGE = 1000;
 
 const rowFields = itemFields.pick({
   title: true,
@@ -100,10 +99,7 @@ const piecesAboveHeadings = (
         'It has a price, but no heading row comes before it. Put the headings in the first row.',
     }));
 
-/**
- * Reads a stock file. Only a file that is unusable as a whole throws. `pause`
- * is awaited between pages of rows, so that a long file holds nothing up.
- */
+/** Reads a stock file. Only a file that is unusable as a whole throws. */
 export async function readStockFile(
   bytes: Uint8Array,
   consignors: readonly Person[],
@@ -171,17 +167,15 @@ export async function readStockFile(
     }
     return { row, quantity, sellerName: cells.seller.slice(0, 120), fields };
   };
-  const records: StockRow[] = [];
-  const problems = piecesAboveHeadings(table, mapping.salePrice);
-  for (let start = 0; start < table.rows.length; start += PAGE) {
-    await pause?.();
-    const rows = table.rows.slice(start, start + PAGE);
-    const page = readRecords({ ...table, rows }, mapping, readRow);
-    records.push(...page.records);
-    problems.push(...page.problems);
-  }
+  const { records, problems } = await readRecords(
+    table,
+    mapping,
+    readRow,
+    pause,
+  );
   if (sum(records.map(row => row.quantity)) > MAX_PIECES) {
     throw tooLarge('A file can make at most 100,000 pieces. Split it in two.');
   }
-  return { columns, rows: records, problems, notes };
+  const above = piecesAboveHeadings(table, mapping.salePrice);
+  return { columns, rows: records, problems: [...above, ...problems], notes };
 }

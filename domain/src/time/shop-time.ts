@@ -77,8 +77,12 @@ export function shopClock(moment: Moment, timeZone: string): string {
 export const shopDay = (moment: Moment, timeZone: string): string =>
   shopClock(moment, timeZone).slice(0, 10);
 
+/** The instant `ms` after a moment. */
+export const instantAfter = (moment: Moment, ms: number): string =>
+  new Date(new Date(moment).getTime() + ms).toISOString();
+
 export const addDays = (day: string, days: number): string =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  instantAfter(day, days * DAY_MS).slice(0, 10);
 
 export function addMonths(month: string, months: number): string {
   const date = new Date(`${month}-01`);

@@ -4,6 +4,7 @@ import {
   type BridgeWork,
   isRunning,
 } from '@consign/domain/bridge/schemas';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -18,9 +19,6 @@ const MAX_WAITING = 20;
 
 const selectJobs = (db: Db, shopId: string) =>
   db.selectFrom('bridgeJobs').where('shopId', '=', shopId);
-
-const later = (now: string, ms: number) =>
-  new Date(Date.parse(now) + ms).toISOString();
 
 export async function findJob(
   { db, shopId, now }: Pick<ShopWrite, 'db' | 'shopId' | 'now'>,
@@ -61,7 +59,7 @@ export async function queueJob(
     .where('shopId', '=', shopId)
     .where(({ or, and, eb }) =>
       or([
-        eb('deadline', '<', later(now, -KEPT_MS)),
+        eb('deadline', '<', instantAfter(now, -KEPT_MS)),
         and([eb('deadline', '<', now), eb('status', '=', 'waiting')]),
       ]),
     )
@@ -85,7 +83,7 @@ export async function queueJob(
       bridgeId,
       data,
       status: 'waiting',
-      deadline: later(now, JOB_MS),
+      deadline: instantAfter(now, JOB_MS),
     })
     .execute();
   await announceWork(write, bridgeId);

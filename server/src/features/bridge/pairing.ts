@@ -9,6 +9,7 @@ import {
 } from '@consign/domain/bridge/command';
 import type { pairBridge } from '@consign/domain/bridge/protocol';
 import { type Pairing, PAIRING_MINUTES } from '@consign/domain/bridge/schemas';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
@@ -28,9 +29,7 @@ export async function newPairingCode(
   const code = Array.from({ length: CODE_LENGTH }, () =>
     CODE_LETTERS.charAt(randomInt(CODE_LETTERS.length)),
   ).join('');
-  const codeExpiresAt = new Date(
-    Date.parse(write.now) + PAIRING_MINUTES * 60_000,
-  ).toISOString();
+  const codeExpiresAt = instantAfter(write.now, PAIRING_MINUTES * 60_000);
   const fields = { codeHash: hashSecret(code), codeExpiresAt };
   await write.db
     .insertInto('bridges')

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 
 import { type BridgeWork, WORK_WAIT_MS } from '@consign/domain/bridge/schemas';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
@@ -48,7 +49,7 @@ async function markOnline(
   { printer, wait, reply }: WorkCall,
 ): Promise<void> {
   const onlineFor = GRACE_MS + (wait ? WORK_WAIT_MS : 0);
-  const onlineUntil = new Date(ctx.now().getTime() + onlineFor).toISOString();
+  const onlineUntil = instantAfter(ctx.now(), onlineFor);
   await updateBridge({ db: ctx.db, shopId }, id, {
     onlineUntil,
     printer: printer ? 1 : 0,

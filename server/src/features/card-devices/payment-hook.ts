@@ -11,6 +11,7 @@ import {
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import { formatMoney } from '@consign/domain/money/format';
 import type { AnswerSource } from '@consign/domain/sales/schemas';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { ShopWrite } from '../../db/shop-write';
 import { announceWork } from '../bridge/bridges';
@@ -53,7 +54,7 @@ export async function claimDevice(
   // A template only asks for money, so the cashier refunds in the payment app itself.
   const link =
     device.link === 'hand_off' && action === 'refund' ? 'keyed' : device.link;
-  const deadline = Date.parse(write.now) + write.ctx.config.PAYMENT_TIMEOUT_MS;
+  const deadline = instantAfter(write.now, write.ctx.config.PAYMENT_TIMEOUT_MS);
   await write.db
     .insertInto('cardRequests')
     .values({
@@ -67,7 +68,7 @@ export async function claimDevice(
       stage: link === 'bridge' || link === 'hand_off' ? 'waiting' : 'handed',
       feePercent: device.feePercent,
       feeFixed: device.feeFixed,
-      deadline: link === 'keyed' ? null : new Date(deadline).toISOString(),
+      deadline: link === 'keyed' ? null : deadline,
     })
     .execute();
   if (speaksCaisseAp(link)) {

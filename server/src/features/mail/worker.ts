@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import addressparser from 'nodemailer/lib/addressparser';
 
+import { instantAfter } from '@consign/domain/time/shop-time';
+
 import type { Config } from '../../config';
 import type { Context } from '../../context';
 import { fileMailer } from '../../outside/mail/file-mailer';
@@ -42,7 +44,7 @@ function senderAddress({ MAIL_FROM, PUBLIC_URL }: Config): string {
 }
 
 const later = (ctx: Context, seconds: number) =>
-  new Date(ctx.now().getTime() + seconds * 1000).toISOString();
+  instantAfter(ctx.now(), seconds * 1000);
 
 /** Changes a mail only if no other server has taken it since it was read. */
 async function change(ctx: Context, row: MailRow, changes: Partial<MailRow>) {

@@ -163,6 +163,8 @@ export async function followDates(ctx: Context): Promise<void> {
         ? 'ended'
         : statusOn(shopDay(ctx.now(), row.timeZone), row.fromDay, row.toDay);
     if (status === row.status && status !== 'ended') continue;
-    await writeShop(ctx, row, host => advancePopUp(host, row.id, status));
+    await writeShop(ctx, row, host => advancePopUp(host, row.id, status)).catch(
+      (err: unknown) => ctx.log.error({ err }, 'Could not move a pop-up on'),
+    );
   }
 }

@@ -2,13 +2,15 @@ import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
+import { instantAfter } from '@consign/domain/time/shop-time';
+
 import type { Context } from '../../context';
 
 const KEPT_MS = 14 * 86_400_000;
 
 /** Erases practice shops two weeks after they were made, with their owner. */
 export async function removeExpired(ctx: Context): Promise<void> {
-  const madeBefore = new Date(ctx.now().getTime() - KEPT_MS).toISOString();
+  const madeBefore = instantAfter(ctx.now(), -KEPT_MS);
   const expired = await ctx.db
     .selectFrom('shops')
     .select('id')

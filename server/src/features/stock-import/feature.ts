@@ -83,10 +83,15 @@ async function importStock(
     made.total += sum(items.map(item => item.salePrice));
     await otherWork();
   }
-  const problems = [...report.problems, ...skipped.problems].sort(
-    (a, b) => a.row - b.row,
-  );
-  return { ...made, ...report, ...skipped, problems };
+  const inOrder = (name: 'problems' | 'notes') =>
+    [...report[name], ...skipped[name]].sort((a, b) => a.row - b.row);
+  return {
+    ...made,
+    ...report,
+    ...skipped,
+    problems: inOrder('problems'),
+    notes: inOrder('notes'),
+  };
 }
 
 export const stockImportFeature: Feature = {

@@ -12,8 +12,11 @@ import { batches } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { takenSkus } from '../items/skus';
 
+import { findLookAlikes, lookOf, sinceGone, stillHere } from './look-alikes';
+
 export interface PlannedRow {
   row: number;
+  look: string;
   drafts: ItemDraft[];
 }
 
@@ -22,6 +25,7 @@ export interface ImportPlan {
   alreadyImported: number;
   repeatedRows: number[];
   problems: RowProblem[];
+  notes: RowProblem[];
 }
 
 export interface ImportSource {
@@ -91,37 +95,78 @@ export function* pagesOf<Row>(
   if (page.length > 0) yield page;
 }
 
+/** The very same file is known by its bytes, whatever mapping it is given. */
+async function importedRows(
+  db: Db,
+  { shopId, fileHash }: ImportSource,
+  page: readonly StockRow[],
+) {
+  const imported = await db
+    .selectFrom('importedRows')
+    .select('fileRow')
+    .where('shopId', '=', shopId)
+    .where('fileHash', '=', fileHash)
+    .where('fileRow', '>=', page[0]?.row ?? 0)
+    .where('fileRow', '<=', page.at(-1)?.row ?? 0)
+    .execute();
+  return new Set(imported.map(({ fileRow }) => fileRow));
+}
+
+/** Every piece is unique, so a row that was only repriced must not make a second one. */
+async function withoutLookAlikes(
+  db: Db,
+  shopId: string,
+  plan: ImportPlan,
+  listedIds: ReadonlySet<string>,
+): Promise<ImportPlan> {
+  const looks = new Set(plan.rows.map(row => row.look));
+  const found = await findLookAlikes(db, shopId, looks, listedIds);
+  const { problems, notes } = plan;
+  const repeated = new Set(plan.repeatedRows);
+  const rows = plan.rows.flatMap(({ row, look, drafts }) => {
+    const alike = found.get(look);
+    const here = alike?.here.splice(-drafts.length) ?? [];
+    if (here[0]) {
+      problems.push({ row, message: stillHere(here[0]) });
+      repeated.add(row);
+    }
+    const fresh = drafts.slice(here.length);
+    if (fresh.length === 0) return [];
+    const gone = alike?.gone.pop();
+    if (gone) notes.push({ row, message: sinceGone(gone) });
+    return { row, look, drafts: fresh };
+  });
+  return { ...plan, rows, repeatedRows: [...repeated].sort((a, b) => a - b) };
+}
+
 /** Works out which pieces of a file are new to the shop. */
 export async function planImport(
   db: Db,
   source: ImportSource,
   rows: readonly StockRow[],
 ): Promise<ImportPlan> {
+  const { shopId, addRepeats } = source;
   const plan: ImportPlan = {
     rows: [],
     alreadyImported: 0,
     repeatedRows: [],
     problems: [],
+    notes: [],
   };
   const draftsOf = draftMaker(source);
+  const listedIds = new Set<string>();
   for (const page of pagesOf(rows, row => row.quantity)) {
-    const planned = page.map(row => ({ row: row.row, drafts: draftsOf(row) }));
-    const known = await knownIds(db, source.shopId, planned);
-    const skus = await takenSkus(
-      { db, shopId: source.shopId },
-      page.flatMap(row => row.fields.code ?? []),
-    );
-    // The very same file is known by its bytes, whatever mapping it is given.
-    const imported = await db
-      .selectFrom('importedRows')
-      .select('fileRow')
-      .where('shopId', '=', source.shopId)
-      .where('fileHash', '=', source.fileHash)
-      .where('fileRow', '>=', page[0]?.row ?? 0)
-      .where('fileRow', '<=', page.at(-1)?.row ?? 0)
-      .execute();
-    const done = new Set(imported.map(({ fileRow }) => fileRow));
-    for (const { row, drafts } of planned) {
+    const planned = page.map(row => ({
+      row: row.row,
+      look: lookOf(row.fields),
+      drafts: draftsOf(row),
+    }));
+    const known = await knownIds(db, shopId, planned);
+    const codes = page.flatMap(row => row.fields.code ?? []);
+    const skus = await takenSkus({ db, shopId }, codes);
+    const done = await importedRows(db, source, page);
+    for (const { row, look, drafts } of planned) {
+      for (const { id } of drafts) listedIds.add(id);
       if (done.has(row)) {
         plan.alreadyImported += drafts.length;
         continue;
@@ -135,9 +180,9 @@ export async function planImport(
       }
       const fresh = drafts.filter(draft => !known.has(draft.id));
       if (fresh.length < drafts.length) plan.repeatedRows.push(row);
-      if (fresh.length > 0) plan.rows.push({ row, drafts: fresh });
+      if (fresh.length > 0) plan.rows.push({ row, look, drafts: fresh });
     }
     await otherWork();
   }
-  return plan;
+  return addRepeats ? plan : withoutLookAlikes(db, shopId, plan, listedIds);
 }

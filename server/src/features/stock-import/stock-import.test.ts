@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { ok, testServer } from '../../../test/test-server';
+import { tillOf } from '../../../test/till';
 
 const server = testServer();
 const upload = (owner, text, query = '') =>
@@ -73,5 +74,48 @@ it('leaves out a row that carries the SKU of one of the shop’s pieces', async 
   ).toMatchObject({
     items: [{ title: 'Hat' }],
     problems: [{ row: 2, message: expect.stringContaining(sku) }],
+  });
+});
+
+it('makes no second piece of a row that was repriced or mended, and says why', async () => {
+  const owner = await server.newShop();
+  const rows = (...lines) =>
+    ['Title,Price,Qty,Condition,Barcode', ...lines].join('\n');
+  const [coat] = (
+    await ok(
+      upload(owner, rows('Coat,50', 'Tee,5,2', 'Hat,9,,nice', 'Bga,8,,,B1')),
+    )
+  ).items;
+  const changed = rows('Coat,40', 'Tee,4,3', 'Hat,9,,good', 'Bag,8,,,B1');
+  for (const query of ['preview=1', '']) {
+    const result = await ok(upload(owner, changed, query));
+    expect(result).toMatchObject({
+      items: [{ title: 'Tee', salePrice: 400 }],
+      repeatedRows: [2, 3, 4, 5],
+    });
+    expect(result.problems[0].message).toContain(
+      `piece ${coat.sku} from an earlier file, in stock at €50.00`,
+    );
+  }
+  expect((await ok(upload(owner, `${changed}\n`))).count).toBe(0);
+  expect((await ok(upload(owner, rows('Coat,40'), 'addRepeats=1'))).count).toBe(
+    1,
+  );
+  expect(await stock(owner)).toHaveLength(7);
+});
+
+it('adds a look-alike beside its listed twin, a piece entered by hand, or one that has sold', async () => {
+  const owner = await server.newShop();
+  const till = tillOf(owner);
+  await till.stock({ title: 'Hat', salePrice: 900 });
+  const [, sold] = (await ok(upload(owner, 'Title,Price\nCoat,50\nTee,5')))
+    .items;
+  await till.sell([sold]);
+  expect(
+    await ok(upload(owner, 'Title,Price\nCoat,50\nCoat,70\nHat,8\nTee,4')),
+  ).toMatchObject({
+    count: 3,
+    problems: [],
+    notes: [{ row: 5, message: expect.stringContaining(sold.sku) }],
   });
 });

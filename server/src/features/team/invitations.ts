@@ -2,6 +2,7 @@ import type { Role, SignedIn } from '@consign/domain/accounts/schemas';
 import { conflict, forbidden, Refusal } from '@consign/domain/api/refusal';
 import { checkLimit } from '@consign/domain/plans/plans';
 import type { Invitation } from '@consign/domain/team/routes';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
@@ -80,10 +81,7 @@ export async function invite(
     .deleteFrom('invitations')
     .where('shopId', '=', shopId)
     .where(row =>
-      row.or([
-        row('email', '=', email),
-        row('expiresAt', '<=', ctx.now().toISOString()),
-      ]),
+      row.or([row('email', '=', email), row('expiresAt', '<=', write.now)]),
     )
     .execute();
   const code = newShopToken(shopId);
@@ -91,7 +89,7 @@ export async function invite(
     to: email,
     ...invitationLetter(ctx.config, write.shop, code),
   });
-  const expiresAt = new Date(Date.parse(write.now) + LASTS_MS).toISOString();
+  const expiresAt = instantAfter(write.now, LASTS_MS);
   await db
     .insertInto('invitations')
     .values({

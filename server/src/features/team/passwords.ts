@@ -1,5 +1,6 @@
 import type { SignedIn } from '@consign/domain/accounts/schemas';
 import { Refusal } from '@consign/domain/api/refusal';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
@@ -77,9 +78,7 @@ export async function createResetCode(
         shopId,
         codeHash: hashSecret(code),
         userId: member.user.id,
-        expiresAt: new Date(
-          Date.parse(write.now) + RESET_LASTS_MS,
-        ).toISOString(),
+        expiresAt: instantAfter(write.now, RESET_LASTS_MS),
       })
       .execute();
     await deliver?.(write, code);
