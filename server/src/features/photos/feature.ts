@@ -1,4 +1,3 @@
-import { badInput } from '@consign/domain/api/refusal';
 import {
   getPhoto,
   putLargePhoto,
@@ -10,13 +9,8 @@ import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
 
+import { withoutMetadata } from './jpeg';
 import { addLargePicture, hasPhoto, insertPhoto, readPhoto } from './store';
-
-function checkJpeg(bytes: Uint8Array): void {
-  if (bytes[0] !== 0xff || bytes[1] !== 0xd8 || bytes[2] !== 0xff) {
-    throw badInput('Send the photo as a JPEG file.');
-  }
-}
 
 /** Files, of which a photo has two. A device keeps the rest for the next day. */
 const DAILY_UPLOADS = { max: 10_000, minutes: 24 * 60 };
@@ -27,7 +21,7 @@ const countUpload = (ctx: Context, shopId: string) =>
 export const photosFeature: Feature = {
   routes(api, ctx) {
     api.handle(putPhoto, async ({ session, params, query, body }) => {
-      checkJpeg(body);
+      const bytes = withoutMetadata(body);
       await countUpload(ctx, session.shopId);
       await writeShop(ctx, session, async write => {
         if (await hasPhoto(write, params.id)) return;
@@ -35,17 +29,17 @@ export const photosFeature: Feature = {
           ...params,
           ...query,
           type: 'image/jpeg',
-          bytes: body,
+          bytes,
         });
       });
       return {};
     });
 
     api.handle(putLargePhoto, async ({ session, params, body }) => {
-      checkJpeg(body);
+      const bytes = withoutMetadata(body);
       await countUpload(ctx, session.shopId);
       await writeShop(ctx, session, write =>
-        addLargePicture(write, params.id, body),
+        addLargePicture(write, params.id, bytes),
       );
       return {};
     });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { PNG } from 'pngjs';
 import { describe, expect, test } from 'vitest';
 
+import { jpeg, segment } from '../../../test/jpeg';
 import { ok, testServer } from '../../../test/test-server';
 import { writeShop } from '../../db/shop-write';
 
@@ -10,8 +11,6 @@ import { addDrawnPhotos } from './drawn-photos';
 
 const server = testServer();
 const descriptor = 'A'.repeat(64);
-const jpeg = (mark: string) =>
-  Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), Buffer.from(mark)]);
 const upload = (client, url, bytes) =>
   client.put(url, bytes, { 'content-type': 'image/jpeg' });
 
@@ -41,6 +40,16 @@ test('a photo is stored once, in two sizes, and its descriptor is synced', async
   ]);
 });
 
+test('neither size keeps where a photo was taken', async () => {
+  const owner = await server.newShop();
+  const url = `/photos/${randomUUID()}`;
+  const sent = jpeg('coat', segment(0xe1, 'Exif\0\0GPS 45.76 N'));
+  for (const path of [`?descriptor=${descriptor}`, '/large']) {
+    await ok(upload(owner, url + path, sent));
+    expect((await owner.get(url)).bytes).toEqual(jpeg('coat'));
+  }
+});
+
 test('a photo is served only to its own shop', async () => {
   const [owner, other] = [await server.newShop(), await server.newShop()];
   const url = `/photos/${randomUUID()}`;
@@ -55,6 +64,7 @@ test('a photo is served only to its own shop', async () => {
 
 test.each([
   ['a file that is no JPEG', descriptor, Buffer.from('<svg></svg>'), 400],
+  ['a file cut short', descriptor, jpeg('coat').subarray(0, -2), 400],
   ['an empty file', descriptor, Buffer.alloc(0), 400],
   ['a short descriptor', 'AAAA', jpeg(''), 400],
   ['an oversized thumbnail', descriptor, jpeg('x'.repeat(200_000)), 413],
