@@ -172,6 +172,13 @@ test('a statement is matched, loaded once, and can be removed', async () => {
   expect((await month()).comparison).toBeNull();
 });
 
+test('a statement that was sorted and saved again is not counted twice', async () => {
+  const { month, load } = await openShop();
+  await ok(load('Date,Amount\n2027-01-05,5\n2027-01-06,7'));
+  await ok(load('January\n\nDate;Amount\n06/01/2027;7,00\n05/01/2027;5,00'));
+  expect((await month()).comparison.total).toBe(1200);
+});
+
 test.each([
   ['', 'empty'],
   ['Colour,Size\nred,38', 'No column was found'],

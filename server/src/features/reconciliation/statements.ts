@@ -37,14 +37,23 @@ export async function readStatements(
   }));
 }
 
+/** Of what the rows say, so that a file that was sorted or saved again is known. */
+function hashOf(rows: readonly StatementRow[]): string {
+  const lines = rows.map(({ day, time, amount, reference, fee }) =>
+    JSON.stringify([day, time, amount, reference, fee]),
+  );
+  return createHash('sha256').update(lines.sort().join()).digest('hex');
+}
+
 export async function saveStatement(
   { db, shopId, now }: ShopWrite,
   { period, name, rows }: Omit<Statement, 'id'> & { period: string },
 ): Promise<void> {
-  const entries = JSON.stringify(rows);
-  const hash = createHash('sha256').update(entries).digest('hex');
-  const loaded = await ofMonth(db, shopId, period).select('hash').execute();
-  if (loaded.some(statement => statement.hash === hash)) return;
+  const hash = hashOf(rows);
+  const loaded = await readStatements(db, shopId, period);
+  const isSame = (other: Statement) =>
+    other.rows.length === rows.length && hashOf(other.rows) === hash;
+  if (loaded.some(isSame)) return;
   if (loaded.length >= MAX_STATEMENTS) {
     throw badInput(
       `A month can have ${MAX_STATEMENTS} statements at most. Remove one first.`,
@@ -57,7 +66,7 @@ export async function saveStatement(
       id: randomUUID(),
       period,
       name: maskCardNumbers(name),
-      entries,
+      entries: JSON.stringify(rows),
       hash,
       createdAt: now,
     })

@@ -5,7 +5,7 @@ export interface CardStatementRow {
   name: string;
   /** The rows that were read, as JSON. The file itself is never kept. */
   entries: string;
-  /** Of those rows, so that the same file is loaded once. */
+  /** Of those rows. No month holds the same ones twice. */
   hash: string;
   createdAt: string;
 }
