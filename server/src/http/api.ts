@@ -44,6 +44,12 @@ export interface Api {
 export const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+/** Many clients name JSON on every call. Fastify would refuse those that have no body. */
+function ignoreTypeOfNoBody({ headers }: FastifyRequest): void {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding'])
+    delete headers['content-type'];
+}
+
 function parsePart(
   route: Route,
   part: 'params' | 'query' | 'body',
@@ -110,6 +116,7 @@ export function createApi(
       // Before the body is read, so a stranger cannot make us take in a large one.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
+        if (route.method !== 'GET') ignoreTypeOfNoBody(request);
         if (route.access === 'public') return;
         const session = await findSession(ctx, bearerToken(request));
         if (route.access === 'owner' && session.role !== 'owner') {
