@@ -31,7 +31,7 @@ export interface CopyRow {
   /** From `since` to the day before `until`, the source had no rows but these. */
   since: string;
   until: string;
-  /** JSON of a `PackedColumn`. */
+  /** See `encodeColumn`. */
   data: string;
 }
 

@@ -6,11 +6,10 @@ import type { Context } from '../../../context';
 import { readShop } from '../../accounts/shops';
 import type { CopyRow } from '../tables';
 
+import { encodeColumn, type Pack, Packer } from './packing';
 import { layoutOf, readCopy } from './read-copy';
 import {
   DAWN,
-  type Pack,
-  Packer,
   readRows,
   type ShopDb,
   type Source,
@@ -58,11 +57,12 @@ async function isBehind(
 async function saveMonth(
   { db }: ShopDb,
   cover: Omit<CopyRow, 'name' | 'data'>,
+  names: string[],
   pack: Pack,
 ) {
   const rows: CopyRow[] = [];
-  for (const [name, column] of pack) {
-    rows.push({ ...cover, name, data: JSON.stringify(column) });
+  for (const name of names) {
+    rows.push({ ...cover, name, data: encodeColumn(pack(name)) });
     await letOthersRun();
   }
   const replaced = ['layout', 'mark', 'since', 'until', 'data'].map(name => [
@@ -100,7 +100,12 @@ async function copySource(
   async function close(until: string) {
     if (!open) return;
     const { month, since, packer } = open;
-    await saveMonth(from, { ...stamp, month, since, until }, packer.pack);
+    await saveMonth(
+      from,
+      { ...stamp, month, since, until },
+      names,
+      packer.pack,
+    );
   }
 
   const stretch = source.days(DAWN, openFrom, shop.timeZone);
@@ -143,14 +148,17 @@ export async function refreshCopies(
  * Gives a round of background work. It sees to a shop once it has changed and
  * then stayed quiet for a whole round, so it never competes with a queue.
  */
-export function copyKeeper(ctx: Context): () => Promise<void> {
+export function copyKeeper(
+  ctx: Context,
+  tolerated = TOLERATED_ROWS,
+): () => Promise<void> {
   const seen = new Map<string, { version: number; isDone: boolean }>();
   return async () => {
     const shops = await ctx.db
       .selectFrom('shops')
       .select(['id', 'version'])
       .where('practice', '=', 0)
-      .where('version', '>', TOLERATED_ROWS)
+      .where('version', '>', tolerated)
       .execute();
     for (const { id, version } of shops) {
       const last = seen.get(id);
@@ -158,7 +166,7 @@ export function copyKeeper(ctx: Context): () => Promise<void> {
         seen.set(id, { version, isDone: false });
       } else if (!last.isDone && !ctx.closing.aborted) {
         last.isDone = true;
-        await refreshCopies(ctx, id);
+        await refreshCopies(ctx, id, tolerated);
         await letOthersRun();
       }
     }

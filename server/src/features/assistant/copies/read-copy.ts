@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 
 import { type Changes, DAWN, type ShopDb, type Source } from './source';
 
-/** Raise this when a column's `convert` changes, so that copies are made again. */
-const EDITION = 1;
+/** Raise this when a column's `convert` or its encoding changes, so that copies are made again. */
+const EDITION = 2;
 
 export const layoutOf = (source: Source, timeZone: string): string =>
   createHash('sha1')
@@ -13,7 +13,7 @@ export const layoutOf = (source: Source, timeZone: string): string =>
     .digest('hex');
 
 export interface Copy {
-  /** The JSON of each month's columns, by name, the oldest month first. */
+  /** Each month's encoded columns, by name, the oldest month first. */
   months: Map<string, string>[];
   /** Days from this one on must be read from the table itself. */
   liveFrom: string;

@@ -2,19 +2,22 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { addDays, type DayRange } from '@consign/domain/time/shop-time';
 
+import {
+  decodePack,
+  type Pack,
+  type PackedColumn,
+  Packer,
+  type Value,
+} from './packing';
 import { readCopy } from './read-copy';
 import {
   type Columns,
   DAWN,
   DUSK,
-  type Pack,
-  type PackedColumn,
-  Packer,
   readRows,
   type ShopDb,
   type Source,
   type Stretch,
-  type Value,
 } from './source';
 
 type Name<C> = keyof C & string;
@@ -22,24 +25,38 @@ type ValueIn<C extends Columns, N extends Name<C>> = ReturnType<
   C[N]['convert']
 >;
 
-/** A function of one column, which is worked out once for each different value. */
-class Reader<T> {
-  values: T[] = [];
-  codes: number[] = [];
+interface Test {
+  name: string;
+  passes(value: never): boolean;
+}
 
-  constructor(
-    readonly name: string,
-    readonly map?: (value: never) => T,
-  ) {}
+interface Reader {
+  name: string;
+  map?(value: never): unknown;
+  /** Of the pack that is being visited. */
+  values: unknown[];
+  codes: PackedColumn['codes'];
+}
 
-  open(pack: Pack): this {
-    const { values, codes } = pack.get(this.name) as PackedColumn;
-    this.values = this.map
-      ? (values as never[]).map(this.map)
-      : (values as T[]);
-    this.codes = codes;
-    return this;
+/** The rows of a pack that pass every test. Each different value is tested once. */
+function rowsPassing(pack: Pack, tests: Test[]): Uint32Array {
+  const rows = new Uint32Array(pack('day').codes.length);
+  let count = rows.length;
+  for (let row = 0; row < count; row++) rows[row] = row;
+  for (const { name, passes } of tests) {
+    if (count === 0) break;
+    const { values, codes } = pack(name);
+    const verdicts = new Int8Array(values.length);
+    let kept = 0;
+    for (let at = 0; at < count; at++) {
+      const row = rows[at] as number;
+      const code = codes[row] as number;
+      verdicts[code] ||= passes(values[code] as never) ? 1 : -1;
+      if (verdicts[code] === 1) rows[kept++] = row;
+    }
+    count = kept;
   }
+  return rows.subarray(0, count);
 }
 
 /**
@@ -47,8 +64,8 @@ class Reader<T> {
  * table for the rest. Say which rows to `keep` and what to `read`, then `run`.
  */
 export class Scan<C extends Columns> {
-  readonly #tests: Reader<boolean>[] = [];
-  readonly #readers: Reader<unknown>[] = [];
+  readonly #tests: Test[] = [];
+  readonly #readers: Reader[] = [];
   #since: string = DAWN;
   #until: string = DUSK;
   #row = 0;
@@ -61,9 +78,9 @@ export class Scan<C extends Columns> {
   /** Without a test, it keeps every row. */
   keep<N extends Name<C>>(
     name: N,
-    test: ((value: ValueIn<C, N>) => boolean) | undefined,
+    passes: ((value: ValueIn<C, N>) => boolean) | undefined,
   ): this {
-    if (test) this.#tests.push(new Reader(name, test));
+    if (passes) this.#tests.push({ name, passes });
     return this;
   }
 
@@ -79,7 +96,7 @@ export class Scan<C extends Columns> {
     name: N,
     map?: (value: ValueIn<C, N>) => T,
   ): () => T {
-    const reader = new Reader(name, map);
+    const reader: Reader = { name, map, values: [], codes: [] };
     this.#readers.push(reader);
     return () => reader.values[reader.codes[this.#row] as number] as T;
   }
@@ -89,6 +106,22 @@ export class Scan<C extends Columns> {
    * otherwise the order is only roughly by day.
    */
   async run(visit: () => void, { oldestFirst = false } = {}): Promise<void> {
+    const parts = await this.#parts();
+    for (const [open, tests] of oldestFirst ? parts : parts.reverse()) {
+      const pack = open();
+      const rows = rowsPassing(pack, [...this.#tests, ...tests]);
+      if (rows.length > 0) this.#openReaders(pack);
+      if (!oldestFirst) rows.reverse();
+      for (let at = 0; at < rows.length; at++) {
+        this.#row = rows[at] as number;
+        visit();
+      }
+      await letOthersRun();
+    }
+  }
+
+  /** Packs that together hold every row, each with the tests that leave it in only one. */
+  async #parts(): Promise<[open: () => Pack, tests: Test[]][]> {
     const { from, source } = this;
     const [since, until] = [this.#since, this.#until];
     const used = [...this.#tests, ...this.#readers].map(({ name }) => name);
@@ -103,55 +136,41 @@ export class Scan<C extends Columns> {
     const liveSince = liveFrom > since ? liveFrom : since;
     const live =
       liveSince < until &&
-      (await this.#pack(
+      (await this.#readTable(
         names,
         source.days(liveSince, until, from.shop.timeZone),
       ));
-    const changed = changedRows && (await this.#pack(names, changedRows));
-    const hidden = new Set<Value>(changed?.get('id')?.values);
-    const unchanged =
-      hidden.size > 0 ? [new Reader('id', id => !hidden.has(id))] : [];
-    const before = (end: string) =>
-      new Reader('day', (day: string) => day >= since && day < end);
+    const changed = changedRows && (await this.#readTable(names, changedRows));
+    const hidden = new Set<Value>(changed?.('id').values);
+    const unchanged: Test[] =
+      hidden.size > 0 ? [{ name: 'id', passes: id => !hidden.has(id) }] : [];
+    const before = (end: string): Test => ({
+      name: 'day',
+      passes: (day: string) => day >= since && day < end,
+    });
 
     const copied = [before(liveFrom < until ? liveFrom : until), ...unchanged];
-    const parts = months.map(month => ({
-      open: (): Pack =>
-        new Map([...month].map(([name, json]) => [name, JSON.parse(json)])),
-      tests: copied,
-    }));
-    if (live) parts.push({ open: () => live, tests: unchanged });
-    if (changed) parts.push({ open: () => changed, tests: [before(until)] });
-    for (const { open, tests } of oldestFirst ? parts : parts.reverse()) {
-      this.#visitPack(open(), tests, visit, oldestFirst);
-      await letOthersRun();
-    }
+    const parts = months.map((month): [() => Pack, Test[]] => [
+      () => decodePack(month),
+      copied,
+    ]);
+    if (live) parts.push([() => live, unchanged]);
+    if (changed) parts.push([() => changed, [before(until)]]);
+    return parts;
   }
 
-  async #pack(names: string[], stretch: Stretch): Promise<Pack> {
+  async #readTable(names: string[], stretch: Stretch): Promise<Pack> {
     const packer = new Packer(names);
     for await (const rows of readRows(this.from, this.source, names, stretch))
       for (const row of rows) packer.add(row);
     return packer.pack;
   }
 
-  #visitPack(
-    pack: Pack,
-    ownTests: Reader<boolean>[],
-    visit: () => void,
-    oldestFirst: boolean,
-  ): void {
-    const count = pack.get('day')?.codes.length ?? 0;
-    const dropped = new Uint8Array(count);
-    for (const test of [...this.#tests, ...ownTests]) {
-      const { values, codes } = test.open(pack);
-      for (let row = 0; row < count; row++)
-        if (!values[codes[row] as number]) dropped[row] = 1;
-    }
-    for (const reader of this.#readers) reader.open(pack);
-    for (let step = 0; step < count; step++) {
-      this.#row = oldestFirst ? step : count - 1 - step;
-      if (!dropped[this.#row]) visit();
+  #openReaders(pack: Pack): void {
+    for (const reader of this.#readers) {
+      const { values, codes } = pack(reader.name);
+      reader.values = reader.map ? (values as never[]).map(reader.map) : values;
+      reader.codes = codes;
     }
   }
 }

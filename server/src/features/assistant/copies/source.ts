@@ -4,7 +4,7 @@ import { pages } from '../../../db/pages';
 import type { Db, Tables } from '../../../db/tables';
 import type { ShopRow } from '../../accounts/tables';
 
-export type Value = string | number;
+import type { Value } from './packing';
 
 export interface Column<T extends Value = Value> {
   /** An expression on one row. It is never a user's text. */
@@ -63,38 +63,6 @@ export interface Source<C extends Columns = Columns> {
 /** Before and after every day. */
 export const DAWN = '';
 export const DUSK = '9999';
-
-/** A column as its different values, and each row's place among them. */
-export interface PackedColumn {
-  values: Value[];
-  codes: number[];
-}
-
-/** Some rows of a source, by column name. */
-export type Pack = Map<string, PackedColumn>;
-
-/** Gathers rows into a `Pack`. */
-export class Packer {
-  readonly pack: Pack = new Map();
-  readonly #columns;
-
-  constructor(names: readonly string[]) {
-    this.#columns = names.map(name => {
-      const packed: PackedColumn = { values: [], codes: [] };
-      this.pack.set(name, packed);
-      return { ...packed, known: new Map<Value, number>() };
-    });
-  }
-
-  add(row: readonly Value[]): void {
-    this.#columns.forEach(({ values, codes, known }, at) => {
-      const value = row[at] ?? '';
-      let code = known.get(value);
-      if (code === undefined) known.set(value, (code = values.push(value) - 1));
-      codes.push(code);
-    });
-  }
-}
 
 /** Reads some of a source's columns from its own table, a page at a time. */
 export async function* readRows(

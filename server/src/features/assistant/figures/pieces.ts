@@ -13,7 +13,7 @@ import { Scan } from '../copies/scan';
 import { pieces } from '../copies/sources';
 import type { Scope } from '../scope';
 
-import { addUp, summed } from './add-up';
+import { addUp } from './add-up';
 import { keepPieces, oneOf, within } from './filters';
 
 type PieceScan = Scan<typeof pieces.columns>;
@@ -107,7 +107,7 @@ export async function pieceTallies(
 ): Promise<Tally[]> {
   const scan = await scanPieces(scope, query);
   const [top, per] = formulas[query.measure as keyof typeof formulas];
-  const term = (figure: Figure) => summed(figures[figure](scan, scope.today));
+  const term = (figure: Figure) => figures[figure](scan, scope.today);
   return addUp(scan, {
     key:
       by === 'supplier'

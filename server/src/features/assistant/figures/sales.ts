@@ -15,7 +15,7 @@ import { Scan } from '../copies/scan';
 import { paidMoney, pieceColumns, soldLines } from '../copies/sources';
 import type { Scope } from '../scope';
 
-import { addUp, receipts, summed, type Term } from './add-up';
+import { addUp, receipts, type Term } from './add-up';
 import { keepPieces, oneOf, within } from './filters';
 
 type Figure =
@@ -90,10 +90,9 @@ function lineTallies(scope: Scope, query: Query, by?: Grouping) {
       return receipts(scan.read('receipt'), byKind({ sale: 1, void: -1 }));
     if (figure === 'refundCount')
       return receipts(scan.read('receipt'), byKind({ refund: 1 }));
-    if (figure === 'piecesRefunded') return summed(byKind({ refund: 1 }));
-    if (figure === 'piecesBeforeRefunds')
-      return summed(byKind({ sale: 1, void: -1 }));
-    return summed(scan.read(figure));
+    if (figure === 'piecesRefunded') return byKind({ refund: 1 });
+    if (figure === 'piecesBeforeRefunds') return byKind({ sale: 1, void: -1 });
+    return scan.read(figure);
   }
   return addUp(scan, {
     key: by && scan.read(by as 'day'),
@@ -131,8 +130,8 @@ function moneyTallies(scope: Scope, query: Query, by?: Grouping) {
         scan.read('kind', signs({ payment: 1 })),
       );
     if (figure === 'refundCount')
-      return summed(scan.read('kind', signs({ refund: 1 })));
-    return summed(scan.read(figure as 'net' | 'gross' | 'refunds'));
+      return scan.read('kind', signs({ refund: 1 }));
+    return scan.read(figure as 'net' | 'gross' | 'refunds');
   }
   const cardsAsOne = by === 'method' && filters.method?.includes('card');
   const isCardOption = oneOf(cardOption.options);
