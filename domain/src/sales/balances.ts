@@ -96,8 +96,8 @@ export function withBalances(sale: SaleRecord): Sale {
   const changes = sale.payments
     .filter(isPaid)
     .map(({ tendered, amount }) => (tendered ?? amount) - amount);
-  return {
-    ...sale,
+  // On Node 20, each field added after a leading spread costs microseconds.
+  return Object.assign({}, sale, {
     method: largest?.method ?? 'cash',
     providerRef: largest?.providerRef ?? null,
     balance: balanceOf(sale),
@@ -107,5 +107,5 @@ export function withBalances(sale: SaleRecord): Sale {
     refundable:
       sale.status === 'paid' ? listed(pots, pot => pot.room + pot.spare) : [],
     refundedTwice: Math.max(-surplus, 0),
-  };
+  });
 }

@@ -67,12 +67,12 @@ export function startPayment(
   return addTransfer(
     sale,
     {
-      ...openTransfer(start, amount, step),
-      ...(start.note && { code: start.note.code }),
       kind: 'payment',
       applied: 0,
       tendered,
       notResident: start.notResident ?? false,
+      ...openTransfer(start, amount, step),
+      ...(start.note && { code: start.note.code }),
     },
     step,
   );

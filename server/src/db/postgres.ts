@@ -2,10 +2,12 @@ import {
   type Dialect,
   type IdentifierNode,
   PostgresDialect,
+  type PostgresPoolClient,
   PostgresQueryCompiler,
 } from 'kysely';
 import pg from 'pg';
 
+import { statementNames } from './prepared';
 import { names } from './snake-case';
 
 // Cents, counts and their sums all fit in a number, as they do from SQLite.
@@ -24,6 +26,14 @@ class SnakeCaseDialect extends PostgresDialect {
   }
 }
 
+/** Sends a prepared query under its name, so that it is parsed and planned once. */
+const naming = (client: pg.PoolClient) =>
+  ({
+    query: (text: string, values: unknown[]) =>
+      client.query({ name: statementNames.get(text), text, values }),
+    release: client.release,
+  }) as unknown as PostgresPoolClient;
+
 export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
@@ -32,5 +42,10 @@ export function postgresDialect(connectionString: string): Dialect {
   // A dropped connection fails its query; unheard, it would also end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return new SnakeCaseDialect({ pool });
+  return new SnakeCaseDialect({
+    pool: {
+      connect: async () => naming(await pool.connect()),
+      end: () => pool.end(),
+    },
+  });
 }

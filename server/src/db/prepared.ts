@@ -2,38 +2,30 @@ import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
 
 import type { Db } from './tables';
 
-const MOST_SHAPES = 100;
+const MOST_SHAPES = 50;
 
 /** Stands for the nth value of the input while a query is built. */
 class Slot {
   constructor(readonly place: number) {}
 }
 
-/** One step in a tree of the shapes seen so far. A whole shape ends at its query. */
-class Shape<Row> {
-  query?: CompiledQuery<Row>;
-  readonly #next = new Map<unknown, Shape<Row>>();
-
-  after(step: unknown): Shape<Row> {
-    let next = this.#next.get(step);
-    if (!next) this.#next.set(step, (next = new Shape()));
-    return next;
+/** Lists an input's values, and apart from them its shape: all the rest. */
+function takeApart(input: unknown, shape: unknown[], values: unknown[]): void {
+  if (typeof input !== 'object' || input === null) {
+    if (input === undefined) shape.push(undefined);
+    else values.push(input);
+    return;
   }
-
-  /** Follows all of the input but its values, which it collects. */
-  follow(input: unknown, values: unknown[]): Shape<Row> {
-    if (input === undefined) return this.after(undefined);
-    if (typeof input !== 'object' || input === null) {
-      values.push(input);
-      return this.after(Slot);
-    }
-    const fields = input as Record<string, unknown>;
-    let shape = this.after('{');
-    for (const key of Object.keys(fields))
-      shape = shape.after(key).follow(fields[key], values);
-    return shape.after('}');
+  shape.push('{');
+  for (const key in input) {
+    shape.push(key);
+    takeApart(input[key as keyof object], shape, values);
   }
+  shape.push('}');
 }
+
+const sameShape = (a: unknown[], b: unknown[]) =>
+  a.length === b.length && a.every((step, index) => step === b[index]);
 
 function withSlots(input: unknown, nextSlot: () => Slot): unknown {
   if (input === undefined) return undefined;
@@ -48,6 +40,16 @@ function withSlots(input: unknown, nextSlot: () => Slot): unknown {
   );
 }
 
+/** The short SQL built here, each with a name under which PostgreSQL keeps its plan. */
+export const statementNames = new Map<string, string>();
+
+function giveName({ sql }: CompiledQuery): void {
+  // Every connection holds each plan for good, so rare long ones go without.
+  if (sql.length > 2500 || statementNames.size >= 200) return;
+  if (!statementNames.has(sql))
+    statementNames.set(sql, `prepared_${statementNames.size}`);
+}
+
 /**
  * A query of a sale's path, where building it costs more than running it. It
  * is built once for each shape of input (its fields and its lists' lengths),
@@ -56,24 +58,32 @@ function withSlots(input: unknown, nextSlot: () => Slot): unknown {
 export function prepared<Input, Row>(
   build: (db: Db, input: Input) => Compilable<Row>,
 ): (db: Db, input: Input) => Promise<QueryResult<Row>> {
-  let shapes = new Shape<Row>();
-  let count = 0;
+  const built: { shape: unknown[]; query: CompiledQuery<Row> }[] = [];
+
+  function queryFor(db: Db, input: Input, shape: unknown[]) {
+    const known = built.find(each => sameShape(each.shape, shape));
+    if (known) return known.query;
+    let place = 0;
+    const slots = withSlots(input, () => new Slot(place++)) as Input;
+    const query = build(db, slots).compile();
+    giveName(query);
+    if (built.push({ shape, query }) > MOST_SHAPES) built.shift();
+    return query;
+  }
+
   return (db, input) => {
+    const executor = db.getExecutor();
+    const shape: unknown[] = [executor.adapter.constructor];
     const values: unknown[] = [];
-    const engine = db.getExecutor().adapter.constructor;
-    const shape = shapes.after(engine).follow(input, values);
-    if (!shape.query) {
-      let place = 0;
-      shape.query = build(
-        db,
-        withSlots(input, () => new Slot(place++)) as Input,
-      ).compile();
-      if (++count % MOST_SHAPES === 0) shapes = new Shape();
-    }
-    const { query } = shape;
-    const parameters = query.parameters.map(value =>
-      value instanceof Slot ? values[value.place] : value,
-    );
-    return db.executeQuery({ ...query, parameters });
+    takeApart(input, shape, values);
+    const { sql, query, queryId, parameters } = queryFor(db, input, shape);
+    return executor.executeQuery({
+      sql,
+      query,
+      queryId,
+      parameters: parameters.map(value =>
+        value instanceof Slot ? values[value.place] : value,
+      ),
+    });
   };
 }

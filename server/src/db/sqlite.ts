@@ -30,6 +30,9 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('temp_store = MEMORY');
   // Sales rewrite the same pages, so a longer log means fewer of them to copy back.
   file.pragma('wal_autocheckpoint = 8000');
+  // A commit that split a page walks the whole cache, so better-sqlite3's 16 MB
+  // cost more than they save. This is SQLite's own default.
+  file.pragma('cache_size = -2000');
   return {
     createDriver: () => new SqliteDriver(file),
     createAdapter: () => new AtomicMigrationsAdapter(),

@@ -120,11 +120,11 @@ function toTransfer(row: PaymentRow): Transfer {
   const { kind, applied, tendered, number } = row;
   if (kind === 'payment') {
     const notResident = row.notResident === 1;
-    return { ...fields, kind, applied, tendered, notResident };
+    return { kind, applied, tendered, notResident, ...fields };
   }
-  if (kind === 'return') return { ...fields, kind };
+  if (kind === 'return') return { kind, ...fields };
   const itemIds = parsed<string[]>(row.itemIds) ?? [];
-  return { ...fields, kind, itemIds, value: applied, number };
+  return { kind, itemIds, value: applied, number, ...fields };
 }
 
 type StoredSale = Omit<SaleRow, 'day' | 'rank' | 'methods' | 'unsettled'>;
