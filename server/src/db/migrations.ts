@@ -21,6 +21,7 @@ import { policeRegisterMigration } from '../features/police-register/migration';
 import { popUpsMigration } from '../features/pop-ups/migration';
 import { receiptsMigration } from '../features/receipts/migration';
 import { reconciliationMigration } from '../features/reconciliation/migration';
+import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
 import { salesMigration } from '../features/sales/migration';
 import { stockImportMigration } from '../features/stock-import/migration';
 import { syncMigration } from '../features/sync/migration';
@@ -54,5 +55,6 @@ export const migrations: Record<string, Migration> = {
   '0022-assistant': assistantMigration,
   '0023-marketplace': marketplaceMigration,
   '0024-parcels': parcelsMigration,
+  '0025-lighter-indexes': lighterIndexesMigration,
   '0026-assistant-copies': copiesMigration,
 };

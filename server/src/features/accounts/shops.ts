@@ -5,8 +5,10 @@ import { forbidden, notFound } from '@consign/domain/api/refusal';
 import { emptyChain } from '@consign/domain/chain/hash-chain';
 import { SERVER_DEVICE_NUMBER } from '@consign/domain/items/sku';
 import { effectivePlan, takesCards } from '@consign/domain/plans/plans';
+import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Config } from '../../config';
+import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 
 import type { ShopRow } from './tables';
@@ -45,6 +47,9 @@ export async function readShop(db: Db, shopId: string): Promise<ShopRow> {
   if (!row) throw notFound('shop');
   return row;
 }
+
+export const todayIn = async (ctx: Context, shopId: string): Promise<string> =>
+  shopDay(ctx.now(), (await readShop(ctx.db, shopId)).timeZone);
 
 export function checkSignUpsOpen(config: Config): void {
   if (!config.SIGN_UPS)

@@ -1,8 +1,7 @@
 import { getHome } from '@consign/domain/home/routes';
-import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Feature } from '../../feature';
-import { readShop } from '../accounts/shops';
+import { todayIn } from '../accounts/shops';
 import { consignorsToPay } from '../consignors/todo';
 import { unclosedSince } from '../drawer/todo';
 import { countOrdersToReceive } from '../marketplace/todo';
@@ -10,9 +9,10 @@ import { countParcelsReady } from '../parcels/todo';
 import { salesTodo } from '../sales/todo';
 
 export const homeFeature: Feature = {
-  routes(api, { db, now }) {
+  routes(api, ctx) {
+    const { db } = ctx;
     api.handle(getHome, async ({ session: { shopId } }) => {
-      const today = shopDay(now(), (await readShop(db, shopId)).timeZone);
+      const today = await todayIn(ctx, shopId);
       return {
         today,
         ...(await salesTodo(db, shopId, today)),

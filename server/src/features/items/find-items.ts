@@ -7,7 +7,7 @@ import { searchWords } from '@consign/domain/text/words';
 
 import type { Db } from '../../db/tables';
 
-import { readItem, readItems, toItem } from './rows';
+import { notSold, readItem, readItems, toItem } from './rows';
 import type { ItemRow } from './tables';
 
 type Query = RouteParsed<typeof listItems>['query'];
@@ -28,7 +28,8 @@ const matching = (db: Db, shopId: string, query: Query) =>
         status: query.status,
         consignorId: query.consignorId,
       }),
-    );
+    )
+    .$if((query.status ?? 'sold') !== 'sold', unsold => unsold.where(notSold));
 
 async function newestOf(pieces: ReturnType<typeof matching>, limit: number) {
   const rows = await pieces

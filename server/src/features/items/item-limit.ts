@@ -9,6 +9,8 @@ import type { Db } from '../../db/tables';
 import { toShop } from '../accounts/shops';
 import type { ShopRow } from '../accounts/tables';
 
+import { notSold } from './rows';
+
 const countedStatuses = itemStatus.exclude(uncountedStatuses).options;
 
 /** The pieces that count toward the plan's limit. */
@@ -18,6 +20,7 @@ export async function countItems(db: Db, shopId: string): Promise<number> {
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('shopId', '=', shopId)
     .where('status', 'in', countedStatuses)
+    .where(notSold)
     .executeTakeFirstOrThrow();
   return count;
 }

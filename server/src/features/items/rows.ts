@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { notFound } from '@consign/domain/api/refusal';
 import type { Item } from '@consign/domain/items/schemas';
 import { itemWords } from '@consign/domain/items/search';
@@ -8,19 +10,22 @@ import type { Db } from '../../db/tables';
 
 import type { ItemRow } from './tables';
 
+/** The index by status leaves sold pieces out, and serves only a query that says so. */
+export const notSold = sql<boolean>`status <> 'sold'`;
+
 export function toItem(row: ItemRow): Item {
   const { brandKey, words, version, ...item } = row;
   return { ...item, photos: JSON.parse(row.photos) as string[] };
 }
 
 export const toItemRow = (item: Item, version: number): ItemRow => ({
-  ...item,
-  photos: JSON.stringify(item.photos),
   brandKey: brandKey(item.brand),
   words: itemWords(item)
     .map(word => ` ${word}`)
     .join(''),
   version,
+  ...item,
+  photos: JSON.stringify(item.photos),
 });
 
 /** The pieces that exist among `ids`, by id. */

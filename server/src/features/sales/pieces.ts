@@ -108,7 +108,7 @@ const updateClaimed = prepared((db, claim: Claim) => {
     .set({ ...claim.changes, soldPrice })
     .where('shopId', '=', claim.shopId)
     .where('id', 'in', claim.ids)
-    // As an expression, this keeps SQLite on the primary key, off the status index.
+    // As an expression, this keeps either engine on the primary key.
     .where(sql`status || ''`, '=', claim.from);
   return claim.heldBy ? update.where('saleId', '=', claim.heldBy) : update;
 });
