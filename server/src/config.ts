@@ -30,6 +30,8 @@ const settings = z.object({
   SUPPORT_EMAIL: z.email().optional(),
   /** How long a card device has to answer before its payment is unknown. */
   PAYMENT_TIMEOUT_MS: z.coerce.number().int().min(100).default(60_000),
+  /** How much room each shop's photos may take. */
+  PHOTO_QUOTA_GB: z.coerce.number().positive().default(20),
   /** 64 hex digits that encrypt mailbox secrets, instead of a key in DATA_DIR. */
   SECRET_KEY: z.hex().length(64).optional(),
   /** Off keeps the server from ever reaching Gmail or Outlook. */

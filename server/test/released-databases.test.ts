@@ -43,9 +43,12 @@ test.each(releases)(
     const owner = server.as(token);
     for (const [url, reply] of Object.entries(replies))
       expect(await ok(owner.get(url)), url).toMatchObject(reply);
+    const picture = await owner.get(`/photos/${photo}`);
+    expect(picture.headers['content-type']).toMatch(/^image/);
+    // It is the only picture that a kept database holds.
     expect(
-      (await owner.get(`/photos/${photo}`)).headers['content-type'],
-    ).toMatch(/^image/);
+      await server.ctx.db.selectFrom('photoUsage').select('bytes').execute(),
+    ).toEqual([{ bytes: picture.bytes.length }]);
 
     const { shop } = await ok(
       server.as().post('/auth/signin', { email, password }),

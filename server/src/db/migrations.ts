@@ -16,7 +16,10 @@ import { mailMigration } from '../features/mail/migration';
 import { marketplaceMigration } from '../features/marketplace/migration';
 import { parcelsMigration } from '../features/parcels/migration';
 import { payoutsMigration } from '../features/payouts/migration';
-import { photosMigration } from '../features/photos/migration';
+import {
+  photosMigration,
+  photoUsageMigration,
+} from '../features/photos/migration';
 import { policeRegisterMigration } from '../features/police-register/migration';
 import { popUpsMigration } from '../features/pop-ups/migration';
 import { receiptsMigration } from '../features/receipts/migration';
@@ -57,4 +60,5 @@ export const migrations: Record<string, Migration> = {
   '0024-parcels': parcelsMigration,
   '0025-lighter-indexes': lighterIndexesMigration,
   '0026-assistant-copies': copiesMigration,
+  '0027-photo-usage': photoUsageMigration,
 };

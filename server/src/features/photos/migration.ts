@@ -17,3 +17,11 @@ export const photosMigration: Migration = () => [
      bytes bytea not null,
      primary key (shop_id, id, size))`,
 ];
+
+export const photoUsageMigration: Migration = () => [
+  `create table photo_usage (
+     shop_id text not null primary key,
+     bytes bigint not null)`,
+  `insert into photo_usage (shop_id, bytes)
+   select shop_id, sum(length(bytes)) from photo_files group by shop_id`,
+];

@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { jpeg, segment } from '../../../test/jpeg';
 import { ok, testServer } from '../../../test/test-server';
+import { refusal, tillOf } from '../../../test/till';
 import { writeShop } from '../../db/shop-write';
 
 import { addDrawnPhotos } from './drawn-photos';
@@ -109,5 +110,44 @@ describe('with rate limits on', () => {
     expect((await send()).status).toBe(429);
     limited.setTime(Date.now() + 86_460_000);
     await ok(send());
+  });
+});
+
+describe('with room for 1,000 bytes of photos a shop', () => {
+  const small = testServer({ PHOTO_QUOTA_GB: '0.000001' });
+  const send = (owner, path) => upload(owner, path, jpeg('x'.repeat(392)));
+  const thumbnail = id => `/photos/${id}?descriptor=${descriptor}`;
+
+  test('a full shop is refused new pictures, but no repeat, and no other shop', async () => {
+    const owner = await small.newShop();
+    const [first, second] = [randomUUID(), randomUUID()];
+    for (let repeat = 0; repeat < 2; repeat++) {
+      await ok(send(owner, thumbnail(first)));
+      await ok(send(owner, `/photos/${first}/large`));
+      expect(await refusal(send(owner, thumbnail(second)))).toBe(
+        '413 photo_quota',
+      );
+    }
+    expect((await ok(owner.get('/sync?since=0'))).photos).toHaveLength(1);
+    await ok(send(await small.newShop(), thumbnail(second)));
+  });
+
+  test('a pop-up’s host gets its pieces’ pictures, which count as its own', async () => {
+    const owner = await small.newShop({ plan: 'pro' });
+    const [id, hostId] = [randomUUID(), randomUUID()];
+    await ok(send(owner, thumbnail(id)));
+    await ok(send(owner, `/photos/${id}/large`));
+    const [piece] = await tillOf(owner).stock({ salePrice: 100, photos: [id] });
+    await ok(owner.post('/me/shops', { id: hostId, name: 'Stall' }));
+    const dates = { from: '2020-01-01', to: '2999-01-01' };
+    await ok(
+      owner.post('/pop-ups', { id, hostId, itemIds: [piece.id], ...dates }),
+    );
+
+    const host = small.as(
+      (await ok(owner.post(`/me/shops/${hostId}/signin`))).token,
+    );
+    expect((await host.get(`/photos/${id}`)).bytes).toHaveLength(400);
+    expect((await send(host, thumbnail(randomUUID()))).status).toBe(413);
   });
 });

@@ -16,4 +16,6 @@ export interface PhotosTables {
     type: string;
     bytes: Uint8Array;
   };
+  /** The size of all of a shop's `photoFiles`. */
+  photoUsage: { shopId: string; bytes: number };
 }

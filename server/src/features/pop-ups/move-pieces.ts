@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import { isOnShelf } from '@consign/domain/items/give-back';
 import type { Item } from '@consign/domain/items/schemas';
 import {
@@ -15,6 +13,7 @@ import type { ShopWrite } from '../../db/shop-write';
 import { readItems } from '../items/rows';
 import { nextSkus } from '../items/skus';
 import { insertItems, updateItem } from '../items/store';
+import { copyPhotos } from '../photos/store';
 import { appendLines } from '../police-register/lines';
 
 import { isKeptForDevices } from './owned-shops';
@@ -46,28 +45,6 @@ async function clashingSkus(
         clashing.add(sku);
   }
   return clashing;
-}
-
-/** A picture is served only to the shop that holds it, so the host gets copies. */
-async function copyPhotos(
-  host: ShopWrite,
-  lenderId: string,
-  pieces: Item[],
-): Promise<void> {
-  for (const ids of batches(
-    pieces.flatMap(piece => piece.photos),
-    100,
-  )) {
-    const from = sql`where shop_id = ${lenderId} and id in (${sql.join(ids)}) on conflict do nothing`;
-    await sql`insert into photos (shop_id, id, descriptor, created_at, version)
-      select ${host.shopId}, id, descriptor, created_at, cast(${host.nextVersion()} as bigint) from photos ${from}`.execute(
-      host.db,
-    );
-    await sql`insert into photo_files (shop_id, id, size, type, bytes)
-      select ${host.shopId}, id, size, type, bytes from photo_files ${from}`.execute(
-      host.db,
-    );
-  }
 }
 
 /** The host's register names the lending shop as the seller. */
@@ -131,7 +108,11 @@ export async function lendPieces(
     host,
     copies.filter(copy => !earlier.has(copy.id)),
   );
-  await copyPhotos(host, lender.shopId, copies);
+  await copyPhotos(
+    host,
+    lender.shopId,
+    copies.flatMap(copy => copy.photos),
+  );
   await appendLines(
     host,
     copies.map(copy => hostLine(copy, lender)),
