@@ -22,7 +22,6 @@ export const methodTotals = z.object({
   /** Refunds and returns. */
   givenBack: z.int(),
 });
-export type MethodTotals = z.infer<typeof methodTotals>;
 
 /** What has happened since the last close. */
 export const drawerReport = z.object({

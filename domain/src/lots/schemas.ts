@@ -5,7 +5,6 @@ import { itemDraft, MAX_DRAFTS } from '../items/schemas';
 import { stockEntry } from '../police-register/schemas';
 
 export const splitMode = z.enum(['equal', 'manual']);
-export type SplitMode = z.infer<typeof splitMode>;
 
 const lotFields = z.object({
   id,

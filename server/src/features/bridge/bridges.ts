@@ -10,19 +10,6 @@ import type { BridgeRow } from './tables';
 export const isOnline = (onlineUntil: string | null, now: string): boolean =>
   onlineUntil !== null && onlineUntil > now;
 
-export function findBridge(
-  db: Db,
-  shopId: string,
-  id: string,
-): Promise<BridgeRow | undefined> {
-  return db
-    .selectFrom('bridges')
-    .selectAll()
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-}
-
 export async function bridgeOfToken(db: Db, token: string): Promise<BridgeRow> {
   const bridge = await db
     .selectFrom('bridges')

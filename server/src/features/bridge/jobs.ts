@@ -6,10 +6,11 @@ import {
 } from '@consign/domain/bridge/schemas';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
-import { announceWork, findBridge, isOnline } from './bridges';
+import { announceWork, isOnline } from './bridges';
 import { wake } from './long-poll';
 
 /** A receipt that could not be printed by then must not come out later. */
@@ -44,7 +45,7 @@ export async function queueJob(
   const { db, shopId, now } = write;
   const known = await findJob(write, id);
   if (known) return known;
-  const bridge = await findBridge(db, shopId, bridgeId);
+  const bridge = await findRow(db, 'bridges', shopId, bridgeId);
   if (!bridge?.[data ? 'printer' : 'terminal']) {
     throw notFound(data ? 'printer' : 'bridged device');
   }

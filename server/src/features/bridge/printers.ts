@@ -1,10 +1,11 @@
 import { badInput, forbidden, notFound } from '@consign/domain/api/refusal';
 import type { BridgePrinter, Pairing } from '@consign/domain/bridge/schemas';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import { readDevices, type ShopView } from '../card-devices/device-rows';
 
-import { findBridge, isOnline, revokeBridge } from './bridges';
+import { isOnline, revokeBridge } from './bridges';
 import { newPairingCode } from './pairing';
 
 const MAX_PRINTER_BRIDGES = 100;
@@ -66,7 +67,7 @@ export async function removePrinter(
   write: ShopWrite,
   id: string,
 ): Promise<void> {
-  const bridge = await findBridge(write.db, write.shopId, id);
+  const bridge = await findRow(write.db, 'bridges', write.shopId, id);
   if (!bridge || bridge.terminal) throw notFound('printer');
   await revokeBridge(write, id);
 }

@@ -12,8 +12,9 @@ import {
   type NewCardDevice,
 } from '@consign/domain/card-devices/schemas';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
-import { findBridge, revokeBridge } from '../bridge/bridges';
+import { revokeBridge } from '../bridge/bridges';
 import { newPairingCode } from '../bridge/pairing';
 
 import { readDevice, readDevices, updateDeviceRow } from './device-rows';
@@ -71,7 +72,7 @@ export async function addDevice(
     .onConflict(clash => clash.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!added || (await findBridge(write.db, write.shopId, id))) {
+  if (!added || (await findRow(write.db, 'bridges', write.shopId, id))) {
     throw conflict(
       'id_taken',
       'This id belongs to a printer or a removed device.',

@@ -8,6 +8,7 @@ import {
   type Consignor,
 } from '@consign/domain/consignors/schemas';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
@@ -29,20 +30,12 @@ export const toConsignor = (row: ConsignorRow): Consignor => ({
   createdAt: row.createdAt,
 });
 
-const findConsignor = (db: Db, shopId: string, id: string) =>
-  db
-    .selectFrom('consignors')
-    .selectAll()
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-
 export async function readConsignor(
   db: Db,
   shopId: string,
   id: string,
 ): Promise<ConsignorRow> {
-  const row = await findConsignor(db, shopId, id);
+  const row = await findRow(db, 'consignors', shopId, id);
   if (!row) throw notFound('consignor');
   return row;
 }
@@ -52,7 +45,7 @@ export async function createConsignor(
   write: ShopWrite,
   fields: NewConsignor,
 ): Promise<ConsignorRow> {
-  const known = await findConsignor(write.db, write.shopId, fields.id);
+  const known = await findRow(write.db, 'consignors', write.shopId, fields.id);
   if (known) return known;
   const row: ConsignorRow = {
     ...blankContact,

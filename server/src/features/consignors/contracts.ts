@@ -12,6 +12,7 @@ import type {
   Signature,
 } from '@consign/domain/consignors/contract';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
@@ -38,12 +39,7 @@ export async function findContract(
   id: string | null,
 ): Promise<StoredContract | null> {
   if (!id) return null;
-  const row = await db
-    .selectFrom('contracts')
-    .selectAll()
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await findRow(db, 'contracts', shopId, id);
   if (!row) return null;
   return {
     ...(JSON.parse(row.parties) as Pick<SignedContract, 'shop' | 'signer'>),

@@ -3,6 +3,7 @@ import type { Item } from '@consign/domain/items/schemas';
 import type { Lot, LotDraft } from '@consign/domain/lots/schemas';
 import { lotItemDrafts, newLot } from '@consign/domain/lots/split';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import { toItem } from '../items/rows';
 import { saveItems } from '../items/save-items';
@@ -15,12 +16,7 @@ export async function saveLot(
   draft: LotDraft,
 ): Promise<Lot & { items: Item[] }> {
   const { db, shopId } = write;
-  const known = await db
-    .selectFrom('lots')
-    .selectAll()
-    .where('shopId', '=', shopId)
-    .where('id', '=', draft.id)
-    .executeTakeFirst();
+  const known = await findRow(db, 'lots', shopId, draft.id);
   if (known) {
     const rows = await db
       .selectFrom('items')

@@ -28,7 +28,7 @@ export interface NewMail extends Omit<MailContent, 'senderName'> {
   uncapped?: boolean;
 }
 
-export const mailStates = (
+const mailStates = (
   db: Db,
   shopId: string,
   ids: string[],
@@ -49,6 +49,23 @@ export async function findMail(
 ): Promise<MailState | null> {
   const [found] = await mailStates(db, shopId, id ? [id] : []);
   return found ?? null;
+}
+
+/** The rows, each with the state of its e-mail in place of `mailId`. */
+export async function withMails<Row extends { mailId: string | null }>(
+  db: Db,
+  shopId: string,
+  rows: readonly Row[],
+): Promise<(Omit<Row, 'mailId'> & { mail: MailState | null })[]> {
+  const ids = rows.flatMap(row => row.mailId ?? []);
+  const mails = await mailStates(db, shopId, ids);
+  const byId = new Map<string | null, MailState>(
+    mails.map(mail => [mail.id, mail]),
+  );
+  return rows.map(({ mailId, ...row }) => ({
+    ...row,
+    mail: byId.get(mailId) ?? null,
+  }));
 }
 
 async function firstStatus(

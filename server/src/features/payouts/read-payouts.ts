@@ -1,8 +1,9 @@
 import { notFound } from '@consign/domain/api/refusal';
 import type { Payout } from '@consign/domain/payouts/schemas';
 
+import { findRow } from '../../db/find-row';
 import type { Db } from '../../db/tables';
-import { mailStates } from '../mail/outbox';
+import { withMails } from '../mail/outbox';
 
 import type { PayoutRow } from './tables';
 
@@ -34,16 +35,11 @@ export async function findPayouts(
   if (id) query = query.where('id', '=', id);
   if (consignorId) query = query.where('consignorId', '=', consignorId);
   const rows = await query.orderBy('number', 'desc').limit(limit).execute();
-  const mails = await mailStates(
-    db,
-    shopId,
-    rows.flatMap(row => row.mailId ?? []),
-  );
-  const mailOf = new Map(mails.map(mail => [mail.id, mail]));
-  return rows.map(({ mailId, ...row }) => {
-    const receipt = mailOf.get(mailId ?? '') ?? null;
-    return { ...row, receipt, receiptSentAt: receipt?.sentAt ?? null };
-  });
+  return (await withMails(db, shopId, rows)).map(({ mail, ...row }) => ({
+    ...row,
+    receipt: mail,
+    receiptSentAt: mail?.sentAt ?? null,
+  }));
 }
 
 export async function readPayout(
@@ -61,12 +57,7 @@ export async function readPayoutRow(
   shopId: string,
   id: string,
 ): Promise<PayoutRow> {
-  const row = await db
-    .selectFrom('payouts')
-    .selectAll()
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await findRow(db, 'payouts', shopId, id);
   if (!row) throw notFound('payout');
   return row;
 }

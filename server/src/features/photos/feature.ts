@@ -10,7 +10,7 @@ import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
 
 import { withoutMetadata } from './jpeg';
-import { addLargePicture, hasPhoto, insertPhoto, readPhoto } from './store';
+import { addLargePicture, insertPhoto, readPhoto } from './store';
 
 /** Files, of which a photo has two. A device keeps the rest for the next day. */
 const DAILY_UPLOADS = { max: 10_000, minutes: 24 * 60 };
@@ -23,15 +23,9 @@ export const photosFeature: Feature = {
     api.handle(putPhoto, async ({ session, params, query, body }) => {
       const bytes = withoutMetadata(body);
       await countUpload(ctx, session.shopId);
-      await writeShop(ctx, session, async write => {
-        if (await hasPhoto(write, params.id)) return;
-        await insertPhoto(write, {
-          ...params,
-          ...query,
-          type: 'image/jpeg',
-          bytes,
-        });
-      });
+      await writeShop(ctx, session, write =>
+        insertPhoto(write, { ...params, ...query, type: 'image/jpeg', bytes }),
+      );
       return {};
     });
 

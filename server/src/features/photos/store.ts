@@ -6,6 +6,7 @@ import { sum } from '@consign/domain/money/arithmetic';
 import type { Photo, PhotoSize } from '@consign/domain/photos/schemas';
 
 import { batches } from '../../db/batches';
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
@@ -30,24 +31,12 @@ async function insertFile(
   if (inserted) checkQuota(write, await addUsage(write, file.bytes.length));
 }
 
-export async function hasPhoto(
-  { db, shopId }: ShopWrite,
-  id: string,
-): Promise<boolean> {
-  const row = await db
-    .selectFrom('photos')
-    .select('id')
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
-/** Stores a new photo's descriptor and thumbnail. */
+/** Stores a photo's descriptor and thumbnail. A known id changes nothing. */
 export async function insertPhoto(
   write: ShopWrite,
   { descriptor, ...file }: NewPhoto,
 ): Promise<void> {
+  if (await findRow(write.db, 'photos', write.shopId, file.id)) return;
   await write.db
     .insertInto('photos')
     .values({
@@ -66,7 +55,8 @@ export async function addLargePicture(
   id: string,
   bytes: Uint8Array,
 ): Promise<void> {
-  if (!(await hasPhoto(write, id))) throw notFound('photo');
+  if (!(await findRow(write.db, 'photos', write.shopId, id)))
+    throw notFound('photo');
   await insertFile(write, { id, size: 'large', type: 'image/jpeg', bytes });
 }
 

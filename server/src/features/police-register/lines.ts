@@ -11,6 +11,7 @@ import type {
 } from '@consign/domain/police-register/schemas';
 
 import { batches } from '../../db/batches';
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
@@ -58,12 +59,7 @@ async function findLine(
   shopId: string,
   id: string,
 ): Promise<RegisterLine | undefined> {
-  const row = await db
-    .selectFrom('registerLines')
-    .selectAll()
-    .where('shopId', '=', shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await findRow(db, 'registerLines', shopId, id);
   return row && toRegisterLine(row);
 }
 

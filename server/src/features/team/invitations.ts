@@ -13,7 +13,7 @@ import { hashPassword, passwordMatches } from '../accounts/passwords';
 import { startSession } from '../accounts/sessions';
 import { toShop } from '../accounts/shops';
 import { findUserByEmail, insertUser } from '../accounts/users';
-import { mailStates, queueMail } from '../mail/outbox';
+import { queueMail, withMails } from '../mail/outbox';
 
 import { invitationLetter } from './letters';
 import { listMembers } from './members';
@@ -23,7 +23,7 @@ const LASTS_MS = 7 * 86_400_000;
 const openInvitations = (db: Db, shopId: string, now: Date) =>
   db
     .selectFrom('invitations')
-    .selectAll()
+    .select(['id', 'email', 'role', 'expiresAt', 'mailId'])
     .where('shopId', '=', shopId)
     .where('expiresAt', '>', now.toISOString())
     .orderBy('expiresAt');
@@ -33,19 +33,11 @@ export async function listInvitations(
   shopId: string,
   now: Date,
 ): Promise<Invitation[]> {
-  const rows = await openInvitations(db, shopId, now).execute();
-  const mails = await mailStates(
+  return withMails(
     db,
     shopId,
-    rows.map(row => row.mailId),
+    await openInvitations(db, shopId, now).execute(),
   );
-  return rows.map(({ id, email, role, expiresAt, mailId }) => ({
-    id,
-    email,
-    role,
-    expiresAt,
-    mail: mails.find(mail => mail.id === mailId) ?? null,
-  }));
 }
 
 const checkSeats = (write: ShopWrite, users: number) =>

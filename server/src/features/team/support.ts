@@ -4,7 +4,7 @@ import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { Session } from '../accounts/sessions';
 import { readUser } from '../accounts/users';
-import { findMail, mailStates, queueMail } from '../mail/outbox';
+import { findMail, queueMail, withMails } from '../mail/outbox';
 
 export async function listMessages(
   db: Db,
@@ -18,15 +18,7 @@ export async function listMessages(
     .orderBy('createdAt', 'desc')
     .limit(100)
     .execute();
-  const mails = await mailStates(
-    db,
-    shopId,
-    rows.flatMap(row => row.mailId ?? []),
-  );
-  return rows.map(({ mailId, ...message }) => ({
-    ...message,
-    mail: mails.find(mail => mail.id === mailId) ?? null,
-  }));
+  return withMails(db, shopId, rows);
 }
 
 export async function addMessage(
