@@ -1,10 +1,9 @@
 import { entryState } from '@consign/domain/ledger/rules';
 import type { LedgerEntry } from '@consign/domain/ledger/schemas';
-import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
-import { readShop } from '../accounts/shops';
+import { todayIn } from '../accounts/shops';
 
 import { readConsignor } from './consignors';
 
@@ -13,9 +12,6 @@ export interface LedgerScope {
   consignorId: string;
   today: string;
 }
-
-export const todayIn = async (ctx: Context, shopId: string): Promise<string> =>
-  shopDay(ctx.now(), (await readShop(ctx.db, shopId)).timeZone);
 
 /** Refuses a consignor who is not this shop's. */
 export async function ledgerScope(

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import type { Session } from '../accounts/sessions';
-import { readShop } from '../accounts/shops';
+import { readShop, todayIn } from '../accounts/shops';
 import { attachmentFile } from '../mail/letter';
 import { findMail } from '../mail/outbox';
 
@@ -26,7 +26,7 @@ import {
   signContract,
   termsFor,
 } from './contracts';
-import { latestEntries, ledgerScope, todayIn } from './entries';
+import { latestEntries, ledgerScope } from './entries';
 import type { ConsignorRow } from './tables';
 
 async function recordOf(
