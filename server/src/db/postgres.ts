@@ -2,12 +2,11 @@ import {
   type Dialect,
   type IdentifierNode,
   PostgresDialect,
-  type PostgresPoolClient,
   PostgresQueryCompiler,
 } from 'kysely';
 import pg from 'pg';
 
-import { statementNames } from './prepared';
+import { borrowed } from './postgres-client';
 import { names } from './snake-case';
 
 // Cents, counts and their sums all fit in a number, as they do from SQLite.
@@ -26,25 +25,18 @@ class SnakeCaseDialect extends PostgresDialect {
   }
 }
 
-/** Sends a prepared query under its name, so that it is parsed and planned once. */
-const naming = (client: pg.PoolClient) =>
-  ({
-    query: (text: string, values: unknown[]) =>
-      client.query({ name: statementNames.get(text), text, values }),
-    release: client.release,
-  }) as unknown as PostgresPoolClient;
-
 export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
+    pipeline: true,
   });
   // A dropped connection fails its query; unheard, it would also end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
   return new SnakeCaseDialect({
     pool: {
-      connect: async () => naming(await pool.connect()),
+      connect: async () => borrowed(await pool.connect()),
       end: () => pool.end(),
     },
   });

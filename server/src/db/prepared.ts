@@ -40,15 +40,21 @@ function withSlots(input: unknown, nextSlot: () => Slot): unknown {
   );
 }
 
-/** The short SQL built here, each with a name under which PostgreSQL keeps its plan. */
-export const statementNames = new Map<string, string>();
+/** The short SQL built here, for PostgreSQL: see `borrowed`. */
+export const keptStatements = new Map<
+  string,
+  { name: string; unread: boolean }
+>();
 
-function giveName({ sql }: CompiledQuery): void {
+function keep({ sql }: CompiledQuery, unread: boolean): void {
   // Every connection holds each plan for good, so rare long ones go without.
-  if (sql.length > 2500 || statementNames.size >= 200) return;
-  if (!statementNames.has(sql))
-    statementNames.set(sql, `prepared_${statementNames.size}`);
+  if (sql.length > 2500 || keptStatements.size >= 200) return;
+  const known = keptStatements.get(sql);
+  if (known) known.unread &&= unread;
+  else keptStatements.set(sql, { name: `kept_${keptStatements.size}`, unread });
 }
+
+type Build<Input, Row> = (db: Db, input: Input) => Compilable<Row>;
 
 /**
  * A query of a sale's path, where building it costs more than running it. It
@@ -56,7 +62,8 @@ function giveName({ sql }: CompiledQuery): void {
  * so `build` must only pass the input's values on, never test or compute them.
  */
 export function prepared<Input, Row>(
-  build: (db: Db, input: Input) => Compilable<Row>,
+  build: Build<Input, Row>,
+  unread = false,
 ): (db: Db, input: Input) => Promise<QueryResult<Row>> {
   const built: { shape: unknown[]; query: CompiledQuery<Row> }[] = [];
 
@@ -66,7 +73,7 @@ export function prepared<Input, Row>(
     let place = 0;
     const slots = withSlots(input, () => new Slot(place++)) as Input;
     const query = build(db, slots).compile();
-    giveName(query);
+    keep(query, unread);
     if (built.push({ shape, query }) > MOST_SHAPES) built.shift();
     return query;
   }
@@ -87,3 +94,8 @@ export function prepared<Input, Row>(
     });
   };
 }
+
+/** A prepared statement whose result nobody reads, so that nobody need wait for it. */
+export const preparedWrite = <Input, Row>(
+  build: Build<Input, Row>,
+): ((db: Db, input: Input) => Promise<unknown>) => prepared(build, true);

@@ -6,7 +6,7 @@ import { shopDay } from '@consign/domain/time/shop-time';
 import type { Context } from '../context';
 import type { ShopRow } from '../features/accounts/tables';
 
-import { prepared } from './prepared';
+import { prepared, preparedWrite } from './prepared';
 import type { Db } from './tables';
 
 /** Who writes: a signed-in user, or (with no user) a bridge or a worker. */
@@ -17,7 +17,7 @@ export interface Writer {
   otherShopId?: string;
 }
 
-const saveShop = prepared(
+const saveShop = preparedWrite(
   (db, { id, changes }: { id: string; changes: Partial<ShopRow> }) =>
     db.updateTable('shops').set(changes).where('id', '=', id),
 );

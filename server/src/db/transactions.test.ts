@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { testServer } from '../../test/test-server';
 
-import { prepared } from './prepared';
+import { prepared, preparedWrite } from './prepared';
 import { writeShop } from './shop-write';
 
 const server = testServer();
@@ -69,3 +69,28 @@ test('a prepared query takes new values, nulls and lists of any length', async (
     await rowsAfter({ ids: [ids[1]], set: { iban: undefined, phone: '1' } }),
   ).toEqual([{ iban: 'B', phone: '1' }]);
 });
+
+test.each(['last', 'before a read'])(
+  'a prepared write that fails %s fails its transaction with its own error',
+  async place => {
+    const { shop } = await server.newShop();
+    const insertNote = preparedWrite((db, note) =>
+      db.insertInto('accountantNotes').values(note),
+    );
+    const notes = db =>
+      db
+        .selectFrom('accountantNotes')
+        .select('id')
+        .where('shopId', '=', shop.id)
+        .execute();
+    const addNotes = ids =>
+      writeShop(server.ctx, { shopId: shop.id }, async ({ db, shopId }) => {
+        const blank = { shopId, period: '', text: '', createdAt: '' };
+        for (const id of ids) await insertNote(db, { id, ...blank });
+        if (place !== 'last') await notes(db);
+      });
+    await expect(addNotes(['a', 'a', 'b'])).rejects.toThrow(/unique/i);
+    await addNotes(['c']);
+    expect(await notes(server.ctx.db)).toEqual([{ id: 'c' }]);
+  },
+);

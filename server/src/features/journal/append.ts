@@ -2,7 +2,7 @@ import { nextLink } from '@consign/domain/chain/hash-chain';
 import { journalText } from '@consign/domain/journal/content';
 import type { JournalEntry } from '@consign/domain/journal/schemas';
 
-import { prepared } from '../../db/prepared';
+import { preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 
 import type { JournalRow } from './tables';
@@ -12,7 +12,7 @@ type NewEntry = Pick<JournalEntry, 'kind'> &
     details: object;
   };
 
-const insertEntry = prepared((db, row: JournalRow) =>
+const insertEntry = preparedWrite((db, row: JournalRow) =>
   db.insertInto('journal').values(row),
 );
 

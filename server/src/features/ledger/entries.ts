@@ -4,7 +4,7 @@ import { reversalDueDate } from '@consign/domain/ledger/rules';
 import type { SaleLine } from '@consign/domain/sales/schemas';
 import { addDays } from '@consign/domain/time/shop-time';
 
-import { prepared } from '../../db/prepared';
+import { preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 
 import type { LedgerEntryRow } from './tables';
@@ -16,7 +16,7 @@ const entryId = (kind: 'credit' | 'reversal', saleId: string, itemId: string) =>
     .digest('hex')
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
-const insertEntries = prepared((db, entries: LedgerEntryRow[]) =>
+const insertEntries = preparedWrite((db, entries: LedgerEntryRow[]) =>
   db.insertInto('ledgerEntries').values(entries),
 );
 

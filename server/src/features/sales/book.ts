@@ -5,7 +5,7 @@ import { sum } from '@consign/domain/money/arithmetic';
 import { type SalesFigures, salesFigures } from '@consign/domain/sales/figures';
 import type { Sale, SaleLine, Transfer } from '@consign/domain/sales/schemas';
 
-import { prepared } from '../../db/prepared';
+import { preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { appendToJournal } from '../journal/append';
 
@@ -49,7 +49,7 @@ const addedToTheDay = Object.fromEntries(
     ]),
 );
 
-const addToDay = prepared((db, day: SaleDayRow) =>
+const addToDay = preparedWrite((db, day: SaleDayRow) =>
   db
     .insertInto('saleDays')
     .values(day)
@@ -58,7 +58,7 @@ const addToDay = prepared((db, day: SaleDayRow) =>
     ),
 );
 
-const insertFacts = prepared((db, facts: SaleLineRow[]) =>
+const insertFacts = preparedWrite((db, facts: SaleLineRow[]) =>
   db.insertInto('saleLines').values(facts),
 );
 

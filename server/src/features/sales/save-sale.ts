@@ -8,7 +8,7 @@ import {
   transfersOf,
 } from '@consign/domain/sales/transfers';
 
-import { prepared } from '../../db/prepared';
+import { preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { openDrawer } from '../drawer/open';
 
@@ -18,11 +18,11 @@ import { listedAt, saleRow, saleState } from './rows';
 import { insertTransfer, updateTransfer } from './save-transfer';
 import type { SaleRow } from './tables';
 
-const insertSale = prepared((db, row: SaleRow) =>
+const insertSale = preparedWrite((db, row: SaleRow) =>
   db.insertInto('sales').values(row),
 );
 
-const updateSale = prepared(
+const updateSale = preparedWrite(
   (
     db,
     {

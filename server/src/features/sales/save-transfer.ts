@@ -1,7 +1,7 @@
 import { conflict } from '@consign/domain/api/refusal';
 import type { SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 
-import { prepared } from '../../db/prepared';
+import { prepared, preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { claimDevice } from '../card-devices/payment-hook';
 
@@ -16,7 +16,7 @@ const insertRow = prepared((db, row: PaymentRow) =>
     .onConflict(clash => clash.columns(['shopId', 'id']).doNothing()),
 );
 
-const updateRow = prepared(
+const updateRow = preparedWrite(
   (
     db,
     {
