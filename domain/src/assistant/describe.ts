@@ -78,7 +78,9 @@ export function describeFilters(filters: Filters): string[] {
     ...(filters.title ?? []).map(group =>
       anyOf(
         'titled ',
-        group.map(word => `“${word}”`),
+        group.length > 4
+          ? [`“${group[0]}”`, 'the like']
+          : group.map(word => `“${word}”`),
       ),
     ),
     filters.sku && `label ${filters.sku}`,

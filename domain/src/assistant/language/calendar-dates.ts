@@ -22,6 +22,9 @@ export const DAY_NUMBER = '(\\d{1,2}(?:st|nd|rd|th|er)?|first|premier)';
 const THIS_YEAR = 'this year|cette annee';
 const LAST_YEAR = 'last year|l an(?:nee)? (?:derniere?|passee?)';
 const YEAR = `(?: (?:of |de |in )?(20\\d\\d|${THIS_YEAR}|${LAST_YEAR}))?`;
+/** After these, "2nd" is a place in a ranking and not a day. */
+const RANKED =
+  'best|top|most|worst|\\w+est|meilleure?|plus|sale|vente|customer|cliente?|item|piece|article|day|jour|week|semaine|month|mois';
 const MONTH_OF = '(?:month of |mois d |mois de )?';
 
 export const dayNumber = (word = ''): number =>
@@ -101,7 +104,7 @@ export const calendarDates: DateRule[] = [
       ),
   ],
   [
-    `(?:${WEEKDAY} )?(?:the |le )?(\\d{1,2}(?:st|nd|rd|th|er)|(?<=le )\\d{1,2})`,
+    `(?:${WEEKDAY} )?(?:the |le )?(\\d{1,2}(?:st|nd|rd|th|er)|(?<=le )\\d{1,2})(?! (?:${RANKED})(?: |$))`,
     ([weekday, day], clock) => onWeekday(weekday, latestDayNumber(day, clock)),
   ],
   [

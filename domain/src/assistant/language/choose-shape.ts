@@ -104,13 +104,19 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
       clues.filters.ownership ??= ['consigned'];
       return false;
     }
-    if (name === 'supplier' && !pointed) return clues.has('show');
+    if (
+      name === 'supplier' &&
+      !pointed &&
+      (source === 'entries' || source === 'shop')
+    )
+      return clues.has('show');
     // A stray "week" or "day" is part of a period that was not understood.
     if (isTimeGrouping(name) && !pointed && !clues.follows('average', name))
       throw unclearPeriod();
     // "What did customers spend" is about every sale.
     return (
       name !== 'customer' ||
+      source !== 'sales' ||
       pointed ||
       clues.has('show') ||
       clues.concepts.length === 1
@@ -131,6 +137,13 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
     (clues.has('list', 'breakdown', 'top') || clues.says('each|chacun'))
   )
     return 'consignor';
+  if (
+    clues.has('breakdown') &&
+    clues.has('payment') &&
+    source === 'sales' &&
+    !clues.hasFilter('method')
+  )
+    return 'method';
   // "Cash or card" puts the two side by side.
   return groupable.find(name => (clues.filters[name]?.length ?? 0) > 1);
 }
@@ -168,7 +181,7 @@ function takeRecords(
   if (
     clues.hasFilter('title', 'sku') &&
     measure === 'stockValue' &&
-    clues.says('how much (?:is|are) (?:the|this|that)') &&
+    clues.says('how much (?:is|are) (?:the|this|that|an?)') &&
     !clues.has('value', 'total', 'stock')
   ) {
     return { kind: 'records', order: 'newest' };

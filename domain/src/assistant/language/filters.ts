@@ -7,6 +7,7 @@ import {
   methodWords,
   ownershipWords,
   titleWordGroups,
+  withNarrowerKinds,
   withPlurals,
 } from '../vocabulary/pieces';
 import { COUNT, countOf, UNIT, unitOf } from '../vocabulary/time';
@@ -98,7 +99,7 @@ const sizes = words(
   `(?:sizes?|tailles?|pointures?) (${SIZE}(?: (?:and|or|et|ou|vs) ${SIZE})*)(?! (?:ai|a|an|annee|est)(?: |$))`,
 );
 const bareSize = words(
-  '(x{1,3}[sl])|(?<=(?:in|en) )([sml])(?=$| (?:in|en|do)(?: |$))',
+  '(x{1,3}[sl]|w[2-4]\\d)|(?<=(?:in|en) )([sml])(?=$| (?:in|en|do)(?: |$))',
 );
 const sizeLetters: Record<string, string> = {
   small: 's',
@@ -116,7 +117,7 @@ const conditions = compile(conditionWords);
 const ownerships = compile(ownershipWords);
 const titles = compile(
   titleWordGroups.map((group): [string[], string] => [
-    group,
+    withNarrowerKinds(group),
     group.flatMap(withPlurals).join('|'),
   ]),
 );

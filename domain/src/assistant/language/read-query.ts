@@ -1,3 +1,4 @@
+import { checkDoubts } from '../doubts/check-doubts';
 import { chooseMeasure } from '../measures/choose-measure';
 import {
   hasPeriod,
@@ -8,7 +9,6 @@ import {
 } from '../query';
 
 import { checkQuery } from './check-query';
-import { checkWording } from './check-wording';
 import { chooseShape } from './choose-shape';
 import type { Clues } from './clues';
 
@@ -27,7 +27,7 @@ function listedMeasure(clues: Clues, measure: Measure): Measure {
       'ownership',
     );
   return (ofPieces && !clues.follows('dearest', 'sale')) ||
-    !clues.has('sale', 'payment')
+    !(clues.has('sale', 'payment') || clues.says('purchases?|achats?'))
     ? 'piecesSold'
     : 'revenue';
 }
@@ -74,6 +74,6 @@ export function readQuery(clues: Clues, today: string): Query {
     shape,
   };
   checkQuery(query);
-  checkWording(clues, query);
+  checkDoubts(clues, query);
   return query;
 }

@@ -52,7 +52,7 @@ export const relativeDates: DateRule[] = [
     ([unit], { today }) => unitAround(today, unitOf(unit)),
   ],
   [
-    '(?:du|de la|de l|for the) (semaine|mois|trimestre|annee|week|month|quarter|year)(?! (?:d|de|of|dernier|derniere|passee?|precedente?|\\d+)(?: |$))',
+    '(?:du|de la|de l|sur le|sur la|sur l|for the) (semaine|mois|trimestre|annee|week|month|quarter|year)(?! (?:d|de|du|of|dernier|derniere|passee?|precedente?|\\d+)(?: |$))',
     ([unit], { today }) => unitAround(today, unitOf(unit)),
   ],
   [

@@ -36,7 +36,10 @@ export function purchaseMeasure(clues: Clues): Measure | null {
     clues.has('buy', 'spend') ||
     (!isBalance &&
       (fromSupplier ||
-        (clues.has('pay') && (aboutPieces(clues) || clues.has('stock'))) ||
+        (clues.has('pay') &&
+          (aboutPieces(clues) ||
+            clues.has('stock') ||
+            clues.hasFilter('brand'))) ||
         (clues.has('cost') && clues.says('purchase|buying|achat'))));
   const whoBought =
     clues.has('who') && !fromSupplier && !clues.says('from|chez');
@@ -88,9 +91,15 @@ function impliesStock(clues: Clues, today: boolean): boolean {
   if (clues.has('earn', 'pay', 'payment') || clues.hasFilter('method', 'staff'))
     return false;
   const saysHave = clues.says(
-    '(?:do|have) (?:i|we) (?:still )?(?:have|got)|(?:are|is) there|ai je|j ai|avons|on a|a t on|y a',
+    '(?:do|have) (?:i|we) (?:still )?(?:have|got)|(?:are|is) there|ai je|j ai|avons|on a|a t on|y a|(?:has|have|with|a|ont|avec) (?:the |le )?(?:most|fewest|least|plus|moins)',
   );
   if (clues.periods.length > 0 && !(today && clues.says('do (?:i|we) have')))
+    return false;
+  // "Top items" and "average selling price" are about what was sold.
+  const isRanked =
+    clues.has('top', 'bottom', 'popular', 'unpopular') &&
+    !clues.has('price', 'value', 'cost');
+  if (!saysHave && (isRanked || (clues.has('average') && clues.has('retail'))))
     return false;
   if (aboutPieces(clues) || clues.has('price', 'retail', 'cost')) return true;
   const ofKind =

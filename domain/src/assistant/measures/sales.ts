@@ -16,7 +16,9 @@ function refundMeasure(clues: Clues): Measure | null {
   if (clues.has('sell')) throw twoSubjects();
   if (aboutPieces(clues) && !clues.has('howMuch', 'value'))
     return 'piecesRefunded';
-  return clues.has('howMany') ? 'refundCount' : 'refundTotal';
+  return clues.has('howMany') || ranksByCount(clues, 'refund')
+    ? 'refundCount'
+    : 'refundTotal';
 }
 
 const partsOfPrice = [
@@ -125,6 +127,13 @@ function countMeasure(clues: Clues): Measure | null {
     clues.has('revenue', 'value', 'price', 'retail') || saysMoney(clues);
   if (ranksByCount(clues, 'piece')) return 'piecesSold';
   if (ranksByCount(clues, 'sale')) return 'saleCount';
+  if (
+    clues.has('share') &&
+    clues.says(
+      'of (?:\\w+ )?(?:transactions|receipts|customers)|des (?:transactions|tickets|cliente?s)',
+    )
+  )
+    return 'saleCount';
   if (clues.has('popular', 'unpopular') && !inMoney) {
     return clues.has('brand', 'size', 'condition', 'piece', 'consignor')
       ? 'piecesSold'
@@ -189,6 +198,12 @@ export function salesMeasure(clues: Clues): Measure | null {
     averageMeasure(clues) ??
     countMeasure(clues);
   if (measure) return measure;
+  // Credit notes that were given out are no part of what was paid with them.
+  if (
+    clues.filters.method?.join() === 'credit_note' &&
+    clues.has('pay', 'payment', 'sale')
+  )
+    return 'grossRevenue';
   const implied =
     clues.periods.length > 0 &&
     !aboutPieces(clues) &&

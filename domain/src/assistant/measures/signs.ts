@@ -22,12 +22,16 @@ export const saysUnsold = (clues: Clues): boolean =>
   clues.says('unsold|still|left|remain\\w*|invendue?s?|encore|reste\\w*');
 
 const countedNouns = {
-  piece: 'items|pieces|articles|things',
+  piece: 'items|pieces|articles|things|units|products|garments|unites|produits',
   sale: 'sales|transactions|ventes',
+  refund: 'refunds|returns|remboursements|retours',
 };
 
 /** Whether a ranking is by how many rather than how much: "most pieces", "le plus de ventes". */
-export const ranksByCount = (clues: Clues, noun: 'piece' | 'sale'): boolean =>
+export const ranksByCount = (
+  clues: Clues,
+  noun: keyof typeof countedNouns,
+): boolean =>
   clues.says(
     `(?:most|fewest|least|plus de?|moins de?) (?:_ )?(?:${countedNouns[noun]})`,
   );

@@ -29,7 +29,7 @@ export const fillerWords = new Set([
   le la les l un une des de du au aux en dans sur pour avec chez et y ne n c ce cet cette ces cela
   je j nous on me moi mon ma mes notre nos tu vous il elle ils elles se son sa ses leur leurs lui qui que qu dont
   ai as avons avez ont eu est sont suis sommes etait etaient ete etre avait avais fut eleve elevent monte represente representent
-  quel quelle quels quelles peux peut pouvez pourrais pourriez veux voudrais aimerais savoir connaitre dire dis dites donnez indique calcule
+  quel quelle quels quelles peux peut pouvez pourrais pourriez veux voudrais aimerais savoir connaitre dire dis dites donnez indique calcule vient viennent provient proviennent
   svp stp merci bonjour salut donc alors environ exactement pendant durant lors
   tout tous toute toutes actuel actuelle actuellement maintenant deja encore
   eue eus eues obtenu obtenue atteint atteints consenti consenties octroye octroyees applique appliquees compte comptabilise comptabilisees possede possedons exacte juste bien hein voila besoin souhaite souhaiterais aimerait
@@ -47,4 +47,6 @@ export const misleadingPhrases = `owes? (me|us), owed to (me|us), me doi(t|vent)
   (vat|tax|tva) (on|sur|sur la|on the) (margin|marge|commissions?|purchases|achats), (margin|standard) vat, income tax, (vat|tax) (rate|number), (taux|numero) de tva,
   commission (rate|percentage), (taux|pourcentage) de commission, (card|bank) (fees|charges?|commissions?), en solde, les soldes, out of stock, sold out, (for|on) sale on the marketplace, an issue, sell through(?! (the|my|our)), (is|are|sales|takings|revenue|turnover) up(?! (to|until)), last \\w+ to date,
   (sales|revenue|takings|turnover|ventes|affaires|ca|sell|sold) (and|et|plus) (the |my |les |la )?(refunds?|returns|vat|tva|margin|marge|profit|commissions?|discounts|remises|remboursements),
+  (can|could|should|would) (i|we) (sell|make|earn|charge|take|buy|spend), (i|we) (can|could|should|would) (sell|make|earn|get|charge|take|buy|spend), (peux|peut|pourrais) (je |on )?vendre, worth to (?!(me|us|date)( |$))\\S+, what commission (do|does),
+  (i|we) (order|place|placed), single (item|piece) (sales?|transactions?|baskets?), (sale|basket|transaction|vente|panier)s? (with|avec) (the |le )?(most|fewest|plus|moins), (vat|tva) (and|et) (\\S+ )?(consignors|deposants), what did _ bring( in)?$,
   to sell, pour vendre, new (customers?|clients?|consignors?), stock turnover, inventory turnover, up or down, (give|gave|given|returned) (back )?to (their |the )?consignors?`;

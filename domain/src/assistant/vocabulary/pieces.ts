@@ -37,7 +37,7 @@ export const conditionWords: [Condition, string][] = [
 export const ownershipWords: ['own' | 'consigned', string][] = [
   [
     'consigned',
-    '(?:on )?consignments?|consigned|(?:en |de )?depots?(?: vente)?|(?:belong|belongs|belonging) to (?:my |our |the )?consignors',
+    '(?:on )?consignments?|consigned|(?:en |(?<!(?:combien|nombre) )de )?depots?(?: vente)?|(?:belong|belongs|belonging) to (?:my |our |the )?consignors',
   ],
   [
     'own',
@@ -48,19 +48,25 @@ export const ownershipWords: ['own' | 'consigned', string][] = [
 const groupsOf = (list: string) =>
   list.split(',').map(group => group.trim().split(' '));
 
+const FOOTWEAR = `shoe chaussure, boot botte bottine, sneaker trainer, sandal sandale, loafer mocassin, heel escarpin, flat ballerine`;
+
 export const kindWords: string[][] =
   groupsOf(`coat manteau, jacket veste blouson, blazer, trench, parka, dress robe, skirt jupe, jean, trouser pant pantalon, short,
   shirt chemise, blouse chemisier, tshirt tee, jumper sweater pull pullover, cardigan gilet, sweatshirt hoodie sweat, suit costume, jumpsuit combinaison,
   bag handbag sac, belt ceinture, scarf scarves foulard echarpe, hat chapeau, glove gant, tie cravate, wallet portefeuille,
-  shoe chaussure, boot botte bottine, sneaker trainer, sandal sandale, loafer mocassin, heel escarpin,
+  ${FOOTWEAR},
   necklace collier, bracelet, ring bague, earring, brooch broche, watch, sunglasses lunette, book livre, toy jouet, lamp lampe, vase`);
+
+/** Few shoes say "shoes" in their title. */
+export const withNarrowerKinds = (group: string[]): string[] =>
+  group[0] === 'shoe' ? groupsOf(FOOTWEAR).flat() : group;
 
 const materialWords = groupsOf(
   `leather cuir, wool laine, silk soie, cashmere cachemire, linen lin, denim, cotton coton, velvet velours, suede daim, mohair, lace dentelle, vintage`,
 );
 
 export const colorWords: string[][] = groupsOf(
-  `black noir noire, white blanc blanche, red rouge, blue bleu bleue, green vert verte, pink rose, grey gray gris grise, brown marron, beige, yellow jaune`,
+  `black noir noire, white blanc blanche, red rouge, blue bleu bleue, green vert verte, pink rose, grey gray gris grise, brown marron, beige, navy, burgundy bordeaux, cream creme, camel, orange, purple violet, yellow jaune`,
 );
 
 /**

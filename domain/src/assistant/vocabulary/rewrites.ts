@@ -12,6 +12,21 @@ export const rewrites: [pattern: string, replacement: string][] = [
   ['pcs', 'pieces'],
   ['pairs? of|paires? de', ''],
   ['(?:cela|qu est ce que cela) (?:a )?donne(?: quoi)?', 'combien'],
+  ['(?<=(?:vestes?|jupes?|robes?|chemises?|shorts?) )en jean', 'denim'],
+  [
+    '(?:how much|what) (?:do|does) (?!(?:i|we) )(.+) (?:sell|go) for',
+    'average price of $1 sold',
+  ],
+  [
+    'credit notes? (?:did (?:i|we) |have (?:i|we) |were )?(?:issued?|given?)(?: out)?',
+    'refunds credit note',
+  ],
+  ['(?<=who (?:was|got|has been) )paid(?! out)', 'paid out'],
+  [
+    '(?<=how many (?:items|pieces) (?:did|has) _ )(?:bring|brought)(?: in)?',
+    'deposited',
+  ],
+  ['a combien (?:est|sont)', 'prix'],
   ['qty', 'quantity'],
   ['aov', 'average basket'],
   ['rev', 'revenue'],

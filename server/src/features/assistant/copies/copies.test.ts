@@ -194,10 +194,8 @@ const scriptOf = text =>
   });
 
 it.each([
-  [
-    'a void and a correction',
-    'sellCash sellCash1 waitWeeks9 copy undo correct1',
-  ],
+  ['a void', 'sellCash1 waitWeeks9 copy undo'],
+  ['a method correction', 'sellCash1 waitWeeks9 copy correct1'],
   ['a late approval', 'startCard decline waitWeeks copy approve giveBack'],
   [
     'a part payment that is abandoned',

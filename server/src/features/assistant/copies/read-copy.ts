@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { type Changes, DAWN, type ShopDb, type Source } from './source';
 
 /** Raise this when a column's `convert` or its encoding changes, so that copies are made again. */
-const EDITION = 2;
+const EDITION = 3;
 
 export const layoutOf = (source: Source, timeZone: string): string =>
   createHash('sha1')

@@ -1,11 +1,8 @@
-import { type Measure, measures, type Query, Unclear } from '../query';
+import { type Measure, measures, type Query } from '../query';
 import { looseVerbs } from '../vocabulary/fillers';
 import { WEEKDAY } from '../vocabulary/time';
 
-import type { Clues } from './clues';
-
-/** Gives the reason to refuse, if its kind of misreading may have happened. */
-type Doubt = (clues: Clues, query: Query) => string | false;
+import type { Doubt } from './doubt';
 
 const takings: Measure[] = ['revenue', 'grossRevenue', 'revenueWithoutVat'];
 const partsOfSale: Measure[] = ['vat', 'discounts', 'commission', 'margin'];
@@ -71,7 +68,9 @@ const wrongRole: Doubt = (clues, query) => {
     ? clues.says(
         '(?<!(?:to|a) )_ (?:sell|sold|a vendu|a t (?:il|elle) vendu)',
       ) && Object.values(query.filters).filter(Boolean).length === 1
-    : clues.says(`(?:${SALES}) (?:to|a|aux) ${CONSIGNOR}`);
+    : clues.says(
+        `(?:${SALES}|went|go|going|gone) (?:to|a|aux) (?:the |my |our )?${CONSIGNOR}`,
+      );
   return (
     swapped &&
     'I know what customers bought, and what was sold for consignors. Ask for one of those.'
@@ -115,7 +114,37 @@ const newInStock: Doubt = (clues, { measure, period }) =>
   clues.says('new|nouve(?:aux|lles|autes)') &&
   'Do you mean new with tags, or entered in a period such as this week?';
 
-const doubts = [
+/** "When are we busiest" asks for a habit, and not for one date. */
+const usualTime: Doubt = (clues, { shape }) =>
+  shape.kind === 'groups' &&
+  shape.by === 'day' &&
+  clues.has('when') &&
+  clues.says('when (?:do|does|are|am|is)|vends?|vendons') &&
+  'Try “busiest day of the week” or “busiest hour”.';
+
+/** What a consignor brings is pieces, unless an amount is asked for. */
+const broughtPieces: Doubt = (clues, query) =>
+  sourceOf(query) === 'sales' &&
+  query.shape.kind === 'records' &&
+  clues.says('_ (?:\\S+ )?(?:bring|brings|brought)') &&
+  'Do you mean the pieces that they deposited, or their sales? Ask with one of those words.';
+
+/** Stock is known only as it stands. */
+const pastStock: Doubt = (clues, query) =>
+  sourceOf(query) === 'stock' &&
+  clues.says('had|eu|did (?:i|we) have|avais|avait|avions') &&
+  'I know the stock only as it stands now. Try “how many pieces did we enter”.';
+
+/** What one "clears" or "really makes" is what is left after costs. */
+const moneyKept: Doubt = (clues, { measure }) =>
+  measure === 'revenue' &&
+  clues.says(
+    'clear|cleared|pocket|pocketed|(?:really|actually) (?:make|made|earn|earned)',
+  ) &&
+  'Do you mean sales, or the margin? Ask with one of those words.';
+
+/** Where known words may point to another subject. */
+export const wordingDoubts: Doubt[] = [
   looseVerb,
   twoSets,
   moneyGoingOut,
@@ -125,12 +154,8 @@ const doubts = [
   habit,
   peopleAdded,
   newInStock,
+  usualTime,
+  broughtPieces,
+  pastStock,
+  moneyKept,
 ];
-
-/** Refuses a query that uses every word, yet may not be what the words ask for. */
-export function checkWording(clues: Clues, query: Query): void {
-  for (const doubt of doubts) {
-    const reason = doubt(clues, query);
-    if (reason) throw new Unclear(reason);
-  }
-}
