@@ -17,6 +17,21 @@ import {
 } from './store-records';
 
 const PAGE_TIMEOUT_MS = 90_000;
+/** More would keep a search waiting too long for the database. */
+const MOST_PAGES_AT_ONCE = 3;
+
+/** Pages as one. A record that comes twice is stored in that order. */
+const joined = (earlier: Changes[], last: Changes): Changes => {
+  const pages = [...earlier, last];
+  return {
+    ...last,
+    items: pages.flatMap(page => page.items),
+    registerLines: pages.flatMap(page => page.registerLines),
+    consignors: pages.flatMap(page => page.consignors),
+    lots: pages.flatMap(page => page.lots),
+    photos: pages.flatMap(page => page.photos),
+  };
+};
 
 async function storePage(tx: Sql, page: Changes) {
   await storeServerItems(tx, page.items);
@@ -36,26 +51,50 @@ async function storePage(tx: Sql, page: Changes) {
 /** Hears of each page, and whether the shop had moved on. */
 type PageListener = (page: Changes, moved: boolean) => void;
 
+/**
+ * Downloads while `store` works. The pages that came meanwhile go to it as one,
+ * since each commit writes the indexes of random ids out again.
+ */
+async function download(
+  { send }: Replica,
+  since: number,
+  store: (page: Changes) => Promise<void>,
+) {
+  const waiting: Changes[] = [];
+  let stored = Promise.resolve();
+  let storing = false;
+  try {
+    for (let more = true; more;) {
+      const page = await callWith(send)(
+        getChanges,
+        { query: { since } },
+        { timeoutMs: PAGE_TIMEOUT_MS },
+      );
+      ({ cursor: since, more } = page);
+      if (more && storing && waiting.length + 1 < MOST_PAGES_AT_ONCE) {
+        waiting.push(page);
+        continue;
+      }
+      await stored;
+      storing = true;
+      stored = store(joined(waiting.splice(0), page)).finally(
+        () => (storing = false),
+      );
+      stored.catch(() => {});
+    }
+  } finally {
+    await stored;
+  }
+}
+
 async function pullPages(replica: Replica, onPage?: PageListener) {
   const { db } = replica;
-  const fetchPage = (since: number) =>
-    callWith(replica.send)(
-      getChanges,
-      { query: { since } },
-      { timeoutMs: PAGE_TIMEOUT_MS },
-    );
   // The last page holds the result of every write that was sent before now.
   const sent = await selectWriteIds(db, "state = 'sent'");
   const plan = await readMeta(db, 'plan');
   let cursor = await readMeta(db, 'cursor');
 
-  let next: Promise<Changes> | null = fetchPage(cursor ?? 0);
-  while (next) {
-    const page: Changes = await next;
-    // The next page downloads while this one is stored.
-    next = page.more ? fetchPage(page.cursor) : null;
-    next?.catch(() => {});
-
+  await download(replica, cursor ?? 0, async page => {
     const moved = page.cursor !== cursor;
     if (moved || sent.length > 0 || page.shop.effectivePlan !== plan) {
       await db.transaction(async tx => {
@@ -66,7 +105,7 @@ async function pullPages(replica: Replica, onPage?: PageListener) {
     }
     cursor = page.cursor;
     onPage?.(page, moved);
-  }
+  });
 }
 
 /** Takes in the server's changes, or all of it again if it went back in time. */

@@ -85,9 +85,7 @@ export function keepInSync(
         ? Math.floor((100 * versionOf(cursor)) / versionOf(latest))
         : null,
     });
-    if (moved && !more) {
-      refreshFromServer();
-    }
+    if (moved && !more) refreshFromServer();
   }
 
   const sync = oneAtATime(async () => {
