@@ -34,6 +34,7 @@ async function printLabel(page: Page) {
   const [code] = pdfBarcodes(
     await printedPdf(page, () => press(page, 'Print')),
   );
+  await press(page, 'Yes, printed');
   await expect(row(page, /Print label.*Up to date/)).toBeVisible();
   return code;
 }

@@ -9,7 +9,7 @@ import { badInput } from '@consign/domain/api/refusal';
 import type { Item } from '@consign/domain/items/schemas';
 import { counted } from '@consign/domain/text/words';
 
-import { toast, toastError } from '@app/components/Toast/toast';
+import { confirm } from '@app/components/Dialog/dialogs';
 import { saveItems } from '@app/db/writes';
 import { printPdf } from '@app/device/print';
 import { useShop } from '@app/features/session/hooks/useSession';
@@ -25,16 +25,18 @@ export interface LabelPrinting {
   used: number | null;
   setUsed: (used: number | null) => void;
   usedError?: string;
-  print: (items: readonly Item[]) => Promise<void>;
+  /** True if the labels came out. */
+  print: (items: readonly Item[]) => Promise<boolean>;
 }
 
-const notePrinted = (
-  items: readonly Item[],
-  price: 'salePrice' | 'labelPrintedPrice',
-) =>
-  saveItems(
-    items.map(item => ({ id: item.id, labelPrintedPrice: item[price] })),
-  );
+/** No system tells whether its print dialog was cancelled, or the paper jammed. */
+const askIfPrinted = (count: number) =>
+  confirm({
+    title: `Did the ${count === 1 ? 'label' : counted(count, 'label')} print?`,
+    message: 'Until you say yes, a label stays on the list to print.',
+    confirmLabel: 'Yes, printed',
+    cancelLabel: 'Not printed',
+  });
 
 export function usePrintLabels(): LabelPrinting {
   const shop = useShop();
@@ -54,12 +56,12 @@ export function usePrintLabels(): LabelPrinting {
     const { labelsPdf } = await import('@consign/documents/labels/pdf');
     const bytes = await labelsPdf(items, { format, shop, skip });
     await printPdf({ name: 'labels.pdf', bytes });
-    await notePrinted(items, 'salePrice');
+    if (!(await askIfPrinted(items.length))) return false;
+    await saveItems(
+      items.map(({ id, salePrice }) => ({ id, labelPrintedPrice: salePrice })),
+    );
     setUsed(null);
-    // No system tells whether its print dialog was cancelled.
-    toast(`${counted(items.length, 'label')} marked as printed`, {
-      onUndo: () => notePrinted(items, 'labelPrintedPrice').catch(toastError),
-    });
+    return true;
   }
   return {
     format,

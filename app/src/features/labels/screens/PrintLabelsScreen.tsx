@@ -33,8 +33,7 @@ export function PrintLabelsScreen({
   const [first] = items;
 
   async function print() {
-    await printing.print(items);
-    goBack();
+    if (await printing.print(items)) goBack();
   }
   return (
     <ModalScreen
