@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { downloaded, pdfText, printedPdf } from './printed';
@@ -158,6 +160,31 @@ test('a payout whose reply is lost is found again, and paid once', async ({
     page.getByRole('heading', { name: 'Payout P000001' }),
   ).toBeVisible();
   expect((await owner.get('/drawer')).expectedCash).toBe(2000);
+});
+
+test('a cash payout warns when the drawer should hold less', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  await owner.patch('/shop', { payoutDelayDays: 0 });
+  const camille = await owner.addConsignor();
+  await sellFor(owner, camille, {}, { title: 'Belt', salePrice: 1000 });
+  await owner.post('/drawer/moves', {
+    id: randomUUID(),
+    kind: 'out',
+    amount: 3000,
+    reason: 'To the bank',
+  });
+
+  await page.goto(`consignors/${camille.id}/payout`);
+  await page.getByRole('radio', { name: /^Cash/ }).click();
+  const warning = page.getByText('The drawer should hold only €30.00');
+  await expect(warning).toBeVisible();
+  await shot('payout-short');
+  await page.getByRole('checkbox', { name: /Belt/ }).click();
+  await expect(button(page, 'Pay €30.00 in cash')).toBeEnabled();
+  await expect(warning).toBeHidden();
 });
 
 test('staff see a consignor’s balance, but no IBAN and no payout', async ({

@@ -2,6 +2,7 @@ import { type JSX, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getShop } from '@consign/domain/accounts/routes';
 import { getConsignor } from '@consign/domain/consignors/routes';
+import { getDrawer } from '@consign/domain/drawer/routes';
 import { formatMoney } from '@consign/domain/money/format';
 import {
   createPayout,
@@ -16,6 +17,7 @@ import { counted } from '@consign/domain/text/words';
 import { isUnreachable } from '@app/api/errors';
 import { setApiData, useApi, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
+import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { LongList } from '@app/components/LongList/LongList';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
@@ -23,8 +25,10 @@ import { Row } from '@app/components/Row/Row';
 import { Text } from '@app/components/Text/Text';
 import { toastError } from '@app/components/Toast/toast';
 import { entryRowProps } from '@app/features/consignors/components/EntryRow';
+import { openCashDrawer } from '@app/features/receipts/cash-drawer';
 import { goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
+import { useAppDispatch } from '@app/store/hooks';
 
 import { MethodChoice } from '../components/MethodChoice';
 import { saveSepaFile } from '../sepa-download';
@@ -44,15 +48,19 @@ export function NewPayoutScreen({
   // None is chosen at first: a cash payout cannot be undone.
   const [method, setMethod] = useState<PayoutMethod | null>(null);
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
+  const dispatch = useAppDispatch();
   const create = useApiMutation(createPayout);
   const due = useApi(listDueEntries, { params });
   const consignor = useApi(getConsignor, { params }).data;
   const shop = useApi(getShop).data;
+  const drawer = useApi(getDrawer);
+  const inDrawer = drawer.data?.expectedCash;
   const entries = entriesTaken(
     due.data?.entries ?? [],
     entryId => !leftOut.has(entryId),
   );
   const amount = totalOf(entries);
+  const cash = method === 'cash';
 
   // A payout whose reply was lost may have been made: it is looked for by its id.
   const found = useApi(
@@ -64,6 +72,7 @@ export function NewPayoutScreen({
   const leave = useEffectEvent((payout: Payout) => {
     setApiData(getPayout, { params: { id } }, payout);
     goInstead('Payout', { id });
+    if (payout.method === 'cash') dispatch(openCashDrawer());
     if (payout.method === 'sepa_file') saveSepaFile(id).catch(toastError);
   });
   const left = useRef(false);
@@ -94,6 +103,12 @@ export function NewPayoutScreen({
       error={create.error}
       bottom={
         <>
+          {cash && inDrawer !== undefined && amount > inDrawer && (
+            <Banner
+              flush
+              message={`The drawer should hold only ${formatMoney(inDrawer)}. If the rest comes from elsewhere, record it as “Cash in” on Close register.`}
+            />
+          )}
           {consignor && (
             <Text variant="footnote" color="secondary" centered>
               {consignor.email
@@ -107,7 +122,7 @@ export function NewPayoutScreen({
                 ? `Pay ${formatMoney(Math.max(amount, 0))} ${verbs[method]}`
                 : 'Choose a method'
             }
-            disabled={!method || amount <= 0}
+            disabled={!method || amount <= 0 || (cash && drawer.isPending)}
             busy={create.isPending}
             onPress={pay}
           />
