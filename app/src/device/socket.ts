@@ -26,6 +26,8 @@ export const connect: Connect = async (address, events) => {
       if (closing && writing === 0) socket.destroy();
     };
     const write = (bytes: Uint8Array) => {
+      // The library throws on a closed line, which `onClose` has already told of.
+      if (!open) return;
       writing += 1;
       socket.write(bytes, undefined, error => {
         writing -= 1;

@@ -9,6 +9,7 @@ import {
 } from '@consign/domain/photos/schemas';
 
 import { toRgba } from './image-pixels';
+import { turnToUpright } from './orientation';
 import {
   CameraUnavailable,
   type ChosenPhoto,
@@ -32,10 +33,18 @@ async function jpegOf(image: Image): Promise<Uint8Array> {
   return new Uint8Array(buffer).slice();
 }
 
-async function prepare(uri: string): Promise<TakenPhoto> {
+async function loadUpright(uri: string): Promise<Image> {
   const picture = await Images.loadFromFileAsync(
     decodeURI(uri).replace('file://', ''),
   );
+  // A camera saves a portrait lying down, with a tag that only iOS reads by itself.
+  if (Platform.OS !== 'android') return picture;
+  const degrees = turnToUpright(await (await fetch(uri)).arrayBuffer());
+  return degrees ? picture.rotateAsync(degrees) : picture;
+}
+
+async function prepare(uri: string): Promise<TakenPhoto> {
+  const picture = await loadUpright(uri);
   const small = await resized(picture, 'small');
   return {
     small: await jpegOf(small),

@@ -1,11 +1,11 @@
 import { type JSX, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { listConsignors } from '@consign/domain/consignors/routes';
 import type { ConsignorSummary } from '@consign/domain/consignors/schemas';
 import { counted, fold, searchWords } from '@consign/domain/text/words';
 
 import { useApi } from '@app/api/hooks';
+import { Block } from '@app/components/Group/Block';
 import { LongList } from '@app/components/LongList/LongList';
 import { optionsOf } from '@app/components/Picker/option';
 import { Screen } from '@app/components/Screen/Screen';
@@ -13,7 +13,6 @@ import { SearchField } from '@app/components/SearchField/SearchField';
 import { Segments } from '@app/components/Segments/Segments';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
-import { space } from '@app/theme/metrics';
 
 import { BalanceTiles } from '../components/BalanceTiles';
 import { ConsignorRow } from '../components/ConsignorRow';
@@ -69,7 +68,7 @@ export function ConsignorsScreen({
               value={typed}
               onChangeText={setTyped}
             />
-            <View style={styles.views}>
+            <Block>
               <Segments
                 label="Show"
                 options={views}
@@ -80,7 +79,7 @@ export function ConsignorsScreen({
                   })
                 }
               />
-            </View>{' '}
+            </Block>
           </>
         )
       }
@@ -101,5 +100,3 @@ export function ConsignorsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ views: { marginHorizontal: space.l } });
