@@ -7,7 +7,7 @@ const shared = {
   resolver: 'react-native-worklets/jest/resolver',
   // These are published as ES modules or as Flow, which Babel must turn first.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@noble|@scure|uuid|immer|react-redux|@reduxjs|react-error-boundary|ibantools|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@noble|uuid|immer|react-redux|@reduxjs|react-error-boundary|ibantools|standard-navigation))',
   ],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   moduleNameMapper: {

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromByteArray } from 'base64-js';
 
 import { describePhoto } from '@consign/domain/photos/describe';
 import {
@@ -6,12 +6,12 @@ import {
   putLargePhoto,
   putPhoto,
 } from '@consign/domain/photos/routes';
-import type { PhotoSize } from '@consign/domain/photos/schemas';
+import { type PhotoSize, photoSize } from '@consign/domain/photos/schemas';
 
 import { call } from '@app/api/client';
 import { newId } from '@app/api/ids';
 import { localDb } from '@app/db/current';
-import type { Sql } from '@app/db/database';
+import type { LocalDb, Sql } from '@app/db/database';
 import { queueWrite } from '@app/db/writes';
 import type { TakenPhoto } from '@app/device/camera/types';
 
@@ -20,26 +20,41 @@ interface PhotoFile {
   bytes: Uint8Array;
 }
 
+interface KeptPhoto extends PhotoFile {
+  id: string;
+  size: PhotoSize;
+}
+
 /** How many pictures the device keeps: about 100 MB of thumbnails and 60 MB of large ones. */
 const KEPT: Record<PhotoSize, number> = { small: 20_000, large: 200 };
 
 /** Dropping the oldest loses nothing: the outbox holds its own copy until it is sent. */
-async function keep(
-  db: Sql,
-  id: string,
-  size: PhotoSize,
-  { type, bytes }: PhotoFile,
-): Promise<void> {
-  await db.run(
-    'INSERT OR REPLACE INTO photo_files (id, size, type, bytes, saved_at) VALUES (?, ?, ?, ?, ?)',
-    [id, size, type, bytes, Date.now()],
-  );
-  await db.run(
-    `DELETE FROM photo_files WHERE size = ? AND saved_at < (
-       SELECT saved_at FROM photo_files WHERE size = ?
-       ORDER BY saved_at DESC LIMIT 1 OFFSET ?)`,
-    [size, size, KEPT[size]],
-  );
+async function keep(tx: Sql, photos: KeptPhoto[]): Promise<void> {
+  for (const { id, size, type, bytes } of photos) {
+    await tx.run(
+      'INSERT OR REPLACE INTO photo_files (id, size, type, bytes, saved_at) VALUES (?, ?, ?, ?, ?)',
+      [id, size, type, bytes, Date.now()],
+    );
+  }
+  for (const size of photoSize.options) {
+    await tx.run(
+      `DELETE FROM photo_files WHERE size = ? AND saved_at < (
+         SELECT saved_at FROM photo_files WHERE size = ?
+         ORDER BY saved_at DESC LIMIT 1 OFFSET ?)`,
+      [size, size, KEPT[size]],
+    );
+  }
+}
+
+const downloaded = new WeakMap<LocalDb, KeptPhoto[]>();
+
+/** A list's thumbnails share commits: with one each, a scan would wait behind them all. */
+function keepInTurn(db: LocalDb, photo: KeptPhoto): void {
+  const batch = downloaded.get(db) ?? [];
+  downloaded.set(db, batch);
+  if (batch.push(photo) > 1) return;
+  // What could not be kept is downloaded again next time.
+  db.transaction(tx => keep(tx, batch.splice(0))).catch(() => batch.splice(0));
 }
 
 /** Keeps a photo on the device and queues its upload. Gives its id. */
@@ -53,8 +68,10 @@ export async function savePhoto(photo: TakenPhoto): Promise<string> {
       id,
       descriptor,
     ]);
-    await keep(tx, id, 'small', { type: 'image/jpeg', bytes: photo.small });
-    await keep(tx, id, 'large', { type: 'image/jpeg', bytes: large });
+    await keep(tx, [
+      { id, size: 'small', type: 'image/jpeg', bytes: photo.small },
+      { id, size: 'large', type: 'image/jpeg', bytes: large },
+    ]);
   });
   const params = { id };
   await queueWrite(
@@ -71,7 +88,7 @@ export async function savePhoto(photo: TakenPhoto): Promise<string> {
 }
 
 export const pictureUri = ({ type, bytes }: PhotoFile): string =>
-  `data:${type};base64,${base64.encode(bytes)}`;
+  `data:${type};base64,${fromByteArray(bytes)}`;
 
 /** From the device if it has the picture, else from the server. */
 export async function loadPhoto(id: string, size: PhotoSize): Promise<string> {
@@ -83,6 +100,6 @@ export async function loadPhoto(id: string, size: PhotoSize): Promise<string> {
   if (kept) return pictureUri({ ...kept, bytes: new Uint8Array(kept.bytes) });
   const file = await call(getPhoto, { params: { id }, query: { size } });
   // A thumbnail that stands in for the large picture is not kept as one.
-  if (file.name.startsWith(size)) keep(db, id, size, file).catch(console.warn);
+  if (file.name.startsWith(size)) keepInTurn(db, { ...file, id, size });
   return pictureUri(file);
 }

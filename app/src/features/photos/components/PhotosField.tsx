@@ -7,6 +7,8 @@ import {
   useController,
 } from 'react-hook-form';
 
+import { MAX_PHOTOS } from '@consign/domain/items/schemas';
+
 import { errorMessage } from '@app/api/errors';
 import { type Choice, choose } from '@app/components/Dialog/dialogs';
 import { Icon } from '@app/components/Icon/Icon';
@@ -24,7 +26,6 @@ import { savePhoto } from '../photo-files';
 
 import { ItemThumbnail } from './ItemThumbnail';
 
-const MOST_PHOTOS = 12;
 const SIDE = 68;
 
 const sources = [
@@ -52,7 +53,7 @@ export function PhotosField<Values extends FieldValues, Output>({
     setFailure(undefined);
     const fail = (error: unknown) => setFailure(errorMessage(error));
     const chosen =
-      (await takePhotos(source, MOST_PHOTOS - photos.length).catch(fail)) ?? [];
+      (await takePhotos(source, MAX_PHOTOS - photos.length).catch(fail)) ?? [];
     const ids = [...photos];
     for (const [place, read] of chosen.entries()) {
       setProgress(`Photo ${place + 1} of ${chosen.length}`);
@@ -91,7 +92,7 @@ export function PhotosField<Values extends FieldValues, Output>({
             <ItemThumbnail item={{ title: '', photos: [id] }} size={SIDE} />
           </Tappable>
         ))}
-        {photos.length < MOST_PHOTOS &&
+        {photos.length < MAX_PHOTOS &&
           offered.map(({ source, icon, word, label }) => (
             <Tappable
               key={source}
