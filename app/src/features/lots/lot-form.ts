@@ -9,6 +9,8 @@ import {
 } from '@app/features/police-register/entry-form';
 import { neededAmount } from '@app/features/stock/item-form';
 
+export const splitModeNames = { equal: 'Equal', manual: 'Manual' };
+
 const piece = itemFields
   .pick({
     title: true,
@@ -23,7 +25,7 @@ export const lotForm = lotDraft
   .pick({ supplier: true, splitMode: true })
   .extend({ totalCost: neededAmount, entry: entryForm, items: z.array(piece) });
 export type LotValues = z.input<typeof lotForm>;
-export type LotPiece = LotValues['items'][number];
+type LotPiece = LotValues['items'][number];
 
 export const blankPiece: LotPiece = {
   title: '',

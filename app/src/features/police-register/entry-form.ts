@@ -4,14 +4,15 @@ import { cents, day } from '@consign/domain/api/fields';
 import { unknownSeller } from '@consign/domain/police-register/lines';
 import { paidBy, seller } from '@consign/domain/police-register/schemas';
 
-/** How a piece came in, as the `entry` of a form. A cleared date is null there. */
+/** A date row gives null once it is cleared, where a record holds no text. */
+export const documentDate = z
+  .union([z.literal(''), day], { error: 'Enter a date' })
+  .nullable()
+  .transform(value => value ?? '');
+
+/** How a piece came in, as the `entry` of a form. */
 export const entryForm = z.object({
-  seller: seller.extend({
-    documentDate: z
-      .union([z.literal(''), day], { error: 'Enter a date' })
-      .nullable()
-      .transform(value => value ?? ''),
-  }),
+  seller: seller.extend({ documentDate }),
   paidBy: paidBy.nullable(),
   estimatedValue: cents.nullable(),
 });

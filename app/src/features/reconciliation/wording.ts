@@ -19,9 +19,9 @@ export const whenOf = ({ day, time }: Movement): string =>
 
 /** What leads to a net amount, and on a second line what is not certain. */
 export function breakdown(totals: CardTotals): string {
-  const { gross, refunds, fees } = totals;
+  const { gross, refunds, fees, net } = totals;
   const amounts = facts(
-    `Gross ${formatMoney(gross)}`,
+    gross !== net && `Gross ${formatMoney(gross)}`,
     refunds > 0 && `Refunds ${formatMoney(refunds)}`,
     fees > 0 && `Fees ${formatMoney(fees)}`,
   );
@@ -30,5 +30,5 @@ export function breakdown(totals: CardTotals): string {
       mark => totals[mark] > 0 && `${totals[mark]} ${markNames[mark]}`,
     ),
   );
-  return marks ? `${amounts}\n${marks}` : amounts;
+  return [amounts, marks].filter(Boolean).join('\n');
 }

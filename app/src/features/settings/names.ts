@@ -1,11 +1,12 @@
-import type { Role, VatScheme } from '@consign/domain/accounts/schemas';
+import type { Role } from '@consign/domain/accounts/schemas';
+import type { Language } from '@consign/domain/money/format';
 
 export const roleNames: Record<Role, string> = {
   staff: 'Staff',
   owner: 'Owner',
 };
 
-export const vatModeNames: Record<VatScheme, string> = {
-  margin: 'On the margin',
-  standard: 'Standard',
+export const languageNames: Record<Language, string> = {
+  en: 'English',
+  fr: 'French',
 };

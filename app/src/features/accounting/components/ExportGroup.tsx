@@ -13,8 +13,7 @@ import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { saveFile } from '@app/device/files';
 import { useShop } from '@app/features/session/hooks/useSession';
-
-const languages = optionsOf({ en: 'English', fr: 'French' });
+import { languageNames } from '@app/features/settings/names';
 
 export function ExportGroup({ period }: { period: string }): JSX.Element {
   const [language, setLanguage] = useState(useShop().language);
@@ -34,7 +33,7 @@ export function ExportGroup({ period }: { period: string }): JSX.Element {
     >
       <PickerRow
         label="Spreadsheet language"
-        options={languages}
+        options={optionsOf(languageNames)}
         value={language}
         onChange={next => next && setLanguage(next)}
       />

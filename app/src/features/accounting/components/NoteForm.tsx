@@ -11,7 +11,7 @@ import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 
@@ -28,9 +28,6 @@ export function NoteForm({
   });
   const saving = useApiMutation(saveNote);
   const deleting = useApiMutation(deleteNote);
-  const save = form.handleSubmit(body =>
-    saving.mutateAsync({ body }).then(onClose),
-  );
 
   async function askToDelete() {
     if (
@@ -47,10 +44,10 @@ export function NoteForm({
   }
 
   return (
-    <Popup
+    <FormPopup
       title={formatMonth(draft.period)}
-      dirty={form.formState.isDirty}
-      onSave={save}
+      form={form}
+      onSubmit={body => saving.mutateAsync({ body })}
       onClose={onClose}
     >
       <Group footer="It goes into the accountant’s file.">
@@ -72,6 +69,6 @@ export function NoteForm({
           />
         </Group>
       )}
-    </Popup>
+    </FormPopup>
   );
 }

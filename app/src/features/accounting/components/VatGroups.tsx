@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { periodDays } from '@consign/domain/accounting/period';
 import { getVatSummary } from '@consign/domain/accounting/routes';
 import type { VatRow } from '@consign/domain/accounting/schemas';
+import { vatSchemeNames } from '@consign/domain/items/names';
 import { sum } from '@consign/domain/money/arithmetic';
 import { formatMoney } from '@consign/domain/money/format';
 import { counted } from '@consign/domain/text/words';
@@ -13,11 +14,7 @@ import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
 import { go } from '@app/navigation/navigate';
 
-const schemeNames = {
-  margin: 'On the margin',
-  standard: 'Standard',
-  commission: 'On commission',
-};
+const schemeNames = { ...vatSchemeNames, commission: 'On commission' };
 
 function basisOf({ scheme, net, cost, commission }: VatRow): string {
   const sold = `Sold ${formatMoney(net)}`;

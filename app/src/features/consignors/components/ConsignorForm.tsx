@@ -1,8 +1,8 @@
 import { type JSX, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { describeCommission } from '@consign/domain/consignors/contract';
 import {
@@ -19,25 +19,16 @@ import { formatIban, optionalIban } from '@consign/domain/money/iban';
 
 import { setApiData, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
-import {
-  DateField,
-  PercentField,
-  TextField,
-} from '@app/components/Fields/Fields';
+import { PercentField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
-import { Fold } from '@app/components/Row/Fold';
+import { IdentityFields } from '@app/features/police-register/components/IdentityFields';
+import { documentDate } from '@app/features/police-register/entry-form';
 import { useSession } from '@app/features/session/hooks/useSession';
 
 const USUAL_COMMISSION = 40;
 
-const formFields = consignorFields.extend({
-  iban: optionalIban,
-  // The date row gives null once it is cleared.
-  documentDate: consignorFields.shape.documentDate
-    .nullable()
-    .transform(day => day ?? ''),
-});
+const formFields = consignorFields.extend({ iban: optionalIban, documentDate });
 type Values = z.output<typeof formFields>;
 
 interface Props {
@@ -50,7 +41,7 @@ export function ConsignorForm({ consignor, onSaved }: Props): JSX.Element {
   const [id] = useState(() => consignor?.id ?? newId());
   const create = useApiMutation(createConsignor);
   const update = useApiMutation(updateConsignor);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formFields),
     defaultValues: {
       name: '',
@@ -61,6 +52,7 @@ export function ConsignorForm({ consignor, onSaved }: Props): JSX.Element {
       iban: formatIban(consignor?.iban ?? ''),
     },
   });
+  const { control, handleSubmit, formState } = form;
   const { dirtyFields, errors, isDirty } = formState;
   const commission = consignorFields.shape.commissionPct.safeParse(
     useWatch({ control, name: 'commissionPct' }),
@@ -139,45 +131,15 @@ export function ConsignorForm({ consignor, onSaved }: Props): JSX.Element {
         )}
       </Group>
       <Group caption="For the police register">
-        <Fold
-          label="Address and identity document"
-          open={Boolean(
-            consignor?.address ||
-            consignor?.documentNumber ||
-            errors.documentDate,
-          )}
-        >
-          <TextField
-            control={control}
-            name="address"
-            label="Address"
-            multiline
-            autoComplete="off"
+        <FormProvider {...form}>
+          <IdentityFields
+            open={Boolean(
+              consignor?.address ||
+              consignor?.documentNumber ||
+              errors.documentDate,
+            )}
           />
-          <TextField
-            control={control}
-            name="documentType"
-            label="Type of document"
-            placeholder="Identity card, passport…"
-          />
-          <TextField
-            control={control}
-            name="documentNumber"
-            label="Document number"
-            kind="code"
-            autoComplete="off"
-          />
-          <DateField
-            control={control}
-            name="documentDate"
-            label="Date of issue"
-          />
-          <TextField
-            control={control}
-            name="documentIssuer"
-            label="Issued by"
-          />
-        </Fold>
+        </FormProvider>
       </Group>
     </ModalScreen>
   );

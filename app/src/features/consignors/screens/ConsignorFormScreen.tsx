@@ -3,8 +3,7 @@ import type { JSX } from 'react';
 import { getConsignor } from '@consign/domain/consignors/routes';
 
 import { useApi } from '@app/api/hooks';
-import { Loaded } from '@app/components/Loaded/Loaded';
-import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { PendingModal } from '@app/components/Modal/PendingModal';
 import { goBack, goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -28,12 +27,6 @@ export function ConsignorFormScreen({
     else goInstead('Consignor', { id });
   }
 
-  if (consignorId && !query.data) {
-    return (
-      <ModalScreen>
-        <Loaded query={query}>{() => null}</Loaded>
-      </ModalScreen>
-    );
-  }
+  if (consignorId && !query.data) return <PendingModal query={query} />;
   return <ConsignorForm consignor={query.data} onSaved={leave} />;
 }

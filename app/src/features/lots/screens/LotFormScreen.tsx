@@ -31,9 +31,13 @@ import { SellerFields } from '@app/features/police-register/components/SellerFie
 import { goInstead } from '@app/navigation/navigate';
 
 import { LotPieceFields } from '../components/LotPieceFields';
-import { blankLot, blankPiece, lotForm, type LotValues } from '../lot-form';
-
-const splitModes = optionsOf({ equal: 'Equal', manual: 'Manual' });
+import {
+  blankLot,
+  blankPiece,
+  lotForm,
+  type LotValues,
+  splitModeNames,
+} from '../lot-form';
 
 export function LotFormScreen(): JSX.Element {
   const [id] = useState(newId);
@@ -107,8 +111,10 @@ export function LotFormScreen(): JSX.Element {
             control={control}
             name="splitMode"
             label="Cost split"
-            options={splitModes}
+            options={optionsOf(splitModeNames)}
           />
+        </Group>
+        <Group caption="For the police register">
           <SellerFields withoutName />
         </Group>
         {fields.map((field, index) => (

@@ -19,6 +19,8 @@ import { itemsWhere } from '@app/features/stock/stock-queries';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
+import { splitModeNames } from '../lot-form';
+
 export function LotScreen({ route }: ScreenProps<'Lot'>): JSX.Element {
   const { id } = route.params;
   const { timeZone } = useShop();
@@ -40,10 +42,7 @@ export function LotScreen({ route }: ScreenProps<'Lot'>): JSX.Element {
           lot && (
             <Group>
               <Row bold label="Total cost" value={formatMoney(lot.totalCost)} />
-              <Row
-                label="Cost split"
-                value={lot.splitMode === 'equal' ? 'Equal' : 'Manual'}
-              />
+              <Row label="Cost split" value={splitModeNames[lot.splitMode]} />
               <Row
                 label="Entered"
                 value={formatInstant(lot.createdAt, timeZone)}

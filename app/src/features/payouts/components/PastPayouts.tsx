@@ -4,6 +4,7 @@ import { formatMoney } from '@consign/domain/money/format';
 import { listPayouts } from '@consign/domain/payouts/routes';
 import { payoutReference } from '@consign/domain/payouts/rules';
 import { payoutMethodLabels } from '@consign/domain/payouts/schemas';
+import { facts } from '@consign/domain/text/facts';
 import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
@@ -28,11 +29,11 @@ export function PastPayouts({
     <Row
       key={id}
       label={formatDay(shopDay(payout.createdAt, timeZone))}
-      detail={[
+      detail={facts(
         payoutReference(payout.number),
         payoutMethodLabels[payout.method],
-        ...(payout.reopenedAt ? ['Reopened'] : []),
-      ].join(' | ')}
+        payout.reopenedAt && 'Reopened',
+      )}
       value={formatMoney(payout.amount)}
       valueTone={payout.reopenedAt ? undefined : 'text'}
       onPress={() => go('Payout', { id })}

@@ -6,14 +6,14 @@ import { registerWords } from '@consign/domain/police-register/words';
 
 import {
   AmountField,
-  DateField,
   PickerField,
   TextField,
 } from '@app/components/Fields/Fields';
 import { optionsOf } from '@app/components/Picker/option';
-import { Fold } from '@app/components/Row/Fold';
 
 import type { EntryValues } from '../entry-form';
+
+import { IdentityFields } from './IdentityFields';
 
 interface Props {
   /** For a form that asks for the name itself. */
@@ -50,38 +50,10 @@ export function SellerFields({ withoutName, unfolded }: Props): JSX.Element {
           label="Estimated value"
         />
       )}
-      <Fold
-        label="Address and identity document"
+      <IdentityFields
+        at="entry.seller."
         open={unfolded || Boolean(errors.entry?.seller)}
-      >
-        <TextField
-          control={control}
-          name="entry.seller.address"
-          label="Address"
-        />
-        <TextField
-          control={control}
-          name="entry.seller.documentType"
-          label="Document type"
-          placeholder="Identity card, passport…"
-        />
-        <TextField
-          control={control}
-          name="entry.seller.documentNumber"
-          label="Document number"
-          kind="code"
-        />
-        <DateField
-          control={control}
-          name="entry.seller.documentDate"
-          label="Issued on"
-        />
-        <TextField
-          control={control}
-          name="entry.seller.documentIssuer"
-          label="Issued by"
-        />
-      </Fold>
+      />
     </>
   );
 }

@@ -11,8 +11,8 @@ import {
 import { newId } from '@app/api/ids';
 import { AmountField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { PendingModal } from '@app/components/Modal/PendingModal';
 import { toast } from '@app/components/Toast/toast';
 import { saveCorrection } from '@app/db/writes';
 import { goInstead } from '@app/navigation/navigate';
@@ -31,13 +31,7 @@ export function CorrectionScreen({
 }: ScreenProps<'Correction'>): JSX.Element {
   const query = useRegisterLine(route.params.id);
   if (query.data) return <CorrectionForm line={query.data} />;
-  return (
-    <ModalScreen>
-      <Loaded query={query} isEmpty={() => true} empty={NO_SUCH_LINE}>
-        {() => null}
-      </Loaded>
-    </ModalScreen>
-  );
+  return <PendingModal query={query} missing={NO_SUCH_LINE} />;
 }
 
 function CorrectionForm({ line }: { line: HeldLine }) {

@@ -3,6 +3,7 @@ import { type JSX, useState } from 'react';
 import { missingDetails } from '@consign/domain/police-register/lines';
 import { checkRegister } from '@consign/domain/police-register/routes';
 import type { HeldLine } from '@consign/domain/police-register/schemas';
+import { facts } from '@consign/domain/text/facts';
 import { counted } from '@consign/domain/text/words';
 import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
@@ -93,19 +94,19 @@ export function PoliceRegisterScreen(): JSX.Element {
 
 function LineRow({ line }: { line: HeldLine }) {
   const { timeZone } = useShop();
-  const facts = [
+  const detail = facts(
     line.seq ? `No. ${line.seq}` : 'Not numbered yet',
     formatDay(shopDay(line.enteredAt, timeZone)),
     line.correctsId && 'Correction',
     line.seller.name,
-  ];
+  );
   const incomplete = missingDetails(line).length > 0 && (
     <Badge label="Incomplete" tone="warning" />
   );
   return (
     <Row
       label={line.description}
-      detail={facts.filter(Boolean).join(' | ')}
+      detail={detail}
       trailing={line.correction ? <Badge label="Corrected" /> : incomplete}
       onPress={() => go('RegisterLine', { id: line.id })}
     />

@@ -82,6 +82,7 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
     <Popup
       title="Invite a user"
       saveLabel="Invite"
+      enterSaves
       dirty={formState.isDirty}
       onSave={send}
       onClose={onClose}

@@ -7,7 +7,7 @@ import { updateMe } from '@consign/domain/accounts/routes';
 
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 
 interface Props {
   name: string;
@@ -16,30 +16,26 @@ interface Props {
 }
 
 export function NamePopup({ name, onSave, onClose }: Props): JSX.Element {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(updateMe.body),
     defaultValues: { name },
   });
-  const save = handleSubmit(async change => {
-    await onSave(change);
-    onClose();
-  });
   return (
-    <Popup
+    <FormPopup
       title="Your name"
-      dirty={formState.isDirty}
-      onSave={save}
+      form={form}
+      onSubmit={onSave}
       onClose={onClose}
     >
       <Group footer="It shows on the sales that you make.">
         <TextField
-          control={control}
+          control={form.control}
           name="name"
           label="Name"
           kind="name"
           autoFocus
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }

@@ -38,6 +38,7 @@ export function PasswordPopup({
   return (
     <Popup
       title="Change password"
+      enterSaves
       dirty={formState.isDirty}
       onSave={save}
       onClose={onClose}

@@ -2,11 +2,11 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { z } from 'zod';
 
 import { getShop } from '@consign/domain/accounts/routes';
 import { type Shop, shopSettings } from '@consign/domain/accounts/schemas';
-import { iban } from '@consign/domain/money/iban';
+import { vatSchemeNames } from '@consign/domain/items/names';
+import { formatIban, optionalIban } from '@consign/domain/money/iban';
 
 import { useApi } from '@app/api/hooks';
 import {
@@ -16,13 +16,11 @@ import {
   TextField,
 } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
-import { pendingNotice } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
-import { Notice } from '@app/components/Notice/Notice';
+import { PendingModal } from '@app/components/Modal/PendingModal';
 import { goBack } from '@app/navigation/navigate';
 
 import { useSaveShop } from '../hooks/useSaveShop';
-import { vatModeNames } from '../names';
 
 const rules = shopSettings
   .pick({
@@ -31,22 +29,17 @@ const rules = shopSettings
     payoutDelayDays: true,
     staffDiscountCeiling: true,
   })
-  .extend({
-    iban: z
-      .string()
-      .transform(typed => typed.trim() || null)
-      .pipe(iban.nullable()),
-  });
+  .extend({ iban: optionalIban.transform(typed => typed || null) });
 
 const vatModes = [
   {
     value: 'margin',
-    label: vatModeNames.margin,
+    label: vatSchemeNames.margin,
     detail: 'On the sale price less the purchase price',
   },
   {
     value: 'standard',
-    label: vatModeNames.standard,
+    label: vatSchemeNames.standard,
     detail: 'On the whole sale price',
   },
 ];
@@ -59,7 +52,7 @@ function MoneyRulesForm({ shop }: { shop: Shop }): JSX.Element {
     formState: { isDirty, dirtyFields },
   } = useForm({
     resolver: zodResolver(rules),
-    values: { ...shop, iban: shop.iban ?? '' },
+    values: { ...shop, iban: formatIban(shop.iban ?? '') },
     resetOptions: { keepDirtyValues: true },
   });
 
@@ -117,11 +110,5 @@ function MoneyRulesForm({ shop }: { shop: Shop }): JSX.Element {
 export function MoneyRulesScreen(): JSX.Element {
   const query = useApi(getShop);
   if (query.data) return <MoneyRulesForm shop={query.data} />;
-  return (
-    <ModalScreen>
-      <Group>
-        <Notice {...pendingNotice(query)} />
-      </Group>
-    </ModalScreen>
-  );
+  return <PendingModal query={query} />;
 }

@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 
+import { vatSchemeNames } from '@consign/domain/items/names';
 import { plans } from '@consign/domain/plans/plans';
 
 import { Group } from '@app/components/Group/Group';
@@ -10,7 +11,6 @@ import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
 import { go } from '@app/navigation/navigate';
 
 import { AccountGroups } from '../components/AccountGroups';
-import { vatModeNames } from '../names';
 
 export function SettingsScreen(): JSX.Element {
   const { shop, isOwner } = useSession();
@@ -33,7 +33,7 @@ export function SettingsScreen(): JSX.Element {
         />
         <Row
           label="VAT and payouts"
-          value={vatModeNames[shop.vatMode]}
+          value={vatSchemeNames[shop.vatMode]}
           icon="vat"
           iconColor="teal"
           onPress={forOwner('MoneyRules')}

@@ -12,10 +12,12 @@ import {
 } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { optionsOf } from '@app/components/Picker/option';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { goBack } from '@app/navigation/navigate';
 
 import { useSaveShop } from '../hooks/useSaveShop';
+import { languageNames } from '../names';
 import { timeZoneOptions } from '../time-zones';
 
 const details = shopSettings.pick({
@@ -28,11 +30,6 @@ const details = shopSettings.pick({
   language: true,
   timeZone: true,
 });
-
-const languages = [
-  { value: 'en', label: 'English' },
-  { value: 'fr', label: 'French' },
-];
 
 export function ShopDetailsScreen(): JSX.Element {
   const shop = useShop();
@@ -76,7 +73,7 @@ export function ShopDetailsScreen(): JSX.Element {
           control={control}
           name="language"
           label="Language of documents and e-mails"
-          options={languages}
+          options={optionsOf(languageNames)}
         />
         <PickerField
           control={control}

@@ -16,7 +16,7 @@ import { newId } from '@app/api/ids';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
-import { Popup } from '@app/components/Modal/Popup';
+import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { Text } from '@app/components/Text/Text';
@@ -30,25 +30,21 @@ const fate = ({ mail }: SupportMessage) =>
 function MessagePopup({ onClose }: { onClose: () => void }): JSX.Element {
   const write = useApiMutation(writeToSupport);
   const [id] = useState(newId);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(writeToSupport.body),
     defaultValues: { id, text: '' },
   });
-  const send = handleSubmit(async body => {
-    await write.mutateAsync({ body });
-    onClose();
-  });
   return (
-    <Popup
+    <FormPopup
       title="Write to support"
       saveLabel="Send"
-      dirty={formState.isDirty}
-      onSave={send}
+      form={form}
+      onSubmit={body => write.mutateAsync({ body })}
       onClose={onClose}
     >
       <Group footer="Say what you did, and what you expected to happen.">
         <TextField
-          control={control}
+          control={form.control}
           name="text"
           label="Message"
           multiline
@@ -56,7 +52,7 @@ function MessagePopup({ onClose }: { onClose: () => void }): JSX.Element {
           autoFocus
         />
       </Group>
-    </Popup>
+    </FormPopup>
   );
 }
 

@@ -12,8 +12,8 @@ import { counted } from '@consign/domain/text/words';
 import { newId } from '@app/api/ids';
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
-import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { PendingModal } from '@app/components/Modal/PendingModal';
 import { useSaving } from '@app/components/Modal/useSaving';
 import { toast } from '@app/components/Toast/toast';
 import { saveItems } from '@app/db/writes';
@@ -41,11 +41,7 @@ export function ItemFormScreen({
   if (!id) return <NewPiece prefill={prefill} />;
   if (query.data) return <EditPiece key={id} item={query.data} />;
   return (
-    <ModalScreen title="Edit piece">
-      <Loaded query={query} isEmpty={item => !item} empty={NO_SUCH_PIECE}>
-        {() => null}
-      </Loaded>
-    </ModalScreen>
+    <PendingModal title="Edit piece" query={query} missing={NO_SUCH_PIECE} />
   );
 }
 

@@ -2,8 +2,8 @@ import { type JSX, useState } from 'react';
 
 import type { Item } from '@consign/domain/items/schemas';
 
-import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { PendingModal } from '@app/components/Modal/PendingModal';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -31,15 +31,7 @@ export function MergeItemsScreen({
     );
   }
   return (
-    <ModalScreen>
-      <Loaded
-        query={first.data ? second : first}
-        isEmpty={() => true}
-        empty={NO_SUCH_PIECE}
-      >
-        {() => null}
-      </Loaded>
-    </ModalScreen>
+    <PendingModal query={first.data ? second : first} missing={NO_SUCH_PIECE} />
   );
 }
 
