@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { Refusal } from '@consign/domain/api/refusal';
 import { counted } from '@consign/domain/text/words';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../context';
 import { hashSecret } from '../secrets';
@@ -17,7 +18,7 @@ export async function limitRate(
 ): Promise<void> {
   if (!ctx.config.RATE_LIMITS) return;
   const now = ctx.now();
-  const endsAt = new Date(now.getTime() + minutes * 60_000).toISOString();
+  const endsAt = instantAfter(now, minutes * 60_000);
   const ended = sql`rate_limits.ends_at <= ${now.toISOString()}`;
   const window = await ctx.db
     .insertInto('rateLimits')

@@ -75,6 +75,19 @@ describe('accounts', () => {
     expect((await busy.get('/me')).status).toBe(200);
     expect((await idle.get('/me')).status).toBe(401);
   });
+
+  test('a rename beside a withdrawal of consent keeps both', async () => {
+    const owner = await server.newShop();
+    await ok(owner.patch('/me', { aiConsent: true }));
+    await Promise.all([
+      owner.patch('/me', { aiConsent: false }),
+      owner.patch('/me', { name: 'Sam' }),
+    ]);
+    expect(await ok(owner.get('/me'))).toMatchObject({
+      name: 'Sam',
+      aiConsent: false,
+    });
+  });
 });
 
 describe('rate limits', () => {

@@ -92,13 +92,13 @@ export const accountsFeature: Feature = {
     api.handle(routes.getMe, ({ session }) => readUser(ctx.db, session));
 
     api.handle(routes.updateMe, async ({ session, body }) => {
-      const user = { ...(await readUser(ctx.db, session)), ...body };
-      await ctx.db
-        .updateTable('users')
-        .set({ name: user.name, aiConsent: user.aiConsent ? 1 : 0 })
-        .where('id', '=', user.id)
-        .execute();
-      return user;
+      // Only what was sent, so that a rename never brings back a withdrawn consent.
+      const { name, aiConsent } = body;
+      const user = ctx.db.updateTable('users').where('id', '=', session.userId);
+      if (name !== undefined) await user.set({ name }).execute();
+      if (aiConsent !== undefined)
+        await user.set({ aiConsent: aiConsent ? 1 : 0 }).execute();
+      return readUser(ctx.db, session);
     });
 
     api.handle(routes.getShop, async ({ session }) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { forbidden, Refusal } from '@consign/domain/api/refusal';
 import type { ApprovalRequest } from '@consign/domain/sales/requests';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
@@ -55,7 +56,7 @@ export async function approveDiscount(
         staffId: session.userId,
         itemIds: JSON.stringify(request.itemIds),
         discount: request.discount,
-        expiresAt: new Date(Date.parse(write.now) + VALID_MS).toISOString(),
+        expiresAt: instantAfter(write.now, VALID_MS),
       })
       .execute(),
   );
