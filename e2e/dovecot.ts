@@ -25,7 +25,7 @@ async function freePort() {
 }
 
 /** For Dovecot 2.3. It will not serve mail as root, and cannot change user otherwise. */
-function configuration(dir: string, port: number) {
+function configuration(dir: string, port: number, tlsPort: number) {
   const { uid, username } = userInfo();
   const group = execFileSync('id', ['-gn'], { encoding: 'utf8' }).trim();
   const asMyself = `default_internal_user = ${username}\ndefault_login_user = ${username}\ndefault_internal_group = ${group}`;
@@ -38,8 +38,9 @@ function configuration(dir: string, port: number) {
     log_path = ${dir}/log
     protocols = imap
     listen = 127.0.0.1
-    ssl = no
-    disable_plaintext_auth = no
+    ssl = required
+    ssl_cert = <${dir}/cert.pem
+    ssl_key = <${dir}/key.pem
     auth_mechanisms = plain xoauth2 oauthbearer
     auth_failure_delay = 0
     first_valid_uid = 1
@@ -70,7 +71,7 @@ function configuration(dir: string, port: number) {
         port = ${port}
       }
       inet_listener imaps {
-        port = 0
+        port = ${tlsPort}
       }
     }
   `;
@@ -83,7 +84,7 @@ export async function startDovecot(account: {
   oauthUrl: string;
 }) {
   const dir = mkdtempSync(path.join(tmpdir(), 'dovecot-'));
-  const port = await freePort();
+  const [port, tlsPort] = await Promise.all([freePort(), freePort()]);
   chmodSync(dir, 0o755);
   for (const folder of ['mail', 'mail/new', 'mail/cur', 'mail/tmp']) {
     mkdirSync(`${dir}/${folder}`);
@@ -97,7 +98,13 @@ export async function startDovecot(account: {
     `${dir}/oauth.conf`,
     `introspection_mode = post\nintrospection_url = ${account.oauthUrl}/introspect\nusername_attribute = email\nactive_attribute = active\nactive_value = true\n`,
   );
-  writeFileSync(`${dir}/dovecot.conf`, configuration(dir, port));
+  execFileSync(
+    'openssl',
+    `req -x509 -newkey rsa:2048 -nodes -days 1 -keyout key.pem -out cert.pem
+     -subj /CN=test -addext subjectAltName=IP:127.0.0.1`.split(/\s+/),
+    { cwd: dir, stdio: 'ignore' },
+  );
+  writeFileSync(`${dir}/dovecot.conf`, configuration(dir, port, tlsPort));
   writeFileSync(`${dir}/log`, '');
 
   const child = spawn('dovecot', ['-F', '-c', `${dir}/dovecot.conf`], {
@@ -111,7 +118,11 @@ export async function startDovecot(account: {
     .toContain('starting up');
 
   return {
-    url: `imap://127.0.0.1:${port}`,
+    tlsUrl: `imaps://127.0.0.1:${tlsPort}`,
+    startTlsUrl: `imap://127.0.0.1:${port}`,
+    /** It signed this itself, so only a client that is given it trusts it. */
+    certificateFile: `${dir}/cert.pem`,
+    log: () => readFileSync(`${dir}/log`, 'utf8'),
     deliver(mail: Buffer) {
       writeFileSync(`${dir}/mail/new/${Date.now()}.${randomUUID()}`, mail);
     },

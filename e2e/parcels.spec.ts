@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { startOAuthMock } from '../server/test/oauth-mock';
 
 import { startDovecot } from './dovecot';
+import { createShop } from './support/api';
 import { expect, test as base } from './support/fixtures';
 import { launchServer } from './support/server';
 
@@ -38,8 +39,9 @@ const test = base.extend<
     async ({ mail: { oauth, imap } }, provide) => {
       const server = await launchServer({
         MAILBOXES: 'on',
-        GMAIL_IMAP_URL: imap.url,
-        OUTLOOK_IMAP_URL: imap.url,
+        GMAIL_IMAP_URL: imap.tlsUrl,
+        OUTLOOK_IMAP_URL: imap.startTlsUrl,
+        NODE_EXTRA_CA_CERTS: imap.certificateFile,
         OUTLOOK_LOGIN_URL: oauth.url,
         OUTLOOK_CLIENT_ID: 'test-client',
       });
@@ -68,6 +70,31 @@ const letter = (from: string, subject: string, html: string) =>
     ].join('\r\n'),
     'latin1',
   );
+
+for (const url of ['tlsUrl', 'startTlsUrl'] as const) {
+  test(`no password goes to a server whose certificate is not trusted (${url})`, async ({
+    mail: { imap },
+  }) => {
+    const wary = await launchServer({
+      MAILBOXES: 'on',
+      GMAIL_IMAP_URL: imap[url],
+    });
+    try {
+      const owner = await createShop(wary.url);
+      await owner.put('/mailbox', {
+        provider: 'gmail',
+        address,
+        appPassword: password,
+      });
+      await expect
+        .poll(async () => (await owner.get('/mailbox')).mailbox.state)
+        .toBe('unreachable');
+      expect(imap.log()).not.toContain(address);
+    } finally {
+      await wary.stop();
+    }
+  });
+}
 
 test('Gmail is linked with an app password and read without being changed', async ({
   page,
@@ -151,6 +178,9 @@ test('Outlook is linked with a code, and its parcels stay when it stops answerin
   oauth.state.answer = 'granted';
   await page.getByRole('button', { name: 'My parcels' }).last().click();
   await expect(page.getByText('Mondial Relay 48213377')).toBeVisible();
+
+  const signIns = imap.log().match(/Login: .*/g);
+  expect(signIns?.filter(line => !line.includes(', TLS,'))).toEqual([]);
 
   await imap.stop();
   await page.getByRole('button', { name: 'Refresh' }).click();

@@ -48,7 +48,7 @@ export const particularGuides: Guide[] = [
       'Confirm. The receipt goes by e-mail. Only the owner can do this.',
     ],
     next: 'For a SEPA file, upload it on your bank’s site.',
-    link: 'consignors?due=1',
+    link: 'consignors?due=now',
   },
   {
     title: 'Add a consignor and sign the contract',

@@ -57,6 +57,14 @@ it('makes a payout only on Confirm, and once', async () => {
   expect((await ask(owner, 'pay Ada')).proposedAction).toBeNull();
 });
 
+it('says when the register holds less than a cash payout', async () => {
+  const { owner, till } = await shopOwingAda();
+  const note = async () => (await ask(owner, 'pay Ada in cash')).payload.note;
+  expect(await note()).not.toContain('register');
+  await till.close(5000, { floatLeft: 1000 });
+  expect(await note()).toContain('should hold only €10.00');
+});
+
 it('refuses a proposal whose figures have changed', async () => {
   const { owner, till, coat } = await shopOwingAda();
   const proposals = [

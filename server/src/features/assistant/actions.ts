@@ -19,6 +19,7 @@ import { counted } from '@consign/domain/text/words';
 
 import type { ShopWrite } from '../../db/shop-write';
 import { balanceOf, consignorSummaries } from '../consignors/balances';
+import { runningReport } from '../drawer/report';
 import { readItems } from '../items/rows';
 import { saveItems } from '../items/save-items';
 import { payOut } from '../payouts/pay-out';
@@ -87,11 +88,18 @@ async function proposePayout(
       ...shown,
       note: 'A payout is made in cash, by transfer or by SEPA file.',
     };
+  const cash =
+    method === 'cash' ? (await runningReport(db, shop)).expectedCash : Infinity;
+  const notes = [
+    'This is all that is due today.',
+    !request.method &&
+      'For another way to pay, add “in cash” or “by SEPA file”.',
+    cash < first.toPay &&
+      `The register should hold only ${formatMoney(cash)}, which is less.`,
+  ];
   return {
     ...shown,
-    note: request.method
-      ? 'This is all that is due today.'
-      : 'This is all that is due today. For another way to pay, add “in cash” or “by SEPA file”.',
+    note: notes.filter(Boolean).join(' '),
     action: {
       plan: {
         kind: 'payout',

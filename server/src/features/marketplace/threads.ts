@@ -7,6 +7,7 @@ import type {
   Thread,
 } from '@consign/domain/marketplace/schemas';
 
+import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { RemoteThread } from '../../outside/marketplace/marketplace';
@@ -52,9 +53,7 @@ export async function readThreadRow(
   shopId: string,
   id: string,
 ): Promise<ThreadRow> {
-  const row = await selectThreads(db, shopId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await findRow(db, 'marketplaceThreads', shopId, id);
   if (!row) throw notFound('conversation');
   return row;
 }

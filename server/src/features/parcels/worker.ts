@@ -1,4 +1,5 @@
 import type { ParcelNotice } from '@consign/domain/parcels/schemas';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
@@ -158,7 +159,7 @@ class Visit {
 }
 
 const later = (ctx: Context, seconds: number) =>
-  new Date(ctx.now().getTime() + seconds * 1000).toISOString();
+  instantAfter(ctx.now(), seconds * 1000);
 
 async function visit(
   ctx: Context,

@@ -16,20 +16,14 @@ const MAILS_AT_ONCE = 100;
 const BYTES_PER_MAIL = 300_000;
 const TIMEOUT_MS = 30_000;
 
-/** `imaps://host`, or `imap://host`, which needs STARTTLS unless it is this machine. */
+/** `imaps://host`, or `imap://host` with STARTTLS. A secret never travels in the clear. */
 function connection(
   address: string,
 ): Pick<ImapFlowOptions, 'host' | 'port' | 'secure' | 'doSTARTTLS'> {
   const { protocol, hostname: host, port } = new URL(address);
-  if (protocol === 'imaps:')
-    return { host, port: Number(port || 993), secure: true };
-  const isLocal = host === '127.0.0.1' || host === 'localhost';
-  return {
-    host,
-    port: Number(port || 143),
-    secure: false,
-    doSTARTTLS: !isLocal,
-  };
+  return protocol === 'imaps:'
+    ? { host, port: Number(port || 993), secure: true }
+    : { host, port: Number(port || 143), secure: false, doSTARTTLS: true };
 }
 
 async function noticeIn(

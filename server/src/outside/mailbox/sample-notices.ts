@@ -1,9 +1,9 @@
 import type { ParcelNotice } from '@consign/domain/parcels/schemas';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 /** What a practice shop shows in place of a mailbox. */
 export function sampleNotices(now: string): ParcelNotice[] {
-  const hoursAgo = (hours: number) =>
-    new Date(Date.parse(now) - hours * 3_600_000).toISOString();
+  const hoursAgo = (hours: number) => instantAfter(now, -hours * 3_600_000);
   return [
     {
       carrier: 'Mondial Relay',

@@ -1,6 +1,7 @@
 import { vatWithin } from '@consign/domain/money/arithmetic';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatDay } from '@consign/domain/time/format';
+import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Marketplace, RemoteOrder, RemoteThread } from './marketplace';
 
@@ -106,8 +107,7 @@ async function invoiceFor(order: RemoteOrder): Promise<Uint8Array> {
 
 /** The stand-in of practice shops: fixed records, dated from when the shop was made. */
 export function practiceMarketplace(createdAt: string): Marketplace {
-  const ago = (hours: number) =>
-    new Date(Date.parse(createdAt) - hours * 3_600_000).toISOString();
+  const ago = (hours: number) => instantAfter(createdAt, -hours * 3_600_000);
   const dated = ({ hoursAgo, ...order }: Sample): RemoteOrder => ({
     ...order,
     orderedAt: ago(hoursAgo),

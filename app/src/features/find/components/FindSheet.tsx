@@ -21,7 +21,7 @@ import { closeFind } from '@app/navigation/navigate';
 import { MODAL_WIDTH, MOTION_MS, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
-import { SearchPane } from './SearchPane';
+import { SearchPane, type SearchText } from './SearchPane';
 
 const modes = optionsOf({ search: 'Search', ask: 'Ask' });
 const snapPoints = ['94%'];
@@ -32,7 +32,7 @@ const unscrollable: object = onWeb ? { overflow: 'clip' } : {};
 const motion = { duration: MOTION_MS };
 
 /** It keeps one height, so that the field stays put while results come and go. */
-export function FindSheet(): JSX.Element {
+export function FindSheet(search: SearchText): JSX.Element {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(
@@ -93,6 +93,7 @@ export function FindSheet(): JSX.Element {
           </View>
           {mode === 'search' ? (
             <SearchPane
+              {...search}
               onAsk={asked => {
                 setQuestion(asked);
                 setMode('ask');

@@ -17,13 +17,19 @@ import { openCode } from '../open-code';
 import { FindResults } from './FindResults';
 import { Recents } from './Recents';
 
+export interface SearchText {
+  typed: string;
+  onType: (text: string) => void;
+}
+
 export function SearchPane({
+  typed,
+  onType,
   onAsk,
-}: {
+}: SearchText & {
   onAsk: (question: string) => void;
 }): JSX.Element {
   const field = useRef<InputHandle>(null);
-  const [typed, setTyped] = useState('');
   const [tool, setTool] = useState<'scan' | 'photo' | null>(null);
   const [cameraProblem, setCameraProblem] = useState<string>();
   const text = typed.trim();
@@ -35,7 +41,7 @@ export function SearchPane({
         label="Search the shop"
         autoFocus
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={onType}
         submitBehavior="submit"
         onSubmitEditing={() => openCode(text).catch(toastError)}
         actions={[
@@ -55,7 +61,7 @@ export function SearchPane({
         <CameraScanner
           onScan={code => {
             haptic('scan');
-            setTyped(code);
+            onType(code);
             openCode(code).catch(toastError);
           }}
           onClose={() => setTool(null)}
@@ -83,7 +89,7 @@ export function SearchPane({
         {text ? (
           <FindResults text={text} onAsk={() => onAsk(text)} />
         ) : (
-          <Recents onPick={setTyped} />
+          <Recents onPick={onType} />
         )}
       </BottomSheetScrollView>
     </>

@@ -45,7 +45,14 @@ export function ReplyGroup({ threadId }: { threadId: string }): JSX.Element {
         onPress={() =>
           reply.mutate(
             { params: { id: threadId }, body: message },
-            { onSuccess: () => type('') },
+            // More may have been typed meanwhile.
+            {
+              onSuccess: () =>
+                type(
+                  drafts.get(threadId)?.replace(message.text, '').trimStart() ??
+                    '',
+                ),
+            },
           )
         }
       />

@@ -2,7 +2,12 @@ import { sql } from 'kysely';
 
 import { titleWords } from '@consign/domain/assistant/titles';
 import type { SalesFigures } from '@consign/domain/sales/figures';
-import { dayStart, shopClock, shopDay } from '@consign/domain/time/shop-time';
+import {
+  dayStart,
+  instantAfter,
+  shopClock,
+  shopDay,
+} from '@consign/domain/time/shop-time';
 
 import { lineValues } from '../../sales/reports';
 
@@ -44,7 +49,7 @@ const lineFigures = Object.fromEntries(
 
 /** Time zones end at 12 hours behind UTC, so no shop is still in an earlier day. */
 const earliestToday = (now: Date) =>
-  new Date(now.getTime() - 13 * 3_600_000).toISOString().slice(0, 10);
+  instantAfter(now, -13 * 3_600_000).slice(0, 10);
 
 const earlier = (a: string, b: string | null) => (b && b < a ? b : a);
 
