@@ -6,15 +6,25 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { startBridge } from '@consign/bridge/bridge';
-import { type Simulator, startSimulator } from '@consign/caisse-ap/simulator';
+import {
+  type Behaviour,
+  type Simulator,
+  startSimulator,
+} from '@consign/caisse-ap/simulator';
 
 import type { Account } from './support/api';
 import { expect, test as base } from './support/fixtures';
-import { tillOn } from './till-steps';
+import { cartOfOne } from './till-steps';
 
 interface CardFixtures {
   /** Adds a bridged terminal to the owner's shop. It answers only when told to. */
   addTerminal: (name?: string) => Promise<Simulator>;
+  /** A €25 sale whose amount such a terminal has just received. */
+  onTerminal: Awaited<ReturnType<typeof startPaying>> & {
+    terminal: Simulator;
+    /** Has the terminal answer its first request, or a later one. */
+    answer(behaviour: Behaviour, request?: number): Promise<void>;
+  };
 }
 
 export const test = base.extend<CardFixtures>({
@@ -44,6 +54,15 @@ export const test = base.extend<CardFixtures>({
     for (const stop of stops) await stop();
     rmSync(dataDir, { recursive: true, force: true, maxRetries: 3 });
   },
+
+  async onTerminal({ page, owner, addTerminal }, provide) {
+    const terminal = await addTerminal();
+    const { till, item } = await startPaying(page, owner);
+    await terminal.request(0);
+    const answer = async (behaviour, request = 0) =>
+      (await terminal.request(request)).answer(behaviour);
+    await provide({ terminal, till, item, answer });
+  },
 });
 
 /** Rings up one piece at €25 and taps Pay. */
@@ -52,10 +71,10 @@ export async function startPaying(
   owner: Account,
   { title = 'Tweed cape', method = 'Terminal' } = {},
 ) {
-  const [item] = await owner.addItems({ title, salePrice: 2500 });
-  const till = tillOn(page);
-  await till.open(item);
-  await till.add(item);
+  const { till, item } = await cartOfOne(page, owner, {
+    title,
+    salePrice: 2500,
+  });
   await till.payBy(method);
   return { till, item };
 }

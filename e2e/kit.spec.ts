@@ -53,7 +53,6 @@ test('Storybook builds, and every story passes axe in light and dark', async ({
           },
         })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-
         .analyze();
       const found = violations.map(
         ({ id, nodes }) => `${id}: ${nodes[0].html}`,

@@ -1,21 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { accountAt, apiAt } from './support/api';
+import { accountAt, apiAt, password } from './support/api';
 import { expect, test } from './support/fixtures';
 import { signInAs } from './support/sign-in';
-import { salesOf, statusOf, tillOn } from './till-steps';
+import { cartOfOne, paymentsOf, salesOf, statusOf, tillOn } from './till-steps';
 
 const TYPE_IT = /^Type this amount/;
-
-async function cartOfOne(page, owner, draft = {}) {
-  const [item] = await owner.addItems({ title: 'Tweed cape', ...draft });
-  const till = tillOn(page);
-  await till.open(item);
-  await till.add(item);
-  return { item, till };
-}
-
-const statuses = sale => sale.payments.map(p => `${p.method} ${p.status}`);
 
 for (const method of ['Tap to pay', 'Terminal', 'Reader']) {
   test(`acceptance 6: a declined card fails the sale and the piece stays in stock (${method})`, async ({
@@ -69,7 +59,7 @@ test('Reload and Back bring the same payment back at each stage', async ({
   await till.says('Paid');
   await till.press('New sale');
   await expect(till.cart).toContainText('The cart is empty');
-  expect((await salesOf(owner)).map(statuses)).toEqual([
+  expect(await paymentsOf(owner)).toEqual([
     ['terminal cancelled', 'cash paid'],
   ]);
 });
@@ -87,7 +77,7 @@ test('a label scanned during a payment changes and confirms nothing', async ({
   await till.press('Cancel');
   await till.press('Back to the cart');
   await expect(till.cart).not.toContainText('Belt');
-  expect((await salesOf(owner)).map(statuses)).toEqual([['reader cancelled']]);
+  expect(await paymentsOf(owner)).toEqual([['reader cancelled']]);
 });
 
 test('lost replies are asked for again: one sale, one charge, one ledger entry', async ({
@@ -111,7 +101,7 @@ test('lost replies are asked for again: one sale, one charge, one ledger entry',
   await till.press('Accepted');
   await till.says('Paid');
   await expect.poll(() => lost).toEqual({ sale: 3, confirm: 3 });
-  expect((await salesOf(owner)).map(statuses)).toEqual([['terminal paid']]);
+  expect(await paymentsOf(owner)).toEqual([['terminal paid']]);
   expect((await owner.get(`/consignors/${consignor.id}`)).dueLater).toBe(3000);
 });
 
@@ -143,9 +133,7 @@ test('after 60 s the sale stays pending, waits on Home and can switch method', a
   await till.says(TYPE_IT);
   await page.clock.fastForward(61_000);
   await till.says('No answer yet');
-  await expect
-    .poll(async () => (await salesOf(owner)).map(statuses))
-    .toEqual([['tap unknown']]);
+  await expect.poll(() => paymentsOf(owner)).toEqual([['tap unknown']]);
 
   await till.press('Serve next customer');
   await expect(till.cart).toContainText('The cart is empty');
@@ -154,8 +142,12 @@ test('after 60 s the sale stays pending, waits on Home and can switch method', a
     page.getByText('is held by a sale that is not finished'),
   ).toBeVisible();
   await page.goto('home');
-  await till.press(/Payment to check/);
-  await till.press('Not paid: pay another way');
+  await till.press(/^Payment to check Tweed cape/);
+  await expect(till.payment).toContainText('Tweed cape');
+  await till.press('Not paid: try again');
+  await till.says(TYPE_IT);
+  await page.clock.fastForward(61_000);
+  await till.press('Pay another way');
   await till.payBy('Cash');
   await till.says('Paid');
 });
@@ -188,7 +180,7 @@ test('a sale is split across a credit note, cash and a card', async ({
   await till.press('Pay €25.00');
   await till.press('Accepted');
   await till.says('Paid');
-  expect(statuses((await salesOf(owner))[0])).toEqual([
+  expect((await paymentsOf(owner))[0]).toEqual([
     'credit_note paid',
     'cash paid',
     'reader declined',
@@ -266,5 +258,43 @@ test('another till can look at a keyed payment, and leave it as it is', async ({
 
   await till.press('Accepted');
   await till.says('Paid');
-  expect((await salesOf(owner)).map(statuses)).toEqual([['terminal paid']]);
+  expect(await paymentsOf(owner)).toEqual([['terminal paid']]);
+});
+
+test('Pay pressed twice asks for one card payment', async ({ page, owner }) => {
+  const { till } = await cartOfOne(page, owner);
+  await till.choose('Terminal');
+  await page.keyboard.press('F9');
+  await page.keyboard.press('F9');
+  await till.says(TYPE_IT);
+  expect(await paymentsOf(owner)).toEqual([['terminal open']]);
+});
+
+test('a cart with an approved discount and a piece with no label outlives a decline', async ({
+  page,
+  owner,
+}) => {
+  await owner.patch('/shop', { plan: 'shop' });
+  await signInAs(page, await owner.addStaff());
+  const { till } = await cartOfOne(page, owner);
+  await till.field.fill('Brass brooch');
+  await till.press('Sell a piece with no label');
+  await page.getByLabel('Price', { exact: true }).fill('10');
+  await till.press('Add');
+  await till.press('Add discount');
+  await till.press('50%');
+  await till.press('Apply');
+  await till.payBy('Reader');
+  await page.getByLabel('Owner’s e-mail').fill(owner.user.email);
+  await page.getByLabel('Owner’s password').fill(password);
+  await page.keyboard.press('Enter');
+  await till.press('Refused');
+  await till.press('Try another card');
+  await till.press('Accepted');
+  await till.says('Paid');
+  expect(await salesOf(owner)).toMatchObject([
+    { status: 'paid', total: 3000 },
+    { status: 'failed' },
+  ]);
+  expect((await owner.get('/register-lines')).registerLines).toHaveLength(2);
 });

@@ -5,8 +5,9 @@ import { receiptCode } from '@consign/domain/sales/codes';
 
 import { pdfBarcodes, pdfText, printedPdf } from './printed';
 import type { Account } from './support/api';
-import { expect, test } from './support/fixtures';
+import { expect, phone, tablet, test } from './support/fixtures';
 import { DRAWER_KICK, startPrinter } from './support/network-printer';
+import { cartOfOne } from './till-steps';
 
 const button = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true });
@@ -102,6 +103,10 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     await button(page, 'Print a test').click();
     await expect(page.getByText('Sent to the printer')).toBeVisible();
     await shot('printer');
+    await page.setViewportSize(tablet);
+    await expect(button(page, 'Open the drawer')).toBeInViewport();
+    await shot('printer-tablet');
+    await page.setViewportSize(phone);
 
     await sellAtTill(page, owner);
     await expect.poll(() => printer.jobs.length).toBe(3);
@@ -136,6 +141,23 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     await page.getByLabel('Reason').fill('Coins');
     await button(page, 'Save').click();
     await expect.poll(() => printer.jobs.slice(5)).toEqual([DRAWER_KICK]);
+
+    // A split opens the drawer for its cash part, and not again when reopened or finished by card.
+    const { till } = await cartOfOne(page, owner);
+    await till.press('Split payment');
+    await till.press('Done');
+    await till.payBy('Cash');
+    await till.says('Left to pay');
+    await expect.poll(() => printer.jobs.slice(6)).toEqual([DRAWER_KICK]);
+    await till.press('Other options');
+    await till.press('Serve next customer');
+    await till.press('Home');
+    await till.press(/^Payment to check/);
+    await till.payBy('Terminal');
+    await till.press('Accepted');
+    await expect
+      .poll(() => printer.jobs.slice(7))
+      .toEqual([expect.stringContaining('Tweed cape')]);
   } finally {
     bridge.stop();
     await bridge.running;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { AxeBuilder } from '@axe-core/playwright';
-
-import { shownOn } from './shown';
+import { pdfBarcodes, pdfText, printedPdf } from './printed';
+import { accessFaults, shownOn } from './shown';
 import { expect, test } from './support/fixtures';
+import { tillOn } from './till-steps';
 
 /** A sale whose card payments, if any, were confirmed by hand. */
 async function sell(account, items, payments, extra = {}) {
@@ -94,10 +94,19 @@ test('the list follows its link, its filters and its search', async ({
   await expect(text('Yesterday')).toBeHidden();
   await shot('sales');
 
+  await button('Method').click();
+  await page.getByRole('radio', { name: 'Tap to pay' }).click();
+  await expect(text('Tap to pay, less refunds').locator('..')).toContainText(
+    '€134.99',
+  );
+  await button('Method: Tap to pay').click();
+  await page.getByRole('radio', { name: 'All' }).click();
+
   await button('Status').click();
   await page.getByRole('radio', { name: 'Failed' }).click();
   await expect(text('501 jeans')).toBeHidden();
   await expect(text('Ankle boots')).toBeVisible();
+  await expect(text('Failed sales').locator('..')).toContainText('€95.00');
 
   const search = page.getByLabel('Customer or receipt number');
   await search.fill('zoe');
@@ -176,6 +185,64 @@ test('an exchange spends the returned piece’s price on the next sale', async (
   ]);
 });
 
+test('what an exchange leaves unspent is printed as a credit note, which pays later', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  const till = tillOn(page);
+  const [coat, scarf, belt] = await owner.addItems(
+    { salePrice: 4000 },
+    { title: 'Silk scarf', salePrice: 1500 },
+    { title: 'Belt', salePrice: 3000 },
+  );
+  const sale = await owner.sellForCash(coat);
+  await till.open(belt);
+  await page.goto(`sales/${sale.id}/exchange`);
+  await till.press('Take back for €40.00 of credit');
+  await expect(page.getByText('€40.00 of credit. Scan')).toBeVisible();
+  await till.add(scarf);
+  await till.press('Pay €15.00 by credit note');
+  await expect(till.payment).toContainText('€25.00 stays on credit note');
+  await shot('exchange-rest');
+  const note = await printedPdf(page, () => till.press('Print the note'));
+  expect(pdfText(note)).toContain('Left to spend €25.00');
+
+  await till.press('New sale');
+  await expect(till.field).toBeVisible();
+  await till.scan(pdfBarcodes(note)[0]);
+  await till.add(belt);
+  await expect(till.button('Pay €5.00')).toBeEnabled();
+  await till.press(/^Credit note/);
+  const kept = await printedPdf(page, () =>
+    till.press('Print it and take it out'),
+  );
+  expect(pdfBarcodes(kept)).toEqual(pdfBarcodes(note));
+  await expect(till.button('Pay €30.00')).toBeEnabled();
+});
+
+test('a piece that another till has just refunded is not refunded again', async ({
+  page,
+  owner,
+}) => {
+  const till = tillOn(page);
+  const [coat] = await owner.addItems({});
+  const { id } = await owner.sellForCash(coat);
+  await page.route('**/refunds', async route => {
+    await owner.post(`/sales/${id}/refunds`, {
+      id: randomUUID(),
+      itemIds: [coat.id],
+      method: 'cash',
+    });
+    await route.continue();
+  });
+  await page.goto(`sales/${id}/refund`);
+  await till.press('Refund €50.00');
+  await till.says('Not refunded');
+  expect((await owner.get(`/sales/${id}`)).refunds).toHaveLength(1);
+  expect((await owner.get('/drawer')).expectedCash).toBe(0);
+});
+
 test('the owner puts a wrong tap right', async ({ page, owner, shot }) => {
   const { button, text } = shownOn(page);
   const sale = await owner.sellForCash(...(await owner.addItems({})));
@@ -242,15 +309,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
       'close-register': 'Expected cash',
       [`closes/${close.id}`]: '€1.00 over',
       journal: /^1 sale/,
+      'settings/printer': 'Print a test',
     };
     for (const [url, loaded] of Object.entries(screens)) {
       await page.goto(url);
       await expect(shownOn(page).text(loaded)).toBeVisible();
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(fault => `${url}, ${fault.id}: ${fault.nodes[0].html}`);
-      expect.soft(serious).toEqual([]);
+      expect.soft(await accessFaults(page), url).toEqual([]);
     }
   });
 }

@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 /** Finds what is on screen, leaving out the screens hidden below it. */
@@ -15,4 +16,12 @@ export function shownOn(page: Page) {
     /** The label and value of the row with this label. */
     row: (label: string) => text(label).locator('../..'),
   };
+}
+
+/** What axe finds serious or critical on the page. */
+export async function accessFaults(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }

@@ -1,26 +1,21 @@
 import { startPaying, test } from './card-steps';
 import { expect } from './support/fixtures';
-import { salesOf, statusOf, tillOn } from './till-steps';
+import { paymentsOf, salesOf, statusOf, tillOn } from './till-steps';
 
 // The browser, the server, a bridge and the TCP simulator, together.
-
-const statuses = sale =>
-  sale.payments.map(({ method, status }) => `${method} ${status}`);
 
 test('an approval cut into pieces pays the sale, and a reload sends nothing again', async ({
   page,
   owner,
-  addTerminal,
+  onTerminal: { till, terminal, item, answer },
   shot,
 }) => {
-  const terminal = await addTerminal();
-  const { till, item } = await startPaying(page, owner);
   await till.says('Follow the terminal');
   await shot('terminal-waiting');
   await page.reload();
   await till.says('Follow the terminal');
 
-  await (await terminal.request(0)).answer('split');
+  await answer('split');
   await till.says('Paid');
   expect(await statusOf(owner, item)).toBe('sold');
   expect(await salesOf(owner)).toMatchObject([{ providerRef: 'A41207' }]);
@@ -30,14 +25,12 @@ test('an approval cut into pieces pays the sale, and a reload sends nothing agai
 test('an approval that comes with the browser closed is not lost', async ({
   page,
   owner,
-  addTerminal,
+  onTerminal: { till, terminal, answer },
 }) => {
-  const terminal = await addTerminal();
-  const { till } = await startPaying(page, owner);
   await till.says('Follow the terminal');
   const screen = page.url();
   await page.goto('/health');
-  await (await terminal.request(0)).answer('approve');
+  await answer('approve');
   await expect.poll(() => salesOf(owner)).toMatchObject([{ status: 'paid' }]);
   await page.goto(screen);
   await till.says('Paid');
@@ -70,18 +63,15 @@ test('a decline, the red key, a broken link and a lower approval each have a way
 });
 
 test('an approval that races a cancel is paid', async ({
-  page,
   owner,
-  addTerminal,
+  onTerminal: { till, answer },
 }) => {
-  const terminal = await addTerminal();
-  const { till } = await startPaying(page, owner);
   await till.says('Follow the terminal');
   await till.press('Cancel');
   await till.press('Not paid: pay another way');
-  await (await terminal.request(0)).answer('approve');
+  await answer('approve');
   await till.says('Paid');
-  expect((await salesOf(owner)).map(statuses)).toEqual([['terminal paid']]);
+  expect(await paymentsOf(owner)).toEqual([['terminal paid']]);
 });
 
 test('with A cancelled and the next sale’s B approved, only B is paid', async ({
@@ -104,7 +94,7 @@ test('with A cancelled and the next sale’s B approved, only B is paid', async 
   await b.till.says('Paid');
   await (await terminal.request(0)).answer('red-key');
   await expect
-    .poll(async () => (await salesOf(owner)).map(statuses))
+    .poll(() => paymentsOf(owner))
     .toEqual([['terminal paid'], ['terminal cancelled']]);
   expect(await statusOf(owner, a.item)).toBe('reserved');
 });
@@ -137,23 +127,20 @@ test('two tills, the same amount, answers in swapped order', async ({
 });
 
 test('a retry is stopped when the first try is approved after all', async ({
-  page,
   owner,
-  addTerminal,
+  onTerminal: { till, terminal, answer },
   shot,
 }) => {
-  const terminal = await addTerminal();
-  const { till } = await startPaying(page, owner);
   await till.says('Follow the terminal');
   await till.press('Cancel');
   await till.press('Not paid: try again');
   await terminal.request(1);
   await till.says('Follow the terminal');
 
-  await (await terminal.request(0)).answer('approve');
+  await answer('approve');
   await till.says('Stop this payment');
   await shot('terminal-stop');
-  await (await terminal.request(1)).answer('red-key');
+  await answer('red-key', 1);
   await till.says('Paid');
   expect(await salesOf(owner)).toMatchObject([{ status: 'paid', toReturn: 0 }]);
 });
@@ -184,4 +171,19 @@ test('with the terminal off the network, a payment and its return are typed on i
   await till.press('Accepted');
   await till.says('Refunded to the card');
   expect(await salesOf(owner)).toMatchObject([{ status: 'paid', toReturn: 0 }]);
+});
+
+test('a till that slept through the approval wakes up on Paid', async ({
+  page,
+  owner,
+  onTerminal: { till, terminal, answer },
+}) => {
+  await till.says('Follow the terminal');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setWebLifecycleState', { state: 'frozen' });
+  await answer('approve');
+  await expect.poll(() => paymentsOf(owner)).toEqual([['terminal paid']]);
+  await session.send('Page.setWebLifecycleState', { state: 'active' });
+  await till.says('Paid');
+  expect(terminal.asked).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { startPaying, test } from './card-steps';
+import { test } from './card-steps';
 import { expect } from './support/fixtures';
 import { salesOf } from './till-steps';
 
@@ -6,15 +6,12 @@ import { salesOf } from './till-steps';
 test.use({ serverEnv: { PAYMENT_TIMEOUT_MS: '4000' } });
 
 test('a late approval is pending at the time limit, then paid', async ({
-  page,
   owner,
-  addTerminal,
+  onTerminal: { till, terminal, answer },
 }) => {
-  const terminal = await addTerminal();
-  const { till } = await startPaying(page, owner);
   await till.says('No answer yet');
   expect(await salesOf(owner)).toMatchObject([{ status: 'pending' }]);
-  await (await terminal.request(0)).answer('approve');
+  await answer('approve');
   await till.says('Paid');
   expect(terminal.asked).toHaveLength(1);
 });
@@ -22,11 +19,9 @@ test('a late approval is pending at the time limit, then paid', async ({
 test('if cash was taken meanwhile, the second charge goes back through the terminal', async ({
   page,
   owner,
-  addTerminal,
+  onTerminal: { till, terminal, answer },
   shot,
 }) => {
-  const terminal = await addTerminal();
-  const { till } = await startPaying(page, owner);
   await till.says('No answer yet');
   await expect(page.getByText(/press its red key/)).toBeVisible();
   await till.press('Not paid: pay another way');
@@ -34,7 +29,7 @@ test('if cash was taken meanwhile, the second charge goes back through the termi
   await till.payBy('Cash');
   await till.says('Paid');
 
-  await (await terminal.request(0)).answer('approve');
+  await answer('approve');
   await till.says('Charged twice: return €25.00');
   await shot('terminal-charged-twice');
   terminal.behave('approve');
@@ -46,17 +41,14 @@ test('if cash was taken meanwhile, the second charge goes back through the termi
 
 test('a cashier who has moved on is told of a late charge, and finds it on Home', async ({
   page,
-  owner,
-  addTerminal,
+  onTerminal: { till, answer },
   shot,
 }) => {
-  const terminal = await addTerminal();
-  const { till } = await startPaying(page, owner);
   await till.press('Not paid: pay another way');
   await till.press('Back to the cart');
   await expect(till.cart).toContainText('Tweed cape');
 
-  await (await terminal.request(0)).answer('approve');
+  await answer('approve');
   await expect(
     page.getByText(/A card was charged €25.00/).first(),
   ).toBeVisible();

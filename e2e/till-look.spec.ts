@@ -1,5 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
+import { accessFaults } from './shown';
 import { expect, test } from './support/fixtures';
 import { tillOn } from './till-steps';
 
@@ -44,13 +43,7 @@ for (const { colorScheme, ...viewport } of looks) {
         expect(
           await page.evaluate('document.documentElement.scrollWidth'),
         ).toBe(viewport.width);
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations.filter(
-          ({ impact }) => impact === 'serious' || impact === 'critical',
-        );
-        expect(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        ).toEqual([]);
+        expect(await accessFaults(page)).toEqual([]);
       }
 
       await till.open(items[0]);

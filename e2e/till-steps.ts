@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { Account } from './support/api';
 import { expect } from './support/fixtures';
 
 /** What a cashier sees and does at the till. */
@@ -52,7 +53,22 @@ export function tillOn(page: Page) {
   };
 }
 
+/** Opens the till with one new piece in the cart. */
+export async function cartOfOne(page: Page, owner: Account, draft = {}) {
+  const [item] = await owner.addItems({ title: 'Tweed cape', ...draft });
+  const till = tillOn(page);
+  await till.open(item);
+  await till.add(item);
+  return { item, till };
+}
+
 export const statusOf = async (owner, item: { id: string }) =>
   (await owner.get(`/items?id=${item.id}`)).items[0].status;
 
 export const salesOf = async owner => (await owner.get('/sales')).sales;
+
+/** Each sale's payments, the latest sale first: `[['terminal cancelled', 'cash paid']]`. */
+export const paymentsOf = async owner =>
+  (await salesOf(owner)).map(sale =>
+    sale.payments.map(({ method, status }) => `${method} ${status}`),
+  );

@@ -44,7 +44,6 @@ export const icons = {
   cashIn: 'cash-plus',
   cashOut: 'cash-minus',
   vat: 'percent',
-  cart: 'cart-outline',
   park: 'pause-circle-outline',
   receipt: 'receipt-text-outline',
   reconcile: 'scale-balance',

@@ -35,3 +35,6 @@ export const salesSummary = salesFigures.extend({
   ),
 });
 export type SalesSummary = z.infer<typeof salesSummary>;
+
+export const salesSubtotal = z.object({ count: z.int(), amount: z.int() });
+export type SalesSubtotal = z.infer<typeof salesSubtotal>;

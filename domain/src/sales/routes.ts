@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { day, id, idParams, pageSize, queryInt, text } from '../api/fields';
 import { defineRoute } from '../api/route';
 
-import { salesSummary } from './figures';
+import { salesSubtotal, salesSummary } from './figures';
 import {
   approvalRequest,
   confirmRequest,
@@ -142,6 +142,16 @@ export const getSalesSummary = defineRoute({
   access: 'staff',
   query: salesFilter.omit({ method: true, status: true }),
   reply: salesSummary,
+});
+
+export const getSalesSubtotal = defineRoute({
+  method: 'GET',
+  path: '/sales-subtotal',
+  summary:
+    'The count and sum of the listed sales. Under a method alone, what it took less what it gave back',
+  access: 'staff',
+  query: salesFilter,
+  reply: salesSubtotal,
 });
 
 export const listUnsettled = defineRoute({

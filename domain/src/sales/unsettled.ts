@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, instant } from '../api/fields';
 
 import type { Sale } from './schemas';
+import { piecesTitle } from './title';
 import { isLive, transfersOf } from './transfers';
 
 const unsettledReason = z.enum([
@@ -30,6 +31,9 @@ export const unsettled = z.object({
   amount: z.int(),
   number: z.int().nullable(),
   createdAt: instant,
+  /** Its pieces and its seller, which tell equal amounts apart. */
+  title: z.string(),
+  userName: z.string(),
 });
 export type Unsettled = z.infer<typeof unsettled>;
 
@@ -52,11 +56,12 @@ export function unsettledOf(sale: Sale): Unsettled[] {
     refunded_twice: sale.refundedTwice - sale.overpaidReviewed,
     contradiction: doubted?.amount,
   };
-  const { id: saleId, number, createdAt } = sale;
+  const { id: saleId, number, createdAt, userName } = sale;
+  const title = piecesTitle(sale);
   return unsettledReason.options
     .map(reason => {
       const amount = amounts[reason] ?? 0;
-      return { saleId, reason, amount, number, createdAt };
+      return { saleId, reason, amount, number, createdAt, title, userName };
     })
     .filter(entry => entry.amount > 0);
 }

@@ -1,4 +1,5 @@
 import type { Item, ItemDraft } from '../items/schemas';
+import { sum } from '../money/arithmetic';
 import { priceCart, type PricedCart } from '../sales/pricing';
 import {
   type Discount,
@@ -56,19 +57,18 @@ export const holds = (cart: Cart, itemId: string): boolean =>
 export const priceOf = (cart: Cart): PricedCart =>
   priceCart(cart.pieces, cart.discount);
 
+/** What the cart's credit notes leave to pay. */
+export const dueOf = (cart: Cart): number =>
+  Math.max(
+    priceOf(cart).total - sum(cart.creditNotes.map(note => note.balance)),
+    0,
+  );
+
 /** Each piece is unique, so adding one that is there changes nothing. */
-export function withPiece(
-  cart: Cart,
-  piece: CartPiece,
-  index = cart.pieces.length,
-): Cart {
-  if (holds(cart, piece.item.id) || isFull(cart)) return cart;
-  const { pieces } = cart;
-  return {
-    ...cart,
-    pieces: [...pieces.slice(0, index), piece, ...pieces.slice(index)],
-  };
-}
+export const withPiece = (cart: Cart, piece: CartPiece): Cart =>
+  holds(cart, piece.item.id) || isFull(cart)
+    ? cart
+    : { ...cart, pieces: [...cart.pieces, piece] };
 
 export const withoutPieces = (cart: Cart, itemIds: string[]): Cart => ({
   ...cart,

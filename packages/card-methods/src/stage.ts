@@ -22,8 +22,6 @@ export type Stage =
   /** The last thing done was a refund or a return. */
   | { name: 'given_back' | 'not_given_back'; transfer: Transfer };
 
-export type StageName = Stage['name'];
-
 export interface TillKnowledge {
   attempts: Record<string, Attempt | undefined>;
   outbox: OutboxStatus;

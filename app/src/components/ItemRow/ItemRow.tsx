@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { facts } from '@consign/domain/text/facts';
+
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { space } from '@app/theme/metrics';
@@ -41,7 +43,7 @@ export function ItemRow(props: Props): JSX.Element {
   const { title, price, formerPrice, badge, query, onPress } = props;
   const { action, checked, active } = props;
   const palette = usePalette();
-  const facts = props.facts?.filter(Boolean).join(' | ');
+  const detail = facts(...(props.facts ?? []));
   const tick = checked
     ? ({ icon: 'done', color: 'tint' } as const)
     : ({ icon: 'unchecked', color: 'secondary' } as const);
@@ -53,9 +55,9 @@ export function ItemRow(props: Props): JSX.Element {
         <Text variant="callout" numberOfLines={2}>
           <Highlight text={title} query={query} />
         </Text>
-        {facts ? (
+        {detail ? (
           <Text variant="footnote" color="secondary" numberOfLines={1}>
-            <Highlight text={facts} query={query} />
+            <Highlight text={detail} query={query} />
           </Text>
         ) : null}
       </View>

@@ -17,6 +17,8 @@ export interface Wording {
   amount?: number;
   title: string;
   lines: (string | false | null | undefined)[];
+  /** Cash to hand over before going on, which must not be missed. */
+  cash?: string | false;
 }
 
 export interface Situation {
@@ -101,11 +103,16 @@ function balance(situation: Situation): Wording {
   const amount = sale.balance;
   if (isPaid(stage.transfer)) {
     const change = changeOf(stage.transfer);
-    const lines = [
-      progress,
-      justMoved && change > 0 && `Give ${formatMoney(change)} change.`,
-    ];
-    return { icon: 'split', tone: 'tint', amount, title: 'Left to pay', lines };
+    const cash =
+      justMoved && change > 0 && `Give ${formatMoney(change)} change`;
+    return {
+      icon: 'split',
+      tone: 'tint',
+      amount,
+      title: 'Left to pay',
+      lines: [progress],
+      cash,
+    };
   }
   const { title, advice } = whyNot(situation);
   const lines = [paid > 0 ? progress : 'Nothing was charged.', advice];
@@ -127,6 +134,7 @@ function paidInFull({ sale, stage: { transfer } }: Situation): Wording {
   const lines = [
     isCard(last.method) && 'Card approved',
     last.method === 'cash' && 'No change to give',
+    last.method === 'credit_note' && 'By credit note',
     receipt(sale.number),
   ];
   return { ...look, amount: sale.total, title: 'Paid', lines };
@@ -137,7 +145,7 @@ function cashToHandOver(transfer: Transfer) {
   const paidCash = transfer.method === 'cash' && isPaid(transfer);
   const cash =
     transfer.kind === 'payment' ? changeOf(transfer) : transfer.amount;
-  return paidCash && cash > 0 && `First give ${formatMoney(cash)} in cash.`;
+  return paidCash && cash > 0 && `First give ${formatMoney(cash)} in cash`;
 }
 
 function toReturn(situation: Situation): Wording {
@@ -152,8 +160,8 @@ function toReturn(situation: Situation): Wording {
     title: twice
       ? `Charged twice: return ${formatMoney(amount)}`
       : 'Money to return',
+    cash: justMoved && cashToHandOver(stage.transfer),
     lines: [
-      justMoved && cashToHandOver(stage.transfer),
       failed && `${whyNot(situation).title}. Nothing was given back.`,
       twice && 'The sale was paid more than once.',
       sale.refunds.some(isPaid) && 'This is the rest of the refund.',

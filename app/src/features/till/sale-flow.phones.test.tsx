@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import {
   act,
@@ -13,6 +13,7 @@ import {
 import { type Simulator, startSimulator } from '@consign/caisse-ap/simulator';
 
 import { syncNow } from '@app/db/writes';
+import { goBack } from '@app/navigation/navigate';
 
 import { appOnRealServer } from '../../../test/render-app';
 
@@ -124,6 +125,22 @@ describe('with a terminal on the shop’s network', () => {
     await says('Paid');
     await asked.answer('approve');
     await says('Charged twice: return €60.00');
+    expect(terminal.asked).toHaveLength(1);
+  });
+
+  test('Back and a spell in the background bring the same payment back', async () => {
+    const { asked } = await payByTerminal();
+    for (const state of ['background', 'active'] as const) {
+      await act(async () => {
+        for (const [event, listener] of jest.mocked(AppState.addEventListener)
+          .mock.calls)
+          if (event === 'change') listener(state);
+      });
+    }
+    await act(goBack);
+    await says('Follow the terminal');
+    await asked.answer('approve');
+    await says('Paid');
     expect(terminal.asked).toHaveLength(1);
   });
 

@@ -4,6 +4,7 @@ const en = {
   receipt: 'Receipt',
   refund: 'Refund',
   creditNote: 'Credit note',
+  leftToSpend: 'Left to spend',
   copy: 'COPY',
   voided: 'VOIDED SALE',
 
@@ -28,6 +29,7 @@ const fr: typeof en = {
   receipt: 'Ticket',
   refund: 'Remboursement',
   creditNote: 'Avoir',
+  leftToSpend: 'Solde',
   copy: 'DUPLICATA',
   voided: 'VENTE ANNULÉE',
 

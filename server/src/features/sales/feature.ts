@@ -17,6 +17,7 @@ import { findCustomers } from './customers';
 import { listSales } from './list-sales';
 import { readSale } from './read-sales';
 import { latestRefunds, salesFigures } from './reports';
+import { salesSubtotal } from './subtotal';
 import { listUnsettled } from './todo';
 
 function writeRoutes(api: Api, ctx: Context) {
@@ -91,6 +92,10 @@ function readRoutes(api: Api, ctx: Context) {
       latestRefunds: await latestRefunds(db, shopId, filter),
     };
   });
+
+  api.handle(routes.getSalesSubtotal, async ({ session: { shopId }, query }) =>
+    salesSubtotal(db, { id: shopId, today: await todayIn(shopId) }, query),
+  );
 
   api.handle(routes.listUnsettled, async ({ session }) => ({
     unsettled: await listUnsettled(db, session.shopId),

@@ -1,10 +1,11 @@
-import { sql, type SqlBool } from 'kysely';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
 import { filterDays } from '@consign/domain/sales/filter';
+import type { SalesFilter } from '@consign/domain/sales/requests';
 import type * as routes from '@consign/domain/sales/routes';
 
-import type { Db } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 
 import { customerMatches } from './customers';
 import { readSales } from './read-sales';
@@ -29,27 +30,38 @@ async function saleWithNumber(db: Db, shopId: string, number: number) {
   return found?.id ?? '';
 }
 
-export async function listSales(
+/** The rows of `sales` that pass a filter. */
+export function salesPassing(
   db: Db,
-  shop: { id: string; today: string },
-  filter: ListQuery,
-): Promise<RouteReply<typeof routes.listSales>> {
-  const { status, method, userId, customer, number, after, limit } = filter;
-  const { from, to } = filterDays(filter, shop.today);
-  let query = db
-    .selectFrom('sales')
-    .select(['day', 'rank', 'id'])
-    .where('shopId', '=', shop.id);
+  shopId: string,
+  { from, to, status, method, userId, customer }: Omit<SalesFilter, 'day'>,
+): SelectQueryBuilder<Tables, 'sales', object> {
+  let query = db.selectFrom('sales').where('shopId', '=', shopId);
   if (from) query = query.where('day', '>=', from);
   if (to) query = query.where('day', '<=', to);
   if (userId) query = query.where('userId', '=', userId);
   if (method) query = query.where('methods', 'like', `%${method}%`);
-  if (customer) query = query.where(customerMatches(db, shop.id, customer));
+  if (customer) query = query.where(customerMatches(db, shopId, customer));
   if (status) query = query.where('status', '=', status);
   if (status && status !== 'paid') {
     // Spelled out, so that the partial index is seen to apply.
     query = query.where('status', '<>', sql.lit('paid' as const));
   }
+  return query;
+}
+
+export async function listSales(
+  db: Db,
+  shop: { id: string; today: string },
+  filter: ListQuery,
+): Promise<RouteReply<typeof routes.listSales>> {
+  const { number, after, limit } = filter;
+  const days = filterDays(filter, shop.today);
+  let query = salesPassing(db, shop.id, { ...filter, ...days }).select([
+    'day',
+    'rank',
+    'id',
+  ]);
   if (number !== undefined) {
     query = query.where('id', '=', await saleWithNumber(db, shop.id, number));
   }

@@ -17,8 +17,9 @@ import { confirmDiscard } from '@app/components/Modal/useSaving';
 import { Row } from '@app/components/Row/Row';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
+import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
-import { SidePane, useSidePane } from '@app/features/sales/components/SidePane';
+import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -26,7 +27,6 @@ import type { ScreenProps } from '@app/navigation/params';
 import { CashMovePopup, FloatPopup } from '../components/CashPopups';
 import { CountGroup } from '../components/CountGroup';
 import { ActivityGroups, CashGroup } from '../components/ReportGroups';
-import { UnsettledGroup } from '../components/UnsettledGroup';
 import { useCloseForm } from '../hooks/useCloseForm';
 
 export function CloseRegisterScreen({
@@ -86,7 +86,11 @@ export function CloseRegisterScreen({
       <Loaded query={drawer}>
         {report => (
           <>
-            <UnsettledGroup unsettled={unsettled} />
+            {unsettled.length > 0 && (
+              <Group caption="Settle before closing">
+                <UnsettledRows unsettled={unsettled} />
+              </Group>
+            )}
             <CashGroup report={report} onFloat={() => setPopup('float')} />
             <Block>
               <ButtonRow>

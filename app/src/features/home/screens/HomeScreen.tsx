@@ -14,20 +14,21 @@ import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { Tile } from '@app/components/Tile/Tile';
+import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
 import { go } from '@app/navigation/navigate';
 
+import { choresOf } from '../chores';
 import { FirstSteps } from '../components/FirstSteps';
 import { syncIcons } from '../sync-icons';
-import { todosOf } from '../todos';
 
 /** Midnight and new parcels change Home without any write to tell of them. */
 const REFRESH_MS = 60_000;
 
 function Summary({ home }: { home: Home }): JSX.Element {
   const { timeZone } = useShop();
-  const todos = todosOf(home, timeZone);
+  const chores = choresOf(home, timeZone);
   // Offline, the saved figures may be another day's.
   const isToday = home.today >= shopDay(Date.now(), timeZone);
   const openSales = () => go('Sales', { day: isToday ? 'today' : home.today });
@@ -49,10 +50,13 @@ function Summary({ home }: { home: Home }): JSX.Element {
         />
       </Block>
       <Group caption="To do">
-        {todos.map(({ id, ...row }) => (
+        <UnsettledRows unsettled={home.unsettled} />
+        {chores.map(({ id, ...row }) => (
           <Row key={id} {...row} />
         ))}
-        {todos.length === 0 && <Notice message="Nothing to do right now." />}
+        {home.unsettled.length + chores.length === 0 && (
+          <Notice message="Nothing to do right now." />
+        )}
       </Group>
     </>
   );

@@ -6,23 +6,21 @@ import { getCreditNote } from '@consign/domain/sales/routes';
 
 import { useApi } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
-import { go } from '@app/navigation/navigate';
+import { usePrintCreditNote } from '@app/features/receipts/hooks/usePrintCreditNote';
 
 /** After an exchange for something cheaper, the customer needs the note's paper. */
 export function CreditLeft({ code }: { code: string }): JSX.Element | null {
   const { data: note, isFetchedAfterMount } = useApi(getCreditNote, {
     params: { code },
   });
+  const print = usePrintCreditNote();
   if (!note || !isFetchedAfterMount || note.balance === 0) return null;
   return (
     <Banner
       tone="tint"
       icon="creditNote"
       message={`${formatMoney(note.balance)} stays on credit note ${formatCode(code)}`}
-      action={{
-        label: 'Open to print',
-        onPress: () => go('Sale', { id: note.saleId }),
-      }}
+      action={{ label: 'Print the note', onPress: () => print(note) }}
     />
   );
 }

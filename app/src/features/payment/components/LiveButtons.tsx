@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import type { JSX } from 'react';
 
 import { linkOf } from '@consign/card-methods/methods/shared';
 import { isNeeded } from '@consign/card-methods/stage';
@@ -11,7 +11,7 @@ import { keys } from '../shortcuts';
 import type { Situation } from '../wording';
 
 import { KeyButton } from './KeyButton';
-import { SlipPopup } from './SlipPopup';
+import { KeyedButtons } from './KeyedButtons';
 
 interface Props {
   situation: Situation;
@@ -25,7 +25,7 @@ export function LiveButtons({
   actions,
   onStopping,
 }: Props): JSX.Element {
-  const { sale, stage, attempt, stopping, hasCart, justMoved } = situation;
+  const { sale, stage, attempt, stopping } = situation;
   const { transfer } = stage;
   const button = (
     label: string,
@@ -46,23 +46,7 @@ export function LiveButtons({
   );
 
   if (linkOf(transfer) === 'keyed' && needed) {
-    // The three main buttons stay put when the minute runs out.
-    return (
-      <KeyedButtons actions={actions}>
-        {stage.name === 'unanswered' ? (
-          <>
-            {serveNext}
-            <ButtonRow>
-              {retry}
-              {giveUp}
-            </ButtonRow>
-          </>
-        ) : (
-          // Another till's payment, opened from Home, can be left as it is.
-          !hasCart && !justMoved && serveNext
-        )}
-      </KeyedButtons>
-    );
+    return <KeyedButtons situation={situation} actions={actions} />;
   }
   if (stage.name === 'unanswered' || stopping) {
     return (
@@ -98,52 +82,6 @@ export function LiveButtons({
           unsent ? actions.answer('cancelled') : onStopping(true)
         }
       />
-    </>
-  );
-}
-
-function KeyedButtons(props: {
-  actions: SaleActions;
-  children: JSX.Element | false;
-}): JSX.Element {
-  const { answer } = props.actions;
-  const [slip, setSlip] = useState('');
-  const [typing, setTyping] = useState(false);
-  return (
-    <>
-      {props.children || (
-        <Button
-          kind="plain"
-          label={slip ? `Slip number ${slip}` : 'Add a slip number'}
-          onPress={() => setTyping(true)}
-        />
-      )}
-      <KeyButton
-        label="Accepted"
-        shortcut={keys.accepted}
-        onPress={() => answer('paid', slip)}
-      />
-      <ButtonRow>
-        <KeyButton
-          kind="secondary"
-          label="Refused"
-          shortcut={keys.refused}
-          onPress={() => answer('declined', slip)}
-        />
-        <KeyButton
-          kind="secondary"
-          label="Cancel"
-          shortcut={keys.next}
-          onPress={() => answer('cancelled')}
-        />
-      </ButtonRow>
-      {typing && (
-        <SlipPopup
-          initial={slip}
-          onDone={setSlip}
-          onClose={() => setTyping(false)}
-        />
-      )}
     </>
   );
 }

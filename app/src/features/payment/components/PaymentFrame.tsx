@@ -108,6 +108,9 @@ export function PaymentFrame({
             message={wording.lines.filter(Boolean).join('\n')}
           />
         </View>
+        {wording.cash ? (
+          <Banner tone="success" icon="cash" message={wording.cash} />
+        ) : null}
         {children}
       </ScrollView>
     </ModalScreen>

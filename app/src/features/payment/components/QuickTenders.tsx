@@ -41,9 +41,13 @@ export function QuickTenders({
     <View role="group" aria-label="Cash handed over" style={styles.tenders}>
       <View style={styles.caption}>
         <Text variant="footnote" color="secondary">
-          Handed over{tendered === null && ': the exact amount, or'}
+          Cash handed over
         </Text>
-        {tendered !== null && (
+        {tendered === null ? (
+          <Text variant="footnote" color="secondary">
+            Exact amount
+          </Text>
+        ) : (
           <Text variant="footnote" bold>
             Change {formatMoney(tendered - amount)}
           </Text>

@@ -1,9 +1,10 @@
 import type { JSX } from 'react';
 
-import { isNeeded, linkFailed } from '@consign/card-methods/stage';
+import { isNeeded, linkFailed, type Stage } from '@consign/card-methods/stage';
 import { isCard, methodLabels } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
+import { unsettledOf } from '@consign/domain/sales/unsettled';
 
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
@@ -23,19 +24,23 @@ import { LiveButtons } from './LiveButtons';
 import { PaymentFrame } from './PaymentFrame';
 import { StandInDevice } from './StandInDevice';
 import { WaitingTime } from './WaitingTime';
+import { WhichSale } from './WhichSale';
 
-function titleOf(sale: Sale, method: Sale['method'], kind: string): string {
-  if (kind !== 'payment') return `Refund: ${methodLabels[method]}`;
-  const paid = sale.payments.filter(isPaid);
-  const split = paid.some(payment => payment.method !== method);
-  return split ? 'Payment' : methodLabels[method];
+function titleOf(sale: Sale, { name, transfer }: Stage): string {
+  const method = methodLabels[transfer.method];
+  if (transfer.kind !== 'payment') return `Refund: ${method}`;
+  if (isLive(transfer)) return method;
+  const split = sale.payments
+    .filter(isPaid)
+    .some(paid => paid.method !== transfer.method);
+  return split || name === 'balance' ? 'Payment' : method;
 }
 
 /** The payment screen for a sale that the server knows. */
 export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
   const dispatch = useAppDispatch();
   const [situation, setStopping] = useSituation(sale);
-  const { stage, hasCart, stopping, cutOff } = situation;
+  const { stage, hasCart, justMoved, stopping, cutOff } = situation;
   const { transfer } = stage;
   const actions = useSaleActions(sale, transfer);
 
@@ -83,7 +88,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
 
   return (
     <PaymentFrame
-      title={titleOf(sale, transfer.method, transfer.kind)}
+      title={titleOf(sale, stage)}
       wording={wordingOf(situation)}
       step={`${transfer.id} ${stage.name} ${stopping}`}
       buttons={buttons()}
@@ -96,6 +101,9 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
           dispatch(takeScan(scan.readings));
         }}
       />
+      {!hasCart && !justMoved && unsettledOf(sale).length > 0 && (
+        <WhichSale sale={sale} />
+      )}
       {onDevice &&
         (transfer.link === 'stand_in' ? (
           <StandInDevice key={transfer.id} paymentId={transfer.id} />

@@ -50,7 +50,7 @@ function TransferRow(props: { transfer: Transfer; onPress?: () => void }) {
   );
 }
 
-function CreditLeft({ code }: { code: string }) {
+function LeftToSpend({ code }: { code: string }) {
   const { data } = useApi(getCreditNote, { params: { code } });
   const value = data ? formatMoney(data.balance) : '–';
   return <Row bold label="Left to spend" value={value} />;
@@ -90,7 +90,7 @@ export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
         >
           <Group>
             <TransferRow transfer={opened} />
-            {opened.code && <CreditLeft code={opened.code} />}
+            {opened.code && <LeftToSpend code={opened.code} />}
           </Group>
           <Block>
             <ReceiptActions sale={sale} refundId={opened.id} />

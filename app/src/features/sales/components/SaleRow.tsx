@@ -4,6 +4,7 @@ import type { JSX } from 'react';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
 import type { Sale } from '@consign/domain/sales/schemas';
+import { piecesTitle } from '@consign/domain/sales/title';
 import { formatTime } from '@consign/domain/time/format';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
@@ -22,11 +23,9 @@ function squareColor({ status, method }: Sale) {
 
 export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
   const { timeZone } = useShop();
-  const [first, ...others] = sale.lines;
-  const more = others.length > 0 ? ` and ${others.length} more` : '';
   return (
     <ItemRow
-      title={`${first?.title}${more}`}
+      title={piecesTitle(sale)}
       facts={[
         formatTime(sale.paidAt ?? sale.createdAt, timeZone),
         sale.number !== null && formatReceiptNumber(sale.number),

@@ -4,7 +4,10 @@ import { formatMoney } from '@consign/domain/money/format';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
 import { methodLabels } from '@consign/domain/sales/methods';
 import type { SalesFilter } from '@consign/domain/sales/requests';
-import { getSalesSummary } from '@consign/domain/sales/routes';
+import {
+  getSalesSubtotal,
+  getSalesSummary,
+} from '@consign/domain/sales/routes';
 import { facts } from '@consign/domain/text/facts';
 import { formatInstant } from '@consign/domain/time/format';
 
@@ -17,8 +20,34 @@ import { Tile } from '@app/components/Tile/Tile';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 
+import { saleStatusLabels } from '../wording';
+
+function Tiles(props: { label: string; amount?: number; count?: number }) {
+  const { label, amount, count } = props;
+  return (
+    <Block row>
+      <Tile
+        icon="euro"
+        tone="success"
+        label={label}
+        value={amount === undefined ? '–' : formatMoney(amount)}
+      />
+      <Tile
+        icon="sales"
+        label="Number of sales"
+        value={count === undefined ? '–' : String(Math.max(count, 0))}
+      />
+    </Block>
+  );
+}
+
+function Subtotal({ filter, label }: { filter: SalesFilter; label: string }) {
+  const { data } = useApi(getSalesSubtotal, { query: filter });
+  return <Tiles label={label} {...data} />;
+}
+
 /** A refund counts on its own day, so it is listed apart from the sales. */
-export function SalesTotals({ filter }: { filter: SalesFilter }): JSX.Element {
+function Summary({ filter }: { filter: SalesFilter }) {
   const { timeZone } = useShop();
   const { data } = useApi(
     getSalesSummary,
@@ -27,19 +56,11 @@ export function SalesTotals({ filter }: { filter: SalesFilter }): JSX.Element {
   );
   return (
     <>
-      <Block row>
-        <Tile
-          icon="euro"
-          tone="success"
-          label={data?.refunds ? 'Sales, less refunds' : 'Sales'}
-          value={data ? formatMoney(data.net) : '–'}
-        />
-        <Tile
-          icon="sales"
-          label="Number of sales"
-          value={data ? String(Math.max(data.count, 0)) : '–'}
-        />
-      </Block>
+      <Tiles
+        label={data?.refunds ? 'Sales, less refunds' : 'Sales'}
+        amount={data?.net}
+        count={data?.count}
+      />
       {data && data.latestRefunds.length > 0 && (
         <Group>
           <Fold label={`${formatMoney(data.refunds)} refunded`}>
@@ -61,4 +82,20 @@ export function SalesTotals({ filter }: { filter: SalesFilter }): JSX.Element {
       )}
     </>
   );
+}
+
+export function SalesTotals({ filter }: { filter: SalesFilter }): JSX.Element {
+  const { status, method } = filter;
+  if (status)
+    return (
+      <Subtotal filter={filter} label={`${saleStatusLabels[status]} sales`} />
+    );
+  if (method)
+    return (
+      <Subtotal
+        filter={filter}
+        label={`${methodLabels[method]}, less refunds`}
+      />
+    );
+  return <Summary filter={filter} />;
 }

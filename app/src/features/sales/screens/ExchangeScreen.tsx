@@ -10,7 +10,6 @@ import { newId } from '@app/api/ids';
 import { Button } from '@app/components/Button/Button';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
-import { toast } from '@app/components/Toast/toast';
 import { tillActions } from '@app/features/till/slice';
 import { goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -36,8 +35,9 @@ export function ExchangeScreen({
     if (!made) return;
     const { code, amount } = made;
     if (code) dispatch(tillActions.creditNoteAdded({ code, balance: amount }));
+    const text = `${formatMoney(amount)} of credit. Scan the new pieces.`;
+    dispatch(tillActions.noticeSet({ tone: 'info', text }));
     goInstead('Till');
-    toast(`${formatMoney(amount)} of credit. Scan the new pieces.`);
   });
   const madeId = made?.id;
   useEffect(() => carryOn(), [madeId]);

@@ -12,6 +12,7 @@ import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
+import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -20,7 +21,6 @@ import { SaleFacts } from '../components/SaleFacts';
 import { SaleLines } from '../components/SaleLines';
 import { SaleMoney } from '../components/SaleMoney';
 import { SaleWarnings } from '../components/SaleWarnings';
-import { SidePane, useSidePane } from '../components/SidePane';
 import { useCorrectable } from '../hooks/useCorrectable';
 import { saleTitle } from '../wording';
 

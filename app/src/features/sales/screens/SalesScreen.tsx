@@ -49,7 +49,6 @@ export function SalesScreen({
   const number = receiptNumberIn(filter.customer ?? '');
   const sales = useSalesPages(number === undefined ? filter : { number });
   const today = sales.data?.today ?? shopDay(new Date(), timeZone);
-  const hasTotals = number === undefined && !filter.method && !filter.status;
   const noMatch: NoticeProps = {
     icon: 'find',
     message:
@@ -91,7 +90,7 @@ export function SalesScreen({
         sectionOf={sale =>
           formatNearDay(shopDay(sale.paidAt ?? sale.createdAt, timeZone), today)
         }
-        header={hasTotals && <SalesTotals filter={filter} />}
+        header={number === undefined && <SalesTotals filter={filter} />}
         empty={Object.keys(filter).length > 0 ? noMatch : noSalesYet}
         onEndReached={() =>
           sales.hasNextPage &&

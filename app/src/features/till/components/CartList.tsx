@@ -53,7 +53,6 @@ export const CartList = memo(function List({
       role="region"
       aria-label="Cart"
       keyboardShouldPersistTaps="handled"
-
       contentContainerStyle={styles.content}
     >
       <View onLayout={followNewLine}>

@@ -3,22 +3,56 @@ import type { JSX } from 'react';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatCode } from '@consign/domain/sales/codes';
 import { aboveCeiling } from '@consign/domain/sales/pricing';
-import { priceOf } from '@consign/domain/till/cart';
+import { facts } from '@consign/domain/text/facts';
+import { dueOf, type HeldCreditNote, priceOf } from '@consign/domain/till/cart';
 
-import { confirm } from '@app/components/Dialog/dialogs';
+import { choose } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { useShowsShortcuts } from '@app/features/payment/hooks/useShowsShortcuts';
 import { keys } from '@app/features/payment/shortcuts';
+import { usePrintCreditNote } from '@app/features/receipts/hooks/usePrintCreditNote';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { OpenPopup } from '../popups';
 import { tillActions } from '../slice';
 
+function CreditNoteRow(props: { note: HeldCreditNote; hasMore: boolean }) {
+  const { note, hasMore } = props;
+  const dispatch = useAppDispatch();
+  const print = usePrintCreditNote();
+
+  // A customer who finds nothing in exchange leaves with the note's paper.
+  async function offerToRemove() {
+    const choice = await choose({
+      title: 'Take this credit note out?',
+      message: `It keeps its value. Its code is ${formatCode(note.code)}.`,
+      choices: [
+        { value: 'print', label: 'Print it and take it out', kind: 'primary' },
+        { value: 'remove', label: 'Take it out' },
+      ],
+    });
+    if (choice === 'print') void print(note);
+    if (choice) dispatch(tillActions.creditNoteRemoved(note.code));
+  }
+
+  return (
+    <Row
+      label="Credit note"
+      detail={facts(
+        `Ends in ${note.code.slice(-4)}`,
+        hasMore && 'The rest stays on it',
+      )}
+      value={formatMoney(note.balance)}
+      valueTone="text"
+      onPress={offerToRemove}
+    />
+  );
+}
+
 /** The rows under the pieces: discount, split, credit notes and customer. */
 export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
-  const dispatch = useAppDispatch();
   const { shop, isOwner } = useSession();
   const showsKeys = useShowsShortcuts();
   const cart = useAppSelector(state => state.till.cart);
@@ -32,25 +66,13 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
   const editDiscount = () => open({ name: 'discount', itemId: null });
   const editSplit = () => open({ name: 'split' });
 
-  async function offerToRemove(code: string) {
-    const sure = await confirm({
-      title: 'Take this credit note out?',
-      message: `It keeps its value. Its code is ${formatCode(code)}.`,
-      confirmLabel: 'Take it out',
-    });
-    if (sure) dispatch(tillActions.creditNoteRemoved(code));
-  }
-
   return (
     <Group>
-      {cart.creditNotes.map(({ code, balance }) => (
-        <Row
-          key={code}
-          label="Credit note"
-          detail={`Ends in ${code.slice(-4)}${pieces.length > 0 && balance > priced.total ? '. What is not spent stays on it.' : ''}`}
-          value={formatMoney(balance)}
-          valueTone="text"
-          onPress={() => offerToRemove(code)}
+      {cart.creditNotes.map(note => (
+        <CreditNoteRow
+          key={note.code}
+          note={note}
+          hasMore={pieces.length > 0 && note.balance > priced.total}
         />
       ))}
       {customer && (
@@ -94,7 +116,7 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
             <Row
               label="Split payment"
               tone="tint"
-              disabled={priced.total < 2}
+              disabled={dueOf(cart) < 2}
               onPress={editSplit}
             />
           ) : (

@@ -1,7 +1,6 @@
 import type { JSX } from 'react';
 
-import { priceOf } from '@consign/domain/till/cart';
-import { planPayment } from '@consign/domain/till/payment-plan';
+import { dueOf } from '@consign/domain/till/cart';
 
 import { CreditNotePopup } from '@app/features/payment/components/CreditNotePopup';
 import { SplitPopup } from '@app/features/payment/components/SplitPopup';
@@ -34,7 +33,7 @@ export function TillPopups({
   onAdded,
 }: Props): JSX.Element {
   const dispatch = useAppDispatch();
-  const { cart, part, method } = useAppSelector(state => state.till);
+  const { cart, part } = useAppSelector(state => state.till);
   const pay = usePayCart(open);
 
   switch (popup.name) {
@@ -59,22 +58,15 @@ export function TillPopups({
       return <CustomerPopup onClose={onClose} />;
     case 'parked':
       return <ParkedPopup onClose={onClose} />;
-    case 'split': {
-      const choice = { method, part, tendered: null };
-      const { due } = planPayment(
-        priceOf(cart).total,
-        cart.creditNotes,
-        choice,
-      );
+    case 'split':
       return (
         <SplitPopup
-          due={due}
+          due={dueOf(cart)}
           part={part}
           onDone={next => dispatch(tillActions.partSet(next))}
           onClose={onClose}
         />
       );
-    }
     case 'credit-note':
       return (
         <CreditNotePopup

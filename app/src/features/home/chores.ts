@@ -1,47 +1,18 @@
 import type { Home } from '@consign/domain/home/routes';
 import { formatMoney } from '@consign/domain/money/format';
-import { formatReceiptNumber } from '@consign/domain/sales/codes';
-import {
-  settlesAtTill,
-  type Unsettled,
-  unsettledLabels,
-} from '@consign/domain/sales/unsettled';
-import { formatNearDay, formatTime } from '@consign/domain/time/format';
+import { formatNearDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { RowProps } from '@app/components/Row/Row';
 import { go } from '@app/navigation/navigate';
 
-type Todo = RowProps & { id: string };
+type Chore = RowProps & { id: string };
 
-/** The rows of Home's to-do list: money first, then the day's chores. */
-export function todosOf(home: Home, timeZone: string): Todo[] {
-  const dayOf = (instant: string) =>
-    formatNearDay(shopDay(instant, timeZone), home.today);
-  const moneyRow = ({
-    saleId,
-    reason,
-    amount,
-    number,
-    createdAt,
-  }: Unsettled): Todo => ({
-    id: `${saleId} ${reason}`,
-    label: unsettledLabels[reason],
-    detail:
-      number === null
-        ? `${dayOf(createdAt)}, ${formatTime(createdAt, timeZone)}`
-        : `Receipt ${formatReceiptNumber(number)}`,
-    value: formatMoney(amount),
-    icon: reason === 'to_return' ? 'refund' : 'card',
-    iconColor: 'red',
-    onPress: () =>
-      settlesAtTill(reason)
-        ? go('Payment', { saleId })
-        : go('Sale', { id: saleId }),
-  });
+/** The rows of Home's to-do list that follow the unsettled money. */
+export function choresOf(home: Home, timeZone: string): Chore[] {
   const { consignorsToPay, registerOpenSince, parcelsReady, itemsToReceive } =
     home;
-  const chores: (Todo | false)[] = [
+  const chores: (Chore | false)[] = [
     consignorsToPay.count > 0 && {
       id: 'consignors',
       label: 'Consignors to pay',
@@ -53,7 +24,7 @@ export function todosOf(home: Home, timeZone: string): Todo[] {
     registerOpenSince !== null && {
       id: 'register',
       label: 'Register not closed',
-      value: dayOf(registerOpenSince),
+      value: formatNearDay(shopDay(registerOpenSince, timeZone), home.today),
       icon: 'till',
       iconColor: 'orange',
       onPress: () => go('CloseRegister'),
@@ -75,8 +46,5 @@ export function todosOf(home: Home, timeZone: string): Todo[] {
       onPress: () => go('ToReceive'),
     },
   ];
-  return [
-    ...home.unsettled.map(moneyRow),
-    ...chores.filter(chore => chore !== false),
-  ];
+  return chores.filter(chore => chore !== false);
 }

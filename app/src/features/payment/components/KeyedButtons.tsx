@@ -1,0 +1,79 @@
+import { type JSX, useState } from 'react';
+
+import { Button } from '@app/components/Button/Button';
+import { ButtonRow } from '@app/components/Button/ButtonRow';
+
+import type { SaleActions } from '../hooks/useSaleActions';
+import { keys } from '../shortcuts';
+import type { Situation } from '../wording';
+
+import { KeyButton } from './KeyButton';
+import { SlipPopup } from './SlipPopup';
+
+interface Props {
+  situation: Situation;
+  actions: SaleActions;
+}
+
+/** The cashier reads the result off the device. The three main buttons stay put when the minute runs out. */
+export function KeyedButtons({ situation, actions }: Props): JSX.Element {
+  const { stage, hasCart, justMoved } = situation;
+  const { answer } = actions;
+  const [slip, setSlip] = useState('');
+  const [typing, setTyping] = useState(false);
+  const late = stage.name === 'unanswered';
+  const fromElsewhere = !hasCart && !justMoved;
+  const paying = stage.transfer.kind === 'payment';
+
+  return (
+    <>
+      {(late || fromElsewhere) && (
+        <Button
+          kind="plain"
+          label="Serve next customer"
+          onPress={actions.serveNext}
+        />
+      )}
+      <ButtonRow>
+        {late && (
+          <Button
+            kind="plain"
+            label={`Not ${paying ? 'paid' : 'refunded'}: try again`}
+            onPress={() => actions.retry()}
+          />
+        )}
+        <Button
+          kind="plain"
+          label={slip ? `Slip ${slip}` : 'Add a slip number'}
+          onPress={() => setTyping(true)}
+        />
+      </ButtonRow>
+      <KeyButton
+        label="Accepted"
+        shortcut={keys.accepted}
+        onPress={() => answer('paid', slip)}
+      />
+      <ButtonRow>
+        <KeyButton
+          kind="secondary"
+          label="Refused"
+          shortcut={keys.refused}
+          onPress={() => answer('declined', slip)}
+        />
+        <KeyButton
+          kind="secondary"
+          label={late && paying ? 'Pay another way' : 'Cancel'}
+          shortcut={keys.next}
+          onPress={() => answer('cancelled')}
+        />
+      </ButtonRow>
+      {typing && (
+        <SlipPopup
+          initial={slip}
+          onDone={setSlip}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </>
+  );
+}

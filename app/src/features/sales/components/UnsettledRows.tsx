@@ -1,0 +1,47 @@
+import type { JSX } from 'react';
+
+import { formatMoney } from '@consign/domain/money/format';
+import {
+  settlesAtTill,
+  type Unsettled,
+  unsettledLabels,
+} from '@consign/domain/sales/unsettled';
+import { facts } from '@consign/domain/text/facts';
+import { formatInstant, formatTime } from '@consign/domain/time/format';
+import { shopDay } from '@consign/domain/time/shop-time';
+
+import { Row } from '@app/components/Row/Row';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
+
+/** Money that somebody must see to, each row opening where it is settled. */
+export function UnsettledRows(props: {
+  unsettled: readonly Unsettled[];
+}): JSX.Element {
+  const { timeZone } = useShop();
+  const today = shopDay(Date.now(), timeZone);
+  const when = (instant: string) =>
+    (shopDay(instant, timeZone) === today ? formatTime : formatInstant)(
+      instant,
+      timeZone,
+    );
+  return (
+    <>
+      {props.unsettled.map(({ saleId, reason, amount, ...sale }) => (
+        <Row
+          key={saleId + reason}
+          icon={reason === 'to_return' ? 'refund' : 'card'}
+          iconColor="red"
+          label={unsettledLabels[reason]}
+          detail={facts(sale.title, when(sale.createdAt), sale.userName)}
+          value={formatMoney(amount)}
+          onPress={() =>
+            settlesAtTill(reason)
+              ? go('Payment', { saleId })
+              : go('Sale', { id: saleId })
+          }
+        />
+      ))}
+    </>
+  );
+}
