@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
-import { HAIRLINE, space } from '@app/theme/metrics';
+import { HAIRLINE, PAGE_WIDTH, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 /** A white panel under the content, for a screen's main buttons. */
@@ -11,16 +11,18 @@ export function BottomBar({ children }: { children: ReactNode }): JSX.Element {
     <View
       style={[styles.bar, { backgroundColor: group, borderColor: separator }]}
     >
-      {children}
+      <View style={styles.column}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  bar: { alignItems: 'center', borderTopWidth: HAIRLINE },
+  column: {
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
     gap: space.m,
     paddingHorizontal: space.l,
     paddingVertical: 14,
-    borderTopWidth: HAIRLINE,
   },
 });

@@ -13,9 +13,10 @@ export function filterFromLink(
   return salesFilter.parse(Object.fromEntries(sound));
 }
 
-/** A receipt's number, typed or scanned on any layout. Anything else is a customer's name. */
+/** The number in a receipt's barcode, on any layout, or typed as `412`, `#412` or `receipt 000412`. */
 export function receiptNumberIn(search: string): number | undefined {
   const code = codeReadings(search).map(readSaleCode).find(Boolean);
   if (code?.kind === 'receipt') return code.number;
-  return /^\d{1,9}$/.test(search) ? Number(search) : undefined;
+  const digits = /^(?:receipt\s*)?#?(\d{1,7})$/i.exec(search.trim())?.[1];
+  return digits === undefined ? undefined : Number(digits);
 }

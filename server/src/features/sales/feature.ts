@@ -1,13 +1,12 @@
 import { userLabel } from '@consign/domain/accounts/schemas';
 import { filterDays } from '@consign/domain/sales/filter';
 import * as routes from '@consign/domain/sales/routes';
-import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import type { Api } from '../../http/api';
-import { readShop } from '../accounts/shops';
+import { todayIn } from '../accounts/shops';
 
 import * as actions from './actions';
 import { approveDiscount } from './approvals';
@@ -74,19 +73,20 @@ function writeRoutes(api: Api, ctx: Context) {
 
 function readRoutes(api: Api, ctx: Context) {
   const { db } = ctx;
-  const todayIn = async (shopId: string) =>
-    shopDay(ctx.now(), (await readShop(db, shopId)).timeZone);
 
   api.handle(routes.getSale, ({ session, params }) =>
     readSale(db, session.shopId, params.id),
   );
 
   api.handle(routes.listSales, async ({ session: { shopId }, query }) =>
-    listSales(db, { id: shopId, today: await todayIn(shopId) }, query),
+    listSales(db, { id: shopId, today: await todayIn(ctx, shopId) }, query),
   );
 
   api.handle(routes.getSalesSummary, async ({ session: { shopId }, query }) => {
-    const filter = { ...query, ...filterDays(query, await todayIn(shopId)) };
+    const filter = {
+      ...query,
+      ...filterDays(query, await todayIn(ctx, shopId)),
+    };
     return {
       ...(await salesFigures(db, shopId, filter)),
       latestRefunds: await latestRefunds(db, shopId, filter),
@@ -94,7 +94,7 @@ function readRoutes(api: Api, ctx: Context) {
   });
 
   api.handle(routes.getSalesSubtotal, async ({ session: { shopId }, query }) =>
-    salesSubtotal(db, { id: shopId, today: await todayIn(shopId) }, query),
+    salesSubtotal(db, { id: shopId, today: await todayIn(ctx, shopId) }, query),
   );
 
   api.handle(routes.listUnsettled, async ({ session }) => ({
