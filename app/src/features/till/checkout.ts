@@ -81,6 +81,8 @@ export const payCart =
     const order = await withCashLimitChecked(given, total);
     const { till, payment } = getState();
     if (!order || till.paying || payment.sending) return;
+    // The camera can add a piece while that question is open.
+    if (priceOf(till.cart).total !== total) return;
 
     const saleId = newId();
     async function create(first: PaymentRequest) {

@@ -60,7 +60,7 @@ async function tillWithCoat(device?: object) {
     item.sku.replace(/\d/g, (digit: string) => `à&é"'(-è_ç`[Number(digit)]),
   );
   await screen.findByRole('button', { name: 'Remove Wool coat' });
-  return { item, sales: async () => (await owner.get('/sales')).sales };
+  return { owner, item, sales: async () => (await owner.get('/sales')).sales };
 }
 
 test('a scanned piece is sold for cash, with its change', async () => {
@@ -72,6 +72,25 @@ test('a scanned piece is sold for cash, with its change', async () => {
   await press('New sale');
   await screen.findByText('The cart is empty');
   expect(await sales()).toMatchObject([{ status: 'paid', change: 4000 }]);
+});
+
+test('a piece scanned during the cash limit’s question is not left out of the sale', async () => {
+  const { owner, sales } = await tillWithCoat();
+  const [watch, belt] = await owner.addItems(
+    { title: 'Gold watch', salePrice: 100_000 },
+    { title: 'Belt', salePrice: 1000 },
+  );
+  await act(syncNow);
+  await scan(watch.sku);
+  await press('Pay €1,060.00');
+  await says(/outside France/);
+  await scan(belt.sku);
+  await screen.findByText('Belt', { includeHiddenElements: true });
+  await press('Not a French resident');
+  await press('Pay €1,070.00');
+  await press('Not a French resident');
+  await says('Paid');
+  expect(await sales()).toMatchObject([{ total: 107_000 }]);
 });
 
 describe('with a terminal on the shop’s network', () => {
