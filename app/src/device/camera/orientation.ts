@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { load } from 'exifreader';
 
 /** By EXIF orientation. A mirrored picture (2, 4, 5 and 7) stays mirrored. */
@@ -11,7 +12,8 @@ const TURNS: Record<number, number> = {
 };
 
 /** How many degrees clockwise a picture file says that it must be turned. */
-export function turnToUpright(file: ArrayBuffer): number {
+export function turnToUpright(base64: string): number {
+  const file = toByteArray(base64).buffer as ArrayBuffer;
   try {
     return TURNS[Number(load(file).Orientation?.value)] ?? 0;
   } catch {

@@ -33,18 +33,12 @@ async function jpegOf(image: Image): Promise<Uint8Array> {
   return new Uint8Array(buffer).slice();
 }
 
-async function loadUpright(uri: string): Promise<Image> {
-  const picture = await Images.loadFromFileAsync(
+async function prepare(uri: string, base64?: string): Promise<TakenPhoto> {
+  const saved = await Images.loadFromFileAsync(
     decodeURI(uri).replace('file://', ''),
   );
-  // A camera saves a portrait lying down, with a tag that only iOS reads by itself.
-  if (Platform.OS !== 'android') return picture;
-  const degrees = turnToUpright(await (await fetch(uri)).arrayBuffer());
-  return degrees ? picture.rotateAsync(degrees) : picture;
-}
-
-async function prepare(uri: string): Promise<TakenPhoto> {
-  const picture = await loadUpright(uri);
+  const degrees = base64 ? turnToUpright(base64) : 0;
+  const picture = degrees ? await saved.rotateAsync(degrees) : saved;
   const small = await resized(picture, 'small');
   return {
     small: await jpegOf(small),
@@ -76,6 +70,8 @@ export async function takePhotos(
     selectionLimit: most,
     maxWidth: PHOTO_SIDES.large,
     maxHeight: PHOTO_SIDES.large,
+    // A camera saves a portrait lying down, with a tag that only iOS reads by itself.
+    includeBase64: Platform.OS === 'android',
   });
   if (errorCode && source === 'camera')
     throw new CameraUnavailable(errorCode === 'permission');
@@ -83,5 +79,5 @@ export async function takePhotos(
     throw new Error(errorMessage ?? 'The photo library could not be opened.');
   return assets
     .slice(0, most)
-    .flatMap(({ uri }) => (uri ? [() => prepare(uri)] : []));
+    .flatMap(({ uri, base64 }) => (uri ? [() => prepare(uri, base64)] : []));
 }
