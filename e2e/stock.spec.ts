@@ -1,3 +1,4 @@
+import { printedPdf } from './printed';
 import { choose, field, fill, press, row, shown } from './stock-steps';
 import { expect, test } from './support/fixtures';
 
@@ -94,6 +95,39 @@ test('a batch keeps brand, size, condition and seller, and filters live in the U
   await field(page, 'Search stock').pressSequentially('jack');
   await expect(shown(page, '1 piece')).toBeVisible();
   await expect(row(page, /Denim jacket/)).toBeVisible();
+});
+
+test('a batch takes the consignor added from it and no other, and prints each label once', async ({
+  page,
+  owner,
+}) => {
+  await page.goto('stock/form');
+  await choose(page, 'Consigned');
+  async function openNewConsignor() {
+    await row(page, /^Consignor /).click();
+    await press(page, 'New consignor');
+    await expect(field(page, 'Name')).toBeVisible();
+  }
+  await openNewConsignor();
+  await owner.addConsignor({ name: 'Added at another till' });
+  await page.waitForResponse(
+    async reply =>
+      reply.url().includes('/sync') &&
+      (await reply.text()).includes('another till'),
+  );
+  await fill(page, { Name: 'Ana Roy' });
+  await press(page, 'Save');
+  await expect(row(page, /^Consignor.*Ana Roy/)).toBeVisible();
+
+  for (const Title of ['Jeans', 'Belt']) {
+    await fill(page, { Title, 'Sale price': '10' });
+    await press(page, 'Save and add another');
+    await press(page, 'Print 1 label');
+    await printedPdf(page, () => press(page, 'Print'));
+    await press(page, 'Yes, printed');
+    await expect(shown(page, `${Title} is in stock.`)).toBeVisible();
+    await expect(row(page, /^Print/)).toBeHidden();
+  }
 });
 
 test('two records merge, the old label finds the kept one, and it is given back', async ({

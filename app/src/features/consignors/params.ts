@@ -2,7 +2,8 @@ export type ConsignorsParams = {
   /** `due` is `later`, or anything else for those to pay now. */
   Consignors: { due?: string } | undefined;
   Consignor: { id: string };
-  ConsignorForm: { consignorId?: string } | undefined;
+  /** Edits `consignorId`, or else adds one. A form that waits for it gives its `newId`. */
+  ConsignorForm: { consignorId?: string; newId?: string } | undefined;
   Ledger: { id: string };
   Contract: { id: string };
 };

@@ -33,12 +33,18 @@ type Values = z.output<typeof formFields>;
 
 interface Props {
   consignor?: ConsignorRecord;
+  /** The id to add one under. */
+  givenId?: string;
   onSaved: (id: string) => void;
 }
 
-export function ConsignorForm({ consignor, onSaved }: Props): JSX.Element {
+export function ConsignorForm({
+  consignor,
+  givenId,
+  onSaved,
+}: Props): JSX.Element {
   const { isOwner } = useSession();
-  const [id] = useState(() => consignor?.id ?? newId());
+  const [id] = useState(() => consignor?.id ?? givenId ?? newId());
   const create = useApiMutation(createConsignor);
   const update = useApiMutation(updateConsignor);
   const form = useForm({

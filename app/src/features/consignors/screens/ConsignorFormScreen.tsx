@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 
+import { id } from '@consign/domain/api/fields';
 import { getConsignor } from '@consign/domain/consignors/routes';
 
 import { useApi } from '@app/api/hooks';
@@ -13,20 +14,26 @@ export function ConsignorFormScreen({
   route,
   navigation,
 }: ScreenProps<'ConsignorForm'>): JSX.Element {
-  const consignorId = route.params?.consignorId;
+  const { consignorId, newId } = route.params ?? {};
   const query = useApi(
     getConsignor,
     { params: { id: consignorId ?? '' } },
     { enabled: Boolean(consignorId) },
   );
 
-  function leave(id: string) {
+  function leave(savedId: string) {
     // Opened over another form, it goes back there and leaves that draft alone.
     const overAnotherModal = navigation.getState().routes.length > 2;
     if (consignorId || overAnotherModal) goBack();
-    else goInstead('Consignor', { id });
+    else goInstead('Consignor', { id: savedId });
   }
 
   if (consignorId && !query.data) return <PendingModal query={query} />;
-  return <ConsignorForm consignor={query.data} onSaved={leave} />;
+  return (
+    <ConsignorForm
+      consignor={query.data}
+      givenId={id.safeParse(newId).data}
+      onSaved={leave}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { type JSX, useEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { newId } from '@app/api/ids';
 import { PickerField } from '@app/components/Fields/Fields';
 import { go } from '@app/navigation/navigate';
 
@@ -11,13 +12,12 @@ import type { ItemValues } from '../item-form';
 export function ConsignorField(): JSX.Element {
   const { control, setValue } = useFormContext<ItemValues>();
   const options = useConsignorOptions();
-  const knownBefore = useRef<Set<string> | null>(null);
+  const awaited = useRef<string>(null);
 
   useEffect(() => {
-    const known = knownBefore.current;
-    const added = known && options.find(({ value }) => !known.has(value));
+    const added = options.find(({ value }) => value === awaited.current);
     if (!added) return;
-    knownBefore.current = null;
+    awaited.current = null;
     setValue('consignorId', added.value, {
       shouldDirty: true,
       shouldValidate: true,
@@ -25,8 +25,8 @@ export function ConsignorField(): JSX.Element {
   }, [options, setValue]);
 
   function addConsignor() {
-    knownBefore.current = new Set(options.map(({ value }) => value));
-    go('ConsignorForm');
+    awaited.current = newId();
+    go('ConsignorForm', { newId: awaited.current });
   }
   return (
     <PickerField

@@ -16,6 +16,8 @@ import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { PendingModal } from '@app/components/Modal/PendingModal';
 import { useSaving } from '@app/components/Modal/useSaving';
 import { toast } from '@app/components/Toast/toast';
+import { getItems } from '@app/db/items';
+import { useLocalQuery } from '@app/db/useLocalQuery';
 import { saveItems } from '@app/db/writes';
 import { go, goBack, goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -139,16 +141,28 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
 }
 
 function BatchSoFar({ batch }: { batch: Item[] }) {
-  const ids = batch.map(item => item.id).join();
+  const ids = batch.map(item => item.id);
+  const { data: held = batch } = useLocalQuery(
+    ['batch', ids],
+    db => getItems(db, ids),
+    { keepPrevious: true },
+  );
+  const unlabelled = ids.filter(
+    id => !held.some(item => item.id === id && item.labelPrintedPrice !== null),
+  );
   return (
     <Banner
       flush
       tone="success"
       message={`${batch.at(-1)?.title} is in stock.`}
-      action={{
-        label: `Print ${counted(batch.length, 'label')}`,
-        onPress: () => go('PrintLabels', { ids }),
-      }}
+      action={
+        unlabelled.length > 0
+          ? {
+              label: `Print ${counted(unlabelled.length, 'label')}`,
+              onPress: () => go('PrintLabels', { ids: unlabelled.join() }),
+            }
+          : undefined
+      }
     />
   );
 }
