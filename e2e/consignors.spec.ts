@@ -1,16 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { downloaded, pdfText, printedPdf } from './printed';
+import { button } from './stock-steps';
 import type { Account } from './support/api';
 import { expect, test } from './support/fixtures';
 
 const iban = 'DE89370400440532013000';
 const shopIban = 'FR1420041010050500013M02606';
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 async function sellFor(owner: Account, consignor, ...pieces: object[]) {
   const consigned = { ownership: 'consigned', consignorId: consignor.id };

@@ -11,11 +11,10 @@ import {
 
 import { fakeCamera, holdUpLabels } from './fake-camera';
 import { choosePhoto, jpegOf } from './photo-files';
+import { button } from './stock-steps';
 import { expect, phone, test } from './support/fixtures';
 
 test.use({ ...fakeCamera, viewport: phone, serviceWorkers: 'allow' });
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 const pieces: Record<string, Garment> = {
   'Red dress': { kind: 'dress', color: '#b02a37' },

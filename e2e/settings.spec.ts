@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { shown } from './stock-steps';
+import { button, shown } from './stock-steps';
 import { newEmail, password } from './support/api';
 import { expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 const row = (page: Page, name: string) => page.getByRole('button', { name });
 
 test('the owner sets the shop up', async ({ page, owner, shot }) => {
@@ -55,21 +53,23 @@ test('the owner upgrades, invites a user who joins, and removes them', async ({
   shot,
 }) => {
   const email = newEmail();
-  async function invite() {
+  await page.goto('settings/users');
+  await button(page, 'Upgrade to invite a user').click();
+  await page.getByRole('radio', { name: /Starter/ }).click();
+  await button(page, 'Save').click();
+  async function invite(address: string) {
     await button(page, 'Invite a user').click();
-    await page.getByLabel('E-mail').fill(email);
+    await page.getByLabel('E-mail').fill(address);
     await shot('invite');
     await button(page, 'Invite').click();
   }
-  await page.goto('settings/users');
-  await invite();
-  await button(page, 'See plans').click();
-  await page.getByRole('radio', { name: /Starter/ }).click();
-  await button(page, 'Save').click();
-  await invite();
+  await invite(email);
   const link = await page.getByText('/app/join?code=').innerText();
   await shot('invited');
   await button(page, 'Done').click();
+  // The invitation holds the last seat.
+  await invite(newEmail());
+  await button(page, 'Not now').click();
   expect((await inbox.waitFor(email)).text).toContain(link.split('=')[1]);
 
   const staff = await (await browser.newContext()).newPage();

@@ -1,6 +1,23 @@
 import { choose, chooseFile, press, row, shown } from './stock-steps';
 import { expect, test } from './support/fixtures';
 
+test('a file above the plan’s limit goes in after an upgrade', async ({
+  page,
+  owner,
+}) => {
+  await page.goto('import');
+  await chooseFile(page, 'stock.csv', Buffer.from('Title,Price,Qty\nTee,5,60'));
+  await press(page, 'Import 60 pieces');
+  await press(page, 'See plans');
+  await choose(page, /Starter/);
+  await press(page, 'Save');
+  await expect(shown(page, /The Free plan allows/)).toBeHidden();
+  await press(page, 'Import 60 pieces');
+  await press(page, 'Print their labels');
+  await expect(row(page, /Print 60 labels/)).toBeVisible();
+  expect((await owner.get('/items?limit=100')).items).toHaveLength(60);
+});
+
 test('a French Excel file is previewed, its mapping corrected, and imported once', async ({
   page,
   owner,

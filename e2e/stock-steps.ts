@@ -1,7 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+export const button = (within: Locator | Page, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
 
 export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+  button(page, name).click();
 
 export const choose = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();

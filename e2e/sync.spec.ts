@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { shown } from './stock-steps';
+import { button, shown } from './stock-steps';
 import { apiAt, password } from './support/api';
 import { expect, tablet, test } from './support/fixtures';
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Opens the form from Stock, once the device holds the shop. */
 async function addPieceOffline(page: Page, title: string) {

@@ -1,5 +1,10 @@
+import { z } from 'zod';
+
 import type { RecordSource } from '@app/features/stock/record-source';
 import { itemsWhere } from '@app/features/stock/stock-queries';
+
+export const labelList = z.enum(['changed', 'unprinted']);
+export type LabelList = z.infer<typeof labelList>;
 
 // Worded as the `items_reprint` index is, so that SQLite uses it.
 const unlikeTheirLabel = (neverPrinted: boolean) =>
@@ -9,9 +14,7 @@ const unlikeTheirLabel = (neverPrinted: boolean) =>
   ]);
 
 /** The pieces on sale whose price is not the one on their label. */
-export const labelLists = {
+export const labelLists: Record<LabelList, RecordSource> = {
   changed: unlikeTheirLabel(false),
   unprinted: unlikeTheirLabel(true),
-} satisfies Record<string, RecordSource>;
-
-export type LabelList = keyof typeof labelLists;
+};

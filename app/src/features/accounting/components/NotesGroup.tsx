@@ -4,6 +4,7 @@ import { listNotes } from '@consign/domain/accounting/routes';
 import type { NoteDraft } from '@consign/domain/accounting/schemas';
 import { formatMonth } from '@consign/domain/time/format';
 
+import { isUnreachable } from '@app/api/errors';
 import { useApi } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { Group } from '@app/components/Group/Group';
@@ -19,9 +20,11 @@ export function NotesGroup({
 }: {
   period: string;
   month: string;
-}): JSX.Element {
+}): JSX.Element | null {
   const list = useApi(listNotes, { query: { period } });
   const [draft, setDraft] = useState<NoteDraft | null>(null);
+  // The figures above already say that there is no connection.
+  if (!list.data && isUnreachable(list.error)) return null;
   return (
     <>
       <Loaded query={list}>

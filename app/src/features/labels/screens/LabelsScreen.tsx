@@ -16,10 +16,11 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 import { RecordList } from '@app/features/stock/components/RecordList';
 import { StockRow } from '@app/features/stock/components/StockRow';
 import { countRecords, readRecords } from '@app/features/stock/record-source';
+import type { ScreenProps } from '@app/navigation/params';
 
 import { FormatRows } from '../components/FormatRows';
 import { usePrintLabels } from '../hooks/usePrintLabels';
-import { type LabelList, labelLists } from '../label-lists';
+import { type LabelList, labelList, labelLists } from '../label-lists';
 
 /** A whole number of sheets of either size. */
 const MOST_AT_ONCE = 600;
@@ -30,9 +31,13 @@ const emptyMessages: Record<LabelList, string> = {
   unprinted: 'Every piece in stock has a label.',
 };
 
-export function LabelsScreen(): JSX.Element {
+export function LabelsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Labels'>): JSX.Element {
   const printing = usePrintLabels();
-  const [chosen, setChosen] = useState<LabelList>();
+  const chosen = labelList.safeParse(route.params?.list).data;
+  const setChosen = (list: LabelList) => navigation.setParams({ list });
   const [busy, setBusy] = useState(false);
   const counts = useLocalQuery(['label-counts'], async db => ({
     changed: await countRecords(db, labelLists.changed),

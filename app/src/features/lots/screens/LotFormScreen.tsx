@@ -83,7 +83,7 @@ export function LotFormScreen(): JSX.Element {
         onSave={save}
         bottom={
           <>
-            {splitMode === 'manual' && <LeftToShare />}
+            {splitMode === 'manual' && totalCost !== null && <LeftToShare />}
             <Button
               kind="secondary"
               icon="add"

@@ -23,6 +23,7 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { go } from '@app/navigation/navigate';
 
 import { InvitePopup } from '../components/InvitePopup';
 import { roleNames } from '../names';
@@ -105,13 +106,20 @@ export function UsersScreen(): JSX.Element {
                   }
                 />
               ))}
-              {!shop.practice && (
-                <Row
-                  label="Invite a user"
-                  tone="tint"
-                  onPress={() => setInviting(true)}
-                />
-              )}
+              {!shop.practice &&
+                (users.length < plan.user ? (
+                  <Row
+                    label="Invite a user"
+                    tone="tint"
+                    onPress={() => setInviting(true)}
+                  />
+                ) : (
+                  <Row
+                    label="Upgrade to invite a user"
+                    tone="tint"
+                    onPress={() => go('Plan')}
+                  />
+                ))}
             </Group>
             {invitations.length > 0 && (
               <Group

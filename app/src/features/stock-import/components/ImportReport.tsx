@@ -19,7 +19,7 @@ export const LeftOutRows = ({
 }): JSX.Element => (
   <RowProblems
     caption={`${counted(result.problems.length, 'row')} left out`}
-    footer="Mend them in the file and import it again. Only the missing pieces are added."
+    footer="If a row is wrong, mend it and import the file again. Only the missing pieces are added."
     problems={result.problems}
   />
 );

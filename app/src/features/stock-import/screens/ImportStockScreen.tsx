@@ -1,6 +1,6 @@
-import { type JSX, useState } from 'react';
+import { type JSX, useEffect, useEffectEvent, useState } from 'react';
 
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { FileReply } from '@consign/domain/api/route';
 import { type CsvOptions, MAX_CSV_BYTES } from '@consign/domain/csv/schemas';
@@ -24,6 +24,7 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { toast, toastError } from '@app/components/Toast/toast';
 import { pickFile } from '@app/device/files';
+import { useShop } from '@app/features/session/hooks/useSession';
 import { go } from '@app/navigation/navigate';
 
 import { ColumnMapping } from '../components/ColumnMapping';
@@ -31,6 +32,9 @@ import { ImportReport, LeftOutRows } from '../components/ImportReport';
 
 const SLOW_CALL = { timeoutMs: 10 * 60_000 };
 const PREVIEWED = 3;
+
+const importLabel = (count: number) =>
+  count > 0 ? `Import ${counted(count, 'piece')}` : 'Nothing to import';
 
 type Picked = FileReply & { id: string };
 
@@ -77,11 +81,15 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
         { query: { ...query, preview: '1' }, body: file.bytes },
         SLOW_CALL,
       ),
-    placeholderData: last => last,
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,
   });
   const saving = useApiMutation(importItems, SLOW_CALL);
+  // After an upgrade, the old plan's refusal no longer holds.
+  const plan = useShop().effectivePlan;
+  const forgetFailure = useEffectEvent(() => saving.isError && saving.reset());
+  useEffect(() => void forgetFailure(), [plan]);
 
   if (saving.data) {
     const { count, total } = saving.data;
@@ -93,7 +101,10 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
         />
         <Group>
           <Row label="See the stock" onPress={() => go('Stock')} />
-          <Row label="Print their labels" onPress={() => go('Labels')} />
+          <Row
+            label="Print their labels"
+            onPress={() => go('Labels', { list: 'unprinted' })}
+          />
           <Row tone="tint" label="Import another file" onPress={onPick} />
         </Group>
         <LeftOutRows result={saving.data} />
@@ -118,11 +129,7 @@ function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
           )}
           <BottomBar>
             <Button
-              label={
-                count > 0
-                  ? `Import ${counted(count, 'piece')}`
-                  : 'Nothing to import'
-              }
+              label={preview.data ? importLabel(count) : 'Import'}
               disabled={!online || count === 0}
               busy={saving.isPending || preview.isFetching}
               onPress={() => saving.mutate({ query, body: file.bytes })}
