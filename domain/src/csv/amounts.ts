@@ -37,7 +37,7 @@ function centsWith(mark: DecimalMark, digits: string): number | null {
 /** The mark that a file's amounts show beyond doubt, if they agree on one. */
 function shownMark(values: readonly string[]): DecimalMark | undefined {
   const shown = new Set<DecimalMark>();
-  for (const value of values) {
+  for (const value of new Set(values)) {
     if (!/[.,]/.test(value)) continue;
     const { digits } = unsigned(value);
     const point = centsWith('point', digits) !== null;

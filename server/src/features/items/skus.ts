@@ -45,7 +45,7 @@ export async function nextSkus(
 /** Keeps the server from making a SKU that one of these pieces wears as its code. */
 export function passCodes(
   write: ShopWrite,
-  drafts: readonly ItemDraft[],
+  drafts: readonly Pick<ItemDraft, 'code'>[],
 ): void {
   const last = lastCounterAmong(
     drafts.map(draft => draft.code),

@@ -1,6 +1,6 @@
 import type { Item } from '@consign/domain/items/schemas';
 
-import { batches } from '../../db/batches';
+import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 
 import { toItemRow } from './rows';
@@ -13,9 +13,7 @@ async function indexWords(write: ShopWrite, items: readonly ItemRow[]) {
     const { shopId, sku, words } = item;
     return wordsOf(item).map(word => ({ shopId, word, sku, words }));
   });
-  for (const batch of batches(rows)) {
-    await write.db.insertInto('itemWords').values(batch).execute();
-  }
+  await insertRows(write.db, 'itemWords', rows);
 }
 
 /** Stores new pieces as they are: no limit, SKU or register line. */
@@ -24,9 +22,7 @@ export async function insertItems(
   items: readonly Item[],
 ): Promise<void> {
   const rows = items.map(item => toItemRow(item, write.nextVersion()));
-  for (const batch of batches(rows, 50)) {
-    await write.db.insertInto('items').values(batch).execute();
-  }
+  await insertRows(write.db, 'items', rows);
   await indexWords(write, rows);
 }
 

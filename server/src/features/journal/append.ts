@@ -2,19 +2,13 @@ import { nextLink } from '@consign/domain/chain/hash-chain';
 import { journalText } from '@consign/domain/journal/content';
 import type { JournalEntry } from '@consign/domain/journal/schemas';
 
-import { preparedWrite } from '../../db/prepared';
+import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
-
-import type { JournalRow } from './tables';
 
 type NewEntry = Pick<JournalEntry, 'kind'> &
   Partial<Pick<JournalEntry, 'number' | 'saleId' | 'amount' | 'vat'>> & {
     details: object;
   };
-
-const insertEntry = preparedWrite((db, row: JournalRow) =>
-  db.insertInto('journal').values(row),
-);
 
 /** Gives the entry's `seq`. */
 export async function appendToJournal(
@@ -38,7 +32,9 @@ export async function appendToJournal(
     { seq: journalSeq, hash: journalHash },
     journalText(content),
   );
-  await insertEntry(write.db, { shopId: write.shopId, ...link, ...content });
+  await insertRows(write.db, 'journal', [
+    { shopId: write.shopId, ...link, ...content },
+  ]);
   write.setShop({
     journalSeq: link.seq,
     journalHash: link.hash,

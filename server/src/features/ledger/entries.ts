@@ -4,10 +4,8 @@ import { reversalDueDate } from '@consign/domain/ledger/rules';
 import type { SaleLine } from '@consign/domain/sales/schemas';
 import { addDays } from '@consign/domain/time/shop-time';
 
-import { preparedWrite } from '../../db/prepared';
+import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
-
-import type { LedgerEntryRow } from './tables';
 
 /** Made from the line, so that the table's key refuses a second credit or reversal. */
 const entryId = (kind: 'credit' | 'reversal', saleId: string, itemId: string) =>
@@ -15,10 +13,6 @@ const entryId = (kind: 'credit' | 'reversal', saleId: string, itemId: string) =>
     .update(`${kind} ${saleId} ${itemId}`)
     .digest('hex')
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-
-const insertEntries = preparedWrite((db, entries: LedgerEntryRow[]) =>
-  db.insertInto('ledgerEntries').values(entries),
-);
 
 const unpaidNow = (write: ShopWrite) => ({
   day: write.today,
@@ -49,7 +43,7 @@ export async function creditConsignors(
           ...unpaidNow(write),
         },
   );
-  if (entries.length > 0) await insertEntries(write.db, entries);
+  await insertRows(write.db, 'ledgerEntries', entries);
 }
 
 /** Negates what these pieces of a sale were credited. */
@@ -73,5 +67,5 @@ export async function reverseCredits(
     dueDate: reversalDueDate(credit, write.today),
     ...unpaidNow(write),
   }));
-  if (entries.length > 0) await insertEntries(write.db, entries);
+  await insertRows(write.db, 'ledgerEntries', entries);
 }

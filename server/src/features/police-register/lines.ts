@@ -12,6 +12,7 @@ import type {
 
 import { batches } from '../../db/batches';
 import { findRow } from '../../db/find-row';
+import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 
@@ -30,14 +31,14 @@ export async function appendLines(
     );
     write.setShop({ registerSeq: link.seq, registerHash: link.hash });
     return {
+      shopId: write.shopId,
+      version: write.nextVersion(),
       ...content,
       ...link,
-      shopId: write.shopId,
       seller: JSON.stringify(content.seller),
-      version: write.nextVersion(),
     };
   });
-  for (const batch of batches(rows, 100)) {
+  for (const batch of batches(rows)) {
     const clash = await write.db
       .selectFrom('registerLines')
       .select('id')
@@ -50,8 +51,8 @@ export async function appendLines(
       .executeTakeFirst();
     if (clash)
       throw conflict('id_taken', 'A register line has this id already.');
-    await write.db.insertInto('registerLines').values(batch).execute();
   }
+  await insertRows(write.db, 'registerLines', rows);
 }
 
 async function findLine(

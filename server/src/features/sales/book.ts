@@ -5,6 +5,7 @@ import { sum } from '@consign/domain/money/arithmetic';
 import { type SalesFigures, salesFigures } from '@consign/domain/sales/figures';
 import type { Sale, SaleLine, Transfer } from '@consign/domain/sales/schemas';
 
+import { insertRows } from '../../db/insert-rows';
 import { preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { appendToJournal } from '../journal/append';
@@ -56,10 +57,6 @@ const addToDay = preparedWrite((db, day: SaleDayRow) =>
     .onConflict(clash =>
       clash.columns(['shopId', 'day']).doUpdateSet(addedToTheDay),
     ),
-);
-
-const insertFacts = preparedWrite((db, facts: SaleLineRow[]) =>
-  db.insertInto('saleLines').values(facts),
 );
 
 function factsOf(
@@ -132,7 +129,11 @@ export async function bookLines(
     vat: figures.vat,
     details: journalDetails(booking),
   });
-  await insertFacts(write.db, factsOf(write, sale, booking, journalSeq));
+  await insertRows(
+    write.db,
+    'saleLines',
+    factsOf(write, sale, booking, journalSeq),
+  );
   await addToDay(write.db, {
     shopId: write.shopId,
     day: write.today,

@@ -8,6 +8,7 @@ import {
   transfersOf,
 } from '@consign/domain/sales/transfers';
 
+import { insertRows } from '../../db/insert-rows';
 import { preparedWrite } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { openDrawer } from '../drawer/open';
@@ -17,10 +18,6 @@ import { claimPieces, releasePieces } from './pieces';
 import { listedAt, saleRow, saleState } from './rows';
 import { insertTransfer, updateTransfer } from './save-transfer';
 import type { SaleRow } from './tables';
-
-const insertSale = preparedWrite((db, row: SaleRow) =>
-  db.insertInto('sales').values(row),
-);
 
 const updateSale = preparedWrite(
   (
@@ -120,7 +117,7 @@ export async function saveSale(
       ...(sale.paidAt !== before.paidAt && listedAt(write, sale)),
     });
   } else {
-    await insertSale(write.db, saleRow(write, sale));
+    await insertRows(write.db, 'sales', [saleRow(write, sale)]);
   }
 
   for (const { old, next } of changes) {

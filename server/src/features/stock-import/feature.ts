@@ -19,7 +19,7 @@ import { checkItemLimit } from '../items/item-limit';
 import { saveItems } from '../items/save-items';
 import { passCodes } from '../items/skus';
 
-import { pagesOf, planImport, type PlannedRow } from './plan-import';
+import { draftsOf, pagesOf, planImport, type PlannedRow } from './plan-import';
 
 async function saveRows(
   write: ShopWrite,
@@ -30,12 +30,14 @@ async function saveRows(
   // Another upload of this file may have taken some rows since the plan was made.
   const claimed = await db
     .insertInto('importedRows')
-    .values(rows.map(({ row }) => ({ shopId, fileHash, fileRow: row })))
+    .values(
+      rows.map(({ source }) => ({ shopId, fileHash, fileRow: source.row })),
+    )
     .onConflict(clash => clash.doNothing())
     .returning('fileRow')
     .execute();
   const ours = new Set(claimed.map(({ fileRow }) => fileRow));
-  const drafts = rows.flatMap(row => (ours.has(row.row) ? row.drafts : []));
+  const drafts = rows.filter(row => ours.has(row.source.row)).flatMap(draftsOf);
   return saveItems(write, drafts, { createOnly: true });
 }
 
@@ -62,12 +64,12 @@ async function importStock(
     { shopId, fileHash, addRepeats: query.addRepeats },
     rows,
   );
-  const size = (row: PlannedRow) => row.drafts.length;
+  const size = (row: PlannedRow) => row.ids.length;
   if (!query.preview) {
     const shop = await readShop(ctx.db, shopId);
     await checkItemLimit(ctx.db, shop, ctx.now(), sum(planned.map(size)));
-    const drafts = planned.flatMap(row => row.drafts);
-    await writeShop(ctx, writer, async write => passCodes(write, drafts));
+    const pieces = planned.map(row => row.source.fields);
+    await writeShop(ctx, writer, async write => passCodes(write, pieces));
   }
 
   const facts = { shopId, sku: '', now: ctx.now().toISOString() };
@@ -75,7 +77,7 @@ async function importStock(
   // One transaction a page, so tills carry on. Sent again, a cut import resumes.
   for (const page of pagesOf(planned, size)) {
     const items = query.preview
-      ? page.flatMap(row => row.drafts.map(draft => newItem(draft, facts)))
+      ? page.flatMap(draftsOf).map(draft => newItem(draft, facts))
       : await writeShop(ctx, writer, write => saveRows(write, fileHash, page));
     const room = (query.limit ?? Infinity) - made.items.length;
     made.items.push(...items.slice(0, room));

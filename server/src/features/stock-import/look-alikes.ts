@@ -28,7 +28,6 @@ const wasImported = (id: string) => id[14] === '5';
 export async function findLookAlikes(
   db: Db,
   shopId: string,
-  looks: ReadonlySet<string>,
   listedIds: ReadonlySet<string>,
 ): Promise<Map<string, Record<'here' | 'gone', LookAlike[]>>> {
   const found = new Map<string, Record<'here' | 'gone', LookAlike[]>>();
@@ -38,7 +37,7 @@ export async function findLookAlikes(
     .where('shopId', '=', shopId)
     .limit(1)
     .executeTakeFirst();
-  if (!earlierImport || looks.size === 0) return found;
+  if (!earlierImport) return found;
 
   const pieces = db
     .selectFrom('items')
@@ -49,7 +48,6 @@ export async function findLookAlikes(
     for (const { id, status, sku, salePrice, ...piece } of rows) {
       if (!wasImported(id) || listedIds.has(id)) continue;
       const look = lookOf(piece);
-      if (!looks.has(look)) continue;
       const alike = found.get(look) ?? { here: [], gone: [] };
       const isHere = status === 'in_stock' || status === 'reserved';
       alike[isHere ? 'here' : 'gone'].push({ sku, salePrice });

@@ -14,10 +14,15 @@ import { takenSkus } from '../items/skus';
 
 import { findLookAlikes, lookOf, sinceGone, stillHere } from './look-alikes';
 
+/** A row, and the ids of the pieces that it is to make. */
 export interface PlannedRow {
-  row: number;
-  look: string;
-  drafts: ItemDraft[];
+  source: StockRow;
+  ids: string[];
+}
+
+export function draftsOf({ source, ids }: PlannedRow): ItemDraft[] {
+  const entry = { seller: { ...unknownSeller, name: source.sellerName } };
+  return ids.map(id => ({ id, entry, ...source.fields }));
 }
 
 export interface ImportPlan {
@@ -44,28 +49,24 @@ function identity({ fields }: StockRow): string {
  * A piece's id comes from what its row says and how many like it came before.
  * So a file that was saved again, sorted or mended adds only what is new.
  */
-function draftMaker({ shopId, fileHash, addRepeats }: ImportSource) {
+function idMaker({ shopId, fileHash, addRepeats }: ImportSource) {
   const seen = new Map<string, number>();
-  return (row: StockRow): ItemDraft[] => {
+  return (row: StockRow): string[] => {
     const key = identity(row);
     const before = seen.get(key) ?? 0;
     seen.set(key, before + row.quantity);
-    const entry = { seller: { ...unknownSeller, name: row.sellerName } };
-    return Array.from({ length: row.quantity }, (_, index) => ({
-      ...row.fields,
-      id: uuidFromName(
+    return Array.from({ length: row.quantity }, (_, index) =>
+      uuidFromName(
         Buffer.from(`${addRepeats ? fileHash : ''} ${before + index} ${key}`),
         shopId,
       ),
-      entry,
-    }));
+    );
   };
 }
 
 async function knownIds(db: Db, shopId: string, rows: PlannedRow[]) {
   const known = new Set<string>();
-  for (const drafts of batches(rows.flatMap(row => row.drafts))) {
-    const ids = drafts.map(draft => draft.id);
+  for (const ids of batches(rows.flatMap(row => row.ids))) {
     const found = await db
       .selectFrom('items')
       .select('id')
@@ -81,7 +82,7 @@ async function knownIds(db: Db, shopId: string, rows: PlannedRow[]) {
 export function* pagesOf<Row>(
   rows: readonly Row[],
   pieces: (row: Row) => number,
-  size = 200,
+  size = 100,
 ): Generator<Row[]> {
   let page: Row[] = [];
   let count = 0;
@@ -119,23 +120,27 @@ async function withoutLookAlikes(
   plan: ImportPlan,
   listedIds: ReadonlySet<string>,
 ): Promise<ImportPlan> {
-  const looks = new Set(plan.rows.map(row => row.look));
-  const found = await findLookAlikes(db, shopId, looks, listedIds);
+  const found = await findLookAlikes(db, shopId, listedIds);
+  if (found.size === 0) return plan;
   const { problems, notes } = plan;
   const repeated = new Set(plan.repeatedRows);
-  const rows = plan.rows.flatMap(({ row, look, drafts }) => {
-    const alike = found.get(look);
-    const here = alike?.here.splice(-drafts.length) ?? [];
-    if (here[0]) {
-      problems.push({ row, message: stillHere(here[0]) });
-      repeated.add(row);
+  const rows: PlannedRow[] = [];
+  for (const page of batches(plan.rows)) {
+    for (const { source, ids } of page) {
+      const { row } = source;
+      const alike = found.get(lookOf(source.fields));
+      const here = alike?.here.splice(-ids.length) ?? [];
+      if (here[0]) {
+        problems.push({ row, message: stillHere(here[0]) });
+        repeated.add(row);
+      }
+      if (here.length === ids.length) continue;
+      const gone = alike?.gone.pop();
+      if (gone) notes.push({ row, message: sinceGone(gone) });
+      rows.push({ source, ids: ids.slice(here.length) });
     }
-    const fresh = drafts.slice(here.length);
-    if (fresh.length === 0) return [];
-    const gone = alike?.gone.pop();
-    if (gone) notes.push({ row, message: sinceGone(gone) });
-    return { row, look, drafts: fresh };
-  });
+    await otherWork();
+  }
   return { ...plan, rows, repeatedRows: [...repeated].sort((a, b) => a - b) };
 }
 
@@ -153,36 +158,34 @@ export async function planImport(
     problems: [],
     notes: [],
   };
-  const draftsOf = draftMaker(source);
+  const idsOf = idMaker(source);
   const listedIds = new Set<string>();
   for (const page of pagesOf(rows, row => row.quantity)) {
-    const planned = page.map(row => ({
-      row: row.row,
-      look: lookOf(row.fields),
-      drafts: draftsOf(row),
-    }));
+    const planned = page.map(row => ({ source: row, ids: idsOf(row) }));
     const known = await knownIds(db, shopId, planned);
+    for (const id of known) listedIds.add(id);
     const codes = page.flatMap(row => row.fields.code ?? []);
     const skus = await takenSkus({ db, shopId }, codes);
     const done = await importedRows(db, source, page);
-    for (const { row, look, drafts } of planned) {
-      for (const { id } of drafts) listedIds.add(id);
+    for (const each of planned) {
+      const { row, fields } = each.source;
       if (done.has(row)) {
-        plan.alreadyImported += drafts.length;
+        plan.alreadyImported += each.ids.length;
         continue;
       }
       // As in a list that this shop exported: the piece would be there twice.
-      const code = drafts[0]?.code;
+      const { code } = fields;
       if (code && skus.has(code)) {
         const message = `The shop already has a piece with the SKU ${code}.`;
         plan.problems.push({ row, message });
         continue;
       }
-      const fresh = drafts.filter(draft => !known.has(draft.id));
-      if (fresh.length < drafts.length) plan.repeatedRows.push(row);
-      if (fresh.length > 0) plan.rows.push({ row, look, drafts: fresh });
+      const fresh = each.ids.filter(id => !known.has(id));
+      if (fresh.length < each.ids.length) plan.repeatedRows.push(row);
+      if (fresh.length > 0) plan.rows.push({ ...each, ids: fresh });
     }
     await otherWork();
   }
-  return addRepeats ? plan : withoutLookAlikes(db, shopId, plan, listedIds);
+  if (addRepeats || plan.rows.length === 0) return plan;
+  return withoutLookAlikes(db, shopId, plan, listedIds);
 }
