@@ -270,6 +270,27 @@ test('Pay pressed twice asks for one card payment', async ({ page, owner }) => {
   expect(await paymentsOf(owner)).toEqual([['terminal open']]);
 });
 
+test('Pay pressed twice for a split’s first part leaves the rest to pay', async ({
+  page,
+  owner,
+}) => {
+  await page.clock.install();
+  const { till } = await cartOfOne(page, owner);
+  await till.press('Split payment');
+  await till.press('Done');
+  await expect(till.button('Pay €25.00 of €50.00')).toBeEnabled();
+  // With the clock held, both presses fall in the same moment.
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.keyboard.press('F9');
+  await till.says('Left to pay');
+  await page.keyboard.press('F9');
+  await page.clock.resume();
+  await till.payBy('Reader');
+  await till.press('Accepted');
+  await till.says('Paid');
+  expect(await paymentsOf(owner)).toEqual([['cash paid', 'reader paid']]);
+});
+
 test('a cart with an approved discount and a piece with no label outlives a decline', async ({
   page,
   owner,

@@ -7,6 +7,7 @@ import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { choose } from '@app/components/Dialog/dialogs';
 
 import type { SaleActions } from '../hooks/useSaleActions';
+import { useSettled } from '../hooks/useSettled';
 
 import { CreditNotePopup } from './CreditNotePopup';
 import { OfflineBanner } from './OfflineBanner';
@@ -23,6 +24,8 @@ interface Props {
 export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
   const [part, setPart] = useState<number | null>(null);
   const [popup, setPopup] = useState<'split' | 'credit' | null>(null);
+  // Pay's key, pressed twice for one part, must not take the rest too.
+  const settled = useSettled(sale.id);
   const close = () => setPopup(null);
   const untouched = hasCart && sale.balance === sale.total;
 
@@ -48,7 +51,7 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
         creditNotes={[]}
         part={part}
         busy={actions.busy}
-        onPay={actions.pay}
+        onPay={order => settled && actions.pay(order)}
       />
       <ButtonRow>
         <Button

@@ -1,4 +1,4 @@
-import { type JSX, type ReactNode, useEffect, useState } from 'react';
+import { type JSX, type ReactNode, useEffect } from 'react';
 import {
   AccessibilityInfo,
   ScrollView,
@@ -17,6 +17,7 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { space } from '@app/theme/metrics';
 import { useWide } from '@app/theme/useWide';
 
+import { useSettled } from '../hooks/useSettled';
 import { refusalChanged } from '../slice';
 import type { Wording } from '../wording';
 
@@ -29,9 +30,6 @@ interface Props {
   children?: ReactNode;
   buttons: ReactNode;
 }
-
-/** The second half of a double tap on Pay must not land on Accepted. */
-const SETTLE_MS = 350;
 
 const haptics = {
   success: 'success',
@@ -51,17 +49,11 @@ export function PaymentFrame({
   const refusal = useAppSelector(state => state.payment.refusal);
   const { height } = useWindowDimensions();
   const wide = useWide();
-  const [settledStep, setSettledStep] = useState<string | null>(null);
-  const settled = settledStep === step;
+  const settled = useSettled(step);
   const { icon, tone } = wording;
   const amount =
     wording.amount === undefined ? undefined : formatMoney(wording.amount);
   const headline = [wording.title, amount].filter(Boolean).join(', ');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledStep(step), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(headline);
@@ -93,6 +85,9 @@ export function PaymentFrame({
           }}
         />
       ) : null}
+      {wording.cash ? (
+        <Banner tone="success" icon="cash" message={wording.cash} />
+      ) : null}
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -108,9 +103,6 @@ export function PaymentFrame({
             message={wording.lines.filter(Boolean).join('\n')}
           />
         </View>
-        {wording.cash ? (
-          <Banner tone="success" icon="cash" message={wording.cash} />
-        ) : null}
         {children}
       </ScrollView>
     </ModalScreen>
