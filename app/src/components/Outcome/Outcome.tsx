@@ -28,7 +28,7 @@ export function Outcome({
   children,
 }: Props): JSX.Element {
   const backgroundColor = usePalette()[`${tone}Soft`];
-  const low = useWindowDimensions().height < 680;
+  const low = useWindowDimensions().height < 740;
   const side = low ? 56 : 104;
   return (
     <View style={[styles.outcome, low && styles.tight]}>
