@@ -1,8 +1,9 @@
 import { receiptCode } from '@consign/domain/sales/codes';
 
+import { receiptNumberIn } from '@app/features/sales/filter';
 import { appScreens } from '@app/navigation/registry';
 
-import { receiptNumberIn, searchScreens } from './lookups';
+import { searchScreens } from './lookups';
 
 test('a receipt is known by its number or its barcode', () => {
   const typed = [
@@ -13,7 +14,14 @@ test('a receipt is known by its number or its barcode', () => {
     'coat 38',
     '0',
   ];
-  expect(typed.map(receiptNumberIn)).toEqual([412, 412, 412, 412, null, null]);
+  expect(typed.map(receiptNumberIn)).toEqual([
+    412,
+    412,
+    412,
+    412,
+    undefined,
+    undefined,
+  ]);
 });
 
 test('only screens that need no record are offered', () => {

@@ -1,5 +1,4 @@
 import type { Consignor } from '@consign/domain/consignors/schemas';
-import { readSaleCode } from '@consign/domain/sales/codes';
 import { searchWords } from '@consign/domain/text/words';
 
 import { selectRecords, type Sql } from '@app/db/database';
@@ -38,12 +37,4 @@ export function searchScreens(
       words.every(word => searchWords(title).some(own => own.startsWith(word))),
     )
     .slice(0, MOST);
-}
-
-/** The number in a receipt's barcode, or typed as `412`, `#412` or `receipt 000412`. */
-export function receiptNumberIn(text: string): number | null {
-  const code = readSaleCode(text);
-  if (code?.kind === 'receipt') return code.number;
-  const digits = /^(?:receipt\s*)?#?(\d{1,7})$/i.exec(text.trim())?.[1];
-  return Number(digits) || null;
 }

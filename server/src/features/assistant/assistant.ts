@@ -46,9 +46,12 @@ export const shopAssistant: Assistant = async (scope, { id, question }) => {
       return { answer: await answerQuery(scope, meaning.query) };
     case 'guide': {
       const { title, steps, next, link } = meaning.guide;
-      const rows = steps.map((step, at) => ({ label: `${at + 1}. ${step}` }));
+      const rows = [
+        ...steps.map((step, at) => ({ label: `${at + 1}. ${step}` })),
+        { label: 'Next', detail: next },
+      ];
       return {
-        answer: list({ reading: title, rows, note: `Next: ${next}` }, link),
+        answer: list({ reading: title, rows }, link),
       };
     }
     case 'screen':

@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function AnswerCard({
-  answer: { answerType, payload, screenLink },
+  answer: { answerType, payload, screenLink, proposedAction },
   onOpenLink,
 }: Props): JSX.Element {
   const palette = usePalette();
@@ -58,7 +58,7 @@ export function AnswerCard({
           </Text>
         )}
         {answerType === 'chart' && <BarChart rows={rows} unit={unit} />}
-        {note ? (
+        {note && !proposedAction ? (
           <Text variant="subhead" color="secondary">
             {note}
           </Text>

@@ -103,6 +103,7 @@ export function AskPanel({
         <Proposal
           key={answer.proposedAction.id}
           action={answer.proposedAction}
+          note={answer.payload.note}
           onOpenLink={onOpenLink}
         />
       )}

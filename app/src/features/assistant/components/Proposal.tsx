@@ -13,11 +13,13 @@ import { Text } from '@app/components/Text/Text';
 
 interface Props {
   action: NonNullable<Answer['proposedAction']>;
+  /** What to know before confirming. */
+  note?: string;
   onOpenLink: (link: string) => void;
 }
 
 /** An action that the assistant offers to carry out. */
-export function Proposal({ action, onOpenLink }: Props): JSX.Element {
+export function Proposal({ action, note, onOpenLink }: Props): JSX.Element {
   const [dismissed, setDismissed] = useState(false);
   const {
     mutate,
@@ -40,6 +42,11 @@ export function Proposal({ action, onOpenLink }: Props): JSX.Element {
   return (
     <Group padded footer="Nothing changes until you confirm.">
       <Text variant="headline">{action.summary}</Text>
+      {note ? (
+        <Text variant="subhead" color="secondary">
+          {note}
+        </Text>
+      ) : null}
       {error && (
         <Text role="alert" color="danger">
           {errorMessage(error)}

@@ -6,10 +6,11 @@ import type { Sale } from '@consign/domain/sales/schemas';
 import { useApi } from '@app/api/hooks';
 import { searchItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
+import { receiptNumberIn } from '@app/features/sales/filter';
 import { knownScreens } from '@app/navigation/links';
 import type { ScreenEntry } from '@app/navigation/screen-list';
 
-import { receiptNumberIn, searchConsignors, searchScreens } from '../lookups';
+import { searchConsignors, searchScreens } from '../lookups';
 
 interface Results {
   screens: ScreenEntry[];
@@ -30,7 +31,7 @@ export function useFindResults(text: string): Results {
     }),
     { keepPrevious: true },
   );
-  const number = receiptNumberIn(text) ?? undefined;
+  const number = receiptNumberIn(text);
   const receipts = useApi(
     listSales,
     { query: { number } },
