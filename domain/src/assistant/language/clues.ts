@@ -19,6 +19,7 @@ import {
 import { rewrites } from '../vocabulary/rewrites';
 import { weekdayIndex } from '../vocabulary/time';
 
+import { dateAt } from './dates';
 import { filterNames, takeNumberFilters, takeWordFilters } from './filters';
 import { chooseName, type NameMatch, takeNames } from './names';
 import { takePeriods } from './periods';
@@ -67,7 +68,10 @@ export function isVocabulary(phrase: string): boolean {
   return sentence.left.every(
     word =>
       fillerWords.has(word) ||
-      /^(?:only|not|no|new|next|good|other|more|less)$/.test(word) ||
+      /^(?:only|not|no|new|next|good|other|more|less|how|much|many|than|over|under|ever|since|depuis|plus|moins)$/.test(
+        word,
+      ) ||
+      dateAt(word, 0) ||
       isCalendarWord(word) ||
       conceptAt(word, 0),
   );

@@ -24,6 +24,10 @@ function spellings(name: string): string[] {
   ];
 }
 
+/** False for a name that shares nothing with a normalized question. */
+export const mayBeNamed = (name: string, text: string): boolean =>
+  searchWords(name).some(word => text.includes(word.slice(0, 3)));
+
 /** The shop's names that share a word with the question, by each spelling. */
 function indexNames(
   names: ShopNames,
@@ -38,10 +42,7 @@ function indexNames(
   };
   for (const [kind, list] of Object.entries(names) as [NameKind, Named[]][]) {
     for (const named of list) {
-      if (
-        !searchWords(named.name).some(word => text.includes(word.slice(0, 3)))
-      )
-        continue;
+      if (!mayBeNamed(named.name, text)) continue;
       add(whole, spellings(named.name), { ...named, kind });
       if (named.name.includes('@')) continue;
       // "Kooples" is The Kooples, but "Vintage" is not American Vintage.

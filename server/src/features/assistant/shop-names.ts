@@ -2,23 +2,48 @@ import { sql } from 'kysely';
 
 import { userLabel } from '@consign/domain/accounts/schemas';
 import { isVocabulary } from '@consign/domain/assistant/language/clues';
+import { mayBeNamed } from '@consign/domain/assistant/language/names';
+import { normalize } from '@consign/domain/assistant/language/normalize';
 import type { Named, ShopNames } from '@consign/domain/assistant/query';
 import { fold } from '@consign/domain/text/words';
 
+import { batches } from '../../db/batches';
 import type { Db } from '../../db/tables';
 
+/** How one of each brand's pieces spells it. */
+export async function brandNames(
+  db: Db,
+  shopId: string,
+  keys: string[],
+): Promise<Named[]> {
+  const names: Named[] = [];
+  for (const batch of batches(keys)) {
+    const { rows } = await sql<{ id: string; name: string | null }>`
+      with brands (id) as (values ${sql.join(batch.map(key => sql`(${key})`))})
+      select id, (select brand from items where shop_id = ${shopId} and brand_key = brands.id limit 1) as name
+      from brands`.execute(db);
+    names.push(...rows.map(({ id, name }) => ({ id, name: name ?? id })));
+  }
+  return names;
+}
+
 /** Hops along the index from one brand to the next, instead of reading every piece. */
-async function brands(db: Db, shopId: string): Promise<Named[]> {
-  const { rows } = await sql<Named>`
+async function brands(
+  db: Db,
+  shopId: string,
+  question: string,
+): Promise<Named[]> {
+  const { rows } = await sql<{ id: string }>`
     with recursive brands (id) as (
       select min(brand_key) from items where shop_id = ${shopId} and brand_key > ''
       union all
       select (select min(brand_key) from items where shop_id = ${shopId} and brand_key > brands.id)
       from brands where brands.id is not null
     )
-    select id, (select brand from items where shop_id = ${shopId} and brand_key = brands.id limit 1) as name
-    from brands where id is not null`.execute(db);
-  return rows;
+    select id from brands where id is not null`.execute(db);
+  const text = normalize(question);
+  const keys = rows.map(({ id }) => id).filter(key => mayBeNamed(key, text));
+  return brandNames(db, shopId, keys);
 }
 
 async function staff(db: Db, shopId: string): Promise<Named[]> {
@@ -79,7 +104,7 @@ export async function readShopNames(
   question: string,
 ): Promise<ShopNames> {
   return {
-    brand: await brands(db, shopId),
+    brand: await brands(db, shopId, question),
     consignor: await db
       .selectFrom('consignors')
       .select(['id', 'name'])

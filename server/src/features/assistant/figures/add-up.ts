@@ -10,7 +10,7 @@ export type Term = (group: number) => number;
 export function receipts(receipt: () => number, sign: () => number): Term {
   // Few receipts are in two groups, and an array is far faster than a set.
   let firstGroups = new Int32Array(1024);
-  const others = new Set<string>();
+  const others = new Set<number>();
   return group => {
     const step = sign();
     if (step === 0 || receipt() === 0) return 0;
@@ -22,9 +22,10 @@ export function receipts(receipt: () => number, sign: () => number): Term {
       firstGroups = longer;
     }
     if (firstGroups[place] === group) return 0;
+    const pair = group * 2 ** 32 + place;
     if (firstGroups[place] === 0) firstGroups[place] = group;
-    else if (others.has(`${group} ${place}`)) return 0;
-    else others.add(`${group} ${place}`);
+    else if (others.has(pair)) return 0;
+    else others.add(pair);
     return step;
   };
 }

@@ -12,6 +12,7 @@ import { mergeTallies, type Tally } from '@consign/domain/assistant/tallies';
 import { conditionNames } from '@consign/domain/items/names';
 
 import type { Scope } from '../scope';
+import { brandNames } from '../shop-names';
 
 import { ledgerTallies, payoutTallies } from './consignors';
 import { pieceTallies } from './pieces';
@@ -57,6 +58,7 @@ async function labelsFor(
       rows.map(({ key, name, email }) => ({ id: key, name: name || email })),
     );
   }
+  if (by === 'brand') return byId(await brandNames(db, shop.id, keys));
   if (by === 'method') return methodNames;
   if (by === 'condition') return conditionNames;
   if (by === 'ownership') return ownershipNames;
@@ -64,10 +66,7 @@ async function labelsFor(
     return byId(
       keys.map(hour => ({ id: hour, name: `${hour}:00 to ${hour}:59` })),
     );
-  return by === 'brand' ||
-    by === 'consignor' ||
-    by === 'staff' ||
-    by === 'supplier'
+  return by === 'consignor' || by === 'staff' || by === 'supplier'
     ? byId(names[by])
     : {};
 }
