@@ -60,6 +60,7 @@ it.each([
   'how much do I owe suppliers',
   'how many refunds did Manon do',
   'who paid cash',
+  'how much cash is there',
   'how much did April spend',
   'who came in today',
   'which items were discounted',

@@ -49,7 +49,7 @@ const moneyInHand: Doubt = (clues, { measure, period }) =>
   !clues.has('sale', 'sell', 'revenue', 'piece', 'value') &&
   !clues.says('stock|inventory') &&
   clues.says(
-    '(?:money|cash) (?:do (?:i|we) have|is left|have (?:i|we) got)|(?:j ai|ai je|on a|reste) (?:en |de |d )?(?:liquide|especes|argent)',
+    '(?:money|cash) (?:do (?:i|we) have|is (?:left|there|here)|have (?:i|we) got|(?:i|we) have)|(?:j ai|ai je|on a|reste|y a(?: t il)?) (?:en |de |d )?(?:liquide|especes|argent)',
   ) &&
   'Do you mean the cash in the register, or sales? Ask with one of those words.';
 

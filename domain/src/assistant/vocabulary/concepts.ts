@@ -9,7 +9,7 @@ const asking = {
   howMany: `how many, (the )?number of, no of, count, quantity, volume, headcount, by number, how often, how many times, combien de fois,
     combien de, combien d, nombres?, nb, nbre, quantites?`,
   total:
-    'total, totals, altogether, combined, totale?s?, totaux, cumule?, en tout, globale?',
+    'total, totals, altogether, together, combined, totale?s?, totaux, cumule?, en tout, globale?',
   average:
     'average, averages, avg, mean, typical(ly)?, usually, usual, normally, moyen(ne)?s?',
   list: 'list, details?, history, listes?, lister, historique',

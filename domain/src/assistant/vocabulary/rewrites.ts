@@ -27,6 +27,7 @@ export const rewrites: [pattern: string, replacement: string][] = [
     'deposited',
   ],
   ['a combien (?:est|sont)', 'prix'],
+  ['(?<=qui a ete )payee?', 'verse'],
   ['qty', 'quantity'],
   ['aov', 'average basket'],
   ['rev', 'revenue'],
