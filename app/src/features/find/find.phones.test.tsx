@@ -9,6 +9,7 @@ import { drawGarment } from '@consign/domain/photos/garments/draw';
 
 import { newId } from '@app/api/ids';
 
+import { jpeg } from '../../../../server/test/jpeg';
 import { appOnRealServer } from '../../../test/render-app';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -22,7 +23,7 @@ jest.mock('react-native-nitro-image', () => ({
 }));
 
 const app = appOnRealServer();
-const JPEG = Uint8Array.of(0xff, 0xd8, 0xff);
+const JPEG = new Uint8Array(jpeg('A picture'));
 const pictureOf = (kind, color) => drawGarment({ kind, color }, { side: 128 });
 const press = async name =>
   userEvent.press(await screen.findByRole('button', { name }));

@@ -1,6 +1,6 @@
 import { updateMe } from '@consign/domain/accounts/routes';
 
-import { call } from '@app/api/client';
+import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { accountRefreshed } from '@app/features/session/slice';
@@ -15,11 +15,12 @@ interface Consent {
 
 export function useConsent(): Consent {
   const given = useSession().user.aiConsent;
+  const me = useApiMutation(updateMe);
   const dispatch = useAppDispatch();
 
   async function save(aiConsent: boolean) {
     dispatch(
-      accountRefreshed({ user: await call(updateMe, { body: { aiConsent } }) }),
+      accountRefreshed({ user: await me.mutateAsync({ body: { aiConsent } }) }),
     );
   }
 
