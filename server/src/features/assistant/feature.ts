@@ -5,6 +5,7 @@ import { ask, confirmAction } from '@consign/domain/assistant/routes';
 import type { ActionResult } from '@consign/domain/assistant/schemas';
 import { shopDay } from '@consign/domain/time/shop-time';
 
+import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
@@ -16,7 +17,7 @@ import { readUser } from '../accounts/users';
 
 import { carryOut, type Plan } from './actions';
 import { shopAssistant } from './assistant';
-import { copyKeeper } from './copies/make-copies';
+import { CopyKeeper } from './copies/keeper';
 import { readShopNames } from './shop-names';
 
 async function checkConsent(db: Db, session: Session): Promise<void> {
@@ -24,8 +25,14 @@ async function checkConsent(db: Db, session: Session): Promise<void> {
     throw forbidden('Turn the assistant on first.');
 }
 
+const keepers = new WeakMap<Context, CopyKeeper>();
+
 export const assistantFeature: Feature = {
-  start: ctx => repeat(ctx, 30_000, copyKeeper(ctx)),
+  start(ctx) {
+    const keeper = new CopyKeeper(ctx);
+    keepers.set(ctx, keeper);
+    return repeat(ctx, 1000, () => keeper.round());
+  },
 
   routes(api, ctx) {
     api.handle(ask, async ({ session, body: { question } }) => {
@@ -40,6 +47,7 @@ export const assistantFeature: Feature = {
         { db, shop, role, names, today: shopDay(ctx.now(), shop.timeZone) },
         { id, question },
       );
+      keepers.get(ctx)?.asked(shop);
       await writeShop(ctx, session, write =>
         write.db
           .insertInto('assistantTurns')

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { shopClock, shopDay } from '@consign/domain/time/shop-time';
 
@@ -11,7 +11,7 @@ import { salesFigures } from '../../sales/reports';
 import { readRecords } from '../figures/records';
 import { tally } from '../figures/tally';
 
-import { copyKeeper } from './make-copies';
+import { CopyKeeper } from './keeper';
 import { readCopy } from './read-copy';
 import { sources } from './sources';
 
@@ -238,22 +238,41 @@ it('gives the figures of plain SQL, whatever happens and whenever it copies', as
   );
 }, 180_000);
 
-it('copies a long shop once it is quiet, and then reads no finished day from its tables', async () => {
-  const { ctx } = server;
-  const shopId = await play(
-    scriptOf('sellCash waitWeeks9 sellCash1 waitWeeks9'),
-  );
-  const liveFrom = async () => {
-    const from = { db: ctx.db, shop: await readShop(ctx.db, shopId) };
-    const wanted = { names: ['day'], since: '', until: '' };
-    const copies = await Promise.all(
-      sources.map(source => readCopy(from, source, wanted)),
-    );
-    return copies.map(copy => copy.liveFrom);
-  };
-  const round = copyKeeper(ctx, 0);
-  await round();
-  expect(await liveFrom()).toEqual(['', '', '']);
-  await round();
-  expect(await liveFrom()).toEqual(['2026-03-28', '2026-03-28', '9999']);
-}, 30_000);
+describe(
+  'a long shop is copied, and no finished day is then read from its tables',
+  { timeout: 60_000 },
+  () => {
+    const nothing = ['', '', ''];
+    const finishedDays = ['2026-03-28', '2026-03-28', '9999'];
+
+    async function longShop() {
+      const { ctx } = server;
+      const shopId = await play(
+        scriptOf('sellCash waitWeeks9 sellCash1 waitWeeks9'),
+      );
+      const from = { db: ctx.db, shop: await readShop(ctx.db, shopId) };
+      const wanted = { names: ['day'], since: '', until: '' };
+      const keeper = new CopyKeeper(ctx, 0);
+      async function liveAfter(rounds) {
+        for (let n = 0; n < rounds; n++) await keeper.round();
+        const copies = await Promise.all(
+          sources.map(source => readCopy(from, source, wanted)),
+        );
+        return copies.map(copy => copy.liveFrom);
+      }
+      return { keeper, shop: from.shop, liveAfter };
+    }
+
+    it('once it has been quiet', async () => {
+      const { liveAfter } = await longShop();
+      expect(await liveAfter(30)).toEqual(nothing);
+      expect(await liveAfter(1)).toEqual(finishedDays);
+    });
+
+    it('as soon as someone asks', async () => {
+      const { keeper, shop, liveAfter } = await longShop();
+      keeper.asked(shop);
+      expect(await liveAfter(1)).toEqual(finishedDays);
+    });
+  },
+);

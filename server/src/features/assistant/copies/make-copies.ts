@@ -18,7 +18,7 @@ import {
 import { sources } from './sources';
 
 /** So many rows are read from their table in a few milliseconds. */
-const TOLERATED_ROWS = 1000;
+export const TOLERATED_ROWS = 1000;
 
 async function hasMoreThan(
   from: ShopDb,
@@ -142,33 +142,4 @@ export async function refreshCopies(
     if (await isBehind(from, source, openFrom, tolerated))
       await copySource(ctx, from, source, openFrom);
   }
-}
-
-/**
- * Gives a round of background work. It sees to a shop once it has changed and
- * then stayed quiet for a whole round, so it never competes with a queue.
- */
-export function copyKeeper(
-  ctx: Context,
-  tolerated = TOLERATED_ROWS,
-): () => Promise<void> {
-  const seen = new Map<string, { version: number; isDone: boolean }>();
-  return async () => {
-    const shops = await ctx.db
-      .selectFrom('shops')
-      .select(['id', 'version'])
-      .where('practice', '=', 0)
-      .where('version', '>', tolerated)
-      .execute();
-    for (const { id, version } of shops) {
-      const last = seen.get(id);
-      if (last?.version !== version) {
-        seen.set(id, { version, isDone: false });
-      } else if (!last.isDone && !ctx.closing.aborted) {
-        last.isDone = true;
-        await refreshCopies(ctx, id, tolerated);
-        await letOthersRun();
-      }
-    }
-  };
 }
