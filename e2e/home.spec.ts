@@ -1,8 +1,8 @@
+import { button } from './stock-steps';
 import { expect, phone, tablet, test } from './support/fixtures';
 
 test.use({ viewport: phone });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) =>
   page.getByRole('heading', { name, exact: true });
 

@@ -4,13 +4,11 @@ import { startBridge } from '@consign/bridge/bridge';
 import { receiptCode } from '@consign/domain/sales/codes';
 
 import { pdfBarcodes, pdfText, printedPdf } from './printed';
+import { button } from './stock-steps';
 import type { Account } from './support/api';
 import { expect, phone, tablet, test } from './support/fixtures';
 import { DRAWER_KICK, startPrinter } from './support/network-printer';
 import { cartOfOne } from './till-steps';
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 async function sellAtTill(page: Page, owner: Account) {
   const [item] = await owner.addItems({

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { button as buttonOn } from './stock-steps';
 import type { Account } from './support/api';
 import { expect } from './support/fixtures';
 
 /** What a cashier sees and does at the till. */
 export function tillOn(page: Page) {
-  const button = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true });
+  const button = (name: string | RegExp) => buttonOn(page, name);
   const field = page.getByRole('textbox', { name: 'Scan or search' });
   const cart = page.getByRole('region', { name: 'Cart' });
   const payment = page.getByRole('dialog').first();
