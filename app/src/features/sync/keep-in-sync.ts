@@ -60,6 +60,8 @@ export function keepInSync(
 ): () => void {
   let stopped = false;
   let busy = false;
+  /** A page asked for before a save would bring the old settings back. */
+  let savedMeanwhile = false;
   const report = (change: Partial<SyncState>) => {
     if (!stopped) dispatch(syncChanged(change));
   };
@@ -79,7 +81,7 @@ export function keepInSync(
   function onPage(page: Changes, moved: boolean) {
     if (stopped) return;
     const { shop, user, more, cursor, latest } = page;
-    dispatch(accountRefreshed({ shop, user }));
+    if (!savedMeanwhile) dispatch(accountRefreshed({ shop, user }));
     report({
       progress: more
         ? Math.floor((100 * versionOf(cursor)) / versionOf(latest))
@@ -91,6 +93,7 @@ export function keepInSync(
   const sync = oneAtATime(async () => {
     if (stopped) return;
     busy = true;
+    savedMeanwhile = false;
     try {
       await claimDeviceNumber(replica);
       // A write that fails must not keep the others' changes out.
@@ -120,7 +123,10 @@ export function keepInSync(
   const listeners = [
     replica.changed.listen(() => (shown = showChanges())),
     syncWanted.listen(tell => tell(sync())),
-    serverWritten.listen(sync),
+    serverWritten.listen(() => {
+      savedMeanwhile = true;
+      void sync();
+    }),
     watchNetwork(tick),
     onlineChanged.listen(online => {
       if (online) refreshFromServer();
