@@ -1,3 +1,5 @@
+import { randomUUID as uuid } from 'node:crypto';
+
 import { startSession } from '../src/features/accounts/sessions';
 import { refreshCopies } from '../src/features/assistant/copies/make-copies';
 
@@ -17,13 +19,17 @@ const zones = [
 export async function eventfulShop(server) {
   server.setTime('2026-01-29T22:30Z');
   const { ctx } = server;
-  const { shop, user } = await server.newShop({ plan: 'shop' });
+  const { shop, user } = await server.newShop({ plan: 'pro' });
   const who = { shopId: shop.id, userId: user.id };
   const signIn = async () =>
     server.as((await startSession(ctx.db, who, ctx.now())).token);
   let owner = await signIn();
   const till = () => tillOf(owner);
   const ada = await till().consignor(40);
+  const stall = await ok(
+    owner.post('/me/shops', { id: uuid(), name: 'Stall' }),
+  );
+  const popUpIds = [];
   const pieces = [];
   const sales = [];
   let saved = [];
@@ -126,6 +132,19 @@ export async function eventfulShop(server) {
       owner.post(`/items/${(await enter(1)).id}/merge`, {
         otherId: pick(pieces, n).id,
       }),
+    async lend(n) {
+      if (pieces.length === 0) return;
+      popUpIds.push(uuid());
+      await owner.post('/pop-ups', {
+        id: popUpIds.at(-1),
+        hostId: stall.id,
+        from: ctx.now().toISOString().slice(0, 10),
+        to: `${ctx.now().getUTCFullYear() + 1}-01-01`,
+        itemIds: [pick(pieces, n).id],
+      });
+    },
+    endPopUp: n =>
+      popUpIds.length > 0 && owner.post(`/pop-ups/${pick(popUpIds, n)}/end`),
     moveZone: n => ok(owner.patch('/shop', { timeZone: pick(zones, n) })),
     waitHours: n => wait(1 + 2 * n),
     waitWeeks: n => wait(24 * (2 + 3 * n)),

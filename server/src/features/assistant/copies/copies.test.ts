@@ -109,6 +109,14 @@ const checks = [
     `status = 'in_stock'`,
   ],
   [
+    { measure: 'stockCost' },
+    'brand',
+    'brand_key',
+    'sum(purchase_price)',
+    'items',
+    `consignor_id is null and (status = 'in_stock' or (status = 'reserved' and sale_id is null))`,
+  ],
+  [
     { measure: 'purchases' },
     'day',
     'created_at',
@@ -207,6 +215,7 @@ it.each([
   ],
   ['a refund, and a second sale', 'sellCash1 waitWeeks copy refund1 sellCash3'],
   ['an edit and a merge', 'enter1 enter2 enter3 copy edit1 merge2 copy edit2'],
+  ['a pop-up', 'enter1 enter2 copy lend1 copy lend endPopUp1 copy endPopUp'],
   [
     'a time zone that goes back a day',
     'moveZone2 sellCash waitWeeks sellCash1 copy moveZone1 payPart sellCash2 copy moveZone2',

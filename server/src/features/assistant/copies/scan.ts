@@ -140,8 +140,17 @@ export class Scan<C extends Columns> {
         names,
         source.days(liveSince, until, from.shop.timeZone),
       ));
-    const changed = changedRows && (await this.#readTable(names, changedRows));
-    const hidden = new Set<Value>(changed?.('id').values);
+    // A row that changes again while the pages are read comes a second time.
+    const hidden = new Set<Value>();
+    const idAt = names.indexOf('id');
+    function isFirstSight(row: Value[]) {
+      const id = row[idAt] as Value;
+      if (hidden.has(id)) return false;
+      hidden.add(id);
+      return true;
+    }
+    const changed =
+      changedRows && (await this.#readTable(names, changedRows, isFirstSight));
     const unchanged: Test[] =
       hidden.size > 0 ? [{ name: 'id', passes: id => !hidden.has(id) }] : [];
     const before = (end: string): Test => ({
@@ -159,10 +168,14 @@ export class Scan<C extends Columns> {
     return parts;
   }
 
-  async #readTable(names: string[], stretch: Stretch): Promise<Pack> {
+  async #readTable(
+    names: string[],
+    stretch: Stretch,
+    wanted: (row: Value[]) => boolean = () => true,
+  ): Promise<Pack> {
     const packer = new Packer(names);
     for await (const rows of readRows(this.from, this.source, names, stretch))
-      for (const row of rows) packer.add(row);
+      for (const row of rows) if (wanted(row)) packer.add(row);
     return packer.pack;
   }
 
