@@ -3,7 +3,10 @@ import { MAX_CENTS } from '@consign/domain/api/fields';
 import { conflict, forbidden } from '@consign/domain/api/refusal';
 import { describeFilters } from '@consign/domain/assistant/describe';
 import { stockLink } from '@consign/domain/assistant/links';
-import { changedPrice } from '@consign/domain/assistant/price-change';
+import {
+  changedPrice,
+  describeChange,
+} from '@consign/domain/assistant/price-change';
 import type { ActionRequest } from '@consign/domain/assistant/query';
 import type {
   ActionResult,
@@ -151,17 +154,17 @@ async function proposePrices(
     ...shown,
     rows: pieces.slice(0, ROWS_SHOWN).map(({ id, title, from, to }) => ({
       label: title,
-      detail: `Now ${formatMoney(from)}`,
+      detail: `Instead of ${formatMoney(from)}`,
       value: to,
       link: `stock/${id}`,
     })),
-    note: `${pieces.length > ROWS_SHOWN ? `These are the first ${ROWS_SHOWN}. ` : ''}Afterwards, reprint the labels.`,
+    note: `${pieces.length > ROWS_SHOWN ? `The first ${ROWS_SHOWN} are listed below. ` : ''}Afterwards, reprint the labels.`,
     action: {
       plan: {
         kind: 'price_change',
         pieces: pieces.map(({ id, from, to }) => ({ id, from, to })),
       },
-      summary: `Change the price of ${counted(pieces.length, 'piece')}`,
+      summary: describeChange(change, pieces.length),
     },
   };
 }
