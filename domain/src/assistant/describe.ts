@@ -182,4 +182,5 @@ export const measureNotes: Partial<Record<Measure, string>> = {
   purchases:
     'What the shop paid for its own pieces, by the day they were entered.',
   owed: 'Due later plus to pay.',
+  piecesReserved: 'Held by a sale in progress, or lent to a pop-up.',
 };

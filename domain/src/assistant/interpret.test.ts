@@ -116,6 +116,21 @@ describe('figures', () => {
   });
 });
 
+describe('a list', () => {
+  it.each([
+    ['mon dernier achat', 1],
+    ['mes derniers achats', undefined],
+    ['derniers remboursements', undefined],
+    ['cheapest dress', 1],
+    ['cheapest dresses', undefined],
+    ['ma plus grosse vente des 30 derniers jours', 1],
+  ])('is of one record only in the singular: %s', (question, limit) => {
+    expect(interpret(question, shop)).toMatchObject({
+      query: { shape: { kind: 'records', limit } },
+    });
+  });
+});
+
 describe('what could give a wrong number', () => {
   it.each([
     'sales excluding Sézane',

@@ -51,7 +51,7 @@ export const measures = {
   lotTotal: measure('shop', 'money', 'Cost of purchase lots'),
   drawerCash: measure('shop', 'money', 'Cash expected in the register'),
   pendingSales: measure('shop', 'count', 'Sales waiting for payment'),
-  piecesReserved: measure('shop', 'count', 'Pieces held by a sale in progress'),
+  piecesReserved: measure('shop', 'count', 'Reserved pieces'),
   labelsToReprint: measure('shop', 'count', 'Labels to reprint'),
   ordersToReceive: measure('shop', 'count', 'Items to receive'),
   parcelsReady: measure('shop', 'count', 'Parcels ready to collect'),

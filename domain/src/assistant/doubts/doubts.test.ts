@@ -80,6 +80,11 @@ it.each([
   'when are we busiest',
   'when did Camille last bring something',
   'how many items have we ever had',
+  'combien d’articles retournés à Camille',
+  'how many pieces were returned to Camille',
+  'last customer',
+  'derniers déposants',
+  'what does Alice have in the shop',
 ])('refuses: %s', question => {
   expect(interpret(question, shop).kind).toBe('unclear');
 });
@@ -130,6 +135,17 @@ it.each([
   ],
   ['top 10 items', 'Pieces sold, highest first, all time'],
   ['how many shoes', 'Pieces in stock, titled “shoe” or the like'],
+  ['solde de Mme Martin', 'Owed to consignors, consignor Camille Martin'],
+  ['consignors to pay', 'To pay now by consignor'],
+  [
+    'combien de déposants à payer',
+    'Number of consignors with any “to pay now”',
+  ],
+  [
+    'qu’est-ce que Camille a encore en boutique',
+    'Pieces in stock, latest first, consignor Camille Martin',
+  ],
+  ['how many pieces are on hold', 'Reserved pieces'],
   ['ventes de la semaine du 8 mars', 'Sales, 8 to 14 March'],
 ])('still answers: %s', (question, reading) => {
   const meaning = interpret(question, shop);

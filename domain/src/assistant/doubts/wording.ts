@@ -143,6 +143,22 @@ const moneyKept: Doubt = (clues, { measure }) =>
   ) &&
   'Do you mean sales, or the margin? Ask with one of those words.';
 
+/** A piece returned to its consignor was not refunded. */
+const givenBack: Doubt = (clues, { filters }) =>
+  !filters.customer &&
+  clues.says(
+    `(?:returned|retournee?s?|retours?|returns) (?:to|a|aux?) (?:the |la |le )?${CONSIGNOR}`,
+  ) &&
+  'I count refunds, but not pieces given back. Stock lists those under “Given back”.';
+
+/** "The last customer" is a person, not the last piece sold. */
+const latestOfWhat: Doubt = (clues, { shape }) =>
+  shape.kind === 'records' &&
+  clues.says(
+    '(?:last|latest|newest|recent|first|oldest|derniere?s?|premiere?s?) (?:customers?|cliente?s?|consignors?|deposante?s?|suppliers?|fournisseurs?)',
+  ) &&
+  'I can put sales and pieces in order of time, but not people. Try “last sale”.';
+
 /** Where known words may point to another subject. */
 export const wordingDoubts: Doubt[] = [
   looseVerb,
@@ -158,4 +174,6 @@ export const wordingDoubts: Doubt[] = [
   broughtPieces,
   pastStock,
   moneyKept,
+  givenBack,
+  latestOfWhat,
 ];

@@ -10,6 +10,7 @@ import {
   Unclear,
 } from '../query';
 import { dimensionNames } from '../vocabulary/concepts';
+import { kindWords, withPlurals } from '../vocabulary/pieces';
 
 import type { Clues } from './clues';
 
@@ -27,8 +28,14 @@ const groupable = [
 
 const manyGroups =
   'days|weeks|months|years|hours|brands|sizes|conditions|methods|sellers|employees|staff(?! member)|members|customers|consignors|suppliers|spenders|jours|heures|marques|tailles|vendeu(?:r|se)s|clientes|clients|deposante?s|fournisseurs|meilleure?s|quel(?:le)?s|rank\\w*|leaderboard|classement|palmares|top des';
-const manyRecords =
-  'items|pieces|articles|products|things|sales|ventes|transactions|receipts|payouts|refunds|purchases|(?:best ?)?sellers|stock(?<!(?:in|en|du) stock)|meilleure?s|quel(?:le)?s|les plus';
+const manyRecords = [
+  'items|pieces|articles|products|things|garments|clothes|arrivals|sales|transactions|receipts|payments|payouts|refunds|returns|purchases|(?:best ?)?sellers',
+  'produits|vetements|arrivages|ventes|tickets|paniers|paiements|(?:re)?versements|remboursements|retours|achats',
+  'stock(?<!(?:in|en|du) stock)|meilleure?s|quel(?:le)?s|les (?:plus|moins)',
+  ...kindWords.flat().flatMap(word => withPlurals(word).slice(1)),
+].join('|');
+const listsBalances =
+  'balances|soldes|^(?:the |les )?(?:consignors|deposante?s) (?:to pay|due|owed|a (?:payer|regler))';
 
 /** The number said, or 1 if the best one is asked for rather than a table of the best. */
 function takeLimit(clues: Clues, plurals: string): number | undefined {
@@ -93,7 +100,7 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
       name === 'consignor' &&
       !clues.has('total', 'howMuch') &&
       !clues.hasFilter(name) &&
-      clues.says('balances|soldes')
+      clues.says(listsBalances)
     )
       return true;
     // "The brand Sézane" and "payment method cash" only introduce a filter.

@@ -26,6 +26,11 @@ export const rewrites: [pattern: string, replacement: string][] = [
     '(?<=how many (?:items|pieces) (?:did|has) _ )(?:bring|brought)(?: in)?',
     'deposited',
   ],
+  [
+    '(?<=_ (?:still )?(?:have|has|got|a|a t elle|a t il)(?: encore)? )(?:in (?:the |my |our )?(?:shop|store|boutique)|en (?:boutique|magasin))',
+    'in stock',
+  ],
+  ['(?:mrs?|ms|miss|mme|mlle|madame|mademoiselle|monsieur) _', '_'],
   ['a combien (?:est|sont)', 'prix'],
   ['(?<=qui a ete )payee?', 'verse'],
   ['qty', 'quantity'],

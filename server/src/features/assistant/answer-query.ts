@@ -225,16 +225,19 @@ async function records(
   const found = await readRecords(scope, query, { order, limit: wanted + 1 });
   if (found.length === 0) return figure(null, 'money');
   const rows = found.slice(0, wanted);
-  const cut = found.length > wanted && wanted !== limit;
+  const notes = [
+    found.length > wanted &&
+      wanted !== limit &&
+      `These are the first ${wanted}. Open the screen for the rest.`,
+    query.measure === 'piecesSold' && 'Pieces refunded since are left out.',
+  ];
   return {
     type: 'list',
     unit: 'money',
     rows,
     // The oldest piece is asked for by its age, which its price must not be taken for.
     ...(limit === 1 && order !== 'oldest' && { value: rows[0]?.value }),
-    note: cut
-      ? `These are the first ${wanted}. Open the screen for the rest.`
-      : undefined,
+    note: notes.filter(Boolean).join(' ') || undefined,
   };
 }
 

@@ -58,13 +58,22 @@ const measures: Record<string, [keyof typeof sources, ...string[]]> = {
   discounts: ['lines', 'sum(discount)'],
   refunds: ['lines', `sum(case when kind = 'refund' then -price else 0 end)`],
   refunded: ['lines', `sum(case when kind = 'refund' then 1 else 0 end)`],
+  refundcount: [
+    'lines',
+    `count(distinct case when kind = 'refund' then number end)`,
+  ],
   buyers: ['lines', 'count(distinct customer_key)'],
   stock: ['stock', 'count(*)'],
   worth: ['stock', 'sum(price)'],
   meanstock: ['stock', 'avg(price)'],
   stockcost: ['stock', 'sum(purchase_price)'],
+  reprint: [
+    'stock',
+    'count(case when label_printed_price <> price then 1 end)',
+  ],
   entered: ['pieces', 'count(*)'],
   spent: ['own', 'sum(purchase_price)'],
+  meancost: ['own', 'avg(purchase_price)'],
   bought: ['own', 'count(*)'],
   buying: ['own', 'count(*)', 'sum(purchase_price)'],
   lots: ['lots', 'count(*)'],
@@ -123,6 +132,9 @@ const groups: Record<string, string> = {
   month: 'substr(day, 1, 7)',
   week: `case ${daysFrom('2027-03-15', -7, 14)
     .map(monday => `when day >= '${monday}' then '${monday}'`)
+    .join(' ')} end`,
+  weekday: `case ${[0, 1, 2, 3, 4, 5, 6]
+    .map(day => `when ${matches.weekday!(String(day))} then ${day}`)
     .join(' ')} end`,
   consignor: 'consignor_id',
   customer: 'customer_key',

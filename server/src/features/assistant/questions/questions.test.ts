@@ -5,6 +5,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { sum } from '@consign/domain/money/arithmetic';
 
 import { ok, testServer } from '../../../../test/test-server';
+import { refreshCopies } from '../copies/make-copies';
 
 import { ASKED_AT, type Expected, expectedFor } from './expected';
 
@@ -18,6 +19,7 @@ beforeAll(async () => {
   owner = server.as(token);
   shopId = shop.id;
   await ok(owner.patch('/me', { aiConsent: true }));
+  await refreshCopies(server.ctx, shopId, 0);
 }, 120_000);
 
 /** A line is `question | expected figure`. One that starts with `?` may be refused. */
@@ -31,10 +33,11 @@ const readSet = name =>
       return { question: question.slice(trap ? 2 : 0), expression, trap };
     });
 
-/** A slip in a short word, and a brand that the shop never had: neither is guessed at. */
+/** Not guessed at: a slip in a short word, a brand that the shop never had, and pieces that were sold or given back. */
 const knownRefusals = [
   'how much did we sel on march 6',
   'any Burberry in stock?',
+  'how many pieces went out in feb',
 ];
 
 function agrees({ value, rows = [] }, { shape, readings }: Expected) {
@@ -59,11 +62,16 @@ function agrees({ value, rows = [] }, { shape, readings }: Expected) {
   });
 }
 
-test.each(['a', 'b', 'c'])(
+test.each([
+  ['a', 115],
+  ['b', 115],
+  ['c', 115],
+  ['d', 100],
+])(
   'model-written set %s gets the figures that plain SQL gives',
-  async name => {
+  async (name, length) => {
     const questions = readSet(name);
-    expect(questions).toHaveLength(115);
+    expect(questions).toHaveLength(length);
     const misses = [];
     for (const { question, expression, trap } of questions) {
       const { payload } = await ok(owner.post('/assistant/ask', { question }));
