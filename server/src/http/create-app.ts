@@ -46,6 +46,10 @@ const securityHeaders = helmet({
   strictTransportSecurity: { includeSubDomains: false },
 });
 
+/** No link or form can send this, so no browser will show its reply as a page. */
+const isFromProgram = ({ method, headers }: FastifyRequest) =>
+  method !== 'GET' && headers['content-type'] === 'application/json';
+
 /** Fastify with our limits, headers, error shape and OpenAPI document, and no routes yet. */
 export async function createApp(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
@@ -67,7 +71,9 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     (_request, bytes, done) => done(null, bytes),
   );
   app.addHook('onRequest', (request, reply, done) =>
-    securityHeaders(request.raw, reply.raw, () => done()),
+    isFromProgram(request)
+      ? done()
+      : securityHeaders(request.raw, reply.raw, () => done()),
   );
   await app.register(swagger, {
     openapi: {
