@@ -1,4 +1,9 @@
-import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
+import type {
+  Compilable,
+  CompiledQuery,
+  DatabaseConnection,
+  QueryResult,
+} from 'kysely';
 
 import type { Db } from './tables';
 
@@ -54,6 +59,22 @@ function keep({ sql }: CompiledQuery, unread: boolean): void {
   else keptStatements.set(sql, { name: `kept_${keptStatements.size}`, unread });
 }
 
+const held = new WeakMap<Db, DatabaseConnection>();
+
+/**
+ * During `work`, a SQLite transaction's prepared queries go straight to its
+ * connection. Kysely's queue and checks take longer than most of them do.
+ */
+export async function goingDirect<T>(
+  transaction: Db,
+  work: () => Promise<T>,
+): Promise<T> {
+  await transaction
+    .getExecutor()
+    .provideConnection(async connection => held.set(transaction, connection));
+  return work().finally(() => held.delete(transaction));
+}
+
 type Build<Input, Row> = (db: Db, input: Input) => Compilable<Row>;
 
 /**
@@ -84,7 +105,7 @@ export function prepared<Input, Row>(
     const values: unknown[] = [];
     takeApart(input, shape, values);
     const { sql, query, queryId, parameters } = queryFor(db, input, shape);
-    return executor.executeQuery({
+    return (held.get(db) ?? executor).executeQuery({
       sql,
       query,
       queryId,

@@ -6,7 +6,7 @@ import { shopDay } from '@consign/domain/time/shop-time';
 import type { Context } from '../context';
 import type { ShopRow } from '../features/accounts/tables';
 
-import { prepared, preparedWrite } from './prepared';
+import { goingDirect, prepared, preparedWrite } from './prepared';
 import type { Db } from './tables';
 
 /** Who writes: a signed-in user, or (with no user) a bridge or a worker. */
@@ -106,7 +106,7 @@ export async function writeShop<T>(
 ): Promise<T> {
   const committed: (() => void)[] = [];
   const afterCommit = (run: () => void) => void committed.push(run);
-  const result = await ctx.db.transaction().execute(async db => {
+  async function lockAndWork(db: Db) {
     const ids = otherShopId ? [shopId, otherShopId] : [shopId];
     const writes: ShopWrite[] = (await lockShops[ctx.engine](db, ids)).rows.map(
       shop => new ShopWrite(ctx, db, shop, userId ?? null, afterCommit, locked),
@@ -119,7 +119,14 @@ export async function writeShop<T>(
     const value = await work(locked(shopId));
     for (const write of writes) await write.save();
     return value;
-  });
+  }
+  const result = await ctx.db
+    .transaction()
+    .execute(db =>
+      ctx.engine === 'sqlite'
+        ? goingDirect(db, () => lockAndWork(db))
+        : lockAndWork(db),
+    );
   for (const run of committed) run();
   return result;
 }
