@@ -8,6 +8,7 @@ import type { ShopRow } from '../features/accounts/tables';
 
 import { goingDirect, prepared, preparedWrite } from './prepared';
 import type { Db } from './tables';
+import { twoAtATime } from './two-at-a-time';
 
 /** Who writes: a signed-in user, or (with no user) a bridge or a worker. */
 export interface Writer {
@@ -120,13 +121,10 @@ export async function writeShop<T>(
     for (const write of writes) await write.save();
     return value;
   }
-  const result = await ctx.db
-    .transaction()
-    .execute(db =>
-      ctx.engine === 'sqlite'
-        ? goingDirect(db, () => lockAndWork(db))
-        : lockAndWork(db),
-    );
+  const transaction = ctx.db.transaction();
+  const result = await (ctx.engine === 'sqlite'
+    ? transaction.execute(db => goingDirect(db, () => lockAndWork(db)))
+    : twoAtATime(shopId, () => transaction.execute(lockAndWork)));
   for (const run of committed) run();
   return result;
 }
