@@ -54,7 +54,14 @@ test('acceptance 12: a checked order is in stock, with its register line', async
   await page.getByRole('button', { name: /Wool wrap coat/ }).click();
   await page.getByRole('button', { name: 'Request the invoice' }).click();
   await page.getByRole('button', { name: 'Check and confirm' }).click();
-  await expect(page.getByLabel('Invoice number')).toHaveValue('F-7041');
+  const number = page.getByLabel('Invoice number');
+  await expect(number).toHaveValue('F-7041');
+  // Typed quickly or scanned, a long number is not taken for a stray label.
+  await number.clear();
+  await page.keyboard.type('2027000412');
+  await page.keyboard.press('Tab');
+  await expect(number).toHaveValue('2027000412');
+  await number.fill('F-7041');
   await shot('invoice');
   await page.getByRole('button', { name: 'Confirm', exact: true }).click();
   await expect(page.getByText('Checked and confirmed.')).toBeVisible();

@@ -49,7 +49,12 @@ export function InvoiceForm({ orderId, reading, onClose }: Props): JSX.Element {
       onClose={onClose}
     >
       <Group footer="These were read from the PDF. Compare them with it, and fill in what is missing.">
-        <TextField control={control} name="number" label="Invoice number" />
+        <TextField
+          control={control}
+          name="number"
+          label="Invoice number"
+          kind="code"
+        />
         <DateField control={control} name="date" label="Date" />
         <AmountField control={control} name="total" label="Total" />
         <AmountField control={control} name="vat" label="VAT" />
