@@ -156,6 +156,18 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     await expect
       .poll(() => printer.jobs.slice(7))
       .toEqual([expect.stringContaining('Tweed cape')]);
+
+    // Of two payouts, only the one in cash opens the drawer.
+    await owner.patch('/shop', { payoutDelayDays: 0 });
+    for (const method of ['Transfer', 'Cash']) {
+      const { id: consignorId } = await owner.addConsignor({ name: method });
+      await owner.sellForCash(...(await owner.addItems({ consignorId })));
+      await page.goto(`consignors/${consignorId}/payout`);
+      await page.getByRole('radio', { name: RegExp(`^${method}`) }).click();
+      await till.press(/^Pay €30\.00/);
+      await till.says(/^Payout P/);
+    }
+    await expect.poll(() => printer.jobs.slice(8)).toEqual([DRAWER_KICK]);
   } finally {
     bridge.stop();
     await bridge.running;
