@@ -1,3 +1,5 @@
+import { setImmediate as othersArrive } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import { notFound } from '@consign/domain/api/refusal';
@@ -121,6 +123,9 @@ export async function writeShop<T>(
     for (const write of writes) await write.save();
     return value;
   }
+  // Reads wait for an open batch. This lets the requests that came with this one
+  // read their sessions first, and so join the same commit.
+  if (ctx.engine === 'sqlite') await othersArrive();
   const transaction = ctx.db.transaction();
   const result = await (ctx.engine === 'sqlite'
     ? transaction.execute(db => goingDirect(db, () => lockAndWork(db)))
