@@ -16,13 +16,3 @@ export function formatMoney(cents: number, language: Language = 'en'): string {
     ? `${sign}${grouped('\u00a0')},${plain.slice(-2)}\u00a0€`
     : `${sign}€${grouped(',')}.${plain.slice(-2)}`;
 }
-
-/** Cents from what someone typed, with a comma or a point; null if unclear. */
-export function parseTypedAmount(typed: string): number | null {
-  const match = /^(\d{0,9})(?:[.,](\d{0,2}))?$/.exec(
-    typed.replace(/[\s€]/g, ''),
-  );
-  const [, whole = '', decimals = ''] = match ?? [];
-  if (whole === '' && decimals === '') return null;
-  return Number(whole) * 100 + Number(decimals.padEnd(2, '0'));
-}

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { percentOf, spread, sum, vatWithin } from './arithmetic';
-import { decimalAmount, formatMoney, parseTypedAmount } from './format';
+import { formatMoney } from './format';
 
 const amount = fc.integer({ min: 0, max: 100_000_000 });
 
@@ -41,25 +41,4 @@ test('formats in English and French', () => {
   expect(formatMoney(123450)).toBe('€1,234.50');
   expect(formatMoney(-5)).toBe('−€0.05');
   expect(formatMoney(123450, 'fr')).toBe('1\u00a0234,50\u00a0€');
-});
-
-test.each([
-  ['19,99', 1999],
-  ['19.9', 1990],
-  ['€ 1 200', 120000],
-  [',5', 50],
-  ['1.234', null],
-  ['-3', null],
-  ['', null],
-])('reads the typed amount %j', (typed, cents) => {
-  expect(parseTypedAmount(typed)).toBe(cents);
-});
-
-test('reads back what it wrote', () => {
-  fc.assert(
-    fc.property(
-      amount,
-      cents => parseTypedAmount(decimalAmount(cents)) === cents,
-    ),
-  );
 });

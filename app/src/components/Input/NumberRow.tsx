@@ -1,6 +1,7 @@
 import { type JSX, useState } from 'react';
 
-import { decimalAmount, parseTypedAmount } from '@consign/domain/money/format';
+import { decimalAmount } from '@consign/domain/money/format';
+import { readAmount } from '@consign/domain/money/read-amount';
 
 import { selectOnFocus } from '@app/device/select-on-focus';
 
@@ -12,7 +13,10 @@ interface Unit {
   input: Partial<TextRowProps>;
 }
 
-const hundredths = (typed: string) => parseTypedAmount(typed) ?? NaN;
+function hundredths(typed: string) {
+  const { cents } = readAmount(typed);
+  return typeof cents === 'number' && cents >= 0 ? cents : NaN;
+}
 
 const units = {
   amount: {
