@@ -14,10 +14,43 @@ import { nodeSqlite } from '../../app/test/node-sqlite';
 /** What the network does to a request. A `late` one arrives long after its sender gave up. */
 export type Fate = 'fine' | 'lost' | 'replyLost' | 'repeated' | 'late';
 
-/** The app's own database and sync, on a network that meets `fates` one request at a time. */
-export async function newDevice(client) {
+/** The app's own database and sync, over any way of sending. */
+export async function deviceOver(send, shopId: string) {
   const db = createLocalDb(nodeSqlite());
   await migrate(db);
+  const replica = createReplica({
+    shopId,
+    db,
+    send,
+    newId: randomUUID,
+    now: () => new Date().toISOString(),
+  });
+  return {
+    ...replica,
+    records: async (table: string) =>
+      (await db.all(`SELECT data FROM ${table} ORDER BY id`)).map(row =>
+        JSON.parse(row.data),
+      ),
+    /** Sends and receives at once, as a payment does during a download. */
+    async syncBothWays() {
+      for (const result of await Promise.allSettled([
+        push(replica),
+        pull(replica),
+      ])) {
+        if (result.status === 'rejected' && !isUnreachable(result.reason))
+          throw result.reason;
+      }
+    },
+    async sync() {
+      await claimDeviceNumber(replica);
+      await push(replica);
+      await pull(replica);
+    },
+  };
+}
+
+/** A device on a network that meets `fates`, one request at a time. */
+export async function newDevice(client) {
   const fates: Fate[] = [];
   const late: (() => Promise<unknown>)[] = [];
 
@@ -36,37 +69,9 @@ export async function newDevice(client) {
     throw new Refusal(reply.status, code, message, details);
   }
 
-  const replica = createReplica({
-    shopId: client.shop.id,
-    db,
-    send,
-    newId: randomUUID,
-    now: () => new Date().toISOString(),
-  });
-  const records = async (table: string) =>
-    (await db.all(`SELECT data FROM ${table} ORDER BY id`)).map(row =>
-      JSON.parse(row.data),
-    );
-
   return {
-    ...replica,
+    ...(await deviceOver(send, client.shop.id)),
     fates,
-    records,
-    /** Sends and receives at once, as a payment does during a download. */
-    async syncBothWays() {
-      for (const result of await Promise.allSettled([
-        push(replica),
-        pull(replica),
-      ])) {
-        if (result.status === 'rejected' && !isUnreachable(result.reason))
-          throw result.reason;
-      }
-    },
-    async sync() {
-      await claimDeviceNumber(replica);
-      await push(replica);
-      await pull(replica);
-    },
     async deliverLate() {
       for (const deliver of late.splice(0)) await deliver();
     },

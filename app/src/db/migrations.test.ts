@@ -7,6 +7,7 @@ import { nodeSqlite } from '../../test/node-sqlite';
 import { createLocalDb } from './database';
 import { searchItems } from './items';
 import { migrate } from './migrations';
+import { countUnsent } from './outbox';
 import { push } from './push';
 import { createReplica } from './replica';
 
@@ -39,6 +40,25 @@ test.each(readdirSync(fixtures))(
     ]);
   },
 );
+
+test('every kind of unsent work from 1edec39 is kept', async () => {
+  const db = await opened(
+    gunzipSync(readFileSync(path.join(fixtures, 'device-1edec39.db.gz'))),
+  );
+  expect(await countUnsent(db)).toMatchObject({ waiting: 6, refused: 1 });
+  expect(await searchItems(db, 'bag')).toMatchObject([{ status: 'returned' }]);
+  expect(await searchItems(db, 'hat')).toMatchObject([{ title: 'Felt hat' }]);
+
+  const send = jest.fn(async () => ({ items: [] }));
+  await push(createReplica({ db, send }));
+  expect(send.mock.calls.map(([{ url }]) => url.split('/').at(-1))).toEqual([
+    'items',
+    'merge',
+    'give-back',
+    'lots',
+    'register-lines',
+  ]);
+});
 
 test('a database from a newer version is left alone', async () => {
   const db = await opened();
