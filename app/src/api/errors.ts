@@ -1,3 +1,8 @@
+import { isRefusal } from '@consign/domain/api/refusal';
+import { explain } from '@consign/domain/language/reason';
+
+import { i18n } from '@app/language/i18n';
+
 /** No answer came. The server may or may not have done what was asked. */
 export class Unreachable extends Error {
   constructor(readonly timedOut = false) {
@@ -14,7 +19,9 @@ export const isUnreachable = (error: unknown): error is Unreachable =>
   error instanceof Unreachable;
 
 /** What to tell the user. */
-export const errorMessage = (error: unknown): string =>
-  error instanceof Error && error.message
+export function errorMessage(error: unknown): string {
+  if (isRefusal(error)) return explain(i18n, error.reason);
+  return error instanceof Error && error.message
     ? error.message
-    : 'Something went wrong. Try again.';
+    : i18n.t('Something went wrong. Try again.');
+}

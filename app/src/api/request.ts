@@ -1,4 +1,4 @@
-import { errorReply, Refusal } from '@consign/domain/api/refusal';
+import { errorReply, Refusal, refusalFrom } from '@consign/domain/api/refusal';
 import {
   fileReply,
   type Route,
@@ -6,6 +6,8 @@ import {
   type RouteReply,
   routeUrl,
 } from '@consign/domain/api/route';
+
+import { i18n } from '@app/language/i18n';
 
 import { Unreachable } from './errors';
 
@@ -71,10 +73,7 @@ export function prepare(
 
 async function refusalIn(response: Response): Promise<Error> {
   const reply = errorReply.safeParse(await response.json().catch(() => null));
-  if (reply.success) {
-    const { code, message, details } = reply.data.error;
-    return new Refusal(response.status, code, message, details);
-  }
+  if (reply.success) return refusalFrom(response.status, reply.data);
   // Not our server's words: a proxy or a Wi-Fi portal answered in its place.
   return response.status === 413
     ? new Refusal(413, 'too_large', 'This is too large to send.')
@@ -114,6 +113,7 @@ export async function sendRequest(
     const response = await fetch(server + url, {
       method,
       headers: {
+        'accept-language': i18n.language,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(type && { 'content-type': type }),
       },

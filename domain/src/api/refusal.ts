@@ -1,50 +1,79 @@
 import { z } from 'zod';
 
+import {
+  canExplain,
+  explain,
+  type Reason,
+  reasonSchema,
+  storedText,
+} from '../language/reason';
+import { english } from '../language/translator';
+
 export const errorReply = z.object({
   error: z.object({
     code: z.string(),
     message: z.string(),
+    reason: reasonSchema.optional(),
     details: z.record(z.string(), z.unknown()).optional(),
   }),
 });
 
 type Details = Record<string, unknown>;
+type Why = Reason | string;
 
 /**
  * A request that the rules turn down. Rules and routes throw it, the server
- * sends it as `{error}`, and the app's client throws it again. The message is
- * written for the person at the till.
+ * sends it as `{error}`, and the app's client throws it again. Programs read
+ * its code, and people its reason, of which the message is the English.
  */
 export class Refusal extends Error {
+  readonly reason: Reason;
+
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
+    why: Why,
     readonly details?: Details,
   ) {
-    super(message);
+    const reason = typeof why === 'string' ? storedText(why) : why;
+    super(explain(english, reason));
+    this.reason = reason;
     this.name = 'Refusal';
   }
 }
 
-export const badInput = (message: string, details?: Details): Refusal =>
-  new Refusal(400, 'bad_input', message, details);
+/** The refusal that a reply carries. A newer server's reason is shown in its English. */
+export function refusalFrom(
+  status: number,
+  { error }: z.infer<typeof errorReply>,
+): Refusal {
+  const { code, message, reason, details } = error;
+  const known = reason && canExplain(reason) ? reason : storedText(message);
+  return new Refusal(status, code, known, details);
+}
 
-export const forbidden = (message: string, code = 'forbidden'): Refusal =>
-  new Refusal(403, code, message);
+export const badInput = (reason: Why, details?: Details): Refusal =>
+  new Refusal(400, 'bad_input', reason, details);
+
+export const forbidden = (reason: Why, code = 'forbidden'): Refusal =>
+  new Refusal(403, code, reason);
 
 /** Also the answer for another shop's ids. */
-export const notFound = (what: string): Refusal =>
-  new Refusal(404, 'not_found', `This ${what} was not found.`);
+export const notFound = (reason: Why): Refusal =>
+  new Refusal(
+    404,
+    'not_found',
+    typeof reason === 'string' ? `This ${reason} was not found.` : reason,
+  );
 
 export const conflict = (
   code: string,
-  message: string,
+  reason: Why,
   details?: Details,
-): Refusal => new Refusal(409, code, message, details);
+): Refusal => new Refusal(409, code, reason, details);
 
-export const tooLarge = (message: string): Refusal =>
-  new Refusal(413, 'too_large', message);
+export const tooLarge = (reason: Why): Refusal =>
+  new Refusal(413, 'too_large', reason);
 
 export const isRefusal = (error: unknown, code?: string): error is Refusal =>
   error instanceof Refusal && (code === undefined || error.code === code);

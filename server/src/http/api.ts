@@ -11,6 +11,9 @@ import {
   type RouteParsed,
   type RouteReply,
 } from '@consign/domain/api/route';
+import { languageAmong } from '@consign/domain/language/language';
+import type { Translator } from '@consign/domain/language/translator';
+import { translatorFor } from '@consign/domain/language/translators';
 
 import type { Context } from '../context';
 import { findSession, type Session } from '../features/accounts/sessions';
@@ -21,6 +24,8 @@ import { sendJson } from './send-json';
 export type Call<R extends Route> = RouteParsed<R> & {
   session: R['access'] extends 'public' ? undefined : Session;
   ip: string;
+  /** The caller's language, by `Accept-Language`, for text that a reply holds. */
+  i18n: Translator;
   request: FastifyRequest;
   /** For a header or a status; the handler's result is still what is sent. */
   reply: FastifyReply;
@@ -43,6 +48,11 @@ export interface Api {
 
 export const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+const translatorOf = ({ headers }: FastifyRequest) =>
+  translatorFor(
+    languageAmong(headers['accept-language']?.split(',', 20) ?? []),
+  );
 
 /** Many clients name JSON on every call. Fastify would refuse those that have no body. */
 function ignoreTypeOfNoBody({ headers }: FastifyRequest): void {
@@ -135,6 +145,9 @@ export function createApi(
           ),
           session: sessions.get(request),
           ip: request.ip,
+          get i18n() {
+            return translatorOf(request);
+          },
           request,
           reply,
         };

@@ -46,12 +46,12 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, details } = explain(error);
+  const { status, code, message, reason, details } = explain(error);
   if (status >= 500) request.log.error({ err: error, req: request }, code);
   if (status === 429)
     reply.header('retry-after', String(details?.retryAfter ?? 60));
   void reply
     .status(status)
     .type('application/json')
-    .send({ error: { code, message, details } });
+    .send({ error: { code, message, reason, details } });
 }

@@ -1,3 +1,5 @@
+import '@consign/domain/language/all-reasons';
+
 import { type JSX, useEffect } from 'react';
 
 import { protectStorage } from '@app/device/storage';

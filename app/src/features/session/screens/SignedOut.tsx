@@ -1,3 +1,8 @@
+import '@consign/domain/accounts/reasons';
+import '@consign/domain/api/reasons';
+import '@consign/domain/plans/reasons';
+import '@consign/domain/team/reasons';
+
 import { type JSX, useState } from 'react';
 
 import type { CodeLink } from '../code-links';

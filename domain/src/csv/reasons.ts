@@ -1,0 +1,3 @@
+import { defineReasons } from '../language/reason';
+
+export const csvReasons = defineReasons('csv', {});
