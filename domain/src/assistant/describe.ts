@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { conditionNames } from '../items/names';
+import { english } from '../language/translator';
 import { formatMoney } from '../money/format';
 import { payoutMethodLabels } from '../payouts/schemas';
 import { methodLabels } from '../sales/methods';
@@ -90,7 +91,9 @@ export function describeFilters(filters: Filters): string[] {
     ),
     anyOf(
       'condition ',
-      filters.condition?.map(name => conditionNames[name].toLowerCase()),
+      filters.condition?.map(name =>
+        conditionNames(english)[name].toLowerCase(),
+      ),
     ),
     anyOf(
       '',

@@ -1,40 +1,48 @@
 import type { VatScheme } from '../accounts/schemas';
+import type { Translator } from '../language/translator';
 import { isBorrowed, isLent } from '../pop-ups/rules';
 
 import type { Condition, Item, ItemStatus } from './schemas';
 
-export const conditionNames: Record<Condition, string> = {
-  new_tags: 'New with tags',
-  very_good: 'Very good',
-  good: 'Good',
-  fair: 'Fair',
-};
+export const conditionNames = (
+  i18n: Translator,
+): Record<Condition, string> => ({
+  new_tags: i18n.t('New with tags'),
+  very_good: i18n.t('Very good'),
+  good: i18n.t('Good'),
+  fair: i18n.t('Fair'),
+});
 
-export const statusNames: Record<ItemStatus, string> = {
-  to_receive: 'To receive',
-  in_stock: 'In stock',
-  reserved: 'Reserved',
-  sold: 'Sold',
-  returned: 'Given back',
-  merged: 'Merged',
-};
+export const statusNames = (i18n: Translator): Record<ItemStatus, string> => ({
+  to_receive: i18n.t('To receive'),
+  in_stock: i18n.t('In stock'),
+  reserved: i18n.t('Reserved'),
+  sold: i18n.t('Sold'),
+  returned: i18n.t('Given back'),
+  merged: i18n.t('Merged'),
+  written_off: i18n.t('Written off'),
+});
 
 /** The known ones of brand, size and condition, for a row's grey line. */
 export const itemFacts = (
-  item: Pick<Item, 'brand' | 'size' | 'condition'>,
+  i18n: Translator,
+  { brand, size, condition }: Pick<Item, 'brand' | 'size' | 'condition'>,
 ): string[] =>
-  [item.brand, item.size, item.condition && conditionNames[item.condition]]
-    .map(fact => fact ?? '')
-    .filter(Boolean);
+  [brand, size, condition ? conditionNames(i18n)[condition] : ''].filter(
+    Boolean,
+  );
 
 /** The status in words, which tell a pop-up's pieces apart. */
-export function statusName(item: Item): string {
-  if (isBorrowed(item) && item.status === 'in_stock') return 'Borrowed';
-  if (isLent(item)) return item.status === 'sold' ? 'Sold at a pop-up' : 'Lent';
-  return statusNames[item.status];
+export function statusName(i18n: Translator, item: Item): string {
+  if (isBorrowed(item) && item.status === 'in_stock') return i18n.t('Borrowed');
+  if (isLent(item))
+    return item.status === 'sold' ? i18n.t('Sold at a pop-up') : i18n.t('Lent');
+  return statusNames(i18n)[item.status];
 }
 
-export const vatSchemeNames: Record<VatScheme, string> = {
-  margin: 'On the margin',
-  standard: 'Standard',
-};
+export const vatSchemeNames = (
+  i18n: Translator,
+): Record<VatScheme, string> => ({
+  margin: i18n.t('On the margin'),
+  standard: i18n.t('Standard'),
+});

@@ -15,6 +15,7 @@ export const itemStatus = z.enum([
   'sold',
   'returned',
   'merged',
+  'written_off',
 ]);
 export type ItemStatus = z.infer<typeof itemStatus>;
 

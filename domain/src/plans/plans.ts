@@ -16,7 +16,12 @@ export const plans: Record<Plan, { name: string } & Record<Limited, number>> = {
 };
 
 /** Pieces in these states are left out of the item limit. */
-export const uncountedStatuses = ['sold', 'merged'] as const;
+export const uncountedStatuses = [
+  'sold',
+  'merged',
+  'returned',
+  'written_off',
+] as const;
 
 const CARD_BONUS_MS = 31 * 86_400_000;
 

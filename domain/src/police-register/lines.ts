@@ -1,6 +1,7 @@
 import { entryTime } from '../items/drafts';
 import { conditionNames } from '../items/names';
 import type { Item } from '../items/schemas';
+import { english } from '../language/translator';
 
 import {
   type Correction,
@@ -51,7 +52,7 @@ export function entryLine(
         item.title,
         item.brand,
         item.size,
-        item.condition && conditionNames[item.condition],
+        item.condition && conditionNames(english)[item.condition],
       ],
       ', ',
     ),

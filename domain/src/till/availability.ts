@@ -25,6 +25,8 @@ export function whyNotForSale(
       return isBorrowed(item)
         ? 'went back to the shop that lent it'
         : 'was given back to its consignor';
+    case 'written_off':
+      return 'was written off';
     case 'merged':
       return 'was merged into another piece';
   }

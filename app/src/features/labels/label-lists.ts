@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { RecordSource } from '@app/features/stock/record-source';
-import { itemsWhere } from '@app/features/stock/stock-queries';
+import { itemsWhere, type RecordSource } from '@app/db/record-source';
 
 export const labelList = z.enum(['changed', 'unprinted']);
 export type LabelList = z.infer<typeof labelList>;

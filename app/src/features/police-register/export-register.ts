@@ -13,7 +13,7 @@ import { registerWords } from '@consign/domain/police-register/words';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { LIST, type Sql } from '@app/db/database';
-import { readRecords } from '@app/features/stock/record-source';
+import { readRecords } from '@app/db/record-source';
 
 import { linesEntered } from './register-queries';
 

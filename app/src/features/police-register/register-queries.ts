@@ -16,10 +16,7 @@ import {
 } from '@consign/domain/time/shop-time';
 
 import { selectRecords, type Sql } from '@app/db/database';
-import {
-  readRecords,
-  type RecordSource,
-} from '@app/features/stock/record-source';
+import { readRecords, type RecordSource } from '@app/db/record-source';
 
 /** Every line, those that wait for a number first, then the newest. */
 export const allLines: RecordSource = {

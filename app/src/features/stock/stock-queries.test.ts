@@ -2,12 +2,12 @@ import { newItem } from '@consign/domain/items/drafts';
 
 import { createLocalDb } from '@app/db/database';
 import { migrate } from '@app/db/migrations';
+import { countRecords, readRecords } from '@app/db/record-source';
 import { storeItems } from '@app/db/store-records';
 import { labelLists } from '@app/features/labels/label-lists';
 
 import { nodeSqlite } from '../../../test/node-sqlite';
 
-import { countRecords, readRecords } from './record-source';
 import { stockSource, suggestedPrice, usedValues } from './stock-queries';
 
 async function deviceWith(...pieces) {

@@ -7,25 +7,15 @@ import {
   dayStart,
 } from '@consign/domain/time/shop-time';
 
-import type { Sql, SqlValue } from '@app/db/database';
+import type { Sql } from '@app/db/database';
 import { wordsCondition } from '@app/db/items';
+import {
+  type Clause,
+  itemsWhere,
+  type RecordSource,
+} from '@app/db/record-source';
 
 import type { StockFilters } from './params';
-import type { RecordSource } from './record-source';
-
-export type Clause = [sql: string, ...params: SqlValue[]];
-
-export const itemsWhere = (
-  ...clauses: (Clause | false | '' | undefined)[]
-): RecordSource => {
-  const given = clauses.filter(clause => Array.isArray(clause));
-  return {
-    table: 'items',
-    where: given.map(([sql]) => sql).join(' AND ') || 'true',
-    params: given.flatMap(([, ...params]) => params),
-    orderBy: 'created_at DESC, n DESC',
-  };
-};
 
 export function textClause(text: string): Clause | undefined {
   const typed = text.trim();

@@ -5,6 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { statusName } from '@consign/domain/items/names';
 import { makeSku } from '@consign/domain/items/sku';
+import { english } from '@consign/domain/language/translator';
 import { isBorrowed, isLent } from '@consign/domain/pop-ups/rules';
 
 import { ok, password, testServer } from '../../../test/test-server';
@@ -211,7 +212,7 @@ test('neither shop can merge, give back, reassign or lend on a piece at a pop-up
     expect([ours, theirs].map(isLent)).toEqual([true, false]);
     expect([ours, theirs].map(isBorrowed)).toEqual([false, true]);
     const { dueLater } = await lender.read(`/consignors/${ada.id}`);
-    return [statusName(ours), statusName(theirs), dueLater];
+    return [statusName(english, ours), statusName(english, theirs), dueLater];
   };
   const sale = await host.sell([piece]);
   expect(await sides()).toEqual(['Sold at a pop-up', 'Sold', 3000]);

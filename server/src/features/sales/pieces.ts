@@ -34,6 +34,7 @@ const whyGone: Record<Exclude<ItemStatus, 'in_stock'>, string> = {
   reserved: 'is held by a sale that is being paid',
   sold: 'is already sold',
   returned: 'was given back',
+  written_off: 'was written off',
   merged: 'was merged into another piece',
 };
 

@@ -12,9 +12,10 @@ import { useApi } from '@app/api/hooks';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-const schemeNames = { ...vatSchemeNames, commission: 'On commission' };
+const schemeNames = { ...vatSchemeNames(i18n), commission: 'On commission' };
 
 function basisOf({ scheme, net, cost, commission }: VatRow): string {
   const sold = `Sold ${formatMoney(net)}`;

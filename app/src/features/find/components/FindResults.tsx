@@ -13,6 +13,7 @@ import { Row } from '@app/components/Row/Row';
 import { Highlight } from '@app/components/Text/Highlight';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { menu } from '@app/navigation/menu';
 import { go, goToRoute } from '@app/navigation/navigate';
 import { useAppDispatch } from '@app/store/hooks';
@@ -90,12 +91,12 @@ export function FindResults({
             <ItemRow
               key={item.id}
               title={item.title}
-              facts={itemFacts(item)}
+              facts={itemFacts(i18n, item)}
               price={formatMoney(item.salePrice)}
               badge={
                 item.status === 'in_stock'
                   ? undefined
-                  : { label: statusNames[item.status] }
+                  : { label: statusNames(i18n)[item.status] }
               }
               thumbnail={<ItemThumbnail item={item} />}
               query={text}

@@ -12,10 +12,10 @@ import { Screen } from '@app/components/Screen/Screen';
 import { Segments } from '@app/components/Segments/Segments';
 import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
+import { countRecords, readRecords } from '@app/db/record-source';
 import { useLocalQuery } from '@app/db/useLocalQuery';
-import { RecordList } from '@app/features/stock/components/RecordList';
 import { StockRow } from '@app/features/stock/components/StockRow';
-import { countRecords, readRecords } from '@app/features/stock/record-source';
+import { RecordList } from '@app/features/sync/components/RecordList';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { FormatRows } from '../components/FormatRows';

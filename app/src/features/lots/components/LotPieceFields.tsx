@@ -13,6 +13,7 @@ import { Group } from '@app/components/Group/Group';
 import { optionsOf } from '@app/components/Picker/option';
 import { Fold } from '@app/components/Row/Fold';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 import type { LotValues } from '../lot-form';
 
@@ -69,7 +70,7 @@ export const LotPieceFields = memo(function Piece({
           control={control}
           name={`${at}.condition`}
           label="Condition"
-          options={optionsOf(conditionNames)}
+          options={optionsOf(conditionNames(i18n))}
         />
       </Fold>
       {onRemove && (

@@ -11,11 +11,12 @@ import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { selectRecords } from '@app/db/database';
+import { itemsWhere } from '@app/db/record-source';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
-import { RecordList } from '@app/features/stock/components/RecordList';
 import { StockRow } from '@app/features/stock/components/StockRow';
-import { itemsWhere } from '@app/features/stock/stock-queries';
+import { RecordList } from '@app/features/sync/components/RecordList';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -60,7 +61,7 @@ export function LotScreen({ route }: ScreenProps<'Lot'>): JSX.Element {
             item={item}
             facts={[
               `Cost ${formatMoney(item.purchasePrice ?? 0)}`,
-              ...itemFacts(item),
+              ...itemFacts(i18n, item),
             ]}
           />
         )}

@@ -6,6 +6,7 @@ import { formatMoney } from '@consign/domain/money/format';
 
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { i18n } from '@app/language/i18n';
 
 export function OrderRow({
   order,
@@ -21,7 +22,7 @@ export function OrderRow({
       facts={[
         piece.brand,
         piece.size,
-        piece.condition && conditionNames[piece.condition],
+        piece.condition && conditionNames(i18n)[piece.condition],
       ]}
       price={formatMoney(piece.purchasePrice)}
       thumbnail={<ItemThumbnail item={piece} />}

@@ -19,6 +19,7 @@ import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { optionsOf } from '@app/components/Picker/option';
 import { PhotosField } from '@app/features/photos/components/PhotosField';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 
 export function OrderFormScreen(): JSX.Element {
@@ -54,7 +55,7 @@ export function OrderFormScreen(): JSX.Element {
           control={control}
           name="itemDraft.condition"
           label="Condition"
-          options={optionsOf(conditionNames)}
+          options={optionsOf(conditionNames(i18n))}
         />
         <AmountField
           control={control}

@@ -19,6 +19,7 @@ import { Thumbnail } from '@app/components/Thumbnail/Thumbnail';
 import { localDb } from '@app/db/current';
 import { offersCamera, takePhotos } from '@app/device/camera/pictures';
 import type { PhotoSource } from '@app/device/camera/types';
+import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 
 import { pictureUri } from '../photo-files';
@@ -95,7 +96,7 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
               <ItemRow
                 key={item.id}
                 title={item.title}
-                facts={itemFacts(item)}
+                facts={itemFacts(i18n, item)}
                 price={formatMoney(item.salePrice)}
                 thumbnail={<ItemThumbnail item={item} />}
                 onPress={() => {

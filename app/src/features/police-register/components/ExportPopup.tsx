@@ -3,12 +3,12 @@ import { type JSX, useState } from 'react';
 import { badInput } from '@consign/domain/api/refusal';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
+import { DaysPopup } from '@app/components/DaysPopup/DaysPopup';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { localDb } from '@app/db/current';
 import { saveFile } from '@app/device/files';
 import { useShop } from '@app/features/session/hooks/useSession';
-import { DaysPopup } from '@app/features/stock/components/DaysPopup';
 import { useAppSelector } from '@app/store/hooks';
 
 import { type ExportFormat, exportRegister } from '../export-register';

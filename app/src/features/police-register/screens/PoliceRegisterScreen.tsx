@@ -19,7 +19,7 @@ import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
 import { useShop } from '@app/features/session/hooks/useSession';
-import { RecordList } from '@app/features/stock/components/RecordList';
+import { RecordList } from '@app/features/sync/components/RecordList';
 import { go } from '@app/navigation/navigate';
 
 import { ExportPopup } from '../components/ExportPopup';

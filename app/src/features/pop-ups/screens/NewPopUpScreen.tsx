@@ -25,6 +25,7 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 import { flushWritesFor } from '@app/db/writes';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 
 const SHOWN = 200;
@@ -116,7 +117,7 @@ export function NewPopUpScreen(): JSX.Element {
         renderRow={piece => (
           <ItemRow
             title={piece.title}
-            facts={itemFacts(piece)}
+            facts={itemFacts(i18n, piece)}
             price={formatMoney(piece.salePrice)}
             thumbnail={<ItemThumbnail item={piece} />}
             query={search}

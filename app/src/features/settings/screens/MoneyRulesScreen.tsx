@@ -18,6 +18,7 @@ import {
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { PendingModal } from '@app/components/Modal/PendingModal';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 
 import { useSaveShop } from '../hooks/useSaveShop';
@@ -34,12 +35,12 @@ const rules = shopSettings
 const vatModes = [
   {
     value: 'margin',
-    label: vatSchemeNames.margin,
+    label: vatSchemeNames(i18n).margin,
     detail: 'On the sale price less the purchase price',
   },
   {
     value: 'standard',
-    label: vatSchemeNames.standard,
+    label: vatSchemeNames(i18n).standard,
     detail: 'On the whole sale price',
   },
 ];

@@ -8,6 +8,7 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { AccountGroups } from '../components/AccountGroups';
@@ -33,7 +34,7 @@ export function SettingsScreen(): JSX.Element {
         />
         <Row
           label="VAT and payouts"
-          value={vatSchemeNames[shop.vatMode]}
+          value={vatSchemeNames(i18n)[shop.vatMode]}
           icon="vat"
           iconColor="teal"
           onPress={forOwner('MoneyRules')}

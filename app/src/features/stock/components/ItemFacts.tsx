@@ -13,6 +13,7 @@ import { formatInstant } from '@consign/domain/time/format';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { useConsignorOptions } from '../hooks/useConsignorOptions';
@@ -32,7 +33,7 @@ export function ItemStanding({ item }: { item: Item }): JSX.Element {
   return (
     <Group>
       <Row bold label="Sale price" value={formatMoney(item.salePrice)} />
-      <Row label="Status" value={statusName(item)} />
+      <Row label="Status" value={statusName(i18n, item)} />
       {(saleId || (soldAt && isLent(item))) && (
         <Row
           label={soldAt ? 'Sale' : 'Held by a pending sale'}
@@ -70,7 +71,7 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
   const details = {
     Brand: item.brand,
     Size: item.size,
-    Condition: item.condition && conditionNames[item.condition],
+    Condition: item.condition && conditionNames(i18n)[item.condition],
     SKU: item.sku,
     'Earlier barcode': item.code,
   };
@@ -114,7 +115,7 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
           value={
             consignorId
               ? 'On the commission'
-              : vatSchemeNames[item.vatScheme ?? shop.vatMode]
+              : vatSchemeNames(i18n)[item.vatScheme ?? shop.vatMode]
           }
         />
         <Row

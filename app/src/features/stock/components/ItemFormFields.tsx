@@ -18,6 +18,7 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 import { PhotosField } from '@app/features/photos/components/PhotosField';
 import { SellerFields } from '@app/features/police-register/components/SellerFields';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 
 import type { ItemValues } from '../item-form';
 import { suggestedPrice } from '../stock-queries';
@@ -71,7 +72,7 @@ export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
           control={control}
           name="condition"
           label="Condition"
-          options={optionsOf(conditionNames)}
+          options={optionsOf(conditionNames(i18n))}
         />
         <AmountField control={control} name="salePrice" label="Sale price" />
         <SuggestedPrice />
@@ -98,7 +99,7 @@ export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
             name="vatScheme"
             label="VAT scheme"
             noneLabel={`Shop’s setting (${vatMode})`}
-            options={optionsOf(vatSchemeNames)}
+            options={optionsOf(vatSchemeNames(i18n))}
           />
         )}
         {!own && !ownerIsFixed && <ConsignorField />}

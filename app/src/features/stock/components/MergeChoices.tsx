@@ -12,6 +12,7 @@ import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Row } from '@app/components/Row/Row';
 import { toast } from '@app/components/Toast/toast';
 import { saveMerge } from '@app/db/writes';
+import { i18n } from '@app/language/i18n';
 import { goInstead } from '@app/navigation/navigate';
 
 import { StockRow } from './StockRow';
@@ -25,7 +26,7 @@ const fields: [Field, string, (item: Item) => string | null | false][] = [
   [
     'condition',
     'Condition',
-    item => item.condition && conditionNames[item.condition],
+    item => item.condition && conditionNames(i18n)[item.condition],
   ],
   ['salePrice', 'Sale price', item => formatMoney(item.salePrice)],
   [
@@ -36,7 +37,7 @@ const fields: [Field, string, (item: Item) => string | null | false][] = [
   [
     'vatScheme',
     'VAT scheme',
-    item => item.vatScheme && vatSchemeNames[item.vatScheme],
+    item => item.vatScheme && vatSchemeNames(i18n)[item.vatScheme],
   ],
 ];
 

@@ -5,17 +5,17 @@ import { formatDay } from '@consign/domain/time/format';
 
 import { Chip, Chips } from '@app/components/Chips/Chips';
 import { FilterChip } from '@app/components/Chips/FilterChip';
+import { DaysPopup } from '@app/components/DaysPopup/DaysPopup';
 import { optionsOf } from '@app/components/Picker/option';
 import { useLocalQuery } from '@app/db/useLocalQuery';
+import { i18n } from '@app/language/i18n';
 
 import { useConsignorOptions } from '../hooks/useConsignorOptions';
 import type { StockFilters } from '../params';
 import { filteredDays, filteredStatus, usedValues } from '../stock-queries';
 
-import { DaysPopup } from './DaysPopup';
-
 // Marketplace orders have their own screen until they enter stock.
-const statuses = optionsOf(statusNames).filter(
+const statuses = optionsOf(statusNames(i18n)).filter(
   ({ value }) => value !== 'to_receive',
 );
 

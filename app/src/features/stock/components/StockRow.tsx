@@ -6,6 +6,7 @@ import { formatMoney } from '@consign/domain/money/format';
 
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 type Props = { item: Item } & Partial<ComponentProps<typeof ItemRow>>;
@@ -20,10 +21,10 @@ export const StockRow = memo(function Row({
   return (
     <ItemRow
       title={item.title}
-      facts={[...itemFacts(item), item.consignorId && 'Consigned']}
+      facts={[...itemFacts(i18n, item), item.consignorId && 'Consigned']}
       price={formatMoney(item.soldPrice ?? item.salePrice)}
       thumbnail={<ItemThumbnail item={item} />}
-      badge={ordinary ? undefined : { label: statusName(item), tone }}
+      badge={ordinary ? undefined : { label: statusName(i18n, item), tone }}
       onPress={() => go('Item', { id: item.id })}
       {...row}
     />

@@ -5,13 +5,14 @@ import type { Item } from '@consign/domain/items/schemas';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { PendingModal } from '@app/components/Modal/PendingModal';
 import { SearchField } from '@app/components/SearchField/SearchField';
+import { itemsWhere } from '@app/db/record-source';
+import { RecordList } from '@app/features/sync/components/RecordList';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { MergeChoices } from '../components/MergeChoices';
-import { RecordList } from '../components/RecordList';
 import { StockRow } from '../components/StockRow';
 import { NO_SUCH_PIECE, useItem } from '../hooks/useItem';
-import { itemsWhere, textClause } from '../stock-queries';
+import { textClause } from '../stock-queries';
 
 export function MergeItemsScreen({
   route,

@@ -17,10 +17,10 @@ import { findItemByCode } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
+import { RecordList } from '@app/features/sync/components/RecordList';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
-import { RecordList } from '../components/RecordList';
 import { NO_FILTERS, StockChips } from '../components/StockChips';
 import { StockRow } from '../components/StockRow';
 import { stockSource } from '../stock-queries';

@@ -8,6 +8,7 @@ import { type CartPiece, holds } from '@consign/domain/till/cart';
 import type { BadgeProps } from '@app/components/Badge/Badge';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { OpenPopup } from '../popups';
@@ -28,7 +29,8 @@ export const CartLine = memo(function Line({
   const problem = useAppSelector(({ till }) => {
     // This cart's own try at paying holds its pieces for a moment.
     const ours = item.saleId !== null && item.saleId === till.saleId;
-    if (item.status !== 'in_stock' && !ours) return statusNames[item.status];
+    if (item.status !== 'in_stock' && !ours)
+      return statusNames(i18n)[item.status];
     if (earlierPrice !== undefined) return 'New price';
     return till.parked.some(({ cart }) => holds(cart, item.id))
       ? 'Also parked'

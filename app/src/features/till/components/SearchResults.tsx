@@ -13,6 +13,7 @@ import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { reveal } from '@app/device/keyboard';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
@@ -124,12 +125,16 @@ const ResultRow = memo(function Result(props: {
       <ItemRow
         title={found.title}
         facts={
-          inCart ? [found.brand, found.size, 'In the cart'] : itemFacts(found)
+          inCart
+            ? [found.brand, found.size, 'In the cart']
+            : itemFacts(i18n, found)
         }
         price={formatMoney(found.salePrice)}
         thumbnail={<ItemThumbnail item={found} />}
         badge={
-          forSale ? undefined : { label: statusNames[status], tone: 'warning' }
+          forSale
+            ? undefined
+            : { label: statusNames(i18n)[status], tone: 'warning' }
         }
         mark={forSale ? mark : undefined}
         query={query}

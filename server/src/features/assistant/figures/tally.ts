@@ -10,6 +10,7 @@ import {
 } from '@consign/domain/assistant/query';
 import { mergeTallies, type Tally } from '@consign/domain/assistant/tallies';
 import { conditionNames } from '@consign/domain/items/names';
+import { english } from '@consign/domain/language/translator';
 
 import type { Scope } from '../scope';
 import { brandNames } from '../shop-names';
@@ -60,7 +61,7 @@ async function labelsFor(
   }
   if (by === 'brand') return byId(await brandNames(db, shop.id, keys));
   if (by === 'method') return methodNames;
-  if (by === 'condition') return conditionNames;
+  if (by === 'condition') return conditionNames(english);
   if (by === 'ownership') return ownershipNames;
   if (by === 'hour')
     return byId(

@@ -4,10 +4,13 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { LongList } from '@app/components/LongList/LongList';
 import type { NoticeProps } from '@app/components/Notice/Notice';
+import {
+  countRecords,
+  readRecords,
+  type RecordSource,
+} from '@app/db/record-source';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useAppSelector } from '@app/store/hooks';
-
-import { countRecords, readRecords, type RecordSource } from '../record-source';
 
 const PAGE = 60;
 /** How many places are added each time the end comes near. */

@@ -1,4 +1,4 @@
-import { selectRecords, type Sql, type SqlValue } from '@app/db/database';
+import { selectRecords, type Sql, type SqlValue } from './database';
 
 /** A filtered, sorted list of one of the device's tables. */
 export interface RecordSource {
@@ -9,6 +9,20 @@ export interface RecordSource {
   /** The record as JSON, if it is more than the `data` column. */
   record?: string;
 }
+
+export type Clause = [sql: string, ...params: SqlValue[]];
+
+export const itemsWhere = (
+  ...clauses: (Clause | false | '' | undefined)[]
+): RecordSource => {
+  const given = clauses.filter(clause => Array.isArray(clause));
+  return {
+    table: 'items',
+    where: given.map(([sql]) => sql).join(' AND ') || 'true',
+    params: given.flatMap(([, ...params]) => params),
+    orderBy: 'created_at DESC, n DESC',
+  };
+};
 
 export async function countRecords(
   db: Sql,
