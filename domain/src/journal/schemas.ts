@@ -6,6 +6,9 @@ export const journalKind = z.enum([
   'sale',
   'refund',
   'void',
+  /** A receipt for gift cards or deposits alone, which sells nothing. */
+  'voucher',
+  'voucher_refund',
   'correction',
   'float',
   'close',

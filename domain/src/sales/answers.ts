@@ -2,7 +2,7 @@ import { conflict, notFound } from '../api/refusal';
 import { sum } from '../money/arithmetic';
 
 import { balanceOf } from './balances';
-import { isCard } from './methods';
+import { usesDevice } from './methods';
 import { type ConfirmRequest, MAX_LINES } from './requests';
 import type {
   AnswerSource,
@@ -86,7 +86,7 @@ export function addTransfer(
   if (transfersOf(sale).length >= MAX_TRANSFERS) {
     throw conflict('too_many_payments', 'This sale has had too many attempts.');
   }
-  if (isCard(transfer.method)) return withTransfer(sale, transfer);
+  if (usesDevice(transfer.method)) return withTransfer(sale, transfer);
   const paymentId = transfer.id;
   const byHand: Answer = { paymentId, status: 'paid', source: 'hand' };
   return approve(sale, transfer, byHand, step);
@@ -120,7 +120,7 @@ function answerLive(
 function contradiction(transfer: Transfer, answer: Answer): Transfer['check'] {
   if (answer.status === 'timeout') return null;
   // A card payment since corrected to cash is taken to have moved nothing by card.
-  const status = isCard(transfer.method) ? transfer.status : 'cancelled';
+  const status = usesDevice(transfer.method) ? transfer.status : 'cancelled';
   const before = { status, amount: transfer.amount };
   const now = { status: answer.status, amount: answer.amount ?? before.amount };
   const agree = isPaid(before)

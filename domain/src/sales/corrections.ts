@@ -1,7 +1,7 @@
 import { conflict, notFound } from '../api/refusal';
 
 import { withBalances } from './balances';
-import { isCard } from './methods';
+import { tenders, usesDevice } from './methods';
 import { inProgress } from './paying';
 import type { MethodCorrection } from './requests';
 import type { Payment, SaleRecord } from './schemas';
@@ -12,7 +12,7 @@ import { isLive, isPaid, transfersOf } from './transfers';
 const isTapped = (payment: Payment) =>
   isPaid(payment) &&
   payment.confirmedBy === 'hand' &&
-  payment.method !== 'credit_note';
+  tenders[payment.method].paid !== 'from_records';
 
 const hasGivenBack = (sale: SaleRecord) =>
   [...sale.refunds, ...sale.returns].some(
@@ -65,8 +65,8 @@ export function changeMethod(
   return withTransfer(sale, {
     ...payment,
     method,
-    tendered: isCard(method) ? null : payment.amount,
-    link: isCard(method) ? 'keyed' : null,
+    tendered: method === 'cash' ? payment.amount : null,
+    link: usesDevice(method) ? 'keyed' : null,
     deviceId: null,
     providerRef: null,
     card: null,

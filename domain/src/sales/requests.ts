@@ -4,7 +4,7 @@ import { cents, day, id, percent, text } from '../api/fields';
 import { answerReason, cardDetails } from '../card-devices/answer';
 import { type ItemDraft, itemDraft } from '../items/schemas';
 
-import { paymentMethod, tillMethod } from './methods';
+import { correctableMethod, paymentMethod } from './methods';
 import { customer, saleStatus } from './schemas';
 
 export const MAX_LINES = 500;
@@ -111,7 +111,10 @@ export const returnRequest = z.object({
 });
 export type ReturnRequest = z.input<typeof returnRequest>;
 
-export const methodCorrection = z.object({ paymentId: id, method: tillMethod });
+export const methodCorrection = z.object({
+  paymentId: id,
+  method: correctableMethod,
+});
 export type MethodCorrection = z.infer<typeof methodCorrection>;
 
 export const approvalRequest = z.object({

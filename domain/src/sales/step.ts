@@ -1,4 +1,4 @@
-import { isCard, type PaymentMethod } from './methods';
+import { type PaymentMethod, usesDevice } from './methods';
 import type { MoneyReturn, SaleRecord, Transfer } from './schemas';
 
 /** What a rule needs to know of the moment at which a sale changes. */
@@ -25,7 +25,7 @@ export function openTransfer(
   amount: number,
   step: UserStep,
 ): Omit<MoneyReturn, 'kind'> {
-  const card = isCard(start.method);
+  const card = usesDevice(start.method);
   return {
     id: start.id,
     method: start.method,

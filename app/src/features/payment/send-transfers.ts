@@ -7,7 +7,7 @@ import {
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import { formatMoney } from '@consign/domain/money/format';
-import { isCard } from '@consign/domain/sales/methods';
+import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { findTransfer } from '@consign/domain/sales/transfers';
 
@@ -93,7 +93,7 @@ export const sendTransfers =
         sale = reply;
         dispatch(noteSale(sale));
         const saved = findTransfer(sale, transfer.id);
-        if (saved && isCard(saved.method)) {
+        if (saved && usesDevice(saved.method)) {
           const method = dispatch(cardMethod(saved.method, transfer.device));
           method.start(saved.amount, sale.id, saved);
         } else if (saved?.method === 'cash' && saved.amount > 0) {

@@ -3,7 +3,7 @@ import type { Attempt } from '@consign/card-methods/flow/payment-flow';
 import { isNeeded, type Stage } from '@consign/card-methods/stage';
 import { formatMoney } from '@consign/domain/money/format';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
-import { isCard } from '@consign/domain/sales/methods';
+import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
 
@@ -132,7 +132,7 @@ function paidInFull({ sale, stage: { transfer } }: Situation): Wording {
     return { ...look, amount: change, title: 'Change to give', lines };
   }
   const lines = [
-    isCard(last.method) && 'Card approved',
+    usesDevice(last.method) && 'Card approved',
     last.method === 'cash' && 'No change to give',
     last.method === 'credit_note' && 'By credit note',
     receipt(sale.number),
@@ -174,7 +174,7 @@ function toReturn(situation: Situation): Wording {
 }
 
 function givenBack({ stage: { transfer } }: Situation): Wording {
-  const byCard = isCard(transfer.method) ? 'Refunded to the card' : null;
+  const byCard = usesDevice(transfer.method) ? 'Refunded to the card' : null;
   return {
     icon: 'approved',
     tone: 'success',
@@ -192,7 +192,7 @@ export function wordingOf(situation: Situation): Wording {
     situation;
   const { transfer } = stage;
   const { amount } = transfer;
-  const icon = isCard(transfer.method) ? transfer.method : 'card';
+  const icon = usesDevice(transfer.method) ? transfer.method : 'card';
   const asking = { icon, tone: 'tint', amount } as const;
   const doubt = { icon: 'unknown', tone: 'warning', amount } as const;
   const failure = { icon: 'declined', tone: 'danger', amount } as const;

@@ -1,9 +1,9 @@
 import { formatMoney } from '@consign/domain/money/format';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
 import {
-  isCard,
   methodLabels,
   type PaymentMethod,
+  usesDevice,
 } from '@consign/domain/sales/methods';
 import type {
   AnswerSource,
@@ -26,8 +26,10 @@ export const saleStatusLabels: Record<SaleStatus, string> = {
   failed: 'Failed',
 };
 
-export const methodIcon = (method: PaymentMethod): IconName =>
-  method === 'credit_note' ? 'creditNote' : method;
+export function methodIcon(method: PaymentMethod): IconName {
+  if (method === 'consignor_balance') return 'consignor';
+  return method === 'credit_note' ? 'creditNote' : method;
+}
 
 export const saleTitle = ({ number }: Pick<Sale, 'number'>): string =>
   number === null ? 'Unpaid sale' : `Receipt ${formatReceiptNumber(number)}`;
@@ -72,7 +74,10 @@ export function transferFacts(transfer: Transfer): string {
   const { method, amount, confirmedBy, providerRef, card, code } = transfer;
   const tendered = transfer.kind === 'payment' ? transfer.tendered : null;
   return facts(
-    isCard(method) && isPaid(transfer) && confirmedBy && proofs[confirmedBy],
+    usesDevice(method) &&
+      isPaid(transfer) &&
+      confirmedBy &&
+      proofs[confirmedBy],
     card?.lastFour && `Card ending ${card.lastFour}`,
     providerRef && `Slip ${providerRef}`,
     code && formatCode(code),

@@ -49,6 +49,9 @@ const fr: typeof en = {
     tap: 'Sans contact',
     terminal: 'Terminal',
     reader: 'Lecteur',
+    cheque: 'Chèque',
+    transfer: 'Virement',
+    consignor_balance: 'Solde déposant',
     credit_note: 'Avoir',
   },
   cash: {

@@ -1,5 +1,5 @@
 import { withBalances } from '@consign/domain/sales/balances';
-import { isCard } from '@consign/domain/sales/methods';
+import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale, SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 import { withTransfer } from '@consign/domain/sales/step';
 import {
@@ -44,7 +44,7 @@ async function transferChanged(
   if (!isPaid(transfer)) return;
   const wasPaid = before !== undefined && isPaid(before);
   const newCard =
-    isCard(transfer.method) && !(wasPaid && isCard(before.method));
+    usesDevice(transfer.method) && !(wasPaid && usesDevice(before.method));
   if (transfer.kind === 'payment' && newCard) {
     write.setShop({ lastCardPaymentAt: write.now });
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { notFound } from '@consign/domain/api/refusal';
 import type { PaymentStart } from '@consign/domain/sales/paying';
 import type { PaymentRequest } from '@consign/domain/sales/requests';
 import type { Step, UserStep } from '@consign/domain/sales/step';
@@ -25,6 +26,7 @@ export async function paymentStart(
   request: PaymentRequest,
 ): Promise<PaymentStart> {
   const start = { ...request, id: request.id ?? randomUUID() };
+  if (request.method === 'consignor_balance') throw notFound('consignor');
   if (request.method !== 'credit_note') return start;
   const code = request.code ?? '';
   return { ...start, note: await readCreditNote(write.db, write.shopId, code) };

@@ -23,6 +23,8 @@ const kindLabels: Record<JournalKind, string> = {
   sale: 'Sale',
   refund: 'Refund',
   void: 'Voided sale',
+  voucher: 'Gift card or deposit',
+  voucher_refund: 'Gift card or deposit refunded',
   correction: 'Payment put right',
   float: 'Float set',
   close: 'Register closed',

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 
 import { isNeeded, linkFailed, type Stage } from '@consign/card-methods/stage';
-import { isCard, methodLabels } from '@consign/domain/sales/methods';
+import { methodLabels, usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
 import { unsettledOf } from '@consign/domain/sales/unsettled';
@@ -50,7 +50,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
   const byHand = sale.payments.some(
     payment =>
       isPaid(payment) &&
-      isCard(payment.method) &&
+      usesDevice(payment.method) &&
       payment.confirmedBy === 'hand',
   );
 

@@ -1,5 +1,5 @@
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
-import { isCard, type PaymentMethod } from '@consign/domain/sales/methods';
+import { type PaymentMethod, usesDevice } from '@consign/domain/sales/methods';
 
 import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
 import { tillDevice } from '@app/features/card-devices/till-device';
@@ -23,7 +23,7 @@ export function useCardChoice(): (
   const devices = useCardDevices().data?.devices ?? [];
   const chosen = useAppSelector(state => state.cardDevices.chosen);
   return (option, amount) => {
-    if (!isCard(option)) return { device: null, note: null };
+    if (!usesDevice(option)) return { device: null, note: null };
     const device = tillDevice(devices, option, chosen[option]);
     const passedOver =
       !device &&

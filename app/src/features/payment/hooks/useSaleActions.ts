@@ -5,7 +5,7 @@ import { isNeeded } from '@consign/card-methods/stage';
 import { speaksCaisseAp } from '@consign/domain/card-devices/links';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import { formatMoney } from '@consign/domain/money/format';
-import { isCard, type MethodAmount } from '@consign/domain/sales/methods';
+import { type MethodAmount, usesDevice } from '@consign/domain/sales/methods';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
 import { cancelSale } from '@consign/domain/sales/routes';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
@@ -92,7 +92,7 @@ export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
   async function again(keyed = false) {
     const now = latest();
     const { method, amount } = transfer;
-    if (!isCard(method)) return;
+    if (!usesDevice(method)) return;
     if (transfer.kind === 'return') {
       return giveBack(sale.id, { method, amount, keyed });
     }

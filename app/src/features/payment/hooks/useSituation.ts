@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { actionOf, linkOf } from '@consign/card-methods/methods/shared';
 import { stageOf } from '@consign/card-methods/stage';
-import { isCard } from '@consign/domain/sales/methods';
+import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { isLive } from '@consign/domain/sales/transfers';
 
@@ -34,7 +34,7 @@ export function useSituation(
   const attempt = attempts[transfer.id];
   const method = dispatch(
     cardMethod(
-      isCard(transfer.method) ? transfer.method : 'terminal',
+      usesDevice(transfer.method) ? transfer.method : 'terminal',
       devices?.find(({ id }) => id === transfer.deviceId) ?? null,
     ),
   );
