@@ -1,48 +1,80 @@
-import {
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
+import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { sqlitePath } from '../src/db/open-database';
 import { checkJournal } from '../src/features/journal/check';
 import { checkRegisterChain } from '../src/features/police-register/check';
 
+import { createTestDatabase } from './test-database';
 import { ok, startServer } from './test-server';
-import { tillOf } from './till';
+import { pay, refusal, tillOf } from './till';
 
 const folder = new URL('fixtures/', import.meta.url);
 const unpack = name => gunzipSync(readFileSync(new URL(name, folder)));
-const releases = readdirSync(folder).flatMap(
-  name => /^(.+)\.db\.gz$/.exec(name)?.[1] ?? [],
-);
+const ending = process.env.TEST_DATABASE_URL ? '.sql.gz' : '.db.gz';
+const releases = readdirSync(folder)
+  .filter(name => name.endsWith(ending))
+  .map(name => name.slice(0, -ending.length));
+
+async function load(
+  release,
+  { DATA_DIR, DATABASE_URL }: Record<string, string>,
+) {
+  const bytes = unpack(release + ending);
+  if (!DATABASE_URL) return writeFileSync(sqlitePath(DATA_DIR), bytes);
+  const client = new pg.Client(DATABASE_URL);
+  await client.connect();
+  await client.query(bytes.toString()).finally(() => client.end());
+}
+
+/** Pieces that changed together come in any order. */
+const inIdOrder = reply =>
+  reply.items
+    ? {
+        ...reply,
+        items: reply.items.toSorted((a, b) => a.id.localeCompare(b.id)),
+      }
+    : reply;
+
+async function finishWhatWasUnderWay(owner, { creditNote, pending, lent }) {
+  const till = tillOf(owner);
+  expect(
+    await till.answer(pending, { id: pending.paymentId }, 'paid'),
+  ).toMatchObject({ status: 'paid', total: 3300 });
+  expect(
+    await till.sell(
+      await till.stock(creditNote.left),
+      pay('credit_note', { code: creditNote.code }),
+    ),
+  ).toMatchObject({ status: 'paid' });
+  expect(await refusal(till.attempt.sell([lent]))).toBe('409 item_unavailable');
+  await ok(owner.post(`/pop-ups/${lent.popUpId}/end`));
+  expect((await till.sell([lent])).status).toBe('paid');
+}
 
 test.each(releases)(
   'the database of %s opens whole, and trades on',
   async release => {
-    const { now, token, email, password, photo, replies } = JSON.parse(
-      unpack(`${release}.json.gz`).toString(),
-    );
+    const { now, token, email, password, photo, replies, underWay } =
+      JSON.parse(unpack(`${release}.json.gz`).toString());
     vi.useFakeTimers({ now: new Date(now), toFake: ['Date'] });
-    const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'consign-till-'));
-    writeFileSync(sqlitePath(DATA_DIR), unpack(`${release}.db.gz`));
-    const server = await startServer({ DATA_DIR, DATABASE_URL: undefined });
+    const { env, remove } = await createTestDatabase();
+    await load(release, env);
+    const server = await startServer(env);
     onTestFinished(async () => {
       await server.close();
       vi.useRealTimers();
-      rmSync(DATA_DIR, { recursive: true });
+      await remove();
     });
 
     const owner = server.as(token);
     for (const [url, reply] of Object.entries(replies))
-      expect(await ok(owner.get(url)), url).toMatchObject(reply);
+      expect(inIdOrder(await ok(owner.get(url))), url).toMatchObject(
+        inIdOrder(reply),
+      );
     const picture = await owner.get(`/photos/${photo}`);
     expect(picture.headers['content-type']).toMatch(/^image/);
     // It is the only picture that a kept database holds.
@@ -58,6 +90,7 @@ test.each(releases)(
       ...replies['/sales?limit=1000'].sales.map(sale => sale.number),
     );
     expect((await till.sell(await till.stock(1000))).number).toBe(last + 1);
+    if (underWay) await finishWhatWasUnderWay(owner, underWay);
     for (const check of [checkJournal, checkRegisterChain]) {
       expect(await check(server.ctx.db, shop.id)).toMatchObject({
         brokenAt: null,
