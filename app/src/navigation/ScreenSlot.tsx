@@ -17,6 +17,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Boundary } from '@app/components/Boundary/Boundary';
 import { FrameContext } from '@app/components/Screen/frame';
 import { Spinner } from '@app/components/Spinner/Spinner';
+import { i18n } from '@app/language/i18n';
 import { usePalette } from '@app/theme/usePalette';
 import { useWide } from '@app/theme/useWide';
 
@@ -79,9 +80,12 @@ export function ScreenSlot(props: Props): JSX.Element | null {
     // The sidebar stands in for More.
     const hasBack = below !== undefined && !(wide && below === 'More');
     const title =
-      knownScreens.get().find(screen => screen.name === below)?.title ?? 'Back';
+      knownScreens
+        .get()
+        .find(screen => screen.name === below)
+        ?.title() ?? i18n.t('Back');
     return {
-      title: entry.title,
+      title: entry.title(),
       back: hasBack ? { title, go: navigation.goBack } : undefined,
       reachesBottom: wide || !navigation.getParent(),
     };

@@ -5,6 +5,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import {
   HAIRLINE,
   radius,
@@ -33,7 +34,7 @@ function Entry({
   const palette = usePalette();
   return (
     <Tappable
-      aria-label={label}
+      aria-label={label()}
       {...current(selected)}
       feedback={selected ? 'fade' : 'highlight'}
       onPress={onPress}
@@ -45,7 +46,7 @@ function Entry({
         color={selected ? 'onTint' : 'text'}
         style={styles.label}
       >
-        {label}
+        {label()}
       </Text>
     </Tappable>
   );
@@ -79,12 +80,21 @@ export function Sidebar({
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="navigation" aria-label="Screens" style={[styles.sidebar, look]}>
+    <View
+      role="navigation"
+      aria-label={i18n.t('Screens')}
+      style={[styles.sidebar, look]}
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <Text variant="title" numberOfLines={2} style={styles.shop}>
           {shopName}
         </Text>
-        <Entry label="Find" icon="find" color="grey" onPress={openFind} />
+        <Entry
+          label={() => i18n.t('Find')}
+          icon="find"
+          color="grey"
+          onPress={openFind}
+        />
         {menu.map((group, place) => (
           <View key={place} style={place > 0 && styles.nextGroup}>
             {group.map(({ name, ...entry }) => (

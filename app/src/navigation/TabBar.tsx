@@ -5,6 +5,7 @@ import type { JSX } from 'react';
 import { Icon } from '@app/components/Icon/Icon';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import type { IconName } from '@app/theme/icons';
 import { HAIRLINE } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -50,17 +51,21 @@ export function TabBar({ state, insets }: BottomTabBarProps): JSX.Element {
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="navigation" aria-label="Screens" style={[styles.bar, look]}>
-      {tabs.map(({ name, icon }) => (
+    <View
+      role="navigation"
+      aria-label={i18n.t('Screens')}
+      style={[styles.bar, look]}
+    >
+      {tabs.map(({ name, label, icon }) => (
         <Tab
           key={name}
-          label={name}
+          label={label()}
           icon={icon}
           selected={state.routes[state.index]?.name === stackOf(name)}
           onPress={() => goToSection(name)}
         />
       ))}
-      <Tab label="Find" icon="find" onPress={openFind} />
+      <Tab label={i18n.t('Find')} icon="find" onPress={openFind} />
     </View>
   );
 }

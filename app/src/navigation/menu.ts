@@ -1,3 +1,4 @@
+import { i18n } from '@app/language/i18n';
 import type { SquareColor } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 
@@ -5,10 +6,10 @@ import type { ScreenName } from './params';
 
 /** Each tab is a stack that starts at the screen of this name. */
 export const tabs = [
-  { name: 'Home', icon: 'home' },
-  { name: 'Till', icon: 'till' },
-  { name: 'Stock', icon: 'stock' },
-  { name: 'More', icon: 'more' },
+  { name: 'Home', label: () => i18n.t('Home'), icon: 'home' },
+  { name: 'Till', label: () => i18n.t('Till'), icon: 'till' },
+  { name: 'Stock', label: () => i18n.t('Stock'), icon: 'stock' },
+  { name: 'More', label: () => i18n.t('More'), icon: 'more' },
 ] as const;
 
 export const isTab = (name: string): boolean =>
@@ -18,7 +19,7 @@ export const stackOf = (tab: string): string => `${tab}Tab`;
 
 export interface MenuEntry {
   name: ScreenName;
-  label: string;
+  label: () => string;
   icon: IconName;
   color: SquareColor;
 }
@@ -26,50 +27,90 @@ export interface MenuEntry {
 /** The groups of the sidebar, and of More on a phone. */
 export const menu = [
   [
-    { name: 'Home', label: 'Home', icon: 'home', color: 'blue' },
-    { name: 'Till', label: 'Till', icon: 'till', color: 'blue' },
-    { name: 'Sales', label: 'Sales', icon: 'sales', color: 'blue' },
+    { name: 'Home', label: () => i18n.t('Home'), icon: 'home', color: 'blue' },
+    { name: 'Till', label: () => i18n.t('Till'), icon: 'till', color: 'blue' },
+    {
+      name: 'Sales',
+      label: () => i18n.t('Sales'),
+      icon: 'sales',
+      color: 'blue',
+    },
     {
       name: 'CloseRegister',
-      label: 'Close register',
+      label: () => i18n.t('Close register'),
       icon: 'closeRegister',
       color: 'blue',
     },
   ],
   [
-    { name: 'Stock', label: 'Stock', icon: 'stock', color: 'orange' },
-    { name: 'Labels', label: 'Labels', icon: 'label', color: 'orange' },
-    { name: 'Lots', label: 'Purchase lots', icon: 'lot', color: 'orange' },
+    {
+      name: 'Stock',
+      label: () => i18n.t('Stock'),
+      icon: 'stock',
+      color: 'orange',
+    },
+    {
+      name: 'Labels',
+      label: () => i18n.t('Labels'),
+      icon: 'label',
+      color: 'orange',
+    },
+    {
+      name: 'Lots',
+      label: () => i18n.t('Purchase lots'),
+      icon: 'lot',
+      color: 'orange',
+    },
     {
       name: 'ToReceive',
-      label: 'To receive',
+      label: () => i18n.t('To receive'),
       icon: 'toReceive',
       color: 'purple',
     },
-    { name: 'Messages', label: 'Messages', icon: 'messages', color: 'purple' },
-    { name: 'Parcels', label: 'My parcels', icon: 'parcel', color: 'purple' },
+    {
+      name: 'Messages',
+      label: () => i18n.t('Messages'),
+      icon: 'messages',
+      color: 'purple',
+    },
+    {
+      name: 'Parcels',
+      label: () => i18n.t('My parcels'),
+      icon: 'parcel',
+      color: 'purple',
+    },
   ],
   [
     {
       name: 'Consignors',
-      label: 'Consignors',
+      label: () => i18n.t('Consignors'),
       icon: 'consignor',
       color: 'green',
     },
     {
       name: 'PoliceRegister',
-      label: 'Police register',
+      label: () => i18n.t('Police register'),
       icon: 'policeRegister',
       color: 'teal',
     },
     {
       name: 'Accounting',
-      label: 'Accounting',
+      label: () => i18n.t('Accounting'),
       icon: 'accounting',
       color: 'teal',
     },
-    { name: 'Shops', label: 'Shops and pop-ups', icon: 'shop', color: 'teal' },
-    { name: 'Settings', label: 'Settings', icon: 'settings', color: 'grey' },
+    {
+      name: 'Shops',
+      label: () => i18n.t('Shops and pop-ups'),
+      icon: 'shop',
+      color: 'teal',
+    },
+    {
+      name: 'Settings',
+      label: () => i18n.t('Settings'),
+      icon: 'settings',
+      color: 'grey',
+    },
   ],
 ] as const satisfies MenuEntry[][];
 

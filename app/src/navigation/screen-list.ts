@@ -6,7 +6,7 @@ interface Entry<Name extends ScreenName> {
   name: Name;
   /** Its URL under `/app/`, with `:name` for a parameter. Others go in the query. */
   path: string;
-  title: string;
+  title: () => string;
   /** A card over the tabs. Otherwise it is pushed, and keeps the tabs or sidebar. */
   modal?: boolean;
   /** Holds typed text, so it stays open while another sidebar entry is used. */

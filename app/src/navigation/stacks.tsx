@@ -45,7 +45,7 @@ const routeFor = (entry: ScreenEntry) => (
     getId={({ params }) =>
       params && 'id' in params ? String(params.id) : undefined
     }
-    options={{ ...(entry.modal ? modal : pushed), title: entry.title }}
+    options={{ ...(entry.modal ? modal : pushed), title: entry.title() }}
   >
     {props => <ScreenSlot {...props} entry={entry} />}
   </Stack.Screen>

@@ -1,10 +1,11 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const cardDevicesScreens: ScreenList = [
   {
     name: 'CardDevices',
     path: 'settings/card-devices',
-    title: 'Card devices',
+    title: () => i18n.t('Card devices'),
     load: () =>
       import('./screens/CardDevicesScreen').then(
         file => file.CardDevicesScreen,
@@ -13,14 +14,14 @@ export const cardDevicesScreens: ScreenList = [
   {
     name: 'CardDevice',
     path: 'settings/card-devices/:id',
-    title: 'Card device',
+    title: () => i18n.t('Card device'),
     load: () =>
       import('./screens/CardDeviceScreen').then(file => file.CardDeviceScreen),
   },
   {
     name: 'CardDeviceForm',
     path: 'settings/card-device-form',
-    title: 'Card device',
+    title: () => i18n.t('Card device'),
     modal: true,
     load: () =>
       import('./screens/CardDeviceFormScreen').then(

@@ -1,31 +1,32 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const consignorsScreens: ScreenList = [
   {
     name: 'Consignors',
     path: 'consignors',
-    title: 'Consignors',
+    title: () => i18n.t('Consignors'),
     load: () =>
       import('./screens/ConsignorsScreen').then(file => file.ConsignorsScreen),
   },
   {
     name: 'Consignor',
     path: 'consignors/:id',
-    title: 'Consignor',
+    title: () => i18n.t('Consignor'),
     load: () =>
       import('./screens/ConsignorScreen').then(file => file.ConsignorScreen),
   },
   {
     name: 'Ledger',
     path: 'consignors/:id/ledger',
-    title: 'Ledger',
+    title: () => i18n.t('Ledger'),
     load: () =>
       import('./screens/LedgerScreen').then(file => file.LedgerScreen),
   },
   {
     name: 'ConsignorForm',
     path: 'consignor-form',
-    title: 'Consignor',
+    title: () => i18n.t('Consignor'),
     modal: true,
     load: () =>
       import('./screens/ConsignorFormScreen').then(
@@ -35,7 +36,7 @@ export const consignorsScreens: ScreenList = [
   {
     name: 'Contract',
     path: 'consignors/:id/contract',
-    title: 'Contract',
+    title: () => i18n.t('Contract'),
     modal: true,
     load: () =>
       import('./screens/ContractScreen').then(file => file.ContractScreen),

@@ -1,10 +1,11 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const drawerScreens: ScreenList = [
   {
     name: 'CloseRegister',
     path: 'close-register',
-    title: 'Close register',
+    title: () => i18n.t('Close register'),
     keepsDraft: true,
     load: () =>
       import('./screens/CloseRegisterScreen').then(
@@ -14,14 +15,14 @@ export const drawerScreens: ScreenList = [
   {
     name: 'PastCloses',
     path: 'closes',
-    title: 'Past closes',
+    title: () => i18n.t('Past closes'),
     load: () =>
       import('./screens/PastClosesScreen').then(file => file.PastClosesScreen),
   },
   {
     name: 'DayReport',
     path: 'closes/:id',
-    title: 'Day report',
+    title: () => i18n.t('Day report'),
     load: () =>
       import('./screens/DayReportScreen').then(file => file.DayReportScreen),
   },

@@ -34,7 +34,9 @@ export function searchScreens(
         !modal && !path.includes(':') && name !== 'More',
     )
     .filter(({ title }) =>
-      words.every(word => searchWords(title).some(own => own.startsWith(word))),
+      words.every(word =>
+        searchWords(title()).some(own => own.startsWith(word)),
+      ),
     )
     .slice(0, MOST);
 }

@@ -1,10 +1,11 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const payoutsScreens: ScreenList = [
   {
     name: 'NewPayout',
     path: 'consignors/:consignorId/payout',
-    title: 'Pay out',
+    title: () => i18n.t('Pay out'),
     modal: true,
     load: () =>
       import('./screens/NewPayoutScreen').then(file => file.NewPayoutScreen),
@@ -12,7 +13,7 @@ export const payoutsScreens: ScreenList = [
   {
     name: 'Payout',
     path: 'payouts/:id',
-    title: 'Payout',
+    title: () => i18n.t('Payout'),
     load: () =>
       import('./screens/PayoutScreen').then(file => file.PayoutScreen),
   },

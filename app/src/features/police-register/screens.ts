@@ -1,10 +1,11 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const policeRegisterScreens: ScreenList = [
   {
     name: 'PoliceRegister',
     path: 'police-register',
-    title: 'Police register',
+    title: () => i18n.t('Police register'),
     load: () =>
       import('./screens/PoliceRegisterScreen').then(
         file => file.PoliceRegisterScreen,
@@ -13,7 +14,7 @@ export const policeRegisterScreens: ScreenList = [
   {
     name: 'RegisterLine',
     path: 'police-register/:id',
-    title: 'Register line',
+    title: () => i18n.t('Register line'),
     load: () =>
       import('./screens/RegisterLineScreen').then(
         file => file.RegisterLineScreen,
@@ -22,7 +23,7 @@ export const policeRegisterScreens: ScreenList = [
   {
     name: 'Correction',
     path: 'police-register/:id/correct',
-    title: 'Correction',
+    title: () => i18n.t('Correction'),
     modal: true,
     load: () =>
       import('./screens/CorrectionScreen').then(file => file.CorrectionScreen),

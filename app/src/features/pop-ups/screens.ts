@@ -1,16 +1,17 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const popUpsScreens: ScreenList = [
   {
     name: 'Shops',
     path: 'shops',
-    title: 'Shops and pop-ups',
+    title: () => i18n.t('Shops and pop-ups'),
     load: () => import('./screens/ShopsScreen').then(file => file.ShopsScreen),
   },
   {
     name: 'NewShop',
     path: 'shops/new',
-    title: 'New shop',
+    title: () => i18n.t('New shop'),
     modal: true,
     load: () =>
       import('./screens/NewShopScreen').then(file => file.NewShopScreen),
@@ -18,7 +19,7 @@ export const popUpsScreens: ScreenList = [
   {
     name: 'NewPopUp',
     path: 'shops/pop-up',
-    title: 'New pop-up',
+    title: () => i18n.t('New pop-up'),
     modal: true,
     load: () =>
       import('./screens/NewPopUpScreen').then(file => file.NewPopUpScreen),

@@ -1,10 +1,11 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const reconciliationScreens: ScreenList = [
   {
     name: 'Reconciliation',
     path: 'accounting/cards',
-    title: 'Card reconciliation',
+    title: () => i18n.t('Card reconciliation'),
     load: () =>
       import('./screens/ReconciliationScreen').then(
         file => file.ReconciliationScreen,
@@ -13,7 +14,7 @@ export const reconciliationScreens: ScreenList = [
   {
     name: 'CardDay',
     path: 'accounting/cards/:day',
-    title: 'Card payments',
+    title: () => i18n.t('Card payments'),
     load: () =>
       import('./screens/CardDayScreen').then(file => file.CardDayScreen),
   },

@@ -1,22 +1,23 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const salesScreens: ScreenList = [
   {
     name: 'Sales',
     path: 'sales',
-    title: 'Sales',
+    title: () => i18n.t('Sales'),
     load: () => import('./screens/SalesScreen').then(file => file.SalesScreen),
   },
   {
     name: 'Sale',
     path: 'sales/:id',
-    title: 'Sale',
+    title: () => i18n.t('Sale'),
     load: () => import('./screens/SaleScreen').then(file => file.SaleScreen),
   },
   {
     name: 'Refund',
     path: 'sales/:id/refund',
-    title: 'Refund',
+    title: () => i18n.t('Refund'),
     modal: true,
     load: () =>
       import('./screens/RefundScreen').then(file => file.RefundScreen),
@@ -24,7 +25,7 @@ export const salesScreens: ScreenList = [
   {
     name: 'Exchange',
     path: 'sales/:id/exchange',
-    title: 'Exchange',
+    title: () => i18n.t('Exchange'),
     modal: true,
     load: () =>
       import('./screens/ExchangeScreen').then(file => file.ExchangeScreen),
@@ -32,7 +33,7 @@ export const salesScreens: ScreenList = [
   {
     name: 'PutRight',
     path: 'sales/:id/put-right',
-    title: 'Put right',
+    title: () => i18n.t('Put right'),
     modal: true,
     load: () =>
       import('./screens/PutRightScreen').then(file => file.PutRightScreen),

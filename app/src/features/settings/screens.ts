@@ -1,17 +1,18 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const settingsScreens: ScreenList = [
   {
     name: 'Settings',
     path: 'settings',
-    title: 'Settings',
+    title: () => i18n.t('Settings'),
     load: () =>
       import('./screens/SettingsScreen').then(file => file.SettingsScreen),
   },
   {
     name: 'ShopDetails',
     path: 'settings/shop',
-    title: 'Shop details',
+    title: () => i18n.t('Shop details'),
     modal: true,
     load: () =>
       import('./screens/ShopDetailsScreen').then(
@@ -21,7 +22,7 @@ export const settingsScreens: ScreenList = [
   {
     name: 'MoneyRules',
     path: 'settings/money',
-    title: 'VAT and payouts',
+    title: () => i18n.t('VAT and payouts'),
     modal: true,
     load: () =>
       import('./screens/MoneyRulesScreen').then(file => file.MoneyRulesScreen),
@@ -29,20 +30,20 @@ export const settingsScreens: ScreenList = [
   {
     name: 'Plan',
     path: 'settings/plan',
-    title: 'Plan',
+    title: () => i18n.t('Plan'),
     modal: true,
     load: () => import('./screens/PlanScreen').then(file => file.PlanScreen),
   },
   {
     name: 'Users',
     path: 'settings/users',
-    title: 'Users',
+    title: () => i18n.t('Users'),
     load: () => import('./screens/UsersScreen').then(file => file.UsersScreen),
   },
   {
     name: 'Support',
     path: 'settings/support',
-    title: 'Support',
+    title: () => i18n.t('Support'),
     load: () =>
       import('./screens/SupportScreen').then(file => file.SupportScreen),
   },

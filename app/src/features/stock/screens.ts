@@ -1,22 +1,23 @@
+import { i18n } from '@app/language/i18n';
 import type { ScreenList } from '@app/navigation/screen-list';
 
 export const stockScreens: ScreenList = [
   {
     name: 'Stock',
     path: 'stock',
-    title: 'Stock',
+    title: () => i18n.t('Stock'),
     load: () => import('./screens/StockScreen').then(file => file.StockScreen),
   },
   {
     name: 'Item',
     path: 'stock/:id',
-    title: 'Piece',
+    title: () => i18n.t('Piece'),
     load: () => import('./screens/ItemScreen').then(file => file.ItemScreen),
   },
   {
     name: 'ItemForm',
     path: 'stock/form',
-    title: 'New piece',
+    title: () => i18n.t('New piece'),
     modal: true,
     load: () =>
       import('./screens/ItemFormScreen').then(file => file.ItemFormScreen),
@@ -24,7 +25,7 @@ export const stockScreens: ScreenList = [
   {
     name: 'MergeItems',
     path: 'stock/:id/merge',
-    title: 'Merge',
+    title: () => i18n.t('Merge'),
     modal: true,
     load: () =>
       import('./screens/MergeItemsScreen').then(file => file.MergeItemsScreen),

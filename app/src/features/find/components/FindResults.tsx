@@ -48,7 +48,7 @@ export function FindResults({
             return (
               <Row
                 key={name}
-                label={<Highlight text={title} query={text} />}
+                label={<Highlight text={title()} query={text} />}
                 icon={entry?.icon ?? 'open'}
                 iconColor={entry?.color ?? 'grey'}
                 onPress={opening(() => goToRoute(name))}

@@ -5,6 +5,7 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
+import { i18n } from '@app/language/i18n';
 import { isTab, menu } from '@app/navigation/menu';
 import { go } from '@app/navigation/navigate';
 
@@ -20,7 +21,7 @@ export function MoreScreen(): JSX.Element {
             .map(({ name, label, icon, color }) => (
               <Row
                 key={name}
-                label={label}
+                label={label()}
                 icon={icon}
                 iconColor={color}
                 onPress={() => go(name)}
@@ -30,7 +31,7 @@ export function MoreScreen(): JSX.Element {
       ))}
       <Group>
         <Row
-          label="Sync"
+          label={i18n.t('Sync')}
           icon="synced"
           iconColor="grey"
           value={sync.word}
