@@ -1,3 +1,6 @@
 import { defineReasons } from '../language/reason';
 
-export const receiptsReasons = defineReasons('receipts', {});
+export const receiptsReasons = defineReasons('receipts', {
+  refundNotFound: i18n => i18n.t('This refund was not found.'),
+  notPaidYet: i18n => i18n.t('There is no receipt until the money has moved.'),
+});

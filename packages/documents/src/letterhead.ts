@@ -1,8 +1,6 @@
 import type { Shop } from '@consign/domain/accounts/schemas';
-import { formatDay } from '@consign/domain/time/format';
+import { translatorFor } from '@consign/domain/language/translators';
 import { shopClock } from '@consign/domain/time/shop-time';
-
-import { wordsIn } from './words';
 
 /** What a document needs to know of its shop. */
 export type Letterhead = Pick<
@@ -20,14 +18,14 @@ export type Letterhead = Pick<
 
 /** The lines under the shop's name; what is not set is left out. */
 export function identityLines(shop: Letterhead): string[] {
-  const words = wordsIn(shop.language);
+  const i18n = translatorFor(shop.language);
   return [
     shop.address,
     shop.phone,
     shop.email,
     shop.registrationNumber &&
-      `${words.registrationNumber} ${shop.registrationNumber}`,
-    shop.vatNumber && `${words.vatNumber} ${shop.vatNumber}`,
+      i18n.t('SIRET {number}', { number: shop.registrationNumber }),
+    shop.vatNumber && i18n.t('VAT no. {number}', { number: shop.vatNumber }),
   ].filter(Boolean);
 }
 
@@ -38,14 +36,13 @@ export function documentDay(instant: string, shop: Calendar): string {
   const day = shopClock(instant, shop.timeZone).slice(0, 10);
   return shop.language === 'fr'
     ? day.split('-').reverse().join('/')
-    : formatDay(day);
+    : translatorFor(shop.language).day(day);
 }
 
 export const documentTime = (instant: string, shop: Calendar): string =>
   `${documentDay(instant, shop)} ${shopClock(instant, shop.timeZone).slice(11)}`;
 
-/** `5.5%`, or in French `5,5 %`. */
-export const documentPercent = (value: number, shop: Calendar): string =>
-  shop.language === 'fr'
-    ? `${String(value).replace('.', ',')}\u00a0%`
-    : `${value}%`;
+export function practiceNotice({ language }: Letterhead): string {
+  const i18n = translatorFor(language);
+  return i18n.t('PRACTICE SHOP - NOT VALID');
+}

@@ -3,12 +3,12 @@ import {
   type Signature,
   SIGNATURE_PAD,
 } from '@consign/domain/consignors/contract';
+import { translatorFor } from '@consign/domain/language/translators';
 
 import { documentTime, type Letterhead } from '../letterhead';
 import type { Sheet, SheetBlock } from '../sheet/sheet';
 
 import { type CoverNote, coverNote } from './cover-note';
-import { consignorWords } from './words';
 
 /** Everything as it was when the consignor signed. */
 export interface SignedContract {
@@ -25,10 +25,11 @@ export function contractSheet(contract: SignedContract): Sheet {
     { kind: 'heading', text: `${i + 1}. ${clause.heading}` },
     { kind: 'paragraph', text: clause.text },
   ]);
-  const caption = consignorWords(shop.language).signedBy(
-    contract.signer,
-    documentTime(contract.signedAt, shop),
-  );
+  const i18n = translatorFor(shop.language);
+  const caption = i18n.t('Signed on screen by {name}, {time}', {
+    name: contract.signer,
+    time: documentTime(contract.signedAt, shop),
+  });
   return {
     shop,
     title: terms.title,
@@ -44,9 +45,11 @@ export function contractSheet(contract: SignedContract): Sheet {
   };
 }
 
-export const contractNote = (contract: SignedContract): CoverNote =>
-  coverNote(
+export function contractNote(contract: SignedContract): CoverNote {
+  const i18n = translatorFor(contract.shop.language);
+  return coverNote(
     contractSheet(contract),
     contract.signer,
-    consignorWords(contract.shop.language).contractMail,
+    i18n.t('Here is the consignment contract that you signed.'),
   );
+}

@@ -1,18 +1,21 @@
-import type { Sheet } from '../sheet/sheet';
+import { translatorFor } from '@consign/domain/language/translators';
 
-import { consignorWords } from './words';
+import type { Sheet } from '../sheet/sheet';
 
 export interface CoverNote {
   subject: string;
   text: string;
 }
 
-/** The few lines of the e-mail that carries a sheet to a consignor. */
-export const coverNote = (
+/** The few lines of the e-mail that carries a sheet. */
+export function coverNote(
   { shop, title }: Sheet,
   name: string,
   message: string,
-): CoverNote => ({
-  subject: `${title} - ${shop.name}`,
-  text: `${consignorWords(shop.language).hello} ${name},\n\n${message}\n\n${shop.name}`,
-});
+): CoverNote {
+  const i18n = translatorFor(shop.language);
+  return {
+    subject: `${title} - ${shop.name}`,
+    text: [i18n.t('Hello {name},', { name }), message, shop.name].join('\n\n'),
+  };
+}

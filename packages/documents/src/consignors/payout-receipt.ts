@@ -1,5 +1,5 @@
+import { translatorFor } from '@consign/domain/language/translators';
 import { sum } from '@consign/domain/money/arithmetic';
-import { formatMoney } from '@consign/domain/money/format';
 import { payoutReference } from '@consign/domain/payouts/rules';
 import type { Payout, PayoutLine } from '@consign/domain/payouts/schemas';
 
@@ -7,7 +7,6 @@ import { documentDay, type Letterhead } from '../letterhead';
 import type { Sheet, SheetBlock } from '../sheet/sheet';
 
 import { type CoverNote, coverNote } from './cover-note';
-import { consignorWords } from './words';
 
 export interface PayoutFacts extends Pick<
   Payout,
@@ -20,60 +19,83 @@ export interface PayoutFacts extends Pick<
 }
 
 function howPaid(payout: PayoutFacts, shop: Letterhead): string {
-  const words = consignorWords(shop.language);
-  if (payout.method === 'cash') return words.cash;
-  return payout.accountEnding
-    ? `${words.transfer} ${words.account} ${payout.accountEnding}`
-    : words.transfer;
+  const i18n = translatorFor(shop.language);
+  const { consignorName: name, accountEnding: ending } = payout;
+  const day = documentDay(payout.createdAt, shop);
+  if (payout.method === 'cash')
+    return i18n.t('Paid to {name} in cash, {day}', { name, day });
+  return ending
+    ? i18n.t(
+        'Paid to {name} by bank transfer to the account ending in {ending}, {day}',
+        { name, ending, day },
+      )
+    : i18n.t('Paid to {name} by bank transfer, {day}', { name, day });
 }
 
-const weights = [2.2, 6.5, 2.2, 2.3, 2.2];
-
 export function payoutSheet(payout: PayoutFacts, shop: Letterhead): Sheet {
-  const words = consignorWords(shop.language);
+  const i18n = translatorFor(shop.language);
   const amounts = (price: number, share: number) =>
-    [price, price - share, share].map(cents =>
-      formatMoney(cents, shop.language),
-    );
+    [price, price - share, share].map(i18n.money);
   const notice: SheetBlock[] = payout.reopenedAt
     ? [
         {
           kind: 'paragraph',
-          text: words.reopened(documentDay(payout.reopenedAt, shop)),
+          text: i18n.t(
+            'This transfer did not go through. It was cancelled on {day}, and its amount is owed again.',
+            { day: documentDay(payout.reopenedAt, shop) },
+          ),
         },
       ]
     : [];
   const prices = sum(payout.lines.map(entry => entry.price));
   return {
     shop,
-    title: `${words.payout} ${payoutReference(payout.number)}`,
-    subtitle: `${words.paidTo(payout.consignorName)} ${howPaid(payout, shop)}, ${documentDay(payout.createdAt, shop)}`,
+    title: i18n.t('Payout receipt {reference}', {
+      reference: payoutReference(payout.number),
+    }),
+    subtitle: howPaid(payout, shop),
     blocks: [
       ...notice,
       {
         kind: 'table',
-        columns: words.columns.map((heading, i) => ({
-          heading,
-          weight: weights[i] ?? 1,
-          align: i > 1 ? 'right' : undefined,
-        })),
-        rows: payout.lines.map(entry => [
-          documentDay(entry.createdAt, shop),
-          `${entry.amount < 0 ? `${words.refunded}: ` : ''}${entry.title} (${entry.sku})`,
-          ...amounts(entry.price, entry.amount),
-        ]),
-        total: [words.total, '', ...amounts(prices, payout.amount)],
+        columns: [
+          { heading: i18n.t('Date'), weight: 2.2 },
+          { heading: i18n.t('Piece'), weight: 6.5 },
+          { heading: i18n.t('Price'), weight: 2.2, align: 'right' },
+          { heading: i18n.t('Commission'), weight: 2.3, align: 'right' },
+          { heading: i18n.t('Your share'), weight: 2.2, align: 'right' },
+        ],
+        rows: payout.lines.map(entry => {
+          const piece = `${entry.title} (${entry.sku})`;
+          return [
+            documentDay(entry.createdAt, shop),
+            entry.amount < 0 ? i18n.t('Refunded: {piece}', { piece }) : piece,
+            ...amounts(entry.price, entry.amount),
+          ];
+        }),
+        total: [i18n.t('Total'), '', ...amounts(prices, payout.amount)],
       },
     ],
   };
 }
 
-export const payoutNote = (payout: PayoutFacts, shop: Letterhead): CoverNote =>
-  coverNote(
+export function payoutNote(payout: PayoutFacts, shop: Letterhead): CoverNote {
+  const i18n = translatorFor(shop.language);
+  const amount = i18n.money(payout.amount);
+  const ending = payout.accountEnding;
+  const byTransfer = ending
+    ? i18n.t(
+        'We have paid you {amount} by bank transfer to the account ending in {ending}.',
+        { amount, ending },
+      )
+    : i18n.t('We have paid you {amount} by bank transfer.', { amount });
+  const paid =
+    payout.method === 'cash'
+      ? i18n.t('We have paid you {amount} in cash.', { amount })
+      : byTransfer;
+  return coverNote(
     payoutSheet(payout, shop),
     payout.consignorName,
-    consignorWords(shop.language).payoutMail(
-      formatMoney(payout.amount, shop.language),
-      howPaid(payout, shop),
-    ),
+    `${paid} ${i18n.t('The attached receipt lists your pieces.')}`,
   );
+}

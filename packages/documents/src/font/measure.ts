@@ -38,18 +38,28 @@ export function reduceText(
   return result;
 }
 
-/** Text as the embedded font can draw it. */
+export const inInter = (letter: string): boolean =>
+  regularWidths.has(letter) || letter === NO_BREAK_SPACE;
+
+/** Text as a page can draw it. Letters that Inter lacks come from other fonts. */
 export const drawable = (text: string): string =>
   reduceText(
     text,
-    letter => regularWidths.has(letter) || letter === NO_BREAK_SPACE,
+    letter =>
+      inInter(letter) ||
+      /(?![\u0300-\u036f\ufe00-\ufe0f])[\p{L}\p{M}]/u.test(letter),
   );
+
+/** The other fonts are not at hand while laying out, so this errs on the wide side. */
+const otherWidth = (letter: string) => (letter < '\u0900' ? 700 : 1000);
 
 /** The width in points of text that is already `drawable`. */
 export function textWidth(text: string, { size, bold }: TextStyle): number {
   const table = bold ? boldWidths : regularWidths;
   let total = 0;
-  for (const letter of text) total += table.get(letter) ?? table.get(' ') ?? 0;
+  for (const letter of text)
+    total +=
+      table.get(letter === NO_BREAK_SPACE ? ' ' : letter) ?? otherWidth(letter);
   return (total * size) / 1000;
 }
 

@@ -1,6 +1,6 @@
 import type { Shop } from '@consign/domain/accounts/schemas';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import { translatorFor } from '@consign/domain/language/translators';
 
 import { shorten, textWidth } from '../font/measure';
 import { barcodeMarks, canEncode } from '../page/barcode';
@@ -11,7 +11,6 @@ import {
   type TextMark,
   textMark,
 } from '../page/page';
-import { wordsIn } from '../words';
 
 import { type LabelFormatId, labelFormats } from './formats';
 
@@ -42,11 +41,12 @@ export function layoutLabel(
   const factStyle = { size: 8 * scale };
   const footStyle = { size: 6.5 * scale };
 
-  const price = formatMoney(item.salePrice, shop.language);
+  const i18n = translatorFor(shop.language);
+  const price = i18n.money(item.salePrice);
   const fittingSize = (0.7 * inner) / textWidth(price, { size: 1, bold: true });
   const priceStyle = { size: Math.min(17 * scale, fittingSize), bold: true };
   const factRoom = inner - textWidth(price, priceStyle) - GAP;
-  const size = item.size && `${wordsIn(shop.language).size} ${item.size}`;
+  const size = item.size && i18n.t('Size {size}', { size: item.size });
 
   const titleY = MARGIN + titleStyle.size * 0.85;
   const brandY = titleY + 11 * scale;
@@ -56,7 +56,7 @@ export function layoutLabel(
 
   const sku = shorten(item.sku, inner, footStyle);
   const nameRoom = inner - textWidth(sku, footStyle) - GAP;
-  const name = shop.practice ? wordsIn(shop.language).practice : shop.name;
+  const name = shop.practice ? i18n.t('PRACTICE') : shop.name;
 
   const texts = [
     textMark(

@@ -1,3 +1,5 @@
+import { translatorFor } from '@consign/domain/language/translators';
+
 import { A4, MM, type Page } from '../page/page';
 import { renderPdf } from '../page/pdf';
 
@@ -41,7 +43,10 @@ function* labelPages(
   }
 }
 
-export const labelsPdf = (
+export function labelsPdf(
   items: readonly LabelItem[],
   options: PrintOptions,
-): Promise<Uint8Array> => renderPdf('Labels', labelPages(items, options));
+): Promise<Uint8Array> {
+  const i18n = translatorFor(options.shop.language);
+  return renderPdf(i18n.t('Labels'), labelPages(items, options));
+}

@@ -6,10 +6,23 @@ import {
   PrintScaling,
 } from '@cantoo/pdf-lib';
 
-import { inter } from '../font/inter';
-import { textWidth } from '../font/measure';
+import { sum } from '@consign/domain/money/arithmetic';
 
-import type { Mark, Page } from './page';
+import { inter } from '../font/inter';
+import {
+  inInter,
+  reduceText,
+  type TextStyle,
+  textWidth,
+} from '../font/measure';
+
+import {
+  isAllInter,
+  otherLetters,
+  type Run,
+  stretchesOf,
+} from './other-letters';
+import type { BoxMark, Page, StrokeMark, TextMark } from './page';
 
 /** A long document lets other work run after this many marks. */
 const MARKS_PER_TURN = 2000;
@@ -30,28 +43,33 @@ function glyphEncoder(font: PDFFont): (text: string) => string {
   };
 }
 
-type Encoders = Record<'Regular' | 'Bold', (text: string) => string>;
+const at = (x: number, y: number, height: number) =>
+  `${number(x)} ${number(height - y)}`;
+
+function shapeOperators(mark: BoxMark | StrokeMark, height: number): string {
+  if (mark.kind === 'box')
+    return `${at(mark.x, mark.y + mark.height, height)} ${number(mark.width)} ${number(mark.height)} re f`;
+  const steps = [];
+  for (let i = 0; i + 1 < mark.points.length; i += 2) {
+    steps.push(at(mark.points[i] ?? 0, mark.points[i + 1] ?? 0, height));
+  }
+  return `1.2 w 1 J 1 j ${steps[0]} m ${steps.join(' l ')} l S`;
+}
 
 /** Text enters the page as glyph numbers, so it can never act as a command. */
-function operators(mark: Mark, height: number, encoders: Encoders): string {
-  const at = (x: number, y: number) => `${number(x)} ${number(height - y)}`;
-  switch (mark.kind) {
-    case 'box':
-      return `${at(mark.x, mark.y + mark.height)} ${number(mark.width)} ${number(mark.height)} re f`;
-    case 'stroke': {
-      const steps = [];
-      for (let i = 0; i + 1 < mark.points.length; i += 2) {
-        steps.push(at(mark.points[i] ?? 0, mark.points[i + 1] ?? 0));
-      }
-      return `1.2 w 1 J 1 j ${steps[0]} m ${steps.join(' l ')} l S`;
-    }
-    case 'text': {
-      const font = mark.bold ? 'Bold' : 'Regular';
-      const shift = { start: 0, middle: 0.5, end: 1 }[mark.anchor];
-      const x = mark.x - (shift && shift * textWidth(mark.text, mark));
-      return `BT /${font} ${number(mark.size)} Tf ${at(x, mark.y)} Td <${encoders[font](mark.text)}> Tj ET`;
-    }
-  }
+function textOperators(mark: TextMark, runs: Run[], height: number): string {
+  const { size, anchor } = mark;
+  const shift = { start: 0, middle: 0.5, end: 1 }[anchor];
+  let left = mark.x - shift * size * sum(runs.map(run => run.width));
+  const drawn = runs.map(run => {
+    const operators = run.draw(
+      number(size),
+      (x, y) => `1 0 0 1 ${at(left + x * size, mark.y - y * size, height)} Tm`,
+    );
+    left += run.width * size;
+    return operators;
+  });
+  return `BT ${drawn.join(' ')} ET`;
 }
 
 /** Draws pages as they are laid out, with the font embedded. */
@@ -67,13 +85,43 @@ export async function renderPdf(
   const regular = await pdf.embedFont(inter.regular, { subset: true });
   const bold = await pdf.embedFont(inter.bold, { subset: true });
   const encoders = { Regular: glyphEncoder(regular), Bold: glyphEncoder(bold) };
-  const resources = pdf.context.register(
-    pdf.context.obj({ Font: { Regular: regular.ref, Bold: bold.ref } }),
+  const fonts = pdf.context.obj({ Regular: regular.ref, Bold: bold.ref });
+  const resources = pdf.context.register(pdf.context.obj({ Font: fonts }));
+  const otherRun = otherLetters(pdf, (name, font) =>
+    fonts.set(PDFName.of(name), font),
   );
+
+  function interRun(text: string, style: TextStyle): Run {
+    const font = style.bold ? 'Bold' : 'Regular';
+    return {
+      width: textWidth(text, { size: 1, bold: style.bold }),
+      draw: (size, moveTo) =>
+        `/${font} ${size} Tf ${moveTo(0, 0)} <${encoders[font](text)}> Tj`,
+    };
+  }
+
+  async function mixedRuns(mark: TextMark): Promise<Run[]> {
+    const runs: Run[] = [];
+    for (const text of stretchesOf(mark.text)) {
+      const other = isAllInter(text) ? null : await otherRun(text);
+      runs.push(other ?? interRun(reduceText(text, inInter), mark));
+    }
+    return runs;
+  }
 
   let drawn = 0;
   for (const { width, height, marks } of pages) {
-    const content = marks.map(mark => operators(mark, height, encoders));
+    const content: string[] = [];
+    for (const mark of marks) {
+      if (mark.kind !== 'text') {
+        content.push(shapeOperators(mark, height));
+        continue;
+      }
+      const runs = isAllInter(mark.text)
+        ? [interRun(mark.text, mark)]
+        : await mixedRuns(mark);
+      content.push(textOperators(mark, runs, height));
+    }
     const stream = pdf.context.flateStream(content.join('\n'));
     const { node } = pdf.addPage([width, height]);
     node.set(PDFName.of('Resources'), resources);

@@ -1,11 +1,12 @@
+import { translatorFor } from '@consign/domain/language/translators';
 import { sum } from '@consign/domain/money/arithmetic';
-import { formatMoney } from '@consign/domain/money/format';
 import type { SaleLine, Transfer } from '@consign/domain/sales/schemas';
 
-import { documentPercent, type Letterhead } from '../letterhead';
+import { type Letterhead } from '../letterhead';
 import { line, pair, type SlipBlock, space } from '../slip/slip';
 
-import { MARGIN_MENTION, receiptWords } from './words';
+/** The law's own wording, so it stays in French. */
+const MARGIN_MENTION = "Régime particulier - Biens d'occasion";
 
 /** 1 on a sale, −1 on a refund. */
 type Sign = 1 | -1;
@@ -21,8 +22,8 @@ export function pieceBlocks(
   shop: Letterhead,
   sign: Sign,
 ): SlipBlock[] {
-  const words = receiptWords(shop.language);
-  const money = (cents: number) => formatMoney(sign * cents, shop.language);
+  const i18n = translatorFor(shop.language);
+  const money = (cents: number) => i18n.money(sign * cents);
   const mixed = isMixed(lines);
   return lines.flatMap(piece => {
     const star = mixed && !showsVat(piece) ? ' *' : '';
@@ -30,7 +31,9 @@ export function pieceBlocks(
     return [
       pair(piece.title + star, money(piece.listPrice), { bold: true }),
       line(facts.join(' | ')),
-      ...(piece.discount ? [pair(words.discount, money(-piece.discount))] : []),
+      ...(piece.discount
+        ? [pair(i18n.t('Discount'), money(-piece.discount))]
+        : []),
     ];
   });
 }
@@ -44,22 +47,29 @@ export function vatBlocks(
   shop: Letterhead,
   sign: Sign,
 ): SlipBlock[] {
-  const words = receiptWords(shop.language);
-  const money = (cents: number) => formatMoney(sign * cents, shop.language);
+  const i18n = translatorFor(shop.language);
+  const money = (cents: number) => i18n.money(sign * cents);
   const standard = lines.filter(showsVat);
   const byRate = [...new Set(standard.map(piece => piece.vatRate))].map(
     rate => {
       const pieces = standard.filter(piece => piece.vatRate === rate);
       const vat = sum(pieces.map(piece => piece.vat));
       const base = sum(pieces.map(piece => piece.price)) - vat;
-      const label = `${words.vat} ${documentPercent(rate, shop)} ${words.on} ${money(base)}`;
+      const label = i18n.t('VAT {rate} on {amount}', {
+        rate: i18n.percent(rate),
+        amount: money(base),
+      });
       return pair(label, money(vat));
     },
   );
   const mention = lines.every(showsVat)
     ? []
     : [
-        line(isMixed(lines) ? words.noVat : words.noVatAtAll),
+        line(
+          isMixed(lines)
+            ? i18n.t('No VAT is shown on pieces marked *')
+            : i18n.t('Second-hand goods: no VAT is shown'),
+        ),
         line(MARGIN_MENTION),
       ];
   return [space, ...byRate, ...mention];
@@ -67,11 +77,11 @@ export function vatBlocks(
 
 /** A spent credit note may still hold money, so only its end is shown. */
 export function methodName(transfer: Transfer, shop: Letterhead): string {
-  const words = receiptWords(shop.language);
-  if (transfer.method === 'cash') return words.cash;
+  const i18n = translatorFor(shop.language);
+  if (transfer.method === 'cash') return i18n.t('Cash');
   const [name, ending] =
     transfer.method === 'credit_note'
-      ? [words.creditNote, transfer.code?.slice(-4)]
-      : [words.card, transfer.card?.lastFour];
+      ? [i18n.t('Credit note'), transfer.code?.slice(-4)]
+      : [i18n.t('Card'), transfer.card?.lastFour];
   return ending ? `${name} …${ending}` : name;
 }

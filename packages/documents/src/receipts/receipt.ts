@@ -1,4 +1,4 @@
-import { formatMoney } from '@consign/domain/money/format';
+import { translatorFor } from '@consign/domain/language/translators';
 import { findReceipt, type Receipt } from '@consign/domain/receipts/rules';
 import { formatReceiptNumber, receiptCode } from '@consign/domain/sales/codes';
 import type { MoneyReturn, Refund, Sale } from '@consign/domain/sales/schemas';
@@ -16,7 +16,6 @@ import {
 } from '../slip/slip';
 
 import { methodName, pieceBlocks, vatBlocks } from './parts';
-import { receiptWords } from './words';
 
 const strong = { bold: true, large: true };
 
@@ -24,37 +23,50 @@ const numbered = (name: string, number: number | null) =>
   number === null ? name : `${name} ${formatReceiptNumber(number)}`;
 
 function saleBlocks(sale: Sale, shop: Letterhead): SlipBlock[] {
-  const words = receiptWords(shop.language);
-  const money = (cents: number) => formatMoney(cents, shop.language);
+  const i18n = translatorFor(shop.language);
+  const { money } = i18n;
   const ifAny = (label: string, cents: number) =>
     cents > 0 ? [pair(label, money(cents))] : [];
   const since = [
     ...sale.refunds
       .filter(isPaid)
       .map(refund =>
-        pair(numbered(words.refund, refund.number), money(-refund.amount)),
+        pair(
+          numbered(
+            i18n.t({ id: 'Refund (noun)', message: 'Refund' }),
+            refund.number,
+          ),
+          money(-refund.amount),
+        ),
       ),
     ...sale.returns
       .filter(isPaid)
       .map(back =>
         pair(
-          `${words.givenBack}, ${methodName(back, shop)}`,
+          i18n.t('Given back, {method}', { method: methodName(back, shop) }),
           money(-back.amount),
         ),
       ),
-    ...ifAny(words.toReturn, sale.toReturn),
+    ...ifAny(i18n.t('Still to give back'), sale.toReturn),
   ];
   return [
     rule,
     ...pieceBlocks(sale.lines, shop, 1),
     rule,
-    pair(words.total, money(sale.total), strong),
+    pair(
+      i18n.t({ id: 'Total (receipt)', message: 'Total' }),
+      money(sale.total),
+      strong,
+    ),
     ...sale.payments
       .filter(isPaid)
       .map(paid =>
         pair(methodName(paid, shop), money(paid.tendered ?? paid.amount)),
       ),
-    ...ifAny(words.change, sale.change),
+    ...ifAny(
+      i18n.t({ id: 'Change (receipt)', message: 'Change' }),
+      sale.change,
+    ),
     ...vatBlocks(sale.lines, shop, 1),
     ...(since.length > 0 ? [rule, ...since] : []),
   ];
@@ -65,12 +77,18 @@ function givenBackBlocks(
   back: Refund | MoneyReturn,
   shop: Letterhead,
 ): SlipBlock[] {
-  const words = receiptWords(shop.language);
-  const money = (cents: number) => formatMoney(cents, shop.language);
+  const i18n = translatorFor(shop.language);
+  const { money } = i18n;
   const origin =
     sale.number === null
       ? []
-      : [centred(numbered(words.forReceipt, sale.number))];
+      : [
+          centred(
+            i18n.t('For receipt {number}', {
+              number: formatReceiptNumber(sale.number),
+            }),
+          ),
+        ];
   const moved = pair(methodName(back, shop), money(-back.amount));
   if (back.kind === 'return') return [...origin, rule, moved];
 
@@ -82,9 +100,13 @@ function givenBackBlocks(
     rule,
     ...pieceBlocks(lines, shop, -1),
     rule,
-    pair(words.total, money(-back.value), strong),
+    pair(
+      i18n.t({ id: 'Total (receipt)', message: 'Total' }),
+      money(-back.value),
+      strong,
+    ),
     moved,
-    ...(rest > 0 ? [pair(words.toReturn, money(rest))] : []),
+    ...(rest > 0 ? [pair(i18n.t('Still to give back'), money(rest))] : []),
     ...vatBlocks(lines, shop, -1),
   ];
 }
@@ -95,17 +117,19 @@ function endBlocks(
   { number, givenBack }: Receipt,
   shop: Letterhead,
 ): SlipBlock[] {
-  const words = receiptWords(shop.language);
+  const i18n = translatorFor(shop.language);
   if (givenBack?.code) {
-    const value = formatMoney(givenBack.amount, shop.language);
+    const value = i18n.money(givenBack.amount);
     return [
-      centred(`${words.creditNote} ${value}`, strong),
+      centred(i18n.t('Credit note {amount}', { amount: value }), strong),
       { kind: 'barcode', code: givenBack.code },
-      centred(words.spendIt),
+      centred(i18n.t('Show this code at the till. It can be spent in parts.')),
     ];
   }
   const opens = number ?? sale.number;
-  const thanks = centred(words.thanks);
+  const thanks = centred(
+    i18n.t({ id: 'Thank you (receipt)', message: 'Thank you' }),
+  );
   return opens === null
     ? [thanks]
     : [{ kind: 'barcode', code: receiptCode(opens) }, thanks];
@@ -117,23 +141,25 @@ export function receiptSlip(
   shop: Letterhead,
   { refundId, copy }: { refundId?: string; copy: boolean },
 ): Slip {
-  const words = receiptWords(shop.language);
+  const i18n = translatorFor(shop.language);
   const receipt = findReceipt(sale, refundId);
   const { givenBack } = receipt;
   const names = {
-    sale: words.receipt,
-    refund: words.refund,
-    return: words.givenBack,
+    sale: i18n.t('Receipt'),
+    refund: i18n.t({ id: 'Refund (noun)', message: 'Refund' }),
+    return: i18n.t({ id: 'Given back (money)', message: 'Given back' }),
   };
   const name = givenBack?.code
-    ? words.creditNote
+    ? i18n.t('Credit note')
     : names[givenBack?.kind ?? 'sale'];
   const customer = sale.customer?.name;
   return shopSlip(shop, numbered(name, receipt.number), [
-    ...(copy ? [centred(words.copy, strong)] : []),
-    ...(sale.voidedAt ? [centred(words.voided, strong)] : []),
+    ...(copy ? [centred(i18n.t('COPY'), strong)] : []),
+    ...(sale.voidedAt ? [centred(i18n.t('VOIDED SALE'), strong)] : []),
     centred(documentTime(receipt.paidAt, shop)),
-    ...(customer ? [centred(`${words.customer} ${customer}`)] : []),
+    ...(customer
+      ? [centred(i18n.t('Customer {name}', { name: customer }))]
+      : []),
     ...(givenBack
       ? givenBackBlocks(sale, givenBack, shop)
       : saleBlocks(sale, shop)),

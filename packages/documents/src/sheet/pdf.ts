@@ -1,8 +1,9 @@
+import { translatorFor } from '@consign/domain/language/translators';
+
 import { shorten } from '../font/measure';
-import { identityLines } from '../letterhead';
+import { identityLines, practiceNotice } from '../letterhead';
 import { A4, type Mark, MM, type Page, textMark } from '../page/page';
 import { renderPdf } from '../page/pdf';
-import { wordsIn } from '../words';
 
 import type { Sheet, Table } from './sheet';
 import { blockStrips, gap, type Span, type Strip, textStrips } from './strips';
@@ -22,7 +23,7 @@ function* sheetPages(sheet: Sheet): Generator<Page> {
   const size = sheet.landscape ? { width: A4.height, height: A4.width } : A4;
   const margin = (sheet.landscape ? 12 : 20) * MM;
   const span = { left: margin, width: size.width - 2 * margin };
-  const words = wordsIn(sheet.shop.language);
+  const i18n = translatorFor(sheet.shop.language);
   const small = { size: 7.5 };
   const footer = shorten(
     `${sheet.title} · ${sheet.shop.name}`,
@@ -36,7 +37,7 @@ function* sheetPages(sheet: Sheet): Generator<Page> {
   const frame = (): Mark[] => [
     textMark(footer, margin, footY, small),
     textMark(
-      `${words.page} ${++pageNumber}`,
+      i18n.t('Page {number}', { number: ++pageNumber }),
       size.width - margin,
       footY,
       small,
@@ -45,7 +46,7 @@ function* sheetPages(sheet: Sheet): Generator<Page> {
     ...(sheet.shop.practice
       ? [
           textMark(
-            words.practiceNotice,
+            practiceNotice(sheet.shop),
             size.width / 2,
             9 * MM,
             { size: 9, bold: true },

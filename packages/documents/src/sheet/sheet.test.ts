@@ -1,6 +1,10 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+
 import { expect, test } from 'vitest';
 
 import { readPages, shop } from '../../test/samples';
+import { otherFonts, setFontSource } from '../font/other-scripts';
 
 import { tablePdf } from './pdf';
 
@@ -26,4 +30,35 @@ test('a long table keeps every row, with its headings and the practice mark on e
   expect(pages.join(' ').match(/#\d+# =1\+1 <b>x<\/b> \) Tj/g)).toHaveLength(
     200,
   );
+});
+
+const named = (names: string[]) =>
+  tablePdf({
+    shop,
+    title: 'Consignors',
+    columns: [{ heading: 'Name', weight: 1 }],
+    rows: names.map(name => [`Paid to ${name} in cash`]),
+  });
+
+test('a name is drawn in its own script', async () => {
+  setFontSource(name =>
+    readFile(createRequire(import.meta.url).resolve(otherFonts[name])),
+  );
+  const names = [
+    '王秀英',
+    '김민준',
+    'Nguyễn Thị Hương',
+    'محمد سالم',
+    'דוד לוי',
+  ];
+  const [text] = await readPages(await named(names));
+  for (const name of names)
+    expect(text.replaceAll(' ', '')).toContain(name.replaceAll(' ', ''));
+});
+
+test('a document still prints when its other font is out of reach', async () => {
+  setFontSource(() => Promise.reject(new Error('Offline')));
+  expect(await readPages(await named(['王 Li']))).toEqual([
+    expect.stringContaining('Paid to ? Li in cash'),
+  ]);
 });

@@ -1,7 +1,6 @@
 import { searchWords } from '@consign/domain/text/words';
 
-import { identityLines, type Letterhead } from '../letterhead';
-import { wordsIn } from '../words';
+import { identityLines, type Letterhead, practiceNotice } from '../letterhead';
 
 interface Emphasis {
   bold?: boolean;
@@ -55,7 +54,7 @@ export function shopSlip(
   blocks: SlipBlock[],
 ): Slip {
   const notice = shop.practice
-    ? [centred(wordsIn(shop.language).practiceNotice, { bold: true }), space]
+    ? [centred(practiceNotice(shop), { bold: true }), space]
     : [];
   return {
     title,

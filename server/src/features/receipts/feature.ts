@@ -1,8 +1,9 @@
+import { setFontSource } from '@consign/documents/font/other-scripts';
 import { receiptSlip } from '@consign/documents/receipts/receipt';
 import { slipText } from '@consign/documents/slip/plain-text';
 import { slipFileName } from '@consign/documents/slip/slip';
 import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
-import { issueReceipt } from '@consign/domain/receipts/routes';
+import { getFont, issueReceipt } from '@consign/domain/receipts/routes';
 import { findReceipt } from '@consign/domain/receipts/rules';
 
 import { type ShopWrite, writeShop } from '../../db/shop-write';
@@ -10,6 +11,7 @@ import type { Feature } from '../../feature';
 import { findMail, queueMail } from '../mail/outbox';
 import { readSale } from '../sales/read-sales';
 
+import { readFontFile } from './fonts';
 import { letterheadOf } from './letterhead';
 
 async function issue(
@@ -64,6 +66,12 @@ async function issue(
 
 export const receiptsFeature: Feature = {
   routes(api, ctx) {
+    setFontSource(readFontFile);
+    api.handle(getFont, async ({ params: { name }, reply }) => {
+      reply.header('cache-control', 'private, max-age=31536000');
+      return { name, type: 'font/woff', bytes: await readFontFile(name) };
+    });
+
     api.handle(issueReceipt, call =>
       writeShop(ctx, call.session, write => issue(write, call)),
     );

@@ -1,3 +1,6 @@
+import type { Translator } from '@consign/domain/language/translator';
+import { translatorFor } from '@consign/domain/language/translators';
+
 import type { Config } from '../../config';
 import type { ShopRow } from '../accounts/tables';
 
@@ -8,15 +11,14 @@ interface Letter {
 
 /** The link starts with the operator's address, never with a request's. */
 function howToOpen(
+  i18n: Translator,
   { PUBLIC_URL }: Config,
-  screen: string,
+  screen: 'join' | 'reset-password',
   code: string,
-  french: boolean,
 ) {
-  const button = screen === 'join' ? 'Join a shop' : 'Forgot your password?';
-  const byCode = french
-    ? `Dans l’application, touchez « ${button} », puis collez ce code :\n${code}`
-    : `In the app, tap “${button}”, then paste this code:\n${code}`;
+  const button =
+    screen === 'join' ? i18n.t('Join a shop') : i18n.t('Forgot your password?');
+  const byCode = `${i18n.t('In the app, tap “{button}”, then paste this code:', { button })}\n${code}`;
   return PUBLIC_URL
     ? `${PUBLIC_URL}/app/${screen}?code=${code}\n\n${byCode}`
     : byCode;
@@ -24,20 +26,18 @@ function howToOpen(
 
 export function invitationLetter(
   config: Config,
-  shop: ShopRow,
+  { name, language }: ShopRow,
   code: string,
 ): Letter {
-  const french = shop.language === 'fr';
-  const how = howToOpen(config, 'join', code, french);
-  return french
-    ? {
-        subject: `Rejoignez ${shop.name} sur Consign Till`,
-        text: `${shop.name} vous invite à utiliser sa caisse.\n\n${how}\n\nL’invitation est valable 7 jours.`,
-      }
-    : {
-        subject: `Join ${shop.name} on Consign Till`,
-        text: `${shop.name} invites you to use its till.\n\n${how}\n\nThe invitation lasts 7 days.`,
-      };
+  const i18n = translatorFor(language);
+  return {
+    subject: i18n.t('Join {name} on Consign Till', { name }),
+    text: [
+      i18n.t('{name} invites you to use its till.', { name }),
+      howToOpen(i18n, config, 'join', code),
+      i18n.t('The invitation lasts 7 days.'),
+    ].join('\n\n'),
+  };
 }
 
 export function resetLetter(
@@ -45,15 +45,15 @@ export function resetLetter(
   shop: ShopRow,
   code: string,
 ): Letter {
-  const french = shop.language === 'fr';
-  const how = howToOpen(config, 'reset-password', code, french);
-  return french
-    ? {
-        subject: 'Votre nouveau mot de passe Consign Till',
-        text: `Choisissez un nouveau mot de passe.\n\n${how}\n\nLe code est valable une heure. Si vous n’avez rien demandé, ignorez ce message.`,
-      }
-    : {
-        subject: 'Your new Consign Till password',
-        text: `Choose a new password.\n\n${how}\n\nThe code lasts one hour. If you did not ask for it, ignore this message.`,
-      };
+  const i18n = translatorFor(shop.language);
+  return {
+    subject: i18n.t('Your new Consign Till password'),
+    text: [
+      i18n.t('Choose a new password.'),
+      howToOpen(i18n, config, 'reset-password', code),
+      i18n.t(
+        'The code lasts one hour. If you did not ask for it, ignore this message.',
+      ),
+    ].join('\n\n'),
+  };
 }
