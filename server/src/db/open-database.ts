@@ -1,13 +1,12 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { Kysely } from 'kysely';
+import { CamelCasePlugin, Kysely } from 'kysely';
 
 import type { Config } from '../config';
 import type { Engine } from '../context';
 
 import { migrate } from './migrate';
-import { names } from './snake-case';
 import { sqliteDialect } from './sqlite';
 import type { Db } from './tables';
 
@@ -23,8 +22,7 @@ export async function openDatabase(
   const dialect = config.DATABASE_URL
     ? (await import('./postgres')).postgresDialect(config.DATABASE_URL)
     : sqliteDialect(sqlitePath(config.DATA_DIR));
-  // The SQLite driver renames the columns of its rows itself.
-  const plugins = engine === 'postgres' ? [names] : [];
+  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
   const db: Db = new Kysely({ dialect, plugins });
   try {
     await migrate(db, engine);

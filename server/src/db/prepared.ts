@@ -1,122 +1,91 @@
-import type {
-  Compilable,
-  CompiledQuery,
-  DatabaseConnection,
-  QueryResult,
+import {
+  type Compilable,
+  type CompiledQuery,
+  type Expression,
+  PostgresAdapter,
+  type QueryResult,
+  sql,
+  type SqlBool,
 } from 'kysely';
 
 import type { Db } from './tables';
 
-const MOST_SHAPES = 50;
+type Values = Record<string, string | number | null | readonly string[]>;
 
-/** Stands for the nth value of the input while a query is built. */
-class Slot {
-  constructor(readonly place: number) {}
+/** Holds the place of a named value in a query that is built once. */
+class Placeholder {
+  constructor(
+    readonly name: string,
+    readonly isList = false,
+  ) {}
 }
 
-/** Lists an input's values, and apart from them its shape: all the rest. */
-function takeApart(input: unknown, shape: unknown[], values: unknown[]): void {
-  if (typeof input !== 'object' || input === null) {
-    if (input === undefined) shape.push(undefined);
-    else values.push(input);
-    return;
-  }
-  shape.push('{');
-  for (const key in input) {
-    shape.push(key);
-    takeApart(input[key as keyof object], shape, values);
-  }
-  shape.push('}');
+/** What a prepared query is built from. It never sees the values themselves. */
+export interface Params<Input> {
+  value<Name extends keyof Input & string>(name: Name): Expression<Input[Name]>;
+  /** The column is one of the values in this list. */
+  among(column: string, list: keyof Input & string): Expression<SqlBool>;
 }
 
-const sameShape = (a: unknown[], b: unknown[]) =>
-  a.length === b.length && a.every((step, index) => step === b[index]);
+const notText = () => {
+  throw new TypeError('A placeholder is not its value: pass the text whole');
+};
 
-function withSlots(input: unknown, nextSlot: () => Slot): unknown {
-  if (input === undefined) return undefined;
-  if (typeof input !== 'object' || input === null) return nextSlot();
-  if (Array.isArray(input))
-    return input.map(inner => withSlots(inner, nextSlot));
-  return Object.fromEntries(
-    Object.entries(input).map(([key, inner]) => [
-      key,
-      withSlots(inner, nextSlot),
-    ]),
-  );
-}
+const paramsFor = <Input>(postgres: boolean): Params<Input> => ({
+  value: name =>
+    Object.assign(sql.val(new Placeholder(name)).$castTo<never>(), {
+      [Symbol.toPrimitive]: notText,
+    }),
+  among(column, name) {
+    const list = new Placeholder(name, !postgres);
+    return postgres
+      ? sql`${sql.ref(column)} = any(${list})`
+      : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+  },
+});
 
-/** The short SQL built here, for PostgreSQL: see `borrowed`. */
-export const keptStatements = new Map<
-  string,
-  { name: string; unread: boolean }
->();
+/** The names under which PostgreSQL keeps each statement's plan, by its SQL. */
+export const statementNames = new Map<string, string>();
 
-function keep({ sql }: CompiledQuery, unread: boolean): void {
+function nameStatement(text: string) {
   // Every connection holds each plan for good, so rare long ones go without.
-  if (sql.length > 2500 || keptStatements.size >= 200) return;
-  const known = keptStatements.get(sql);
-  if (known) known.unread &&= unread;
-  else keptStatements.set(sql, { name: `kept_${keptStatements.size}`, unread });
-}
-
-const held = new WeakMap<Db, DatabaseConnection>();
-
-/**
- * During `work`, a SQLite transaction's prepared queries go straight to its
- * connection. Kysely's queue and checks take longer than most of them do.
- */
-export async function goingDirect<T>(
-  transaction: Db,
-  work: () => Promise<T>,
-): Promise<T> {
-  await transaction
-    .getExecutor()
-    .provideConnection(async connection => held.set(transaction, connection));
-  return work().finally(() => held.delete(transaction));
-}
-
-type Build<Input, Row> = (db: Db, input: Input) => Compilable<Row>;
-
-/**
- * A query of a sale's path, where building it costs more than running it. It
- * is built once for each shape of input (its fields and its lists' lengths),
- * so `build` must only pass the input's values on, never test or compute them.
- */
-export function prepared<Input, Row>(
-  build: Build<Input, Row>,
-  unread = false,
-): (db: Db, input: Input) => Promise<QueryResult<Row>> {
-  const built: { shape: unknown[]; query: CompiledQuery<Row> }[] = [];
-
-  function queryFor(db: Db, input: Input, shape: unknown[]) {
-    const known = built.find(each => sameShape(each.shape, shape));
-    if (known) return known.query;
-    let place = 0;
-    const slots = withSlots(input, () => new Slot(place++)) as Input;
-    const query = build(db, slots).compile();
-    keep(query, unread);
-    if (built.push({ shape, query }) > MOST_SHAPES) built.shift();
-    return query;
+  if (text.length > 2500 || statementNames.size >= 200) return;
+  if (!statementNames.has(text)) {
+    statementNames.set(text, `prepared_${statementNames.size}`);
   }
+}
 
+export type Prepared<Input, Row> = (
+  db: Db,
+  input: Input,
+) => Promise<QueryResult<Row>>;
+
+/** A query of a sale's path, where building it would cost more than running it. */
+export function prepared<Input extends Values, Row>(
+  build: (db: Db, params: Params<Input>) => Compilable<Row>,
+): Prepared<Input, Row> {
+  const byEngine = new Map<boolean, CompiledQuery<Row>>();
   return (db, input) => {
     const executor = db.getExecutor();
-    const shape: unknown[] = [executor.adapter.constructor];
-    const values: unknown[] = [];
-    takeApart(input, shape, values);
-    const { sql, query, queryId, parameters } = queryFor(db, input, shape);
-    return (held.get(db) ?? executor).executeQuery({
-      sql,
+    const postgres = executor.adapter instanceof PostgresAdapter;
+    let built = byEngine.get(postgres);
+    if (!built) {
+      built = build(db, paramsFor(postgres)).compile();
+      byEngine.set(postgres, built);
+      if (postgres) nameStatement(built.sql);
+    }
+    const parameters = built.parameters.map(each => {
+      if (!(each instanceof Placeholder)) return each;
+      const value = input[each.name];
+      if (value === undefined) throw new Error(`No value for ${each.name}`);
+      return each.isList ? JSON.stringify(value) : value;
+    });
+    const { query, queryId } = built;
+    return executor.executeQuery({
+      sql: built.sql,
       query,
       queryId,
-      parameters: parameters.map(value =>
-        value instanceof Slot ? values[value.place] : value,
-      ),
+      parameters,
     });
   };
 }
-
-/** A prepared statement whose result nobody reads, so that nobody need wait for it. */
-export const preparedWrite = <Input, Row>(
-  build: Build<Input, Row>,
-): ((db: Db, input: Input) => Promise<unknown>) => prepared(build, true);

@@ -8,7 +8,8 @@ import { shopDay } from '@consign/domain/time/shop-time';
 import type { Context } from '../context';
 import type { ShopRow } from '../features/accounts/tables';
 
-import { goingDirect, prepared, preparedWrite } from './prepared';
+import { updateRows } from './insert-rows';
+import { type Params, prepared } from './prepared';
 import type { Db } from './tables';
 import { twoAtATime } from './two-at-a-time';
 
@@ -19,11 +20,6 @@ export interface Writer {
   /** A second shop to lock, for a write that spans two. */
   otherShopId?: string;
 }
-
-const saveShop = preparedWrite(
-  (db, { id, changes }: { id: string; changes: Partial<ShopRow> }) =>
-    db.updateTable('shops').set(changes).where('id', '=', id),
-);
 
 /** One transaction that holds one shop's lock. */
 export class ShopWrite {
@@ -70,30 +66,32 @@ export class ShopWrite {
 
   async save(): Promise<void> {
     if (Object.keys(this.#changes).length === 0) return;
-    await saveShop(this.db, { id: this.shopId, changes: this.#changes });
+    await updateRows(this.db, 'shops', { id: this.shopId }, this.#changes);
   }
 }
+
+type TwoShops = Record<'one' | 'other', string>;
 
 /**
  * Locks shops along with those that lend them pieces, since a pop-up sale
  * credits the lender. Always in id order, so no two writes wait on each other.
  */
-const selectShops = (db: Db, ids: string[]) =>
+const selectShops = (db: Db, { value }: Params<TwoShops>) =>
   db
     .selectFrom('shops')
     .selectAll()
     .where(
       sql<boolean>`id in (
-        ${sql.join(
-          ids.map(id => sql`select ${id} union all`),
-          sql` `,
-        )}
-        select lender_id from pop_ups where shop_id in (${sql.join(ids)}))`,
+        select ${value('one')} union all select ${value('other')} union all
+        select lender_id from pop_ups
+        where shop_id in (${value('one')}, ${value('other')}))`,
     )
     .orderBy('id');
 
 const lockShops = {
-  postgres: prepared((db, ids: string[]) => selectShops(db, ids).forUpdate()),
+  postgres: prepared((db, params: Params<TwoShops>) =>
+    selectShops(db, params).forUpdate(),
+  ),
   // Its `begin immediate` has locked the whole file already.
   sqlite: prepared(selectShops),
 };
@@ -110,7 +108,7 @@ export async function writeShop<T>(
   const committed: (() => void)[] = [];
   const afterCommit = (run: () => void) => void committed.push(run);
   async function lockAndWork(db: Db) {
-    const ids = otherShopId ? [shopId, otherShopId] : [shopId];
+    const ids = { one: shopId, other: otherShopId ?? shopId };
     const writes: ShopWrite[] = (await lockShops[ctx.engine](db, ids)).rows.map(
       shop => new ShopWrite(ctx, db, shop, userId ?? null, afterCommit, locked),
     );
@@ -128,7 +126,7 @@ export async function writeShop<T>(
   if (ctx.engine === 'sqlite') await othersArrive();
   const transaction = ctx.db.transaction();
   const result = await (ctx.engine === 'sqlite'
-    ? transaction.execute(db => goingDirect(db, () => lockAndWork(db)))
+    ? transaction.execute(lockAndWork)
     : twoAtATime(shopId, () => transaction.execute(lockAndWork)));
   for (const run of committed) run();
   return result;

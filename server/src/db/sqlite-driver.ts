@@ -7,8 +7,7 @@ import type {
   Driver,
   QueryResult,
 } from 'kysely';
-
-import { rowsOf } from './sqlite-rows';
+import pLimit from 'p-limit';
 
 const CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_SQL = 8000;
@@ -33,7 +32,7 @@ class Batch {
 export class SqliteDriver implements DatabaseConnection, Driver {
   readonly #statements = new Map<string, Sqlite.Statement>();
   readonly #inode: number;
-  #queue: Promise<void> = Promise.resolve();
+  readonly #oneAtATime = pLimit(1);
   #release = (): void => {};
   #batch: Batch | undefined;
 
@@ -60,8 +59,7 @@ export class SqliteDriver implements DatabaseConnection, Driver {
   }: CompiledQuery): Promise<QueryResult<R>> {
     try {
       const statement = this.#prepare(sql);
-      if (statement.reader)
-        return { rows: rowsOf(statement, parameters) as R[] };
+      if (statement.reader) return { rows: statement.all(parameters) as R[] };
       const { changes } = statement.run(parameters);
       return { rows: [], numAffectedRows: BigInt(changes) };
     } catch (error) {
@@ -78,13 +76,16 @@ export class SqliteDriver implements DatabaseConnection, Driver {
   async init(): Promise<void> {}
 
   /** There is one connection, so its users take turns. */
-  async acquireConnection(): Promise<DatabaseConnection> {
-    const ahead = this.#queue;
-    let release = (): void => {};
-    this.#queue = new Promise(resolve => (release = resolve));
-    await ahead;
-    this.#release = release;
-    return this;
+  acquireConnection(): Promise<DatabaseConnection> {
+    return new Promise(acquired => {
+      void this.#oneAtATime(
+        () =>
+          new Promise<void>(release => {
+            this.#release = release;
+            acquired(this);
+          }),
+      );
+    });
   }
 
   async releaseConnection(): Promise<void> {

@@ -1,24 +1,16 @@
 import Sqlite from 'better-sqlite3';
 import {
   type Dialect,
-  type IdentifierNode,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
 
-import { names } from './snake-case';
 import { SqliteDriver } from './sqlite-driver';
 
 class AtomicMigrationsAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
-  }
-}
-
-class Compiler extends SqliteQueryCompiler {
-  protected override visitIdentifier(node: IdentifierNode): void {
-    super.visitIdentifier(names.inSql(node));
   }
 }
 
@@ -36,7 +28,7 @@ export function sqliteDialect(path: string): Dialect {
   return {
     createDriver: () => new SqliteDriver(file),
     createAdapter: () => new AtomicMigrationsAdapter(),
-    createQueryCompiler: () => new Compiler(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: db => new SqliteIntrospector(db),
   };
 }

@@ -16,6 +16,7 @@ test('a shop’s writes start in order, two at a time, and hold up no other shop
     }).catch(() => 'failed');
   const results = ['a', 'b', 'c', 'd'].map(name => write('busy', name));
   results.push(write('quiet', 'e'));
+  await aMoment();
   expect(started).toEqual(['a', 'b', 'e']);
 
   endings.a.reject(new Error('refused'));

@@ -2,7 +2,7 @@ import type { Role, SignedIn } from '@consign/domain/accounts/schemas';
 import { Refusal } from '@consign/domain/api/refusal';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { type Params, prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken, shopOfToken } from '../../secrets';
 
@@ -43,7 +43,7 @@ export async function startSession(
 }
 
 const readSession = prepared(
-  (db, { shopId, tokenHash }: Pick<Session, 'shopId' | 'tokenHash'>) =>
+  (db, { value }: Params<Record<'shopId' | 'tokenHash', string>>) =>
     db
       .selectFrom('sessions as s')
       .leftJoin('members as m', join =>
@@ -52,8 +52,8 @@ const readSession = prepared(
           .onRef('m.userId', '=', 's.userId'),
       )
       .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
-      .where('s.shopId', '=', shopId)
-      .where('s.tokenHash', '=', tokenHash),
+      .where('s.shopId', '=', value('shopId'))
+      .where('s.tokenHash', '=', value('tokenHash')),
 );
 
 export async function findSession(

@@ -6,7 +6,7 @@ import { type SalesFigures, salesFigures } from '@consign/domain/sales/figures';
 import type { Sale, SaleLine, Transfer } from '@consign/domain/sales/schemas';
 
 import { insertRows } from '../../db/insert-rows';
-import { preparedWrite } from '../../db/prepared';
+import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { appendToJournal } from '../journal/append';
 
@@ -41,22 +41,28 @@ function figuresOf({ kind, lines }: Booking): SalesFigures {
   };
 }
 
-const addedToTheDay = Object.fromEntries(
-  salesFigures
-    .keyof()
-    .options.map(name => [
-      name,
-      sql<number>`${sql.ref(`saleDays.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
-    ]),
+const eachFigure = <T>(valueOf: (name: keyof SalesFigures) => T) =>
+  Object.fromEntries(
+    salesFigures.keyof().options.map(name => [name, valueOf(name)]),
+  ) as Record<keyof SalesFigures, T>;
+
+const addedToTheDay = eachFigure(
+  name =>
+    sql<number>`${sql.ref(`saleDays.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
 );
 
-const addToDay = preparedWrite((db, day: SaleDayRow) =>
-  db
-    .insertInto('saleDays')
-    .values(day)
-    .onConflict(clash =>
-      clash.columns(['shopId', 'day']).doUpdateSet(addedToTheDay),
-    ),
+const addToDay = prepared(
+  (db, { value }: Params<Pick<SaleDayRow, keyof SaleDayRow>>) =>
+    db
+      .insertInto('saleDays')
+      .values({
+        shopId: value('shopId'),
+        day: value('day'),
+        ...eachFigure(value),
+      })
+      .onConflict(clash =>
+        clash.columns(['shopId', 'day']).doUpdateSet(addedToTheDay),
+      ),
 );
 
 function factsOf(

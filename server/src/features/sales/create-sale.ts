@@ -11,7 +11,7 @@ import {
 import type { SaleRequest } from '@consign/domain/sales/requests';
 import type { Sale, SaleLine, SaleRecord } from '@consign/domain/sales/schemas';
 
-import { prepared } from '../../db/prepared';
+import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import { saveItems } from '../items/save-items';
 
@@ -24,16 +24,18 @@ import { paymentStart, userStepOf } from './steps';
 
 /** Who sells, and whether this sale was sent before, in one statement. */
 const selectSeller = prepared(
-  (db, ids: Record<'shopId' | 'userId' | 'saleId', string>) =>
+  (db, { value }: Params<Record<'shopId' | 'userId' | 'saleId', string>>) =>
     db
       .selectFrom('members as m')
       .innerJoin('users as u', 'u.id', 'm.userId')
       .leftJoin('sales as s', join =>
-        join.onRef('s.shopId', '=', 'm.shopId').on('s.id', '=', ids.saleId),
+        join
+          .onRef('s.shopId', '=', 'm.shopId')
+          .on('s.id', '=', value('saleId')),
       )
       .select(['m.role', 'u.name', 'u.email', 's.id as knownSaleId'])
-      .where('m.shopId', '=', ids.shopId)
-      .where('m.userId', '=', ids.userId),
+      .where('m.shopId', '=', value('shopId'))
+      .where('m.userId', '=', value('userId')),
 );
 
 async function addNewPieces(write: ShopWrite, request: SaleRequest) {

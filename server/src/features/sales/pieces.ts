@@ -4,7 +4,7 @@ import { conflict, notFound } from '@consign/domain/api/refusal';
 import type { ItemStatus } from '@consign/domain/items/schemas';
 import type { SaleLine } from '@consign/domain/sales/schemas';
 
-import { prepared } from '../../db/prepared';
+import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
 import type { ItemRow } from '../items/tables';
 import { lenderOf } from '../pop-ups/lent-sales';
@@ -55,7 +55,7 @@ async function withLendersTerms(write: ShopWrite, pieces: Piece[]) {
 }
 
 const selectPieces = prepared(
-  (db, { shopId, ids }: { shopId: string; ids: readonly string[] }) =>
+  (db, { value, among }: Params<{ shopId: string; ids: readonly string[] }>) =>
     db
       .selectFrom('items as i')
       .leftJoin('consignors as c', join =>
@@ -64,8 +64,8 @@ const selectPieces = prepared(
           .onRef('c.id', '=', 'i.consignorId'),
       )
       .select([...columns.map(name => `i.${name}` as const), 'c.commissionPct'])
-      .where('i.shopId', '=', shopId)
-      .where('i.id', 'in', ids),
+      .where('i.shopId', '=', value('shopId'))
+      .where(among('i.id', 'ids')),
 );
 
 /** The cart's pieces in its order, or a refusal that names those that are gone. */
@@ -87,32 +87,28 @@ export async function piecesOnSale(
   throw conflict('item_unavailable', reasons.join(' '), { items: gone });
 }
 
-interface Claim {
-  shopId: string;
-  from: 'in_stock' | 'reserved';
-  /** The sale that must hold them already, if they are reserved. */
-  heldBy: string | undefined;
-  ids: string[];
-  changes: Partial<ItemRow>;
-  /** Given when they are sold. */
-  prices: [id: string, price: number][] | undefined;
-}
+type Claim = Pick<
+  ItemRow,
+  'shopId' | 'id' | 'status' | 'soldAt' | 'soldPrice' | 'updatedAt' | 'version'
+> & { saleId: string };
 
-const updateClaimed = prepared((db, claim: Claim) => {
-  const cases = claim.prices?.map(
-    ([id, price]) => sql`when ${id} then cast(${price} as integer)`,
-  );
-  const soldPrice =
-    cases && sql<number>`case id ${sql.join(cases, sql` `)} end`;
-  const update = db
+const updateClaimed = prepared((db, { value }: Params<Claim>) =>
+  db
     .updateTable('items')
-    .set({ ...claim.changes, soldPrice })
-    .where('shopId', '=', claim.shopId)
-    .where('id', 'in', claim.ids)
-    // As an expression, this keeps either engine on the primary key.
-    .where(sql`status || ''`, '=', claim.from);
-  return claim.heldBy ? update.where('saleId', '=', claim.heldBy) : update;
-});
+    .set({
+      status: value('status'),
+      saleId: value('saleId'),
+      soldAt: value('soldAt'),
+      soldPrice: value('soldPrice'),
+      updatedAt: value('updatedAt'),
+      version: value('version'),
+    })
+    .where('shopId', '=', value('shopId'))
+    .where('id', '=', value('id'))
+    .where(
+      sql<boolean>`(status = 'in_stock' or (status = 'reserved' and sale_id = ${value('saleId')}))`,
+    ),
+);
 
 const touched = (write: ShopWrite) => ({
   updatedAt: write.now,
@@ -123,21 +119,25 @@ const touched = (write: ShopWrite) => ({
 export async function claimPieces(
   write: ShopWrite,
   { id: saleId, lines }: { id: string; lines: readonly SaleLine[] },
-  from: Claim['from'],
   status: 'reserved' | 'sold',
 ): Promise<void> {
   const sold = status === 'sold';
   const soldAt = sold ? write.now : null;
-  const { numAffectedRows } = await updateClaimed(write.db, {
-    shopId: write.shopId,
-    from,
-    heldBy: from === 'reserved' ? saleId : undefined,
-    ids: lines.map(line => line.itemId),
-    changes: { status, saleId, soldAt, ...touched(write) },
-    prices: sold ? lines.map(line => [line.itemId, line.price]) : undefined,
-  });
-  if (Number(numAffectedRows) !== lines.length) {
-    throw new Error(`Sale ${saleId} does not hold all of its pieces`);
+  const { updatedAt, version } = touched(write);
+  for (const { itemId, price } of lines) {
+    const { numAffectedRows } = await updateClaimed(write.db, {
+      shopId: write.shopId,
+      id: itemId,
+      status,
+      saleId,
+      soldAt,
+      soldPrice: sold ? price : null,
+      updatedAt,
+      version,
+    });
+    if (!numAffectedRows) {
+      throw new Error(`Sale ${saleId} does not hold all of its pieces`);
+    }
   }
 }
 

@@ -4,13 +4,13 @@ import { notFound } from '@consign/domain/api/refusal';
 import { withBalances } from '@consign/domain/sales/balances';
 import type { Sale } from '@consign/domain/sales/schemas';
 
-import { prepared } from '../../db/prepared';
+import { type Params, prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 
 import { toSaleRecord } from './rows';
 
 const selectSales = prepared(
-  (db, { shopId, ids }: { shopId: string; ids: readonly string[] }) =>
+  (db, { value, among }: Params<{ shopId: string; ids: readonly string[] }>) =>
     db
       .selectFrom('payments as p')
       .innerJoin('sales as s', join =>
@@ -35,8 +35,8 @@ const selectSales = prepared(
         's.voidedAt',
         's.overpaidReviewed',
       ])
-      .where('p.shopId', '=', shopId)
-      .where('p.saleId', 'in', ids),
+      .where('p.shopId', '=', value('shopId'))
+      .where(among('p.saleId', 'ids')),
 );
 
 /**

@@ -8,8 +8,7 @@ import {
   transfersOf,
 } from '@consign/domain/sales/transfers';
 
-import { insertRows } from '../../db/insert-rows';
-import { preparedWrite } from '../../db/prepared';
+import { insertRows, updateRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 import { openDrawer } from '../drawer/open';
 
@@ -17,23 +16,6 @@ import { bookLines } from './book';
 import { claimPieces, releasePieces } from './pieces';
 import { listedAt, saleRow, saleState } from './rows';
 import { insertTransfer, updateTransfer } from './save-transfer';
-import type { SaleRow } from './tables';
-
-const updateSale = preparedWrite(
-  (
-    db,
-    {
-      shopId,
-      id,
-      ...changes
-    }: Partial<SaleRow> & Pick<SaleRow, 'shopId' | 'id'>,
-  ) =>
-    db
-      .updateTable('sales')
-      .set(changes)
-      .where('shopId', '=', shopId)
-      .where('id', '=', id),
-);
 
 async function transferChanged(
   write: ShopWrite,
@@ -66,14 +48,14 @@ async function statusChanged(
 ) {
   const { status, number, lines } = sale;
   if (status === 'pending') {
-    await claimPieces(write, sale, 'in_stock', 'reserved');
+    await claimPieces(write, sale, 'reserved');
   } else if (status === 'failed') {
     await releasePieces(write, sale.id, lines);
     if (!before || number === null) return;
     const transfers = before.payments.filter(isPaid);
     await bookLines(write, sale, { kind: 'void', number, lines, transfers });
   } else if (status === 'paid' && number !== null) {
-    await claimPieces(write, sale, before ? 'reserved' : 'in_stock', 'sold');
+    await claimPieces(write, sale, 'sold');
     write.setShop({ lastReceiptNumber: number });
     const transfers = sale.payments.filter(isPaid);
     await bookLines(write, sale, { kind: 'sale', number, lines, transfers });
@@ -110,12 +92,15 @@ export async function saveSale(
 
   const sale = withBalances(record);
   if (before) {
-    await updateSale(write.db, {
-      shopId: write.shopId,
-      id: sale.id,
-      ...saleState(sale),
-      ...(sale.paidAt !== before.paidAt && listedAt(write, sale)),
-    });
+    await updateRows(
+      write.db,
+      'sales',
+      { shopId: write.shopId, id: sale.id },
+      {
+        ...saleState(sale),
+        ...(sale.paidAt !== before.paidAt && listedAt(write, sale)),
+      },
+    );
   } else {
     await insertRows(write.db, 'sales', [saleRow(write, sale)]);
   }

@@ -1,36 +1,12 @@
 import { conflict } from '@consign/domain/api/refusal';
 import type { SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 
-import { prepared, preparedWrite } from '../../db/prepared';
+import { insertRows, updateRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 import { claimDevice } from '../card-devices/payment-hook';
 
 import { issueCreditNote, spendCreditNote } from './credit-notes';
 import { transferColumns } from './rows';
-import type { PaymentRow } from './tables';
-
-const insertRow = prepared((db, row: PaymentRow) =>
-  db
-    .insertInto('payments')
-    .values(row)
-    .onConflict(clash => clash.columns(['shopId', 'id']).doNothing()),
-);
-
-const updateRow = preparedWrite(
-  (
-    db,
-    {
-      shopId,
-      id,
-      ...changes
-    }: Partial<PaymentRow> & Pick<PaymentRow, 'shopId' | 'id'>,
-  ) =>
-    db
-      .updateTable('payments')
-      .set(changes)
-      .where('shopId', '=', shopId)
-      .where('id', '=', id),
-);
 
 /** Brings in what a new transfer needs from outside the sale. */
 async function connect(
@@ -61,12 +37,15 @@ export async function updateTransfer(
   after: Transfer,
 ): Promise<void> {
   const justPaid = before.paidAt === null && after.paidAt !== null;
-  await updateRow(write.db, {
-    shopId: write.shopId,
-    id: after.id,
-    ...transferColumns(after),
-    ...(justPaid && { day: write.today }),
-  });
+  await updateRows(
+    write.db,
+    'payments',
+    { shopId: write.shopId, id: after.id },
+    {
+      ...transferColumns(after),
+      ...(justPaid && { day: write.today }),
+    },
+  );
 }
 
 /** Gives it back with its device's link, or the code of the credit note that it issued. */
@@ -76,15 +55,15 @@ export async function insertTransfer(
   transfer: Transfer,
 ): Promise<Transfer> {
   // The id is taken first, so that no device is handed one that it has seen.
-  const { numAffectedRows } = await insertRow(write.db, {
+  const row = {
     shopId: write.shopId,
     id: transfer.id,
     saleId: sale.id,
     position: sale.version,
     day: write.today,
     ...transferColumns(transfer),
-  });
-  if (!numAffectedRows) {
+  };
+  if (!(await insertRows(write.db, 'payments', [row], { skipKnown: true }))) {
     throw conflict('id_taken', 'This id belongs to another sale’s payment.');
   }
   const connected = await connect(write, sale.id, transfer);
