@@ -13,7 +13,10 @@ import { Text } from '../Text/Text';
 
 type Kind = 'primary' | 'secondary' | 'danger' | 'plain';
 
-interface Props extends Pick<TappableProps, 'onPress' | 'style' | 'ref'> {
+interface Props extends Pick<
+  TappableProps,
+  'onPress' | 'style' | 'ref' | 'repeats'
+> {
   label: string;
   kind?: Kind;
   icon?: IconName;
@@ -33,7 +36,6 @@ export function Button({
   label,
   kind = 'primary',
   icon,
-
   disabled,
   busy,
   style,

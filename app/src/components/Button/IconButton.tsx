@@ -24,11 +24,13 @@ export function IconButton({
   color,
   disabled,
   size,
-}: IconAction & { size?: number }): JSX.Element {
+  repeats,
+}: IconAction & { size?: number; repeats?: boolean }): JSX.Element {
   return (
     <Tappable
       aria-label={label}
       onPress={onPress}
+      repeats={repeats}
       disabled={disabled}
       style={styles.target}
     >

@@ -1,4 +1,5 @@
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -9,6 +10,7 @@ import {
 } from 'react-native';
 import type { JSX, Ref } from 'react';
 
+import { blockSecondTap, isSecondTap } from '@app/device/second-tap';
 import { usePalette } from '@app/theme/usePalette';
 
 export interface TappableProps extends Omit<
@@ -19,16 +21,19 @@ export interface TappableProps extends Omit<
   style?: StyleProp<ViewStyle>;
   /** Rows darken when pressed; everything else fades. */
   feedback?: 'fade' | 'highlight';
+  /** For a keypad or a stepper, which stays put and is meant to be tapped twice. */
+  repeats?: boolean;
   ref?: Ref<React.ComponentRef<typeof View>>;
 }
 
 const TOGGLES = ['radio', 'checkbox', 'switch', 'tab'];
 
-/** The base of every control: pressed and hovered looks, and the Space key. */
+/** The base of every control: pressed and hovered looks, the Space key, and no double tap. */
 export function Tappable({
   role = 'button',
   feedback = 'fade',
   style,
+  repeats,
   onPress,
   ...rest
 }: TappableProps): JSX.Element {
@@ -44,6 +49,15 @@ export function Tappable({
         onPress?.();
       },
     };
+  function press(event?: GestureResponderEvent) {
+    const place = event?.nativeEvent;
+    // A key or a screen reader presses at no place.
+    if (place?.pageX || place?.pageY) {
+      if (isSecondTap(place)) return;
+      if (!repeats) blockSecondTap(place);
+    }
+    onPress?.();
+  }
   const look = (state: { pressed: boolean; hovered?: boolean }) => {
     if (feedback === 'fade') return state.pressed && styles.faded;
     if (state.pressed) return { backgroundColor: palette.pressed };
@@ -52,7 +66,7 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={press}
       style={state => [styles.ring, style, look(state)]}
       {...webKeys}
       {...rest}

@@ -28,12 +28,14 @@ export function PeriodStepper({
     <Group>
       <View style={styles.stepper}>
         <IconButton
+          repeats
           icon="back"
           label={`Earlier ${periodKind(period)}`}
           onPress={() => onChange(shiftPeriod(period, -1))}
         />
         <Text variant="headline">{formatPeriod(period)}</Text>
         <IconButton
+          repeats
           icon="forward"
           label={`Later ${periodKind(period)}`}
           disabled={lastMonth(period) >= thisMonth}
