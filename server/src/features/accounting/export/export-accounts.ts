@@ -4,6 +4,7 @@ import { addDays, dayStart, shopClock } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../../db/tables';
 import type { SentFile } from '../../../http/api';
+import { zipStream } from '../../../http/zip';
 import type { ShopRow } from '../../accounts/tables';
 import { readNotes } from '../notes';
 
@@ -20,7 +21,6 @@ import {
 import { type Scope, sheet } from './sheet';
 import { purchasesSheet, stockValueSheet } from './stock-sheets';
 import { wordIn } from './words';
-import { zipStream } from './zip';
 
 const notesSheet = sheet(
   { en: 'notes', fr: 'notes' },
