@@ -1,7 +1,6 @@
 import { randomUUID as uuid } from 'node:crypto';
 
 import { startSession } from '../src/features/accounts/sessions';
-import { refreshCopies } from '../src/features/assistant/copies/make-copies';
 
 import { ok } from './test-server';
 import { pay, tillOf } from './till';
@@ -32,7 +31,6 @@ export async function eventfulShop(server) {
   const popUpIds = [];
   const pieces = [];
   const sales = [];
-  let saved = [];
   const pick = (list, n) => list.at(-1 - (n % list.length));
   const onSale = work => async n =>
     sales.length > 0 &&
@@ -73,18 +71,6 @@ export async function eventfulShop(server) {
     server.setTime(ctx.now().getTime() + hours * HOUR);
     owner = await signIn();
   }
-  const copies = () =>
-    ctx.db
-      .selectFrom('assistantCopies')
-      .selectAll()
-      .where('shopId', '=', shop.id)
-      .execute();
-  const forget = month =>
-    ctx.db
-      .deleteFrom('assistantCopies')
-      .where('shopId', '=', shop.id)
-      .where('month', '=', month)
-      .execute();
 
   const steps = {
     enter,
@@ -148,23 +134,6 @@ export async function eventfulShop(server) {
     moveZone: n => ok(owner.patch('/shop', { timeZone: pick(zones, n) })),
     waitHours: n => wait(1 + 2 * n),
     waitWeeks: n => wait(24 * (2 + 3 * n)),
-    copy: () => refreshCopies(ctx, shop.id, 0),
-    /** As a copy that is cut short leaves it. */
-    async loseMonth(n) {
-      const rows = await copies();
-      if (rows.length > 0) await forget(pick(rows, n * 7).month);
-    },
-    saveCopies: async () => (saved = await copies()),
-    /** As a restored backup, or a second server that is slow, leaves it. */
-    async bringBackMonth(n) {
-      if (saved.length === 0) return;
-      const { month } = pick(saved, n * 7);
-      await forget(month);
-      await ctx.db
-        .insertInto('assistantCopies')
-        .values(saved.filter(row => row.month === month))
-        .execute();
-    },
   };
   return { steps, shopId: shop.id };
 }

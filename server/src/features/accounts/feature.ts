@@ -13,6 +13,7 @@ import {
   limitRate,
 } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
+import { saveConsent } from '../assistant/consent';
 
 import { hashPassword, passwordMatches } from './passwords';
 import { endSession, type Session, startSession } from './sessions';
@@ -96,8 +97,7 @@ export const accountsFeature: Feature = {
       const { name, aiConsent } = body;
       const user = ctx.db.updateTable('users').where('id', '=', session.userId);
       if (name !== undefined) await user.set({ name }).execute();
-      if (aiConsent !== undefined)
-        await user.set({ aiConsent: aiConsent ? 1 : 0 }).execute();
+      if (aiConsent !== undefined) await saveConsent(ctx, session, aiConsent);
       return readUser(ctx.db, session);
     });
 

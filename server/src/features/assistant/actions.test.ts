@@ -27,16 +27,19 @@ async function shopOwingAda() {
   return { owner, till, coat };
 }
 
-it('needs consent, keeps nothing without it, and stops when it is withdrawn', async () => {
+it('needs consent, keeps nothing without it, and erases the user’s questions when it is withdrawn', async () => {
   const { owner } = await shopOwingAda();
   const proposal = await ask(owner, 'pay Ada');
+  const staff = await server.newStaff(owner);
+  await ok(staff.patch('/me', { aiConsent: true }));
+  await ask(staff, 'stock value');
   await ok(owner.patch('/me', { aiConsent: false }));
   expect(
     await refusal(owner.post('/assistant/ask', { question: 'sales today' })),
   ).toBe('403 forbidden');
   expect(await refusal(confirm(owner, proposal))).toBe('403 forbidden');
   expect(await rows(owner, 'assistantTurns')).toMatchObject([
-    { question: 'pay Ada', confirmed: 0 },
+    { question: 'stock value' },
   ]);
 });
 
@@ -88,9 +91,9 @@ it('applies the role that the user has when confirming', async () => {
 
   const proposal = await ask(owner, 'pay Ada');
   expect(await refusal(confirm(staff, proposal))).toBe('403 forbidden');
-  expect(await refusal(confirm(await server.newShop(), proposal))).toBe(
-    '404 not_found',
-  );
+  const stranger = await server.newShop();
+  await ok(stranger.patch('/me', { aiConsent: true }));
+  expect(await refusal(confirm(stranger, proposal))).toBe('404 not_found');
   await server.ctx.db
     .updateTable('members')
     .set({ role: 'staff' })

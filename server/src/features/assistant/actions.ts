@@ -27,7 +27,7 @@ import { readItems } from '../items/rows';
 import { saveItems } from '../items/save-items';
 import { payOut } from '../payouts/pay-out';
 
-import { rankedPieces } from './figures/piece-records';
+import { rankedPieces } from './figures/pieces';
 import type { Scope } from './scope';
 
 const MOST_PIECES = 500;

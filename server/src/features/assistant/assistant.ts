@@ -1,5 +1,5 @@
 import { interpret } from '@consign/domain/assistant/interpret';
-import { measures } from '@consign/domain/assistant/query';
+import { measures, type Query } from '@consign/domain/assistant/query';
 import {
   type Answer,
   type AnswerPayload,
@@ -14,7 +14,7 @@ import type { Scope } from './scope';
 export type Assistant = (
   scope: Scope,
   turn: { id: string; question: string },
-) => Promise<{ answer: Answer; plan?: Plan }>;
+) => Promise<{ answer: Answer; plan?: Plan; query?: Query }>;
 
 const list = (
   payload: Omit<AnswerPayload, 'understood'>,
@@ -43,7 +43,10 @@ export const shopAssistant: Assistant = async (scope, { id, question }) => {
           ),
         };
       }
-      return { answer: await answerQuery(scope, meaning.query) };
+      return {
+        answer: await answerQuery(scope, meaning.query),
+        query: meaning.query,
+      };
     case 'guide': {
       const { title, steps, next, link } = meaning.guide;
       const rows = [

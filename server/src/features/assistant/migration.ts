@@ -35,3 +35,12 @@ export const copiesMigration: Migration = engine => [
     ? ['alter table assistant_copies alter column data set storage external']
     : []),
 ];
+
+export const assistantTurnsMigration: Migration = () => [
+  'drop table assistant_copies',
+  'alter table assistant_turns add column query text',
+  // Earlier versions kept questions after consent was withdrawn.
+  `delete from assistant_turns
+   where user_id not in (select id from users where ai_consent = 1)`,
+  'create index assistant_turns_by_user on assistant_turns (user_id)',
+];

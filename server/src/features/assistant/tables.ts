@@ -10,6 +10,8 @@ export interface TurnRow {
   /** JSON. */
   payload: string;
   screenLink: string | null;
+  /** JSON of the `Query` that the question was read as, if it was one. */
+  query: string | null;
   /** JSON of the `Plan`, with the figures that it was proposed on. */
   proposedAction: string | null;
   confirmed: 0 | 1;
@@ -18,24 +20,6 @@ export interface TurnRow {
   createdAt: string;
 }
 
-/** One column of one month of a table. It can be deleted at any time. */
-export interface CopyRow {
-  shopId: string;
-  source: string;
-  month: string;
-  name: string;
-  /** Stands for the source's columns and the time zone that it was made with. */
-  layout: string;
-  /** The source's mark, read before any row was. */
-  mark: number;
-  /** From `since` to the day before `until`, the source had no rows but these. */
-  since: string;
-  until: string;
-  /** See `encodeColumn`. */
-  data: string;
-}
-
 export interface AssistantTables {
-  assistantCopies: CopyRow;
   assistantTurns: TurnRow;
 }

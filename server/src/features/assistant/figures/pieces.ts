@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import {
   type Grouping,
   type MeasureOf,
@@ -5,99 +7,104 @@ import {
   type Query,
 } from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
+import type { Item } from '@consign/domain/items/schemas';
 import { fold } from '@consign/domain/text/words';
 import { daysBetween } from '@consign/domain/time/calendar';
-import { addDays } from '@consign/domain/time/shop-time';
+import { addDays, dayStart, shopDay } from '@consign/domain/time/shop-time';
 
-import { Scan } from '../copies/scan';
-import { pieces } from '../copies/sources';
+import { readItems } from '../../items/rows';
 import type { Scope } from '../scope';
 
-import { addUp } from './add-up';
-import { keepPieces, oneOf, within } from './filters';
+import { oneOf, pieceFilter, pieceKeys, sameHour, within } from './filters';
+import {
+  addUp,
+  allOf,
+  firstRows,
+  orderBy,
+  pieceSlices,
+  type Rows,
+  type Sql,
+  type Wanted,
+} from './slices';
 
-type PieceScan = Scan<typeof pieces.columns>;
-export type PieceQuery = Omit<Query, 'shape'>;
+type PieceQuery = Omit<Query, 'shape'>;
 
-type Figure = 'count' | 'price' | 'cost' | 'withCost' | 'own' | 'age';
+const COUNT = 'count(*)';
+const PRICE = 'sum(sale_price)';
+const OWN_COST = 'case when consignor_id is null then purchase_price end';
 
 /** `top`, then `per`. */
-const formulas: Record<MeasureOf<'stock' | 'entries'>, [Figure, Figure]> = {
-  stockCount: ['count', 'count'],
-  stockValue: ['price', 'count'],
-  stockCost: ['cost', 'own'],
-  stockAveragePrice: ['price', 'count'],
-  stockAge: ['age', 'count'],
-  piecesEntered: ['count', 'count'],
-  piecesBought: ['count', 'count'],
-  purchases: ['cost', 'count'],
-  averagePurchase: ['cost', 'withCost'],
+const formulas: Record<MeasureOf<'stock' | 'entries'>, [string, string]> = {
+  stockCount: [COUNT, COUNT],
+  stockValue: [PRICE, COUNT],
+  stockCost: [`sum(${OWN_COST})`, 'count(*) - count(consignor_id)'],
+  stockAveragePrice: [PRICE, COUNT],
+  // Each day's count is then multiplied by its age.
+  stockAge: [COUNT, COUNT],
+  piecesEntered: [COUNT, COUNT],
+  piecesBought: [COUNT, COUNT],
+  purchases: [`sum(${OWN_COST})`, COUNT],
+  averagePurchase: [`sum(${OWN_COST})`, `count(${OWN_COST})`],
 };
 
-const figures: Record<
-  Figure,
-  (scan: PieceScan, today: string) => () => number
-> = {
-  count: () => () => 1,
-  price: scan => scan.read('price'),
-  cost: scan => scan.read('cost', cost => Math.max(cost, 0)),
-  withCost: scan => scan.read('cost', cost => Number(cost >= 0)),
-  own: scan => scan.read('ownership', owner => Number(owner === 'own')),
-  age: (scan, today) => scan.read('day', day => daysBetween(day, today)),
-};
-
-/** Gives a lot's supplier, as `ShopNames` knows it. */
+/** Each lot's supplier, as `ShopNames` knows it. */
 async function readSuppliers({ db, shop }: Scope) {
   const lots = await db
     .selectFrom('lots')
     .select(['id', 'supplier'])
     .where('shopId', '=', shop.id)
     .execute();
-  const suppliers = new Map(lots.map(lot => [lot.id, fold(lot.supplier)]));
-  return (lotId: string) => suppliers.get(lotId) ?? '';
+  return new Map(lots.map(lot => [lot.id, fold(lot.supplier)]));
 }
 
-/** As in the accountant's file, a piece at a pop-up is still its lender's. */
-async function dropBorrowed({ db, shop }: Scope, scan: PieceScan) {
-  const hosted = await db
-    .selectFrom('popUps')
-    .select('id')
-    .where('shopId', '=', shop.id)
-    .execute();
-  if (hosted.length > 0)
-    scan.keep('popUp', popUp => !hosted.some(({ id }) => id === popUp));
+/** Which pieces a measure counts, beyond being in stock. */
+function counted({ shop }: Scope, { measure }: PieceQuery): Sql | undefined {
+  // As in the accountant's file, a piece at a pop-up is still its lender's.
+  const notBorrowed = sql`coalesce(pop_up_id, '') not in (select id from pop_ups where shop_id = ${shop.id})`;
+  if (measure === 'stockCost')
+    return sql`${notBorrowed} and (status || '' = 'in_stock' or (status || '' = 'reserved' and pop_up_id is not null))`;
+  if (measures[measure].source === 'stock') return undefined;
+  return allOf(
+    sql`status <> 'merged'`,
+    measure !== 'piecesEntered' && sql`${notBorrowed} and consignor_id is null`,
+  );
 }
 
 /** The pieces that a query is about. */
-export async function scanPieces(
+export async function pieceRows(
   scope: Scope,
-  { measure, period, filters }: PieceQuery,
-): Promise<PieceScan> {
+  query: PieceQuery,
+): Promise<Rows> {
+  const { measure, period, filters } = query;
   const { age, supplier, marketplace } = filters;
   const daysAgo = (days?: number) =>
     days === undefined ? undefined : addDays(scope.today, -days);
-  const scan = new Scan(scope, pieces)
-    .keepDays({ ...period })
-    .keepDays({ from: daysAgo(age?.max), to: daysAgo(age?.min) })
-    .keep('price', within(filters.price))
-    .keep('source', oneOf(marketplace && ['marketplace']));
-  keepPieces(scan, filters);
-  if (supplier) {
-    const supplierOf = await readSuppliers(scope);
-    scan.keep('lot', lot => supplier.some(({ id }) => id === supplierOf(lot)));
+  const known = (...days: (string | undefined)[]) =>
+    days.flatMap(day => day ?? []).sort();
+  const from = known(period?.from, daysAgo(age?.max)).at(-1);
+  const [to] = known(period?.to, daysAgo(age?.min));
+  const lots =
+    supplier &&
+    [...(await readSuppliers(scope))]
+      .filter(([, name]) => supplier.some(({ id }) => id === name))
+      .map(([id]) => id);
+  const conditions = allOf(
+    counted(scope, query),
+    within(sql`sale_price`, filters.price),
+    marketplace && sql`source = 'marketplace'`,
+    oneOf(sql`lot_id`, lots),
+  );
+  const ofPieces = pieceFilter(scope, 'items', filters);
+  async function* slices() {
+    const { timeZone } = scope.shop;
+    for await (const slice of pieceSlices(scope, {
+      start: from ? dayStart(from, timeZone) : '',
+      end: to ? dayStart(addDays(to, 1), timeZone) : '9999',
+      inStock: measures[measure].source === 'stock' && measure !== 'stockCost',
+    }))
+      yield await ofPieces(allOf(slice, conditions));
   }
-
-  if (measure === 'stockCost') {
-    await dropBorrowed(scope, scan);
-    return scan.keep('status', oneOf(['in_stock', 'lent']));
-  }
-  if (measures[measure].source === 'stock')
-    return scan.keep('status', oneOf(['in_stock']));
-  if (measure !== 'piecesEntered') {
-    await dropBorrowed(scope, scan);
-    scan.keep('ownership', oneOf(['own']));
-  }
-  return scan.keep('status', status => status !== 'merged');
+  return { table: 'items', slices: slices() };
 }
 
 export async function pieceTallies(
@@ -105,15 +112,48 @@ export async function pieceTallies(
   query: Query,
   by?: Grouping,
 ): Promise<Tally[]> {
-  const scan = await scanPieces(scope, query);
   const [top, per] = formulas[query.measure as keyof typeof formulas];
-  const term = (figure: Figure) => figures[figure](scan, scope.today);
-  return addUp(scan, {
-    key:
-      by === 'supplier'
-        ? scan.read('lot', await readSuppliers(scope))
-        : by && scan.read(by as 'day'),
-    top: [term(top)],
-    per: term(per),
+  const isAge = query.measure === 'stockAge';
+  const suppliers = by === 'supplier' ? await readSuppliers(scope) : undefined;
+  const sums = await addUp(scope, await pieceRows(scope, query), {
+    keys: [
+      suppliers ? sql`lot_id` : by && pieceKeys[by],
+      isAge || by === 'day' ? sameHour(scope, sql`created_at`) : undefined,
+    ],
+    top: sql.raw(top),
+    per: sql.raw(per),
   });
+  return sums.map(({ key, subKey: entered, ...group }) => {
+    const day = entered && shopDay(entered, scope.shop.timeZone);
+    return {
+      key: by === 'day' ? day : suppliers ? (suppliers.get(key) ?? '') : key,
+      label: '',
+      top: isAge ? group.top * daysBetween(day, scope.today) : group.top,
+      per: group.per,
+    };
+  });
+}
+
+export const isAboutCost = ({ measure }: PieceQuery): boolean =>
+  ['purchases', 'piecesBought', 'averagePurchase', 'stockCost'].includes(
+    measure,
+  );
+
+export async function rankedPieces(
+  scope: Scope,
+  query: PieceQuery,
+  wanted: Wanted,
+): Promise<Item[]> {
+  const value = sql.raw(isAboutCost(query) ? OWN_COST : 'sale_price');
+  const first = await firstRows(
+    scope,
+    await pieceRows(scope, query),
+    { ...wanted, inOrder: wanted.order === 'oldest' },
+    where => sql<{ id: string; value: number; time: string }>`
+      select id, ${value} as value, created_at || sku as time from items
+      where ${where} and ${value} is not null ${orderBy(wanted.order)}`,
+  );
+  const ids = first.map(({ id }) => id);
+  const items = await readItems(scope.db, scope.shop.id, ids);
+  return ids.flatMap(each => items.get(each) ?? []);
 }

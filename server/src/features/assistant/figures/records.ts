@@ -9,9 +9,9 @@ import { shopDay } from '@consign/domain/time/shop-time';
 import type { Scope } from '../scope';
 
 import { payoutsIn } from './consignors';
-import { isAboutCost, rankedPieces } from './piece-records';
-import { byAmount, isRising, type Wanted } from './ranking';
-import { rankedSales } from './sale-records';
+import { isAboutCost, rankedPieces } from './pieces';
+import { isByPiece, rankedSales } from './sale-records';
+import { byAmount, isRising, type Wanted } from './slices';
 
 const facts = (...parts: string[]) => parts.filter(Boolean).join(' | ');
 
@@ -41,8 +41,10 @@ async function salesRecords(
   wanted: Wanted,
 ): Promise<AnswerRow[]> {
   return (await rankedSales(scope, query, wanted)).map(sold => ({
-    label: sold.label,
-    detail: facts(sold.brand, formatDay(sold.day)),
+    label: isByPiece(query)
+      ? sold.title
+      : `${sold.kind === 'refund' ? 'Refund' : 'Receipt'} ${sold.number}`,
+    detail: facts(isByPiece(query) ? sold.brand : '', formatDay(sold.day)),
     value: sold.value,
     link: `sales/${sold.saleId}`,
   }));

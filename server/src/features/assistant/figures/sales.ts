@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { filterNames } from '@consign/domain/assistant/language/filters';
 import type {
   Grouping,
@@ -9,14 +11,25 @@ import type { Tally } from '@consign/domain/assistant/tallies';
 import { cardOption } from '@consign/domain/card-devices/links';
 import { sum } from '@consign/domain/money/arithmetic';
 import type { SalesFigures } from '@consign/domain/sales/figures';
+import { type DayRange, shopClock } from '@consign/domain/time/shop-time';
 
-import { figuresByPeriod, lineValues, salesFigures } from '../../sales/reports';
-import { Scan } from '../copies/scan';
-import { paidMoney, pieceColumns, soldLines } from '../copies/sources';
+import {
+  figuresByPeriod,
+  inDays,
+  lineValues,
+  salesFigures,
+} from '../../sales/reports';
 import type { Scope } from '../scope';
 
-import { addUp, receipts, type Term } from './add-up';
-import { keepPieces, oneOf, within } from './filters';
+import {
+  inHours,
+  oneOf,
+  pieceFilter,
+  pieceKeys,
+  sameHour,
+  within,
+} from './filters';
+import { addUp, allOf, daySlices, type Rows, type Sql } from './slices';
 
 type Figure =
   keyof SalesFigures | 'refundCount' | 'piecesRefunded' | 'piecesBeforeRefunds';
@@ -49,100 +62,164 @@ const formulaOf = ({ measure }: Query) =>
 const isShared = (figure: Figure): figure is keyof SalesFigures =>
   figure in lineValues;
 
-const inHours = (hours: Period['hours']) =>
-  hours &&
-  ((hour: string) => Number(hour) >= hours[0] && Number(hour) < hours[1]);
+const ofItsSale = (column: string) =>
+  sql`(select ${sql.raw(column)} from sales where sales.shop_id = sale_lines.shop_id and sales.id = sale_lines.sale_id)`;
 
-const signs =
-  (byKind: Record<string, number>) =>
-  (kind: string): number =>
-    byKind[kind] ?? 0;
+/** Of the pieces sold in a period, a refund takes back only those that were sold in it. */
+const goesBySale = ({ measure, period, shape }: Query) =>
+  (measure === 'piecesSold' || measure === 'averagePiece') &&
+  (period !== null || shape.kind !== 'total');
+
+/** The day and the instant that a line counts on. */
+const lineTime = (query: Query) =>
+  goesBySale(query)
+    ? {
+        day: sql`case when kind = 'sale' then day else ${ofItsSale('sales.day')} end`,
+        at: sql`case when kind = 'sale' then at else ${ofItsSale('paid_at')} end`,
+      }
+    : { day: sql`day`, at: sql`at` };
 
 /** The lines that a query is about, its payment method aside. */
-export function scanLines(
+export function lineRows(
   scope: Scope,
-  { measure, filters, period }: Query,
-): Scan<typeof soldLines.columns> {
-  const scan = new Scan(scope, soldLines)
-    .keepDays({ ...period })
-    .keep('hour', inHours(period?.hours))
-    .keep('staff', oneOf(filters.staff))
-    .keep('customer', oneOf(filters.customer))
-    .keep(
-      measure === 'piecesSold' ? 'net' : 'saleTotal',
-      within(filters.price),
-    );
-  keepPieces(scan, filters);
-  return scan;
+  query: Query,
+  options: {
+    latestFirst?: boolean;
+    also?: (days: Partial<DayRange>) => Sql;
+  } = {},
+): Rows {
+  const { measure, filters, period } = query;
+  const { day, at } = lineTime(query);
+  const ofPieces = pieceFilter(scope, 'sale_lines', filters);
+  const priced = (slice: Sql) =>
+    measure === 'piecesSold'
+      ? within(sql`price`, filters.price)
+      : sql`case when kind = 'sale'
+          then journal_seq in (select journal_seq from sale_lines where ${slice}
+            group by day, journal_seq having ${within(sql`sum(price)`, filters.price)})
+          else ${within(ofItsSale('total'), filters.price)} end`;
+  async function* slices() {
+    for await (const days of daySlices(scope, { ...period }, options)) {
+      const slice = sql`shop_id = ${scope.shop.id} and ${inDays(days)}`;
+      yield await ofPieces(
+        allOf(
+          slice,
+          goesBySale(query) && sql`${day} >= ${period?.from ?? ''}`,
+          inHours(scope, at, period),
+          oneOf(sql`user_id`, filters.staff),
+          oneOf(sql`customer_key`, filters.customer),
+          filters.price && priced(slice),
+          options.also?.(days),
+        ),
+      );
+    }
+  }
+  return { table: 'sale_lines', slices: slices() };
 }
 
-function lineTallies(scope: Scope, query: Query, by?: Grouping) {
-  const scan = scanLines(scope, query);
+const countOf = (kind: string) =>
+  `count(distinct case when kind = '${kind}' then journal_seq end)`;
+
+/** A query's two sums over `sale_lines`. */
+export function lineSums(query: Query, by?: Grouping): { top: Sql; per: Sql } {
   const { top, per = 'pieces' } = formulaOf(query);
-  const byKind = (kinds: Record<string, number>) =>
-    scan.read('kind', signs(kinds));
   const someLines = [...filterNames(query.filters), by].some(
-    name => name && name in pieceColumns,
+    name => name && (name === 'title' || name in pieceKeys),
   );
-  function term(figure: Figure): Term {
+  function total(figure: Figure): string {
     // A sale is counted by its first line, which a filter on pieces may leave out.
     if (figure === 'count' && someLines)
-      return receipts(scan.read('receipt'), byKind({ sale: 1, void: -1 }));
-    if (figure === 'refundCount')
-      return receipts(scan.read('receipt'), byKind({ refund: 1 }));
-    if (figure === 'piecesRefunded') return byKind({ refund: 1 });
-    if (figure === 'piecesBeforeRefunds') return byKind({ sale: 1, void: -1 });
-    return scan.read(figure);
+      return `(${countOf('sale')} - ${countOf('void')})`;
+    if (figure === 'refundCount') return countOf('refund');
+    const value = {
+      ...lineValues,
+      piecesRefunded: `case when kind = 'refund' then 1 end`,
+      piecesBeforeRefunds: `case when kind <> 'refund' then quantity end`,
+    }[figure];
+    return `coalesce(sum(${value}), 0)`;
   }
-  return addUp(scan, {
-    key: by && scan.read(by as 'day'),
-    top: top.map(term),
-    per: term(per),
+  return { top: sql.raw(top.map(total).join(' - ')), per: sql.raw(total(per)) };
+}
+
+async function lineTallies(scope: Scope, query: Query, by?: Grouping) {
+  const { day, at } = lineTime(query);
+  const keys: Partial<Record<Grouping, Sql>> = {
+    ...pieceKeys,
+    day,
+    hour: sameHour(scope, at),
+    staff: sql`user_id`,
+    customer: sql`customer_key || ''`,
+  };
+  return addUp(scope, lineRows(scope, query), {
+    keys: [by && keys[by]],
+    ...lineSums(query, by),
   });
 }
 
-/** The money that moved by a query's payment methods, at any time. */
-export const scanMoney = (
-  scope: Scope,
-  { filters }: Query,
-): Scan<typeof paidMoney.columns> =>
-  new Scan(scope, paidMoney).keep(
-    'method',
-    oneOf(
-      filters.method?.flatMap<string>(method =>
-        method === 'card' ? cardOption.options : method,
-      ),
-    ),
+export const methodsOf = ({ filters }: Query): string[] | undefined =>
+  filters.method?.flatMap<string>(method =>
+    method === 'card' ? cardOption.options : method,
   );
 
-/** By method, money counts as it does at Close register: a split sale is in each of its methods. */
-function moneyTallies(scope: Scope, query: Query, by?: Grouping) {
+/** The money that moved by a query's payment methods. */
+export function moneyRows(
+  scope: Scope,
+  query: Query,
+  options: { latestFirst?: boolean } = {},
+): Rows {
   const { filters, period } = query;
-  const scan = scanMoney(scope, query)
-    .keepDays({ ...period })
-    .keep('hour', inHours(period?.hours))
-    .keep('staff', oneOf(filters.staff));
-  const { top, per } = formulaOf(query);
-  function term(figure: Figure): Term {
-    if (figure === 'count')
-      return receipts(
-        scan.read('receipt'),
-        scan.read('kind', signs({ payment: 1 })),
+  async function* slices() {
+    for await (const days of daySlices(scope, { ...period }, options))
+      yield allOf(
+        sql`shop_id = ${scope.shop.id} and ${inDays(days)} and status = 'paid' and voided = 0`,
+        oneOf(sql`method`, methodsOf(query)),
+        inHours(scope, sql`paid_at`, period),
+        oneOf(sql`user_id`, filters.staff),
       );
-    if (figure === 'refundCount')
-      return scan.read('kind', signs({ refund: 1 }));
-    return scan.read(figure as 'net' | 'gross' | 'refunds');
   }
-  const cardsAsOne = by === 'method' && filters.method?.includes('card');
-  const isCardOption = oneOf(cardOption.options);
-  return addUp(scan, {
-    key:
-      by &&
-      scan.read(by as 'day', key =>
-        cardsAsOne && isCardOption?.(key) ? 'card' : key,
-      ),
-    top: top.map(term),
-    per: per && term(per),
+  return { table: 'payments', slices: slices() };
+}
+
+/** A query's two sums over `payments`. Money taken for a sale that was never paid in full is in `net` alone. */
+export async function moneySums(
+  { db, shop }: Scope,
+  query: Query,
+): Promise<{ top: Sql; per: Sql }> {
+  // The second test of status names the partial index.
+  const { rows } = await sql<{ id: string }>`
+    select id from sales where shop_id = ${shop.id} and status in ('pending', 'failed') and status <> 'paid'
+    and (select count(*) from payments where payments.shop_id = sales.shop_id
+      and payments.sale_id = sales.id and payments.status = 'paid' and voided = 0) > 0`.execute(
+    db,
+  );
+  const paysASale = sql`kind = 'payment' and sale_id not in (${sql.join(['', ...rows.map(({ id }) => id)])})`;
+  const sums: Partial<Record<Figure, Sql>> = {
+    net: sql`sum(case when kind = 'payment' then amount else -amount end)`,
+    gross: sql`sum(case when ${paysASale} then applied end)`,
+    refunds: sql`sum(case when kind = 'refund' then amount end)`,
+    count: sql`count(distinct case when ${paysASale} then sale_id end)`,
+    refundCount: sql`count(case when kind = 'refund' then 1 end)`,
+  };
+  const { top, per } = formulaOf(query);
+  return {
+    top: sums[top[0] ?? 'net'] ?? sql`0`,
+    per: (per && sums[per]) ?? sql`0`,
+  };
+}
+
+/** By method, money counts as it does at Close register: a split sale is in each of its methods. */
+async function moneyTallies(scope: Scope, query: Query, by?: Grouping) {
+  const keys: Partial<Record<Grouping, Sql>> = {
+    day: sql`day`,
+    hour: sameHour(scope, sql`paid_at`),
+    staff: sql`user_id`,
+    method: query.filters.method?.includes('card')
+      ? sql`case when ${oneOf(sql`method`, cardOption.options)} then 'card' else method end`
+      : sql`method`,
+  };
+  return addUp(scope, moneyRows(scope, query), {
+    keys: [by && keys[by]],
+    ...(await moneySums(scope, query)),
   });
 }
 
@@ -169,19 +246,29 @@ async function sharedTallies(
   });
 }
 
-export function salesTallies(
+export const isByMethod = ({ filters }: Query, by?: Grouping): boolean =>
+  Boolean(filters.method) || by === 'method';
+
+export async function salesTallies(
   scope: Scope,
   query: Query,
   by?: Grouping,
 ): Promise<Tally[]> {
   const { filters, period } = query;
-  if (filters.method || by === 'method') return moneyTallies(scope, query, by);
   const { top, per = 'pieces' } = formulaOf(query);
   const isPlain =
     filterNames(filters).length === 0 &&
     !period?.hours &&
+    !goesBySale(query) &&
     (!by || by === 'day');
-  return isPlain && top.every(isShared) && isShared(per)
-    ? sharedTallies(scope, period, by === 'day', top, per)
-    : lineTallies(scope, query, by);
+  if (isPlain && top.every(isShared) && isShared(per))
+    return sharedTallies(scope, period, by === 'day', top, per);
+  const read = isByMethod(query, by) ? moneyTallies : lineTallies;
+  return (await read(scope, query, by)).map(({ key, ...sums }) => ({
+    key:
+      by === 'hour' ? shopClock(key, scope.shop.timeZone).slice(11, 13) : key,
+    label: '',
+    top: sums.top,
+    per: sums.per,
+  }));
 }

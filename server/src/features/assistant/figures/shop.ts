@@ -2,16 +2,18 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { MeasureOf, Period, Query } from '@consign/domain/assistant/query';
 import type { Tally } from '@consign/domain/assistant/tallies';
+import { sum } from '@consign/domain/money/arithmetic';
 import { addDays, dayStart } from '@consign/domain/time/shop-time';
 
 import { runningReport } from '../../drawer/report';
 import { countOrdersToReceive } from '../../marketplace/todo';
 import { countParcelsReady } from '../../parcels/todo';
-import { Scan } from '../copies/scan';
-import { pieces } from '../copies/sources';
 import type { Scope } from '../scope';
 
-async function addUp(
+import { pieceRows } from './pieces';
+import { addUp } from './slices';
+
+async function totalIn(
   { db, shop }: Scope,
   table: string,
   where: RawBuilder<unknown>,
@@ -30,12 +32,17 @@ const createdIn = ({ shop }: Scope, period: Period | null) =>
     : sql`true`;
 
 async function labelsToReprint(scope: Scope) {
-  let count = 0;
-  await new Scan(scope, pieces)
-    .keep('status', status => status === 'in_stock')
-    .keep('labelIsOld', Boolean)
-    .run(() => (count += 1));
-  return count;
+  const rows = await pieceRows(scope, {
+    measure: 'stockCount',
+    period: null,
+    filters: {},
+  });
+  const sums = await addUp(scope, rows, {
+    keys: [],
+    top: sql`count(case when label_printed_price <> sale_price then 1 end)`,
+    per: sql`0`,
+  });
+  return sum(sums.map(({ top }) => top));
 }
 
 const figures: Record<
@@ -44,14 +51,14 @@ const figures: Record<
 > = {
   consignorCount: async ({ names }) => names.consignor.length,
   lotCount: (scope, { period }) =>
-    addUp(scope, 'lots', createdIn(scope, period)),
+    totalIn(scope, 'lots', createdIn(scope, period)),
   lotTotal: (scope, { period }) =>
-    addUp(scope, 'lots', createdIn(scope, period), 'sum(total_cost)'),
+    totalIn(scope, 'lots', createdIn(scope, period), 'sum(total_cost)'),
   drawerCash: async ({ db, shop }) =>
     (await runningReport(db, shop)).expectedCash,
   pendingSales: scope =>
-    addUp(scope, 'sales', sql`status = 'pending' and status <> 'paid'`),
-  piecesReserved: scope => addUp(scope, 'items', sql`status = 'reserved'`),
+    totalIn(scope, 'sales', sql`status = 'pending' and status <> 'paid'`),
+  piecesReserved: scope => totalIn(scope, 'items', sql`status = 'reserved'`),
   labelsToReprint,
   ordersToReceive: ({ db, shop }) => countOrdersToReceive(db, shop.id),
   parcelsReady: ({ db, shop }) => countParcelsReady(db, shop.id),

@@ -5,7 +5,6 @@ import { beforeAll, expect, test } from 'vitest';
 import { sum } from '@consign/domain/money/arithmetic';
 
 import { ok, testServer } from '../../../../test/test-server';
-import { refreshCopies } from '../copies/make-copies';
 
 import { ASKED_AT, type Expected, expectedFor } from './expected';
 
@@ -19,7 +18,6 @@ beforeAll(async () => {
   owner = server.as(token);
   shopId = shop.id;
   await ok(owner.patch('/me', { aiConsent: true }));
-  await refreshCopies(server.ctx, shopId, 0);
 }, 120_000);
 
 /** A line is `question | expected figure`. One that starts with `?` may be refused. */
