@@ -71,10 +71,17 @@ test.each(releases)(
     });
 
     const owner = server.as(token);
-    for (const [url, reply] of Object.entries(replies))
-      expect(inIdOrder(await ok(owner.get(url))), url).toMatchObject(
-        inIdOrder(reply),
+    for (const [url, { cursor, latest, ...reply }] of Object.entries(replies)) {
+      const found = await ok(owner.get(url));
+      expect(inIdOrder(found), url).toMatchObject(inIdOrder(reply));
+      if (cursor === undefined) continue;
+      // An upgrade may have news for a device, whose cursor must still be good.
+      expect(found.latest).toBeGreaterThanOrEqual(latest);
+      const news = await ok(owner.get(`/sync?since=${cursor}`));
+      expect(news.consignors.map(({ number }) => number).sort()).toEqual(
+        found.consignors.map((_, at) => String(at + 1)).sort(),
       );
+    }
     const picture = await owner.get(`/photos/${photo}`);
     expect(picture.headers['content-type']).toMatch(/^image/);
     // It is the only picture that a kept database holds.

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Translator } from '../language/translator';
+
 /** The signing pad, in its own units. Screens and documents scale it. */
 export const SIGNATURE_PAD = { width: 600, height: 260 };
 const MAX_SIGNATURE_POINTS = 10_000;
@@ -24,7 +26,7 @@ const stroke = z
     points =>
       points.length % 2 === 0 &&
       points.every((value, i) => i % 2 === 0 || value <= SIGNATURE_PAD.height),
-    'A stroke is pairs of x and y within the pad',
+    /* i18n */ 'A stroke is pairs of x and y within the pad',
   );
 
 /** Strokes of `x, y, x, y, …`. Being numbers, they can carry no markup. */
@@ -32,9 +34,12 @@ export const signature = z
   .array(stroke)
   .refine(
     strokes => strokes.flat().length <= 2 * MAX_SIGNATURE_POINTS,
-    'This signature is too long. Clear it and sign again.',
+    /* i18n */ 'This signature is too long. Clear it and sign again.',
   )
-  .refine(strokes => inkLength(strokes) >= MIN_INK, 'Sign in the box first.');
+  .refine(
+    strokes => inkLength(strokes) >= MIN_INK,
+    /* i18n */ 'Sign in the box first.',
+  );
 export type Signature = z.infer<typeof signature>;
 
 /** The strokes as an SVG path. A lone point becomes a dot. */
@@ -63,5 +68,11 @@ export const consignorShare = (commissionPct: number): number =>
   Math.round((100 - commissionPct) * 100) / 100;
 
 /** `Shop keeps 40%, consignor gets 60%` */
-export const describeCommission = (commissionPct: number): string =>
-  `Shop keeps ${commissionPct}%, consignor gets ${consignorShare(commissionPct)}%`;
+export const describeCommission = (
+  i18n: Translator,
+  commissionPct: number,
+): string =>
+  i18n.t('Shop keeps {keeps}, consignor gets {gets}', {
+    keeps: i18n.percent(commissionPct),
+    gets: i18n.percent(consignorShare(commissionPct)),
+  });

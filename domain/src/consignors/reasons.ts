@@ -1,3 +1,25 @@
 import { defineReasons } from '../language/reason';
 
-export const consignorsReasons = defineReasons('consignors', {});
+export const consignorsReasons = defineReasons('consignors', {
+  notFound: i18n => i18n.t('This consignor was not found.'),
+  numberTaken: (i18n, p: { number: string }) =>
+    i18n.t('Another consignor has the number {number}.', p),
+  noEmail: i18n =>
+    i18n.t('Add an e-mail address to this consignor’s record first.'),
+  notSigned: i18n => i18n.t('This consignor has not signed a contract yet.'),
+  termsChanged: i18n =>
+    i18n.t(
+      'The contract changed while it was on screen. Read it again, then sign.',
+    ),
+  ibanIsOwners: i18n => i18n.t('Only the shop’s owner can set an IBAN.'),
+  commissionIsOwners: i18n =>
+    i18n.t('Only the shop’s owner can change a commission.'),
+  commissionTooLow: (i18n, p: { usual: number }) =>
+    i18n.t('Only the shop’s owner can agree a commission below {usual}.', {
+      usual: i18n.percent(p.usual),
+    }),
+  alreadyOpened: i18n =>
+    i18n.t(
+      'This consignor already has an opening balance. Make an adjustment instead.',
+    ),
+});

@@ -6,10 +6,16 @@ import { balance, ledgerEntry } from '../ledger/schemas';
 import { iban } from '../money/iban';
 
 import { contractTerms, signature } from './contract';
-import { consignorFields, consignorRecord, consignorSummary } from './schemas';
+import {
+  adjustment,
+  consignorFields,
+  consignorNumber,
+  consignorRecord,
+  consignorSummary,
+} from './schemas';
 
 const consignorChanges = consignorFields
-  .extend({ iban: iban.nullable() })
+  .extend({ iban: iban.nullable(), number: consignorNumber })
   .partial();
 export type ConsignorChanges = z.infer<typeof consignorChanges>;
 
@@ -23,7 +29,8 @@ export type NewConsignor = z.infer<typeof newConsignor>;
 export const createConsignor = defineRoute({
   method: 'POST',
   path: '/consignors',
-  summary: 'Add a consignor. Only the owner may give an IBAN',
+  summary:
+    'Add a consignor, under the next free number by default. Only the owner may give an IBAN, or a commission below the shop’s usual one',
   access: 'staff',
   body: newConsignor,
   reply: consignorRecord,
@@ -68,6 +75,17 @@ export const listLedgerEntries = defineRoute({
     offset: queryInt.max(10_000_000).default(0),
   }),
   reply: z.object({ entries: z.array(ledgerEntry), more: z.boolean() }),
+});
+
+export const adjustBalance = defineRoute({
+  method: 'POST',
+  path: '/consignors/:id/entries',
+  summary:
+    'Add an opening balance, or an adjustment with its reason, due at once',
+  access: 'owner',
+  params: idParams,
+  body: adjustment,
+  reply: consignorRecord,
 });
 
 export const getContractTerms = defineRoute({

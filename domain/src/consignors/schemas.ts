@@ -3,12 +3,13 @@ import { z } from 'zod';
 import {
   id,
   instant,
+  MAX_CENTS,
   optionalEmail,
   percent,
   requiredText,
   text,
 } from '../api/fields';
-import { balance } from '../ledger/schemas';
+import { balance, ledgerKind } from '../ledger/schemas';
 import { mailState } from '../mail/schemas';
 import { seller } from '../police-register/schemas';
 
@@ -42,15 +43,23 @@ export const blankContact: Omit<ConsignorFields, 'name' | 'commissionPct'> = {
   documentIssuer: '',
 };
 
+/** Printed on labels. It is text, since a shop may bring numbers such as D-012 with it. */
+export const consignorNumber = requiredText(20);
+
 /** A consignor as devices hold it: no IBAN and no balance. */
 export const consignor = consignorFields.extend({
   id,
+  number: consignorNumber,
   contractSignedAt: instant.nullable(),
   createdAt: instant,
 });
 export type Consignor = z.infer<typeof consignor>;
 
-export const consignorSummary = balance.extend({ id, name: z.string() });
+export const consignorSummary = balance.extend({
+  id,
+  number: consignorNumber,
+  name: z.string(),
+});
 export type ConsignorSummary = z.infer<typeof consignorSummary>;
 
 export const consignorRecord = consignor.extend({
@@ -64,3 +73,22 @@ export const consignorRecord = consignor.extend({
   contractMail: mailState.nullable(),
 });
 export type ConsignorRecord = z.infer<typeof consignorRecord>;
+
+/** A change to a balance that no sale made. It is due at once. */
+export const adjustment = z
+  .object({
+    id,
+    kind: ledgerKind.extract(['opening', 'adjustment']).default('adjustment'),
+    /** Negative for what the consignor owes. */
+    amount: z
+      .int(/* i18n */ 'Enter an amount')
+      .min(-MAX_CENTS)
+      .max(MAX_CENTS)
+      .refine(Boolean, /* i18n */ 'Enter an amount'),
+    reason: text(200).default(''),
+  })
+  .refine(({ kind, reason }) => kind === 'opening' || reason !== '', {
+    path: ['reason'],
+    error: /* i18n */ 'Give a reason',
+  });
+export type Adjustment = z.infer<typeof adjustment>;

@@ -5,12 +5,18 @@ import { day, id, instant } from '../api/fields';
 export const ledgerState = z.enum(['due_later', 'to_pay', 'paid']);
 export type LedgerState = z.infer<typeof ledgerState>;
 
+/** `sale` covers its refund too. The others are about no piece, and have a `price` of 0. */
+export const ledgerKind = z.enum(['sale', 'opening', 'adjustment']);
+export type LedgerKind = z.infer<typeof ledgerKind>;
+
 export const ledgerEntry = z.object({
   id,
+  kind: ledgerKind,
   consignorId: id,
-  saleId: id,
-  itemId: id,
+  saleId: id.nullable(),
+  itemId: id.nullable(),
   sku: z.string(),
+  /** The piece's title, or an adjustment's reason. */
   title: z.string(),
   /** What the piece sold for. Like `amount`, negative after a refund. */
   price: z.int(),

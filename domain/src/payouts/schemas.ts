@@ -30,7 +30,10 @@ export type PayoutRequest = z.infer<typeof payoutRequest>;
 export type PayoutLine = Pick<
   LedgerEntry,
   'id' | 'sku' | 'title' | 'price' | 'amount' | 'createdAt'
->;
+> & {
+  /** Missing from those of the first release, which were all of sales. */
+  kind?: LedgerEntry['kind'];
+};
 
 export const payout = z.object({
   id,

@@ -2,11 +2,15 @@ import { accountingMigration } from '../features/accounting/migration';
 import { accountsMigration } from '../features/accounts/migration';
 import {
   assistantMigration,
+  assistantTurnsMigration,
   copiesMigration,
 } from '../features/assistant/migration';
 import { bridgeMigration } from '../features/bridge/migration';
 import { cardDevicesMigration } from '../features/card-devices/migration';
-import { consignorsMigration } from '../features/consignors/migration';
+import {
+  consignorNumbersMigration,
+  consignorsMigration,
+} from '../features/consignors/migration';
 import { drawerMigration } from '../features/drawer/migration';
 import { itemsMigration } from '../features/items/migration';
 import { journalMigration } from '../features/journal/migration';
@@ -61,4 +65,6 @@ export const migrations: Record<string, Migration> = {
   '0025-lighter-indexes': lighterIndexesMigration,
   '0026-assistant-copies': copiesMigration,
   '0027-photo-usage': photoUsageMigration,
+  '0028-assistant-turns': assistantTurnsMigration,
+  '0029-consignor-numbers': consignorNumbersMigration,
 };

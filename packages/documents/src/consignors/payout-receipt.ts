@@ -1,3 +1,4 @@
+import { entryTitle } from '@consign/domain/consignors/rules';
 import { translatorFor } from '@consign/domain/language/translators';
 import { sum } from '@consign/domain/money/arithmetic';
 import { payoutReference } from '@consign/domain/payouts/rules';
@@ -47,7 +48,9 @@ export function payoutSheet(payout: PayoutFacts, shop: Letterhead): Sheet {
         },
       ]
     : [];
-  const prices = sum(payout.lines.map(entry => entry.price));
+  const sold = payout.lines.filter(({ kind = 'sale' }) => kind === 'sale');
+  const prices = sum(sold.map(entry => entry.price));
+  const commission = prices - sum(sold.map(entry => entry.amount));
   return {
     shop,
     title: i18n.t('Payout receipt {reference}', {
@@ -65,15 +68,28 @@ export function payoutSheet(payout: PayoutFacts, shop: Letterhead): Sheet {
           { heading: i18n.t('Commission'), weight: 2.3, align: 'right' },
           { heading: i18n.t('Your share'), weight: 2.2, align: 'right' },
         ],
-        rows: payout.lines.map(entry => {
+        rows: payout.lines.map(({ kind = 'sale', ...entry }) => {
+          const day = documentDay(entry.createdAt, shop);
+          if (kind !== 'sale')
+            return [
+              day,
+              entryTitle(i18n, { ...entry, kind }),
+              '',
+              '',
+              i18n.money(entry.amount),
+            ];
           const piece = `${entry.title} (${entry.sku})`;
           return [
-            documentDay(entry.createdAt, shop),
+            day,
             entry.amount < 0 ? i18n.t('Refunded: {piece}', { piece }) : piece,
             ...amounts(entry.price, entry.amount),
           ];
         }),
-        total: [i18n.t('Total'), '', ...amounts(prices, payout.amount)],
+        total: [
+          i18n.t('Total'),
+          '',
+          ...[prices, commission, payout.amount].map(i18n.money),
+        ],
       },
     ],
   };

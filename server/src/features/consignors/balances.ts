@@ -65,7 +65,7 @@ export async function consignorSummaries(
   const balances = await balancesByConsignor(db, shopId, today);
   const people = await db
     .selectFrom('consignors')
-    .select(['id', 'name'])
+    .select(['id', 'number', 'name'])
     .where('shopId', '=', shopId)
     .execute();
   return people

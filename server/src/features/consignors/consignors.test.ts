@@ -178,3 +178,75 @@ test('a signature must be real strokes within the pad', async () => {
     expect(reply.status).toBe(400);
   }
 });
+
+test('numbers follow the highest one, reach devices, and are never shared', async () => {
+  const owner = await server.newShop();
+  const numbers = [];
+  for (const number of [undefined, '041', 'D-7', undefined])
+    numbers.push((await addConsignor(owner, { number })).number);
+  expect(numbers).toEqual(['1', '041', 'D-7', '42']);
+  const { consignors } = await ok(owner.get('/sync?since=0'));
+  expect(consignors.map(({ number }) => number)).toEqual(numbers);
+  const twin = {
+    id: randomUUID(),
+    name: 'Twin',
+    commissionPct: 40,
+    number: 'D-7',
+  };
+  for (const reply of [
+    await owner.post('/consignors', twin),
+    await owner.patch(`/consignors/${consignors[0].id}`, { number: '42' }),
+  ])
+    expect(reply.body.error.code).toBe('number_taken');
+});
+
+test('an opening balance and an adjustment are ledger entries that a payout settles', async () => {
+  const owner = await server.newShop();
+  const consignor = await addConsignor(owner);
+  const url = `/consignors/${consignor.id}/entries`;
+  const opening = { id: randomUUID(), kind: 'opening', amount: 12_000 };
+  await ok(owner.post(url, opening));
+  await ok(owner.post(url, opening));
+  const post = body => owner.post(url, { ...body, id: randomUUID() });
+  expect((await post(opening)).body.error.code).toBe('already_opened');
+  expect((await post({ amount: -500 })).status).toBe(400);
+  await ok(post({ amount: -500, reason: 'Dry cleaning' }));
+  expect(await balanceOf(owner, consignor)).toEqual({
+    dueLater: 0,
+    toPay: 11_500,
+  });
+
+  const payout = await ok(
+    owner.post('/payouts', {
+      id: randomUUID(),
+      consignorId: consignor.id,
+      method: 'transfer',
+    }),
+  );
+  expect(payout.amount).toBe(11_500);
+  expect((await ok(owner.get(url))).entries).toContainEqual(
+    expect.objectContaining({
+      kind: 'adjustment',
+      title: 'Dry cleaning',
+      saleId: null,
+      state: 'paid',
+    }),
+  );
+});
+
+test('staff cannot agree less than the shop’s usual commission', async () => {
+  const owner = await server.newShop({ plan: 'shop' });
+  const staff = await server.newStaff(owner);
+  const status = async commissionPct =>
+    (
+      await staff.post('/consignors', {
+        id: randomUUID(),
+        name: 'Ada',
+        commissionPct,
+      })
+    ).status;
+  expect([await status(0), await status(39.99)]).toEqual([403, 403]);
+  for (const commissionPct of [30, 30, 0])
+    await addConsignor(owner, { commissionPct });
+  expect([await status(0), await status(30)]).toEqual([403, 200]);
+});

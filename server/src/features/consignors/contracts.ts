@@ -11,6 +11,7 @@ import type {
   ContractTerms,
   Signature,
 } from '@consign/domain/consignors/contract';
+import { consignorsReasons } from '@consign/domain/consignors/reasons';
 
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
@@ -60,7 +61,7 @@ export async function latestContract(
     consignor.contractId,
   );
   if (contract) return contract;
-  throw conflict('not_signed', 'This consignor has not signed a contract yet.');
+  throw conflict('not_signed', consignorsReasons.notSigned());
 }
 
 export const contractAttachment = (contract: SignedContract): Attachment => ({
@@ -93,10 +94,7 @@ export async function signContract(
 
   const terms = termsFor(shop, consignor);
   if (signed.terms && !isDeepStrictEqual(signed.terms, terms)) {
-    throw conflict(
-      'terms_changed',
-      'The contract changed while it was on screen. Read it again, then sign.',
-    );
+    throw conflict('terms_changed', consignorsReasons.termsChanged());
   }
   await db
     .insertInto('contracts')

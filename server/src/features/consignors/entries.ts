@@ -1,7 +1,12 @@
+import { conflict } from '@consign/domain/api/refusal';
+import { consignorsReasons } from '@consign/domain/consignors/reasons';
+import type { Adjustment } from '@consign/domain/consignors/schemas';
 import { entryState } from '@consign/domain/ledger/rules';
 import type { LedgerEntry } from '@consign/domain/ledger/schemas';
 
 import type { Context } from '../../context';
+import { findRow } from '../../db/find-row';
+import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { todayIn } from '../accounts/shops';
 
@@ -28,6 +33,7 @@ const entriesOf = (db: Db, { shopId, consignorId }: LedgerScope) =>
     .selectFrom('ledgerEntries')
     .select([
       'id',
+      'kind',
       'consignorId',
       'saleId',
       'itemId',
@@ -44,7 +50,12 @@ const entriesOf = (db: Db, { shopId, consignorId }: LedgerScope) =>
     .where('consignorId', '=', consignorId);
 
 const withStates = (rows: Omit<LedgerEntry, 'state'>[], today: string) =>
-  rows.map(row => ({ ...row, state: entryState(row, today) }));
+  rows.map(row => ({
+    ...row,
+    saleId: row.saleId || null,
+    itemId: row.itemId || null,
+    state: entryState(row, today),
+  }));
 
 /** Unpaid and due, oldest first. */
 export async function dueEntries(
@@ -75,4 +86,39 @@ export async function latestEntries(
     entries: withStates(rows.slice(0, limit), scope.today),
     more: rows.length > limit,
   };
+}
+
+/** Adds an opening balance or an adjustment, once for each id. The caller checks that the owner asks. */
+export async function adjustBalance(
+  { db, shopId, today, now }: ShopWrite,
+  consignorId: string,
+  { id, kind, amount, reason }: Adjustment,
+): Promise<void> {
+  if (await findRow(db, 'ledgerEntries', shopId, id)) return;
+  const opened =
+    kind === 'opening' &&
+    (await entriesOf(db, { shopId, consignorId, today })
+      .where('kind', '=', kind)
+      .executeTakeFirst());
+  if (opened)
+    throw conflict('already_opened', consignorsReasons.alreadyOpened());
+  await db
+    .insertInto('ledgerEntries')
+    .values({
+      shopId,
+      id,
+      kind,
+      consignorId,
+      saleId: '',
+      itemId: '',
+      sku: '',
+      title: reason,
+      price: 0,
+      amount,
+      day: today,
+      dueDate: today,
+      payoutId: null,
+      createdAt: now,
+    })
+    .execute();
 }

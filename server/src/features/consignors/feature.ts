@@ -1,5 +1,6 @@
 import { forbidden } from '@consign/domain/api/refusal';
 import { signatureImage } from '@consign/domain/consignors/contract';
+import { consignorsReasons } from '@consign/domain/consignors/reasons';
 import * as routes from '@consign/domain/consignors/routes';
 import type { ConsignorRecord } from '@consign/domain/consignors/schemas';
 
@@ -16,6 +17,7 @@ import {
   changeConsignor,
   createConsignor,
   readConsignor,
+  readUsualCommission,
   toConsignor,
 } from './consignors';
 import {
@@ -26,7 +28,7 @@ import {
   signContract,
   termsFor,
 } from './contracts';
-import { latestEntries, ledgerScope } from './entries';
+import { adjustBalance, latestEntries, ledgerScope } from './entries';
 import type { ConsignorRow } from './tables';
 
 async function recordOf(
@@ -49,7 +51,7 @@ async function recordOf(
 
 function checkIbanRight(session: Session, body: routes.ConsignorChanges): void {
   if (session.role !== 'owner' && body.iban !== undefined) {
-    throw forbidden('Only the shop’s owner can set an IBAN.');
+    throw forbidden(consignorsReasons.ibanIsOwners());
   }
 }
 
@@ -64,7 +66,14 @@ export const consignorsFeature: Feature = {
 
     api.handle(routes.createConsignor, async ({ session, body }) => {
       checkIbanRight(session, body);
-      return written(session, write => createConsignor(write, body));
+      return written(session, async write => {
+        if (session.role !== 'owner') {
+          const usual = await readUsualCommission(write.db, write.shopId);
+          if (body.commissionPct < usual)
+            throw forbidden(consignorsReasons.commissionTooLow({ usual }));
+        }
+        return createConsignor(write, body);
+      });
     });
 
     api.handle(routes.updateConsignor, ({ session, params, body }) =>
@@ -79,7 +88,7 @@ export const consignorsFeature: Feature = {
           session.role !== 'owner' &&
           (body.commissionPct ?? commissionPct) !== commissionPct
         ) {
-          throw forbidden('Only the shop’s owner can change a commission.');
+          throw forbidden(consignorsReasons.commissionIsOwners());
         }
         return changeConsignor(write, params.id, body);
       }),
@@ -101,6 +110,14 @@ export const consignorsFeature: Feature = {
         await ledgerScope(ctx, session.shopId, params.id),
         query,
       ),
+    );
+
+    api.handle(routes.adjustBalance, ({ session, params, body }) =>
+      written(session, async write => {
+        const row = await readConsignor(write.db, write.shopId, params.id);
+        await adjustBalance(write, row.id, body);
+        return row;
+      }),
     );
 
     api.handle(routes.getContractTerms, async ({ session, params }) =>

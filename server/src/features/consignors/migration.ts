@@ -36,3 +36,18 @@ export const consignorsMigration: Migration = engine => [
   )`,
   ...appendOnly(engine, 'contracts'),
 ];
+
+export const consignorNumbersMigration: Migration = () => [
+  `alter table consignors add column number text not null default ''`,
+  // A new version sends the numbers to the devices.
+  'update shops set version = version + 1 where id in (select shop_id from consignors)',
+  `update consignors set number = cast(ranked.place as text),
+     version = (select version from shops where shops.id = consignors.shop_id)
+   from (
+     select shop_id, id, row_number() over (partition by shop_id order by created_at, version) as place
+     from consignors
+   ) as ranked
+   where ranked.shop_id = consignors.shop_id and ranked.id = consignors.id`,
+  'create unique index consignors_by_number on consignors (shop_id, number)',
+  `alter table ledger_entries add column kind text not null default 'sale'`,
+];

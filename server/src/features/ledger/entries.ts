@@ -32,6 +32,7 @@ export async function creditConsignors(
       : {
           shopId: write.shopId,
           id: entryId('credit', saleId, itemId),
+          kind: 'sale' as const,
           consignorId: line.consignorId,
           saleId,
           itemId,

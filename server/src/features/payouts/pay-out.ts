@@ -21,8 +21,17 @@ import { mailReceipt } from './receipt';
 import { sepaFile } from './sepa-file';
 import type { PayoutRow } from './tables';
 
-const toLine = ({ id, sku, title, price, amount, createdAt }: PayoutLine) => ({
+const toLine = ({
   id,
+  kind,
+  sku,
+  title,
+  price,
+  amount,
+  createdAt,
+}: PayoutLine) => ({
+  id,
+  kind,
   sku,
   title,
   price,

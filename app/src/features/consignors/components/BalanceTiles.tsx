@@ -1,20 +1,24 @@
 import type { JSX } from 'react';
 
 import type { Balance } from '@consign/domain/ledger/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
 import { Block } from '@app/components/Group/Block';
 import { Tile } from '@app/components/Tile/Tile';
+import { i18n } from '@app/language/i18n';
 
 export function BalanceTiles({ dueLater, toPay }: Balance): JSX.Element {
   return (
     <Block row>
-      <Tile icon="waiting" label="Due later" value={formatMoney(dueLater)} />
+      <Tile
+        icon="waiting"
+        label={i18n.t('Due later')}
+        value={i18n.money(dueLater)}
+      />
       <Tile
         icon="euro"
         tone={toPay < 0 ? 'danger' : 'success'}
-        label={toPay < 0 ? 'Carried forward' : 'To pay'}
-        value={formatMoney(toPay)}
+        label={toPay < 0 ? i18n.t('Carried forward') : i18n.t('To pay')}
+        value={i18n.money(toPay)}
       />
     </Block>
   );

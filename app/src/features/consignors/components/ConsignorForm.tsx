@@ -10,36 +10,49 @@ import {
   getConsignor,
   updateConsignor,
 } from '@consign/domain/consignors/routes';
+import { nameKey, usualCommission } from '@consign/domain/consignors/rules';
 import {
   blankContact,
+  type Consignor,
   consignorFields,
   type ConsignorRecord,
 } from '@consign/domain/consignors/schemas';
 import { formatIban, optionalIban } from '@consign/domain/money/iban';
+import { facts } from '@consign/domain/text/facts';
 
 import { setApiData, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
+import { confirm } from '@app/components/Dialog/dialogs';
 import { PercentField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { IdentityFields } from '@app/features/police-register/components/IdentityFields';
 import { documentDate } from '@app/features/police-register/entry-form';
 import { useSession } from '@app/features/session/hooks/useSession';
-
-const USUAL_COMMISSION = 40;
+import { i18n } from '@app/language/i18n';
 
 const formFields = consignorFields.extend({ iban: optionalIban, documentDate });
 type Values = z.output<typeof formFields>;
 
 interface Props {
   consignor?: ConsignorRecord;
+  /** All those that this device knows. */
+  known: Consignor[];
   /** The id to add one under. */
   givenId?: string;
   onSaved: (id: string) => void;
 }
 
+const confirmNamesake = ({ name, number, phone, email }: Consignor) =>
+  confirm({
+    title: i18n.t('There is already a consignor named {name}', { name }),
+    message: facts(number && i18n.t('No. {number}', { number }), phone, email),
+    confirmLabel: i18n.t('This is someone else'),
+  });
+
 export function ConsignorForm({
   consignor,
+  known,
   givenId,
   onSaved,
 }: Props): JSX.Element {
@@ -51,7 +64,7 @@ export function ConsignorForm({
     resolver: zodResolver(formFields),
     defaultValues: {
       name: '',
-      commissionPct: USUAL_COMMISSION,
+      commissionPct: usualCommission(known),
       ...blankContact,
       ...consignor,
       documentDate: consignor?.documentDate || null,
@@ -65,6 +78,11 @@ export function ConsignorForm({
   );
 
   async function save({ iban, ...fields }: Values) {
+    const namesake = known.find(
+      other => other.id !== id && nameKey(other.name) === nameKey(fields.name),
+    );
+    if (namesake && dirtyFields.name && !(await confirmNamesake(namesake)))
+      return;
     const values = isOwner ? { ...fields, iban: iban || null } : fields;
     // Only what was changed here is sent, so two devices' edits merge.
     const changes = Object.fromEntries(
@@ -82,15 +100,19 @@ export function ConsignorForm({
 
   return (
     <ModalScreen
-      title={consignor ? 'Edit consignor' : 'New consignor'}
+      title={consignor ? i18n.t('Edit consignor') : i18n.t('New consignor')}
       dirty={isDirty}
       onSave={handleSubmit(save)}
     >
-      <Group footer="The contract and payout receipts go to this e-mail address.">
+      <Group
+        footer={i18n.t(
+          'The contract and payout receipts go to this e-mail address.',
+        )}
+      >
         <TextField
           control={control}
           name="name"
-          label="Name"
+          label={i18n.t('Name')}
           kind="name"
           autoComplete="off"
           autoFocus={!consignor}
@@ -98,14 +120,14 @@ export function ConsignorForm({
         <TextField
           control={control}
           name="phone"
-          label="Phone"
+          label={i18n.t('Phone')}
           kind="phone"
           autoComplete="off"
         />
         <TextField
           control={control}
           name="email"
-          label="E-mail"
+          label={i18n.t('E-mail')}
           kind="email"
           autoComplete="off"
         />
@@ -113,15 +135,19 @@ export function ConsignorForm({
       <Group
         footer={
           consignor &&
-          'A new commission applies to sales from now on. Only the owner can change it.'
+          i18n.t(
+            'A new commission applies to sales from now on. Only the owner can change it.',
+          )
         }
       >
         <PercentField
           control={control}
           name="commissionPct"
-          label="Commission"
+          label={i18n.t('Commission')}
           hint={
-            commission.success ? describeCommission(commission.data) : undefined
+            commission.success
+              ? describeCommission(i18n, commission.data)
+              : undefined
           }
           readOnly={Boolean(consignor) && !isOwner}
         />
@@ -129,14 +155,14 @@ export function ConsignorForm({
           <TextField
             control={control}
             name="iban"
-            label="IBAN"
+            label={i18n.t('IBAN')}
             kind="code"
             autoComplete="off"
-            placeholder="For transfers and SEPA files"
+            placeholder={i18n.t('For transfers and SEPA files')}
           />
         )}
       </Group>
-      <Group caption="For the police register">
+      <Group caption={i18n.t('For the police register')}>
         <FormProvider {...form}>
           <IdentityFields
             open={Boolean(

@@ -10,7 +10,6 @@ import {
 } from '@consign/domain/consignors/routes';
 import type { ConsignorRecord } from '@consign/domain/consignors/schemas';
 import { describeMail } from '@consign/domain/mail/schemas';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { call } from '@app/api/client';
 import { useApiMutation } from '@app/api/hooks';
@@ -20,13 +19,14 @@ import { toastError } from '@app/components/Toast/toast';
 import { printPdf } from '@app/device/print';
 import { useMailState } from '@app/features/receipts/hooks/useMailState';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { usePalette } from '@app/theme/usePalette';
 
 function SignatureImage({ address }: { address: string }): JSX.Element {
   const xml = decodeURIComponent(address.slice(address.indexOf(',') + 1));
   return (
-    <View role="img" aria-label="Signature">
+    <View role="img" aria-label={i18n.t('Signature')}>
       <SvgXml xml={xml} color={usePalette().text} width={120} height={52} />
     </View>
   );
@@ -51,18 +51,26 @@ export function ContractGroup({
   if (!contractSignedAt) {
     return (
       <Group
-        caption="Contract"
-        footer="Not signed yet. Hand the screen to the consignor."
+        caption={i18n.t('Contract')}
+        footer={i18n.t('Not signed yet. Hand the screen to the consignor.')}
       >
-        <Row label="Sign the contract" icon="sign" tone="tint" onPress={sign} />
+        <Row
+          label={i18n.t('Sign the contract')}
+          icon="sign"
+          tone="tint"
+          onPress={sign}
+        />
       </Group>
     );
   }
   return (
-    <Group caption="Contract" footer={mail ? describeMail(mail) : undefined}>
+    <Group
+      caption={i18n.t('Contract')}
+      footer={mail ? describeMail(mail) : undefined}
+    >
       <Row
-        label="Signed"
-        detail={formatInstant(contractSignedAt, timeZone)}
+        label={i18n.t('Signed')}
+        detail={i18n.instant(contractSignedAt, timeZone)}
         trailing={
           consignor.contractSignature && (
             <SignatureImage address={consignor.contractSignature} />
@@ -70,23 +78,26 @@ export function ContractGroup({
         }
       />
       <Row
-        label="Print the contract"
+        label={i18n.t('Print the contract')}
         tone="tint"
         busy={print.isPending}
         onPress={() => print.mutate()}
       />
       <Row
-        label={mail ? 'E-mail it again' : 'E-mail it'}
+        label={mail ? i18n.t('E-mail it again') : i18n.t('E-mail it')}
         tone="tint"
         busy={send.isPending}
         onPress={() => send.mutate({ params: { id } }, { onError: toastError })}
       />
       <Row
-        label="Sign a new contract"
+        label={i18n.t('Sign a new contract')}
         detail={
           contractCommissionPct === commissionPct
             ? undefined
-            : `The signed one says ${contractCommissionPct}%, not ${commissionPct}%.`
+            : i18n.t('The signed one says {signed}, not {present}.', {
+                signed: i18n.percent(contractCommissionPct ?? 0),
+                present: i18n.percent(commissionPct),
+              })
         }
         tone="tint"
         onPress={sign}

@@ -1,35 +1,48 @@
 import type { JSX } from 'react';
 
+import { entryTitle } from '@consign/domain/consignors/rules';
 import type { LedgerEntry } from '@consign/domain/ledger/schemas';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatDay } from '@consign/domain/time/format';
+import { facts } from '@consign/domain/text/facts';
 
 import { Row, type RowProps } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 function stateOf({ state, amount, dueDate }: LedgerEntry): string {
-  if (state === 'due_later') return `Due ${formatDay(dueDate)}`;
-  if (amount < 0) return state === 'paid' ? 'Deducted' : 'To deduct';
-  return state === 'paid' ? 'Paid' : 'To pay';
+  if (state === 'due_later')
+    return i18n.t('Due {day}', { day: i18n.day(dueDate) });
+  if (amount < 0)
+    return state === 'paid' ? i18n.t('Deducted') : i18n.t('To deduct');
+  return state === 'paid'
+    ? i18n.t({ id: 'Paid (to a consignor)', message: 'Paid' })
+    : i18n.t('To pay');
 }
 
 export function entryRowProps(entry: LedgerEntry): RowProps {
-  const refund = entry.amount < 0 || entry.price < 0;
+  const isDebit = entry.amount < 0 || entry.price < 0;
+  const day = i18n.day(entry.day);
+  const sold = { day, price: i18n.money(Math.abs(entry.price)) };
   return {
-    label: entry.title,
-    detail: `${refund ? 'Refunded' : 'Sold'} ${formatDay(entry.day)} for ${formatMoney(Math.abs(entry.price))}`,
-    value: formatMoney(entry.amount),
-    valueTone: refund ? 'danger' : 'text',
+    label: entryTitle(i18n, entry),
+    detail:
+      entry.kind !== 'sale'
+        ? day
+        : isDebit
+          ? i18n.t('Refunded {day} for {price}', sold)
+          : i18n.t('Sold {day} for {price}', sold),
+    value: i18n.money(entry.amount),
+    valueTone: isDebit ? 'danger' : 'text',
   };
 }
 
 export function EntryRow({ entry }: { entry: LedgerEntry }): JSX.Element {
   const row = entryRowProps(entry);
+  const { itemId } = entry;
   return (
     <Row
       {...row}
-      detail={`${stateOf(entry)} | ${row.detail}`}
-      onPress={() => go('Item', { id: entry.itemId })}
+      detail={facts(stateOf(entry), row.detail)}
+      onPress={itemId ? () => go('Item', { id: itemId }) : undefined}
     />
   );
 }

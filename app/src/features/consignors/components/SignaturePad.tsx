@@ -14,6 +14,7 @@ import {
   signaturePath,
 } from '@consign/domain/consignors/contract';
 
+import { i18n } from '@app/language/i18n';
 import { radius } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -61,7 +62,7 @@ export function SignaturePad({ strokes, onChange }: Props): JSX.Element {
   return (
     <View
       role="img"
-      aria-label="Signature pad"
+      aria-label={i18n.t('Signature pad')}
       style={[
         styles.pad,
         inBrowser,

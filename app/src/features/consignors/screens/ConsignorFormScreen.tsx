@@ -2,9 +2,11 @@ import type { JSX } from 'react';
 
 import { id } from '@consign/domain/api/fields';
 import { getConsignor } from '@consign/domain/consignors/routes';
+import type { Consignor } from '@consign/domain/consignors/schemas';
 
 import { useApi } from '@app/api/hooks';
 import { PendingModal } from '@app/components/Modal/PendingModal';
+import { useLocalQuery } from '@app/db/useLocalQuery';
 import { goBack, goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -20,6 +22,11 @@ export function ConsignorFormScreen({
     { params: { id: consignorId ?? '' } },
     { enabled: Boolean(consignorId) },
   );
+  const known = useLocalQuery(['consignors'], async db =>
+    (await db.all<{ data: string }>('SELECT data FROM consignors')).map(
+      row => JSON.parse(row.data) as Consignor,
+    ),
+  );
 
   function leave(savedId: string) {
     // Opened over another form, it goes back there and leaves that draft alone.
@@ -29,8 +36,10 @@ export function ConsignorFormScreen({
   }
 
   if (consignorId && !query.data) return <PendingModal query={query} />;
+  if (!known.data) return <PendingModal query={known} />;
   return (
     <ConsignorForm
+      known={known.data}
       consignor={query.data}
       givenId={id.safeParse(newId).data}
       onSaved={leave}

@@ -1,9 +1,8 @@
-import type { JSX } from 'react';
+import { type JSX, useState } from 'react';
 
 import { describeCommission } from '@consign/domain/consignors/contract';
 import { getConsignor } from '@consign/domain/consignors/routes';
 import type { ConsignorRecord } from '@consign/domain/consignors/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import { formatIban } from '@consign/domain/money/iban';
 
 import { useApi } from '@app/api/hooks';
@@ -15,9 +14,11 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { PastPayouts } from '@app/features/payouts/components/PastPayouts';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
+import { AdjustmentPopup } from '../components/AdjustmentPopup';
 import { BalanceTiles } from '../components/BalanceTiles';
 import { ContractGroup } from '../components/ContractGroup';
 import { LatestEntries } from '../components/LatestEntries';
@@ -27,6 +28,7 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
   const { id, email, phone, address, iban, commissionPct, toPay } = consignor;
   const { isOwner } = useSession();
   const pieces = usePieceCount(id, 'in_stock');
+  const [adjusting, setAdjusting] = useState(false);
   const away = usePieceCount(id, 'reserved') ?? 0;
   return (
     <>
@@ -34,45 +36,59 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
       {isOwner && toPay > 0 && (
         <Block>
           <Button
-            label={`Pay out ${formatMoney(toPay)}`}
+            label={i18n.t('Pay out {amount}', { amount: i18n.money(toPay) })}
             onPress={() => go('NewPayout', { consignorId: id })}
           />
         </Block>
       )}
+      <LatestEntries id={id} />
       <Group>
         <Row
-          label="Commission"
-          detail={describeCommission(commissionPct)}
-          value={`${commissionPct}%`}
-        />
-        <Row label="E-mail" value={email || 'None'} />
-        {phone ? <Row label="Phone" value={phone} /> : null}
-        {address ? <Row label="Address" value={address} /> : null}
-        {isOwner && (
-          <Row label="IBAN" value={iban ? formatIban(iban) : 'None'} />
-        )}
-      </Group>
-      <Group>
-        <Row
-          label="Pieces in stock"
+          label={i18n.t('Pieces in stock')}
           value={pieces?.toString()}
           onPress={() => go('Stock', { consignorId: id, status: 'in_stock' })}
         />
         {away > 0 && (
           <Row
-            label="Lent or being sold"
+            label={i18n.t('Lent or being sold')}
             value={String(away)}
             onPress={() => go('Stock', { consignorId: id, status: 'reserved' })}
           />
         )}
         <Row
-          label="Add a piece"
+          label={i18n.t('Add a piece')}
           tone="tint"
           onPress={() => go('ItemForm', { consignorId: id })}
         />
       </Group>
+      <Group>
+        <Row label={i18n.t('Consignor number')} value={consignor.number} />
+        <Row
+          label={i18n.t('Commission')}
+          detail={describeCommission(i18n, commissionPct)}
+          value={i18n.percent(commissionPct)}
+        />
+        <Row label={i18n.t('E-mail')} value={email || i18n.t('Not given')} />
+        {phone ? <Row label={i18n.t('Phone')} value={phone} /> : null}
+        {address ? <Row label={i18n.t('Address')} value={address} /> : null}
+        {isOwner && (
+          <Row
+            label={i18n.t('IBAN')}
+            value={iban ? formatIban(iban) : i18n.t('Not given')}
+          />
+        )}
+        {isOwner && (
+          <Row
+            label={i18n.t('Adjust the balance')}
+            tone="tint"
+            onPress={() => setAdjusting(true)}
+          />
+        )}
+      </Group>
       <ContractGroup consignor={consignor} />
-      <LatestEntries id={id} />
+      {adjusting && (
+        <AdjustmentPopup consignorId={id} onClose={() => setAdjusting(false)} />
+      )}
       {isOwner && <PastPayouts consignorId={id} />}
     </>
   );
@@ -89,7 +105,9 @@ export function ConsignorScreen({
     <Screen
       title={query.data?.name}
       actions={
-        query.data && [{ icon: 'edit', label: 'Edit consignor', onPress: edit }]
+        query.data && [
+          { icon: 'edit', label: i18n.t('Edit consignor'), onPress: edit },
+        ]
       }
     >
       <Loaded query={query}>

@@ -2,7 +2,7 @@ import { type JSX, useMemo, useState } from 'react';
 
 import { listConsignors } from '@consign/domain/consignors/routes';
 import type { ConsignorSummary } from '@consign/domain/consignors/schemas';
-import { counted, fold, searchWords } from '@consign/domain/text/words';
+import { fold, searchWords } from '@consign/domain/text/words';
 
 import { useApi } from '@app/api/hooks';
 import { Block } from '@app/components/Group/Block';
@@ -11,13 +11,19 @@ import { optionsOf } from '@app/components/Picker/option';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { Segments } from '@app/components/Segments/Segments';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { BalanceTiles } from '../components/BalanceTiles';
 import { ConsignorRow } from '../components/ConsignorRow';
 
-const views = optionsOf({ all: 'All', now: 'To pay', later: 'Due later' });
+const views = () =>
+  optionsOf({
+    all: i18n.t('All'),
+    now: i18n.t('To pay'),
+    later: i18n.t('Due later'),
+  });
 
 const shows = {
   all: () => true,
@@ -27,15 +33,16 @@ const shows = {
 
 const add = () => go('ConsignorForm');
 
-const nobody = {
+const nobody = () => ({
   all: {
-    message:
+    message: i18n.t(
       'No consignors yet. Add the people who leave pieces with you to sell.',
-    action: { label: 'Add a consignor', onPress: add },
+    ),
+    action: { label: i18n.t('Add a consignor'), onPress: add },
   },
-  now: { message: 'Nobody is waiting to be paid.' },
-  later: { message: 'Nothing is due later.' },
-};
+  now: { message: i18n.t('Nobody is waiting to be paid.') },
+  later: { message: i18n.t('Nothing is due later.') },
+});
 
 export function ConsignorsScreen({
   route,
@@ -51,7 +58,9 @@ export function ConsignorsScreen({
     return data?.consignors.filter(
       person =>
         shows[view](person) &&
-        words.every(word => fold(person.name).includes(word)),
+        words.every(word =>
+          fold(`${person.name} ${person.number}`).includes(word),
+        ),
     );
   }, [data, typed, view]);
   const hasAny = Boolean(data?.consignors.length);
@@ -59,19 +68,19 @@ export function ConsignorsScreen({
   return (
     <Screen
       scroll={false}
-      actions={[{ icon: 'add', label: 'New consignor', onPress: add }]}
+      actions={[{ icon: 'add', label: i18n.t('New consignor'), onPress: add }]}
       top={
         hasAny && (
           <>
             <SearchField
-              label="Search by name"
+              label={i18n.t('Search by name or number')}
               value={typed}
               onChangeText={setTyped}
             />
             <Block>
               <Segments
-                label="Show"
-                options={views}
+                label={i18n.t('Show')}
+                options={views()}
                 value={view}
                 onChange={next =>
                   navigation.setParams({
@@ -88,13 +97,16 @@ export function ConsignorsScreen({
         data={shown}
         query={query}
         header={data && hasAny && <BalanceTiles {...data} />}
-        caption={counted(shown?.length ?? 0, 'consignor')}
+        caption={i18n.t(
+          '{count, plural, one {# consignor} other {# consignors}}',
+          { count: shown?.length ?? 0 },
+        )}
         keyOf={person => person.id}
         renderRow={person => <ConsignorRow {...person} />}
         empty={
           typed
-            ? { message: 'No consignor has this name.' }
-            : nobody[hasAny ? view : 'all']
+            ? { message: i18n.t('No consignor has this name.') }
+            : nobody()[hasAny ? view : 'all']
         }
       />
     </Screen>

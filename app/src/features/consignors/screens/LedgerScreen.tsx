@@ -3,12 +3,12 @@ import type { JSX } from 'react';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { listLedgerEntries } from '@consign/domain/consignors/routes';
-import { formatMonth } from '@consign/domain/time/format';
 
 import { call } from '@app/api/client';
 import { SERVER_DATA } from '@app/api/query-client';
 import { LongList } from '@app/components/LongList/LongList';
 import { Screen } from '@app/components/Screen/Screen';
+import { i18n } from '@app/language/i18n';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { EntryRow } from '../components/EntryRow';
@@ -38,12 +38,12 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>): JSX.Element {
         data={once}
         query={query}
         keyOf={entry => entry.id}
-        sectionOf={entry => formatMonth(entry.day.slice(0, 7))}
+        sectionOf={entry => i18n.month(entry.day.slice(0, 7))}
         renderRow={entry => <EntryRow entry={entry} />}
         onEndReached={() =>
           query.hasNextPage && !query.isFetching && query.fetchNextPage()
         }
-        empty={{ message: 'Nothing has sold yet.' }}
+        empty={{ message: i18n.t('Nothing has sold yet.') }}
       />
     </Screen>
   );
