@@ -8,8 +8,9 @@ import {
   shopSlices,
   shopStateRestored,
 } from './store';
+import { upgradedSlices } from './upgrade-saved-state';
 
-const keyOf = (shopId: string, slice: ShopSlice) => `shop:${shopId}:${slice}`;
+const keyOf = (shopId: string, slice: string) => `shop:${shopId}:${slice}`;
 
 const savedPart = (state: RootState, slice: ShopSlice) =>
   JSON.stringify(
@@ -32,7 +33,12 @@ export async function keepShopState(
     slice,
     JSON.parse(saved[keyOf(shopId, slice)] ?? '{}'),
   ]);
-  store.dispatch(shopStateRestored(Object.fromEntries(parts)));
+  const slices = Object.fromEntries(parts);
+  for (const [slice, part] of Object.entries(upgradedSlices(slices))) {
+    slices[slice] = part;
+    await AsyncStorage.setItem(keyOf(shopId, slice), JSON.stringify(part));
+  }
+  store.dispatch(shopStateRestored(slices));
 
   let before = store.getState();
   return store.subscribe(() => {

@@ -14,6 +14,7 @@ import * as payment from '@app/features/payment/slice';
 import * as receipts from '@app/features/receipts/slice';
 import { sessionSlice } from '@app/features/session/slice';
 import * as sync from '@app/features/sync/slice';
+import { cartLock } from '@app/features/till/cart-lock';
 import * as till from '@app/features/till/slice';
 
 /** These belong to the open shop, and start afresh in another. */
@@ -62,7 +63,8 @@ const reducer: Reducer<RootState> = (state, action) => {
   return { ...fresh, ...Object.fromEntries(restored) };
 };
 
-export const createStore = () => configureStore({ reducer });
+export const createStore = () =>
+  configureStore({ reducer, middleware: usual => usual().concat(cartLock) });
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppDispatch = AppStore['dispatch'];

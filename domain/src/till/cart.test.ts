@@ -9,13 +9,13 @@ import { paymentRequest, saleRequest } from '../sales/requests';
 
 import { afterSale, whyNotForSale } from './availability';
 import {
+  cartRequestOf,
   dueOf,
   emptyCart,
   itemIdsOf,
   priceOf,
   refreshed,
   repriced,
-  saleRequestOf,
   withCreditNote,
   withDiscount,
   withoutPieces,
@@ -61,10 +61,11 @@ describe('a cart', () => {
     let cart = cartOf(coat, piece(1000));
     cart = withDiscount(cart, coat.item.id, { percent: 10 });
     cart = withDiscount(cart, null, { amount: 500, borneBy: 'shop' });
-    const request = saleRequestOf(cart, randomUUID(), {
+    const request = {
+      ...cartRequestOf(cart),
       id: randomUUID(),
-      method: 'cash',
-    });
+      payment: { id: randomUUID(), method: 'cash' },
+    };
     expect(saleRequest.parse(request)).toMatchObject({
       expectedTotal: 5000,
       lines: [{ discount: { percent: 10 } }, {}],

@@ -1,12 +1,7 @@
 import type { Item, ItemDraft } from '../items/schemas';
 import { sum } from '../money/arithmetic';
 import { priceCart, type PricedCart } from '../sales/pricing';
-import {
-  type Discount,
-  MAX_LINES,
-  type PaymentRequest,
-  type SaleRequest,
-} from '../sales/requests';
+import { type Discount, MAX_LINES, type SaleRequest } from '../sales/requests';
 import type { Customer } from '../sales/schemas';
 
 export interface CartPiece {
@@ -110,12 +105,12 @@ export function refreshed(piece: CartPiece, item: Item): CartPiece {
   return { ...(changed ? repriced(piece, item.salePrice) : piece), item };
 }
 
-export const saleRequestOf = (
-  cart: Cart,
-  id: string,
-  payment: PaymentRequest,
-): SaleRequest => ({
-  id,
+/** A sale's request, apart from what is new at each try at paying. */
+export type CartRequest = Omit<SaleRequest, 'id' | 'payment'> & {
+  expectedTotal: number;
+};
+
+export const cartRequestOf = (cart: Cart): CartRequest => ({
   lines: cart.pieces.map(({ item, discount }) => ({
     itemId: item.id,
     discount,
@@ -125,5 +120,7 @@ export const saleRequestOf = (
   customer: cart.customer,
   approvalId: cart.approvalId,
   newItems: cart.pieces.flatMap(piece => piece.draft ?? []),
-  payment,
 });
+
+export const lineIdsOf = (request: CartRequest): string[] =>
+  request.lines.map(line => line.itemId);

@@ -1,40 +1,33 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
-import type { OutboxStatus } from '@consign/card-methods/flow/answer-outbox';
-import type { Attempt } from '@consign/card-methods/flow/payment-flow';
-import type { PaymentMethod } from '@consign/domain/sales/methods';
-import type { Sale } from '@consign/domain/sales/schemas';
+import {
+  type CheckoutEvent,
+  nextCheckout,
+} from '@consign/card-methods/checkout/machine';
+import type { CartOutcome } from '@consign/card-methods/checkout/setup';
+import {
+  type CheckoutState,
+  initialCheckout,
+  savedCheckoutKeys,
+} from '@consign/card-methods/checkout/state';
+import type { TillMethod } from '@consign/domain/sales/methods';
+import type { HeldCreditNote } from '@consign/domain/till/cart';
 
-/** A payment, refund or return that the server has not acknowledged yet. */
-export interface Sending {
-  id: string;
-  saleId: string;
-  method: PaymentMethod;
-  amount: number;
-  /** A try got no reply, so it may or may not have been saved. */
-  lost?: boolean;
-}
-
-export interface PaymentState {
-  /** The newest known copy of the last few sales, oldest first. */
-  sales: Sale[];
-  sending: Sending | null;
-  /** The last one that this till began, whose receipt and drawer are its own. */
-  lastSentId: string | null;
-  attempts: Record<string, Attempt | undefined>;
-  outbox: OutboxStatus;
-  /** Why the server turned a result down. */
+export interface PaymentState extends CheckoutState {
+  /** Kept from sale to sale, which saves a step. */
+  method: TillMethod;
+  /** Why the server turned down the last thing done on the payment screen. */
   refusal: string | null;
 }
 
-const KEPT_SALES = 10;
-
 const initialState: PaymentState = {
-  sales: [],
-  sending: null,
-  lastSentId: null,
-  attempts: {},
-  outbox: { waiting: [], cutOff: false },
+  ...initialCheckout,
+  method: 'cash',
   refusal: null,
 };
 
@@ -42,32 +35,14 @@ export const paymentSlice = createSlice({
   name: 'payment',
   initialState,
   reducers: {
-    /** Replies can cross, so an older copy never replaces a newer one. */
-    saleSeen(state, { payload: sale }: PayloadAction<Sale>) {
-      const known = state.sales.find(({ id }) => id === sale.id);
-      if (known && known.version >= sale.version) return;
-      const others = state.sales.filter(({ id }) => id !== sale.id);
-      state.sales = [...others, sale].slice(-KEPT_SALES);
+    checkoutEvent(draft, { payload: event }: PayloadAction<CheckoutEvent>) {
+      const state = original(draft) ?? initialState;
+      const outdated = event.type === 'tapped' || event.type === 'saved';
+      const refusal = outdated ? null : state.refusal;
+      return { ...state, ...nextCheckout(state, event), refusal };
     },
-    sendingStarted(state, { payload }: PayloadAction<Sending>) {
-      state.sending = payload;
-      state.lastSentId = payload.id;
-      state.refusal = null;
-    },
-    sendingLost(state) {
-      if (state.sending) state.sending.lost = true;
-    },
-    sendingEnded(state) {
-      state.sending = null;
-    },
-    attemptChanged(
-      state,
-      { payload }: PayloadAction<{ paymentId: string; attempt: Attempt }>,
-    ) {
-      state.attempts[payload.paymentId] = payload.attempt;
-    },
-    outboxChanged(state, { payload }: PayloadAction<OutboxStatus>) {
-      state.outbox = payload;
+    methodChosen(state, { payload }: PayloadAction<TillMethod>) {
+      state.method = payload;
     },
     refusalChanged(state, { payload }: PayloadAction<string | null>) {
       state.refusal = payload;
@@ -75,20 +50,19 @@ export const paymentSlice = createSlice({
   },
 });
 
-export const {
-  saleSeen,
-  sendingStarted,
-  sendingLost,
-  sendingEnded,
-  attemptChanged,
-  outboxChanged,
-  refusalChanged,
-} = paymentSlice.actions;
+export const { checkoutEvent, methodChosen, refusalChanged } =
+  paymentSlice.actions;
 
-export const knownSale = (
-  state: { payment: PaymentState },
-  saleId: string | null,
-): Sale | undefined => state.payment.sales.find(({ id }) => id === saleId);
+// The till listens for these, so that no other feature has to know of it.
+export const cartSaleEnded = createAction<CartOutcome>('payment/cartSaleEnded');
+/** A refund's credit note, which its customer spends at once. */
+export const exchangeStarted = createAction<HeldCreditNote>(
+  'payment/exchangeStarted',
+);
+/** The readings of a code that was scanned on the payment screen. */
+export const scanPassedOn = createAction<string[]>('payment/scanPassedOn');
 
-/** A device's answers are saved apart, before they are confirmed. */
-export const savedKeys: (keyof PaymentState)[] = [];
+export const savedKeys: (keyof PaymentState)[] = [
+  ...savedCheckoutKeys,
+  'method',
+];

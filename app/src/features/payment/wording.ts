@@ -7,6 +7,7 @@ import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
 
+import { i18n } from '@app/language/i18n';
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 
@@ -35,6 +36,12 @@ export interface Situation {
   hasCart: boolean;
   /** The stage's transfer is the last one that this till began. */
   justMoved: boolean;
+  /** It was left for later, or begun on another till. */
+  setAside: boolean;
+  /** It was saved by a try that had got no reply. */
+  recovered: boolean;
+  /** The slip number typed for it. */
+  slip: string;
 }
 
 const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -121,19 +128,25 @@ function balance(situation: Situation): Wording {
   return { icon, tone: 'warning', amount, title, lines };
 }
 
-function paidInFull({ sale, stage: { transfer } }: Situation): Wording {
+function paidInFull({
+  sale,
+  stage: { transfer },
+  justMoved,
+}: Situation): Wording {
   const look = { icon: 'approved', tone: 'success' } as const;
   const payments = sale.payments.filter(isPaid);
   const last = payments[payments.length - 1] ?? transfer;
   const change = changeOf(last);
-  if (change > 0) {
+  // Only the till that took the cash gives its change.
+  if (change > 0 && justMoved) {
     const how = `${formatMoney(last.amount)} paid with ${formatMoney(last.amount + change)}`;
     const lines = [how, receipt(sale.number)];
     return { ...look, amount: change, title: 'Change to give', lines };
   }
   const lines = [
     usesDevice(last.method) && 'Card approved',
-    last.method === 'cash' && 'No change to give',
+    last.method === 'cash' && change === 0 && 'No change to give',
+    change > 0 && i18n.t('The till that took the cash gives the change.'),
     last.method === 'credit_note' && 'By credit note',
     receipt(sale.number),
   ];

@@ -1,4 +1,4 @@
-import type { PayOrder } from '@app/features/payment/payments';
+import type { PayOrder } from '@consign/card-methods/checkout/writes';
 
 /** What can be open over the till. */
 export type TillPopup =

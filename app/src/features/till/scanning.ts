@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { cartIsHeld } from '@consign/card-methods/checkout/state';
 import { pause } from '@consign/card-methods/flow/server-call';
 import type { Item } from '@consign/domain/items/schemas';
 import { readSaleCode, type SaleCode } from '@consign/domain/sales/codes';
@@ -32,12 +33,12 @@ const warn =
 export const addPiece =
   (found: Item): AppThunk<boolean> =>
   (dispatch, getState) => {
-    const { till, session } = getState();
+    const { till, session, payment } = getState();
     const item = afterSale(found, till.lastSale);
     const notice = (tone: Notice['tone'], text: string) =>
       dispatch(tillActions.noticeSet({ tone, text }));
 
-    if (till.paying) return false;
+    if (cartIsHeld(payment)) return false;
     if (holds(till.cart, item.id)) {
       notice('info', `“${item.title}” is already in the cart`);
       return true;
@@ -118,7 +119,7 @@ export const takeScan =
   (dispatch, getState) => {
     const fail = (error: unknown) => dispatch(warn(errorMessage(error)));
     async function take() {
-      if (getState().till.paying) return;
+      if (cartIsHeld(getState().payment)) return;
       const item = await dispatch(findByCode(readings));
       const saleCode = readings.map(readSaleCode).find(Boolean);
       if (!item && saleCode)

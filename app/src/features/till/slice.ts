@@ -1,7 +1,6 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Item } from '@consign/domain/items/schemas';
-import type { TillMethod } from '@consign/domain/sales/methods';
 import type { Discount } from '@consign/domain/sales/requests';
 import type { Customer } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
@@ -11,6 +10,7 @@ import {
   type CartPiece,
   emptyCart,
   type HeldCreditNote,
+  holds,
   isEmpty,
   refreshed,
   repriced,
@@ -20,7 +20,12 @@ import {
   withPiece,
 } from '@consign/domain/till/cart';
 
-import { saleSeen } from '@app/features/payment/slice';
+import {
+  cartSaleEnded,
+  exchangeStarted,
+  scanPassedOn,
+} from '@app/features/payment/slice';
+import { i18n } from '@app/language/i18n';
 
 export interface ParkedCart {
   id: string;
@@ -41,40 +46,31 @@ export interface Notice {
 export interface TillState {
   cart: Cart;
   parked: ParkedCart[];
-  /** Kept from sale to sale, which saves a step. */
-  method: TillMethod;
   /** The first part of a split. */
   part: number | null;
-  /** The latest sale made from this cart. Each try at paying is a new one. */
-  saleId: string | null;
-  /** That sale is not settled, so the cart cannot change. */
-  paying: boolean;
   lastSale: FinishedSale | null;
   notice: Notice | null;
+  /** Codes scanned on the payment screen, for the till to take. */
+  passedScans: string[][];
 }
 
 const fresh = {
   cart: emptyCart,
   part: null,
-  saleId: null,
-  paying: false,
   notice: null,
 };
 
 const initialState: TillState = {
   ...fresh,
   parked: [],
-  method: 'cash',
   lastSale: null,
+  passedScans: [],
 };
 
 function edit(state: TillState, cart: Cart, notice: Notice | null = null) {
-  if (state.paying) return;
   state.cart = cart;
   if (isEmpty(cart)) state.part = null;
   state.notice = notice;
-  // A changed cart is no longer the one that the last try was made from.
-  state.saleId = null;
 }
 
 export const tillSlice = createSlice({
@@ -150,7 +146,6 @@ export const tillSlice = createSlice({
       );
     },
     cartParked(state, { payload }: PayloadAction<Omit<ParkedCart, 'cart'>>) {
-      if (state.paying) return;
       state.parked.push({ ...payload, cart: state.cart });
       const text = `Parked as “${payload.name}”`;
       edit(state, emptyCart, { tone: 'info', text });
@@ -164,8 +159,8 @@ export const tillSlice = createSlice({
     parkedCartDeleted(state, { payload: id }: PayloadAction<string>) {
       state.parked = state.parked.filter(other => other.id !== id);
     },
-    methodChosen(state, { payload }: PayloadAction<TillMethod>) {
-      state.method = payload;
+    passedScansTaken(state) {
+      state.passedScans = [];
     },
     partSet(state, { payload }: PayloadAction<number | null>) {
       state.part = payload;
@@ -173,45 +168,37 @@ export const tillSlice = createSlice({
     noticeSet(state, { payload }: PayloadAction<Notice | null>) {
       state.notice = payload;
     },
-    checkoutStarted(state, { payload: saleId }: PayloadAction<string>) {
-      Object.assign(state, { saleId, paying: true, notice: null });
-    },
-    /** No sale came of it, as far as this till knows. The cart stays. */
-    checkoutDropped(state, { payload: saleId }: PayloadAction<string>) {
-      if (state.saleId === saleId)
-        Object.assign(state, { saleId: null, paying: false });
-    },
-    /** The pending sale waits on Home, and the till is free. */
-    saleSetAside(state, { payload: saleId }: PayloadAction<string>) {
-      if (state.saleId === saleId) Object.assign(state, fresh);
-    },
   },
   extraReducers: builder =>
-    builder.addCase(saleSeen, (state, { payload: sale }) => {
-      if (sale.id !== state.saleId || !state.paying) return;
-      if (sale.status === 'failed') {
-        // What a credit note paid comes back as a new one.
-        const spent = sale.payments.filter(isPaid).map(({ code }) => code);
+    builder
+      .addCase(scanPassedOn, (state, { payload }) => {
+        state.passedScans.push(payload);
+      })
+      .addCase(exchangeStarted, (state, { payload }) => {
+        const text = i18n.t('{amount} of credit. Scan the new pieces.', {
+          amount: i18n.money(payload.balance),
+        });
+        edit(state, withCreditNote(state.cart, payload), {
+          tone: 'info',
+          text,
+        });
+      })
+      .addCase(cartSaleEnded, (state, { payload: { sale, kept } }) => {
         const { cart } = state;
+        const itemIds = sale.lines.map(line => line.itemId);
+        if (sale.paidAt)
+          state.lastSale = { id: sale.id, itemIds, paidAt: sale.paidAt };
+        // What a credit note paid for a failed sale comes back as a new one.
+        const spent = sale.payments.filter(isPaid).map(({ code }) => code);
         cart.creditNotes = cart.creditNotes.filter(
           n => !spent.includes(n.code),
         );
-        state.paying = false;
-      } else if (sale.paidAt) {
-        const itemIds = sale.lines.map(line => line.itemId);
-        state.lastSale = { id: sale.id, itemIds, paidAt: sale.paidAt };
-        Object.assign(state, fresh);
-      }
-    }),
+        if (kept || !itemIds.some(id => holds(cart, id))) return;
+        const { pieces } = withoutPieces(cart, itemIds);
+        Object.assign(state, fresh, { cart: { ...emptyCart, pieces } });
+      }),
 });
 
 export const tillActions = tillSlice.actions;
 
-export const savedKeys: (keyof TillState)[] = [
-  'cart',
-  'parked',
-  'method',
-  'part',
-  'saleId',
-  'paying',
-];
+export const savedKeys: (keyof TillState)[] = ['cart', 'parked', 'part'];

@@ -6,12 +6,12 @@ import { isPaid } from '@consign/domain/sales/transfers';
 
 import { Button } from '@app/components/Button/Button';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
-import { tillActions } from '@app/features/till/slice';
 import { go, goBack } from '@app/navigation/navigate';
-import { useAppDispatch } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { SaleActions } from '../hooks/useSaleActions';
 import { keys } from '../shortcuts';
+import { exchangeStarted } from '../slice';
 import type { Situation } from '../wording';
 
 import { KeyButton } from './KeyButton';
@@ -26,6 +26,9 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
   const { sale, stage, hasCart, justMoved: justPaid } = situation;
   const { transfer } = stage;
   const dispatch = useAppDispatch();
+  const canRepeat = useAppSelector(state =>
+    Boolean(state.payment.cartSale?.request),
+  );
   const next = (label: string, onPress: () => unknown, first = true) => (
     <KeyButton
       kind={first ? 'primary' : 'secondary'}
@@ -39,7 +42,7 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
       label={label}
       shortcut={keys.pay}
       busy={actions.busy}
-      onPress={actions.again}
+      onPress={() => actions.again()}
     />
   );
 
@@ -55,7 +58,7 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
       if (!hasCart) return next('Done', goBack);
       return (
         <>
-          {again('Try another card')}
+          {canRepeat && again('Try another card')}
           {next('Pay another way', () => go('Till'), false)}
         </>
       );
@@ -95,7 +98,7 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
               icon="exchange"
               label="Spend it now"
               onPress={() => {
-                dispatch(tillActions.creditNoteAdded({ code, balance }));
+                dispatch(exchangeStarted({ code, balance }));
                 go('Till');
               }}
             />

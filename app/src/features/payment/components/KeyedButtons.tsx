@@ -17,17 +17,15 @@ interface Props {
 
 /** The cashier reads the result off the device. The three main buttons stay put when the minute runs out. */
 export function KeyedButtons({ situation, actions }: Props): JSX.Element {
-  const { stage, hasCart, justMoved } = situation;
+  const { stage, setAside, slip } = situation;
   const { answer } = actions;
-  const [slip, setSlip] = useState('');
   const [typing, setTyping] = useState(false);
   const late = stage.name === 'unanswered';
-  const fromElsewhere = !hasCart && !justMoved;
   const paying = stage.transfer.kind === 'payment';
 
   return (
     <>
-      {(late || fromElsewhere) && (
+      {(late || setAside) && (
         <Button
           kind="plain"
           label="Serve next customer"
@@ -51,14 +49,14 @@ export function KeyedButtons({ situation, actions }: Props): JSX.Element {
       <KeyButton
         label="Accepted"
         shortcut={keys.accepted}
-        onPress={() => answer('paid', slip)}
+        onPress={() => answer('paid')}
       />
       <ButtonRow>
         <KeyButton
           kind="secondary"
           label="Refused"
           shortcut={keys.refused}
-          onPress={() => answer('declined', slip)}
+          onPress={() => answer('declined')}
         />
         <KeyButton
           kind="secondary"
@@ -70,7 +68,7 @@ export function KeyedButtons({ situation, actions }: Props): JSX.Element {
       {typing && (
         <SlipPopup
           initial={slip}
-          onDone={setSlip}
+          onDone={actions.setSlip}
           onClose={() => setTyping(false)}
         />
       )}

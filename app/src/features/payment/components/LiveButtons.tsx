@@ -16,15 +16,10 @@ import { KeyedButtons } from './KeyedButtons';
 interface Props {
   situation: Situation;
   actions: SaleActions;
-  onStopping: (stopping: boolean) => void;
 }
 
 /** What the cashier can do while a card device may still answer. */
-export function LiveButtons({
-  situation,
-  actions,
-  onStopping,
-}: Props): JSX.Element {
+export function LiveButtons({ situation, actions }: Props): JSX.Element {
   const { sale, stage, attempt, stopping } = situation;
   const { transfer } = stage;
   const button = (
@@ -58,7 +53,7 @@ export function LiveButtons({
           serveNext
         ) : (
           <ButtonRow>
-            {button('Keep waiting', () => onStopping(false), 'plain')}
+            {button('Keep waiting', () => actions.setStopping(false), 'plain')}
             {serveNext}
           </ButtonRow>
         )}
@@ -79,7 +74,7 @@ export function LiveButtons({
         label="Cancel"
         shortcut={keys.next}
         onPress={() =>
-          unsent ? actions.answer('cancelled') : onStopping(true)
+          unsent ? actions.answer('cancelled') : actions.setStopping(true)
         }
       />
     </>

@@ -1,17 +1,17 @@
 import { type JSX, useState } from 'react';
 
+import type { PayOrder } from '@consign/card-methods/checkout/writes';
 import { formatMoney } from '@consign/domain/money/format';
 import type { HeldCreditNote } from '@consign/domain/till/cart';
 import { planPayment } from '@consign/domain/till/payment-plan';
 
 import { useOnline } from '@app/api/online';
 import { Text } from '@app/components/Text/Text';
-import { tillActions } from '@app/features/till/slice';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useCardChoice } from '../hooks/useCardChoice';
-import type { PayOrder } from '../payments';
 import { keys } from '../shortcuts';
+import { methodChosen } from '../slice';
 
 import { KeyButton } from './KeyButton';
 import { MethodPicker } from './MethodPicker';
@@ -31,7 +31,7 @@ export function PayPanel(props: Props): JSX.Element {
   const { balance, creditNotes, part, busy, onPay } = props;
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const method = useAppSelector(state => state.till.method);
+  const method = useAppSelector(state => state.payment.method);
   const choiceFor = useCardChoice();
   const [handed, setHanded] = useState({
     amount: 0,
@@ -69,7 +69,7 @@ export function PayPanel(props: Props): JSX.Element {
       ) : null}
       <MethodPicker
         value={method}
-        onChange={chosen => dispatch(tillActions.methodChosen(chosen))}
+        onChange={chosen => dispatch(methodChosen(chosen))}
       />
       <KeyButton
         label={label}

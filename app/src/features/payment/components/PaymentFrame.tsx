@@ -13,6 +13,7 @@ import { Banner } from '@app/components/Banner/Banner';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Outcome } from '@app/components/Outcome/Outcome';
 import { haptic } from '@app/device/haptics';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { space } from '@app/theme/metrics';
 import { useWide } from '@app/theme/useWide';
@@ -26,6 +27,8 @@ interface Props {
   wording: Wording;
   /** Differs whenever the buttons do. */
   step?: string;
+  /** What it shows was saved by a try that had got no reply. */
+  recovered?: boolean;
   /** Under the wording. */
   children?: ReactNode;
   buttons: ReactNode;
@@ -42,6 +45,7 @@ export function PaymentFrame({
   title,
   wording,
   step = '',
+  recovered,
   children,
   buttons,
 }: Props): JSX.Element {
@@ -85,6 +89,14 @@ export function PaymentFrame({
           }}
         />
       ) : null}
+      {recovered && (
+        <Banner
+          tone="tint"
+          message={i18n.t(
+            'This is the earlier try, which was saved. Nothing more was taken.',
+          )}
+        />
+      )}
       {wording.cash ? (
         <Banner tone="success" icon="cash" message={wording.cash} />
       ) : null}

@@ -9,12 +9,12 @@ import { unsettledOf } from '@consign/domain/sales/unsettled';
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { KeyboardScanner } from '@app/device/keyboard';
-import { takeScan } from '@app/features/till/scanning';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch } from '@app/store/hooks';
 
 import { useSaleActions } from '../hooks/useSaleActions';
 import { useSituation } from '../hooks/useSituation';
+import { scanPassedOn } from '../slice';
 import { wordingOf } from '../wording';
 
 import { BalanceButtons } from './BalanceButtons';
@@ -39,8 +39,8 @@ function titleOf(sale: Sale, { name, transfer }: Stage): string {
 /** The payment screen for a sale that the server knows. */
 export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
   const dispatch = useAppDispatch();
-  const [situation, setStopping] = useSituation(sale);
-  const { stage, hasCart, justMoved, stopping, cutOff } = situation;
+  const situation = useSituation(sale);
+  const { stage, hasCart, setAside, stopping, cutOff } = situation;
   const { transfer } = stage;
   const actions = useSaleActions(sale, transfer);
 
@@ -70,7 +70,6 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
           key={transfer.id}
           situation={situation}
           actions={actions}
-          onStopping={setStopping}
         />
       );
     }
@@ -90,6 +89,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
     <PaymentFrame
       title={titleOf(sale, stage)}
       wording={wordingOf(situation)}
+      recovered={situation.recovered}
       step={`${transfer.id} ${stage.name} ${stopping}`}
       buttons={buttons()}
     >
@@ -98,12 +98,10 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         onScan={scan => {
           if (!paid) return;
           go('Till');
-          dispatch(takeScan(scan.readings));
+          dispatch(scanPassedOn(scan.readings));
         }}
       />
-      {!hasCart && !justMoved && unsettledOf(sale).length > 0 && (
-        <WhichSale sale={sale} />
-      )}
+      {setAside && unsettledOf(sale).length > 0 && <WhichSale sale={sale} />}
       {onDevice &&
         (transfer.link === 'stand_in' ? (
           <StandInDevice key={transfer.id} paymentId={transfer.id} />
@@ -120,7 +118,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
             kind="secondary"
             label="Type the amount on it instead"
             disabled={actions.busy}
-            onPress={actions.againKeyed}
+            onPress={() => actions.again(true)}
           />
         </Block>
       )}

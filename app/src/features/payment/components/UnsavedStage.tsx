@@ -1,15 +1,15 @@
 import type { JSX } from 'react';
 
+import { knownSale, type Write } from '@consign/card-methods/checkout/state';
 import { methodLabels } from '@consign/domain/sales/methods';
 
 import { Button } from '@app/components/Button/Button';
 import { KeyboardScanner } from '@app/device/keyboard';
-import { tillActions } from '@app/features/till/slice';
-import { go } from '@app/navigation/navigate';
-import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { i18n } from '@app/language/i18n';
+import { useAppSelector } from '@app/store/hooks';
 
+import { useCheckout } from '../hooks/useCheckout';
 import type { SaleProblem } from '../hooks/useSale';
-import { knownSale, type Sending, sendingEnded } from '../slice';
 import type { Wording } from '../wording';
 
 import { PaymentFrame } from './PaymentFrame';
@@ -17,20 +17,20 @@ import { PaymentFrame } from './PaymentFrame';
 interface Props {
   saleId: string;
   /** What got no reply, and is being sent again. */
-  lost: Sending | null;
+  lost: Write | null;
   problem: SaleProblem;
 }
 
-function wordingFor({ lost, problem }: Props): Wording {
+function wordingFor({ lost, problem }: Props, refused: boolean): Wording {
   if (lost || problem === 'unreachable') {
     return {
       icon: 'offline',
       tone: 'warning',
       amount: lost?.amount,
-      title: 'Connection lost',
+      title: refused ? i18n.t('Not known yet') : i18n.t('Connection lost'),
       lines: [
         'The till keeps trying, and nothing will count twice.',
-        'If you leave, look under Sales once the connection is back.',
+        i18n.t('If you leave, the till will say whether it was saved.'),
       ],
     };
   }
@@ -54,26 +54,21 @@ function wordingFor({ lost, problem }: Props): Wording {
 /** The payment screen while the server has not said what became of a sale. */
 export function UnsavedStage(props: Props): JSX.Element {
   const { saleId, lost } = props;
-  const dispatch = useAppDispatch();
-  const exists = useAppSelector(state => Boolean(knownSale(state, saleId)));
-
-  function leave() {
-    dispatch(sendingEnded());
-    // A kept cart is safe either way: its pieces cannot be sold twice.
-    const { saleSetAside, checkoutDropped } = tillActions;
-    dispatch(exists ? saleSetAside(saleId) : checkoutDropped(saleId));
-    go('Till');
-  }
+  const checkout = useCheckout();
+  const exists = useAppSelector(({ payment }) =>
+    Boolean(knownSale(payment, saleId)),
+  );
+  const refused = useAppSelector(({ payment }) => payment.refusal !== null);
 
   return (
     <PaymentFrame
       title={lost ? methodLabels[lost.method] : 'Payment'}
-      wording={wordingFor(props)}
+      wording={wordingFor(props, refused)}
       buttons={
         <Button
           kind="secondary"
           label={exists ? 'Serve next customer' : 'Back to the till'}
-          onPress={leave}
+          onPress={() => checkout.leave(saleId)}
         />
       }
     >

@@ -3,9 +3,9 @@ import { type PaymentMethod, usesDevice } from '@consign/domain/sales/methods';
 
 import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
 import { tillDevice } from '@app/features/card-devices/till-device';
-import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { useAppSelector } from '@app/store/hooks';
 
-import { cardMethod } from '../card-flow';
+import { useCheckout } from './useCheckout';
 
 export interface CardChoice {
   /** Null for cash, a credit note, or an amount keyed by hand. */
@@ -19,7 +19,7 @@ export function useCardChoice(): (
   method: PaymentMethod,
   amount: number,
 ) => CardChoice {
-  const dispatch = useAppDispatch();
+  const checkout = useCheckout();
   const devices = useCardDevices().data?.devices ?? [];
   const chosen = useAppSelector(state => state.cardDevices.chosen);
   return (option, amount) => {
@@ -30,10 +30,10 @@ export function useCardChoice(): (
       chosen[option] !== null &&
       devices.find(({ method }) => method === option);
     const why =
-      passedOver && dispatch(cardMethod(option, passedOver)).unavailable();
+      passedOver && checkout.cardMethod(option, passedOver).unavailable();
     const note = why
       ? `${passedOver.name}: ${why.toLowerCase()}. You will type the amount.`
-      : dispatch(cardMethod(option, device)).check(amount);
+      : checkout.cardMethod(option, device).check(amount);
     return { device, note };
   };
 }

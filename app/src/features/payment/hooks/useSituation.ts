@@ -1,59 +1,42 @@
-import { useEffect, useState } from 'react';
-
+import { hasCartOf } from '@consign/card-methods/checkout/state';
 import { actionOf, linkOf } from '@consign/card-methods/methods/shared';
 import { stageOf } from '@consign/card-methods/stage';
 import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
-import { isLive } from '@consign/domain/sales/transfers';
 
 import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
-import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { useAppSelector } from '@app/store/hooks';
 
-import { cardMethod } from '../card-flow';
 import type { Situation } from '../wording';
 
-/** Where a sale stands. It also listens again to a payment that it finds live. */
-export function useSituation(
-  sale: Sale,
-): [Situation, setStopping: (stopping: boolean) => void] {
-  const dispatch = useAppDispatch();
-  const { attempts, outbox, sending, lastSentId } = useAppSelector(
-    state => state.payment,
-  );
-  // Trying another card makes a new sale of the cart while this one still shows.
-  const hasCart = useAppSelector(
-    ({ till }) =>
-      till.saleId === sale.id ||
-      (sale.status === 'failed' && till.saleId === sending?.saleId),
-  );
+import { useCheckout } from './useCheckout';
+
+/** Where a sale stands, as this till's checkout knows it. */
+export function useSituation(sale: Sale): Situation {
+  const checkout = useCheckout();
+  const state = useAppSelector(({ payment }) => payment);
   const devices = useCardDevices().data?.devices;
-  const [stoppingId, setStoppingId] = useState<string | null>(null);
 
-  const stage = stageOf(sale, { attempts, outbox });
+  const stage = stageOf(sale, state);
   const { transfer } = stage;
-  const attempt = attempts[transfer.id];
-  const method = dispatch(
-    cardMethod(
-      usesDevice(transfer.method) ? transfer.method : 'terminal',
-      devices?.find(({ id }) => id === transfer.deviceId) ?? null,
-    ),
+  const method = checkout.cardMethod(
+    usesDevice(transfer.method) ? transfer.method : 'terminal',
+    devices?.find(({ id }) => id === transfer.deviceId) ?? null,
   );
-
-  // While it is being sent, a payment is about to be started, not resumed.
-  const unheard = isLive(transfer) && !attempt && !sending;
-  useEffect(() => {
-    if (unheard) method.resume(transfer.amount, sale.id, transfer);
-  });
-
-  const situation = {
+  const hasCart = hasCartOf(state, sale.id);
+  const justMoved = state.lastSentId === transfer.id;
+  const paying = transfer.kind === 'payment' && sale.status === 'pending';
+  return {
     sale,
     stage,
-    attempt,
+    attempt: state.attempts[transfer.id],
     hasCart,
-    justMoved: lastSentId === transfer.id,
+    justMoved,
+    setAside: !hasCart && (paying || !justMoved),
+    recovered: state.recoveredId === transfer.id,
     prompts: method.prompts(linkOf(transfer), actionOf(transfer)),
-    cutOff: outbox.cutOff,
-    stopping: stoppingId === transfer.id,
+    cutOff: state.outbox.cutOff,
+    stopping: state.stoppingId === transfer.id,
+    slip: state.slip?.transferId === transfer.id ? state.slip.text : '',
   };
-  return [situation, stopping => setStoppingId(stopping ? transfer.id : null)];
 }

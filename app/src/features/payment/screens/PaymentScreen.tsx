@@ -13,8 +13,8 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>): JSX.Element {
   const { saleId } = route.params;
   const dispatch = useAppDispatch();
   const { sale, problem } = useSale(saleId);
-  const lost = useAppSelector(({ payment: { sending } }) =>
-    sending?.saleId === saleId && sending.lost ? sending : null,
+  const lost = useAppSelector(({ payment: { phase, write } }) =>
+    phase === 'retrying' && write?.saleId === saleId ? write : null,
   );
   useEffect(() => () => void dispatch(refusalChanged(null)), [dispatch]);
 

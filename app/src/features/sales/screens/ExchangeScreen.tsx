@@ -10,7 +10,7 @@ import { newId } from '@app/api/ids';
 import { Button } from '@app/components/Button/Button';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
-import { tillActions } from '@app/features/till/slice';
+import { exchangeStarted } from '@app/features/payment/slice';
 import { goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 import { useAppDispatch } from '@app/store/hooks';
@@ -34,9 +34,7 @@ export function ExchangeScreen({
   const carryOn = useEffectEvent(() => {
     if (!made) return;
     const { code, amount } = made;
-    if (code) dispatch(tillActions.creditNoteAdded({ code, balance: amount }));
-    const text = `${formatMoney(amount)} of credit. Scan the new pieces.`;
-    dispatch(tillActions.noticeSet({ tone: 'info', text }));
+    if (code) dispatch(exchangeStarted({ code, balance: amount }));
     goInstead('Till');
   });
   const madeId = made?.id;

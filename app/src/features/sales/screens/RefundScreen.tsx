@@ -19,7 +19,11 @@ import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Row } from '@app/components/Row/Row';
-import { useGiveBack } from '@app/features/payment/hooks/useGiveBack';
+import { useCardChoice } from '@app/features/payment/hooks/useCardChoice';
+import {
+  useCheckout,
+  useCheckoutBusy,
+} from '@app/features/payment/hooks/useCheckout';
 import { goBack } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -46,7 +50,9 @@ function methodHint(sale: Sale, method: PaymentMethod, value: number) {
 export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
   const query = useApi(getSale, { params: route.params });
   const online = useOnline();
-  const { refund } = useGiveBack();
+  const checkout = useCheckout();
+  const busy = useCheckoutBusy();
+  const choiceFor = useCardChoice();
   const choice = useLineChoice(query.data);
   const { itemIds, value } = choice;
   const [picked, setPicked] = useState<PaymentMethod | null>(null);
@@ -60,7 +66,8 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
     goBack();
     try {
       const order = { itemIds, method, amount, inParts: amount < value };
-      await refund(route.params.id, order);
+      const { device } = choiceFor(method, amount);
+      await checkout.refund(route.params.id, { ...order, device });
     } catch (error) {
       await tell({ title: 'Not refunded', message: errorMessage(error) });
     }
@@ -72,6 +79,7 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
         itemIds.length > 0 ? `Refund ${formatMoney(value)}` : 'Choose a piece'
       }
       disabled={!online || itemIds.length === 0}
+      busy={busy}
       onPress={start}
     />
   );

@@ -3,7 +3,7 @@ import '@consign/domain/language/all-reasons';
 import { type JSX, useEffect } from 'react';
 
 import { protectStorage } from '@app/device/storage';
-import { PaymentRecovery } from '@app/features/payment/components/PaymentRecovery';
+import { CheckoutProvider } from '@app/features/payment/components/CheckoutProvider';
 import { useUpgradePrompt } from '@app/features/settings/hooks/useUpgradePrompt';
 import { AppNavigator } from '@app/navigation/AppNavigator';
 
@@ -16,9 +16,8 @@ export function ShopApp(): JSX.Element {
   useUpgradePrompt();
   useUpdateOffer();
   return (
-    <>
+    <CheckoutProvider key={shop.id}>
       <AppNavigator shop={shop} />
-      <PaymentRecovery />
-    </>
+    </CheckoutProvider>
   );
 }

@@ -26,9 +26,9 @@ export const CartLine = memo(function Line({
 }: Props): JSX.Element {
   const { item, listPrice, earlierPrice, discount } = piece;
   const dispatch = useAppDispatch();
-  const problem = useAppSelector(({ till }) => {
+  const problem = useAppSelector(({ till, payment }) => {
     // This cart's own try at paying holds its pieces for a moment.
-    const ours = item.saleId !== null && item.saleId === till.saleId;
+    const ours = item.saleId === payment.cartSale?.id;
     if (item.status !== 'in_stock' && !ours)
       return statusNames(i18n)[item.status];
     if (earlierPrice !== undefined) return 'New price';

@@ -8,6 +8,8 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Text } from '@app/components/Text/Text';
 import { OfflineBanner } from '@app/features/payment/components/OfflineBanner';
 import { PayPanel } from '@app/features/payment/components/PayPanel';
+import { UnansweredWrites } from '@app/features/payment/components/UnansweredWrites';
+import { useCheckoutBusy } from '@app/features/payment/hooks/useCheckout';
 import { useAppSelector } from '@app/store/hooks';
 
 import { usePayCart } from '../hooks/usePayCart';
@@ -26,11 +28,12 @@ export const PayBar = memo(function Bar({
 }: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const part = useAppSelector(state => state.till.part);
-  const sending = useAppSelector(state => state.payment.sending !== null);
+  const busy = useCheckoutBusy();
   const pay = usePayCart(open);
   const { total } = priceOf(cart);
   return (
     <View>
+      <UnansweredWrites />
       <TillNotice />
       <OfflineBanner />
       <BottomBar>
@@ -44,7 +47,7 @@ export const PayBar = memo(function Bar({
           balance={cart.pieces.length > 0 ? total : null}
           creditNotes={cart.creditNotes}
           part={part}
-          busy={sending}
+          busy={busy}
           onPay={pay}
         />
       </BottomBar>

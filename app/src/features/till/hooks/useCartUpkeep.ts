@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
+import { saleToFinish } from '@consign/card-methods/checkout/state';
 import { itemIdsOf } from '@consign/domain/till/cart';
 
 import { getItems } from '@app/db/items';
@@ -8,6 +9,7 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
+import { takeScan } from '../scanning';
 import { tillActions } from '../slice';
 
 /** Keeps the cart's pieces up to date, and brings back a payment under way. */
@@ -15,9 +17,7 @@ export function useCartUpkeep(): void {
   const dispatch = useAppDispatch();
   const onTop = useIsFocused();
   const cart = useAppSelector(state => state.till.cart);
-  const unfinished = useAppSelector(({ till, payment: { sending } }) =>
-    till.paying && (!sending || sending.lost) ? till.saleId : null,
-  );
+  const unfinished = useAppSelector(state => saleToFinish(state.payment));
 
   const ids = itemIdsOf(cart);
   const { data: items } = useLocalQuery(
@@ -30,6 +30,13 @@ export function useCartUpkeep(): void {
   useEffect(() => {
     if (items) dispatch(tillActions.itemsRefreshed(items));
   }, [dispatch, items]);
+
+  const passedScans = useAppSelector(state => state.till.passedScans);
+  useEffect(() => {
+    if (passedScans.length === 0) return;
+    dispatch(tillActions.passedScansTaken());
+    for (const readings of passedScans) void dispatch(takeScan(readings));
+  }, [dispatch, passedScans]);
 
   useEffect(() => {
     if (!onTop || !unfinished) return;

@@ -1,24 +1,23 @@
-import { isRefusal } from '@consign/domain/api/refusal';
+import type { PayOrder } from '@consign/card-methods/checkout/writes';
+import { cartRequestOf } from '@consign/domain/till/cart';
 
-import { errorMessage } from '@app/api/errors';
-import { tell } from '@app/components/Dialog/dialogs';
-import type { PayOrder } from '@app/features/payment/payments';
-import { useAppDispatch } from '@app/store/hooks';
+import { useCheckout } from '@app/features/payment/hooks/useCheckout';
+import { useAppStore } from '@app/store/hooks';
 
-import { payCart } from '../checkout';
+import { explainPayRefusal } from '../pay-refusals';
 import type { OpenPopup } from '../popups';
 
 export function usePayCart(
   open: OpenPopup,
 ): (order: PayOrder) => Promise<void> {
-  const dispatch = useAppDispatch();
+  const { getState, dispatch } = useAppStore();
+  const checkout = useCheckout();
   return order =>
-    dispatch(payCart(order)).catch(error =>
-      isRefusal(error, 'discount_ceiling')
-        ? open({ name: 'approval', order })
-        : tell({
-            title: 'The payment did not start',
-            message: errorMessage(error),
-          }),
-    );
+    checkout
+      .payCart(() => cartRequestOf(getState().till.cart), order)
+      .catch(error =>
+        dispatch(
+          explainPayRefusal(error, () => open({ name: 'approval', order })),
+        ),
+      );
 }

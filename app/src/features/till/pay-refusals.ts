@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { cartIsHeld } from '@consign/card-methods/checkout/state';
+import { isRefusal, type Refusal } from '@consign/domain/api/refusal';
+import { itemStatus } from '@consign/domain/items/schemas';
+import { formatMoney } from '@consign/domain/money/format';
+import { priceOf } from '@consign/domain/till/cart';
+
+import { errorMessage } from '@app/api/errors';
+import { choose, tell } from '@app/components/Dialog/dialogs';
+import { syncNow } from '@app/db/writes';
+import { haptic } from '@app/device/haptics';
+import { refusalChanged } from '@app/features/payment/slice';
+import { i18n } from '@app/language/i18n';
+import { go } from '@app/navigation/navigate';
+import type { AppThunk } from '@app/store/store';
+
+import { tillActions } from './slice';
+
+const unavailable = z.object({
+  items: z.array(
+    z.object({
+      itemId: z.string(),
+      status: itemStatus.nullish().catch(null),
+      saleId: z.string().nullish(),
+    }),
+  ),
+});
+
+const newPrices = z.object({
+  total: z.int(),
+  prices: z.array(z.object({ itemId: z.string(), salePrice: z.int() })),
+});
+
+const explainUnavailable =
+  (refusal: Refusal): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const { items } = unavailable.parse(refusal.details);
+    const held = items.find(item => item.status === 'reserved')?.saleId;
+    const remove = items.length > 1 ? 'Take them out' : 'Take it out';
+    const choice = await choose({
+      title: refusal.message,
+      message: 'Nothing was charged.',
+      choices: [
+        { value: 'remove', label: `${remove} of the cart`, kind: 'primary' },
+        ...(held ? [{ value: 'open', label: 'Open the other sale' }] : []),
+      ],
+    });
+    if (choice === 'remove') {
+      dispatch(tillActions.piecesRemoved(items.map(item => item.itemId)));
+    } else if (choice && held) go('Payment', { saleId: held });
+  };
+
+const explainPrices =
+  (refusal: Refusal, shown: number): AppThunk<Promise<void>> =>
+  dispatch => {
+    const { total, prices } = newPrices.parse(refusal.details);
+    dispatch(tillActions.pricesCorrected(prices));
+    return tell({
+      title: 'A price has changed',
+      message: `The total is now ${formatMoney(total)}, not ${formatMoney(shown)}. Nothing was charged.`,
+    });
+  };
+
+/** Tells the cashier why Pay started nothing, and offers the way on. */
+export const explainPayRefusal =
+  (error: unknown, askOwner: () => void): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const { payment, till } = getState();
+    haptic('error');
+    // A credit note was spent before the rest was refused, so the sale is on screen.
+    if (cartIsHeld(payment))
+      return void dispatch(refusalChanged(errorMessage(error)));
+    go('Till');
+    void syncNow();
+    if (isRefusal(error, 'discount_ceiling')) return askOwner();
+    if (isRefusal(error, 'item_unavailable') && error.details?.items) {
+      return dispatch(explainUnavailable(error));
+    }
+    if (isRefusal(error, 'price_changed')) {
+      return dispatch(explainPrices(error, priceOf(till.cart).total));
+    }
+    return tell({
+      title: i18n.t('The payment did not start'),
+      message: errorMessage(error),
+    });
+  };
