@@ -24,6 +24,7 @@ import { salesFeature } from './features/sales/feature';
 import { stockImportFeature } from './features/stock-import/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
+import { writeOutcomesFeature } from './features/write-outcomes/feature';
 
 const shopFeatures: Feature[] = [
   accountsFeature,
@@ -50,6 +51,7 @@ const shopFeatures: Feature[] = [
   marketplaceFeature,
   parcelsFeature,
   homeFeature,
+  writeOutcomesFeature,
 ];
 
 export const features: Feature[] = [

@@ -8,10 +8,41 @@ export class Unreachable extends Error {
   constructor(readonly timedOut = false) {
     super(
       timedOut
-        ? 'The server took too long to answer. Try again.'
-        : 'No connection to the server. Check the network, then try again.',
+        ? i18n.t('The server took too long to answer. Try again.')
+        : i18n.t(
+            'No connection to the server. Check the network, then try again.',
+          ),
     );
     this.name = 'Unreachable';
+  }
+}
+
+/** A write has no answer, and the server cannot yet be asked what became of it. */
+export class NotKnownYet extends Unreachable {
+  constructor(readonly writeKey: string) {
+    super();
+    this.message = i18n.t(
+      'No answer came, so it is not known yet whether this was saved.',
+    );
+    this.name = 'NotKnownYet';
+  }
+}
+
+/** A form was changed and sent again, after its first values had reached the server. */
+export class FirstValuesStand extends Error {
+  constructor(name: string, surely: boolean) {
+    super(
+      surely
+        ? i18n.t(
+            'Your first entry was already saved, and stands: {name}. The changes made since were not saved.',
+            { name },
+          )
+        : i18n.t(
+            'Your first entry may have been saved: {name}. Close this form and check before entering it again.',
+            { name },
+          ),
+    );
+    this.name = 'FirstValuesStand';
   }
 }
 

@@ -1,3 +1,5 @@
+import { useContext, useEffect, useEffectEvent, useMemo } from 'react';
+
 import {
   keepPreviousData,
   useMutation,
@@ -8,12 +10,16 @@ import {
 
 import type { Route, RouteInput, RouteReply } from '@consign/domain/api/route';
 
+import { FrameContext } from '@app/components/Screen/frame';
 import { localDb } from '@app/db/current';
 import { readSavedReply, saveReply } from '@app/db/saved-replies';
 
 import { currentConnection, sendAs } from './client';
+import { NotKnownYet } from './errors';
 import { queryClient, refreshServerData, SERVER_DATA } from './query-client';
 import { type CallArgs, prepare } from './request';
+import { writeSettled } from './unanswered-writes';
+import { createWriter } from './writer';
 
 interface QueryOptions {
   enabled?: boolean;
@@ -87,17 +93,46 @@ export function setApiData<R extends Route>(
   queryClient.setQueryData<unknown>(keyOf(route, input), reply);
 }
 
-/** Writes through a route, then refreshes, since a failed call may have landed. */
+interface WriteOptions<R extends Route> {
+  timeoutMs?: number;
+  /** Names the write if its reply is lost: "Cash out of €50.00". By default, the screen's title. */
+  name?: (input: RouteInput<R>) => string;
+  /** It only fetches news, so nobody needs to know what became of it. */
+  refreshOnly?: boolean;
+  /** A write that was not known has turned out saved. The form takes it from here, and says so. */
+  onSavedLate?: (reply: RouteReply<R>) => void;
+}
+
+/**
+ * Writes through a route, then refreshes. A lost reply is never a failure: it
+ * is fetched again, or else this throws `NotKnownYet` and a banner follows the write.
+ */
 export function useApiMutation<R extends Route>(
   route: R,
-  options: { timeoutMs?: number } = {},
+  { timeoutMs, name, refreshOnly, onSavedLate }: WriteOptions<R> = {},
 ): UseMutationResult<RouteReply<R>, Error, RouteInput<R>> {
-  return useMutation({
-    mutationFn: input =>
-      sendAs(currentConnection())(
-        prepare(route, input as object),
-        options,
-      ) as Promise<RouteReply<R>>,
+  const { title } = useContext(FrameContext);
+  const writer = useMemo(() => createWriter(route), [route]);
+  const mutation = useMutation({
+    mutationFn: (input: RouteInput<R>) =>
+      (refreshOnly
+        ? sendAs(currentConnection())(prepare(route, input as object), {
+            timeoutMs,
+          })
+        : writer.send((input ?? {}) as object, name?.(input) ?? title, {
+            timeoutMs,
+          })) as Promise<RouteReply<R>>,
     onSettled: () => void refreshServerData(),
   });
+  const onSettledLate = useEffectEvent((key: string, reply: unknown) => {
+    const { error, reset } = mutation;
+    if (error instanceof NotKnownYet && error.writeKey === key) reset();
+    if (reply && onSavedLate && writer.release(key))
+      onSavedLate(reply as RouteReply<R>);
+  });
+  useEffect(
+    () => writeSettled.listen(({ key, reply }) => onSettledLate(key, reply)),
+    [],
+  );
+  return mutation;
 }

@@ -1,3 +1,4 @@
+import { apiReasons } from '@consign/domain/api/reasons';
 import { errorReply, Refusal, refusalFrom } from '@consign/domain/api/refusal';
 import {
   fileReply,
@@ -6,6 +7,7 @@ import {
   type RouteReply,
   routeUrl,
 } from '@consign/domain/api/route';
+import { WRITE_KEY_HEADER } from '@consign/domain/write-outcomes/routes';
 
 import { i18n } from '@app/language/i18n';
 
@@ -22,6 +24,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** A plan limit is the caller's to deal with: no upgrade prompt. */
   quiet?: boolean;
+  /** Makes the server keep the write's outcome under this key. */
+  writeKey?: string;
 }
 
 /** A route's input, which may be left out if the route takes none. */
@@ -76,7 +80,7 @@ async function refusalIn(response: Response): Promise<Error> {
   if (reply.success) return refusalFrom(response.status, reply.data);
   // Not our server's words: a proxy or a Wi-Fi portal answered in its place.
   return response.status === 413
-    ? new Refusal(413, 'too_large', 'This is too large to send.')
+    ? new Refusal(413, 'too_large', apiReasons.tooLargeToSend())
     : new Unreachable();
 }
 
@@ -96,7 +100,7 @@ async function fileIn(response: Response): Promise<unknown> {
 export async function sendRequest(
   { server, token }: Connection,
   { method, url, type, body, wantsFile }: PreparedRequest,
-  { timeoutMs, signal }: CallOptions = {},
+  { timeoutMs, signal, writeKey }: CallOptions = {},
 ): Promise<unknown> {
   const controller = new AbortController();
   const abort = () => controller.abort();
@@ -115,6 +119,7 @@ export async function sendRequest(
       headers: {
         'accept-language': i18n.language,
         ...(token && { authorization: `Bearer ${token}` }),
+        ...(writeKey && { [WRITE_KEY_HEADER]: writeKey }),
         ...(type && { 'content-type': type }),
       },
       body: body as RequestInit['body'],

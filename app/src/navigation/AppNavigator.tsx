@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
 import type { Shop } from '@consign/domain/accounts/schemas';
 
+import { keepAskingAboutWrites } from '@app/api/unanswered-writes';
 import { PracticeContext } from '@app/components/Screen/frame';
 import { FindHost } from '@app/features/find/components/FindHost';
 import { usePalette } from '@app/theme/usePalette';
@@ -44,6 +45,7 @@ export function AppNavigator({ shop }: Props): JSX.Element {
     [page],
   );
   useEffect(preloadSaleScreens, []);
+  useEffect(() => keepAskingAboutWrites(shop.id), [shop.id]);
 
   return (
     <PracticeContext value={shop.practice}>

@@ -33,6 +33,7 @@ import { salesMigration } from '../features/sales/migration';
 import { stockImportMigration } from '../features/stock-import/migration';
 import { syncMigration } from '../features/sync/migration';
 import { teamMigration } from '../features/team/migration';
+import { writeOutcomesMigration } from '../features/write-outcomes/migration';
 
 import type { Migration } from './migration';
 
@@ -67,4 +68,5 @@ export const migrations: Record<string, Migration> = {
   '0027-photo-usage': photoUsageMigration,
   '0028-assistant-turns': assistantTurnsMigration,
   '0029-consignor-numbers': consignorNumbersMigration,
+  '0030-write-outcomes': writeOutcomesMigration,
 };

@@ -24,6 +24,7 @@ import type { SalesTables } from '../features/sales/tables';
 import type { StockImportTables } from '../features/stock-import/tables';
 import type { SyncTables } from '../features/sync/tables';
 import type { TeamTables } from '../features/team/tables';
+import type { WriteOutcomesTables } from '../features/write-outcomes/tables';
 
 /** Names are camelCase here and snake_case in SQL. */
 export type Tables = AccountsTables &
@@ -49,6 +50,7 @@ export type Tables = AccountsTables &
   PopUpsTables &
   AssistantTables &
   MarketplaceTables &
+  WriteOutcomesTables &
   ParcelsTables;
 
 /** The database, or a transaction in it. */

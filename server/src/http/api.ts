@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { id } from '@consign/domain/api/fields';
 import { badInput, errorReply, forbidden } from '@consign/domain/api/refusal';
 import {
   type FileReply,
@@ -14,9 +15,11 @@ import {
 import { languageAmong } from '@consign/domain/language/language';
 import type { Translator } from '@consign/domain/language/translator';
 import { translatorFor } from '@consign/domain/language/translators';
+import { WRITE_KEY_HEADER } from '@consign/domain/write-outcomes/routes';
 
 import type { Context } from '../context';
 import { findSession, type Session } from '../features/accounts/sessions';
+import { keepOutcome } from '../features/write-outcomes/outcomes';
 
 import { checkPlainInput } from './plain-input';
 import { sendJson } from './send-json';
@@ -53,6 +56,11 @@ const translatorOf = ({ headers }: FastifyRequest) =>
   translatorFor(
     languageAmong(headers['accept-language']?.split(',', 20) ?? []),
   );
+
+function writeKeyOf({ method, headers }: FastifyRequest): string | undefined {
+  const key = headers[WRITE_KEY_HEADER];
+  return method === 'GET' || !key ? undefined : id.safeParse(key).data;
+}
 
 /** Many clients name JSON on every call. Fastify would refuse those that have no body. */
 function ignoreTypeOfNoBody({ headers }: FastifyRequest): void {
@@ -151,7 +159,11 @@ export function createApi(
           request,
           reply,
         };
-        const result = await handler(call as unknown as Call<R>);
+        const run = () => handler(call as unknown as Call<R>);
+        const key = route.reply !== fileReply && writeKeyOf(request);
+        const result = await (key && call.session
+          ? keepOutcome(ctx, { shopId: call.session.shopId, key }, run)
+          : run());
         if (route.reply === fileReply)
           return sendFile(reply, result as SentFile);
         if (checkReplies) {

@@ -7,12 +7,16 @@ import {
 import type { JSX, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { errorMessage } from '@app/api/errors';
+import { errorMessage, NotKnownYet } from '@app/api/errors';
 import { HAIRLINE, MODAL_WIDTH, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 import { useWide } from '@app/theme/useWide';
 
 import { Banner } from '../Banner/Banner';
+import {
+  useOwnUnansweredWrites,
+  WriteBanner,
+} from '../Banner/UnansweredWrites';
 
 import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
 
@@ -40,6 +44,7 @@ export function ModalCard({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const unanswered = useOwnUnansweredWrites();
   const sheet = compact && scroll;
   const phoneShape = [
     sheet ? styles.sheet : styles.fill,
@@ -64,7 +69,10 @@ export function ModalCard({
           ]}
         >
           <ModalHeader {...header} />
-          {error ? (
+          {unanswered.map(write => (
+            <WriteBanner key={write.key} write={write} />
+          ))}
+          {error && !(error instanceof NotKnownYet) ? (
             <Banner
               flush
               tone="danger"

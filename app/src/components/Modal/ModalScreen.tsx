@@ -24,18 +24,19 @@ export function ModalScreen({
 }: Props): JSX.Element {
   const navigation = useNavigation();
   const frame = useContext(FrameContext);
-  const { save, saving, running, failure } = useSaving(onSave);
+  const { save, saving, running, failure, maybeSaved } = useSaving(onSave);
   const title = card.title ?? frame.title;
   const cancel = card.onCancel ?? (() => navigation.goBack());
 
-  usePreventRemove(dirty, async ({ data: { action } }) => {
+  const unsaved = dirty && !maybeSaved;
+  usePreventRemove(unsaved, async ({ data: { action } }) => {
     if (running.current || isDeliberate(action) || (await confirmDiscard())) {
       navigation.dispatch(action);
     }
   });
   const keys = useModalKeys({
     onEscape: card.cancelLabel === null ? undefined : cancel,
-    unsaved: dirty,
+    unsaved,
   });
 
   return (

@@ -22,9 +22,9 @@ export function Popup({
   onSave,
   ...card
 }: PopupProps): JSX.Element {
-  const { save, saving, failure } = useSaving(onSave);
+  const { save, saving, failure, maybeSaved } = useSaving(onSave);
   async function cancel() {
-    if (!dirty || (await confirmDiscard())) onClose();
+    if (!dirty || maybeSaved || (await confirmDiscard())) onClose();
   }
   return (
     <Modal

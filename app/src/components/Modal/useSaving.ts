@@ -1,5 +1,6 @@
 import { type RefObject, useRef, useState } from 'react';
 
+import { useOwnUnansweredWrites } from '../Banner/UnansweredWrites';
 import { confirm } from '../Dialog/dialogs';
 
 interface Saving {
@@ -8,6 +9,8 @@ interface Saving {
   /** True from the very press, before the next render. */
   running: RefObject<boolean>;
   failure: unknown;
+  /** Its reply was lost, so "not saved" may be untrue of the draft. */
+  maybeSaved: boolean;
 }
 
 /** Runs a modal's save once at a time, and keeps what it throws. */
@@ -15,6 +18,9 @@ export function useSaving(onSave?: () => unknown): Saving {
   const running = useRef(false);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<unknown>();
+  const maybeSaved = useOwnUnansweredWrites().some(
+    ({ state }) => state !== 'not_saved',
+  );
   async function save() {
     if (running.current) return;
     running.current = true;
@@ -29,7 +35,7 @@ export function useSaving(onSave?: () => unknown): Saving {
       setSaving(false);
     }
   }
-  return { save: onSave && save, saving, running, failure };
+  return { save: onSave && save, saving, running, failure, maybeSaved };
 }
 
 export const confirmDiscard = (): Promise<boolean> =>

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HAIRLINE, PAGE_WIDTH, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
+import { UnansweredWrites } from '../Banner/UnansweredWrites';
 import type { IconAction } from '../Button/IconButton';
 
 import { FrameContext } from './frame';
@@ -57,6 +58,7 @@ export function Screen({
               back={frame.back}
               actions={actions}
             />
+            <UnansweredWrites />
             {top ? <View style={styles.top}>{top}</View> : null}
           </View>
           {scroll ? (

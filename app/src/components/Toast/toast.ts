@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { errorMessage } from '@app/api/errors';
+import { errorMessage, NotKnownYet } from '@app/api/errors';
 
 import { createShared } from '../KitProvider/shared-value';
 
@@ -18,5 +18,6 @@ export function toast(message: string, options?: Omit<Toast, 'message'>): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const toastError = (error: unknown): void =>
-  toast(errorMessage(error), { failed: true });
+export function toastError(error: unknown): void {
+  toast(errorMessage(error), { failed: !(error instanceof NotKnownYet) });
+}

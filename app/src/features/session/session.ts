@@ -5,6 +5,7 @@ import type { SignedIn } from '@consign/domain/accounts/schemas';
 
 import { connect, currentConnection, signInRefused } from '@app/api/client';
 import { prepare, sendRequest } from '@app/api/request';
+import { forgetUnansweredWrites } from '@app/api/unanswered-writes';
 import { createQueue } from '@app/db/database';
 import { eraseShopFile, shopsOnDevice } from '@app/db/shop-files';
 import { clearAddress } from '@app/device/address-bar';
@@ -41,6 +42,7 @@ async function open(token: string, account: Account) {
 async function eraseShops(shopIds: readonly string[]) {
   for (const shopId of shopIds) {
     await forgetShopState(shopId);
+    await forgetUnansweredWrites(shopId);
     await eraseShopFile(shopId);
   }
 }

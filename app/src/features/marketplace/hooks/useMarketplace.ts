@@ -20,7 +20,9 @@ export interface MarketplaceState {
 /** The link to the marketplace, whose news is fetched as a screen opens. */
 export function useMarketplace(): MarketplaceState {
   const status = useApi(getMarketplace, {}, { keepSaved: true }).data;
-  const { mutate, isPending, error } = useApiMutation(refreshMarketplace);
+  const { mutate, isPending, error } = useApiMutation(refreshMarketplace, {
+    refreshOnly: true,
+  });
   const linked = status?.linked;
   useEffect(() => {
     if (linked) mutate({});

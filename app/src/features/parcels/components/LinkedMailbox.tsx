@@ -30,7 +30,7 @@ const stateNames: Record<MailboxState, string> = {
 export function LinkedMailbox({ mailbox }: { mailbox: Mailbox }): JSX.Element {
   const { shop, isOwner } = useSession();
   const unlinking = useApiMutation(unlinkMailbox);
-  const refresh = useApiMutation(refreshMailbox);
+  const refresh = useApiMutation(refreshMailbox, { refreshOnly: true });
   const { signIn, state, readAt } = mailbox;
 
   async function unlink() {

@@ -29,7 +29,7 @@ export function ParcelsScreen(): JSX.Element {
   const { practice } = useShop();
   const query = useApi(listParcels, {}, { keepSaved: true });
   const mailbox = useMailbox().data?.mailbox;
-  const refresh = useApiMutation(refreshMailbox);
+  const refresh = useApiMutation(refreshMailbox, { refreshOnly: true });
   const collect = useApiMutation(collectParcel);
 
   const { refetch } = query;
