@@ -41,8 +41,15 @@ test('a receipt is printed, printed again as a copy, and e-mailed', async ({
   expect(pdfText(first)).toContain('Robe d’été <b>x</b> 42,50 €');
   expect(pdfText(first)).not.toContain('DUPLICATA');
   expect(pdfBarcodes(first)).toEqual([receiptCode(1)]);
-  const again = await printedPdf(page, () => page.keyboard.press('F7'));
-  expect(pdfText(again)).toContain('DUPLICATA');
+  await page.keyboard.press('F7');
+  await expect(page.getByText('Did the first receipt print?')).toBeVisible();
+  await shot('did-it-print');
+  const answer = async (name: string) =>
+    pdfText(await printedPdf(page, () => button(page, name).click()));
+  expect(await answer('No, it did not print')).not.toContain('DUPLICATA');
+  await button(page, 'Print').click();
+  expect(await answer('Yes, make a copy')).toContain('DUPLICATA');
+  expect(pdfText(await print())).toContain('DUPLICATA');
 
   await button(page, 'E-mail').click();
   const address = page.getByLabel('Customer’s e-mail');
@@ -64,10 +71,14 @@ test('a receipt still prints when the connection drops after paying', async ({
   owner,
 }) => {
   await sellAtTill(page, owner);
-  await context.route('**/sales/*/receipts', route => route.abort());
+  await context.route(/\/sales\/.*\/receipt/, route => route.abort());
   const print = () => printedPdf(page, () => button(page, 'Print').click());
   expect(pdfText(await print())).not.toContain('COPY');
-  expect(pdfText(await print())).toContain('COPY');
+  await button(page, 'Print').click();
+  const copy = await printedPdf(page, () =>
+    button(page, 'Yes, make a copy').click(),
+  );
+  expect(pdfText(copy)).toContain('COPY');
 });
 
 test('the web app prints and opens the drawer through the bridge, and a dead printer spoils no sale', async ({

@@ -7,16 +7,13 @@ import { queryClient } from './api/query-client';
 import { KitProvider } from './components/KitProvider/KitProvider';
 import { SessionGate } from './features/session/components/SessionGate';
 import { store } from './features/session/session';
-import { InLanguage } from './language/InLanguage';
 
 export function App(): JSX.Element {
   return (
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
         <KitProvider>
-          <InLanguage>
-            <SessionGate />
-          </InLanguage>
+          <SessionGate />
         </KitProvider>
       </QueryClientProvider>
     </Provider>

@@ -16,7 +16,7 @@ interface Props {
 /** Draws its children once their language is loaded, and afresh in another. */
 export function InLanguage({ chosen, children }: Props): JSX.Element | null {
   const wanted = chosen ?? deviceLanguage();
-  const [shown, setShown] = useState(wanted === 'en' ? i18n.language : null);
+  const [shown, setShown] = useState(i18n.language);
 
   useEffect(() => {
     let current = true;
@@ -27,12 +27,12 @@ export function InLanguage({ chosen, children }: Props): JSX.Element | null {
         if (!current) return;
         Object.assign(i18n, translator);
         announceLanguage(translator.language);
-        setShown(translator.language);
+        setShown(wanted);
       });
     return () => {
       current = false;
     };
   }, [wanted]);
 
-  return shown && <Fragment key={shown}>{children}</Fragment>;
+  return shown === wanted ? <Fragment key={shown}>{children}</Fragment> : null;
 }

@@ -67,9 +67,16 @@ export const getMe = defineRoute({
 export const updateMe = defineRoute({
   method: 'PATCH',
   path: '/me',
-  summary: 'Change your name, or give or withdraw consent to the assistant',
+  summary:
+    'Change your name or language, or give or withdraw consent to the assistant',
   access: 'staff',
-  body: z.object({ name: text(60), aiConsent: z.boolean() }).partial(),
+  body: z
+    .object({
+      name: text(60),
+      aiConsent: z.boolean(),
+      language: user.shape.language,
+    })
+    .partial(),
   reply: user,
 });
 

@@ -8,6 +8,7 @@ import {
   requiredText,
   text,
 } from '../api/fields';
+import { language } from '../language/language';
 import { plan } from '../plans/plans';
 import { isTimeZone } from '../time/shop-time';
 
@@ -31,10 +32,12 @@ export const shopSettings = z.object({
   /** The SIRET, in France. */
   registrationNumber: text(30),
   vatNumber: text(30),
+  /** Printed at the foot of each receipt. */
+  receiptFooter: text(300),
   plan,
   vatMode: vatScheme,
   vatRate: percent,
-  language: z.enum(['en', 'fr']),
+  language,
   timeZone: text(60).refine(isTimeZone, 'Use a time zone such as Europe/Paris'),
   payoutDelayDays: z.int('Enter a number of days').min(0).max(365),
   /** The most that staff may take off a cart without the owner, in percent. */
@@ -48,6 +51,7 @@ export const defaultSettings: Omit<ShopSettings, 'name'> = {
   email: '',
   registrationNumber: '',
   vatNumber: '',
+  receiptFooter: '',
   plan: 'free',
   vatMode: 'margin',
   vatRate: 20,
@@ -77,6 +81,8 @@ export const user = z.object({
   role,
   shopIds: z.array(id),
   aiConsent: z.boolean(),
+  /** Of the screens. Null follows the device. */
+  language: language.nullable(),
 });
 export type User = z.infer<typeof user>;
 

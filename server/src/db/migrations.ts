@@ -1,5 +1,8 @@
 import { accountingMigration } from '../features/accounting/migration';
-import { accountsMigration } from '../features/accounts/migration';
+import {
+  accountsMigration,
+  userLanguageMigration,
+} from '../features/accounts/migration';
 import {
   assistantMigration,
   assistantTurnsMigration,
@@ -26,7 +29,10 @@ import {
 } from '../features/photos/migration';
 import { policeRegisterMigration } from '../features/police-register/migration';
 import { popUpsMigration } from '../features/pop-ups/migration';
-import { receiptsMigration } from '../features/receipts/migration';
+import {
+  receiptIdentityMigration,
+  receiptsMigration,
+} from '../features/receipts/migration';
 import { reconciliationMigration } from '../features/reconciliation/migration';
 import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
 import { salesMigration } from '../features/sales/migration';
@@ -69,4 +75,6 @@ export const migrations: Record<string, Migration> = {
   '0028-assistant-turns': assistantTurnsMigration,
   '0029-consignor-numbers': consignorNumbersMigration,
   '0030-write-outcomes': writeOutcomesMigration,
+  '0031-user-language': userLanguageMigration,
+  '0032-receipt-identity': receiptIdentityMigration,
 };

@@ -1,8 +1,11 @@
-import { type Slip, slipFileName } from '@consign/documents/slip/slip';
+import pLimit from 'p-limit';
+
+import type { Slip } from '@consign/documents/slip/slip';
 
 import { printPdf } from '@app/device/print';
 import { connect } from '@app/device/socket';
 import { printThroughBridge } from '@app/features/card-devices/bridge-jobs';
+import { i18n } from '@app/language/i18n';
 
 import type { PrinterSettings } from './printer';
 
@@ -17,7 +20,9 @@ function sendDirect({ host, port }: PrinterSettings, bytes: Uint8Array) {
       clearTimeout(giveUp);
       reject(
         new Error(
-          'The printer did not answer. Check that it is on, and on the same network.',
+          i18n.t(
+            'The printer did not answer. Check that it is on, and on the same network.',
+          ),
         ),
       );
     };
@@ -36,20 +41,19 @@ function sendDirect({ host, port }: PrinterSettings, bytes: Uint8Array) {
 }
 
 /** A printer takes one connection at a time, so jobs wait their turn. */
-let lastJob: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
-function send(printer: PrinterSettings, bytes: Uint8Array): Promise<void> {
-  const job = lastJob.then(() => {
+const send = (printer: PrinterSettings, bytes: Uint8Array) =>
+  inTurn(() => {
     if (printer.via === 'network' && printer.host)
       return sendDirect(printer, bytes);
     if (printer.via === 'bridge' && printer.bridgeId) {
       return printThroughBridge(printer.bridgeId, bytes);
     }
-    throw new Error('No printer is chosen. Choose one in Settings, Printer.');
+    throw new Error(
+      i18n.t('No printer is chosen. Choose one in Settings, Printer.'),
+    );
   });
-  lastJob = job.catch(() => {});
-  return job;
-}
 
 export const openDrawer = (printer: PrinterSettings): Promise<void> =>
   send(printer, DRAWER_KICK);
@@ -59,6 +63,7 @@ export async function printSlip(
   slip: Slip,
 ): Promise<void> {
   if (printer.via === 'system') {
+    const { slipFileName } = await import('@consign/documents/slip/slip');
     const { slipPdf } = await import('@consign/documents/slip/pdf');
 
     return printPdf({ name: slipFileName(slip), bytes: await slipPdf(slip) });

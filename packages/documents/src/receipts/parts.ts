@@ -5,7 +5,8 @@ import type { SaleLine, Transfer } from '@consign/domain/sales/schemas';
 import { type Letterhead } from '../letterhead';
 import { line, pair, type SlipBlock, space } from '../slip/slip';
 
-/** The law's own wording, so it stays in French. */
+// The law's own wording, so it stays in French.
+const EXEMPT_MENTION = 'TVA non applicable, art. 293 B du CGI';
 const MARGIN_MENTION = "Régime particulier - Biens d'occasion";
 
 /** 1 on a sale, −1 on a refund. */
@@ -13,9 +14,12 @@ type Sign = 1 | -1;
 
 const showsVat = (piece: SaleLine) => piece.scheme === 'standard';
 
+const isExempt = (lines: readonly SaleLine[]) =>
+  lines.every(piece => piece.vatRate === 0);
+
 /** Stars are needed only to tell two kinds of line apart. */
 const isMixed = (lines: readonly SaleLine[]) =>
-  lines.some(showsVat) && !lines.every(showsVat);
+  !isExempt(lines) && lines.some(showsVat) && !lines.every(showsVat);
 
 export function pieceBlocks(
   lines: readonly SaleLine[],
@@ -49,6 +53,8 @@ export function vatBlocks(
 ): SlipBlock[] {
   const i18n = translatorFor(shop.language);
   const money = (cents: number) => i18n.money(sign * cents);
+  if (lines.length === 0) return [];
+  if (isExempt(lines)) return [space, line(EXEMPT_MENTION)];
   const standard = lines.filter(showsVat);
   const byRate = [...new Set(standard.map(piece => piece.vatRate))].map(
     rate => {

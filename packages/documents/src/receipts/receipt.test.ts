@@ -116,3 +116,20 @@ test('a long receipt runs on over pages and loses no line', async () => {
   expect(pages.length).toBeGreaterThan(1);
   expect(pages.join(' ').match(/Piece \d+\./g)).toHaveLength(60);
 });
+
+test('an exempt shop prints its own mention, and no VAT or margin line', async () => {
+  const lines = sampleSale().lines.map(piece => ({
+    ...piece,
+    vat: 0,
+    vatRate: 0,
+  }));
+  const text = await printed(sampleSale({ lines }), frenchShop);
+  expect(text).toContain('TVA non applicable, art. 293 B du CGI');
+  expect(text).not.toMatch(/TVA 0|Régime|récupérable|\*/);
+});
+
+test('a receipt ends with the shop’s footer and the software’s version', async () => {
+  expect(
+    await printed(sampleSale(), { ...shop, receiptFooter: 'No returns' }),
+  ).toMatch(/No returns Consign Till \d+\.\d+\.\d+$/);
+});

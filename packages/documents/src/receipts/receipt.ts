@@ -1,8 +1,10 @@
 import { translatorFor } from '@consign/domain/language/translators';
 import { findReceipt, type Receipt } from '@consign/domain/receipts/rules';
+import type { ShopIdentity } from '@consign/domain/receipts/schemas';
 import { formatReceiptNumber, receiptCode } from '@consign/domain/sales/codes';
 import type { MoneyReturn, Refund, Sale } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
+import { SOFTWARE } from '@consign/domain/version';
 
 import { documentTime, type Letterhead } from '../letterhead';
 import {
@@ -138,7 +140,7 @@ function endBlocks(
 /** A sale's receipt, or with `refundId` a refund's or a return's, which may be a credit note. */
 export function receiptSlip(
   sale: Sale,
-  shop: Letterhead,
+  shop: Letterhead & Pick<ShopIdentity, 'receiptFooter'>,
   { refundId, copy }: { refundId?: string; copy: boolean },
 ): Slip {
   const i18n = translatorFor(shop.language);
@@ -165,5 +167,7 @@ export function receiptSlip(
       : saleBlocks(sale, shop)),
     space,
     ...endBlocks(sale, receipt, shop),
+    ...(shop.receiptFooter ? [centred(shop.receiptFooter)] : []),
+    centred(SOFTWARE),
   ]);
 }

@@ -14,6 +14,7 @@ import {
 } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
 import { saveConsent } from '../assistant/consent';
+import { keepIdentity } from '../receipts/identity';
 
 import { hashPassword, passwordMatches } from './passwords';
 import { endSession, type Session, startSession } from './sessions';
@@ -33,7 +34,7 @@ export const accountsFeature: Feature = {
       return { ok: true as const };
     });
 
-    api.handle(routes.createShop, async ({ body, ip }) => {
+    api.handle(routes.createShop, async ({ body, ip, i18n }) => {
       checkSignUpsOpen(ctx.config);
       await limitRate(ctx, `create-shop ${ip}`, { max: 20, minutes: 60 });
       const passwordHash = await hashPassword(body.password);
@@ -46,6 +47,7 @@ export const accountsFeature: Feature = {
         });
         const shop = await insertShop(db, userId, {
           name: body.name,
+          language: i18n.language,
           createdAt,
         });
         return startSession(db, { userId, shopId: shop.id }, ctx.now());
@@ -94,9 +96,10 @@ export const accountsFeature: Feature = {
 
     api.handle(routes.updateMe, async ({ session, body }) => {
       // Only what was sent, so that a rename never brings back a withdrawn consent.
-      const { name, aiConsent } = body;
+      const { name, language, aiConsent } = body;
       const user = ctx.db.updateTable('users').where('id', '=', session.userId);
       if (name !== undefined) await user.set({ name }).execute();
+      if (language !== undefined) await user.set({ language }).execute();
       if (aiConsent !== undefined) await saveConsent(ctx, session, aiConsent);
       return readUser(ctx.db, session);
     });
@@ -107,6 +110,7 @@ export const accountsFeature: Feature = {
 
     api.handle(updateShop, ({ session, body }) =>
       writeShop(ctx, session, async write => {
+        await keepIdentity(write, body);
         write.setShop(body);
         write.nextVersion();
         return shopFor(session, write.shop);

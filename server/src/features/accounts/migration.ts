@@ -65,3 +65,7 @@ export const accountsMigration: Migration = engine => [
     ends_at text not null
   )`,
 ];
+
+export const userLanguageMigration: Migration = () => [
+  'alter table users add column language text',
+];

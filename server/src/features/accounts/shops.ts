@@ -24,6 +24,7 @@ export function toShop(row: ShopRow, now: Date): Shop {
     email: row.email,
     registrationNumber: row.registrationNumber,
     vatNumber: row.vatNumber,
+    receiptFooter: row.receiptFooter,
     plan: row.plan,
     vatMode: row.vatMode,
     vatRate: row.vatRate,

@@ -1,4 +1,5 @@
 import type { Role, ShopSettings } from '@consign/domain/accounts/schemas';
+import type { Language } from '@consign/domain/language/language';
 
 export interface ShopRow extends ShopSettings {
   id: string;
@@ -30,6 +31,7 @@ export interface UserRow {
   /** Null for someone who cannot sign in with a password (yet). */
   passwordHash: string | null;
   aiConsent: 0 | 1;
+  language: Language | null;
   createdAt: string;
 }
 

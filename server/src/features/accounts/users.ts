@@ -14,7 +14,13 @@ export async function insertUser(
 ): Promise<string> {
   const inserted = await db
     .insertInto('users')
-    .values({ id: randomUUID(), name: '', aiConsent: 0, ...fields })
+    .values({
+      id: randomUUID(),
+      name: '',
+      aiConsent: 0,
+      language: null,
+      ...fields,
+    })
     .onConflict(clash => clash.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -44,13 +50,13 @@ export async function readMember(
   const rows = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')
-    .select(['shopId', 'role', 'email', 'name', 'aiConsent'])
+    .select(['shopId', 'role', 'email', 'name', 'aiConsent', 'language'])
     .where('userId', '=', userId)
     .orderBy('members.createdAt')
     .execute();
   const row = rows.find(member => member.shopId === shopId) ?? rows[0];
   if (!row) return undefined;
-  const { email, name, role } = row;
+  const { email, name, role, language } = row;
   const shopIds = rows.map(member => member.shopId);
   return {
     shopId: row.shopId,
@@ -60,6 +66,7 @@ export async function readMember(
       name,
       role,
       shopIds,
+      language,
       aiConsent: row.aiConsent === 1,
     },
   };

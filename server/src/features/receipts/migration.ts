@@ -12,3 +12,14 @@ export const receiptsMigration: Migration = () => [
     primary key (shop_id, subject_id, id)
   )`,
 ];
+
+export const receiptIdentityMigration: Migration = () => [
+  "alter table shops add column receipt_footer text not null default ''",
+  'alter table receipt_issues add column by_dialog integer not null default 0',
+  `create table former_identities (
+    shop_id text not null,
+    last_receipt_number integer not null,
+    identity text not null,
+    primary key (shop_id, last_receipt_number)
+  )`,
+];

@@ -71,3 +71,44 @@ test('a refused e-mail leaves the sale as it was', async () => {
     .toMatchObject({ status: 'failed' });
   expect(await ok(owner.get(`/sales/${sale.id}`))).toEqual(sale);
 });
+
+test('the first receipt that a customer really gets is no copy', async () => {
+  const { owner, sale, issue } = await soldOne();
+  const handedOver = async () =>
+    (await ok(owner.get(`/sales/${sale.id}/receipt`))).handedOver;
+  inbox.refusals.set('typo@example.com', 550);
+  await ok(issue({ email: 'typo@example.com' }));
+  await expect.poll(handedOver, { timeout: 60_000 }).toBe('no');
+
+  expect((await ok(issue({ byDialog: true }))).copy).toBe(false);
+  expect(await handedOver()).toBe('unsure');
+  expect((await ok(issue({ email: 'right@example.com' }))).copy).toBe(false);
+  expect(await handedOver()).toBe('yes');
+  expect((await ok(issue({ email: 'x@example.com', copy: false }))).copy).toBe(
+    true,
+  );
+});
+
+test('a copy names the shop as it was at the sale', async () => {
+  const { owner, sale, issue } = await soldOne();
+  await ok(owner.patch('/shop', { name: 'Never on a receipt' }));
+  await ok(
+    owner.patch('/shop', { name: 'Third Spring', registrationNumber: '123' }),
+  );
+  const later = await sellFor(owner, await addConsignor(owner), 500);
+  await ok(owner.patch('/shop', { name: 'Fourth Spring' }));
+  const identityOf = async ({ id }) =>
+    (await ok(owner.get(`/sales/${id}/receipt`))).identity;
+  expect(await identityOf(sale)).toMatchObject({
+    name: 'Second Spring',
+    registrationNumber: '',
+  });
+  expect(await identityOf(later)).toMatchObject({
+    name: 'Third Spring',
+    registrationNumber: '123',
+  });
+  await ok(issue({ email: 'old@example.com' }));
+  expect((await inbox.waitFor('old@example.com')).text).toMatch(
+    /^Second Spring/,
+  );
+});

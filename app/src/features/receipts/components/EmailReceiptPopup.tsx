@@ -14,6 +14,7 @@ import { newId } from '@app/api/ids';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
+import { i18n } from '@app/language/i18n';
 
 const addressForm = z.object({ email });
 
@@ -50,8 +51,8 @@ export function EmailReceiptPopup({
   return (
     <FormPopup
       form={form}
-      title="E-mail the receipt"
-      saveLabel="Send"
+      title={i18n.t('E-mail the receipt')}
+      saveLabel={i18n.t('Send')}
       onSubmit={send}
       onClose={onClose}
     >
@@ -59,7 +60,7 @@ export function EmailReceiptPopup({
         <TextField
           control={form.control}
           name="email"
-          label="Customer’s e-mail"
+          label={i18n.t('Customer’s e-mail')}
           kind="email"
           autoComplete="off"
           autoFocus

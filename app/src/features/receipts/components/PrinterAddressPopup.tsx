@@ -9,11 +9,12 @@ import { deviceSettings } from '@consign/domain/card-devices/schemas';
 import { NumberField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
+import { i18n } from '@app/language/i18n';
 
 const printerAddress = z.object({
   host: deviceSettings.shape.host.min(
     1,
-    'Enter an address such as 192.168.1.60',
+    /* i18n */ 'Enter an address such as 192.168.1.60',
   ),
   port: deviceSettings.shape.port,
 });
@@ -37,20 +38,28 @@ export function PrinterAddressPopup({
   return (
     <FormPopup
       form={form}
-      title="Network printer"
+      title={i18n.t('Network printer')}
       onClose={onClose}
       onSubmit={onSave}
     >
-      <Group footer="Most printers print their address when you switch them on while holding Feed. The port is nearly always 9100.">
+      <Group
+        footer={i18n.t(
+          'Most printers print their address when you switch them on while holding Feed. The port is nearly always 9100.',
+        )}
+      >
         <TextField
           control={form.control}
           name="host"
-          label="Printer’s address"
+          label={i18n.t('Printer’s address')}
           kind="url"
           placeholder="192.168.1.60"
           autoFocus
         />
-        <NumberField control={form.control} name="port" label="Port" />
+        <NumberField
+          control={form.control}
+          name="port"
+          label={i18n.t('Port')}
+        />
       </Group>
     </FormPopup>
   );

@@ -16,6 +16,7 @@ import { toastError } from '@app/components/Toast/toast';
 import { canOpenSockets } from '@app/device/socket';
 import { PrinterBridgeSetup } from '@app/features/card-devices/components/PrinterBridgeSetup';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 
 import type { PrinterSettings } from '../printer';
 
@@ -31,8 +32,10 @@ function bridgeLabel(
   place: number,
   count: number,
 ) {
-  if (deviceName) return `Printer beside ${deviceName}`;
-  return count > 1 ? `Receipt printer ${place + 1}` : 'Receipt printer';
+  if (deviceName) return i18n.t('Printer beside {deviceName}', { deviceName });
+  return count > 1
+    ? i18n.t('Receipt printer {number}', { number: place + 1 })
+    : i18n.t('Receipt printer');
 }
 
 export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
@@ -52,9 +55,11 @@ export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
 
   async function removeChosen(id: string) {
     const sure = await confirm({
-      title: 'Remove this printer?',
-      message: 'No till will print on it until its bridge is paired again.',
-      confirmLabel: 'Remove',
+      title: i18n.t('Remove this printer?'),
+      message: i18n.t(
+        'No till will print on it until its bridge is paired again.',
+      ),
+      confirmLabel: i18n.t('Remove'),
       destructive: true,
     });
     if (!sure) return;
@@ -70,23 +75,25 @@ export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
   return (
     <>
       <Group
-        caption="This till prints on"
-        footer="Labels and A4 documents always use the system’s print dialog."
+        caption={i18n.t('This till prints on')}
+        footer={i18n.t(
+          'Labels and A4 documents always use the system’s print dialog.',
+        )}
       >
-        <View role="radiogroup" aria-label="This till prints on">
+        <View role="radiogroup" aria-label={i18n.t('This till prints on')}>
           <Row
-            label="The system’s print dialog"
-            detail="An 80 mm PDF, for any printer"
+            label={i18n.t('The system’s print dialog')}
+            detail={i18n.t('An 80 mm PDF, for any printer')}
             checked={printer.via === 'system'}
             onPress={() => onChange({ via: 'system' })}
           />
           {canOpenSockets && (
             <Row
-              label="Network printer"
+              label={i18n.t('Network printer')}
               detail={
                 printer.host
                   ? `${printer.host}:${printer.port}`
-                  : 'ESC/POS, on the shop’s Wi-Fi'
+                  : i18n.t('ESC/POS, on the shop’s Wi-Fi')
               }
               checked={printer.via === 'network'}
               onPress={() => setOpen('address')}
@@ -98,8 +105,8 @@ export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
               label={bridgeLabel(bridge, place, bridges.length)}
               detail={
                 bridge.online
-                  ? 'Its bridge is running'
-                  : 'Its bridge is not running'
+                  ? i18n.t('Its bridge is running')
+                  : i18n.t('Its bridge is not running')
               }
               checked={bridge === chosen}
               onPress={() => onChange({ via: 'bridge', bridgeId: bridge.id })}
@@ -108,15 +115,19 @@ export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
         </View>
       </Group>
       {isOwner && (
-        <Group footer="A browser reaches a network receipt printer through the bridge, a small program on a computer in the shop.">
+        <Group
+          footer={i18n.t(
+            'A browser reaches a network receipt printer through the bridge, a small program on a computer in the shop.',
+          )}
+        >
           <Row
-            label="Add a receipt printer"
+            label={i18n.t('Add a receipt printer')}
             tone="tint"
             onPress={() => setOpen('bridge')}
           />
           {chosen && !chosen.deviceName && (
             <Row
-              label="Remove this printer"
+              label={i18n.t('Remove this printer')}
               tone="danger"
               busy={remove.isPending}
               onPress={() => removeChosen(chosen.id)}
@@ -132,7 +143,11 @@ export function PrinterChoices({ printer, onChange }: Props): JSX.Element {
         />
       )}
       {open === 'bridge' && (
-        <Popup title="Add a receipt printer" compact={false} onClose={close}>
+        <Popup
+          title={i18n.t('Add a receipt printer')}
+          compact={false}
+          onClose={close}
+        >
           <PrinterBridgeSetup
             onPaired={bridgeId => {
               onChange({ via: 'bridge', bridgeId });

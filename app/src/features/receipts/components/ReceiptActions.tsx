@@ -14,6 +14,7 @@ import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { KeyButton } from '@app/features/payment/components/KeyButton';
 import { keys } from '@app/features/payment/shortcuts';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { radius, space } from '@app/theme/metrics';
 
@@ -61,7 +62,10 @@ function Actions(props: ReceiptProps): JSX.Element {
             message={problem}
             action={
               direct
-                ? { label: 'Use PDF', onPress: () => print({ system: true }) }
+                ? {
+                    label: i18n.t('Use PDF'),
+                    onPress: () => print({ system: true }),
+                  }
                 : undefined
             }
           />
@@ -72,14 +76,18 @@ function Actions(props: ReceiptProps): JSX.Element {
         {action(
           {
             icon: 'print',
-            label: 'Print',
+            label: i18n.t('Print'),
             busy: printing,
             onPress: () => print(),
           },
           keys.print,
         )}
         {action(
-          { icon: 'email', label: 'E-mail', onPress: () => setAsking(true) },
+          {
+            icon: 'email',
+            label: i18n.t('E-mail'),
+            onPress: () => setAsking(true),
+          },
           keys.email,
         )}
       </ButtonRow>

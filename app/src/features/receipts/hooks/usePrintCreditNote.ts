@@ -1,4 +1,3 @@
-import { creditNoteSlip } from '@consign/documents/receipts/credit-note';
 import type { HeldCreditNote } from '@consign/domain/till/cart';
 
 import { toastError } from '@app/components/Toast/toast';
@@ -13,8 +12,12 @@ export function usePrintCreditNote(): (note: HeldCreditNote) => Promise<void> {
   const shop = useShop();
   const printer = useAppSelector(tillPrinter);
   return note =>
-    printSlip(
-      printer,
-      creditNoteSlip(note, shop, new Date().toISOString()),
-    ).catch(toastError);
+    import('@consign/documents/receipts/credit-note')
+      .then(({ creditNoteSlip }) =>
+        printSlip(
+          printer,
+          creditNoteSlip(note, shop, new Date().toISOString()),
+        ),
+      )
+      .catch(toastError);
 }

@@ -4,6 +4,7 @@ import type { Slip } from '@consign/documents/slip/slip';
 
 import { errorMessage } from '@app/api/errors';
 import { toast } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 
 import { printSlip } from '../printing';
@@ -12,7 +13,7 @@ import { tillPrinter } from '../slice';
 interface SlipPrinting {
   /** Never throws: it says whether the slip went out, and sets `problem` if not. */
   print(
-    slip: Slip | (() => Promise<Slip>),
+    slip: Slip | (() => Promise<Slip | null>),
     options?: { system?: boolean },
   ): Promise<boolean>;
   printing: boolean;
@@ -34,13 +35,14 @@ export function usePrintSlip(): SlipPrinting {
     setPrinting(true);
     setProblem(null);
     try {
-      await printSlip(
-        system ? { ...printer, via: 'system' } : printer,
-        typeof slip === 'function' ? await slip() : slip,
-      );
-      return true;
+      const made = typeof slip === 'function' ? await slip() : slip;
+      if (made)
+        await printSlip(system ? { ...printer, via: 'system' } : printer, made);
+      return made !== null;
     } catch (error) {
-      const message = `Not printed. ${errorMessage(error)}`;
+      const message = i18n.t('Not printed. {why}', {
+        why: errorMessage(error),
+      });
       // The cashier may be on the next sale by now.
       if (shown.current) setProblem(message);
       else toast(message, { failed: true });

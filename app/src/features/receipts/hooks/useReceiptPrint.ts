@@ -1,14 +1,18 @@
 import { useRef } from 'react';
 
-import { receiptSlip } from '@consign/documents/receipts/receipt';
 import { isFinalRefusal } from '@consign/domain/api/refusal';
-import { issueReceipt } from '@consign/domain/receipts/routes';
+import { getReceipt, issueReceipt } from '@consign/domain/receipts/routes';
+import type { HandedOver } from '@consign/domain/receipts/schemas';
 import type { Sale } from '@consign/domain/sales/schemas';
 
 import { call } from '@app/api/client';
 import { newId } from '@app/api/ids';
 import { queueWrite } from '@app/db/writes';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { useAppSelector } from '@app/store/hooks';
+
+import { isCopy } from '../copy-question';
+import { tillPrinter } from '../slice';
 
 import { usePrintSlip } from './usePrintSlip';
 
@@ -36,30 +40,50 @@ export function useReceiptPrint({
 }: ReceiptProps): ReceiptPrinting {
   const shop = useShop();
   const { print, ...state } = usePrintSlip();
-  // The id lasts until paper comes out, so a second try is not marked a copy.
-  const issue = useRef({ id: newId(), printedBefore: false });
+  const printer = useAppSelector(tillPrinter);
+  const params = { id: sale.id };
+  // What was printed here, which the server may not have heard of yet.
+  const printedHere = useRef<HandedOver>('no');
 
-  async function isCopy(): Promise<boolean> {
-    const { id, printedBefore } = issue.current;
-    const input = { params: { id: sale.id }, body: { id, refundId } };
+  async function readReceipt() {
     try {
-      return (await call(issueReceipt, input, { timeoutMs: ASK_MS })).copy;
-    } catch (error) {
-      if (isFinalRefusal(error)) throw error;
-      queueWrite(issueReceipt, input, { label: 'Printed receipt' }).catch(
-        console.warn,
+      return await call(
+        getReceipt,
+        { params, query: { refundId } },
+        { timeoutMs: justPaid ? ASK_MS : undefined },
       );
-      return printedBefore || !justPaid;
+    } catch (error) {
+      // Only the server knows who the shop was at an older sale.
+      if (isFinalRefusal(error) || !justPaid) throw error;
+      return { identity: shop, handedOver: 'no' as const };
     }
   }
 
   return {
     ...state,
     async print(options) {
-      const slip = async () =>
-        receiptSlip(sale, shop, { refundId, copy: await isCopy() });
-      if (await print(slip, options))
-        issue.current = { id: newId(), printedBefore: true };
+      const byDialog = options?.system || printer.via === 'system';
+      let copy = false;
+      async function slip() {
+        const { identity, handedOver } = await readReceipt();
+        const here = printedHere.current;
+        const answer = await isCopy(
+          handedOver === 'yes' || here === 'no' ? handedOver : here,
+        );
+        if (answer === null) return null;
+        copy = answer;
+        const { receiptSlip } =
+          await import('@consign/documents/receipts/receipt');
+        return receiptSlip(sale, { ...shop, ...identity }, { refundId, copy });
+      }
+      if (!(await print(slip, options))) return;
+      printedHere.current = byDialog && !copy ? 'unsure' : 'yes';
+      const body = { id: newId(), refundId, copy, byDialog };
+      await queueWrite(
+        issueReceipt,
+        { params, body },
+        { label: 'Printed receipt' },
+      ).catch(console.warn);
     },
   };
 }

@@ -10,6 +10,7 @@ import { SwitchRow } from '@app/components/Row/SwitchRow';
 import { Screen } from '@app/components/Screen/Screen';
 import { toast, toastError } from '@app/components/Toast/toast';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { PrinterChoices } from '../components/PrinterChoices';
@@ -18,10 +19,22 @@ import type { PrinterSettings } from '../printer';
 import { openDrawer } from '../printing';
 import { printerChanged, tillPrinter } from '../slice';
 
-const papers = [
-  { value: '48', label: '80 mm, wide', detail: '48 characters a line' },
-  { value: '42', label: '80 mm', detail: '42 characters a line' },
-  { value: '32', label: '58 mm', detail: '32 characters a line' },
+const papers = () => [
+  {
+    value: '48',
+    label: i18n.t('80 mm, wide'),
+    detail: i18n.t('48 characters a line'),
+  },
+  {
+    value: '42',
+    label: i18n.t('80 mm'),
+    detail: i18n.t('42 characters a line'),
+  },
+  {
+    value: '32',
+    label: i18n.t('58 mm'),
+    detail: i18n.t('32 characters a line'),
+  },
 ];
 
 export function PrinterScreen(): JSX.Element {
@@ -34,7 +47,8 @@ export function PrinterScreen(): JSX.Element {
   const direct = printer.via !== 'system';
 
   async function printTest() {
-    if ((await print(testSlip(shop))) && direct) toast('Sent to the printer');
+    if ((await print(testSlip(shop))) && direct)
+      toast(i18n.t('Sent to the printer'));
   }
 
   return (
@@ -42,28 +56,30 @@ export function PrinterScreen(): JSX.Element {
       {shop.practice ? (
         <Banner
           tone="tint"
-          message="A practice shop prints through the system’s dialog only, and opens no drawer."
+          message={i18n.t(
+            'A practice shop prints through the system’s dialog only, and opens no drawer.',
+          )}
         />
       ) : (
         <PrinterChoices printer={printer} onChange={change} />
       )}
-      <Group caption="Receipts">
+      <Group caption={i18n.t('Receipts')}>
         <SwitchRow
-          label="Print after every sale"
+          label={i18n.t('Print after every sale')}
           value={printer.printsEverySale}
           onChange={printsEverySale => change({ printsEverySale })}
         />
         {direct && (
           <>
             <SwitchRow
-              label="Open the drawer for cash"
-              detail="For a drawer plugged into the printer"
+              label={i18n.t('Open the drawer for cash')}
+              detail={i18n.t('For a drawer plugged into the printer')}
               value={printer.opensDrawer}
               onChange={opensDrawer => change({ opensDrawer })}
             />
             <PickerRow
-              label="Paper"
-              options={papers}
+              label={i18n.t('Paper')}
+              options={papers()}
               value={String(printer.columns)}
               onChange={columns => change({ columns: Number(columns) })}
             />
@@ -73,14 +89,14 @@ export function PrinterScreen(): JSX.Element {
       {problem && <Banner tone="danger" message={problem} />}
       <Group>
         <Row
-          label="Print a test"
+          label={i18n.t('Print a test')}
           tone="tint"
           busy={printing}
           onPress={printTest}
         />
         {direct && printer.opensDrawer && (
           <Row
-            label="Open the drawer"
+            label={i18n.t('Open the drawer')}
             tone="tint"
             onPress={() => openDrawer(printer).catch(toastError)}
           />

@@ -4,6 +4,7 @@ import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { clearAddress } from '@app/device/address-bar';
 import { claimStorage, type StorageBlock } from '@app/device/storage';
+import { InLanguage } from '@app/language/InLanguage';
 import { useAppSelector } from '@app/store/hooks';
 
 import { useCodeLink } from '../hooks/useCodeLink';
@@ -18,12 +19,12 @@ const ShopApp = lazy(() =>
   import('./ShopApp').then(file => ({ default: file.ShopApp })),
 );
 
-/** Shows the shop, or what stands in its way. */
-export function SessionGate(): JSX.Element | null {
-  const status = useAppSelector(state => state.session.status);
-  const storageProblem = useAppSelector(state => state.session.storageProblem);
+/** Shows the shop, or what stands in its way, in the user's language. */
+export function SessionGate(): JSX.Element {
+  const language = useAppSelector(
+    state => state.session.account?.user.language,
+  );
   const [block, setBlock] = useState<StorageBlock | null>(null);
-  const [link, forgetLink] = useCodeLink();
 
   useEffect(() => {
     void claimStorage(setBlock).then(() => {
@@ -32,7 +33,18 @@ export function SessionGate(): JSX.Element | null {
     });
   }, []);
 
-  if (block) return <StorageBlocked block={block} />;
+  return (
+    <InLanguage chosen={language}>
+      {block ? <StorageBlocked block={block} /> : <SessionPage />}
+    </InLanguage>
+  );
+}
+
+function SessionPage(): JSX.Element | null {
+  const status = useAppSelector(state => state.session.status);
+  const storageProblem = useAppSelector(state => state.session.storageProblem);
+  const [link, forgetLink] = useCodeLink();
+
   if (status === 'starting') return null;
   if (status === 'updating')
     return (

@@ -1,4 +1,5 @@
 import '@consign/domain/language/all-reasons';
+import '@app/features/receipts/font-source';
 
 import { type JSX, useEffect } from 'react';
 

@@ -1,11 +1,14 @@
 import { type JSX, useState } from 'react';
 
 import { updateMe } from '@consign/domain/accounts/routes';
+import type { User } from '@consign/domain/accounts/schemas';
 import { counted } from '@consign/domain/text/words';
 
 import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
+import { optionsOf } from '@app/components/Picker/option';
+import { PickerRow } from '@app/components/Picker/PickerRow';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
@@ -14,9 +17,10 @@ import { unsentElsewhere } from '@app/db/shop-files';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { signOut } from '@app/features/session/session';
 import { accountRefreshed } from '@app/features/session/slice';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch } from '@app/store/hooks';
 
-import { roleNames } from '../names';
+import { languageNames, roleNames } from '../names';
 
 import { NamePopup } from './NamePopup';
 import { PasswordPopup } from './PasswordPopup';
@@ -60,7 +64,7 @@ export function AccountGroups(): JSX.Element {
   const [editing, setEditing] = useState<'name' | 'password' | null>(null);
   const close = () => setEditing(null);
 
-  const save = async (body: { name?: string }) =>
+  const save = async (body: Partial<Pick<User, 'name' | 'language'>>) =>
     void dispatch(accountRefreshed({ user: await me.mutateAsync({ body }) }));
 
   async function leave() {
@@ -81,6 +85,13 @@ export function AccountGroups(): JSX.Element {
           label="Your name"
           value={user.name || 'Not set'}
           onPress={() => setEditing('name')}
+        />
+        <PickerRow
+          label={i18n.t('Language')}
+          options={optionsOf(languageNames)}
+          noneLabel={i18n.t('Same as this device')}
+          value={user.language}
+          onChange={language => save({ language }).catch(toastError)}
         />
         {!shop.practice && (
           <Row label="Change password" onPress={() => setEditing('password')} />

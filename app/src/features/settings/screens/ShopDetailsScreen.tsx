@@ -14,6 +14,7 @@ import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { optionsOf } from '@app/components/Picker/option';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 
 import { useSaveShop } from '../hooks/useSaveShop';
@@ -27,6 +28,7 @@ const details = shopSettings.pick({
   email: true,
   registrationNumber: true,
   vatNumber: true,
+  receiptFooter: true,
   language: true,
   timeZone: true,
 });
@@ -66,6 +68,16 @@ export function ShopDetailsScreen(): JSX.Element {
           name="vatNumber"
           label="VAT number"
           kind="code"
+        />
+      </Group>
+      <Group
+        footer={i18n.t('Opening hours or your returns policy, for example.')}
+      >
+        <TextField
+          control={control}
+          name="receiptFooter"
+          label={i18n.t('Foot of the receipt')}
+          multiline
         />
       </Group>
       <Group footer="The time zone decides which day a sale belongs to.">

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { shopSettings } from '../accounts/schemas';
+
+/** What a receipt says of its shop. A copy keeps it as it was at the sale. */
+export const shopIdentity = shopSettings.pick({
+  name: true,
+  address: true,
+  phone: true,
+  email: true,
+  registrationNumber: true,
+  vatNumber: true,
+  receiptFooter: true,
+});
+export type ShopIdentity = z.infer<typeof shopIdentity>;
+
+/** Whether the customer has had this receipt. A print dialog never says if it was cancelled. */
+export const handedOver = z.enum(['no', 'unsure', 'yes']);
+export type HandedOver = z.infer<typeof handedOver>;
