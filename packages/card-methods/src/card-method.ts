@@ -2,6 +2,7 @@ import type { CardAction } from '@consign/domain/card-devices/answer';
 import type { HandOffPlatform } from '@consign/domain/card-devices/hand-off';
 import type { CardLink, CardOption } from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
+import type { Translator } from '@consign/domain/language/translator';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
 import type { Transfer } from '@consign/domain/sales/schemas';
 
@@ -25,13 +26,21 @@ export interface Prompt {
   detail: string;
 }
 
-export interface CardPrompts {
-  /** As it reads inside a sentence: `the terminal`. */
-  device: string;
+/** The sentences that name a kind of device. */
+export type DevicePrompts = Record<
+  | 'sending'
+  | 'notConnected'
+  | 'unreachable'
+  | 'refusedRequest'
+  | 'stopIt'
+  | 'look'
+  | 'mayStillShow',
+  string
+>;
+
+export interface CardPrompts extends DevicePrompts {
   /** While the device has the amount, or the cashier must type it. */
   asking: Prompt;
-  /** How to make the device give up an amount that it still shows. */
-  stop: string;
   /** What to try after a decline. */
   afterDecline: string;
 }
@@ -68,6 +77,7 @@ export interface MethodSetup {
     resume(request: CardRequest): Promise<CardResult>;
   };
   abilities: TillAbilities;
+  i18n: Translator;
   device: CardDevice | null;
 }
 

@@ -4,10 +4,11 @@ import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
 import { handOffPlatform } from '@app/device/hand-off-platform';
 import { canOpenSockets } from '@app/device/socket';
+import { i18n } from '@app/language/i18n';
 
 /** Why this till cannot use a device, in a few words, or null if it can. */
 export const whyUnusable = (device: CardDevice): string | null =>
-  deviceUnavailable(device, { handOffPlatform, canOpenSockets });
+  deviceUnavailable(device, { handOffPlatform, canOpenSockets }, i18n);
 
 export const usableDevices = (
   devices: readonly CardDevice[],

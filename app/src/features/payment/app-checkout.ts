@@ -67,6 +67,7 @@ export function startAppCheckout(
   return startCheckout({
     ...questions,
     abilities: { handOffPlatform: paymentApp.platform, canOpenSockets },
+    i18n,
     newId,
     call: callShop,
     retryMs: RETRY_MS,

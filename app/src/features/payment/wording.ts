@@ -1,7 +1,6 @@
 import type { CardPrompts } from '@consign/card-methods/card-method';
 import type { Attempt } from '@consign/card-methods/flow/payment-flow';
 import { isNeeded, type Stage } from '@consign/card-methods/stage';
-import { formatMoney } from '@consign/domain/money/format';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
 import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
@@ -44,57 +43,63 @@ export interface Situation {
   slip: string;
 }
 
-const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
-
 const receipt = (number: number | null) =>
-  number !== null && `Receipt ${formatReceiptNumber(number)}`;
+  number !== null &&
+  i18n.t('Receipt {number}', { number: formatReceiptNumber(number) });
 
-const results = {
-  paid: 'Accepted',
-  declined: 'Refused',
-  cancelled: 'Cancelled',
-  timeout: 'No answer',
-};
+const results = () => ({
+  paid: i18n.t('Accepted'),
+  declined: i18n.t('Refused'),
+  cancelled: i18n.t('Cancelled'),
+  timeout: i18n.t('No answer'),
+});
 
 function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
   const { transfer } = stage;
-  const look = `Look at ${prompts.device}. If it still shows the amount, ${prompts.stop} first.`;
+  const { look } = prompts;
   if (!isNeeded(sale, transfer)) {
-    const title = `Stop this ${transfer.kind === 'payment' ? 'payment' : 'refund'}`;
-    const why =
-      'An earlier try went through after all, so this one would count twice.';
+    const title =
+      transfer.kind === 'payment'
+        ? i18n.t('Stop this payment')
+        : i18n.t('Stop this refund');
+    const why = i18n.t(
+      'An earlier try went through after all, so this one would count twice.',
+    );
     return { title, lines: [why, look] };
   }
-  if (stopping) return { title: `Stop it on ${prompts.device}`, lines: [look] };
+  if (stopping) return { title: prompts.stopIt, lines: [look] };
   const reason = attempt?.reason ?? transfer.reason;
   if (reason === 'link_lost' || reason === 'unclear') {
     const title =
-      reason === 'unclear' ? 'The answer was unclear' : 'The link broke';
-    return { title, lines: ['The card may have been charged.', look] };
+      reason === 'unclear'
+        ? i18n.t('The answer was unclear')
+        : i18n.t('The link broke');
+    return { title, lines: [i18n.t('The card may have been charged.'), look] };
   }
-  const listening = transfer.deviceId === null ? '' : ' We keep listening.';
-  return { title: 'No answer yet', lines: [look + listening] };
+  const listening = transfer.deviceId !== null && i18n.t('We keep listening.');
+  return { title: i18n.t('No answer yet'), lines: [look, listening] };
 }
 
 /** Why a card transfer moved no money. */
 function whyNot({ stage: { transfer }, prompts }: Situation) {
-  const device = capital(prompts.device);
   if (transfer.status === 'declined') {
-    return { title: 'Card declined', advice: prompts.afterDecline };
+    return { title: i18n.t('Card declined'), advice: prompts.afterDecline };
   }
   if (transfer.reason === 'unreachable') {
-    const advice = 'Check that it is on and connected.';
-    return { title: `${device} cannot be reached`, advice };
+    const advice = i18n.t('Check that it is on and connected.');
+    return { title: prompts.unreachable, advice };
   }
   if (transfer.reason === 'set_up') {
-    const advice = 'Its till link is not set up. Ask the owner.';
-    return { title: `${device} refused the request`, advice };
+    const advice = i18n.t('Its till link is not set up. Ask the owner.');
+    return { title: prompts.refusedRequest, advice };
   }
   const mayShow = transfer.confirmedBy === 'hand';
   return {
     title:
-      transfer.kind === 'payment' ? 'Payment cancelled' : 'Refund cancelled',
-    advice: mayShow && `If ${prompts.device} still shows it, ${prompts.stop}.`,
+      transfer.kind === 'payment'
+        ? i18n.t('Payment cancelled')
+        : i18n.t('Refund cancelled'),
+    advice: mayShow && prompts.mayStillShow,
   };
 }
 
@@ -106,23 +111,28 @@ const changeOf = (transfer: Transfer) =>
 function balance(situation: Situation): Wording {
   const { sale, stage, justMoved } = situation;
   const paid = sale.total - sale.balance;
-  const progress = `${formatMoney(paid)} of ${formatMoney(sale.total)} is paid.`;
+  const progress = i18n.t('{paid} of {total} is paid.', {
+    paid: i18n.money(paid),
+    total: i18n.money(sale.total),
+  });
   const amount = sale.balance;
   if (isPaid(stage.transfer)) {
     const change = changeOf(stage.transfer);
     const cash =
-      justMoved && change > 0 && `Give ${formatMoney(change)} change`;
+      justMoved &&
+      change > 0 &&
+      i18n.t('Give {amount} change', { amount: i18n.money(change) });
     return {
       icon: 'split',
       tone: 'tint',
       amount,
-      title: 'Left to pay',
+      title: i18n.t('Left to pay'),
       lines: [progress],
       cash,
     };
   }
   const { title, advice } = whyNot(situation);
-  const lines = [paid > 0 ? progress : 'Nothing was charged.', advice];
+  const lines = [paid > 0 ? progress : i18n.t('Nothing was charged.'), advice];
   const icon =
     stage.transfer.reason === 'unreachable' ? 'unreachable' : 'declined';
   return { icon, tone: 'warning', amount, title, lines };
@@ -139,18 +149,21 @@ function paidInFull({
   const change = changeOf(last);
   // Only the till that took the cash gives its change.
   if (change > 0 && justMoved) {
-    const how = `${formatMoney(last.amount)} paid with ${formatMoney(last.amount + change)}`;
+    const how = i18n.t('{amount} paid with {tendered}', {
+      amount: i18n.money(last.amount),
+      tendered: i18n.money(last.amount + change),
+    });
     const lines = [how, receipt(sale.number)];
-    return { ...look, amount: change, title: 'Change to give', lines };
+    return { ...look, amount: change, title: i18n.t('Change to give'), lines };
   }
   const lines = [
-    usesDevice(last.method) && 'Card approved',
-    last.method === 'cash' && change === 0 && 'No change to give',
+    usesDevice(last.method) && i18n.t('Card approved'),
+    last.method === 'cash' && change === 0 && i18n.t('No change to give'),
     change > 0 && i18n.t('The till that took the cash gives the change.'),
-    last.method === 'credit_note' && 'By credit note',
+    last.method === 'credit_note' && i18n.t('By credit note'),
     receipt(sale.number),
   ];
-  return { ...look, amount: sale.total, title: 'Paid', lines };
+  return { ...look, amount: sale.total, title: i18n.t('Paid'), lines };
 }
 
 /** Cash that the last step left the cashier to hand over. */
@@ -158,7 +171,11 @@ function cashToHandOver(transfer: Transfer) {
   const paidCash = transfer.method === 'cash' && isPaid(transfer);
   const cash =
     transfer.kind === 'payment' ? changeOf(transfer) : transfer.amount;
-  return paidCash && cash > 0 && `First give ${formatMoney(cash)} in cash`;
+  return (
+    paidCash &&
+    cash > 0 &&
+    i18n.t('First give {amount} in cash', { amount: i18n.money(cash) })
+  );
 }
 
 function toReturn(situation: Situation): Wording {
@@ -171,28 +188,35 @@ function toReturn(situation: Situation): Wording {
     tone: 'warning',
     amount,
     title: twice
-      ? `Charged twice: return ${formatMoney(amount)}`
-      : 'Money to return',
+      ? i18n.t('Charged twice: return {amount}', { amount: i18n.money(amount) })
+      : i18n.t('Money to return'),
     cash: justMoved && cashToHandOver(stage.transfer),
     lines: [
-      failed && `${whyNot(situation).title}. Nothing was given back.`,
-      twice && 'The sale was paid more than once.',
-      sale.refunds.some(isPaid) && 'This is the rest of the refund.',
+      failed && whyNot(situation).title,
+      failed && i18n.t('Nothing was given back.'),
+      twice && i18n.t('The sale was paid more than once.'),
+      sale.refunds.some(isPaid) && i18n.t('This is the rest of the refund.'),
       sale.status === 'failed' &&
-        'This was taken for a sale that did not go through.',
-      'It goes back the way it came.',
+        i18n.t('This was taken for a sale that did not go through.'),
+      i18n.t('It goes back the way it came.'),
       receipt(sale.number),
     ],
   };
 }
 
 function givenBack({ stage: { transfer } }: Situation): Wording {
-  const byCard = usesDevice(transfer.method) ? 'Refunded to the card' : null;
+  const byCard = usesDevice(transfer.method)
+    ? i18n.t('Refunded to the card')
+    : null;
   return {
     icon: 'approved',
     tone: 'success',
     amount: transfer.amount,
-    title: byCard ?? (transfer.code ? 'Credit note made' : 'Cash to hand back'),
+    title:
+      byCard ??
+      (transfer.code
+        ? i18n.t('Credit note made')
+        : i18n.t('Cash to hand back')),
     lines: [
       transfer.code && formatCode(transfer.code),
       transfer.kind === 'refund' && receipt(transfer.number),
@@ -210,8 +234,8 @@ export function wordingOf(situation: Situation): Wording {
   const doubt = { icon: 'unknown', tone: 'warning', amount } as const;
   const failure = { icon: 'declined', tone: 'danger', amount } as const;
   const pieces = hasCart
-    ? 'The cart is kept.'
-    : 'The pieces are back in stock.';
+    ? i18n.t('The cart is kept.')
+    : i18n.t('The pieces are back in stock.');
 
   switch (stage.name) {
     case 'connecting':
@@ -219,18 +243,18 @@ export function wordingOf(situation: Situation): Wording {
         ? {
             ...doubt,
             icon: 'unreachable',
-            title: `${capital(prompts.device)} is not connected`,
+            title: prompts.notConnected,
             lines: [
-              'Check that the computer with its bridge is on.',
-              'Nothing has been sent.',
+              i18n.t('Check that the computer with its bridge is on.'),
+              i18n.t('Nothing has been sent.'),
             ],
           }
         : {
             ...asking,
-            title: 'Connecting',
+            title: i18n.t('Connecting'),
             lines: [
-              `Sending the amount to ${prompts.device}.`,
-              'If it does not appear in a few seconds, tap Cancel.',
+              prompts.sending,
+              i18n.t('If it does not appear in a few seconds, tap Cancel.'),
             ],
           };
     case 'waiting':
@@ -248,13 +272,17 @@ export function wordingOf(situation: Situation): Wording {
         ? {
             ...doubt,
             icon: 'offline',
-            title: 'Connection lost',
+            title: i18n.t('Connection lost'),
             lines: [
-              `“${results[stage.result]}” is saved on this till, and will be sent when the connection is back.`,
-              stage.result === 'paid' && 'Do not charge the card again.',
+              i18n.t(
+                '“{result}” is saved on this till, and will be sent when the connection is back.',
+                { result: results()[stage.result] },
+              ),
+              stage.result === 'paid' &&
+                i18n.t('Do not charge the card again.'),
             ],
           }
-        : { ...asking, title: 'Saving the result', lines: [] };
+        : { ...asking, title: i18n.t('Saving the result'), lines: [] };
     case 'balance':
       return balance(situation);
     case 'paid':
@@ -264,14 +292,14 @@ export function wordingOf(situation: Situation): Wording {
       return {
         ...failure,
         title,
-        lines: ['Nothing was charged.', pieces, advice],
+        lines: [i18n.t('Nothing was charged.'), pieces, advice],
       };
     }
     case 'abandoned':
       return {
         ...failure,
         amount: sale.total,
-        title: sale.voidedAt ? 'Sale voided' : 'Sale cancelled',
+        title: sale.voidedAt ? i18n.t('Sale voided') : i18n.t('Sale cancelled'),
         lines: [pieces],
       };
     case 'to_return':
@@ -280,7 +308,11 @@ export function wordingOf(situation: Situation): Wording {
       return givenBack(situation);
     case 'not_given_back': {
       const { title, advice } = whyNot(situation);
-      return { ...failure, title, lines: ['Nothing was given back.', advice] };
+      return {
+        ...failure,
+        title,
+        lines: [i18n.t('Nothing was given back.'), advice],
+      };
     }
   }
 }

@@ -72,7 +72,7 @@ export interface Checkout {
 
 /** Starts a shop's checkout, which first picks up what the last one left unfinished. */
 export function startCheckout(setup: CheckoutSetup): Checkout {
-  const { state, emit, call } = setup;
+  const { state, emit, call, abilities, i18n } = setup;
   emit({ type: 'launched' });
 
   const tracker = createSaleTracker(setup, (sale, live) => {
@@ -88,7 +88,7 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
     onOutbox: outbox => emit({ type: 'outboxChanged', outbox }),
   });
   const cardMethod = (option: CardOption, device: Device): CardMethod =>
-    createCardMethod(option, { flow, device, abilities: setup.abilities });
+    createCardMethod(option, { flow, device, abilities, i18n });
   const send = createSender(setup, tracker, (sale, saved, device) => {
     if (usesDevice(saved.method)) {
       void cardMethod(saved.method, device).start(saved.amount, sale.id, saved);

@@ -1,6 +1,7 @@
 import type { Refusal } from '@consign/domain/api/refusal';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import type { ItemDraft } from '@consign/domain/items/schemas';
+import type { Translator } from '@consign/domain/language/translator';
 import type { Sale } from '@consign/domain/sales/schemas';
 
 import type { TillAbilities } from '../card-method';
@@ -22,6 +23,7 @@ export interface CheckoutSetup extends Omit<
   'onSale' | 'onAttempt' | 'onOutbox'
 > {
   abilities: TillAbilities;
+  i18n: Translator;
   newId(): string;
   state(): CheckoutState;
   /** Applies `nextCheckout` at once, and saves what must outlive the app. */

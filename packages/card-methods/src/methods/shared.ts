@@ -1,6 +1,5 @@
 import type { CardAction } from '@consign/domain/card-devices/answer';
 import { type CardLink, cardLink } from '@consign/domain/card-devices/links';
-import { formatMoney } from '@consign/domain/money/format';
 
 import type {
   CardMethod,
@@ -48,18 +47,32 @@ export function throughFlow({
   };
 }
 
-export function networkCheck({ device }: MethodSetup): string | null {
-  if (device?.busyWith) {
-    return `${device.name} may still show ${formatMoney(device.busyWith.amount)}.`;
+export function networkCheck({ device, i18n }: MethodSetup): string | null {
+  if (!device) return null;
+  const { name, busyWith, online } = device;
+  if (busyWith) {
+    return i18n.t('{name} may still show {amount}.', {
+      name,
+      amount: i18n.money(busyWith.amount),
+    });
   }
-  return device && !device.online ? `${device.name} is not connected.` : null;
+  return online ? null : i18n.t('{name} is not connected.', { name });
 }
 
-/** `where` reads as `on the reader`. */
-export const keyedPrompt = (where: string, action: CardAction): Prompt => ({
-  title: `${action === 'debit' ? 'Type' : 'Refund'} this amount ${where}`,
-  detail: 'Then tell the till what it shows.',
+export const keyedPrompt = ({ i18n }: MethodSetup, title: string): Prompt => ({
+  title,
+  detail: i18n.t('Then tell the till what it shows.'),
 });
 
-export const sentTo = (setup: MethodSetup, fallback: string): string =>
-  `Amount sent to ${setup.device?.name ?? fallback}.`;
+export const sentPrompt = (
+  { device, i18n }: MethodSetup,
+  title: string,
+): Prompt => ({
+  title,
+  detail: device
+    ? i18n.t(
+        'Amount sent to {name}. The customer taps or inserts their card.',
+        { name: device.name },
+      )
+    : i18n.t('The customer taps or inserts their card.'),
+});

@@ -1,24 +1,29 @@
 import type { CardMethod, MethodSetup } from '../card-method';
 
 import { networkUnavailable } from './availability';
-import { keyedPrompt, networkCheck, sentTo, throughFlow } from './shared';
+import { terminalPrompts } from './prompts';
+import { keyedPrompt, networkCheck, sentPrompt, throughFlow } from './shared';
 
 /** The bank's counter terminal. */
-export const createTerminal = (setup: MethodSetup): CardMethod => ({
-  name: 'terminal',
-  ...throughFlow(setup),
-  unavailable: () => networkUnavailable(setup.device, setup.abilities),
-  check: () => networkCheck(setup),
-  prompts: (link, action) => ({
-    device: 'the terminal',
-    asking:
-      link === 'keyed'
-        ? keyedPrompt('on the terminal', action)
-        : {
-            title: 'Follow the terminal',
-            detail: `${sentTo(setup, 'the terminal')} The customer taps or inserts their card.`,
-          },
-    stop: 'press its red key',
-    afterDecline: 'The terminal’s slip may say why.',
-  }),
-});
+export function createTerminal(setup: MethodSetup): CardMethod {
+  const { device, abilities, i18n } = setup;
+  return {
+    name: 'terminal',
+    ...throughFlow(setup),
+    unavailable: () => networkUnavailable(device, abilities, i18n),
+    check: () => networkCheck(setup),
+    prompts: (link, action) => ({
+      ...terminalPrompts(i18n),
+      asking:
+        link === 'keyed'
+          ? keyedPrompt(
+              setup,
+              action === 'debit'
+                ? i18n.t('Type this amount on the terminal')
+                : i18n.t('Refund this amount on the terminal'),
+            )
+          : sentPrompt(setup, i18n.t('Follow the terminal')),
+      afterDecline: i18n.t('The terminal’s slip may say why.'),
+    }),
+  };
+}

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { AmountField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   title: string;
@@ -29,7 +30,7 @@ export function AmountPopup(props: Props): JSX.Element {
     <FormPopup
       form={form}
       title={title}
-      saveLabel="Done"
+      saveLabel={i18n.t('Done')}
       dirty={false}
       onSubmit={({ amount }) => onDone(amount)}
       onClose={onClose}

@@ -5,6 +5,7 @@ import type { Sale } from '@consign/domain/sales/schemas';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { choose } from '@app/components/Dialog/dialogs';
+import { i18n } from '@app/language/i18n';
 
 import type { SaleActions } from '../hooks/useSaleActions';
 import { useSettled } from '../hooks/useSettled';
@@ -31,13 +32,13 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
 
   async function more() {
     const choice = await choose({
-      title: 'This sale',
+      title: i18n.t('This sale'),
       choices: [
-        { value: 'split', label: 'Split payment' },
-        { value: 'credit', label: 'Use a credit note' },
-        { value: 'next', label: 'Serve next customer' },
+        { value: 'split', label: i18n.t('Split payment') },
+        { value: 'credit', label: i18n.t('Use a credit note') },
+        { value: 'next', label: i18n.t('Serve next customer') },
       ],
-      cancelLabel: 'Close',
+      cancelLabel: i18n.t('Close'),
     });
     if (choice === 'next') actions.serveNext();
     else setPopup(choice);
@@ -56,10 +57,12 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
       <ButtonRow>
         <Button
           kind="plain"
-          label={untouched ? 'Back to the cart' : 'Cancel the sale'}
+          label={
+            untouched ? i18n.t('Back to the cart') : i18n.t('Cancel the sale')
+          }
           onPress={actions.abandon}
         />
-        <Button kind="plain" label="Other options" onPress={more} />
+        <Button kind="plain" label={i18n.t('Other options')} onPress={more} />
       </ButtonRow>
       {popup === 'split' && (
         <SplitPopup

@@ -6,6 +6,7 @@ import { errorMessage } from '@app/api/errors';
 import { Group } from '@app/components/Group/Group';
 import { TextRow } from '@app/components/Input/TextRow';
 import { Popup } from '@app/components/Modal/Popup';
+import { i18n } from '@app/language/i18n';
 
 import { creditNoteIn, spendableCreditNote } from '../credit-notes';
 
@@ -20,7 +21,7 @@ export function CreditNotePopup({ onDone, onClose }: Props): JSX.Element {
 
   async function use() {
     const code = creditNoteIn(typed);
-    if (!code) return setError('Enter the 16 digits under its barcode');
+    if (!code) return setError(i18n.t('Enter the 16 digits under its barcode'));
     try {
       onDone(await spendableCreditNote(code));
       onClose();
@@ -31,15 +32,15 @@ export function CreditNotePopup({ onDone, onClose }: Props): JSX.Element {
 
   return (
     <Popup
-      title="Credit note"
-      saveLabel="Use"
+      title={i18n.t('Credit note')}
+      saveLabel={i18n.t('Use')}
       enterSaves
       onSave={use}
       onClose={onClose}
     >
-      <Group footer="Scan its barcode, or type the digits under it.">
+      <Group footer={i18n.t('Scan its barcode, or type the digits under it.')}>
         <TextRow
-          label="Credit note code"
+          label={i18n.t('Credit note code')}
           kind="code"
           inputMode="numeric"
           maxLength={40}

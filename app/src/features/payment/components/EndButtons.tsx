@@ -1,11 +1,11 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
-import { methodLabels } from '@consign/domain/sales/methods';
+import type { MethodAmount } from '@consign/domain/sales/methods';
 import { isPaid } from '@consign/domain/sales/transfers';
 
 import { Button } from '@app/components/Button/Button';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
+import { i18n } from '@app/language/i18n';
 import { go, goBack } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
@@ -19,6 +19,20 @@ import { KeyButton } from './KeyButton';
 interface Props {
   situation: Situation;
   actions: SaleActions;
+}
+
+function returnLabel({ method, amount: cents }: MethodAmount): string {
+  const amount = i18n.money(cents);
+  return {
+    cash: i18n.t('Return {amount} by cash', { amount }),
+    tap: i18n.t('Return {amount} by tap to pay', { amount }),
+    terminal: i18n.t('Return {amount} by terminal', { amount }),
+    reader: i18n.t('Return {amount} by reader', { amount }),
+    cheque: i18n.t('Return {amount} by cheque', { amount }),
+    transfer: i18n.t('Return {amount} by transfer', { amount }),
+    consignor_balance: i18n.t('Return {amount} to their balance', { amount }),
+    credit_note: i18n.t('Return {amount} by credit note', { amount }),
+  }[method];
 }
 
 /** The way on once no device has anything more to say. */
@@ -51,15 +65,15 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
       return (
         <>
           <ReceiptActions sale={sale} justPaid={justPaid} />
-          {next('New sale', () => go('Till'))}
+          {next(i18n.t('New sale'), () => go('Till'))}
         </>
       );
     case 'declined':
-      if (!hasCart) return next('Done', goBack);
+      if (!hasCart) return next(i18n.t('Done'), goBack);
       return (
         <>
-          {canRepeat && again('Try another card')}
-          {next('Pay another way', () => go('Till'), false)}
+          {canRepeat && again(i18n.t('Try another card'))}
+          {next(i18n.t('Pay another way'), () => go('Till'), false)}
         </>
       );
     case 'to_return':
@@ -75,12 +89,12 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
           {sale.toReturnBy.map(part => (
             <Button
               key={part.method}
-              label={`Return ${formatMoney(part.amount)} by ${methodLabels[part.method].toLowerCase()}`}
+              label={returnLabel(part)}
               disabled={actions.busy}
               onPress={() => actions.giveBack(part)}
             />
           ))}
-          {next('Later: keep it on Home', goBack, false)}
+          {next(i18n.t('Later: keep it on Home'), goBack, false)}
         </>
       );
     case 'given_back': {
@@ -96,27 +110,27 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
             <Button
               kind="secondary"
               icon="exchange"
-              label="Spend it now"
+              label={i18n.t('Spend it now')}
               onPress={() => {
                 dispatch(exchangeStarted({ code, balance }));
                 go('Till');
               }}
             />
           ) : null}
-          {next('Done', goBack)}
+          {next(i18n.t('Done'), goBack)}
         </>
       );
     }
     case 'not_given_back':
       return (
         <>
-          {again('Try again')}
-          {next('Done', goBack, false)}
+          {again(i18n.t('Try again'))}
+          {next(i18n.t('Done'), goBack, false)}
         </>
       );
     default:
       return hasCart
-        ? next('Back to the cart', () => go('Till'))
-        : next('Done', goBack);
+        ? next(i18n.t('Back to the cart'), () => go('Till'))
+        : next(i18n.t('Done'), goBack);
   }
 }

@@ -2,6 +2,7 @@ import { type JSX, useState } from 'react';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { i18n } from '@app/language/i18n';
 
 import type { SaleActions } from '../hooks/useSaleActions';
 import { keys } from '../shortcuts';
@@ -28,7 +29,7 @@ export function KeyedButtons({ situation, actions }: Props): JSX.Element {
       {(late || setAside) && (
         <Button
           kind="plain"
-          label="Serve next customer"
+          label={i18n.t('Serve next customer')}
           onPress={actions.serveNext}
         />
       )}
@@ -36,31 +37,37 @@ export function KeyedButtons({ situation, actions }: Props): JSX.Element {
         {late && (
           <Button
             kind="plain"
-            label={`Not ${paying ? 'paid' : 'refunded'}: try again`}
+            label={
+              paying
+                ? i18n.t('Not paid: try again')
+                : i18n.t('Not refunded: try again')
+            }
             onPress={() => actions.retry()}
           />
         )}
         <Button
           kind="plain"
-          label={slip ? `Slip ${slip}` : 'Add a slip number'}
+          label={
+            slip ? i18n.t('Slip {slip}', { slip }) : i18n.t('Add a slip number')
+          }
           onPress={() => setTyping(true)}
         />
       </ButtonRow>
       <KeyButton
-        label="Accepted"
+        label={i18n.t('Accepted')}
         shortcut={keys.accepted}
         onPress={() => answer('paid')}
       />
       <ButtonRow>
         <KeyButton
           kind="secondary"
-          label="Refused"
+          label={i18n.t('Refused')}
           shortcut={keys.refused}
           onPress={() => answer('declined')}
         />
         <KeyButton
           kind="secondary"
-          label={late && paying ? 'Pay another way' : 'Cancel'}
+          label={late && paying ? i18n.t('Pay another way') : i18n.t('Cancel')}
           shortcut={keys.next}
           onPress={() => answer('cancelled')}
         />

@@ -5,6 +5,7 @@ import { isNeeded } from '@consign/card-methods/stage';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { i18n } from '@app/language/i18n';
 
 import type { SaleActions } from '../hooks/useSaleActions';
 import { keys } from '../shortcuts';
@@ -27,16 +28,29 @@ export function LiveButtons({ situation, actions }: Props): JSX.Element {
     onPress: () => unknown,
     kind: 'secondary' | 'plain' = 'secondary',
   ) => <Button kind={kind} label={label} onPress={onPress} />;
-  const serveNext = button('Serve next customer', actions.serveNext, 'plain');
+  const serveNext = button(
+    i18n.t('Serve next customer'),
+    actions.serveNext,
+    'plain',
+  );
 
   const paying = transfer.kind === 'payment';
   const needed = isNeeded(sale, transfer);
-  const not = paying ? 'Not paid' : 'Not refunded';
+  const stop = paying ? i18n.t('Not paid: stop') : i18n.t('Not refunded: stop');
   // The device may well show “accepted” for the earlier try alone.
-  const accepted = needed ? 'It shows accepted' : 'It was accepted twice';
-  const retry = needed && button(`${not}: try again`, () => actions.retry());
+  const accepted = needed
+    ? i18n.t('It shows accepted')
+    : i18n.t('It was accepted twice');
+  const retry =
+    needed &&
+    button(
+      paying
+        ? i18n.t('Not paid: try again')
+        : i18n.t('Not refunded: try again'),
+      () => actions.retry(),
+    );
   const giveUp = button(
-    paying && needed ? 'Not paid: pay another way' : `${not}: stop`,
+    paying && needed ? i18n.t('Not paid: pay another way') : stop,
     () => actions.settle('cancelled'),
   );
 
@@ -53,7 +67,11 @@ export function LiveButtons({ situation, actions }: Props): JSX.Element {
           serveNext
         ) : (
           <ButtonRow>
-            {button('Keep waiting', () => actions.setStopping(false), 'plain')}
+            {button(
+              i18n.t('Keep waiting'),
+              () => actions.setStopping(false),
+              'plain',
+            )}
             {serveNext}
           </ButtonRow>
         )}
@@ -65,13 +83,13 @@ export function LiveButtons({ situation, actions }: Props): JSX.Element {
     <>
       {unsent && (
         <Button
-          label="Type the amount on it instead"
+          label={i18n.t('Type the amount on it instead')}
           onPress={() => actions.retry(true)}
         />
       )}
       <KeyButton
         kind="secondary"
-        label="Cancel"
+        label={i18n.t('Cancel')}
         shortcut={keys.next}
         onPress={() =>
           unsent ? actions.answer('cancelled') : actions.setStopping(true)

@@ -11,6 +11,7 @@ import { Icon } from '@app/components/Icon/Icon';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
 import { useShortcuts } from '@app/device/keyboard';
+import { i18n } from '@app/language/i18n';
 import { radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -32,7 +33,11 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
     ),
   );
   return (
-    <View role="radiogroup" aria-label="Payment method" style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={i18n.t('Payment method')}
+      style={styles.row}
+    >
       {tillMethod.options.map(method => {
         const chosen = method === value;
         const ink = chosen ? 'tint' : 'text';

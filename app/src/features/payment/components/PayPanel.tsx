@@ -1,12 +1,15 @@
 import { type JSX, useState } from 'react';
 
 import type { PayOrder } from '@consign/card-methods/checkout/writes';
-import { formatMoney } from '@consign/domain/money/format';
 import type { HeldCreditNote } from '@consign/domain/till/cart';
-import { planPayment } from '@consign/domain/till/payment-plan';
+import {
+  type PaymentPlan,
+  planPayment,
+} from '@consign/domain/till/payment-plan';
 
 import { useOnline } from '@app/api/online';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useCardChoice } from '../hooks/useCardChoice';
@@ -24,6 +27,14 @@ interface Props {
   part: number | null;
   busy: boolean;
   onPay: (order: PayOrder) => unknown;
+}
+
+function payLabel({ payment, due }: PaymentPlan, balance: number): string {
+  const amount = i18n.money(payment?.amount ?? balance);
+  if (!payment) return i18n.t('Pay {amount} by credit note', { amount });
+  return payment.amount < due
+    ? i18n.t('Pay {amount} of {due}', { amount, due: i18n.money(due) })
+    : i18n.t('Pay {amount}', { amount });
 }
 
 /** The method, the cash handed over and Pay: for a cart, or what is left of a sale. */
@@ -49,10 +60,6 @@ export function PayPanel(props: Props): JSX.Element {
     amount,
   );
 
-  let label = `Pay ${formatMoney(amount)}`;
-  if (!plan.payment) label = `Pay ${formatMoney(balance ?? 0)} by credit note`;
-  else if (amount < plan.due) label += ` of ${formatMoney(plan.due)}`;
-
   return (
     <>
       {method === 'cash' && amount > 0 && (
@@ -72,7 +79,7 @@ export function PayPanel(props: Props): JSX.Element {
         onChange={chosen => dispatch(methodChosen(chosen))}
       />
       <KeyButton
-        label={label}
+        label={payLabel(plan, balance ?? 0)}
         shortcut={keys.pay}
         disabled={balance === null || !online}
         busy={busy}

@@ -7,8 +7,6 @@ import {
   View,
 } from 'react-native';
 
-import { formatMoney } from '@consign/domain/money/format';
-
 import { Banner } from '@app/components/Banner/Banner';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Outcome } from '@app/components/Outcome/Outcome';
@@ -56,7 +54,7 @@ export function PaymentFrame({
   const settled = useSettled(step);
   const { icon, tone } = wording;
   const amount =
-    wording.amount === undefined ? undefined : formatMoney(wording.amount);
+    wording.amount === undefined ? undefined : i18n.money(wording.amount);
   const headline = [wording.title, amount].filter(Boolean).join(', ');
 
   useEffect(() => {
@@ -84,7 +82,7 @@ export function PaymentFrame({
           tone="danger"
           message={refusal}
           action={{
-            label: 'OK',
+            label: i18n.t('OK'),
             onPress: () => dispatch(refusalChanged(null)),
           }}
         />

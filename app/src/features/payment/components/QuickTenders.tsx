@@ -2,12 +2,12 @@ import { type JSX, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { cents } from '@consign/domain/api/fields';
-import { formatMoney } from '@consign/domain/money/format';
 import { quickTenders } from '@consign/domain/till/tender';
 
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
 import { useShortcuts } from '@app/device/keyboard';
+import { i18n } from '@app/language/i18n';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -23,7 +23,7 @@ interface Props {
   onChange: (tendered: number | null) => void;
 }
 
-const short = (sum: number) => formatMoney(sum).replace(/\.00$/, '');
+const short = (sum: number) => i18n.money(sum).replace(/[.,]00(?!\d)/, '');
 
 /** The cash that the customer hands over, in one tap. */
 export function QuickTenders({
@@ -38,18 +38,24 @@ export function QuickTenders({
   const other = tendered !== null && !sums.includes(tendered);
 
   return (
-    <View role="group" aria-label="Cash handed over" style={styles.tenders}>
+    <View
+      role="group"
+      aria-label={i18n.t('Cash handed over')}
+      style={styles.tenders}
+    >
       <View style={styles.caption}>
         <Text variant="footnote" color="secondary">
-          Cash handed over
+          {i18n.t('Cash handed over')}
         </Text>
         {tendered === null ? (
           <Text variant="footnote" color="secondary">
-            Exact amount
+            {i18n.t('Exact amount')}
           </Text>
         ) : (
           <Text variant="footnote" bold>
-            Change {formatMoney(tendered - amount)}
+            {i18n.t('Change {amount}', {
+              amount: i18n.money(tendered - amount),
+            })}
           </Text>
         )}
       </View>
@@ -63,7 +69,7 @@ export function QuickTenders({
           />
         ))}
         <Tender
-          label={other ? short(tendered) : 'Other'}
+          label={other ? short(tendered) : i18n.t('Other')}
           shortcut={keys.tendered}
           chosen={other}
           onPress={() => setTyping(true)}
@@ -71,13 +77,13 @@ export function QuickTenders({
       </View>
       {typing && (
         <AmountPopup
-          title="Cash"
-          label="Handed over"
-          help={`To pay: ${formatMoney(amount)}.`}
+          title={i18n.t('Cash')}
+          label={i18n.t('Handed over')}
+          help={i18n.t('To pay: {amount}.', { amount: i18n.money(amount) })}
           initial={tendered}
           rule={cents.min(
             amount,
-            'This is too little. To take a part, split the payment.',
+            i18n.t('This is too little. To take a part, split the payment.'),
           )}
           onDone={sum => onChange(sum === amount ? null : sum)}
           onClose={() => setTyping(false)}

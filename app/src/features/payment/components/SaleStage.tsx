@@ -9,6 +9,7 @@ import { unsettledOf } from '@consign/domain/sales/unsettled';
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { KeyboardScanner } from '@app/device/keyboard';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch } from '@app/store/hooks';
 
@@ -28,12 +29,13 @@ import { WhichSale } from './WhichSale';
 
 function titleOf(sale: Sale, { name, transfer }: Stage): string {
   const method = methodLabels[transfer.method];
-  if (transfer.kind !== 'payment') return `Refund: ${method}`;
+  if (transfer.kind !== 'payment')
+    return i18n.t('Refund: {method}', { method });
   if (isLive(transfer)) return method;
   const split = sale.payments
     .filter(isPaid)
     .some(paid => paid.method !== transfer.method);
-  return split || name === 'balance' ? 'Payment' : method;
+  return split || name === 'balance' ? i18n.t('Payment') : method;
 }
 
 /** The payment screen for a sale that the server knows. */
@@ -59,7 +61,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
       return (
         <Button
           kind={cutOff ? 'secondary' : 'plain'}
-          label="Serve next customer"
+          label={i18n.t('Serve next customer')}
           onPress={actions.serveNext}
         />
       );
@@ -116,7 +118,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         <Block>
           <Button
             kind="secondary"
-            label="Type the amount on it instead"
+            label={i18n.t('Type the amount on it instead')}
             disabled={actions.busy}
             onPress={() => actions.again(true)}
           />
@@ -126,7 +128,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         <Block>
           <Button
             kind="plain"
-            label="Wrong tap? Put it right"
+            label={i18n.t('Wrong tap? Put it right')}
             onPress={() => go('PutRight', { id: sale.id })}
           />
         </Block>

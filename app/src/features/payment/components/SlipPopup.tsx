@@ -9,6 +9,7 @@ import { text } from '@consign/domain/api/fields';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   initial: string;
@@ -28,17 +29,21 @@ export function SlipPopup({ initial, onDone, onClose }: Props): JSX.Element {
   return (
     <FormPopup
       form={form}
-      title="Card slip"
-      saveLabel="Done"
+      title={i18n.t('Card slip')}
+      saveLabel={i18n.t('Done')}
       dirty={false}
       onSubmit={({ slip }) => onDone(slip)}
       onClose={onClose}
     >
-      <Group footer="The authorisation number on the slip. It helps to match the bank’s statement.">
+      <Group
+        footer={i18n.t(
+          'The authorisation number on the slip. It helps to match the bank’s statement.',
+        )}
+      >
         <TextField
           control={form.control}
           name="slip"
-          label="Slip number"
+          label={i18n.t('Slip number')}
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus

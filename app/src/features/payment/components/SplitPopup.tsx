@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
 
 import { cents } from '@consign/domain/api/fields';
-import { formatMoney } from '@consign/domain/money/format';
+
+import { i18n } from '@app/language/i18n';
 
 import { AmountPopup } from './AmountPopup';
 
@@ -16,13 +17,18 @@ interface Props {
 export function SplitPopup({ due, part, onDone, onClose }: Props): JSX.Element {
   return (
     <AmountPopup
-      title="Split payment"
-      label="Amount to take first"
-      help={`Out of ${formatMoney(due)}. The till then asks for the rest.`}
+      title={i18n.t('Split payment')}
+      label={i18n.t('Amount to take first')}
+      help={i18n.t('Out of {amount}. The till then asks for the rest.', {
+        amount: i18n.money(due),
+      })}
       initial={part ?? Math.ceil(due / 2)}
       rule={cents
-        .min(1, 'Must be above 0')
-        .max(due, `Cannot be above ${formatMoney(due)}`)}
+        .min(1, i18n.t('Must be above 0'))
+        .max(
+          due,
+          i18n.t('Cannot be above {amount}', { amount: i18n.money(due) }),
+        )}
       onDone={amount => onDone(amount < due ? amount : null)}
       onClose={onClose}
     />

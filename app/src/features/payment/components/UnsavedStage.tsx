@@ -29,24 +29,24 @@ function wordingFor({ lost, problem }: Props, refused: boolean): Wording {
       amount: lost?.amount,
       title: refused ? i18n.t('Not known yet') : i18n.t('Connection lost'),
       lines: [
-        'The till keeps trying, and nothing will count twice.',
+        i18n.t('The till keeps trying, and nothing will count twice.'),
         i18n.t('If you leave, the till will say whether it was saved.'),
       ],
     };
   }
   if (problem === 'missing') {
-    const lines = ['Nothing was charged.'];
+    const lines = [i18n.t('Nothing was charged.')];
     return {
       icon: 'declined',
       tone: 'warning',
-      title: 'This payment never started',
+      title: i18n.t('This payment never started'),
       lines,
     };
   }
   return {
     icon: 'waiting',
     tone: 'tint',
-    title: 'Opening the payment',
+    title: i18n.t('Opening the payment'),
     lines: [],
   };
 }
@@ -62,12 +62,14 @@ export function UnsavedStage(props: Props): JSX.Element {
 
   return (
     <PaymentFrame
-      title={lost ? methodLabels[lost.method] : 'Payment'}
+      title={lost ? methodLabels[lost.method] : i18n.t('Payment')}
       wording={wordingFor(props, refused)}
       buttons={
         <Button
           kind="secondary"
-          label={exists ? 'Serve next customer' : 'Back to the till'}
+          label={
+            exists ? i18n.t('Serve next customer') : i18n.t('Back to the till')
+          }
           onPress={() => checkout.leave(saleId)}
         />
       }

@@ -2,6 +2,7 @@ import { type JSX, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 
 /** Counts on this device's clock, which may differ from the server's. */
@@ -13,9 +14,10 @@ export function WaitingTime(): JSX.Element {
     const timer = setInterval(tick, 1000);
     return () => clearInterval(timer);
   }, []);
+  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Text variant="callout" color="secondary" centered style={styles.time}>
-      Waiting {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, '0')}
+      {i18n.t('Waiting {time}', { time })}
     </Text>
   );
 }

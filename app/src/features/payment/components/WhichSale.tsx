@@ -3,11 +3,11 @@ import type { JSX } from 'react';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { piecesTitle } from '@consign/domain/sales/title';
 import { facts } from '@consign/domain/text/facts';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 
 /** For a sale that was set aside or begun on another till: what to look for among the slips. */
 export function WhichSale({ sale }: { sale: Sale }): JSX.Element {
@@ -18,7 +18,7 @@ export function WhichSale({ sale }: { sale: Sale }): JSX.Element {
         icon="receipt"
         label={piecesTitle(sale)}
         detail={facts(
-          formatInstant(sale.createdAt, timeZone),
+          i18n.instant(sale.createdAt, timeZone),
           sale.userName,
           sale.customer?.name,
         )}
