@@ -1,3 +1,5 @@
+import { i18n } from '@app/language/i18n';
+
 import { saveFile } from './files';
 
 const type = 'application/pdf';
@@ -20,7 +22,7 @@ async function printInFrame(bytes: Uint8Array): Promise<void> {
   if (lastFrame) URL.revokeObjectURL(lastFrame.src);
   lastFrame?.remove();
   const frame = (lastFrame = document.createElement('iframe'));
-  frame.title = 'Document to print';
+  frame.title = i18n.t('Document to print');
   frame.tabIndex = -1;
   frame.setAttribute('aria-hidden', 'true');
   frame.style.cssText =

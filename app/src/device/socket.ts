@@ -1,5 +1,7 @@
 import { type Connect, CONNECT_MS } from '@consign/caisse-ap/line';
 
+import { i18n } from '@app/language/i18n';
+
 import { allowLocalNetwork } from './local-network';
 
 export const canOpenSockets: boolean = true;

@@ -28,7 +28,7 @@ export const defineRoute = <const R extends Route>(route: R): R => route;
 
 export const fileBody = z.custom<Uint8Array>(
   value => value instanceof Uint8Array,
-  'Send the file as the body',
+  /* i18n */ 'Send the file as the body',
 );
 
 /** A reply that travels as a file instead of JSON. */

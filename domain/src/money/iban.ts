@@ -2,7 +2,7 @@ import { isValidIBAN } from 'ibantools';
 
 import { text } from '../api/fields';
 
-const NOT_VALID = 'This IBAN is not valid. Check each character.';
+const NOT_VALID = /* i18n */ 'This IBAN is not valid. Check each character.';
 
 const compact = text(50).overwrite(typed =>
   typed.replace(/^iban:?|[\s\u200b-\u200f\u202a-\u202e-]/gi, '').toUpperCase(),

@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { issuesReason } from '@consign/domain/api/field-errors';
 import { id } from '@consign/domain/api/fields';
 import { badInput, errorReply, forbidden } from '@consign/domain/api/refusal';
 import {
@@ -76,14 +77,9 @@ function parsePart(
   const schema = route[part];
   if (!schema) return undefined;
   checkPlainInput(value);
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
-  const problems = result.error.issues
-    .slice(0, 3)
-    .map(({ path, message }) =>
-      path.length ? `${path.join('.')}: ${message}` : message,
-    );
-  throw badInput(problems.join('; ').slice(0, 500));
+  throw badInput(issuesReason(result.error));
 }
 
 function sendFile(

@@ -3,6 +3,7 @@ import type { JSX, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { errorMessage } from '@app/api/errors';
+import { i18n } from '@app/language/i18n';
 import { usePalette } from '@app/theme/usePalette';
 
 import { Group } from '../Group/Group';
@@ -17,9 +18,11 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): JSX.Element {
       <Group footer={errorMessage(error)}>
         <Notice
           icon="error"
-          title="This screen ran into a problem"
-          message="What was saved is safe. If it happens again, close the app and open it again."
-          action={{ label: 'Try again', onPress: resetErrorBoundary }}
+          title={i18n.t('This screen ran into a problem')}
+          message={i18n.t(
+            'What was saved is safe. If it happens again, close the app and open it again.',
+          )}
+          action={{ label: i18n.t('Try again'), onPress: resetErrorBoundary }}
         />
       </Group>
     </View>

@@ -1,5 +1,7 @@
 import { type JSX, useState } from 'react';
 
+import { i18n } from '@app/language/i18n';
+
 import type { Option } from '../Picker/option';
 import { Picker } from '../Picker/Picker';
 
@@ -34,7 +36,7 @@ export function FilterChip<Value extends string>({
           title={label}
           options={options}
           value={value ?? null}
-          noneLabel="All"
+          noneLabel={i18n.t('All')}
           onPick={picked => onChange(picked ?? undefined)}
           onClose={() => setOpen(false)}
         />

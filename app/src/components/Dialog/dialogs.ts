@@ -1,3 +1,5 @@
+import { i18n } from '@app/language/i18n';
+
 import { createShared } from '../KitProvider/shared-value';
 
 interface Wording {
@@ -31,7 +33,7 @@ export function choose<const Value>(
     const dialog: OpenDialog = {
       ...question,
       id: ++lastId,
-      cancelLabel: question.cancelLabel ?? 'Cancel',
+      cancelLabel: question.cancelLabel ?? i18n.t('Cancel'),
       answer(place) {
         openDialogs.set(openDialogs.get().filter(other => other !== dialog));
         resolve(
@@ -59,5 +61,5 @@ export async function confirm({
 }
 
 export async function tell(wording: Wording): Promise<void> {
-  await choose({ ...wording, choices: [], cancelLabel: 'OK' });
+  await choose({ ...wording, choices: [], cancelLabel: i18n.t('OK') });
 }

@@ -1,5 +1,5 @@
+import { type JSX, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { JSX } from 'react';
 import {
   type Control,
   type FieldPath,
@@ -21,6 +21,8 @@ import { Row } from '../Row/Row';
 import { SwitchRow, type SwitchRowProps } from '../Row/SwitchRow';
 import { Segments } from '../Segments/Segments';
 
+import { useWatchedField } from './hidden-errors';
+
 /** A row's props, with its value and error taken from a form. */
 type Bound<Values extends FieldValues, Output, RowProps> = {
   control: Control<Values, unknown, Output>;
@@ -30,7 +32,9 @@ type Bound<Values extends FieldValues, Output, RowProps> = {
 function useBinding<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
   name: FieldPath<Values>,
+  label: string,
 ) {
+  useWatchedField(control, name, label);
   const { field, fieldState } = useController({ control, name });
   const row = {
     value: field.value ?? null,
@@ -45,7 +49,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   ...rest
 }: Bound<Values, Output, TextRowProps>): JSX.Element {
-  const { row, focus } = useBinding(control, name);
+  const { row, focus } = useBinding(control, name, rest.label);
   return <TextRow {...row} {...focus} {...rest} value={row.value ?? ''} />;
 }
 
@@ -60,7 +64,12 @@ export function NumberField<Values extends FieldValues, Output>({
   Output,
   Omit<NumberRowProps, 'unit'> & Partial<Pick<NumberRowProps, 'unit'>>
 >): JSX.Element {
-  const { row, focus } = useBinding(control, name);
+  const { row, focus } = useBinding(control, name, rest.label);
+  // Unreadable text leaves with its field, or it would block Save unseen.
+  const dropUnreadable = useEffectEvent(() => {
+    if (Number.isNaN(row.value)) row.onChange(null);
+  });
+  useEffect(() => () => dropUnreadable(), []);
   return <NumberRow {...row} {...focus} {...rest} unit={unit} />;
 }
 
@@ -82,15 +91,15 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   ...rest
 }: Bound<Values, Output, DateRowProps>): JSX.Element {
-  return <DateRow {...useBinding(control, name).row} {...rest} />;
+  return <DateRow {...useBinding(control, name, rest.label).row} {...rest} />;
 }
 
 export function SwitchField<Values extends FieldValues, Output>({
   control,
   name,
   ...rest
-}: Bound<Values, Output, SwitchRowProps>): JSX.Element {
-  const { value, onChange } = useBinding(control, name).row;
+}: Bound<Values, Output, SwitchRowProps & { label: string }>): JSX.Element {
+  const { value, onChange } = useBinding(control, name, rest.label).row;
   return <SwitchRow {...rest} value={Boolean(value)} onChange={onChange} />;
 }
 
@@ -99,7 +108,7 @@ export function PickerField<Values extends FieldValues, Output>({
   name,
   ...rest
 }: Bound<Values, Output, PickerRowProps<string>>): JSX.Element {
-  return <PickerRow {...useBinding(control, name).row} {...rest} />;
+  return <PickerRow {...useBinding(control, name, rest.label).row} {...rest} />;
 }
 
 interface ChoiceProps {
@@ -119,7 +128,11 @@ export function ChoiceField<Values extends FieldValues, Output>({
   hint,
   ...choice
 }: Bound<Values, Output, ChoiceProps>): JSX.Element {
-  const { value, onChange, error } = useBinding(control, name).row;
+  const { value, onChange, error } = useBinding(
+    control,
+    name,
+    choice.label,
+  ).row;
   if (list) {
     return (
       <View role="radiogroup" aria-label={choice.label}>

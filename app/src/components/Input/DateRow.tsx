@@ -4,7 +4,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 
 import dayjs from 'dayjs';
 
-import { formatDay } from '@consign/domain/time/format';
+import { i18n } from '@app/language/i18n';
 
 import { Row } from '../Row/Row';
 
@@ -28,7 +28,7 @@ export function DateRow({
       <Row
         label={label}
         detail={hint}
-        value={value ? formatDay(value) : 'Choose'}
+        value={value ? i18n.day(value) : i18n.t('Choose')}
         onPress={() => setOpen(!open)}
       />
       {open && (
@@ -36,14 +36,18 @@ export function DateRow({
           mode="date"
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           value={dayjs(value ?? undefined).toDate()}
-          neutralButton={{ label: 'Clear' }}
+          neutralButton={{ label: i18n.t('Clear') }}
           onValueChange={(_, date) => finish(dayjs(date).format('YYYY-MM-DD'))}
           onNeutralButtonPress={() => finish(null)}
           onDismiss={() => setOpen(false)}
         />
       )}
       {open && value && Platform.OS === 'ios' ? (
-        <Row label="Clear date" tone="tint" onPress={() => finish(null)} />
+        <Row
+          label={i18n.t('Clear date')}
+          tone="tint"
+          onPress={() => finish(null)}
+        />
       ) : null}
       <FieldError row message={error} />
     </>

@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
+import { fieldMessage } from '@consign/domain/api/field-errors';
+
+import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 
+import { useWatchedError } from '../Fields/hidden-errors';
 import { Separator } from '../Row/Separator';
 import { Text } from '../Text/Text';
 
@@ -13,11 +17,12 @@ interface Props {
 }
 
 export function FieldError({ message, row }: Props): JSX.Element | null {
+  useWatchedError(Boolean(message));
   if (!message) return null;
   return (
     <View style={row ? styles.row : styles.inline}>
       <Text role="alert" variant="footnote" color="danger">
-        {message}
+        {fieldMessage(i18n, message)}
       </Text>
       {row && <Separator />}
     </View>

@@ -4,13 +4,16 @@ import { decimalAmount } from '@consign/domain/money/format';
 import { readAmount } from '@consign/domain/money/read-amount';
 
 import { selectOnFocus } from '@app/device/select-on-focus';
+import { i18n } from '@app/language/i18n';
 
 import { TextRow, type TextRowProps } from './TextRow';
 
 interface Unit {
   show: (value: number) => string;
   read: (typed: string) => number;
-  input: Partial<TextRowProps>;
+  /** Why some text that cannot be read is refused. */
+  problem: (typed: string) => string;
+  input: () => Partial<TextRowProps>;
 }
 
 function hundredths(typed: string) {
@@ -18,21 +21,46 @@ function hundredths(typed: string) {
   return typeof cents === 'number' && cents >= 0 ? cents : NaN;
 }
 
+function amountProblem(typed: string) {
+  const { cents, problem } = readAmount(typed);
+  if (problem === 'tooLarge') return i18n.t('Cannot be above €1,000,000');
+  if (problem === 'ambiguous')
+    return i18n.t(
+      'This could be thousands or cents. Write it like 1200 or 1.20',
+    );
+  return cents
+    ? i18n.t('Cannot be below {limit}', { limit: 0 })
+    : i18n.t('Write an amount like 12 or 12.50');
+}
+
+const withLocalMark = (decimal: string) =>
+  i18n.language === 'fr' ? decimal.replace('.', ',') : decimal;
+
+/** As an amount field shows it: `1234.50`, or `1234,50` in French. */
+export const amountFieldText = (cents: number): string =>
+  withLocalMark(decimalAmount(cents));
+
 const units = {
   amount: {
-    show: decimalAmount,
+    show: amountFieldText,
     read: hundredths,
-    input: { inputMode: 'decimal', prefix: '€' },
+    problem: amountProblem,
+    input: () => ({
+      inputMode: 'decimal',
+      [i18n.language === 'fr' ? 'suffix' : 'prefix']: '€',
+    }),
   },
   percent: {
-    show: String,
+    show: value => withLocalMark(String(value)),
     read: typed => hundredths(typed.replace('%', '')) / 100,
-    input: { inputMode: 'decimal', suffix: '%' },
+    problem: () => i18n.t('Write a percentage like 20 or 5.5'),
+    input: () => ({ inputMode: 'decimal', suffix: '%' }),
   },
   count: {
     show: String,
     read: typed => (/^\d{1,9}$/.test(typed) ? Number(typed) : NaN),
-    input: { inputMode: 'numeric' },
+    problem: () => i18n.t('Enter a whole number'),
+    input: () => ({ inputMode: 'numeric' }),
   },
 } satisfies Record<string, Unit>;
 
@@ -53,7 +81,7 @@ export function NumberRow({
   onChange,
   ...row
 }: NumberRowProps): JSX.Element {
-  const { show, read, input } = units[unit];
+  const { show, read, problem, input } = units[unit];
   const parse = (text: string) => (text.trim() ? read(text.trim()) : null);
   // "12," must stay as typed, for as long as it means the form's value.
   const [typed, setTyped] = useState<string | null>(null);
@@ -63,8 +91,12 @@ export function NumberRow({
       autoComplete="off"
       {...selectOnFocus}
       maxLength={16}
-      {...input}
+      refusesScans
+      {...input()}
       {...row}
+      error={
+        row.error && typed && Number.isNaN(value) ? problem(typed) : row.error
+      }
       value={typed !== null && Object.is(parse(typed), value) ? typed : tidy}
       onChange={text => {
         setTyped(text);

@@ -11,6 +11,7 @@ import { watchForStrayScans } from '@consign/domain/till/stray-scan';
 
 import { haptic } from '@app/device/haptics';
 import { hasKeyboard } from '@app/device/keyboard';
+import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -33,10 +34,6 @@ const kinds = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
-/** A scanner or a password manager may rightly fill these. */
-const TAKE_CODES = ['code', 'password', 'phone', 'url'];
-const STRAY_SCAN = 'A scan does not go here, so it was left out';
-
 export interface TextRowProps
   extends
     FieldText,
@@ -45,6 +42,8 @@ export interface TextRowProps
   onChange: (text: string) => unknown;
   /** Picks the keypad and turns off corrections that would get in the way. */
   kind?: keyof typeof kinds;
+  /** Undoes a barcode that is scanned into it. Text is never undone, since people type as fast. */
+  refusesScans?: boolean;
   prefix?: string;
   /** A unit, or a small control such as a suggestion. */
   suffix?: ReactNode;
@@ -56,6 +55,7 @@ export function TextRow({
   hint,
   error,
   kind = 'text',
+  refusesScans,
   prefix,
   suffix,
   onChange,
@@ -68,8 +68,7 @@ export function TextRow({
   const onEnter = useContext(EnterContext);
 
   function change(text: string) {
-    if (!TAKE_CODES.includes(kind))
-      scans.changed(input.value, text, Date.now());
+    if (refusesScans) scans.changed(input.value, text, Date.now());
     setStray(false);
     onChange(text);
   }
@@ -88,7 +87,9 @@ export function TextRow({
     <FieldFrame
       label={label}
       hint={hint}
-      error={stray ? STRAY_SCAN : error}
+      error={
+        stray ? i18n.t('A scan does not go here, so it was left out') : error
+      }
       focused={focused}
     >
       <View style={styles.line}>

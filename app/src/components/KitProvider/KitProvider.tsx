@@ -1,9 +1,12 @@
+import { type JSX, type ReactNode, useEffect } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import type { JSX, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { wordFieldErrorsWith } from '@consign/domain/api/field-errors';
+
 import { useScanShield } from '@app/device/keyboard';
+import { i18n } from '@app/language/i18n';
 import { palettes } from '@app/theme/colors';
 import {
   type Scheme,
@@ -26,6 +29,7 @@ export function KitProvider({ scheme, children }: Props): JSX.Element {
   const system = useSystemScheme();
   const shown = scheme ?? system;
   useScanShield();
+  useEffect(() => wordFieldErrorsWith(i18n), []);
   return (
     <SchemeContext value={shown}>
       <StatusBar

@@ -1,6 +1,7 @@
 import type { JSX, ReactNode } from 'react';
 
 import { errorMessage } from '@app/api/errors';
+import { i18n } from '@app/language/i18n';
 
 import { Banner } from '../Banner/Banner';
 import { Group } from '../Group/Group';
@@ -21,8 +22,8 @@ export function pendingNotice(query: QueryState): NoticeProps {
     icon: query.error ? 'error' : 'offline',
     message: query.error
       ? errorMessage(query.error)
-      : 'This needs a connection.',
-    action: { label: 'Try again', onPress: query.refetch },
+      : i18n.t('This needs a connection.'),
+    action: { label: i18n.t('Try again'), onPress: query.refetch },
   };
 }
 
@@ -36,8 +37,8 @@ export function StaleBanner({
   return (
     <Banner
       icon="offline"
-      message="Could not refresh. This may be out of date."
-      action={{ label: 'Try again', onPress: query.refetch }}
+      message={i18n.t('Could not refresh. This may be out of date.')}
+      action={{ label: i18n.t('Try again'), onPress: query.refetch }}
     />
   );
 }

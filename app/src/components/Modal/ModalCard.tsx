@@ -7,7 +7,10 @@ import {
 import type { JSX, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { fieldMessage } from '@consign/domain/api/field-errors';
+
 import { errorMessage, NotKnownYet } from '@app/api/errors';
+import { i18n } from '@app/language/i18n';
 import { HAIRLINE, MODAL_WIDTH, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 import { useWide } from '@app/theme/useWide';
@@ -17,6 +20,7 @@ import {
   useOwnUnansweredWrites,
   WriteBanner,
 } from '../Banner/UnansweredWrites';
+import { FormWatchContext, useHiddenErrors } from '../Fields/hidden-errors';
 
 import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
 
@@ -45,6 +49,7 @@ export function ModalCard({
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const unanswered = useOwnUnansweredWrites();
+  const hidden = useHiddenErrors();
   const sheet = compact && scroll;
   const phoneShape = [
     sheet ? styles.sheet : styles.fill,
@@ -76,20 +81,28 @@ export function ModalCard({
             <Banner
               flush
               tone="danger"
-              message={typeof error === 'string' ? error : errorMessage(error)}
+              message={
+                typeof error === 'string'
+                  ? fieldMessage(i18n, error)
+                  : errorMessage(error)
+              }
             />
-          ) : null}
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
           ) : (
-            <View style={[styles.fill, styles.content]}>{children}</View>
+            hidden.banner
           )}
-          {bottom ? <View style={styles.bottom}>{bottom}</View> : null}
+          <FormWatchContext value={hidden.watch}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, styles.content]}>{children}</View>
+            )}
+            {bottom ? <View style={styles.bottom}>{bottom}</View> : null}
+          </FormWatchContext>{' '}
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
+import { i18n } from '@app/language/i18n';
 import { HAIRLINE, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -23,9 +24,9 @@ export interface ModalHeaderProps {
 export function ModalHeader({
   title,
   onCancel,
-  cancelLabel = 'Cancel',
+  cancelLabel = i18n.t('Cancel'),
   onSave,
-  saveLabel = 'Save',
+  saveLabel = i18n.t('Save'),
   saveDisabled,
   saving,
 }: ModalHeaderProps): JSX.Element {

@@ -1,5 +1,7 @@
 import { type RefObject, useRef, useState } from 'react';
 
+import { i18n } from '@app/language/i18n';
+
 import { useOwnUnansweredWrites } from '../Banner/UnansweredWrites';
 import { confirm } from '../Dialog/dialogs';
 
@@ -40,9 +42,9 @@ export function useSaving(onSave?: () => unknown): Saving {
 
 export const confirmDiscard = (): Promise<boolean> =>
   confirm({
-    title: 'Discard changes?',
-    message: 'What you entered has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: i18n.t('Discard changes?'),
+    message: i18n.t('What you entered has not been saved.'),
+    confirmLabel: i18n.t('Discard'),
+    cancelLabel: i18n.t('Keep editing'),
     destructive: true,
   });

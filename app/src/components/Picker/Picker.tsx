@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { fold, searchWords } from '@consign/domain/text/words';
 
+import { i18n } from '@app/language/i18n';
+
 import { Group } from '../Group/Group';
 import { LongList } from '../LongList/LongList';
 import { Popup } from '../Modal/Popup';
@@ -75,7 +77,7 @@ export function Picker<Value extends string>(
         <Group>
           {rows.map(renderRow)}
           {rows.length === 0 && (
-            <Notice message="Nothing to choose from yet." />
+            <Notice message={i18n.t('Nothing to choose from yet.')} />
           )}
         </Group>
         {actionGroup}
@@ -85,7 +87,7 @@ export function Picker<Value extends string>(
   return (
     <Popup title={title} onClose={onClose} scroll={false}>
       <SearchField
-        label="Search"
+        label={i18n.t('Search')}
         value={query}
         onChangeText={setQuery}
         autoFocus={Platform.OS === 'web'}
@@ -96,7 +98,7 @@ export function Picker<Value extends string>(
         keyOf={option => option.value ?? ''}
         renderRow={renderRow}
         header={actionGroup}
-        empty={{ message: 'No match. Try fewer letters.' }}
+        empty={{ message: i18n.t('No match. Try fewer letters.') }}
       />
     </Popup>
   );

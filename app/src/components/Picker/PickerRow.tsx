@@ -1,5 +1,7 @@
 import { type JSX, useState } from 'react';
 
+import { i18n } from '@app/language/i18n';
+
 import { FieldError } from '../Input/FieldError';
 import { Row } from '../Row/Row';
 
@@ -29,7 +31,7 @@ export function PickerRow<Value extends string>({
     <>
       <Row
         label={label}
-        value={chosen?.label ?? picker.noneLabel ?? 'Choose'}
+        value={chosen?.label ?? picker.noneLabel ?? i18n.t('Choose')}
         disabled={disabled}
         onPress={() => setOpen(true)}
       />

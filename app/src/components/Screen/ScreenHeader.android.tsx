@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '@app/language/i18n';
 import { usePalette } from '@app/theme/usePalette';
 
 import { IconButton } from '../Button/IconButton';
@@ -25,7 +26,7 @@ export function ScreenHeader({
       {back && (
         <IconButton
           icon="back"
-          label={`Back to ${back.title}`}
+          label={i18n.t('Back to {screen}', { screen: back.title })}
           color="onTint"
           onPress={back.go}
         />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '@app/language/i18n';
 import { space, TARGET } from '@app/theme/metrics';
 
 import { IconButton } from '../Button/IconButton';
@@ -34,7 +35,7 @@ export function ScreenHeader({
       {back && (
         <View style={styles.line}>
           <Tappable
-            aria-label={`Back to ${back.title}`}
+            aria-label={i18n.t('Back to {screen}', { screen: back.title })}
             onPress={back.go}
             style={styles.back}
           >

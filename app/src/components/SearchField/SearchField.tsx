@@ -1,6 +1,7 @@
 import { type JSX, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { i18n } from '@app/language/i18n';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -49,7 +50,7 @@ export function SearchField({ label, actions, ...input }: Props): JSX.Element {
       {input.value !== '' && (
         <IconButton
           icon="remove"
-          label="Clear text"
+          label={i18n.t('Clear text')}
           color="onFill"
           size={18}
           onPress={() => input.onChangeText('')}

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import type { JSX } from 'react';
 
+import { i18n } from '@app/language/i18n';
 import type { Palette } from '@app/theme/colors';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -9,5 +10,10 @@ export function Spinner({
 }: {
   color?: keyof Palette;
 }): JSX.Element {
-  return <ActivityIndicator aria-label="Loading" color={usePalette()[color]} />;
+  return (
+    <ActivityIndicator
+      aria-label={i18n.t('Loading')}
+      color={usePalette()[color]}
+    />
+  );
 }

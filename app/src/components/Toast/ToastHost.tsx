@@ -2,6 +2,7 @@ import { type JSX, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '@app/language/i18n';
 import { palettes } from '@app/theme/colors';
 import { radius, space } from '@app/theme/metrics';
 import { SchemeContext } from '@app/theme/usePalette';
@@ -50,7 +51,7 @@ export function ToastHost(): JSX.Element {
               {shown.onUndo && (
                 <Button
                   kind="plain"
-                  label="Undo"
+                  label={i18n.t('Undo')}
                   style={styles.undo}
                   onPress={() => {
                     shownToast.set(null);

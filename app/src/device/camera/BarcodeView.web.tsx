@@ -1,5 +1,7 @@
 import { type JSX, useEffect, useEffectEvent, useRef } from 'react';
 
+import { i18n } from '@app/language/i18n';
+
 import { type BarcodeViewProps, CameraUnavailable } from './types';
 
 const PAUSE_MS = 60;
@@ -22,7 +24,7 @@ async function scan(
       video.play(),
     ]);
     while (!stop.aborted) {
-      if (!stream.active) throw new Error('The camera was unplugged.');
+      if (!stream.active) throw new Error(i18n.t('The camera was unplugged.'));
       const codes = await readFrame(video);
       if (!stop.aborted) codes.forEach(onCode);
       await new Promise(resolve => setTimeout(resolve, PAUSE_MS));

@@ -2,6 +2,8 @@ import type { RawPixelData } from 'react-native-nitro-image';
 
 import type { Pixels } from '@consign/domain/photos/pixels';
 
+import { i18n } from '@app/language/i18n';
+
 /** Reorders the channels: iOS gives BGRA, Android RGBA. */
 export function toRgba({
   buffer,
@@ -10,7 +12,7 @@ export function toRgba({
   pixelFormat,
 }: RawPixelData): Pixels {
   if (pixelFormat === 'unknown')
-    throw new Error('This picture cannot be read.');
+    throw new Error(i18n.t('This picture cannot be read.'));
   const source = new Uint8Array(buffer);
   const data = new Uint8Array(width * height * 4);
   // Rows may be padded.

@@ -8,6 +8,8 @@ import {
   type PhotoSize,
 } from '@consign/domain/photos/schemas';
 
+import { i18n } from '@app/language/i18n';
+
 import { toRgba } from './image-pixels';
 import { turnToUpright } from './orientation';
 import {
@@ -76,7 +78,9 @@ export async function takePhotos(
   if (errorCode && source === 'camera')
     throw new CameraUnavailable(errorCode === 'permission');
   if (errorCode)
-    throw new Error(errorMessage ?? 'The photo library could not be opened.');
+    throw new Error(
+      errorMessage ?? i18n.t('The photo library could not be opened.'),
+    );
   return assets
     .slice(0, most)
     .flatMap(({ uri, base64 }) => (uri ? [() => prepare(uri, base64)] : []));

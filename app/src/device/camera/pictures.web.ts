@@ -1,5 +1,7 @@
 import { fitPhoto, type PhotoSize } from '@consign/domain/photos/schemas';
 
+import { i18n } from '@app/language/i18n';
+
 import {
   type ChosenPhoto,
   JPEG_QUALITY,
@@ -31,7 +33,10 @@ async function drawn(
 ): Promise<CanvasRenderingContext2D> {
   const source = await createImageBitmap(file).catch(() => {
     throw new Error(
-      `“${file.name}” cannot be read as a picture here. Use a JPEG or PNG file.`,
+      i18n.t(
+        '“{name}” cannot be read as a picture here. Use a JPEG or PNG file.',
+        { name: file.name },
+      ),
     );
   });
   const canvas = Object.assign(
@@ -39,7 +44,7 @@ async function drawn(
     fitPhoto(source.width, source.height, size),
   );
   const pen = canvas.getContext('2d', { willReadFrequently: true });
-  if (!pen) throw new Error('This browser cannot prepare photos.');
+  if (!pen) throw new Error(i18n.t('This browser cannot prepare photos.'));
   // JPEG has no transparency, and would turn it black.
   pen.fillStyle = 'white';
   pen.fillRect(0, 0, canvas.width, canvas.height);
@@ -55,7 +60,7 @@ async function jpegOf({
   const blob = await new Promise<Blob | null>(resolve =>
     canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
   );
-  if (!blob) throw new Error('This photo could not be prepared.');
+  if (!blob) throw new Error(i18n.t('This photo could not be prepared.'));
   return new Uint8Array(await blob.arrayBuffer());
 }
 

@@ -1,5 +1,7 @@
 import type { Pixels } from '@consign/domain/photos/pixels';
 
+import { i18n } from '@app/language/i18n';
+
 /** A picture made again from its pixels, so it holds no location or other metadata. */
 export interface TakenPhoto {
   /** JPEG files. */
@@ -24,8 +26,10 @@ export class CameraUnavailable extends Error {
   constructor(refused: boolean) {
     super(
       refused
-        ? 'The camera is not allowed. Search by text, or allow it in the device’s settings.'
-        : 'No camera could be started. Search by text instead.',
+        ? i18n.t(
+            'The camera is not allowed. Search by text, or allow it in the device’s settings.',
+          )
+        : i18n.t('No camera could be started. Search by text instead.'),
     );
     this.name = 'CameraUnavailable';
   }

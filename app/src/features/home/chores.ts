@@ -1,9 +1,8 @@
 import type { Home } from '@consign/domain/home/routes';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatNearDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { RowProps } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 type Chore = RowProps & { id: string };
@@ -15,23 +14,23 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
   const chores: (Chore | false)[] = [
     consignorsToPay.count > 0 && {
       id: 'consignors',
-      label: 'Consignors to pay',
-      value: `${consignorsToPay.count} | ${formatMoney(consignorsToPay.amount)}`,
+      label: i18n.t('Consignors to pay'),
+      value: `${consignorsToPay.count} | ${i18n.money(consignorsToPay.amount)}`,
       icon: 'consignor',
       iconColor: 'green',
       onPress: () => go('Consignors', { due: 'now' }),
     },
     registerOpenSince !== null && {
       id: 'register',
-      label: 'Register not closed',
-      value: formatNearDay(shopDay(registerOpenSince, timeZone), home.today),
+      label: i18n.t('Register not closed'),
+      value: i18n.nearDay(shopDay(registerOpenSince, timeZone), home.today),
       icon: 'till',
       iconColor: 'orange',
       onPress: () => go('CloseRegister'),
     },
     parcelsReady > 0 && {
       id: 'parcels',
-      label: 'Parcels ready',
+      label: i18n.t('Parcels ready'),
       value: String(parcelsReady),
       icon: 'parcel',
       iconColor: 'purple',
@@ -39,7 +38,7 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
     },
     itemsToReceive > 0 && {
       id: 'receive',
-      label: 'Items to receive',
+      label: i18n.t('Items to receive'),
       value: String(itemsToReceive),
       icon: 'toReceive',
       iconColor: 'purple',

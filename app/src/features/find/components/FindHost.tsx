@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { useShared } from '@app/components/KitProvider/shared-value';
 import { toastError } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 import { closeFind, findIsOpen } from '@app/navigation/navigate';
 
 import { openCode } from '../open-code';
@@ -28,7 +29,7 @@ function OpenFind(): JSX.Element {
   // Keeps what is typed or scanned before the sheet is there.
   return (
     <TextInput
-      aria-label="Search the shop"
+      aria-label={i18n.t('Search the shop')}
       autoFocus
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,9 +1,7 @@
 import type { JSX } from 'react';
 
 import { itemFacts, statusNames } from '@consign/domain/items/names';
-import { formatMoney } from '@consign/domain/money/format';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { Group } from '@app/components/Group/Group';
@@ -42,7 +40,7 @@ export function FindResults({
     <>
       {problem && <Banner message={problem} />}
       {screens.length > 0 && (
-        <Group caption="Screens">
+        <Group caption={i18n.t('Screens')}>
           {screens.map(({ name, title }) => {
             const entry = menu.flat().find(listed => listed.name === name);
             return (
@@ -58,13 +56,15 @@ export function FindResults({
         </Group>
       )}
       {sales.length > 0 && (
-        <Group caption="Receipts">
+        <Group caption={i18n.t('Receipts')}>
           {sales.map(({ id, number, createdAt, total }) => (
             <Row
               key={id}
-              label={`Receipt ${formatReceiptNumber(number ?? 0)}`}
-              detail={formatInstant(createdAt, timeZone)}
-              value={formatMoney(total)}
+              label={i18n.t('Receipt {number}', {
+                number: formatReceiptNumber(number ?? 0),
+              })}
+              detail={i18n.instant(createdAt, timeZone)}
+              value={i18n.money(total)}
               icon="sales"
               iconColor="blue"
               onPress={opening(() => go('Sale', { id }))}
@@ -73,7 +73,7 @@ export function FindResults({
         </Group>
       )}
       {consignors.length > 0 && (
-        <Group caption="Consignors">
+        <Group caption={i18n.t('Consignors')}>
           {consignors.map(({ id, name }) => (
             <Row
               key={id}
@@ -86,13 +86,13 @@ export function FindResults({
         </Group>
       )}
       {pieces.length > 0 && (
-        <Group caption="Pieces">
+        <Group caption={i18n.t('Pieces')}>
           {pieces.map(item => (
             <ItemRow
               key={item.id}
               title={item.title}
               facts={itemFacts(i18n, item)}
-              price={formatMoney(item.salePrice)}
+              price={i18n.money(item.salePrice)}
               badge={
                 item.status === 'in_stock'
                   ? undefined
@@ -110,13 +110,13 @@ export function FindResults({
           <Notice
             message={
               searching
-                ? 'Searching…'
-                : 'Nothing matches. Try fewer letters, or ask.'
+                ? i18n.t('Searching…')
+                : i18n.t('Nothing matches. Try fewer letters, or ask.')
             }
           />
         )}
         <Row
-          label={`Ask “${text}”`}
+          label={i18n.t('Ask “{question}”', { question: text })}
           tone="tint"
           icon="assistant"
           onPress={onAsk}

@@ -16,6 +16,7 @@ import { IconButton } from '@app/components/Button/IconButton';
 import { optionsOf } from '@app/components/Picker/option';
 import { Segments } from '@app/components/Segments/Segments';
 import { AskPanel } from '@app/features/assistant/components/AskPanel';
+import { i18n } from '@app/language/i18n';
 import { openLink } from '@app/navigation/links';
 import { closeFind } from '@app/navigation/navigate';
 import { MODAL_WIDTH, MOTION_MS, radius, space } from '@app/theme/metrics';
@@ -23,7 +24,7 @@ import { usePalette } from '@app/theme/usePalette';
 
 import { SearchPane, type SearchText } from './SearchPane';
 
-const modes = optionsOf({ search: 'Search', ask: 'Ask' });
+const modes = () => optionsOf({ search: i18n.t('Search'), ask: i18n.t('Ask') });
 const snapPoints = ['94%'];
 // A browser scrolls any frame with hidden overflow to reach the field as it slides
 // in. So there the sheet is detached, which shows its overflow, and the root clips it.
@@ -46,7 +47,7 @@ export function FindSheet(search: SearchText): JSX.Element {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label="Find"
+      aria-label={i18n.t('Find')}
       onRequestClose={closeFind}
     >
       <GestureHandlerRootView style={[styles.fill, unscrollable]}>
@@ -75,8 +76,8 @@ export function FindSheet(search: SearchText): JSX.Element {
           <View style={styles.top}>
             <View style={styles.fill}>
               <Segments
-                label="Find by"
-                options={modes}
+                label={i18n.t('Find by')}
+                options={modes()}
                 value={mode}
                 onChange={picked => {
                   setQuestion(undefined);
@@ -86,7 +87,7 @@ export function FindSheet(search: SearchText): JSX.Element {
             </View>
             <IconButton
               icon="close"
-              label="Close"
+              label={i18n.t('Close')}
               color="secondary"
               onPress={closeFind}
             />

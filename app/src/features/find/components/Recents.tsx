@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { Group } from '@app/components/Group/Group';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { recentsCleared } from '../slice';
@@ -17,12 +18,16 @@ export function Recents({
   if (recents.length === 0) {
     return (
       <Group>
-        <Notice message="Type a piece, a consignor, a receipt’s number or a screen’s name. Or scan a label or a receipt." />
+        <Notice
+          message={i18n.t(
+            'Type a piece, a consignor, a receipt’s number or a screen’s name. Or scan a label or a receipt.',
+          )}
+        />
       </Group>
     );
   }
   return (
-    <Group caption="Recent">
+    <Group caption={i18n.t('Recent')}>
       {recents.map(text => (
         <Row
           key={text}
@@ -33,7 +38,7 @@ export function Recents({
         />
       ))}
       <Row
-        label="Clear recent searches"
+        label={i18n.t('Clear recent searches')}
         tone="tint"
         onPress={() => dispatch(recentsCleared())}
       />

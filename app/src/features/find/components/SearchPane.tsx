@@ -9,6 +9,7 @@ import { toastError } from '@app/components/Toast/toast';
 import { haptic } from '@app/device/haptics';
 import { CameraScanner } from '@app/features/photos/components/CameraScanner';
 import { PhotoSearch } from '@app/features/photos/components/PhotoSearch';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { space } from '@app/theme/metrics';
 
@@ -38,7 +39,7 @@ export function SearchPane({
     <>
       <SearchField
         ref={field}
-        label="Search the shop"
+        label={i18n.t('Search the shop')}
         autoFocus
         value={typed}
         onChangeText={onType}
@@ -47,12 +48,12 @@ export function SearchPane({
         actions={[
           {
             icon: 'photoSearch',
-            label: 'Search by photo',
+            label: i18n.t('Search by photo'),
             onPress: () => setTool('photo'),
           },
           {
             icon: 'scan',
-            label: 'Use the camera',
+            label: i18n.t('Use the camera'),
             onPress: () => setTool(tool === 'scan' ? null : 'scan'),
           },
         ]}

@@ -7,6 +7,7 @@ import { useApi } from '@app/api/hooks';
 import { searchItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { receiptNumberIn } from '@app/features/sales/filter';
+import { i18n } from '@app/language/i18n';
 import { knownScreens } from '@app/navigation/links';
 import type { ScreenEntry } from '@app/navigation/screen-list';
 
@@ -45,6 +46,8 @@ export function useFindResults(text: string): Results {
     searching: local.isFetching || receipts.isFetching,
     problem:
       local.error?.message ??
-      (receipts.error ? 'Finding a receipt needs a connection.' : undefined),
+      (receipts.error
+        ? i18n.t('Finding a receipt needs a connection.')
+        : undefined),
   };
 }

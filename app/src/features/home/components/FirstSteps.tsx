@@ -5,6 +5,7 @@ import { Row } from '@app/components/Row/Row';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { NEW_SHOP_NAME } from '@app/features/session/slice';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
@@ -18,25 +19,25 @@ export function FirstSteps(): JSX.Element | null {
   if (!synced || anyPiece.data !== null) return null;
   return (
     <Group
-      caption="First steps"
-      footer="Each piece gets a label, which the till scans."
+      caption={i18n.t('First steps')}
+      footer={i18n.t('Each piece gets a label, which the till scans.')}
     >
       {isOwner && shop.name === NEW_SHOP_NAME && (
         <Row
-          label="Name your shop"
+          label={i18n.t('Name your shop')}
           tone="tint"
           icon="shop"
           onPress={() => go('ShopDetails')}
         />
       )}
       <Row
-        label="Add your first piece"
+        label={i18n.t('Add your first piece')}
         tone="tint"
         icon="add"
         onPress={() => go('ItemForm')}
       />
       <Row
-        label="Bring in a spreadsheet"
+        label={i18n.t('Bring in a spreadsheet')}
         tone="tint"
         icon="import"
         onPress={() => go('ImportStock')}

@@ -2,8 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { JSX } from 'react';
 
 import { getHome, type Home } from '@consign/domain/home/routes';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
@@ -17,6 +15,7 @@ import { Tile } from '@app/components/Tile/Tile';
 import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { choresOf } from '../chores';
@@ -38,24 +37,28 @@ function Summary({ home }: { home: Home }): JSX.Element {
         <Tile
           icon="euro"
           tone="success"
-          value={formatMoney(home.total)}
-          label={isToday ? 'Sales today' : `Sales, ${formatDay(home.today)}`}
+          value={i18n.money(home.total)}
+          label={
+            isToday
+              ? i18n.t('Sales today')
+              : i18n.t('Sales, {day}', { day: i18n.day(home.today) })
+          }
           onPress={openSales}
         />
         <Tile
           icon="sales"
           value={String(home.count)}
-          label="Number of sales"
+          label={i18n.t('Number of sales')}
           onPress={openSales}
         />
       </Block>
-      <Group caption="To do">
+      <Group caption={i18n.t('To do')}>
         <UnsettledRows unsettled={home.unsettled} />
         {chores.map(({ id, ...row }) => (
           <Row key={id} {...row} />
         ))}
         {home.unsettled.length + chores.length === 0 && (
-          <Notice message="Nothing to do right now." />
+          <Notice message={i18n.t('Nothing to do right now.')} />
         )}
       </Group>
     </>
@@ -76,7 +79,7 @@ export function HomeScreen(): JSX.Element {
       actions={[
         {
           ...syncIcons[sync.kind],
-          label: `Sync: ${sync.word}`,
+          label: i18n.t('Sync: {state}', { state: sync.word }),
           onPress: () => go('Sync'),
         },
       ]}
