@@ -20,7 +20,10 @@ export const connect: Connect = async (address, events) => {
       clearTimeout(giveUp);
       socket.destroy();
       if (open) events.onClose();
-      else reject(new Error('The device did not answer', { cause: error }));
+      else
+        reject(
+          new Error(i18n.t('The device did not answer'), { cause: error }),
+        );
       open = false;
     };
     // The library drops unsent bytes when it closes, so writes are waited for.

@@ -12,13 +12,19 @@ export const MAX_CENTS = 100_000_000;
 export const id = z.guid(/* i18n */ 'Must be a UUID').toLowerCase();
 export const idParams = z.object({ id });
 
+/** A bare message on a schema would also stand for its limits, and hide their cause. */
+export const ifNoValue = (message: string) => ({
+  error: ({ code }: { code?: string }) =>
+    code === 'invalid_type' ? message : undefined,
+});
+
 export const cents = z
-  .int(/* i18n */ 'Enter an amount')
+  .int(ifNoValue(/* i18n */ 'Enter an amount'))
   .min(0)
   .max(MAX_CENTS, /* i18n */ 'Cannot be above €1,000,000');
 
 export const percent = z
-  .number(/* i18n */ 'Enter a percentage')
+  .number(ifNoValue(/* i18n */ 'Enter a percentage'))
   .min(0)
   .max(100)
   .refine(
