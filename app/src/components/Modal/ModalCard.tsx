@@ -102,7 +102,7 @@ export function ModalCard({
               <View style={[styles.fill, styles.content]}>{children}</View>
             )}
             {bottom ? <View style={styles.bottom}>{bottom}</View> : null}
-          </FormWatchContext>{' '}
+          </FormWatchContext>
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -43,6 +43,7 @@ export function SlipPopup({ initial, onDone, onClose }: Props): JSX.Element {
         <TextField
           control={form.control}
           name="slip"
+          refusesScans
           label={i18n.t('Slip number')}
           autoCapitalize="characters"
           autoCorrect={false}
