@@ -103,6 +103,7 @@ test('only these routes answer without a sign-in', async () => {
   }
   expect(open.sort()).toMatchInlineSnapshot(`
     [
+      "GET /hand-off",
       "GET /hand-off/:token/:kind",
       "GET /health",
       "POST /auth/reset",
@@ -112,6 +113,7 @@ test('only these routes answer without a sign-in', async () => {
       "POST /bridge/pair",
       "POST /bridge/payments/:id/answer",
       "POST /bridge/payments/:id/sent",
+      "POST /bridge/unmatched-approvals",
       "POST /bridge/work",
       "POST /hand-off/:token/:kind",
       "POST /invitations/accept",

@@ -1,3 +1,5 @@
+import type { Address } from '../card-devices/address';
+
 /** Capitals and digits that cannot be mistaken for one another: five bits each. */
 export const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 12;
@@ -20,11 +22,6 @@ export const isSafeServer = (origin: string): boolean =>
 /** Without HTTPS, a bridge can only run beside its server. */
 export const needsServersComputer = (server: string): boolean =>
   !/^https:/i.test(server);
-
-interface Address {
-  host: string;
-  port: number;
-}
 
 export interface BridgeCommand {
   server: string;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { id, idParams } from '../api/fields';
+import { id, idParams, text } from '../api/fields';
 import { defineRoute, emptyReply } from '../api/route';
 import { deviceAnswer } from '../card-devices/answer';
+import { acknowledgement, unmatchedReport } from '../card-devices/unmatched';
 
 import { bridgeWork } from './schemas';
 
@@ -28,6 +29,8 @@ export const takeBridgeWork = defineRoute({
   access: 'public',
   body: z.object({
     printer: z.boolean(),
+    /** Its `--terminal`, so that the server can tell when that is out of date. */
+    terminal: text(270).optional(),
     /** Whether to hold the call, for up to 20 s, while there is none. */
     wait: z.boolean(),
   }),
@@ -50,7 +53,16 @@ export const reportAnswer = defineRoute({
   access: 'public',
   params: idParams,
   body: deviceAnswer,
-  reply: emptyReply,
+  reply: acknowledgement,
+});
+
+export const reportUnmatchedAnswer = defineRoute({
+  method: 'POST',
+  path: '/bridge/unmatched-approvals',
+  summary: 'List on Home an approval that was refused. Safe to repeat',
+  access: 'public',
+  body: unmatchedReport,
+  reply: acknowledgement,
 });
 
 export const reportJob = defineRoute({

@@ -3,13 +3,19 @@ import { z } from 'zod';
 import { id, idParams } from '../api/fields';
 import { defineRoute, emptyReply, fileReply } from '../api/route';
 
-import { callbackKind, handOffPlatform } from './hand-off';
+import { callbackKind, handOffPlatform, tillKind } from './hand-off';
+import { MAX_QUERY_LENGTH } from './hand-off-answer';
 import {
   cardDevice,
   cardProgress,
-  deviceSettings,
+  deviceChanges,
   newCardDevice,
 } from './schemas';
+import {
+  acknowledgement,
+  unmatchedApproval,
+  unmatchedReport,
+} from './unmatched';
 
 /** The longest that `watchCardPayment` holds a call. */
 export const WATCH_MS = 8000;
@@ -34,10 +40,11 @@ export const addCardDevice = defineRoute({
 export const updateCardDevice = defineRoute({
   method: 'PATCH',
   path: '/card-devices/:id',
-  summary: 'Change a device. New fees apply to payments from now on',
+  summary:
+    'Change a device, or its link. New fees apply to payments from now on',
   access: 'owner',
   params: idParams,
-  body: deviceSettings.partial(),
+  body: deviceChanges,
   reply: cardDevice,
 });
 
@@ -84,6 +91,12 @@ export const watchCardPayment = defineRoute({
   reply: cardProgress,
 });
 
+const handOffStart = z.object({
+  platform: handOffPlatform,
+  till: tillKind.default('tab'),
+});
+export type HandOffStart = z.infer<typeof handOffStart>;
+
 export const startHandOff = defineRoute({
   method: 'POST',
   path: '/card-payments/:id/hand-off',
@@ -91,21 +104,36 @@ export const startHandOff = defineRoute({
     'Take an open payment’s callback token, once. After that, 409 `already_sent`',
   access: 'staff',
   params: idParams,
-  body: z.object({ platform: handOffPlatform }),
+  body: handOffStart,
   reply: z.object({ token: z.string() }),
 });
 
-const callbackParams = z.object({
-  token: z.string().max(100),
-  kind: callbackKind,
+export const startHandOffTrial = defineRoute({
+  method: 'POST',
+  path: '/card-devices/:id/trial',
+  summary:
+    'Take a callback token that belongs to no sale. The answer shows as the device’s `trial`',
+  access: 'owner',
+  params: idParams,
+  body: handOffStart,
+  reply: z.object({ token: z.string() }),
 });
 
 export const handOffCallback = defineRoute({
   method: 'GET',
   path: '/hand-off/:token/:kind',
-  summary: 'Where a payment app sends the browser back. Gives a page',
+  summary: 'Where a payment app sends the browser back. Always gives a page',
   access: 'public',
-  params: callbackParams,
+  params: z.object({ token: z.string(), kind: z.string() }),
+  reply: fileReply,
+});
+
+export const fixedHandOffCallback = defineRoute({
+  method: 'GET',
+  path: '/hand-off',
+  summary:
+    'The same, for an app with one registered address, which echoes the token',
+  access: 'public',
   reply: fileReply,
 });
 
@@ -114,10 +142,42 @@ export const forwardHandOff = defineRoute({
   path: '/hand-off/:token/:kind',
   summary: 'Pass on a callback that reached the phone app',
   access: 'public',
-  params: callbackParams,
+  params: z.object({ token: z.string().max(100), kind: callbackKind }),
   body: z.object({
     /** The callback's query string, without its `?`. */
-    query: z.string().max(8000),
+    query: z.string().max(MAX_QUERY_LENGTH),
   }),
-  reply: cardProgress.pick({ saleId: true, status: true }),
+  reply: acknowledgement.extend({
+    /** Null for a trial. */
+    saleId: id.nullable(),
+    status: cardProgress.shape.status,
+  }),
+});
+
+export const reportUnmatched = defineRoute({
+  method: 'POST',
+  path: '/unmatched-approvals',
+  summary:
+    'List on Home an approval that its sale would not take. Safe to repeat',
+  access: 'staff',
+  body: unmatchedReport,
+  reply: acknowledgement,
+});
+
+export const listUnmatched = defineRoute({
+  method: 'GET',
+  path: '/unmatched-approvals',
+  summary:
+    'Approvals that belong to no known payment, and are not yet dealt with',
+  access: 'staff',
+  reply: z.object({ approvals: z.array(unmatchedApproval) }),
+});
+
+export const reviewUnmatched = defineRoute({
+  method: 'POST',
+  path: '/unmatched-approvals/:id/review',
+  summary: 'Mark one as dealt with',
+  access: 'owner',
+  params: z.object({ id: z.string().max(100) }),
+  reply: emptyReply,
 });

@@ -3,28 +3,30 @@ import { z } from 'zod';
 import { cents, id, instant, percent, requiredText, text } from '../api/fields';
 import { paymentStatus, sale } from '../sales/schemas';
 
+import { isHost } from './address';
 import { answerReason, cardDetails } from './answer';
-import { handOffTemplate } from './hand-off';
-import { type CardLink, cardLink, cardOption } from './links';
+import { handOffTemplate, storedTemplates } from './hand-off';
+import { callbackResult } from './hand-off-answer';
+import { cardLink, cardOption } from './links';
 
 export const MAX_CARD_DEVICES = 100;
 export const DEFAULT_TERMINAL_PORT = 8888;
 
-const PORT_HELP = 'Enter a number from 1 to 65535';
-const TILL_HELP = 'Enter a number from 1 to 99';
+const PORT_HELP = /* i18n */ 'Enter a number from 1 to 65535';
+const TILL_HELP = /* i18n */ 'Enter a number from 1 to 99';
 
 /** What the owner sets, and can change later. */
 export const deviceSettings = z.object({
   name: requiredText(60),
   feePercent: percent,
-  feeFixed: cents.max(10_000, 'Cannot be above €100'),
+  feeFixed: cents.max(10_000, /* i18n */ 'Cannot be above €100'),
   /**
    * The terminal's address on the shop's network. The phone app dials it, and
    * it fills in the bridge's command. The server never does.
    */
-  host: text(253).regex(
-    /^([a-z0-9][a-z0-9.-]*)?$/i,
-    'Enter an address such as 192.168.1.50',
+  host: text(253).refine(
+    host => host === '' || isHost(host),
+    /* i18n */ 'Enter an address such as 192.168.1.50',
   ),
   port: z.int(PORT_HELP).min(1, PORT_HELP).max(65_535, PORT_HELP),
   tillNumber: z.int(TILL_HELP).min(1, TILL_HELP).max(99, TILL_HELP),
@@ -45,23 +47,6 @@ export const defaultDeviceSettings: Omit<DeviceSettings, 'name'> = {
   handOff: {},
 };
 
-/** What a link cannot work without, if it is missing. */
-export function missingSetting(
-  link: CardLink,
-  { host, handOff }: DeviceSettings,
-): { field: 'host' | 'handOff'; message: string } | null {
-  if (link === 'direct' && !host) {
-    return {
-      field: 'host',
-      message: 'Enter the address that the terminal shows',
-    };
-  }
-  if (link === 'hand_off' && !handOff.ios && !handOff.android) {
-    return { field: 'handOff', message: 'Enter a link for iPhone or Android' };
-  }
-  return null;
-}
-
 export const newCardDevice = deviceSettings.partial().extend({
   id,
   name: deviceSettings.shape.name,
@@ -70,8 +55,24 @@ export const newCardDevice = deviceSettings.partial().extend({
 });
 export type NewCardDevice = z.infer<typeof newCardDevice>;
 
+export const deviceChanges = deviceSettings
+  .extend({ link: cardLink })
+  .partial();
+export type DeviceChanges = z.infer<typeof deviceChanges>;
+
+/** The last "Try it" with a payment app. */
+export const handOffTrial = z.object({
+  startedAt: instant,
+  /** Null until the app calls back. */
+  result: callbackResult.nullable(),
+});
+export type HandOffTrial = z.infer<typeof handOffTrial>;
+
 export const cardDevice = deviceSettings.extend({
   id,
+  // An earlier release accepted some that are now refused.
+  host: z.string(),
+  handOff: storedTemplates,
   method: cardOption,
   link: cardLink,
   /** Whether its bridge is running. Other links need none, and give true. */
@@ -80,6 +81,9 @@ export const cardDevice = deviceSettings.extend({
   paired: z.boolean(),
   /** Its newest pairing code is unused, so any bridge that runs is an older one. */
   codeUnused: z.boolean(),
+  /** Where its bridge sends amounts, if that is no longer its address. It takes none then. */
+  staleAddress: z.string().nullable(),
+  trial: handOffTrial.nullable(),
   /** The payment that it may still be showing, which makes it busy. */
   busyWith: z.object({ paymentId: id, saleId: id, amount: cents }).nullable(),
   /** Only in the reply that makes the code. */
@@ -104,6 +108,8 @@ export const cardProgress = z.object({
   /** The payment's own status, as on its sale. */
   status: paymentStatus,
   reason: answerReason.nullable(),
+  /** What a payment app last said, in its own words. */
+  words: z.string(),
   card: cardDetails,
   deviceOnline: z.boolean(),
   sale,

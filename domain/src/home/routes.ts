@@ -11,6 +11,8 @@ const home = z.object({
   count: z.int(),
   /** Payments and refunds that somebody must still see to. */
   unsettled: z.array(unsettled),
+  /** Card approvals that belong to no known payment. */
+  unmatchedApprovals: z.int(),
   consignorsToPay: z.object({ count: z.int(), amount: z.int() }),
   /** When cash first moved since the register was last closed. */
   registerOpenSince: instant.nullable(),

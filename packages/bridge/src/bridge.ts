@@ -2,17 +2,26 @@ import { setMaxListeners } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import pLimit from 'p-limit';
+
 import { canReach } from '@consign/caisse-ap/client';
 import type { Address } from '@consign/caisse-ap/line';
 import { connectFromNode } from '@consign/caisse-ap/node-line';
 import { isRefusal } from '@consign/domain/api/refusal';
 import { reportJob, takeBridgeWork } from '@consign/domain/bridge/protocol';
 import type { BridgeWork } from '@consign/domain/bridge/schemas';
-import { deviceAnswer } from '@consign/domain/card-devices/answer';
+import { addressText } from '@consign/domain/card-devices/address';
 
 import { readServerUrl } from './addresses';
+import { i18n, inOwnLanguage } from './language';
 import { findPairing } from './pairing';
-import { deliver, type PaymentTools, RETRY_MS, takePayment } from './payments';
+import {
+  deliver,
+  type PaymentTools,
+  RETRY_MS,
+  savedAnswer,
+  takePayment,
+} from './payments';
 import { print } from './print';
 import { SavedFiles } from './saved-files';
 import { callServer } from './server-link';
@@ -38,7 +47,9 @@ export interface Bridge {
 export async function startBridge(options: BridgeOptions): Promise<Bridge> {
   const { terminal, printer, dataDir, log } = options;
   if (!terminal && !printer) {
-    throw new Error('Add --terminal HOST:PORT, --printer HOST:PORT or both.');
+    throw new Error(
+      i18n.t('Add --terminal HOST:PORT, --printer HOST:PORT or both.'),
+    );
   }
   const server = readServerUrl(options.server);
   const { bridgeId, token, shopName } = await findPairing({
@@ -52,7 +63,7 @@ export async function startBridge(options: BridgeOptions): Promise<Bridge> {
   const link = { server, token, signal };
   const answers = new SavedFiles(
     path.join(dataDir, 'bridge', bridgeId),
-    deviceAnswer,
+    savedAnswer,
   );
   const tools: PaymentTools = {
     link,
@@ -62,18 +73,15 @@ export async function startBridge(options: BridgeOptions): Promise<Bridge> {
     log,
   };
 
-  let printing = Promise.resolve(true);
+  // A receipt printer takes one connection at a time.
+  const inTurn = pLimit(1);
   async function perform(work: BridgeWork): Promise<void> {
     if (work.kind === 'payment') return takePayment(tools, work);
     let done = false;
     if (work.kind === 'test' && terminal) {
       done = await canReach(connectFromNode, terminal);
     } else if (work.kind === 'print' && printer) {
-      // A receipt printer takes one connection at a time.
-      printing = printing.then(() =>
-        print(printer, Buffer.from(work.data, 'base64')),
-      );
-      done = await printing;
+      done = await inTurn(print, printer, Buffer.from(work.data, 'base64'));
     }
     await callServer(link, reportJob, {
       params: { id: work.id },
@@ -86,19 +94,32 @@ export async function startBridge(options: BridgeOptions): Promise<Bridge> {
     while (!signal.aborted) {
       try {
         const { work } = await callServer(link, takeBridgeWork, {
-          body: { printer: Boolean(printer), wait: connected === true },
+          body: {
+            printer: Boolean(printer),
+            terminal: terminal && addressText(terminal),
+            wait: connected === true,
+          },
         });
         if (!connected)
-          log(`Connected to ${shopName}. Leave this window open.`);
+          log(
+            i18n.t('Connected to {shopName}. Leave this window open.', {
+              shopName,
+            }),
+          );
         connected = true;
         for (const piece of work) {
-          perform(piece).catch(() => log(`Could not report a ${piece.kind}.`));
+          perform(piece).catch(() =>
+            log(i18n.t('A result could not be reported.')),
+          );
         }
       } catch (error) {
         if (signal.aborted) return;
-        if (isRefusal(error, 'unauthorized')) throw error;
+        if (isRefusal(error, 'unauthorized')) {
+          stopping.abort();
+          throw inOwnLanguage(error);
+        }
         if (connected !== false)
-          log('The server does not answer. Still trying.');
+          log(i18n.t('The server does not answer. Still trying.'));
         connected = false;
         await sleep(RETRY_MS, undefined, { signal }).catch(() => {});
       }

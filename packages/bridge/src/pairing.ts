@@ -7,6 +7,7 @@ import { isRefusal } from '@consign/domain/api/refusal';
 import { plainCode } from '@consign/domain/bridge/command';
 import { pairBridge } from '@consign/domain/bridge/protocol';
 
+import { i18n, inOwnLanguage } from './language';
 import { SavedFiles } from './saved-files';
 import { callServer } from './server-link';
 
@@ -45,20 +46,25 @@ export async function findPairing({
     .filter(pairing => pairing.server === server);
   if (saved?.terminal && !terminal) {
     throw new Error(
-      'This bridge is for a card terminal. Add --terminal HOST:PORT.',
+      i18n.t('This bridge is for a card terminal. Add --terminal HOST:PORT.'),
     );
   }
   if (saved && !another) return saved;
   if (!code) {
-    throw new Error('Add --code with the pairing code that Settings shows.');
+    throw new Error(
+      i18n.t('Add --code with the pairing code that Settings shows.'),
+    );
   }
 
   const paired = await callServer({ server }, pairBridge, {
     body: { code, terminal },
   }).catch((cause: unknown) => {
-    if (isRefusal(cause)) throw cause;
+    if (isRefusal(cause)) throw inOwnLanguage(cause);
     throw new Error(
-      `No Consign Till server answers at ${server}. Check the address and this computer’s connection.`,
+      i18n.t(
+        'No Consign Till server answers at {server}. Check the address and this computer’s connection.',
+        { server },
+      ),
       { cause },
     );
   });

@@ -1,54 +1,84 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { z } from 'zod';
+
 import { askTerminal } from '@consign/caisse-ap/client';
 import type { Address, Connect } from '@consign/caisse-ap/line';
-import { isRefusal } from '@consign/domain/api/refusal';
-import { reportAnswer, reportSent } from '@consign/domain/bridge/protocol';
+import {
+  reportAnswer,
+  reportSent,
+  reportUnmatchedAnswer,
+} from '@consign/domain/bridge/protocol';
 import type { BridgeWork } from '@consign/domain/bridge/schemas';
-import type { DeviceAnswer } from '@consign/domain/card-devices/answer';
-import { formatMoney } from '@consign/domain/money/format';
+import {
+  cardAction,
+  type DeviceAnswer,
+  deviceAnswer,
+} from '@consign/domain/card-devices/answer';
+import { deliverAnswer } from '@consign/domain/card-devices/delivery';
+import { explain } from '@consign/domain/language/reason';
 
+import { i18n } from './language';
 import type { SavedFiles } from './saved-files';
 import { callServer, type ServerLink } from './server-link';
 
 export const RETRY_MS = 500;
 
+export const savedAnswer = deviceAnswer.extend({
+  action: cardAction.optional(),
+});
+type SavedAnswer = z.infer<typeof savedAnswer>;
+
 export interface PaymentTools {
   link: Required<ServerLink>;
-  answers: SavedFiles<DeviceAnswer>;
+  answers: SavedFiles<SavedAnswer>;
   connect: Connect;
   terminal: Address | undefined;
   log(line: string): void;
 }
 
-const describe = ({ status, amount, reason }: DeviceAnswer) =>
-  [
-    status,
-    amount && formatMoney(amount),
-    reason && `(${reason.replace('_', ' ')})`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+const describe = ({ status, amount = 0 }: DeviceAnswer) =>
+  ({
+    paid: i18n.t('Result: paid {amount}', { amount: i18n.money(amount) }),
+    declined: i18n.t('Result: declined'),
+    cancelled: i18n.t('Result: cancelled'),
+    unknown: i18n.t('Result: unknown. Look at the terminal.'),
+  })[status];
 
 /** Reports a saved answer until the server has it, and only then forgets it. */
 export async function deliver(
   { link, answers, log }: PaymentTools,
   id: string,
-  answer: DeviceAnswer,
+  { action, ...answer }: SavedAnswer,
 ): Promise<void> {
-  while (!link.signal.aborted) {
-    try {
-      await callServer(link, reportAnswer, { params: { id }, body: answer });
-      return await answers.remove(id);
-    } catch (error) {
-      if (isRefusal(error) && error.status < 500 && error.status !== 429) {
-        return log(
-          `The server refused the answer to payment ${id}, ${describe(answer)}: ${error.message} It stays in ${answers.folder}.`,
-        );
-      }
-      await sleep(RETRY_MS, undefined, { signal: link.signal }).catch(() => {});
-    }
-  }
+  const { amount, card, status } = answer;
+  const unmatched = { key: id, amount, action, words: card?.authorisation };
+  const isOurs = ({ received }: { received: string }) => received === id;
+  const delivered = await deliverAnswer({
+    send: () =>
+      callServer(link, reportAnswer, { params: { id }, body: answer }).then(
+        isOurs,
+      ),
+    reportUnmatched:
+      status === 'paid'
+        ? () =>
+            callServer(link, reportUnmatchedAnswer, { body: unmatched }).then(
+              isOurs,
+            )
+        : null,
+    onRefused: ({ reason }) =>
+      log(
+        i18n.t('The server refused the answer to payment {id}: {why}', {
+          id,
+          why: explain(i18n, reason),
+        }),
+      ),
+    running: () => !link.signal.aborted,
+    pause: () =>
+      sleep(RETRY_MS, undefined, { signal: link.signal }).catch(() => {}),
+  });
+  // One that stays is only delivered again, which changes nothing.
+  if (delivered) await answers.remove(id).catch(() => {});
 }
 
 /** Puts one payment to the terminal, once, and delivers whatever comes of it. */
@@ -57,13 +87,19 @@ export async function takePayment(
   { id, request, liveForMs }: Extract<BridgeWork, { kind: 'payment' }>,
 ): Promise<void> {
   const { link, answers, connect, terminal, log } = tools;
+  const { action } = request;
   // The wall clock, because it also runs while the computer sleeps.
   const liveUntil = Date.now() + liveForMs;
   const save = (answer: DeviceAnswer) =>
-    answers.save(id, answer).then(
+    answers.save(id, { ...answer, action }).then(
       () => true,
       (error: unknown) => {
-        log(`Cannot write to ${answers.folder}: ${String(error)}`);
+        log(
+          i18n.t('Cannot write to {folder}: {error}', {
+            folder: answers.folder,
+            error: String(error),
+          }),
+        );
         return false;
       },
     );
@@ -75,13 +111,18 @@ export async function takePayment(
       ? await askTerminal(connect, terminal, request, {
           stillWanted: () => Date.now() < liveUntil && !link.signal.aborted,
           onSent() {
-            log(`Sent a ${request.action} of ${formatMoney(request.amount)}`);
+            const amount = i18n.money(request.amount);
+            log(
+              action === 'debit'
+                ? i18n.t('Sent a debit of {amount}', { amount })
+                : i18n.t('Sent a refund of {amount}', { amount }),
+            );
             // Only for the till's screen: the answer does not depend on it.
             callServer(link, reportSent, { params: { id } }).catch(() => {});
           },
         })
       : { status: 'cancelled', reason: 'not_sent' };
   await save(answer);
-  log(`Result: ${describe(answer)}`);
-  await deliver(tools, id, answer);
+  log(describe(answer));
+  await deliver(tools, id, { ...answer, action });
 }

@@ -10,13 +10,14 @@ import { connectFromNode } from '@consign/caisse-ap/node-line';
 import { startSimulator } from '@consign/caisse-ap/simulator';
 import { Refusal } from '@consign/domain/api/refusal';
 import { routeUrl } from '@consign/domain/api/route';
+import { readCallbackLink } from '@consign/domain/card-devices/hand-off-answer';
 
 import { ok } from '../../../server/test/test-server';
 import { pay, tillOf } from '../../../server/test/till';
 import { createPaymentFlow } from '../src/flow/payment-flow';
 import { bridgeLink } from '../src/links/bridge';
 import { createDirectLink } from '../src/links/direct';
-import { createHandOffLink, readCallbackLink } from '../src/links/hand-off';
+import { createHandOffLink } from '../src/links/hand-off';
 import { keyedLink } from '../src/links/keyed';
 import { createStandIn } from '../src/links/stand-in';
 import { createCardMethod } from '../src/methods/by-name';
@@ -27,6 +28,7 @@ const template = {
   link: 'payapp://pay?cents={cents}&back={callback}',
   successField: 'result',
   successValue: 'ok',
+  failureValues: 'no',
 };
 
 async function shopFor(server, link) {
@@ -96,7 +98,8 @@ export async function openCounter(server, url, option, link) {
   const opened: string[] = [];
   const paymentApp = {
     platform: 'ios',
-    callbackBase: () => 'consigntill:/',
+    till: 'phone_app',
+    server: () => url,
     open: async to => void opened.push(to),
     comeBack() {},
     untilBack: () =>

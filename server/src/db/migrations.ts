@@ -9,7 +9,10 @@ import {
   copiesMigration,
 } from '../features/assistant/migration';
 import { bridgeMigration } from '../features/bridge/migration';
-import { cardDevicesMigration } from '../features/card-devices/migration';
+import {
+  cardAnswersMigration,
+  cardDevicesMigration,
+} from '../features/card-devices/migration';
 import {
   consignorNumbersMigration,
   consignorsMigration,
@@ -77,4 +80,5 @@ export const migrations: Record<string, Migration> = {
   '0030-write-outcomes': writeOutcomesMigration,
   '0031-user-language': userLanguageMigration,
   '0032-receipt-identity': receiptIdentityMigration,
+  '0033-card-answers': cardAnswersMigration,
 };

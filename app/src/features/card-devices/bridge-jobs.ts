@@ -10,6 +10,7 @@ import { WATCH_MS } from '@consign/domain/card-devices/routes';
 
 import { call } from '@app/api/client';
 import { newId } from '@app/api/ids';
+import { i18n } from '@app/language/i18n';
 
 /** Whether the bridge reached its device. */
 async function succeeds(started: BridgeJob): Promise<boolean> {
@@ -23,7 +24,9 @@ async function succeeds(started: BridgeJob): Promise<boolean> {
   }
   if (job.status === 'lost') {
     throw new Error(
-      'The bridge did not answer. Check that it is still running on the shop’s computer.',
+      i18n.t(
+        'The bridge did not answer. Check that it is still running on the shop’s computer.',
+      ),
     );
   }
   return job.status === 'done';
@@ -43,6 +46,8 @@ export async function printThroughBridge(
   if (await succeeds(await call(printOnBridge, { params: { id }, body })))
     return;
   throw new Error(
-    'The bridge cannot reach the printer. Check that it is on and on the shop’s network.',
+    i18n.t(
+      'The bridge cannot reach the printer. Check that it is on and on the shop’s network.',
+    ),
   );
 }

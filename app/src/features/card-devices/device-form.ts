@@ -1,19 +1,20 @@
 import { z } from 'zod';
 
-import { handOffTemplate } from '@consign/domain/card-devices/hand-off';
 import {
   type CardLink,
   cardLink,
-  speaksCaisseAp,
+  linkRules,
 } from '@consign/domain/card-devices/links';
 import {
   defaultDeviceSettings,
   type DeviceSettings,
   deviceSettings,
-  missingSetting,
 } from '@consign/domain/card-devices/schemas';
-
-type TemplateDraft = z.output<typeof handOffTemplate>;
+import {
+  type PastedSetup,
+  pastedSetup,
+  setupOf,
+} from '@consign/domain/card-devices/setup-line';
 
 export interface DeviceDraft extends Omit<
   DeviceSettings,
@@ -22,15 +23,8 @@ export interface DeviceDraft extends Omit<
   link: CardLink;
   feePercent: number | null;
   feeFixed: number | null;
-  handOff: { ios: TemplateDraft; android: TemplateDraft };
+  handOff: PastedSetup;
 }
-
-const noTemplate = {
-  link: '',
-  successField: '',
-  successValue: '',
-  referenceField: '',
-};
 
 export const draftOf = (
   device: DeviceSettings & { link: CardLink },
@@ -38,22 +32,20 @@ export const draftOf = (
   ...device,
   feePercent: device.feePercent || null,
   feeFixed: device.feeFixed || null,
-  handOff: { ios: noTemplate, android: noTemplate, ...device.handOff },
+  handOff: setupOf(device.handOff),
 });
 
 /** Empty fees are 0, and what was typed for another kind of link is dropped. */
 function settingsOf(draft: DeviceDraft) {
   const { name, link, feePercent, feeFixed, handOff } = draft;
-  const templates = Object.entries(handOff).filter(
-    ([, template]) => link === 'hand_off' && template.link.trim(),
-  );
+  const { caisseAp, opensApp } = linkRules[link];
   return {
-    ...(speaksCaisseAp(link) ? draft : defaultDeviceSettings),
+    ...(caisseAp ? draft : defaultDeviceSettings),
     name,
     link,
     feePercent: feePercent ?? 0,
     feeFixed: feeFixed ?? 0,
-    handOff: Object.fromEntries(templates),
+    handOff: opensApp ? handOff : undefined,
   };
 }
 
@@ -61,14 +53,12 @@ export const deviceForm = z
   .custom<DeviceDraft>()
   .transform((draft): unknown => settingsOf(draft))
   .pipe(
-    deviceSettings.extend({ link: cardLink }).superRefine((settings, check) => {
+    deviceSettings
+      .extend({ link: cardLink, handOff: pastedSetup.default({}) })
       // The bridge's command is built from the address, so here it needs one too.
-      const link = settings.link === 'bridge' ? 'direct' : settings.link;
-      const missing = missingSetting(link, settings);
-      if (!missing) return;
-      const path =
-        missing.field === 'host' ? ['host'] : ['handOff', 'ios', 'link'];
-      check.addIssue({ code: 'custom', path, message: missing.message });
-    }),
+      .refine(({ link, host }) => host || !linkRules[link].caisseAp, {
+        path: ['host'],
+        error: /* i18n */ 'Enter the address that the terminal shows',
+      }),
   );
 export type DeviceValues = z.output<typeof deviceForm>;

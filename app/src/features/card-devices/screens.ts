@@ -19,6 +19,15 @@ export const cardDevicesScreens: ScreenList = [
       import('./screens/CardDeviceScreen').then(file => file.CardDeviceScreen),
   },
   {
+    name: 'UnmatchedApprovals',
+    path: 'unmatched-approvals',
+    title: () => i18n.t('Approvals with no sale'),
+    load: () =>
+      import('./screens/UnmatchedApprovalsScreen').then(
+        file => file.UnmatchedApprovalsScreen,
+      ),
+  },
+  {
     name: 'CardDeviceForm',
     path: 'settings/card-device-form',
     title: () => i18n.t('Card device'),

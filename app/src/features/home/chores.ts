@@ -12,6 +12,14 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
   const { consignorsToPay, registerOpenSince, parcelsReady, itemsToReceive } =
     home;
   const chores: (Chore | false)[] = [
+    home.unmatchedApprovals > 0 && {
+      id: 'approvals',
+      label: i18n.t('Approvals with no sale'),
+      value: i18n.number(home.unmatchedApprovals),
+      icon: 'card',
+      iconColor: 'red',
+      onPress: () => go('UnmatchedApprovals'),
+    },
     consignorsToPay.count > 0 && {
       id: 'consignors',
       label: i18n.t('Consignors to pay'),

@@ -1,22 +1,24 @@
-import { isFinalRefusal } from '@consign/domain/api/refusal';
-import type { CallbackKind } from '@consign/domain/card-devices/hand-off';
-import { forwardHandOff } from '@consign/domain/card-devices/routes';
+import pLimit from 'p-limit';
+
+import { deliverAnswer } from '@consign/domain/card-devices/delivery';
+import type { Callback } from '@consign/domain/card-devices/hand-off-answer';
+import {
+  forwardHandOff,
+  reportUnmatched,
+} from '@consign/domain/card-devices/routes';
+import type { UnmatchedReport } from '@consign/domain/card-devices/unmatched';
 import type { ConfirmRequest } from '@consign/domain/sales/requests';
 import { confirmPayment, getSale } from '@consign/domain/sales/routes';
 import type { Sale } from '@consign/domain/sales/schemas';
+import { findTransfer } from '@consign/domain/sales/transfers';
 
 import { pause, type ServerCall } from './server-call';
 
 export interface Confirmation {
   saleId: string;
   body: ConfirmRequest;
-}
-
-/** What a payment app sent back to the phone app. */
-export interface Callback {
-  token: string;
-  kind: CallbackKind;
-  query: string;
+  /** What Home shows of it, should the server no longer know the payment. */
+  asked?: Pick<UnmatchedReport, 'amount' | 'action' | 'deviceId'>;
 }
 
 export type SavedAnswer = Confirmation | Callback;
@@ -52,23 +54,28 @@ export interface AnswerOutbox {
   stop(): void;
 }
 
-async function send(call: ServerCall, answer: SavedAnswer): Promise<Sale> {
-  if (isConfirmation(answer)) {
-    const { saleId: id, body } = answer;
-    return call(confirmPayment, { params: { id }, body });
-  }
-  const { query, ...params } = answer;
-  const { saleId } = await call(forwardHandOff, { params, body: { query } });
-  return call(getSale, { params: { id: saleId } });
+/** Null for an answer that moved no money. Only the server can read a callback. */
+function unmatchedReportOf(answer: SavedAnswer): UnmatchedReport | null {
+  if (!isConfirmation(answer))
+    return { key: answer.token, callback: answer.query };
+  const { body, asked } = answer;
+  if (body.status !== 'paid') return null;
+  return {
+    ...asked,
+    key: body.paymentId,
+    amount: body.amount ?? asked?.amount,
+    words: body.providerRef ?? '',
+  };
 }
 
 /** Saves each answer, then confirms it until acknowledged. */
 export function createAnswerOutbox(setup: OutboxSetup): AnswerOutbox {
+  const { call, store } = setup;
   let queue: SavedAnswer[] = [];
   let cutOff = false;
   let stopped = false;
   // In order within a sale, so that one sale's trouble holds up no other.
-  const lastDelivery = new Map<string, Promise<void>>();
+  const lines = new Map<string, pLimit.Limit>();
 
   const report = () => {
     if (stopped) return;
@@ -78,58 +85,69 @@ export function createAnswerOutbox(setup: OutboxSetup): AnswerOutbox {
   // Each change is read, applied and written in turn, since a device can still
   // answer a stopped outbox while the next one uses the same store. A store
   // that fails must not keep the answer from the server.
-  let lastWrite = Promise.resolve();
-  const rewrite = (change: (saved: SavedAnswer[]) => SavedAnswer[]) => {
-    lastWrite = lastWrite
-      .then(async () => setup.store.save(change(await setup.store.load())))
-      .catch(() => {});
-    return lastWrite;
-  };
+  const storeInTurn = pLimit(1);
+  const rewrite = (change: (saved: SavedAnswer[]) => SavedAnswer[]) =>
+    storeInTurn(async () => store.save(change(await store.load()))).catch(
+      () => {},
+    );
 
-  async function sendUntilAcknowledged(answer: SavedAnswer) {
-    while (!stopped) {
-      try {
-        const sale = await send(setup.call, answer);
-        if (!stopped) setup.onSale(sale);
-        return true;
-      } catch (error) {
-        // A refusal after a stop may only mean that another shop is signed in.
-        if (isFinalRefusal(error) && !stopped) {
-          setup.onRefused(error);
-          return true;
-        }
+  async function send(answer: SavedAnswer): Promise<boolean> {
+    let sale: Sale | null;
+    if (isConfirmation(answer)) {
+      const { saleId: id, body } = answer;
+      sale = await call(confirmPayment, { params: { id }, body });
+      if (sale.id !== id || !findTransfer(sale, body.paymentId)) return false;
+    } else {
+      const { query, ...params } = answer;
+      const reply = await call(forwardHandOff, { params, body: { query } });
+      if (reply.received !== params.token) return false;
+      const id = reply.saleId;
+      sale = id ? await call(getSale, { params: { id } }) : null;
+    }
+    if (sale && !stopped) setup.onSale(sale);
+    return true;
+  }
+
+  async function deliver(answer: SavedAnswer) {
+    const body = unmatchedReportOf(answer);
+    const delivered = await deliverAnswer({
+      send: () => send(answer),
+      reportUnmatched:
+        body &&
+        (async () =>
+          (await call(reportUnmatched, { body })).received === body.key),
+      onRefused: setup.onRefused,
+      running: () => !stopped,
+      pause() {
         cutOff = true;
         report();
-        await pause(setup.retryMs);
-      }
-    }
-    return false;
+        return pause(setup.retryMs);
+      },
+    });
+    queue = queue.filter(other => other !== answer);
+    cutOff = false;
+    report();
+    if (!delivered) return;
+    const text = JSON.stringify(answer);
+    void rewrite(all => all.filter(other => JSON.stringify(other) !== text));
   }
 
-  function enqueue(answer: SavedAnswer, saved: Promise<void>) {
+  async function enqueue(answer: SavedAnswer, saved?: Promise<void>) {
     queue = [...queue, answer];
     report();
-    const line = isConfirmation(answer) ? answer.saleId : answer.token;
-    const delivery = Promise.all([lastDelivery.get(line), saved]).then(
-      async () => {
-        if (!(await sendUntilAcknowledged(answer))) return;
-        queue = queue.filter(other => other !== answer);
-        cutOff = false;
-        if (lastDelivery.get(line) === delivery) lastDelivery.delete(line);
-        report();
-        const text = JSON.stringify(answer);
-        rewrite(all => all.filter(other => JSON.stringify(other) !== text));
-      },
-    );
-    lastDelivery.set(line, delivery);
-    return delivery;
+    const key = isConfirmation(answer) ? answer.saleId : answer.token;
+    const inTurn = lines.get(key) ?? pLimit(1);
+    lines.set(key, inTurn);
+    await inTurn(async () => {
+      await saved;
+      await deliver(answer);
+      if (inTurn.pendingCount === 0) lines.delete(key);
+    });
   }
 
-  const loaded = setup.store.load().then(
-    saved => saved.forEach(answer => enqueue(answer, Promise.resolve())),
-    () => {},
-  );
-  lastWrite = loaded;
+  storeInTurn(async () => {
+    for (const answer of await store.load()) void enqueue(answer);
+  }).catch(() => {});
 
   return {
     deliver: answer =>

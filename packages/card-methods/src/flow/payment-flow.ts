@@ -2,6 +2,7 @@ import type {
   AnswerReason,
   DeviceAnswer,
 } from '@consign/domain/card-devices/answer';
+import type { Callback } from '@consign/domain/card-devices/hand-off-answer';
 import type { CardLink } from '@consign/domain/card-devices/links';
 import type { CardProgress } from '@consign/domain/card-devices/schemas';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
@@ -11,7 +12,6 @@ import { findTransfer } from '@consign/domain/sales/transfers';
 import type { CardRequest, CardResult } from '../card-method';
 
 import {
-  type Callback,
   type Confirmation,
   createAnswerOutbox,
   type OutboxSetup,
@@ -27,6 +27,8 @@ const LISTEN_MS = 600_000;
 export interface Attempt {
   phase: 'connecting' | 'waiting' | 'unanswered';
   reason?: AnswerReason;
+  /** What a payment app last said, in its own words. */
+  words?: string;
   /** The bridge that should take the request is not running. */
   deviceOffline?: boolean;
 }
@@ -55,19 +57,27 @@ interface Running {
   /** Only the first result is the outcome of `start`. */
   settle(result: CardResult): void;
   withdrawn: boolean;
+  asked: Confirmation['asked'];
 }
 
 const asAnswerStatus = (
   status: Exclude<PaymentStatus, 'open'>,
 ): AnswerStatus => (status === 'unknown' ? 'timeout' : status);
 
+const askedOf = ({ amount, action, device }: CardRequest) => ({
+  amount,
+  action,
+  deviceId: device?.id,
+});
+
 const confirmationOf = (
-  { saleId, paymentId }: CardRequest,
+  request: CardRequest,
   { status, amount, card, reason }: DeviceAnswer,
 ): Confirmation => ({
-  saleId,
+  saleId: request.saleId,
+  asked: askedOf(request),
   body: {
-    paymentId,
+    paymentId: request.paymentId,
     status: asAnswerStatus(status),
     providerRef: card?.authorisation,
     source: 'device',
@@ -98,7 +108,12 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
 
     let settle: Running['settle'] = () => {};
     const result = new Promise<CardResult>(resolve => (settle = resolve));
-    const state: Running = { result, settle, withdrawn: false };
+    const state: Running = {
+      result,
+      settle,
+      withdrawn: false,
+      asked: askedOf(request),
+    };
     running.set(paymentId, state);
 
     const answered = (answer: DeviceAnswer) => {
@@ -109,7 +124,7 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
           : { reason },
       );
       const confirmation = confirmationOf(request, answer);
-      outbox.deliver(confirmation);
+      void outbox.deliver(confirmation);
       settle({
         status: confirmation.body.status,
         providerRef: answer.card?.authorisation,
@@ -121,6 +136,7 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
       stage,
       status,
       reason,
+      words,
       deviceOnline,
     }: CardProgress) => {
       if (stopped) return;
@@ -128,6 +144,7 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
       show({
         ...(stage === 'sent' && { phase: 'waiting' }),
         reason: reason ?? attempt.reason,
+        words,
         deviceOffline: stage === 'waiting' && !deviceOnline,
       });
       if (status === 'open') return;
@@ -143,7 +160,7 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
       show({ phase: 'unanswered' });
       settle({ status: 'timeout' });
     }, setup.timeoutMs ?? ANSWER_TIMEOUT_MS);
-    result.then(() => clearTimeout(timer));
+    void result.then(() => clearTimeout(timer));
 
     const listenUntil = Date.now() + LISTEN_MS;
     const report: LinkReport = {
@@ -151,7 +168,7 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
       answered,
       stillWanted: () => !state.withdrawn && !stopped,
       watchServer: () =>
-        watchServer({
+        void watchServer({
           call: setup.call,
           paymentId,
           retryMs: setup.retryMs,
@@ -172,7 +189,7 @@ export function createPaymentFlow(setup: FlowSetup): PaymentFlow {
       if (state) state.withdrawn = true;
       state?.settle(result);
       const body = { paymentId, ...result, source: 'hand' } as const;
-      return outbox.deliver({ saleId, body });
+      return outbox.deliver({ saleId, body, asked: state?.asked });
     },
     passOnCallback: outbox.deliver,
     stop() {

@@ -8,7 +8,7 @@ export const createDirectLink = (connect: Connect): DeviceLink => ({
   ask({ device, action, amount }, report) {
     if (!device) return report.answered(notSent('not_sent'));
     const { host, port, tillNumber, lineEnding } = device;
-    askTerminal(
+    void askTerminal(
       connect,
       { host, port },
       { action, amount, tillNumber, lineEnding },

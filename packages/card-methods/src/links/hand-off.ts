@@ -1,13 +1,12 @@
 import { isRefusal } from '@consign/domain/api/refusal';
 import {
-  callbackKind,
   handOffLink,
   type HandOffPlatform,
+  type TillKind,
 } from '@consign/domain/card-devices/hand-off';
 import { startHandOff } from '@consign/domain/card-devices/routes';
 
 import type { CardRequest } from '../card-method';
-import type { Callback } from '../flow/answer-outbox';
 import {
   type DeviceLink,
   type LinkReport,
@@ -18,8 +17,12 @@ import type { ServerCall } from '../flow/server-call';
 
 export interface PaymentApp {
   platform: HandOffPlatform | null;
-  callbackBase(): string;
-  /** Rejects if no app takes the link. */
+  till: TillKind;
+  server(): string;
+  /**
+   * Resolves once another app has taken the link. If none does, the phone app
+   * rejects; a browser cannot tell, and never resolves.
+   */
   open(link: string): Promise<void>;
   /** Resolves when the till is next in front again. */
   untilBack(): Promise<void>;
@@ -40,28 +43,29 @@ export function createHandOffLink(
     }, graceMs);
 
   async function handOff(request: CardRequest, report: LinkReport) {
-    const { platform } = app;
+    const { platform, till } = app;
     const template = platform && request.device?.handOff[platform];
     if (!template) return report.answered(notSent('not_sent'));
 
     const { amount, paymentId } = request;
     const { token } = await call(startHandOff, {
       params: { id: paymentId },
-      body: { platform },
+      body: { platform, till },
     });
     if (!report.stillWanted()) return;
-    const callbackBase = app.callbackBase();
+    const server = app.server();
     const back = app.untilBack();
+    // Before the app opens, since one beside the till never hides it.
+    report.watchServer();
     await app.open(
-      handOffLink(template, { amount, paymentId, token, callbackBase }),
+      handOffLink(template, { amount, paymentId, token, server, till }),
     );
     report.sent();
-    report.watchServer();
-    back.then(() => giveUpSoon(report));
+    await back;
+    giveUpSoon(report);
   }
 
   function resume(_: CardRequest, report: LinkReport) {
-    report.sent();
     report.watchServer();
     giveUpSoon(report);
   }
@@ -76,13 +80,4 @@ export function createHandOffLink(
     },
     resume,
   };
-}
-
-/** Reads `consigntill://hand-off/TOKEN/KIND?QUERY`; null for any other link. */
-export function readCallbackLink(link: string): Callback | null {
-  const [, token, named, query = ''] =
-    /^consigntill:\/+hand-off\/([\w.-]+)\/(\w+)\/?(?:\?([^#]*))?/.exec(link) ??
-    [];
-  const { data: kind } = callbackKind.safeParse(named);
-  return token && kind ? { token, kind, query } : null;
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@consign/domain/api/refusal';
+import { bridgeReasons } from '@consign/domain/bridge/reasons';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -18,11 +19,7 @@ export async function bridgeOfToken(db: Db, token: string): Promise<BridgeRow> {
     .where('tokenHash', '=', hashSecret(token))
     .executeTakeFirst();
   if (bridge) return bridge;
-  throw new Refusal(
-    401,
-    'unauthorized',
-    'This bridge was removed or replaced. Make a new pairing code in Settings.',
-  );
+  throw new Refusal(401, 'unauthorized', bridgeReasons.revoked());
 }
 
 export async function updateBridge(

@@ -2,8 +2,10 @@ import type { FastifyRequest } from 'fastify';
 
 import { notFound } from '@consign/domain/api/refusal';
 import * as protocol from '@consign/domain/bridge/protocol';
+import { bridgeReasons } from '@consign/domain/bridge/reasons';
 import * as routes from '@consign/domain/bridge/routes';
 import { isRunning } from '@consign/domain/bridge/schemas';
+import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
 import { WATCH_MS } from '@consign/domain/card-devices/routes';
 
 import type { Context } from '../../context';
@@ -13,8 +15,9 @@ import { type Api, bearerToken } from '../../http/api';
 import { limitRate } from '../../http/rate-limit';
 import { recordAnswer } from '../card-devices/answers';
 import { readDevice, viewShop } from '../card-devices/device-rows';
-import { assertFree } from '../card-devices/payment-hook';
+import { assertAddressInUse, assertFree } from '../card-devices/payment-hook';
 import { findRequest, updateRequest } from '../card-devices/request-rows';
+import { addUnmatched } from '../card-devices/unmatched';
 
 import { bridgeOfToken } from './bridges';
 import { endJob, findJob, queueJob } from './jobs';
@@ -27,7 +30,7 @@ import { takeWork } from './work';
 async function handedRequest(write: ShopWrite, bridgeId: string, id: string) {
   const request = await findRequest(write, id);
   const handed = request?.deviceId === bridgeId && request.handedAt !== null;
-  if (!handed) throw notFound('payment');
+  if (!handed) throw notFound(cardDevicesReasons.paymentNotFound());
   return request;
 }
 
@@ -54,16 +57,22 @@ function serveBridges(api: Api, ctx: Context): void {
       if (stage === 'handed') await updateRequest(write, id, { stage: 'sent' });
     }),
   );
-  api.handle(protocol.reportAnswer, ({ params: { id }, body, request }) =>
-    asBridge(request, async (write, bridgeId) =>
-      recordAnswer(
-        write,
-        await handedRequest(write, bridgeId, id),
-        'device',
-        body,
-      ),
-    ),
+  api.handle(
+    protocol.reportAnswer,
+    async ({ params: { id }, body, request }) => {
+      await asBridge(request, async (write, bridgeId) => {
+        const handed = await handedRequest(write, bridgeId, id);
+        await recordAnswer(write, handed, 'device', body);
+      });
+      return { received: id };
+    },
   );
+  api.handle(protocol.reportUnmatchedAnswer, async ({ body, request }) => {
+    await asBridge(request, (write, deviceId) =>
+      addUnmatched(write, { ...body, deviceId }),
+    );
+    return { received: body.key };
+  });
   api.handle(protocol.reportJob, ({ params, body, request }) =>
     asBridge(request, (write, bridgeId) =>
       endJob(write, bridgeId, { ...params, ...body }),
@@ -74,8 +83,10 @@ function serveBridges(api: Api, ctx: Context): void {
 function serveTills(api: Api, ctx: Context): void {
   api.handle(routes.testBridgedDevice, ({ session, params, body }) =>
     writeShop(ctx, session, async write => {
+      const device = await readDevice(write, params.id);
       // A second connection could upset a payment that the terminal is showing.
-      assertFree(await readDevice(write, params.id));
+      assertFree(device);
+      assertAddressInUse(device);
       return queueJob(write, params.id, body);
     }),
   );
@@ -103,7 +114,7 @@ function serveTills(api: Api, ctx: Context): void {
         read: () => findJob(viewShop(ctx, session), id),
         ready: found => !found || !isRunning(found),
       });
-      if (!job) throw notFound('job');
+      if (!job) throw notFound(bridgeReasons.jobNotFound());
       return job;
     },
   );

@@ -1,4 +1,5 @@
 import { conflict, notFound } from '@consign/domain/api/refusal';
+import { bridgeReasons } from '@consign/domain/bridge/reasons';
 import {
   type BridgeJob,
   type BridgeWork,
@@ -9,6 +10,7 @@ import { instantAfter } from '@consign/domain/time/shop-time';
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
+import type { ShopView } from '../card-devices/device-rows';
 
 import { announceWork, isOnline } from './bridges';
 import { wake } from './long-poll';
@@ -22,7 +24,7 @@ const selectJobs = (db: Db, shopId: string) =>
   db.selectFrom('bridgeJobs').where('shopId', '=', shopId);
 
 export async function findJob(
-  { db, shopId, now }: Pick<ShopWrite, 'db' | 'shopId' | 'now'>,
+  { db, shopId, ctx }: ShopView,
   id: string,
 ): Promise<BridgeJob | undefined> {
   const job = await selectJobs(db, shopId)
@@ -30,6 +32,7 @@ export async function findJob(
     .where('id', '=', id)
     .executeTakeFirst();
   if (!job) return undefined;
+  const now = ctx.now().toISOString();
   return {
     id,
     status: isRunning(job) && job.deadline <= now ? 'lost' : job.status,
@@ -42,18 +45,18 @@ export async function queueJob(
   bridgeId: string,
   { id, data }: { id: string; data?: string },
 ): Promise<BridgeJob> {
-  const { db, shopId, now } = write;
+  const { db, shopId } = write;
+  const now = write.ctx.now().toISOString();
   const known = await findJob(write, id);
   if (known) return known;
   const bridge = await findRow(db, 'bridges', shopId, bridgeId);
   if (!bridge?.[data ? 'printer' : 'terminal']) {
-    throw notFound(data ? 'printer' : 'bridged device');
+    throw notFound(
+      data ? bridgeReasons.printerNotFound() : bridgeReasons.deviceNotFound(),
+    );
   }
   if (!isOnline(bridge.onlineUntil, now)) {
-    throw conflict(
-      'bridge_offline',
-      'The bridge is not running. Start it on the shop’s computer.',
-    );
+    throw conflict('bridge_offline', bridgeReasons.offline());
   }
   await db
     .deleteFrom('bridgeJobs')
@@ -71,10 +74,7 @@ export async function queueJob(
     .where('status', '=', 'waiting')
     .execute();
   if (waiting.length >= MAX_WAITING) {
-    throw conflict(
-      'bridge_busy',
-      'The bridge has too much waiting. Try again in a moment.',
-    );
+    throw conflict('bridge_busy', bridgeReasons.overloaded());
   }
   await db
     .insertInto('bridgeJobs')
@@ -99,7 +99,7 @@ export async function handOverJobs(
     .select(['id', 'data'])
     .where('bridgeId', '=', bridgeId)
     .where('status', '=', 'waiting')
-    .where('deadline', '>', write.now)
+    .where('deadline', '>', write.ctx.now().toISOString())
     .orderBy('deadline')
     .execute();
   if (jobs.length === 0) return [];

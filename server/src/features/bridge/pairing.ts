@@ -8,6 +8,7 @@ import {
   plainCode,
 } from '@consign/domain/bridge/command';
 import type { pairBridge } from '@consign/domain/bridge/protocol';
+import { bridgeReasons } from '@consign/domain/bridge/reasons';
 import { type Pairing, PAIRING_MINUTES } from '@consign/domain/bridge/schemas';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
@@ -29,7 +30,7 @@ export async function newPairingCode(
   const code = Array.from({ length: CODE_LENGTH }, () =>
     CODE_LETTERS.charAt(randomInt(CODE_LETTERS.length)),
   ).join('');
-  const codeExpiresAt = instantAfter(write.now, PAIRING_MINUTES * 60_000);
+  const codeExpiresAt = instantAfter(write.ctx.now(), PAIRING_MINUTES * 60_000);
   const fields = { codeHash: hashSecret(code), codeExpiresAt };
   await write.db
     .insertInto('bridges')
@@ -60,7 +61,7 @@ async function bridgeOfCode(db: Db, code: string, now: string) {
   throw new Refusal(
     401,
     'bad_code',
-    `This pairing code is wrong, used, or more than ${PAIRING_MINUTES} minutes old. Make a new one in Settings.`,
+    bridgeReasons.badCode({ minutes: PAIRING_MINUTES }),
   );
 }
 
@@ -68,10 +69,7 @@ async function bridgeOfCode(db: Db, code: string, now: string) {
 async function assertNoAnswerAwaited(write: ShopWrite, deviceId: string) {
   const { name, online, busyWith } = await readDevice(write, deviceId);
   if (!online || !busyWith) return;
-  throw conflict(
-    'device_busy',
-    `${name} is in the middle of a payment. Finish it, or clear the device in Settings, then run this command again.`,
-  );
+  throw conflict('device_busy', bridgeReasons.midPayment({ name }));
 }
 
 export async function redeemPairingCode(
@@ -81,12 +79,10 @@ export async function redeemPairingCode(
   const { shopId } = await bridgeOfCode(ctx.db, code, ctx.now().toISOString());
   return writeShop(ctx, { shopId }, async write => {
     // Again under the lock, so that only one of two bridges gets it.
-    const bridge = await bridgeOfCode(write.db, code, write.now);
+    const bridge = await bridgeOfCode(write.db, code, ctx.now().toISOString());
     if (Boolean(bridge.terminal) !== terminal) {
       throw badInput(
-        terminal
-          ? 'This code is for a printer alone. For a terminal, take the code in Settings, Card devices.'
-          : 'This code is for a card terminal. Add --terminal HOST:PORT.',
+        terminal ? bridgeReasons.printerCode() : bridgeReasons.terminalCode(),
       );
     }
     if (terminal) await assertNoAnswerAwaited(write, bridge.id);
@@ -96,6 +92,7 @@ export async function redeemPairingCode(
       codeHash: null,
       codeExpiresAt: null,
       onlineUntil: null,
+      terminalAddress: null,
     });
     wake(write, bridge.id);
     return { bridgeId: bridge.id, token, shopName: write.shop.name };

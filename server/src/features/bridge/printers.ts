@@ -1,5 +1,7 @@
 import { badInput, forbidden, notFound } from '@consign/domain/api/refusal';
+import { bridgeReasons } from '@consign/domain/bridge/reasons';
 import type { BridgePrinter, Pairing } from '@consign/domain/bridge/schemas';
+import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
 
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
@@ -13,7 +15,7 @@ const MAX_PRINTER_BRIDGES = 100;
 export async function readPrinters({
   db,
   shopId,
-  now,
+  ctx,
 }: ShopView): Promise<BridgePrinter[]> {
   const rows = await db
     .selectFrom('bridges as b')
@@ -28,7 +30,7 @@ export async function readPrinters({
   return rows.map(({ id, name, onlineUntil }) => ({
     id,
     deviceName: name,
-    online: isOnline(onlineUntil, now),
+    online: isOnline(onlineUntil, ctx.now().toISOString()),
   }));
 }
 
@@ -37,16 +39,16 @@ export async function newPrinterCode(
   id: string,
 ): Promise<Pairing> {
   if (write.shop.practice)
-    throw forbidden('A practice shop cannot reach a real device.');
+    throw forbidden(cardDevicesReasons.realDeviceInPractice());
   if ((await readDevices(write)).some(device => device.id === id)) {
-    throw badInput('This id belongs to a card device.');
+    throw badInput(bridgeReasons.idOfDevice());
   }
   await write.db
     .deleteFrom('bridges')
     .where('shopId', '=', write.shopId)
     .where('terminal', '=', 0)
     .where('tokenHash', 'is', null)
-    .where('codeExpiresAt', '<', write.now)
+    .where('codeExpiresAt', '<', write.ctx.now().toISOString())
     .execute();
   const others = await write.db
     .selectFrom('bridges')
@@ -57,7 +59,7 @@ export async function newPrinterCode(
     .execute();
   if (others.length >= MAX_PRINTER_BRIDGES) {
     throw badInput(
-      `A shop can have ${MAX_PRINTER_BRIDGES} bridged printers at most.`,
+      bridgeReasons.tooManyPrinters({ most: MAX_PRINTER_BRIDGES }),
     );
   }
   return newPairingCode(write, { id, terminal: 0 });
@@ -68,6 +70,7 @@ export async function removePrinter(
   id: string,
 ): Promise<void> {
   const bridge = await findRow(write.db, 'bridges', write.shopId, id);
-  if (!bridge || bridge.terminal) throw notFound('printer');
+  if (!bridge || bridge.terminal)
+    throw notFound(bridgeReasons.printerNotFound());
   await revokeBridge(write, id);
 }

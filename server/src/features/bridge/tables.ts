@@ -7,6 +7,8 @@ export interface BridgeRow {
   terminal: 0 | 1;
   /** Whether it was last started with `--printer`. */
   printer: 0 | 1;
+  /** Where it sends amounts, as `host:port`; null if it has not said. */
+  terminalAddress: string | null;
   tokenHash: string | null;
   codeHash: string | null;
   codeExpiresAt: string | null;

@@ -21,13 +21,14 @@ async function handOverPayment(
   write: ShopWrite,
   deviceId: string,
 ): Promise<BridgeWork[]> {
-  const { busyWith, tillNumber, lineEnding } = await readDevice(
+  const { busyWith, staleAddress, tillNumber, lineEnding } = await readDevice(
     write,
     deviceId,
   );
+  if (staleAddress) return [];
   const request = busyWith && (await findRequest(write, busyWith.paymentId));
   if (request?.stage !== 'waiting' || !request.deadline) return [];
-  const liveForMs = Date.parse(request.deadline) - Date.parse(write.now);
+  const liveForMs = Date.parse(request.deadline) - write.ctx.now().getTime();
   if (liveForMs <= 0) return [];
 
   const { paymentId: id, action, amount } = request;
@@ -46,13 +47,14 @@ async function handOverPayment(
 async function markOnline(
   ctx: Context,
   { shopId, id }: BridgeRow,
-  { printer, wait, reply }: WorkCall,
+  { printer, terminal, wait, reply }: WorkCall,
 ): Promise<void> {
   const onlineFor = GRACE_MS + (wait ? WORK_WAIT_MS : 0);
   const onlineUntil = instantAfter(ctx.now(), onlineFor);
   await updateBridge({ db: ctx.db, shopId }, id, {
     onlineUntil,
     printer: printer ? 1 : 0,
+    ...(terminal && { terminalAddress: terminal }),
   });
   reply.raw.once('close', () => {
     if (reply.raw.writableEnded || ctx.closing.aborted) return;
@@ -72,6 +74,7 @@ async function markOnline(
 export interface WorkCall {
   token: string;
   printer: boolean;
+  terminal?: string;
   wait: boolean;
   reply: FastifyReply;
 }

@@ -1,4 +1,5 @@
 import type { DeviceAnswer } from '@consign/domain/card-devices/answer';
+import { linkRules } from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import type { AnswerSource, Sale } from '@consign/domain/sales/schemas';
 
@@ -48,10 +49,7 @@ export async function clearDevice(
 /** What was never handed over cannot have been charged. Anything else may have. */
 function overdueAnswer({ stage, link }: CardRequestRow): DeviceAnswer {
   if (stage !== 'waiting') return { status: 'unknown', reason: 'no_answer' };
-  return {
-    status: 'cancelled',
-    reason: link === 'bridge' ? 'unreachable' : 'not_sent',
-  };
+  return { status: 'cancelled', reason: linkRules[link].notTaken };
 }
 
 /** The server owns the time limit, so it holds when a till or a bridge has died. */

@@ -66,9 +66,9 @@ test('a real shop has no stand-in, and a practice shop no real device', async ()
   expect((await cardShop(real).trySale(standIns[0])).reply.status).toBe(404);
   const keyed = await cardShop(real).addDevice({ link: 'keyed' });
   expect(
-    (await ok(real.patch(`/card-devices/${keyed.id}`, { link: 'stand_in' })))
-      .link,
-  ).toBe('keyed');
+    (await real.patch(`/card-devices/${keyed.id}`, { link: 'stand_in' }))
+      .status,
+  ).toBe(403);
 
   for (const fields of [
     direct,

@@ -1,5 +1,12 @@
 import { notFound } from '@consign/domain/api/refusal';
-import type { CardDevice } from '@consign/domain/card-devices/schemas';
+import { addressText } from '@consign/domain/card-devices/address';
+import { storedTemplates } from '@consign/domain/card-devices/hand-off';
+import { linkRules } from '@consign/domain/card-devices/links';
+import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
+import {
+  type CardDevice,
+  handOffTrial,
+} from '@consign/domain/card-devices/schemas';
 
 import type { Context } from '../../context';
 import type { ShopWrite, Writer } from '../../db/shop-write';
@@ -9,12 +16,12 @@ import { isOnline } from '../bridge/bridges';
 import type { CardDeviceRow } from './tables';
 
 /** A write, or a plain read of one shop. */
-export type ShopView = Pick<ShopWrite, 'db' | 'shopId' | 'now'>;
+export type ShopView = Pick<ShopWrite, 'db' | 'shopId' | 'ctx'>;
 
 export const viewShop = (ctx: Context, { shopId }: Writer): ShopView => ({
   db: ctx.db,
   shopId,
-  now: ctx.now().toISOString(),
+  ctx,
 });
 
 const selectDevices = (db: Db, shopId: string) =>
@@ -33,6 +40,7 @@ const selectDevices = (db: Db, shopId: string) =>
       'b.tokenHash',
       'b.codeHash',
       'b.onlineUntil',
+      'b.terminalAddress',
       'r.saleId',
       'r.amount',
     ])
@@ -43,8 +51,9 @@ type Joined = Awaited<
   ReturnType<ReturnType<typeof selectDevices>['execute']>
 >[number];
 
-function toDevice(row: Joined, now: string): CardDevice {
-  const bridged = row.link === 'bridge';
+function toDevice(row: Joined, ctx: Context): CardDevice {
+  const bridged = linkRules[row.link].bridged;
+  const moved = row.host !== '' && row.terminalAddress !== addressText(row);
   const { busyPaymentId: paymentId, saleId, amount } = row;
   return {
     id: row.id,
@@ -57,8 +66,10 @@ function toDevice(row: Joined, now: string): CardDevice {
     port: row.port,
     tillNumber: row.tillNumber,
     lineEnding: row.lineEnding === 1,
-    handOff: JSON.parse(row.handOff) as CardDevice['handOff'],
-    online: !bridged || isOnline(row.onlineUntil, now),
+    handOff: storedTemplates.parse(JSON.parse(row.handOff)),
+    trial: row.trial ? handOffTrial.parse(JSON.parse(row.trial)) : null,
+    staleAddress: moved ? row.terminalAddress : null,
+    online: !bridged || isOnline(row.onlineUntil, ctx.now().toISOString()),
     paired: !bridged || row.tokenHash !== null,
     codeUnused: row.codeHash !== null,
     busyWith:
@@ -69,24 +80,24 @@ function toDevice(row: Joined, now: string): CardDevice {
 export async function readDevices({
   db,
   shopId,
-  now,
+  ctx,
 }: ShopView): Promise<CardDevice[]> {
   const rows = await selectDevices(db, shopId)
     .orderBy('d.createdAt')
     .orderBy('d.id')
     .execute();
-  return rows.map(row => toDevice(row, now));
+  return rows.map(row => toDevice(row, ctx));
 }
 
 export async function readDevice(
-  { db, shopId, now }: ShopView,
+  { db, shopId, ctx }: ShopView,
   id: string,
 ): Promise<CardDevice> {
   const row = await selectDevices(db, shopId)
     .where('d.id', '=', id)
     .executeTakeFirst();
-  if (!row) throw notFound('card device');
-  return toDevice(row, now);
+  if (!row) throw notFound(cardDevicesReasons.deviceNotFound());
+  return toDevice(row, ctx);
 }
 
 export async function updateDeviceRow(

@@ -1,30 +1,33 @@
 import { badInput, conflict } from '@consign/domain/api/refusal';
-import {
-  assertLinkAllowed,
-  type CardLink,
-} from '@consign/domain/card-devices/links';
+import { addressText } from '@consign/domain/card-devices/address';
+import { type CardLink, linkRules } from '@consign/domain/card-devices/links';
+import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
 import {
   type CardDevice,
   defaultDeviceSettings,
+  type DeviceChanges,
   type DeviceSettings,
   MAX_CARD_DEVICES,
-  missingSetting,
   type NewCardDevice,
 } from '@consign/domain/card-devices/schemas';
 
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
-import { revokeBridge } from '../bridge/bridges';
+import { revokeBridge, updateBridge } from '../bridge/bridges';
 import { newPairingCode } from '../bridge/pairing';
 
 import { readDevice, readDevices, updateDeviceRow } from './device-rows';
-import { assertFree } from './payment-hook';
+import { assertFree, assertLinkAllowed } from './payment-hook';
 
 function settingsRow(link: CardLink, settings: DeviceSettings) {
-  const missing = missingSetting(link, settings);
-  if (missing) throw badInput(`${missing.field}: ${missing.message}`);
+  const { needs } = linkRules[link];
+  if (needs === 'host' && !settings.host)
+    throw badInput(cardDevicesReasons.hostMissing());
+  if (needs === 'handOff' && !settings.handOff.ios && !settings.handOff.android)
+    throw badInput(cardDevicesReasons.templateMissing());
   const { name, feePercent, feeFixed, host, port, tillNumber } = settings;
   return {
+    link,
     name,
     feePercent,
     feeFixed,
@@ -41,8 +44,8 @@ export async function renewCode(
   id: string,
 ): Promise<CardDevice> {
   const device = await readDevice(write, id);
-  if (device.link !== 'bridge') {
-    throw badInput(`${device.name} does not use the bridge.`);
+  if (!linkRules[device.link].bridged) {
+    throw badInput(cardDevicesReasons.notBridged({ name: device.name }));
   }
   const pairing = await newPairingCode(write, { id, terminal: 1 });
   return { ...device, ...pairing, codeUnused: true };
@@ -55,9 +58,9 @@ export async function addDevice(
   const devices = await readDevices(write);
   const known = devices.find(device => device.id === id);
   if (known) return known;
-  assertLinkAllowed({ method, link }, write.shop.practice === 1);
+  assertLinkAllowed(write, { method, link });
   if (devices.length >= MAX_CARD_DEVICES) {
-    throw badInput(`A shop can have ${MAX_CARD_DEVICES} card devices at most.`);
+    throw badInput(cardDevicesReasons.tooMany({ most: MAX_CARD_DEVICES }));
   }
   const added = await write.db
     .insertInto('cardDevices')
@@ -65,7 +68,6 @@ export async function addDevice(
       shopId: write.shopId,
       id,
       method,
-      link,
       createdAt: write.now,
       ...settingsRow(link, { ...defaultDeviceSettings, ...settings }),
     })
@@ -73,22 +75,40 @@ export async function addDevice(
     .returning('id')
     .executeTakeFirst();
   if (!added || (await findRow(write.db, 'bridges', write.shopId, id))) {
-    throw conflict(
-      'id_taken',
-      'This id belongs to a printer or a removed device.',
-    );
+    throw conflict('id_taken', cardDevicesReasons.idTaken());
   }
-  return link === 'bridge' ? renewCode(write, id) : readDevice(write, id);
+  return linkRules[link].bridged ? renewCode(write, id) : readDevice(write, id);
+}
+
+/** A bridge of an earlier release never says its address, so the one that it was given stands in. */
+async function rememberBridgeAddress(write: ShopWrite, device: CardDevice) {
+  if (!device.host || !device.paired || device.staleAddress) return;
+  await updateBridge(write, device.id, {
+    terminalAddress: addressText(device),
+  });
 }
 
 export async function changeDevice(
   write: ShopWrite,
   id: string,
-  changes: Partial<DeviceSettings>,
+  changes: DeviceChanges,
 ): Promise<CardDevice> {
   const before = await readDevice(write, id);
   const after = { ...before, ...changes };
-  await updateDeviceRow(write, id, settingsRow(before.link, after));
+  const row = settingsRow(after.link, after);
+  const relinked = after.link !== before.link;
+  const moved = addressText(after) !== addressText(before);
+  // An amount that is on its way must not be sent somewhere else.
+  if (relinked || moved) assertFree(before);
+  if (relinked) {
+    assertLinkAllowed(write, after);
+    await revokeBridge(write, id);
+  } else if (moved) await rememberBridgeAddress(write, before);
+  const retemplated = row.handOff !== JSON.stringify(before.handOff);
+  await updateDeviceRow(write, id, {
+    ...row,
+    ...(retemplated && { trial: null, trialHash: null }),
+  });
 
   // Owners often look their fee up after the first sales, which paid it too.
   const hasFee = (device: CardDevice) =>
@@ -103,7 +123,9 @@ export async function changeDevice(
       .where('feeFixed', '=', 0)
       .execute();
   }
-  return after;
+  return relinked && linkRules[after.link].bridged
+    ? renewCode(write, id)
+    : readDevice(write, id);
 }
 
 export async function removeDevice(

@@ -10,10 +10,11 @@ const ios = {
   link: 'payapp://pay?a={amount}&back={callback}',
   successField: 'state',
   successValue: 'ok',
+  failureValues: 'failed',
   referenceField: 'tx',
 };
 
-async function handedOff() {
+async function handedOff(till?) {
   const owner = await server.newShop();
   const shop = cardShop(owner);
   const app = await shop.addDevice({
@@ -23,7 +24,7 @@ async function handedOff() {
   });
   const sale = await shop.sell(app);
   const start = (platform = 'ios') =>
-    owner.post(`/card-payments/${sale.paymentId}/hand-off`, { platform });
+    owner.post(`/card-payments/${sale.paymentId}/hand-off`, { platform, till });
   expect((await start('android')).status).toBe(400);
   const { token } = await ok(start());
   const callBack = query =>
@@ -49,16 +50,113 @@ test('the payment app is opened once', async () => {
   expect((await start()).body.error.code).toBe('already_sent');
 });
 
-test('a token is spent by its first clear result', async () => {
-  const { shop, sale, callBack } = await handedOff();
-  await callBack('something=else');
-  expect((await shop.readSale(sale)).payments[0].status).toBe('unknown');
-  await callBack('state=failed');
-  expect((await callBack('state=ok')).body).toContain('Card declined');
+test('pending is unknown, in the app’s words, and the approval after it pays', async () => {
+  const { owner, shop, sale, callBack } = await handedOff();
+  const page = await callBack('state=pending&message=<Bank>+is+slow');
+  expect(page.body).toContain('pending · &#60;Bank&#62; is slow');
+  expect(await ok(owner.get(`/card-payments/${sale.paymentId}`))).toMatchObject(
+    {
+      status: 'unknown',
+      words: 'pending · <Bank> is slow',
+    },
+  );
+  await callBack('state=ok');
   expect(await shop.readSale(sale)).toMatchObject({
-    status: 'failed',
+    status: 'paid',
     toReturn: 0,
   });
+});
+
+test('a second card’s approval after a decline is money to return, and spends the token', async () => {
+  const { shop, sale, callBack } = await handedOff();
+  expect((await callBack('state=failed')).body).toContain('Card declined');
+  expect((await callBack('state=ok')).body).toContain('Money to return');
+  expect((await callBack('state=failed')).body).toContain('Payment accepted');
+  expect(await shop.readSale(sale)).toMatchObject({
+    status: 'failed',
+    toReturn: 2500,
+  });
+});
+
+test.each([
+  ['', 'state=failed'],
+  ['', 'state=ok'],
+  ['ok', 'state=pending'],
+])(
+  'an earlier release’s template with the paid value %j leaves %s unknown',
+  async (successValue, query) => {
+    const { owner, shop, app, sale, callBack } = await handedOff();
+    const old = {
+      link: ios.link,
+      successField: 'state',
+      successValue,
+      referenceField: '',
+    };
+    const { db } = server.ctx;
+    await db
+      .updateTable('cardRequests')
+      .set({ template: JSON.stringify(old) })
+      .where('paymentId', '=', sale.paymentId)
+      .execute();
+    await db
+      .updateTable('cardDevices')
+      .set({ handOff: JSON.stringify({ ios: old }) })
+      .where('id', '=', app.id)
+      .execute();
+    await callBack(query);
+    expect((await shop.readSale(sale)).payments[0].status).toBe('unknown');
+    await ok(owner.patch(`/card-devices/${app.id}`, { name: 'Renamed' }));
+  },
+);
+
+test.each([
+  ['phone_app', 'href="consigntill://"', '/app/'],
+  ['installed_web_app', 'from your home screen', 'href'],
+  ['tab', 'href="/app/payment/', 'consigntill:'],
+])(
+  'the page leads back to a till of the kind %s',
+  async (till, shown, hidden) => {
+    const { callBack } = await handedOff(till);
+    const { body } = await callBack('state=ok');
+    expect(body).toContain(shown);
+    expect(body).not.toContain(hidden);
+  },
+);
+
+test.each([
+  '/hand-off',
+  '/hand-off?message=Call+us',
+  '/hand-off/x/answer',
+  '/hand-off/x/y',
+])('%s gives a page that says what to do', async path => {
+  const { status, body } = await server.as().get(path);
+  expect(status).toBe(404);
+  expect(body).toContain('<h1>The till does not know this payment</h1>');
+  expect(body).not.toContain('Call us');
+});
+
+test('a trial shows the answer and its reading, and sells nothing', async () => {
+  const { owner, shop, app } = await handedOff();
+  const { token } = await ok(
+    owner.post(`/card-devices/${app.id}/trial`, { platform: 'ios' }),
+  );
+  expect((await shop.readDevice(app)).trial.result).toBeNull();
+  await server.as().get(`/hand-off?state=ok&tx=T9&echo=${token}`);
+  expect((await shop.readDevice(app)).trial.result).toMatchObject({
+    status: 'paid',
+    reference: 'T9',
+    fields: [
+      { name: 'state', value: 'ok' },
+      { name: 'tx', value: 'T9' },
+      { name: 'echo', value: '…' },
+    ],
+  });
+  expect((await ok(owner.get('/home'))).total).toBe(0);
+
+  const handOff = { ios: { ...ios, successValue: 'paid' } };
+  expect(
+    (await ok(owner.patch(`/card-devices/${app.id}`, { handOff }))).trial,
+  ).toBeNull();
 });
 
 test('an approval after a timeout, a cancel and cash is money to return', async () => {

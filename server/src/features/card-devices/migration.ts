@@ -42,3 +42,30 @@ export const cardDevicesMigration: Migration = () => [
   `create index card_requests_by_callback on card_requests (shop_id, callback_hash)
     where callback_hash is not null`,
 ];
+
+export const cardAnswersMigration: Migration = () => [
+  'alter table card_devices add column trial_hash text',
+  'alter table card_devices add column trial text',
+  'alter table card_requests add column words text',
+  'alter table card_requests add column opened_from text',
+  'alter table bridges add column terminal_address text',
+  // A decline used to spend a callback's token, which only an approval now does.
+  `update card_requests set stage = 'handed'
+    where callback_hash is not null and stage = 'ended' and not exists (
+      select 1 from payments
+      where payments.shop_id = card_requests.shop_id
+        and payments.id = card_requests.payment_id and payments.status = 'paid'
+    )`,
+  `create table unmatched_approvals (
+    shop_id text not null,
+    id text not null,
+    amount integer,
+    action text,
+    device_id text,
+    words text not null,
+    reported_at text not null,
+    reviewed_at text,
+    reviewed_by text,
+    primary key (shop_id, id)
+  )`,
+];

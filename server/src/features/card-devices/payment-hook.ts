@@ -1,15 +1,18 @@
-import { badInput, conflict } from '@consign/domain/api/refusal';
+import { badInput, conflict, forbidden } from '@consign/domain/api/refusal';
 import type {
   CardAction,
   DeviceAnswer,
 } from '@consign/domain/card-devices/answer';
 import {
-  assertLinkAllowed,
   type CardLink,
-  speaksCaisseAp,
+  type CardOption,
+  isTyped,
+  linkRules,
+  linksFor,
+  TYPED_LINK,
 } from '@consign/domain/card-devices/links';
+import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import type { AnswerSource } from '@consign/domain/sales/schemas';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
@@ -25,9 +28,30 @@ export function assertFree({ id, name, busyWith }: CardDevice): void {
   if (!busyWith) return;
   throw conflict(
     'device_busy',
-    `${name} may still be showing ${formatMoney(busyWith.amount)}. Press its red key, then clear it.`,
+    cardDevicesReasons.busy({ name, amount: busyWith.amount }),
     { deviceId: id, ...busyWith },
   );
+}
+
+/** The old address may now be another counter's terminal. */
+export function assertAddressInUse({ name, staleAddress }: CardDevice): void {
+  if (!staleAddress) return;
+  throw conflict(
+    'bridge_address',
+    cardDevicesReasons.oldAddress({ name, address: staleAddress }),
+  );
+}
+
+export function assertLinkAllowed(
+  write: ShopWrite,
+  { method, link }: { method: CardOption; link: CardLink },
+): void {
+  const practice = write.shop.practice === 1;
+  if (linksFor(method, practice).includes(link)) return;
+  if (practice) throw forbidden(cardDevicesReasons.realDeviceInPractice());
+  throw linkRules[link].pretend
+    ? forbidden(cardDevicesReasons.pretendInRealShop())
+    : badInput(cardDevicesReasons.wrongLink());
 }
 
 export interface DeviceClaim {
@@ -37,24 +61,34 @@ export interface DeviceClaim {
   saleId: string;
   action: CardAction;
   amount: number;
+  /** The cashier types the amount on the device, whatever its link. */
+  keyed?: boolean;
 }
 
 /** Checks a device, puts a new payment, refund or return to it, and gives the link used. */
 export async function claimDevice(
   write: ShopWrite,
-  { deviceId, method, paymentId, saleId, action, amount }: DeviceClaim,
+  { deviceId, method, paymentId, saleId, action, amount, keyed }: DeviceClaim,
 ): Promise<CardLink> {
   const device = await readDevice(write, deviceId);
-  assertLinkAllowed(device, write.shop.practice === 1);
+  assertLinkAllowed(write, device);
   if (device.method !== method) {
-    throw badInput(`${device.name} does not take this kind of payment.`);
+    throw badInput(cardDevicesReasons.wrongMethod({ name: device.name }));
   }
-  assertFree(device);
-
   // A template only asks for money, so the cashier refunds in the payment app itself.
-  const link =
-    device.link === 'hand_off' && action === 'refund' ? 'keyed' : device.link;
-  const deadline = instantAfter(write.now, write.ctx.config.PAYMENT_TIMEOUT_MS);
+  const typed =
+    keyed || (linkRules[device.link].opensApp && action === 'refund');
+  const link = typed ? TYPED_LINK : device.link;
+  const rules = linkRules[link];
+  if (!typed) {
+    assertFree(device);
+    assertAddressInUse(device);
+  }
+
+  const deadline = instantAfter(
+    write.ctx.now(),
+    write.ctx.config.PAYMENT_TIMEOUT_MS,
+  );
   await write.db
     .insertInto('cardRequests')
     .values({
@@ -65,16 +99,16 @@ export async function claimDevice(
       link,
       action,
       amount,
-      stage: link === 'bridge' || link === 'hand_off' ? 'waiting' : 'handed',
+      stage: rules.heardBy === 'server' ? 'waiting' : 'handed',
       feePercent: device.feePercent,
       feeFixed: device.feeFixed,
-      deadline: link === 'keyed' ? null : deadline,
+      deadline: isTyped(link) ? null : deadline,
     })
     .execute();
-  if (speaksCaisseAp(link)) {
+  if (rules.caisseAp) {
     await updateDeviceRow(write, deviceId, { busyPaymentId: paymentId });
   }
-  if (link === 'bridge') await announceWork(write, deviceId);
+  if (rules.bridged) await announceWork(write, deviceId);
   return link;
 }
 
@@ -86,7 +120,8 @@ export interface NotedAnswer extends Pick<DeviceAnswer, 'status' | 'reason'> {
 /**
  * Follows every answer to a card payment, even one that changes nothing. Any
  * answer withdraws what was not yet handed over. Once it was, only the
- * device's own result frees the device.
+ * device's own result frees the device. A payment app can go on to a second
+ * card, so only its approval is final.
  */
 export async function noteAnswer(
   write: ShopWrite,
@@ -95,7 +130,9 @@ export async function noteAnswer(
   const request = await findRequest(write, paymentId);
   if (!request) return;
   const deviceAnswered =
-    status !== 'unknown' && (by === 'device' || by === 'callback');
+    by === 'callback'
+      ? status === 'paid'
+      : by === 'device' && status !== 'unknown';
   const ends = request.stage === 'waiting' || deviceAnswered;
   const keepsReason = request.stage === 'ended' || by === 'hand';
   await updateRequest(write, paymentId, {

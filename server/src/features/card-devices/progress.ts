@@ -1,11 +1,14 @@
 import type { FastifyReply } from 'fastify';
 
 import { notFound } from '@consign/domain/api/refusal';
+import { linkRules } from '@consign/domain/card-devices/links';
+import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
 import { WATCH_MS } from '@consign/domain/card-devices/routes';
 import type { CardProgress } from '@consign/domain/card-devices/schemas';
 import { findTransfer } from '@consign/domain/sales/transfers';
 
 import type { Context } from '../../context';
+import { hashSecret } from '../../secrets';
 import { isOnline } from '../bridge/bridges';
 import { longPoll } from '../bridge/long-poll';
 import { readSale } from '../sales/read-sales';
@@ -28,18 +31,22 @@ async function readState(ctx: Context, shopId: string, paymentId: string) {
       's.version',
       'r.stage',
       'r.reason',
+      'r.words',
       'b.onlineUntil',
     ])
     .where('p.shopId', '=', shopId)
     .where('p.id', '=', paymentId)
     .executeTakeFirst();
-  if (!row) throw notFound('payment');
+  if (!row) throw notFound(cardDevicesReasons.paymentNotFound());
   const { saleId, reason } = row;
   const stage = row.stage ?? 'handed';
+  const words = row.words ?? '';
+  const bridged = row.link !== null && linkRules[row.link].bridged;
   const deviceOnline =
-    row.link !== 'bridge' || isOnline(row.onlineUntil, ctx.now().toISOString());
-  const version = [row.version, stage, reason, deviceOnline].join('.');
-  return { version, saleId, stage, reason, deviceOnline };
+    !bridged || isOnline(row.onlineUntil, ctx.now().toISOString());
+  const said = words && hashSecret(words).slice(0, 8);
+  const version = [row.version, stage, reason, deviceOnline, said].join('.');
+  return { version, saleId, stage, reason, words, deviceOnline };
 }
 
 export interface Watch {
@@ -62,6 +69,6 @@ export async function watchPayment(
   // Read second, so that the sale is never older than the version.
   const sale = await readSale(ctx.db, watch.shopId, state.saleId);
   const payment = findTransfer(sale, watch.id);
-  if (!payment) throw notFound('payment');
+  if (!payment) throw notFound(cardDevicesReasons.paymentNotFound());
   return { ...state, sale, status: payment.status, card: payment.card ?? {} };
 }

@@ -2,6 +2,7 @@ import type {
   AnswerReason,
   CardAction,
 } from '@consign/domain/card-devices/answer';
+import type { TillKind } from '@consign/domain/card-devices/hand-off';
 import type { CardLink, CardOption } from '@consign/domain/card-devices/links';
 import type { RequestStage } from '@consign/domain/card-devices/schemas';
 
@@ -19,6 +20,9 @@ export interface CardDeviceRow {
   lineEnding: 0 | 1;
   /** The templates, as JSON. */
   handOff: string;
+  trialHash: string | null;
+  /** The last "Try it", as JSON. */
+  trial: string | null;
   busyPaymentId: string | null;
   createdAt: string;
   /** A removed device keeps its row, for the reconciliation. */
@@ -46,9 +50,25 @@ export interface CardRequestRow {
   callbackHash: string | null;
   /** The hand-off template that was used, as JSON. */
   template: string | null;
+  openedFrom: TillKind | null;
+  /** What the payment app last said. */
+  words: string | null;
+}
+
+export interface UnmatchedApprovalRow {
+  shopId: string;
+  id: string;
+  amount: number | null;
+  action: CardAction | null;
+  deviceId: string | null;
+  words: string;
+  reportedAt: string;
+  reviewedAt: string | null;
+  reviewedBy: string | null;
 }
 
 export interface CardDevicesTables {
   cardDevices: CardDeviceRow;
   cardRequests: CardRequestRow;
+  unmatchedApprovals: UnmatchedApprovalRow;
 }

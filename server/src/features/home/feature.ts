@@ -2,6 +2,7 @@ import { getHome } from '@consign/domain/home/routes';
 
 import type { Feature } from '../../feature';
 import { todayIn } from '../accounts/shops';
+import { listUnmatched } from '../card-devices/unmatched';
 import { consignorsToPay } from '../consignors/todo';
 import { unclosedSince } from '../drawer/todo';
 import { countOrdersToReceive } from '../marketplace/todo';
@@ -16,6 +17,7 @@ export const homeFeature: Feature = {
       return {
         today,
         ...(await salesTodo(db, shopId, today)),
+        unmatchedApprovals: (await listUnmatched(db, shopId)).length,
         consignorsToPay: await consignorsToPay(db, shopId, today),
         registerOpenSince: await unclosedSince(db, shopId),
         parcelsReady: await countParcelsReady(db, shopId),

@@ -3,9 +3,9 @@ import type { JSX } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
 import { canReach } from '@consign/caisse-ap/client';
+import { linkRules } from '@consign/domain/card-devices/links';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
 import { errorMessage } from '@app/api/errors';
 import { useApiMutation } from '@app/api/hooks';
@@ -15,10 +15,11 @@ import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { connect } from '@app/device/socket';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { bridgeReachesTerminal } from '../bridge-jobs';
-import { whyUnusable } from '../till-device';
+import { obstacleHere } from '../till-device';
 
 async function testDevice({
   id,
@@ -27,21 +28,25 @@ async function testDevice({
   host,
   port,
 }: CardDevice): Promise<void> {
-  const reached =
-    link === 'bridge'
-      ? await bridgeReachesTerminal(id)
-      : await canReach(connect, { host, port });
+  const reached = linkRules[link].bridged
+    ? await bridgeReachesTerminal(id)
+    : await canReach(connect, { host, port });
   if (reached) return;
   throw new Error(
-    `${name} does not answer. Check that it is on, that it is on the shop’s network, and that its IP address has not changed.`,
+    i18n.t(
+      '{name} does not answer. Check that it is on, that it is on the shop’s network, and that its IP address has not changed.',
+      { name },
+    ),
   );
 }
 
 /** For a Caisse-AP device: tests the line or, while it is busy, clears it. */
 export function ConnectionGroup({
   device,
+  usedHere,
 }: {
   device: CardDevice;
+  usedHere: boolean;
 }): JSX.Element | null {
   const { id, name, busyWith } = device;
   const test = useMutation({ mutationFn: testDevice });
@@ -49,10 +54,11 @@ export function ConnectionGroup({
 
   async function askToClear() {
     const sure = await confirm({
-      title: `Is ${name} back on its start screen?`,
-      message:
+      title: i18n.t('Is {name} back on its start screen?', { name }),
+      message: i18n.t(
         'If it still shows the amount, press its red key first. A late approval will still be recorded.',
-      confirmLabel: 'Clear it',
+      ),
+      confirmLabel: i18n.t('Clear it'),
     });
     const body = { paymentId: busyWith?.paymentId };
     if (sure) clear.mutate({ params: { id }, body }, { onError: toastError });
@@ -61,16 +67,18 @@ export function ConnectionGroup({
   if (busyWith) {
     return (
       <Group
-        caption="Busy"
-        footer="It takes no new payment until it answers or is cleared."
+        caption={i18n.t('Busy')}
+        footer={i18n.t(
+          'It takes no new payment until it answers or is cleared.',
+        )}
       >
         <Row
-          label="Payment that it may still show"
-          value={formatMoney(busyWith.amount)}
+          label={i18n.t('Payment that it may still show')}
+          value={i18n.money(busyWith.amount)}
           onPress={() => go('Payment', { saleId: busyWith.saleId })}
         />
         <Row
-          label="Clear the device"
+          label={i18n.t('Clear the device')}
           tone="tint"
           busy={clear.isPending}
           onPress={askToClear}
@@ -78,12 +86,12 @@ export function ConnectionGroup({
       </Group>
     );
   }
-  if (whyUnusable(device)) return null;
+  if (obstacleHere(device)) return null;
   return (
     <>
-      <Group footer="The test charges nothing.">
+      <Group footer={i18n.t('The test charges nothing.')}>
         <Row
-          label="Test the connection"
+          label={i18n.t('Test the connection')}
           tone="tint"
           busy={test.isPending}
           onPress={() => test.mutate(device)}
@@ -93,7 +101,14 @@ export function ConnectionGroup({
         <Banner
           tone="success"
           icon="done"
-          message={`${name} answers. It is ready for payments.`}
+          message={
+            usedHere
+              ? i18n.t('{name} answers. It is ready for payments.', { name })
+              : i18n.t(
+                  '{name} answers, but this till does not use it. To change that, tap “Use it on this till”.',
+                  { name },
+                )
+          }
         />
       )}
       {test.isError && (

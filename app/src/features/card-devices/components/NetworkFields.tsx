@@ -8,6 +8,7 @@ import {
 } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Fold } from '@app/components/Row/Fold';
+import { i18n } from '@app/language/i18n';
 
 import type { DeviceDraft, DeviceValues } from '../device-form';
 
@@ -19,33 +20,41 @@ export function NetworkFields({ control }: Props): JSX.Element {
   const { errors } = useFormState({ control });
   return (
     <Group
-      caption="Where it is on your network"
-      footer="Ask your provider to switch on the till link (“Caisse-AP” or “Concert v3”, over IP) and to give the device a fixed address."
+      caption={i18n.t('Where it is on your network')}
+      footer={i18n.t(
+        'Ask your provider to switch on the till link (“Caisse-AP” or “Concert v3”, over IP) and to give the device a fixed address.',
+      )}
     >
       <TextField
         control={control}
         name="host"
-        label="IP address"
+        label={i18n.t('IP address')}
         kind="url"
-        placeholder="For example 192.168.1.50"
-        hint="Four numbers with dots, shown in the device’s network or Wi-Fi menu."
+        placeholder={i18n.t('For example 192.168.1.50')}
+        hint={i18n.t(
+          'Four numbers with dots, shown in the device’s network or Wi-Fi menu.',
+        )}
       />
       <Fold
-        label="If your provider gave other settings"
+        label={i18n.t('If your provider gave other settings')}
         open={Boolean(errors.port ?? errors.tillNumber)}
       >
         <NumberField
           control={control}
           name="port"
-          label="Port"
-          hint="Nearly always 8888."
+          label={i18n.t('Port')}
+          hint={i18n.t('Nearly always 8888.')}
         />
-        <NumberField control={control} name="tillNumber" label="Till number" />
+        <NumberField
+          control={control}
+          name="tillNumber"
+          label={i18n.t('Till number')}
+        />
         <SwitchField
           control={control}
           name="lineEnding"
-          label="End each request with a line break"
-          detail="Try this if the test works but no amount appears."
+          label={i18n.t('End each request with a line break')}
+          detail={i18n.t('Try this if the test works but no amount appears.')}
         />
       </Fold>
     </Group>

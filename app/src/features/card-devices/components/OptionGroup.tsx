@@ -2,7 +2,8 @@ import type { JSX } from 'react';
 
 import {
   type CardOption,
-  cardOptionNames,
+  cardOptionName,
+  TYPED_LINK,
 } from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
@@ -10,15 +11,18 @@ import { Group } from '@app/components/Group/Group';
 import { PickerRow } from '@app/components/Picker/PickerRow';
 import { Row } from '@app/components/Row/Row';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch } from '@app/store/hooks';
 
 import { useTillDevice } from '../hooks/useCardDevices';
 import { deviceChosen } from '../slice';
-import { usableDevices } from '../till-device';
-import { BY_HAND, deviceStatus, linkWording, optionWording } from '../wording';
+import { devicesToChooseFrom } from '../till-device';
+import { deviceStatus, linkWording, optionWording } from '../wording';
 
 const COLORS = { tap: 'blue', terminal: 'green', reader: 'orange' } as const;
+
+const NO_DEVICE = 'none';
 
 interface Props {
   option: CardOption;
@@ -30,11 +34,11 @@ export function OptionGroup({ option, devices }: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const { isOwner } = useSession();
   const used = useTillDevice(option);
-  const usable = usableDevices(devices, option);
+  const usable = devicesToChooseFrom(devices, option);
   return (
     <Group
-      caption={cardOptionNames[option]}
-      footer={optionWording[option].about}
+      caption={cardOptionName(i18n, option)}
+      footer={optionWording(option).about}
     >
       {devices
         .filter(device => device.method === option)
@@ -42,7 +46,7 @@ export function OptionGroup({ option, devices }: Props): JSX.Element {
           <Row
             key={device.id}
             label={device.name}
-            detail={linkWording[device.link].label}
+            detail={linkWording(device.link).label}
             icon={option}
             iconColor={COLORS[option]}
             {...deviceStatus(device)}
@@ -50,23 +54,30 @@ export function OptionGroup({ option, devices }: Props): JSX.Element {
           />
         ))}
       {usable.length === 0 ? (
-        <Row label="On this till" value={BY_HAND} />
+        <Row
+          label={i18n.t('On this till')}
+          value={linkWording(TYPED_LINK).label}
+        />
       ) : (
         <PickerRow
-          label="On this till"
-          options={usable.map(({ id, name, link }) => ({
-            value: id,
-            label: name,
-            detail: linkWording[link].label,
-          }))}
-          noneLabel="No device"
-          value={used?.id ?? null}
-          onChange={id => dispatch(deviceChosen({ option, id }))}
+          label={i18n.t('On this till')}
+          options={[
+            ...usable.map(({ id, name, link }) => ({
+              value: id,
+              label: name,
+              detail: linkWording(link).label,
+            })),
+            { value: NO_DEVICE, label: i18n.t('No device') },
+          ]}
+          value={used === 'undecided' ? null : (used?.id ?? NO_DEVICE)}
+          onChange={id =>
+            dispatch(deviceChosen({ option, id: id === NO_DEVICE ? null : id }))
+          }
         />
       )}
       {isOwner && (
         <Row
-          label={optionWording[option].add}
+          label={optionWording(option).add}
           tone="tint"
           onPress={() => go('CardDeviceForm', { method: option })}
         />

@@ -7,6 +7,7 @@ import { useApiMutation } from '@app/api/hooks';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { codeMade } from '../slice';
@@ -14,7 +15,7 @@ import { codeMade } from '../slice';
 import { BridgeSteps } from './BridgeSteps';
 
 export function PairingGroup({ device }: { device: CardDevice }): JSX.Element {
-  const { id, host, port, paired, online, codeUnused } = device;
+  const { id, host, port, paired, online, codeUnused, staleAddress } = device;
   const dispatch = useAppDispatch();
   const code = useAppSelector(state => state.cardDevices.codes[id]);
   const renew = useApiMutation(renewPairingCode);
@@ -30,22 +31,30 @@ export function PairingGroup({ device }: { device: CardDevice }): JSX.Element {
         code={code.pairingCode}
         expiresAt={code.pairingExpiresAt}
         terminal={{ host: host || 'ITS-IP-ADDRESS', port }}
-        online={online && !codeUnused}
+        online={online && !codeUnused && !staleAddress}
         onNewCode={makeCode}
       />
     );
   }
   return (
     <Group
-      caption="Bridge"
+      caption={i18n.t('Bridge')}
       footer={
         paired
-          ? 'For a new computer, a new IP address or a lost command. Running the new command replaces the present bridge.'
-          : 'The bridge is a small program that passes amounts to the device.'
+          ? i18n.t(
+              'For a new computer, a new IP address or a lost command. Running the new command replaces the present bridge.',
+            )
+          : i18n.t(
+              'The bridge is a small program that passes amounts to the device.',
+            )
       }
     >
       <Row
-        label={paired ? 'Get a new command' : 'Show how to start the bridge'}
+        label={
+          paired
+            ? i18n.t('Get a new command')
+            : i18n.t('Show how to start the bridge')
+        }
         tone="tint"
         busy={renew.isPending}
         onPress={makeCode}

@@ -13,10 +13,14 @@ import { Group } from '@app/components/Group/Group';
 import { TextRow } from '@app/components/Input/TextRow';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 
 import { BridgeSteps } from './BridgeSteps';
 
-const address = deviceSettings.shape.host.min(1, 'Enter the printer’s address');
+const address = deviceSettings.shape.host.min(
+  1,
+  /* i18n */ 'Enter the printer’s address',
+);
 
 /** Pairs a bridge that only prints. For the owner. */
 export function PrinterBridgeSetup({
@@ -50,12 +54,14 @@ export function PrinterBridgeSetup({
 
   return (
     <>
-      <Group caption="Printer on the shop’s network">
+      <Group caption={i18n.t('Printer on the shop’s network')}>
         <TextRow
-          label="Printer’s IP address"
+          label={i18n.t('Printer’s IP address')}
           kind="url"
-          placeholder="For example 192.168.1.60"
-          hint="Four numbers with dots. Most printers print it if you hold Feed while switching on."
+          placeholder={i18n.t('For example 192.168.1.60')}
+          hint={i18n.t(
+            'Four numbers with dots. Most printers print it if you hold Feed while switching on.',
+          )}
           value={typed}
           onChange={setTyped}
           onSubmitEditing={makeCode}
@@ -63,7 +69,7 @@ export function PrinterBridgeSetup({
         />
         {!pair.data && (
           <Row
-            label="Show the steps"
+            label={i18n.t('Show the steps')}
             tone="tint"
             busy={pair.isPending}
             onPress={makeCode}

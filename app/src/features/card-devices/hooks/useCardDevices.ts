@@ -15,7 +15,9 @@ export const useCardDevices = (
 ): UseQueryResult<{ devices: CardDevice[] }> =>
   useApi(listCardDevices, {}, { keepSaved: true, refetchInterval });
 
-export function useTillDevice(option: CardOption): CardDevice | null {
+export function useTillDevice(
+  option: CardOption,
+): ReturnType<typeof tillDevice> {
   const chosen = useAppSelector(state => state.cardDevices.chosen[option]);
   return tillDevice(useCardDevices().data?.devices ?? [], option, chosen);
 }

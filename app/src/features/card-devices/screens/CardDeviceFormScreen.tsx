@@ -6,8 +6,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type CardOption,
   cardOption,
+  linkRules,
   linksFor,
-  speaksCaisseAp,
+  TYPED_LINK,
 } from '@consign/domain/card-devices/links';
 import {
   addCardDevice,
@@ -31,6 +32,7 @@ import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Notice } from '@app/components/Notice/Notice';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { goBack, goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 import { useAppDispatch } from '@app/store/hooks';
@@ -61,15 +63,16 @@ function DeviceForm({
       device ?? {
         ...defaultDeviceSettings,
         name: '',
-        link: links[0] ?? 'keyed',
+        link: links[0] ?? TYPED_LINK,
       },
     ),
   });
-  const link = useWatch({ control, name: 'link' });
+  const { caisseAp, opensApp } = linkRules[useWatch({ control, name: 'link' })];
 
   async function save(values: DeviceValues) {
     if (device) {
-      await update.mutateAsync({ params: { id }, body: values });
+      const saved = await update.mutateAsync({ params: { id }, body: values });
+      if (saved.link !== device.link) dispatch(codeMade(saved));
       return goBack();
     }
     dispatch(
@@ -77,13 +80,13 @@ function DeviceForm({
     );
     // The device's own screen reads the list, which must hold it by then.
     await devices.refetch();
-    if (speaksCaisseAp(values.link)) goInstead('CardDevice', { id });
+    if (caisseAp || opensApp) goInstead('CardDevice', { id });
     else goBack();
   }
 
   return (
     <ModalScreen
-      title={device ? 'Edit device' : optionWording[method].add}
+      title={device ? i18n.t('Edit device') : optionWording(method).add}
       dirty={formState.isDirty}
       onSave={handleSubmit(save)}
     >
@@ -91,38 +94,38 @@ function DeviceForm({
         <TextField
           control={control}
           name="name"
-          label="Name"
-          placeholder={`For example ${optionWording[method].example}`}
+          label={i18n.t('Name')}
+          placeholder={optionWording(method).example}
         />
       </Group>
-      {!device && (
-        <Group caption="How the amount reaches it">
-          <ChoiceField
-            list
-            control={control}
-            name="link"
-            label="How the amount reaches it"
-            options={links.map(value => ({ value, ...linkWording[value] }))}
-          />
-        </Group>
-      )}
-      {speaksCaisseAp(link) && <NetworkFields control={control} />}
-      {link === 'hand_off' && <HandOffFields control={control} />}
+      <Group caption={i18n.t('How the amount reaches it')}>
+        <ChoiceField
+          list
+          control={control}
+          name="link"
+          label={i18n.t('How the amount reaches it')}
+          options={links.map(value => ({ value, ...linkWording(value) }))}
+        />
+      </Group>
+      {caisseAp && <NetworkFields control={control} />}
+      {opensApp && <HandOffFields control={control} />}
       <Group
-        caption="Your provider’s fee"
-        footer="Optional, from your contract. It shows in the monthly reconciliation and never touches a consignor’s share. A changed fee applies from now on."
+        caption={i18n.t('Your provider’s fee')}
+        footer={i18n.t(
+          'Optional, from your contract. It shows in the monthly reconciliation and never touches a consignor’s share. A changed fee applies from now on.',
+        )}
       >
         <PercentField
           control={control}
           name="feePercent"
-          label="Share of each payment"
+          label={i18n.t('Share of each payment')}
           placeholder="0"
         />
         <AmountField
           control={control}
           name="feeFixed"
-          label="Plus, for each payment"
-          placeholder="0.00"
+          label={i18n.t('Plus, for each payment')}
+          placeholder="0"
         />
       </Group>
     </ModalScreen>
@@ -144,7 +147,7 @@ export function CardDeviceFormScreen({
       <Loaded query={query}>
         {() => (
           <Group>
-            <Notice title="This device was removed" />
+            <Notice title={i18n.t('This device was removed')} />
           </Group>
         )}
       </Loaded>

@@ -1,9 +1,6 @@
 import type { JSX } from 'react';
 
-import {
-  cardOptionNames,
-  speaksCaisseAp,
-} from '@consign/domain/card-devices/links';
+import { cardOptionName, linkRules } from '@consign/domain/card-devices/links';
 import { removeCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 
@@ -17,12 +14,17 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { toast, toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go, goBack } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
+import { useAppDispatch } from '@app/store/hooks';
 
 import { ConnectionGroup } from '../components/ConnectionGroup';
 import { PairingGroup } from '../components/PairingGroup';
-import { useCardDevices } from '../hooks/useCardDevices';
+import { TrialGroup } from '../components/TrialGroup';
+import { useCardDevices, useTillDevice } from '../hooks/useCardDevices';
+import { deviceChosen } from '../slice';
+import { obstacleHere } from '../till-device';
 import { deviceStatus, feeText, linkWording } from '../wording';
 
 function RemoveGroup({
@@ -33,23 +35,26 @@ function RemoveGroup({
   const remove = useApiMutation(removeCardDevice);
 
   async function askToRemove() {
-    const bridge = link === 'bridge' ? 'Its bridge stops working. ' : '';
     const sure = await confirm({
-      title: `Remove ${name}?`,
-      message: `${bridge}Its past payments stay in the reconciliation.`,
-      confirmLabel: 'Remove',
+      title: i18n.t('Remove {name}?', { name }),
+      message: linkRules[link].bridged
+        ? i18n.t(
+            'Its bridge stops working. Its past payments stay in the reconciliation.',
+          )
+        : i18n.t('Its past payments stay in the reconciliation.'),
+      confirmLabel: i18n.t('Remove'),
       destructive: true,
     });
     if (!sure) return;
     await remove.mutateAsync({ params: { id } });
-    toast(`${name} removed`);
+    toast(i18n.t('{name} removed', { name }));
     goBack();
   }
 
   return (
     <Group>
       <Row
-        label="Remove device"
+        label={i18n.t('Remove device')}
         tone="danger"
         busy={remove.isPending}
         onPress={() => askToRemove().catch(toastError)}
@@ -60,27 +65,55 @@ function RemoveGroup({
 
 function Details({ device }: { device: CardDevice }): JSX.Element {
   const { isOwner } = useSession();
-  const { link, host, paired, online } = device;
+  const dispatch = useAppDispatch();
+  const { id, method, link, host, paired, online, staleAddress } = device;
+  const { caisseAp, bridged, opensApp } = linkRules[link];
+  const used = useTillDevice(method);
+  const usedHere = used !== 'undecided' && used?.id === id;
   return (
     <>
-      {paired && !online && (
+      {staleAddress && (
+        <Banner
+          message={i18n.t(
+            'The bridge still uses {address}, so no amount is sent to it. Stop it, and start it with the new command.',
+            { address: staleAddress },
+          )}
+        />
+      )}
+      {paired && !online && !staleAddress && (
         <Banner
           tone="warning"
-          message="The bridge is not running. Start it again on the shop’s computer, with the same command as before."
+          message={i18n.t(
+            'The bridge is not running. Start it again on the shop’s computer, with the same command as before.',
+          )}
         />
       )}
       <Group>
-        <Row label="Status" {...deviceStatus(device)} />
+        <Row label={i18n.t('Status')} {...deviceStatus(device)} />
         <Row
-          label="Button at the till"
-          value={cardOptionNames[device.method]}
+          label={i18n.t('Button at the till')}
+          value={cardOptionName(i18n, method)}
         />
-        <Row label="Amount" value={linkWording[link].label} />
-        {host ? <Row label="IP address" value={host} /> : null}
-        <Row label="Fee" value={feeText(device)} />
+        <Row label={i18n.t('Amount')} value={linkWording(link).label} />
+        {host ? <Row label={i18n.t('IP address')} value={host} /> : null}
+        <Row label={i18n.t('Fee')} value={feeText(device)} />
+        {!usedHere && !obstacleHere(device) && (
+          <Row
+            label={i18n.t('Use it on this till')}
+            tone="tint"
+            onPress={() => dispatch(deviceChosen({ option: method, id }))}
+          />
+        )}
       </Group>
-      {speaksCaisseAp(link) && <ConnectionGroup device={device} />}
-      {isOwner && link === 'bridge' && <PairingGroup device={device} />}
+      {caisseAp && (
+        <ConnectionGroup
+          key={`${link} ${host} ${device.port}`}
+          device={device}
+          usedHere={usedHere}
+        />
+      )}
+      {isOwner && opensApp && <TrialGroup device={device} />}
+      {isOwner && bridged && <PairingGroup device={device} />}
       {isOwner && <RemoveGroup device={device} />}
     </>
   );
@@ -95,7 +128,7 @@ export function CardDeviceScreen({
   const device = query.data?.devices.find(found => found.id === id);
   const edit = {
     icon: 'edit',
-    label: 'Edit',
+    label: i18n.t('Edit'),
     onPress: () => go('CardDeviceForm', { deviceId: id }),
   } as const;
   return (
@@ -107,9 +140,9 @@ export function CardDeviceScreen({
           ) : (
             <Group>
               <Notice
-                title="This device was removed"
+                title={i18n.t('This device was removed')}
                 action={{
-                  label: 'See all card devices',
+                  label: i18n.t('See all card devices'),
                   onPress: () => go('CardDevices'),
                 }}
               />

@@ -5,6 +5,7 @@ import { cardOption } from '@consign/domain/card-devices/links';
 import { Banner } from '@app/components/Banner/Banner';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { Screen } from '@app/components/Screen/Screen';
+import { i18n } from '@app/language/i18n';
 
 import { OptionGroup } from '../components/OptionGroup';
 import { useCardDevices } from '../hooks/useCardDevices';
@@ -20,7 +21,9 @@ export function CardDevicesScreen(): JSX.Element {
               <Banner
                 tone="tint"
                 icon="info"
-                message="You can already take cards: the till shows the amount, and you type it on your own device. Add a device to have amounts sent to it, or to record its fee."
+                message={i18n.t(
+                  'You can already take cards: the till shows the amount, and you type it on your own device. Add a device to have amounts sent to it, or to record its fee.',
+                )}
               />
             )}
             {cardOption.options.map(option => (

@@ -1,7 +1,7 @@
 import { type JSX, type ReactNode, useLayoutEffect, useState } from 'react';
 
 import type { Checkout } from '@consign/card-methods/checkout/checkout';
-import { readCallbackLink } from '@consign/card-methods/links/hand-off';
+import { readCallbackLink } from '@consign/domain/card-devices/hand-off-answer';
 
 import { onIncomingLink } from '@app/device/payment-app';
 import { useShop } from '@app/features/session/hooks/useSession';

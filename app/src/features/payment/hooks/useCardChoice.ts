@@ -24,7 +24,8 @@ export function useCardChoice(): (
   const chosen = useAppSelector(state => state.cardDevices.chosen);
   return (option, amount) => {
     if (!usesDevice(option)) return { device: null, note: null };
-    const device = tillDevice(devices, option, chosen[option]);
+    const own = tillDevice(devices, option, chosen[option]);
+    const device = own === 'undecided' ? null : own;
     const passedOver =
       !device &&
       chosen[option] !== null &&
