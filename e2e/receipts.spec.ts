@@ -186,7 +186,7 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
   }
 });
 
-test('a desktop browser gets the PDF in its print dialog, not as a download', async ({
+test('a desktop browser gets the PDF in its print dialog, and Safari as a download', async ({
   page,
   owner,
 }) => {
@@ -208,4 +208,12 @@ test('a desktop browser gets the PDF in its print dialog, not as a download', as
   await expect
     .poll(() => page.evaluate('window.printed'))
     .toEqual(['application/pdf', 'function']);
+
+  await page.evaluate(
+    "Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' }), null",
+  );
+  const inSafari = await printedPdf(page, () =>
+    button(page, 'Print a test').click(),
+  );
+  expect(pdfText(inSafari)).toContain('Printer test');
 });

@@ -12,10 +12,17 @@ let lastFrame: HTMLIFrameElement | undefined;
 const isUnattended = () =>
   navigator.webdriver || navigator.userAgent.includes('Headless');
 
+/**
+ * Safari prints a frame's PDF as a blank page, and says nothing. An iPad with a
+ * trackpad passes for a Mac, and every browser on it is Safari inside.
+ */
+const isSafari = () => navigator.vendor.startsWith('Apple');
+
 /** Phones' browsers print a frame's first page at best. */
 const printsFrames = () =>
   navigator.pdfViewerEnabled &&
   !isUnattended() &&
+  !isSafari() &&
   matchMedia('(any-pointer: fine)').matches;
 
 async function printInFrame(bytes: Uint8Array): Promise<void> {
