@@ -1,4 +1,6 @@
 import manifest from '../package.json' with { type: 'json' };
 
+export const VERSION: string = manifest.version;
+
 /** As receipts, archives and Settings name it. */
-export const SOFTWARE = `Consign Till ${manifest.version}`;
+export const SOFTWARE = `Consign Till ${VERSION}`;

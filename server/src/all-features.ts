@@ -21,6 +21,7 @@ import { practiceFeature } from './features/practice/feature';
 import { receiptsFeature } from './features/receipts/feature';
 import { reconciliationFeature } from './features/reconciliation/feature';
 import { salesFeature } from './features/sales/feature';
+import { serverStatusFeature } from './features/server-status/feature';
 import { stockImportFeature } from './features/stock-import/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
@@ -50,6 +51,7 @@ const shopFeatures: Feature[] = [
   assistantFeature,
   marketplaceFeature,
   parcelsFeature,
+  serverStatusFeature,
   homeFeature,
   writeOutcomesFeature,
 ];

@@ -12,6 +12,7 @@ const settings = z.object({
     .string()
     .default('data')
     .transform(dir => path.resolve(dir)),
+  BACKUP_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   /** Where users reach this server. Links in e-mails start with it. */
   PUBLIC_URL: z
@@ -20,7 +21,8 @@ const settings = z.object({
     .optional(),
   /** The addresses of proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: z.string().default('loopback'),
-  SIGN_UPS: onOff.default(true),
+  /** Unset, only the first shop can be made from another computer. */
+  SIGN_UPS: onOff.optional(),
   RATE_LIMITS: onOff.default(true),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
@@ -42,11 +44,16 @@ const settings = z.object({
   GMAIL_IMAP_URL: z.url().optional(),
 });
 
-export type Config = z.infer<typeof settings>;
+export type Config = z.infer<typeof settings> & { BACKUP_DIR: string };
+
+export const defaultBackupDir = (dataDir: string): string =>
+  path.join(dataDir, 'backups');
 
 export function readConfig(env: NodeJS.ProcessEnv = process.env): Config {
   const given = Object.entries(env).filter(([, value]) => value !== '');
   const result = settings.safeParse(Object.fromEntries(given));
-  if (result.success) return result.data;
-  throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
+  if (!result.success)
+    throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
+  const { DATA_DIR, BACKUP_DIR = defaultBackupDir(DATA_DIR) } = result.data;
+  return { ...result.data, BACKUP_DIR: path.resolve(BACKUP_DIR) };
 }

@@ -7,14 +7,18 @@ export function repeat(
   ctx: Context,
   everyMs: number,
   work: () => Promise<unknown>,
+  { waitFirst = false } = {},
 ): () => Promise<void> {
   const stop = new AbortController();
+  const wait = () =>
+    sleep(everyMs, undefined, { signal: stop.signal }).catch(() => {});
   const loop = (async () => {
+    if (waitFirst) await wait();
     while (!stop.signal.aborted) {
       await work().catch((err: unknown) =>
         ctx.log.error({ err }, 'Background work failed'),
       );
-      await sleep(everyMs, undefined, { signal: stop.signal }).catch(() => {});
+      await wait();
     }
   })();
   return () => {

@@ -4,7 +4,10 @@ import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 /** A real SMTP server on a free local port, which keeps what it receives. */
-export async function startInbox(options: SMTPServerOptions = {}) {
+export async function startInbox(
+  options: SMTPServerOptions = {},
+  host = '127.0.0.1',
+) {
   const mails: (ParsedMail & { recipients: string[] })[] = [];
   const arrivals = new EventEmitter();
   /** SMTP codes to answer these recipients with. */
@@ -32,13 +35,15 @@ export async function startInbox(options: SMTPServerOptions = {}) {
     },
     ...options,
   });
-  server.listen(0, '127.0.0.1');
+  // A client that turns down the certificate just hangs up.
+  server.on('error', () => {});
+  server.listen(0, host);
   await once(server.server, 'listening');
   const received = (to: string) =>
     mails.filter(mail => mail.recipients.includes(to));
 
   return {
-    url: `smtp://127.0.0.1:${(server.server.address() as { port: number }).port}`,
+    url: `smtp://${host}:${(server.server.address() as { port: number }).port}`,
     refusals,
     received,
     /** The nth mail to this address, parsed, once it has come. */

@@ -29,7 +29,8 @@ export const createShop = defineRoute({
 export const createPracticeShop = defineRoute({
   method: 'POST',
   path: '/practice-shops',
-  summary: 'Create a practice shop filled with samples',
+  summary:
+    'Create a practice shop filled with samples; a real shop’s token always may',
   access: 'public',
   reply: signedIn,
 });
@@ -42,7 +43,7 @@ export const signIn = defineRoute({
   access: 'public',
   body: z.object({
     email,
-    password: z.string().min(1, 'Enter your password').max(200),
+    password: z.string().min(1, /* i18n */ 'Enter your password').max(200),
     shopId: id.optional(),
   }),
   reply: signedIn,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   id,
+  ifNoValue,
   instant,
   optionalEmail,
   percent,
@@ -18,10 +19,7 @@ export type Role = z.infer<typeof role>;
 export const vatScheme = z.enum(['margin', 'standard']);
 export type VatScheme = z.infer<typeof vatScheme>;
 
-export const newPassword = z
-  .string()
-  .min(8, 'Use at least 8 characters')
-  .max(200, 'Use at most 200 characters');
+export const newPassword = z.string().min(8).max(200);
 
 /** What the owner sets. */
 export const shopSettings = z.object({
@@ -38,8 +36,14 @@ export const shopSettings = z.object({
   vatMode: vatScheme,
   vatRate: percent,
   language,
-  timeZone: text(60).refine(isTimeZone, 'Use a time zone such as Europe/Paris'),
-  payoutDelayDays: z.int('Enter a number of days').min(0).max(365),
+  timeZone: text(60).refine(
+    isTimeZone,
+    /* i18n */ 'Use a time zone such as Europe/Paris',
+  ),
+  payoutDelayDays: z
+    .int(ifNoValue(/* i18n */ 'Enter a number of days'))
+    .min(0)
+    .max(365),
   /** The most that staff may take off a cart without the owner, in percent. */
   staffDiscountCeiling: percent,
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { day, instant } from '../api/fields';
 import { defineRoute } from '../api/route';
 import { unsettled } from '../sales/unsettled';
+import { serverTodo } from '../server-status/routes';
 
 const home = z.object({
   today: day,
@@ -18,6 +19,8 @@ const home = z.object({
   registerOpenSince: instant.nullable(),
   parcelsReady: z.int(),
   itemsToReceive: z.int(),
+  /** For the owner. A reply that a device saved before 0.2 has none. */
+  serverTodos: z.array(serverTodo).optional(),
 });
 export type Home = z.infer<typeof home>;
 

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { pageSize, queryInt } from '../api/fields';
-import { defineRoute } from '../api/route';
-import { chainCheck } from '../chain/schemas';
+import { defineRoute, fileReply } from '../api/route';
 import { salesFigures } from '../sales/figures';
 
-import { journalEntry, totalsPeriod } from './schemas';
+import { journalCheck, journalEntry, seal, totalsPeriod } from './schemas';
 
 export const listJournal = defineRoute({
   method: 'GET',
@@ -37,5 +36,22 @@ export const checkJournal = defineRoute({
   path: '/journal/check',
   summary: 'Walk the journal’s hash chain and name the first altered entry',
   access: 'staff',
-  reply: chainCheck,
+  reply: journalCheck,
+});
+
+export const listSeals = defineRoute({
+  method: 'GET',
+  path: '/journal/seals',
+  summary: 'The sealed months and years, the oldest first',
+  access: 'staff',
+  reply: z.object({ seals: z.array(seal.extend({ seq: z.int() })) }),
+});
+
+export const getYearArchive = defineRoute({
+  method: 'GET',
+  path: '/journal/archive',
+  summary: 'A year’s journal as a zip, with a French notice and its hashes',
+  access: 'owner',
+  query: z.object({ year: z.string().regex(/^\d{4}$/) }),
+  reply: fileReply,
 });

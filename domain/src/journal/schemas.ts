@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { day, id, instant } from '../api/fields';
+import { chainCheck } from '../chain/schemas';
 
 export const journalKind = z.enum([
   'sale',
@@ -12,6 +13,10 @@ export const journalKind = z.enum([
   'correction',
   'float',
   'close',
+  /** A backup was put back, so receipt numbers skip ahead. */
+  'restore',
+  'month_seal',
+  'year_seal',
 ]);
 export type JournalKind = z.infer<typeof journalKind>;
 
@@ -32,6 +37,23 @@ export const journalEntry = z.object({
   hash: z.string(),
 });
 export type JournalEntry = z.infer<typeof journalEntry>;
+
+/** The details of a seal: the totals of a month (`2027-01`) or a year. */
+export const seal = z.object({
+  period: z.string(),
+  entries: z.int(),
+  amount: z.int(),
+  vat: z.int(),
+  /** At the period's end. */
+  grandTotal: z.int(),
+});
+export type Seal = z.infer<typeof seal>;
+
+export const journalCheck = chainCheck.extend({
+  /** The first entry dated before the one that it follows, as version 0.1 allowed. */
+  backdatedAt: z.int().optional(),
+});
+export type JournalCheck = z.infer<typeof journalCheck>;
 
 export const totalsPeriod = z.enum(['day', 'month', 'year']);
 export type TotalsPeriod = z.infer<typeof totalsPeriod>;

@@ -1,18 +1,19 @@
 import { z } from 'zod';
 
 import { Refusal } from '../api/refusal';
-import { counted } from '../text/words';
+
+import { plansReasons } from './reasons';
 
 export const plan = z.enum(['free', 'starter', 'shop', 'pro']);
 export type Plan = z.infer<typeof plan>;
 
 export type Limited = 'item' | 'user' | 'shop';
 
-export const plans: Record<Plan, { name: string } & Record<Limited, number>> = {
-  free: { name: 'Free', item: 50, user: 1, shop: 1 },
-  starter: { name: 'Starter', item: 3000, user: 2, shop: 1 },
-  shop: { name: 'Shop', item: Infinity, user: 5, shop: 1 },
-  pro: { name: 'Pro', item: Infinity, user: Infinity, shop: Infinity },
+export const plans: Record<Plan, Record<Limited, number>> = {
+  free: { item: 50, user: 1, shop: 1 },
+  starter: { item: 3000, user: 2, shop: 1 },
+  shop: { item: Infinity, user: 5, shop: 1 },
+  pro: { item: Infinity, user: Infinity, shop: Infinity },
 };
 
 /** Pieces in these states are left out of the item limit. */
@@ -42,11 +43,6 @@ export const effectivePlan = (
 export function checkLimit(current: Plan, what: Limited, count: number): void {
   const limit = plans[current][what];
   if (count <= limit) return;
-  const allowed = counted(limit, what === 'item' ? 'piece' : what);
-  throw new Refusal(
-    403,
-    'plan_limit',
-    `The ${plans[current].name} plan allows ${allowed}. Upgrade to add more.`,
-    { what, limit },
-  );
+  const reason = plansReasons[what]({ plan: current, limit });
+  throw new Refusal(403, 'plan_limit', reason, { what, limit });
 }

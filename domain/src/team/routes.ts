@@ -26,7 +26,7 @@ export type Invitation = z.infer<typeof invitation>;
 
 /** A whole link is taken too, since that is what people paste. */
 const code = text(500)
-  .min(1, 'Paste the code from the e-mail')
+  .min(1, /* i18n */ 'Paste the code from the e-mail')
   .transform(typed => /[?&]code=([\w.-]+)/.exec(typed)?.[1] ?? typed);
 
 export const listUsers = defineRoute({
@@ -91,7 +91,10 @@ export const changePassword = defineRoute({
   summary: 'Change your password, which ends your other sign-ins',
   access: 'staff',
   body: z.object({
-    current: z.string().min(1, 'Enter your current password').max(200),
+    current: z
+      .string()
+      .min(1, /* i18n */ 'Enter your current password')
+      .max(200),
     password: newPassword,
   }),
   reply: emptyReply,
@@ -115,6 +118,25 @@ export const resetPassword = defineRoute({
   access: 'public',
   body: z.object({ code, password: newPassword }),
   reply: signedIn,
+});
+
+export const requestEmailCode = defineRoute({
+  method: 'POST',
+  path: '/auth/email-codes',
+  summary: 'E-mail yourself a code that confirms your address',
+  access: 'owner',
+  reply: mailState,
+});
+
+export const confirmEmail = defineRoute({
+  method: 'POST',
+  path: '/auth/confirm-email',
+  summary: 'Confirm your address, which lifts a new shop’s allowances',
+  access: 'owner',
+  body: z.object({
+    code: text(20).min(1, /* i18n */ 'Paste the code from the e-mail'),
+  }),
+  reply: emptyReply,
 });
 
 export const getPlanUsage = defineRoute({

@@ -1,3 +1,7 @@
+import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import path from 'node:path';
+
 import { Command } from 'commander';
 
 import { DEFAULT_PRINTER_PORT } from '@consign/domain/bridge/command';
@@ -10,9 +14,35 @@ interface Flags {
   code?: string;
   terminal?: string;
   printer?: string;
+  rootCertificate?: string;
 }
 
-async function runBridge({ server, code, terminal, printer }: Flags) {
+/** Its pairing must be found from any folder, as must one that version 0.1 kept in `data`. */
+function dataDir(): string {
+  if (process.env.DATA_DIR || existsSync('data/bridge'))
+    return readConfig().DATA_DIR;
+  return path.join(homedir(), '.consign-till', 'data');
+}
+
+async function checkCertificate({ server, rootCertificate: file }: Flags) {
+  const { readServerUrl } = await import('@consign/bridge/addresses');
+  const link = await import('@consign/bridge/server-link');
+  if (file) {
+    await link.trustRoot(file).catch((cause: unknown) => {
+      throw new Error(`${file} cannot be read as a certificate.`, { cause });
+    });
+  }
+  if (!(await link.hasUnknownRoot(readServerUrl(server)))) return;
+  throw new Error(
+    file
+      ? `The certificate of ${server} does not come from ${file}.`
+      : `This computer does not know the certificate of ${server}. Add --root-certificate FILE, with a copy of the server’s root.crt.`,
+  );
+}
+
+async function runBridge(flags: Flags) {
+  const { server, code, terminal, printer } = flags;
+  await checkCertificate(flags);
   const { readAddress } = await import('@consign/bridge/addresses');
   const { startBridge } = await import('@consign/bridge/bridge');
   const bridge = await startBridge({
@@ -22,7 +52,7 @@ async function runBridge({ server, code, terminal, printer }: Flags) {
       ? readAddress(terminal, DEFAULT_TERMINAL_PORT)
       : undefined,
     printer: printer ? readAddress(printer, DEFAULT_PRINTER_PORT) : undefined,
-    dataDir: readConfig().DATA_DIR,
+    dataDir: dataDir(),
     log: line => console.log(`${new Date().toLocaleTimeString()}  ${line}`),
   });
   await bridge.running;
@@ -36,4 +66,8 @@ export const bridgeCommand = new Command('bridge')
   .option('--code <code>', 'the pairing code from Settings')
   .option('--terminal <host:port>', 'a Caisse-AP card terminal')
   .option('--printer <host:port>', 'an ESC/POS receipt printer')
+  .option(
+    '--root-certificate <file>',
+    'the root of a server that has no public certificate',
+  )
   .action(runBridge);

@@ -1,5 +1,7 @@
 import { type Kysely, Migrator, sql } from 'kysely';
 
+import { VERSION } from '@consign/domain/version';
+
 import type { Engine } from '../context';
 
 import { migrations } from './migrations';
@@ -15,5 +17,11 @@ export async function migrate(db: Db, engine: Engine): Promise<void> {
   });
   const provider = { getMigrations: async () => Object.fromEntries(steps) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  // Kysely's words for a migration that ran here and is not in our list.
+  if (/previously executed migration \S+ is missing/.test(String(error))) {
+    throw new Error(
+      `This data was saved by a newer version of Consign Till than this one (${VERSION}). It is unharmed: install the newer version again.`,
+    );
+  }
   if (error) throw error;
 }

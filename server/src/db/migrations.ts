@@ -19,10 +19,10 @@ import {
 } from '../features/consignors/migration';
 import { drawerMigration } from '../features/drawer/migration';
 import { itemsMigration } from '../features/items/migration';
-import { journalMigration } from '../features/journal/migration';
+import { journalMigration, sealsMigration } from '../features/journal/migration';
 import { ledgerMigration } from '../features/ledger/migration';
 import { lotsMigration } from '../features/lots/migration';
-import { mailMigration } from '../features/mail/migration';
+import { mailMigration, mailOrderMigration } from '../features/mail/migration';
 import { marketplaceMigration } from '../features/marketplace/migration';
 import { parcelsMigration } from '../features/parcels/migration';
 import { payoutsMigration } from '../features/payouts/migration';
@@ -39,9 +39,10 @@ import {
 import { reconciliationMigration } from '../features/reconciliation/migration';
 import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
 import { salesMigration } from '../features/sales/migration';
+import { serverStatusMigration } from '../features/server-status/migration';
 import { stockImportMigration } from '../features/stock-import/migration';
 import { syncMigration } from '../features/sync/migration';
-import { teamMigration } from '../features/team/migration';
+import { teamMigration, visitorsMigration } from '../features/team/migration';
 import { writeOutcomesMigration } from '../features/write-outcomes/migration';
 
 import type { Migration } from './migration';
@@ -81,4 +82,8 @@ export const migrations: Record<string, Migration> = {
   '0031-user-language': userLanguageMigration,
   '0032-receipt-identity': receiptIdentityMigration,
   '0033-card-answers': cardAnswersMigration,
+  '0034-server-status': serverStatusMigration,
+  '0035-seals': sealsMigration,
+  '0036-visitors': visitorsMigration,
+  '0037-mail-order': mailOrderMigration,
 };

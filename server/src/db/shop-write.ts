@@ -2,10 +2,13 @@ import { setImmediate as othersArrive } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import { notFound } from '@consign/domain/api/refusal';
+import { isWellBefore, laterOf } from '@consign/domain/server-status/clock';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../context';
+import { checkRowAllowance } from '../features/accounts/allowance';
 import type { ShopRow } from '../features/accounts/tables';
 
 import { updateRows } from './insert-rows';
@@ -24,7 +27,10 @@ export interface Writer {
 /** One transaction that holds one shop's lock. */
 export class ShopWrite {
   readonly shopId: string;
-  /** The time of this write, as an ISO instant. */
+  /**
+   * The date of this write, as an ISO instant: never before the shop's last
+   * entry, whatever the clock says. Time-outs use `ctx.now()`, which always runs.
+   */
   readonly now: string;
   readonly #changes: Partial<ShopRow> = {};
   #today: string | undefined;
@@ -41,12 +47,18 @@ export class ShopWrite {
     readonly other: (shopId: string) => ShopWrite,
   ) {
     this.shopId = shop.id;
-    this.now = ctx.now().toISOString();
+    this.now = laterOf(ctx.now().toISOString(), shop.lastEntryAt);
   }
 
   /** The shop's day at `now`. */
   get today(): string {
-    return (this.#today ??= shopDay(this.now, this.shop.timeZone));
+    const { timeZone, lastEntryDay } = this.shop;
+    return (this.#today ??= laterOf(shopDay(this.now, timeZone), lastEntryDay));
+  }
+
+  /** The next number of a series, past any that a restore may have lost. */
+  numberAfter(last: number | null | undefined): number {
+    return Math.max(last ?? 0, this.shop.numberFloor) + 1;
   }
 
   /** Changes `shop` at once; the row is saved in one statement at the end. */
@@ -66,6 +78,13 @@ export class ShopWrite {
 
   async save(): Promise<void> {
     if (Object.keys(this.#changes).length === 0) return;
+    const { journalSeq, registerSeq, version } = this.#changes;
+    if (version && this.ctx.config.RATE_LIMITS) checkRowAllowance(this.shop);
+    if (journalSeq || registerSeq) {
+      this.setShop({ lastEntryAt: this.now, lastEntryDay: this.today });
+      if (isWellBefore(this.ctx.now().toISOString(), this.now))
+        this.setShop({ entriesHeldAt: this.now });
+    }
     await updateRows(this.db, 'shops', { id: this.shopId }, this.#changes);
   }
 }
@@ -114,7 +133,7 @@ export async function writeShop<T>(
     );
     function locked(id: string): ShopWrite {
       const write = writes.find(each => each.shopId === id);
-      if (!write) throw notFound('shop');
+      if (!write) throw notFound(accountsReasons.shopNotFound());
       return write;
     }
     const value = await work(locked(shopId));

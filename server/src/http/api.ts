@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import { issuesReason } from '@consign/domain/api/field-errors';
 import { id } from '@consign/domain/api/fields';
 import { badInput, errorReply, forbidden } from '@consign/domain/api/refusal';
@@ -20,10 +21,11 @@ import { WRITE_KEY_HEADER } from '@consign/domain/write-outcomes/routes';
 
 import type { Context } from '../context';
 import { findSession, type Session } from '../features/accounts/sessions';
+import { chargeWrite } from '../features/accounts/visitors';
 import { keepOutcome } from '../features/write-outcomes/outcomes';
 
+import { BODY_LIMIT } from './create-app';
 import { checkPlainInput } from './plain-input';
-import { sendJson } from './send-json';
 
 export type Call<R extends Route> = RouteParsed<R> & {
   session: R['access'] extends 'public' ? undefined : Session;
@@ -69,6 +71,16 @@ function ignoreTypeOfNoBody({ headers }: FastifyRequest): void {
     delete headers['content-type'];
 }
 
+/** Account routes stay open, so that a shop that is full can confirm its address. */
+const mayStore = ({ method, path }: Route) =>
+  method !== 'GET' && method !== 'DELETE' && !path.startsWith('/auth/');
+
+/** A body of unknown length counts as the largest that the route takes. */
+const bodySize = ({ bodyLimit }: Route, { headers }: FastifyRequest) =>
+  headers['transfer-encoding']
+    ? (bodyLimit ?? BODY_LIMIT)
+    : Math.min(Number(headers['content-length'] ?? 0), bodyLimit ?? BODY_LIMIT);
+
 function parsePart(
   route: Route,
   part: 'params' | 'query' | 'body',
@@ -112,6 +124,7 @@ export function createApi(
       url: route.path,
       bodyLimit: route.bodyLimit,
       exposeHeadRoute: false,
+      ...(route.reply !== fileReply && { compress: {} }),
       // These only describe the route; `parsePart` does the checking.
       schema: {
         summary: route.summary,
@@ -134,8 +147,10 @@ export function createApi(
         if (route.access === 'public') return;
         const session = await findSession(ctx, bearerToken(request));
         if (route.access === 'owner' && session.role !== 'owner') {
-          throw forbidden('Only the shop’s owner can do this.');
+          throw forbidden(accountsReasons.ownerOnly());
         }
+        if (mayStore(route))
+          await chargeWrite(ctx, session, bodySize(route, request));
         sessions.set(request, session);
       },
       async handler(request, reply) {
@@ -166,7 +181,7 @@ export function createApi(
           const sent: unknown = JSON.parse(JSON.stringify(result));
           assert.deepStrictEqual(sent, route.reply.parse(sent));
         }
-        return sendJson(request, reply, result);
+        return result;
       },
     });
   }

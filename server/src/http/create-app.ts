@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -6,6 +7,9 @@ import helmet from 'helmet';
 import type { Config } from '../config';
 
 import { sendError } from './errors';
+
+/** Unless a route names its own. */
+export const BODY_LIMIT = 256 * 1024;
 
 // URLs, headers and a database error's details can hold secrets, so logs get
 // the route's pattern and the error's message alone.
@@ -54,7 +58,7 @@ const isFromProgram = ({ method, headers }: FastifyRequest) =>
 export async function createApp(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: config.LOG_LEVEL, serializers },
-    bodyLimit: 256 * 1024,
+    bodyLimit: BODY_LIMIT,
     requestTimeout: 120_000,
     trustProxy: config.TRUST_PROXY,
     routerOptions: { maxParamLength: 200 },
@@ -75,6 +79,14 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
       ? done()
       : securityHeaders(request.raw, reply.raw, () => done()),
   );
+  // For long replies, such as a page of a first sync. The quickest level does most of the good.
+  await app.register(compress, {
+    global: false,
+    encodings: ['gzip'],
+    threshold: 32_768,
+    syncThreshold: 0,
+    zlibOptions: { level: 1, chunkSize: 256 * 1024 },
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -1,11 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { httpReasons } from '@consign/domain/api/http-reasons';
 import {
   badInput,
   isRefusal,
   Refusal,
   tooLarge,
 } from '@consign/domain/api/refusal';
+import { storedText } from '@consign/domain/language/reason';
 
 const diskFull = /^(SQLITE_FULL|SQLITE_IOERR|ENOSPC|53100)/;
 const databaseLost =
@@ -14,30 +16,18 @@ const databaseLost =
 const connectionLost =
   /Connection terminated|connection error|timeout exceeded when trying to connect/;
 
-function explain(error: FastifyError): Refusal {
+function refusalFor(error: FastifyError): Refusal {
   if (isRefusal(error)) return error;
   const { statusCode = 500, code, message } = error;
-  if (statusCode === 413) return tooLarge('The request is too large.');
-  if (statusCode < 500) return badInput(message);
+  if (statusCode === 413) return tooLarge(httpReasons.tooLarge());
+  if (statusCode < 500) return badInput(storedText(message));
   if (diskFull.test(String(code))) {
-    return new Refusal(
-      503,
-      'storage_full',
-      'The server cannot write to its disk, which may be full. Free some space, then try again.',
-    );
+    return new Refusal(503, 'storage_full', httpReasons.diskFull());
   }
   if (databaseLost.test(String(code)) || connectionLost.test(message)) {
-    return new Refusal(
-      503,
-      'database_unavailable',
-      'The server cannot reach its database. Try again in a moment.',
-    );
+    return new Refusal(503, 'database_unavailable', httpReasons.databaseLost());
   }
-  return new Refusal(
-    500,
-    'server_error',
-    'Something went wrong on the server.',
-  );
+  return new Refusal(500, 'server_error', httpReasons.serverError());
 }
 
 /** Every failure leaves as `{error: {code, message}}`. */
@@ -46,7 +36,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, reason, details } = explain(error);
+  const { status, code, message, reason, details } = refusalFor(error);
   if (status >= 500) request.log.error({ err: error, req: request }, code);
   if (status === 429)
     reply.header('retry-after', String(details?.retryAfter ?? 60));

@@ -1,3 +1,4 @@
+import { httpReasons } from '@consign/domain/api/http-reasons';
 import { badInput } from '@consign/domain/api/refusal';
 
 const MAX_DEPTH = 16;
@@ -7,7 +8,7 @@ export function checkPlainInput(value: unknown, depth = 0): void {
   if (typeof value === 'string') {
     // With the u flag, the range matches only a surrogate that has no partner.
     if (/[\0\ud800-\udfff]/u.test(value)) {
-      throw badInput('The text holds a character that cannot be saved.');
+      throw badInput(httpReasons.badCharacter());
     }
   } else if (
     typeof value === 'object' &&
@@ -15,7 +16,7 @@ export function checkPlainInput(value: unknown, depth = 0): void {
     !(value instanceof Uint8Array)
   ) {
     if (depth >= MAX_DEPTH)
-      throw badInput(`The request is nested more than ${MAX_DEPTH} deep.`);
+      throw badInput(httpReasons.tooDeep({ depth: MAX_DEPTH }));
     for (const inner of Object.values(value)) checkPlainInput(inner, depth + 1);
   }
 }

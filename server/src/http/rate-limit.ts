@@ -1,42 +1,71 @@
 import { sql } from 'kysely';
 
+import { httpReasons } from '@consign/domain/api/http-reasons';
 import { Refusal } from '@consign/domain/api/refusal';
-import { counted } from '@consign/domain/text/words';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../context';
 import { hashSecret } from '../secrets';
 
+interface Limit {
+  max: number;
+  minutes: number;
+  /** What this attempt counts for, such as its bytes. By default, 1. */
+  cost?: number;
+}
+
 /**
- * Counts one attempt at `what`, and refuses past `max` in the window. Counts
+ * Counts an attempt at `what`, unless that would pass `max` in the window. Counts
  * live in the database so that servers share them; call it outside a write.
  */
+export async function isWithinRate(
+  ctx: Context,
+  what: string,
+  { max, minutes, cost = 1 }: Limit,
+): Promise<boolean> {
+  if (!ctx.config.RATE_LIMITS) return true;
+  if (cost > max) return false;
+  const now = ctx.now();
+  const endsAt = instantAfter(now, minutes * 60_000);
+  // A window that ends too far ahead was opened before the clock went back.
+  const ended = sql<boolean>`(rate_limits.ends_at <= ${now.toISOString()}
+    or rate_limits.ends_at > ${instantAfter(endsAt, 60_000)})`;
+  const count = sql<number>`case when ${ended} then ${cost} else rate_limits.count + ${cost} end`;
+  const counted = await ctx.db
+    .insertInto('rateLimits')
+    .values({ key: hashSecret(what), count: cost, endsAt })
+    .onConflict(clash =>
+      clash
+        .column('key')
+        .doUpdateSet({
+          count,
+          endsAt: sql`case when ${ended} then ${endsAt} else rate_limits.ends_at end`,
+        })
+        .where(count, '<=', max),
+    )
+    .returning('count')
+    .executeTakeFirst();
+  return counted !== undefined;
+}
+
+/** The same, refusing with the time to wait. */
 export async function limitRate(
   ctx: Context,
   what: string,
-  { max, minutes }: { max: number; minutes: number },
+  limit: Limit,
 ): Promise<void> {
-  if (!ctx.config.RATE_LIMITS) return;
-  const now = ctx.now();
-  const endsAt = instantAfter(now, minutes * 60_000);
-  const ended = sql`rate_limits.ends_at <= ${now.toISOString()}`;
+  if (await isWithinRate(ctx, what, limit)) return;
   const window = await ctx.db
-    .insertInto('rateLimits')
-    .values({ key: hashSecret(what), count: 1, endsAt })
-    .onConflict(clash =>
-      clash.column('key').doUpdateSet({
-        count: sql`case when ${ended} then 1 else rate_limits.count + 1 end`,
-        endsAt: sql`case when ${ended} then ${endsAt} else rate_limits.ends_at end`,
-      }),
-    )
-    .returning(['count', 'endsAt'])
-    .executeTakeFirstOrThrow();
-  if (window.count <= max) return;
-  const seconds = Math.ceil((Date.parse(window.endsAt) - now.getTime()) / 1000);
-  const wait = counted(Math.ceil(seconds / 60), 'minute');
-  throw new Refusal(429, 'rate_limited', `Too many tries. Wait ${wait}.`, {
-    retryAfter: seconds,
+    .selectFrom('rateLimits')
+    .select('endsAt')
+    .where('key', '=', hashSecret(what))
+    .executeTakeFirst();
+  const left = window ? Date.parse(window.endsAt) - ctx.now().getTime() : 0;
+  const retryAfter = Math.max(Math.ceil(left / 1000), 1);
+  const reason = httpReasons.tooManyTries({
+    minutes: Math.ceil(retryAfter / 60),
   });
+  throw new Refusal(429, 'rate_limited', reason, { retryAfter });
 }
 
 /** Starts the count again, after a right password for instance. */
@@ -45,6 +74,17 @@ export async function forgetRate(ctx: Context, what: string): Promise<void> {
   await ctx.db
     .deleteFrom('rateLimits')
     .where('key', '=', hashSecret(what))
+    .execute();
+}
+
+/** Takes back one attempt that turned out to be fair. */
+export async function refundRate(ctx: Context, what: string): Promise<void> {
+  if (!ctx.config.RATE_LIMITS) return;
+  await ctx.db
+    .updateTable('rateLimits')
+    .set(row => ({ count: row('count', '-', 1) }))
+    .where('key', '=', hashSecret(what))
+    .where('count', '>', 0)
     .execute();
 }
 

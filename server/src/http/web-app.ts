@@ -4,6 +4,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+import { httpReasons } from '@consign/domain/api/http-reasons';
 import { notFound } from '@consign/domain/api/refusal';
 
 /** Serves the built web app under /app/, where every screen's URL gives its page. */
@@ -20,7 +21,7 @@ export async function serveWebApp(
   app.setNotFoundHandler((request, reply) => {
     const isScreen =
       request.method === 'GET' && /^\/app\/[^.?]*(\?|$)/.test(request.url);
-    if (!built || !isScreen) throw notFound('address');
+    if (!built || !isScreen) throw notFound(httpReasons.unknownAddress());
     return reply.sendFile('index.html');
   });
   if (!built) return;

@@ -1,31 +1,35 @@
 import { execFile } from 'node:child_process';
-import { randomInt } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import Sqlite from 'better-sqlite3';
+import { VERSION } from '@consign/domain/version';
 
-import { ERAS } from '@consign/domain/sync/cursor';
-
-import type { Config } from '../config';
-import type { Context } from '../context';
+import { type Config, defaultBackupDir } from '../config';
 import { sqlitePath } from '../db/open-database';
 
-import { checkDatabaseExists, withContext } from './with-context';
+const run = promisify(execFile);
 
-const dumpPath = (folder: string) => path.join(folder, 'consign-till.dump');
+export const dumpPath = (folder: string): string =>
+  path.join(folder, 'consign-till.dump');
+export const manifestPath = (folder: string): string =>
+  path.join(folder, 'backup.json');
+export const restoreCountPath = (folder: string): string =>
+  path.join(folder, 'restores.txt');
 
-const exists = (file: string) =>
-  fs.access(file).then(
-    () => true,
-    () => false,
-  );
+/** A backup has this in its name until it is whole, so that no half one is trusted. */
+export const UNFINISHED = '.unfinished-';
 
-async function runPostgresTool(
+/** What a backup leaves free, so that it never takes the room that sales need. */
+const RESERVE_BYTES = 200_000_000;
+
+export async function runPostgresTool(
   tool: string,
   databaseUrl: string,
   args: string[],
+  signal?: AbortSignal,
 ): Promise<void> {
   // Other users of the machine can read a command line, but not its environment.
   const url = new URL(databaseUrl);
@@ -34,82 +38,73 @@ async function runPostgresTool(
     ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }),
   };
   url.password = '';
-  await promisify(execFile)(tool, ['--dbname', url.href, ...args], { env });
+  await run(tool, ['--dbname', url.href, ...args], { env, signal });
 }
 
-/** The keys and saved e-mails: everything in a folder but its database. */
-function copyFiles(from: string, to: string): Promise<void> {
-  const filter = (file: string) =>
-    !file.startsWith(sqlitePath(from)) && file !== dumpPath(from);
-  return fs.cp(from, to, { recursive: true, filter });
+/** In a process of its own: SQLite copies in one call, which would stop every till. */
+async function copySqlite(from: string, to: string, signal?: AbortSignal) {
+  const driver = createRequire(import.meta.url).resolve('better-sqlite3');
+  const script = `
+    const [, driver, from, to] = process.argv;
+    new (require(driver))(from, { readonly: true }).prepare('vacuum into ?').run(to);`;
+  await run(process.execPath, ['-e', script, driver, from, to], { signal });
+}
+
+/** The keys and saved e-mails: everything in a folder but databases and backups. */
+export async function copyOtherFiles(
+  from: string,
+  to: string,
+  { BACKUP_DIR }: Config,
+): Promise<void> {
+  const apart = [dumpPath, manifestPath, restoreCountPath, defaultBackupDir]
+    .map(pathIn => pathIn(from))
+    .concat(BACKUP_DIR, to);
+  for (const name of await fs.readdir(from)) {
+    const file = path.join(from, name);
+    const isApart =
+      file.startsWith(sqlitePath(from)) ||
+      apart.some(other => (other + path.sep).startsWith(file + path.sep));
+    if (!isApart) await fs.cp(file, path.join(to, name), { recursive: true });
+  }
+}
+
+async function checkRoom({ DATABASE_URL, DATA_DIR }: Config, folder: string) {
+  const needed = DATABASE_URL ? 0 : (await fs.stat(sqlitePath(DATA_DIR))).size;
+  const { bavail, bsize } = await fs.statfs(folder);
+  if (bavail * bsize > needed + RESERVE_BYTES) return;
+  const error = new Error(`The disk of ${folder} has no room for a backup.`);
+  throw Object.assign(error, { code: 'ENOSPC' });
 }
 
 /** Copies one consistent moment into a new folder, while the shop trades. */
-export async function backUp(config: Config, target: string): Promise<void> {
+export async function backUp(
+  config: Config,
+  target: string,
+  madeAt: Date,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { DATABASE_URL, DATA_DIR } = config;
   const folder = path.resolve(target);
-  if (await exists(folder))
+  if (existsSync(folder))
     throw new Error(`${folder} exists already. Name a new folder.`);
-  checkDatabaseExists(config);
-  // Under another name until it is whole, so that no half backup is trusted.
-  await fs.mkdir(path.dirname(folder), { recursive: true });
-  const draft = await fs.mkdtemp(`${folder}.unfinished-`);
+  await fs.mkdir(path.dirname(folder), { recursive: true, mode: 0o700 });
+  await checkRoom(config, path.dirname(folder));
+  const draft = await fs.mkdtemp(folder + UNFINISHED);
   try {
-    if (config.DATABASE_URL) {
-      await runPostgresTool('pg_dump', config.DATABASE_URL, [
-        '--format=custom',
-        `--file=${dumpPath(draft)}`,
-      ]);
+    if (DATABASE_URL) {
+      const args = ['--format=custom', `--file=${dumpPath(draft)}`];
+      await runPostgresTool('pg_dump', DATABASE_URL, args, signal);
     } else {
-      const live = new Sqlite(sqlitePath(config.DATA_DIR), { readonly: true });
-      live.prepare('vacuum into ?').run(sqlitePath(draft));
-      live.close();
+      await copySqlite(sqlitePath(DATA_DIR), sqlitePath(draft), signal);
     }
-    if (await exists(config.DATA_DIR)) await copyFiles(config.DATA_DIR, draft);
+    if (existsSync(DATA_DIR)) await copyOtherFiles(DATA_DIR, draft, config);
+    await fs.writeFile(
+      manifestPath(draft),
+      JSON.stringify({ madeAt, version: VERSION }),
+      { flush: true },
+    );
     await fs.rename(draft, folder);
   } finally {
     await fs.rm(draft, { recursive: true, force: true });
   }
-}
-
-/**
- * Devices have seen changes, and pieces wear labels, from after the backup.
- * The devices must sync afresh, and those SKUs must never go to other pieces.
- */
-async function leaveLostTimeBehind({ db }: Context): Promise<void> {
-  await db
-    .updateTable('shops')
-    .set(shop => ({
-      syncEra: randomInt(1, ERAS),
-      lastDeviceNumber: shop('lastDeviceNumber', '+', 100),
-      lastSkuCounter: shop('lastSkuCounter', '+', 200_000),
-    }))
-    .execute();
-}
-
-/** Puts a backup into an empty DATA_DIR and database. It never overwrites. */
-export async function restore(config: Config, source: string): Promise<void> {
-  const folder = path.resolve(source);
-  const saved = config.DATABASE_URL ? dumpPath(folder) : sqlitePath(folder);
-  if (!(await exists(saved))) {
-    throw new Error(
-      `${saved} is missing. A backup restores to the kind of database that it came from.`,
-    );
-  }
-  await fs.mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
-  if ((await fs.readdir(config.DATA_DIR)).length > 0) {
-    throw new Error(
-      `${config.DATA_DIR} is not empty. Stop the server and move that folder aside first.`,
-    );
-  }
-  if (config.DATABASE_URL) {
-    await runPostgresTool('pg_restore', config.DATABASE_URL, [
-      '--single-transaction',
-      '--no-owner',
-      saved,
-    ]);
-  } else {
-    await fs.copyFile(saved, sqlitePath(config.DATA_DIR));
-  }
-  await copyFiles(folder, config.DATA_DIR);
-  await withContext(config, leaveLostTimeBehind);
 }

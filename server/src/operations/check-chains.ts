@@ -1,8 +1,9 @@
-import { counted } from '@consign/domain/text/words';
+import type { ChainCheck } from '@consign/domain/chain/schemas';
 
 import type { Config } from '../config';
 import { checkJournal } from '../features/journal/check';
 import { checkRegisterChain } from '../features/police-register/check';
+import { clockBehind } from '../features/server-status/status';
 
 import { withContext } from './with-context';
 
@@ -11,33 +12,45 @@ const chains = {
   'police register': checkRegisterChain,
 };
 
-/** Reports on each chain of each real shop, and says whether all are whole. */
+function faultOf(check: ChainCheck & { backdatedAt?: number | null }) {
+  if (check.brokenAt !== null) return `ALTERED at entry ${check.brokenAt}`;
+  return check.backdatedAt
+    ? `OUT OF ORDER: entry ${check.backdatedAt} is dated before the one that it follows`
+    : null;
+}
+
+/** Reports on each chain of each real shop, and says whether all is well. */
 export function checkChains(
   config: Config,
   report: (line: string) => void,
 ): Promise<boolean> {
-  return withContext(config, async ({ db }) => {
+  return withContext(config, async ({ db, now }) => {
     const shops = await db
       .selectFrom('shops')
-      .select(['id', 'name'])
+      .select(['id', 'name', 'createdAt', 'lastEntryAt'])
       .where('practice', '=', 0)
       .orderBy('createdAt')
       .execute();
-    let whole = true;
+    if (shops.length === 0) report('There is no shop in this database.');
+    let allWell = shops.length > 0;
     for (const shop of shops) {
+      // A shop's name must not steer the operator's terminal.
+      const name = `${shop.name.replace(/\p{Cc}/gu, ' ')} (${shop.id})`;
       for (const [chain, check] of Object.entries(chains)) {
-        const { entries, brokenAt } = await check(db, shop.id);
-        const verdict =
-          brokenAt === null
-            ? `whole, ${counted(entries, 'entry', 'entries')}`
-            : `ALTERED at entry ${brokenAt}`;
-        // A shop's name must not steer the operator's terminal.
-        report(
-          `${shop.name.replace(/\p{Cc}/gu, ' ')} (${shop.id}), ${chain}: ${verdict}`,
-        );
-        whole &&= brokenAt === null;
+        const result = await check(db, shop.id);
+        const fault = faultOf(result);
+        const { entries } = result;
+        const whole = `whole, ${entries} ${entries === 1 ? 'entry' : 'entries'}`;
+        report(`${name}, ${chain}: ${fault ?? whole}`);
+        allWell &&= !fault;
       }
+      const latest = clockBehind(shop, now());
+      if (!latest) continue;
+      report(
+        `${name}, clock: WRONG. It says ${now().toISOString()}, and the shop has a record of ${latest}`,
+      );
+      allWell = false;
     }
-    return whole;
+    return allWell;
   });
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { openDatabase, sqlitePath } from '../db/open-database';
 
 /** A command run in the wrong place must not pass on a new, empty database. */
-export function checkDatabaseExists(config: Config): void {
+function checkDatabaseExists(config: Config): void {
   if (config.DATABASE_URL || existsSync(sqlitePath(config.DATA_DIR))) return;
   throw new Error(
     `There is no database in ${config.DATA_DIR}. Set DATA_DIR as for the server.`,

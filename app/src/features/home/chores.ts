@@ -2,6 +2,7 @@ import type { Home } from '@consign/domain/home/routes';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { RowProps } from '@app/components/Row/Row';
+import { serverChore } from '@app/features/settings/server-chores';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
@@ -12,6 +13,7 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
   const { consignorsToPay, registerOpenSince, parcelsReady, itemsToReceive } =
     home;
   const chores: (Chore | false)[] = [
+    ...(home.serverTodos ?? []).map(serverChore),
     home.unmatchedApprovals > 0 && {
       id: 'approvals',
       label: i18n.t('Approvals with no sale'),

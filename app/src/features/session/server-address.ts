@@ -16,8 +16,8 @@ export const serverAddress = z
     }
     check.addIssue(
       host
-        ? 'Use an address that starts with https://'
-        : 'Enter your server’s address, such as till.example.com',
+        ? /* i18n */ 'Use an address that starts with https://'
+        : /* i18n */ 'Enter your server’s address, such as till.example.com',
     );
     return z.NEVER;
   });

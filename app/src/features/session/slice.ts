@@ -81,6 +81,3 @@ export const {
   accountRefreshed,
   storageFailed,
 } = sessionSlice.actions;
-
-/** A shop's name until its owner gives one, since creating it asks only for a sign-in. */
-export const NEW_SHOP_NAME = 'My shop';

@@ -5,4 +5,6 @@ export type SettingsParams = {
   Plan: undefined;
   Users: undefined;
   Support: undefined;
+  Server: undefined;
+  ConfirmEmail: undefined;
 };

@@ -47,4 +47,21 @@ export const settingsScreens: ScreenList = [
     load: () =>
       import('./screens/SupportScreen').then(file => file.SupportScreen),
   },
+  {
+    name: 'Server',
+    path: 'settings/server',
+    title: () => i18n.t('Server and backups'),
+    load: () =>
+      import('./screens/ServerScreen').then(file => file.ServerScreen),
+  },
+  {
+    name: 'ConfirmEmail',
+    path: 'settings/confirm-email',
+    title: () => i18n.t('Your e-mail'),
+    modal: true,
+    load: () =>
+      import('./screens/ConfirmEmailScreen').then(
+        file => file.ConfirmEmailScreen,
+      ),
+  },
 ];

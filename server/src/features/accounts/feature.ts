@@ -3,24 +3,21 @@ import { sql } from 'kysely';
 import * as routes from '@consign/domain/accounts/routes';
 import type { Shop } from '@consign/domain/accounts/schemas';
 import { updateShop } from '@consign/domain/accounts/settings-route';
-import { Refusal } from '@consign/domain/api/refusal';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
-import {
-  forgetEndedLimits,
-  forgetRate,
-  limitRate,
-} from '../../http/rate-limit';
+import { forgetEndedLimits, limitRate } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
 import { saveConsent } from '../assistant/consent';
 import { keepIdentity } from '../receipts/identity';
 
-import { hashPassword, passwordMatches } from './passwords';
+import { hashPassword } from './passwords';
 import { endSession, type Session, startSession } from './sessions';
-import { checkSignUpsOpen, insertShop, readShop, toShop } from './shops';
+import { insertShop, readShop, toShop } from './shops';
+import { signIn } from './sign-in';
 import type { ShopRow } from './tables';
-import { findUserByEmail, insertUser, readMember, readUser } from './users';
+import { insertUser, readUser } from './users';
+import { admission, limitAllVisitors, signUpsClosed } from './visitors';
 
 export const accountsFeature: Feature = {
   routes(api, ctx) {
@@ -34,9 +31,11 @@ export const accountsFeature: Feature = {
       return { ok: true as const };
     });
 
-    api.handle(routes.createShop, async ({ body, ip, i18n }) => {
-      checkSignUpsOpen(ctx.config);
+    api.handle(routes.createShop, async ({ body, ip, i18n, request }) => {
+      const caller = await admission(ctx, request);
+      if (caller === 'closed') throw signUpsClosed();
       await limitRate(ctx, `create-shop ${ip}`, { max: 20, minutes: 60 });
+      if (caller === 'visitor') await limitAllVisitors(ctx, 'shops', 100);
       const passwordHash = await hashPassword(body.password);
       const createdAt = ctx.now().toISOString();
       return ctx.db.transaction().execute(async db => {
@@ -48,44 +47,14 @@ export const accountsFeature: Feature = {
         const shop = await insertShop(db, userId, {
           name: body.name,
           language: i18n.language,
+          unverified: caller === 'visitor' ? 1 : 0,
           createdAt,
         });
         return startSession(db, { userId, shopId: shop.id }, ctx.now());
       });
     });
 
-    api.handle(routes.signIn, async ({ body, ip }) => {
-      // The tight limit is per address, so a stranger's guesses don't lock a shop out.
-      const guesses = `sign-in ${ip} ${body.email}`;
-      await limitRate(ctx, `sign-in ${ip}`, { max: 100, minutes: 15 });
-      await limitRate(ctx, guesses, { max: 10, minutes: 15 });
-      await limitRate(ctx, `sign-in ${body.email}`, { max: 200, minutes: 60 });
-      const user = await findUserByEmail(ctx.db, body.email);
-      if (
-        !(await passwordMatches(user?.passwordHash, body.password)) ||
-        !user
-      ) {
-        throw new Refusal(
-          401,
-          'wrong_credentials',
-          'The e-mail or the password is wrong.',
-        );
-      }
-      await forgetRate(ctx, guesses);
-      const member = await readMember(ctx.db, user.id, body.shopId);
-      if (!member) {
-        throw new Refusal(
-          401,
-          'no_shop',
-          'You no longer belong to a shop. Ask its owner for an invitation.',
-        );
-      }
-      return startSession(
-        ctx.db,
-        { userId: user.id, shopId: member.shopId },
-        ctx.now(),
-      );
-    });
+    api.handle(routes.signIn, ({ body, ip }) => signIn(ctx, ip, body));
 
     api.handle(routes.signOut, async ({ session }) => {
       await endSession(ctx.db, session);

@@ -1,3 +1,4 @@
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import type { Role, SignedIn } from '@consign/domain/accounts/schemas';
 import { Refusal } from '@consign/domain/api/refusal';
 
@@ -7,6 +8,7 @@ import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken, shopOfToken } from '../../secrets';
 
 import { readShop, toShop } from './shops';
+import type { ShopRow } from './tables';
 import { readUser } from './users';
 
 const DAY_MS = 86_400_000;
@@ -18,6 +20,7 @@ export interface Session {
   userId: string;
   role: Role;
   tokenHash: string;
+  shop: Pick<ShopRow, 'practice' | 'unverified'>;
 }
 
 /** Signs a member in to a shop. */
@@ -46,12 +49,14 @@ const readSession = prepared(
   (db, { value }: Params<Record<'shopId' | 'tokenHash', string>>) =>
     db
       .selectFrom('sessions as s')
+      .innerJoin('shops', 'shops.id', 's.shopId')
       .leftJoin('members as m', join =>
         join
           .onRef('m.shopId', '=', 's.shopId')
           .onRef('m.userId', '=', 's.userId'),
       )
       .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
+      .select(['shops.practice', 'shops.unverified'])
       .where('s.shopId', '=', value('shopId'))
       .where('s.tokenHash', '=', value('tokenHash')),
 );
@@ -64,11 +69,11 @@ export async function findSession(
   const tokenHash = hashSecret(token);
   const [row] = (await readSession(ctx.db, { shopId, tokenHash })).rows;
   if (row && (row.removed || !row.role)) {
-    throw new Refusal(401, 'user_removed', 'You were removed from this shop.');
+    throw new Refusal(401, 'user_removed', accountsReasons.removed());
   }
   const idle = row ? ctx.now().getTime() - Date.parse(row.usedAt) : Infinity;
   if (!row?.role || idle > IDLE_MS) {
-    throw new Refusal(401, 'unauthorized', 'Sign in to continue.');
+    throw new Refusal(401, 'unauthorized', accountsReasons.signInNeeded());
   }
   if (idle > DAY_MS) {
     await ctx.db
@@ -78,7 +83,8 @@ export async function findSession(
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return { shopId, tokenHash, userId: row.userId, role: row.role };
+  const { userId, role, practice, unverified } = row;
+  return { shopId, tokenHash, userId, role, shop: { practice, unverified } };
 }
 
 export async function endSession(db: Db, session: Session): Promise<void> {

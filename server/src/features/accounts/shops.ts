@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import { defaultSettings, type Shop } from '@consign/domain/accounts/schemas';
-import { forbidden, notFound } from '@consign/domain/api/refusal';
+import { notFound } from '@consign/domain/api/refusal';
 import { emptyChain } from '@consign/domain/chain/hash-chain';
 import { SERVER_DEVICE_NUMBER } from '@consign/domain/items/sku';
 import { effectivePlan, takesCards } from '@consign/domain/plans/plans';
+import { laterOf } from '@consign/domain/server-status/clock';
 import { shopDay } from '@consign/domain/time/shop-time';
 
-import type { Config } from '../../config';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 
@@ -45,16 +46,18 @@ export async function readShop(db: Db, shopId: string): Promise<ShopRow> {
     .selectAll()
     .where('id', '=', shopId)
     .executeTakeFirst();
-  if (!row) throw notFound('shop');
+  if (!row) throw notFound(accountsReasons.shopNotFound());
   return row;
 }
 
-export const todayIn = async (ctx: Context, shopId: string): Promise<string> =>
-  shopDay(ctx.now(), (await readShop(ctx.db, shopId)).timeZone);
+export async function todayIn(ctx: Context, shopId: string): Promise<string> {
+  const { timeZone, lastEntryDay } = await readShop(ctx.db, shopId);
+  return laterOf(shopDay(ctx.now(), timeZone), lastEntryDay);
+}
 
-export function checkSignUpsOpen(config: Config): void {
-  if (!config.SIGN_UPS)
-    throw forbidden('This server takes no new shops.', 'sign_ups_closed');
+export async function hasRealShop(db: Db): Promise<boolean> {
+  const real = db.selectFrom('shops').select('id').where('practice', '=', 0);
+  return (await real.limit(1).executeTakeFirst()) !== undefined;
 }
 
 /** Adds an empty shop with its owner. */
@@ -81,6 +84,15 @@ export async function insertShop(
     grandTotal: 0,
     openDrawerId: null,
     lastCardPaymentAt: null,
+    unverified: 0,
+    numberFloor: 0,
+    lostFrom: null,
+    lostUntil: null,
+    lastEntryAt: '',
+    lastEntryDay: '',
+    entriesHeldAt: null,
+    openMonth: '',
+    firstUnsealedSeq: 1,
     ...fields,
   };
   await db.insertInto('shops').values(row).execute();

@@ -22,6 +22,21 @@ export interface ShopRow extends ShopSettings {
   grandTotal: number;
   openDrawerId: string | null;
   lastCardPaymentAt: string | null;
+  /** 1 for a visitor's shop, until its owner has confirmed their address. */
+  unverified: 0 | 1;
+  /** Numbers up to this may have been given in a period that a restore lost. */
+  numberFloor: number;
+  /** That period, until the owner has checked it. */
+  lostFrom: string | null;
+  lostUntil: string | null;
+  /** Of the last journal entry or register line; empty before the first. */
+  lastEntryAt: string;
+  lastEntryDay: string;
+  /** Set when an entry took that date because the clock was behind it. */
+  entriesHeldAt: string | null;
+  /** Every month before this one is sealed, and so is every entry before this one. */
+  openMonth: string;
+  firstUnsealedSeq: number;
 }
 
 export interface UserRow {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import type { User } from '@consign/domain/accounts/schemas';
 import { conflict, notFound } from '@consign/domain/api/refusal';
 
@@ -25,10 +26,7 @@ export async function insertUser(
     .returning('id')
     .executeTakeFirst();
   if (inserted) return inserted.id;
-  throw conflict(
-    'email_taken',
-    'This e-mail has an account already. Sign in instead.',
-  );
+  throw conflict('email_taken', accountsReasons.emailTaken());
 }
 
 export const findUserByEmail = (
@@ -77,6 +75,7 @@ export async function readUser(
   who: { userId: string; shopId: string },
 ): Promise<User> {
   const member = await readMember(db, who.userId, who.shopId);
-  if (member?.shopId !== who.shopId) throw notFound('shop');
+  if (member?.shopId !== who.shopId)
+    throw notFound(accountsReasons.shopNotFound());
   return member.user;
 }

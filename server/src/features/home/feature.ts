@@ -8,14 +8,17 @@ import { unclosedSince } from '../drawer/todo';
 import { countOrdersToReceive } from '../marketplace/todo';
 import { countParcelsReady } from '../parcels/todo';
 import { salesTodo } from '../sales/todo';
+import { serverTodos } from '../server-status/status';
 
 export const homeFeature: Feature = {
   routes(api, ctx) {
     const { db } = ctx;
-    api.handle(getHome, async ({ session: { shopId } }) => {
+    api.handle(getHome, async ({ session }) => {
+      const { shopId } = session;
       const today = await todayIn(ctx, shopId);
       return {
         today,
+        serverTodos: await serverTodos(ctx, session),
         ...(await salesTodo(db, shopId, today)),
         unmatchedApprovals: (await listUnmatched(db, shopId)).length,
         consignorsToPay: await consignorsToPay(db, shopId, today),

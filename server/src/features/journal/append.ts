@@ -1,44 +1,13 @@
-import { nextLink } from '@consign/domain/chain/hash-chain';
-import { journalText } from '@consign/domain/journal/content';
-import type { JournalEntry } from '@consign/domain/journal/schemas';
-
-import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 
-type NewEntry = Pick<JournalEntry, 'kind'> &
-  Partial<Pick<JournalEntry, 'number' | 'saleId' | 'amount' | 'vat'>> & {
-    details: object;
-  };
+import { linkEntry, type NewEntry } from './link-entry';
+import { sealPastPeriods } from './seals';
 
-/** Gives the entry's `seq`. */
+/** Gives the entry's `seq`. A month's first entry comes after the seal of the one before. */
 export async function appendToJournal(
   write: ShopWrite,
-  { kind, number, saleId, amount = 0, vat = 0, details }: NewEntry,
+  entry: NewEntry,
 ): Promise<number> {
-  const { journalSeq, journalHash } = write.shop;
-  const content = {
-    kind,
-    at: write.now,
-    day: write.today,
-    number: number ?? null,
-    saleId: saleId ?? null,
-    userId: write.userId,
-    amount,
-    vat,
-    grandTotal: write.shop.grandTotal + amount,
-    details: JSON.stringify(details),
-  };
-  const link = nextLink(
-    { seq: journalSeq, hash: journalHash },
-    journalText(content),
-  );
-  await insertRows(write.db, 'journal', [
-    { shopId: write.shopId, ...link, ...content },
-  ]);
-  write.setShop({
-    journalSeq: link.seq,
-    journalHash: link.hash,
-    grandTotal: content.grandTotal,
-  });
-  return link.seq;
+  await sealPastPeriods(write);
+  return linkEntry(write, entry);
 }

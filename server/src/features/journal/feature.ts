@@ -2,13 +2,18 @@ import * as routes from '@consign/domain/journal/routes';
 import { journalEntry } from '@consign/domain/journal/schemas';
 
 import type { Feature } from '../../feature';
+import { limitRate } from '../../http/rate-limit';
+import { repeat } from '../../repeat';
 import { readShop } from '../accounts/shops';
 import { figuresByPeriod } from '../sales/reports';
 
+import { yearArchive } from './archive';
 import { checkJournal } from './check';
+import { readSeals, sealEveryShop } from './seals';
 
 export const journalFeature: Feature = {
-  routes(api, { db }) {
+  routes(api, ctx) {
+    const { db } = ctx;
     api.handle(routes.listJournal, async ({ session, query }) => {
       const all = db
         .selectFrom('journal')
@@ -28,5 +33,17 @@ export const journalFeature: Feature = {
     api.handle(routes.checkJournal, ({ session }) =>
       checkJournal(db, session.shopId),
     );
+
+    api.handle(routes.listSeals, async ({ session }) => ({
+      seals: await readSeals(db, session.shopId),
+    }));
+
+    api.handle(routes.getYearArchive, async ({ session, query }) => {
+      const { shopId } = session;
+      await limitRate(ctx, `archive ${shopId}`, { max: 30, minutes: 15 });
+      return yearArchive(ctx, shopId, query.year);
+    });
   },
+
+  start: ctx => repeat(ctx, 60_000, () => sealEveryShop(ctx)),
 };

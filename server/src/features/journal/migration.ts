@@ -19,3 +19,10 @@ export const journalMigration: Migration = engine => [
   )`,
   ...appendOnly(engine, 'journal'),
 ];
+
+export const sealsMigration: Migration = () => [
+  "alter table shops add column open_month text not null default ''",
+  'alter table shops add column first_unsealed_seq integer not null default 1',
+  `create index journal_seals on journal (shop_id, seq)
+   where kind in ('month_seal', 'year_seal')`,
+];

@@ -1,4 +1,5 @@
 import { notFound } from '@consign/domain/api/refusal';
+import { mailReasons } from '@consign/domain/mail/reasons';
 import { getMail } from '@consign/domain/mail/routes';
 
 import type { Feature } from '../../feature';
@@ -11,7 +12,7 @@ export const mailFeature: Feature = {
   routes(api, ctx) {
     api.handle(getMail, async ({ session, params }) => {
       const mail = await findMail(ctx.db, session.shopId, params.id);
-      if (!mail) throw notFound('e-mail');
+      if (!mail) throw notFound(mailReasons.notFound());
       return mail;
     });
   },

@@ -92,7 +92,7 @@ test('a practice shop sends nothing', async () => {
       to: 'no@example.com',
       subject: 'x',
       text: 'x',
-      uncapped: true,
+      forAccount: true,
     });
   });
   await drainOutbox(server.ctx, mailerFor(server.ctx.config));
@@ -124,7 +124,7 @@ test('the daily cap holds back one shop until its next day', async () => {
   );
   const to = 'cap@example.com';
   expect((await queue(owner, { to })).status).toBe('capped');
-  expect((await queue(owner, { to, uncapped: true })).status).toBe('queued');
+  expect((await queue(owner, { to, forAccount: true })).status).toBe('queued');
   expect((await queue(await server.newShop(), { to })).status).toBe('queued');
   server.setTime(server.ctx.now().getTime() + 26 * 3_600_000);
   expect((await queue(owner, { to })).status).toBe('queued');

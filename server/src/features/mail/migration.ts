@@ -18,3 +18,9 @@ export const mailMigration: Migration = () => [
   'create index mails_by_day on mails (shop_id, day)',
   'create index mails_waiting on mails (status, next_try_at)',
 ];
+
+export const mailOrderMigration: Migration = () => [
+  'alter table mails add column priority integer not null default 1',
+  `update mails set problem = case when problem like '%refused%'
+    then 'refused' else 'serverDown' end where problem is not null`,
+];

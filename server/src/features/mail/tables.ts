@@ -9,7 +9,10 @@ export interface MailRow {
   status: MailStatus;
   tries: number;
   nextTryAt: string;
-  problem: string | null;
+  /** The name of one of `mailReasons`. */
+  problem: 'refused' | 'serverDown' | 'unverified' | null;
+  /** The lowest goes first: see `PRIORITY`. */
+  priority: number;
   /** The shop's day, for the daily cap. */
   day: string;
   createdAt: string;

@@ -78,10 +78,9 @@ async function outcome(
       'An e-mail did not go out',
     );
     if (error instanceof LetterRefused) {
-      const problem = 'The mail server refused it: check the address.';
-      return { status: 'failed', problem, content: null };
+      return { status: 'failed', problem: 'refused', content: null };
     }
-    const problem = 'The mail server is not taking mail.';
+    const problem = 'serverDown';
     const wait = WAITS[row.tries - 1];
     return wait === undefined
       ? { status: 'failed', problem, content: null }
@@ -97,6 +96,7 @@ export async function drainOutbox(ctx: Context, mailer: Mailer): Promise<void> {
       .selectAll()
       .where('status', '=', 'queued')
       .where('nextTryAt', '<=', ctx.now().toISOString())
+      .orderBy('priority')
       .orderBy('nextTryAt')
       .limit(AT_ONCE)
       .execute();

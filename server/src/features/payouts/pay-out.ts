@@ -57,7 +57,7 @@ export async function payOut(
   const entries = planPayout(due, request);
   const [last] = await findPayouts(db, shopId, { limit: 1 });
   const facts = {
-    number: (last?.number ?? 0) + 1,
+    number: write.numberAfter(last?.number),
     amount: totalOf(entries),
     createdAt: now,
   };

@@ -6,11 +6,12 @@ import type { MemberShop } from '@consign/domain/pop-ups/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
+import { allowanceSpent } from '../accounts/allowance';
 import { insertShop } from '../accounts/shops';
 import type { ShopRow } from '../accounts/tables';
 
 /** Room for each shop's devices, so that a lent piece's label stays unique. */
-const DEVICE_NUMBERS_PER_SHOP = 10_000;
+export const DEVICE_NUMBERS_PER_SHOP = 10_000;
 
 /** Whether one of the shop's devices, present or future, may make this SKU offline. */
 export function isKeptForDevices(
@@ -44,6 +45,7 @@ export async function openAnotherShop(
   const known = mine.find(each => each.id === id);
   if (known) return known;
   if (shop.practice) throw forbidden('A practice shop cannot open more shops.');
+  if (shop.unverified) throw allowanceSpent(shop);
   const owned = mine.filter(each => each.role === 'owner');
   checkLimit(shop.plan, 'shop', owned.length + 1);
   if (
@@ -60,7 +62,10 @@ export async function openAnotherShop(
     ...shopSettings.parse(shop),
     id,
     name,
+    // Each establishment has its own, and a copied one would go on its receipts.
     address: '',
+    phone: '',
+    registrationNumber: '',
     iban: shop.iban,
     createdAt: write.now,
     firstDeviceNumber,

@@ -4,12 +4,12 @@ import { createPracticeShop } from '@consign/domain/accounts/routes';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
-import { limitRate } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
 import { startSession } from '../accounts/sessions';
-import { checkSignUpsOpen, insertShop } from '../accounts/shops';
+import { insertShop } from '../accounts/shops';
 import { insertUser } from '../accounts/users';
 
+import { admitToPractice } from './admission';
 import { removeExpired } from './remove-expired';
 import { playHistory } from './sample-history';
 import { SAMPLE_IBAN } from './sample-people';
@@ -17,10 +17,8 @@ import { SAMPLE_IBAN } from './sample-people';
 /** Practice shops, which take samples from each of the other features. */
 export const practiceFeature = (others: Feature[]): Feature => ({
   routes(api, ctx) {
-    api.handle(createPracticeShop, async ({ ip }) => {
-      checkSignUpsOpen(ctx.config);
-      await limitRate(ctx, `practice ${ip}`, { max: 10, minutes: 60 });
-      await limitRate(ctx, 'practice', { max: 60, minutes: 60 });
+    api.handle(createPracticeShop, async ({ request }) => {
+      const isVisitor = await admitToPractice(ctx, request);
       const createdAt = ctx.now().toISOString();
       const { shop, userId } = await ctx.db.transaction().execute(async db => {
         const email = `practice-${randomUUID()}@example.com`;
@@ -34,6 +32,7 @@ export const practiceFeature = (others: Feature[]): Feature => ({
           name: 'Practice shop',
           address: '12 rue Mercière, 69002 Lyon',
           practice: 1,
+          unverified: isVisitor ? 1 : 0,
           plan: 'shop',
           iban: SAMPLE_IBAN,
           createdAt,

@@ -1,11 +1,13 @@
 import { notFound } from '@consign/domain/api/refusal';
+import { teamReasons } from '@consign/domain/team/reasons';
 import * as routes from '@consign/domain/team/routes';
 
 import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import type { Api } from '../../http/api';
-import { limitRate } from '../../http/rate-limit';
+import { forgetRate, limitRate } from '../../http/rate-limit';
+import { signInsFrom } from '../accounts/sign-in';
 import { countItems } from '../items/item-limit';
 
 import {
@@ -17,6 +19,7 @@ import {
 import { listMembers, removeMember, setRole } from './members';
 import { mailResetCode, redeemResetCode, replacePassword } from './passwords';
 import { addMessage, listMessages } from './support';
+import { mailVerificationCode, verifyEmail } from './verification';
 
 function userRoutes(api: Api, ctx: Context) {
   api.handle(routes.listUsers, async ({ session: { shopId } }) => ({
@@ -50,7 +53,7 @@ function userRoutes(api: Api, ctx: Context) {
     const found = await writeShop(ctx, session, ({ db, shopId }) =>
       deleteInvitation(db, shopId, params.id),
     );
-    if (!found) throw notFound('invitation');
+    if (!found) throw notFound(teamReasons.invitationNotFound());
     return {};
   });
 
@@ -82,7 +85,25 @@ function passwordRoutes(api: Api, ctx: Context) {
 
   api.handle(routes.resetPassword, async ({ body, ip }) => {
     await limitRate(ctx, `reset ${ip}`, { max: 20, minutes: 15 });
-    return redeemResetCode(ctx, body);
+    const signedIn = await redeemResetCode(ctx, body);
+    await forgetRate(ctx, signInsFrom(ip));
+    return signedIn;
+  });
+}
+
+function verificationRoutes(api: Api, ctx: Context) {
+  api.handle(routes.requestEmailCode, async ({ session }) => {
+    const limit = { max: 5, minutes: 24 * 60 };
+    await limitRate(ctx, `email-code ${session.shopId}`, limit);
+    return writeShop(ctx, session, write =>
+      mailVerificationCode(write, session),
+    );
+  });
+
+  api.handle(routes.confirmEmail, async ({ session, body }) => {
+    await limitRate(ctx, `verify ${session.shopId}`, { max: 10, minutes: 60 });
+    await writeShop(ctx, session, write => verifyEmail(write, body.code));
+    return {};
   });
 }
 
@@ -90,6 +111,7 @@ export const teamFeature: Feature = {
   routes(api, ctx) {
     userRoutes(api, ctx);
     passwordRoutes(api, ctx);
+    verificationRoutes(api, ctx);
 
     api.handle(routes.getPlanUsage, async ({ session }) => {
       const { shopId, userId } = session;

@@ -1,6 +1,7 @@
 import type { Role, SignedIn } from '@consign/domain/accounts/schemas';
 import { conflict, forbidden, Refusal } from '@consign/domain/api/refusal';
 import { checkLimit } from '@consign/domain/plans/plans';
+import { teamReasons } from '@consign/domain/team/reasons';
 import type { Invitation } from '@consign/domain/team/routes';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
@@ -51,9 +52,7 @@ export async function invite(
 ): Promise<Invitation & { code: string | null }> {
   const { db, shopId, ctx } = write;
   if (write.shop.practice) {
-    throw forbidden(
-      'A practice shop cannot invite anyone. Create a real shop first.',
-    );
+    throw forbidden(teamReasons.practiceCannotInvite());
   }
   const open = await listInvitations(db, shopId, ctx.now());
   const known = open.find(invitation => invitation.id === id);
@@ -61,10 +60,7 @@ export async function invite(
 
   const members = await listMembers(db, shopId);
   if (members.some(member => member.email === email)) {
-    throw conflict(
-      'already_member',
-      `${email} is already a user of this shop.`,
-    );
+    throw conflict('already_member', teamReasons.alreadyMember({ email }));
   }
   const others = open.filter(invitation => invitation.email !== email);
   checkSeats(write, members.length + others.length + 1);
@@ -73,7 +69,10 @@ export async function invite(
     .deleteFrom('invitations')
     .where('shopId', '=', shopId)
     .where(row =>
-      row.or([row('email', '=', email), row('expiresAt', '<=', write.now)]),
+      row.or([
+        row('email', '=', email),
+        row('expiresAt', '<=', ctx.now().toISOString()),
+      ]),
     )
     .execute();
   const code = newShopToken(shopId);
@@ -81,7 +80,7 @@ export async function invite(
     to: email,
     ...invitationLetter(ctx.config, write.shop, code),
   });
-  const expiresAt = instantAfter(write.now, LASTS_MS);
+  const expiresAt = instantAfter(ctx.now(), LASTS_MS);
   await db
     .insertInto('invitations')
     .values({
@@ -112,12 +111,7 @@ export async function deleteInvitation(
   return deleted.length > 0;
 }
 
-const badCode = () =>
-  new Refusal(
-    400,
-    'bad_code',
-    'This invitation is wrong, used or too old. Ask the owner for a new one.',
-  );
+const badCode = () => new Refusal(400, 'bad_code', teamReasons.badInvitation());
 
 export async function accept(
   ctx: Context,
@@ -138,7 +132,7 @@ export async function accept(
       throw new Refusal(
         400,
         'wrong_password',
-        `${email} has an account already. Enter its password.`,
+        teamReasons.accountExists({ email }),
       );
     }
   }

@@ -57,3 +57,15 @@ export function resetLetter(
     ].join('\n\n'),
   };
 }
+
+export function verificationLetter(shop: ShopRow, code: string): Letter {
+  const i18n = translatorFor(shop.language);
+  return {
+    subject: i18n.t('Your Consign Till code'),
+    text: [
+      i18n.t('To confirm your e-mail address, type this code in the app:'),
+      code,
+      i18n.t('If you did not ask for it, ignore this message.'),
+    ].join('\n\n'),
+  };
+}

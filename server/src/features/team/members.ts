@@ -1,5 +1,7 @@
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import { type Role, userLabel } from '@consign/domain/accounts/schemas';
 import { conflict, forbidden, notFound } from '@consign/domain/api/refusal';
+import { teamReasons } from '@consign/domain/team/reasons';
 import type { Member } from '@consign/domain/team/routes';
 
 import type { ShopWrite } from '../../db/shop-write';
@@ -20,13 +22,13 @@ async function otherMember(write: ShopWrite, userId: string) {
   const members = await listMembers(write.db, write.shopId);
   // Checked again under the lock, for two owners who remove each other at once.
   if (members.find(({ id }) => id === write.userId)?.role !== 'owner') {
-    throw forbidden('Only the shop’s owner can do this.');
+    throw forbidden(accountsReasons.ownerOnly());
   }
   if (userId === write.userId) {
-    throw conflict('own_account', 'Ask another owner to do this for you.');
+    throw conflict('own_account', teamReasons.ownAccount());
   }
   const member = members.find(({ id }) => id === userId);
-  if (!member) throw notFound('user');
+  if (!member) throw notFound(teamReasons.userNotFound());
   return member;
 }
 

@@ -31,3 +31,12 @@ export const teamMigration: Migration = () => [
   )`,
   'create index support_messages_by_user on support_messages (shop_id, user_id, created_at)',
 ];
+
+export const visitorsMigration: Migration = () => [
+  'alter table shops add column unverified integer not null default 0',
+  `create table email_codes (
+    shop_id text primary key,
+    code_hash text not null,
+    expires_at text not null
+  )`,
+];

@@ -1,5 +1,7 @@
+import { accountsReasons } from '@consign/domain/accounts/reasons';
 import type { SignedIn } from '@consign/domain/accounts/schemas';
 import { Refusal } from '@consign/domain/api/refusal';
+import { teamReasons } from '@consign/domain/team/reasons';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
@@ -48,11 +50,7 @@ export async function replacePassword(
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!(await passwordMatches(user?.passwordHash, current))) {
-    throw new Refusal(
-      400,
-      'wrong_password',
-      'This is not your current password.',
-    );
+    throw new Refusal(400, 'wrong_password', teamReasons.notCurrentPassword());
   }
   const passwordHash = await hashPassword(password);
   await ctx.db
@@ -78,7 +76,7 @@ export async function createResetCode(
         shopId,
         codeHash: hashSecret(code),
         userId: member.user.id,
-        expiresAt: instantAfter(write.now, RESET_LASTS_MS),
+        expiresAt: instantAfter(ctx.now(), RESET_LASTS_MS),
       })
       .execute();
     await deliver?.(write, code);
@@ -95,7 +93,7 @@ export async function mailResetCode(
       to: email,
       // A reply would quote the code, so it must not go to the shop.
       replyTo: email,
-      uncapped: true,
+      forAccount: true,
       ...resetLetter(ctx.config, write.shop, code),
     }),
   );
@@ -116,11 +114,7 @@ export async function redeemResetCode(
       .executeTakeFirst();
     const member = reset && (await readMember(db, reset.userId, reset.shopId));
     if (!member) {
-      throw new Refusal(
-        400,
-        'bad_code',
-        'This code is wrong, used or too old. Ask for a new one.',
-      );
+      throw new Refusal(400, 'bad_code', accountsReasons.wrongEmailCode());
     }
     const userId = member.user.id;
     await savePassword(db, userId, passwordHash);

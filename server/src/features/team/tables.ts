@@ -19,6 +19,7 @@ export interface TeamTables {
     userId: string;
     expiresAt: string;
   };
+  emailCodes: { shopId: string; codeHash: string; expiresAt: string };
   supportMessages: {
     shopId: string;
     id: string;

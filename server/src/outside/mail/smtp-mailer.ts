@@ -13,7 +13,8 @@ function isFinalRefusal(error: unknown): boolean {
   return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
 }
 
-export function smtpMailer(url: string): Mailer {
+/** `patienceMs` is how long a server may take to answer at first. */
+export function smtpMailer(url: string, patienceMs = 10_000): Mailer {
   const { hostname, username } = new URL(url);
   const local = loopback.includes(hostname);
   const transport = createTransport({
@@ -22,9 +23,9 @@ export function smtpMailer(url: string): Mailer {
     // crosses none, and seldom has a certificate for `localhost`.
     requireTLS: Boolean(username) && !local,
     tls: { rejectUnauthorized: !local },
-    connectionTimeout: 10_000,
-    greetingTimeout: 10_000,
-    socketTimeout: 30_000,
+    connectionTimeout: patienceMs,
+    greetingTimeout: patienceMs,
+    socketTimeout: 3 * patienceMs,
   });
   return {
     async deliver(letter) {

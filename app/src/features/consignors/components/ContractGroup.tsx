@@ -66,7 +66,7 @@ export function ContractGroup({
   return (
     <Group
       caption={i18n.t('Contract')}
-      footer={mail ? describeMail(mail) : undefined}
+      footer={mail ? describeMail(i18n, mail) : undefined}
     >
       <Row
         label={i18n.t('Signed')}

@@ -1,10 +1,11 @@
 import type { JSX } from 'react';
 
+import { isUnnamed } from '@consign/domain/accounts/new-shop-name';
+
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useSession } from '@app/features/session/hooks/useSession';
-import { NEW_SHOP_NAME } from '@app/features/session/slice';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
@@ -22,7 +23,7 @@ export function FirstSteps(): JSX.Element | null {
       caption={i18n.t('First steps')}
       footer={i18n.t('Each piece gets a label, which the till scans.')}
     >
-      {isOwner && shop.name === NEW_SHOP_NAME && (
+      {isOwner && isUnnamed(shop) && (
         <Row
           label={i18n.t('Name your shop')}
           tone="tint"

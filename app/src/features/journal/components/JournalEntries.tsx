@@ -7,28 +7,31 @@ import type {
   JournalEntry,
   JournalKind,
 } from '@consign/domain/journal/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
 import { facts } from '@consign/domain/text/facts';
-import { formatDay, formatTime } from '@consign/domain/time/format';
+import { formatTime } from '@consign/domain/time/format';
 
 import { call } from '@app/api/client';
 import { SERVER_DATA } from '@app/api/query-client';
 import { LongList } from '@app/components/LongList/LongList';
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-const kindLabels: Record<JournalKind, string> = {
-  sale: 'Sale',
-  refund: 'Refund',
-  void: 'Voided sale',
-  voucher: 'Gift card or deposit',
-  voucher_refund: 'Gift card or deposit refunded',
-  correction: 'Payment put right',
-  float: 'Float set',
-  close: 'Register closed',
-};
+const kindLabels = (): Record<JournalKind, string> => ({
+  sale: i18n.t('Sale'),
+  refund: i18n.t({ id: 'Refund (noun)', message: i18n.t('Refund') }),
+  void: i18n.t('Voided sale'),
+  voucher: i18n.t('Gift card or deposit'),
+  voucher_refund: i18n.t('Gift card or deposit refunded'),
+  correction: i18n.t('Payment put right'),
+  float: i18n.t('Float set'),
+  close: i18n.t('Register closed'),
+  restore: i18n.t('Backup restored'),
+  month_seal: i18n.t('Month sealed'),
+  year_seal: i18n.t('Year sealed'),
+});
 
 function EntryRow({ entry }: { entry: JournalEntry }) {
   const { timeZone } = useShop();
@@ -36,9 +39,12 @@ function EntryRow({ entry }: { entry: JournalEntry }) {
   const receipt = number === null ? '' : ` ${formatReceiptNumber(number)}`;
   return (
     <Row
-      label={kindLabels[kind] + receipt}
-      detail={facts(`Entry ${seq}`, formatTime(at, timeZone))}
-      value={amount === 0 ? undefined : formatMoney(amount)}
+      label={kindLabels()[kind] + receipt}
+      detail={facts(
+        i18n.t('Entry {entry}', { entry: seq }),
+        formatTime(at, timeZone),
+      )}
+      value={amount === 0 ? undefined : i18n.money(amount)}
       valueTone="text"
       onPress={saleId ? () => go('Sale', { id: saleId }) : undefined}
     />
@@ -63,11 +69,13 @@ export function JournalEntries({ header }: { header: ReactNode }): JSX.Element {
       query={query}
       header={header}
       keyOf={entry => String(entry.seq)}
-      sectionOf={entry => formatDay(entry.day)}
+      sectionOf={entry => i18n.day(entry.day)}
       renderRow={entry => <EntryRow entry={entry} />}
       empty={{
         icon: 'journal',
-        message: 'Every sale, refund, correction and close is written here.',
+        message: i18n.t(
+          'Every sale, refund, correction and close is written here.',
+        ),
       }}
       onEndReached={() =>
         query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()

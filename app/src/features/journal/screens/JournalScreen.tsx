@@ -1,7 +1,7 @@
 import { type JSX, useState } from 'react';
 
 import { getJournalTotals } from '@consign/domain/journal/routes';
-import { formatMoney } from '@consign/domain/money/format';
+import type { TotalsPeriod } from '@consign/domain/journal/schemas';
 
 import { useApi } from '@app/api/hooks';
 import { Block } from '@app/components/Group/Block';
@@ -10,29 +10,30 @@ import { optionsOf } from '@app/components/Picker/option';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { Segments } from '@app/components/Segments/Segments';
+import { i18n } from '@app/language/i18n';
 
 import { ChainChecks } from '../components/ChainChecks';
 import { JournalEntries } from '../components/JournalEntries';
 import { PeriodTotals } from '../components/PeriodTotals';
 
-const views = {
-  day: 'Days',
-  month: 'Months',
-  year: 'Years',
-  entries: 'Entries',
-};
+const views = () => ({
+  day: i18n.t('Days'),
+  month: i18n.t('Months'),
+  year: i18n.t('Years'),
+  entries: i18n.t('Entries'),
+});
 
 export function JournalScreen(): JSX.Element {
-  const [view, setView] = useState<keyof typeof views>('day');
+  const [view, setView] = useState<TotalsPeriod | 'entries'>('day');
   const { data } = useApi(getJournalTotals, { query: { limit: 1 } });
   const header = (
     <>
       <Group>
         <Row
           bold
-          label="Grand total"
-          detail="Since the first sale. It never resets."
-          value={data ? formatMoney(data.grandTotal) : '–'}
+          label={i18n.t('Grand total')}
+          detail={i18n.t('Since the first sale. It never resets.')}
+          value={data ? i18n.money(data.grandTotal) : '–'}
         />
       </Group>
       <ChainChecks />
@@ -44,8 +45,8 @@ export function JournalScreen(): JSX.Element {
       top={
         <Block>
           <Segments
-            label="Show"
-            options={optionsOf(views)}
+            label={i18n.t('Show')}
+            options={optionsOf(views())}
             value={view}
             onChange={setView}
           />

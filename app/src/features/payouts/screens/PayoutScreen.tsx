@@ -30,6 +30,7 @@ import { toastError } from '@app/components/Toast/toast';
 import { printPdf } from '@app/device/print';
 import { useMailState } from '@app/features/receipts/hooks/useMailState';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -97,7 +98,7 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
         caption="Receipt"
         footer={
           mail
-            ? describeMail(mail)
+            ? describeMail(i18n, mail)
             : 'Not e-mailed: the consignor had no e-mail address.'
         }
       >

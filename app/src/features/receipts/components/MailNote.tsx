@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { describeMail, type MailState } from '@consign/domain/mail/schemas';
 
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 
 import { useMailState } from '../hooks/useMailState';
 
@@ -22,7 +23,7 @@ export function MailNote({ mail }: { mail: MailState }): JSX.Element {
       centered
       color={colorOf(state)}
     >
-      {describeMail(state)}
+      {describeMail(i18n, state)}
     </Text>
   );
 }

@@ -7,6 +7,7 @@ import { call, currentConnection } from '@app/api/client';
 import { Group } from '@app/components/Group/Group';
 import { TextRow } from '@app/components/Input/TextRow';
 import { allowLocalNetwork } from '@app/device/local-network';
+import { i18n } from '@app/language/i18n';
 
 import { serverAddress } from '../server-address';
 import { setServer } from '../session';
@@ -25,9 +26,11 @@ export function useServerField(): ServerField {
 
   return {
     field: (
-      <Group footer="The address at which your shop opens in a browser.">
+      <Group
+        footer={i18n.t('The address at which your shop opens in a browser.')}
+      >
         <TextRow
-          label="Server"
+          label={i18n.t('Server')}
           kind="url"
           placeholder="till.example.com"
           value={typed}

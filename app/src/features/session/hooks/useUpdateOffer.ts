@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { confirm } from '@app/components/Dialog/dialogs';
 import { watchForUpdate } from '@app/device/updates';
+import { i18n } from '@app/language/i18n';
 import { navigationRef } from '@app/navigation/navigate';
 
 import { closeForUpdate } from '../session';
@@ -26,11 +27,12 @@ export function useUpdateOffer(): void {
       if (!atHome || Date.now() - askedAt < ASK_AGAIN_MS) return;
       askedAt = Date.now();
       const agreed = await confirm({
-        title: 'A new version is ready',
-        message:
+        title: i18n.t('A new version is ready'),
+        message: i18n.t(
           'Updating takes a moment. Your cart and unsent changes are kept.',
-        confirmLabel: 'Update now',
-        cancelLabel: 'Later',
+        ),
+        confirmLabel: i18n.t('Update now'),
+        cancelLabel: i18n.t('Later'),
       });
       if (agreed) await closeForUpdate().finally(update?.restart);
     }

@@ -11,6 +11,7 @@ import { Button } from '@app/components/Button/Button';
 import { TextField } from '@app/components/Fields/Fields';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
+import { i18n } from '@app/language/i18n';
 
 import type { CodeLink } from '../code-links';
 import { WelcomePage } from '../components/WelcomePage';
@@ -18,28 +19,31 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useServerField } from '../hooks/useServerField';
 import { adoptSignIn } from '../session';
 
-const pages = {
-  join: {
-    heading: {
-      icon: 'users',
-      title: 'Join a shop',
-      message: 'Use the invitation that its owner sent you.',
+const pages = () =>
+  ({
+    join: {
+      heading: {
+        icon: 'users',
+        title: i18n.t('Join a shop'),
+        message: i18n.t('Use the invitation that its owner sent you.'),
+      },
+      password: i18n.t('Password'),
+      help: i18n.t(
+        'Choose at least 8 characters. If you already have an account, enter its password.',
+      ),
+      action: i18n.t('Join'),
     },
-    password: 'Password',
-    help: 'Choose at least 8 characters. If you already have an account, enter its password.',
-    action: 'Join',
-  },
-  'reset-password': {
-    heading: {
-      icon: 'password',
-      title: 'New password',
-      message: 'This signs you out on your other devices.',
+    'reset-password': {
+      heading: {
+        icon: 'password',
+        title: i18n.t('New password'),
+        message: i18n.t('This signs you out on your other devices.'),
+      },
+      password: i18n.t('New password'),
+      help: i18n.t('Choose at least 8 characters.'),
+      action: i18n.t('Save password'),
     },
-    password: 'New password',
-    help: 'Choose at least 8 characters.',
-    action: 'Save password',
-  },
-} as const;
+  }) as const;
 
 interface Props {
   page: CodeLink['page'];
@@ -58,7 +62,7 @@ export function CodeScreen({
   onDone,
   onBack,
 }: Props): JSX.Element {
-  const { heading, password, help, action } = pages[page];
+  const { heading, password, help, action } = pages()[page];
   const server = useServerField();
   const { running, problem, attempt } = useAttempt();
   const { control, handleSubmit } = useForm({
@@ -91,8 +95,8 @@ export function CodeScreen({
           <TextField
             control={control}
             name="code"
-            label="Code"
-            placeholder="Paste it from the e-mail"
+            label={i18n.t('Code')}
+            placeholder={i18n.t('Paste it from the e-mail')}
             autoCapitalize="none"
             autoCorrect={false}
           />
@@ -101,7 +105,7 @@ export function CodeScreen({
           <TextField
             control={control}
             name="name"
-            label="Your name"
+            label={i18n.t('Your name')}
             kind="name"
             autoComplete="name"
           />
@@ -121,7 +125,7 @@ export function CodeScreen({
           busy={running !== null}
           onPress={() => submit()}
         />
-        <Button label="Back" kind="plain" onPress={onBack} />
+        <Button label={i18n.t('Back')} kind="plain" onPress={onBack} />
       </Block>
     </WelcomePage>
   );

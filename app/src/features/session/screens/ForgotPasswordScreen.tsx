@@ -11,6 +11,7 @@ import { Button } from '@app/components/Button/Button';
 import { TextField } from '@app/components/Fields/Fields';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
+import { i18n } from '@app/language/i18n';
 
 import { WelcomePage } from '../components/WelcomePage';
 import { useAttempt } from '../hooks/useAttempt';
@@ -36,8 +37,10 @@ export function ForgotPasswordScreen({ onNext, onBack }: Props): JSX.Element {
       const { serverSendsMail } = await call(requestPasswordReset, { body });
       onNext(
         serverSendsMail
-          ? `If ${body.email} has an account, a code is on its way.`
-          : 'E-mail saved, not sent: this server has no mail server set. Ask whoever runs it to reset your password.',
+          ? i18n.t('If {email} has an account, a code is on its way.', body)
+          : i18n.t(
+              'E-mail saved, not sent: this server has no mail server set. Ask whoever runs it to reset your password.',
+            ),
       );
     }),
   );
@@ -45,8 +48,8 @@ export function ForgotPasswordScreen({ onNext, onBack }: Props): JSX.Element {
   return (
     <WelcomePage
       icon="password"
-      title="Reset your password"
-      message="We e-mail you a code with which to choose a new one."
+      title={i18n.t('Reset your password')}
+      message={i18n.t('We e-mail you a code with which to choose a new one.')}
     >
       {problem && <Banner tone="danger" message={problem} />}
       {server.field}
@@ -54,7 +57,7 @@ export function ForgotPasswordScreen({ onNext, onBack }: Props): JSX.Element {
         <TextField
           control={control}
           name="email"
-          label="E-mail"
+          label={i18n.t('E-mail')}
           kind="email"
           autoFocus
           onSubmitEditing={() => send()}
@@ -62,16 +65,16 @@ export function ForgotPasswordScreen({ onNext, onBack }: Props): JSX.Element {
       </Group>
       <Block>
         <Button
-          label="Send the code"
+          label={i18n.t('Send the code')}
           busy={running !== null}
           onPress={() => send()}
         />
         <Button
-          label="I have a code"
+          label={i18n.t('I have a code')}
           kind="secondary"
           onPress={() => onNext()}
         />
-        <Button label="Back" kind="plain" onPress={onBack} />
+        <Button label={i18n.t('Back')} kind="plain" onPress={onBack} />
       </Block>
     </WelcomePage>
   );

@@ -3,11 +3,8 @@ import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import {
-  createPracticeShop,
-  createShop,
-  signIn,
-} from '@consign/domain/accounts/routes';
+import { newShopNames } from '@consign/domain/accounts/new-shop-name';
+import { createShop, signIn } from '@consign/domain/accounts/routes';
 import { newPassword } from '@consign/domain/accounts/schemas';
 
 import { call } from '@app/api/client';
@@ -18,22 +15,26 @@ import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { clearAddress } from '@app/device/address-bar';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 
 import { WelcomePage } from '../components/WelcomePage';
 import { useAttempt } from '../hooks/useAttempt';
 import { useServerField } from '../hooks/useServerField';
+import { openPracticeShop } from '../practice-shop';
 import { adoptSignIn } from '../session';
-import { NEW_SHOP_NAME } from '../slice';
 
-const endNotices = {
-  unsaved:
+const endNotices = () => ({
+  unsaved: i18n.t(
     'This device could not keep the sign-in. Free some space, then sign in again.',
-  expired:
+  ),
+  expired: i18n.t(
     'Your sign-in has ended. Sign in again: nothing on this device is lost.',
-  removed:
+  ),
+  removed: i18n.t(
     'You were removed from this shop, so its data has been erased from this device.',
-};
+  ),
+});
 
 interface Props {
   onJoin: () => void;
@@ -72,7 +73,7 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
         );
       if (!(await server.apply())) return;
       const signedIn = await call(createShop, {
-        body: { name: NEW_SHOP_NAME, email, password },
+        body: { name: newShopNames[i18n.language], email, password },
       });
       clearAddress();
       await adoptSignIn(signedIn);
@@ -82,33 +83,27 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
   const practise = () =>
     attempt('practice', async () => {
       if (!(await server.apply())) return;
-      const signedIn = await call(
-        createPracticeShop,
-        {},
-        { timeoutMs: 120_000 },
-      );
-      clearAddress();
-      await adoptSignIn(signedIn);
+      await openPracticeShop();
     });
 
   return (
     <WelcomePage
-      title="Consign Till"
-      message="The till and back office for consignment shops."
+      title={i18n.t('Consign Till')}
+      message={i18n.t('The till and back office for consignment shops.')}
     >
       {problem ? (
         <Banner tone="danger" message={problem} />
       ) : (
-        endReason && <Banner message={endNotices[endReason]} />
+        endReason && <Banner message={endNotices()[endReason]} />
       )}
       {server.field}
       <Group>
         <TextField
           control={control}
           name="email"
-          label="E-mail"
+          label={i18n.t('E-mail')}
           kind="email"
-          placeholder="name@example.com"
+          placeholder={i18n.t('name@example.com')}
           autoComplete="username"
           returnKeyType="next"
           onSubmitEditing={() => setFocus('password')}
@@ -116,7 +111,7 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
         <TextField
           control={control}
           name="password"
-          label="Password"
+          label={i18n.t('Password')}
           kind="password"
           autoComplete="current-password"
           returnKeyType="go"
@@ -125,32 +120,36 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
       </Group>
       <Block>
         <Button
-          label="Sign in"
+          label={i18n.t('Sign in')}
           busy={running === 'sign-in'}
           onPress={() => enter()}
         />
         <Button
-          label="Create shop"
+          label={i18n.t('Create shop')}
           kind="secondary"
           busy={running === 'create'}
           onPress={() => create()}
         />
       </Block>
-      <Group footer="A practice shop is full of samples. Nothing in it is real, and it needs no account.">
+      <Group
+        footer={i18n.t(
+          'A practice shop is full of samples. Nothing in it is real, and it needs no account.',
+        )}
+      >
         <Row
-          label="Forgot your password?"
+          label={i18n.t('Forgot your password?')}
           icon="password"
           iconColor="grey"
           onPress={onForgot}
         />
         <Row
-          label="Join a shop"
+          label={i18n.t('Join a shop')}
           icon="users"
           iconColor="green"
           onPress={onJoin}
         />
         <Row
-          label="Try a practice shop"
+          label={i18n.t('Try a practice shop')}
           icon="practice"
           iconColor="orange"
           busy={running === 'practice'}

@@ -1,4 +1,5 @@
 import '@consign/domain/accounts/reasons';
+import '@consign/domain/api/http-reasons';
 import '@consign/domain/api/reasons';
 import '@consign/domain/plans/reasons';
 import '@consign/domain/team/reasons';

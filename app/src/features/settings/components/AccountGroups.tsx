@@ -2,7 +2,6 @@ import { type JSX, useState } from 'react';
 
 import { updateMe } from '@consign/domain/accounts/routes';
 import type { User } from '@consign/domain/accounts/schemas';
-import { counted } from '@consign/domain/text/words';
 
 import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
@@ -31,9 +30,11 @@ async function confirmSignOut(shop: {
 }): Promise<boolean> {
   if (shop.practice) {
     return confirm({
-      title: 'Leave the practice shop?',
-      message: 'You cannot come back to this one, but you can start another.',
-      confirmLabel: 'Leave',
+      title: i18n.t('Leave the practice shop?'),
+      message: i18n.t(
+        'You cannot come back to this one, but you can start another.',
+      ),
+      confirmLabel: i18n.t('Leave'),
     });
   }
   const { waiting, refused } = await countUnsent(await localDb());
@@ -41,18 +42,23 @@ async function confirmSignOut(shop: {
   return confirm(
     unsent > 0
       ? {
-          title: `${counted(unsent, 'change')} not sent`,
-          message:
+          title: i18n.t(
+            '{count, plural, one {# change not sent} other {# changes not sent}}',
+            { count: unsent },
+          ),
+          message: i18n.t(
             'Signing out clears this device, and what is not sent is lost for good. Stay signed in and open Sync to keep it.',
-          confirmLabel: 'Sign out anyway',
-          cancelLabel: 'Stay signed in',
+          ),
+          confirmLabel: i18n.t('Sign out anyway'),
+          cancelLabel: i18n.t('Stay signed in'),
           destructive: true,
         }
       : {
-          title: 'Sign out?',
-          message:
+          title: i18n.t('Sign out?'),
+          message: i18n.t(
             'This clears the shop’s data, the cart and the till’s own settings from this device. Everything else stays on the server.',
-          confirmLabel: 'Sign out',
+          ),
+          confirmLabel: i18n.t('Sign out'),
         },
   );
 }
@@ -74,16 +80,19 @@ export function AccountGroups(): JSX.Element {
   return (
     <>
       <Group
-        caption="You"
+        caption={i18n.t('You')}
         footer={
           shop.practice
             ? undefined
-            : `Signed in as ${user.email} (${roleNames[user.role].toLowerCase()}).`
+            : i18n.t('Signed in as {email} ({role}).', {
+                email: user.email,
+                role: roleNames()[user.role].toLowerCase(),
+              })
         }
       >
         <Row
-          label="Your name"
-          value={user.name || 'Not set'}
+          label={i18n.t('Your name')}
+          value={user.name || i18n.t('Not set')}
           onPress={() => setEditing('name')}
         />
         <PickerRow
@@ -94,12 +103,19 @@ export function AccountGroups(): JSX.Element {
           onChange={language => save({ language }).catch(toastError)}
         />
         {!shop.practice && (
-          <Row label="Change password" onPress={() => setEditing('password')} />
+          <Row
+            label={i18n.t('Change password')}
+            onPress={() => setEditing('password')}
+          />
         )}
       </Group>
       <Group>
         <Row
-          label={shop.practice ? 'Leave the practice shop' : 'Sign out'}
+          label={
+            shop.practice
+              ? i18n.t('Leave the practice shop')
+              : i18n.t('Sign out')
+          }
           tone="danger"
           onPress={() => leave().catch(toastError)}
         />

@@ -17,19 +17,20 @@ import { Text } from '@app/components/Text/Text';
 import { toast, toastError } from '@app/components/Toast/toast';
 import { passText, passVerb } from '@app/device/pass-text';
 import { joinLink } from '@app/features/session/code-links';
+import { i18n } from '@app/language/i18n';
 
 import { roleNames } from '../names';
 
-const roles = [
+const roles = () => [
   {
     value: 'staff',
-    label: roleNames.staff,
-    detail: 'Sells, enters stock and prints labels',
+    label: roleNames().staff,
+    detail: i18n.t('Sells, enters stock and prints labels'),
   },
   {
     value: 'owner',
-    label: roleNames.owner,
-    detail: 'Also pays consignors, and changes settings and users',
+    label: roleNames().owner,
+    detail: i18n.t('Also pays consignors, and changes settings and users'),
   },
 ];
 
@@ -53,11 +54,17 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
   if (made?.code) {
     const link = joinLink(made.code);
     return (
-      <Popup title="Invitation made" cancelLabel="Done" onClose={onClose}>
+      <Popup
+        title={i18n.t('Invitation made')}
+        cancelLabel={i18n.t('Done')}
+        onClose={onClose}
+      >
         <Group
           padded
-          caption={`Link for ${made.email}`}
-          footer="If the e-mail does not reach them, pass this link on yourself. They open it, or paste it under “Join a shop”. It works once, for 7 days."
+          caption={i18n.t('Link for {email}', { email: made.email })}
+          footer={i18n.t(
+            'If the e-mail does not reach them, pass this link on yourself. They open it, or paste it under “Join a shop”. It works once, for 7 days.',
+          )}
         >
           <Text selectable variant="subhead">
             {link}
@@ -65,11 +72,15 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
         </Group>
         <Block>
           <Button
-            label={`${passVerb} the link`}
+            label={
+              passVerb === 'Copy'
+                ? i18n.t('Copy the link')
+                : i18n.t('Share the link')
+            }
             kind="secondary"
             onPress={() =>
               passText(link).then(
-                () => passVerb === 'Copy' && toast('Link copied'),
+                () => passVerb === 'Copy' && toast(i18n.t('Link copied')),
                 toastError,
               )
             }
@@ -80,8 +91,8 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
   }
   return (
     <Popup
-      title="Invite a user"
-      saveLabel="Invite"
+      title={i18n.t('Invite a user')}
+      saveLabel={i18n.t('Invite')}
       enterSaves
       dirty={formState.isDirty}
       onSave={send}
@@ -91,18 +102,18 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
         <TextField
           control={control}
           name="email"
-          label="E-mail"
+          label={i18n.t('E-mail')}
           kind="email"
           autoFocus
         />
       </Group>
-      <Group caption="Role">
+      <Group caption={i18n.t('Role')}>
         <ChoiceField
           list
           control={control}
           name="role"
-          label="Role"
-          options={roles}
+          label={i18n.t('Role')}
+          options={roles()}
         />
       </Group>
     </Popup>

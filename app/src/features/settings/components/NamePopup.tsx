@@ -8,6 +8,7 @@ import { updateMe } from '@consign/domain/accounts/routes';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   name: string;
@@ -22,16 +23,16 @@ export function NamePopup({ name, onSave, onClose }: Props): JSX.Element {
   });
   return (
     <FormPopup
-      title="Your name"
+      title={i18n.t('Your name')}
       form={form}
       onSubmit={onSave}
       onClose={onClose}
     >
-      <Group footer="It shows on the sales that you make.">
+      <Group footer={i18n.t('It shows on the sales that you make.')}>
         <TextField
           control={form.control}
           name="name"
-          label="Name"
+          label={i18n.t('Name')}
           kind="name"
           autoFocus
         />

@@ -7,10 +7,12 @@ import { isRefusal } from '@consign/domain/api/refusal';
 import { changePassword } from '@consign/domain/team/routes';
 
 import { call } from '@app/api/client';
+import { errorMessage } from '@app/api/errors';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
 import { toast } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 
 export function PasswordPopup({
   onClose,
@@ -28,26 +30,30 @@ export function PasswordPopup({
       if (!isRefusal(error, 'wrong_password')) throw error;
       return setError(
         'current',
-        { message: error.message },
+        { message: errorMessage(error) },
         { shouldFocus: true },
       );
     }
-    toast('Password changed');
+    toast(i18n.t('Password changed'));
     onClose();
   });
   return (
     <Popup
-      title="Change password"
+      title={i18n.t('Change password')}
       enterSaves
       dirty={formState.isDirty}
       onSave={save}
       onClose={onClose}
     >
-      <Group footer="Choose at least 8 characters. Your other devices will ask you to sign in again.">
+      <Group
+        footer={i18n.t(
+          'Choose at least 8 characters. Your other devices will ask you to sign in again.',
+        )}
+      >
         <TextField
           control={control}
           name="current"
-          label="Current password"
+          label={i18n.t('Current password')}
           kind="password"
           autoComplete="current-password"
           autoFocus
@@ -55,7 +61,7 @@ export function PasswordPopup({
         <TextField
           control={control}
           name="password"
-          label="New password"
+          label={i18n.t('New password')}
           kind="password"
           autoComplete="new-password"
         />

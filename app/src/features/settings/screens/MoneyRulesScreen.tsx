@@ -32,16 +32,16 @@ const rules = shopSettings
   })
   .extend({ iban: optionalIban.transform(typed => typed || null) });
 
-const vatModes = [
+const vatModes = () => [
   {
     value: 'margin',
     label: vatSchemeNames(i18n).margin,
-    detail: 'On the sale price less the purchase price',
+    detail: i18n.t('On the sale price less the purchase price'),
   },
   {
     value: 'standard',
     label: vatSchemeNames(i18n).standard,
-    detail: 'On the whole sale price',
+    detail: i18n.t('On the whole sale price'),
   },
 ];
 
@@ -65,42 +65,50 @@ function MoneyRulesForm({ shop }: { shop: Shop }): JSX.Element {
   return (
     <ModalScreen dirty={isDirty} onSave={save}>
       <Group
-        caption="VAT"
-        footer="On a consigned piece, VAT is due on the commission only. Enter 0 if the shop is exempt. Past sales do not change."
+        caption={i18n.t('VAT')}
+        footer={i18n.t(
+          'On a consigned piece, VAT is due on the commission only. Enter 0 if the shop is exempt. Past sales do not change.',
+        )}
       >
         <ChoiceField
           list
           control={control}
           name="vatMode"
-          label="VAT mode"
-          options={vatModes}
+          label={i18n.t('VAT mode')}
+          options={vatModes()}
         />
-        <PercentField control={control} name="vatRate" label="VAT rate" />
+        <PercentField
+          control={control}
+          name="vatRate"
+          label={i18n.t('VAT rate')}
+        />
       </Group>
       <Group
-        caption="Payouts"
-        footer="A consignor’s share is “due later” for this many days after the sale. SEPA files are paid from the shop’s IBAN."
+        caption={i18n.t('Payouts')}
+        footer={i18n.t(
+          'A consignor’s share is “due later” for this many days after the sale. SEPA files are paid from the shop’s IBAN.',
+        )}
       >
         <NumberField
           control={control}
           name="payoutDelayDays"
-          label="Days before a consignor is paid"
+          label={i18n.t('Days before a consignor is paid')}
         />
         <TextField
           control={control}
           name="iban"
-          label="The shop’s IBAN"
+          label={i18n.t('The shop’s IBAN')}
           kind="code"
         />
       </Group>
       <Group
-        caption="Discounts"
-        footer="An owner can approve more at the till."
+        caption={i18n.t('Discounts')}
+        footer={i18n.t('An owner can approve more at the till.')}
       >
         <PercentField
           control={control}
           name="staffDiscountCeiling"
-          label="Most that staff may take off"
+          label={i18n.t('Most that staff may take off')}
         />
       </Group>
     </ModalScreen>

@@ -1,5 +1,6 @@
 import { type JSX, useState } from 'react';
 
+import { planNames } from '@consign/domain/plans/names';
 import {
   effectivePlan,
   type Limited,
@@ -8,7 +9,6 @@ import {
   plans,
 } from '@consign/domain/plans/plans';
 import { getPlanUsage } from '@consign/domain/team/routes';
-import { counted } from '@consign/domain/text/words';
 
 import { useApi } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
@@ -19,27 +19,37 @@ import { Row } from '@app/components/Row/Row';
 import { toast } from '@app/components/Toast/toast';
 import { syncNow } from '@app/db/writes';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 
 import { useSaveShop } from '../hooks/useSaveShop';
 
-const limits: { what: Limited; noun: string; label: string }[] = [
-  { what: 'item', noun: 'piece', label: 'Pieces' },
-  { what: 'user', noun: 'user', label: 'Users' },
-  { what: 'shop', noun: 'shop', label: 'Shops' },
+const limits = (): { what: Limited; label: string }[] => [
+  { what: 'item', label: i18n.t('Pieces') },
+  { what: 'user', label: i18n.t('Users') },
+  { what: 'shop', label: i18n.t('Shops') },
 ];
 
-const allowance = (name: Plan) =>
-  limits
-    .map(({ what, noun }) =>
-      plans[name][what] === Infinity
-        ? `unlimited ${noun}s`
-        : counted(plans[name][what], noun),
-    )
-    .join(', ')
-    .replace(/^u/, 'U');
-
-const grouped = (count: number) => count.toLocaleString('en');
+function allowance(name: Plan): string {
+  const { item, user, shop } = plans[name];
+  return [
+    item === Infinity
+      ? i18n.t('Unlimited pieces')
+      : i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+          count: item,
+        }),
+    user === Infinity
+      ? i18n.t('unlimited users')
+      : i18n.t('{count, plural, one {# user} other {# users}}', {
+          count: user,
+        }),
+    shop === Infinity
+      ? i18n.t('unlimited shops')
+      : i18n.t('{count, plural, one {# shop} other {# shops}}', {
+          count: shop,
+        }),
+  ].join(', ');
+}
 
 /** A modal, so that the form which met the limit keeps its draft underneath. */
 export function PlanScreen(): JSX.Element {
@@ -54,7 +64,9 @@ export function PlanScreen(): JSX.Element {
     await saveShop({ plan: chosen });
     // The device checks the limit too, and sends again what the old plan refused.
     await syncNow();
-    toast(`You are on the ${plans[chosen].name} plan`);
+    toast(
+      i18n.t('You are on the {plan} plan', { plan: planNames(i18n)[chosen] }),
+    );
     goBack();
   }
 
@@ -62,26 +74,28 @@ export function PlanScreen(): JSX.Element {
     <ModalScreen
       onSave={isOwner ? save : undefined}
       saveDisabled={chosen === shop.plan}
-      cancelLabel={isOwner ? undefined : 'Close'}
+      cancelLabel={isOwner ? undefined : i18n.t('Close')}
     >
       {shop.effectivePlan !== shop.plan && (
         <Banner
           tone="success"
           icon="card"
-          message="Starter is included while you take card payments."
+          message={i18n.t('Starter is included while you take card payments.')}
         />
       )}
       <Group
         footer={
           isOwner
-            ? 'Every plan has every feature, and nothing is charged here. A limit never blocks a sale.'
-            : 'Only the owner can change the plan.'
+            ? i18n.t(
+                'Every plan has every feature, and nothing is charged here. A limit never blocks a sale.',
+              )
+            : i18n.t('Only the owner can change the plan.')
         }
       >
         {plan.options.map(name => (
           <Row
             key={name}
-            label={plans[name].name}
+            label={planNames(i18n)[name]}
             detail={allowance(name)}
             checked={name === chosen}
             disabled={!isOwner && name !== chosen}
@@ -92,21 +106,26 @@ export function PlanScreen(): JSX.Element {
       <Loaded query={usage}>
         {used => (
           <Group
-            caption="In use"
+            caption={i18n.t('In use')}
             footer={
-              limits.some(({ what }) => isOver(what))
-                ? 'You have more than this plan allows. You keep it all, but cannot add more.'
-                : 'Sold and merged pieces do not count.'
+              limits().some(({ what }) => isOver(what))
+                ? i18n.t(
+                    'You have more than this plan allows. You keep it all, but cannot add more.',
+                  )
+                : i18n.t('Pieces that have left the shop do not count.')
             }
           >
-            {limits.map(({ what, label }) => (
+            {limits().map(({ what, label }) => (
               <Row
                 key={what}
                 label={label}
                 value={
                   allowed[what] === Infinity
-                    ? grouped(used[what])
-                    : `${grouped(used[what])} of ${grouped(allowed[what])}`
+                    ? i18n.number(used[what])
+                    : i18n.t('{used} of {limit}', {
+                        used: i18n.number(used[what]),
+                        limit: i18n.number(allowed[what]),
+                      })
                 }
                 valueTone={isOver(what) ? 'warning' : undefined}
               />

@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
 
 import { vatSchemeNames } from '@consign/domain/items/names';
-import { plans } from '@consign/domain/plans/plans';
+import { planNames } from '@consign/domain/plans/names';
+import { VERSION } from '@consign/domain/version';
 
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
@@ -12,6 +13,7 @@ import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { AccountGroups } from '../components/AccountGroups';
+import { PracticeRow } from '../components/PracticeRow';
 
 export function SettingsScreen(): JSX.Element {
   const { shop, isOwner } = useSession();
@@ -22,18 +24,20 @@ export function SettingsScreen(): JSX.Element {
   return (
     <Screen>
       <Group
-        caption="Shop"
-        footer={isOwner ? undefined : 'Only the owner can change these.'}
+        caption={i18n.t('Shop')}
+        footer={
+          isOwner ? undefined : i18n.t('Only the owner can change these.')
+        }
       >
         <Row
-          label="Shop details"
+          label={i18n.t('Shop details')}
           value={shop.name}
           icon="shop"
           iconColor="teal"
           onPress={forOwner('ShopDetails')}
         />
         <Row
-          label="VAT and payouts"
+          label={i18n.t('VAT and payouts')}
           value={vatSchemeNames(i18n)[shop.vatMode]}
           icon="vat"
           iconColor="teal"
@@ -41,61 +45,76 @@ export function SettingsScreen(): JSX.Element {
         />
         {isOwner && (
           <Row
-            label="Users"
+            label={i18n.t('Users')}
             icon="users"
             iconColor="green"
             onPress={() => go('Users')}
           />
         )}
         <Row
-          label="Plan"
-          value={plans[shop.effectivePlan].name}
+          label={i18n.t('Plan')}
+          value={planNames(i18n)[shop.effectivePlan]}
           icon="plan"
           iconColor="orange"
           onPress={() => go('Plan')}
         />
       </Group>
 
-      <Group caption="Devices and links">
+      <Group caption={i18n.t('Devices and links')}>
         <Row
-          label="Card devices"
+          label={i18n.t('Card devices')}
           icon="card"
           iconColor="blue"
           onPress={() => go('CardDevices')}
         />
         <Row
-          label="Printer"
+          label={i18n.t('Printer')}
           icon="printer"
           iconColor="blue"
           onPress={() => go('Printer')}
         />
         <Row
-          label="Marketplace"
+          label={i18n.t('Marketplace')}
           icon="marketplace"
           iconColor="purple"
           onPress={() => go('MarketplaceLink')}
         />
         <Row
-          label="Mailbox"
+          label={i18n.t('Mailbox')}
           icon="mailbox"
           iconColor="purple"
           onPress={() => go('MailboxLink')}
         />
         <Row
-          label="Sync"
+          label={i18n.t('Sync')}
           value={sync.word}
           icon="syncing"
           iconColor="grey"
           onPress={() => go('Sync')}
         />
+        {isOwner && !shop.practice && (
+          <Row
+            label={i18n.t('Server and backups')}
+            icon="server"
+            iconColor="grey"
+            onPress={() => go('Server')}
+          />
+        )}
       </Group>
 
-      <Group caption="Help">
+      <Group caption={i18n.t('Help')}>
         <Row
-          label="Support"
+          label={i18n.t('Support')}
           icon="support"
           iconColor="blue"
           onPress={() => go('Support')}
+        />
+        {!shop.practice && <PracticeRow />}
+        <Row
+          label={i18n.t('Version')}
+          value={VERSION}
+          icon="info"
+          iconColor="grey"
         />
       </Group>
 

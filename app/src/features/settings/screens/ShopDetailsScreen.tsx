@@ -50,23 +50,47 @@ export function ShopDetailsScreen(): JSX.Element {
 
   return (
     <ModalScreen dirty={isDirty} onSave={save}>
-      <Group footer="These are printed on receipts and contracts. Replies to the shop’s e-mails go to this address.">
-        <TextField control={control} name="name" label="Name" kind="name" />
-        <TextField control={control} name="address" label="Address" multiline />
-        <TextField control={control} name="phone" label="Phone" kind="phone" />
-        <TextField control={control} name="email" label="E-mail" kind="email" />
+      <Group
+        footer={i18n.t(
+          'These are printed on receipts and contracts. Replies to the shop’s e-mails go to this address.',
+        )}
+      >
+        <TextField
+          control={control}
+          name="name"
+          label={i18n.t('Name')}
+          kind="name"
+        />
+        <TextField
+          control={control}
+          name="address"
+          label={i18n.t('Address')}
+          multiline
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label={i18n.t('Phone')}
+          kind="phone"
+        />
+        <TextField
+          control={control}
+          name="email"
+          label={i18n.t('E-mail')}
+          kind="email"
+        />
       </Group>
       <Group>
         <TextField
           control={control}
           name="registrationNumber"
-          label="Company number (SIRET)"
+          label={i18n.t('Company number (SIRET)')}
           kind="code"
         />
         <TextField
           control={control}
           name="vatNumber"
-          label="VAT number"
+          label={i18n.t('VAT number')}
           kind="code"
         />
       </Group>
@@ -80,17 +104,19 @@ export function ShopDetailsScreen(): JSX.Element {
           multiline
         />
       </Group>
-      <Group footer="The time zone decides which day a sale belongs to.">
+      <Group
+        footer={i18n.t('The time zone decides which day a sale belongs to.')}
+      >
         <ChoiceField
           control={control}
           name="language"
-          label="Language of documents and e-mails"
+          label={i18n.t('Language of documents and e-mails')}
           options={optionsOf(languageNames)}
         />
         <PickerField
           control={control}
           name="timeZone"
-          label="Time zone"
+          label={i18n.t('Time zone')}
           options={zones}
         />
       </Group>

@@ -9,7 +9,6 @@ import {
   type SupportMessage,
   writeToSupport,
 } from '@consign/domain/team/routes';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
@@ -21,11 +20,12 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { Text } from '@app/components/Text/Text';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 
 const fate = ({ mail }: SupportMessage) =>
   mail
-    ? describeMail(mail)
-    : 'Saved, not sent: this server has no support address set.';
+    ? describeMail(i18n, mail)
+    : i18n.t('Saved, not sent: this server has no support address set.');
 
 function MessagePopup({ onClose }: { onClose: () => void }): JSX.Element {
   const write = useApiMutation(writeToSupport);
@@ -36,17 +36,19 @@ function MessagePopup({ onClose }: { onClose: () => void }): JSX.Element {
   });
   return (
     <FormPopup
-      title="Write to support"
-      saveLabel="Send"
+      title={i18n.t('Write to support')}
+      saveLabel={i18n.t('Send')}
       form={form}
       onSubmit={body => write.mutateAsync({ body })}
       onClose={onClose}
     >
-      <Group footer="Say what you did, and what you expected to happen.">
+      <Group
+        footer={i18n.t('Say what you did, and what you expected to happen.')}
+      >
         <TextField
           control={form.control}
           name="text"
-          label="Message"
+          label={i18n.t('Message')}
           multiline
           numberOfLines={6}
           autoFocus
@@ -70,12 +72,14 @@ export function SupportScreen(): JSX.Element {
       <Group
         footer={
           shop.practice
-            ? 'A practice shop sends no e-mail.'
-            : `The answer comes by e-mail, to ${user.email}.`
+            ? i18n.t('A practice shop sends no e-mail.')
+            : i18n.t('The answer comes by e-mail, to {email}.', {
+                email: user.email,
+              })
         }
       >
         <Row
-          label="Write to support"
+          label={i18n.t('Write to support')}
           icon="send"
           tone="tint"
           onPress={() => setWriting(true)}
@@ -86,8 +90,9 @@ export function SupportScreen(): JSX.Element {
         isEmpty={({ messages }) => messages.length === 0}
         empty={{
           icon: 'support',
-          message:
+          message: i18n.t(
             'A question, a fault or an idea? Write to us, and your messages show here.',
+          ),
         }}
       >
         {({ messages }) =>
@@ -95,7 +100,7 @@ export function SupportScreen(): JSX.Element {
             <Group
               key={message.id}
               padded
-              caption={formatInstant(message.createdAt, shop.timeZone)}
+              caption={i18n.instant(message.createdAt, shop.timeZone)}
               footer={fate(message)}
             >
               <Text selectable>{message.text}</Text>

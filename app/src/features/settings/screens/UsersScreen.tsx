@@ -2,6 +2,7 @@ import { type JSX, useState } from 'react';
 
 import { userLabel } from '@consign/domain/accounts/schemas';
 import { describeMail } from '@consign/domain/mail/schemas';
+import { planNames } from '@consign/domain/plans/names';
 import { plans } from '@consign/domain/plans/plans';
 import {
   changeRole,
@@ -11,7 +12,6 @@ import {
   removeUser,
   withdrawInvitation,
 } from '@consign/domain/team/routes';
-import { counted } from '@consign/domain/text/words';
 
 import { call } from '@app/api/client';
 import { useApi } from '@app/api/hooks';
@@ -23,10 +23,20 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { InvitePopup } from '../components/InvitePopup';
 import { roleNames } from '../names';
+
+const confirmOwner = (name: string) =>
+  confirm({
+    title: i18n.t('Make {name} an owner?', { name }),
+    message: i18n.t(
+      'An owner can pay consignors, see IBANs, change every setting and remove other users, you included.',
+    ),
+    confirmLabel: i18n.t('Make an owner'),
+  });
 
 async function manage(member: Member) {
   const params = { id: member.id };
@@ -38,19 +48,26 @@ async function manage(member: Member) {
     choices: [
       {
         value: 'role',
-        label: role === 'owner' ? 'Make an owner' : 'Make staff',
+        label:
+          role === 'owner' ? i18n.t('Make an owner') : i18n.t('Make staff'),
         kind: 'secondary',
       },
-      { value: 'remove', label: 'Remove from the shop', kind: 'danger' },
+      {
+        value: 'remove',
+        label: i18n.t('Remove from the shop'),
+        kind: 'danger',
+      },
     ],
   });
-  if (action === 'role') await call(changeRole, { params, body: { role } });
+  if (action === 'role' && (role === 'staff' || (await confirmOwner(name))))
+    await call(changeRole, { params, body: { role } });
   if (action !== 'remove') return;
   const sure = await confirm({
-    title: `Remove ${name}?`,
-    message:
+    title: i18n.t('Remove {name}?', { name }),
+    message: i18n.t(
       'They are signed out at once, and their devices erase the shop’s data, unsent changes included. Their sales stay.',
-    confirmLabel: 'Remove',
+    ),
+    confirmLabel: i18n.t('Remove'),
     destructive: true,
   });
   if (sure) await call(removeUser, { params });
@@ -58,9 +75,9 @@ async function manage(member: Member) {
 
 async function withdraw({ id, email }: Invitation) {
   const sure = await confirm({
-    title: 'Withdraw this invitation?',
-    message: `The link for ${email} will stop working.`,
-    confirmLabel: 'Withdraw',
+    title: i18n.t('Withdraw this invitation?'),
+    message: i18n.t('The link for {email} will stop working.', { email }),
+    confirmLabel: i18n.t('Withdraw'),
     destructive: true,
   });
   if (sure) await call(withdrawInvitation, { params: { id } });
@@ -74,8 +91,14 @@ export function UsersScreen(): JSX.Element {
   const [inviting, setInviting] = useState(false);
   const query = useApi(listUsers, {}, { refetchInterval: 3000 });
   const plan = plans[shop.effectivePlan];
+  const name = planNames(i18n)[shop.effectivePlan];
   const seats =
-    plan.user === Infinity ? 'any number of users' : counted(plan.user, 'user');
+    plan.user === Infinity
+      ? i18n.t('The {name} plan allows any number of users.', { name })
+      : i18n.t(
+          'The {name} plan allows {count, plural, one {# user} other {# users}}.',
+          { name, count: plan.user },
+        );
 
   return (
     <Screen>
@@ -85,8 +108,8 @@ export function UsersScreen(): JSX.Element {
             <Group
               footer={
                 shop.practice
-                  ? 'A practice shop cannot invite anyone.'
-                  : `The ${plan.name} plan allows ${seats}.`
+                  ? i18n.t('A practice shop cannot invite anyone.')
+                  : seats
               }
             >
               {users.map(member => (
@@ -94,11 +117,11 @@ export function UsersScreen(): JSX.Element {
                   key={member.id}
                   label={
                     member.id === user.id
-                      ? `${userLabel(member)} (you)`
+                      ? i18n.t('{name} (you)', { name: userLabel(member) })
                       : userLabel(member)
                   }
                   detail={shop.practice ? undefined : member.email}
-                  value={roleNames[member.role]}
+                  value={roleNames()[member.role]}
                   onPress={
                     member.id === user.id
                       ? undefined
@@ -109,13 +132,13 @@ export function UsersScreen(): JSX.Element {
               {!shop.practice &&
                 (users.length < plan.user ? (
                   <Row
-                    label="Invite a user"
+                    label={i18n.t('Invite a user')}
                     tone="tint"
                     onPress={() => setInviting(true)}
                   />
                 ) : (
                   <Row
-                    label="Upgrade to invite a user"
+                    label={i18n.t('Upgrade to invite a user')}
                     tone="tint"
                     onPress={() => go('Plan')}
                   />
@@ -123,8 +146,10 @@ export function UsersScreen(): JSX.Element {
             </Group>
             {invitations.length > 0 && (
               <Group
-                caption="Invited"
-                footer="To send a new link, invite the same address again."
+                caption={i18n.t('Invited')}
+                footer={i18n.t(
+                  'To send a new link, invite the same address again.',
+                )}
               >
                 {invitations.map(invitation => (
                   <Row
@@ -132,10 +157,10 @@ export function UsersScreen(): JSX.Element {
                     label={invitation.email}
                     detail={
                       invitation.mail
-                        ? describeMail(invitation.mail)
+                        ? describeMail(i18n, invitation.mail)
                         : undefined
                     }
-                    value={roleNames[invitation.role]}
+                    value={roleNames()[invitation.role]}
                     onPress={() => settle(withdraw(invitation))}
                   />
                 ))}
