@@ -55,5 +55,10 @@ export async function keepShopState(
   });
 }
 
+/** Which card device stands at this till is no user's data, and outlives a sign-out. */
 export const forgetShopState = (shopId: string): Promise<void> =>
-  AsyncStorage.removeMany(shopSlices.map(slice => keyOf(shopId, slice)));
+  AsyncStorage.removeMany(
+    shopSlices
+      .filter(slice => slice !== 'cardDevices')
+      .map(slice => keyOf(shopId, slice)),
+  );

@@ -141,9 +141,6 @@ export const TYPED_LINK: CardLink = 'keyed';
 export const isTyped = (link: CardLink | null): boolean =>
   linkRules[link ?? TYPED_LINK].heardBy === 'cashier';
 
-export const speaksCaisseAp = (link: CardLink): boolean =>
-  linkRules[link].caisseAp;
-
 export const linksFor = (option: CardOption, practice: boolean): CardLink[] =>
   cardLink.options.filter(link => {
     const { options, shops } = linkRules[link];

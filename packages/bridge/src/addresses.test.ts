@@ -11,7 +11,17 @@ test('an address takes the usual port unless it names one', () => {
     host: '::1',
     port: 20_002,
   });
-  for (const wrong of ['', 'a b', 'host:0', 'host:70000', 'tcp://host:1']) {
+  for (const wrong of [
+    '',
+    '127.0.0.999',
+    '192.168.1',
+    '192.168.01.5',
+    '[::g]',
+    'a b',
+    'host:0',
+    'host:70000',
+    'tcp://host:1',
+  ]) {
     expect(() => readAddress(wrong, 8888)).toThrow('is not an address');
   }
 });

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import type { z } from 'zod';
 
+import { i18n } from './language';
+
 /** A folder of small JSON records that survive a crash or a power cut. */
 export class SavedFiles<T> {
   constructor(
@@ -47,7 +49,10 @@ export class SavedFiles<T> {
         records.set(id, this.schema.parse(JSON.parse(text)));
       } catch (cause) {
         throw new Error(
-          `${this.#file(id)} cannot be read. Move it elsewhere, then start again.`,
+          i18n.t(
+            '{file} cannot be read. Move it elsewhere, then start again.',
+            { file: this.#file(id) },
+          ),
           { cause },
         );
       }

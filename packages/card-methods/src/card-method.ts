@@ -1,6 +1,9 @@
 import type { CardAction } from '@consign/domain/card-devices/answer';
-import type { HandOffPlatform } from '@consign/domain/card-devices/hand-off';
-import type { CardLink, CardOption } from '@consign/domain/card-devices/links';
+import type {
+  CardLink,
+  CardOption,
+  TillAbilities,
+} from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import type { Translator } from '@consign/domain/language/translator';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
@@ -14,13 +17,6 @@ export interface CardResult {
 /** The payment, refund or return, as the server has just saved it. */
 export type SavedTransfer = Pick<Transfer, 'id' | 'kind' | 'status' | 'link'>;
 
-/** What this phone, tablet or browser can do. */
-export interface TillAbilities {
-  /** Null where no payment app can be opened. */
-  handOffPlatform: HandOffPlatform | null;
-  canOpenSockets: boolean;
-}
-
 export interface Prompt {
   title: string;
   detail: string;
@@ -31,6 +27,7 @@ export type DevicePrompts = Record<
   | 'sending'
   | 'notConnected'
   | 'unreachable'
+  | 'ifUnreachable'
   | 'refusedRequest'
   | 'stopIt'
   | 'look'

@@ -1,3 +1,4 @@
+import { isTyped } from '@consign/domain/card-devices/links';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import {
   isLive,
@@ -60,9 +61,11 @@ function liveStage(sale: Sale, transfer: Transfer, till: TillKnowledge): Stage {
   if (transfer.status === 'unknown' || !isNeeded(sale, transfer)) {
     return { name: 'unanswered', transfer };
   }
-  const keyed = transfer.deviceId === null;
   const phase = till.attempts[transfer.id]?.phase;
-  return { name: phase ?? (keyed ? 'waiting' : 'connecting'), transfer };
+  return {
+    name: phase ?? (isTyped(transfer.link) ? 'waiting' : 'connecting'),
+    transfer,
+  };
 }
 
 /** Drawn from the server's record, so that any till shows the same thing. */
@@ -85,3 +88,12 @@ export function stageOf(sale: Sale, till: TillKnowledge): Stage {
     transfer,
   };
 }
+
+/** What the cashier tapped as accepted, and its device then denied. */
+export const deniedTransfer = (sale: Sale): Transfer | undefined =>
+  transfersOf(sale).find(
+    transfer =>
+      isPaid(transfer) &&
+      transfer.confirmedBy === 'hand' &&
+      transfer.check?.reviewed === false,
+  );

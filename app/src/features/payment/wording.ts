@@ -1,6 +1,12 @@
 import type { CardPrompts } from '@consign/card-methods/card-method';
 import type { Attempt } from '@consign/card-methods/flow/payment-flow';
-import { isNeeded, type Stage } from '@consign/card-methods/stage';
+import { linkOf } from '@consign/card-methods/methods/shared';
+import {
+  deniedTransfer,
+  isNeeded,
+  type Stage,
+} from '@consign/card-methods/stage';
+import { isTyped, linkRules } from '@consign/domain/card-devices/links';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
 import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
@@ -54,6 +60,10 @@ const results = () => ({
   timeout: i18n.t('No answer'),
 });
 
+const appSays = (attempt: Attempt | undefined) =>
+  attempt?.words &&
+  i18n.t('The payment app says: {words}', { words: attempt.words });
+
 function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
   const { transfer } = stage;
   const { look } = prompts;
@@ -68,26 +78,32 @@ function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
     return { title, lines: [why, look] };
   }
   if (stopping) return { title: prompts.stopIt, lines: [look] };
-  const reason = attempt?.reason ?? transfer.reason;
+  const says = appSays(attempt);
+  const reason = says ? 'unclear' : (attempt?.reason ?? transfer.reason);
   if (reason === 'link_lost' || reason === 'unclear') {
     const title =
       reason === 'unclear'
         ? i18n.t('The answer was unclear')
         : i18n.t('The link broke');
-    return { title, lines: [i18n.t('The card may have been charged.'), look] };
+    return {
+      title,
+      lines: [says, i18n.t('The card may have been charged.'), look],
+    };
   }
-  const listening = transfer.deviceId !== null && i18n.t('We keep listening.');
+  const listening = !isTyped(transfer.link) && i18n.t('We keep listening.');
   return { title: i18n.t('No answer yet'), lines: [look, listening] };
 }
 
 /** Why a card transfer moved no money. */
-function whyNot({ stage: { transfer }, prompts }: Situation) {
+function whyNot({ stage: { transfer }, prompts, attempt }: Situation) {
   if (transfer.status === 'declined') {
-    return { title: i18n.t('Card declined'), advice: prompts.afterDecline };
+    return {
+      title: i18n.t('Card declined'),
+      advice: appSays(attempt) || prompts.afterDecline,
+    };
   }
   if (transfer.reason === 'unreachable') {
-    const advice = i18n.t('Check that it is on and connected.');
-    return { title: prompts.unreachable, advice };
+    return { title: prompts.unreachable, advice: prompts.ifUnreachable };
   }
   if (transfer.reason === 'set_up') {
     const advice = i18n.t('Its till link is not set up. Ask the owner.');
@@ -224,6 +240,25 @@ function givenBack({ stage: { transfer } }: Situation): Wording {
   };
 }
 
+/** In place of "Paid", once the device has denied what the cashier tapped. */
+function denied({ kind, amount, check }: Transfer): Wording {
+  const took = check?.status === 'paid' ? check.amount : 0;
+  return {
+    icon: 'declined',
+    tone: 'danger',
+    amount,
+    title:
+      took > 0
+        ? i18n.t('The device accepted {amount}', { amount: i18n.money(took) })
+        : i18n.t('The device did not accept it'),
+    lines: [
+      i18n.t('That is not what was tapped on the till. Compare with its slip.'),
+      kind === 'payment' &&
+        i18n.t('Keep the customer here, and put it right before they leave.'),
+    ],
+  };
+}
+
 export function wordingOf(situation: Situation): Wording {
   const { sale, stage, prompts, attempt, cutOff, stopping, hasCart } =
     situation;
@@ -237,8 +272,23 @@ export function wordingOf(situation: Situation): Wording {
     ? i18n.t('The cart is kept.')
     : i18n.t('The pieces are back in stock.');
 
+  const doubted = deniedTransfer(sale);
+  if (doubted && ['paid', 'balance', 'given_back'].includes(stage.name))
+    return denied(doubted);
+
   switch (stage.name) {
     case 'connecting':
+      if (linkRules[linkOf(transfer)].opensApp) {
+        return {
+          ...asking,
+          title: i18n.t('Opening the payment app'),
+          lines: [
+            i18n.t(
+              'If it does not open, check that it is installed on this phone.',
+            ),
+          ],
+        };
+      }
       return attempt?.deviceOffline
         ? {
             ...doubt,

@@ -1,14 +1,11 @@
-import {
-  type CardOption,
-  speaksCaisseAp,
-} from '@consign/domain/card-devices/links';
+import { type CardOption, linkRules } from '@consign/domain/card-devices/links';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import { needsResidencyCheck, usesDevice } from '@consign/domain/sales/methods';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
 import { cancelSale } from '@consign/domain/sales/routes';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
-import { findTransfer } from '@consign/domain/sales/transfers';
+import { findTransfer, transfersOf } from '@consign/domain/sales/transfers';
 import type { CartRequest } from '@consign/domain/till/cart';
 
 import type { CardMethod } from '../card-method';
@@ -61,6 +58,8 @@ export interface Checkout {
   /** The payment screen shows this sale, until the function that it gives is called. */
   watch(saleId: string): () => void;
   takeSale(sale: Sale): void;
+  /** Hears of a late answer to a sale that is not on screen. */
+  listenTo(sale: Sale): void;
   /** For its checks and prompts. Only the checkout starts one. */
   cardMethod(
     option: CardOption,
@@ -139,7 +138,7 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
     const asked = Date.now();
     await answer(sale, live, status);
     const stillThere = Date.now() - asked < STILL_AT_THE_COUNTER_MS;
-    if (live.deviceId && stillThere && speaksCaisseAp(linkOf(live))) {
+    if (live.deviceId && stillThere && linkRules[linkOf(live)].caisseAp) {
       const body = { paymentId: live.id };
       await call(clearCardDevice, { params: { id: live.deviceId }, body });
     }
@@ -248,6 +247,14 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
       };
     },
     takeSale: tracker.take,
+    listenTo(sale) {
+      // One that is still open belongs to the till that is waiting on it.
+      const late = transfersOf(sale).find(({ status }) => status === 'unknown');
+      if (stopped || !late || !usesDevice(late.method)) return;
+      if (linkRules[linkOf(late)].heardBy !== 'server') return;
+      tracker.take(sale);
+      void cardMethod(late.method, null).resume(late.amount, sale.id, late);
+    },
     cardMethod,
     passOnCallback: flow.passOnCallback,
     stop() {

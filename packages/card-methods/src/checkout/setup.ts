@@ -1,10 +1,10 @@
 import type { Refusal } from '@consign/domain/api/refusal';
+import type { TillAbilities } from '@consign/domain/card-devices/links';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import type { ItemDraft } from '@consign/domain/items/schemas';
 import type { Translator } from '@consign/domain/language/translator';
 import type { Sale } from '@consign/domain/sales/schemas';
 
-import type { TillAbilities } from '../card-method';
 import type { FlowSetup } from '../flow/payment-flow';
 
 import type { CheckoutEvent } from './machine';

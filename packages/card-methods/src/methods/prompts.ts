@@ -8,6 +8,7 @@ export const terminalPrompts = (i18n: Translator): DevicePrompts => ({
   sending: i18n.t('Sending the amount to the terminal.'),
   notConnected: i18n.t('The terminal is not connected'),
   unreachable: i18n.t('The terminal cannot be reached'),
+  ifUnreachable: i18n.t('Check that it is on and connected.'),
   refusedRequest: i18n.t('The terminal refused the request'),
   stopIt: i18n.t('Stop it on the terminal'),
   look: i18n.t(
@@ -23,6 +24,7 @@ export const readerPrompts = (
   sending: i18n.t('Sending the amount to the reader.'),
   notConnected: i18n.t('The reader is not connected'),
   unreachable: i18n.t('The reader cannot be reached'),
+  ifUnreachable: i18n.t('Check that it is on and connected.'),
   refusedRequest: i18n.t('The reader refused the request'),
   stopIt: i18n.t('Stop it on the reader'),
   look: hasRedKey
@@ -40,7 +42,8 @@ export const readerPrompts = (
 export const paymentAppPrompts = (i18n: Translator): DevicePrompts => ({
   sending: i18n.t('Sending the amount to the payment app.'),
   notConnected: i18n.t('The payment app is not connected'),
-  unreachable: i18n.t('The payment app cannot be reached'),
+  unreachable: i18n.t('The payment app did not open'),
+  ifUnreachable: i18n.t('Check that it is installed on this phone.'),
   refusedRequest: i18n.t('The payment app refused the request'),
   stopIt: i18n.t('Stop it on the payment app'),
   look: i18n.t(

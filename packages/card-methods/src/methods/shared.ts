@@ -1,5 +1,10 @@
 import type { CardAction } from '@consign/domain/card-devices/answer';
-import { type CardLink, cardLink } from '@consign/domain/card-devices/links';
+import {
+  type CardLink,
+  obstacleName,
+  obstacleOf,
+  TYPED_LINK,
+} from '@consign/domain/card-devices/links';
 
 import type {
   CardMethod,
@@ -11,16 +16,18 @@ import type {
 } from '../card-method';
 
 export const linkOf = (transfer: Pick<SavedTransfer, 'link'>): CardLink =>
-  cardLink.catch('keyed').parse(transfer.link);
+  transfer.link ?? TYPED_LINK;
 
 export const actionOf = (transfer: Pick<SavedTransfer, 'kind'>): CardAction =>
   transfer.kind === 'payment' ? 'debit' : 'refund';
 
-/** `start` and `resume` over the one flow that every method shares. */
+/** What every method shares: its link's availability, and the one flow. */
 export function throughFlow({
   flow,
   device,
-}: MethodSetup): Pick<CardMethod, 'start' | 'resume'> {
+  abilities,
+  i18n,
+}: MethodSetup): Pick<CardMethod, 'unavailable' | 'start' | 'resume'> {
   const request = (
     amount: number,
     saleId: string,
@@ -34,6 +41,10 @@ export function throughFlow({
     device,
   });
   return {
+    unavailable() {
+      const obstacle = device && obstacleOf(device, abilities);
+      return obstacle && obstacleName(i18n, obstacle);
+    },
     async start(amount, saleId, transfer): Promise<CardResult> {
       // Any other status means that this payment has had its turn.
       const { status } = transfer;
@@ -62,6 +73,12 @@ export function networkCheck({ device, i18n }: MethodSetup): string | null {
 export const keyedPrompt = ({ i18n }: MethodSetup, title: string): Prompt => ({
   title,
   detail: i18n.t('Then tell the till what it shows.'),
+});
+
+/** Whoever reads this has the till in front, not the payment app. */
+export const inAppPrompt = ({ i18n }: MethodSetup): Prompt => ({
+  title: i18n.t('Finish in the payment app'),
+  detail: i18n.t('It brings you back here with its answer.'),
 });
 
 export const sentPrompt = (

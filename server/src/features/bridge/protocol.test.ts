@@ -211,3 +211,55 @@ test('a test needs a running bridge, and is not done late', async () => {
   expect(await bridge.work()).toEqual([]);
   expect((await ok(owner.get(`/bridge-jobs/${job.id}`))).status).toBe('lost');
 });
+
+test.each([
+  ['says its address', { terminal: 'terminal.invalid:8888' }],
+  ['is of an earlier release', {}],
+])(
+  'an edited address gets no amount and no test while a bridge that %s runs',
+  async (_, said) => {
+    const { owner, shop, terminal, bridge } = await paired();
+    const ask = more =>
+      ok(bridge.post('/bridge/work', { printer: false, wait: false, ...more }));
+    await ask(said);
+    await ok(
+      owner.patch(`/card-devices/${terminal.id}`, { host: 'new.invalid' }),
+    );
+    await ask(said);
+    expect((await shop.readDevice(terminal)).staleAddress).toBe(
+      'terminal.invalid:8888',
+    );
+    const tested = await owner.post(`/card-devices/${terminal.id}/tests`, {
+      id: randomUUID(),
+    });
+    expect(tested.body.error.code).toBe('bridge_address');
+    const sale = await shop.trySale(terminal);
+    expect(sale.reply.body.error.code).toBe('bridge_address');
+    expect(await shop.statusOfItem(sale)).toBe('in_stock');
+
+    await ask({ terminal: 'new.invalid:8888' });
+    await shop.sell(terminal);
+    expect(await bridge.work()).toHaveLength(1);
+  },
+);
+
+test('a device’s link can be changed, but not under a payment', async () => {
+  const { owner, shop, terminal, bridge } = await paired();
+  const relink = link => owner.patch(`/card-devices/${terminal.id}`, { link });
+  const sale = await shop.sell(terminal);
+  expect((await relink('keyed')).body.error.code).toBe('device_busy');
+  await shop.confirm(sale, 'cancelled');
+
+  expect(await ok(relink('keyed'))).toMatchObject({
+    link: 'keyed',
+    online: true,
+  });
+  expect((await bridge.ask()).status).toBe(401);
+  expect(
+    (await shop.readSale(await shop.sell(terminal))).payments[0].link,
+  ).toBe('keyed');
+
+  const again = await bridgeFor(await ok(relink('bridge')));
+  await shop.sell(terminal);
+  expect(await again.work()).toHaveLength(1);
+});

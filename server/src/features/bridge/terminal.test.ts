@@ -6,7 +6,7 @@ import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { sql } from 'kysely';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startBridge } from '@consign/bridge/bridge';
 import { SIMULATED_CARD, startSimulator } from '@consign/caisse-ap/simulator';
@@ -263,4 +263,56 @@ test('a bridge prints, once, to the printer on its own command line', async () =
     (await (await server.newShop()).post(`/bridge-printers/${id}/jobs`, job))
       .status,
   ).toBe(404);
+});
+
+test('an approval of a payment that the server has lost is listed on Home, once', async () => {
+  const owner = await server.newShop();
+  const { device, bridge, show } = await addTerminal(cardShop(owner));
+  const sale = await show();
+  // As a restore from before the payment leaves it.
+  await server.ctx.db
+    .deleteFrom('cardRequests')
+    .where('paymentId', '=', sale.paymentId)
+    .execute();
+  await sale.asked.answer('approve');
+  await until(
+    () =>
+      readdirSync(path.join(bridge.dataDir, 'bridge', device.id)).length === 0,
+  );
+
+  const { approvals } = await ok(owner.get('/unmatched-approvals'));
+  expect(approvals).toMatchObject([
+    {
+      amount: 2500,
+      action: 'debit',
+      deviceName: 'Counter terminal',
+      words: 'A41207',
+    },
+  ]);
+  expect((await ok(owner.get('/home'))).unmatchedApprovals).toBe(1);
+  await ok(owner.post(`/unmatched-approvals/${approvals[0].id}/review`));
+  await ok(
+    owner.post('/unmatched-approvals', {
+      key: sale.paymentId,
+      words: 'A41207',
+    }),
+  );
+  expect((await ok(owner.get('/home'))).unmatchedApprovals).toBe(0);
+});
+
+test('a bridge keeps an answer that something else on the way acknowledges', async () => {
+  const shop = cardShop(await server.newShop());
+  const { show } = await addTerminal(shop);
+  const sale = await show();
+  const realFetch = fetch;
+  const strangers = [{}, { ok: true }, { received: 'another' }];
+  vi.stubGlobal('fetch', (to, init) =>
+    String(to).endsWith('/answer') && strangers.length > 0
+      ? Promise.resolve(Response.json(strangers.shift()))
+      : realFetch(to, init),
+  );
+  onTestFinished(() => void vi.unstubAllGlobals());
+  await sale.asked.answer('approve');
+  expect((await shop.reaches(sale, 'paid')).status).toBe('paid');
+  expect(strangers).toEqual([]);
 });

@@ -42,6 +42,7 @@ test.each([
   { method: 'tap', link: 'hand_off' },
   { link: 'direct' },
   { ...direct, host: 'a; b' },
+  { ...direct, host: '127.0.0.999' },
   { ...direct, port: 0 },
 ])('%j is bad input', async fields => {
   const owner = await server.newShop();

@@ -9,6 +9,7 @@ import { useAppStore } from '@app/store/hooks';
 
 import { startAppCheckout } from '../app-checkout';
 import { CheckoutContext } from '../hooks/useCheckout';
+import { listenToSetAside } from '../late-answers';
 
 /** Runs the open shop's checkout on every screen, and hands it payment apps' callbacks. */
 export function CheckoutProvider({
@@ -25,6 +26,8 @@ export function CheckoutProvider({
       const callback = readCallbackLink(link);
       if (callback) void started.passOnCallback(callback);
     });
+    // Offline, Home shows them once the connection is back.
+    listenToSetAside(started).catch(() => {});
     setCheckout(started);
     return () => {
       stopListening();

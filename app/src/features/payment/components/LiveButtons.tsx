@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 
 import { linkOf } from '@consign/card-methods/methods/shared';
 import { isNeeded } from '@consign/card-methods/stage';
+import { isTyped, linkRules } from '@consign/domain/card-devices/links';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
@@ -54,7 +55,7 @@ export function LiveButtons({ situation, actions }: Props): JSX.Element {
     () => actions.settle('cancelled'),
   );
 
-  if (linkOf(transfer) === 'keyed' && needed) {
+  if (isTyped(transfer.link) && needed) {
     return <KeyedButtons situation={situation} actions={actions} />;
   }
   if (stage.name === 'unanswered' || stopping) {
@@ -79,10 +80,13 @@ export function LiveButtons({ situation, actions }: Props): JSX.Element {
     );
   }
   const unsent = stage.name === 'connecting' && attempt?.deviceOffline;
+  const unopened =
+    stage.name === 'connecting' && linkRules[linkOf(transfer)].opensApp;
   return (
     <>
-      {unsent && (
+      {(unsent || unopened) && (
         <Button
+          kind={unsent ? 'primary' : 'secondary'}
           label={i18n.t('Type the amount on it instead')}
           onPress={() => actions.retry(true)}
         />

@@ -12,7 +12,7 @@ import { Text } from '@app/components/Text/Text';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
-import { useCardChoice } from '../hooks/useCardChoice';
+import { useCardChoices } from '../hooks/useCardChoices';
 import { keys } from '../shortcuts';
 import { methodChosen } from '../slice';
 
@@ -43,7 +43,7 @@ export function PayPanel(props: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const method = useAppSelector(state => state.payment.method);
-  const choiceFor = useCardChoice();
+  const cards = useCardChoices();
   const [handed, setHanded] = useState({
     amount: 0,
     tendered: null as number | null,
@@ -55,7 +55,7 @@ export function PayPanel(props: Props): JSX.Element {
   // A sum chosen for another amount would show the wrong change.
   if (handed.amount !== amount) setHanded({ amount, tendered: null });
   const plan = planWith(handed.tendered);
-  const { device, note } = choiceFor(
+  const { note, withDevice } = cards.toPay(
     plan.payment?.method ?? 'credit_note',
     amount,
   );
@@ -83,7 +83,7 @@ export function PayPanel(props: Props): JSX.Element {
         shortcut={keys.pay}
         disabled={balance === null || !online}
         busy={busy}
-        onPress={() => onPay({ plan, device })}
+        onPress={() => withDevice(device => onPay({ plan, device }))}
       />
     </>
   );

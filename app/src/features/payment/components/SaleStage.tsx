@@ -1,6 +1,8 @@
 import type { JSX } from 'react';
 
+import { linkOf } from '@consign/card-methods/methods/shared';
 import { isNeeded, linkFailed, type Stage } from '@consign/card-methods/stage';
+import { isTyped, linkRules } from '@consign/domain/card-devices/links';
 import { methodLabels, usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
@@ -48,7 +50,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
 
   const paid = stage.name === 'paid';
   const onDevice =
-    stage.name === 'waiting' && !stopping && transfer.link !== 'keyed';
+    stage.name === 'waiting' && !stopping && !isTyped(transfer.link);
   const byHand = sale.payments.some(
     payment =>
       isPaid(payment) &&
@@ -105,7 +107,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
       />
       {setAside && unsettledOf(sale).length > 0 && <WhichSale sale={sale} />}
       {onDevice &&
-        (transfer.link === 'stand_in' ? (
+        (linkRules[linkOf(transfer)].pretend ? (
           <StandInDevice key={transfer.id} paymentId={transfer.id} />
         ) : (
           <WaitingTime key={transfer.id} />

@@ -1,3 +1,4 @@
+import type { Checkout } from '@consign/card-methods/checkout/checkout';
 import type { PayOrder } from '@consign/card-methods/checkout/writes';
 import type { MethodAmount } from '@consign/domain/sales/methods';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
@@ -8,7 +9,7 @@ import { useAppDispatch } from '@app/store/hooks';
 
 import { checkoutEvent, refusalChanged } from '../slice';
 
-import { useCardChoice } from './useCardChoice';
+import { useCardChoices } from './useCardChoices';
 import { useCheckout, useCheckoutBusy } from './useCheckout';
 
 export interface SaleActions {
@@ -30,26 +31,36 @@ export interface SaleActions {
 export function useSaleActions(sale: Sale, transfer: Transfer): SaleActions {
   const dispatch = useAppDispatch();
   const checkout = useCheckout();
-  const choiceFor = useCardChoice();
+  const cards = useCardChoices();
   const transferId = transfer.id;
 
   const run = (action: Promise<void>) =>
     void action.catch(error => dispatch(refusalChanged(errorMessage(error))));
-  const deviceFor = ({ method, amount }: MethodAmount, keyed = false) =>
-    keyed ? null : choiceFor(method, amount).device;
+
+  function askAgain(action: Checkout['again'], keyed = false) {
+    const { kind, method, amount } = transfer;
+    if (keyed) return run(action(sale, transfer, null));
+    const { withDevice } =
+      kind === 'payment'
+        ? cards.toPay(method, amount)
+        : cards.toGiveBack(sale, method, kind);
+    withDevice(device => run(action(sale, transfer, device)));
+  }
 
   return {
     busy: useCheckoutBusy(),
     answer: status => run(checkout.answer(sale, transfer, status)),
     settle: status => run(checkout.settle(sale, transfer, status)),
-    retry: keyed =>
-      run(checkout.retry(sale, transfer, deviceFor(transfer, keyed))),
-    again: keyed =>
-      run(checkout.again(sale, transfer, deviceFor(transfer, keyed))),
+    retry: keyed => askAgain(checkout.retry, keyed),
+    again: keyed => askAgain(checkout.again, keyed),
     pay: order => run(checkout.payBalance(sale, order)),
     abandon: () => run(checkout.abandon(sale)),
     giveBack: part =>
-      run(checkout.giveBack(sale.id, { ...part, device: deviceFor(part) })),
+      cards
+        .toGiveBack(sale, part.method, 'return')
+        .withDevice(device =>
+          run(checkout.giveBack(sale.id, { ...part, device })),
+        ),
     serveNext: () => checkout.leave(sale.id),
     setStopping: stopping =>
       dispatch(

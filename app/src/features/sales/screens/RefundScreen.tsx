@@ -1,5 +1,6 @@
 import { type JSX, useState } from 'react';
 
+import type { CardDevice } from '@consign/domain/card-devices/schemas';
 import { formatMoney } from '@consign/domain/money/format';
 import { refundPart } from '@consign/domain/sales/giving-back';
 import {
@@ -19,7 +20,7 @@ import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Row } from '@app/components/Row/Row';
-import { useCardChoice } from '@app/features/payment/hooks/useCardChoice';
+import { useCardChoices } from '@app/features/payment/hooks/useCardChoices';
 import {
   useCheckout,
   useCheckoutBusy,
@@ -52,21 +53,22 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
   const online = useOnline();
   const checkout = useCheckout();
   const busy = useCheckoutBusy();
-  const choiceFor = useCardChoice();
+  const cards = useCardChoices();
   const choice = useLineChoice(query.data);
   const { itemIds, value } = choice;
   const [picked, setPicked] = useState<PaymentMethod | null>(null);
   const methods = query.data ? refundMethods(query.data) : [];
   const method = methods.find(each => each === picked) ?? methods[0];
+  const card =
+    query.data && method && cards.toGiveBack(query.data, method, 'refund');
 
-  async function start() {
+  async function start(device: CardDevice | null) {
     if (!query.data || !method) return;
     const amount = refundPart(query.data, method, value);
     // The Payment screen takes over from here.
     goBack();
     try {
       const order = { itemIds, method, amount, inParts: amount < value };
-      const { device } = choiceFor(method, amount);
       await checkout.refund(route.params.id, { ...order, device });
     } catch (error) {
       await tell({ title: 'Not refunded', message: errorMessage(error) });
@@ -80,7 +82,7 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
       }
       disabled={!online || itemIds.length === 0}
       busy={busy}
-      onPress={start}
+      onPress={() => card?.withDevice(start)}
     />
   );
 
@@ -98,7 +100,7 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): JSX.Element {
               footer="They go back in stock once the refund is made."
             />
             {choice.lines.length > 0 && (
-              <Group caption="Give back by">
+              <Group caption="Give back by" footer={card?.note ?? undefined}>
                 {methods.map(each => (
                   <Row
                     key={each}

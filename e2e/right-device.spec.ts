@@ -1,0 +1,81 @@
+import { startPaying, test } from './card-steps';
+import { press, row, shown } from './stock-steps';
+import { password } from './support/api';
+import { expect } from './support/fixtures';
+import { cartOfOne, salesOf, tillOn } from './till-steps';
+
+test('a till asks once which terminal is its own, keeps it through a sign-out, and refunds on the one that took the money', async ({
+  page,
+  owner,
+  addTerminal,
+  newDevice,
+  shot,
+}) => {
+  const front = await addTerminal('Front terminal');
+  const back = await addTerminal('Back terminal');
+  const { till } = await startPaying(page, owner);
+  await expect(shown(page, 'Which terminal is at this till?')).toBeVisible();
+  await shot('device-question');
+  await till.press('Back terminal');
+  await (await back.request(0)).answer('approve');
+  await till.says('Paid');
+
+  await page.goto('settings');
+  await press(page, 'Sign out');
+  await page
+    .getByLabel('Sign out?')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await page.getByLabel('E-mail').fill(owner.user.email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await press(page, 'Sign in');
+  await expect(page.getByLabel('E-mail')).toBeHidden();
+  await cartOfOne(page, owner, { title: 'Silk scarf' });
+  await till.choose('Terminal');
+  await expect(shown(page, 'The amount goes to Back terminal.')).toBeVisible();
+  await shot('device-named');
+
+  const other = await newDevice(owner);
+  await other.goto('settings/card-devices');
+  await row(other, /^Front terminal/).click();
+  await press(other, 'Use it on this till');
+  const [sale] = await salesOf(owner);
+  await other.goto(`sales/${sale.id}`);
+  await press(other, 'Refund');
+  await expect(shown(other, /through Back terminal, which took/)).toBeVisible();
+  await press(other, 'Refund €25.00');
+  await (await back.request(1)).answer('approve');
+  await tillOn(other).says('Refunded to the card');
+  expect(front.asked).toEqual([]);
+});
+
+test('a decline after “It shows accepted” takes the place of Paid', async ({
+  onTerminal: { till, answer },
+  shot,
+}) => {
+  await till.press('Cancel');
+  await till.press('It shows accepted');
+  await till.says('Paid');
+  await answer('decline');
+  await till.says('The device did not accept it');
+  await expect(till.payment).not.toContainText('Card approved');
+  await shot('device-denies');
+});
+
+test('a payment that was set aside and is then declined stops the cashier', async ({
+  page,
+  onTerminal: { till, answer },
+  shot,
+}) => {
+  await till.press('Cancel');
+  await till.press('Serve next customer');
+  await expect(till.field).toBeVisible();
+  await answer('decline');
+  await expect(
+    shown(
+      page,
+      'The card payment of €25.00 for Tweed cape did not go through. It is not paid.',
+    ),
+  ).toBeVisible();
+  await shot('late-decline');
+});
