@@ -1,6 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  // The server's sync tests run the app's own database code.
+  resolve: {
+    alias: { '@app': fileURLToPath(new URL('app/src', import.meta.url)) },
+  },
   test: {
     include: [
       '{domain,server}/{src,test}/**/*.test.ts',

@@ -70,12 +70,14 @@ await writes.saveLot(device, {
   splitMode: 'equal',
   items: [draft({ title: 'Belt' }), draft({ title: 'Gloves' })],
 });
-await writes.saveCorrection(device, {
-  id: randomUUID(),
-  correctsId: coat.id,
-  note: 'Paid in cash',
-  paidBy: 'cash',
-});
+await writes.saveCorrections(device, [
+  {
+    id: randomUUID(),
+    correctsId: coat.id,
+    note: 'Paid in cash',
+    paidBy: 'cash',
+  },
+]);
 
 const file = path.join(DATA_DIR, 'device.db');
 await device.db.run('VACUUM INTO ?', [file]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { Refusal } from '@consign/domain/api/refusal';
+import { refusalFrom } from '@consign/domain/api/refusal';
 
 import { isUnreachable, Unreachable } from '../../app/src/api/errors';
 import { createLocalDb } from '../../app/src/db/database';
@@ -18,15 +18,19 @@ export type Fate = 'fine' | 'lost' | 'replyLost' | 'repeated' | 'late';
 export async function deviceOver(send, shopId: string) {
   const db = createLocalDb(nodeSqlite());
   await migrate(db);
+  /** How far the device's clock is ahead. */
+  const skew = { ms: 0 };
   const replica = createReplica({
     shopId,
     db,
     send,
     newId: randomUUID,
-    now: () => new Date().toISOString(),
+    clock: () => Date.now() + skew.ms,
+    userId: () => null,
   });
   return {
     ...replica,
+    skew,
     records: async (table: string) =>
       (await db.all(`SELECT data FROM ${table} ORDER BY id`)).map(row =>
         JSON.parse(row.data),
@@ -65,8 +69,7 @@ export async function newDevice(client) {
     const reply = await deliver();
     if (fate === 'replyLost') throw new Unreachable();
     if (reply.status < 300) return reply.body;
-    const { code, message, details } = reply.body.error;
-    throw new Refusal(reply.status, code, message, details);
+    throw refusalFrom(reply.status, reply.body);
   }
 
   return {

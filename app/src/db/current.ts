@@ -1,3 +1,6 @@
+import { forbidden } from '@consign/domain/api/refusal';
+import { syncReasons } from '@consign/domain/sync/reasons';
+
 import { createEvent } from '../api/event';
 
 import type { LocalDb } from './database';
@@ -14,7 +17,7 @@ export function setReplica(replica: Promise<Replica> | null): void {
 }
 
 export const currentReplica = (): Promise<Replica> =>
-  current ?? Promise.reject(new Error('Sign in first.'));
+  current ?? Promise.reject(forbidden(syncReasons.signInFirst()));
 
 /** The open shop's database. */
 export const localDb = async (): Promise<LocalDb> =>

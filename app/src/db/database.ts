@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 export type SqlValue = string | number | null | Uint8Array;
 
 /** What a SQLite binding must offer. One statement a call. */
@@ -18,18 +20,6 @@ export interface LocalDb extends Sql {
   close(): Promise<void>;
 }
 
-export type Queue = <T>(work: () => Promise<T>) => Promise<T>;
-
-/** Runs jobs one after the other, whether or not they fail. */
-export function createQueue(): Queue {
-  let last: Promise<unknown> = Promise.resolve();
-  return work => {
-    const result = last.then(work);
-    last = result.catch(() => {});
-    return result;
-  };
-}
-
 const sqlOver = (execute: SqlDriver['execute']): Sql => ({
   all: async (sql, params = []) => (await execute(sql, params)) as never,
   first: async (sql, params = []) =>
@@ -39,7 +29,7 @@ const sqlOver = (execute: SqlDriver['execute']): Sql => ({
 
 /** Queues all access, or a statement would join someone else's transaction. */
 export function createLocalDb(driver: SqlDriver): LocalDb {
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   const tx = sqlOver(driver.execute);
   return {
     ...sqlOver((sql, params) => inTurn(() => driver.execute(sql, params))),

@@ -1,14 +1,8 @@
-import {
-  type Item,
-  type ItemDraft,
-  itemFields,
-} from '@consign/domain/items/schemas';
-import {
-  type RegisterContent,
-  stockEntry,
-} from '@consign/domain/police-register/schemas';
+import type { Item, ItemDraft } from '@consign/domain/items/schemas';
+import type { RegisterContent } from '@consign/domain/police-register/schemas';
 
 import { LIST } from './database';
+import { entryDraft } from './item-writes';
 import { push } from './push';
 import type { Replica } from './replica';
 
@@ -40,16 +34,10 @@ export async function flushWritesFor(
      WHERE entry.item_id IN ${LIST} AND added IS NOT NULL AND state = 'refused'`,
     list,
   );
-  return refused.map(row => {
-    const item: Item = JSON.parse(row.item);
-    const line: RegisterContent = JSON.parse(row.line);
-    const { id, sku, source } = item;
-    return {
-      ...itemFields.parse(item),
-      id,
-      sku,
-      source,
-      entry: stockEntry.parse(line),
-    };
-  });
+  return refused.map(row =>
+    entryDraft(
+      JSON.parse(row.item) as Item,
+      JSON.parse(row.line) as RegisterContent,
+    ),
+  );
 }

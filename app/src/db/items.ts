@@ -57,7 +57,7 @@ export function wordsCondition(text: string): [sql: string, param: string] {
   ];
 }
 
-const wordsQuery = (text: string) =>
+export const wordsQuery = (text: string) =>
   searchWords(text)
     .slice(0, 12)
     .map(word => `"${word}"*`)

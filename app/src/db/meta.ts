@@ -10,6 +10,12 @@ interface Meta {
   /** Set once the first sync has reached its last page. */
   filled: true;
   plan: Plan;
+  /** What to add to the device's clock to get the server's. */
+  clockOffset: number;
+  /** The server's time when it last sent a change. */
+  heardAt: number;
+  /** Register lines up to this `n` can be searched. */
+  linesIndexed: number;
 }
 
 export async function readMeta<Name extends keyof Meta>(

@@ -2,12 +2,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { explain } from '@consign/domain/language/reason';
+import { english } from '@consign/domain/language/translator';
+
 import { nodeSqlite } from '../../test/node-sqlite';
 
 import { createLocalDb } from './database';
 import { searchItems } from './items';
 import { migrate } from './migrations';
-import { countUnsent } from './outbox';
+import { countUnsent, listUnsent } from './outbox';
 import { push } from './push';
 import { createReplica } from './replica';
 
@@ -46,6 +49,11 @@ test('every kind of unsent work from 1edec39 is kept', async () => {
     gunzipSync(readFileSync(path.join(fixtures, 'device-1edec39.db.gz'))),
   );
   expect(await countUnsent(db)).toMatchObject({ waiting: 6, refused: 1 });
+  const [{ label, reason }] = await listUnsent(db, 'refused', 1);
+  expect([label, reason].map(text => explain(english, text))).toEqual([
+    'Merge Linen dress into Felt hat',
+    '“Linen dress” is no longer in stock.',
+  ]);
   expect(await searchItems(db, 'bag')).toMatchObject([{ status: 'returned' }]);
   expect(await searchItems(db, 'hat')).toMatchObject([{ title: 'Felt hat' }]);
 

@@ -1,7 +1,13 @@
+import { conflict } from '@consign/domain/api/refusal';
+import { syncReasons } from '@consign/domain/sync/reasons';
+
 import type { LocalDb } from './database';
 
 const refuse =
   "SELECT RAISE(ABORT, 'A police register line cannot be changed')";
+
+const asReason = (column: string) =>
+  `json_object('code', 'stored.text', 'params', json_object('text', ${column}))`;
 
 /**
  * One list of statements for each version. Add to the end, and never change a
@@ -86,6 +92,30 @@ const migrations: string[][] = [
     `CREATE TABLE saved_replies (
        url TEXT PRIMARY KEY, reply TEXT NOT NULL, at INTEGER NOT NULL)`,
   ],
+  [
+    // A write's label and reason are now `Reason`s. Saved sentences show as they are.
+    `UPDATE outbox SET label = ${asReason('label')},
+       reason = iif(reason IS NULL, NULL, ${asReason('reason')})`,
+    'ALTER TABLE outbox ADD COLUMN user_id TEXT',
+    // A value, as JSON, that a piece did not take from one of this device's edits.
+    `CREATE TABLE clashes (
+       item_id TEXT NOT NULL, field TEXT NOT NULL, value TEXT NOT NULL,
+       PRIMARY KEY (item_id, field, value))`,
+    // The device's earlier copy, kept until a new download can be compared with it.
+    `CREATE TABLE set_aside (
+       kind TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL,
+       PRIMARY KEY (kind, id))`,
+    // Pieces that the device saw sold, in sales that the server no longer has.
+    'CREATE TABLE lost_sales (item_id TEXT PRIMARY KEY, data TEXT NOT NULL)',
+
+    'ALTER TABLE items ADD COLUMN label_size_differs INTEGER NOT NULL DEFAULT 0',
+    'DROP INDEX items_reprint',
+    `CREATE INDEX items_reprint
+       ON items (status, label_printed_price IS NULL, created_at)
+       WHERE (label_printed_price IS NOT sale_price OR label_size_differs)`,
+    `CREATE VIRTUAL TABLE line_words USING fts5 (
+       words, content = '', contentless_delete = 1, detail = none)`,
+  ],
 ];
 
 /** Sets the connection up and brings its tables to this version of the app. */
@@ -98,9 +128,7 @@ export async function migrate(db: LocalDb): Promise<void> {
   const found = await db.first<{ user_version: number }>('PRAGMA user_version');
   const version = found?.user_version ?? 0;
   if (version > migrations.length) {
-    throw new Error(
-      'This device’s data comes from a newer version. Update the app.',
-    );
+    throw conflict('newer_data', syncReasons.newerData());
   }
   if (version === migrations.length) return;
   await db.transaction(async tx => {
@@ -114,7 +142,7 @@ export async function migrate(db: LocalDb): Promise<void> {
 /** Drops everything, and rewrites the file so that nothing can be read back. */
 export async function erase(db: LocalDb): Promise<void> {
   await db.transaction(async tx => {
-    // The search index comes first, since it takes its own tables with it.
+    // The search indexes come first, since they take their own tables with them.
     const tables = await tx.all<{ name: string }>(
       `SELECT name FROM sqlite_schema
        WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY rootpage`,

@@ -1,11 +1,14 @@
+import { conflict, type Refusal } from '@consign/domain/api/refusal';
 import type { Item } from '@consign/domain/items/schemas';
+import type { Reason } from '@consign/domain/language/reason';
 import type { Lot } from '@consign/domain/lots/schemas';
 import type { RegisterContent } from '@consign/domain/police-register/schemas';
+import { syncReasons } from '@consign/domain/sync/reasons';
 
 import type { PreparedRequest } from '../api/request';
 
-import { LIST, type Sql } from './database';
-import { keepServerCopies, rebuildItems } from './overlay';
+import { LIST, selectRecords, type Sql } from './database';
+import { type ItemChange, keepServerCopies, rebuildItems } from './overlay';
 import { storeLots, storeRegisterLines } from './store-records';
 
 // A write is `waiting`, then `sent` or `refused`. A sent one stays until a pull
@@ -13,36 +16,58 @@ import { storeLots, storeRegisterLines } from './store-records';
 
 /** A request to send, and what it does to the device's records meanwhile. */
 export interface NewWrite {
-  /** How the Sync screen names it, such as “Add Wool coat”. */
-  label: string;
+  /** How the Sync screen names it: one of `writeLabels`. */
+  label: Reason;
   request: PreparedRequest;
   added?: Item[];
   /** By item id. An empty change only ties the write to its piece. */
-  changed?: Record<string, Partial<Item>>;
+  changed?: Record<string, ItemChange>;
   registerLines?: RegisterContent[];
   lots?: Lot[];
 }
 
+/** The code of a write that gives back what a restore lost. Like a refused one, it waits for a person. */
+export const OFFERED = 'lost_in_restore';
+
+interface Queuing {
+  now: string;
+  userId: string | null;
+  offered?: boolean;
+}
+
+/** Gives the writes' ids. */
 export async function enqueue(
   tx: Sql,
   writes: readonly NewWrite[],
-  now: string,
-): Promise<void> {
-  const effects: [number, string, Item | null, Partial<Item> | null][] = [];
+  { now, userId, offered }: Queuing,
+): Promise<number[]> {
+  const effects: [number, string, Item | null, ItemChange | null][] = [];
+  const writeIds: number[] = [];
+  // What is offered back is older than all else in the outbox, so it goes first.
+  const lowest = offered
+    ? await tx.first<{ id: number }>(
+        'SELECT min(0, coalesce(min(id), 0)) AS id FROM outbox',
+      )
+    : null;
   for (const { label, request, ...write } of writes) {
     const row = await tx.first<{ id: number }>(
-      `INSERT INTO outbox (label, method, url, type, body, queued_at)
-       VALUES (?, ?, ?, ?, ?, ?) RETURNING id`,
+      `INSERT INTO outbox (id, label, method, url, type, body, queued_at, user_id, state, code)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?) RETURNING id`,
       [
-        label,
+        lowest && lowest.id - writes.length + writeIds.length,
+        JSON.stringify(label),
         request.method,
         request.url,
         request.type ?? null,
         request.body ?? null,
         now,
+        userId,
+        offered ? 'refused' : 'waiting',
+        offered ? OFFERED : null,
       ],
     );
-    if (!row) throw new Error('The change could not be saved on this device.');
+    if (!row) throw conflict('not_saved', syncReasons.notSaved());
+    writeIds.push(row.id);
     for (const item of write.added ?? [])
       effects.push([row.id, item.id, item, null]);
     for (const [id, change] of Object.entries(write.changed ?? {})) {
@@ -59,6 +84,7 @@ export async function enqueue(
     [JSON.stringify(effects)],
   );
   await rebuildItems(tx, ids);
+  return writeIds;
 }
 
 async function itemsTouchedBy(tx: Sql, writeIds: readonly number[]) {
@@ -96,11 +122,11 @@ export async function removeWrites(
 export async function markRefused(
   tx: Sql,
   id: number,
-  { code, message }: { code: string; message: string },
+  { code, reason }: Pick<Refusal, 'code' | 'reason'>,
 ): Promise<void> {
   await tx.run(
     "UPDATE outbox SET state = 'refused', code = ?, reason = ? WHERE id = ?",
-    [code, message, id],
+    [code, JSON.stringify(reason), id],
   );
   await rebuildItems(tx, await itemsTouchedBy(tx, [id]));
 }
@@ -115,6 +141,16 @@ export async function retryWrites(
     [JSON.stringify(ids)],
   );
   await rebuildItems(tx, await itemsTouchedBy(tx, ids));
+}
+
+/** Sends a refused correction again, over the one that came first. */
+export async function overruleCorrection(tx: Sql, id: number): Promise<void> {
+  await tx.run(
+    `UPDATE outbox SET body = json_set(body, '$.overrule', json('true'))
+     WHERE id = ? AND code = 'line_corrected'`,
+    [id],
+  );
+  await retryWrites(tx, [id]);
 }
 
 /** Gives up a refused write, with what it added and the later writes to that. */
@@ -156,22 +192,45 @@ export const countUnsent = async (db: Sql): Promise<UnsentCounts> =>
             (SELECT count(*) FROM outbox WHERE state = 'refused') AS refused`,
   )) ?? { waiting: 0, refused: 0 };
 
+export interface ToReview {
+  offered: number;
+  clashes: number;
+  lostSales: number;
+}
+
+export const countToReview = async (db: Sql): Promise<ToReview> =>
+  (await db.first<ToReview>(
+    `SELECT (SELECT count(*) FROM outbox WHERE ${unsentOfKind.offered}) AS offered,
+            (SELECT count(*) FROM clashes CROSS JOIN items ON id = item_id) AS clashes,
+            (SELECT count(*) FROM lost_sales) AS lostSales`,
+  )) ?? { offered: 0, clashes: 0, lostSales: 0 };
+
 export interface UnsentWrite {
   id: number;
-  label: string;
+  label: Reason;
   queuedAt: string;
   /** The server's reason, once it has refused. */
   code: string | null;
-  reason: string | null;
+  reason: Reason | null;
 }
+
+export type UnsentKind = 'waiting' | 'refused' | 'offered';
+
+export const unsentOfKind: Record<UnsentKind, string> = {
+  waiting: "state = 'waiting'",
+  refused: `state = 'refused' AND code <> '${OFFERED}'`,
+  offered: `state = 'refused' AND code = '${OFFERED}'`,
+};
 
 export const listUnsent = (
   db: Sql,
-  state: 'waiting' | 'refused',
+  kind: UnsentKind,
   limit: number,
 ): Promise<UnsentWrite[]> =>
-  db.all(
-    `SELECT id, label, queued_at AS queuedAt, code, reason FROM outbox
-     WHERE state = ? ORDER BY id LIMIT ?`,
-    [state, limit],
+  selectRecords(
+    db,
+    `SELECT json_object('id', id, 'label', json(label), 'queuedAt', queued_at,
+       'code', code, 'reason', json(reason)) AS data
+     FROM outbox WHERE ${unsentOfKind[kind]} ORDER BY id LIMIT ?`,
+    [limit],
   );

@@ -1,9 +1,13 @@
-import type { Item } from '@consign/domain/items/schemas';
+import { editFromBase } from '@consign/domain/items/concurrent-edits';
+import type { Item, ItemFields } from '@consign/domain/items/schemas';
 
 import { LIST, type Sql } from './database';
 import { removeItems, storeItems } from './store-records';
 
 // A piece on screen is the server's copy with the outbox's writes laid over it.
+
+/** With `base`, it is an edit, which leaves alone what others have changed since. */
+export type ItemChange = Partial<Item> & { base?: Partial<ItemFields> };
 
 interface Effect {
   item_id: string;
@@ -16,9 +20,18 @@ function withEffect(item: Item | null, effect: Effect): Item | null {
   // A refused piece stays on the device; a refused edit shows no longer.
   if (effect.added) return item ?? JSON.parse(effect.added);
   if (!item || !effect.changed || effect.state === 'refused') return item;
-  const changed: Partial<Item> = JSON.parse(effect.changed);
-  // The server will refuse to merge or give back what was sold meanwhile.
-  if (changed.status && item.status !== 'in_stock') return item;
+  const { base, ...changed }: ItemChange = JSON.parse(effect.changed);
+  if (base)
+    return editFromBase(
+      item,
+      changed,
+      base,
+      changed.updatedAt ?? item.updatedAt,
+    ).item;
+  // The server will refuse to move a piece that was sold meanwhile.
+  const from =
+    changed.status === 'in_stock' ? ['returned', 'written_off'] : ['in_stock'];
+  if (changed.status && !from.includes(item.status)) return item;
   return { ...item, ...changed };
 }
 

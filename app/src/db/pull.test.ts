@@ -26,6 +26,7 @@ const pageAfter = (since: number) => ({
   lots: [],
   photos: [],
   shop: { effectivePlan: 'shop' },
+  now: '2027-01-10T12:00:00.000Z',
   cursor: since + 1,
   more: since + 1 < PAGES,
 });
@@ -40,7 +41,7 @@ async function slowDevice(answer = pageAfter) {
   });
   await migrate(db);
   const send = async ({ url }) => answer(Number(url.split('=')[1]));
-  return createReplica({ db, send });
+  return createReplica({ db, send, clock: Date.now });
 }
 
 test('pages that come while one is stored share a commit, and the last word wins', async () => {

@@ -3,7 +3,9 @@ import { type Changes, getChanges } from '@consign/domain/sync/routes';
 
 import { callWith } from '../api/request';
 
+import { learnServerTime } from './clock';
 import type { Sql } from './database';
+import { offerLostRecords } from './lost-records';
 import { readMeta, writeMeta } from './meta';
 import { removeWrites, retryWrites, selectWriteIds } from './outbox';
 import { storeServerItems } from './overlay';
@@ -40,6 +42,7 @@ async function storePage(tx: Sql, page: Changes) {
   await storeLots(tx, page.lots, null);
   await storePhotos(tx, page.photos);
   await writeMeta(tx, 'cursor', page.cursor);
+  await writeMeta(tx, 'heardAt', Date.parse(page.now));
   if (!page.more) await writeMeta(tx, 'filled', true);
 
   if (page.shop.effectivePlan !== (await readMeta(tx, 'plan'))) {
@@ -56,7 +59,7 @@ type PageListener = (page: Changes, moved: boolean) => void;
  * since each commit writes the indexes of random ids out again.
  */
 async function download(
-  { send }: Replica,
+  replica: Replica,
   since: number,
   store: (page: Changes) => Promise<void>,
 ) {
@@ -65,12 +68,14 @@ async function download(
   let storing = false;
   try {
     for (let more = true; more;) {
-      const page = await callWith(send)(
+      const askedAt = replica.clock();
+      const page = await callWith(replica.send)(
         getChanges,
         { query: { since } },
         { timeoutMs: PAGE_TIMEOUT_MS },
       );
       ({ cursor: since, more } = page);
+      if (!more) await learnServerTime(replica, askedAt, page.now);
       if (more && storing && waiting.length + 1 < MOST_PAGES_AT_ONCE) {
         waiting.push(page);
         continue;
@@ -99,7 +104,9 @@ async function pullPages(replica: Replica, onPage?: PageListener) {
     if (moved || sent.length > 0 || page.shop.effectivePlan !== plan) {
       await db.transaction(async tx => {
         await storePage(tx, page);
-        if (!page.more) await removeWrites(tx, sent);
+        if (page.more) return;
+        await removeWrites(tx, sent);
+        await offerLostRecords(tx, replica, page.now);
       });
       replica.changed.emit();
     }

@@ -1,6 +1,6 @@
 import { isFinalRefusal, isRefusal } from '@consign/domain/api/refusal';
 import { putItems } from '@consign/domain/items/routes';
-import type { ItemDraft } from '@consign/domain/items/schemas';
+import type { Clash, ItemDraft } from '@consign/domain/items/schemas';
 
 import {
   type CallOptions,
@@ -8,7 +8,8 @@ import {
   type PreparedRequest,
 } from '../api/request';
 
-import { LIST, type Sql } from './database';
+import { storeClashes } from './clashes';
+import { LIST, type LocalDb, type Sql } from './database';
 import { markRefused } from './outbox';
 import type { Replica } from './replica';
 
@@ -24,6 +25,7 @@ interface Write {
   /** Null for a file, which is read only when its turn comes. */
   json: string | null;
   faults: number;
+  userId: string | null;
 }
 
 interface PushOptions extends CallOptions {
@@ -34,7 +36,7 @@ interface PushOptions extends CallOptions {
 /** Waiting writes, in order, but for those to a piece whose entry was refused. */
 const nextWrites = (db: Sql, upTo?: number) =>
   db.all<Write>(
-    `SELECT id, method, url, type, faults,
+    `SELECT id, method, url, type, faults, user_id AS userId,
             iif(typeof(body) = 'text', body, NULL) AS json
      FROM outbox WHERE state = 'waiting'
        ${upTo ? `AND id <= ${upTo} AND typeof(body) <> 'blob'` : ''}
@@ -52,12 +54,13 @@ const draftOf = (write: Write): ItemDraft | undefined =>
     ? JSON.parse(write.json).items[0]
     : undefined;
 
-/** The first writes that fit in one `PUT /items`, with a piece only once. */
+/** The first writes that fit in one `PUT /items`, by one user and with a piece only once. */
 function leadingDrafts(writes: Write[]): ItemDraft[] {
   const drafts = new Map<string, ItemDraft>();
   for (const write of writes) {
     const draft = draftOf(write);
-    if (!draft || drafts.has(draft.id)) break;
+    if (!draft || drafts.has(draft.id) || write.userId !== writes[0]?.userId)
+      break;
     drafts.set(draft.id, draft);
   }
   return [...drafts.values()];
@@ -74,10 +77,16 @@ async function requestOf(db: Sql, write: Write): Promise<PreparedRequest> {
   return { method, url, type, body: new Uint8Array(file?.body ?? []) };
 }
 
-const markSent = (db: Sql, writes: Write[]) =>
-  db.run(`UPDATE outbox SET state = 'sent', body = NULL WHERE id IN ${LIST}`, [
-    JSON.stringify(writes.map(write => write.id)),
-  ]);
+const markSent = (db: LocalDb, writes: Write[], reply: unknown) =>
+  db.transaction(async tx => {
+    await storeClashes(
+      tx,
+      (reply as { clashes?: Clash[] } | undefined)?.clashes ?? [],
+    );
+    await tx.run(`UPDATE outbox SET state = 'sent' WHERE id IN ${LIST}`, [
+      JSON.stringify(writes.map(write => write.id)),
+    ]);
+  });
 
 const isFault = (error: unknown) => isRefusal(error) && error.status === 500;
 
@@ -86,8 +95,9 @@ async function sendOne(
   write: Write,
   options: CallOptions,
 ) {
+  let reply;
   try {
-    await send(await requestOf(db, write), options);
+    reply = await send(await requestOf(db, write), options);
   } catch (error) {
     if (isFault(error) && write.faults + 1 < MAX_FAULTS) {
       await db.run('UPDATE outbox SET faults = faults + 1 WHERE id = ?', [
@@ -98,7 +108,7 @@ async function sendOne(
     }
     throw error;
   }
-  await markSent(db, [write]);
+  await markSent(db, [write], reply);
 }
 
 /** False if the server turned the batch down, without saying for which write. */
@@ -108,13 +118,14 @@ async function sendBatch(
   drafts: ItemDraft[],
   options: CallOptions,
 ) {
+  let reply;
   try {
-    await send(prepare(putItems, { body: { items: drafts } }), options);
+    reply = await send(prepare(putItems, { body: { items: drafts } }), options);
   } catch (error) {
     if (isFinalRefusal(error) || isFault(error)) return false;
     throw error;
   }
-  await markSent(db, writes.slice(0, drafts.length));
+  await markSent(db, writes.slice(0, drafts.length), reply);
   return true;
 }
 
@@ -123,7 +134,7 @@ export async function push(
   replica: Replica,
   { upTo, ...options }: PushOptions = {},
 ): Promise<void> {
-  let singlyUpTo = 0;
+  let singlyUpTo = -Infinity;
   const step = async () => {
     const writes = await nextWrites(replica.db, upTo);
     const [first] = writes;
@@ -131,7 +142,7 @@ export async function push(
     const drafts = first.id > singlyUpTo ? leadingDrafts(writes) : [];
     if (drafts.length < 2) await sendOne(replica, first, options);
     else if (!(await sendBatch(replica, writes, drafts, options))) {
-      singlyUpTo = writes[drafts.length - 1]?.id ?? 0;
+      singlyUpTo = writes[drafts.length - 1]?.id ?? first.id;
     }
     return true;
   };

@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { conflict } from '@consign/domain/api/refusal';
+import { syncReasons } from '@consign/domain/sync/reasons';
+
 import { openSqlite } from '@app/device/sqlite';
 
 import { createLocalDb, type LocalDb } from './database';
@@ -45,8 +48,9 @@ async function spareFile(index: ShopFile[]): Promise<string> {
   for (const { file } of [...index].reverse()) {
     if ((await unsentIn(file)) === 0) return file;
   }
-  throw new Error(
-    `This device holds unsent changes for ${FILES.length} other shops. Open one of them online first.`,
+  throw conflict(
+    'no_free_file',
+    syncReasons.tooManyShops({ count: FILES.length }),
   );
 }
 

@@ -1,19 +1,22 @@
 import { notFound } from '@consign/domain/api/refusal';
 import type { Consignor } from '@consign/domain/consignors/schemas';
-import { changedFields, editItem, newItem } from '@consign/domain/items/drafts';
+import { editFromBase } from '@consign/domain/items/concurrent-edits';
+import {
+  changedFields,
+  editItem,
+  fieldsOf,
+  newItem,
+} from '@consign/domain/items/drafts';
 import { giveBack } from '@consign/domain/items/give-back';
 import { mergePair, type MergeRequest } from '@consign/domain/items/merge';
-import {
-  giveBackItem,
-  mergeItems,
-  putItems,
-} from '@consign/domain/items/routes';
+import { itemsReasons } from '@consign/domain/items/reasons';
 import {
   type Item,
   type ItemDraft,
   itemDraft,
+  type WriteOffReason,
 } from '@consign/domain/items/schemas';
-import { createLot } from '@consign/domain/lots/routes';
+import { writeOff } from '@consign/domain/items/write-off';
 import {
   type Lot,
   type LotDraft,
@@ -29,38 +32,32 @@ import {
   correctionLine,
   entryLine,
 } from '@consign/domain/police-register/lines';
-import { correctRegisterLine } from '@consign/domain/police-register/routes';
+import { policeRegisterReasons } from '@consign/domain/police-register/reasons';
 import type {
   Correction,
   RegisterContent,
 } from '@consign/domain/police-register/schemas';
 
-import { prepare } from '../api/request';
-
+import { settleClashes } from './clashes';
+import { commit } from './commit';
 import { LIST, selectRecords, type Sql } from './database';
+import {
+  addWrite,
+  correctionWrite,
+  editWrite,
+  giveBackWrite,
+  lotWrite,
+  mergeWrite,
+  writeOffWrite,
+} from './item-writes';
 import { getItems } from './items';
 import { readMeta } from './meta';
-import { enqueue, type NewWrite } from './outbox';
+import type { NewWrite } from './outbox';
 import type { Replica } from './replica';
 import { claimDeviceNumber, takeSkus } from './skus';
 
 // Each of these applies the domain's rule on the device, then queues the request
 // by which the server applies the same rule.
-
-/** Queues writes, together with whatever they read, in one transaction. */
-export async function commit<T>(
-  replica: Replica,
-  work: (tx: Sql, now: string) => Promise<[writes: NewWrite[], result: T]>,
-): Promise<T> {
-  const result = await replica.db.transaction(async tx => {
-    const now = replica.now();
-    const [writes, value] = await work(tx, now);
-    await enqueue(tx, writes, now);
-    return value;
-  });
-  replica.changed.emit();
-  return result;
-}
 
 async function checkRoomFor(tx: Sql, added: number) {
   const plan = await readMeta(tx, 'plan');
@@ -74,20 +71,22 @@ async function checkRoomFor(tx: Sql, added: number) {
 
 async function requireItem(tx: Sql, id: string) {
   const [item] = await getItems(tx, [id]);
-  if (!item) throw notFound('piece');
+  if (!item) throw notFound(itemsReasons.notFound());
   return item;
 }
 
-const toPut = (draft: ItemDraft) =>
-  prepare(putItems, { body: { items: [draft] } });
-
-function editWrite(before: Item, after: Item): NewWrite {
-  const change = changedFields(before, after);
-  return {
-    label: `Edit ${after.title}`,
-    request: toPut({ id: after.id, ...change }),
-    changed: { [after.id]: { ...change, updatedAt: after.updatedAt } },
+/** A form gives the `base` that it was opened on. Otherwise, that is the piece as it is now. */
+function editOf(before: Item, draft: ItemDraft, now: string) {
+  const base = { ...fieldsOf(before), ...draft.base };
+  const { labelPrintedPrice, labelPrintedSize } = draft;
+  const edit = {
+    ...changedFields(base, draft),
+    ...fieldsOf({ labelPrintedPrice, labelPrintedSize }),
   };
+  const after = draft.base
+    ? editFromBase(before, edit, base, now).item
+    : editItem(before, draft, now);
+  return { base, edit, after };
 }
 
 /** Adds pieces, or changes the fields given of known ones. */
@@ -113,29 +112,35 @@ export async function saveItems(
       [JSON.stringify(drafts.map(draft => draft.consignorId))],
     );
 
+    const anyClash = await tx.first('SELECT 1 FROM clashes LIMIT 1');
+
     const writes: NewWrite[] = [];
-    const saved = drafts.map(draft => {
+    const saved: Item[] = [];
+    for (const draft of drafts) {
       const before = items.get(draft.id);
-      const item = before
-        ? editItem(before, draft, now)
-        : newItem(draft, {
-            shopId: replica.shopId,
-            sku: draft.sku ?? nextSku(),
-            now,
-          });
-      if (!before) {
+      let item: Item;
+      if (before) {
+        const { base, edit, after } = editOf(before, draft, now);
+        item = after;
+        const fields = Object.keys(edit);
+        if (fields.length > 0)
+          writes.push(
+            editWrite(after, edit, base, replica.newId(), draft.entry),
+          );
+        if (anyClash) await settleClashes(tx, item.id, fields);
+      } else {
+        const sku = draft.sku ?? nextSku();
+        item = newItem(draft, { shopId: replica.shopId, sku, now });
         const entry = { ...draft.entry, enteredAt: item.createdAt };
         const consignor = consignors.find(({ id }) => id === item.consignorId);
-        writes.push({
-          label: `Add ${item.title}`,
-          request: toPut({ ...draft, sku: item.sku, entry }),
-          added: [item],
-          registerLines: [entryLine(item, entry, consignor)],
-        });
-      } else if (item !== before) writes.push(editWrite(before, item));
+        const line = entryLine(item, entry, consignor);
+        writes.push(
+          addWrite({ ...draft, base: undefined, sku, entry }, { item, line }),
+        );
+      }
       items.set(item.id, item);
-      return item;
-    });
+      saved.push(item);
+    }
     return [writes, saved];
   });
 }
@@ -166,14 +171,7 @@ export async function saveLot(replica: Replica, input: LotDraft): Promise<Lot> {
       return { item, line: entryLine(item, piece.entry) };
     });
     const lot = newLot(draft, now);
-    const write = {
-      label: `Add the lot from ${lot.supplier}`,
-      request: prepare(createLot, { body: draft }),
-      added: entered.map(({ item }) => item),
-      registerLines: entered.map(({ line }) => line),
-      lots: [lot],
-    };
-    return [[write], lot];
+    return [[lotWrite(draft, lot, entered)], lot];
   });
 }
 
@@ -187,51 +185,51 @@ export const saveMerge = (
     const before = await requireItem(tx, keptId);
     const other = await requireItem(tx, merge.otherId);
     const [kept] = mergePair(before, other, merge.fields, now);
-    const fields = changedFields(before, kept);
-    const write: NewWrite = {
-      label: `Merge ${other.title} into ${kept.title}`,
-      request: prepare(mergeItems, {
-        params: { id: keptId },
-        body: { otherId: other.id, fields },
-      }),
-      changed: {
-        [kept.id]: fields,
-        [other.id]: { status: 'merged', mergedIntoId: kept.id },
-      },
-    };
+    const fields = changedFields(before, merge.fields);
+    const write = mergeWrite([before, other], fields, replica.newId());
+    const { labelPrintedPrice, labelPrintedSize } = kept;
+    Object.assign(write.changed?.[keptId] ?? {}, {
+      labelPrintedPrice,
+      labelPrintedSize,
+    });
     return [[write], kept];
   });
 
 export const saveGiveBack = (replica: Replica, id: string): Promise<Item> =>
   commit(replica, async (tx, now) => {
     const item = giveBack(await requireItem(tx, id), now);
-    const write = {
-      label: `Give back ${item.title}`,
-      request: prepare(giveBackItem, { params: { id } }),
-      changed: { [id]: { status: item.status } },
-    };
-    return [[write], item];
+    return [[giveBackWrite(item)], item];
   });
 
-export const saveCorrection = (
+/** With no reason, it puts a piece that was written off back in stock. */
+export const saveWriteOff = (
   replica: Replica,
-  fix: Correction,
-): Promise<RegisterContent> =>
+  id: string,
+  reason: WriteOffReason | null,
+): Promise<Item> =>
   commit(replica, async (tx, now) => {
-    const [corrected] = await selectRecords<RegisterContent>(
+    const before = await requireItem(tx, id);
+    const item = writeOff(before, reason, now);
+    if (item === before) return [[], item];
+    if (!reason) await checkRoomFor(tx, 1);
+    return [[writeOffWrite(item, replica.newId())], item];
+  });
+
+/** Gives the new lines. */
+export const saveCorrections = (
+  replica: Replica,
+  fixes: readonly Correction[],
+): Promise<RegisterContent[]> =>
+  commit(replica, async (tx, now) => {
+    const held = await selectRecords<RegisterContent>(
       tx,
-      'SELECT data FROM register_lines WHERE id = ?',
-      [fix.correctsId],
+      `SELECT data FROM register_lines WHERE id IN ${LIST}`,
+      [JSON.stringify(fixes.map(fix => fix.correctsId))],
     );
-    if (!corrected) throw notFound('register line');
-    const line = correctionLine(corrected, fix, now);
-    const write = {
-      label: `Correct the register line of ${line.description}`,
-      request: prepare(correctRegisterLine, {
-        body: { ...fix, enteredAt: line.enteredAt },
-      }),
-      changed: { [line.itemId]: {} },
-      registerLines: [line],
-    };
-    return [[write], line];
+    const writes = fixes.map(fix => {
+      const corrected = held.find(line => line.id === fix.correctsId);
+      if (!corrected) throw notFound(policeRegisterReasons.notFound());
+      return correctionWrite(fix, correctionLine(corrected, fix, now));
+    });
+    return [writes, writes.flatMap(write => write.registerLines ?? [])];
   });

@@ -1,4 +1,5 @@
 import type { Consignor } from '@consign/domain/consignors/schemas';
+import { labelSizeDiffers } from '@consign/domain/items/label';
 import type { Item } from '@consign/domain/items/schemas';
 import { itemWords } from '@consign/domain/items/search';
 import { brandKey } from '@consign/domain/items/suggested-price';
@@ -67,6 +68,7 @@ export async function storeItems(
     created_at: item => item.createdAt,
     sale_price: item => item.salePrice,
     label_printed_price: item => item.labelPrintedPrice,
+    label_size_differs: item => Number(labelSizeDiffers(item)),
     sold_price: item => item.soldPrice,
   });
   // Worked out while the database writes.

@@ -1,12 +1,23 @@
 import { isRefusal } from '@consign/domain/api/refusal';
 import type { Route, RouteInput } from '@consign/domain/api/route';
+import type { Reason } from '@consign/domain/language/reason';
 
 import { planLimitReached } from '@app/api/client';
 import { prepare } from '@app/api/request';
 
+import { dropClash, type HeldClash } from './clashes';
+import { commit } from './commit';
 import { currentReplica, syncWanted } from './current';
+import type { Sql } from './database';
 import * as flush from './flush';
-import { discardWrite, retryWrites, selectWriteIds } from './outbox';
+import {
+  discardWrite,
+  type NewWrite,
+  overruleCorrection,
+  retryWrites,
+  selectWriteIds,
+  unsentOfKind,
+} from './outbox';
 import type { Replica } from './replica';
 import { startOver } from './start-over';
 import * as stock from './stock-writes';
@@ -32,41 +43,75 @@ export const saveItems = onOpenShop(stock.saveItems);
 export const saveLot = onOpenShop(stock.saveLot);
 export const saveMerge = onOpenShop(stock.saveMerge);
 export const saveGiveBack = onOpenShop(stock.saveGiveBack);
-export const saveCorrection = onOpenShop(stock.saveCorrection);
+export const saveWriteOff = onOpenShop(stock.saveWriteOff);
+export const saveCorrections = onOpenShop(stock.saveCorrections);
 
 export const flushWritesFor = async (
   itemIds: readonly string[],
 ): ReturnType<typeof flush.flushWritesFor> =>
   flush.flushWritesFor(await currentReplica(), itemIds);
 
+export const queueWrites = onOpenShop((replica, writes: NewWrite[]) =>
+  commit(replica, async () => [writes, undefined]),
+);
+
 /** Queues any call that is safe to repeat. It is sent in order, once online. */
 export function queueWrite<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { label, itemIds = [] }: { label: string; itemIds?: readonly string[] },
+  { label, itemIds = [] }: { label: Reason; itemIds?: readonly string[] },
 ): Promise<void> {
   const write = {
     label,
     request: prepare(route, input as object),
     changed: Object.fromEntries(itemIds.map(id => [id, {}])),
   };
-  return onOpenShop(stock.commit<void>)(async () => [[write], undefined]);
+  return queueWrites([write]);
 }
 
+/** A person's decision on something that the Sync screen lists. */
+const decision = <Args extends unknown[]>(
+  decide: (tx: Sql, ...args: Args) => Promise<void>,
+) =>
+  onOpenShop((replica, ...args: Args) =>
+    commit(replica, async tx => [[], await decide(tx, ...args)]),
+  );
+
 /** Sends a refused write again; with no id, all of them. */
-export const retryRefused = onOpenShop((replica, id?: number) =>
-  stock.commit(replica, async tx => [
-    [],
-    await retryWrites(
-      tx,
-      id ? [id] : await selectWriteIds(tx, "state = 'refused'"),
-    ),
-  ]),
+export const retryRefused = decision(async (tx, id?: number) =>
+  retryWrites(tx, id ? [id] : await selectWriteIds(tx, unsentOfKind.refused)),
 );
 
-export const discardRefused = onOpenShop((replica, id: number) =>
-  stock.commit(replica, async tx => [[], await discardWrite(tx, id)]),
+export const discardRefused = decision(discardWrite);
+export const insistOnCorrection = decision(overruleCorrection);
+
+/** With them go the writes that were refused for want of those records. */
+export const sendOffered = decision(async tx =>
+  retryWrites(
+    tx,
+    await selectWriteIds(tx, `${unsentOfKind.offered} OR code = 'not_found'`),
+  ),
 );
+
+export const discardOffered = decision(async tx => {
+  for (const id of await selectWriteIds(tx, unsentOfKind.offered))
+    await discardWrite(tx, id);
+});
+
+export const forgetLostSales = decision(tx => tx.run('DELETE FROM lost_sales'));
+
+export const keepCurrentValue = decision(dropClash);
+
+export const applyOwnValue = ({ item, own }: HeldClash): Promise<unknown> =>
+  saveItems([
+    {
+      id: item.id,
+      ...own,
+      ...(own.photos && {
+        photos: [...new Set([...item.photos, ...own.photos])],
+      }),
+    },
+  ]);
 
 export const downloadAgain = onOpenShop(replica =>
   replica.pulling(() => startOver(replica)),

@@ -20,6 +20,9 @@ const identity = {
   documentNumber: seller.shape.documentNumber.unwrap(),
   documentDate: seller.shape.documentDate.unwrap(),
   documentIssuer: seller.shape.documentIssuer.unwrap(),
+  capacity: seller.shape.capacity,
+  company: seller.shape.company,
+  companyAddress: seller.shape.companyAddress,
 };
 
 /** What a user can edit, the IBAN aside. */
@@ -41,6 +44,9 @@ export const blankContact: Omit<ConsignorFields, 'name' | 'commissionPct'> = {
   documentNumber: '',
   documentDate: '',
   documentIssuer: '',
+  capacity: '',
+  company: '',
+  companyAddress: '',
 };
 
 /** Printed on labels. It is text, since a shop may bring numbers such as D-012 with it. */

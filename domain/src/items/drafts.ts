@@ -1,5 +1,6 @@
-import { badInput, conflict } from '../api/refusal';
+import { badInput, conflict, type Refusal } from '../api/refusal';
 
+import { itemsReasons } from './reasons';
 import {
   type Item,
   type ItemDraft,
@@ -7,9 +8,9 @@ import {
   itemFields,
 } from './schemas';
 
-const fieldNames = itemFields.keyof().options;
+export const fieldNames = itemFields.keyof().options;
 
-const same = (a: unknown, b: unknown) =>
+export const same = (a: unknown, b: unknown) =>
   a === b || (Array.isArray(a) && JSON.stringify(a) === JSON.stringify(b));
 
 /** The fields of `after` that are given and differ: all that an edit sends. */
@@ -26,20 +27,24 @@ export function changedFields(
   );
 }
 
+/** The editable fields of a piece or a draft. */
+export const fieldsOf = (item: Partial<ItemFields>): Partial<ItemFields> =>
+  changedFields({}, item);
+
 type Owner = Pick<ItemFields, 'ownership' | 'consignorId'>;
 
 /** Either field implies the other, so that they can never disagree. */
-function ownerAfter(
+export function ownerAfter(
   consignorId: string | null,
   draft: Partial<ItemFields>,
 ): Owner {
   const named =
     draft.consignorId === undefined ? consignorId : draft.consignorId;
   if (draft.ownership === 'own' && draft.consignorId) {
-    throw badInput('A piece that the shop owns cannot have a consignor.');
+    throw badInput(itemsReasons.ownWithConsignor());
   }
   if (draft.ownership === 'consigned' && !named) {
-    throw badInput('Choose the consignor of this piece.');
+    throw badInput(itemsReasons.consignorNeeded());
   }
   return named && draft.ownership !== 'own'
     ? { ownership: 'consigned', consignorId: named }
@@ -58,7 +63,7 @@ export interface NewItemFacts {
 export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
   const { title, salePrice } = draft;
   if (title === undefined || salePrice === undefined) {
-    throw badInput('A new piece needs a title and a sale price.', {
+    throw badInput(itemsReasons.titleAndPriceNeeded(), {
       itemId: draft.id,
     });
   }
@@ -75,6 +80,7 @@ export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
     purchasePrice: draft.purchasePrice ?? null,
     salePrice,
     labelPrintedPrice: draft.labelPrintedPrice ?? null,
+    labelPrintedSize: draft.labelPrintedSize ?? null,
     ownership,
     consignorId,
     vatScheme: draft.vatScheme ?? null,
@@ -88,6 +94,11 @@ export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
     soldAt: null,
     soldPrice: null,
     popUpId: null,
+    writeOffReason: null,
+    writtenOffAt: null,
+    depositedOn: null,
+    commissionPct: null,
+    importId: null,
     createdAt: entryTime(draft.entry?.enteredAt, facts.now),
     updatedAt: facts.now,
   };
@@ -97,6 +108,28 @@ export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
 export function entryTime(claimed: string | undefined, now: string): string {
   const time = claimed && new Date(claimed).toISOString();
   return time && time < now ? time : now;
+}
+
+/** Why this field of the piece can no longer change, or null if it can. */
+export function whyFixed(item: Item, field: keyof ItemFields): Refusal | null {
+  const { id, title, status, popUpId } = item;
+  const reason =
+    field === 'salePrice' && status === 'sold'
+      ? itemsReasons.priceFixed({ title })
+      : field === 'consignorId' && (status !== 'in_stock' || popUpId)
+        ? itemsReasons.ownerFixed({ title })
+        : null;
+  return reason && conflict('item_unavailable', reason, { itemIds: [id] });
+}
+
+/** A new size leaves the old one on the label, until a label is printed again. */
+function labelSizeAfter(item: Item, edit: Partial<ItemFields>) {
+  if (typeof edit.labelPrintedSize === 'string') return edit.labelPrintedSize;
+  const printed =
+    edit.labelPrintedPrice !== undefined && edit.labelPrintedSize === undefined;
+  if (printed || item.labelPrintedPrice === null) return null;
+  const resized = (edit.size ?? item.size) !== item.size;
+  return item.labelPrintedSize ?? (resized ? item.size : null);
 }
 
 /** Applies the fields sent. Gives the same object back if nothing changes. */
@@ -109,28 +142,12 @@ export function editItem(
     ...edit,
     ...ownerAfter(item.consignorId, edit),
     code: edit.code === '' ? null : edit.code,
+    labelPrintedSize: labelSizeAfter(item, edit),
   });
-  if (Object.keys(changes).length === 0) return item;
-  if (
-    'consignorId' in changes &&
-    (item.status !== 'in_stock' || item.popUpId)
-  ) {
-    throw conflict(
-      'item_unavailable',
-      `The owner of “${item.title}” can change only while it is in stock here.`,
-      { itemIds: [item.id] },
-    );
+  const names = fieldNames.filter(name => name in changes);
+  for (const name of names) {
+    const refusal = whyFixed(item, name);
+    if (refusal) throw refusal;
   }
-  return { ...item, ...changes, updatedAt: now };
-}
-
-/**
- * What a draft does to a piece that exists. A draft dated by a device is a
- * creation sent again, which must not undo the edits made since.
- */
-export function applyDraft(item: Item, draft: ItemDraft, now: string): Item {
-  if (!draft.entry?.enteredAt) return editItem(item, draft, now);
-  // Two devices can check in one marketplace order, and each print its own SKU.
-  const secondLabel = draft.sku !== item.sku && !item.code;
-  return secondLabel ? editItem(item, { code: draft.sku }, now) : item;
+  return names.length > 0 ? { ...item, ...changes, updatedAt: now } : item;
 }

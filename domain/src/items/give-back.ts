@@ -1,5 +1,6 @@
 import { conflict, type Refusal } from '../api/refusal';
 
+import { itemsReasons } from './reasons';
 import type { Item } from './schemas';
 
 /** In stock, and neither lent to a pop-up nor borrowed for one. */
@@ -9,7 +10,9 @@ export const isOnShelf = (item: Item): boolean =>
 export const notOnShelf = (item: Item): Refusal =>
   conflict(
     'item_unavailable',
-    `“${item.title}” ${item.popUpId ? 'is part of a pop-up' : 'is no longer in stock'}.`,
+    itemsReasons[item.popUpId ? 'atPopUp' : 'notInStock']({
+      title: item.title,
+    }),
     { itemIds: [item.id] },
   );
 
@@ -18,10 +21,7 @@ export function giveBack(item: Item, now: string): Item {
   if (item.status === 'returned') return item;
   if (!isOnShelf(item)) throw notOnShelf(item);
   if (item.ownership !== 'consigned') {
-    throw conflict(
-      'not_consigned',
-      'Only a consigned piece can be given back.',
-    );
+    throw conflict('not_consigned', itemsReasons.notConsigned());
   }
   return { ...item, status: 'returned', updatedAt: now };
 }

@@ -5,9 +5,11 @@ import { badInput, conflict, type Refusal } from '../api/refusal';
 
 import { editItem } from './drafts';
 import { isOnShelf, notOnShelf } from './give-back';
+import { withTwinLabel } from './label';
+import { itemsReasons } from './reasons';
 import { type Item, itemFields } from './schemas';
 
-const mergeableFields = itemFields.pick({
+export const mergeableFields = itemFields.pick({
   title: true,
   brand: true,
   size: true,
@@ -22,20 +24,21 @@ export const mergeRequest = z.object({
   otherId: id,
   /** The values that the kept piece takes. */
   fields: mergeableFields.partial().default({}),
+  /** Both records as they were when those values were chosen. Edits made since are kept. */
+  base: z.object({ kept: mergeableFields, other: mergeableFields }).optional(),
+  /** With `base`: a merge that is sent again under this id is not applied again. */
+  editId: id.optional(),
 });
 export type MergeRequest = z.infer<typeof mergeRequest>;
 
 /** Why two pieces cannot be merged, or null if they can. */
 export function mergeProblem(kept: Item, other: Item): Refusal | null {
-  if (kept.id === other.id) return badInput('Choose two different pieces.');
+  if (kept.id === other.id) return badInput(itemsReasons.samePiece());
   const away = [kept, other].find(item => !isOnShelf(item));
   if (away) return notOnShelf(away);
   return kept.consignorId === other.consignorId
     ? null
-    : conflict(
-        'different_owners',
-        'Only pieces with the same owner can be merged.',
-      );
+    : conflict('different_owners', itemsReasons.differentOwners());
 }
 
 /** Gives `[kept, merged]`. Asked again, it gives both back unchanged. */
@@ -49,7 +52,7 @@ export function mergePair(
   const problem = mergeProblem(kept, other);
   if (problem) throw problem;
   return [
-    editItem(kept, fields, now),
+    { ...withTwinLabel(editItem(kept, fields, now), other), updatedAt: now },
     { ...other, status: 'merged', mergedIntoId: kept.id, updatedAt: now },
   ];
 }

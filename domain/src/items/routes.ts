@@ -4,9 +4,19 @@ import { cents, id, idParams, instant, pageSize, text } from '../api/fields';
 import { defineRoute } from '../api/route';
 
 import { mergeRequest } from './merge';
-import { item, itemDrafts, ITEMS_BODY_LIMIT, itemStatus } from './schemas';
+import {
+  clash,
+  item,
+  itemDrafts,
+  ITEMS_BODY_LIMIT,
+  itemStatus,
+} from './schemas';
+import { writeOffRequest } from './write-off';
 
 const itemsReply = z.object({ items: z.array(item) });
+
+/** `clashes` holds what an edit with a `base` could not change. */
+const editReply = itemsReply.extend({ clashes: z.array(clash).optional() });
 
 export const putItems = defineRoute({
   method: 'PUT',
@@ -16,7 +26,7 @@ export const putItems = defineRoute({
   access: 'staff',
   body: z.object({ items: itemDrafts }),
   bodyLimit: ITEMS_BODY_LIMIT,
-  reply: itemsReply,
+  reply: editReply,
 });
 
 export const listItems = defineRoute({
@@ -43,7 +53,7 @@ export const mergeItems = defineRoute({
   access: 'staff',
   params: idParams,
   body: mergeRequest,
-  reply: itemsReply,
+  reply: editReply,
 });
 
 export const giveBackItem = defineRoute({
@@ -52,6 +62,16 @@ export const giveBackItem = defineRoute({
   summary: 'Give a consigned piece back to its consignor',
   access: 'staff',
   params: idParams,
+  reply: itemsReply,
+});
+
+export const writeOffItem = defineRoute({
+  method: 'POST',
+  path: '/items/:id/write-off',
+  summary: 'Take a piece out of stock with no sale, or put it back',
+  access: 'staff',
+  params: idParams,
+  body: writeOffRequest,
   reply: itemsReply,
 });
 

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { vatScheme } from '../accounts/schemas';
-import { cents, id, instant, requiredText, text } from '../api/fields';
+import {
+  cents,
+  day,
+  id,
+  instant,
+  percent,
+  requiredText,
+  text,
+} from '../api/fields';
 import { stockEntry } from '../police-register/schemas';
 
 export const condition = z.enum(['new_tags', 'very_good', 'good', 'fair']);
@@ -38,8 +46,13 @@ export const itemFields = z.object({
   /** A barcode that the piece carried before it came here. */
   code: text(64).nullable(),
   labelPrintedPrice: cents.nullable(),
+  /** The size on its label; null stands for the piece's own. */
+  labelPrintedSize: text(40).nullable(),
 });
 export type ItemFields = z.infer<typeof itemFields>;
+
+export const writeOffReason = z.enum(['lost', 'stolen', 'donated', 'mistake']);
+export type WriteOffReason = z.infer<typeof writeOffReason>;
 
 const source = z.enum(['manual', 'marketplace', 'lot']);
 
@@ -58,6 +71,13 @@ export const item = itemFields.extend({
   soldPrice: cents.nullable(),
   /** Set in both shops while the piece is lent to a pop-up. */
   popUpId: id.nullable(),
+  writeOffReason: writeOffReason.nullable(),
+  writtenOffAt: instant.nullable(),
+  // These three come only from an imported file.
+  depositedOn: day.nullable(),
+  /** Takes the place of its consignor's commission. */
+  commissionPct: percent.nullable(),
+  importId: z.string().nullable(),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -66,9 +86,19 @@ export type Item = z.infer<typeof item>;
 /** A new piece (it needs `title` and `salePrice`), or the fields that change. */
 export const itemDraft = itemFields.partial().extend({
   id,
+  /** The values that the edit started from. A field changed since is left alone. */
+  base: itemFields
+    .extend({ title: text(200) })
+    .partial()
+    .optional(),
+  /** With `base`: an edit that is sent again under this id is not applied again. */
+  editId: id.optional(),
   // These four count only when the piece is new.
   sku: requiredText(64)
-    .regex(/^[ -~]*$/, 'Use only letters without accents, digits and signs')
+    .regex(
+      /^[ -~]*$/,
+      /* i18n */ 'Use only letters without accents, digits and signs',
+    )
     .optional(),
   source: source.optional(),
   lotId: id.nullable().optional(),
@@ -76,8 +106,12 @@ export const itemDraft = itemFields.partial().extend({
 });
 export type ItemDraft = z.infer<typeof itemDraft>;
 
+/** The values of an edit that a piece did not take, for a person to decide on. */
+export const clash = z.object({ itemId: id, fields: itemFields.partial() });
+export type Clash = z.infer<typeof clash>;
+
 export const MAX_DRAFTS = 1000;
 export const ITEMS_BODY_LIMIT = 4_000_000;
 export const itemDrafts = z
   .array(itemDraft)
-  .max(MAX_DRAFTS, 'Send at most 1,000 pieces at a time');
+  .max(MAX_DRAFTS, /* i18n */ 'Send at most 1,000 pieces at a time');

@@ -27,9 +27,11 @@ export const lotDraft = lotFields.extend({
         source: true,
         lotId: true,
         entry: true,
+        base: true,
+        editId: true,
       }),
     )
-    .min(1, 'Add at least one piece')
-    .max(MAX_DRAFTS, 'A lot holds at most 1,000 pieces'),
+    .min(1, /* i18n */ 'Add at least one piece')
+    .max(MAX_DRAFTS, /* i18n */ 'A lot holds at most 1,000 pieces'),
 });
 export type LotDraft = z.infer<typeof lotDraft>;

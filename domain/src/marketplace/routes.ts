@@ -67,6 +67,16 @@ export const addOrder = defineRoute({
   reply: order,
 });
 
+export const correctOrder = defineRoute({
+  method: 'PUT',
+  path: '/marketplace/orders/:id',
+  summary: 'Correct an order. Its piece in stock stays as it is',
+  access: 'staff',
+  params: idParams,
+  body: newOrder.omit({ id: true }),
+  reply: order,
+});
+
 export const removeOrder = defineRoute({
   method: 'DELETE',
   path: '/marketplace/orders/:id',

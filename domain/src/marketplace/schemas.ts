@@ -13,7 +13,7 @@ export const invoiceDetails = z
   .object({ number: requiredText(60), date: day, total: cents, vat: cents })
   .refine(({ total, vat }) => vat <= total, {
     path: ['vat'],
-    error: 'Cannot be above the total',
+    error: /* i18n */ 'Cannot be above the total',
   });
 export type InvoiceDetails = z.infer<typeof invoiceDetails>;
 

@@ -7,8 +7,8 @@ export const DESCRIPTOR_LENGTH = 64;
 /** A photo's colours, outline and pattern: one base64url digit for each measure. */
 export const descriptor = z
   .string()
-  .regex(/^[\w-]*$/, 'Is not a photo descriptor')
-  .length(DESCRIPTOR_LENGTH, 'Is not a photo descriptor');
+  .regex(/^[\w-]*$/, /* i18n */ 'Is not a photo descriptor')
+  .length(DESCRIPTOR_LENGTH, /* i18n */ 'Is not a photo descriptor');
 
 /** What every device holds of a photo, so that it can search offline. */
 export const photo = z.object({ id, descriptor });

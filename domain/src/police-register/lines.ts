@@ -1,7 +1,7 @@
 import { entryTime } from '../items/drafts';
-import { conditionNames } from '../items/names';
+import { itemFacts } from '../items/names';
 import type { Item } from '../items/schemas';
-import { english } from '../language/translator';
+import { english, type Translator } from '../language/translator';
 
 import {
   type Correction,
@@ -14,8 +14,11 @@ import {
 
 export const unknownSeller: Seller = sellerSchema.parse({});
 
-const joined = (parts: (string | null)[], separator: string) =>
+const joined = (parts: (string | null | undefined)[], separator: string) =>
   parts.filter(Boolean).join(separator);
+
+const givenOr = <T>(given: T | undefined, otherwise: T) =>
+  given === undefined ? otherwise : given;
 
 export const identityDocument = (seller: Seller): string =>
   joined(
@@ -28,39 +31,63 @@ export const identityDocument = (seller: Seller): string =>
   );
 
 const sellerIdentity = (seller: Seller) =>
-  joined([seller.name, seller.address, identityDocument(seller)], ', ');
+  joined(
+    [
+      seller.company,
+      seller.companyAddress,
+      seller.name,
+      seller.capacity,
+      seller.address,
+      identityDocument(seller),
+    ],
+    ', ',
+  );
 
-/** The line that a piece's entry writes, the same on a device and the server. */
+/** A gift or a deposit has an estimated value in place of a price. */
+export const isUnpaid = (paidBy: PaidBy | null): boolean =>
+  paidBy === 'gift' || paidBy === 'deposit';
+
+const valueIfUnpaid = (paidBy: PaidBy | null, value: number | null) =>
+  paidBy === null || isUnpaid(paidBy) ? value : null;
+
+/** The details that are known, of a seller or of a consignor's record. */
+export const knownDetails = (from: Partial<Seller> = {}): Partial<Seller> =>
+  Object.fromEntries(
+    sellerSchema
+      .keyof()
+      .options.flatMap(name => (from[name] ? [[name, from[name]]] : [])),
+  );
+
+/** The line that a piece's entry writes, on a device and on the server. */
 export function entryLine(
   item: Item,
   entry: StockEntry = {},
   /** The piece's consignor, who is the seller unless the entry names one. */
   consignor?: Partial<Seller>,
+  i18n: Translator = english,
 ): RegisterContent {
-  const given = Object.entries(entry.seller ?? {}).filter(([, value]) => value);
-  const seller = sellerSchema.parse({
-    ...consignor,
-    ...Object.fromEntries(given),
-  });
+  const seller = {
+    ...unknownSeller,
+    ...knownDetails(consignor),
+    ...knownDetails(entry.seller),
+  };
   const deposit = item.ownership === 'consigned';
+  const paidBy = entry.paidBy ?? (deposit ? 'deposit' : null);
   return {
     id: item.id,
     itemId: item.id,
     sku: item.sku,
-    description: joined(
-      [
-        item.title,
-        item.brand,
-        item.size,
-        item.condition && conditionNames(english)[item.condition],
-      ],
-      ', ',
-    ),
+    description:
+      entry.description ??
+      joined([item.title, ...itemFacts(i18n, item), entry.marks], ', '),
     seller,
     sellerIdentity: sellerIdentity(seller),
-    purchasePrice: item.purchasePrice,
-    paidBy: entry.paidBy ?? (deposit ? 'deposit' : null),
-    estimatedValue: entry.estimatedValue ?? (deposit ? item.salePrice : null),
+    purchasePrice: givenOr(entry.purchasePrice, item.purchasePrice),
+    paidBy,
+    estimatedValue: valueIfUnpaid(
+      paidBy,
+      entry.estimatedValue ?? (deposit ? item.salePrice : null),
+    ),
     correctsId: null,
     note: '',
     enteredAt: item.createdAt,
@@ -73,8 +100,7 @@ export function correctionLine(
   now: string,
 ): RegisterContent {
   const seller = fix.seller ?? corrected.seller;
-  const kept = <T>(given: T | undefined, before: T) =>
-    given === undefined ? before : given;
+  const paidBy = givenOr(fix.paidBy, corrected.paidBy);
   return {
     id: fix.id,
     itemId: corrected.itemId,
@@ -82,13 +108,22 @@ export function correctionLine(
     description: fix.description ?? corrected.description,
     seller,
     sellerIdentity: sellerIdentity(seller),
-    purchasePrice: kept(fix.purchasePrice, corrected.purchasePrice),
-    paidBy: kept(fix.paidBy, corrected.paidBy),
-    estimatedValue: kept(fix.estimatedValue, corrected.estimatedValue),
+    purchasePrice: givenOr(fix.purchasePrice, corrected.purchasePrice),
+    paidBy,
+    estimatedValue: valueIfUnpaid(
+      paidBy,
+      givenOr(fix.estimatedValue, corrected.estimatedValue),
+    ),
     correctsId: corrected.id,
     note: fix.note,
     enteredAt: entryTime(fix.enteredAt, now),
   };
+}
+
+/** Only a line that holds one of these has them in its hash. */
+function laterDetails({ capacity, company, companyAddress }: Seller) {
+  const details = [capacity ?? '', company ?? '', companyAddress ?? ''];
+  return details.some(Boolean) ? details : [];
 }
 
 /** The text that a line's hash covers. Its form can never change. */
@@ -111,26 +146,36 @@ export const hashedText = (line: RegisterContent): string =>
     line.correctsId,
     line.note,
     line.enteredAt,
+    ...laterDetails(line.seller),
   ]);
 
-/** A gift or a deposit has an estimated value in place of a price. */
-export const isUnpaid = (paidBy: PaidBy | null): boolean =>
-  paidBy === 'gift' || paidBy === 'deposit';
-
 export type Detail =
-  'seller' | 'address' | 'document' | 'price' | 'paidBy' | 'value';
+  | 'seller'
+  | 'capacity'
+  | 'address'
+  | 'companyAddress'
+  | 'document'
+  | 'price'
+  | 'paidBy'
+  | 'value';
+
+export const hasIdentityDocument = (seller: Partial<Seller>): boolean =>
+  Boolean(
+    seller.documentType &&
+    seller.documentNumber &&
+    seller.documentDate &&
+    seller.documentIssuer,
+  );
 
 /** What a line should hold and does not. A gap never blocks an entry. */
 export function missingDetails(line: RegisterContent): Detail[] {
   const { seller, paidBy } = line;
   const known: Record<Detail, unknown> = {
     seller: seller.name,
+    capacity: !seller.company || seller.capacity,
     address: seller.address,
-    document:
-      seller.documentType &&
-      seller.documentNumber &&
-      seller.documentDate &&
-      seller.documentIssuer,
+    companyAddress: !seller.company || seller.companyAddress,
+    document: hasIdentityDocument(seller),
     price: isUnpaid(paidBy) || line.purchasePrice !== null,
     paidBy,
     value: !isUnpaid(paidBy) || line.estimatedValue !== null,

@@ -10,6 +10,12 @@ export const seller = z.object({
   documentNumber: text(60).default(''),
   documentDate: z.union([z.literal(''), day]).default(''),
   documentIssuer: text(120).default(''),
+  // Earlier lines lack these three.
+  /** Their trade, or their role in the company. */
+  capacity: text(120).optional(),
+  /** The company that this person represents, and its registered office. */
+  company: text(120).optional(),
+  companyAddress: text(300).optional(),
 });
 export type Seller = z.infer<typeof seller>;
 
@@ -28,6 +34,11 @@ export const stockEntry = z.object({
   seller: seller.optional(),
   paidBy: paidBy.nullable().optional(),
   estimatedValue: cents.nullable().optional(),
+  /** Signatures, serial numbers and other marks. They end the line's description. */
+  marks: text(200).optional(),
+  /** For a line that was written before, these two take the place of the piece's. */
+  description: requiredText(800).optional(),
+  purchasePrice: cents.nullable().optional(),
   /** When a device saved it, which may be long before it reaches the server. */
   enteredAt: instant.optional(),
 });
@@ -60,13 +71,12 @@ export const registerLine = registerContent.extend({
 export type RegisterLine = z.infer<typeof registerLine>;
 
 /** A new line that puts an earlier one right. What is left out is carried over. */
-export const correction = z.object({
+export const correction = stockEntry.omit({ marks: true }).extend({
   id,
   correctsId: id,
   note: requiredText(500),
-  description: requiredText(500).optional(),
-  purchasePrice: cents.nullable().optional(),
-  ...stockEntry.shape,
+  /** Also replaces details that another correction has changed meanwhile. */
+  overrule: z.boolean().optional(),
 });
 export type Correction = z.infer<typeof correction>;
 

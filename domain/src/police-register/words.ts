@@ -1,59 +1,31 @@
-import type { Language } from '../money/format';
+import { conditionNames } from '../items/names';
+import { condition } from '../items/schemas';
+import { english, type Translator } from '../language/translator';
 
-const en = {
-  title: 'Police register',
-  number: 'No.',
-  entered: 'Entered',
-  sku: 'SKU',
-  description: 'Description',
-  seller: 'Seller’s name',
-  address: 'Address',
-  document: 'Identity document',
-  price: 'Price paid',
-  paidBy: 'Payment method',
-  value: 'Estimated value',
-  remarks: 'Remarks',
-  hash: 'Hash',
-  pending: 'Not numbered yet',
-  corrects: 'Corrects line',
-  correctedBy: 'Corrected by line',
-  missing: 'Missing',
-  methods: {
-    cash: 'Cash',
-    card: 'Card',
-    transfer: 'Transfer',
-    cheque: 'Cheque',
-    gift: 'Gift',
-    deposit: 'Deposit',
-  },
-};
+import type { PaidBy } from './schemas';
 
-const fr: typeof en = {
-  title: 'Livre de police',
-  number: 'N°',
-  entered: 'Entrée',
-  sku: 'Référence',
-  description: 'Description',
-  seller: 'Nom du vendeur',
-  address: 'Adresse',
-  document: 'Pièce d’identité',
-  price: 'Prix d’achat',
-  paidBy: 'Mode de règlement',
-  value: 'Valeur estimée',
-  remarks: 'Observations',
-  hash: 'Empreinte',
-  pending: 'Pas encore numérotée',
-  corrects: 'Rectifie la ligne',
-  correctedBy: 'Rectifiée par la ligne',
-  missing: 'Manque',
-  methods: {
-    cash: 'Espèces',
-    card: 'Carte',
-    transfer: 'Virement',
-    cheque: 'Chèque',
-    gift: 'Don',
-    deposit: 'Dépôt',
-  },
-};
+export const paidByNames = (i18n: Translator): Record<PaidBy, string> => ({
+  cash: i18n.t('Cash'),
+  card: i18n.t('Card'),
+  transfer: i18n.t('Transfer'),
+  cheque: i18n.t('Cheque'),
+  gift: i18n.t('Gift'),
+  deposit: i18n.t({ id: 'Deposit (consigned piece)', message: 'Deposit' }),
+});
 
-export const registerWords: Record<Language, typeof en> = { en, fr };
+export const completionNote = (i18n: Translator): string =>
+  i18n.t('Completed from the consignor’s record');
+
+const englishConditions = conditionNames(english);
+
+/** A description as it is shown: a condition that was saved in English is translated. */
+export const descriptionIn = (i18n: Translator, description: string): string =>
+  description
+    .split(', ')
+    .map((part, place) => {
+      const saved =
+        place > 0 &&
+        condition.options.find(name => englishConditions[name] === part);
+      return saved ? conditionNames(i18n)[saved] : part;
+    })
+    .join(', ');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { shop, user } from '../accounts/schemas';
-import { id, queryInt } from '../api/fields';
+import { id, instant, queryInt } from '../api/fields';
 import { defineRoute } from '../api/route';
 import { consignor } from '../consignors/schemas';
 import { item } from '../items/schemas';
@@ -21,6 +21,8 @@ const changes = z.object({
   more: z.boolean(),
   /** The cursor that the last page will reach. */
   latest: z.int(),
+  /** The server's time, by which a device corrects its own. */
+  now: instant,
 });
 export type Changes = z.infer<typeof changes>;
 
@@ -40,5 +42,5 @@ export const registerDevice = defineRoute({
   summary: 'Get the number with which a device starts the SKUs that it makes',
   access: 'staff',
   body: z.object({ id }),
-  reply: z.object({ id, number: z.int() }),
+  reply: z.object({ id, number: z.int(), now: instant }),
 });

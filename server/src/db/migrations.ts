@@ -18,8 +18,12 @@ import {
   consignorsMigration,
 } from '../features/consignors/migration';
 import { drawerMigration } from '../features/drawer/migration';
+import { itemEditsMigration } from '../features/items/edits-migration';
 import { itemsMigration } from '../features/items/migration';
-import { journalMigration, sealsMigration } from '../features/journal/migration';
+import {
+  journalMigration,
+  sealsMigration,
+} from '../features/journal/migration';
 import { ledgerMigration } from '../features/ledger/migration';
 import { lotsMigration } from '../features/lots/migration';
 import { mailMigration, mailOrderMigration } from '../features/mail/migration';
@@ -86,4 +90,5 @@ export const migrations: Record<string, Migration> = {
   '0035-seals': sealsMigration,
   '0036-visitors': visitorsMigration,
   '0037-mail-order': mailOrderMigration,
+  '0038-item-edits': itemEditsMigration,
 };

@@ -6,6 +6,7 @@ import type { DayRange } from '@consign/domain/time/shop-time';
 import { Group } from '@app/components/Group/Group';
 import { DateRow } from '@app/components/Input/DateRow';
 import { Popup } from '@app/components/Modal/Popup';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   title: string;
@@ -27,11 +28,13 @@ export function DaysPopup({
   const [to, setTo] = useState(days?.to ?? null);
   const [tried, setTried] = useState(false);
   const problemOf = (value: string | null) =>
-    value ? day.safeParse(value).error?.issues[0]?.message : undefined;
+    value && !day.safeParse(value).success ? i18n.t('Enter a date') : undefined;
   const fromError = problemOf(from);
   const toError =
     problemOf(to) ??
-    (from && to && to < from ? 'This is before the first day' : undefined);
+    (from && to && to < from
+      ? i18n.t('This is before the first day')
+      : undefined);
 
   async function save() {
     setTried(true);
@@ -41,15 +44,18 @@ export function DaysPopup({
   }
   return (
     <Popup {...popup} onSave={save}>
-      <Group caption="Entered" footer="Leave a date empty for no limit.">
+      <Group
+        caption={i18n.t('Entered')}
+        footer={i18n.t('Leave a date empty for no limit.')}
+      >
         <DateRow
-          label="From"
+          label={i18n.t('From')}
           value={from}
           onChange={setFrom}
           error={tried ? fromError : undefined}
         />
         <DateRow
-          label="To"
+          label={i18n.t('To')}
           value={to}
           onChange={setTo}
           error={tried ? toError : undefined}

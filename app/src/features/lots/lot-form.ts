@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
 import { itemFields } from '@consign/domain/items/schemas';
-import { lotDraft } from '@consign/domain/lots/schemas';
+import { type Lot, lotDraft } from '@consign/domain/lots/schemas';
 
 import {
   blankEntry,
   entryForm,
 } from '@app/features/police-register/entry-form';
 import { neededAmount } from '@app/features/stock/item-form';
+import { i18n } from '@app/language/i18n';
 
-export const splitModeNames = { equal: 'Equal', manual: 'Manual' };
+export const splitModeNames = (): Record<Lot['splitMode'], string> => ({
+  equal: i18n.t({ id: 'Equal (split)', message: 'Equal' }),
+  manual: i18n.t({ id: 'Manual (split)', message: 'Manual' }),
+});
 
 const piece = itemFields
   .pick({

@@ -1,7 +1,8 @@
 export type MarketplaceParams = {
   ToReceive: undefined;
   Order: { id: string };
-  OrderForm: undefined;
+  /** Corrects the order `id`, or else adds one. */
+  OrderForm: { id?: string } | undefined;
   Messages: undefined;
   Conversation: { id: string };
   MarketplaceLink: undefined;

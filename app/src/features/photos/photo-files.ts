@@ -1,18 +1,15 @@
 import { fromByteArray } from 'base64-js';
 
 import { describePhoto } from '@consign/domain/photos/describe';
-import {
-  getPhoto,
-  putLargePhoto,
-  putPhoto,
-} from '@consign/domain/photos/routes';
+import { getPhoto } from '@consign/domain/photos/routes';
 import { type PhotoSize, photoSize } from '@consign/domain/photos/schemas';
 
 import { call } from '@app/api/client';
 import { newId } from '@app/api/ids';
 import { localDb } from '@app/db/current';
 import type { LocalDb, Sql } from '@app/db/database';
-import { queueWrite } from '@app/db/writes';
+import { photoWrites } from '@app/db/item-writes';
+import { queueWrites } from '@app/db/writes';
 import type { TakenPhoto } from '@app/device/camera/types';
 
 interface PhotoFile {
@@ -73,17 +70,7 @@ export async function savePhoto(photo: TakenPhoto): Promise<string> {
       { id, size: 'large', type: 'image/jpeg', bytes: large },
     ]);
   });
-  const params = { id };
-  await queueWrite(
-    putPhoto,
-    { params, query: { descriptor }, body: photo.small },
-    { label: 'Send a photo’s thumbnail' },
-  );
-  await queueWrite(
-    putLargePhoto,
-    { params, body: large },
-    { label: 'Send a photo' },
-  );
+  await queueWrites(photoWrites(id, descriptor, { small: photo.small, large }));
   return id;
 }
 

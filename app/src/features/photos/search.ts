@@ -1,8 +1,10 @@
+import pLimit from 'p-limit';
+
 import type { Item } from '@consign/domain/items/schemas';
 import { closest, readDescriptors } from '@consign/domain/photos/photo-index';
 import { DESCRIPTOR_LENGTH } from '@consign/domain/photos/schemas';
 
-import { createQueue, type Sql } from '@app/db/database';
+import type { Sql } from '@app/db/database';
 
 const PAGE = 10_000;
 const RESULTS = 10;
@@ -15,7 +17,7 @@ interface Index {
 }
 
 const indexes = new WeakMap<Sql, Index>();
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** Reads the descriptors that came since the last time. Rows are only ever added. */
 export const loadIndex = (db: Sql): Promise<Index> =>

@@ -1,29 +1,46 @@
 import type { Shop } from '@consign/domain/accounts/schemas';
 import { badInput } from '@consign/domain/api/refusal';
 import type { FileReply } from '@consign/domain/api/route';
-import { CSV_TYPE, type CsvCell, csvText } from '@consign/domain/csv/write';
-import { formatMoney } from '@consign/domain/money/format';
 import {
+  CSV_TYPE,
+  type CsvCell,
+  csvLines,
+  csvText,
+} from '@consign/domain/csv/write';
+import type { Translator } from '@consign/domain/language/translator';
+import {
+  columnNames,
   exportCells,
   type ExportColumn,
   exportColumns,
 } from '@consign/domain/police-register/export';
+import { policeRegisterReasons } from '@consign/domain/police-register/reasons';
 import type { HeldLine } from '@consign/domain/police-register/schemas';
-import { registerWords } from '@consign/domain/police-register/words';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { LIST, type Sql } from '@app/db/database';
 import { readRecords } from '@app/db/record-source';
+import { loadTranslator } from '@app/language/i18n';
 
-import { linesEntered } from './register-queries';
+import { allLines, linesEntered } from './register-queries';
 
 export type ExportFormat = 'csv' | 'pdf';
+
+interface ExportOptions {
+  days: Partial<DayRange>;
+  format: ExportFormat;
+  /** The last sync, if the server could not be asked for newer lines. */
+  staleSince?: string | null;
+}
+
+type Cells = Record<ExportColumn, CsvCell>;
 
 const PAGE = 1000;
 /** About 500 pages: more would not fit in a phone's memory. */
 const MAX_PDF_LINES = 5000;
 
-const pdfWeights: Record<ExportColumn, number> = {
+/** On paper, the capacity and the company share the seller's two columns. */
+const pdfWeights = {
   number: 4,
   entered: 8,
   sku: 10,
@@ -36,51 +53,109 @@ const pdfWeights: Record<ExportColumn, number> = {
   value: 7,
   remarks: 12,
   hash: 7,
-};
+} satisfies Partial<Record<ExportColumn, number>>;
+const pdfColumns = Object.keys(pdfWeights) as (keyof typeof pdfWeights)[];
 
-async function readRows(
-  db: Sql,
-  shop: Shop,
-  days: Partial<DayRange>,
-  most: number,
-) {
-  const source = linesEntered(days, shop.timeZone);
-  const keys = await db.all<{ n: number }>(
-    `SELECT n FROM register_lines WHERE ${source.where} ORDER BY ${source.orderBy}`,
-    source.params,
+export const staleNotice = (
+  i18n: Translator,
+  syncedAt: string,
+  timeZone: string,
+): string =>
+  i18n.t(
+    'This device last reached the server on {time}. Lines entered on other devices since then are missing.',
+    {
+      time: i18n.instant(syncedAt, timeZone),
+    },
   );
-  if (keys.length === 0) throw badInput('No line was entered on these days.');
-  if (keys.length > most) {
-    throw badInput('A PDF holds up to 5,000 lines. Choose fewer days, or CSV.');
-  }
-  const rows: Record<ExportColumn, CsvCell>[] = [];
+
+/** A page at a time, so that a long register is never in memory as records. */
+async function* pagesOfCells(
+  db: Sql,
+  i18n: Translator,
+  { timeZone }: Shop,
+  { days, format }: ExportOptions,
+): AsyncGenerator<Cells[]> {
+  const { where, orderBy, params } = linesEntered(days, timeZone);
+  const found = await db.first<{ keys: string }>(
+    `SELECT json_group_array(n) AS keys FROM
+       (SELECT n FROM register_lines WHERE ${where} ORDER BY ${orderBy})`,
+    params,
+  );
+  const keys: number[] = JSON.parse(found?.keys ?? '[]');
+  if (keys.length === 0) throw badInput(policeRegisterReasons.noLines());
+  if (format === 'pdf' && keys.length > MAX_PDF_LINES)
+    throw badInput(policeRegisterReasons.tooLongForPdf());
   for (let start = 0; start < keys.length; start += PAGE) {
-    const page = keys.slice(start, start + PAGE).map(key => key.n);
-    const params = [JSON.stringify(page)];
-    const lines = await readRecords<HeldLine>(
-      db,
-      { ...source, where: `n IN ${LIST}`, params },
-      PAGE,
-    );
-    rows.push(...lines.map(line => exportCells(line, shop)));
+    const page = [JSON.stringify(keys.slice(start, start + PAGE))];
+    const source = {
+      ...allLines,
+      where: `n IN ${LIST}`,
+      params: page,
+      orderBy,
+    };
+    const lines = await readRecords<HeldLine>(db, source, PAGE);
+    yield lines.map(line => exportCells(i18n, line, timeZone));
   }
-  return rows;
 }
 
-/** Makes the file on the device, so that it can be shown with no connection. */
+async function csvBytes(
+  i18n: Translator,
+  pages: AsyncIterable<Cells[]>,
+  notice?: string,
+) {
+  const encoder = new TextEncoder();
+  const parts: Uint8Array[] = [];
+  function add(rows: Partial<Cells>[]) {
+    const table = rows.map(row => exportColumns.map(name => row[name] ?? null));
+    const write = parts.length > 0 ? csvLines : csvText;
+    parts.push(encoder.encode(write(table, i18n.language)));
+  }
+  add([columnNames(i18n)]);
+  for await (const rows of pages) add(rows);
+  if (notice) add([{ remarks: notice }]);
+
+  const bytes = new Uint8Array(
+    parts.reduce((size, part) => size + part.length, 0),
+  );
+  let at = 0;
+  for (const part of parts) {
+    bytes.set(part, at);
+    at += part.length;
+  }
+  return bytes;
+}
+
+function pdfRow(i18n: Translator, cells: Cells): string[] {
+  const text = (...names: ExportColumn[]) =>
+    names
+      .map(name => cells[name])
+      .map(cell =>
+        typeof cell === 'object' && cell
+          ? i18n.money(cell.cents)
+          : String(cell ?? ''),
+      )
+      .filter(Boolean)
+      .join(', ');
+  const joined: Partial<Record<ExportColumn, string>> = {
+    seller: text('company', 'seller', 'capacity'),
+    address: text('companyAddress', 'address'),
+    hash: text('hash').slice(0, 8),
+  };
+  return pdfColumns.map(name => joined[name] ?? text(name));
+}
+
+/** Makes the file on the device, in the shop's language, so that it can be shown with no connection. */
 export async function exportRegister(
   db: Sql,
   shop: Shop,
-  days: Partial<DayRange>,
-  format: ExportFormat,
+  options: ExportOptions,
 ): Promise<FileReply> {
-  const words = registerWords[shop.language];
-  const rows = await readRows(
-    db,
-    shop,
-    days,
-    format === 'pdf' ? MAX_PDF_LINES : Infinity,
-  );
+  const { days, format, staleSince } = options;
+  const i18n = await loadTranslator(shop.language);
+  const pages = pagesOfCells(db, i18n, shop, options);
+  const notice = staleSince
+    ? staleNotice(i18n, staleSince, shop.timeZone)
+    : undefined;
   const parts = [
     shop.practice && 'practice',
     'police-register',
@@ -88,39 +163,26 @@ export async function exportRegister(
     days.to,
   ];
   const name = `${parts.filter(Boolean).join('-')}.${format}`;
-  if (format === 'csv') {
-    const table = [words, ...rows].map(row =>
-      exportColumns.map(column => row[column]),
-    );
-    return {
-      name,
-      type: CSV_TYPE,
-      bytes: new TextEncoder().encode(csvText(table, shop.language)),
-    };
-  }
+  if (format === 'csv')
+    return { name, type: CSV_TYPE, bytes: await csvBytes(i18n, pages, notice) };
 
-  const shown = (cell: CsvCell) =>
-    typeof cell === 'object' && cell
-      ? formatMoney(cell.cents, shop.language)
-      : String(cell ?? '');
+  const rows: string[][] = [];
+  for await (const page of pages)
+    rows.push(...page.map(cells => pdfRow(i18n, cells)));
+  const period =
+    (days.from || days.to) && `${days.from ?? '…'} – ${days.to ?? '…'}`;
+  const headings = columnNames(i18n);
   const { tablePdf } = await import('@consign/documents/sheet/pdf');
   const bytes = await tablePdf({
     shop,
-    title: words.title,
-    subtitle:
-      days.from || days.to
-        ? `${days.from ?? '…'} – ${days.to ?? '…'}`
-        : undefined,
-    columns: exportColumns.map(column => ({
-      heading: words[column],
+    title: i18n.t('Police register'),
+    subtitle: [period, notice].filter(Boolean).join('. ') || undefined,
+    columns: pdfColumns.map(column => ({
+      heading: headings[column],
       weight: pdfWeights[column],
       align: column === 'price' || column === 'value' ? 'right' : undefined,
     })),
-    rows: rows.map(row =>
-      exportColumns.map(column =>
-        shown(row[column]).slice(0, column === 'hash' ? 8 : undefined),
-      ),
-    ),
+    rows,
   });
   return { name, type: 'application/pdf', bytes };
 }

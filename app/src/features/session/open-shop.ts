@@ -24,7 +24,8 @@ export async function openShop(
       db,
       send,
       newId,
-      now: () => new Date().toISOString(),
+      clock: Date.now,
+      userId: () => store.getState().session.account?.user.id ?? null,
     }),
   );
   opening.catch(() => {});

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import pLimit from 'p-limit';
+
 import { signOut as signOutRoute } from '@consign/domain/accounts/routes';
 import type { SignedIn } from '@consign/domain/accounts/schemas';
 
 import { connect, currentConnection, signInRefused } from '@app/api/client';
 import { prepare, sendRequest } from '@app/api/request';
 import { forgetUnansweredWrites } from '@app/api/unanswered-writes';
-import { createQueue } from '@app/db/database';
 import { eraseShopFile, shopsOnDevice } from '@app/db/shop-files';
 import { clearAddress } from '@app/device/address-bar';
 import { readSecret, writeSecret } from '@app/device/secrets';
@@ -25,7 +26,7 @@ import {
 export const store = createStore();
 
 /** Opening and closing never overlap. */
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 let closeShop: (() => Promise<void>) | null = null;
 
 async function close() {

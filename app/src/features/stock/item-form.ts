@@ -21,11 +21,11 @@ import type { ItemPrefill } from './params';
 export const neededAmount = cents.nullable().pipe(cents);
 
 export const itemForm = itemFields
-  .omit({ labelPrintedPrice: true })
+  .omit({ labelPrintedPrice: true, labelPrintedSize: true })
   .extend({ salePrice: neededAmount, entry: entryForm })
   .refine(values => values.ownership === 'own' || values.consignorId, {
     path: ['consignorId'],
-    error: 'Choose a consignor',
+    error: /* i18n */ 'Choose a consignor',
     // Shown together with the other fields' errors.
     when: () => true,
   });
@@ -75,12 +75,17 @@ export const nextInBatch = (last: CheckedValues): ItemValues => ({
   purchasePrice: null,
   salePrice: null,
   code: null,
-  entry: { ...last.entry, estimatedValue: null },
+  entry: { ...last.entry, estimatedValue: null, marks: '' },
 });
 
 /** Leaves out what was typed for the other kind of owner and is now hidden. */
 export function draftFields(values: CheckedValues): Omit<ItemDraft, 'id'> {
   return values.ownership === 'own'
     ? { ...values, consignorId: null }
-    : { ...values, purchasePrice: null, vatScheme: null, entry: undefined };
+    : {
+        ...values,
+        purchasePrice: null,
+        vatScheme: null,
+        entry: { marks: values.entry.marks },
+      };
 }

@@ -19,6 +19,7 @@ const pageOf = (name: string) => ({
   lots: [],
   photos: [],
   shop: { name, effectivePlan: 'shop' },
+  now: '2027-01-10T12:00:00.000Z',
   cursor: 1,
   more: false,
 });
@@ -32,7 +33,10 @@ test('a page that was asked for before a save does not undo it on screen', async
     .fn(async () => pageOf('New name'))
     .mockReturnValueOnce(new Promise(resolve => (answerLate = resolve)));
   const dispatch = jest.fn();
-  const stop = keepInSync(createReplica({ db, send, now: () => '' }), dispatch);
+  const stop = keepInSync(
+    createReplica({ db, send, clock: Date.now }),
+    dispatch,
+  );
   await waitFor(() => expect(send).toHaveBeenCalled());
 
   await refreshServerData();

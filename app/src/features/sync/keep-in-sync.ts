@@ -11,9 +11,10 @@ import {
   SERVER_DATA,
   serverWritten,
 } from '@app/api/query-client';
+import { serverTime } from '@app/db/clock';
 import { syncWanted } from '@app/db/current';
 import { readMeta } from '@app/db/meta';
-import { countUnsent } from '@app/db/outbox';
+import { countToReview, countUnsent } from '@app/db/outbox';
 import { pull } from '@app/db/pull';
 import { push } from '@app/db/push';
 import type { Replica } from '@app/db/replica';
@@ -68,12 +69,13 @@ export function keepInSync(
 
   const showChanges = oneAtATime(async () => {
     if (stopped) return;
-    const [, counts, filled] = await Promise.all([
+    const [, counts, toReview, filled] = await Promise.all([
       refreshFromDevice(),
       countUnsent(replica.db),
+      countToReview(replica.db),
       readMeta(replica.db, 'filled'),
     ]);
-    report({ ...counts, filled: filled !== null });
+    report({ ...counts, ...toReview, filled: filled !== null });
   });
 
   let shown = showChanges();
@@ -102,7 +104,11 @@ export function keepInSync(
       await pull(replica, onPage);
       await pushed;
       await shown;
-      report({ problem: null, syncedAt: replica.now() });
+      report({
+        problem: null,
+        syncedAt: await serverTime(replica.db, replica),
+        clockOffset: (await readMeta(replica.db, 'clockOffset')) ?? 0,
+      });
     } catch (error) {
       report({ problem: isUnreachable(error) ? null : errorMessage(error) });
     } finally {

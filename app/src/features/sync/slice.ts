@@ -4,6 +4,12 @@ export interface SyncState {
   /** Writes not sent yet, and writes that the server turned down. */
   waiting: number;
   refused: number;
+  /** Among the refused: what the server lost in a restore, and this device holds. */
+  offered: number;
+  clashes: number;
+  lostSales: number;
+  /** What the device's clock lacks, in milliseconds. */
+  clockOffset: number;
   /** In percent, while a download takes several pages. */
   progress: number | null;
   /** False until the device holds the whole shop; null while that is not known. */
@@ -16,6 +22,10 @@ export interface SyncState {
 const initialState: SyncState = {
   waiting: 0,
   refused: 0,
+  offered: 0,
+  clashes: 0,
+  lostSales: 0,
+  clockOffset: 0,
   progress: null,
   filled: null,
   syncedAt: null,

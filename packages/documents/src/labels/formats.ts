@@ -1,6 +1,5 @@
 /** Sizes are in millimetres. */
 export interface LabelFormat {
-  name: string;
   width: number;
   height: number;
   /** For an A4 sheet, whose grid is centred. A roll has one label a page. */
@@ -8,18 +7,16 @@ export interface LabelFormat {
 }
 
 export const labelFormats = {
-  'roll-57x32': { name: 'Roll, 57 × 32 mm', width: 57, height: 32 },
-  'roll-62x29': { name: 'Roll, 62 × 29 mm', width: 62, height: 29 },
-  'roll-50x25': { name: 'Roll, 50 × 25 mm', width: 50, height: 25 },
-  'roll-40x30': { name: 'Roll, 40 × 30 mm', width: 40, height: 30 },
+  'roll-57x32': { width: 57, height: 32 },
+  'roll-62x29': { width: 62, height: 29 },
+  'roll-50x25': { width: 50, height: 25 },
+  'roll-40x30': { width: 40, height: 30 },
   'a4-24': {
-    name: 'A4 sheet of 24, 63.5 × 33.9 mm',
     width: 63.5,
     height: 33.9,
     sheet: { columns: 3, rows: 8, columnGap: 2.5 },
   },
   'a4-40': {
-    name: 'A4 sheet of 40, 45.7 × 25.4 mm',
     width: 45.7,
     height: 25.4,
     sheet: { columns: 4, rows: 10, columnGap: 2.6 },

@@ -1,6 +1,7 @@
 import type { Shop } from '@consign/domain/accounts/schemas';
 import type { Item } from '@consign/domain/items/schemas';
 import { translatorFor } from '@consign/domain/language/translators';
+import { facts } from '@consign/domain/text/facts';
 
 import { shorten, textWidth } from '../font/measure';
 import { barcodeMarks, canEncode } from '../page/barcode';
@@ -17,7 +18,13 @@ import { type LabelFormatId, labelFormats } from './formats';
 export type LabelItem = Pick<
   Item,
   'sku' | 'title' | 'brand' | 'size' | 'salePrice'
->;
+> & {
+  /** The number of its police register line, once it has one. */
+  registerSeq?: number | null;
+  consignorNumber?: string | null;
+  /** The day when it entered stock. */
+  enteredOn?: string;
+};
 
 export interface LabelOptions {
   format: LabelFormatId;
@@ -51,7 +58,14 @@ export function layoutLabel(
   const titleY = MARGIN + titleStyle.size * 0.85;
   const brandY = titleY + 11 * scale;
   const sizeY = brandY + 9.5 * scale;
-  const footY = height - MARGIN;
+  const { registerSeq: seq, consignorNumber: number, enteredOn } = item;
+  const origin = facts(
+    seq ? i18n.t('No. {seq}', { seq }) : null,
+    enteredOn?.slice(2).split('-').reverse().join('/'),
+    number && i18n.t('Cons. {number}', { number }),
+  );
+  const originY = height - MARGIN;
+  const footY = originY - (origin ? 1.1 * footStyle.size : 0);
   const barsY = sizeY + 5 * scale;
 
   const sku = shorten(item.sku, inner, footStyle);
@@ -74,6 +88,7 @@ export function layoutLabel(
     textMark(shorten(size, factRoom, factStyle), MARGIN, sizeY, factStyle),
     textMark(price, right, sizeY - 1.5 * scale, priceStyle, 'end'),
     textMark(sku, MARGIN, footY, footStyle),
+    textMark(shorten(origin, inner, footStyle), MARGIN, originY, footStyle),
     textMark(
       nameRoom > 5 * MM ? shorten(name, nameRoom, footStyle) : '',
       right,

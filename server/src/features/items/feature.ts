@@ -1,13 +1,16 @@
 import { userLabel } from '@consign/domain/accounts/schemas';
 import { giveBack } from '@consign/domain/items/give-back';
-import { mergePair } from '@consign/domain/items/merge';
 import * as routes from '@consign/domain/items/routes';
+import type { Clash, Item } from '@consign/domain/items/schemas';
+import { writeOff } from '@consign/domain/items/write-off';
 
 import { writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
 
+import { applyOnce, saveMerge } from './edits';
 import { findItems } from './find-items';
+import { checkItemLimit } from './item-limit';
 import { readItem } from './rows';
 import { saveItems } from './save-items';
 import { updateItem } from './store';
@@ -29,12 +32,17 @@ async function priceChanges(db: Db, shopId: string, itemId: string) {
   }));
 }
 
+const withClashes = (items: Item[], clashes: Clash[]) =>
+  clashes.length > 0 ? { items, clashes } : { items };
+
 export const itemsFeature: Feature = {
   routes(api, ctx) {
     api.handle(routes.putItems, ({ session, body }) =>
-      writeShop(ctx, session, async write => ({
-        items: await saveItems(write, body.items),
-      })),
+      writeShop(ctx, session, async write => {
+        const clashes: Clash[] = [];
+        const items = await saveItems(write, body.items, { clashes });
+        return withClashes(items, clashes);
+      }),
     );
 
     api.handle(routes.listItems, async ({ session, query }) => ({
@@ -43,12 +51,27 @@ export const itemsFeature: Feature = {
 
     api.handle(routes.mergeItems, ({ session, params, body }) =>
       writeShop(ctx, session, async write => {
-        const kept = await readItem(write.db, write.shopId, params.id);
-        const other = await readItem(write.db, write.shopId, body.otherId);
-        const items = mergePair(kept, other, body.fields, write.now);
-        await updateItem(write, kept, items[0]);
-        await updateItem(write, other, items[1]);
-        return { items };
+        const read = (id: string) => readItem(write.db, write.shopId, id);
+        const clashes = await applyOnce(write, body.editId, () =>
+          saveMerge(write, params.id, body),
+        );
+        const items = [await read(params.id), await read(body.otherId)];
+        return withClashes(items, clashes);
+      }),
+    );
+
+    api.handle(routes.writeOffItem, ({ session, params, body }) =>
+      writeShop(ctx, session, async write => {
+        let item = await readItem(write.db, write.shopId, params.id);
+        await applyOnce(write, body.editId, async () => {
+          const before = item;
+          item = writeOff(before, body.reason, write.now);
+          if (item !== before && item.status === 'in_stock')
+            await checkItemLimit(write.db, write.shop, new Date(write.now), 1);
+          await updateItem(write, before, item);
+          return [];
+        });
+        return { items: [item] };
       }),
     );
 

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { makeSku } from '@consign/domain/items/sku';
 
+import { cashSale } from '../../../test/sync-devices';
 import { ok, testServer } from '../../../test/test-server';
 import { writeShop } from '../../db/shop-write';
 
@@ -224,4 +225,26 @@ describe('merging and giving back', () => {
     });
     expect(taken.status).toBe(409);
   });
+});
+
+it('writes a piece off, which frees its place in the plan until it is put back', async () => {
+  const owner = await server.newShop();
+  const [item, sold] = await put(
+    owner,
+    ...Array.from({ length: 50 }, () => draft()),
+  );
+  const writeOff = ({ id }, reason) =>
+    owner.post(`/items/${id}/write-off`, { reason });
+  expect((await ok(writeOff(item, 'stolen'))).items).toMatchObject([
+    { status: 'written_off', writeOffReason: 'stolen' },
+  ]);
+  expect((await owner.post('/sales', cashSale(item.id))).status).toBe(409);
+
+  await put(owner, draft());
+  expect((await writeOff(item, null)).body.error.code).toBe('plan_limit');
+  await ok(owner.post('/sales', cashSale(sold.id)));
+  expect((await writeOff(sold, 'lost')).status).toBe(409);
+  expect((await ok(writeOff(item, null))).items).toMatchObject([
+    { status: 'in_stock', writeOffReason: null, writtenOffAt: null },
+  ]);
 });

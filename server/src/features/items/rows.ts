@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { notFound } from '@consign/domain/api/refusal';
+import { itemsReasons } from '@consign/domain/items/reasons';
 import type { Item } from '@consign/domain/items/schemas';
 import { itemWords } from '@consign/domain/items/search';
 import { brandKey } from '@consign/domain/items/suggested-price';
@@ -53,6 +54,6 @@ export async function readItem(
   id: string,
 ): Promise<Item> {
   const item = (await readItems(db, shopId, [id])).get(id);
-  if (!item) throw notFound('piece');
+  if (!item) throw notFound(itemsReasons.notFound());
   return item;
 }

@@ -1,17 +1,21 @@
 import { badInput, notFound } from '@consign/domain/api/refusal';
-import { applyDraft, newItem } from '@consign/domain/items/drafts';
-import type { Item, ItemDraft } from '@consign/domain/items/schemas';
+import { newItem } from '@consign/domain/items/drafts';
+import { itemsReasons } from '@consign/domain/items/reasons';
+import type { Clash, Item, ItemDraft } from '@consign/domain/items/schemas';
+import { translatorFor } from '@consign/domain/language/translators';
+import { lotsReasons } from '@consign/domain/lots/reasons';
 import { entryLine } from '@consign/domain/police-register/lines';
-import { type Seller, seller } from '@consign/domain/police-register/schemas';
+import type { Seller } from '@consign/domain/police-register/schemas';
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
 import { appendLines } from '../police-register/lines';
 
+import { saveDraft } from './edits';
 import { checkItemLimit } from './item-limit';
-import { readItems } from './rows';
+import { readItem, readItems } from './rows';
 import { chooseSkus, passCodes } from './skus';
-import { insertItems, updateItem } from './store';
+import { insertItems } from './store';
 import { suggestedPrices } from './suggested-prices';
 
 export interface SaveOptions {
@@ -19,6 +23,8 @@ export interface SaveOptions {
   waiveLimit?: boolean;
   /** Leaves pieces that exist already as they are. */
   createOnly?: boolean;
+  /** Receives what edits with a `base` could not change. */
+  clashes?: Clash[];
 }
 
 const distinct = (ids: (string | null | undefined)[]) => [
@@ -31,13 +37,14 @@ async function readSellers(write: ShopWrite, drafts: readonly ItemDraft[]) {
   for (const batch of batches(ids)) {
     const rows = await write.db
       .selectFrom('consignors')
-      .select(['id', ...seller.keyof().options])
+      .selectAll()
       .where('shopId', '=', write.shopId)
       .where('id', 'in', batch)
       .execute();
-    for (const { id, ...details } of rows) sellers.set(id, details);
+    for (const row of rows) sellers.set(row.id, row);
   }
-  if (sellers.size < ids.length) throw notFound('consignor');
+  if (sellers.size < ids.length)
+    throw notFound(itemsReasons.consignorNotFound());
   return sellers;
 }
 
@@ -49,7 +56,7 @@ async function checkLots(write: ShopWrite, drafts: readonly ItemDraft[]) {
       .where('shopId', '=', write.shopId)
       .where('id', 'in', batch)
       .execute();
-    if (rows.length < batch.length) throw notFound('lot');
+    if (rows.length < batch.length) throw notFound(lotsReasons.notFound());
   }
 }
 
@@ -71,10 +78,16 @@ async function createItems(
     }),
   );
   await insertItems(write, items);
+  const i18n = translatorFor(write.shop.language);
   await appendLines(
     write,
     items.map((item, index) =>
-      entryLine(item, drafts[index]?.entry, sellers.get(item.consignorId)),
+      entryLine(
+        item,
+        drafts[index]?.entry,
+        sellers.get(item.consignorId),
+        i18n,
+      ),
     ),
   );
   return items;
@@ -91,11 +104,15 @@ export async function saveItems(
 ): Promise<Item[]> {
   const ids = drafts.map(draft => draft.id);
   if (new Set(ids).size < ids.length) {
-    throw badInput('The same piece is listed twice.');
+    throw badInput(itemsReasons.listedTwice());
   }
   const items = await readItems(write.db, write.shopId, ids);
   const fresh = drafts.filter(draft => !items.has(draft.id));
-  const edits = options.createOnly ? [] : drafts;
+  if (fresh.some(draft => draft.base && !draft.sku))
+    throw notFound(itemsReasons.notFound());
+  const edits = options.createOnly
+    ? []
+    : drafts.filter(draft => items.has(draft.id));
   if (!options.waiveLimit) {
     const now = new Date(write.now);
     await checkItemLimit(write.db, write.shop, now, fresh.length);
@@ -103,11 +120,13 @@ export async function saveItems(
   passCodes(write, drafts);
   const sellers = await readSellers(write, [...fresh, ...edits]);
   for (const draft of edits) {
-    const before = items.get(draft.id);
-    if (!before) continue;
-    const after = applyDraft(before, draft, write.now);
-    await updateItem(write, before, after);
-    items.set(after.id, after);
+    const item = await readItem(write.db, write.shopId, draft.id);
+    const clashes = await saveDraft(write, draft, item);
+    options.clashes?.push(...clashes);
+  }
+  const editedIds = edits.map(draft => draft.id);
+  for (const [id, item] of await readItems(write.db, write.shopId, editedIds)) {
+    items.set(id, item);
   }
   for (const item of await createItems(write, fresh, sellers)) {
     items.set(item.id, item);

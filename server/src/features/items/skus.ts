@@ -1,4 +1,5 @@
 import { conflict } from '@consign/domain/api/refusal';
+import { itemsReasons } from '@consign/domain/items/reasons';
 import type { ItemDraft } from '@consign/domain/items/schemas';
 import { lastCounterAmong, makeSku } from '@consign/domain/items/sku';
 
@@ -63,7 +64,7 @@ export async function chooseSkus(
   const taken = await takenSkus(write, sent);
   for (const sku of sent) {
     if (taken.has(sku)) {
-      throw conflict('sku_taken', `Another piece has the SKU ${sku}.`, { sku });
+      throw conflict('sku_taken', itemsReasons.skuTaken({ sku }), { sku });
     }
     taken.add(sku);
   }

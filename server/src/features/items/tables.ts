@@ -24,4 +24,6 @@ export interface ItemsTables {
   /** Each row repeats its piece's `words`, so a search reads nothing else. */
   itemWords: { shopId: string; word: string; sku: string; words: string };
   priceChanges: PriceChangeRow;
+  /** The edits that were applied, each with its clashes as JSON. */
+  itemEdits: { shopId: string; id: string; clashes: string };
 }

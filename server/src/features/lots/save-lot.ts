@@ -1,5 +1,6 @@
 import { conflict } from '@consign/domain/api/refusal';
 import type { Item } from '@consign/domain/items/schemas';
+import { lotsReasons } from '@consign/domain/lots/reasons';
 import type { Lot, LotDraft } from '@consign/domain/lots/schemas';
 import { lotItemDrafts, newLot } from '@consign/domain/lots/split';
 
@@ -39,7 +40,10 @@ export async function saveLot(
     if (item.lotId === lot.id) continue;
     // A sale enters a piece by itself while the plan's limit holds its lot back.
     if (item.source !== 'lot' || item.lotId) {
-      throw conflict('id_taken', `“${item.title}” is in stock already.`);
+      throw conflict(
+        'id_taken',
+        lotsReasons.pieceInStock({ title: item.title }),
+      );
     }
     const joined = { ...item, lotId: lot.id, updatedAt: write.now };
     await updateItem(write, item, joined);

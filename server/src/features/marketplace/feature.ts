@@ -1,4 +1,5 @@
 import { conflict } from '@consign/domain/api/refusal';
+import { marketplaceReasons } from '@consign/domain/marketplace/reasons';
 import * as routes from '@consign/domain/marketplace/routes';
 
 import type { Context } from '../../context';
@@ -61,6 +62,16 @@ function orderRoutes(api: Api, ctx: Context): void {
     }),
   );
 
+  api.handle(routes.correctOrder, ({ session, params, body }) =>
+    writeShop(ctx, session, write =>
+      changeOrder(write, params.id, {
+        itemDraft: JSON.stringify(body.itemDraft),
+        sellerName: body.sellerName,
+        sellerIsPro: body.sellerIsPro ? 1 : 0,
+      }),
+    ),
+  );
+
   api.handle(routes.removeOrder, async ({ session, params }) => {
     await writeShop(ctx, session, write => deleteOrder(write, params.id));
     return {};
@@ -90,12 +101,9 @@ function invoiceRoutes(api: Api, ctx: Context): void {
       params.id,
     );
     if (!sellerIsPro)
-      throw conflict('private_seller', 'A private seller gives no invoice.');
+      throw conflict('private_seller', marketplaceReasons.privateSeller());
     if (!externalId)
-      throw conflict(
-        'added_by_hand',
-        'Ask the seller yourself, then add the PDF here.',
-      );
+      throw conflict('added_by_hand', marketplaceReasons.addedByHand());
     if (invoiceStatus === 'none') {
       await reach(ctx, session.shopId, marketplace =>
         marketplace.requestInvoice(externalId),
@@ -129,7 +137,7 @@ function invoiceRoutes(api: Api, ctx: Context): void {
         params.id,
       );
       if (invoiceStatus !== 'received')
-        throw conflict('no_invoice', 'Add the invoice first.');
+        throw conflict('no_invoice', marketplaceReasons.noInvoice());
       return changeOrder(write, params.id, {
         invoice: JSON.stringify(body),
         invoiceConfirmed: 1,
@@ -168,10 +176,7 @@ function threadRoutes(api: Api, ctx: Context): void {
       if (before.offerPrice === price && before.offerStatus === status)
         return toThread(before);
       if (before.offerPrice !== price || before.offerStatus !== 'open') {
-        throw conflict(
-          'offer_changed',
-          'This offer has changed or was already answered.',
-        );
+        throw conflict('offer_changed', marketplaceReasons.offerChanged());
       }
       const order = await reach(ctx, session.shopId, marketplace =>
         marketplace.answerOffer(before.externalId, accept),

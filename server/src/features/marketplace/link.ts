@@ -1,4 +1,5 @@
 import { conflict, Refusal } from '@consign/domain/api/refusal';
+import { marketplaceReasons } from '@consign/domain/marketplace/reasons';
 import type { MarketplaceStatus } from '@consign/domain/marketplace/schemas';
 
 import type { Context } from '../../context';
@@ -52,10 +53,7 @@ export async function setLinked(
     return;
   }
   if (!marketplaceFor(shop))
-    throw conflict(
-      'no_marketplace',
-      'There is no marketplace to link yet. Add orders by hand in To receive.',
-    );
+    throw conflict('no_marketplace', marketplaceReasons.noMarketplace());
   await db
     .insertInto('marketplaceLinks')
     .values({ shopId })
@@ -71,7 +69,7 @@ export async function reach<T>(
 ): Promise<T> {
   const marketplace = marketplaceFor(await readShop(ctx.db, shopId));
   if (!marketplace || !(await readLink(ctx.db, shopId))) {
-    throw conflict('not_linked', 'Link the marketplace in Settings first.');
+    throw conflict('not_linked', marketplaceReasons.notLinked());
   }
   return call(marketplace).catch((error: unknown) => {
     ctx.log.warn(
@@ -81,7 +79,7 @@ export async function reach<T>(
     throw new Refusal(
       424,
       'marketplace_unreachable',
-      'The marketplace is not answering. Try again in a moment.',
+      marketplaceReasons.unreachable(),
     );
   });
 }

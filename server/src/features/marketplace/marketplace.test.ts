@@ -177,3 +177,16 @@ describe('a real shop', { timeout: 30_000 }, () => {
     expect(await ordersOf(owner)).toEqual([]);
   });
 });
+
+it('corrects an order, and a refresh does not undo that', async () => {
+  const owner = await practiceShop();
+  const { id, itemDraft } = await orderOf(owner, 'PM-7041');
+  const fix = {
+    itemDraft: { ...itemDraft, purchasePrice: 1234 },
+    sellerName: 'Odile',
+    sellerIsPro: true,
+  };
+  await ok(owner.put(`/marketplace/orders/${id}`, fix));
+  await ok(owner.post('/marketplace/refresh'));
+  expect(await orderOf(owner, 'PM-7041')).toMatchObject(fix);
+});

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { conflict, notFound } from '@consign/domain/api/refusal';
+import { marketplaceReasons } from '@consign/domain/marketplace/reasons';
 import type {
   InvoiceReading,
   NewOrder,
@@ -65,7 +66,7 @@ export async function readOrder(
     .select('items.id as itemId')
     .where('orders.id', '=', id)
     .executeTakeFirst();
-  if (!row) throw notFound('order');
+  if (!row) throw notFound(marketplaceReasons.orderNotFound());
   return toOrder(row);
 }
 
@@ -144,10 +145,7 @@ export async function deleteOrder(
 ): Promise<void> {
   const order = await readOrder(db, shopId, id);
   if (order.externalId || order.inStock) {
-    throw conflict(
-      'order_kept',
-      'Only an order added by hand, and not yet in stock, can be removed.',
-    );
+    throw conflict('order_kept', marketplaceReasons.orderKept());
   }
   await db
     .deleteFrom('marketplaceInvoices')

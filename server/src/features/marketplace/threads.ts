@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { notFound } from '@consign/domain/api/refusal';
+import { marketplaceReasons } from '@consign/domain/marketplace/reasons';
 import type {
   Message,
   Offer,
@@ -54,7 +55,7 @@ export async function readThreadRow(
   id: string,
 ): Promise<ThreadRow> {
   const row = await findRow(db, 'marketplaceThreads', shopId, id);
-  if (!row) throw notFound('conversation');
+  if (!row) throw notFound(marketplaceReasons.threadNotFound());
   return row;
 }
 

@@ -1,4 +1,5 @@
 import { badInput } from '@consign/domain/api/refusal';
+import { photosReasons } from '@consign/domain/photos/reasons';
 
 // A JPEG is a run of segments: 0xff, a marker, then a length that counts itself.
 
@@ -86,5 +87,5 @@ export function withoutMetadata(bytes: Uint8Array): Buffer {
     if (segment) kept.push(segment);
     at = end;
   }
-  throw badInput('Send the photo as a whole JPEG file.');
+  throw badInput(photosReasons.notJpeg());
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { notFound } from '@consign/domain/api/refusal';
 import type { FileReply } from '@consign/domain/api/route';
 import { sum } from '@consign/domain/money/arithmetic';
+import { photosReasons } from '@consign/domain/photos/reasons';
 import type { Photo, PhotoSize } from '@consign/domain/photos/schemas';
 
 import { batches } from '../../db/batches';
@@ -56,7 +57,7 @@ export async function addLargePicture(
   bytes: Uint8Array,
 ): Promise<void> {
   if (!(await findRow(write.db, 'photos', write.shopId, id)))
-    throw notFound('photo');
+    throw notFound(photosReasons.notFound());
   await insertFile(write, { id, size: 'large', type: 'image/jpeg', bytes });
 }
 
@@ -98,7 +99,7 @@ export async function readPhoto(
     .orderBy('size')
     .limit(1)
     .executeTakeFirst();
-  if (!file) throw notFound('photo');
+  if (!file) throw notFound(photosReasons.notFound());
   const { size, type, bytes } = file;
   return { name: `${size}.${type.split('/')[1]}`, type, bytes };
 }

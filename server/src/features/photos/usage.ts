@@ -1,4 +1,5 @@
 import { Refusal } from '@consign/domain/api/refusal';
+import { photosReasons } from '@consign/domain/photos/reasons';
 
 import type { ShopWrite } from '../../db/shop-write';
 
@@ -33,6 +34,6 @@ export function checkQuota({ shop, ctx }: ShopWrite, usedBytes: number): void {
   throw new Refusal(
     413,
     'photo_quota',
-    `This shop’s photos have filled their ${quota} GB. Ask whoever runs the server for more room, then try again.`,
+    photosReasons.quotaFull({ gigabytes: quota }),
   );
 }

@@ -1,4 +1,5 @@
 import { conflict } from '@consign/domain/api/refusal';
+import { policeRegisterReasons } from '@consign/domain/police-register/reasons';
 import * as routes from '@consign/domain/police-register/routes';
 
 import { writeShop } from '../../db/shop-write';
@@ -26,10 +27,7 @@ export const policeRegisterFeature: Feature = {
     for (const route of routes.refusedLineChanges) {
       api.handle(route, async ({ session, params }) => {
         await readLine(ctx.db, session.shopId, params.id);
-        throw conflict(
-          'append_only',
-          'A saved register line can never be changed. Add a correction instead.',
-        );
+        throw conflict('append_only', policeRegisterReasons.appendOnly());
       });
     }
   },

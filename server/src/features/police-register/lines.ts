@@ -1,13 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
 import { conflict, notFound } from '@consign/domain/api/refusal';
 import { nextLink } from '@consign/domain/chain/hash-chain';
+import { translatorFor } from '@consign/domain/language/translators';
+import {
+  completedSeller,
+  correctionOfLatest,
+} from '@consign/domain/police-register/corrections';
 import {
   correctionLine,
   hashedText,
 } from '@consign/domain/police-register/lines';
+import { policeRegisterReasons } from '@consign/domain/police-register/reasons';
 import type {
   Correction,
   RegisterContent,
   RegisterLine,
+  StockEntry,
 } from '@consign/domain/police-register/schemas';
 
 import { batches } from '../../db/batches';
@@ -49,8 +58,7 @@ export async function appendLines(
         batch.map(row => row.id),
       )
       .executeTakeFirst();
-    if (clash)
-      throw conflict('id_taken', 'A register line has this id already.');
+    if (clash) throw conflict('id_taken', policeRegisterReasons.idTaken());
   }
   await insertRows(write.db, 'registerLines', rows);
 }
@@ -70,10 +78,28 @@ export async function readLine(
   id: string,
 ): Promise<RegisterLine> {
   const line = await findLine(db, shopId, id);
-  if (!line) throw notFound('register line');
+  if (!line) throw notFound(policeRegisterReasons.notFound());
   return line;
 }
 
+/** The last line among this one's corrections and theirs, or else itself. */
+async function latestOf({ db, shopId }: ShopWrite, line: RegisterLine) {
+  let latest = line;
+  for (let ids = [line.id]; ids.length > 0;) {
+    const rows = await db
+      .selectFrom('registerLines')
+      .selectAll()
+      .where('shopId', '=', shopId)
+      .where('correctsId', 'in', ids)
+      .execute();
+    for (const row of rows)
+      if (row.seq > latest.seq) latest = toRegisterLine(row);
+    ids = rows.map(row => row.id);
+  }
+  return latest;
+}
+
+/** A correction always follows the latest one, so that one line holds them all. */
 export async function correctLine(
   write: ShopWrite,
   fix: Correction,
@@ -82,8 +108,34 @@ export async function correctLine(
   const known = await findLine(db, shopId, fix.id);
   if (known) return known;
   const corrected = await readLine(db, shopId, fix.correctsId);
-  await appendLines(write, [correctionLine(corrected, fix, write.now)]);
+  const latest = await latestOf(write, corrected);
+  const own =
+    latest === corrected ? fix : correctionOfLatest(corrected, latest, fix);
+  await appendLines(write, [correctionLine(latest, own, write.now)]);
   return readLine(db, shopId, fix.id);
+}
+
+/** Adds to a piece's line what only a second entry of that piece knew. */
+export async function completeEntry(
+  write: ShopWrite,
+  itemId: string,
+  entry: StockEntry,
+): Promise<void> {
+  const first = await findLine(write.db, write.shopId, itemId);
+  if (!first) return;
+  const line = await latestOf(write, first);
+  const seller = completedSeller(line.seller, entry.seller) ?? undefined;
+  const paidBy = (!line.paidBy && entry.paidBy) || undefined;
+  if (!seller && !paidBy) return;
+  const i18n = translatorFor(write.shop.language);
+  await correctLine(write, {
+    id: randomUUID(),
+    correctsId: line.id,
+    note: i18n.t('Completed from a second entry of this piece'),
+    seller,
+    paidBy,
+    estimatedValue: paidBy && entry.estimatedValue,
+  });
 }
 
 export const lineRowsAfter = (

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
+import { hashedText } from '@consign/domain/police-register/lines';
+
 import { ok, testServer } from '../../../test/test-server';
 
 const server = testServer();
@@ -119,4 +121,53 @@ it('finds a line that was altered or removed behind the triggers', async () => {
       .execute();
     expect(await check(owner)).toEqual({ entries: 3, brokenAt: seq });
   }
+});
+
+it('holds a company, its representative and a piece’s marks, in the shop’s language and under the hash', async () => {
+  const owner = await server.newShop({ language: 'fr' });
+  const consignor = await ok(
+    owner.post('/consignors', {
+      id: randomUUID(),
+      name: 'Odile Garnier',
+      commissionPct: 40,
+      capacity: 'Gérante',
+      company: 'Brocante SARL',
+      companyAddress: '3 rue Haute',
+    }),
+  );
+  await enter(owner, {
+    consignorId: consignor.id,
+    condition: 'very_good',
+    entry: { marks: 'N° 4417' },
+  });
+  const [line] = await lines(owner);
+  expect(line).toMatchObject({
+    description: 'Coat, Très bon état, N° 4417',
+    sellerIdentity: 'Brocante SARL, 3 rue Haute, Odile Garnier, Gérante',
+  });
+  expect(
+    hashedText({ ...line, seller: { ...line.seller, capacity: '' } }),
+  ).not.toBe(hashedText(line));
+  expect(await check(owner)).toEqual({ entries: 1, brokenAt: null });
+});
+
+it('drops a gift’s estimated value once the piece was paid for', async () => {
+  const owner = await server.newShop();
+  await enter(owner, { entry: { paidBy: 'cash', estimatedValue: 900 } });
+  const { items } = await enter(owner, {
+    entry: { paidBy: 'gift', estimatedValue: 900 },
+  });
+  await ok(
+    owner.post('/register-lines', {
+      id: randomUUID(),
+      correctsId: items[0].id,
+      note: 'Bought',
+      paidBy: 'cash',
+    }),
+  );
+  expect((await lines(owner)).map(line => line.estimatedValue)).toEqual([
+    null,
+    900,
+    null,
+  ]);
 });

@@ -144,6 +144,7 @@ export async function takeBackPieces(
       // The label that it wears now may have been printed at the host.
       labelPrintedPrice:
         copy.sku === original.sku ? copy.labelPrintedPrice : null,
+      labelPrintedSize: copy.labelPrintedSize ?? copy.size,
       updatedAt: host.now,
     });
     piecesOut -= 1;

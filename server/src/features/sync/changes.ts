@@ -1,5 +1,6 @@
 import { conflict } from '@consign/domain/api/refusal';
 import { cursorAt, versionOf } from '@consign/domain/sync/cursor';
+import { syncReasons } from '@consign/domain/sync/reasons';
 import type { Changes } from '@consign/domain/sync/routes';
 
 import type { Context } from '../../context';
@@ -28,10 +29,7 @@ export async function readChanges(
   const since = versionOf(lastCursor);
   const sameEra = since === 0 || lastCursor === cursorAt(shop.syncEra, since);
   if (!sameEra || since > shop.version) {
-    throw conflict(
-      'cursor_ahead',
-      'The server was restored from a backup. Sync again from 0.',
-    );
+    throw conflict('cursor_ahead', syncReasons.restored());
   }
   const reached = Math.min(since + VERSIONS_PER_PAGE, shop.version);
   const more = reached < shop.version;
@@ -45,6 +43,7 @@ export async function readChanges(
     user: await readUser(db, session),
     cursor: cursorAt(shop.syncEra, reached),
     more,
+    now: ctx.now().toISOString(),
     latest: cursorAt(shop.syncEra, shop.version),
   };
   if (reached === since) return page;

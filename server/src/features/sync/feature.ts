@@ -29,6 +29,7 @@ export const syncFeature: Feature = {
     api.handle(registerDevice, async ({ session, body: { id } }) => ({
       id,
       number: await writeShop(ctx, session, write => deviceNumber(write, id)),
+      now: ctx.now().toISOString(),
     }));
   },
 };

@@ -19,7 +19,7 @@ import {
 } from '../../../../app/src/db/outbox';
 import { pull } from '../../../../app/src/db/pull';
 import {
-  saveCorrection,
+  saveCorrections,
   saveItems,
   saveLot,
   saveMerge,
@@ -141,12 +141,14 @@ describe('a device', () => {
       splitMode: 'equal',
       items,
     });
-    await saveCorrection(device, {
-      id: randomUUID(),
-      correctsId: items[0].id,
-      note: 'Paid in cash',
-      paidBy: 'cash',
-    });
+    await saveCorrections(device, [
+      {
+        id: randomUUID(),
+        correctsId: items[0].id,
+        note: 'Paid in cash',
+        paidBy: 'cash',
+      },
+    ]);
     const offline = await device.records('register_lines');
     await device.sync();
     expect(await device.records('register_lines')).toMatchObject(offline);
@@ -214,7 +216,10 @@ describe('a piece that the plan refuses', () => {
     ]);
     await device.sync();
     expect(await listUnsent(device.db, 'refused', 9)).toMatchObject([
-      { label: 'Add One too many', code: 'plan_limit' },
+      {
+        label: { code: 'write.add', params: { title: 'One too many' } },
+        code: 'plan_limit',
+      },
     ]);
     expect(
       (await ok(owner.get(`/items?id=${items[0].id}`))).items[0].size,

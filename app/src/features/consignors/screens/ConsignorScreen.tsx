@@ -13,6 +13,7 @@ import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { PastPayouts } from '@app/features/payouts/components/PastPayouts';
+import { CompleteLines } from '@app/features/police-register/components/CompleteLines';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
@@ -41,6 +42,7 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
           />
         </Block>
       )}
+      <CompleteLines consignorId={id} />
       <LatestEntries id={id} />
       <Group>
         <Row

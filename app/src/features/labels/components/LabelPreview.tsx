@@ -5,11 +5,14 @@ import Svg, { Rect, Text } from 'react-native-svg';
 import type { LabelFormatId } from '@consign/documents/labels/formats';
 import { layoutLabel } from '@consign/documents/labels/layout';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
+import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { BLACK, WHITE } from '@app/theme/colors';
 import { usePalette } from '@app/theme/usePalette';
+
+import { labelItems } from '../label-items';
 
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
@@ -21,16 +24,20 @@ export function LabelPreview({
   item: Item;
   format: LabelFormatId;
 }): JSX.Element {
-  const { width, height, marks } = layoutLabel(item, {
-    format,
-    shop: useShop(),
-  });
+  const shop = useShop();
+  const [label = item] =
+    useLocalQuery(['label', item], db => labelItems(db, [item], shop.timeZone))
+      .data ?? [];
+  const { width, height, marks } = layoutLabel(label, { format, shop });
   const borderColor = usePalette().separator;
   return (
     <View
       accessible
       role="img"
-      aria-label={`Label of ${item.title} at ${formatMoney(item.salePrice)}`}
+      aria-label={i18n.t('Label of {title} at {price}', {
+        title: item.title,
+        price: i18n.money(item.salePrice),
+      })}
       style={[styles.label, { aspectRatio: width / height, borderColor }]}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>

@@ -5,16 +5,18 @@ import {
   type LabelFormatId,
   labelFormats,
 } from '@consign/documents/labels/formats';
-import { badInput } from '@consign/domain/api/refusal';
+import { freshLabel } from '@consign/domain/items/label';
 import type { Item } from '@consign/domain/items/schemas';
-import { counted } from '@consign/domain/text/words';
 
 import { confirm } from '@app/components/Dialog/dialogs';
+import { localDb } from '@app/db/current';
 import { saveItems } from '@app/db/writes';
 import { printPdf } from '@app/device/print';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
+import { labelItems } from '../label-items';
 import { formatChosen } from '../slice';
 
 export interface LabelPrinting {
@@ -32,10 +34,13 @@ export interface LabelPrinting {
 /** No system tells whether its print dialog was cancelled, or the paper jammed. */
 const askIfPrinted = (count: number) =>
   confirm({
-    title: `Did the ${count === 1 ? 'label' : counted(count, 'label')} print?`,
-    message: 'Until you say yes, a label stays on the list to print.',
-    confirmLabel: 'Yes, printed',
-    cancelLabel: 'Not printed',
+    title: i18n.t(
+      '{count, plural, one {Did the label print?} other {Did the # labels print?}}',
+      { count },
+    ),
+    message: i18n.t('Until you say yes, a label stays on the list to print.'),
+    confirmLabel: i18n.t('Yes, printed'),
+    cancelLabel: i18n.t('Not printed'),
   });
 
 export function usePrintLabels(): LabelPrinting {
@@ -49,17 +54,16 @@ export function usePrintLabels(): LabelPrinting {
   const usedError =
     !sheet || skip < places
       ? undefined
-      : `Enter 0 to ${places - 1} used labels`;
+      : i18n.t('Enter 0 to {most} used labels', { most: places - 1 });
 
   async function print(items: readonly Item[]) {
-    if (usedError) throw badInput(usedError);
+    if (usedError) throw new Error(usedError);
     const { labelsPdf } = await import('@consign/documents/labels/pdf');
-    const bytes = await labelsPdf(items, { format, shop, skip });
+    const labels = await labelItems(await localDb(), items, shop.timeZone);
+    const bytes = await labelsPdf(labels, { format, shop, skip });
     await printPdf({ name: 'labels.pdf', bytes });
     if (!(await askIfPrinted(items.length))) return false;
-    await saveItems(
-      items.map(({ id, salePrice }) => ({ id, labelPrintedPrice: salePrice })),
-    );
+    await saveItems(items.map(item => ({ id: item.id, ...freshLabel(item) })));
     setUsed(null);
     return true;
   }

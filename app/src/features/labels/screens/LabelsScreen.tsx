@@ -1,12 +1,12 @@
 import { type JSX, useState } from 'react';
 
+import { itemFacts } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
-import { counted } from '@consign/domain/text/words';
 
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
+import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { Segments } from '@app/components/Segments/Segments';
@@ -14,8 +14,10 @@ import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
 import { countRecords, readRecords } from '@app/db/record-source';
 import { useLocalQuery } from '@app/db/useLocalQuery';
-import { StockRow } from '@app/features/stock/components/StockRow';
+import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { RecordList } from '@app/features/sync/components/RecordList';
+import { i18n } from '@app/language/i18n';
+import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { FormatRows } from '../components/FormatRows';
@@ -25,11 +27,28 @@ import { type LabelList, labelList, labelLists } from '../label-lists';
 /** A whole number of sheets of either size. */
 const MOST_AT_ONCE = 600;
 
-const emptyMessages: Record<LabelList, string> = {
-  changed:
-    'Nothing to reprint. A piece shows here when its price differs from its label.',
-  unprinted: 'Every piece in stock has a label.',
-};
+const emptyMessage = (list: LabelList) =>
+  list === 'changed'
+    ? i18n.t(
+        'Nothing to reprint. A piece shows here when its price or size differs from its label.',
+      )
+    : i18n.t('Every piece in stock has a label.');
+
+function printLabel(list: LabelList, count: number, isPart: boolean) {
+  if (isPart) {
+    return list === 'changed'
+      ? i18n.t('Reprint the first {count} labels', { count })
+      : i18n.t('Print the first {count} labels', { count });
+  }
+  return list === 'changed'
+    ? i18n.t(
+        '{count, plural, one {Reprint # label} other {Reprint # labels}}',
+        { count },
+      )
+    : i18n.t('{count, plural, one {Print # label} other {Print # labels}}', {
+        count,
+      });
+}
 
 export function LabelsScreen({
   route,
@@ -60,22 +79,23 @@ export function LabelsScreen({
     }
     setBusy(false);
   }
-  const verb = list === 'changed' ? 'Reprint' : 'Print';
-  const part = count < counts[list] ? 'the first ' : '';
   return (
     <Screen
       scroll={false}
       top={
         <Block>
           <Segments
-            label="Labels to print"
+            label={i18n.t('Labels to print')}
             value={list}
             onChange={setChosen}
             options={[
-              { value: 'changed', label: `Reprint (${counts.changed})` },
+              {
+                value: 'changed',
+                label: i18n.t('Reprint ({changed})', counts),
+              },
               {
                 value: 'unprinted',
-                label: `No label yet (${counts.unprinted})`,
+                label: i18n.t('No label yet ({unprinted})', counts),
               },
             ]}
           />
@@ -86,7 +106,7 @@ export function LabelsScreen({
           <BottomBar>
             <Button
               icon="print"
-              label={`${verb} ${part}${counted(count, 'label')}`}
+              label={printLabel(list, count, count < counts[list])}
               busy={busy}
               onPress={print}
             />
@@ -101,14 +121,19 @@ export function LabelsScreen({
             <FormatRows printing={printing} />
           </Group>
         }
-        empty={{ icon: 'label', message: emptyMessages[list] }}
+        empty={{ icon: 'label', message: emptyMessage(list) }}
         renderRecord={item => (
-          <StockRow
-            item={item}
+          <ItemRow
+            title={item.title}
+            facts={itemFacts(i18n, item)}
+            price={i18n.money(item.salePrice)}
+            thumbnail={<ItemThumbnail item={item} />}
+            onPress={() => go('Item', { id: item.id })}
             formerPrice={
-              item.labelPrintedPrice === null
+              item.labelPrintedPrice === null ||
+              item.labelPrintedPrice === item.salePrice
                 ? undefined
-                : formatMoney(item.labelPrintedPrice)
+                : i18n.money(item.labelPrintedPrice)
             }
           />
         )}

@@ -1,13 +1,12 @@
 import type { JSX } from 'react';
 
-import { counted } from '@consign/domain/text/words';
-
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Row } from '@app/components/Row/Row';
 import { getItems, selectItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -37,25 +36,40 @@ export function PrintLabelsScreen({
   }
   return (
     <ModalScreen
-      title={items.length === 1 ? 'Print label' : undefined}
-      saveLabel="Print"
+      title={items.length === 1 ? i18n.t('Print label') : undefined}
+      saveLabel={i18n.t('Print')}
       onSave={first && print}
     >
       <Loaded
         query={query}
         isEmpty={() => !first}
-        empty={{ icon: 'label', message: 'None of these pieces is in stock.' }}
+        empty={{
+          icon: 'label',
+          message: i18n.t('None of these pieces is in stock.'),
+        }}
       >
         {() => (
           <>
             <Group
               padded
-              caption={items.length > 1 ? 'First label' : 'Preview'}
+              caption={
+                items.length > 1 ? i18n.t('First label') : i18n.t('Preview')
+              }
             >
               {first && <LabelPreview item={first} format={printing.format} />}
             </Group>
-            <Group footer="Print at 100% (actual size), so that the barcode scans.">
-              <Row label="To print" value={counted(items.length, 'label')} />
+            <Group
+              footer={i18n.t(
+                'Print at 100% (actual size), so that the barcode scans.',
+              )}
+            >
+              <Row
+                label={i18n.t('To print')}
+                value={i18n.t(
+                  '{count, plural, one {# label} other {# labels}}',
+                  { count: items.length },
+                )}
+              />
               <FormatRows printing={printing} />
             </Group>
           </>

@@ -2,7 +2,6 @@ import { type JSX, memo } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { conditionNames } from '@consign/domain/items/names';
-import { formatMoney } from '@consign/domain/money/format';
 
 import {
   AmountField,
@@ -31,52 +30,59 @@ export const LotPieceFields = memo(function Piece({
 }: Props): JSX.Element {
   const { control } = useFormContext<LotValues>();
   const at = `items.${index}` as const;
-  const caption = `Piece ${index + 1}`;
+  const number = index + 1;
   return (
     <Group
       caption={
         share === undefined
-          ? caption
-          : `${caption} | cost ${formatMoney(share)}`
+          ? i18n.t('Piece {number}', { number })
+          : i18n.t('Piece {number} | cost {amount}', {
+              number,
+              amount: i18n.money(share),
+            })
       }
     >
-      <TextField control={control} name={`${at}.title`} label="Title" />
+      <TextField
+        control={control}
+        name={`${at}.title`}
+        label={i18n.t('Title')}
+      />
       {share === undefined && (
         <AmountField
           control={control}
           name={`${at}.purchasePrice`}
-          label="Cost"
+          label={i18n.t('Cost')}
         />
       )}
       <AmountField
         control={control}
         name={`${at}.salePrice`}
-        label="Sale price"
+        label={i18n.t('Sale price')}
       />
-      <Fold label="Brand, size and condition">
+      <Fold label={i18n.t('Brand, size and condition')}>
         <TextField
           control={control}
           name={`${at}.brand`}
-          label="Brand"
+          label={i18n.t('Brand')}
           kind="name"
         />
         <TextField
           control={control}
           name={`${at}.size`}
-          label="Size"
+          label={i18n.t('Size')}
           kind="code"
         />
         <ChoiceField
           control={control}
           name={`${at}.condition`}
-          label="Condition"
+          label={i18n.t('Condition')}
           options={optionsOf(conditionNames(i18n))}
         />
       </Fold>
       {onRemove && (
         <Row
           tone="danger"
-          label={`Remove piece ${index + 1}`}
+          label={i18n.t('Remove piece {number}', { number })}
           onPress={() => onRemove(index)}
         />
       )}

@@ -10,8 +10,8 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 
 import { MAX_DRAFTS } from '@consign/domain/items/schemas';
+import { explain } from '@consign/domain/language/reason';
 import { equalCosts, splitProblem } from '@consign/domain/lots/split';
-import { counted } from '@consign/domain/text/words';
 
 import { newId } from '@app/api/ids';
 import { Button } from '@app/components/Button/Button';
@@ -28,6 +28,7 @@ import { Text } from '@app/components/Text/Text';
 import { toast } from '@app/components/Toast/toast';
 import { saveLot } from '@app/db/writes';
 import { SellerFields } from '@app/features/police-register/components/SellerFields';
+import { i18n } from '@app/language/i18n';
 import { goInstead } from '@app/navigation/navigate';
 
 import { LotPieceFields } from '../components/LotPieceFields';
@@ -58,8 +59,8 @@ export function LotFormScreen(): JSX.Element {
     async (index: number) => {
       const title = getValues(`items.${index}.title`);
       const question = {
-        title: `Remove “${title}”?`,
-        confirmLabel: 'Remove',
+        title: i18n.t('Remove “{title}”?', { title }),
+        confirmLabel: i18n.t('Remove'),
         destructive: true,
       };
       if (!title || (await confirm(question))) remove(index);
@@ -72,7 +73,12 @@ export function LotFormScreen(): JSX.Element {
       id,
       items: items.map(item => ({ ...item, id: newId() })),
     });
-    toast(`${counted(items.length, 'piece')} added to stock`);
+    toast(
+      i18n.t(
+        '{count, plural, one {# piece added to stock} other {# pieces added to stock}}',
+        { count: items.length },
+      ),
+    );
     goInstead('Lot', { id });
   });
 
@@ -87,7 +93,7 @@ export function LotFormScreen(): JSX.Element {
             <Button
               kind="secondary"
               icon="add"
-              label="Add a piece"
+              label={i18n.t('Add a piece')}
               disabled={fields.length >= MAX_DRAFTS}
               onPress={() =>
                 append(blankPiece, {
@@ -102,19 +108,23 @@ export function LotFormScreen(): JSX.Element {
           <TextField
             control={control}
             name="supplier"
-            label="Supplier"
+            label={i18n.t('Supplier')}
             kind="name"
             autoFocus
           />
-          <AmountField control={control} name="totalCost" label="Total cost" />
+          <AmountField
+            control={control}
+            name="totalCost"
+            label={i18n.t('Total cost')}
+          />
           <ChoiceField
             control={control}
             name="splitMode"
-            label="Cost split"
-            options={optionsOf(splitModeNames)}
+            label={i18n.t('Cost split')}
+            options={optionsOf(splitModeNames())}
           />
         </Group>
-        <Group caption="For the police register">
+        <Group caption={i18n.t('For the police register')}>
           <SellerFields withoutName />
         </Group>
         {fields.map((field, index) => (
@@ -147,7 +157,9 @@ function LeftToShare() {
       centered
       color={problem ? 'warning' : 'success'}
     >
-      {problem ?? 'The costs add up to the total.'}
+      {problem
+        ? explain(i18n, problem)
+        : i18n.t('The costs add up to the total.')}
     </Text>
   );
 }

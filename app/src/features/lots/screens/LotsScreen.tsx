@@ -1,9 +1,7 @@
 import type { JSX } from 'react';
 
 import type { Lot } from '@consign/domain/lots/schemas';
-import { formatMoney } from '@consign/domain/money/format';
-import { counted } from '@consign/domain/text/words';
-import { formatDay } from '@consign/domain/time/format';
+import { facts } from '@consign/domain/text/facts';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { LongList } from '@app/components/LongList/LongList';
@@ -12,6 +10,7 @@ import { Screen } from '@app/components/Screen/Screen';
 import { selectRecords } from '@app/db/database';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 const addLot = () => go('LotForm');
@@ -29,7 +28,7 @@ export function LotsScreen(): JSX.Element {
   return (
     <Screen
       scroll={false}
-      actions={[{ icon: 'add', label: 'New lot', onPress: addLot }]}
+      actions={[{ icon: 'add', label: i18n.t('New lot'), onPress: addLot }]}
     >
       <LongList
         data={query.data}
@@ -37,16 +36,22 @@ export function LotsScreen(): JSX.Element {
         keyOf={lot => lot.id}
         empty={{
           icon: 'lot',
-          title: 'No lots yet',
-          message:
+          title: i18n.t('No lots yet'),
+          message: i18n.t(
             'Bought several pieces for one price? Enter them together and share out the cost.',
-          action: { label: 'Enter a lot', onPress: addLot },
+          ),
+          action: { label: i18n.t('Enter a lot'), onPress: addLot },
         }}
         renderRow={lot => (
           <Row
             label={lot.supplier}
-            detail={`${formatDay(shopDay(lot.createdAt, timeZone))} | ${counted(lot.pieces, 'piece')}`}
-            value={formatMoney(lot.totalCost)}
+            detail={facts(
+              i18n.day(shopDay(lot.createdAt, timeZone)),
+              i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+                count: lot.pieces,
+              }),
+            )}
+            value={i18n.money(lot.totalCost)}
             onPress={() => go('Lot', { id: lot.id })}
           />
         )}

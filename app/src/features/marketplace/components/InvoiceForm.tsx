@@ -18,6 +18,7 @@ import {
 } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   orderId: string;
@@ -42,22 +43,26 @@ export function InvoiceForm({ orderId, reading, onClose }: Props): JSX.Element {
   });
   return (
     <Popup
-      title="Invoice"
-      saveLabel="Confirm"
+      title={i18n.t('Invoice')}
+      saveLabel={i18n.t('Confirm')}
       dirty={formState.isDirty}
       onSave={onSave}
       onClose={onClose}
     >
-      <Group footer="These were read from the PDF. Compare them with it, and fill in what is missing.">
+      <Group
+        footer={i18n.t(
+          'These were read from the PDF. Compare them with it, and fill in what is missing.',
+        )}
+      >
         <TextField
           control={control}
           name="number"
-          label="Invoice number"
+          label={i18n.t('Invoice number')}
           kind="code"
         />
-        <DateField control={control} name="date" label="Date" />
-        <AmountField control={control} name="total" label="Total" />
-        <AmountField control={control} name="vat" label="VAT" />
+        <DateField control={control} name="date" label={i18n.t('Date')} />
+        <AmountField control={control} name="total" label={i18n.t('Total')} />
+        <AmountField control={control} name="vat" label={i18n.t('VAT')} />
       </Group>
     </Popup>
   );

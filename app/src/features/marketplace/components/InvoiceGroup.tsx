@@ -7,19 +7,17 @@ import {
   uploadInvoice,
 } from '@consign/domain/marketplace/routes';
 import type { Order } from '@consign/domain/marketplace/schemas';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatDay } from '@consign/domain/time/format';
 
 import { call } from '@app/api/client';
 import { useApiMutation } from '@app/api/hooks';
+import { confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { pickFile, saveFile } from '@app/device/files';
+import { i18n } from '@app/language/i18n';
 
 import { InvoiceForm } from './InvoiceForm';
-
-const NOT_READ = 'Not read';
 
 function footerFor({
   invoice,
@@ -28,63 +26,76 @@ function footerFor({
   itemDraft,
 }: Order): string | undefined {
   if (invoiceStatus === 'requested')
-    return 'Asked for. It will show here once the seller sends it.';
+    return i18n.t('Asked for. It will show here once the seller sends it.');
   if (!invoice) return undefined;
   if (invoice.total !== null && invoice.total !== itemDraft.purchasePrice) {
-    return `The total differs from the price paid, ${formatMoney(itemDraft.purchasePrice)}.`;
+    return i18n.t('The total differs from the price paid, {price}.', {
+      price: i18n.money(itemDraft.purchasePrice),
+    });
   }
   return invoiceConfirmed
-    ? 'Checked and confirmed.'
-    : 'Read from the PDF, and not yet checked.';
+    ? i18n.t('Checked and confirmed.')
+    : i18n.t('Read from the PDF, and not yet checked.');
 }
 
 export function InvoiceGroup({ order }: { order: Order }): JSX.Element {
   const { invoice } = order;
+  const notRead = i18n.t('Not read');
   const params = { id: order.id };
   const request = useApiMutation(requestInvoice, { timeoutMs: 60_000 });
   const upload = useApiMutation(uploadInvoice, { timeoutMs: 60_000 });
   const [checking, setChecking] = useState(false);
 
   async function addFile() {
+    const sure =
+      !order.invoiceConfirmed ||
+      (await confirm({
+        title: i18n.t('Replace this invoice?'),
+        message: i18n.t(
+          'Its confirmed figures give way to those of the new PDF.',
+        ),
+        confirmLabel: i18n.t('Replace the PDF'),
+      }));
+    if (!sure) return;
     const file = await pickFile({ types: ['application/pdf'] });
     if (!file) return;
     if (file.bytes.length > MAX_INVOICE_BYTES)
-      throw new Error('This PDF is above 5 MB. Save a smaller copy.');
+      throw new Error(i18n.t('This PDF is above 5 MB. Save a smaller copy.'));
     await upload.mutateAsync({ params, body: file.bytes });
   }
 
   return (
     <>
-      <Group caption="Invoice" footer={footerFor(order)}>
+      <Group caption={i18n.t('Invoice')} footer={footerFor(order)}>
         {invoice && (
           <>
-            <Row label="Number" value={invoice.number ?? NOT_READ} />
+            <Row label={i18n.t('Number')} value={invoice.number ?? notRead} />
             <Row
-              label="Date"
-              value={invoice.date ? formatDay(invoice.date) : NOT_READ}
+              label={i18n.t('Date')}
+              value={invoice.date ? i18n.day(invoice.date) : notRead}
             />
             <Row
-              label="Total"
+              label={i18n.t('Total')}
               value={
-                invoice.total === null ? NOT_READ : formatMoney(invoice.total)
+                invoice.total === null ? notRead : i18n.money(invoice.total)
               }
             />
             <Row
-              label="VAT"
-              value={invoice.vat === null ? NOT_READ : formatMoney(invoice.vat)}
+              label={i18n.t('VAT')}
+              value={invoice.vat === null ? notRead : i18n.money(invoice.vat)}
             />
             <Row
               tone="tint"
               label={
                 order.invoiceConfirmed
-                  ? 'Correct the figures'
-                  : 'Check and confirm'
+                  ? i18n.t('Correct the figures')
+                  : i18n.t('Check and confirm')
               }
               onPress={() => setChecking(true)}
             />
             <Row
               tone="tint"
-              label="Save the PDF"
+              label={i18n.t('Save the PDF')}
               onPress={() =>
                 call(getInvoiceFile, { params })
                   .then(saveFile)
@@ -98,21 +109,19 @@ export function InvoiceGroup({ order }: { order: Order }): JSX.Element {
             tone="tint"
             label={
               order.invoiceStatus === 'none'
-                ? 'Request the invoice'
-                : 'Look for it again'
+                ? i18n.t('Request the invoice')
+                : i18n.t('Look for it again')
             }
             busy={request.isPending}
             onPress={() => request.mutateAsync({ params }).catch(toastError)}
           />
         )}
-        {!order.invoiceConfirmed && (
-          <Row
-            tone="tint"
-            label={invoice ? 'Replace the PDF' : 'Add a PDF'}
-            busy={upload.isPending}
-            onPress={() => addFile().catch(toastError)}
-          />
-        )}
+        <Row
+          tone="tint"
+          label={invoice ? i18n.t('Replace the PDF') : i18n.t('Add a PDF')}
+          busy={upload.isPending}
+          onPress={() => addFile().catch(toastError)}
+        />
       </Group>
       {checking && invoice && (
         <InvoiceForm

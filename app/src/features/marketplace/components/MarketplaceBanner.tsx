@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 
 import { Banner } from '@app/components/Banner/Banner';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import type { MarketplaceState } from '../hooks/useMarketplace';
@@ -15,8 +16,10 @@ export function MarketplaceBanner({
     return (
       <Banner
         icon="unreachable"
-        message="The marketplace is not answering. This is what was last saved."
-        action={{ label: 'Try again', onPress: refresh }}
+        message={i18n.t(
+          'The marketplace is not answering. This is what was last saved.',
+        )}
+        action={{ label: i18n.t('Try again'), onPress: refresh }}
       />
     );
   }
@@ -25,8 +28,11 @@ export function MarketplaceBanner({
     <Banner
       tone="tint"
       icon="link"
-      message="The marketplace is not linked, so nothing new arrives."
-      action={{ label: 'Link', onPress: () => go('MarketplaceLink') }}
+      message={i18n.t('The marketplace is not linked, so nothing new arrives.')}
+      action={{
+        label: i18n.t({ id: 'Link (verb)', message: 'Link' }),
+        onPress: () => go('MarketplaceLink'),
+      }}
     />
   );
 }

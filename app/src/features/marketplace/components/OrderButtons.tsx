@@ -8,6 +8,7 @@ import { useApiMutation } from '@app/api/hooks';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { toast, toastError } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { HAIRLINE, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -35,7 +36,7 @@ export function OrderButtons({ order }: { order: Order }): JSX.Element | null {
   const confirm = () =>
     receipt
       .mutateAsync({ params: { id: order.id } })
-      .then(() => toast('Receipt confirmed'), toastError);
+      .then(() => toast(i18n.t('Receipt confirmed')), toastError);
   return (
     <View
       role="group"
@@ -47,7 +48,7 @@ export function OrderButtons({ order }: { order: Order }): JSX.Element | null {
           <Button
             kind="secondary"
             icon="edit"
-            label="Check"
+            label={i18n.t({ id: 'Check (an order)', message: 'Check' })}
             onPress={() => check(order)}
           />
         )}
@@ -55,7 +56,7 @@ export function OrderButtons({ order }: { order: Order }): JSX.Element | null {
           <Button
             kind="secondary"
             icon="check"
-            label="Received"
+            label={i18n.t({ id: 'Received (order)', message: 'Received' })}
             busy={receipt.isPending}
             onPress={confirm}
           />

@@ -2,7 +2,6 @@ import type { JSX } from 'react';
 
 import { conditionNames } from '@consign/domain/items/names';
 import type { Order } from '@consign/domain/marketplace/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
@@ -24,7 +23,7 @@ export function OrderRow({
         piece.size,
         piece.condition && conditionNames(i18n)[piece.condition],
       ]}
-      price={formatMoney(piece.purchasePrice)}
+      price={i18n.money(piece.purchasePrice)}
       thumbnail={<ItemThumbnail item={piece} />}
       mark={onPress && { icon: 'forward', color: 'secondary' }}
       onPress={onPress}

@@ -9,6 +9,7 @@ import { newId } from '@app/api/ids';
 import { Group } from '@app/components/Group/Group';
 import { TextRow } from '@app/components/Input/TextRow';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 /** Unsent replies by conversation, so that leaving the screen loses none. */
 const drafts = new Map<string, string>();
@@ -29,7 +30,7 @@ export function ReplyGroup({ threadId }: { threadId: string }): JSX.Element {
   return (
     <Group>
       <TextRow
-        label="Your reply"
+        label={i18n.t('Your reply')}
         multiline
         maxLength={messageText.maxLength ?? undefined}
         value={message.text}
@@ -39,7 +40,7 @@ export function ReplyGroup({ threadId }: { threadId: string }): JSX.Element {
       <Row
         tone="tint"
         icon="send"
-        label="Send"
+        label={i18n.t('Send')}
         busy={reply.isPending}
         disabled={!message.text.trim()}
         onPress={() =>

@@ -3,7 +3,6 @@ import type { JSX } from 'react';
 
 import { listThreads } from '@consign/domain/marketplace/routes';
 import type { Message } from '@consign/domain/marketplace/schemas';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
 import { Group } from '@app/components/Group/Group';
@@ -11,6 +10,7 @@ import { Loaded } from '@app/components/Loaded/Loaded';
 import { Screen } from '@app/components/Screen/Screen';
 import { Text } from '@app/components/Text/Text';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import type { ScreenProps } from '@app/navigation/params';
 import { radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -37,7 +37,8 @@ function Bubble({
       ]}
     >
       <Text variant="footnote" color="onFill">
-        {ours ? 'You' : sellerName} | {formatInstant(message.sentAt, timeZone)}
+        {ours ? i18n.t('You') : sellerName} |{' '}
+        {i18n.instant(message.sentAt, timeZone)}
       </Text>
       <Text selectable>{message.text}</Text>
     </View>
@@ -54,7 +55,7 @@ export function ConversationScreen({
       <Loaded
         query={query}
         isEmpty={() => !thread}
-        empty={{ message: 'This conversation was not found.' }}
+        empty={{ message: i18n.t('This conversation was not found.') }}
       >
         {() =>
           thread && (

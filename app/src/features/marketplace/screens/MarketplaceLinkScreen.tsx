@@ -4,7 +4,6 @@ import {
   getMarketplace,
   linkMarketplace,
 } from '@consign/domain/marketplace/routes';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
 import { Group } from '@app/components/Group/Group';
@@ -13,6 +12,7 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 export function MarketplaceLinkScreen(): JSX.Element {
@@ -26,37 +26,50 @@ export function MarketplaceLinkScreen(): JSX.Element {
         isEmpty={status => !status.name}
         empty={{
           icon: 'marketplace',
-          title: 'No marketplace to link yet',
-          message:
+          title: i18n.t('No marketplace to link yet'),
+          message: i18n.t(
             'You can add what you buy online by hand, with its invoice, and check it into stock when it arrives.',
-          action: { label: 'Open To receive', onPress: () => go('ToReceive') },
+          ),
+          action: {
+            label: i18n.t('Open To receive'),
+            onPress: () => go('ToReceive'),
+          },
         }}
       >
         {({ name, linked, syncedAt }) => (
           <Group
             footer={
               isOwner
-                ? 'While it is linked, your orders show in To receive and sellers’ messages in Messages.'
-                : 'Only the owner can link or unlink it.'
+                ? i18n.t(
+                    'While it is linked, your orders show in To receive and sellers’ messages in Messages.',
+                  )
+                : i18n.t('Only the owner can link or unlink it.')
             }
           >
             <Row
               icon="marketplace"
               iconColor="purple"
               label={name}
-              value={linked ? 'Linked' : 'Not linked'}
+              value={
+                linked
+                  ? i18n.t({ id: 'Linked (marketplace)', message: 'Linked' })
+                  : i18n.t({
+                      id: 'Not linked (marketplace)',
+                      message: 'Not linked',
+                    })
+              }
               valueTone={linked ? 'success' : undefined}
             />
             {syncedAt && (
               <Row
-                label="Last fetched"
-                value={formatInstant(syncedAt, shop.timeZone)}
+                label={i18n.t('Last fetched')}
+                value={i18n.instant(syncedAt, shop.timeZone)}
               />
             )}
             {isOwner && (
               <Row
                 tone={linked ? 'danger' : 'tint'}
-                label={linked ? 'Unlink' : 'Link marketplace'}
+                label={linked ? i18n.t('Unlink') : i18n.t('Link marketplace')}
                 busy={link.isPending}
                 onPress={() =>
                   link

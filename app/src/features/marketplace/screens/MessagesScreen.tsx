@@ -1,8 +1,6 @@
 import type { JSX } from 'react';
 
 import { listThreads } from '@consign/domain/marketplace/routes';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatNearDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
@@ -11,6 +9,7 @@ import { LongList } from '@app/components/LongList/LongList';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { MarketplaceBanner } from '../components/MarketplaceBanner';
@@ -29,7 +28,7 @@ export function MessagesScreen(): JSX.Element {
           ? [
               {
                 icon: 'retry',
-                label: 'Refresh',
+                label: i18n.t('Refresh'),
                 disabled: marketplace.refreshing,
                 onPress: marketplace.refresh,
               },
@@ -45,12 +44,14 @@ export function MessagesScreen(): JSX.Element {
         renderRow={({ id, subject, sellerName, offer, updatedAt }) => (
           <Row
             label={subject}
-            detail={`${sellerName} | ${formatNearDay(shopDay(updatedAt, timeZone), today)}`}
+            detail={`${sellerName} | ${i18n.nearDay(shopDay(updatedAt, timeZone), today)}`}
             trailing={
               offer?.status === 'open' ? (
                 <Badge
                   tone="tint"
-                  label={`Offer ${formatMoney(offer.price)}`}
+                  label={i18n.t('Offer {price}', {
+                    price: i18n.money(offer.price),
+                  })}
                 />
               ) : undefined
             }
@@ -59,10 +60,12 @@ export function MessagesScreen(): JSX.Element {
         )}
         empty={{
           icon: 'messages',
-          title: 'No messages',
+          title: i18n.t('No messages'),
           message: marketplace.status?.name
-            ? 'Messages and offers from sellers arrive here.'
-            : 'There is no marketplace to link yet. Write to sellers in the marketplace’s own app.',
+            ? i18n.t('Messages and offers from sellers arrive here.')
+            : i18n.t(
+                'There is no marketplace to link yet. Write to sellers in the marketplace’s own app.',
+              ),
         }}
       />
     </Screen>

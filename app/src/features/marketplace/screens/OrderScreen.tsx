@@ -2,7 +2,6 @@ import type { JSX } from 'react';
 
 import { getOrder, removeOrder } from '@consign/domain/marketplace/routes';
 import type { Order } from '@consign/domain/marketplace/schemas';
-import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
@@ -13,6 +12,7 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go, goBack } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -29,9 +29,9 @@ function OrderDetails({ saved }: { saved: Order }) {
   async function remove() {
     if (
       !(await confirm({
-        title: 'Remove this order?',
-        message: 'Its invoice goes with it.',
-        confirmLabel: 'Remove',
+        title: i18n.t('Remove this order?'),
+        message: i18n.t('Its invoice goes with it.'),
+        confirmLabel: i18n.t('Remove'),
         destructive: true,
       }))
     )
@@ -49,33 +49,39 @@ function OrderDetails({ saved }: { saved: Order }) {
       </Group>
       <Group>
         <Row
-          label="Seller"
-          detail={order.sellerIsPro ? 'Professional' : 'Private'}
-          value={order.sellerName || 'Not given'}
+          label={i18n.t('Seller')}
+          detail={
+            order.sellerIsPro ? i18n.t('Professional') : i18n.t('Private')
+          }
+          value={order.sellerName || i18n.t('Not given')}
         />
         <Row
-          label="Ordered"
-          value={formatDay(shopDay(order.orderedAt, timeZone))}
+          label={i18n.t('Ordered')}
+          value={i18n.day(shopDay(order.orderedAt, timeZone))}
         />
         <Row
-          label="Receipt"
-          value={order.receivedConfirmed ? 'Confirmed' : 'Not confirmed'}
+          label={i18n.t({ id: 'Receipt (of an order)', message: 'Receipt' })}
+          value={
+            order.receivedConfirmed
+              ? i18n.t({ id: 'Confirmed (receipt)', message: 'Confirmed' })
+              : i18n.t('Not confirmed')
+          }
         />
         {order.inStock && (
           <Row
-            label="See the piece in stock"
+            label={i18n.t('See the piece in stock')}
             onPress={() => go('Item', { id: order.id })}
           />
         )}
       </Group>
-      {(order.sellerIsPro || !order.externalId) && (
+      {(order.sellerIsPro || !order.externalId || order.invoice) && (
         <InvoiceGroup order={order} />
       )}
       {!order.externalId && !order.inStock && (
         <Group>
           <Row
             tone="danger"
-            label="Remove order"
+            label={i18n.t('Remove order')}
             busy={removal.isPending}
             onPress={remove}
           />
@@ -92,7 +98,19 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): JSX.Element {
     { keepSaved: true },
   );
   return (
-    <Screen>
+    <Screen
+      actions={
+        query.data
+          ? [
+              {
+                icon: 'edit',
+                label: i18n.t('Edit'),
+                onPress: () => go('OrderForm', { id: route.params.id }),
+              },
+            ]
+          : []
+      }
+    >
       <Loaded query={query}>{order => <OrderDetails saved={order} />}</Loaded>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { useApi } from '@app/api/hooks';
 import type { IconAction } from '@app/components/Button/IconButton';
 import { LongList } from '@app/components/LongList/LongList';
 import { Screen } from '@app/components/Screen/Screen';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { MarketplaceBanner } from '../components/MarketplaceBanner';
@@ -15,7 +16,11 @@ import { OrderRow } from '../components/OrderRow';
 import { useEntered } from '../hooks/useEntered';
 import { useMarketplace } from '../hooks/useMarketplace';
 
-const stages = ['To check', 'In stock, receipt to confirm', 'Done'];
+const stages = () => [
+  i18n.t('To check'),
+  i18n.t('In stock, receipt to confirm'),
+  i18n.t({ id: 'Done (orders)', message: 'Done' }),
+];
 const stageOf = (order: Order) =>
   order.inStock ? 1 + Number(order.receivedConfirmed) : 0;
 
@@ -28,12 +33,12 @@ export function ToReceiveScreen(): JSX.Element {
 
   const add: IconAction = {
     icon: 'add',
-    label: 'Add an order',
+    label: i18n.t('Add an order'),
     onPress: () => go('OrderForm'),
   };
   const refresh: IconAction = {
     icon: 'retry',
-    label: 'Refresh',
+    label: i18n.t('Refresh'),
     disabled: marketplace.refreshing,
     onPress: marketplace.refresh,
   };
@@ -47,7 +52,7 @@ export function ToReceiveScreen(): JSX.Element {
         query={query}
         header={<MarketplaceBanner {...marketplace} />}
         keyOf={order => order.id}
-        sectionOf={order => stages[stageOf(order)] ?? ''}
+        sectionOf={order => stages()[stageOf(order)] ?? ''}
         renderRow={order => (
           <>
             <OrderRow
@@ -57,13 +62,17 @@ export function ToReceiveScreen(): JSX.Element {
             <OrderButtons key={order.id} order={order} />
           </>
         )}
-        footer="Check puts the piece in stock. Received confirms that the order arrived."
+        footer={i18n.t(
+          'Check puts the piece in stock. Received confirms that the order arrived.',
+        )}
         empty={{
           icon: 'toReceive',
-          title: 'Nothing to receive',
+          title: i18n.t('Nothing to receive'),
           message: marketplace.status?.name
-            ? 'What you buy on the marketplace arrives here.'
-            : 'There is no marketplace to link yet. Add what you buy online by hand, with its invoice.',
+            ? i18n.t('What you buy on the marketplace arrives here.')
+            : i18n.t(
+                'There is no marketplace to link yet. Add what you buy online by hand, with its invoice.',
+              ),
           action: add,
         }}
       />

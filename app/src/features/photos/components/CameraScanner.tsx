@@ -1,9 +1,11 @@
 import { type JSX, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { errorMessage } from '@app/api/errors';
 import { IconButton } from '@app/components/Button/IconButton';
 import { Text } from '@app/components/Text/Text';
 import { BarcodeView } from '@app/device/camera/BarcodeView';
+import { i18n } from '@app/language/i18n';
 import { BLACK, palettes, WHITE } from '@app/theme/colors';
 import { radius, space } from '@app/theme/metrics';
 
@@ -28,16 +30,16 @@ export function CameraScanner({
     <View style={styles.strip}>
       <BarcodeView
         onCode={code => isNew(code, Date.now()) && onScan(code)}
-        onUnavailable={error => onUnavailable(error.message)}
+        onUnavailable={error => onUnavailable(errorMessage(error))}
       />
       <View style={styles.aim} />
       <Text variant="footnote" style={styles.hint}>
-        Hold a label in the frame
+        {i18n.t('Hold a label in the frame')}
       </Text>
       <View style={styles.close}>
         <IconButton
           icon="close"
-          label="Close camera"
+          label={i18n.t('Close camera')}
           color="white"
           onPress={onClose}
         />

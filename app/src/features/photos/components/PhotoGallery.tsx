@@ -4,6 +4,7 @@ import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { Popup } from '@app/components/Modal/Popup';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Thumbnail } from '@app/components/Thumbnail/Thumbnail';
+import { i18n } from '@app/language/i18n';
 import { radius, space } from '@app/theme/metrics';
 
 import { usePhoto } from '../hooks/usePhoto';
@@ -25,7 +26,7 @@ function Photo({ id, label }: { id: string; label: string }): JSX.Element {
       {open && (
         <Popup
           title={label}
-          cancelLabel="Close"
+          cancelLabel={i18n.t('Close')}
           scroll={false}
           onClose={() => setOpen(false)}
         >
@@ -55,7 +56,10 @@ export function PhotoGallery({
           <Photo
             key={id}
             id={id}
-            label={`Photo ${place + 1} of ${photos.length}`}
+            label={i18n.t('Photo {number} of {count}', {
+              number: place + 1,
+              count: photos.length,
+            })}
           />
         ))}
       </ScrollView>

@@ -5,7 +5,6 @@ import { useMutation } from '@tanstack/react-query';
 
 import { itemFacts } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import { describePhoto } from '@consign/domain/photos/describe';
 
 import { Button } from '@app/components/Button/Button';
@@ -64,7 +63,9 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
   const camera = offersCamera();
   const button = (source: PhotoSource, main: boolean) => (
     <Button
-      label={source === 'camera' ? 'Take a photo' : 'Choose a photo'}
+      label={
+        source === 'camera' ? i18n.t('Take a photo') : i18n.t('Choose a photo')
+      }
       kind={main && !found ? 'primary' : 'secondary'}
       busy={isPending && variables === source}
       onPress={() => mutate(source)}
@@ -73,14 +74,18 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
   const Buttons = found ? ButtonRow : Fragment;
   return (
     <Popup
-      title="Search by photo"
+      title={i18n.t('Search by photo')}
       onClose={onClose}
       error={error}
       bottom={
         <Buttons>
           {camera && button('camera', true)}
           {error ? (
-            <Button kind="secondary" label="Search by text" onPress={onClose} />
+            <Button
+              kind="secondary"
+              label={i18n.t('Search by text')}
+              onPress={onClose}
+            />
           ) : null}
           {button('library', !camera)}
         </Buttons>
@@ -91,13 +96,13 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
           <View style={styles.asked}>
             <Thumbnail uri={found.uri} size={88} />
           </View>
-          <Group caption="Closest in stock">
+          <Group caption={i18n.t('Closest in stock')}>
             {found.pieces.map(item => (
               <ItemRow
                 key={item.id}
                 title={item.title}
                 facts={itemFacts(i18n, item)}
-                price={formatMoney(item.salePrice)}
+                price={i18n.money(item.salePrice)}
                 thumbnail={<ItemThumbnail item={item} />}
                 onPress={() => {
                   onClose();
@@ -107,8 +112,10 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
             ))}
             {found.pieces.length === 0 && (
               <Notice
-                message="No piece in stock has a photo yet. Add photos to your pieces, and they can be found here."
-                action={{ label: 'Search by text', onPress: onClose }}
+                message={i18n.t(
+                  'No piece in stock has a photo yet. Add photos to your pieces, and they can be found here.',
+                )}
+                action={{ label: i18n.t('Search by text'), onPress: onClose }}
               />
             )}
           </Group>
@@ -116,8 +123,10 @@ export function PhotoSearch({ onPick, onClose }: Props): JSX.Element {
       ) : (
         <Outcome
           icon="photoSearch"
-          title="Lost its label?"
-          message="Photograph the whole piece, upright, against a plain wall or counter of another colour."
+          title={i18n.t('Lost its label?')}
+          message={i18n.t(
+            'Photograph the whole piece, upright, against a plain wall or counter of another colour.',
+          )}
         />
       )}
     </Popup>

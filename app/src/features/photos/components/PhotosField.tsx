@@ -19,6 +19,7 @@ import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
 import { offersCamera, takePhotos } from '@app/device/camera/pictures';
 import type { PhotoSource } from '@app/device/camera/types';
+import { i18n } from '@app/language/i18n';
 import { radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -28,10 +29,21 @@ import { ItemThumbnail } from './ItemThumbnail';
 
 const SIDE = 68;
 
-const sources = [
-  { source: 'camera', icon: 'camera', word: 'Take', label: 'Take a photo' },
-  { source: 'library', icon: 'photo', word: 'Choose', label: 'Choose photos' },
-] as const;
+const sources = () =>
+  [
+    {
+      source: 'camera',
+      icon: 'camera',
+      word: i18n.t({ id: 'Take (a photo)', message: 'Take' }),
+      label: i18n.t('Take a photo'),
+    },
+    {
+      source: 'library',
+      icon: 'photo',
+      word: i18n.t('Choose'),
+      label: i18n.t('Choose photos'),
+    },
+  ] as const;
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -56,7 +68,12 @@ export function PhotosField<Values extends FieldValues, Output>({
       (await takePhotos(source, MAX_PHOTOS - photos.length).catch(fail)) ?? [];
     const ids = [...photos];
     for (const [place, read] of chosen.entries()) {
-      setProgress(`Photo ${place + 1} of ${chosen.length}`);
+      setProgress(
+        i18n.t('Photo {number} of {count}', {
+          number: place + 1,
+          count: chosen.length,
+        }),
+      );
       // One unreadable file does not stop the others.
       await read()
         .then(savePhoto)
@@ -68,25 +85,28 @@ export function PhotosField<Values extends FieldValues, Output>({
 
   async function edit(id: string, place: number) {
     const choices: Choice<'first' | 'remove'>[] = [
-      { value: 'first', label: 'Make it the main photo' },
-      { value: 'remove', label: 'Remove photo', kind: 'danger' },
+      { value: 'first', label: i18n.t('Make it the main photo') },
+      { value: 'remove', label: i18n.t('Remove photo'), kind: 'danger' },
     ];
     const choice = await choose({
-      title: `Photo ${place + 1}`,
+      title: i18n.t('Photo {number}', { number: place + 1 }),
       choices: choices.slice(place === 0 ? 1 : 0),
     });
     const others = photos.filter(other => other !== id);
     if (choice) field.onChange(choice === 'first' ? [id, ...others] : others);
   }
 
-  const offered = sources.slice(offersCamera() ? 0 : 1);
+  const offered = sources().slice(offersCamera() ? 0 : 1);
   return (
-    <FieldFrame label="Photos" error={failure ?? fieldState.error?.message}>
+    <FieldFrame
+      label={i18n.t('Photos')}
+      error={failure ?? fieldState.error?.message}
+    >
       <View style={styles.grid}>
         {photos.map((id, place) => (
           <Tappable
             key={id}
-            aria-label={`Photo ${place + 1}`}
+            aria-label={i18n.t('Photo {number}', { number: place + 1 })}
             onPress={() => edit(id, place)}
           >
             <ItemThumbnail item={{ title: '', photos: [id] }} size={SIDE} />
@@ -109,7 +129,11 @@ export function PhotosField<Values extends FieldValues, Output>({
       </View>
       {/* It covers the form, which must not be saved without its photos. */}
       {progress && (
-        <Popup title="Adding photos" cancelLabel={null} onClose={() => {}}>
+        <Popup
+          title={i18n.t('Adding photos')}
+          cancelLabel={null}
+          onClose={() => {}}
+        >
           <Notice loading message={progress} />
         </Popup>
       )}

@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 
 import { DateField, TextField } from '@app/components/Fields/Fields';
 import { Fold } from '@app/components/Row/Fold';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   /** Where these fields sit in the form that is provided above. */
@@ -15,26 +16,44 @@ export function IdentityFields({ at, open }: Props): JSX.Element {
   const { control } = useFormContext();
   const field = (name: string) => ({ control, name: (at ?? '') + name });
   return (
-    <Fold label="Address and identity document" open={open}>
+    <Fold label={i18n.t('Address and identity document')} open={open}>
       <TextField
         {...field('address')}
-        label="Address"
+        label={i18n.t('Address')}
         multiline
         autoComplete="off"
       />
       <TextField
         {...field('documentType')}
-        label="Document type"
-        placeholder="Identity card, passport…"
+        label={i18n.t('Document type')}
+        placeholder={i18n.t('Identity card, passport…')}
       />
       <TextField
         {...field('documentNumber')}
-        label="Document number"
+        label={i18n.t('Document number')}
         kind="code"
         autoComplete="off"
       />
-      <DateField {...field('documentDate')} label="Issued on" />
-      <TextField {...field('documentIssuer')} label="Issued by" />
+      <DateField {...field('documentDate')} label={i18n.t('Issued on')} />
+      <TextField {...field('documentIssuer')} label={i18n.t('Issued by')} />
+      <TextField
+        {...field('capacity')}
+        label={i18n.t('Capacity')}
+        placeholder={i18n.t('Private seller, dealer, manager…')}
+      />
+      <TextField
+        {...field('company')}
+        label={i18n.t('Company')}
+        kind="name"
+        autoComplete="off"
+        placeholder={i18n.t('If this person sells for a company')}
+      />
+      <TextField
+        {...field('companyAddress')}
+        label={i18n.t('Registered office')}
+        multiline
+        autoComplete="off"
+      />
     </Fold>
   );
 }

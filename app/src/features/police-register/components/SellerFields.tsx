@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { isUnpaid } from '@consign/domain/police-register/lines';
-import { registerWords } from '@consign/domain/police-register/words';
+import { paidByNames } from '@consign/domain/police-register/words';
 
 import {
   AmountField,
@@ -10,6 +10,7 @@ import {
   TextField,
 } from '@app/components/Fields/Fields';
 import { optionsOf } from '@app/components/Picker/option';
+import { i18n } from '@app/language/i18n';
 
 import type { EntryValues } from '../entry-form';
 
@@ -32,22 +33,22 @@ export function SellerFields({ withoutName, unfolded }: Props): JSX.Element {
         <TextField
           control={control}
           name="entry.seller.name"
-          label="Seller’s name"
+          label={i18n.t('Seller’s name')}
           kind="name"
         />
       )}
       <PickerField
         control={control}
         name="entry.paidBy"
-        label="Paid by"
-        noneLabel="Not known"
-        options={optionsOf(registerWords.en.methods)}
+        label={i18n.t('Paid by')}
+        noneLabel={i18n.t('Not known')}
+        options={optionsOf(paidByNames(i18n))}
       />
       {isUnpaid(paidBy) && (
         <AmountField
           control={control}
           name="entry.estimatedValue"
-          label="Estimated value"
+          label={i18n.t('Estimated value')}
         />
       )}
       <IdentityFields

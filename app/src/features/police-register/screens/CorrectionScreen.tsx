@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { type JSX, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -7,6 +7,7 @@ import {
   correction,
   type HeldLine,
 } from '@consign/domain/police-register/schemas';
+import { descriptionIn } from '@consign/domain/police-register/words';
 
 import { newId } from '@app/api/ids';
 import { AmountField, TextField } from '@app/components/Fields/Fields';
@@ -14,13 +15,14 @@ import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { PendingModal } from '@app/components/Modal/PendingModal';
 import { toast } from '@app/components/Toast/toast';
-import { saveCorrection } from '@app/db/writes';
+import { saveCorrections } from '@app/db/writes';
+import { i18n } from '@app/language/i18n';
 import { goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { SellerFields } from '../components/SellerFields';
-import { entryForm } from '../entry-form';
-import { NO_SUCH_LINE, useRegisterLine } from '../hooks/useRegisterLine';
+import { blankEntry, entryForm } from '../entry-form';
+import { noSuchLine, useRegisterLine } from '../hooks/useRegisterLine';
 
 const correctionForm = correction
   .pick({ note: true, description: true, purchasePrice: true })
@@ -31,49 +33,66 @@ export function CorrectionScreen({
 }: ScreenProps<'Correction'>): JSX.Element {
   const query = useRegisterLine(route.params.id);
   if (query.data) return <CorrectionForm line={query.data} />;
-  return <PendingModal query={query} missing={NO_SUCH_LINE} />;
+  return <PendingModal query={query} missing={noSuchLine()} />;
 }
 
 function CorrectionForm({ line }: { line: HeldLine }) {
   const { description, purchasePrice, seller, paidBy, estimatedValue } = line;
+  const [id] = useState(newId);
+  const shown = descriptionIn(i18n, description);
   const form = useForm({
     resolver: zodResolver(correctionForm),
     defaultValues: {
       note: '',
-      description,
+      description: shown,
       purchasePrice,
-      entry: { seller, paidBy, estimatedValue },
+      entry: {
+        seller: { ...blankEntry.seller, ...seller },
+        paidBy,
+        estimatedValue,
+      },
     },
   });
   const { control } = form;
   const save = form.handleSubmit(async ({ entry, ...fix }) => {
-    const { id } = await saveCorrection({
-      ...fix,
-      ...entry,
-      id: newId(),
-      correctsId: line.id,
-    });
-    toast('Correction added as a new line');
+    await saveCorrections([
+      {
+        ...fix,
+        ...entry,
+        description: fix.description === shown ? description : fix.description,
+        id,
+        correctsId: line.id,
+      },
+    ]);
+    toast(i18n.t('Correction added as a new line'));
     goInstead('RegisterLine', { id });
   });
   return (
     <ModalScreen dirty={form.formState.isDirty} onSave={save}>
-      <Group footer="This adds a line to the register. The earlier line and the piece stay as they are.">
+      <Group
+        footer={i18n.t(
+          'This adds a line to the register. The earlier line and the piece stay as they are.',
+        )}
+      >
         <TextField
           control={control}
           name="note"
-          label="Reason"
-          placeholder="What was wrong or missing"
+          label={i18n.t('Reason')}
+          placeholder={i18n.t('What was wrong or missing')}
           autoFocus
         />
-        <TextField control={control} name="description" label="Description" />
+        <TextField
+          control={control}
+          name="description"
+          label={i18n.t('Description')}
+        />
         <AmountField
           control={control}
           name="purchasePrice"
-          label="Price paid"
+          label={i18n.t('Price paid')}
         />
       </Group>
-      <Group caption="Seller">
+      <Group caption={i18n.t('Seller')}>
         <FormProvider {...form}>
           <SellerFields unfolded />
         </FormProvider>

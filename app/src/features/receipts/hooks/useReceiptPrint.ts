@@ -4,6 +4,7 @@ import { isFinalRefusal } from '@consign/domain/api/refusal';
 import { getReceipt, issueReceipt } from '@consign/domain/receipts/routes';
 import type { HandedOver } from '@consign/domain/receipts/schemas';
 import type { Sale } from '@consign/domain/sales/schemas';
+import { writeLabels } from '@consign/domain/sync/reasons';
 
 import { call } from '@app/api/client';
 import { newId } from '@app/api/ids';
@@ -82,7 +83,7 @@ export function useReceiptPrint({
       await queueWrite(
         issueReceipt,
         { params, body },
-        { label: 'Printed receipt' },
+        { label: writeLabels.printedReceipt() },
       ).catch(console.warn);
     },
   };

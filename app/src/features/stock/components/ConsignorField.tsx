@@ -1,8 +1,10 @@
 import { type JSX, useEffect, useRef } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { newId } from '@app/api/ids';
 import { PickerField } from '@app/components/Fields/Fields';
+import { NoDocumentWarning } from '@app/features/police-register/components/NoDocumentWarning';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { useConsignorOptions } from '../hooks/useConsignorOptions';
@@ -11,6 +13,7 @@ import type { ItemValues } from '../item-form';
 /** Picks a consignor, or takes the one that is added from here. */
 export function ConsignorField(): JSX.Element {
   const { control, setValue } = useFormContext<ItemValues>();
+  const consignorId = useWatch({ control, name: 'consignorId' });
   const options = useConsignorOptions();
   const awaited = useRef<string>(null);
 
@@ -29,12 +32,15 @@ export function ConsignorField(): JSX.Element {
     go('ConsignorForm', { newId: awaited.current });
   }
   return (
-    <PickerField
-      control={control}
-      name="consignorId"
-      label="Consignor"
-      options={options}
-      action={{ label: 'New consignor', onPress: addConsignor }}
-    />
+    <>
+      <PickerField
+        control={control}
+        name="consignorId"
+        label={i18n.t('Consignor')}
+        options={options}
+        action={{ label: i18n.t('New consignor'), onPress: addConsignor }}
+      />
+      {consignorId && <NoDocumentWarning consignorId={consignorId} />}
+    </>
   );
 }

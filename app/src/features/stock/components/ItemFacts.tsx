@@ -1,60 +1,78 @@
 import type { JSX } from 'react';
 
+import { labelSizeDiffers, needsReprint } from '@consign/domain/items/label';
 import {
-  conditionNames,
+  fieldLabels,
+  fieldText,
   statusName,
   vatSchemeNames,
+  writeOffNames,
 } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import { isBorrowed, isLent } from '@consign/domain/pop-ups/rules';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
+import { useRegisterLine } from '@app/features/police-register/hooks/useRegisterLine';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { useConsignorOptions } from '../hooks/useConsignorOptions';
 
-function labelNote({ labelPrintedPrice, salePrice }: Item) {
-  if (labelPrintedPrice === null) return 'Not printed yet';
-  return labelPrintedPrice === salePrice
-    ? 'Up to date'
-    : `Still shows ${formatMoney(labelPrintedPrice)}`;
+function labelNote(item: Item) {
+  const { labelPrintedPrice, labelPrintedSize, salePrice } = item;
+  if (labelPrintedPrice === null) return i18n.t('Not printed yet');
+  if (labelPrintedPrice !== salePrice)
+    return i18n.t('Still shows {price}', {
+      price: i18n.money(labelPrintedPrice),
+    });
+  if (!labelSizeDiffers(item)) return i18n.t('Up to date');
+  return labelPrintedSize
+    ? i18n.t('Still shows size {size}', { size: labelPrintedSize })
+    : i18n.t('Shows no size');
 }
 
 /** Its price, where it stands, and what comes next. */
 export function ItemStanding({ item }: { item: Item }): JSX.Element {
   const { timeZone } = useShop();
   const { id, saleId, soldAt, soldPrice, mergedIntoId } = item;
-  const stale = (item.labelPrintedPrice ?? item.salePrice) !== item.salePrice;
+  const { writeOffReason, writtenOffAt } = item;
   return (
     <Group>
-      <Row bold label="Sale price" value={formatMoney(item.salePrice)} />
-      <Row label="Status" value={statusName(i18n, item)} />
+      <Row
+        bold
+        label={i18n.t('Sale price')}
+        value={i18n.money(item.salePrice)}
+      />
+      <Row label={i18n.t('Status')} value={statusName(i18n, item)} />
       {(saleId || (soldAt && isLent(item))) && (
         <Row
-          label={soldAt ? 'Sale' : 'Held by a pending sale'}
-          detail={soldAt ? formatInstant(soldAt, timeZone) : undefined}
-          value={soldPrice === null ? undefined : formatMoney(soldPrice)}
+          label={soldAt ? i18n.t('Sale') : i18n.t('Held by a pending sale')}
+          detail={soldAt ? i18n.instant(soldAt, timeZone) : undefined}
+          value={soldPrice === null ? undefined : i18n.money(soldPrice)}
           // A pop-up's sale is the host's, and opens only there.
           onPress={saleId ? () => go('Sale', { id: saleId }) : undefined}
         />
       )}
+      {writeOffReason && writtenOffAt && (
+        <Row
+          label={writeOffNames(i18n)[writeOffReason]}
+          value={i18n.instant(writtenOffAt, timeZone)}
+        />
+      )}
       {mergedIntoId && (
         <Row
-          label="The record that was kept"
+          label={i18n.t('The record that was kept')}
           onPress={() => go('Item', { id: mergedIntoId })}
         />
       )}
       {item.status === 'in_stock' && (
         <Row
           tone="tint"
-          label="Print label"
+          label={i18n.t('Print label')}
           value={labelNote(item)}
-          valueTone={stale ? 'warning' : undefined}
+          valueTone={needsReprint(item) ? 'warning' : undefined}
           onPress={() => go('PrintLabels', { ids: id })}
         />
       )}
@@ -68,66 +86,74 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
   const consignor = useConsignorOptions().find(
     ({ value }) => value === consignorId,
   );
-  const details = {
-    Brand: item.brand,
-    Size: item.size,
-    Condition: item.condition && conditionNames(i18n)[item.condition],
-    SKU: item.sku,
-    'Earlier barcode': item.code,
-  };
+  const labels = fieldLabels(i18n);
+  const details = [
+    [labels.brand, item.brand],
+    [labels.size, item.size],
+    [labels.condition, fieldText(i18n, item, 'condition')],
+    [i18n.t('SKU'), item.sku],
+    [labels.code, item.code],
+  ];
+  const seq = useRegisterLine(id).data?.seq;
   const borrowed = isBorrowed(item);
   return (
     <>
-      <Group caption="Details">
-        {Object.entries(details).map(([label, value]) =>
+      <Group caption={i18n.t('Details')}>
+        {details.map(([label, value]) =>
           value ? <Row key={label} label={label} value={value} /> : null,
         )}
       </Group>
-      <Group caption="Origin">
+      <Group caption={i18n.t('Origin')}>
         {consignor ? (
           <Row
-            label="Consignor"
+            label={i18n.t('Consignor')}
             value={consignor.label}
             onPress={() => go('Consignor', { id: consignor.value })}
           />
         ) : (
           <Row
-            label="Owner"
+            label={i18n.t({ id: 'Owner (of a piece)', message: 'Owner' })}
             value={
               borrowed
-                ? 'Another shop'
+                ? i18n.t('Another shop')
                 : consignorId
-                  ? 'A consignor'
-                  : 'The shop'
+                  ? i18n.t('A consignor')
+                  : i18n.t('The shop')
             }
           />
         )}
         {!consignorId && (
           <Row
-            label="Purchase price"
+            label={i18n.t('Purchase price')}
             value={
-              purchasePrice === null ? 'Not known' : formatMoney(purchasePrice)
+              purchasePrice === null
+                ? i18n.t('Not known')
+                : i18n.money(purchasePrice)
             }
           />
         )}
         <Row
-          label="VAT"
+          label={i18n.t('VAT')}
           value={
             consignorId
-              ? 'On the commission'
+              ? i18n.t('On the commission')
               : vatSchemeNames(i18n)[item.vatScheme ?? shop.vatMode]
           }
         />
         <Row
-          label="Entered"
-          value={formatInstant(item.createdAt, shop.timeZone)}
+          label={i18n.t('Entered')}
+          value={i18n.instant(item.createdAt, shop.timeZone)}
         />
         {lotId && (
-          <Row label="Purchase lot" onPress={() => go('Lot', { id: lotId })} />
+          <Row
+            label={i18n.t('Purchase lot')}
+            onPress={() => go('Lot', { id: lotId })}
+          />
         )}
         {!borrowed && (
           <Row
-            label="Police register line"
+            label={i18n.t('Police register line')}
+            value={seq ? i18n.t('No. {seq}', { seq }) : undefined}
             onPress={() => go('RegisterLine', { id })}
           />
         )}

@@ -2,7 +2,6 @@ import type { JSX } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { conditionNames, vatSchemeNames } from '@consign/domain/items/names';
-import { formatMoney } from '@consign/domain/money/format';
 
 import {
   AmountField,
@@ -25,15 +24,18 @@ import { suggestedPrice } from '../stock-queries';
 
 import { ConsignorField } from './ConsignorField';
 
-const owners = optionsOf({ own: 'Own', consigned: 'Consigned' });
-
 interface Props {
   isNew: boolean;
   /** A piece that is sold or lent keeps its owner. */
-  ownerIsFixed: boolean;
+  ownerIsFixed?: boolean;
+  priceIsFixed?: boolean;
 }
 
-export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
+export function ItemFormFields({
+  isNew,
+  ownerIsFixed,
+  priceIsFixed,
+}: Props): JSX.Element {
   const { control, setFocus, formState } = useFormContext<ItemValues>();
   const [ownership, code] = useWatch({ control, name: ['ownership', 'code'] });
   const { vatMode } = useShop();
@@ -50,76 +52,108 @@ export function ItemFormFields({ isNew, ownerIsFixed }: Props): JSX.Element {
         <TextField
           control={control}
           name="title"
-          label="Title"
+          label={i18n.t('Title')}
           autoFocus={isNew}
           {...enterGoesTo('brand')}
         />
         <TextField
           control={control}
           name="brand"
-          label="Brand"
+          label={i18n.t('Brand')}
           kind="name"
           {...enterGoesTo('size')}
         />
         <TextField
           control={control}
           name="size"
-          label="Size"
+          label={i18n.t('Size')}
           kind="code"
           {...enterGoesTo('salePrice')}
         />
         <ChoiceField
           control={control}
           name="condition"
-          label="Condition"
+          label={i18n.t('Condition')}
           options={optionsOf(conditionNames(i18n))}
         />
-        <AmountField control={control} name="salePrice" label="Sale price" />
-        <SuggestedPrice />
+        {!priceIsFixed && (
+          <>
+            <AmountField
+              control={control}
+              name="salePrice"
+              label={i18n.t('Sale price')}
+            />
+            <SuggestedPrice />
+          </>
+        )}
       </Group>
       <Group>
         {!ownerIsFixed && (
           <ChoiceField
             control={control}
             name="ownership"
-            label="Ownership"
-            options={owners}
+            label={i18n.t('Ownership')}
+            options={optionsOf({
+              own: i18n.t({ id: 'Own (piece)', message: 'Own' }),
+              consigned: i18n.t('Consigned'),
+            })}
           />
         )}
         {own && (
           <AmountField
             control={control}
             name="purchasePrice"
-            label="Purchase price"
+            label={i18n.t('Purchase price')}
           />
         )}
         {own && (
           <PickerField
             control={control}
             name="vatScheme"
-            label="VAT scheme"
-            noneLabel={`Shop’s setting (${vatMode})`}
+            label={i18n.t('VAT scheme')}
+            noneLabel={
+              vatMode === 'margin'
+                ? i18n.t('Shop’s setting (margin)')
+                : i18n.t('Shop’s setting (standard)')
+            }
             options={optionsOf(vatSchemeNames(i18n))}
           />
         )}
         {!own && !ownerIsFixed && <ConsignorField />}
         <Fold
-          label="It already has a barcode"
+          label={i18n.t('It already has a barcode')}
           open={Boolean(code || formState.errors.code)}
         >
           <TextField
             control={control}
             name="code"
-            label="Earlier barcode"
+            label={i18n.t('Earlier barcode')}
             kind="code"
-            hint="The till finds the piece by this code too."
+            hint={i18n.t('The till finds the piece by this code too.')}
           />
         </Fold>
+        {isNew && (
+          <Fold
+            label={i18n.t('It has marks or a serial number')}
+            open={Boolean(formState.errors.entry?.marks)}
+          >
+            <TextField
+              control={control}
+              name="entry.marks"
+              label={i18n.t('Marks or serial number')}
+              hint={i18n.t(
+                'A signature, monogram or number, for the police register.',
+              )}
+            />
+          </Fold>
+        )}
       </Group>
       {isNew && own && (
         <Group
-          caption="For the police register"
-          footer="Leave empty what you do not know. It can be added later, as a correction."
+          caption={i18n.t('For the police register')}
+          footer={i18n.t(
+            'Leave empty what you do not know. It can be added later, as a correction.',
+          )}
         >
           <SellerFields />
         </Group>
@@ -141,9 +175,9 @@ function SuggestedPrice() {
   return (
     <Row
       tone="tint"
-      label="Use suggested price"
-      detail="From your sales of this brand and condition"
-      value={formatMoney(price)}
+      label={i18n.t('Use suggested price')}
+      detail={i18n.t('From your sales of this brand and condition')}
+      value={i18n.money(price)}
       valueTone="tint"
       onPress={() =>
         setValue('salePrice', price, {

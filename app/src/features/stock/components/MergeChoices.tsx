@@ -1,11 +1,10 @@
 import { type JSX, useState } from 'react';
 
-import { mergeProblem, type MergeRequest } from '@consign/domain/items/merge';
-import { conditionNames, vatSchemeNames } from '@consign/domain/items/names';
+import { mergeableFields, mergeProblem } from '@consign/domain/items/merge';
+import { fieldLabels, fieldText } from '@consign/domain/items/names';
 import { type Item, MAX_PHOTOS } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
-import { counted } from '@consign/domain/text/words';
 
+import { errorMessage } from '@app/api/errors';
 import { Banner } from '@app/components/Banner/Banner';
 import { Group } from '@app/components/Group/Group';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
@@ -17,29 +16,8 @@ import { goInstead } from '@app/navigation/navigate';
 
 import { StockRow } from './StockRow';
 
-type Field = Exclude<keyof MergeRequest['fields'], 'photos'>;
-
-const fields: [Field, string, (item: Item) => string | null | false][] = [
-  ['title', 'Title', item => item.title],
-  ['brand', 'Brand', item => item.brand],
-  ['size', 'Size', item => item.size],
-  [
-    'condition',
-    'Condition',
-    item => item.condition && conditionNames(i18n)[item.condition],
-  ],
-  ['salePrice', 'Sale price', item => formatMoney(item.salePrice)],
-  [
-    'purchasePrice',
-    'Purchase price',
-    item => item.purchasePrice !== null && formatMoney(item.purchasePrice),
-  ],
-  [
-    'vatScheme',
-    'VAT scheme',
-    item => item.vatScheme && vatSchemeNames(i18n)[item.vatScheme],
-  ],
-];
+const fields = mergeableFields.keyof().exclude(['photos']).options;
+type Field = (typeof fields)[number];
 
 /** Which record stays, and which value it takes wherever the two differ. */
 export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
@@ -52,14 +30,12 @@ export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
   const problem = mergeProblem(kept, other);
   // Until the user chooses, a known value wins over an empty one.
   const differences = fields
-    .filter(([name]) => kept[name] !== other[name])
-    .map(([name, label, show]) => ({
+    .filter(name => kept[name] !== other[name])
+    .map(name => ({
       name,
-      label,
-      show,
       chosen:
         pair.find(item => item.id === takenFrom[name]) ??
-        (show(kept) ? kept : other),
+        (fieldText(i18n, kept, name) ? kept : other),
     }));
 
   async function save() {
@@ -75,16 +51,21 @@ export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
         photos: photos.slice(0, MAX_PHOTOS),
       },
     });
-    toast('Merged');
+    toast(i18n.t('Merged'));
     goInstead('Item', { id: kept.id });
   }
 
   return (
-    <ModalScreen saveLabel="Merge" onSave={problem ? undefined : save}>
-      {problem && <Banner message={problem.message} />}
+    <ModalScreen
+      saveLabel={i18n.t('Merge')}
+      onSave={problem ? undefined : save}
+    >
+      {problem && <Banner message={errorMessage(problem)} />}
       <Group
-        caption="Record to keep"
-        footer="This cannot be undone. Both labels will find the kept piece, and both police register lines stay."
+        caption={i18n.t('Record to keep')}
+        footer={i18n.t(
+          'This cannot be undone. Both labels will find the kept piece, and both police register lines stay.',
+        )}
       >
         {pair.map(item => (
           <StockRow
@@ -97,12 +78,12 @@ export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
         ))}
       </Group>
       {!problem &&
-        differences.map(({ name, label, show, chosen }) => (
-          <Group key={name} caption={label}>
+        differences.map(({ name, chosen }) => (
+          <Group key={name} caption={fieldLabels(i18n)[name]}>
             {pair.map(item => (
               <Row
                 key={item.id}
-                label={show(item) || 'Not set'}
+                label={fieldText(i18n, item, name) ?? i18n.t('Not set')}
                 checked={item === chosen}
                 onPress={() => setTakenFrom({ ...takenFrom, [name]: item.id })}
               />
@@ -110,10 +91,13 @@ export function MergeChoices({ pair }: { pair: [Item, Item] }): JSX.Element {
           </Group>
         ))}
       {!problem && other.photos.length > 0 && (
-        <Group caption="Photos">
+        <Group caption={i18n.t('Photos')}>
           <Row
             role="checkbox"
-            label={`Keep the other record’s ${counted(other.photos.length, 'photo')}`}
+            label={i18n.t(
+              '{count, plural, one {Keep the other record’s # photo} other {Keep the other record’s # photos}}',
+              { count: other.photos.length },
+            )}
             checked={keepPhotos}
             onPress={() => setKeepPhotos(!keepPhotos)}
           />

@@ -1,13 +1,12 @@
 import type { JSX } from 'react';
 
 import { listPriceChanges } from '@consign/domain/items/routes';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 
 /** Only the server keeps this log, so it is left out when offline. */
 export function PriceChanges({
@@ -20,12 +19,15 @@ export function PriceChanges({
     ?.priceChanges;
   if (!changes?.length) return null;
   return (
-    <Group caption="Price changes">
+    <Group caption={i18n.t('Price changes')}>
       {changes.map((change, index) => (
         <Row
           key={changes.length - index}
-          label={`${formatMoney(change.oldPrice)} to ${formatMoney(change.newPrice)}`}
-          detail={formatInstant(change.changedAt, timeZone)}
+          label={i18n.t('{oldPrice} to {newPrice}', {
+            oldPrice: i18n.money(change.oldPrice),
+            newPrice: i18n.money(change.newPrice),
+          })}
+          detail={i18n.instant(change.changedAt, timeZone)}
           value={change.userName}
         />
       ))}

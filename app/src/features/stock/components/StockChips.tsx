@@ -1,7 +1,6 @@
 import { type JSX, useState } from 'react';
 
 import { statusNames } from '@consign/domain/items/names';
-import { formatDay } from '@consign/domain/time/format';
 
 import { Chip, Chips } from '@app/components/Chips/Chips';
 import { FilterChip } from '@app/components/Chips/FilterChip';
@@ -15,9 +14,8 @@ import type { StockFilters } from '../params';
 import { filteredDays, filteredStatus, usedValues } from '../stock-queries';
 
 // Marketplace orders have their own screen until they enter stock.
-const statuses = optionsOf(statusNames(i18n)).filter(
-  ({ value }) => value !== 'to_receive',
-);
+const statuses = () =>
+  optionsOf(statusNames(i18n)).filter(({ value }) => value !== 'to_receive');
 
 export const NO_FILTERS: StockFilters = {
   status: undefined,
@@ -29,9 +27,9 @@ export const NO_FILTERS: StockFilters = {
 };
 
 function datesLabel({ from, to }: StockFilters) {
-  if (from && to) return `${formatDay(from)} – ${formatDay(to)}`;
-  if (from) return `From ${formatDay(from)}`;
-  return to ? `Until ${formatDay(to)}` : 'Date';
+  if (from && to) return `${i18n.day(from)} – ${i18n.day(to)}`;
+  if (from) return i18n.t('From {day}', { day: i18n.day(from) });
+  return to ? i18n.t('Until {day}', { day: i18n.day(to) }) : i18n.t('Date');
 }
 
 const useUsed = (column: 'brand' | 'size') =>
@@ -48,18 +46,26 @@ export function StockChips({ filters, onChange }: Props): JSX.Element {
   const [choosingDays, setChoosingDays] = useState(false);
   const days = filteredDays(filters);
   const lists = [
-    { name: 'brand', label: 'Brand', options: useUsed('brand') },
-    { name: 'size', label: 'Size', options: useUsed('size') },
-    { name: 'consignorId', label: 'Consignor', options: useConsignorOptions() },
+    { name: 'brand', label: i18n.t('Brand'), options: useUsed('brand') },
+    { name: 'size', label: i18n.t('Size'), options: useUsed('size') },
+    {
+      name: 'consignorId',
+      label: i18n.t('Consignor'),
+      options: useConsignorOptions(),
+    },
   ] as const;
   return (
     <Chips>
       {Object.values(filters).some(Boolean) && (
-        <Chip label="Reset" icon="close" onPress={() => onChange(NO_FILTERS)} />
+        <Chip
+          label={i18n.t('Reset')}
+          icon="close"
+          onPress={() => onChange(NO_FILTERS)}
+        />
       )}
       <FilterChip<string>
-        label="Status"
-        options={statuses}
+        label={i18n.t('Status')}
+        options={statuses()}
         value={filteredStatus(filters)}
         onChange={status =>
           onChange({
@@ -83,8 +89,8 @@ export function StockChips({ filters, onChange }: Props): JSX.Element {
       />
       {choosingDays && (
         <DaysPopup
-          title="Date"
-          saveLabel="Show"
+          title={i18n.t('Date')}
+          saveLabel={i18n.t('Show')}
           days={days}
           onSave={onChange}
           onClose={() => setChoosingDays(false)}

@@ -2,7 +2,6 @@ import { type ComponentProps, type JSX, memo } from 'react';
 
 import { itemFacts, statusName } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
@@ -21,8 +20,11 @@ export const StockRow = memo(function Row({
   return (
     <ItemRow
       title={item.title}
-      facts={[...itemFacts(i18n, item), item.consignorId && 'Consigned']}
-      price={formatMoney(item.soldPrice ?? item.salePrice)}
+      facts={[
+        ...itemFacts(i18n, item),
+        item.consignorId && i18n.t('Consigned'),
+      ]}
+      price={i18n.money(item.soldPrice ?? item.salePrice)}
       thumbnail={<ItemThumbnail item={item} />}
       badge={ordinary ? undefined : { label: statusName(i18n, item), tone }}
       onPress={() => go('Item', { id: item.id })}

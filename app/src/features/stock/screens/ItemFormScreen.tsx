@@ -4,26 +4,29 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 
 import { id as idField } from '@consign/domain/api/fields';
-import { changedFields } from '@consign/domain/items/drafts';
+import { blankFields } from '@consign/domain/items/concurrent-edits';
+import { changedFields, fieldsOf } from '@consign/domain/items/drafts';
 import { isOnShelf } from '@consign/domain/items/give-back';
 import type { Item } from '@consign/domain/items/schemas';
-import { counted } from '@consign/domain/text/words';
 
 import { newId } from '@app/api/ids';
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
+import { tell } from '@app/components/Dialog/dialogs';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { PendingModal } from '@app/components/Modal/PendingModal';
 import { useSaving } from '@app/components/Modal/useSaving';
 import { toast } from '@app/components/Toast/toast';
+import { localDb } from '@app/db/current';
 import { getItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { saveItems } from '@app/db/writes';
+import { i18n } from '@app/language/i18n';
 import { go, goBack, goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { ItemFormFields } from '../components/ItemFormFields';
-import { NO_SUCH_PIECE, useItem } from '../hooks/useItem';
+import { noSuchPiece, useItem } from '../hooks/useItem';
 import {
   type CheckedValues,
   draftFields,
@@ -33,6 +36,7 @@ import {
   prefilledValues,
   valuesOf,
 } from '../item-form';
+import { offerToBalanceLot } from '../lot-costs';
 import type { ItemPrefill } from '../params';
 
 export function ItemFormScreen({
@@ -43,7 +47,11 @@ export function ItemFormScreen({
   if (!id) return <NewPiece prefill={prefill} />;
   if (query.data) return <EditPiece key={id} item={query.data} />;
   return (
-    <PendingModal title="Edit piece" query={query} missing={NO_SUCH_PIECE} />
+    <PendingModal
+      title={i18n.t('Edit piece')}
+      query={query}
+      missing={noSuchPiece()}
+    />
   );
 }
 
@@ -56,21 +64,32 @@ function EditPiece({ item }: { item: Item }) {
   });
 
   async function save(values: CheckedValues) {
-    const changes = changedFields(draftFields(opened), draftFields(values));
-    await saveItems([{ id: item.id, ...changes }]);
+    const base = fieldsOf(draftFields(opened));
+    const changes = changedFields(base, draftFields(values));
+    await saveItems([{ id: item.id, ...changes, base }]);
+    if (item.lotId && 'purchasePrice' in changes)
+      await offerToBalanceLot(item.lotId, item.id);
     goBack();
   }
   return (
     <ModalScreen
-      title="Edit piece"
+      title={i18n.t('Edit piece')}
       dirty={form.formState.isDirty}
       onSave={form.handleSubmit(save)}
     >
       {item.popUpId && (
-        <Banner message="This piece is part of a pop-up. Changes apply in this shop only." />
+        <Banner
+          message={i18n.t(
+            'This piece is part of a pop-up. Changes apply in this shop only.',
+          )}
+        />
       )}
       <FormProvider {...form}>
-        <ItemFormFields isNew={false} ownerIsFixed={!isOnShelf(item)} />
+        <ItemFormFields
+          isNew={false}
+          ownerIsFixed={!isOnShelf(item)}
+          priceIsFixed={item.status === 'sold'}
+        />
       </FormProvider>
     </ModalScreen>
   );
@@ -78,6 +97,8 @@ function EditPiece({ item }: { item: Item }) {
 
 function NewPiece({ prefill }: { prefill: ItemPrefill }) {
   const givenId = idField.safeParse(prefill.newId).data;
+  // Kept through a failed save, which may have reached the server.
+  const [nextId, setNextId] = useState(newId);
   const [batch, setBatch] = useState<Item[]>([]);
   const form = useForm({
     resolver: zodResolver(itemForm),
@@ -94,19 +115,36 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
     saveItems([
       {
         ...draftFields(values),
-        id: givenId ?? newId(),
+        id: givenId ?? nextId,
         source: prefilledSource(prefill),
+        base: givenId ? blankFields : undefined,
       },
     ]);
   const saveAndClose = form.handleSubmit(async values => {
+    const [entered] = givenId ? await getItems(await localDb(), [givenId]) : [];
     const [item] = await add(values);
+    if (entered) {
+      await tell({
+        title: i18n.t('This piece is in stock already'),
+        message: i18n.t(
+          'Someone else checked this order first, and their values stay. Where yours differ, the piece lists them.',
+        ),
+      });
+      return goInstead('Item', { id: entered.id });
+    }
     if (item && !givenId && !last) return goInstead('Item', { id: item.id });
-    toast(`${counted(batch.length + 1, 'piece')} added to stock`);
+    toast(
+      i18n.t(
+        '{count, plural, one {# piece added to stock} other {# pieces added to stock}}',
+        { count: batch.length + 1 },
+      ),
+    );
     goBack();
   });
   const next = useSaving(
     form.handleSubmit(async values => {
       setBatch([...batch, ...(await add(values))]);
+      setNextId(newId());
       form.reset(nextInBatch(values));
     }),
   );
@@ -114,7 +152,7 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
   return (
     <ModalScreen
       dirty={isDirty}
-      cancelLabel={last && !isDirty ? 'Done' : 'Cancel'}
+      cancelLabel={last && !isDirty ? i18n.t('Done') : i18n.t('Cancel')}
       onSave={last && !isDirty ? goBack : saveAndClose}
       saving={next.saving}
       error={next.failure}
@@ -125,7 +163,7 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
             <Button
               kind="secondary"
               icon="batch"
-              label="Save and add another"
+              label={i18n.t('Save and add another')}
               busy={next.saving}
               onPress={next.save}
             />
@@ -134,7 +172,7 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
       }
     >
       <FormProvider {...form}>
-        <ItemFormFields isNew ownerIsFixed={false} />
+        <ItemFormFields isNew />
       </FormProvider>
     </ModalScreen>
   );
@@ -154,11 +192,16 @@ function BatchSoFar({ batch }: { batch: Item[] }) {
     <Banner
       flush
       tone="success"
-      message={`${batch.at(-1)?.title} is in stock.`}
+      message={i18n.t('{title} is in stock.', {
+        title: batch.at(-1)?.title ?? '',
+      })}
       action={
         unlabelled.length > 0
           ? {
-              label: `Print ${counted(unlabelled.length, 'label')}`,
+              label: i18n.t(
+                '{count, plural, one {Print # label} other {Print # labels}}',
+                { count: unlabelled.length },
+              ),
               onPress: () => go('PrintLabels', { ids: unlabelled.join() }),
             }
           : undefined

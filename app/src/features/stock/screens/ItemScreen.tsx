@@ -1,32 +1,64 @@
 import type { JSX } from 'react';
 
 import { isOnShelf } from '@consign/domain/items/give-back';
-import type { Item } from '@consign/domain/items/schemas';
+import { writeOffNames } from '@consign/domain/items/names';
+import { type Item, writeOffReason } from '@consign/domain/items/schemas';
 
-import { confirm } from '@app/components/Dialog/dialogs';
+import { choose, confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { toast, toastError } from '@app/components/Toast/toast';
-import { saveGiveBack } from '@app/db/writes';
+import { saveGiveBack, saveWriteOff } from '@app/db/writes';
 import { PhotoGallery } from '@app/features/photos/components/PhotoGallery';
+import { Clashes } from '@app/features/sync/components/Clashes';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { ItemFacts, ItemStanding } from '../components/ItemFacts';
 import { PriceChanges } from '../components/PriceChanges';
-import { NO_SUCH_PIECE, useItem } from '../hooks/useItem';
+import { noSuchPiece, useItem } from '../hooks/useItem';
 
 async function giveBack(item: Item) {
   const sure = await confirm({
-    title: `Give “${item.title}” back?`,
-    message: 'It leaves the stock for good and can no longer be sold.',
-    confirmLabel: 'Give back',
+    title: i18n.t('Give “{title}” back?', { title: item.title }),
+    message: i18n.t('It leaves the stock for good and can no longer be sold.'),
+    confirmLabel: i18n.t('Give back'),
     destructive: true,
   });
   if (!sure) return;
-  await saveGiveBack(item.id).then(() => toast('Given back'), toastError);
+  await saveGiveBack(item.id).then(
+    () => toast(i18n.t('Given back')),
+    toastError,
+  );
+}
+
+const putBack = (id: string) =>
+  saveWriteOff(id, null).then(() => toast(i18n.t('Back in stock')), toastError);
+
+async function writeOff({ id, title, consignorId }: Item) {
+  const names = writeOffNames(i18n);
+  const reason = await choose({
+    title: i18n.t('Write “{title}” off?', { title }),
+    message: consignorId
+      ? i18n.t(
+          'It leaves the stock with no sale. Its consignor is credited nothing.',
+        )
+      : i18n.t(
+          'It leaves the stock with no sale. Its police register line stays.',
+        ),
+    choices: writeOffReason.options.map(value => ({
+      value,
+      label: names[value],
+    })),
+  });
+  if (!reason) return;
+  await saveWriteOff(id, reason).then(
+    () => toast(i18n.t('Written off'), { onUndo: () => putBack(id) }),
+    toastError,
+  );
 }
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): JSX.Element {
@@ -41,17 +73,18 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): JSX.Element {
           ? [
               {
                 icon: 'edit',
-                label: 'Edit',
+                label: i18n.t('Edit'),
                 onPress: () => go('ItemForm', { id }),
               },
             ]
           : []
       }
     >
-      <Loaded query={query} isEmpty={item => !item} empty={NO_SUCH_PIECE}>
+      <Loaded query={query} isEmpty={item => !item} empty={noSuchPiece()}>
         {item =>
           item && (
             <>
+              <Clashes itemId={id} />
               <PhotoGallery photos={item.photos} />
               <ItemStanding item={item} />
               <ItemFacts item={item} />
@@ -60,16 +93,30 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): JSX.Element {
                 <Group>
                   <Row
                     tone="tint"
-                    label="Merge with another record"
+                    label={i18n.t('Merge with another record')}
                     onPress={() => go('MergeItems', { id })}
                   />
                   {item.ownership === 'consigned' && (
                     <Row
                       tone="danger"
-                      label="Give back to consignor"
+                      label={i18n.t('Give back to consignor')}
                       onPress={() => giveBack(item)}
                     />
                   )}
+                  <Row
+                    tone="danger"
+                    label={i18n.t('Write off')}
+                    onPress={() => writeOff(item)}
+                  />
+                </Group>
+              )}
+              {item.status === 'written_off' && (
+                <Group>
+                  <Row
+                    tone="tint"
+                    label={i18n.t('Put back in stock')}
+                    onPress={() => putBack(id)}
+                  />
                 </Group>
               )}
             </>

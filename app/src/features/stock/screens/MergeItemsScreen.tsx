@@ -7,11 +7,12 @@ import { PendingModal } from '@app/components/Modal/PendingModal';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { itemsWhere } from '@app/db/record-source';
 import { RecordList } from '@app/features/sync/components/RecordList';
+import { i18n } from '@app/language/i18n';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { MergeChoices } from '../components/MergeChoices';
 import { StockRow } from '../components/StockRow';
-import { NO_SUCH_PIECE, useItem } from '../hooks/useItem';
+import { noSuchPiece, useItem } from '../hooks/useItem';
 import { textClause } from '../stock-queries';
 
 export function MergeItemsScreen({
@@ -32,7 +33,7 @@ export function MergeItemsScreen({
     );
   }
   return (
-    <PendingModal query={first.data ? second : first} missing={NO_SUCH_PIECE} />
+    <PendingModal query={first.data ? second : first} missing={noSuchPiece()} />
   );
 }
 
@@ -47,7 +48,7 @@ function PickOther({
   return (
     <ModalScreen scroll={false}>
       <SearchField
-        label="Search for the other record"
+        label={i18n.t('Search for the other record')}
         value={text}
         onChangeText={setText}
       />
@@ -57,10 +58,11 @@ function PickOther({
           ['consignor_id IS ?', item.consignorId],
           textClause(text),
         )}
-        caption={() => `Same piece as ${item.title}`}
+        caption={() => i18n.t('Same piece as {title}', { title: item.title })}
         empty={{
-          message:
+          message: i18n.t(
             'No other piece in stock matches. Both must have the same owner.',
+          ),
         }}
         renderRecord={other => (
           <StockRow item={other} query={text} onPress={() => onPick(other)} />

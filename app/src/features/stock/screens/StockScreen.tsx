@@ -1,7 +1,6 @@
 import { type JSX, useState } from 'react';
 
 import type { Item } from '@consign/domain/items/schemas';
-import { counted } from '@consign/domain/text/words';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
@@ -18,6 +17,7 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
 import { RecordList } from '@app/features/sync/components/RecordList';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -25,12 +25,17 @@ import { NO_FILTERS, StockChips } from '../components/StockChips';
 import { StockRow } from '../components/StockRow';
 import { stockSource } from '../stock-queries';
 
-const NO_STOCK: NoticeProps = {
+const noStock = (): NoticeProps => ({
   icon: 'stock',
-  title: 'No pieces yet',
-  message: 'Each piece gets its own label and a line in the police register.',
-  action: { label: 'Add the first piece', onPress: () => go('ItemForm') },
-};
+  title: i18n.t('No pieces yet'),
+  message: i18n.t(
+    'Each piece gets its own label and a line in the police register.',
+  ),
+  action: {
+    label: i18n.t('Add the first piece'),
+    onPress: () => go('ItemForm'),
+  },
+});
 
 export function StockScreen({
   route,
@@ -63,31 +68,35 @@ export function StockScreen({
     ? [
         {
           icon: 'close',
-          label: 'Stop selecting',
+          label: i18n.t('Stop selecting'),
           onPress: () => setSelected(null),
         },
       ]
     : [
         {
           icon: 'import',
-          label: 'Import stock',
+          label: i18n.t('Import stock'),
           onPress: () => go('ImportStock'),
         },
         {
           icon: 'select',
-          label: 'Select pieces',
+          label: i18n.t('Select pieces'),
           disabled: isBare,
           onPress: () => setSelected([]),
         },
-        { icon: 'add', label: 'Add a piece', onPress: () => go('ItemForm') },
+        {
+          icon: 'add',
+          label: i18n.t('Add a piece'),
+          onPress: () => go('ItemForm'),
+        },
       ];
   const noMatch: NoticeProps = {
     icon: 'find',
     message: text
-      ? 'No piece matches. Try fewer letters.'
-      : 'No piece matches these filters.',
+      ? i18n.t('No piece matches. Try fewer letters.')
+      : i18n.t('No piece matches these filters.'),
     action: {
-      label: 'Look among all pieces',
+      label: i18n.t('Look among all pieces'),
       onPress: () => navigation.setParams({ ...NO_FILTERS, status: 'all' }),
     },
   };
@@ -101,7 +110,7 @@ export function StockScreen({
         isBare === false && (
           <>
             <SearchField
-              label="Search stock"
+              label={i18n.t('Search stock')}
               value={text}
               onChangeText={setText}
               submitBehavior="submit"
@@ -120,10 +129,12 @@ export function StockScreen({
       <FirstSyncBanner />
       <RecordList<Item>
         source={stockSource(filters, text, timeZone)}
-        caption={count => counted(count, 'piece')}
+        caption={count =>
+          i18n.t('{count, plural, one {# piece} other {# pieces}}', { count })
+        }
         empty={
           isBare
-            ? NO_STOCK
+            ? noStock()
             : { ...noMatch, ...(seesAll && { action: undefined }) }
         }
         header={
@@ -132,8 +143,8 @@ export function StockScreen({
               <Row
                 icon="import"
                 iconColor="orange"
-                label="Start from a spreadsheet"
-                detail="A CSV file from Excel, Sheets or Shopify"
+                label={i18n.t('Start from a spreadsheet')}
+                detail={i18n.t('A CSV file from Excel, Sheets or Shopify')}
                 onPress={() => go('ImportStock')}
               />
             </Group>
@@ -162,7 +173,7 @@ function SelectionBar({ ids, onDone }: { ids: string[]; onDone: () => void }) {
         <Button
           kind="secondary"
           icon="merge"
-          label="Merge two"
+          label={i18n.t('Merge two')}
           disabled={ids.length !== 2}
           onPress={() => {
             onDone();
@@ -172,8 +183,11 @@ function SelectionBar({ ids, onDone }: { ids: string[]; onDone: () => void }) {
         <Button
           label={
             ids.length
-              ? `Print ${counted(ids.length, 'label')}`
-              : 'Print labels'
+              ? i18n.t(
+                  '{count, plural, one {Print # label} other {Print # labels}}',
+                  { count: ids.length },
+                )
+              : i18n.t('Print labels')
           }
           disabled={ids.length === 0}
           onPress={() => {

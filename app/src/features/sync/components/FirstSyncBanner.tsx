@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 
 import { Banner } from '@app/components/Banner/Banner';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 
 /** Says why a piece may not be found yet. */
@@ -13,7 +14,10 @@ export function FirstSyncBanner(): JSX.Element | null {
     <Banner
       tone="tint"
       icon="syncing"
-      message={`Downloading the stock: ${progress}%. Some pieces are not here yet.`}
+      message={i18n.t(
+        'Downloading the stock: {percent}. Some pieces are not here yet.',
+        { percent: i18n.percent(progress) },
+      )}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
   type RecordSource,
 } from '@app/db/record-source';
 import { useLocalQuery } from '@app/db/useLocalQuery';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 
 const PAGE = 60;
@@ -73,7 +74,7 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
       keyOf={String}
       renderRow={renderRow}
       caption={shown && caption?.(shown.count)}
-      empty={filling ? STILL_SYNCING : empty}
+      empty={filling ? stillSyncing() : empty}
       onEndReached={() =>
         setScrolled({ listed, reach: (places?.length ?? 0) + STRIDE })
       }
@@ -81,10 +82,12 @@ export function RecordList<T>(props: Props<T>): JSX.Element {
   );
 }
 
-const STILL_SYNCING: NoticeProps = {
+const stillSyncing = (): NoticeProps => ({
   icon: 'syncing',
-  message: 'This device has not received the whole shop yet. Stay connected.',
-};
+  message: i18n.t(
+    'This device has not received the whole shop yet. Stay connected.',
+  ),
+});
 
 function LaterRow<T>({
   source,

@@ -1,53 +1,70 @@
 import type { JSX } from 'react';
 
-import { formatInstant } from '@consign/domain/time/format';
+import { explain } from '@consign/domain/language/reason';
 
-import { choose, confirm } from '@app/components/Dialog/dialogs';
+import { type Choice, choose, confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
-import { listUnsent, type UnsentWrite } from '@app/db/outbox';
+import { listUnsent, type UnsentKind, type UnsentWrite } from '@app/db/outbox';
 import { useLocalQuery } from '@app/db/useLocalQuery';
-import { discardRefused, retryRefused } from '@app/db/writes';
+import {
+  discardOffered,
+  discardRefused,
+  insistOnCorrection,
+  retryRefused,
+  sendOffered,
+} from '@app/db/writes';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
 const SHOWN = 50;
 
-function useUnsent(state: 'waiting' | 'refused') {
-  const count = useAppSelector(({ sync }) => sync[state]);
-  const { data: writes = [] } = useLocalQuery(['unsent', state], db =>
-    listUnsent(db, state, SHOWN),
+function useUnsent(kind: UnsentKind) {
+  const count = useAppSelector(({ sync }) =>
+    kind === 'refused' ? sync.refused - sync.offered : sync[kind],
+  );
+  const { data: writes = [] } = useLocalQuery(['unsent', kind], db =>
+    listUnsent(db, kind, SHOWN),
   );
   return {
     writes,
-    rest: count > SHOWN && <Row label={`And ${count - SHOWN} more`} />,
+    rest: count > SHOWN && (
+      <Row label={i18n.t('And {count} more', { count: count - SHOWN })} />
+    ),
   };
 }
 
-async function decide({ id, label, code, reason }: UnsentWrite) {
-  const action = await choose({
-    title: label,
-    message: reason ?? undefined,
-    choices: [
-      ...(code === 'plan_limit'
-        ? [{ value: 'plans', label: 'See plans' }]
-        : []),
-      { value: 'retry', label: 'Try again' },
-      { value: 'discard', label: 'Discard', kind: 'danger' },
-    ],
-  });
-  if (action === 'plans') go('Plan');
-  if (action === 'retry') await retryRefused(id);
-  if (action !== 'discard') return;
+async function discard({ id }: UnsentWrite) {
   const sure = await confirm({
-    title: 'Discard this change?',
-    message: 'It is only on this device. A piece that it added goes too.',
-    confirmLabel: 'Discard',
+    title: i18n.t('Discard this change?'),
+    message: i18n.t(
+      'It is only on this device. A piece that it added goes too.',
+    ),
+    confirmLabel: i18n.t('Discard'),
     destructive: true,
   });
   if (sure) await discardRefused(id);
+}
+
+async function decide(write: UnsentWrite) {
+  const { id, label, code, reason } = write;
+  const choices: Choice<() => unknown>[] = [
+    code === 'line_corrected'
+      ? { value: () => insistOnCorrection(id), label: i18n.t('Use mine') }
+      : { value: () => retryRefused(id), label: i18n.t('Try again') },
+    { value: () => discard(write), label: i18n.t('Discard'), kind: 'danger' },
+  ];
+  if (code === 'plan_limit')
+    choices.unshift({ value: () => go('Plan'), label: i18n.t('See plans') });
+  const act = await choose({
+    title: explain(i18n, label),
+    message: reason ? explain(i18n, reason) : undefined,
+    choices,
+  });
+  await act?.();
 }
 
 export function RefusedWrites(): JSX.Element | null {
@@ -55,25 +72,71 @@ export function RefusedWrites(): JSX.Element | null {
   if (writes.length === 0) return null;
   return (
     <Group
-      caption="Refused by the server"
-      footer="These stay on this device until you decide. They hold nothing else up."
+      caption={i18n.t('Refused by the server')}
+      footer={i18n.t(
+        'These stay on this device until you decide. They hold nothing else up.',
+      )}
     >
       {writes.map(write => (
         <Row
           key={write.id}
-          label={write.label}
-          detail={write.reason ?? undefined}
+          label={explain(i18n, write.label)}
+          detail={write.reason ? explain(i18n, write.reason) : undefined}
           onPress={() => decide(write).catch(toastError)}
         />
       ))}
       {rest}
       {writes.length > 1 && (
         <Row
-          label="Try them all again"
+          label={i18n.t('Try them all again')}
           tone="tint"
           onPress={() => retryRefused().catch(toastError)}
         />
       )}
+    </Group>
+  );
+}
+
+async function discardAllOffered() {
+  const sure = await confirm({
+    title: i18n.t('Discard all of these?'),
+    message: i18n.t(
+      'This device may hold the only copy, police register lines included.',
+    ),
+    confirmLabel: i18n.t('Discard'),
+    destructive: true,
+  });
+  if (sure) await discardOffered();
+}
+
+export function OfferedWrites(): JSX.Element | null {
+  const { writes, rest } = useUnsent('offered');
+  if (writes.length === 0) return null;
+  return (
+    <Group
+      caption={i18n.t('Lost by the server')}
+      footer={i18n.t(
+        'The server was restored from a backup, and this device still holds these. Pieces keep their labels, and register lines get new numbers. Tap one to leave it out.',
+      )}
+    >
+      <Row
+        label={i18n.t('Send them back')}
+        tone="tint"
+        onPress={() => sendOffered().catch(toastError)}
+      />
+      {writes.map(write => (
+        <Row
+          key={write.id}
+          label={explain(i18n, write.label)}
+          onPress={() => discard(write).catch(toastError)}
+        />
+      ))}
+      {rest}
+      <Row
+        label={i18n.t('Discard them all')}
+        tone="danger"
+        onPress={() => discardAllOffered().catch(toastError)}
+      />
     </Group>
   );
 }
@@ -83,12 +146,12 @@ export function WaitingWrites(): JSX.Element | null {
   const { writes, rest } = useUnsent('waiting');
   if (writes.length === 0) return null;
   return (
-    <Group caption="Waiting to be sent">
+    <Group caption={i18n.t('Waiting to be sent')}>
       {writes.map(write => (
         <Row
           key={write.id}
-          label={write.label}
-          detail={formatInstant(write.queuedAt, timeZone)}
+          label={explain(i18n, write.label)}
+          detail={i18n.instant(write.queuedAt, timeZone)}
         />
       ))}
       {rest}

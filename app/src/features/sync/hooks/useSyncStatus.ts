@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import { useOnline } from '@app/api/online';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 
 import type { SyncState } from '../slice';
@@ -12,24 +13,45 @@ export interface SyncStatus {
 }
 
 function statusOf(sync: SyncState, online: boolean): SyncStatus {
-  const { waiting, refused, progress, filled, problem } = sync;
-  if (refused > 0) return { kind: 'attention', word: `${refused} refused` };
+  const { waiting, progress, filled, problem } = sync;
+  const refused = sync.refused - sync.offered;
+  const toCheck = sync.offered + sync.clashes + sync.lostSales;
+  if (refused > 0) {
+    const word = i18n.t(
+      '{refused, plural, one {# refused} other {# refused}}',
+      { refused },
+    );
+    return { kind: 'attention', word };
+  }
+  if (toCheck > 0) {
+    return {
+      kind: 'attention',
+      word: i18n.t('{count} to check', { count: toCheck }),
+    };
+  }
   if (!online) {
     return {
       kind: 'offline',
-      word: waiting > 0 ? `Offline, ${waiting} to send` : 'Offline',
+      word:
+        waiting > 0
+          ? i18n.t('Offline, {waiting} to send', { waiting })
+          : i18n.t('Offline'),
     };
   }
-  if (problem) return { kind: 'attention', word: 'Failed' };
+  if (problem)
+    return {
+      kind: 'attention',
+      word: i18n.t({ id: 'Failed (sync)', message: 'Failed' }),
+    };
   if (progress !== null) {
     return {
       kind: 'syncing',
-      word: `Syncing ${progress}%`,
+      word: i18n.t('Syncing {percent}', { percent: i18n.percent(progress) }),
     };
   }
   return waiting > 0 || !filled
-    ? { kind: 'syncing', word: 'Syncing' }
-    : { kind: 'synced', word: 'Up to date' };
+    ? { kind: 'syncing', word: i18n.t('Syncing') }
+    : { kind: 'synced', word: i18n.t('Up to date') };
 }
 
 export function useSyncStatus(): SyncStatus {

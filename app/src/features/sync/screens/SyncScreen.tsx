@@ -1,7 +1,5 @@
 import { type JSX, useState } from 'react';
 
-import { formatInstant } from '@consign/domain/time/format';
-
 import { useOnline } from '@app/api/online';
 import { Banner } from '@app/components/Banner/Banner';
 import { confirm } from '@app/components/Dialog/dialogs';
@@ -11,10 +9,19 @@ import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { downloadAgain, syncNow } from '@app/db/writes';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 
-import { RefusedWrites, WaitingWrites } from '../components/UnsentWrites';
+import { Clashes } from '../components/Clashes';
+import { LostSales } from '../components/LostSales';
+import {
+  OfferedWrites,
+  RefusedWrites,
+  WaitingWrites,
+} from '../components/UnsentWrites';
 import { useSyncStatus } from '../hooks/useSyncStatus';
+
+const WRONG_CLOCK_MS = 5 * 60_000;
 
 const tones = {
   synced: 'success',
@@ -25,10 +32,11 @@ const tones = {
 
 async function offerDownload() {
   const sure = await confirm({
-    title: 'Download everything again?',
-    message:
+    title: i18n.t('Download everything again?'),
+    message: i18n.t(
       'This device’s copy is replaced by the server’s. Changes that are not sent yet are kept.',
-    confirmLabel: 'Download',
+    ),
+    confirmLabel: i18n.t('Download'),
   });
   if (sure) await downloadAgain();
 }
@@ -37,7 +45,9 @@ export function SyncScreen(): JSX.Element {
   const { timeZone } = useShop();
   const online = useOnline();
   const { kind, word } = useSyncStatus();
-  const { syncedAt, problem } = useAppSelector(state => state.sync);
+  const { syncedAt, problem, clockOffset } = useAppSelector(
+    state => state.sync,
+  );
   const [asked, setAsked] = useState(false);
 
   async function sync() {
@@ -49,21 +59,49 @@ export function SyncScreen(): JSX.Element {
   return (
     <Screen>
       {online && problem && (
-        <Banner tone="danger" message={`The last sync failed. ${problem}`} />
-      )}
-      <Group footer="Stock, labels, search and the police register work offline. Changes are sent by themselves when the connection returns.">
-        <Row label="Status" value={word} valueTone={tones[kind]} />
-        <Row
-          label="Last synced"
-          value={syncedAt ? formatInstant(syncedAt, timeZone) : 'Not yet'}
+        <Banner
+          tone="danger"
+          message={i18n.t('The last sync failed. {problem}', { problem })}
         />
-        <Row label="Sync now" tone="tint" busy={asked} onPress={sync} />
+      )}
+      {Math.abs(clockOffset) > WRONG_CLOCK_MS && (
+        <Banner
+          message={i18n.t(
+            'This device’s date or time is wrong. Its entries are dated by the server’s clock instead.',
+          )}
+        />
+      )}
+      <Group
+        footer={i18n.t(
+          'Stock, labels, search and the police register work offline. Changes are sent by themselves when the connection returns.',
+        )}
+      >
+        <Row label={i18n.t('Status')} value={word} valueTone={tones[kind]} />
+        <Row
+          label={i18n.t('Last synced')}
+          value={
+            syncedAt ? i18n.instant(syncedAt, timeZone) : i18n.t('Not yet')
+          }
+        />
+        <Row
+          label={i18n.t('Sync now')}
+          tone="tint"
+          busy={asked}
+          onPress={sync}
+        />
       </Group>
+      <OfferedWrites />
+      <LostSales />
+      <Clashes />
       <RefusedWrites />
       <WaitingWrites />
-      <Group footer="For after the server has been restored from a backup.">
+      <Group
+        footer={i18n.t(
+          'For when this device shows something that the others do not.',
+        )}
+      >
         <Row
-          label="Download everything again"
+          label={i18n.t('Download everything again')}
           tone="tint"
           disabled={!online}
           onPress={() => offerDownload().catch(toastError)}

@@ -90,9 +90,15 @@ export const stockValueSheet = sheet(
   { en: 'stock-value', fr: 'valeur-du-stock' },
   async function* (scope: Scope) {
     const later = await firstLaterLines(scope);
-    const pieces = ownPieces(scope).select(['id', 'salePrice', 'soldAt']);
+    const pieces = ownPieces(scope).select([
+      'id',
+      'salePrice',
+      'soldAt',
+      'writtenOffAt',
+    ]);
     for await (const rows of pages(pieces, ['createdAt', 'sku'])) {
-      yield rows.filter(({ id, soldAt }) => {
+      yield rows.filter(({ id, soldAt, writtenOffAt }) => {
+        if (writtenOffAt !== null && writtenOffAt < scope.end) return false;
         const line = later.get(id);
         return line
           ? line.kind === 'sale'
