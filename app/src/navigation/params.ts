@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountingParams } from '@app/features/accounting/params';
+import type { AssistantParams } from '@app/features/assistant/params';
 import type { CardDevicesParams } from '@app/features/card-devices/params';
 import type { ConsignorsParams } from '@app/features/consignors/params';
 import type { DrawerParams } from '@app/features/drawer/params';
@@ -26,6 +27,7 @@ import type { TillParams } from '@app/features/till/params';
 
 /** Every screen's parameters. They go into its URL, so they are strings. */
 export type AppParams = AccountingParams &
+  AssistantParams &
   CardDevicesParams &
   ConsignorsParams &
   DrawerParams &

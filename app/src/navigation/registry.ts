@@ -1,4 +1,5 @@
 import { accountingScreens } from '@app/features/accounting/screens';
+import { assistantScreens } from '@app/features/assistant/screens';
 import { cardDevicesScreens } from '@app/features/card-devices/screens';
 import { consignorsScreens } from '@app/features/consignors/screens';
 import { drawerScreens } from '@app/features/drawer/screens';
@@ -27,6 +28,7 @@ import type { ScreenList } from './screen-list';
 /** Every screen of a signed-in user. */
 export const appScreens: ScreenList = [
   ...accountingScreens,
+  ...assistantScreens,
   ...cardDevicesScreens,
   ...consignorsScreens,
   ...drawerScreens,

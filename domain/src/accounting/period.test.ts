@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { english } from '../language/translator';
+
 import {
   formatPeriod,
   periodDays,
@@ -15,7 +17,7 @@ test.each([
 ])('the period %s', (name, from, to, before, shown) => {
   expect(periodDays(name)).toEqual({ from, to });
   expect(shiftPeriod(name, -1)).toBe(before);
-  expect(formatPeriod(name)).toBe(shown);
+  expect(formatPeriod(english, name)).toBe(shown);
 });
 
 test('a month’s quarter holds it', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatMonth } from '../time/format';
+import type { Translator } from '../language/translator';
 import { addMonths, type DayRange, monthDays } from '../time/shop-time';
 
 /** A month `2027-01`, a quarter `2027-Q1` or a year `2027`. */
@@ -8,7 +8,7 @@ export const period = z
   .string()
   .regex(
     /^2\d{3}(-(0[1-9]|1[0-2]|Q[1-4]))?$/,
-    'Give a period as 2027-01, 2027-Q1 or 2027',
+    /* i18n */ 'Give a period as 2027-01, 2027-Q1 or 2027',
   );
 
 export type PeriodKind = 'month' | 'quarter' | 'year';
@@ -58,7 +58,13 @@ export function shiftPeriod(name: string, steps: number): string {
   return periodOf(addMonths(firstMonth(name), steps * MONTHS_IN[kind]), kind);
 }
 
-export const formatPeriod = (name: string): string =>
-  periodKind(name) === 'month'
-    ? formatMonth(name)
-    : name.split('-').reverse().join(' ');
+export function formatPeriod(i18n: Translator, name: string): string {
+  const kind = periodKind(name);
+  if (kind === 'month') return i18n.month(name);
+  return kind === 'year'
+    ? name
+    : i18n.t('Q{quarter} {year}', {
+        quarter: name.slice(6),
+        year: name.slice(0, 4),
+      });
+}

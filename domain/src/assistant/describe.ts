@@ -1,14 +1,10 @@
 import dayjs from 'dayjs';
 
 import { conditionNames } from '../items/names';
-import { english } from '../language/translator';
-import { formatMoney } from '../money/format';
-import { payoutMethodLabels } from '../payouts/schemas';
-import { methodLabels } from '../sales/methods';
-import { counted } from '../text/words';
+import type { Translator } from '../language/translator';
 import { unitAround } from '../time/calendar';
-import { formatMonth } from '../time/format';
 
+import { anyOf, measureName, methodName, partName, quoted } from './names';
 import {
   type Bounds,
   EARLIEST_DAY,
@@ -16,174 +12,202 @@ import {
   type Grouping,
   hasPeriod,
   type Measure,
-  measures,
-  type Method,
+  type Named,
   type Order,
   type Period,
   type Query,
-  type Unit,
 } from './query';
-
-export const methodNames: Record<Method, string> = {
-  ...methodLabels,
-  ...payoutMethodLabels,
-  card: 'Card',
-};
-export const ownershipNames = { own: 'Own', consigned: 'Consigned' };
-
-export function formatValue(value: number, unit: Unit): string {
-  if (unit === 'money') return formatMoney(value);
-  if (unit === 'days') return counted(value, 'day');
-  if (unit === 'percent') return `${value}%`;
-  return Number.isInteger(value)
-    ? counted(value, '', '').trim()
-    : String(value);
-}
+import { formatValue } from './schemas';
 
 /** `5 January`, `December 2026` or `1 to 15 March 2026`. This year goes unsaid for a day. */
 export function describePeriod(
+  i18n: Translator,
   { from, to, hours }: Period,
   today: string,
 ): string {
+  const dayOfMonth = (date: string) =>
+    date.endsWith('-01')
+      ? i18n.t({ id: '1 (of the month)', message: '1' })
+      : dayjs(date).format('D');
   const day = (date: string) =>
-    dayjs(date).format(
-      date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY',
-    );
+    dayjs(date)
+      .locale(i18n.language)
+      .format(
+        `[${dayOfMonth(date)}] MMMM${date.slice(0, 4) === today.slice(0, 4) ? '' : ' YYYY'}`,
+      );
   const isWhole = (unit: 'month' | 'year') => {
     const whole = unitAround(from, unit);
     return whole.from === from && whole.to === to;
   };
-  if (hours) return `${day(from)}, ${hours[0]}:00 to ${hours[1]}:00`;
+  if (hours)
+    return i18n.t('{day}, {start}:00 to {end}:00', {
+      day: day(from),
+      start: hours[0],
+      end: hours[1],
+    });
   if (from === to) return day(from);
-  if (from === EARLIEST_DAY) return `up to ${day(to)}`;
+  if (from === EARLIEST_DAY) return i18n.t('up to {day}', { day: day(to) });
   if (isWhole('year')) return from.slice(0, 4);
-  if (isWhole('month')) return formatMonth(from.slice(0, 7));
-  return `${from.slice(0, 7) === to.slice(0, 7) ? Number(from.slice(8)) : day(from)} to ${day(to)}`;
+  if (isWhole('month')) return i18n.month(from.slice(0, 7));
+  return i18n.t('{firstDay} to {lastDay}', {
+    firstDay:
+      from.slice(0, 7) === to.slice(0, 7) ? dayOfMonth(from) : day(from),
+    lastDay: day(to),
+  });
 }
 
 function describeBounds(
+  i18n: Translator,
   { min, max }: Bounds,
-  format: (value: number) => string,
+  unit: 'money' | 'days',
 ): string {
-  if (min === undefined) return `${format(max ?? 0)} or less`;
-  if (max === undefined) return `${format(min)} or more`;
-  return min === max ? format(min) : `${format(min)} to ${format(max)}`;
+  const [least = '', most = ''] = [min, max].map(value =>
+    formatValue(i18n, value ?? 0, unit),
+  );
+  if (min === undefined) return i18n.t('{most} or less', { most });
+  if (max === undefined) return i18n.t('{least} or more', { least });
+  return min === max ? least : i18n.t('{least} to {most}', { least, most });
 }
 
-export function describeFilters(filters: Filters): string[] {
-  const anyOf = (lead: string, values?: string[]) =>
-    values && `${lead}${values.join(' or ')}`;
-  const names = (list?: { name: string }[]) => list?.map(({ name }) => name);
+/** A name that now stands inside a phrase. An acronym keeps its capitals. */
+const inPhrase = (name: string) =>
+  name.replace(/^\p{Lu}(?=\p{Ll}| )/u, letter => letter.toLowerCase());
+
+export function describeFilters(i18n: Translator, filters: Filters): string[] {
+  const { brand, sku, size, condition, consignor, supplier, staff, customer } =
+    filters;
+  const { title = [], ownership = [], method, price, age } = filters;
+  const names = (list: (Named | string)[]) => ({
+    names: anyOf(
+      i18n,
+      list.map(each => (typeof each === 'string' ? each : each.name)),
+    ),
+  });
   return [
-    anyOf('', names(filters.brand)),
-    ...(filters.title ?? []).map(group =>
-      anyOf(
-        'titled ',
-        group.length > 4
-          ? [`“${group[0]}”`, 'the like']
-          : group.map(word => `“${word}”`),
+    brand && names(brand).names,
+    ...title.map(group => {
+      const words = group.map(word => quoted(i18n, word));
+      return words.length > 4
+        ? i18n.t('titled {word} or the like', { word: words[0] ?? '' })
+        : i18n.t('titled {names}', names(words));
+    }),
+    sku && i18n.t('label {sku}', { sku }),
+    size && i18n.t('size {names}', names(size.map(each => each.toUpperCase()))),
+    condition &&
+      i18n.t(
+        'condition {names}',
+        names(condition.map(each => inPhrase(conditionNames(i18n)[each]))),
       ),
-    ),
-    filters.sku && `label ${filters.sku}`,
-    anyOf(
-      'size ',
-      filters.size?.map(size => size.toUpperCase()),
-    ),
-    anyOf(
-      'condition ',
-      filters.condition?.map(name =>
-        conditionNames(english)[name].toLowerCase(),
+    names(
+      ownership.map(each =>
+        each === 'own' ? i18n.t('own pieces') : i18n.t('consigned pieces'),
       ),
-    ),
-    anyOf(
-      '',
-      filters.ownership?.map(name => `${name} pieces`),
-    ),
-    anyOf('consignor ', names(filters.consignor)),
-    anyOf('supplier ', names(filters.supplier)),
-    filters.marketplace && 'from the marketplace',
-    anyOf('sold by ', names(filters.staff)),
-    anyOf('customer ', names(filters.customer)),
-    anyOf(
-      'by ',
-      filters.method?.map(method => methodNames[method].toLowerCase()),
-    ),
-    filters.price && `at ${describeBounds(filters.price, formatMoney)}`,
-    filters.age &&
-      `in stock for ${describeBounds(filters.age, days => counted(days, 'day'))}`,
+    ).names,
+    consignor && i18n.t('consignor {names}', names(consignor)),
+    supplier && i18n.t('supplier {names}', names(supplier)),
+    filters.marketplace && i18n.t('from the marketplace'),
+    staff && i18n.t('sold by {names}', names(staff)),
+    customer && i18n.t('customer {names}', names(customer)),
+    method &&
+      i18n.t('by {methods}', {
+        methods: names(method.map(each => inPhrase(methodName(i18n, each))))
+          .names,
+      }),
+    price &&
+      i18n.t('at {prices}', { prices: describeBounds(i18n, price, 'money') }),
+    age &&
+      i18n.t('in stock for {days}', {
+        days: describeBounds(i18n, age, 'days'),
+      }),
   ].flatMap(part => part || []);
 }
 
-const groupingNames: Partial<Record<Grouping, string>> = {
-  method: 'payment method',
-  staff: 'staff member',
-  weekday: 'day of the week',
+const orderName = (i18n: Translator, order: Order) =>
+  ({
+    highest: i18n.t('highest first'),
+    lowest: i18n.t('lowest first'),
+    newest: i18n.t('latest first'),
+    oldest: i18n.t('oldest first'),
+  })[order];
+
+function countName(i18n: Translator, by: Grouping): string {
+  const counts: Partial<Record<Grouping, string>> = {
+    day: i18n.t('Number of days'),
+    brand: i18n.t('Number of brands'),
+    size: i18n.t('Number of sizes'),
+    consignor: i18n.t('Number of consignors'),
+    staff: i18n.t('Number of staff members'),
+    customer: i18n.t('Number of customers'),
+    supplier: i18n.t('Number of suppliers'),
+    method: i18n.t('Number of payment methods'),
+  };
+  return counts[by] ?? i18n.t('Number of kinds');
+}
+
+/** A list of what a measure counts goes by the name of their amount. */
+const listed: Partial<Record<Measure, Measure>> = {
+  saleCount: 'revenue',
+  refundCount: 'refundTotal',
+  payoutCount: 'payoutTotal',
 };
 
-const orderNames: Record<Order, string> = {
-  highest: 'highest first',
-  lowest: 'lowest first',
-  newest: 'latest first',
-  oldest: 'oldest first',
-};
-
-function subject({ measure, shape }: Query): string {
-  const { label } = measures[measure];
-  const lower = label.replace(/^[A-Z](?=[a-z])/, letter =>
-    letter.toLowerCase(),
-  );
+function subject(i18n: Translator, { measure, shape }: Query): string[] {
+  const figure = measureName(i18n, measure);
   switch (shape.kind) {
     case 'groups':
       return [
-        `${label} by ${groupingNames[shape.by] ?? shape.by}`,
-        shape.order && orderNames[shape.order],
-      ]
-        .filter(Boolean)
-        .join(', ');
-    case 'groupCount':
-      return `Number of ${groupingNames[shape.by] ?? shape.by}s with ${measure === 'saleCount' ? 'a sale' : `any “${lower}”`}`;
+        i18n.t('{figure} by {part}', {
+          figure,
+          part: partName(i18n, shape.by),
+        }),
+        shape.order ? orderName(i18n, shape.order) : '',
+      ];
+    case 'groupCount': {
+      const count = countName(i18n, shape.by);
+      return [
+        measure === 'saleCount'
+          ? i18n.t('{count} with a sale', { count })
+          : i18n.t('{count} with any “{figure}”', {
+              count,
+              figure: inPhrase(figure),
+            }),
+      ];
+    }
     case 'average':
-      return `${label}, average per ${shape.per}`;
+      return [
+        figure,
+        i18n.t('average per {part}', { part: partName(i18n, shape.per) }),
+      ];
     case 'share':
-      return `Share of ${lower}`;
+      return [i18n.t('Share of {figure}', { figure: inPhrase(figure) })];
     case 'records':
       return measure === 'consignorCount'
-        ? label
-        : `${label.replace(/^Number of (.)/, (_, letter: string) => letter.toUpperCase())}, ${orderNames[shape.order]}`;
+        ? [figure]
+        : [
+            measureName(i18n, listed[measure] ?? measure),
+            orderName(i18n, shape.order),
+          ];
     default:
-      return label;
+      return [figure];
   }
 }
 
 /** How a question was read, so that the user can see a misreading: `Sales, 5 January`. */
-export function describeQuery(query: Query, today: string): string {
+export function describeQuery(
+  i18n: Translator,
+  query: Query,
+  today: string,
+): string {
   const { measure, period, shape, filters } = query;
-  const periods = [
+  const [one, other] = [
     period,
     shape.kind === 'comparison' ? shape.other : null,
-  ].flatMap(found => (found ? describePeriod(found, today) : []));
+  ].flatMap(found => (found ? describePeriod(i18n, found, today) : []));
   const when =
-    periods.join(' against ') || (hasPeriod(measure) ? 'all time' : '');
-  return [subject(query), ...describeFilters(filters), when]
+    one && other
+      ? i18n.t('{one} against {other}', { one, other })
+      : (one ?? (hasPeriod(measure) && i18n.t('all time')));
+  return [...subject(i18n, query), ...describeFilters(i18n, filters), when]
     .filter(Boolean)
     .join(', ');
 }
-
-/** What a figure counts, where its name leaves room for doubt. */
-export const measureNotes: Partial<Record<Measure, string>> = {
-  revenue: 'VAT included, less refunds.',
-  saleCount: 'Paid sales, including any refunded later.',
-  piecesSold: 'Less refunded pieces.',
-  averageSale: 'Before refunds.',
-  vat: 'Less the VAT on refunds.',
-  margin:
-    'Sales less what the pieces cost and the consignors’ share, before VAT is taken off.',
-  marginRate: 'Before VAT is taken off.',
-  commission: 'The shop’s share of consigned sales, VAT included.',
-  stockValue: 'Own and consigned pieces, at today’s prices.',
-  stockCost: 'What the shop paid for its own pieces.',
-  purchases:
-    'What the shop paid for its own pieces, by the day they were entered.',
-  owed: 'Due later plus to pay.',
-  piecesReserved: 'Held by a sale in progress, or lent to a pop-up.',
-};

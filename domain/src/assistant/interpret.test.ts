@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { english } from '../language/translator';
+
 import { describeQuery } from './describe';
 import { interpret } from './interpret';
 
@@ -26,7 +28,7 @@ const shop = {
 function reading(question) {
   const meaning = interpret(question, shop);
   return meaning.kind === 'query'
-    ? describeQuery(meaning.query, shop.today)
+    ? describeQuery(english, meaning.query, shop.today)
     : meaning;
 }
 
@@ -199,10 +201,7 @@ describe('tasks and actions', () => {
     ['how to cash up at the end of the day', 'Close the register'],
     ['open the police register', 'Police register'],
   ])('%s', (question, title) => {
-    expect(interpret(question, shop)).toMatchObject({
-      kind: 'guide',
-      guide: { title },
-    });
+    expect(interpret(question, shop).guide.text(english).title).toBe(title);
   });
 
   it.each([

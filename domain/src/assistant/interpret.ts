@@ -1,6 +1,8 @@
+import type { Reason } from '../language/reason';
+import type { Translator } from '../language/translator';
+
 import { generalGuides } from './guides/general';
-import type { Guide } from './guides/guide';
-import { particularGuides } from './guides/particular';
+import { type Guide, particularGuides } from './guides/particular';
 import { Clues, type ShopContext } from './language/clues';
 import { normalize } from './language/normalize';
 import { readAction } from './language/read-action';
@@ -8,13 +10,16 @@ import { readQuery } from './language/read-query';
 import { words } from './language/sentence';
 import { respell } from './language/spelling';
 import { type ActionRequest, type Query, Unclear } from './query';
+import { unclear } from './unclear';
+
+type Wording = (i18n: Translator) => string;
 
 export type Meaning =
   | { kind: 'query'; query: Query }
   | { kind: 'guide'; guide: Guide }
   | { kind: 'action'; request: ActionRequest }
-  | { kind: 'screen'; title: string; link: string }
-  | { kind: 'unclear'; reason: string };
+  | { kind: 'screen'; title: Wording; link: string }
+  | { kind: 'unclear'; reason: Reason };
 
 const asksHow = words(
   'how (?:to|(?:do|can|should|would) (?:i|we|you)|does .* work)|where (?:do|can|is|are)|(?:can|may) (?:i|we)(?! (?:see|get|have|know))|what can you|explain|help|steps|comment(?! (?:se|s|vont|va|evolue\\w*|marchent|sont|ont|a|cela|etait|etaient))|ou (?:est|sont|puis|trouver|voir)|explique[rz]?|aide',
@@ -25,11 +30,11 @@ const wantsTo = words(
 const opens =
   /^(?:please )?(?:open|go to|take me to|ouvr(?:e|ez|ir)|(?:aller|va) (?:a|au|aux|dans))(?: (?:the|my|our|le|la|les|l|mon|ma|mes))? (.+?)(?: (?:screen|page|list))?$/;
 
-const screens: [string, string, RegExp][] = [
-  ['Till', 'till', /^(till|caisse)$/],
-  ['Sales', 'sales', /^(sales|ventes)$/],
-  ['Stock', 'stock', /^(stock|inventory)$/],
-  ['Consignors', 'consignors', /^(consignors|deposants)$/],
+const screens: [Wording, string, RegExp][] = [
+  [i18n => i18n.t('Till'), 'till', /^(till|caisse)$/],
+  [i18n => i18n.t('Sales'), 'sales', /^(sales|ventes)$/],
+  [i18n => i18n.t('Stock'), 'stock', /^(stock|inventory)$/],
+  [i18n => i18n.t('Consignors'), 'consignors', /^(consignors|deposants)$/],
 ];
 
 const guideFor = (text: string) =>
@@ -45,9 +50,7 @@ function read(text: string, question: string, shop: ShopContext): Meaning {
   if (asksHow.test(text) && !/^how m(uch|any) /.test(text)) {
     const guide = guideFor(text);
     if (guide) return { kind: 'guide', guide };
-    throw new Unclear(
-      'I answer questions about your sales, stock, purchases, consignors and customers, and explain the main tasks.',
-    );
+    throw new Unclear(unclear.whatIAnswer());
   }
   try {
     const request = readAction(text, question, shop);
@@ -73,7 +76,7 @@ export function interpret(question: string, shop: ShopContext): Meaning {
     return read(normalize(question), question, shop);
   } catch (error) {
     if (error instanceof Unclear)
-      return { kind: 'unclear', reason: error.message };
+      return { kind: 'unclear', reason: error.reason };
     throw error;
   }
 }

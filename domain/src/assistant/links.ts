@@ -1,5 +1,6 @@
 import { addDays } from '../time/shop-time';
 
+import { filterNames } from './language/filters';
 import {
   EARLIEST_DAY,
   type Filters,
@@ -11,8 +12,6 @@ import {
 
 const fixedLinks: Partial<Record<Measure, string>> = {
   consignorCount: 'consignors',
-  lotCount: 'lots',
-  lotTotal: 'lots',
   drawerCash: 'close-register',
   pendingSales: 'sales?status=pending',
   piecesReserved: 'stock?status=reserved',
@@ -44,65 +43,73 @@ function salesDays(period: Period | null, today: string) {
   };
 }
 
-const pieceParams = (filters: Filters) => ({
-  brand: only(filters.brand)?.name,
-  size: only(filters.size)?.toUpperCase(),
-  consignorId: only(filters.consignor)?.id,
-});
+/** Whether every filter is one that a screen has, with the one value that it takes. */
+const fitsScreen = (filters: Filters, ...names: (keyof Filters)[]) =>
+  filterNames(filters).every(name => {
+    const values = filters[name];
+    return (
+      names.includes(name) && (!Array.isArray(values) || values.length === 1)
+    );
+  });
 
 export function stockLink(filters: Filters, today: string): string {
   const enteredOn = (daysAgo?: number) =>
     daysAgo === undefined ? undefined : addDays(today, -daysAgo);
   return withParams('stock', {
     status: 'in_stock',
-    ...pieceParams(filters),
+    brand: only(filters.brand)?.name,
+    size: only(filters.size)?.toUpperCase(),
+    consignorId: only(filters.consignor)?.id,
     from: enteredOn(filters.age?.max),
     to: enteredOn(filters.age?.min),
   });
 }
 
-/** The screen that shows a query's records, with every filter that it has. */
-export function screenLinkFor(
-  { measure, period, filters }: Query,
-  today: string,
-): string {
-  const consignor = only(filters.consignor);
-  switch (measures[measure].source) {
-    case 'sales': {
-      const pieces = pieceParams(filters);
-      if (!period && Object.values(pieces).some(Boolean))
-        return withParams('stock', { status: 'sold', ...pieces });
-      const method = only(filters.method);
-      return withParams('sales', {
+function salesLink({ measure, period, filters }: Query, today: string) {
+  const method = only(filters.method);
+  const isShown = method
+    ? measure === 'revenue' &&
+      method !== 'card' &&
+      fitsScreen(filters, 'method')
+    : (measure === 'revenue' || measure === 'saleCount') &&
+      fitsScreen(filters, 'staff');
+  return isShown && !period?.hours
+    ? withParams('sales', {
         ...salesDays(period, today),
-        method: method === 'card' ? undefined : method,
+        method,
         userId: only(filters.staff)?.id,
-        customer: only(filters.customer)?.name,
-      });
-    }
+      })
+    : null;
+}
+
+function ledgerLink({ measure, filters, shape }: Query) {
+  const consignor = only(filters.consignor);
+  const isTotal = shape.kind === 'total';
+  if (filters.consignor)
+    return consignor && isTotal ? `consignors/${consignor.id}` : null;
+  if (measure === 'owed') return isTotal ? 'consignors' : null;
+  return `consignors?due=${measure === 'toPay' ? 'now' : 'later'}`;
+}
+
+/** The everyday screen that shows this very figure, under all of its filters. Null if there is none. */
+export function screenLinkFor(query: Query, today: string): string | null {
+  const { measure, filters, shape } = query;
+  const isTotal = shape.kind === 'total';
+  switch (measures[measure].source) {
+    case 'sales':
+      return isTotal ? salesLink(query, today) : null;
     case 'stock':
-      return stockLink(filters, today);
-    case 'entries':
-      return filters.supplier
-        ? 'lots'
-        : withParams('stock', {
-            status: 'all',
-            ...pieceParams(filters),
-            from: period?.from,
-            to: period?.to,
-          });
+      return measure === 'stockCount' &&
+        (isTotal || (shape.kind === 'records' && shape.order === 'newest')) &&
+        fitsScreen(filters, 'brand', 'size', 'consignor', 'age')
+        ? stockLink(filters, today)
+        : null;
     case 'ledger':
-    case 'payouts':
-      if (consignor) return `consignors/${consignor.id}`;
-      return withParams('consignors', {
-        due:
-          measure === 'toPay'
-            ? 'now'
-            : measure === 'dueLater'
-              ? 'later'
-              : undefined,
-      });
+      return shape.kind === 'share' ? null : ledgerLink(query);
     case 'shop':
-      return fixedLinks[measure] ?? 'home';
+      return fixedLinks[measure] ?? null;
+    case 'entries':
+    case 'payouts':
+      return null;
   }
 }

@@ -1,11 +1,13 @@
+import type { Translator } from '../language/translator';
 import { percentOf } from '../money/arithmetic';
-import { formatMoney } from '../money/format';
-import { counted } from '../text/words';
 
 import type { PriceChange } from './query';
 
 export function changedPrice(price: number, change: PriceChange): number {
-  if ('to' in change) return change.to;
+  if ('to' in change)
+    return (change.to - price) * (change.direction ?? 0) < 0
+      ? price
+      : change.to;
   if ('byCents' in change) return price + change.byCents;
   return (
     price +
@@ -14,12 +16,27 @@ export function changedPrice(price: number, change: PriceChange): number {
 }
 
 /** What the user is asked to confirm: `Lower the price of 3 pieces by 20%`. */
-export function describeChange(change: PriceChange, count: number): string {
-  const subject = `the price of ${counted(count, 'piece')}`;
-  if ('to' in change) return `Set ${subject} to ${formatMoney(change.to)}`;
+export function describeChange(
+  i18n: Translator,
+  change: PriceChange,
+  count: number,
+): string {
+  const pieces = i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+    count,
+  });
+  if ('to' in change) {
+    const to = { pieces, price: i18n.money(change.to) };
+    if (!change.direction)
+      return i18n.t('Set the price of {pieces} to {price}', to);
+    return change.direction < 0
+      ? i18n.t('Lower the price of {pieces} to {price}', to)
+      : i18n.t('Raise the price of {pieces} to {price}', to);
+  }
   const [step, size] =
     'byCents' in change
-      ? [change.byCents, formatMoney(Math.abs(change.byCents))]
-      : [change.byPercent, `${Math.abs(change.byPercent)}%`];
-  return `${step < 0 ? 'Lower' : 'Raise'} ${subject} by ${size}`;
+      ? [change.byCents, i18n.money(Math.abs(change.byCents))]
+      : [change.byPercent, i18n.percent(Math.abs(change.byPercent))];
+  return step < 0
+    ? i18n.t('Lower the price of {pieces} by {size}', { pieces, size })
+    : i18n.t('Raise the price of {pieces} by {size}', { pieces, size });
 }

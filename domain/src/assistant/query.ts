@@ -1,4 +1,5 @@
 import type { Condition } from '../items/schemas';
+import type { Reason } from '../language/reason';
 import type { DayRange } from '../time/shop-time';
 
 /** The records that a measure is worked out from. */
@@ -7,54 +8,50 @@ export type Source =
 
 export type Unit = 'money' | 'count' | 'decimal' | 'days' | 'percent';
 
-const measure = <S extends Source>(source: S, unit: Unit, label: string) => ({
-  source,
-  unit,
-  label,
-});
+const measure = <S extends Source>(source: S, unit: Unit) => ({ source, unit });
 
 export const measures = {
-  revenue: measure('sales', 'money', 'Sales'),
-  grossRevenue: measure('sales', 'money', 'Sales before refunds'),
-  revenueWithoutVat: measure('sales', 'money', 'Sales without VAT'),
-  saleCount: measure('sales', 'count', 'Number of sales'),
-  piecesSold: measure('sales', 'count', 'Pieces sold'),
-  averageSale: measure('sales', 'money', 'Average sale'),
-  averagePiece: measure('sales', 'money', 'Average price of a piece sold'),
-  piecesPerSale: measure('sales', 'decimal', 'Pieces per sale'),
-  refundTotal: measure('sales', 'money', 'Refunds'),
-  refundCount: measure('sales', 'count', 'Number of refunds'),
-  piecesRefunded: measure('sales', 'count', 'Pieces refunded'),
-  vat: measure('sales', 'money', 'VAT on sales'),
-  margin: measure('sales', 'money', 'Margin'),
-  marginRate: measure('sales', 'percent', 'Margin as a share of sales'),
-  commission: measure('sales', 'money', 'Commission'),
-  consignorShare: measure('sales', 'money', 'Consignors’ share of sales'),
-  costOfSales: measure('sales', 'money', 'Cost of the own pieces sold'),
-  discounts: measure('sales', 'money', 'Discounts'),
-  stockCount: measure('stock', 'count', 'Pieces in stock'),
-  stockValue: measure('stock', 'money', 'Stock value at sale prices'),
-  stockCost: measure('stock', 'money', 'Stock value at cost'),
-  stockAveragePrice: measure('stock', 'money', 'Average price in stock'),
-  stockAge: measure('stock', 'days', 'Average time in stock'),
-  piecesEntered: measure('entries', 'count', 'Pieces entered'),
-  piecesBought: measure('entries', 'count', 'Pieces bought'),
-  purchases: measure('entries', 'money', 'Purchases'),
-  averagePurchase: measure('entries', 'money', 'Average purchase price'),
-  owed: measure('ledger', 'money', 'Owed to consignors'),
-  toPay: measure('ledger', 'money', 'To pay now'),
-  dueLater: measure('ledger', 'money', 'Due later'),
-  payoutTotal: measure('payouts', 'money', 'Payouts'),
-  payoutCount: measure('payouts', 'count', 'Number of payouts'),
-  consignorCount: measure('shop', 'count', 'Consignors'),
-  lotCount: measure('shop', 'count', 'Purchase lots'),
-  lotTotal: measure('shop', 'money', 'Cost of purchase lots'),
-  drawerCash: measure('shop', 'money', 'Cash expected in the register'),
-  pendingSales: measure('shop', 'count', 'Sales waiting for payment'),
-  piecesReserved: measure('shop', 'count', 'Reserved pieces'),
-  labelsToReprint: measure('shop', 'count', 'Labels to reprint'),
-  ordersToReceive: measure('shop', 'count', 'Items to receive'),
-  parcelsReady: measure('shop', 'count', 'Parcels ready to collect'),
+  revenue: measure('sales', 'money'),
+  grossRevenue: measure('sales', 'money'),
+  revenueWithoutVat: measure('sales', 'money'),
+  saleCount: measure('sales', 'count'),
+  piecesSold: measure('sales', 'count'),
+  averageSale: measure('sales', 'money'),
+  averagePiece: measure('sales', 'money'),
+  piecesPerSale: measure('sales', 'decimal'),
+  refundTotal: measure('sales', 'money'),
+  refundCount: measure('sales', 'count'),
+  piecesRefunded: measure('sales', 'count'),
+  vat: measure('sales', 'money'),
+  margin: measure('sales', 'money'),
+  marginRate: measure('sales', 'percent'),
+  commission: measure('sales', 'money'),
+  consignorShare: measure('sales', 'money'),
+  costOfSales: measure('sales', 'money'),
+  discounts: measure('sales', 'money'),
+  stockCount: measure('stock', 'count'),
+  stockValue: measure('stock', 'money'),
+  stockCost: measure('stock', 'money'),
+  stockAveragePrice: measure('stock', 'money'),
+  stockAge: measure('stock', 'days'),
+  piecesEntered: measure('entries', 'count'),
+  piecesBought: measure('entries', 'count'),
+  purchases: measure('entries', 'money'),
+  averagePurchase: measure('entries', 'money'),
+  owed: measure('ledger', 'money'),
+  toPay: measure('ledger', 'money'),
+  dueLater: measure('ledger', 'money'),
+  payoutTotal: measure('payouts', 'money'),
+  payoutCount: measure('payouts', 'count'),
+  consignorCount: measure('shop', 'count'),
+  lotCount: measure('shop', 'count'),
+  lotTotal: measure('shop', 'money'),
+  drawerCash: measure('shop', 'money'),
+  pendingSales: measure('shop', 'count'),
+  piecesReserved: measure('shop', 'count'),
+  labelsToReprint: measure('shop', 'count'),
+  ordersToReceive: measure('shop', 'count'),
+  parcelsReady: measure('shop', 'count'),
 };
 export type Measure = keyof typeof measures;
 const ratios: Measure[] = [
@@ -97,6 +94,8 @@ export type Method =
   | 'tap'
   | 'terminal'
   | 'reader'
+  | 'cheque'
+  | 'consignor_balance'
   | 'credit_note'
   | 'transfer'
   | 'sepa_file';
@@ -105,6 +104,8 @@ export type Method =
 export interface Named {
   id: string;
   name: string;
+  /** Tells people of one name apart: a consignor's number, or an e-mail address. */
+  tag?: string;
 }
 export type NameKind =
   'brand' | 'consignor' | 'staff' | 'customer' | 'supplier';
@@ -178,7 +179,8 @@ export interface Query {
 }
 
 export type PriceChange =
-  | { to: number }
+  /** With a `direction`, a price that is already beyond it stays. */
+  | { to: number; direction?: -1 | 1 }
   /** Negative for a drop. */
   | { byCents: number }
   | { byPercent: number };
@@ -188,4 +190,8 @@ export type ActionRequest =
   | { kind: 'price_change'; filters: Filters; change: PriceChange };
 
 /** Thrown wherever a question cannot be read with confidence. */
-export class Unclear extends Error {}
+export class Unclear extends Error {
+  constructor(readonly reason: Reason) {
+    super(reason.code);
+  }
+}

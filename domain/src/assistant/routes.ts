@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { id } from '../api/fields';
+import { id, idParams, pageSize } from '../api/fields';
 import { defineRoute } from '../api/route';
 
-import { actionResult, answer, question } from './schemas';
+import { actionResult, answer, answerDetails, question } from './schemas';
 
 export const ask = defineRoute({
   method: 'POST',
@@ -13,6 +13,17 @@ export const ask = defineRoute({
   access: 'staff',
   body: z.object({ question }),
   reply: answer,
+});
+
+export const getAnswerDetails = defineRoute({
+  method: 'GET',
+  path: '/assistant/answers/:id',
+  summary:
+    'One of the user’s own questions answered afresh, with the records behind the figure',
+  access: 'staff',
+  params: idParams,
+  query: z.object({ limit: pageSize }),
+  reply: answerDetails,
 });
 
 export const confirmAction = defineRoute({

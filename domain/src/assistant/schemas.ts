@@ -1,20 +1,33 @@
 import { z } from 'zod';
 
 import { id, requiredText } from '../api/fields';
+import type { Translator } from '../language/translator';
 
 export const question = requiredText(300);
 
-export const exampleQuestions = [
-  'How much did I sell yesterday?',
-  'Sales per day this month',
-  'Top 5 brands last month',
-  'Who do I need to pay?',
-  'What is my stock worth?',
-  'How do I refund a sale?',
+export const exampleQuestions = (i18n: Translator): string[] => [
+  i18n.t('How much did I sell yesterday?'),
+  i18n.t('Sales per day this month'),
+  i18n.t('Top 5 brands last month'),
+  i18n.t('Who do I need to pay?'),
+  i18n.t('What is my stock worth?'),
+  i18n.t('How do I refund a sale?'),
 ];
 
 /** Money is in cents. */
 const unit = z.enum(['money', 'count', 'decimal', 'days', 'percent']);
+
+export function formatValue(
+  i18n: Translator,
+  value: number,
+  of: z.infer<typeof unit>,
+): string {
+  if (of === 'money') return i18n.money(value);
+  if (of === 'percent') return i18n.percent(value);
+  return of === 'days'
+    ? i18n.t('{count, plural, one {# day} other {# days}}', { count: value })
+    : i18n.number(value);
+}
 
 export const answerRow = z.object({
   label: z.string(),
@@ -52,6 +65,18 @@ export const answer = z.object({
   proposedAction: proposedAction.nullable(),
 });
 export type Answer = z.infer<typeof answer>;
+
+export const MOST_RECORDS = 1000;
+
+/** An answer as it stands now, with the records that make its figure. */
+export const answerDetails = answer
+  .pick({ answerType: true, payload: true })
+  .extend({
+    /** The latest first. Each `value` is in cents. */
+    records: z.array(answerRow),
+    more: z.boolean(),
+  });
+export type AnswerDetails = z.infer<typeof answerDetails>;
 
 /** What a confirmed action made: a payout with this id, or new prices. */
 export const actionResult = z.object({

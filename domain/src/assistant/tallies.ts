@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import type { Translator } from '../language/translator';
 import { share, sum } from '../money/arithmetic';
 import { latestWeekday, unitAround, weekdayOf } from '../time/calendar';
 import { addDays, type DayRange } from '../time/shop-time';
@@ -58,7 +59,7 @@ export function valueOf(measure: Measure, { top, per }: Tally): number | null {
 
 const labelFormats: Record<TimeGrouping, string> = {
   day: 'ddd D MMM YYYY',
-  week: '[Week of] D MMM YYYY',
+  week: 'D MMM YYYY',
   month: 'MMMM YYYY',
   year: 'YYYY',
   weekday: 'dddd',
@@ -82,15 +83,20 @@ function startsIn(range: DayRange, by: TimeGrouping): string[] {
 
 /** Gathers tallies keyed by day, in order of time and with the empty stretches filled in. */
 export function overTime(
+  i18n: Translator,
   days: readonly Tally[],
   by: TimeGrouping,
   range: DayRange,
 ): Tally[] {
   const keyOf = (day: string) =>
     by === 'weekday' ? String(weekdayOf(day)) : unitAround(day, by).from;
+  const labelOf = (start: string) => {
+    const day = dayjs(start).locale(i18n.language).format(labelFormats[by]);
+    return by === 'week' ? i18n.t('Week of {day}', { day }) : day;
+  };
   const empty = startsIn(range, by).map(start => ({
     key: keyOf(start),
-    label: dayjs(start).format(labelFormats[by]),
+    label: labelOf(start),
     top: 0,
     per: 0,
   }));

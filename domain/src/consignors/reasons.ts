@@ -7,6 +7,10 @@ export const consignorsReasons = defineReasons('consignors', {
   noEmail: i18n =>
     i18n.t('Add an e-mail address to this consignor’s record first.'),
   notSigned: i18n => i18n.t('This consignor has not signed a contract yet.'),
+  shopUnnamed: i18n =>
+    i18n.t(
+      'A contract must name the shop. The owner can give its name in Settings, under Shop.',
+    ),
   termsChanged: i18n =>
     i18n.t(
       'The contract changed while it was on screen. Read it again, then sign.',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   id,
+  ifNoValue,
   instant,
   MAX_CENTS,
   optionalEmail,
@@ -87,7 +88,7 @@ export const adjustment = z
     kind: ledgerKind.extract(['opening', 'adjustment']).default('adjustment'),
     /** Negative for what the consignor owes. */
     amount: z
-      .int(/* i18n */ 'Enter an amount')
+      .int(ifNoValue(/* i18n */ 'Enter an amount'))
       .min(-MAX_CENTS)
       .max(MAX_CENTS)
       .refine(Boolean, /* i18n */ 'Enter an amount'),

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { isRefusal } from '../api/refusal';
+import { explain } from '../language/reason';
+import { english } from '../language/translator';
 import { iban, optionalIban } from '../money/iban';
 
 import { planPayout, totalOf } from './rules';
@@ -56,11 +58,26 @@ test('any name fits the SEPA character set and length', () => {
 test('a SEPA file needs two accounts in the SEPA area, under names that a bank can read', () => {
   const good = { name: 'Ana', iban: 'DE89370400440532013000' };
   expect(sepaProblem(good, good)).toBeNull();
-  expect(sepaProblem({ name: 'Shop' }, good)).toMatch(/the shop’s IBAN/);
-  expect(
-    sepaProblem(good, { ...good, iban: 'BR1800360305000010009795493C1' }),
-  ).toMatch(/outside/);
-  expect(sepaProblem(good, { ...good, name: '王芳' })).toMatch(/Latin letters/);
+  const why = (shop, consignor) =>
+    explain(english, sepaProblem(shop, consignor));
+  expect(why({ name: 'Shop' }, good)).toMatch(/the shop’s IBAN/);
+  expect(why(good, { ...good, iban: 'BR1800360305000010009795493C1' })).toMatch(
+    /outside the SEPA/,
+  );
+  expect(why(good, { ...good, name: '王芳' })).toMatch(/Latin letters/);
+  for (const iban of [
+    'CH9300762011623852957',
+    'GB29NWBK60161331926819',
+    'MC5811222000010123456789030',
+  ]) {
+    expect(why(good, { ...good, iban })).toMatch(
+      /consignor’s account is outside the EEA/,
+    );
+    expect(why({ ...good, iban }, good)).toMatch(
+      /shop’s account is outside the EEA/,
+    );
+  }
+  expect(sepaProblem(good, { ...good, iban: 'NO9386011117947' })).toBeNull();
 });
 
 test('an IBAN is read as people paste it, and one wrong digit is caught', () => {

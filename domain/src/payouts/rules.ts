@@ -1,8 +1,11 @@
 import { conflict } from '../api/refusal';
+import type { Reason } from '../language/reason';
 import { sum } from '../money/arithmetic';
-import { formatMoney } from '../money/format';
+import { CASH_LIMIT } from '../sales/methods';
 
-import type { PayoutRequest } from './schemas';
+import { payoutsReasons } from './reasons';
+import type { PayoutMethod, PayoutRequest } from './schemas';
+import { type AccountHolder, sepaProblem } from './sepa';
 
 interface Entry {
   id: string;
@@ -30,10 +33,7 @@ export function planPayout<E extends Entry>(
   const dueIds = new Set(due.map(entry => entry.id));
   const chosen = request.entryIds ? new Set(request.entryIds) : dueIds;
   if ([...chosen].some(id => !dueIds.has(id))) {
-    throw conflict(
-      'entry_not_due',
-      'One of these entries is already paid, or is not due yet. Nothing was paid.',
-    );
+    throw conflict('entry_not_due', payoutsReasons.entryNotDue());
   }
   const entries = entriesTaken(due, id => chosen.has(id));
   const amount = totalOf(entries);
@@ -41,15 +41,25 @@ export function planPayout<E extends Entry>(
     throw conflict(
       'nothing_due',
       amount < 0
-        ? `Refunds outweigh these sales by ${formatMoney(-amount)}, which is carried forward.`
-        : 'There is nothing to pay.',
+        ? payoutsReasons.carriedForward({ amount: -amount })
+        : payoutsReasons.nothingDue(),
     );
   }
   if ((request.expectedAmount ?? amount) !== amount) {
-    throw conflict(
-      'amount_changed',
-      `The amount is now ${formatMoney(amount)}. Nothing was paid: check it and confirm again.`,
-    );
+    throw conflict('amount_changed', payoutsReasons.amountChanged({ amount }));
   }
   return entries;
+}
+
+/** Why a method cannot be used, or null if it can. `amount` counts the cash already paid to them that day. */
+export function methodProblem(
+  method: PayoutMethod,
+  amount: number,
+  shop: AccountHolder,
+  consignor: AccountHolder,
+): Reason | null {
+  if (method === 'sepa_file') return sepaProblem(shop, consignor);
+  return method === 'cash' && amount > CASH_LIMIT
+    ? payoutsReasons.overCashLimit({ limit: CASH_LIMIT })
+    : null;
 }

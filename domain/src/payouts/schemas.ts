@@ -1,17 +1,22 @@
 import { z } from 'zod';
 
 import { id, instant } from '../api/fields';
+import type { Translator } from '../language/translator';
 import type { LedgerEntry } from '../ledger/schemas';
 import { mailState } from '../mail/schemas';
 
 export const payoutMethod = z.enum(['cash', 'transfer', 'sepa_file']);
 export type PayoutMethod = z.infer<typeof payoutMethod>;
 
-export const payoutMethodLabels: Record<PayoutMethod, string> = {
-  cash: 'Cash',
-  transfer: 'Transfer',
-  sepa_file: 'SEPA file',
-};
+export const payoutMethodName = (
+  i18n: Translator,
+  method: PayoutMethod,
+): string =>
+  ({
+    cash: i18n.t('Cash'),
+    transfer: i18n.t('Transfer'),
+    sepa_file: i18n.t('SEPA file'),
+  })[method];
 
 const MAX_PAYOUT_ENTRIES = 20_000;
 

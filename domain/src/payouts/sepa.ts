@@ -1,5 +1,9 @@
 import { isSEPACountry } from 'ibantools';
 
+import type { Reason } from '../language/reason';
+
+import { payoutsReasons } from './reasons';
+
 const spellings: Record<string, string> = {
   ß: 'ss',
   ẞ: 'SS',
@@ -44,18 +48,23 @@ export interface AccountHolder {
   iban?: string | null;
 }
 
+/** Beyond these, a transfer must carry an address and a BIC, which the file has not. */
+const EEA = new Set(
+  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK'.split(
+    ' ',
+  ),
+);
+
 function holderProblem(
   { name, iban }: AccountHolder,
-  whose: string,
-  where: string,
+  whose: 'shop' | 'consignor',
 ) {
-  if (!iban) return `A SEPA file needs ${whose} IBAN. Add it ${where}.`;
-  if (!isSEPACountry(iban.slice(0, 2))) {
-    return `A SEPA file cannot be made: ${whose} IBAN is outside the SEPA area.`;
-  }
-  if (!/[a-z0-9]/i.test(sepaText(name, MAX_SEPA_NAME))) {
-    return `A SEPA file needs ${whose} name in Latin letters. Change it ${where}.`;
-  }
+  if (!iban) return payoutsReasons.noIban({ whose });
+  const country = iban.slice(0, 2);
+  if (!isSEPACountry(country)) return payoutsReasons.outsideSepa({ whose });
+  if (!EEA.has(country)) return payoutsReasons.outsideEea({ whose });
+  if (!/[a-z0-9]/i.test(sepaText(name, MAX_SEPA_NAME)))
+    return payoutsReasons.notLatin({ whose });
   return null;
 }
 
@@ -63,6 +72,5 @@ function holderProblem(
 export const sepaProblem = (
   shop: AccountHolder,
   consignor: AccountHolder,
-): string | null =>
-  holderProblem(consignor, 'the consignor’s', 'on their record') ??
-  holderProblem(shop, 'the shop’s', 'in Settings');
+): Reason | null =>
+  holderProblem(consignor, 'consignor') ?? holderProblem(shop, 'shop');

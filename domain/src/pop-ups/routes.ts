@@ -4,7 +4,7 @@ import { shopSettings, signedIn } from '../accounts/schemas';
 import { id, idParams } from '../api/fields';
 import { defineRoute } from '../api/route';
 
-import { memberShop, popUp, popUpRequest } from './schemas';
+import { memberShop, popUp, popUpPiece, popUpRequest } from './schemas';
 
 export const listMyShops = defineRoute({
   method: 'GET',
@@ -38,6 +38,15 @@ export const listPopUps = defineRoute({
   summary: 'The last 100 pop-ups that this shop lends to or hosts',
   access: 'staff',
   reply: z.object({ popUps: z.array(popUp) }),
+});
+
+export const listPopUpPieces = defineRoute({
+  method: 'GET',
+  path: '/pop-ups/:id/pieces',
+  summary: 'The pieces chosen for a pop-up, and where each stands',
+  access: 'staff',
+  params: idParams,
+  reply: z.object({ pieces: z.array(popUpPiece) }),
 });
 
 export const createPopUp = defineRoute({

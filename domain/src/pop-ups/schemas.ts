@@ -14,21 +14,21 @@ export type PopUpStatus = z.infer<typeof popUpStatus>;
 export const popUpRequest = z
   .object({
     id,
-    hostId: z.guid('Choose a shop').toLowerCase(),
+    hostId: z.guid(/* i18n */ 'Choose a shop').toLowerCase(),
     from: day,
     to: day,
     itemIds: z
       .array(id)
-      .min(1, 'Choose at least one piece')
+      .min(1, /* i18n */ 'Choose at least one piece')
       .max(MAX_LENT)
       .refine(
         ids => new Set(ids).size === ids.length,
-        'A piece is listed twice',
+        /* i18n */ 'A piece is listed twice',
       ),
   })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
-    message: 'Cannot be before the first day',
+    message: /* i18n */ 'Cannot be before the first day',
   });
 export type PopUpRequest = z.infer<typeof popUpRequest>;
 
@@ -49,3 +49,13 @@ export const popUp = z.object({
   relabelled: z.int(),
 });
 export type PopUp = z.infer<typeof popUp>;
+
+export const popUpPiece = z.object({
+  id,
+  sku: z.string(),
+  title: z.string(),
+  salePrice: z.int(),
+  /** `not_there` is one that has come home, or that left the shelf before it could go. */
+  state: z.enum(['planned', 'there', 'sold', 'not_there']),
+});
+export type PopUpPiece = z.infer<typeof popUpPiece>;

@@ -2,4 +2,5 @@ export type PopUpsParams = {
   Shops: undefined;
   NewShop: undefined;
   NewPopUp: undefined;
+  PopUpPieces: { id: string };
 };

@@ -24,4 +24,13 @@ export const popUpsScreens: ScreenList = [
     load: () =>
       import('./screens/NewPopUpScreen').then(file => file.NewPopUpScreen),
   },
+  {
+    name: 'PopUpPieces',
+    path: 'pop-ups/:id/pieces',
+    title: () => i18n.t('Pieces of the pop-up'),
+    load: () =>
+      import('./screens/PopUpPiecesScreen').then(
+        file => file.PopUpPiecesScreen,
+      ),
+  },
 ];

@@ -53,7 +53,7 @@ export function stockSource(
   return itemsWhere(
     status && [`${statusColumn} = ?`, status],
     brand && ['brand_key = ?', brandKey(brand)],
-    size && ['size = ?', size],
+    size && ['size = ? COLLATE NOCASE', size],
     consignorId && ['consignor_id = ?', consignorId],
     from && ['created_at >= ?', dayStart(from, timeZone)],
     to && ['created_at < ?', dayStart(addDays(to, 1), timeZone)],

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { english } from '../../language/translator';
 import { describeQuery } from '../describe';
 import { interpret } from '../interpret';
 
@@ -85,6 +86,28 @@ it.each([
   'last customer',
   'derniers déposants',
   'what does Alice have in the shop',
+  'how much did consignors get in December',
+  'which consignor got the most',
+  'how much did consignors receive',
+  'combien ont eu les déposants',
+  'how much cash was taken out of the till',
+  'how much cash was taken from the till',
+  'combien a été pris dans la caisse',
+  'how much money went out',
+  'how much money is going out',
+  'how much cash did I bank',
+  'how much did I make on the sneakers',
+  'combien j’ai gagné sur les robes',
+  'how much did I make from Sézane',
+  'sales by check',
+  'how much did she sell',
+  'cumulative sales by month',
+  'current sales',
+  'how much cash was handed over',
+  'how many used items sold',
+  'sales around 5 January',
+  'how many items are closed',
+  'virements en février',
 ])('refuses: %s', question => {
   expect(interpret(question, shop).kind).toBe('unclear');
 });
@@ -145,11 +168,18 @@ it.each([
     'qu’est-ce que Camille a encore en boutique',
     'Pieces in stock, latest first, consignor Camille Martin',
   ],
+  [
+    'how much did consignors make',
+    'Consignors’ share of sales, consigned pieces, all time',
+  ],
+  ['sales by transfer', 'Sales, by transfer, all time'],
+  ['ventes par chèque', 'Sales, by cheque, all time'],
   ['how many pieces are on hold', 'Reserved pieces'],
   ['ventes de la semaine du 8 mars', 'Sales, 8 to 14 March'],
 ])('still answers: %s', (question, reading) => {
   const meaning = interpret(question, shop);
   expect(
-    meaning.kind === 'query' && describeQuery(meaning.query, shop.today),
+    meaning.kind === 'query' &&
+      describeQuery(english, meaning.query, shop.today),
   ).toBe(reading);
 });

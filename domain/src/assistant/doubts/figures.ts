@@ -1,7 +1,7 @@
+import type { Doubt } from '../language/clues';
 import { filterNames } from '../language/filters';
 import { type Measure, measures, type Query } from '../query';
-
-import type { Doubt } from './doubt';
+import { unclear } from '../unclear';
 
 const refunds: Measure[] = ['refundTotal', 'refundCount', 'piecesRefunded'];
 const takings: Measure[] = ['revenue', 'grossRevenue', 'averageSale'];
@@ -23,7 +23,7 @@ const otherUnit: Doubt = (clues, { measure, shape }) => {
         clues.says(
           'how much (?:is|are|was|were|do|does|did)(?! (?:in|left|there|i|we)(?: |$))',
         );
-  return swapped && 'I could not tell whether you want a count or an amount.';
+  return swapped && unclear.countOrAmount();
 };
 
 /** "Which pieces were discounted" is not answered by a sum. */
@@ -32,7 +32,7 @@ const sumForList: Doubt = (clues, { shape }) =>
   clues.says(
     '(?:which|quel(?:le)?s) (?:items?|pieces?|articles?|sales|ventes)',
   ) &&
-  'I can add those up, but not list them.';
+  unclear.sumOnly();
 
 const WHOLE =
   'sales|takings|revenue|turnover|payments|transactions|stock|inventory|items|pieces|refunds|returns|margin|profit|commission|purchases|ventes|ca|chiffre|paiements|articles|marge|achats';
@@ -58,7 +58,7 @@ const otherWhole: Doubt = (clues, query) => {
     (clues.says('rate|taux') ||
       !isPlain ||
       (shape.kind === 'share' && endsInFate)) &&
-    'I can give a part of the whole, such as “what share of sales is Zara”, but not that rate.'
+    unclear.otherRate()
   );
 };
 
@@ -68,14 +68,14 @@ const groupsWithNone: Doubt = (clues, query) =>
   clues.says(
     '(?:have|has|did|do|does|ont|a) (?:\\S+ )?(?:not|pas|unsold)(?! (?:stock|items|pieces|articles))(?!.* (?:paid|due|payee?s?)(?: |$))',
   ) &&
-  'I cannot list those that have none.';
+  unclear.thoseWithNone();
 
 /** Each piece is sold once, so none sells more often than another. */
 const popularPiece: Doubt = (clues, { shape }) =>
   shape.kind === 'records' &&
   (clues.has('popular', 'unpopular') ||
     clues.says('well|(?:se vend|sells?|selling) (?:bien|the most|le plus)')) &&
-  'Each piece is sold once. Ask for the best selling brands, or the most expensive piece sold.';
+  unclear.soldOnce();
 
 /** "Who" is the staff only in a question about selling. */
 const whoElse: Doubt = (clues, query) =>
@@ -83,14 +83,14 @@ const whoElse: Doubt = (clues, query) =>
   !clues.has('staff', 'sell', 'sale', 'bestSeller', 'revenue', 'discount') &&
   !clues.hasFilter('staff') &&
   !clues.says('took|taken|encaisse') &&
-  'Do you mean a consignor, a customer or a staff member? Ask with one of those words.';
+  unclear.whoElse();
 
 /** A refund is counted for the person who made the sale. */
 const refundedBy: Doubt = (clues, query) =>
   refunds.includes(query.measure) &&
   uses(query, 'staff') &&
   !clues.says('(?:on|of|sur|des) .*(?:sales|ventes)') &&
-  'I know who made each sale, but do not add up who gave each refund.';
+  unclear.refundedBy();
 
 /** A price is of one sale or piece, never of a day's or a customer's total. */
 const otherPrice: Doubt = (clues, query) =>
@@ -99,7 +99,7 @@ const otherPrice: Doubt = (clues, query) =>
   (Boolean(groupingOf(query) && !clues.has('sale', 'piece')) ||
     (query.measure === 'saleCount' &&
       clues.hasFilter('title', 'brand', 'size', 'condition'))) &&
-  'I could not tell what that amount applies to.';
+  unclear.amountOfWhat();
 
 /** "Cash vs card, this month vs last" would add cash and card together. */
 const twoComparisons: Doubt = (_clues, { shape, filters }) =>
@@ -108,14 +108,14 @@ const twoComparisons: Doubt = (_clues, { shape, filters }) =>
     const values = filters[name];
     return name !== 'title' && Array.isArray(values) && values.length > 1;
   }) &&
-  'I can compare one way at a time.';
+  unclear.oneComparison();
 
 /** Credit notes are both given and spent, and the difference answers neither question. */
 const creditNotes: Doubt = (clues, { measure, filters }) =>
   filters.method?.join() === 'credit_note' &&
   (takings.includes(measure) || measure === 'saleCount') &&
   !(measure !== 'revenue' && clues.has('pay', 'payment', 'sale')) &&
-  'Ask for “refunds by credit note”, or “sales paid by credit note”.';
+  unclear.creditNotes();
 
 /** These are what waits now, not what was done or is on its way. */
 const notWaiting: Doubt = (clues, { measure }) =>
@@ -126,14 +126,14 @@ const notWaiting: Doubt = (clues, { measure }) =>
         'coming|going|(?:i|we) waiting|waiting (?:for|on)(?! (?:me|us|collection|pick))',
       )) ||
     (measure === 'pendingSales' && clues.says('orders?|commandes?'))) &&
-  'I count what is waiting now: items to receive, parcels ready, labels to reprint and pending sales.';
+  unclear.onlyWaiting();
 
 /** The period of "sold, that came in in January" is not the sale's. */
 const twoEvents: Doubt = (clues, { measure }) =>
   measure === 'piecesSold' &&
   clues.has('sell') &&
   clues.says('(?:came|come|brought) in|rentree?s?') &&
-  'I can count pieces sold, or pieces entered, but not both at once.';
+  unclear.soldOrEntered();
 
 /** What the shop keeps is its commission only on consigned pieces. */
 const keptOfWhat: Doubt = (clues, { measure, filters }) =>
@@ -143,7 +143,7 @@ const keptOfWhat: Doubt = (clues, { measure, filters }) =>
   !clues.has('consignor') &&
   !clues.says('commissions?') &&
   clues.says('keep') &&
-  'Do you mean the margin, or the commission? Ask with one of those words.';
+  unclear.marginOrCommission();
 
 /** Where the subject is right, but the figure may not be the one that is wanted. */
 export const figureDoubts: Doubt[] = [

@@ -1,8 +1,8 @@
+import type { Clues, Doubt } from '../language/clues';
 import { type Measure, measures, type Query } from '../query';
-import { looseVerbs } from '../vocabulary/fillers';
+import { unclear } from '../unclear';
+import { looseWords } from '../vocabulary/fillers';
 import { WEEKDAY } from '../vocabulary/time';
-
-import type { Doubt } from './doubt';
 
 const takings: Measure[] = ['revenue', 'grossRevenue', 'revenueWithoutVat'];
 const partsOfSale: Measure[] = ['vat', 'discounts', 'commission', 'margin'];
@@ -14,17 +14,6 @@ const SALES =
 const AND = '(?:and|et|plus)';
 const CONSIGNOR = '(?:_|consignors?|deposante?s?)';
 
-const saidOfPieces = `(?:items?|pieces?|articles?|stock|how many|combien) (?:\\S+ )*(?:${looseVerbs.join('|')})(?<!(?:tied|adds?) up|works? out|works?(?= out))(?! (?:me|moi|as|good|very|fair|new|size|at)(?: |$))`;
-
-/** "Can you check the stock" is politeness, but "pieces to check" is not. */
-const looseVerb: Doubt = (clues, query) =>
-  (sourceOf(query) === 'stock'
-    ? clues.says(saidOfPieces)
-    : takings.includes(query.measure) &&
-      clues.says(
-        '(?:i|we|j ai|ai je|on a|avons) (?:give|gave|given|handed|donne)',
-      )) && 'I understood the words, but not how they go together.';
-
 /** "Sézane and dresses" are two sets, where two filters would keep their overlap. */
 const twoSets: Doubt = (clues, { filters }) =>
   filters.brand?.length === 1 &&
@@ -32,15 +21,15 @@ const twoSets: Doubt = (clues, { filters }) =>
   clues.says(
     `_ (?:${AND}|or|ou) (?!(?:in|en|size|taille) )\\S+|(?:${AND}|or|ou) _`,
   ) &&
-  'Please ask about one kind of piece at a time.';
+  unclear.oneKind();
 
 /** Takings are money that came in. */
 const moneyGoingOut: Doubt = (clues, { measure }) =>
   takings.includes(measure) &&
   clues.says(
-    '(?<!(?:was|were|am|are) )(?:i|we) (?:have |ve )?(?:pay|paid)|(?:j ai|on a|nous avons|ai je|avons nous|a t on) (?:paye|regle)',
+    '(?<!(?:was|were|am|are) )(?:i|we) (?:have |ve )?(?:pay|paid)|(?:j ai|on a|nous avons|ai je|avons nous|a t on) (?:paye|regle)|(?:take|took|taken|pris) (?:\\S+ )?(?:from|dans) (?:the|la) (?:cash|caisse)',
   ) &&
-  'Do you mean purchases, or payouts to consignors? Ask with one of those words.';
+  unclear.purchasesOrPayouts();
 
 /** "How much cash do I have" is not all the cash ever taken. */
 const moneyInHand: Doubt = (clues, { measure, period }) =>
@@ -51,7 +40,7 @@ const moneyInHand: Doubt = (clues, { measure, period }) =>
   clues.says(
     '(?:money|cash) (?:do (?:i|we) have|is (?:left|there|here)|have (?:i|we) got|(?:i|we) have)|(?:j ai|ai je|on a|reste|y a(?: t il)?) (?:en |de |d )?(?:liquide|especes|argent)',
   ) &&
-  'Do you mean the cash in the register, or sales? Ask with one of those words.';
+  unclear.cashOrSales();
 
 /** A consignor's pieces are sold and a customer is sold to. Only consignors are owed. */
 const wrongRole: Doubt = (clues, query) => {
@@ -59,11 +48,9 @@ const wrongRole: Doubt = (clues, query) => {
   if (sourceOf(query) === 'ledger')
     return (
       (clues.has('customer') || clues.says('(?:does|do) _ owe')) &&
-      'I only know what the shop owes to consignors.'
+      unclear.onlyConsignorsOwed()
     );
   if (sourceOf(query) !== 'sales') return false;
-  if (takings.includes(query.measure) && clues.says('_ (?:get|got)'))
-    return 'Do you mean their sales, or their payouts? Ask with one of those words.';
   const swapped = customer
     ? clues.says(
         '(?<!(?:to|a) )_ (?:sell|sold|a vendu|a t (?:il|elle) vendu)',
@@ -71,10 +58,7 @@ const wrongRole: Doubt = (clues, query) => {
     : clues.says(
         `(?:${SALES}|went|go|going|gone) (?:to|a|aux) (?:the |my |our )?${CONSIGNOR}`,
       );
-  return (
-    swapped &&
-    'I know what customers bought, and what was sold for consignors. Ask for one of those.'
-  );
+  return swapped && unclear.wrongRole();
 };
 
 /** "Sales with a discount" asks for sales, not for the discounts. */
@@ -87,7 +71,7 @@ const conditionOnSales: Doubt = (clues, { measure, filters }) =>
       clues.says('(?:with|avec) (?:an? |une? )?(?:customer|cliente?)')) ||
     (measures[measure].source === 'sales' &&
       clues.says(`stock ${AND} (?:${SALES})|(?:${SALES}) ${AND} stock`))) &&
-  'Please ask for one figure at a time, such as “sales” or “discounts”.';
+  unclear.figureWithCondition();
 
 /** "On a Saturday" and "le matin" are habits, not the latest one. */
 const habit: Doubt = (clues, { period }) =>
@@ -97,7 +81,7 @@ const habit: Doubt = (clues, { period }) =>
         '(?:in the|le|l) (?:morning|afternoon|evening|matin|apres midi|soir)',
       ) &&
       clues.says('(?:do|does) (?:i|we|_)|vends?|vendons|fais|faisons'))) &&
-  'I cannot pick out recurring days or hours. Try “sales by weekday” or “sales by hour”.';
+  unclear.habit();
 
 /** Pieces are dated when they are entered, but people are not counted that way. */
 const peopleAdded: Doubt = (clues, { measure, shape }) =>
@@ -105,14 +89,14 @@ const peopleAdded: Doubt = (clues, { measure, shape }) =>
   shape.kind === 'groupCount' &&
   !clues.has('piece', 'stock') &&
   clues.says('add|added|registered|entered|ajoutee?s?|enregistree?s?') &&
-  'I can count pieces entered, but not who or what was new.';
+  unclear.peopleAdded();
 
 /** What is in stock now says nothing of when it came. */
 const newInStock: Doubt = (clues, { measure, period }) =>
   measure === 'piecesEntered' &&
   !period &&
   clues.says('new|nouve(?:aux|lles|autes)') &&
-  'Do you mean new with tags, or entered in a period such as this week?';
+  unclear.newOrEntered();
 
 /** "When are we busiest" asks for a habit, and not for one date. */
 const usualTime: Doubt = (clues, { shape }) =>
@@ -120,20 +104,20 @@ const usualTime: Doubt = (clues, { shape }) =>
   shape.by === 'day' &&
   clues.has('when') &&
   clues.says('when (?:do|does|are|am|is)|vends?|vendons') &&
-  'Try “busiest day of the week” or “busiest hour”.';
+  unclear.usualTime();
 
 /** What a consignor brings is pieces, unless an amount is asked for. */
 const broughtPieces: Doubt = (clues, query) =>
   sourceOf(query) === 'sales' &&
   query.shape.kind === 'records' &&
   clues.says('_ (?:\\S+ )?(?:bring|brings|brought)') &&
-  'Do you mean the pieces that they deposited, or their sales? Ask with one of those words.';
+  unclear.depositedOrSold();
 
 /** Stock is known only as it stands. */
 const pastStock: Doubt = (clues, query) =>
   sourceOf(query) === 'stock' &&
   clues.says('had|eu|did (?:i|we) have|avais|avait|avions') &&
-  'I know the stock only as it stands now. Try “how many pieces did we enter”.';
+  unclear.pastStock();
 
 /** What one "clears" or "really makes" is what is left after costs. */
 const moneyKept: Doubt = (clues, { measure }) =>
@@ -141,7 +125,49 @@ const moneyKept: Doubt = (clues, { measure }) =>
   clues.says(
     'clear|cleared|pocket|pocketed|(?:really|actually) (?:make|made|earn|earned)',
   ) &&
-  'Do you mean sales, or the margin? Ask with one of those words.';
+  unclear.salesOrMargin();
+
+const namesSales = (clues: Clues) =>
+  clues.has('sale', 'sell', 'revenue', 'bestSeller');
+
+/** What one "makes on" a piece is its price to some, and what is left after its cost to others. */
+const madeOnPieces: Doubt = (clues, { measure }) =>
+  measure === 'revenue' &&
+  !clues.has('sale', 'revenue') &&
+  (clues.has('piece') ||
+    clues.hasFilter(
+      'title',
+      'sku',
+      'brand',
+      'size',
+      'condition',
+      'ownership',
+    )) &&
+  clues.says(
+    '(?:i|we) (?:have |ve )?(?:make|made|making|earn|earned|earning)|(?:make|made|earn|earned) (?:me|us|on|off)|gagne\\w*',
+  ) &&
+  unclear.salesOrMargin();
+
+/** A consignor's money is their share or their payouts, unless their sales are asked for. */
+const consignorsMoney: Doubt = (clues, { measure, shape }) =>
+  takings.includes(measure) &&
+  (clues.has('consignor') || clues.hasFilter('consignor')) &&
+  !namesSales(clues) &&
+  !(
+    shape.kind === 'groups' &&
+    !clues.has('earn', 'pay', 'payment') &&
+    clues.passedOver.every(word => !looseWords.getting.includes(word))
+  ) &&
+  !clues.says('(?:bring|brings|brought) in|generated?|rapporte\\w*') &&
+  unclear.salesOrPayouts();
+
+/** Transfers come in from customers and go out to consignors. */
+const transferOfWhat: Doubt = (clues, query) =>
+  sourceOf(query) === 'sales' &&
+  Boolean(query.filters.method?.includes('transfer')) &&
+  !namesSales(clues) &&
+  !clues.has('refund', 'customer') &&
+  unclear.salesOrPayouts();
 
 /** A piece returned to its consignor was not refunded. */
 const givenBack: Doubt = (clues, { filters }) =>
@@ -149,7 +175,7 @@ const givenBack: Doubt = (clues, { filters }) =>
   clues.says(
     `(?:returned|retournee?s?|retours?|returns) (?:to|a|aux?) (?:the |la |le )?${CONSIGNOR}`,
   ) &&
-  'I count refunds, but not pieces given back. Stock lists those under “Given back”.';
+  unclear.givenBack();
 
 /** "The last customer" is a person, not the last piece sold. */
 const latestOfWhat: Doubt = (clues, { shape }) =>
@@ -157,11 +183,10 @@ const latestOfWhat: Doubt = (clues, { shape }) =>
   clues.says(
     '(?:last|latest|newest|recent|first|oldest|derniere?s?|premiere?s?) (?:customers?|cliente?s?|consignors?|deposante?s?|suppliers?|fournisseurs?)',
   ) &&
-  'I can put sales and pieces in order of time, but not people. Try “last sale”.';
+  unclear.latestPeople();
 
 /** Where known words may point to another subject. */
 export const wordingDoubts: Doubt[] = [
-  looseVerb,
   twoSets,
   moneyGoingOut,
   moneyInHand,
@@ -174,6 +199,9 @@ export const wordingDoubts: Doubt[] = [
   broughtPieces,
   pastStock,
   moneyKept,
+  madeOnPieces,
+  consignorsMoney,
+  transferOfWhat,
   givenBack,
   latestOfWhat,
 ];

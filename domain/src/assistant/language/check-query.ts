@@ -11,6 +11,7 @@ import {
   timeGroupings,
   Unclear,
 } from '../query';
+import { unclear } from '../unclear';
 
 import { filterNames } from './filters';
 
@@ -68,29 +69,22 @@ const withRecords: Measure[] = [
   'consignorCount',
 ];
 
-const filterLabels: Partial<Record<keyof Filters | Grouping, string>> = {
-  method: 'payment method',
-  title: 'kind of piece',
-  sku: 'piece',
-  age: 'time in stock',
-  staff: 'staff member',
-};
-
 /** Refuses a query whose parts were each understood, but do not go together. */
 export function checkQuery({ measure, period, filters, shape }: Query): void {
-  const { source, label } = measures[measure];
-  const refuse = (reason: string) =>
-    new Unclear(`I cannot give “${label}” ${reason}.`);
+  const { source } = measures[measure];
+  const notBy = (part: keyof Filters | Grouping) =>
+    new Unclear(unclear.notBy({ measure, part }));
   const by = 'by' in shape ? shape.by : undefined;
   const used = [...filterNames(filters), ...(by ? [by] : [])];
 
   const misfit =
     filterNames(filters).find(name => !filtersOf[source].includes(name)) ??
     (by && !groupingsOf[source].includes(by) ? by : undefined);
-  if (misfit) throw refuse(`by ${filterLabels[misfit] ?? misfit}`);
+  if (misfit) throw notBy(misfit);
   if (period && !hasPeriod(measure))
-    throw refuse('for a period, only as it stands now');
-  if (source !== 'sales' && period?.hours) throw refuse('for part of a day');
+    throw new Unclear(unclear.notForPeriod({ measure }));
+  if (source !== 'sales' && period?.hours)
+    throw new Unclear(unclear.notForHours({ measure }));
 
   const ofLines = used.some(name => [...findsPiece, 'price'].includes(name));
   if (
@@ -98,9 +92,7 @@ export function checkQuery({ measure, period, filters, shape }: Query): void {
     used.includes('method') &&
     (ofLines || !byMethod.includes(measure))
   ) {
-    throw new Unclear(
-      'A payment covers a whole sale, so I cannot split pieces, VAT or margin by payment method.',
-    );
+    throw new Unclear(unclear.paymentIsWhole());
   }
   if (
     source === 'sales' &&
@@ -108,31 +100,31 @@ export function checkQuery({ measure, period, filters, shape }: Query): void {
     measure !== 'piecesSold' &&
     measure !== 'saleCount'
   )
-    throw refuse('by price');
+    throw notBy('price');
   if (used.includes('method') && used.includes('customer'))
-    throw refuse('by customer and payment method at once');
+    throw new Unclear(unclear.notByCustomerAndMethod({ measure }));
   if (source === 'entries' && measure !== 'piecesEntered' && filters.consignor)
-    throw refuse('for a consignor, whose pieces the shop does not buy');
+    throw new Unclear(unclear.notBought({ measure }));
   const wrongMethods =
     source === 'sales'
-      ? ['transfer', 'sepa_file']
-      : ['card', 'tap', 'terminal', 'reader', 'credit_note'];
+      ? ['sepa_file']
+      : ['card', 'tap', 'terminal', 'reader', 'cheque', 'credit_note'];
   if (filters.method?.some(method => wrongMethods.includes(method)))
-    throw refuse('for that payment method');
+    throw new Unclear(unclear.notThatMethod({ measure }));
 
   if (shape.kind === 'records' && !withRecords.includes(measure))
-    throw refuse('piece by piece');
+    throw new Unclear(unclear.notListed({ measure }));
   if (
     shape.kind === 'average' &&
     (!hasPeriod(measure) || source === 'shop' || isRatio(measure))
   )
-    throw refuse(`per ${shape.per}`);
+    throw notBy(shape.per);
   if (shape.kind === 'share' && (isRatio(measure) || used.length !== 1))
-    throw refuse('as that percentage');
+    throw new Unclear(unclear.notAsShare({ measure }));
   if (
     shape.kind === 'groupCount' &&
     by !== 'day' &&
     (isTimeGrouping(by) || by === 'hour')
   )
-    throw refuse(`by ${by}`);
+    throw notBy(by);
 }

@@ -9,6 +9,7 @@ import {
   type Shape,
   Unclear,
 } from '../query';
+import { unclear } from '../unclear';
 import { dimensionNames } from '../vocabulary/concepts';
 import { kindWords, withPlurals } from '../vocabulary/pieces';
 
@@ -40,7 +41,7 @@ const listsBalances =
 /** The number said, or 1 if the best one is asked for rather than a table of the best. */
 function takeLimit(clues: Clues, plurals: string): number | undefined {
   const limit = clues.numbers.shift();
-  if (limit === 0) throw new Unclear('I could not make out that number.');
+  if (limit === 0) throw new Unclear(unclear.badNumber());
   return limit ?? (clues.says(plurals) ? undefined : 1);
 }
 
@@ -48,12 +49,12 @@ function takeRank(clues: Clues): 'highest' | 'lowest' | undefined {
   const high = clues.take('top', 'popular', 'bestSeller');
   const low = clues.take('bottom', 'unpopular');
   if (high && low && !clues.says('top \\d+'))
-    throw new Unclear('Please ask for the best or the worst, one at a time.');
+    throw new Unclear(unclear.bestOrWorst());
   if (low) return 'lowest';
   return high ? 'highest' : undefined;
 }
 
-const unclearPeriod = () => new Unclear('I could not make out that period.');
+const unclearPeriod = () => new Unclear(unclear.badPeriod());
 
 /** Whom "who" means. */
 function whoIs(clues: Clues, measure: Measure): Grouping {
@@ -130,7 +131,7 @@ function takeGrouping(clues: Clues, measure: Measure): Grouping | undefined {
     );
   });
   const [first, second] = named;
-  if (second) throw new Unclear('I can split a figure one way at a time.');
+  if (second) throw new Unclear(unclear.oneSplit());
   if (first) return first;
   if (clues.has('who')) return whoIs(clues, measure);
   if (
@@ -174,14 +175,13 @@ function takeRecords(
     [clues.take('newest'), 'newest'],
   ];
   const said = orders.filter(([found]) => found).map(([, order]) => order);
-  if (said.length > 1)
-    throw new Unclear('I can sort a list one way at a time.');
+  if (said.length > 1) throw new Unclear(unclear.oneOrder());
   const order = said[0] ?? rank;
   const wantsFigure = clues.has('howMany', 'total', 'average');
   if (order) {
     const limit = takeLimit(clues, manyRecords);
     if (wantsFigure || (clues.has('howMuch') && limit !== 1))
-      throw new Unclear('I can list those, but not add them up.');
+      throw new Unclear(unclear.listOnly());
     clues.take('when');
     return { kind: 'records', order, limit };
   }
@@ -260,9 +260,7 @@ export function chooseShape(clues: Clues, measure: Measure): Shape {
         '(?:biggest|largest|highest|best|smallest|grosse|petite|meilleure) (?:single )?(?:sale|transaction|basket|refund|vente|panier)',
       )
     ) {
-      throw new Unclear(
-        'Ask for the sale itself, then open it to see the rest.',
-      );
+      throw new Unclear(unclear.openTheSale());
     }
     clues.take('per', 'breakdown', 'chart', 'who');
     if (!isTimeGrouping(grouping)) clues.take('compare');

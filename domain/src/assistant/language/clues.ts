@@ -1,11 +1,14 @@
+import type { Reason } from '../../language/reason';
 import { monthIndex } from '../../time/month-names';
 import {
   type Filters,
   type NameKind,
   type Period,
+  type Query,
   type ShopNames,
   Unclear,
 } from '../query';
+import { unclear } from '../unclear';
 import {
   type Concept,
   conceptPatterns,
@@ -85,6 +88,7 @@ export class Clues {
   readonly concepts: Concept[] = [];
   readonly numbers: number[] = [];
   readonly unknown: string[] = [];
+  readonly passedOver: string[] = [];
   private readonly text: string;
   private readonly used = new Set<Concept>();
 
@@ -103,7 +107,7 @@ export class Clues {
         .replace('  ', ' ');
     this.text = sentence.text;
     const trap = misleading.exec(sentence.text);
-    if (trap) throw new Unclear(`I have no figure for “${trap[0]}”.`);
+    if (trap) throw new Unclear(unclear.noFigure({ words: trap[0] }));
 
     const numberFilters = takeNumberFilters(sentence, today);
     this.periods = takePeriods(sentence, today);
@@ -150,8 +154,8 @@ export class Clues {
       if (found?.concept) this.concepts.push(found.concept);
       else if (!found && /^\d{1,3}$/.test(word))
         this.numbers.push(Number(word));
-      else if (!found && word !== '_' && !fillerWords.has(word))
-        this.unknown.push(word);
+      else if (!found && word !== '_')
+        (fillerWords.has(word) ? this.passedOver : this.unknown).push(word);
       at = (found?.end ?? at + word.length) + 1;
     }
   }
@@ -182,3 +186,6 @@ export class Clues {
     ];
   }
 }
+
+/** Gives the reason to refuse, if its kind of misreading may have happened. */
+export type Doubt = (clues: Clues, query: Query) => Reason | false;

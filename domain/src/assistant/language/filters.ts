@@ -1,5 +1,6 @@
 import { daysBetween, unitsBefore } from '../../time/calendar';
 import { type Bounds, type Filters, Unclear } from '../query';
+import { unclear } from '../unclear';
 import {
   colorWords,
   conditionWords,
@@ -158,7 +159,7 @@ function takeBounds(found: Bounds[]): Bounds | undefined {
     Object.keys(bounds).length < found.flatMap(Object.keys).length ||
     (bounds.min ?? 0) > (bounds.max ?? Infinity)
   ) {
-    throw new Unclear('I can apply one range at a time.');
+    throw new Unclear(unclear.oneRange());
   }
   return found.length > 0 ? bounds : undefined;
 }
@@ -206,7 +207,7 @@ export function takeWordFilters(sentence: Sentence): Filters {
   };
   // "Wool coats" are both at once, but "coats and jackets" are not.
   if (either && (filters.title?.length ?? 0) > 1)
-    throw new Unclear('Please ask about one kind of piece at a time.');
+    throw new Unclear(unclear.oneKind());
   return filters;
 }
 

@@ -1,5 +1,6 @@
 import { searchWords } from '../../text/words';
 import { type Named, type NameKind, type ShopNames, Unclear } from '../query';
+import { unclear } from '../unclear';
 import { colorWords } from '../vocabulary/pieces';
 
 import { normalize } from './normalize';
@@ -10,7 +11,7 @@ export interface NameMatch extends Named {
 }
 
 const people: NameKind[] = ['consignor', 'staff', 'customer'];
-const LONGEST_NAME = 8;
+const LONGEST_NAME = 12;
 
 /** The ways in which a name may be typed, whole. */
 function spellings(name: string): string[] {
@@ -42,8 +43,20 @@ function indexNames(
   };
   for (const [kind, list] of Object.entries(names) as [NameKind, Named[]][]) {
     for (const named of list) {
-      if (!mayBeNamed(named.name, text)) continue;
-      add(whole, spellings(named.name), { ...named, kind });
+      const { name, tag } = named;
+      if (!mayBeNamed(`${name} ${tag ?? ''}`, text)) continue;
+      const tagged = tag
+        ? [
+            `${name} ${tag}`,
+            `${name} no ${tag}`,
+            `${name} n ${tag}`,
+            ...(tag.includes('@') ? [tag] : []),
+          ]
+        : [];
+      add(whole, [...spellings(name), ...tagged.map(normalize)], {
+        ...named,
+        kind,
+      });
       if (named.name.includes('@')) continue;
       // "Kooples" is The Kooples, but "Vintage" is not American Vintage.
       const parts = normalize(named.name)
@@ -109,9 +122,7 @@ export function takeNames(
         capitals.has(ahead[0] ?? '') || /(?:brand|marque) $/.test(behind);
       const person = matches.find(match => people.includes(match.kind));
       if (person && !marked && colorWords.flat().includes(phrase))
-        throw new Unclear(
-          `Do you mean the colour, or ${person.name}? Ask again with the whole name.`,
-        );
+        throw new Unclear(unclear.colourOrName({ name: person.name }));
       if (isDate || (isVocabulary(phrase) && !marked)) continue;
       // "Marie Martin" is someone else than Marie Dupont and Paul Martin.
       if (
@@ -121,7 +132,7 @@ export function takeNames(
           list.every(match => people.includes(match.kind)),
         )
       ) {
-        throw new Unclear('I know nobody of that name.');
+        throw new Unclear(unclear.nobody());
       }
       found.push(matches);
       sentence.cut(at, phrase.length);
@@ -130,14 +141,6 @@ export function takeNames(
   }
   return found;
 }
-
-const kindNames: Record<NameKind, string> = {
-  brand: 'the brand',
-  consignor: 'the consignor',
-  staff: 'the staff member',
-  customer: 'the customer',
-  supplier: 'the supplier',
-};
 
 /** The one meaning of a name, given the kinds that the question points to. */
 export function chooseName(
@@ -156,10 +159,14 @@ export function chooseName(
       : matches;
   const [only] = left;
   if (only && left.length === 1) return only;
-  const choices = left
-    .slice(0, 4)
-    .map(match => `${kindNames[match.kind]} ${match.name}`);
-  throw new Unclear(
-    `Do you mean ${choices.join(' or ')}? Ask again with those words.`,
-  );
+  const choices = left.slice(0, 4).map(({ kind: role, name, tag }) => {
+    const namesakes = left.filter(
+      other => other.kind === role && normalize(other.name) === normalize(name),
+    );
+    return {
+      kind: role,
+      name: tag && namesakes.length > 1 ? `${name} (${tag})` : name,
+    };
+  });
+  throw new Unclear(unclear.whichOne({ choices }));
 }

@@ -2,6 +2,7 @@ import { dateOf, oneDay, unitAround } from '../../time/calendar';
 import { MONTH } from '../../time/month-names';
 import { addDays, type DayRange } from '../../time/shop-time';
 import { EARLIEST_DAY, type Period, Unclear } from '../query';
+import { unclear } from '../unclear';
 import { UNIT, unitOf } from '../vocabulary/time';
 
 import { DAY_NUMBER, dayNumber } from './calendar-dates';
@@ -54,7 +55,7 @@ function skip(pattern: RegExp, text: string, position: number): number | null {
 
 function resolve(found: FoundDate, today: string, latest = today): DayRange {
   const range = found.resolve({ today, latest });
-  if (!range) throw new Unclear('I could not make out that date.');
+  if (!range) throw new Unclear(unclear.badDate());
   return range;
 }
 
@@ -64,7 +65,7 @@ function dayInSameMonth(day: string, word?: string): string {
     Number(day.slice(5, 7)),
     dayNumber(word),
   );
-  if (!found) throw new Unclear('I could not make out that date.');
+  if (!found) throw new Unclear(unclear.badDate());
   return found;
 }
 
@@ -150,16 +151,13 @@ export function takePeriods(sentence: Sentence, today: string): Period[] {
   if (hours) {
     const [day = oneDay(today), other] = periods;
     if (other || day.from !== day.to)
-      throw new Unclear(
-        'I can give a morning or an afternoon for one day only.',
-      );
+      throw new Unclear(unclear.hoursOfOneDay());
     periods[0] = { ...day, hours };
   }
 
   return periods.map(period => {
-    if (period.from > today) throw new Unclear('That date has not come yet.');
-    if (period.from > period.to)
-      throw new Unclear('That period ends before it starts.');
+    if (period.from > today) throw new Unclear(unclear.futureDate());
+    if (period.from > period.to) throw new Unclear(unclear.backwardPeriod());
     return { ...period, to: period.to > today ? today : period.to };
   });
 }

@@ -1,4 +1,5 @@
 import { type ActionRequest, type PriceChange, Unclear } from '../query';
+import { unclear } from '../unclear';
 
 import { Clues, type ShopContext } from './clues';
 import { filterNames, toCents } from './filters';
@@ -44,7 +45,7 @@ function readPayout(
   const { consignor = [], method = [], ...others } = clues.filters;
   const later = clues.periods.some(period => period.from !== shop.today);
   const [unknown] = clues.unknown;
-  if (unknown) throw new Unclear(`I know no consignor called “${unknown}”.`);
+  if (unknown) throw new Unclear(unclear.noSuchConsignor({ name: unknown }));
   if (
     clues.numbers.length > 0 ||
     clues.unused.length > 0 ||
@@ -53,9 +54,7 @@ function readPayout(
     consignor.length > 1 ||
     method.length > 1
   ) {
-    throw new Unclear(
-      'I can prepare one payout at a time, of all that is due. To pay a part, open the consignor’s record.',
-    );
+    throw new Unclear(unclear.onePayout());
   }
   return {
     kind: 'payout',
@@ -64,11 +63,14 @@ function readPayout(
   };
 }
 
-function takeChange(sentence: Sentence, direction: number): PriceChange | null {
+function takeChange(
+  sentence: Sentence,
+  direction: -1 | 0 | 1,
+): PriceChange | null {
   const percent = direction ? sentence.take(byPercent) : null;
   if (percent) return { byPercent: (direction * toCents(percent[1])) / 100 };
   const price = sentence.take(toPrice);
-  if (price) return { to: toCents(price[1]) };
+  if (price) return { to: toCents(price[1]), ...(direction && { direction }) };
   const amount = direction ? sentence.take(byAmount) : null;
   return amount && { byCents: direction * toCents(amount[1] ?? amount[2]) };
 }
@@ -100,7 +102,7 @@ function readPriceChange(
       /^(not|except|but|without|sauf|sans|pas|hors)$/.test(word),
     )
   ) {
-    throw new Unclear('I could not tell which pieces you mean.');
+    throw new Unclear(unclear.whichPieces());
   }
   // Other words are looked for in titles: the user sees the pieces before confirming.
   const title = [
@@ -111,10 +113,7 @@ function readPriceChange(
     ...clues.filters,
     title: title.length > 0 ? title : undefined,
   };
-  if (filterNames(filters).length === 0)
-    throw new Unclear(
-      'Say which pieces: a label number, a brand, or words of the title.',
-    );
+  if (filterNames(filters).length === 0) throw new Unclear(unclear.noPieces());
   return { kind: 'price_change', filters, change };
 }
 

@@ -7,6 +7,7 @@ import {
   type Query,
   Unclear,
 } from '../query';
+import { unclear } from '../unclear';
 
 import { checkQuery } from './check-query';
 import { chooseShape } from './choose-shape';
@@ -35,9 +36,8 @@ function listedMeasure(clues: Clues, measure: Measure): Measure {
 /** The figure that a question asks for. Every word must be accounted for. */
 export function readQuery(clues: Clues, today: string): Query {
   if (clues.unknown.length > 0) {
-    const quoted = clues.unknown.slice(0, 3).map(word => `“${word}”`);
     throw new Unclear(
-      `I did not understand ${quoted.join(', ')}, and it could change the answer. If it is a brand or a name, the shop has no record of it.`,
+      unclear.unknownWords({ words: clues.unknown.slice(0, 3) }),
     );
   }
   let measure = chooseMeasure(clues);
@@ -58,7 +58,7 @@ export function readQuery(clues: Clues, today: string): Query {
   )
     clues.take('per');
   if (clues.unused.length > 0 || clues.numbers.length > 0) {
-    throw new Unclear('I understood the words, but not how they go together.');
+    throw new Unclear(unclear.wordsDoNotFit());
   }
 
   const [said] = clues.periods;

@@ -1,5 +1,6 @@
 import type { Clues } from '../language/clues';
 import { type Measure, Unclear } from '../query';
+import { unclear } from '../unclear';
 
 import {
   aboutPieces,
@@ -128,7 +129,7 @@ export function stockMeasure(clues: Clues): Measure | null {
   const priced = clues.take('price', 'retail', 'value');
   if (clues.take('cost', 'pay')) {
     if (clues.has('retail', 'howMany') || clues.hasFilter('title', 'sku')) {
-      throw new Unclear('Ask for its price, or for the stock’s value at cost.');
+      throw new Unclear(unclear.priceOrCost());
     }
     return 'stockCost';
   }

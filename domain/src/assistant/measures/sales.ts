@@ -1,5 +1,6 @@
 import type { Clues } from '../language/clues';
 import { type Measure, Unclear } from '../query';
+import { unclear } from '../unclear';
 
 import {
   aboutPieces,
@@ -70,19 +71,16 @@ function earningsMeasure(clues: Clues): Measure | null {
     clues.says('(?:i|we) (?:have )?(?:make|made) (?:from|on|off)') &&
     !clues.has('sale')
   ) {
-    throw new Unclear(
-      'Do you mean their sales, or your commission on them? Ask with one of those words.',
-    );
+    throw new Unclear(unclear.salesOrCommission());
   }
   return clues.says(
-    'earn|earned|earns|gagne|touche|_ (?:make|made)(?! (?:me|us|for|in sales))',
+    'earn|earned|earns|gagne|touche|(?:_|consignors?) (?:make|made)(?! (?:me|us|for|in sales))',
   )
     ? 'consignorShare'
     : null;
 }
 
-const averageOverWhat = () =>
-  new Unclear('An average over what? Try “per day” or “per sale”.');
+const averageOverWhat = () => new Unclear(unclear.averageOverWhat());
 
 /** An average per sale or per piece. One per day is a shape of any measure. */
 function averageMeasure(clues: Clues): Measure | null {

@@ -1,11 +1,10 @@
 import type { Clues } from '../language/clues';
 import { type NameKind, Unclear } from '../query';
+import { unclear } from '../unclear';
 
-export const noSubject = (): Unclear =>
-  new Unclear('I could not tell which figure you want.');
+export const noSubject = (): Unclear => new Unclear(unclear.noSubject());
 
-export const twoSubjects = (): Unclear =>
-  new Unclear('Please ask for one figure at a time.');
+export const twoSubjects = (): Unclear => new Unclear(unclear.twoSubjects());
 
 /** A kind of piece stands for "pieces", as in "how many coats". */
 export const aboutPieces = (clues: Clues): boolean =>

@@ -11,6 +11,7 @@ export const methodWords: [Method, string][] = [
     '(?:credit |debit |bank )?cards?|cartes?(?: bancaires?| bleues?)?|cb',
   ],
   ['cash', 'cash|especes?|liquide'],
+  ['cheque', 'cheques?(?! cadeaux?)'],
   ['sepa_file', '(?:fichier |virement )?sepa(?: file| transfer)?'],
   ['transfer', '(?:bank |wire )?transfers?|virements?(?: bancaires?)?'],
 ];

@@ -1,4 +1,5 @@
 import { periodMonths } from '@consign/domain/accounting/period';
+import { accountingReasons } from '@consign/domain/accounting/reasons';
 import type {
   AccountantNote,
   NoteDraft,
@@ -34,7 +35,7 @@ export async function saveNote(
   if (others.length >= NOTES_A_MONTH) {
     throw conflict(
       'too_many_notes',
-      `A month holds ${NOTES_A_MONTH} notes at most.`,
+      accountingReasons.tooManyNotes({ most: NOTES_A_MONTH }),
     );
   }
   return db
@@ -54,5 +55,5 @@ export async function deleteNote(
     .where('shopId', '=', shopId)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (!numDeletedRows) throw notFound('note');
+  if (!numDeletedRows) throw notFound(accountingReasons.noNote());
 }

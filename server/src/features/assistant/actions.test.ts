@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { ok, testServer } from '../../../test/test-server';
@@ -111,4 +113,73 @@ it('changes prices once, and never to nothing', async () => {
   await ok(confirm(owner, proposal));
   await ok(confirm(owner, proposal));
   expect((await till.item(coat)).salePrice).toBe(1499);
+});
+
+it('lowers only the prices that are above the one named', async () => {
+  const { owner, till } = await shopOwingAda();
+  await till.stock(
+    ...[2800, 8000].map(salePrice => ({ brand: 'Zara', salePrice })),
+  );
+  const { payload, proposedAction } = await ask(owner, 'Lower all Zara to 50');
+  expect(proposedAction.summary).toBe('Lower the price of 1 piece to €50.00');
+  expect(payload.rows).toMatchObject([{ detail: 'Instead of €80.00' }]);
+});
+
+it('proposes no payout that would be refused', async () => {
+  const { owner, till } = await shopOwingAda();
+  expect(await ask(owner, 'pay Ada by SEPA file')).toMatchObject({
+    proposedAction: null,
+    payload: { note: expect.stringContaining('needs the consignor’s IBAN') },
+  });
+  const [{ id: consignorId }] = await rows(owner, 'consignors');
+  await ok(
+    owner.post(`/consignors/${consignorId}/entries`, {
+      id: randomUUID(),
+      kind: 'opening',
+      amount: 97_001,
+    }),
+  );
+  expect((await ask(owner, 'pay Ada in cash')).proposedAction).toBeNull();
+  expect((await till.read('/payouts')).payouts).toEqual([]);
+});
+
+it('tells two consignors of one name apart by the words that it offers', async () => {
+  const { owner, till } = await shopOwingAda();
+  await till.consignor(40);
+  const { note } = (await ask(owner, 'how much do I owe Ada Marsh')).payload;
+  const owed = [];
+  for (const choice of /mean (.*)\?/.exec(note)[1].split(' or ').sort())
+    owed.push([
+      choice,
+      (await ask(owner, `how much do I owe ${choice}`)).payload.value,
+    ]);
+  expect(owed).toEqual([
+    ['the consignor Ada Marsh (1)', 3000],
+    ['the consignor Ada Marsh (2)', 0],
+  ]);
+  expect(
+    (await ask(owner, 'pay Ada Marsh no. 1')).proposedAction,
+  ).not.toBeNull();
+});
+
+it('counts a period’s pieces without the refund of an earlier sale', async () => {
+  server.setTime('2027-01-30T10:00Z');
+  const owner = await server.newShop();
+  await ok(owner.patch('/me', { aiConsent: true }));
+  const till = tillOf(owner);
+  const coats = await till.stock(
+    ...[1000, 2000].map(salePrice => ({ title: 'Coat', salePrice })),
+  );
+  const sale = await till.sell([coats[0]]);
+  server.setTime('2027-02-02T10:00Z');
+  await till.refund(sale, [coats[0]]);
+  const sold = async when =>
+    (await ask(owner, `how many coats did I sell ${when}`)).payload.value;
+  expect(await sold('this month')).toBe(0);
+  await till.sell([coats[1]]);
+  expect([
+    await sold('this month'),
+    await sold('last month'),
+    await sold('this year'),
+  ]).toEqual([1, 1, 1]);
 });

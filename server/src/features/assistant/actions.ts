@@ -1,4 +1,3 @@
-import type { Role } from '@consign/domain/accounts/schemas';
 import { MAX_CENTS } from '@consign/domain/api/fields';
 import { conflict, forbidden } from '@consign/domain/api/refusal';
 import { describeFilters } from '@consign/domain/assistant/describe';
@@ -8,24 +7,25 @@ import {
   describeChange,
 } from '@consign/domain/assistant/price-change';
 import type { ActionRequest } from '@consign/domain/assistant/query';
+import { assistantReasons } from '@consign/domain/assistant/reasons';
 import type {
   ActionResult,
   AnswerRow,
 } from '@consign/domain/assistant/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import { explain } from '@consign/domain/language/reason';
 import {
   type PayoutMethod,
   payoutMethod,
-  payoutMethodLabels,
+  payoutMethodName,
 } from '@consign/domain/payouts/schemas';
-import { counted } from '@consign/domain/text/words';
 
 import type { ShopWrite } from '../../db/shop-write';
 import { balanceOf, consignorSummaries } from '../consignors/balances';
+import { readConsignor } from '../consignors/consignors';
 import { runningReport } from '../drawer/report';
 import { readItems } from '../items/rows';
 import { saveItems } from '../items/save-items';
-import { payOut } from '../payouts/pay-out';
+import { payOut, payoutProblem } from '../payouts/pay-out';
 
 import { rankedPieces } from './figures/pieces';
 import type { Scope } from './scope';
@@ -59,7 +59,7 @@ export interface Proposal {
 type Request<Kind> = Extract<ActionRequest, { kind: Kind }>;
 
 async function proposePayout(
-  { db, shop, today, role }: Scope,
+  { db, shop, today, role, i18n }: Scope,
   request: Request<'payout'>,
 ): Promise<Proposal> {
   const due = (await consignorSummaries(db, shop.id, today)).filter(
@@ -68,8 +68,8 @@ async function proposePayout(
   const [first, second] = due;
   const shown = {
     reading: request.consignor
-      ? `Payout to ${request.consignor.name}`
-      : 'Payout',
+      ? i18n.t('Payout to {name}', { name: request.consignor.name })
+      : i18n.t('Payout'),
     rows: due.slice(0, ROWS_SHOWN).map(({ id, name, toPay }) => ({
       label: name,
       value: toPay,
@@ -81,24 +81,39 @@ async function proposePayout(
   };
   // Guessing cash would take money out of the register, so a transfer is the default.
   const method = payoutMethod.safeParse(request.method ?? 'transfer').data;
-  if (!first) return { ...shown, note: 'Nothing is to pay yet.' };
+  if (!first) return { ...shown, note: i18n.t('Nothing is to pay yet.') };
   if (role !== 'owner')
-    return { ...shown, note: 'Only the owner can make a payout.' };
+    return { ...shown, note: explain(i18n, assistantReasons.payoutIsOwners()) };
   if (second)
-    return { ...shown, note: `Say whom to pay, such as “Pay ${first.name}”.` };
+    return {
+      ...shown,
+      note: i18n.t('Say whom to pay, such as “Pay {name}”.', {
+        name: first.name,
+      }),
+    };
   if (!method)
     return {
       ...shown,
-      note: 'A payout is made in cash, by transfer or by SEPA file.',
+      note: i18n.t('A payout is made in cash, by transfer or by SEPA file.'),
     };
+  const problem = await payoutProblem(
+    db,
+    shop,
+    today,
+    await readConsignor(db, shop.id, first.id),
+    { method, amount: first.toPay },
+  );
+  if (problem) return { ...shown, note: explain(i18n, problem) };
   const cash =
     method === 'cash' ? (await runningReport(db, shop)).expectedCash : Infinity;
   const notes = [
-    'This is all that is due today.',
+    i18n.t('This is all that is due today.'),
     !request.method &&
-      'For another way to pay, add “in cash” or “by SEPA file”.',
+      i18n.t('For another way to pay, add “in cash” or “by SEPA file”.'),
     cash < first.toPay &&
-      `The register should hold only ${formatMoney(cash)}, which is less.`,
+      i18n.t('The register should hold only {amount}, which is less.', {
+        amount: i18n.money(cash),
+      }),
   ];
   return {
     ...shown,
@@ -111,7 +126,11 @@ async function proposePayout(
         method,
         amount: first.toPay,
       },
-      summary: `Pay ${first.name} ${formatMoney(first.toPay)} (${payoutMethodLabels[method]})`,
+      summary: i18n.t('Pay {name} {amount} ({method})', {
+        name: first.name,
+        amount: i18n.money(first.toPay),
+        method: payoutMethodName(i18n, method),
+      }),
     },
   };
 }
@@ -120,6 +139,7 @@ async function proposePrices(
   scope: Scope,
   { filters, change }: Request<'price_change'>,
 ): Promise<Proposal> {
+  const { i18n } = scope;
   const found = await rankedPieces(
     scope,
     { measure: 'stockValue', period: null, filters },
@@ -134,37 +154,47 @@ async function proposePrices(
     }))
     .filter(({ from, to }) => from !== to);
   const shown = {
-    reading: ['Price change', ...describeFilters(filters)].join(', '),
+    reading: [i18n.t('Price change'), ...describeFilters(i18n, filters)].join(
+      ', ',
+    ),
     link: stockLink(filters, scope.today),
     rows: [],
   };
   if (found.length > MOST_PIECES)
     return {
       ...shown,
-      note: `I can change ${MOST_PIECES} prices at a time. Narrow it down.`,
+      note: i18n.t('I can change {count} prices at a time. Narrow it down.', {
+        count: MOST_PIECES,
+      }),
     };
   if (pieces.length === 0)
-    return { ...shown, note: 'No piece in stock would change.' };
+    return { ...shown, note: i18n.t('No piece in stock would change.') };
   if (pieces.some(({ to }) => to <= 0 || to > MAX_CENTS))
     return {
       ...shown,
-      note: 'This would make a price 0 or less, or above €1,000,000.',
+      note: i18n.t('This would make a price 0 or less, or above €1,000,000.'),
     };
   return {
     ...shown,
     rows: pieces.slice(0, ROWS_SHOWN).map(({ id, title, from, to }) => ({
       label: title,
-      detail: `Instead of ${formatMoney(from)}`,
+      detail: i18n.t('Instead of {price}', { price: i18n.money(from) }),
       value: to,
       link: `stock/${id}`,
     })),
-    note: `${pieces.length > ROWS_SHOWN ? `The first ${ROWS_SHOWN} are listed below. ` : ''}Afterwards, reprint the labels.`,
+    note:
+      pieces.length > ROWS_SHOWN
+        ? i18n.t(
+            'The first {count} are listed below. Afterwards, reprint the labels.',
+            { count: ROWS_SHOWN },
+          )
+        : i18n.t('Afterwards, reprint the labels.'),
     action: {
       plan: {
         kind: 'price_change',
         pieces: pieces.map(({ id, from, to }) => ({ id, from, to })),
       },
-      summary: describeChange(change, pieces.length),
+      summary: describeChange(i18n, change, pieces.length),
     },
   };
 }
@@ -179,22 +209,18 @@ export const propose = (
     : proposePrices(scope, request);
 
 const changed = () =>
-  conflict(
-    'figures_changed',
-    'The figures have changed since this was proposed. Ask again.',
-  );
+  conflict('figures_changed', assistantReasons.figuresChanged());
 
 export async function carryOut(
   write: ShopWrite,
-  role: Role,
+  { role, i18n }: Pick<Scope, 'role' | 'i18n'>,
   id: string,
   plan: Plan,
 ): Promise<ActionResult> {
   const { db, shopId, today } = write;
   if (plan.kind === 'payout') {
     const { consignorId, method, amount, name } = plan;
-    if (role !== 'owner')
-      throw forbidden('Only the shop’s owner can make a payout.');
+    if (role !== 'owner') throw forbidden(assistantReasons.payoutIsOwners());
     if ((await balanceOf(db, shopId, today, consignorId)).toPay !== amount)
       throw changed();
     await payOut(write, { id, consignorId, method });
@@ -202,7 +228,10 @@ export async function carryOut(
       id,
       kind: plan.kind,
       amount,
-      summary: `Payout of ${formatMoney(amount)} to ${name} recorded.`,
+      summary: i18n.t('Payout of {amount} to {name} recorded.', {
+        amount: i18n.money(amount),
+        name,
+      }),
       screenLink: `payouts/${id}`,
     };
   }
@@ -222,7 +251,10 @@ export async function carryOut(
     id,
     kind: plan.kind,
     itemIds,
-    summary: `${counted(itemIds.length, 'price')} changed. Now reprint the labels.`,
+    summary: i18n.t(
+      '{count, plural, one {# price changed.} other {# prices changed.}} Now reprint the labels.',
+      { count: itemIds.length },
+    ),
     screenLink: 'labels',
   };
 }

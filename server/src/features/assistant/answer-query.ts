@@ -1,10 +1,8 @@
 import {
   describePeriod,
   describeQuery,
-  formatValue,
-  measureNotes,
 } from '@consign/domain/assistant/describe';
-import { screenLinkFor } from '@consign/domain/assistant/links';
+import { measureNote, partName } from '@consign/domain/assistant/names';
 import {
   EARLIEST_DAY,
   isRatio,
@@ -18,6 +16,7 @@ import type {
   AnswerPayload,
   AnswerRow,
 } from '@consign/domain/assistant/schemas';
+import { formatValue } from '@consign/domain/assistant/schemas';
 import {
   divide,
   overTime,
@@ -25,7 +24,6 @@ import {
   totalOf,
   valueOf,
 } from '@consign/domain/assistant/tallies';
-import { counted } from '@consign/domain/text/words';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { readRecords } from './figures/records';
@@ -35,7 +33,6 @@ import type { Scope } from './scope';
 const USUAL_ROWS = 10;
 const MOST_ROWS = 50;
 const MOST_BARS = 400;
-const NOTHING = 'Nothing is recorded for this.';
 
 type Body = Omit<AnswerPayload, 'reading' | 'understood'> & {
   type: Answer['answerType'];
@@ -43,12 +40,13 @@ type Body = Omit<AnswerPayload, 'reading' | 'understood'> & {
 type ShapeOf<Kind> = Extract<Shape, { kind: Kind }>;
 
 const figure = (
+  { i18n }: Scope,
   value: number | null,
   unit: AnswerPayload['unit'],
   note?: string,
 ): Body =>
   value === null
-    ? { type: 'list', rows: [], note: NOTHING }
+    ? { type: 'list', rows: [], note: i18n.t('Nothing is recorded for this.') }
     : { type: 'number', value, unit, note };
 
 const hasActivity = ({ top, per }: Tally) => top !== 0 || per !== 0;
@@ -72,13 +70,14 @@ async function groups(
   query: Query,
   { by, order, limit }: ShapeOf<'groups'>,
 ): Promise<Body> {
+  const { i18n } = scope;
   const { measure } = query;
   const { unit } = measures[measure];
   const found = await tally(scope, query, isTimeGrouping(by) ? 'day' : by);
   // Sales with no customer, and pieces with no brand, belong to no group.
   const unnamed = valueOf(measure, totalOf(found.filter(({ key }) => !key)));
   const all = isTimeGrouping(by)
-    ? overTime(found, by, daysCovered(scope, query, found))
+    ? overTime(i18n, found, by, daysCovered(scope, query, found))
     : found.filter(({ key }) => key);
   const isChart = !order && (isTimeGrouping(by) || by === 'hour');
 
@@ -90,7 +89,7 @@ async function groups(
         (value(b) - value(a)) * (order === 'lowest' ? -1 : 1) ||
         a.key.localeCompare(b.key),
     );
-  if (ranked.length === 0) return figure(null, unit);
+  if (ranked.length === 0) return figure(scope, null, unit);
   // "The best" is all of those that tie for it.
   const ties =
     limit === 1
@@ -111,7 +110,11 @@ async function groups(
     ...(unit === 'money' &&
       !isRatio(measure) &&
       measure !== 'refundTotal' &&
-      group.per > 0 && { detail: counted(group.per, 'piece') }),
+      group.per > 0 && {
+        detail: i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+          count: group.per,
+        }),
+      }),
     // The consignor of a borrowed piece has no record in this shop.
     ...(by === 'consignor' &&
       scope.names.consignor.some(({ id }) => id === group.key) && {
@@ -120,10 +123,16 @@ async function groups(
   }));
   const count = isChart ? all.length : ranked.length;
   const notes = [
-    !limit && count > rows.length && `${rows.length} of ${count} are shown.`,
-    unnamed && `With no ${by}: ${formatValue(unnamed, unit)}.`,
-    order === 'lowest' && 'Those with nothing at all are left out.',
-    measureNotes[measure],
+    !limit &&
+      count > rows.length &&
+      i18n.t('{shown} of {count} are shown.', { shown: rows.length, count }),
+    unnamed &&
+      i18n.t('With no {part}: {value}.', {
+        part: partName(i18n, by),
+        value: formatValue(i18n, unnamed, unit),
+      }),
+    order === 'lowest' && i18n.t('Those with nothing at all are left out.'),
+    measureNote(i18n, measure),
   ];
   return {
     type: isChart ? 'chart' : 'list',
@@ -139,21 +148,26 @@ async function groupCount(
   query: Query,
   { by }: ShapeOf<'groupCount'>,
 ): Promise<Body> {
+  const { i18n } = scope;
   const found = await tally(scope, query, by);
   const unnamed = totalOf(found.filter(({ key }) => !key)).top;
   const value = found.filter(({ key, top }) => key && top > 0).length;
   if (by !== 'customer' || query.measure !== 'saleCount' || unnamed === 0)
-    return figure(value, 'count');
+    return figure(scope, value, 'count');
   if (!query.period)
     return figure(
+      scope,
       value,
       'count',
-      'Those who gave a name or an e-mail address.',
+      i18n.t('Those who gave a name or an e-mail address.'),
     );
   // Most customers give no name, so the number of sales may be what is meant.
   const rows = [
-    { label: 'Customers known by name or e-mail', value },
-    { label: 'Sales, with or without a name', value: totalOf(found).top },
+    { label: i18n.t('Customers known by name or e-mail'), value },
+    {
+      label: i18n.t('Sales, with or without a name'),
+      value: totalOf(found).top,
+    },
   ];
   return { type: 'list', unit: 'count', value, rows };
 }
@@ -163,32 +177,53 @@ async function average(
   query: Query,
   { per }: ShapeOf<'average'>,
 ): Promise<Body> {
+  const { i18n } = scope;
   const days = await tally(scope, query, 'day');
-  const units = overTime(days, per, daysCovered(scope, query, days));
+  const units = overTime(i18n, days, per, daysCovered(scope, query, days));
   const { top } = totalOf(units);
   const isMoney = measures[query.measure].unit === 'money';
   const unit = isMoney ? 'money' : 'decimal';
   const over = (count: number) => divide(top, count, isMoney ? 0 : 1);
   const active = units.filter(hasActivity).length;
-  const whenActive =
-    active > 0 && active < units.length
-      ? ` Over the ${active} with any: ${formatValue(over(active) ?? 0, unit)}.`
-      : '';
-  return figure(
-    over(units.length),
-    unit,
-    `Over ${counted(units.length, `calendar ${per}`)}.${whenActive}`,
-  );
+  const count = units.length;
+  const notes = [
+    {
+      day: i18n.t(
+        '{count, plural, one {Over # calendar day.} other {Over # calendar days.}}',
+        { count },
+      ),
+      week: i18n.t(
+        '{count, plural, one {Over # calendar week.} other {Over # calendar weeks.}}',
+        { count },
+      ),
+      month: i18n.t(
+        '{count, plural, one {Over # calendar month.} other {Over # calendar months.}}',
+        { count },
+      ),
+    }[per],
+    active > 0 &&
+      active < count &&
+      i18n.t('Over the {active} with any: {value}.', {
+        active,
+        value: formatValue(i18n, over(active) ?? 0, unit),
+      }),
+  ];
+  return figure(scope, over(count), unit, notes.filter(Boolean).join(' '));
 }
 
 async function share(scope: Scope, query: Query): Promise<Body> {
+  const { i18n } = scope;
   const { unit } = measures[query.measure];
   const part = (await total(scope, query)).top;
   const whole = (await total(scope, { ...query, filters: {} })).top;
   return figure(
+    scope,
     divide(part * 100, whole, 1),
     'percent',
-    `${formatValue(part, unit)} of ${formatValue(whole, unit)}.`,
+    i18n.t('{part} of {whole}.', {
+      part: formatValue(i18n, part, unit),
+      whole: formatValue(i18n, whole, unit),
+    }),
   );
 }
 
@@ -197,6 +232,7 @@ async function comparison(
   query: Query,
   { other }: ShapeOf<'comparison'>,
 ): Promise<Body> {
+  const { i18n } = scope;
   const rows: AnswerRow[] = [];
   for (const period of [query.period ?? other, other]) {
     const value = valueOf(
@@ -204,7 +240,7 @@ async function comparison(
       await total(scope, { ...query, period }),
     );
     rows.push({
-      label: describePeriod(period, scope.today),
+      label: describePeriod(i18n, period, scope.today),
       value: value ?? undefined,
     });
   }
@@ -212,7 +248,7 @@ async function comparison(
     type: 'list',
     unit: measures[query.measure].unit,
     rows,
-    note: measureNotes[query.measure],
+    note: measureNote(i18n, query.measure),
   };
 }
 
@@ -221,15 +257,19 @@ async function records(
   query: Query,
   { order, limit }: ShapeOf<'records'>,
 ): Promise<Body> {
+  const { i18n } = scope;
   const wanted = Math.min(limit ?? 2 * USUAL_ROWS, MOST_ROWS);
   const found = await readRecords(scope, query, { order, limit: wanted + 1 });
-  if (found.length === 0) return figure(null, 'money');
+  if (found.length === 0) return figure(scope, null, 'money');
   const rows = found.slice(0, wanted);
   const notes = [
     found.length > wanted &&
       wanted !== limit &&
-      `These are the first ${wanted}. Open the screen for the rest.`,
-    query.measure === 'piecesSold' && 'Pieces refunded since are left out.',
+      i18n.t('These are the first {count}. Open the screen for the rest.', {
+        count: wanted,
+      }),
+    query.measure === 'piecesSold' &&
+      i18n.t('Pieces refunded since are left out.'),
   ];
   return {
     type: 'list',
@@ -242,13 +282,15 @@ async function records(
 }
 
 async function bodyFor(scope: Scope, query: Query): Promise<Body> {
+  const { i18n } = scope;
   const { shape, measure } = query;
   switch (shape.kind) {
     case 'total':
       return figure(
+        scope,
         valueOf(measure, await total(scope, query)),
         measures[measure].unit,
-        measureNotes[measure],
+        measureNote(i18n, measure),
       );
     case 'groups':
       return groups(scope, query, shape);
@@ -265,16 +307,17 @@ async function bodyFor(scope: Scope, query: Query): Promise<Body> {
   }
 }
 
-export async function answerQuery(scope: Scope, query: Query): Promise<Answer> {
+export async function answerQuery(
+  scope: Scope,
+  query: Query,
+): Promise<Pick<Answer, 'answerType' | 'payload'>> {
   const { type, ...payload } = await bodyFor(scope, query);
   return {
     answerType: type,
     payload: {
-      reading: describeQuery(query, scope.today),
+      reading: describeQuery(scope.i18n, query, scope.today),
       understood: true,
       ...payload,
     },
-    screenLink: screenLinkFor(query, scope.today),
-    proposedAction: null,
   };
 }

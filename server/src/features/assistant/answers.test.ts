@@ -189,3 +189,24 @@ it('gives examples, and no figure, for what it does not understand', async () =>
   for (const example of payload.examples)
     expect((await ask(example)).payload.understood).toBe(true);
 });
+
+it('answers in the asker’s language, and understands its own French examples', async () => {
+  const demander = question =>
+    ok(
+      owner.send('POST', '/assistant/ask', JSON.stringify({ question }), {
+        'content-type': 'application/json',
+        'accept-language': 'fr-FR',
+      }),
+    );
+  expect((await demander('sales by month')).payload).toMatchObject({
+    reading: 'Ventes par mois, depuis le début',
+    rows: [{ label: 'décembre 2026' }, { label: 'janvier 2027' }],
+  });
+  const { note, examples } = (await demander('ventes de Gucci')).payload;
+  expect(note).toContain('Je n’ai pas compris');
+  for (const example of examples)
+    expect((await demander(example)).payload.understood, example).toBe(true);
+  expect((await demander(examples.at(-1))).payload.rows[0].label).toContain(
+    'Ouvrez Ventes',
+  );
+});

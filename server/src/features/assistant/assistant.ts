@@ -1,10 +1,13 @@
 import { interpret } from '@consign/domain/assistant/interpret';
+import { screenLinkFor } from '@consign/domain/assistant/links';
 import { measures, type Query } from '@consign/domain/assistant/query';
+import { assistantReasons } from '@consign/domain/assistant/reasons';
 import {
   type Answer,
   type AnswerPayload,
   exampleQuestions,
 } from '@consign/domain/assistant/schemas';
+import { explain } from '@consign/domain/language/reason';
 
 import { type Plan, propose } from './actions';
 import { answerQuery } from './answer-query';
@@ -27,38 +30,43 @@ const list = (
   proposedAction: null,
 });
 
+export const maySee = ({ role }: Scope, { measure }: Query): boolean =>
+  role === 'owner' || measures[measure].source !== 'payouts';
+
 /** Reads the question by rules, on this server, and answers from the shop's records. */
 export const shopAssistant: Assistant = async (scope, { id, question }) => {
+  const { i18n } = scope;
   const meaning = interpret(question, scope);
   switch (meaning.kind) {
     case 'query':
-      if (
-        measures[meaning.query.measure].source === 'payouts' &&
-        scope.role !== 'owner'
-      ) {
-        return {
-          answer: list(
-            { reading: 'Payouts', note: 'Only the owner can see payouts.' },
-            null,
-          ),
-        };
+      if (!maySee(scope, meaning.query)) {
+        const note = explain(i18n, assistantReasons.payoutsAreOwners());
+        return { answer: list({ reading: i18n.t('Payouts'), note }, null) };
       }
       return {
-        answer: await answerQuery(scope, meaning.query),
+        answer: {
+          ...(await answerQuery(scope, meaning.query)),
+          screenLink:
+            screenLinkFor(meaning.query, scope.today) ?? `answers/${id}`,
+          proposedAction: null,
+        },
         query: meaning.query,
       };
     case 'guide': {
-      const { title, steps, next, link } = meaning.guide;
+      const { title, steps, next } = meaning.guide.text(i18n);
       const rows = [
         ...steps.map((step, at) => ({ label: `${at + 1}. ${step}` })),
-        { label: 'Next', detail: next },
+        {
+          label: i18n.t({ id: 'Next (step of a guide)', message: 'Next' }),
+          detail: next,
+        },
       ];
       return {
-        answer: list({ reading: title, rows }, link),
+        answer: list({ reading: title, rows }, meaning.guide.link),
       };
     }
     case 'screen':
-      return { answer: list({ reading: meaning.title }, meaning.link) };
+      return { answer: list({ reading: meaning.title(i18n) }, meaning.link) };
     case 'action': {
       const { action, link, ...payload } = await propose(
         scope,
@@ -79,9 +87,9 @@ export const shopAssistant: Assistant = async (scope, { id, question }) => {
       return {
         answer: list(
           {
-            reading: 'Sorry, I’m not sure what you mean',
-            note: meaning.reason,
-            examples: exampleQuestions,
+            reading: i18n.t('Sorry, I’m not sure what you mean'),
+            note: explain(i18n, meaning.reason),
+            examples: exampleQuestions(i18n),
           },
           null,
           false,

@@ -1,33 +1,64 @@
 import { randomUUID } from 'node:crypto';
 
 import { forbidden, notFound } from '@consign/domain/api/refusal';
+import type { Query } from '@consign/domain/assistant/query';
 import { assistantReasons } from '@consign/domain/assistant/reasons';
-import { ask, confirmAction } from '@consign/domain/assistant/routes';
+import {
+  ask,
+  confirmAction,
+  getAnswerDetails,
+} from '@consign/domain/assistant/routes';
 import type { ActionResult } from '@consign/domain/assistant/schemas';
+import type { Translator } from '@consign/domain/language/translator';
 import { shopDay } from '@consign/domain/time/shop-time';
 
+import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
+import type { Session } from '../accounts/sessions';
 import { readShop } from '../accounts/shops';
 
 import { carryOut, type Plan } from './actions';
-import { shopAssistant } from './assistant';
+import { answerQuery } from './answer-query';
+import { maySee, shopAssistant } from './assistant';
 import { checkConsent } from './consent';
+import { recordsBehind } from './figures/records';
+import type { Scope } from './scope';
 import { readShopNames } from './shop-names';
+
+async function scopeFor(
+  ctx: Context,
+  { shopId, role }: Session,
+  i18n: Translator,
+  question: string,
+): Promise<Scope> {
+  const { db } = ctx;
+  const shop = await readShop(db, shopId);
+  const names = await readShopNames(db, shopId, question);
+  return {
+    db,
+    shop,
+    role,
+    names,
+    i18n,
+    today: shopDay(ctx.now(), shop.timeZone),
+  };
+}
+
+const limitQuestions = (ctx: Context, { userId }: Session) =>
+  limitRate(ctx, `ask ${userId}`, { max: 600, minutes: 10 });
 
 export const assistantFeature: Feature = {
   routes(api, ctx) {
-    api.handle(ask, async ({ session, body: { question } }) => {
+    api.handle(ask, async ({ session, i18n, body: { question } }) => {
       const { db } = ctx;
-      const { shopId, userId, role } = session;
+      const { shopId, userId } = session;
       await checkConsent(db, ctx, session);
-      await limitRate(ctx, `ask ${userId}`, { max: 600, minutes: 10 });
-      const shop = await readShop(db, shopId);
-      const names = await readShopNames(db, shopId, question);
+      await limitQuestions(ctx, session);
       const id = randomUUID();
       const { answer, plan, query } = await shopAssistant(
-        { db, shop, role, names, today: shopDay(ctx.now(), shop.timeZone) },
+        await scopeFor(ctx, session, i18n, question),
         { id, question },
       );
       await writeShop(ctx, session, async write => {
@@ -52,7 +83,31 @@ export const assistantFeature: Feature = {
       return answer;
     });
 
-    api.handle(confirmAction, ({ session, body: { id } }) =>
+    api.handle(
+      getAnswerDetails,
+      async ({ session, i18n, params, query: { limit } }) => {
+        const { shopId, userId } = session;
+        const turn = await ctx.db
+          .selectFrom('assistantTurns')
+          .select('query')
+          .where(eb => eb.and({ shopId, userId, id: params.id }))
+          .executeTakeFirst();
+        if (!turn?.query) throw notFound(assistantReasons.noAnswer());
+        await limitQuestions(ctx, session);
+        const query = JSON.parse(turn.query) as Query;
+        const scope = await scopeFor(ctx, session, i18n, '');
+        if (!maySee(scope, query))
+          throw forbidden(assistantReasons.payoutsAreOwners());
+        const records = await recordsBehind(scope, query, limit + 1);
+        return {
+          ...(await answerQuery(scope, query)),
+          records: records.slice(0, limit),
+          more: records.length > limit,
+        };
+      },
+    );
+
+    api.handle(confirmAction, ({ session, i18n, body: { id } }) =>
       writeShop(ctx, session, async write => {
         const { db, shopId } = write;
         await checkConsent(db, ctx, session);
@@ -68,7 +123,7 @@ export const assistantFeature: Feature = {
         if (turn.result) return JSON.parse(turn.result) as ActionResult;
         const result = await carryOut(
           write,
-          session.role,
+          { role: session.role, i18n },
           id,
           JSON.parse(turn.proposedAction) as Plan,
         );

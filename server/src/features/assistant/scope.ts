@@ -1,5 +1,6 @@
 import type { Role } from '@consign/domain/accounts/schemas';
 import type { ShopNames } from '@consign/domain/assistant/query';
+import type { Translator } from '@consign/domain/language/translator';
 
 import type { Db } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
@@ -11,4 +12,6 @@ export interface Scope {
   today: string;
   role: Role;
   names: ShopNames;
+  /** The asker's language. */
+  i18n: Translator;
 }

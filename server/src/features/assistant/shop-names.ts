@@ -53,7 +53,11 @@ async function staff(db: Db, shopId: string): Promise<Named[]> {
     .select(['users.id', 'users.name', 'users.email'])
     .where('members.shopId', '=', shopId)
     .execute();
-  return rows.map(row => ({ id: row.id, name: userLabel(row) }));
+  return rows.map(row => ({
+    id: row.id,
+    name: userLabel(row),
+    tag: row.email,
+  }));
 }
 
 /** A supplier's different spellings are one name. */
@@ -93,7 +97,8 @@ async function customers(
     .execute();
   return rows.map(({ id, name, email }) => ({
     id,
-    name: !name || words.includes(email) ? email : name,
+    name: name || email,
+    ...(name && email && { tag: email }),
   }));
 }
 
@@ -107,7 +112,7 @@ export async function readShopNames(
     brand: await brands(db, shopId, question),
     consignor: await db
       .selectFrom('consignors')
-      .select(['id', 'name'])
+      .select(['id', 'name', 'number as tag'])
       .where('shopId', '=', shopId)
       .execute(),
     staff: await staff(db, shopId),

@@ -250,3 +250,20 @@ test('staff cannot agree less than the shop’s usual commission', async () => {
     await addConsignor(owner, { commissionPct });
   expect([await status(0), await status(30)]).toEqual([403, 200]);
 });
+
+test('no contract is offered or signed until the shop has a name', async () => {
+  const owner = await server.newShop({ name: 'My shop' });
+  const url = `/consignors/${(await addConsignor(owner)).id}`;
+  expect((await owner.get(`${url}/contract-terms`)).body.error.code).toBe(
+    'shop_unnamed',
+  );
+  await ok(owner.patch('/shop', { name: 'Chez Ada' }));
+  const terms = await ok(owner.get(`${url}/contract-terms`));
+  await ok(owner.patch('/shop', { name: 'Ma boutique' }));
+  const signing = await owner.post(`${url}/contracts`, {
+    id: randomUUID(),
+    terms,
+    signature,
+  });
+  expect(signing.body.error.code).toBe('shop_unnamed');
+});

@@ -6,10 +6,11 @@ import {
   type SignedContract,
 } from '@consign/documents/consignors/contract';
 import { contractTermsFor } from '@consign/documents/consignors/contract-terms';
+import { isUnnamed } from '@consign/domain/accounts/new-shop-name';
 import { conflict } from '@consign/domain/api/refusal';
-import type {
-  ContractTerms,
-  Signature,
+import {
+  type ContractTerms,
+  type Signature,
 } from '@consign/domain/consignors/contract';
 import { consignorsReasons } from '@consign/domain/consignors/reasons';
 
@@ -23,14 +24,17 @@ import { letterheadOf } from '../receipts/letterhead';
 import { addressOf, changeConsignor, readConsignor } from './consignors';
 import type { ConsignorRow } from './tables';
 
-export const termsFor = (
+export function termsFor(
   shop: Readonly<ShopRow>,
   consignor: ConsignorRow,
-): ContractTerms =>
-  contractTermsFor(
+): ContractTerms {
+  if (isUnnamed(shop))
+    throw conflict('shop_unnamed', consignorsReasons.shopUnnamed());
+  return contractTermsFor(
     { ...letterheadOf(shop), payoutDelayDays: shop.payoutDelayDays },
     consignor,
   );
+}
 
 type StoredContract = SignedContract & { commissionPct: number };
 

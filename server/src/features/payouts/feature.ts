@@ -1,4 +1,5 @@
 import { conflict, notFound } from '@consign/domain/api/refusal';
+import { payoutsReasons } from '@consign/domain/payouts/reasons';
 import * as routes from '@consign/domain/payouts/routes';
 import { payoutReference } from '@consign/domain/payouts/rules';
 
@@ -17,10 +18,7 @@ import type { PayoutRow } from './tables';
 /** Its entries are owed again, so its file could pay them twice. */
 function checkStillStands(row: PayoutRow): void {
   if (row.reopenedAt) {
-    throw conflict(
-      'payout_reopened',
-      'This payout was reopened. Make a new one.',
-    );
+    throw conflict('payout_reopened', payoutsReasons.reopened());
   }
 }
 
@@ -45,7 +43,7 @@ export const payoutsFeature: Feature = {
 
     api.handle(routes.getPayoutFile, async ({ session, params }) => {
       const row = await readPayoutRow(ctx.db, session.shopId, params.id);
-      if (!row.sepaFile) throw notFound('payout’s SEPA file');
+      if (!row.sepaFile) throw notFound(payoutsReasons.noSepaFile());
       checkStillStands(row);
       return {
         name: `sepa-${payoutReference(row.number)}.xml`,

@@ -1,5 +1,8 @@
-import { conflict } from '@consign/domain/api/refusal';
+import { badInput, conflict } from '@consign/domain/api/refusal';
+import type { Reason } from '@consign/domain/language/reason';
+import { payoutsReasons } from '@consign/domain/payouts/reasons';
 import {
+  methodProblem,
   payoutReference,
   planPayout,
   totalOf,
@@ -12,8 +15,11 @@ import type {
 
 import { batches } from '../../db/batches';
 import type { ShopWrite } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
+import type { ShopRow } from '../accounts/tables';
 import { readConsignor } from '../consignors/consignors';
 import { dueEntries } from '../consignors/entries';
+import type { ConsignorRow } from '../consignors/tables';
 import { payOutCash } from '../drawer/moves';
 
 import { findPayouts, readPayout } from './read-payouts';
@@ -39,6 +45,32 @@ const toLine = ({
   createdAt,
 });
 
+/** Why this payout would be refused. Cash counts by the day, so that cutting it in two changes nothing. */
+export async function payoutProblem(
+  db: Db,
+  shop: Readonly<ShopRow>,
+  today: string,
+  consignor: ConsignorRow,
+  { method, amount }: Pick<Payout, 'method' | 'amount'>,
+): Promise<Reason | null> {
+  const earlier =
+    method === 'cash'
+      ? await db
+          .selectFrom('payouts')
+          .select(['id', 'amount'])
+          .where(eb =>
+            eb.and({
+              shopId: shop.id,
+              consignorId: consignor.id,
+              day: today,
+              method,
+            }),
+          )
+          .execute()
+      : [];
+  return methodProblem(method, amount + totalOf(earlier), shop, consignor);
+}
+
 /**
  * Pays a consignor and queues the receipt. The shop's lock is what keeps two
  * devices from paying one entry twice. The caller checks that the owner asks.
@@ -61,6 +93,14 @@ export async function payOut(
     amount: totalOf(entries),
     createdAt: now,
   };
+  const problem = await payoutProblem(db, shop, today, consignor, {
+    method,
+    amount: facts.amount,
+  });
+  if (problem)
+    throw method === 'cash'
+      ? conflict('cash_limit', problem)
+      : badInput(problem);
   const byFile = method === 'sepa_file';
   const row: PayoutRow = {
     ...facts,
@@ -103,7 +143,7 @@ export async function reopenPayout(
   const payout = await readPayout(db, shopId, id);
   if (payout.reopenedAt) return payout;
   if (payout.method === 'cash') {
-    throw conflict('paid_in_cash', 'Only a transfer can be reopened.');
+    throw conflict('paid_in_cash', payoutsReasons.paidInCash());
   }
   await db
     .updateTable('ledgerEntries')

@@ -196,3 +196,27 @@ test('staff can neither make a payout nor read its file', async () => {
   const { id } = await ok(pay('sepa_file'));
   expect((await staff.get(`/payouts/${id}/file`)).status).toBe(403);
 });
+
+test('cash stops at €1,000 a day for a consignor, however it is cut', async () => {
+  const owner = await server.newShop();
+  const consignor = await addConsignor(owner);
+  const owe = amount =>
+    ok(
+      owner.post(`/consignors/${consignor.id}/entries`, {
+        id: randomUUID(),
+        amount,
+        reason: 'Owed',
+      }),
+    );
+  const pay = method =>
+    owner.post('/payouts', {
+      id: randomUUID(),
+      consignorId: consignor.id,
+      method,
+    });
+  await owe(100_000);
+  await ok(pay('cash'));
+  await owe(1);
+  expect((await pay('cash')).body.error.code).toBe('cash_limit');
+  expect((await ok(pay('transfer'))).amount).toBe(1);
+});

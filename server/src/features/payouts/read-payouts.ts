@@ -1,4 +1,5 @@
 import { notFound } from '@consign/domain/api/refusal';
+import { payoutsReasons } from '@consign/domain/payouts/reasons';
 import type { Payout } from '@consign/domain/payouts/schemas';
 
 import { findRow } from '../../db/find-row';
@@ -48,7 +49,7 @@ export async function readPayout(
   id: string,
 ): Promise<Payout> {
   const [payout] = await findPayouts(db, shopId, { id, limit: 1 });
-  if (!payout) throw notFound('payout');
+  if (!payout) throw notFound(payoutsReasons.notFound());
   return payout;
 }
 
@@ -58,6 +59,6 @@ export async function readPayoutRow(
   id: string,
 ): Promise<PayoutRow> {
   const row = await findRow(db, 'payouts', shopId, id);
-  if (!row) throw notFound('payout');
+  if (!row) throw notFound(payoutsReasons.notFound());
   return row;
 }

@@ -1,11 +1,9 @@
 import * as SEPA from 'sepa';
 
-import { badInput } from '@consign/domain/api/refusal';
 import { payoutReference } from '@consign/domain/payouts/rules';
 import {
   type AccountHolder,
   MAX_SEPA_NAME,
-  sepaProblem,
   sepaText,
 } from '@consign/domain/payouts/sepa';
 import { shopClock } from '@consign/domain/time/shop-time';
@@ -26,9 +24,6 @@ export function sepaFile({
   amount,
   createdAt,
 }: Transfer): string {
-  const problem = sepaProblem(shop, consignor);
-  if (problem) throw badInput(problem);
-
   const reference = payoutReference(number);
   const shopName = sepaText(shop.name, MAX_SEPA_NAME);
   // The library reads dates on this computer's clock, so give it the shop's.

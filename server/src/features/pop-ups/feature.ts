@@ -1,4 +1,5 @@
 import { badInput, notFound } from '@consign/domain/api/refusal';
+import { popUpsReasons } from '@consign/domain/pop-ups/reasons';
 import * as routes from '@consign/domain/pop-ups/routes';
 
 import { writeShop } from '../../db/shop-write';
@@ -14,6 +15,7 @@ import {
   followDates,
   planPopUp,
   readPopUp,
+  readPopUpPieces,
 } from './pop-ups';
 
 export const popUpsFeature: Feature = {
@@ -46,12 +48,19 @@ export const popUpsFeature: Feature = {
       popUps: await findPopUps(db, session.shopId),
     }));
 
+    api.handle(routes.listPopUpPieces, async ({ session, params }) => ({
+      pieces: await readPopUpPieces(
+        db,
+        await readPopUp(db, session.shopId, params.id),
+      ),
+    }));
+
     api.handle(routes.createPopUp, async ({ session, body }) => {
       if (body.hostId === session.shopId)
-        throw badInput('Choose another of your shops.');
+        throw badInput(popUpsReasons.sameShop());
       const mine = await shopsOf(db, session.userId);
       if (!mine.some(shop => shop.id === body.hostId && shop.role === 'owner'))
-        throw notFound('shop');
+        throw notFound(popUpsReasons.noShop());
       await writeShop(ctx, { ...session, otherShopId: body.hostId }, write =>
         planPopUp(write, body),
       );

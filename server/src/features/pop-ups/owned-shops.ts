@@ -2,6 +2,7 @@ import { shopSettings } from '@consign/domain/accounts/schemas';
 import { conflict, forbidden } from '@consign/domain/api/refusal';
 import { deviceNumberOf } from '@consign/domain/items/sku';
 import { checkLimit } from '@consign/domain/plans/plans';
+import { popUpsReasons } from '@consign/domain/pop-ups/reasons';
 import type { MemberShop } from '@consign/domain/pop-ups/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
@@ -44,7 +45,7 @@ export async function openAnotherShop(
   const mine = await shopsOf(db, ownerId);
   const known = mine.find(each => each.id === id);
   if (known) return known;
-  if (shop.practice) throw forbidden('A practice shop cannot open more shops.');
+  if (shop.practice) throw forbidden(popUpsReasons.practice());
   if (shop.unverified) throw allowanceSpent(shop);
   const owned = mine.filter(each => each.role === 'owner');
   checkLimit(shop.plan, 'shop', owned.length + 1);
@@ -55,17 +56,20 @@ export async function openAnotherShop(
       .where('id', '=', id)
       .executeTakeFirst()
   ) {
-    throw conflict('id_taken', 'This id is in use.');
+    throw conflict('id_taken', popUpsReasons.shopIdTaken());
   }
   const firstDeviceNumber = owned.length * DEVICE_NUMBERS_PER_SHOP;
   await insertShop(db, ownerId, {
     ...shopSettings.parse(shop),
     id,
     name,
-    // Each establishment has its own, and a copied one would go on its receipts.
+    // Each establishment has its own, and receipts print them.
     address: '',
     phone: '',
+    email: '',
     registrationNumber: '',
+    vatNumber: '',
+    receiptFooter: '',
     iban: shop.iban,
     createdAt: write.now,
     firstDeviceNumber,

@@ -281,3 +281,42 @@ test('pop-ups end when the two shops no longer share an owner', async () => {
     300,
   );
 });
+
+test('a new shop takes the first one’s settings, but not its identity', async () => {
+  const identity = {
+    phone: '04 72 00 00 00',
+    registrationNumber: '12345678900011',
+    vatNumber: 'FR00123456789',
+  };
+  const owner = await server.newShop({
+    plan: 'pro',
+    vatRate: 5.5,
+    ...identity,
+  });
+  const { id } = await ok(owner.post('/me/shops', { id: uuid(), name: 'Two' }));
+  expect((await ok(owner.post(`/me/shops/${id}/signin`))).shop).toMatchObject({
+    vatRate: 5.5,
+    phone: '',
+    registrationNumber: '',
+    vatNumber: '',
+  });
+});
+
+test('a piece is promised to one pop-up at a time, which lists it', async () => {
+  const { lend, lender, host } = await twoShops();
+  const [coat, scarf, hat] = await lender.stock(5000, 1500, 900);
+  const { id } = await ok(lend([coat, scarf, hat], { from: '2027-05-11' }));
+  expect(
+    await refusal(lend([coat], { from: '2027-05-12', to: '2027-05-20' })),
+  ).toBe('409 item_unavailable');
+  expect(await refusal(lend([coat]))).toBe('409 item_unavailable');
+  await ok(lend([coat], { from: '2027-05-13', to: '2027-05-20' }));
+
+  const states = async () =>
+    (await host.read(`/pop-ups/${id}/pieces`)).pieces.map(piece => piece.state);
+  await lender.sell([hat]);
+  expect(await states()).toEqual(['planned', 'planned', 'not_there']);
+  await passTo('2027-05-11');
+  await host.sell([scarf]);
+  expect(await states()).toEqual(['there', 'sold', 'not_there']);
+});

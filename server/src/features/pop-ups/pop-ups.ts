@@ -1,8 +1,11 @@
 import { badInput, conflict, notFound } from '@consign/domain/api/refusal';
 import { isOnShelf } from '@consign/domain/items/give-back';
+import type { Item } from '@consign/domain/items/schemas';
+import { popUpsReasons } from '@consign/domain/pop-ups/reasons';
 import { statusOn } from '@consign/domain/pop-ups/rules';
 import type {
   PopUp,
+  PopUpPiece,
   PopUpRequest,
   PopUpStatus,
 } from '@consign/domain/pop-ups/schemas';
@@ -55,8 +58,39 @@ export async function readPopUp(
   id: string,
 ): Promise<PopUp> {
   const [found] = await findPopUps(db, shopId, id);
-  if (!found) throw notFound('pop-up');
+  if (!found) throw notFound(popUpsReasons.notFound());
   return found;
+}
+
+/** By the lender's records, in the order chosen. */
+export async function readPopUpPieces(
+  db: Db,
+  popUp: PopUp,
+): Promise<PopUpPiece[]> {
+  const { itemIds } = await db
+    .selectFrom('popUps')
+    .select('itemIds')
+    .where(eb => eb.and({ shopId: popUp.hostId, id: popUp.id }))
+    .executeTakeFirstOrThrow();
+  const ids = JSON.parse(itemIds) as string[];
+  const pieces = await readItems(db, popUp.lenderId, ids);
+  function stateOf(piece: Item): PopUpPiece['state'] {
+    if (piece.popUpId === popUp.id)
+      return piece.status === 'sold' ? 'sold' : 'there';
+    return popUp.status === 'planned' &&
+      (isOnShelf(piece) || piece.status === 'reserved')
+      ? 'planned'
+      : 'not_there';
+  }
+  return ids
+    .flatMap(id => pieces.get(id) ?? [])
+    .map(piece => ({
+      id: piece.id,
+      sku: piece.sku,
+      title: piece.title,
+      salePrice: piece.salePrice,
+      state: stateOf(piece),
+    }));
 }
 
 /** Moves a pop-up on to a status, with its pieces. It never goes back. */
@@ -83,6 +117,32 @@ export async function advancePopUp(
     .execute();
 }
 
+async function checkNotPromised(
+  { db, shopId }: ShopWrite,
+  { from, to }: PopUpRequest,
+  pieces: Map<string, Item>,
+): Promise<void> {
+  const overlapping = await db
+    .selectFrom('popUps')
+    .select(['itemIds', 'fromDay as from', 'toDay as to'])
+    .where('lenderId', '=', shopId)
+    .where('status', '=', 'planned')
+    .where('fromDay', '<=', to)
+    .where('toDay', '>=', from)
+    .execute();
+  for (const { itemIds, ...days } of overlapping) {
+    const [piece] = (JSON.parse(itemIds) as string[]).flatMap(
+      id => pieces.get(id) ?? [],
+    );
+    if (piece)
+      throw conflict(
+        'item_unavailable',
+        popUpsReasons.promised({ title: piece.title, ...days }),
+        { itemIds: [piece.id] },
+      );
+  }
+}
+
 export async function planPopUp(
   lender: ShopWrite,
   request: PopUpRequest,
@@ -92,19 +152,20 @@ export async function planPopUp(
   const host = lender.other(request.hostId);
   if ((await findPopUps(db, lender.shopId, id)).length > 0) return;
   if ((await findPopUps(db, host.shopId, id)).length > 0)
-    throw conflict('id_taken', 'Another pop-up has this id.');
+    throw conflict('id_taken', popUpsReasons.idTaken());
   const status = statusOn(host.today, from, to);
-  if (status === 'ended') throw badInput('The last day has passed already.');
+  if (status === 'ended') throw badInput(popUpsReasons.over());
   const pieces = await readItems(db, lender.shopId, itemIds);
-  if (pieces.size < itemIds.length) throw notFound('piece');
+  if (pieces.size < itemIds.length) throw notFound(popUpsReasons.noPiece());
   const held = [...pieces.values()].find(piece => !isOnShelf(piece));
   if (held) {
     throw conflict(
       'item_unavailable',
-      `“${held.title}” is not on sale here, or is not yours to lend.`,
+      popUpsReasons.notLendable({ title: held.title }),
       { itemIds: [held.id] },
     );
   }
+  await checkNotPromised(lender, request, pieces);
   await db
     .insertInto('popUps')
     .values({

@@ -14,6 +14,7 @@ import { toastError } from '@app/components/Toast/toast';
 import { saveFile } from '@app/device/files';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { languageNames } from '@app/features/settings/names';
+import { i18n } from '@app/language/i18n';
 
 export function ExportGroup({ period }: { period: string }): JSX.Element {
   const [language, setLanguage] = useState(useShop().language);
@@ -28,17 +29,21 @@ export function ExportGroup({ period }: { period: string }): JSX.Element {
   });
   return (
     <Group
-      caption="Accountant’s file"
-      footer="One zip: sales, payments, refunds, purchases, stock value, consignor ledger, payouts, closes, VAT, cards, the journal and your notes."
+      caption={i18n.t('Accountant’s file')}
+      footer={i18n.t(
+        'One zip: sales, payments, refunds, purchases, stock value, consignor ledger, payouts, cash, closes, VAT, cards, the journal and your notes.',
+      )}
     >
       <PickerRow
-        label="Spreadsheet language"
+        label={i18n.t('Spreadsheet language')}
         options={optionsOf(languageNames)}
         value={language}
         onChange={next => next && setLanguage(next)}
       />
       <Row
-        label={`Export ${formatPeriod(period)}`}
+        label={i18n.t('Export {period}', {
+          period: formatPeriod(i18n, period),
+        })}
         tone="tint"
         busy={download.isPending}
         onPress={() => download.mutate()}

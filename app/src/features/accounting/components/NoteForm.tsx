@@ -5,7 +5,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 
 import { deleteNote, saveNote } from '@consign/domain/accounting/routes';
 import { type NoteDraft, noteDraft } from '@consign/domain/accounting/schemas';
-import { formatMonth } from '@consign/domain/time/format';
 
 import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
@@ -14,6 +13,7 @@ import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 
 export function NoteForm({
   draft,
@@ -32,8 +32,8 @@ export function NoteForm({
   async function askToDelete() {
     if (
       await confirm({
-        title: 'Delete this note?',
-        confirmLabel: 'Delete',
+        title: i18n.t('Delete this note?'),
+        confirmLabel: i18n.t('Delete'),
         destructive: true,
       })
     ) {
@@ -45,16 +45,16 @@ export function NoteForm({
 
   return (
     <FormPopup
-      title={formatMonth(draft.period)}
+      title={i18n.month(draft.period)}
       form={form}
       onSubmit={body => saving.mutateAsync({ body })}
       onClose={onClose}
     >
-      <Group footer="It goes into the accountant’s file.">
+      <Group footer={i18n.t('It goes into the accountant’s file.')}>
         <TextField
           control={form.control}
           name="text"
-          label="Note"
+          label={i18n.t('Note')}
           multiline
           autoFocus
         />
@@ -62,7 +62,7 @@ export function NoteForm({
       {draft.text !== '' && (
         <Group>
           <Row
-            label="Delete note"
+            label={i18n.t('Delete note')}
             tone="danger"
             busy={deleting.isPending}
             onPress={askToDelete}

@@ -2,7 +2,6 @@ import { type JSX, useState } from 'react';
 
 import { listNotes } from '@consign/domain/accounting/routes';
 import type { NoteDraft } from '@consign/domain/accounting/schemas';
-import { formatMonth } from '@consign/domain/time/format';
 
 import { isUnreachable } from '@app/api/errors';
 import { useApi } from '@app/api/hooks';
@@ -10,6 +9,7 @@ import { newId } from '@app/api/ids';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 import { NoteForm } from './NoteForm';
 
@@ -29,17 +29,17 @@ export function NotesGroup({
     <>
       <Loaded query={list}>
         {({ notes }) => (
-          <Group caption="Notes to the accountant">
+          <Group caption={i18n.t('Notes to the accountant')}>
             {notes.map(note => (
               <Row
                 key={note.id}
                 label={note.text}
-                detail={formatMonth(note.period)}
+                detail={i18n.month(note.period)}
                 onPress={() => setDraft(note)}
               />
             ))}
             <Row
-              label="Add a note"
+              label={i18n.t('Add a note')}
               tone="tint"
               onPress={() => setDraft({ id: newId(), period: month, text: '' })}
             />

@@ -5,10 +5,9 @@ import { periodKind, periodOf } from '@consign/domain/accounting/period';
 import { Block } from '@app/components/Group/Block';
 import { optionsOf } from '@app/components/Picker/option';
 import { Segments } from '@app/components/Segments/Segments';
+import { i18n } from '@app/language/i18n';
 
 import { PeriodStepper } from './PeriodStepper';
-
-const kinds = optionsOf({ month: 'Month', quarter: 'Quarter', year: 'Year' });
 
 interface Props {
   period: string;
@@ -23,8 +22,12 @@ export function PeriodPicker({ month, ...stepper }: Props): JSX.Element {
     <>
       <Block>
         <Segments
-          label="Period"
-          options={kinds}
+          label={i18n.t('Period')}
+          options={optionsOf({
+            month: i18n.t('Month'),
+            quarter: i18n.t('Quarter'),
+            year: i18n.t('Year'),
+          })}
           value={periodKind(stepper.period)}
           onChange={kind => stepper.onChange(periodOf(month, kind))}
         />

@@ -11,6 +11,7 @@ import {
 import { IconButton } from '@app/components/Button/IconButton';
 import { Group } from '@app/components/Group/Group';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 
 interface Props {
@@ -24,20 +25,27 @@ export function PeriodStepper({
   thisMonth,
   onChange,
 }: Props): JSX.Element {
+  const [earlier, later] = (
+    {
+      month: [i18n.t('Earlier month'), i18n.t('Later month')],
+      quarter: [i18n.t('Earlier quarter'), i18n.t('Later quarter')],
+      year: [i18n.t('Earlier year'), i18n.t('Later year')],
+    } as const
+  )[periodKind(period)];
   return (
     <Group>
       <View style={styles.stepper}>
         <IconButton
           repeats
           icon="back"
-          label={`Earlier ${periodKind(period)}`}
+          label={earlier}
           onPress={() => onChange(shiftPeriod(period, -1))}
         />
-        <Text variant="headline">{formatPeriod(period)}</Text>
+        <Text variant="headline">{formatPeriod(i18n, period)}</Text>
         <IconButton
           repeats
           icon="forward"
-          label={`Later ${periodKind(period)}`}
+          label={later}
           disabled={lastMonth(period) >= thisMonth}
           onPress={() => onChange(shiftPeriod(period, 1))}
         />

@@ -5,8 +5,7 @@ import { getVatSummary } from '@consign/domain/accounting/routes';
 import type { VatRow } from '@consign/domain/accounting/schemas';
 import { vatSchemeNames } from '@consign/domain/items/names';
 import { sum } from '@consign/domain/money/arithmetic';
-import { formatMoney } from '@consign/domain/money/format';
-import { counted } from '@consign/domain/text/words';
+import { facts } from '@consign/domain/text/facts';
 
 import { useApi } from '@app/api/hooks';
 import { Group } from '@app/components/Group/Group';
@@ -15,20 +14,27 @@ import { Row } from '@app/components/Row/Row';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-const schemeNames = { ...vatSchemeNames(i18n), commission: 'On commission' };
+const schemeNames = () => ({
+  ...vatSchemeNames(i18n),
+  commission: i18n.t('On commission'),
+});
 
-function basisOf({ scheme, net, cost, commission }: VatRow): string {
-  const sold = `Sold ${formatMoney(net)}`;
-  if (scheme === 'margin') return `${sold} | Cost ${formatMoney(cost)}`;
-  return scheme === 'commission'
-    ? `${sold} | Commission ${formatMoney(commission)}`
-    : sold;
-}
+const basisOf = ({ scheme, net, cost, commission }: VatRow) =>
+  facts(
+    i18n.t('Sold {amount}', { amount: i18n.money(net) }),
+    scheme === 'margin' &&
+      i18n.t('Cost {amount}', { amount: i18n.money(cost) }),
+    scheme === 'commission' &&
+      i18n.t('Commission {amount}', { amount: i18n.money(commission) }),
+  );
 
 function missingCosts(rows: VatRow[]): string | undefined {
   const count = sum(rows.map(row => row.withoutCost));
   if (count === 0) return undefined;
-  return `${counted(count, 'margin piece')} sold with no purchase price, which counts as 0. The export marks each one.`;
+  return i18n.t(
+    '{count, plural, one {# margin piece} other {# margin pieces}} sold with no purchase price, which counts as 0. The export marks each one.',
+    { count },
+  );
 }
 
 export function VatGroups({ period }: { period: string }): JSX.Element {
@@ -37,29 +43,29 @@ export function VatGroups({ period }: { period: string }): JSX.Element {
     <Loaded
       query={summary}
       isEmpty={({ rows }) => rows.length === 0}
-      empty={{ message: 'No sales in this period.' }}
+      empty={{ message: i18n.t('No sales in this period.') }}
     >
       {({ rows, gross, refunds, net, vat }) => (
         <>
-          <Group caption="Sales">
+          <Group caption={i18n.t('Sales')}>
             <Row
-              label="Sold"
-              value={formatMoney(gross)}
+              label={i18n.t('Sold')}
+              value={i18n.money(gross)}
               onPress={() => go('Sales', periodDays(period))}
             />
-            <Row label="Refunded" value={formatMoney(-refunds)} />
-            <Row label="Net sales" value={formatMoney(net)} bold />
+            <Row label={i18n.t('Refunded')} value={i18n.money(-refunds)} />
+            <Row label={i18n.t('Net sales')} value={i18n.money(net)} bold />
           </Group>
-          <Group caption="VAT" footer={missingCosts(rows)}>
+          <Group caption={i18n.t('VAT')} footer={missingCosts(rows)}>
             {rows.map(row => (
               <Row
                 key={`${row.scheme} ${row.vatRate}`}
-                label={`${schemeNames[row.scheme]}, ${row.vatRate}%`}
+                label={`${schemeNames()[row.scheme]}, ${i18n.percent(row.vatRate)}`}
                 detail={basisOf(row)}
-                value={formatMoney(row.vat)}
+                value={i18n.money(row.vat)}
               />
             ))}
-            <Row label="VAT collected" value={formatMoney(vat)} bold />
+            <Row label={i18n.t('VAT collected')} value={i18n.money(vat)} bold />
           </Group>
         </>
       )}

@@ -11,6 +11,7 @@ import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -34,7 +35,7 @@ export function AccountingScreen({
         <Group>
           <Notice
             icon="locked"
-            message="Only the shop’s owner can see the accounts."
+            message={i18n.t('Only the shop’s owner can see the accounts.')}
           />
         </Group>
       </Screen>
@@ -55,13 +56,13 @@ export function AccountingScreen({
         <Row
           icon="reconcile"
           iconColor="blue"
-          label="Card reconciliation"
+          label={i18n.t('Card reconciliation')}
           onPress={() => go('Reconciliation', { period: month })}
         />
         <Row
           icon="journal"
           iconColor="grey"
-          label="Sales journal"
+          label={i18n.t('Sales journal')}
           onPress={() => go('Journal')}
         />
       </Group>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
-import { formatValue } from '@consign/domain/assistant/describe';
-import type { Answer } from '@consign/domain/assistant/schemas';
+import { type Answer, formatValue } from '@consign/domain/assistant/schemas';
 
 import { Group } from '@app/components/Group/Group';
 import { Fold } from '@app/components/Row/Fold';
 import { Row } from '@app/components/Row/Row';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import { HAIRLINE, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -29,7 +29,9 @@ export function AnswerCard({
       key={at}
       label={row.label}
       detail={row.detail}
-      value={row.value === undefined ? undefined : formatValue(row.value, unit)}
+      value={
+        row.value === undefined ? undefined : formatValue(i18n, row.value, unit)
+      }
       valueTone="text"
       onPress={link ? () => onOpenLink(link) : undefined}
     />
@@ -38,7 +40,9 @@ export function AnswerCard({
     <Group
       footer={
         screenLink
-          ? 'The assistant can be wrong. Check the screen that it opens.'
+          ? i18n.t(
+              'The assistant can be wrong. Check the screen that it opens.',
+            )
           : undefined
       }
     >
@@ -54,7 +58,7 @@ export function AnswerCard({
         </Text>
         {answerType === 'number' && value !== undefined && (
           <Text variant="largeTitle" selectable>
-            {formatValue(value, unit)}
+            {formatValue(i18n, value, unit)}
           </Text>
         )}
         {answerType === 'chart' && <BarChart rows={rows} unit={unit} />}
@@ -64,12 +68,16 @@ export function AnswerCard({
           </Text>
         ) : null}
       </View>
-      {answerType === 'chart' ? <Fold label="Figures">{listed}</Fold> : listed}
+      {answerType === 'chart' ? (
+        <Fold label={i18n.t('Figures')}>{listed}</Fold>
+      ) : (
+        listed
+      )}
       {screenLink && (
         <Row
           tone="tint"
           icon="open"
-          label="Open screen"
+          label={i18n.t('Open screen')}
           onPress={() => onOpenLink(screenLink)}
         />
       )}

@@ -19,6 +19,7 @@ import { TextRow } from '@app/components/Input/TextRow';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
+import { i18n } from '@app/language/i18n';
 
 import { useConsent } from '../hooks/useConsent';
 
@@ -63,8 +64,8 @@ export function AskPanel({
     <View>
       <Group>
         <TextRow
-          label="Your question"
-          placeholder="In English or French"
+          label={i18n.t('Your question')}
+          placeholder={i18n.t('In English or French')}
           autoFocus={!initialQuestion}
           enterKeyHint="send"
           maxLength={questionField.maxLength ?? undefined}
@@ -74,7 +75,7 @@ export function AskPanel({
           suffix={
             <IconButton
               icon="send"
-              label="Send question"
+              label={i18n.t('Send question')}
               disabled={!online || !typed.trim()}
               onPress={() => submit(typed)}
             />
@@ -82,14 +83,17 @@ export function AskPanel({
         />
       </Group>
       {!online && (
-        <Banner icon="offline" message="The assistant needs a connection" />
+        <Banner
+          icon="offline"
+          message={i18n.t('The assistant needs a connection')}
+        />
       )}
       {asking.isError && online && (
         <Banner
           tone="danger"
-          message="Couldn't answer, try again"
+          message={i18n.t('Couldn’t answer, try again')}
           action={{
-            label: 'Try again',
+            label: i18n.t('Try again'),
             onPress: () => submit(asking.variables),
           }}
         />
@@ -109,8 +113,8 @@ export function AskPanel({
       )}
       {answer && <AnswerCard answer={answer} onOpenLink={onOpenLink} />}
       {showsExamples && (
-        <Group caption="Try asking">
-          {(answer?.payload.examples ?? exampleQuestions).map(example => (
+        <Group caption={i18n.t('Try asking')}>
+          {(answer?.payload.examples ?? exampleQuestions(i18n)).map(example => (
             <Row
               key={example}
               label={example}
@@ -121,10 +125,14 @@ export function AskPanel({
         </Group>
       )}
       {consent.given && !asking.isPending && (
-        <Group footer="This withdraws your consent. Nothing more is sent until you allow it again.">
+        <Group
+          footer={i18n.t(
+            'This withdraws your consent and erases your questions. Nothing more is sent until you allow it again.',
+          )}
+        >
           <Row
             tone="danger"
-            label="Turn off the assistant"
+            label={i18n.t('Turn off the assistant')}
             disabled={!online}
             onPress={() => consent.save(false).catch(toastError)}
           />

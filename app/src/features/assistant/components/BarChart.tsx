@@ -2,11 +2,11 @@ import { type JSX, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { formatValue } from '@consign/domain/assistant/describe';
 import type { Unit } from '@consign/domain/assistant/query';
-import type { AnswerRow } from '@consign/domain/assistant/schemas';
+import { type AnswerRow, formatValue } from '@consign/domain/assistant/schemas';
 
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -29,13 +29,16 @@ export function BarChart({
   const scale = (HEIGHT - 1) / (top - Math.min(...values, 0) || 1);
   const step = width / rows.length;
   const bar = Math.min(step * 0.75, WIDEST_BAR);
-  const peak = `Highest: ${formatValue(highest, unit)}, ${rows[values.indexOf(highest)]?.label}`;
+  const peak = i18n.t('Highest: {value}, {label}', {
+    value: formatValue(i18n, highest, unit),
+    label: rows[values.indexOf(highest)]?.label ?? '',
+  });
   return (
     <View style={styles.chart}>
       <Text variant="headline">{peak}</Text>
       <View
         role="img"
-        aria-label={`Bar chart. ${peak}`}
+        aria-label={i18n.t('Bar chart. {peak}', { peak })}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Svg width={width} height={HEIGHT}>

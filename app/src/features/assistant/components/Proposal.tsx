@@ -10,6 +10,7 @@ import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { Group } from '@app/components/Group/Group';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 
 interface Props {
   action: NonNullable<Answer['proposedAction']>;
@@ -34,13 +35,17 @@ export function Proposal({ action, note, onOpenLink }: Props): JSX.Element {
         tone="success"
         icon="done"
         message={result.summary}
-        action={{ label: 'Open', onPress: () => onOpenLink(result.screenLink) }}
+        action={{
+          label: i18n.t('Open'),
+          onPress: () => onOpenLink(result.screenLink),
+        }}
       />
     );
   }
-  if (dismissed) return <Banner tone="tint" icon="info" message="Dismissed." />;
+  if (dismissed)
+    return <Banner tone="tint" icon="info" message={i18n.t('Dismissed.')} />;
   return (
-    <Group padded footer="Nothing changes until you confirm.">
+    <Group padded footer={i18n.t('Nothing changes until you confirm.')}>
       <Text variant="headline">{action.summary}</Text>
       {note ? (
         <Text variant="subhead" color="secondary">
@@ -55,13 +60,13 @@ export function Proposal({ action, note, onOpenLink }: Props): JSX.Element {
       <ButtonRow>
         <Button
           kind="secondary"
-          label="Dismiss"
+          label={i18n.t('Dismiss')}
           disabled={isPending}
           onPress={() => setDismissed(true)}
         />
         <Button
           kind="primary"
-          label="Confirm"
+          label={i18n.t('Confirm')}
           busy={isPending}
           onPress={() => mutate({ body: { id: action.id } })}
         />

@@ -4,6 +4,7 @@ import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { accountRefreshed } from '@app/features/session/slice';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch } from '@app/store/hooks';
 
 interface Consent {
@@ -27,11 +28,12 @@ export function useConsent(): Consent {
   async function obtain() {
     if (given) return true;
     const agreed = await confirm({
-      title: 'Use the assistant?',
-      message:
-        'Your questions are sent, encrypted, to your shop’s server, which answers from its records and keeps them. They go to nobody else. Nothing is changed unless you confirm it, and you can turn it off at any time.',
-      confirmLabel: 'Allow',
-      cancelLabel: 'Not now',
+      title: i18n.t('Use the assistant?'),
+      message: i18n.t(
+        'Your questions are sent, encrypted, to your shop’s server, which answers from its records and keeps them until you turn the assistant off. They go to nobody else. Nothing is changed unless you confirm it.',
+      ),
+      confirmLabel: i18n.t('Allow'),
+      cancelLabel: i18n.t('Not now'),
     });
     if (agreed) await save(true);
     return agreed;

@@ -28,7 +28,11 @@ interface Props {
 
 export function AdjustmentPopup({ consignorId, onClose }: Props): JSX.Element {
   const [id] = useState(newId);
-  const { mutateAsync } = useApiMutation(adjustBalance);
+  const { mutateAsync } = useApiMutation(adjustBalance, {
+    name: ({ body }) =>
+      i18n.t('Adjustment of {amount}', { amount: i18n.money(body.amount) }),
+    onSavedLate: onClose,
+  });
   const form = useForm({
     resolver: zodResolver(fields),
     defaultValues: { id, kind: 'adjustment', owedBy: 'shop', reason: '' },

@@ -20,6 +20,7 @@ import {
 import { formatIban, optionalIban } from '@consign/domain/money/iban';
 import { facts } from '@consign/domain/text/facts';
 
+import { FirstValuesStand } from '@app/api/errors';
 import { setApiData, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { confirm } from '@app/components/Dialog/dialogs';
@@ -88,12 +89,14 @@ export function ConsignorForm({
     const changes = Object.fromEntries(
       Object.entries(values).filter(([name]) => name in dirtyFields),
     );
-    const retrying = create.isError;
-    let saved =
-      consignor ?? (await create.mutateAsync({ body: { id, ...values } }));
-    // A first try whose reply was lost has made the record, with older values.
-    if (consignor || retrying)
-      saved = await update.mutateAsync({ params: { id }, body: changes });
+    const patch = () => update.mutateAsync({ params: { id }, body: changes });
+    const saved = consignor
+      ? await patch()
+      : await create.mutateAsync({ body: { id, ...values } }).catch(error => {
+          // A first try whose reply was lost has made the record, with older values.
+          if (error instanceof FirstValuesStand) return patch();
+          throw error;
+        });
     setApiData(getConsignor, { params: { id } }, saved);
     onSaved(id);
   }

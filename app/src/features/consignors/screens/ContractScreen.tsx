@@ -1,5 +1,10 @@
 import { type JSX, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { isRefusal } from '@consign/domain/api/refusal';
 import {
@@ -13,19 +18,26 @@ import {
   signContract,
 } from '@consign/domain/consignors/routes';
 
+import { errorMessage } from '@app/api/errors';
 import { setApiData, useApi, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { Button } from '@app/components/Button/Button';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
+import { Notice } from '@app/components/Notice/Notice';
 import { Text } from '@app/components/Text/Text';
 import { toast } from '@app/components/Toast/toast';
-import { goBack } from '@app/navigation/navigate';
+import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
+import { goBack, goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 import { space } from '@app/theme/metrics';
 
 import { SignaturePad } from '../components/SignaturePad';
+
+/** Below this height, the pad under the terms would leave none of them in view. */
+const LOW_WINDOW = 540;
 
 const problemOf = (strokes: Signature) =>
   signature.safeParse(strokes).error?.issues[0]?.message;
@@ -63,6 +75,8 @@ export function ContractScreen({
   );
   const sign = useApiMutation(signContract);
   const terms = query.data;
+  const { isOwner } = useSession();
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
   const [tried, setTried] = useState(false);
   const problem = tried ? problemOf(strokes) : undefined;
 
@@ -80,35 +94,60 @@ export function ContractScreen({
       if (isRefusal(error, 'terms_changed')) setStrokes([]);
       throw error;
     }
-    toast('Contract signed');
+    toast(i18n.t('Contract signed'));
     goBack();
   }
 
+  const text = isRefusal(query.error, 'shop_unnamed') ? (
+    <Group>
+      <Notice
+        icon="shop"
+        message={errorMessage(query.error)}
+        action={
+          isOwner
+            ? {
+                label: i18n.t('Name the shop'),
+                onPress: () => goInstead('ShopDetails'),
+              }
+            : undefined
+        }
+      />
+    </Group>
+  ) : (
+    <Loaded query={query}>{shown => <Terms {...shown} />}</Loaded>
+  );
+  const pad = terms && (
+    <>
+      <View style={styles.caption}>
+        <Text variant="subhead" color="secondary" style={styles.fill}>
+          {i18n.t('Sign below with a finger')}
+        </Text>
+        <Button
+          kind="plain"
+          label={i18n.t('Clear')}
+          onPress={() => setStrokes([])}
+        />
+      </View>
+      <SignaturePad strokes={strokes} onChange={setStrokes} />
+    </>
+  );
   return (
     <ModalScreen
-      saveLabel="Sign"
+      saveLabel={i18n.t('Sign')}
       error={problem}
       onSave={terms && save}
       dirty={strokes.length > 0}
-      bottom={
-        terms && (
-          <>
-            <View style={styles.caption}>
-              <Text variant="subhead" color="secondary" style={styles.prompt}>
-                Sign below with a finger
-              </Text>
-              <Button
-                kind="plain"
-                label="Clear"
-                onPress={() => setStrokes([])}
-              />
-            </View>
-            <SignaturePad strokes={strokes} onChange={setStrokes} />
-          </>
-        )
-      }
+      scroll={!isLow}
+      bottom={!isLow && pad}
     >
-      <Loaded query={query}>{shown => <Terms {...shown} />}</Loaded>
+      {isLow ? (
+        <View style={styles.sideBySide}>
+          <ScrollView style={styles.fill}>{text}</ScrollView>
+          <View style={styles.side}>{pad}</View>
+        </View>
+      ) : (
+        text
+      )}
     </ModalScreen>
   );
 }
@@ -116,5 +155,7 @@ export function ContractScreen({
 const styles = StyleSheet.create({
   terms: { gap: space.m },
   caption: { flexDirection: 'row', alignItems: 'center' },
-  prompt: { flex: 1 },
+  fill: { flex: 1 },
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  side: { width: '46%', paddingRight: space.l },
 });

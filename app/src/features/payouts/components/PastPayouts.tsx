@@ -1,11 +1,9 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import { listPayouts } from '@consign/domain/payouts/routes';
 import { payoutReference } from '@consign/domain/payouts/rules';
-import { payoutMethodLabels } from '@consign/domain/payouts/schemas';
+import { payoutMethodName } from '@consign/domain/payouts/schemas';
 import { facts } from '@consign/domain/text/facts';
-import { formatDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
@@ -13,6 +11,7 @@ import { Group } from '@app/components/Group/Group';
 import { Fold } from '@app/components/Row/Fold';
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 const UNFOLDED = 5;
@@ -28,22 +27,22 @@ export function PastPayouts({
   const rows = data.payouts.map(({ id, ...payout }) => (
     <Row
       key={id}
-      label={formatDay(shopDay(payout.createdAt, timeZone))}
+      label={i18n.day(shopDay(payout.createdAt, timeZone))}
       detail={facts(
         payoutReference(payout.number),
-        payoutMethodLabels[payout.method],
-        payout.reopenedAt && 'Reopened',
+        payoutMethodName(i18n, payout.method),
+        payout.reopenedAt && i18n.t('Reopened'),
       )}
-      value={formatMoney(payout.amount)}
+      value={i18n.money(payout.amount)}
       valueTone={payout.reopenedAt ? undefined : 'text'}
       onPress={() => go('Payout', { id })}
     />
   ));
   return (
-    <Group caption="Payouts">
+    <Group caption={i18n.t('Payouts')}>
       {rows.slice(0, UNFOLDED)}
       {rows.length > UNFOLDED && (
-        <Fold label="Earlier payouts">{rows.slice(UNFOLDED)}</Fold>
+        <Fold label={i18n.t('Earlier payouts')}>{rows.slice(UNFOLDED)}</Fold>
       )}
     </Group>
   );

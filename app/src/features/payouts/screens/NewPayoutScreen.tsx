@@ -1,20 +1,20 @@
-import { type JSX, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type JSX, useState } from 'react';
 
 import { getShop } from '@consign/domain/accounts/routes';
 import { getConsignor } from '@consign/domain/consignors/routes';
 import { getDrawer } from '@consign/domain/drawer/routes';
-import { formatMoney } from '@consign/domain/money/format';
 import {
   createPayout,
   getPayout,
   listDueEntries,
 } from '@consign/domain/payouts/routes';
-import { entriesTaken, totalOf } from '@consign/domain/payouts/rules';
+import {
+  entriesTaken,
+  methodProblem,
+  totalOf,
+} from '@consign/domain/payouts/rules';
 import type { Payout, PayoutMethod } from '@consign/domain/payouts/schemas';
-import { sepaProblem } from '@consign/domain/payouts/sepa';
-import { counted } from '@consign/domain/text/words';
 
-import { isUnreachable } from '@app/api/errors';
 import { setApiData, useApi, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { Banner } from '@app/components/Banner/Banner';
@@ -26,6 +26,7 @@ import { Text } from '@app/components/Text/Text';
 import { toastError } from '@app/components/Toast/toast';
 import { entryRowProps } from '@app/features/consignors/components/EntryRow';
 import { openCashDrawer } from '@app/features/receipts/cash-drawer';
+import { i18n } from '@app/language/i18n';
 import { goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 import { useAppDispatch } from '@app/store/hooks';
@@ -33,11 +34,14 @@ import { useAppDispatch } from '@app/store/hooks';
 import { MethodChoice } from '../components/MethodChoice';
 import { saveSepaFile } from '../sepa-download';
 
-const verbs: Record<PayoutMethod, string> = {
-  cash: 'in cash',
-  transfer: 'by transfer',
-  sepa_file: 'by SEPA file',
-};
+function payLabel(method: PayoutMethod, cents: number): string {
+  const amount = i18n.money(Math.max(cents, 0));
+  return {
+    cash: i18n.t('Pay {amount} in cash', { amount }),
+    transfer: i18n.t('Pay {amount} by transfer', { amount }),
+    sepa_file: i18n.t('Pay {amount} by SEPA file', { amount }),
+  }[method];
+}
 
 export function NewPayoutScreen({
   route,
@@ -49,7 +53,13 @@ export function NewPayoutScreen({
   const [method, setMethod] = useState<PayoutMethod | null>(null);
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
   const dispatch = useAppDispatch();
-  const create = useApiMutation(createPayout);
+  const create = useApiMutation(createPayout, {
+    name: ({ body }) =>
+      i18n.t('Payout of {amount}', {
+        amount: i18n.money(body.expectedAmount ?? 0),
+      }),
+    onSavedLate: payout => leave(payout),
+  });
   const due = useApi(listDueEntries, { params });
   const consignor = useApi(getConsignor, { params }).data;
   const shop = useApi(getShop).data;
@@ -62,32 +72,25 @@ export function NewPayoutScreen({
   const amount = totalOf(entries);
   const cash = method === 'cash';
 
-  // A payout whose reply was lost may have been made: it is looked for by its id.
-  const found = useApi(
-    getPayout,
-    { params: { id } },
-    { enabled: isUnreachable(create.error), refetchInterval: 3000 },
-  );
-  const made = create.data ?? found.data;
-  const leave = useEffectEvent((payout: Payout) => {
+  const problemWith = (option: PayoutMethod) =>
+    shop && consignor ? methodProblem(option, amount, shop, consignor) : null;
+
+  function leave(payout: Payout) {
     setApiData(getPayout, { params: { id } }, payout);
     goInstead('Payout', { id });
     if (payout.method === 'cash') dispatch(openCashDrawer());
     if (payout.method === 'sepa_file') saveSepaFile(id).catch(toastError);
-  });
-  const left = useRef(false);
-  useEffect(() => {
-    if (!made || left.current) return;
-    left.current = true;
-    leave(made);
-  }, [made]);
+  }
 
   function pay() {
     if (!method) return;
     const entryIds = entries.map(entry => entry.id);
-    create.mutate({
-      body: { id, consignorId, method, entryIds, expectedAmount: amount },
-    });
+    create.mutate(
+      {
+        body: { id, consignorId, method, entryIds, expectedAmount: amount },
+      },
+      { onSuccess: leave },
+    );
   }
 
   function toggle(entryId: string) {
@@ -98,7 +101,7 @@ export function NewPayoutScreen({
 
   return (
     <ModalScreen
-      title={consignor && `Pay ${consignor.name}`}
+      title={consignor && i18n.t('Pay {name}', { name: consignor.name })}
       scroll={false}
       error={create.error}
       bottom={
@@ -106,23 +109,31 @@ export function NewPayoutScreen({
           {cash && inDrawer !== undefined && amount > inDrawer && (
             <Banner
               flush
-              message={`The drawer should hold only ${formatMoney(inDrawer)}. If the rest comes from elsewhere, record it as “Cash in” on Close register.`}
+              message={i18n.t(
+                'The drawer should hold only {amount}. If the rest comes from elsewhere, record it as “Cash in” on Close register.',
+                { amount: i18n.money(inDrawer) },
+              )}
             />
           )}
           {consignor && (
             <Text variant="footnote" color="secondary" centered>
               {consignor.email
-                ? `The receipt goes to ${consignor.email}`
-                : 'No e-mail address: print the receipt afterwards.'}
+                ? i18n.t('The receipt goes to {email}', {
+                    email: consignor.email,
+                  })
+                : i18n.t('No e-mail address: print the receipt afterwards.')}
             </Text>
           )}
           <Button
             label={
-              method
-                ? `Pay ${formatMoney(Math.max(amount, 0))} ${verbs[method]}`
-                : 'Choose a method'
+              method ? payLabel(method, amount) : i18n.t('Choose a method')
             }
-            disabled={!method || amount <= 0 || (cash && drawer.isPending)}
+            disabled={
+              !method ||
+              amount <= 0 ||
+              problemWith(method) !== null ||
+              (cash && drawer.isPending)
+            }
             busy={create.isPending}
             onPress={pay}
           />
@@ -137,15 +148,18 @@ export function NewPayoutScreen({
             method={method}
             onChange={setMethod}
             iban={consignor?.iban}
-            sepaProblem={
-              shop && consignor ? sepaProblem(shop, consignor) : null
-            }
+            problemWith={problemWith}
           />
         }
-        caption={`${counted(entries.length, 'entry', 'entries')} to pay`}
+        caption={i18n.t(
+          '{count, plural, one {# entry to pay} other {# entries to pay}}',
+          { count: entries.length },
+        )}
         footer={
           entries.some(entry => entry.amount < 0)
-            ? 'Refunds are always deducted.'
+            ? i18n.t(
+                'Refunds, and whatever else the consignor owes, are always deducted.',
+              )
             : undefined
         }
         keyOf={entry => entry.id}
@@ -158,7 +172,7 @@ export function NewPayoutScreen({
             onPress={() => toggle(entry.id)}
           />
         )}
-        empty={{ message: 'Nothing is due to this consignor today.' }}
+        empty={{ message: i18n.t('Nothing is due to this consignor today.') }}
       />
     </ModalScreen>
   );

@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 
 import { getConsignor } from '@consign/domain/consignors/routes';
 import { describeMail } from '@consign/domain/mail/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import {
   getPayout,
   getPayoutReceipt,
@@ -12,11 +11,7 @@ import {
   sendPayoutReceipt,
 } from '@consign/domain/payouts/routes';
 import { payoutReference } from '@consign/domain/payouts/rules';
-import {
-  type Payout,
-  payoutMethodLabels,
-} from '@consign/domain/payouts/schemas';
-import { formatInstant } from '@consign/domain/time/format';
+import { type Payout, payoutMethodName } from '@consign/domain/payouts/schemas';
 
 import { call } from '@app/api/client';
 import { useApi, useApiMutation } from '@app/api/hooks';
@@ -54,9 +49,12 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
 
   async function askToReopen() {
     const sure = await confirm({
-      title: 'Reopen this payout?',
-      message: `${formatMoney(payout.amount)} will be to pay again. Do this only if the money has not reached the consignor, and will not.`,
-      confirmLabel: 'Reopen',
+      title: i18n.t('Reopen this payout?'),
+      message: i18n.t(
+        '{amount} will be to pay again. Do this only if the money has not reached the consignor, and will not.',
+        { amount: i18n.money(payout.amount) },
+      ),
+      confirmLabel: i18n.t('Reopen'),
       destructive: true,
     });
     if (sure) reopen.mutate({ params }, { onError });
@@ -66,27 +64,41 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
     <>
       {reopenedAt && (
         <Banner
-          message={`Reopened on ${formatInstant(reopenedAt, timeZone)}. Its entries went back to be paid.`}
+          message={i18n.t(
+            'Reopened on {when}. Its entries went back to be paid.',
+            { when: i18n.instant(reopenedAt, timeZone) },
+          )}
         />
       )}
       <Group>
         <Row
           bold
-          label={reopenedAt ? 'Amount' : 'Paid'}
-          value={formatMoney(payout.amount)}
+          label={
+            reopenedAt
+              ? i18n.t('Amount')
+              : i18n.t({ id: 'Paid (to a consignor)', message: 'Paid' })
+          }
+          value={i18n.money(payout.amount)}
         />
         <Row
-          label="To"
+          label={i18n.t({ id: 'To (a consignor)', message: 'To' })}
           value={consignor?.name}
           onPress={() => go('Consignor', { id: consignorId })}
         />
-        <Row label="Method" value={payoutMethodLabels[method]} />
-        <Row label="Date" value={formatInstant(payout.createdAt, timeZone)} />
+        <Row label={i18n.t('Method')} value={payoutMethodName(i18n, method)} />
+        <Row
+          label={i18n.t('Date')}
+          value={i18n.instant(payout.createdAt, timeZone)}
+        />
       </Group>
       {method === 'sepa_file' && !reopenedAt && (
-        <Group footer="No money moves until you upload this file to your bank. Upload it once.">
+        <Group
+          footer={i18n.t(
+            'No money moves until you upload this file to your bank. Upload it once.',
+          )}
+        >
           <Row
-            label="Download the SEPA file"
+            label={i18n.t('Download the SEPA file')}
             icon="download"
             tone="tint"
             busy={download.isPending}
@@ -95,15 +107,21 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
         </Group>
       )}
       <Group
-        caption="Receipt"
+        caption={i18n.t({
+          id: 'Receipt (of a payout)',
+          message: 'Receipt',
+        })}
         footer={
           mail
             ? describeMail(i18n, mail)
-            : 'Not e-mailed: the consignor had no e-mail address.'
+            : i18n.t('Not e-mailed: the consignor had no e-mail address.')
         }
       >
         <Row
-          label="Print the receipt"
+          label={i18n.t({
+            id: 'Print the receipt (of a payout)',
+            message: 'Print the receipt',
+          })}
           icon="print"
           tone="tint"
           busy={print.isPending}
@@ -111,7 +129,7 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
         />
         {!reopenedAt && (
           <Row
-            label={mail ? 'E-mail it again' : 'E-mail it'}
+            label={mail ? i18n.t('E-mail it again') : i18n.t('E-mail it')}
             icon="email"
             tone="tint"
             busy={send.isPending}
@@ -120,9 +138,13 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
         )}
       </Group>
       {method !== 'cash' && !reopenedAt && (
-        <Group footer="If the bank rejected the transfer, reopen the payout and pay again.">
+        <Group
+          footer={i18n.t(
+            'If the bank rejected the transfer, reopen the payout and pay again.',
+          )}
+        >
           <Row
-            label="Reopen this payout"
+            label={i18n.t('Reopen this payout')}
             tone="danger"
             busy={reopen.isPending}
             onPress={askToReopen}
@@ -137,7 +159,12 @@ export function PayoutScreen({ route }: ScreenProps<'Payout'>): JSX.Element {
   const query = useApi(getPayout, { params: { id: route.params.id } });
   return (
     <Screen
-      title={query.data && `Payout ${payoutReference(query.data.number)}`}
+      title={
+        query.data &&
+        i18n.t('Payout {reference}', {
+          reference: payoutReference(query.data.number),
+        })
+      }
     >
       <Loaded query={query}>{payout => <Details payout={payout} />}</Loaded>
     </Screen>

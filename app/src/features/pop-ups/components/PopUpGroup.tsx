@@ -2,8 +2,6 @@ import type { JSX } from 'react';
 
 import { endPopUp } from '@consign/domain/pop-ups/routes';
 import type { PopUp } from '@consign/domain/pop-ups/schemas';
-import { counted } from '@consign/domain/text/words';
-import { formatDay } from '@consign/domain/time/format';
 
 import { useApiMutation } from '@app/api/hooks';
 import { confirm } from '@app/components/Dialog/dialogs';
@@ -11,8 +9,14 @@ import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
+import { go } from '@app/navigation/navigate';
 
-const statusNames = { planned: 'Planned', open: 'Open', ended: 'Ended' };
+const statusNames = () => ({
+  planned: i18n.t('Planned'),
+  open: i18n.t({ id: 'Open (a pop-up)', message: 'Open' }),
+  ended: i18n.t('Ended'),
+});
 
 function noteOn({
   status,
@@ -21,10 +25,16 @@ function noteOn({
   hostName,
 }: PopUp): string | undefined {
   if (status === 'ended' && out > 0) {
-    return `${counted(out, 'piece')} in an unfinished sale will come back unless it is paid.`;
+    return i18n.t(
+      '{count, plural, one {# piece in an unfinished sale will come back unless it is paid.} other {# pieces in an unfinished sale will come back unless it is paid.}}',
+      { count: out },
+    );
   }
   if (status !== 'open' || relabelled === 0) return undefined;
-  return `${counted(relabelled, 'piece')} got a new SKU. Print their labels at ${hostName}.`;
+  return i18n.t(
+    '{count, plural, one {# piece} other {# pieces}} got a new SKU. Print their labels at {shop}.',
+    { count: relabelled, shop: hostName },
+  );
 }
 
 export function PopUpGroup({ popUp }: { popUp: PopUp }): JSX.Element {
@@ -34,9 +44,14 @@ export function PopUpGroup({ popUp }: { popUp: PopUp }): JSX.Element {
 
   async function askToEnd() {
     const agreed = await confirm({
-      title: planned ? 'Call off this pop-up?' : 'Take back the rest?',
-      message: `Pieces that have not sold will be on sale at ${popUp.lenderName} only.`,
-      confirmLabel: planned ? 'Call off' : 'Take back',
+      title: planned
+        ? i18n.t('Call off this pop-up?')
+        : i18n.t('Take back the rest?'),
+      message: i18n.t(
+        'Pieces that have not sold will be on sale at {shop} only.',
+        { shop: popUp.lenderName },
+      ),
+      confirmLabel: planned ? i18n.t('Call off') : i18n.t('Take back'),
     });
     if (agreed)
       await end.mutateAsync({ params: { id: popUp.id } }).catch(toastError);
@@ -49,21 +64,32 @@ export function PopUpGroup({ popUp }: { popUp: PopUp }): JSX.Element {
         iconColor="teal"
         label={
           popUp.hostId === shop.id
-            ? `From ${popUp.lenderName}`
-            : `At ${popUp.hostName}`
+            ? i18n.t('From {shop}', { shop: popUp.lenderName })
+            : i18n.t('At {shop}', { shop: popUp.hostName })
         }
-        detail={`${formatDay(popUp.from)} to ${formatDay(popUp.to)}`}
-        value={statusNames[popUp.status]}
+        detail={i18n.t('{firstDay} to {lastDay}', {
+          firstDay: i18n.day(popUp.from),
+          lastDay: i18n.day(popUp.to),
+        })}
+        value={statusNames()[popUp.status]}
       />
       <Row
-        label={counted(popUp.pieces, 'piece')}
+        label={i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+          count: popUp.pieces,
+        })}
+        onPress={() => go('PopUpPieces', { id: popUp.id })}
         value={
-          planned ? undefined : `${popUp.sold} sold | ${popUp.out} still lent`
+          planned
+            ? undefined
+            : i18n.t('{sold} sold | {out} still lent', {
+                sold: popUp.sold,
+                out: popUp.out,
+              })
         }
       />
       {isOwner && popUp.status !== 'ended' && (
         <Row
-          label={planned ? 'Call off' : 'Take back the rest'}
+          label={planned ? i18n.t('Call off') : i18n.t('Take back the rest')}
           tone="tint"
           busy={end.isPending}
           onPress={askToEnd}

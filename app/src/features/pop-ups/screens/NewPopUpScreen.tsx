@@ -3,12 +3,11 @@ import { useController, useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
+import { fieldMessage } from '@consign/domain/api/field-errors';
 import { isOnShelf } from '@consign/domain/items/give-back';
 import { itemFacts } from '@consign/domain/items/names';
-import { formatMoney } from '@consign/domain/money/format';
 import { createPopUp, listMyShops } from '@consign/domain/pop-ups/routes';
 import { popUpRequest } from '@consign/domain/pop-ups/schemas';
-import { counted } from '@consign/domain/text/words';
 import { addDays, shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
@@ -63,7 +62,7 @@ export function NewPopUpScreen(): JSX.Element {
   });
   const [search, setSearch] = useState('');
   const pieces = useLendablePieces(search);
-  const create = useApiMutation(createPopUp);
+  const create = useApiMutation(createPopUp, { onSavedLate: () => goBack() });
   const hosts = (useApi(listMyShops).data?.shops ?? [])
     .filter(each => each.role === 'owner' && each.id !== shop.id)
     .map(each => ({ value: each.id, label: each.name }));
@@ -84,7 +83,7 @@ export function NewPopUpScreen(): JSX.Element {
     <ModalScreen
       scroll={false}
       dirty={formState.isDirty}
-      saveLabel="Lend"
+      saveLabel={i18n.t('Lend')}
       onSave={save}
     >
       <LongList
@@ -94,23 +93,37 @@ export function NewPopUpScreen(): JSX.Element {
               <PickerField
                 control={control}
                 name="hostId"
-                label="Lend to"
+                label={i18n.t('Lend to')}
                 options={hosts}
               />
-              <DateField control={control} name="from" label="First day" />
-              <DateField control={control} name="to" label="Last day" />
+              <DateField
+                control={control}
+                name="from"
+                label={i18n.t('First day')}
+              />
+              <DateField
+                control={control}
+                name="to"
+                label={i18n.t('Last day')}
+              />
             </Group>
             {fieldState.error?.message && (
-              <Banner tone="danger" message={fieldState.error.message} />
+              <Banner
+                tone="danger"
+                message={fieldMessage(i18n, fieldState.error.message)}
+              />
             )}
             <SearchField
-              label="Search pieces"
+              label={i18n.t('Search pieces')}
               value={search}
               onChangeText={setSearch}
             />
           </>
         }
-        caption={`${counted(chosen.value.length, 'piece')} chosen`}
+        caption={i18n.t(
+          '{count, plural, one {# piece chosen} other {# pieces chosen}}',
+          { count: chosen.value.length },
+        )}
         data={pieces.data}
         query={pieces}
         keyOf={piece => piece.id}
@@ -118,7 +131,7 @@ export function NewPopUpScreen(): JSX.Element {
           <ItemRow
             title={piece.title}
             facts={itemFacts(i18n, piece)}
-            price={formatMoney(piece.salePrice)}
+            price={i18n.money(piece.salePrice)}
             thumbnail={<ItemThumbnail item={piece} />}
             query={search}
             checked={chosen.value.includes(piece.id)}
@@ -127,10 +140,12 @@ export function NewPopUpScreen(): JSX.Element {
         )}
         footer={
           pieces.data?.length === SHOWN
-            ? 'Search to find older pieces.'
+            ? i18n.t('Search to find older pieces.')
             : undefined
         }
-        empty={{ message: 'No piece on sale matches. Try other words.' }}
+        empty={{
+          message: i18n.t('No piece on sale matches. Try other words.'),
+        }}
       />
     </ModalScreen>
   );

@@ -16,6 +16,7 @@ import { Screen } from '@app/components/Screen/Screen';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { adoptSignIn } from '@app/features/session/session';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { PopUpGroup } from '../components/PopUpGroup';
@@ -36,21 +37,29 @@ export function ShopsScreen(): JSX.Element {
       <Loaded query={mine}>
         {({ shops }) => (
           <Group
-            caption="Your shops"
-            footer="Each shop has its own stock, till and police register. More than one needs the Pro plan."
+            caption={i18n.t('Your shops')}
+            footer={i18n.t(
+              'Each shop has its own stock, till and police register. More than one needs the Pro plan.',
+            )}
           >
             {shops.map(each => (
               <Row
                 key={each.id}
                 label={each.name}
-                detail={each.role === 'owner' ? 'Owner' : 'Staff'}
+                detail={
+                  each.role === 'owner' ? i18n.t('Owner') : i18n.t('Staff')
+                }
                 checked={each.id === shop.id}
                 onPress={() => each.id !== shop.id && enterShop(each.id)}
               />
             ))}
             {isOwner && !shop.practice && (
               <Row
-                label={canAdd ? 'Add a shop' : 'Upgrade to add a shop'}
+                label={
+                  canAdd
+                    ? i18n.t('Add a shop')
+                    : i18n.t('Upgrade to add a shop')
+                }
                 tone="tint"
                 onPress={() => go(canAdd ? 'NewShop' : 'Plan')}
               />
@@ -60,15 +69,19 @@ export function ShopsScreen(): JSX.Element {
       </Loaded>
       {isOwner && (
         <Group
-          caption="Pop-ups"
+          caption={i18n.t('Pop-ups')}
           footer={
             owned > 1
-              ? 'Lent pieces sell only at the other shop. What is left comes back after the last day.'
-              : 'A pop-up lends pieces to another of your shops, so it needs a second one.'
+              ? i18n.t(
+                  'Lent pieces sell only at the other shop. What is left comes back after the last day.',
+                )
+              : i18n.t(
+                  'A pop-up lends pieces to another of your shops, so it needs a second one.',
+                )
           }
         >
           <Row
-            label="Plan a pop-up"
+            label={i18n.t('Plan a pop-up')}
             tone="tint"
             disabled={owned < 2}
             onPress={() => go('NewPopUp')}

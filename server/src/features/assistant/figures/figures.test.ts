@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
+import { english } from '@consign/domain/language/translator';
 import { shopClock, shopDay } from '@consign/domain/time/shop-time';
 
 import { eventfulShop } from '../../../../test/eventful-shop';
@@ -129,7 +130,12 @@ const checks = [
 async function expectPlainFigures(shopId) {
   const { db, now } = server.ctx;
   const shop = await readShop(db, shopId);
-  const scope = { db, shop, today: shopDay(now(), shop.timeZone) };
+  const scope = {
+    i18n: english,
+    db,
+    shop,
+    today: shopDay(now(), shop.timeZone),
+  };
   const full = query => ({
     period: null,
     filters: {},

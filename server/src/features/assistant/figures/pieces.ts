@@ -19,6 +19,7 @@ import { oneOf, pieceFilter, pieceKeys, sameHour, within } from './filters';
 import {
   addUp,
   allOf,
+  byAmount,
   firstRows,
   orderBy,
   pieceSlices,
@@ -145,13 +146,19 @@ export async function rankedPieces(
   wanted: Wanted,
 ): Promise<Item[]> {
   const value = sql.raw(isAboutCost(query) ? OWN_COST : 'sale_price');
+  // A piece whose cost is not known is counted, but is not the cheapest.
+  const costless =
+    isAboutCost(query) &&
+    (query.measure !== 'piecesBought' || byAmount(wanted.order))
+      ? sql`and ${value} is not null`
+      : sql``;
   const first = await firstRows(
     scope,
     await pieceRows(scope, query),
     { ...wanted, inOrder: wanted.order === 'oldest' },
     where => sql<{ id: string; value: number; time: string }>`
-      select id, ${value} as value, created_at || sku as time from items
-      where ${where} and ${value} is not null ${orderBy(wanted.order)}`,
+      select id, coalesce(${value}, 0) as value, created_at || sku as time from items
+      where ${where} ${costless} ${orderBy(wanted.order)}`,
   );
   const ids = first.map(({ id }) => id);
   const items = await readItems(scope.db, scope.shop.id, ids);

@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 
-import type { Query } from '@consign/domain/assistant/query';
+import { type Measure, type Query } from '@consign/domain/assistant/query';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { inDays } from '../../sales/reports';
-import type { SaleLineRow } from '../../sales/tables';
+import type { PaymentRow, SaleLineRow } from '../../sales/tables';
 import type { Scope } from '../scope';
 
 import { oneOf } from './filters';
-import { lineRows, methodsOf } from './sales';
+import { lineRows, lineSums, methodsOf, moneyRows, moneySums } from './sales';
 import { allOf, byAmount, firstRows, orderBy, type Wanted } from './slices';
 
 /** A line, or the lines of one receipt that a query is about. */
@@ -34,7 +34,7 @@ function paidBy({ shop }: Scope, query: Query, days: Partial<DayRange>) {
 }
 
 /** Selects a `Sold` for each line or receipt, whose `value` is a sum over its lines. */
-export const soldColumns = (query: Query) => ({
+const soldColumns = (query: Query) => ({
   columns: sql`day, min(kind) as kind, min(number) as number, min(sale_id) as sale_id,
     min(item_id) as item_id, min(title) as title, min(brand) as brand,
     min(at) || (1000000000 + journal_seq) as time`,
@@ -76,5 +76,57 @@ export function rankedSales(
         select ${columns}, abs(sum(price)) as value from sale_lines
         where ${where} ${groupBy} ${orderBy(order)} limit 1000000
       ) as ranked where kind = 'refund' or (${standing}) > 0`,
+  );
+}
+
+/** A count is made of the same receipts as an amount, which says more about each. */
+const amountBehind: Partial<Record<Measure, Measure>> = {
+  saleCount: 'grossRevenue',
+  piecesPerSale: 'grossRevenue',
+  piecesSold: 'revenue',
+  refundCount: 'refundTotal',
+  piecesRefunded: 'refundTotal',
+};
+const inMoney = (query: Query): Query => ({
+  ...query,
+  measure: amountBehind[query.measure] ?? query.measure,
+});
+
+/** The latest receipts or lines that add to a query's figure, each with what it adds. */
+export function contributingLines(
+  scope: Scope,
+  query: Query,
+  limit: number,
+): Promise<Sold[]> {
+  const { columns, groupBy } = soldColumns(query);
+  return firstRows(
+    scope,
+    lineRows(scope, query, { latestFirst: true }),
+    { order: 'newest', limit, inOrder: true },
+    where => sql<Sold>`
+      select ${columns}, ${lineSums(inMoney(query)).top} as value from sale_lines
+      where ${where} ${groupBy} having ${lineSums(query).top} <> 0 ${orderBy('newest')}`,
+  );
+}
+
+type Moved = Pick<PaymentRow, 'day' | 'kind' | 'method' | 'saleId'> & {
+  value: number;
+  time: string;
+};
+
+/** The same for a query by payment method. */
+export async function contributingPayments(
+  scope: Scope,
+  query: Query,
+  limit: number,
+): Promise<Moved[]> {
+  const { top } = await moneySums(scope, inMoney(query));
+  return firstRows(
+    scope,
+    moneyRows(scope, query, { latestFirst: true }),
+    { order: 'newest', limit, inOrder: true },
+    where => sql<Moved>`
+      select day, kind, method, sale_id, max(paid_at) as time, ${top} as value from payments
+      where ${where} group by day, sale_id, kind, method, number having ${top} <> 0 ${orderBy('newest')}`,
   );
 }

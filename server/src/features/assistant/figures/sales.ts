@@ -56,7 +56,9 @@ const formulas: Record<MeasureOf<'sales'>, { top: Figure[]; per?: Figure }> = {
   discounts: { top: ['discounts'] },
 };
 
-const formulaOf = ({ measure }: Query) =>
+export const formulaOf = ({
+  measure,
+}: Query): { top: Figure[]; per?: Figure } =>
   formulas[measure as MeasureOf<'sales'>];
 
 const isShared = (figure: Figure): figure is keyof SalesFigures =>

@@ -25,7 +25,10 @@ async function totalIn(
   return rows[0]?.value ?? 0;
 }
 
-const createdIn = ({ shop }: Scope, period: Period | null) =>
+export const createdIn = (
+  { shop }: Scope,
+  period: Period | null,
+): RawBuilder<boolean> =>
   period
     ? sql`created_at >= ${dayStart(period.from, shop.timeZone)}
         and created_at < ${dayStart(addDays(period.to, 1), shop.timeZone)}`

@@ -1,16 +1,13 @@
-import {
-  methodNames,
-  ownershipNames,
-} from '@consign/domain/assistant/describe';
+import { methodName } from '@consign/domain/assistant/names';
 import {
   type Grouping,
   measures,
+  type Method,
   type Named,
   type Query,
 } from '@consign/domain/assistant/query';
 import { mergeTallies, type Tally } from '@consign/domain/assistant/tallies';
 import { conditionNames } from '@consign/domain/items/names';
-import { english } from '@consign/domain/language/translator';
 
 import type { Scope } from '../scope';
 import { brandNames } from '../shop-names';
@@ -44,7 +41,7 @@ const byId = (list: Named[]) =>
   Object.fromEntries(list.map(({ id, name }) => [id, name]));
 
 async function labelsFor(
-  { db, shop, names }: Scope,
+  { db, shop, names, i18n }: Scope,
   by: Grouping,
   keys: string[],
 ): Promise<Record<string, string>> {
@@ -60,22 +57,27 @@ async function labelsFor(
     );
   }
   if (by === 'brand') return byId(await brandNames(db, shop.id, keys));
-  if (by === 'method') return methodNames;
-  if (by === 'condition') return conditionNames(english);
-  if (by === 'ownership') return ownershipNames;
+  if (by === 'method')
+    return byId(keys.map(id => ({ id, name: methodName(i18n, id as Method) })));
+  if (by === 'condition') return conditionNames(i18n);
+  if (by === 'ownership')
+    return { own: i18n.t('Own'), consigned: i18n.t('Consigned') };
   if (by === 'hour')
     return byId(
-      keys.map(hour => ({ id: hour, name: `${hour}:00 to ${hour}:59` })),
+      keys.map(hour => ({
+        id: hour,
+        name: i18n.t('{hour}:00 to {hour}:59', { hour }),
+      })),
     );
   return by === 'consignor' || by === 'staff' || by === 'supplier'
     ? byId(names[by])
     : {};
 }
 
-const unknownLabels: Partial<Record<Grouping, string>> = {
-  staff: 'Former staff',
-  consignor: 'Another shop’s consignor',
-};
+const unknownLabels = ({ i18n }: Scope): Partial<Record<Grouping, string>> => ({
+  staff: i18n.t('Former staff'),
+  consignor: i18n.t('Another shop’s consignor'),
+});
 
 /** Names the groups that will be shown. */
 export async function labelled(
@@ -95,6 +97,7 @@ export async function labelled(
   return tallies.map(found => ({
     ...found,
     label:
-      found.label || (labels.get(found.key) ?? unknownLabels[by] ?? found.key),
+      found.label ||
+      (labels.get(found.key) ?? unknownLabels(scope)[by] ?? found.key),
   }));
 }

@@ -4,6 +4,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { sum } from '@consign/domain/money/arithmetic';
 
+import { expectOnScreen } from '../../../../test/answer-on-screen';
 import { ok, testServer } from '../../../../test/test-server';
 
 import { ASKED_AT, type Expected, expectedFor } from './expected';
@@ -66,13 +67,17 @@ test.each([
   ['c', 115],
   ['d', 100],
 ])(
-  'model-written set %s gets the figures that plain SQL gives',
+  'model-written set %s gets the figures that plain SQL gives, and screens that show them',
   async (name, length) => {
     const questions = readSet(name);
     expect(questions).toHaveLength(length);
     const misses = [];
     for (const { question, expression, trap } of questions) {
-      const { payload } = await ok(owner.post('/assistant/ask', { question }));
+      const { payload, screenLink } = await ok(
+        owner.post('/assistant/ask', { question }),
+      );
+      if (payload.understood)
+        await expectOnScreen(owner, screenLink, payload, question);
       const expected = await expectedFor(server.ctx.db, shopId, expression);
       const mayRefuse = trap || knownRefusals.includes(question);
       if (!(payload.understood ? agrees(payload, expected) : mayRefuse))

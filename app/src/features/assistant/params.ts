@@ -1,0 +1,3 @@
+export type AssistantParams = {
+  Answer: { id: string };
+};
