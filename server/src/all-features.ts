@@ -6,6 +6,7 @@ import { bridgeFeature } from './features/bridge/feature';
 import { cardDevicesFeature } from './features/card-devices/feature';
 import { consignorsFeature } from './features/consignors/feature';
 import { drawerFeature } from './features/drawer/feature';
+import { holdsFeature } from './features/holds/feature';
 import { homeFeature } from './features/home/feature';
 import { itemsFeature } from './features/items/feature';
 import { journalFeature } from './features/journal/feature';
@@ -18,6 +19,7 @@ import { photosFeature } from './features/photos/feature';
 import { policeRegisterFeature } from './features/police-register/feature';
 import { popUpsFeature } from './features/pop-ups/feature';
 import { practiceFeature } from './features/practice/feature';
+import { promotionsFeature } from './features/promotions/feature';
 import { receiptsFeature } from './features/receipts/feature';
 import { reconciliationFeature } from './features/reconciliation/feature';
 import { salesFeature } from './features/sales/feature';
@@ -39,6 +41,8 @@ const shopFeatures: Feature[] = [
   photosFeature,
   syncFeature,
   salesFeature,
+  holdsFeature,
+  promotionsFeature,
   journalFeature,
   drawerFeature,
   cardDevicesFeature,

@@ -27,6 +27,33 @@ export function tillOf(client) {
     giveBack: (sale, transfer) => at(sale, 'returns', transfer),
     correct: (sale, payment, method) =>
       at(sale, 'corrections', { paymentId: payment.id, method }),
+    hold: (items, extra = {}) =>
+      client.post('/holds', {
+        id: uuid(),
+        itemIds: items.map(item => item.id),
+        name: 'Nina Roy',
+        until: '2099-01-01',
+        ...extra,
+      }),
+    release: hold => client.post(`/holds/${hold.id}/release`),
+    /** A gift card or, with a hold, a deposit. */
+    voucher: (amount, payment = pay('cash'), hold?) =>
+      client.post('/sales', {
+        id: uuid(),
+        vouchers: [{ id: uuid(), amount, holdId: hold?.id }],
+        payment,
+      }),
+    collect: (hold, payment?, extra = {}) =>
+      client.post('/sales', { id: uuid(), holdId: hold.id, payment, ...extra }),
+    promote: (percent, extra = {}) =>
+      client.post('/promotions', {
+        id: uuid(),
+        name: 'Winter sale',
+        percent,
+        from: '2020-01-01',
+        to: '2099-01-01',
+        ...extra,
+      }),
     undo: sale => at(sale, 'void'),
     review: sale => at(sale, 'review'),
     close: (countedCash, extra = {}) =>

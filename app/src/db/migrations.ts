@@ -115,6 +115,17 @@ const migrations: string[][] = [
        WHERE (label_printed_price IS NOT sale_price OR label_size_differs)`,
     `CREATE VIRTUAL TABLE line_words USING fts5 (
        words, content = '', contentless_delete = 1, detail = none)`,
+
+    'CREATE TABLE holds (id TEXT PRIMARY KEY, code TEXT NOT NULL, data TEXT NOT NULL)',
+    'CREATE INDEX holds_code ON holds (code)',
+    'CREATE TABLE promotions (id TEXT PRIMARY KEY, data TEXT NOT NULL)',
+    // Why a piece is not on sale used to be inferred from its other fields.
+    ...['items', 'server_items'].map(
+      table => `UPDATE ${table} SET data = json_set(data, '$.offSaleReason',
+         iif(data ->> 'saleId' IS NULL, 'lent', 'being_paid'))
+       WHERE data ->> 'status' = 'reserved' OR (data ->> 'status' = 'sold'
+         AND data ->> 'saleId' IS NULL AND data ->> 'popUpId' IS NOT NULL)`,
+    ),
   ],
 ];
 

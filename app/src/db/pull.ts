@@ -13,8 +13,10 @@ import type { Replica } from './replica';
 import { startOver } from './start-over';
 import {
   storeConsignors,
+  storeHolds,
   storeLots,
   storePhotos,
+  storePromotions,
   storeRegisterLines,
 } from './store-records';
 
@@ -31,6 +33,8 @@ const joined = (earlier: Changes[], last: Changes): Changes => {
     registerLines: pages.flatMap(page => page.registerLines),
     consignors: pages.flatMap(page => page.consignors),
     lots: pages.flatMap(page => page.lots),
+    holds: pages.flatMap(page => page.holds),
+    promotions: pages.flatMap(page => page.promotions),
     photos: pages.flatMap(page => page.photos),
   };
 };
@@ -40,6 +44,8 @@ async function storePage(tx: Sql, page: Changes) {
   await storeRegisterLines(tx, page.registerLines, null);
   await storeConsignors(tx, page.consignors);
   await storeLots(tx, page.lots, null);
+  await storeHolds(tx, page.holds);
+  await storePromotions(tx, page.promotions);
   await storePhotos(tx, page.photos);
   await writeMeta(tx, 'cursor', page.cursor);
   await writeMeta(tx, 'heardAt', Date.parse(page.now));

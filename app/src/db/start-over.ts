@@ -37,6 +37,8 @@ export async function startOver({ db, changed }: Replica): Promise<void> {
     );
     await tx.run('DELETE FROM lots WHERE write_id IS NULL');
     await tx.run('DELETE FROM consignors');
+    await tx.run('DELETE FROM holds');
+    await tx.run('DELETE FROM promotions');
     await tx.run('DELETE FROM items');
     await tx.run("INSERT INTO item_words (item_words) VALUES ('delete-all')");
     const touched = await tx.all<{ id: string }>(

@@ -1,4 +1,5 @@
 import type { Consignor } from '@consign/domain/consignors/schemas';
+import type { Hold } from '@consign/domain/holds/schemas';
 import { labelSizeDiffers } from '@consign/domain/items/label';
 import type { Item } from '@consign/domain/items/schemas';
 import { itemWords } from '@consign/domain/items/search';
@@ -6,6 +7,7 @@ import { brandKey } from '@consign/domain/items/suggested-price';
 import type { Lot } from '@consign/domain/lots/schemas';
 import type { Photo } from '@consign/domain/photos/schemas';
 import type { RegisterContent } from '@consign/domain/police-register/schemas';
+import type { Promotion } from '@consign/domain/promotions/schemas';
 import { fold } from '@consign/domain/text/words';
 
 import { LIST, type Sql } from './database';
@@ -116,6 +118,14 @@ export const storeLots = (
     created_at: lot => lot.createdAt,
     write_id: () => writeId,
   });
+
+export const storeHolds = (tx: Sql, holds: readonly Hold[]): Promise<void> =>
+  upsert(tx, 'holds', holds, { code: hold => hold.code });
+
+export const storePromotions = (
+  tx: Sql,
+  promotions: readonly Promotion[],
+): Promise<void> => upsert(tx, 'promotions', promotions, {});
 
 export const storeRegisterLines = (
   tx: Sql,

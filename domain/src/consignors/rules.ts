@@ -29,6 +29,8 @@ export function entryTitle(
       return title;
     case 'opening':
       return i18n.t('Opening balance');
+    case 'purchase':
+      return i18n.t('Purchase in the shop');
     case 'adjustment':
       return i18n.t('Adjustment: {reason}', { reason: title });
   }

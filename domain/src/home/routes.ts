@@ -17,6 +17,7 @@ const home = z.object({
   consignorsToPay: z.object({ count: z.int(), amount: z.int() }),
   /** When cash first moved since the register was last closed. */
   registerOpenSince: instant.nullable(),
+  overdueHolds: z.int(),
   parcelsReady: z.int(),
   itemsToReceive: z.int(),
   /** For the owner. A reply that a device saved before 0.2 has none. */

@@ -94,6 +94,8 @@ export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
     soldAt: null,
     soldPrice: null,
     popUpId: null,
+    offSaleReason: null,
+    holdId: null,
     writeOffReason: null,
     writtenOffAt: null,
     depositedOn: null,

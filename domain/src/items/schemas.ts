@@ -54,6 +54,18 @@ export type ItemFields = z.infer<typeof itemFields>;
 export const writeOffReason = z.enum(['lost', 'stolen', 'donated', 'mistake']);
 export type WriteOffReason = z.infer<typeof writeOffReason>;
 
+/** A piece that is `lent` stays so once the pop-up has sold it. */
+export const offSaleReason = z.enum(['being_paid', 'held', 'lent']);
+
+export const pastPrice = z.object({
+  price: z.int(),
+  /** The day on which it was changed. */
+  until: day,
+  /** Whether it was staff, and not an owner, who changed it. */
+  byStaff: z.boolean(),
+});
+export type PastPrice = z.infer<typeof pastPrice>;
+
 const source = z.enum(['manual', 'marketplace', 'lot']);
 
 export const item = itemFields.extend({
@@ -71,6 +83,12 @@ export const item = itemFields.extend({
   soldPrice: cents.nullable(),
   /** Set in both shops while the piece is lent to a pop-up. */
   popUpId: id.nullable(),
+  // A device's copy lacks these three until the piece next changes.
+  /** Why it is `reserved`. */
+  offSaleReason: offSaleReason.nullish(),
+  holdId: id.nullish(),
+  /** Oldest first. */
+  pastPrices: z.array(pastPrice).optional(),
   writeOffReason: writeOffReason.nullable(),
   writtenOffAt: instant.nullable(),
   // These three come only from an imported file.

@@ -2,12 +2,11 @@ import type { Item } from '../items/schemas';
 
 import type { PopUpStatus } from './schemas';
 
-type Standing = Pick<Item, 'status'> &
-  Partial<Pick<Item, 'popUpId' | 'saleId'>>;
+type Standing = Partial<Pick<Item, 'popUpId' | 'offSaleReason'>>;
 
-/** The lender's record of a piece at a pop-up: held or sold by no sale of its own. */
-export const isLent = ({ popUpId, status, saleId }: Standing): boolean =>
-  Boolean(popUpId) && !saleId && (status === 'reserved' || status === 'sold');
+/** The lender's record of a piece at a pop-up, also once it is sold there. */
+export const isLent = (item: Standing): boolean =>
+  item.offSaleReason === 'lent';
 
 /** The host's record of it, also once it is sold or has gone home. */
 export const isBorrowed = (item: Standing): boolean =>

@@ -13,6 +13,7 @@ const unpaid = {
   payments: [],
   refunds: [],
   returns: [],
+  vouchers: [],
 };
 
 /** Plays events on a sale of €50 whose first payment, by card, is open. */

@@ -3,6 +3,7 @@ import { sum } from '../money/arithmetic';
 
 import { balanceOf } from './balances';
 import { usesDevice } from './methods';
+import { salesReasons } from './reasons';
 import { type ConfirmRequest, MAX_LINES } from './requests';
 import type {
   AnswerSource,
@@ -16,8 +17,10 @@ import {
   findTransfer,
   isLive,
   isPaid,
+  isUnspent,
   transfersOf,
   unrefundedLines,
+  unrefundedVouchers,
 } from './transfers';
 
 export type Answer = Omit<ConfirmRequest, 'source'> & { source: AnswerSource };
@@ -33,15 +36,31 @@ function applyPayment(sale: SaleRecord, paid: Payment, step: Step): SaleRecord {
 }
 
 function applyRefund(sale: SaleRecord, paid: Refund, step: Step): SaleRecord {
-  const left = sale.status === 'paid' ? unrefundedLines(sale) : [];
-  const lines = left.filter(line => paid.itemIds.includes(line.itemId));
+  const asked = (id: string) =>
+    sale.status === 'paid' && paid.itemIds.includes(id);
+  const [linesLeft, vouchersLeft] = [
+    unrefundedLines(sale),
+    unrefundedVouchers(sale),
+  ];
+  const lines = linesLeft.filter(line => asked(line.itemId));
+  const vouchers = vouchersLeft.filter(
+    each => asked(each.id) && isUnspent(each),
+  );
+  const itemIds = [
+    ...lines.map(line => line.itemId),
+    ...vouchers.map(each => each.id),
+  ];
   const next = withTransfer(sale, {
     ...paid,
-    itemIds: lines.map(line => line.itemId),
-    value: sum(lines.map(line => line.price)),
-    number: lines.length > 0 ? step.nextNumber : null,
+    itemIds,
+    value:
+      sum(lines.map(line => line.price)) +
+      sum(vouchers.map(each => each.amount)),
+    number: itemIds.length > 0 ? step.nextNumber : null,
   });
-  const tookTheLast = lines.length > 0 && lines.length === left.length;
+  const tookTheLast =
+    itemIds.length > 0 &&
+    itemIds.length === linesLeft.length + vouchersLeft.length;
   return tookTheLast ? { ...next, status: 'refunded' } : next;
 }
 
@@ -77,18 +96,23 @@ function approve(
 /** Enough to refund the largest cart line by line, and to try each line twice. */
 const MAX_TRANSFERS = 4 * MAX_LINES;
 
-/** Adds a new transfer. Cash and credit notes are paid at once; a card waits. */
+/** Adds a new transfer. A card waits for its device; any other is paid at once. */
 export function addTransfer(
   sale: SaleRecord,
   transfer: Transfer,
   step: Step,
 ): SaleRecord {
   if (transfersOf(sale).length >= MAX_TRANSFERS) {
-    throw conflict('too_many_payments', 'This sale has had too many attempts.');
+    throw conflict('too_many_payments', salesReasons.tooManyAttempts());
   }
   if (usesDevice(transfer.method)) return withTransfer(sale, transfer);
-  const paymentId = transfer.id;
-  const byHand: Answer = { paymentId, status: 'paid', source: 'hand' };
+  const { id: paymentId, providerRef } = transfer;
+  const byHand: Answer = {
+    paymentId,
+    providerRef,
+    status: 'paid',
+    source: 'hand',
+  };
   return approve(sale, transfer, byHand, step);
 }
 
@@ -109,11 +133,11 @@ function answerLive(
     ...answeredBy(answer, step),
     status: answer.status,
   });
-  const lastHope =
+  const nothingElsePays =
     answer.status === 'declined' &&
     next.status === 'pending' &&
     !next.payments.some(payment => isPaid(payment) || isLive(payment));
-  return lastHope ? failSale(next) : next;
+  return nothingElsePays ? failSale(next) : next;
 }
 
 /** What the device said, if it and a cashier disagree on the money moved. */
@@ -176,7 +200,7 @@ export function takeAnswer(
   step: Step,
 ): SaleRecord {
   const transfer = findTransfer(sale, answer.paymentId);
-  if (!transfer) throw notFound('payment');
+  if (!transfer) throw notFound(salesReasons.paymentNotFound());
   return isLive(transfer)
     ? answerLive(sale, transfer, answer, step)
     : answerClosed(sale, transfer, answer, step);

@@ -25,6 +25,7 @@ const unpaid = {
   payments: [],
   refunds: [],
   returns: [],
+  vouchers: [],
 };
 
 const event = fc.record({

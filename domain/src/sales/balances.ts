@@ -2,7 +2,12 @@ import { sum } from '../money/arithmetic';
 
 import type { MethodAmount, PaymentMethod } from './methods';
 import type { Payment, Sale, SaleRecord, Transfer } from './schemas';
-import { isLive, isPaid, unrefundedLines } from './transfers';
+import {
+  isLive,
+  isPaid,
+  unrefundedLines,
+  unrefundedVouchers,
+} from './transfers';
 
 const moved = (transfers: readonly Transfer[]) =>
   sum(transfers.filter(isPaid).map(transfer => transfer.amount));
@@ -17,7 +22,8 @@ export const balanceOf = (sale: SaleRecord): number =>
 function surplusOf(sale: SaleRecord): number {
   const earned =
     sale.status === 'paid'
-      ? sum(unrefundedLines(sale).map(line => line.price))
+      ? sum(unrefundedLines(sale).map(line => line.price)) +
+        sum(unrefundedVouchers(sale).map(voucher => voucher.amount))
       : sale.status === 'pending'
         ? applied(sale.payments)
         : 0;

@@ -1,11 +1,13 @@
 import { checkDigit } from '../items/sku';
 
-// Digits only, like a SKU, which never starts with 0. Both have an even
+// Digits only, like a SKU, which never starts with 0. All have an even
 // length, so that Code 128 packs them two digits to a symbol.
 const RECEIPT_PREFIX = '01';
 const RECEIPT_DIGITS = 9;
 const CREDIT_NOTE_PREFIX = '02';
 export const CREDIT_NOTE_DIGITS = 13;
+const HOLD_PREFIX = '03';
+export const HOLD_DIGITS = 9;
 
 const checked = (digits: string) => digits + checkDigit(digits);
 
@@ -21,6 +23,9 @@ export const creditNoteCode = (random: number): string =>
   checked(
     CREDIT_NOTE_PREFIX + String(random).padStart(CREDIT_NOTE_DIGITS, '0'),
   );
+
+export const holdCode = (random: number): string =>
+  checked(HOLD_PREFIX + String(random).padStart(HOLD_DIGITS, '0'));
 
 /** In groups of four, for a person to read out or type. */
 export const formatCode = (code: string): string =>
@@ -43,5 +48,14 @@ export function readSaleCode(scanned: string): SaleCode | null {
   return code.startsWith(CREDIT_NOTE_PREFIX) &&
     digits.length === CREDIT_NOTE_DIGITS
     ? { kind: 'credit_note', code }
+    : null;
+}
+
+/** The code of a hold's slip; null for anything else. */
+export function readHoldCode(scanned: string): string | null {
+  const code = compactCode(scanned);
+  const digits = code.slice(HOLD_PREFIX.length, -1);
+  return digits.length === HOLD_DIGITS && holdCode(Number(digits)) === code
+    ? code
     : null;
 }

@@ -2,11 +2,12 @@ import { conflict, notFound } from '../api/refusal';
 
 import { withBalances } from './balances';
 import { tenders, usesDevice } from './methods';
-import { inProgress } from './paying';
+import { checkCashLimit, inProgress, type PaymentStart } from './paying';
+import { salesReasons } from './reasons';
 import type { MethodCorrection } from './requests';
 import type { Payment, SaleRecord } from './schemas';
 import { failSale, type Step, withTransfer } from './step';
-import { isLive, isPaid, transfersOf } from './transfers';
+import { isLive, isPaid, isUnspent, transfersOf } from './transfers';
 
 /** Paid on a cashier's word alone, so it may have been a wrong tap. */
 const isTapped = (payment: Payment) =>
@@ -32,17 +33,11 @@ export const correctablePayments = (
 
 function whyNot(sale: SaleRecord, payments: readonly Payment[]) {
   if (!payments.some(isTapped)) {
-    return conflict(
-      'not_correctable',
-      'Only cash and card payments confirmed by hand can be put right.',
-    );
+    return conflict('not_correctable', salesReasons.notByHand());
   }
   return hasGivenBack(sale)
-    ? conflict('not_correctable', 'Money was already given back on this sale.')
-    : conflict(
-        'register_closed',
-        'The register was closed since this payment. Refund it instead.',
-      );
+    ? conflict('not_correctable', salesReasons.alreadyGivenBack())
+    : conflict('register_closed', salesReasons.registerClosed());
 }
 
 const reviewed = (check: Payment['check']) =>
@@ -50,21 +45,24 @@ const reviewed = (check: Payment['check']) =>
 
 export function changeMethod(
   sale: SaleRecord,
-  { paymentId, method }: MethodCorrection,
+  correction: MethodCorrection & Pick<PaymentStart, 'holdTotal'>,
   step: Step,
 ): SaleRecord {
+  const { paymentId, method, notResident = false } = correction;
   const payment = sale.payments.find(each => each.id === paymentId);
-  if (!payment) throw notFound('payment');
+  if (!payment) throw notFound(salesReasons.paymentNotFound());
   if (payment.method === method) return sale;
   if (!correctablePayments(sale, step.drawerId).includes(payment)) {
     throw whyNot(sale, [payment]);
   }
   if (payment.amount === 0) {
-    throw conflict('not_correctable', 'Nothing was paid on this sale.');
+    throw conflict('not_correctable', salesReasons.nothingPaid());
   }
+  if (method === 'cash') checkCashLimit(sale, correction);
   return withTransfer(sale, {
     ...payment,
     method,
+    notResident,
     tendered: method === 'cash' ? payment.amount : null,
     link: usesDevice(method) ? 'keyed' : null,
     deviceId: null,
@@ -77,7 +75,7 @@ export function changeMethod(
 
 /**
  * Undoes the payments that never really happened, and with them the sale. What
- * a device or a credit note did take, or a closed drawer counted, is then to
+ * a device, a credit note or a balance did take, or a closed drawer counted, is then to
  * be returned.
  */
 export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
@@ -85,6 +83,9 @@ export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
   const wrong = correctablePayments(sale, step.drawerId);
   if (wrong.length === 0) throw whyNot(sale, sale.payments);
   if (sale.payments.some(isLive)) throw inProgress('payment');
+  if (sale.status === 'paid' && !sale.vouchers.every(isUnspent)) {
+    throw conflict('voucher_spent', salesReasons.voucherSpent());
+  }
   const payments = sale.payments.map(payment =>
     wrong.includes(payment)
       ? {

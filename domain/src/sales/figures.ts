@@ -38,3 +38,20 @@ export type SalesSummary = z.infer<typeof salesSummary>;
 
 export const salesSubtotal = z.object({ count: z.int(), amount: z.int() });
 export type SalesSubtotal = z.infer<typeof salesSubtotal>;
+
+/** Credit notes, gift cards and deposits over a period. */
+export const creditNoteFigures = z.object({
+  /** What customers held before its first day. */
+  opening: z.int(),
+  /** Paid for, as gift cards and deposits. */
+  sold: z.int(),
+  /** Given for a refund or for money to return. */
+  issued: z.int(),
+  /** Less deposits that a failed collection put back. */
+  spent: z.int(),
+  /** Gift cards and deposits that were refunded or voided. */
+  cancelled: z.int(),
+  /** What customers held after its last day. */
+  outstanding: z.int(),
+});
+export type CreditNoteFigures = z.infer<typeof creditNoteFigures>;

@@ -1,15 +1,20 @@
 import { badInput, conflict } from '../api/refusal';
 import { sum } from '../money/arithmetic';
-import { formatMoney } from '../money/format';
 
 import { addTransfer } from './answers';
 import { amountFor, withBalances } from './balances';
-import { methodLabels, type PaymentMethod } from './methods';
+import type { PaymentMethod } from './methods';
 import { inProgress } from './paying';
+import { salesReasons } from './reasons';
 import type { RefundRequest, ReturnRequest } from './requests';
-import type { Sale, SaleRecord } from './schemas';
+import type { Sale, SaleRecord, Voucher } from './schemas';
 import { openTransfer, type UserStep } from './step';
-import { isLive, unrefundedLines } from './transfers';
+import {
+  isLive,
+  isUnspent,
+  unrefundedLines,
+  unrefundedVouchers,
+} from './transfers';
 
 /** How much of a refund of `value` this method can give. */
 export const refundPart = (
@@ -21,18 +26,39 @@ export const refundPart = (
     ? value
     : Math.min(value, amountFor(sale.refundable, method));
 
+function voucherValue(sale: SaleRecord, voucher: Voucher): number {
+  const details = { itemId: voucher.id };
+  if (!unrefundedVouchers(sale).includes(voucher)) {
+    throw conflict('already_refunded', salesReasons.voucherRefunded(), details);
+  }
+  if (isUnspent(voucher)) return voucher.amount;
+  throw conflict('voucher_spent', salesReasons.voucherSpent(), details);
+}
+
+/** Money that goes back to a balance goes to the one that paid. */
+const whoseBalance = (sale: SaleRecord, method: PaymentMethod) =>
+  method === 'consignor_balance' && {
+    consignorId: sale.payments.find(each => each.consignorId)?.consignorId,
+  };
+
 function valueToRefund(sale: SaleRecord, itemIds: readonly string[]): number {
   if (sale.status === 'pending' || sale.status === 'failed') {
-    throw conflict('sale_not_paid', 'Only a paid sale can be refunded.');
+    throw conflict('sale_not_paid', salesReasons.saleNotPaid());
   }
   const left = new Set(unrefundedLines(sale));
   const prices = itemIds.map(itemId => {
+    const voucher = sale.vouchers.find(each => each.id === itemId);
+    if (voucher) return voucherValue(sale, voucher);
     const line = sale.lines.find(each => each.itemId === itemId);
-    if (!line) throw badInput('One of these pieces is not on this sale.');
+    if (!line) throw badInput(salesReasons.pieceNotOnSale());
     if (left.has(line)) return line.price;
-    throw conflict('already_refunded', `${line.title} is already refunded.`, {
-      itemId,
-    });
+    throw conflict(
+      'already_refunded',
+      salesReasons.pieceRefunded({ title: line.title }),
+      {
+        itemId,
+      },
+    );
   });
   return sum(prices);
 }
@@ -51,7 +77,7 @@ export function startRefund(
   if (amount < value && !(start.inParts && amount > 0)) {
     throw conflict(
       'method_too_low',
-      `${methodLabels[method]} can refund ${formatMoney(amount)} of this sale. Use a credit note, or refund in parts.`,
+      salesReasons.methodTooLow({ method, amount }),
       { refundable: figures.refundable },
     );
   }
@@ -59,6 +85,7 @@ export function startRefund(
     sale,
     {
       ...openTransfer({ ...start, method }, amount, step),
+      ...whoseBalance(sale, method),
       kind: 'refund',
       itemIds: start.itemIds,
       value,
@@ -80,11 +107,15 @@ export function startReturn(
     throw conflict(
       'nothing_to_return',
       toReturn === 0
-        ? 'There is nothing to return on this sale.'
-        : 'Money goes back by the method that took it.',
+        ? salesReasons.nothingToReturn()
+        : salesReasons.returnBySameMethod(),
       { toReturnBy },
     );
   }
   const transfer = openTransfer(start, amount, step);
-  return addTransfer(sale, { ...transfer, kind: 'return' }, step);
+  return addTransfer(
+    sale,
+    { ...transfer, ...whoseBalance(sale, start.method), kind: 'return' },
+    step,
+  );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cardOption, cardOptionNames } from '../card-devices/links';
+import type { Translator } from '../language/translator';
 
 /** The four buttons of the till. */
 export const tillMethod = z.enum(['cash', ...cardOption.options]);
@@ -92,6 +93,20 @@ export const methodLabels: Record<PaymentMethod, string> = {
   consignor_balance: 'Consignor balance',
   credit_note: 'Credit note',
 };
+
+const names: Record<PaymentMethod, (i18n: Translator) => string> = {
+  cash: i18n => i18n.t('Cash'),
+  tap: i18n => i18n.t('Tap to pay'),
+  terminal: i18n => i18n.t('Terminal'),
+  reader: i18n => i18n.t('Reader'),
+  cheque: i18n => i18n.t('Cheque'),
+  transfer: i18n => i18n.t('Transfer'),
+  consignor_balance: i18n => i18n.t('Consignor balance'),
+  credit_note: i18n => i18n.t('Credit note'),
+};
+
+export const methodName = (i18n: Translator, method: PaymentMethod): string =>
+  names[method](i18n);
 
 export const methodAmount = z.object({
   method: paymentMethod,

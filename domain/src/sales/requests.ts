@@ -5,70 +5,114 @@ import { answerReason, cardDetails } from '../card-devices/answer';
 import { type ItemDraft, itemDraft } from '../items/schemas';
 
 import { correctableMethod, paymentMethod } from './methods';
-import { customer, saleStatus } from './schemas';
+import { bearer, customer, saleStatus } from './schemas';
 
 export const MAX_LINES = 500;
+export const MAX_VOUCHERS = 50;
 
-const borneBy = z.enum(['shared', 'shop']).default('shared');
+const borneBy = bearer.default('shared');
 
 // Strict, so that a discount naming both an amount and a percent is refused.
 export const discount = z.union(
   [
     z.strictObject({ amount: cents, borneBy }),
     z.strictObject({ percent, borneBy }),
+    /** An agreed price: what the customer pays for the line or the cart's pieces. */
+    z.strictObject({ price: cents, borneBy }),
   ],
-  { error: 'Give an amount in cents or a percent from 0 to 100' },
+  {
+    error:
+      /* i18n */ 'Give an amount or a price in cents, or a percent from 0 to 100',
+  },
 );
 export type Discount = z.input<typeof discount>;
 
-const itemIds = z
+/** A cheque's number, or a transfer's wording. */
+const reference = text(100).nullish();
+
+export const itemIds = z
   .array(id)
-  .min(1, 'Choose at least one piece')
+  .min(1, /* i18n */ 'Choose at least one piece')
   .max(MAX_LINES)
-  .refine(ids => new Set(ids).size === ids.length, 'A piece is listed twice');
+  .refine(
+    ids => new Set(ids).size === ids.length,
+    /* i18n */ 'A piece is listed twice',
+  );
 
 export const paymentRequest = z
   .object({
     /** Only a credit note may go without one. */
     id: id.optional(),
     method: paymentMethod,
-    /** By default the balance, or what is left on the credit note if less. */
+    /** By default the balance, or what is left on the note or due to the consignor if less. */
     amount: cents.optional(),
     tendered: cents.optional(),
     deviceId: id.nullish(),
     code: text(40).optional(),
+    consignorId: id.optional(),
+    reference,
+    /** A private customer who lives abroad, for whom the cash limit is higher. */
     notResident: z.boolean().optional(),
   })
   .refine(given => given.method === 'credit_note' || given.id, {
     path: ['id'],
-    message: 'A payment needs an id',
+    message: /* i18n */ 'A payment needs an id',
   })
   .refine(given => given.method !== 'credit_note' || given.code, {
     path: ['code'],
-    message: 'Enter the credit note’s code',
+    message: /* i18n */ 'Enter the credit note’s code',
+  })
+  .refine(given => given.method !== 'consignor_balance' || given.consignorId, {
+    path: ['consignorId'],
+    message: /* i18n */ 'Choose the consignor',
   });
 export type PaymentRequest = z.input<typeof paymentRequest>;
 
-export const saleRequest = z.object({
+export const voucherRequest = z.object({
   id,
-  lines: z
-    .array(z.object({ itemId: id, discount: discount.nullish() }))
-    .min(1, 'Add a piece first')
-    .max(MAX_LINES)
-    .refine(
-      lines => new Set(lines.map(line => line.itemId)).size === lines.length,
-      'A piece is in the cart twice',
-    ),
-  discount: discount.nullish(),
-  expectedTotal: z.int().min(0).optional(),
-  payment: paymentRequest,
-  customer: customer.nullish(),
-  /** From `POST /discount-approvals`, for a discount above the staff ceiling. */
-  approvalId: id.nullish(),
-  /** Pieces of this cart that the server may not know yet. No plan limit applies. */
-  newItems: z.array(itemDraft).max(MAX_LINES).optional(),
+  amount: cents.min(1, /* i18n */ 'Must be above 0'),
+  /** Makes it a deposit on this hold. */
+  holdId: id.nullish(),
 });
-export type SaleRequest = Omit<z.input<typeof saleRequest>, 'newItems'> & {
+export type VoucherRequest = z.input<typeof voucherRequest>;
+
+export const saleRequest = z
+  .object({
+    id,
+    lines: z
+      .array(z.object({ itemId: id, discount: discount.nullish() }))
+      .max(MAX_LINES)
+      .refine(
+        lines => new Set(lines.map(line => line.itemId)).size === lines.length,
+        /* i18n */ 'A piece is in the cart twice',
+      )
+      .default([]),
+    vouchers: z.array(voucherRequest).max(MAX_VOUCHERS).optional(),
+    /** Collects this hold, and spends its deposits first. With no lines, all of it. */
+    holdId: id.nullish(),
+    discount: discount.nullish(),
+    expectedTotal: z.int().min(0).optional(),
+    /** It can be left out, and is ignored, where a hold's deposits cover the total. */
+    payment: paymentRequest.optional(),
+    till: z.int().min(0).max(999_999_999).nullish(),
+    customer: customer.nullish(),
+    /** From `POST /discount-approvals`, for a discount above the staff ceiling. */
+    approvalId: id.nullish(),
+    /** Pieces of this cart that the server may not know yet. No plan limit applies. */
+    newItems: z.array(itemDraft).max(MAX_LINES).optional(),
+  })
+  .refine(
+    sale => sale.lines.length > 0 || sale.vouchers?.length || sale.holdId,
+    {
+      path: ['lines'],
+      message: /* i18n */ 'Add a piece first',
+    },
+  );
+export type SaleRequest = Omit<
+  z.input<typeof saleRequest>,
+  'newItems' | 'lines'
+> & {
+  lines: NonNullable<z.input<typeof saleRequest>['lines']>;
   newItems?: ItemDraft[];
 };
 
@@ -86,7 +130,7 @@ export const confirmRequest = z.object({
   status: answerStatus,
   providerRef: text(100).nullish(),
   /** What the device took, if it differs from what was asked. */
-  amount: cents.min(1, 'Must be above 0').optional(),
+  amount: cents.min(1, /* i18n */ 'Must be above 0').optional(),
   card: cardDetails.optional(),
   reason: answerReason.nullish(),
   /** `device` when the app passes on a device's own answer; `hand` by default. */
@@ -96,8 +140,10 @@ export type ConfirmRequest = z.input<typeof confirmRequest>;
 
 export const refundRequest = z.object({
   id,
+  /** Pieces, and the ids of vouchers of which nothing is spent. */
   itemIds,
   method: paymentMethod,
+  reference,
   deviceId: id.nullish(),
   /** Gives what this method can, and leaves the rest as `toReturn`. */
   inParts: z.boolean().optional(),
@@ -107,6 +153,7 @@ export type RefundRequest = z.input<typeof refundRequest>;
 export const returnRequest = z.object({
   id,
   method: paymentMethod,
+  reference,
   deviceId: id.nullish(),
 });
 export type ReturnRequest = z.input<typeof returnRequest>;
@@ -114,14 +161,15 @@ export type ReturnRequest = z.input<typeof returnRequest>;
 export const methodCorrection = z.object({
   paymentId: id,
   method: correctableMethod,
+  notResident: z.boolean().optional(),
 });
 export type MethodCorrection = z.infer<typeof methodCorrection>;
 
 export const approvalRequest = z.object({
-  email: text(254).toLowerCase().min(1, 'Enter the owner’s e-mail'),
-  password: z.string().min(1, 'Enter the owner’s password').max(200),
+  email: text(254).toLowerCase().min(1, /* i18n */ 'Enter the owner’s e-mail'),
+  password: z.string().min(1, /* i18n */ 'Enter the owner’s password').max(200),
   itemIds,
-  /** All of the cart's discounts, in cents. */
+  /** The cart's `staffDiscount`, in cents. */
   discount: cents,
 });
 export type ApprovalRequest = z.infer<typeof approvalRequest>;

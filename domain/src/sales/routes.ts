@@ -21,7 +21,7 @@ export const createSale = defineRoute({
   method: 'POST',
   path: '/sales',
   summary:
-    'Reserve a cart and start its first payment. Refusals: `item_unavailable` (details.items), `price_changed` (details.total, details.prices), `discount_ceiling`, `device_busy`',
+    'Reserve a cart and start its first payment. Refusals: `item_unavailable` (details.items), `price_changed` (details.total, details.prices), `discount_ceiling`, `device_busy`, `cash_limit`, `balance_too_low`, `credit_note_spent`, `deposit_too_high`, `hold_closed`',
   access: 'staff',
   body: saleRequest,
   bodyLimit: 1_000_000,
@@ -61,7 +61,8 @@ export const cancelSale = defineRoute({
 export const refundSale = defineRoute({
   method: 'POST',
   path: '/sales/:id/refunds',
-  summary: 'Refund whole lines, to a credit note or by a method that paid',
+  summary:
+    'Refund whole lines and unspent vouchers, to a credit note or by a method that paid',
   access: 'staff',
   params: idParams,
   body: refundRequest,

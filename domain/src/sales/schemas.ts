@@ -36,6 +36,41 @@ export const customer = z.object({
 });
 export type Customer = z.infer<typeof customer>;
 
+/** Whether a consignor shares a reduction, or the shop bears it alone. */
+export const bearer = z.enum(['shared', 'shop']);
+export type Bearer = z.infer<typeof bearer>;
+
+export const appliedPromotion = z.object({
+  id,
+  name: z.string(),
+  percent: z.number(),
+  borneBy: bearer,
+  /** The piece's lowest price in the 30 days before the reduction. */
+  referencePrice: z.int(),
+});
+export type AppliedPromotion = z.infer<typeof appliedPromotion>;
+
+/** What a piece is on sale for, before any cashier's discount. */
+export const offer = z.object({
+  listPrice: z.int(),
+  promotion: appliedPromotion.nullable(),
+  /** What staff lately took off its price, which counts toward their ceiling. */
+  staffMarkdown: z.int(),
+});
+export type Offer = z.infer<typeof offer>;
+
+/** A gift card or, with a hold, a deposit: a credit note that the customer pays for. */
+export const voucher = z.object({
+  id,
+  amount: z.int(),
+  holdId: id.nullable(),
+  /** Null until the sale is paid. */
+  code: z.string().nullable(),
+  /** What can be spent of it now. */
+  balance: z.int(),
+});
+export type Voucher = z.infer<typeof voucher>;
+
 /** Frozen when the sale is created. */
 export const saleLine = z.object({
   itemId: id,
@@ -46,8 +81,9 @@ export const saleLine = z.object({
   condition: condition.nullable(),
   /** The piece's price before discounts. */
   listPrice: z.int(),
-  /** The line's own discount and its part of the cart's. */
+  /** Its promotion, its own discount and its part of the cart's. */
   discount: z.int(),
+  promotion: appliedPromotion.optional(),
   price: z.int(),
   /** Null when not known, and on a consigned piece. */
   cost: z.int().nullable(),
@@ -69,12 +105,15 @@ const transferFields = z.object({
   /** What was asked; once paid, what really moved. */
   amount: z.int(),
   status: paymentStatus,
+  /** A device's reference, or the one typed for a cheque or a transfer. */
   providerRef: z.string().nullable(),
   reason: answerReason.nullable(),
   /** The credit note that was spent or issued. */
   code: z.string().optional(),
+  /** Whose balance was spent, or given back to. */
+  consignorId: id.optional(),
   deviceId: id.nullable(),
-  /** How a card device was reached; null for cash and credit notes. */
+  /** How a card device was reached; null for other methods. */
   link: cardLink.nullable(),
   card: cardDetails.nullable(),
   /** Who started it. */
@@ -106,9 +145,9 @@ export type Payment = z.infer<typeof payment>;
 
 export const refund = transferFields.extend({
   kind: z.literal('refund'),
-  /** Once paid, only the lines that it took effect on. */
+  /** Pieces and vouchers. Once paid, only those that it took effect on. */
   itemIds: z.array(id),
-  /** The price of those lines. It passes `amount` in a refund in parts. */
+  /** The price of those. It passes `amount` in a refund in parts. */
   value: z.int(),
   number: z.int().nullable(),
 });
@@ -132,7 +171,13 @@ export const saleRecord = z.object({
   customer: customer.nullable(),
   /** The owner who allowed a discount above the staff ceiling. */
   approvedBy: id.nullable(),
+  /** The number of the device that rang it up, as in its SKUs. */
+  till: z.int().nullable(),
+  /** The hold that it collects. */
+  holdId: id.nullable(),
   lines: z.array(saleLine),
+  vouchers: z.array(voucher),
+  /** What the customer pays, vouchers included. Only `lines` are sales. */
   total: z.int(),
   status: saleStatus,
   number: z.int().nullable(),
@@ -169,8 +214,12 @@ export const creditNote = z.object({
   code: z.string(),
   amount: z.int(),
   balance: z.int(),
-  /** The sale that it refunded. */
+  /** The sale that it refunded, or on which it was bought. */
   saleId: id,
+  /** Set on a gift card or a deposit. */
+  voucherId: id.nullable(),
+  /** A deposit is spent only on this hold, for as long as that is open. */
+  holdId: id.nullable(),
   createdAt: instant,
 });
 export type CreditNote = z.infer<typeof creditNote>;

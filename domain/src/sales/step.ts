@@ -1,4 +1,4 @@
-import { type PaymentMethod, usesDevice } from './methods';
+import { type PaymentMethod, tenders, usesDevice } from './methods';
 import type { MoneyReturn, SaleRecord, Transfer } from './schemas';
 
 /** What a rule needs to know of the moment at which a sale changes. */
@@ -18,6 +18,7 @@ export interface TransferStart {
   id: string;
   method: PaymentMethod;
   deviceId?: string | null;
+  reference?: string | null;
 }
 
 export function openTransfer(
@@ -31,7 +32,8 @@ export function openTransfer(
     method: start.method,
     amount,
     status: 'open',
-    providerRef: null,
+    providerRef:
+      (tenders[start.method].takesReference && start.reference) || null,
     reason: null,
     deviceId: (card && start.deviceId) || null,
     link: card ? 'keyed' : null,

@@ -1,4 +1,4 @@
-import type { SaleLine, SaleRecord, Transfer } from './schemas';
+import type { SaleLine, SaleRecord, Transfer, Voucher } from './schemas';
 
 type Transfers = Pick<SaleRecord, 'payments' | 'refunds' | 'returns'>;
 
@@ -22,12 +22,24 @@ export const findTransfer = (
 ): Transfer | undefined =>
   transfersOf(sale).find(transfer => transfer.id === id);
 
+const refundedIds = ({ refunds }: Pick<SaleRecord, 'refunds'>) =>
+  new Set(refunds.filter(isPaid).flatMap(refund => refund.itemIds));
+
 /** The lines that no refund has taken effect on. */
 export function unrefundedLines(
   sale: Pick<SaleRecord, 'lines' | 'refunds'>,
 ): SaleLine[] {
-  const refunded = new Set(
-    sale.refunds.filter(isPaid).flatMap(refund => refund.itemIds),
-  );
+  const refunded = refundedIds(sale);
   return sale.lines.filter(line => !refunded.has(line.itemId));
 }
+
+export function unrefundedVouchers(
+  sale: Pick<SaleRecord, 'vouchers' | 'refunds'>,
+): Voucher[] {
+  const refunded = refundedIds(sale);
+  return sale.vouchers.filter(voucher => !refunded.has(voucher.id));
+}
+
+/** A voucher can be refunded while none of it is spent. */
+export const isUnspent = (voucher: Voucher): boolean =>
+  voucher.balance === voucher.amount;

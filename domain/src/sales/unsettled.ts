@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant } from '../api/fields';
+import { english, type Translator } from '../language/translator';
 
 import type { Sale } from './schemas';
 import { piecesTitle } from './title';
@@ -16,14 +17,19 @@ const unsettledReason = z.enum([
 ]);
 export type UnsettledReason = z.infer<typeof unsettledReason>;
 
-export const unsettledLabels: Record<UnsettledReason, string> = {
-  pending: 'Payment to check',
-  live_payment: 'Payment to stop',
-  live_refund: 'Refund to check',
-  to_return: 'Money to return',
-  refunded_twice: 'Refunded twice',
-  contradiction: 'Card device disagrees',
+const labels: Record<UnsettledReason, (i18n: Translator) => string> = {
+  pending: i18n => i18n.t('Payment to check'),
+  live_payment: i18n => i18n.t('Payment to stop'),
+  live_refund: i18n => i18n.t('Refund to check'),
+  to_return: i18n => i18n.t('Money to return'),
+  refunded_twice: i18n => i18n.t('Refunded twice'),
+  contradiction: i18n => i18n.t('Card device disagrees'),
 };
+
+export const unsettledLabel = (
+  i18n: Translator,
+  reason: UnsettledReason,
+): string => labels[reason](i18n);
 
 export const unsettled = z.object({
   saleId: id,
@@ -42,7 +48,7 @@ export const settlesAtTill = (reason: UnsettledReason): boolean =>
   reason !== 'refunded_twice' && reason !== 'contradiction';
 
 /** What somebody still has to do about a sale. */
-export function unsettledOf(sale: Sale): Unsettled[] {
+export function unsettledOf(sale: Sale, i18n = english): Unsettled[] {
   const livePayment = sale.payments.find(isLive);
   const doubted = transfersOf(sale).find(
     transfer => transfer.check && !transfer.check.reviewed,
@@ -57,11 +63,10 @@ export function unsettledOf(sale: Sale): Unsettled[] {
     contradiction: doubted?.amount,
   };
   const { id: saleId, number, createdAt, userName } = sale;
-  const title = piecesTitle(sale);
-  return unsettledReason.options
-    .map(reason => {
-      const amount = amounts[reason] ?? 0;
-      return { saleId, reason, amount, number, createdAt, title, userName };
-    })
-    .filter(entry => entry.amount > 0);
+  return unsettledReason.options.flatMap(reason => {
+    const amount = amounts[reason] ?? 0;
+    if (amount <= 0) return [];
+    const title = piecesTitle(i18n, sale);
+    return { saleId, reason, amount, number, createdAt, title, userName };
+  });
 }

@@ -4,16 +4,20 @@ import { shop, user } from '../accounts/schemas';
 import { id, instant, queryInt } from '../api/fields';
 import { defineRoute } from '../api/route';
 import { consignor } from '../consignors/schemas';
+import { hold } from '../holds/schemas';
 import { item } from '../items/schemas';
 import { lot } from '../lots/schemas';
 import { photo } from '../photos/schemas';
 import { registerLine } from '../police-register/schemas';
+import { promotion } from '../promotions/schemas';
 
 const changes = z.object({
   items: z.array(item),
   registerLines: z.array(registerLine),
   consignors: z.array(consignor),
   lots: z.array(lot),
+  holds: z.array(hold),
+  promotions: z.array(promotion),
   photos: z.array(photo),
   shop,
   user,

@@ -5,7 +5,7 @@ import { formatInstant } from '../time/format';
 /** Why a piece cannot go into a cart, as the end of a sentence; else null. */
 export function whyNotForSale(
   item: Pick<Item, 'status' | 'soldAt'> &
-    Partial<Pick<Item, 'popUpId' | 'saleId'>>,
+    Partial<Pick<Item, 'popUpId' | 'offSaleReason'>>,
   timeZone: string,
 ): string | null {
   switch (item.status) {

@@ -79,6 +79,9 @@ export const sampleSale = (changes = {}) =>
     ],
     refunds: [],
     returns: [],
+    vouchers: [],
+    holdId: null,
+    till: null,
     ...changes,
   } as unknown as SaleRecord);
 

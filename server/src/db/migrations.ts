@@ -41,6 +41,7 @@ import {
   receiptsMigration,
 } from '../features/receipts/migration';
 import { reconciliationMigration } from '../features/reconciliation/migration';
+import { counterMigration } from '../features/sales/counter-migration';
 import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
 import { salesMigration } from '../features/sales/migration';
 import { serverStatusMigration } from '../features/server-status/migration';
@@ -91,4 +92,5 @@ export const migrations: Record<string, Migration> = {
   '0036-visitors': visitorsMigration,
   '0037-mail-order': mailOrderMigration,
   '0038-item-edits': itemEditsMigration,
+  '0039-counter': counterMigration,
 };

@@ -7,6 +7,7 @@ import type { BridgeTables } from '../features/bridge/tables';
 import type { CardDevicesTables } from '../features/card-devices/tables';
 import type { ConsignorsTables } from '../features/consignors/tables';
 import type { DrawerTables } from '../features/drawer/tables';
+import type { HoldsTables } from '../features/holds/tables';
 import type { ItemsTables } from '../features/items/tables';
 import type { JournalTables } from '../features/journal/tables';
 import type { LedgerTables } from '../features/ledger/tables';
@@ -18,6 +19,7 @@ import type { PayoutsTables } from '../features/payouts/tables';
 import type { PhotosTables } from '../features/photos/tables';
 import type { PoliceRegisterTables } from '../features/police-register/tables';
 import type { PopUpsTables } from '../features/pop-ups/tables';
+import type { PromotionsTables } from '../features/promotions/tables';
 import type { ReceiptsTables } from '../features/receipts/tables';
 import type { ReconciliationTables } from '../features/reconciliation/tables';
 import type { SalesTables } from '../features/sales/tables';
@@ -38,6 +40,8 @@ export type Tables = AccountsTables &
   PhotosTables &
   SyncTables &
   SalesTables &
+  HoldsTables &
+  PromotionsTables &
   LedgerTables &
   JournalTables &
   DrawerTables &

@@ -31,7 +31,7 @@ function lateRefusal(before: Sale, sale: Sale): string | null {
     if (!earlier) continue;
     const about = {
       amount: i18n.money(transfer.amount),
-      title: piecesTitle(sale),
+      title: piecesTitle(i18n, sale),
     };
     if (transfer.check && !earlier.check && isPaid(earlier)) {
       return i18n.t(

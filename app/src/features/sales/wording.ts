@@ -13,10 +13,11 @@ import type {
   Transfer,
 } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
-import { unsettledLabels, unsettledOf } from '@consign/domain/sales/unsettled';
+import { unsettledLabel, unsettledOf } from '@consign/domain/sales/unsettled';
 import { facts } from '@consign/domain/text/facts';
 
 import type { BadgeProps } from '@app/components/Badge/Badge';
+import { i18n } from '@app/language/i18n';
 import type { IconName } from '@app/theme/icons';
 
 export const saleStatusLabels: Record<SaleStatus, string> = {
@@ -37,7 +38,8 @@ export const saleTitle = ({ number }: Pick<Sale, 'number'>): string =>
 /** Null for a sale that is simply paid. */
 export function saleBadge(sale: Sale): BadgeProps | null {
   const [todo] = unsettledOf(sale);
-  if (todo) return { label: unsettledLabels[todo.reason], tone: 'warning' };
+  if (todo)
+    return { label: unsettledLabel(i18n, todo.reason), tone: 'warning' };
   if (sale.voidedAt) return { label: 'Voided', tone: 'danger' };
   if (sale.status === 'failed') return { label: 'Failed', tone: 'danger' };
   if (sale.status === 'refunded') return { label: 'Refunded' };

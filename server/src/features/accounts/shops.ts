@@ -93,6 +93,7 @@ export async function insertShop(
     entriesHeldAt: null,
     openMonth: '',
     firstUnsealedSeq: 1,
+    promotionsStamp: null,
     ...fields,
   };
   await db.insertInto('shops').values(row).execute();

@@ -37,6 +37,8 @@ export interface ShopRow extends ShopSettings {
   /** Every month before this one is sealed, and so is every entry before this one. */
   openMonth: string;
   firstUnsealedSeq: number;
+  /** Changes with the shop's promotions; null until it has any. */
+  promotionsStamp: string | null;
 }
 
 export interface UserRow {

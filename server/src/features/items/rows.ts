@@ -14,9 +14,16 @@ import type { ItemRow } from './tables';
 /** The index by status leaves sold pieces out, and serves only a query that says so. */
 export const notSold = sql<boolean>`status <> 'sold'`;
 
+export const toPastPrices = (stored: string | null): Item['pastPrices'] =>
+  stored === null ? undefined : (JSON.parse(stored) as Item['pastPrices']);
+
 export function toItem(row: ItemRow): Item {
   const { brandKey, words, version, ...item } = row;
-  return { ...item, photos: JSON.parse(row.photos) as string[] };
+  return {
+    ...item,
+    photos: JSON.parse(row.photos) as string[],
+    pastPrices: toPastPrices(row.pastPrices),
+  };
 }
 
 export const toItemRow = (item: Item, version: number): ItemRow => ({
@@ -27,6 +34,7 @@ export const toItemRow = (item: Item, version: number): ItemRow => ({
   version,
   ...item,
   photos: JSON.stringify(item.photos),
+  pastPrices: item.pastPrices ? JSON.stringify(item.pastPrices) : null,
 });
 
 /** The pieces that exist among `ids`, by id. */

@@ -1,3 +1,4 @@
+import { withPastPrice } from '@consign/domain/items/past-prices';
 import type { Item } from '@consign/domain/items/schemas';
 
 import { insertRows } from '../../db/insert-rows';
@@ -26,6 +27,27 @@ export async function insertItems(
   await indexWords(write, rows);
 }
 
+/** Reference prices and the staff ceiling both rest on these. */
+async function withPriceRemembered(
+  write: ShopWrite,
+  before: Item,
+  after: Item,
+) {
+  if (after.salePrice === before.salePrice) return after;
+  const member = await write.db
+    .selectFrom('members')
+    .select('role')
+    .where('shopId', '=', write.shopId)
+    .where('userId', '=', write.userId ?? '')
+    .executeTakeFirst();
+  const pastPrices = withPastPrice(before.pastPrices, {
+    price: before.salePrice,
+    until: write.today,
+    byStaff: member?.role === 'staff',
+  });
+  return { ...after, pastPrices };
+}
+
 /** Stores a changed piece, with its search words and any price change. */
 export async function updateItem(
   write: ShopWrite,
@@ -35,7 +57,10 @@ export async function updateItem(
   if (after === before) return;
   const { db, shopId } = write;
   const old = toItemRow(before, 0);
-  const row = toItemRow(after, write.nextVersion());
+  const row = toItemRow(
+    await withPriceRemembered(write, before, after),
+    write.nextVersion(),
+  );
   // An unchanged column left out is an index left alone.
   const changes = Object.entries(row).filter(
     ([name, value]) => value !== old[name as keyof ItemRow],

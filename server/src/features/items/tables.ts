@@ -1,6 +1,8 @@
 import type { Item } from '@consign/domain/items/schemas';
 
-export interface ItemRow extends Omit<Item, 'photos'> {
+export interface ItemRow extends Omit<Item, 'photos' | 'pastPrices'> {
+  /** JSON. */
+  pastPrices: string | null;
   /** JSON. */
   photos: string;
   brandKey: string;

@@ -7,14 +7,22 @@ import { addDays } from '@consign/domain/time/shop-time';
 import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 
+import type { LedgerEntryRow } from './tables';
+
 /** Made from the line, so that the table's key refuses a second credit or reversal. */
-const entryId = (kind: 'credit' | 'reversal', saleId: string, itemId: string) =>
+export const entryId = (
+  kind: 'credit' | 'reversal' | 'purchase',
+  saleId: string,
+  itemId: string,
+): string =>
   createHash('sha256')
     .update(`${kind} ${saleId} ${itemId}`)
     .digest('hex')
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
-const unpaidNow = (write: ShopWrite) => ({
+export const unpaidNow = (
+  write: ShopWrite,
+): Pick<LedgerEntryRow, 'day' | 'createdAt' | 'payoutId'> => ({
   day: write.today,
   createdAt: write.now,
   payoutId: null,

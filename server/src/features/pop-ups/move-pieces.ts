@@ -88,7 +88,11 @@ export async function lendPieces(
   const copies: Item[] = [];
   for (const piece of pieces) {
     const lent = { ...piece, popUpId: popUp.id, updatedAt: host.now };
-    await updateItem(lender, piece, { ...lent, status: 'reserved' });
+    await updateItem(lender, piece, {
+      ...lent,
+      status: 'reserved',
+      offSaleReason: 'lent',
+    });
     const copy: Item = {
       ...lent,
       ...(clashing.has(piece.sku) && {
@@ -140,6 +144,7 @@ export async function takeBackPieces(
     await updateItem(lender, original, {
       ...original,
       status: 'in_stock',
+      offSaleReason: null,
       popUpId: null,
       // The label that it wears now may have been printed at the host.
       labelPrintedPrice:

@@ -8,6 +8,7 @@ import {
 } from '@consign/domain/sales/corrections';
 import { startRefund, startReturn } from '@consign/domain/sales/giving-back';
 import { abandonSale, startPayment } from '@consign/domain/sales/paying';
+import { salesReasons } from '@consign/domain/sales/reasons';
 import type {
   ConfirmRequest,
   MethodCorrection,
@@ -30,6 +31,7 @@ import { appendToJournal } from '../journal/append';
 import { readSale } from './read-sales';
 import { saveSale } from './save-sale';
 import { paymentStart, stepOf, userStepOf } from './steps';
+import { largestHoldTotal } from './vouchers';
 
 // What can happen to a sale once it exists. Each is safe to repeat.
 
@@ -47,7 +49,7 @@ const once =
     const known = findTransfer(sale, id ?? '');
     if (!known) return start(sale);
     if (known.kind === kind) return sale;
-    throw conflict('id_taken', `This id belongs to a ${known.kind}.`);
+    throw conflict('id_taken', salesReasons.idTaken());
   };
 
 export const addPayment = (
@@ -59,7 +61,11 @@ export const addPayment = (
     write,
     saleId,
     once('payment', request.id, async sale =>
-      startPayment(sale, await paymentStart(write, request), userStepOf(write)),
+      startPayment(
+        sale,
+        await paymentStart(write, sale, request),
+        userStepOf(write),
+      ),
     ),
   );
 
@@ -130,10 +136,16 @@ export const returnMoney = (
 export const correctMethod = (
   write: ShopWrite,
   saleId: string,
-  { paymentId, method }: MethodCorrection,
+  correction: MethodCorrection,
 ): Promise<Sale> =>
   changeSale(write, saleId, async sale => {
-    const after = changeMethod(sale, { paymentId, method }, stepOf(write));
+    const { paymentId, method } = correction;
+    const holdTotal = await largestHoldTotal(write, sale);
+    const after = changeMethod(
+      sale,
+      { ...correction, holdTotal },
+      stepOf(write),
+    );
     if (after === sale) return sale;
     const { method: from, amount } = findTransfer(sale, paymentId) ?? {};
     await appendToJournal(write, {

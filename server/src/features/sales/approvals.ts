@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { forbidden, Refusal } from '@consign/domain/api/refusal';
+import type { PricedCart } from '@consign/domain/sales/pricing';
+import { salesReasons } from '@consign/domain/sales/reasons';
 import type { ApprovalRequest } from '@consign/domain/sales/requests';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
@@ -29,10 +31,7 @@ async function signedByOwner(
     .executeTakeFirst();
   if (!(await passwordMatches(owner?.passwordHash, password)) || !owner) {
     // Not 401, which would sign the cashier out.
-    throw forbidden(
-      'That is not the owner’s e-mail and password.',
-      'wrong_credentials',
-    );
+    throw forbidden(salesReasons.notTheOwner(), 'wrong_credentials');
   }
   await forgetRate(ctx, guesses);
   return owner.id;
@@ -56,7 +55,7 @@ export async function approveDiscount(
         staffId: session.userId,
         itemIds: JSON.stringify(request.itemIds),
         discount: request.discount,
-        expiresAt: instantAfter(write.now, VALID_MS),
+        expiresAt: instantAfter(ctx.now(), VALID_MS),
       })
       .execute(),
   );
@@ -70,7 +69,8 @@ export async function approveDiscount(
 export async function requireApproval(
   write: ShopWrite,
   approvalId: string | null | undefined,
-  cart: { itemIds: readonly string[]; discount: number },
+  itemIds: readonly string[],
+  cart: PricedCart,
 ): Promise<string> {
   const approval = await write.db
     .selectFrom('discountApprovals')
@@ -80,17 +80,19 @@ export async function requireApproval(
     .executeTakeFirst();
   const covers =
     approval?.staffId === write.userId &&
-    approval.expiresAt > write.now &&
-    approval.discount >= cart.discount &&
+    approval.expiresAt > write.ctx.now().toISOString() &&
+    approval.discount >= cart.staffDiscount &&
     (JSON.parse(approval.itemIds) as string[]).every(id =>
-      cart.itemIds.includes(id),
+      itemIds.includes(id),
     );
   if (covers) return approval.ownerId;
   const ceiling = write.shop.staffDiscountCeiling;
   throw new Refusal(
     403,
     'discount_ceiling',
-    `A discount above ${ceiling}% needs the owner’s approval.`,
-    { ceiling, discount: cart.discount },
+    cart.lines.some(line => line.staffMarkdown > 0)
+      ? salesReasons.loweredAboveCeiling({ ceiling })
+      : salesReasons.aboveCeiling({ ceiling }),
+    { ceiling, discount: cart.staffDiscount },
   );
 }

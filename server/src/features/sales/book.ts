@@ -3,7 +3,12 @@ import { sql } from 'kysely';
 import { brandKey } from '@consign/domain/items/suggested-price';
 import { sum } from '@consign/domain/money/arithmetic';
 import { type SalesFigures, salesFigures } from '@consign/domain/sales/figures';
-import type { Sale, SaleLine, Transfer } from '@consign/domain/sales/schemas';
+import type {
+  Sale,
+  SaleLine,
+  Transfer,
+  Voucher,
+} from '@consign/domain/sales/schemas';
 
 import { insertRows } from '../../db/insert-rows';
 import { type Params, prepared } from '../../db/prepared';
@@ -19,6 +24,8 @@ export interface Booking {
   kind: FactKind;
   number: number;
   lines: readonly SaleLine[];
+  /** They are in the journal, and in no sales figure. */
+  vouchers: readonly Voucher[];
   transfers: readonly Transfer[];
 }
 
@@ -106,7 +113,7 @@ function factsOf(
   }));
 }
 
-const journalDetails = ({ lines, transfers }: Booking) => ({
+const journalDetails = ({ lines, vouchers, transfers }: Booking) => ({
   lines: lines.map(({ sku, title, discount, price, scheme, vatRate, vat }) => ({
     sku,
     title,
@@ -117,7 +124,17 @@ const journalDetails = ({ lines, transfers }: Booking) => ({
     vat,
   })),
   payments: transfers.map(({ id, method, amount }) => ({ id, method, amount })),
+  vouchers:
+    vouchers.length > 0
+      ? vouchers.map(({ id, amount, holdId }) => ({ id, amount, holdId }))
+      : undefined,
 });
+
+const kindWithoutLines = {
+  sale: 'voucher',
+  refund: 'voucher_refund',
+  void: 'correction',
+} as const;
 
 /** Writes lines into the journal, the reports' tables and the ledger. */
 export async function bookLines(
@@ -128,13 +145,14 @@ export async function bookLines(
   const { kind, number, lines } = booking;
   const figures = figuresOf(booking);
   const journalSeq = await appendToJournal(write, {
-    kind,
+    kind: lines.length > 0 ? kind : kindWithoutLines[kind],
     number,
     saleId: sale.id,
     amount: figures.net,
     vat: figures.vat,
     details: journalDetails(booking),
   });
+  if (lines.length === 0) return;
   await insertRows(
     write.db,
     'saleLines',

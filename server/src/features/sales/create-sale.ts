@@ -1,26 +1,32 @@
+import { randomUUID } from 'node:crypto';
+
 import { userLabel } from '@consign/domain/accounts/schemas';
 import { badInput, conflict, forbidden } from '@consign/domain/api/refusal';
-import { formatMoney } from '@consign/domain/money/format';
-import { startPayment } from '@consign/domain/sales/paying';
-import {
-  aboveCeiling,
-  priceCart,
-  type PricedLine,
-  splitLine,
-} from '@consign/domain/sales/pricing';
-import type { SaleRequest } from '@consign/domain/sales/requests';
-import type { Sale, SaleLine, SaleRecord } from '@consign/domain/sales/schemas';
+import { holdsReasons } from '@consign/domain/holds/reasons';
+import { requireOpen } from '@consign/domain/holds/rules';
+import type { Hold } from '@consign/domain/holds/schemas';
+import { compactCode } from '@consign/domain/sales/codes';
+import { spendDeposits, startPayment } from '@consign/domain/sales/paying';
+import { aboveCeiling } from '@consign/domain/sales/pricing';
+import { salesReasons } from '@consign/domain/sales/reasons';
+import type {
+  PaymentRequest,
+  SaleRequest,
+} from '@consign/domain/sales/requests';
+import type { Sale, SaleRecord } from '@consign/domain/sales/schemas';
+import type { UserStep } from '@consign/domain/sales/step';
 
 import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
-import { saveItems } from '../items/save-items';
+import { readHold } from '../holds/read-holds';
 
 import { requireApproval } from './approvals';
 import { customerKey, rememberCustomer } from './customers';
-import { type Piece, piecesOnSale } from './pieces';
+import { addNewPieces } from './pieces';
+import { priceSale } from './price-sale';
 import { readSale } from './read-sales';
 import { saveSale } from './save-sale';
-import { paymentStart, userStepOf } from './steps';
+import { paymentStart, requireNoLiveRefund, userStepOf } from './steps';
 
 /** Who sells, and whether this sale was sent before, in one statement. */
 const selectSeller = prepared(
@@ -38,82 +44,68 @@ const selectSeller = prepared(
       .where('m.userId', '=', value('userId')),
 );
 
-async function addNewPieces(write: ShopWrite, request: SaleRequest) {
-  if (!request.newItems?.length) return;
-  const inCart = new Set(request.lines.map(line => line.itemId));
-  if (request.newItems.some(draft => !inCart.has(draft.id))) {
-    throw badInput('Every new piece must be on a line of this sale.');
+/** A request that collects a hold, with the hold's pieces and customer where it names none. */
+function collecting(request: SaleRequest, hold: Hold): SaleRequest {
+  requireOpen(hold);
+  const { itemIds, name, email } = hold;
+  const lines =
+    request.lines.length > 0
+      ? request.lines
+      : itemIds.map(itemId => ({ itemId }));
+  if (!lines.some(line => itemIds.includes(line.itemId))) {
+    throw badInput(holdsReasons.noPieceOfIt());
   }
-  const options = { waiveLimit: true, createOnly: true };
-  await saveItems(write, request.newItems, options);
+  return { ...request, lines, customer: request.customer ?? { name, email } };
 }
 
-function freezeLine(
-  { shop }: ShopWrite,
-  piece: Piece,
-  priced: PricedLine,
-): SaleLine {
-  return {
-    itemId: piece.id,
-    sku: piece.sku,
-    title: piece.title,
-    brand: piece.brand,
-    size: piece.size,
-    condition: piece.condition,
-    consignorId: piece.consignorId,
-    popUpId: piece.popUpId,
-    listPrice: priced.listPrice,
-    discount: priced.discount,
-    price: priced.price,
-    ...splitLine(priced, {
-      vatRate: shop.vatRate,
-      vatScheme: piece.vatScheme ?? shop.vatMode,
-      cost: piece.purchasePrice,
-      commissionPct: piece.commissionPct,
-    }),
-  };
+/** Spends a hold's deposits, then starts the payment that the till asked for. */
+async function firstPayments(
+  write: ShopWrite,
+  unpaid: SaleRecord,
+  { hold, payment }: { hold: Hold | null; payment?: PaymentRequest },
+  step: UserStep,
+) {
+  const deposits = hold?.deposits.filter(each => each.balance > 0) ?? [];
+  for (const deposit of deposits) await requireNoLiveRefund(write, deposit);
+  // The payment may itself name a deposit, which then goes under its id.
+  const named = payment?.method === 'credit_note' && payment.code;
+  const asked =
+    named && deposits.find(each => each.code === compactCode(named));
+  const moves = deposits.map(each => ({
+    ...each,
+    id: (each === asked && payment?.id) || randomUUID(),
+  }));
+  const sale = spendDeposits(unpaid, moves, step);
+  if (payment && !asked && sale.status === 'pending') {
+    return startPayment(sale, await paymentStart(write, sale, payment), step);
+  }
+  if (sale.payments.length === 0) throw badInput(salesReasons.noPayment());
+  return sale;
 }
-
-const priceChanged = (total: number, pieces: readonly Piece[]) =>
-  conflict(
-    'price_changed',
-    `A price was changed. The total is now ${formatMoney(total)}.`,
-    {
-      total,
-      prices: pieces.map(({ id, salePrice }) => ({ itemId: id, salePrice })),
-    },
-  );
 
 /** Reserves all of a cart's pieces or none, and starts its first payment. */
 export async function createSale(
   write: ShopWrite,
-  request: SaleRequest,
+  sent: SaleRequest,
 ): Promise<Sale> {
   const step = userStepOf(write);
-  const ids = { shopId: write.shopId, userId: step.userId, saleId: request.id };
+  const ids = { shopId: write.shopId, userId: step.userId, saleId: sent.id };
   const [seller] = (await selectSeller(write.db, ids)).rows;
-  if (!seller) throw forbidden('You were removed from this shop.');
-  if (seller.knownSaleId) return readSale(write.db, write.shopId, request.id);
+  if (!seller) throw forbidden(salesReasons.sellerRemoved());
+  if (seller.knownSaleId) return readSale(write.db, write.shopId, sent.id);
 
-  await addNewPieces(write, request);
+  const hold = sent.holdId
+    ? await readHold(write.db, write.shopId, sent.holdId)
+    : null;
+  const request = hold ? collecting(sent, hold) : sent;
   const itemIds = request.lines.map(line => line.itemId);
-  const pieces = await piecesOnSale(write, itemIds);
-  const cart = priceCart(
-    pieces.map((piece, index) => ({
-      listPrice: piece.salePrice,
-      discount: request.lines[index]?.discount,
-    })),
-    request.discount,
-  );
-  const { total, discount } = cart;
-  if (total !== (request.expectedTotal ?? total)) {
-    throw priceChanged(total, pieces);
-  }
+  await addNewPieces(write, request.newItems, itemIds);
+  const { cart, lines, total } = await priceSale(write, request, hold);
   const needsOwner =
     seller.role !== 'owner' &&
     aboveCeiling(cart, write.shop.staffDiscountCeiling);
   const approvedBy = needsOwner
-    ? await requireApproval(write, request.approvalId, { itemIds, discount })
+    ? await requireApproval(write, request.approvalId, itemIds, cart)
     : null;
 
   const named = { name: '', email: '', ...request.customer };
@@ -128,10 +120,16 @@ export async function createSale(
     userName: userLabel(seller),
     customer,
     approvedBy,
-    lines: cart.lines.flatMap((priced, index) => {
-      const piece = pieces[index];
-      return piece ? freezeLine(write, piece, priced) : [];
-    }),
+    till: request.till ?? null,
+    holdId: hold?.id ?? null,
+    lines,
+    vouchers: (request.vouchers ?? []).map(({ id, amount, holdId = null }) => ({
+      id,
+      amount,
+      holdId,
+      code: null,
+      balance: 0,
+    })),
     total,
     status: 'pending',
     number: null,
@@ -143,6 +141,10 @@ export async function createSale(
     refunds: [],
     returns: [],
   };
-  const first = await paymentStart(write, request.payment);
-  return saveSale(write, null, startPayment(unpaid, first, step));
+  if (unpaid.vouchers.some(voucher => itemIds.includes(voucher.id))) {
+    throw conflict('id_taken', salesReasons.idTaken());
+  }
+  const { payment } = request;
+  const begun = await firstPayments(write, unpaid, { hold, payment }, step);
+  return saveSale(write, null, begun);
 }

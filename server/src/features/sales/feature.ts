@@ -97,8 +97,8 @@ function readRoutes(api: Api, ctx: Context) {
     salesSubtotal(db, { id: shopId, today: await todayIn(ctx, shopId) }, query),
   );
 
-  api.handle(routes.listUnsettled, async ({ session }) => ({
-    unsettled: await listUnsettled(db, session.shopId),
+  api.handle(routes.listUnsettled, async ({ session, i18n }) => ({
+    unsettled: await listUnsettled(db, session.shopId, i18n),
   }));
 
   api.handle(routes.getCreditNote, ({ session, params }) =>

@@ -1,11 +1,16 @@
 import { sql } from 'kysely';
 
-import { conflict, notFound } from '@consign/domain/api/refusal';
-import type { ItemStatus } from '@consign/domain/items/schemas';
-import type { SaleLine } from '@consign/domain/sales/schemas';
+import { badInput, conflict, notFound } from '@consign/domain/api/refusal';
+import type { Item, ItemDraft } from '@consign/domain/items/schemas';
+import type { Reason } from '@consign/domain/language/reason';
+import { salesReasons } from '@consign/domain/sales/reasons';
+import type { SaleLine, SaleRecord } from '@consign/domain/sales/schemas';
 
 import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
+import { readHold } from '../holds/read-holds';
+import { toPastPrices } from '../items/rows';
+import { saveItems } from '../items/save-items';
 import type { ItemRow } from '../items/tables';
 import { lenderOf } from '../pop-ups/lent-sales';
 
@@ -22,21 +27,49 @@ const columns = [
   'consignorId',
   'popUpId',
   'status',
+  'offSaleReason',
   'saleId',
+  'holdId',
+  'pastPrices',
+  'createdAt',
+  'depositedOn',
+  'commissionPct',
 ] as const;
 
-export type Piece = Pick<ItemRow, (typeof columns)[number]> & {
-  commissionPct: number | null;
+/** Its `commissionPct` is the one that applies, and null on the shop's own. */
+export type Piece = Pick<Item, (typeof columns)[number]>;
+
+const whyGone = {
+  to_receive: salesReasons.pieceToReceive,
+  sold: salesReasons.pieceSold,
+  returned: salesReasons.pieceGivenBack,
+  merged: salesReasons.pieceMerged,
+  written_off: salesReasons.pieceWrittenOff,
 };
 
-const whyGone: Record<Exclude<ItemStatus, 'in_stock'>, string> = {
-  to_receive: 'has not been received yet',
-  reserved: 'is held by a sale that is being paid',
-  sold: 'is already sold',
-  returned: 'was given back',
-  written_off: 'was written off',
-  merged: 'was merged into another piece',
-};
+async function whyNotOnSale(write: ShopWrite, piece: Piece): Promise<Reason> {
+  const { title, status, offSaleReason, holdId } = piece;
+  if (status !== 'reserved' && status !== 'in_stock') {
+    return whyGone[status]({ title });
+  }
+  if (offSaleReason === 'lent') return salesReasons.pieceLent({ title });
+  if (offSaleReason !== 'held') return salesReasons.pieceBeingPaid({ title });
+  const { name } = await readHold(write.db, write.shopId, holdId ?? '');
+  return salesReasons.pieceHeld({ title, name });
+}
+
+/** Brings in the pieces that were made at the till. No plan limit applies. */
+export async function addNewPieces(
+  write: ShopWrite,
+  drafts: readonly ItemDraft[] | undefined,
+  inCart: readonly string[],
+): Promise<void> {
+  if (!drafts?.length) return;
+  if (drafts.some(draft => !inCart.includes(draft.id))) {
+    throw badInput(salesReasons.newPieceOffSale());
+  }
+  await saveItems(write, drafts, { waiveLimit: true, createOnly: true });
+}
 
 /** The consignor of a piece lent to a pop-up is known to the lender only. */
 async function withLendersTerms(write: ShopWrite, pieces: Piece[]) {
@@ -49,7 +82,7 @@ async function withLendersTerms(write: ShopWrite, pieces: Piece[]) {
       .where('shopId', '=', lender.shopId)
       .where('id', '=', piece.consignorId)
       .executeTakeFirstOrThrow();
-    piece.commissionPct = commissionPct;
+    piece.commissionPct ??= commissionPct;
   }
   return pieces;
 }
@@ -63,40 +96,75 @@ const selectPieces = prepared(
           .onRef('c.shopId', '=', 'i.shopId')
           .onRef('c.id', '=', 'i.consignorId'),
       )
-      .select([...columns.map(name => `i.${name}` as const), 'c.commissionPct'])
+      .select([
+        ...columns.map(name => `i.${name}` as const),
+        'c.commissionPct as usualPct',
+      ])
       .where('i.shopId', '=', value('shopId'))
       .where(among('i.id', 'ids')),
 );
 
-/** The cart's pieces in its order, or a refusal that names those that are gone. */
+/**
+ * The cart's pieces in its order, or a refusal that lists those that are gone.
+ * Those on hold are on sale only to the sale that collects it.
+ */
 export async function piecesOnSale(
   write: ShopWrite,
   ids: readonly string[],
+  collectedHoldId?: string,
 ): Promise<Piece[]> {
   const { rows } = await selectPieces(write.db, { shopId: write.shopId, ids });
-  const byId = new Map(rows.map(row => [row.id, row]));
+  const byId = new Map<string, Piece>();
+  for (const row of rows) {
+    const { consignorId, popUpId, commissionPct, usualPct } = row;
+    const terms = {
+      pastPrices: toPastPrices(row.pastPrices),
+      commissionPct: consignorId
+        ? (commissionPct ?? (popUpId ? null : usualPct))
+        : null,
+    };
+    byId.set(row.id, Object.assign(row, terms));
+  }
   const pieces = ids.flatMap(id => byId.get(id) ?? []);
-  if (pieces.length < ids.length) throw notFound('piece');
-  const gone = pieces.flatMap(({ id, title, status, saleId }) =>
-    status === 'in_stock' ? [] : { itemId: id, title, status, saleId },
+  if (pieces.length < ids.length) throw notFound(salesReasons.pieceNotFound());
+  const gone = pieces.filter(
+    ({ status, offSaleReason, holdId }) =>
+      status !== 'in_stock' &&
+      !(offSaleReason === 'held' && holdId === collectedHoldId),
   );
-  if (gone.length === 0) return withLendersTerms(write, pieces);
-  const reasons = gone
-    .slice(0, 3)
-    .map(({ title, status }) => `${title} ${whyGone[status]}.`);
-  throw conflict('item_unavailable', reasons.join(' '), { items: gone });
+  const [first] = gone;
+  if (!first) return withLendersTerms(write, pieces);
+  const items = gone.map(
+    ({ id, title, status, offSaleReason, saleId, holdId }) => ({
+      itemId: id,
+      title,
+      status,
+      offSaleReason,
+      saleId,
+      holdId,
+    }),
+  );
+  throw conflict('item_unavailable', await whyNotOnSale(write, first), {
+    items,
+  });
 }
 
 type Claim = Pick<
   ItemRow,
   'shopId' | 'id' | 'status' | 'soldAt' | 'soldPrice' | 'updatedAt' | 'version'
-> & { saleId: string };
+> & {
+  saleId: string;
+  offSaleReason: 'being_paid' | null;
+  collectedHoldId: string | null;
+};
 
 const updateClaimed = prepared((db, { value }: Params<Claim>) =>
   db
     .updateTable('items')
     .set({
       status: value('status'),
+      offSaleReason: value('offSaleReason'),
+      holdId: null,
       saleId: value('saleId'),
       soldAt: value('soldAt'),
       soldPrice: value('soldPrice'),
@@ -106,7 +174,8 @@ const updateClaimed = prepared((db, { value }: Params<Claim>) =>
     .where('shopId', '=', value('shopId'))
     .where('id', '=', value('id'))
     .where(
-      sql<boolean>`(status = 'in_stock' or (status = 'reserved' and sale_id = ${value('saleId')}))`,
+      sql<boolean>`(status = 'in_stock' or (status = 'reserved' and
+        (sale_id = ${value('saleId')} or hold_id = ${value('collectedHoldId')})))`,
     ),
 );
 
@@ -118,7 +187,7 @@ const touched = (write: ShopWrite) => ({
 /** Reserves or sells all of a sale's pieces, or fails the whole transaction. */
 export async function claimPieces(
   write: ShopWrite,
-  { id: saleId, lines }: { id: string; lines: readonly SaleLine[] },
+  { id: saleId, lines, holdId }: SaleRecord,
   status: 'reserved' | 'sold',
 ): Promise<void> {
   const sold = status === 'sold';
@@ -129,6 +198,8 @@ export async function claimPieces(
       shopId: write.shopId,
       id: itemId,
       status,
+      offSaleReason: sold ? null : 'being_paid',
+      collectedHoldId: holdId,
       saleId,
       soldAt,
       soldPrice: sold ? price : null,
@@ -146,10 +217,17 @@ export async function releasePieces(
   saleId: string,
   lines: readonly SaleLine[],
 ): Promise<void> {
+  if (lines.length === 0) return;
   const ids = lines.map(line => line.itemId);
   await write.db
     .updateTable('items')
-    .set({ status: 'in_stock', saleId: null, soldAt: null, soldPrice: null })
+    .set({
+      status: 'in_stock',
+      offSaleReason: null,
+      saleId: null,
+      soldAt: null,
+      soldPrice: null,
+    })
     .set(touched(write))
     .where('shopId', '=', write.shopId)
     .where('id', 'in', ids)

@@ -2,12 +2,14 @@ import { sql } from 'kysely';
 
 import { notFound } from '@consign/domain/api/refusal';
 import { withBalances } from '@consign/domain/sales/balances';
+import { salesReasons } from '@consign/domain/sales/reasons';
 import type { Sale } from '@consign/domain/sales/schemas';
 
 import { type Params, prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 
 import { toSaleRecord } from './rows';
+import { readVouchers } from './vouchers';
 
 const selectSales = prepared(
   (db, { value, among }: Params<{ shopId: string; ids: readonly string[] }>) =>
@@ -25,6 +27,9 @@ const selectSales = prepared(
         's.customerName',
         's.customerEmail',
         's.approvedBy',
+        's.till',
+        's.holdId',
+        's.voucherTotal',
         // Once for each sale, however many payments it has.
         sql<string>`case when p.position = 1 then s.lines end`.as('lines'),
         's.total',
@@ -54,6 +59,10 @@ export async function readSales(
   for (const row of rows.sort((a, b) => a.position - b.position)) {
     bySale.get(row.saleId)?.push(row);
   }
+  const withVouchers = rows
+    .filter(row => row.position === 1 && row.voucherTotal > 0)
+    .map(row => row.saleId);
+  const vouchers = await readVouchers(db, shopId, withVouchers);
   return [...bySale].flatMap(([id, payments]) => {
     const [first] = payments;
     if (!first) return [];
@@ -66,7 +75,7 @@ export async function readSales(
       createdAt: first.saleCreatedAt,
       paidAt: first.salePaidAt,
     };
-    return withBalances(toSaleRecord(sale, payments));
+    return withBalances(toSaleRecord(sale, payments, vouchers.get(id) ?? []));
   });
 }
 
@@ -76,6 +85,6 @@ export async function readSale(
   id: string,
 ): Promise<Sale> {
   const [sale] = await readSales(db, shopId, [id]);
-  if (!sale) throw notFound('sale');
+  if (!sale) throw notFound(salesReasons.saleNotFound());
   return sale;
 }

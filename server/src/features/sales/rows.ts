@@ -1,4 +1,10 @@
-import type { Sale, SaleRecord, Transfer } from '@consign/domain/sales/schemas';
+import { sum } from '@consign/domain/money/arithmetic';
+import type {
+  Sale,
+  SaleRecord,
+  Transfer,
+  Voucher,
+} from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
 import { unsettledOf } from '@consign/domain/sales/unsettled';
 
@@ -56,6 +62,9 @@ export const saleRow = (write: ShopWrite, sale: Sale): SaleRow => ({
   customerName: sale.customer?.name ?? '',
   customerEmail: sale.customer?.email ?? '',
   approvedBy: sale.approvedBy,
+  till: sale.till,
+  holdId: sale.holdId,
+  voucherTotal: sum(sale.vouchers.map(voucher => voucher.amount)),
   lines: JSON.stringify(sale.lines),
   total: sale.total,
   createdAt: sale.createdAt,
@@ -77,6 +86,7 @@ export function transferColumns(
     providerRef: transfer.providerRef,
     reason: transfer.reason,
     code: transfer.code ?? null,
+    consignorId: transfer.consignorId ?? null,
     deviceId: transfer.deviceId,
     link: transfer.link,
     card: json(transfer.card),
@@ -105,6 +115,7 @@ function toTransfer(row: PaymentRow): Transfer {
     providerRef: row.providerRef,
     reason: row.reason,
     ...(row.code !== null && { code: row.code }),
+    ...(row.consignorId !== null && { consignorId: row.consignorId }),
     deviceId: row.deviceId,
     link: row.link,
     card: parsed<Transfer['card']>(row.card),
@@ -132,6 +143,7 @@ type StoredSale = Omit<SaleRow, 'day' | 'rank' | 'methods' | 'unsettled'>;
 export function toSaleRecord(
   row: StoredSale,
   paymentRows: readonly PaymentRow[],
+  vouchers: Voucher[],
 ): SaleRecord {
   const transfers = paymentRows.map(toTransfer);
   const { customerName: name, customerEmail: email } = row;
@@ -143,6 +155,9 @@ export function toSaleRecord(
     userName: row.userName,
     customer: row.customerKey === null ? null : { name, email },
     approvedBy: row.approvedBy,
+    till: row.till,
+    holdId: row.holdId,
+    vouchers,
     lines: JSON.parse(row.lines) as SaleRecord['lines'],
     total: row.total,
     status: row.status,

@@ -1,11 +1,13 @@
 import { conflict } from '@consign/domain/api/refusal';
+import { salesReasons } from '@consign/domain/sales/reasons';
 import type { SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 
 import { insertRows, updateRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 import { claimDevice } from '../card-devices/payment-hook';
+import { moveBalance } from '../ledger/purchases';
 
-import { issueCreditNote, spendCreditNote } from './credit-notes';
+import { issueCreditNote, moveCreditNote } from './credit-notes';
 import { transferColumns } from './rows';
 
 /** Brings in what a new transfer needs from outside the sale. */
@@ -23,11 +25,21 @@ async function connect(
       link: await claimDevice(write, { ...claim, action }),
     };
   }
-  if (method !== 'credit_note') return transfer;
-  if (!code) {
-    return { ...transfer, code: await issueCreditNote(write, saleId, amount) };
+  if (transfer.consignorId) {
+    await moveBalance(write, transfer.consignorId, saleId, transfer);
   }
-  await spendCreditNote(write, code, amount);
+  if (method !== 'credit_note') return transfer;
+  const move = { sourceId: paymentId, saleId, amount };
+  if (!code) {
+    const issued = await issueCreditNote(write, { ...move, kind: 'issued' });
+    return { ...transfer, code: issued };
+  }
+  await moveCreditNote(
+    write,
+    kind === 'payment'
+      ? { ...move, code, kind: 'spent', amount: -amount }
+      : { ...move, code, kind: 'restored' },
+  );
   return transfer;
 }
 
@@ -64,7 +76,7 @@ export async function insertTransfer(
     ...transferColumns(transfer),
   };
   if (!(await insertRows(write.db, 'payments', [row], { skipKnown: true }))) {
-    throw conflict('id_taken', 'This id belongs to another sale’s payment.');
+    throw conflict('id_taken', salesReasons.idTaken());
   }
   const connected = await connect(write, sale.id, transfer);
   if (connected !== transfer) await updateTransfer(write, transfer, connected);

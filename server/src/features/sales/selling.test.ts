@@ -161,9 +161,11 @@ describe('a cash sale', () => {
     const till = await openTill({ plan: 'pro' });
     const ada = await till.consignor(33.33);
     const cart = await till.stock(...Array(500).fill(ada.piece(100_000_000)));
-    const sale = await till.sell(cart);
+    const sale = await till.sell(cart, pay('transfer'));
     expect(sale.total).toBe(50_000_000_000);
-    expect((await till.refund(sale, cart)).status).toBe('refunded');
+    expect((await till.refund(sale, cart, pay('transfer'))).status).toBe(
+      'refunded',
+    );
     expect(await till.expectedCash()).toBe(0);
   });
 

@@ -21,8 +21,10 @@ type Filter = SalesFilter & DayRange;
 const listedSales = (db: Db, shopId: string, filter: Filter) =>
   salesPassing(db, shopId, filter)
     .select([
-      sql<number>`count(*)`.as('count'),
-      sql<number>`coalesce(sum(total), 0)`.as('amount'),
+      sql<number>`count(case when voucher_total = 0 or lines <> '[]' then 1 end)`.as(
+        'count',
+      ),
+      sql<number>`coalesce(sum(total - voucher_total), 0)`.as('amount'),
     ])
     .executeTakeFirstOrThrow();
 

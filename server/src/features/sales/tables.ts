@@ -21,6 +21,10 @@ export interface SaleRow {
   customerName: string;
   customerEmail: string;
   approvedBy: string | null;
+  till: number | null;
+  holdId: string | null;
+  /** The part of `total` that is gift cards and deposits. */
+  voucherTotal: number;
   /** JSON. Reports read `saleLines` instead. */
   lines: string;
   total: number;
@@ -53,6 +57,7 @@ export interface PaymentRow {
   providerRef: string | null;
   reason: AnswerReason | null;
   code: string | null;
+  consignorId: string | null;
   deviceId: string | null;
   link: CardLink | null;
   /** JSON. */
@@ -143,6 +148,33 @@ export interface CreditNoteRow {
   amount: number;
   balance: number;
   createdAt: string;
+  /** Set on a note that the customer paid for. */
+  voucherId: string | null;
+}
+
+/** Every change to a credit note's balance, so that any period is a plain sum. */
+export interface CreditNoteMoveRow {
+  shopId: string;
+  day: string;
+  at: string;
+  /** The payment, refund, return or voucher that caused it. */
+  sourceId: string;
+  kind: 'sold' | 'issued' | 'spent' | 'restored' | 'cancelled';
+  code: string;
+  saleId: string;
+  /** Negative when spent or cancelled. */
+  amount: number;
+}
+
+export interface VoucherRow {
+  shopId: string;
+  id: string;
+  saleId: string;
+  position: number;
+  holdId: string | null;
+  amount: number;
+  state: 'pending' | 'issued' | 'cancelled';
+  code: string | null;
 }
 
 export interface DiscountApprovalRow {
@@ -163,5 +195,7 @@ export interface SalesTables {
   saleDays: SaleDayRow;
   customers: CustomerRow;
   creditNotes: CreditNoteRow;
+  creditNoteMoves: CreditNoteMoveRow;
+  vouchers: VoucherRow;
   discountApprovals: DiscountApprovalRow;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { Translator } from '@consign/domain/language/translator';
 import { type Unsettled, unsettledOf } from '@consign/domain/sales/unsettled';
 
 import type { Db } from '../../db/tables';
@@ -14,6 +15,7 @@ const MOST_LISTED = 200;
 export async function listUnsettled(
   db: Db,
   shopId: string,
+  i18n?: Translator,
 ): Promise<Unsettled[]> {
   const rows = await db
     .selectFrom('sales')
@@ -24,7 +26,9 @@ export async function listUnsettled(
     .limit(MOST_LISTED)
     .execute();
   const ids = rows.map(row => row.id);
-  return (await readSales(db, shopId, ids)).flatMap(unsettledOf);
+  return (await readSales(db, shopId, ids)).flatMap(sale =>
+    unsettledOf(sale, i18n),
+  );
 }
 
 /** Today's total is net of refunds. */
@@ -32,6 +36,7 @@ export async function salesTodo(
   db: Db,
   shopId: string,
   today: string,
+  i18n?: Translator,
 ): Promise<{ total: number; count: number; unsettled: Unsettled[] }> {
   const day = { from: today, to: today };
   const { net, count } = await salesFigures(db, shopId, day);
@@ -39,6 +44,6 @@ export async function salesTodo(
     total: net,
     // Voiding yesterday's sale before today's first would leave −1.
     count: Math.max(count, 0),
-    unsettled: await listUnsettled(db, shopId),
+    unsettled: await listUnsettled(db, shopId, i18n),
   };
 }

@@ -5,24 +5,37 @@ import { expect, it } from 'vitest';
 
 import { sum } from '@consign/domain/money/arithmetic';
 
+import { playStep } from '../../../test/play-step';
 import { PRICE, ShopModel } from '../../../test/shop-model';
 import { testServer } from '../../../test/test-server';
-import { pay, tillOf } from '../../../test/till';
+import { tillOf } from '../../../test/till';
+import { writeShop } from '../../db/shop-write';
+import { adjustBalance } from '../consignors/entries';
+
+import { creditNoteFigures } from './credit-notes';
 
 const server = testServer();
-const PIECES = 6;
+const PIECES = 8;
+const PURSE = 2500;
 
 const often = (weight, value) => ({ weight, arbitrary: fc.constant(value) });
 const action = fc.record({
   does: fc.oneof(
     often(2, 'sell'),
+    often(1, 'giftCard'),
+    often(2, 'hold'),
+    often(3, 'deposit'),
+    often(2, 'collect'),
+    often(1, 'release'),
+    often(1, 'promote'),
+    often(1, 'stopPromotion'),
     often(4, 'pay'),
     often(7, 'answer'),
     often(3, 'approveLate'),
-    often(1, 'cancel'),
+    often(2, 'cancel'),
     often(5, 'refund'),
     often(2, 'giveBack'),
-    often(1, 'repeat'),
+    often(2, 'repeat'),
   ),
   till: fc.nat(1),
   // Counted from the latest, so that most actions meet a sale still in play.
@@ -30,7 +43,15 @@ const action = fc.record({
   transfer: fc.constantFrom(0, 0, 0, 1, 1, 2),
   piece: fc.nat(PIECES - 1),
   twoPieces: fc.boolean(),
-  method: fc.constantFrom('cash', 'tap', 'terminal', 'terminal'),
+  method: fc.oneof(
+    often(2, 'cash'),
+    often(2, 'tap'),
+    often(4, 'terminal'),
+    often(1, 'cheque'),
+    often(1, 'transfer'),
+    often(2, 'credit_note'),
+    often(1, 'consignor_balance'),
+  ),
   status: fc.oneof(
     often(3, 'paid'),
     often(1, 'declined'),
@@ -42,8 +63,18 @@ const action = fc.record({
   doubled: fc.boolean(),
 });
 
+const scripted = steps =>
+  steps.map(step => ({
+    till: 0,
+    sale: 0,
+    transfer: 0,
+    piece: 0,
+    method: 'tap',
+    ...step,
+  }));
+
 /** Charged twice and refunded twice, which random days seldom reach together. */
-const worstDay = [
+const worstDay = scripted([
   { does: 'sell' },
   { does: 'answer', status: 'cancelled' },
   { does: 'pay' },
@@ -55,81 +86,21 @@ const worstDay = [
   { does: 'answer', status: 'cancelled' },
   { does: 'refund', twoPieces: true },
   { does: 'approveLate' },
-].map(step => ({
-  till: 0,
-  sale: 0,
-  transfer: 0,
-  piece: 0,
-  method: 'tap',
-  ...step,
-}));
+]);
 
-const fromEnd = (list, back) => list.at(-1 - (back % list.length));
-
-/** Plays one action on the server and on the model, which must agree on it. */
-async function play(world, step) {
-  const { model, items, sent } = world;
-  const { attempt } = world.tills[step.till];
-  const sale = fromEnd(model.sales, step.sale);
-  const transfer = pay(step.method, { amount: step.amount });
-  async function send(request) {
-    const replies = await Promise.all([request(), step.doubled && request()]);
-    expect(replies[0].status).toBeLessThan(500);
-    if (replies[0].status === 200) sent.push(request);
-    return replies[0];
-  }
-  const allowed = async request => (await send(request)).status === 200;
-
-  if (step.does === 'sell' || !sale) {
-    const pieces = [step.piece, (step.piece + 1) % PIECES]
-      .slice(0, step.twoPieces ? 2 : 1)
-      .map(n => items[n]);
-    const id = uuid();
-    expect(await allowed(() => attempt.sell(pieces, transfer, { id }))).toBe(
-      model.sell(id, pieces, transfer),
-    );
-  } else if (step.does === 'pay') {
-    expect(await allowed(() => attempt.pay(sale, transfer))).toBe(
-      model.pay(sale, transfer),
-    );
-  } else if (step.does === 'cancel') {
-    expect(await allowed(() => attempt.cancel(sale))).toBe(model.cancel(sale));
-  } else if (step.does === 'answer') {
-    const asked = fromEnd(sale.transfers, step.transfer);
-    const amount = step.amount && Math.min(step.amount, asked.amount);
-    const answer = () => attempt.answer(sale, asked, step.status, { amount });
-    expect(await allowed(answer)).toBe(true);
-    model.answer(sale, asked, step.status, amount);
-  } else if (step.does === 'approveLate') {
-    const givenUp = model.sales.flatMap(each =>
-      each.transfers
-        .filter(({ status }) => status === 'cancelled' || status === 'declined')
-        .map(asked => [each, asked, 'paid']),
-    );
-    // The oldest, so that its sale has had time to move on.
-    const [late] = givenUp;
-    if (!late) return;
-    expect(await allowed(() => attempt.answer(...late))).toBe(true);
-    model.answer(...late);
-  } else if (step.does === 'refund') {
-    const piece = fromEnd(sale.kept, step.piece) ?? items[0];
-    const method = step.twoPieces ? 'credit_note' : sale.payments.at(-1).method;
-    const request = pay(method, { inParts: true });
-    const { body } = await send(() => attempt.refund(sale, [piece], request));
-    if (body.error?.code === 'method_too_low') return;
-    expect(!body.error).toBe(model.mayRefund(sale, piece));
-    if (body.error) return;
-    model.start(sale, 'refunds', { ...body.refunds.at(-1), pieces: [piece] });
-  } else if (step.does === 'giveBack') {
-    const { body } = await send(() => attempt.giveBack(sale, transfer));
-    if (body.error) return;
-    expect(body.returns.at(-1).amount).toBeLessThanOrEqual(model.surplus(sale));
-    model.start(sale, 'returns', body.returns.at(-1));
-  } else {
-    // A till that lost a reply sends its request again, however much later.
-    expect((await fromEnd(sent, step.piece)()).status).toBe(200);
-  }
-}
+/** A hold whose collection fails after its deposit is spent, and is approved late. */
+const holdDay = scripted([
+  { does: 'promote', twoPieces: true },
+  { does: 'hold', twoPieces: true },
+  { does: 'deposit', method: 'consignor_balance', till: 1 },
+  { does: 'stopPromotion' },
+  { does: 'collect', doubled: true },
+  { does: 'answer', status: 'declined' },
+  { does: 'cancel', till: 1 },
+  { does: 'collect', method: 'cheque', till: 1 },
+  { does: 'approveLate' },
+  { does: 'repeat', piece: 4 },
+]);
 
 const shown = transfers =>
   transfers.map(({ id, status, amount }) => ({ id, status, amount }));
@@ -137,7 +108,7 @@ const shown = transfers =>
 /** The hard cases that the random days came upon. */
 const reached = new Set();
 
-async function compare({ model, items, tills: [till], ada }) {
+async function compare({ model, items, tills: [till], ada, bea, owner }) {
   const { sales } = await till.read('/sales');
   expect(sales).toHaveLength(model.sales.length);
   for (const expected of model.sales) {
@@ -145,6 +116,7 @@ async function compare({ model, items, tills: [till], ada }) {
     expect(sale).toMatchObject({
       status: expected.status,
       number: expected.number,
+      total: expected.total,
       balance: model.balance(expected),
       toReturn: Math.max(model.surplus(expected), 0),
       refundedTwice: Math.max(-model.surplus(expected), 0),
@@ -154,29 +126,52 @@ async function compare({ model, items, tills: [till], ada }) {
     });
     reached.add(sale.status + (sale.toReturn > 0 ? ', to return' : ''));
     if (sale.refundedTwice > 0) reached.add('refunded twice');
+    if (sale.holdId && sale.payments[0].code)
+      reached.add(`deposit, ${sale.status}`);
+    if (sale.lines.some(line => line.promotion)) reached.add('promoted');
     if (sale.returns.length > 0) reached.add('returned');
     expect(sum(sale.toReturnBy.map(part => part.amount))).toBe(sale.toReturn);
   }
 
   const stock = (await till.read('/items')).items;
   for (const piece of items) {
+    const [status, offSaleReason] = model.stateOf(piece);
     expect(stock.find(item => item.id === piece.id)).toMatchObject({
-      status: model.statusOf(piece),
-      saleId: model.holderOf(piece)?.id ?? null,
+      status,
+      offSaleReason,
+      saleId: model.saleOf(piece)?.id ?? null,
     });
   }
+  expect((await till.read('/holds')).holds.map(hold => hold.id).sort()).toEqual(
+    model.holds.flatMap(hold => (hold.open ? hold.id : [])).sort(),
+  );
 
-  const sold = items.filter(piece => model.statusOf(piece) === 'sold').length;
+  const isPiece = part => items.includes(part);
+  const sold = sum(model.sales.map(sale => model.keptValue(sale, isPiece)));
   const drawer = await till.read('/drawer');
-  expect(drawer.grandTotal).toBe(sold * PRICE);
+  expect(drawer.grandTotal).toBe(sold);
   expect(drawer.expectedCash).toBe(model.net('cash'));
-  expect((await till.read(`/consignors/${ada.id}`)).dueLater).toBe(sold * 600);
+  const { dueLater, toPay } = await till.read(`/consignors/${ada.id}`);
+  expect([dueLater, toPay]).toEqual([sold * 0.6, 0]);
 
-  // Every cent is in a paid sale, in a pending one, or is to be returned.
-  const held = sum(drawer.methods.map(by => by.taken - by.givenBack));
+  // No balance or note is overspent.
+  const purse = (await till.read(`/consignors/${bea.id}`)).toPay;
+  expect(purse).toBe(model.purse);
+  expect(purse).toBeGreaterThanOrEqual(0);
+  for (const { code, balance } of model.notes) {
+    expect(balance).toBeGreaterThanOrEqual(0);
+    expect((await till.read(`/credit-notes/${code}`)).balance).toBe(balance);
+  }
+  const always = { from: '2000-01-01', to: '2999-01-01' };
+  const notes = await creditNoteFigures(server.ctx.db, owner.shop.id, always);
+  expect(notes.outstanding).toBe(sum(model.notes.map(note => note.balance)));
+
+  // Every cent is in a paid or pending sale, a note or a deposit, or is to be returned.
+  const money = drawer.methods.filter(by => by.method !== 'credit_note');
   const waiting = sales.filter(sale => sale.status === 'pending');
-  expect(held).toBe(
-    sold * PRICE +
+  expect(sum(money.map(by => by.taken - by.givenBack))).toBe(
+    sold +
+      notes.outstanding +
       sum(waiting.map(sale => sale.total - sale.balance)) +
       sum(sales.map(sale => sale.toReturn - sale.refundedTwice)),
   );
@@ -198,14 +193,25 @@ it('sells no piece twice and loses no cent, whatever two tills and their devices
       const items = await tills[0].stock(
         ...Array(PIECES).fill(ada.piece(PRICE)),
       );
-      const world = { model: new ShopModel(), tills, ada, items, sent: [] };
+      const bea = await tills[0].consignor(40);
+      const opening = {
+        id: uuid(),
+        kind: 'opening',
+        amount: PURSE,
+        reason: '',
+      };
+      await writeShop(server.ctx, { shopId: owner.shop.id }, write =>
+        adjustBalance(write, bea.id, opening),
+      );
+      const model = new ShopModel(PURSE);
+      const world = { model, owner, tills, ada, bea, items, sent: [] };
       for (const [index, step] of steps.entries()) {
-        await play(world, step);
+        await playStep(world, step);
         if (index % 12 === 11) await compare(world);
       }
       await compare(world);
     }),
-    { numRuns: 25, examples: [[worstDay]] },
+    { numRuns: 25, examples: [[worstDay], [holdDay]] },
   );
   expect([...reached]).toEqual(
     expect.arrayContaining([
@@ -214,6 +220,9 @@ it('sells no piece twice and loses no cent, whatever two tills and their devices
       'refunded',
       'refunded twice',
       'returned',
+      'deposit, paid',
+      'deposit, failed',
+      'promoted',
     ]),
   );
 }, 240_000);

@@ -9,9 +9,11 @@ import type { Session } from '../accounts/sessions';
 import { readShop, toShop } from '../accounts/shops';
 import { readUser } from '../accounts/users';
 import { toConsignor } from '../consignors/consignors';
+import { toHolds } from '../holds/read-holds';
 import { toItem } from '../items/rows';
 import { toLot } from '../lots/rows';
 import { toRegisterLine } from '../police-register/rows';
+import { toPromotion } from '../promotions/read-promotions';
 
 /** Rows have a version each, so a range of versions bounds a page's size. */
 const VERSIONS_PER_PAGE = 4000;
@@ -38,6 +40,8 @@ export async function readChanges(
     registerLines: [],
     consignors: [],
     lots: [],
+    holds: [],
+    promotions: [],
     photos: [],
     shop: toShop(shop, ctx.now()),
     user: await readUser(db, session),
@@ -52,7 +56,14 @@ export async function readChanges(
   // would be missing from it. Such a row simply comes again next time.
   const upTo = more ? reached : Number.MAX_SAFE_INTEGER;
   const changed = <
-    Table extends 'items' | 'registerLines' | 'consignors' | 'lots' | 'photos',
+    Table extends
+      | 'items'
+      | 'registerLines'
+      | 'consignors'
+      | 'lots'
+      | 'holds'
+      | 'promotions'
+      | 'photos',
   >(
     table: Table,
   ) =>
@@ -72,6 +83,8 @@ export async function readChanges(
     registerLines: (await changed('registerLines')).map(toRegisterLine),
     consignors: (await changed('consignors')).map(toConsignor),
     lots: (await changed('lots')).map(toLot),
+    holds: await toHolds(db, shopId, await changed('holds')),
+    promotions: (await changed('promotions')).map(toPromotion),
     photos: (await changed('photos')).map(({ id, descriptor }) => ({
       id,
       descriptor,

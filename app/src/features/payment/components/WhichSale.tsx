@@ -16,7 +16,7 @@ export function WhichSale({ sale }: { sale: Sale }): JSX.Element {
     <Group>
       <Row
         icon="receipt"
-        label={piecesTitle(sale)}
+        label={piecesTitle(i18n, sale)}
         detail={facts(
           i18n.instant(sale.createdAt, timeZone),
           sale.userName,

@@ -11,6 +11,7 @@ import { IconSquare } from '@app/components/Icon/IconSquare';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { THUMBNAIL_SIZE } from '@app/components/Thumbnail/Thumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { methodIcon, methodsUsed, saleBadge } from '../wording';
@@ -25,7 +26,7 @@ export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
   const { timeZone } = useShop();
   return (
     <ItemRow
-      title={piecesTitle(sale)}
+      title={piecesTitle(i18n, sale)}
       facts={[
         formatTime(sale.paidAt ?? sale.createdAt, timeZone),
         sale.number !== null && formatReceiptNumber(sale.number),

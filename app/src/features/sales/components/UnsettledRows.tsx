@@ -4,7 +4,7 @@ import { formatMoney } from '@consign/domain/money/format';
 import {
   settlesAtTill,
   type Unsettled,
-  unsettledLabels,
+  unsettledLabel,
 } from '@consign/domain/sales/unsettled';
 import { facts } from '@consign/domain/text/facts';
 import { formatInstant, formatTime } from '@consign/domain/time/format';
@@ -12,6 +12,7 @@ import { shopDay } from '@consign/domain/time/shop-time';
 
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 /** Money that somebody must see to, each row opening where it is settled. */
@@ -32,7 +33,7 @@ export function UnsettledRows(props: {
           key={saleId + reason}
           icon={reason === 'to_return' ? 'refund' : 'card'}
           iconColor="red"
-          label={unsettledLabels[reason]}
+          label={unsettledLabel(i18n, reason)}
           detail={facts(sale.title, when(sale.createdAt), sale.userName)}
           value={formatMoney(amount)}
           onPress={() =>

@@ -37,7 +37,13 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const piece = cart.pieces.find(({ item }) => item.id === itemId);
   const given = piece ? piece.discount : cart.discount;
-  const start = given && ('amount' in given ? given.amount : given.percent);
+  const start =
+    given &&
+    ('percent' in given
+      ? given.percent
+      : 'amount' in given
+        ? given.amount
+        : null);
 
   const [unit, setUnit] = useState<'percent' | 'amount'>(
     given && 'amount' in given ? 'amount' : 'percent',

@@ -2,10 +2,11 @@ import type { JSX } from 'react';
 
 import { formatMoney } from '@consign/domain/money/format';
 import { listUnsettled } from '@consign/domain/sales/routes';
-import { unsettledLabels } from '@consign/domain/sales/unsettled';
+import { unsettledLabel } from '@consign/domain/sales/unsettled';
 
 import { useApi } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
@@ -56,7 +57,7 @@ export function TillNotice(): JSX.Element | null {
     <Banner
       flush
       icon="refund"
-      message={`${unsettledLabels[urgent.reason]}: ${formatMoney(urgent.amount)}`}
+      message={`${unsettledLabel(i18n, urgent.reason)}: ${formatMoney(urgent.amount)}`}
       action={{
         label: 'Open',
         onPress: () => go('Payment', { saleId: urgent.saleId }),
