@@ -90,7 +90,7 @@ export function ScreenSlot(props: Props): JSX.Element | null {
       reachesBottom: wide || !navigation.getParent(),
     };
   }, [below, entry, navigation, wide]);
-  if (left && !entry.keepsDraft) return null;
+  if (left) return null;
   return (
     <Layer seenThrough={entry.modal && wide}>
       <FrameContext value={frame}>

@@ -9,8 +9,6 @@ interface Entry<Name extends ScreenName> {
   title: () => string;
   /** A card over the tabs. Otherwise it is pushed, and keeps the tabs or sidebar. */
   modal?: boolean;
-  /** Holds typed text, so it stays open while another sidebar entry is used. */
-  keepsDraft?: boolean;
   /** `() => import('./screens/SaleScreen').then(file => file.SaleScreen)` */
   load: () => Promise<ComponentType<ScreenProps<Name>>>;
 }

@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import * as cardDevices from '@app/features/card-devices/slice';
+import * as drawer from '@app/features/drawer/slice';
 import * as find from '@app/features/find/slice';
 import * as labels from '@app/features/labels/slice';
 import * as payment from '@app/features/payment/slice';
@@ -20,6 +21,7 @@ import * as till from '@app/features/till/slice';
 /** These belong to the open shop, and start afresh in another. */
 const shopReducers = {
   cardDevices: cardDevices.cardDevicesSlice.reducer,
+  drawer: drawer.drawerSlice.reducer,
   find: find.findSlice.reducer,
   labels: labels.labelsSlice.reducer,
   payment: payment.paymentSlice.reducer,
@@ -33,6 +35,7 @@ export type ShopSlice = keyof typeof shopReducers;
 /** The fields of each slice that the device keeps between launches. */
 export const savedKeys: Record<ShopSlice, readonly string[]> = {
   cardDevices: cardDevices.savedKeys,
+  drawer: drawer.savedKeys,
   find: find.savedKeys,
   labels: labels.savedKeys,
   payment: payment.savedKeys,

@@ -46,10 +46,7 @@ export const denominations = [
   50_000, 20_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1,
 ];
 
-export const pileSize = z
-  .int('Enter a whole number')
-  .min(0)
-  .max(99_999, 'That is too many');
+export const pileSize = z.int().min(0).max(99_999);
 
 const cashCount = z
   .array(
@@ -86,7 +83,7 @@ export type RegisterClose = z.infer<typeof registerClose>;
 export const cashMoveRequest = z.object({
   id,
   kind: z.enum(['in', 'out']),
-  amount: cents.min(1, 'Must be above 0'),
+  amount: cents.positive(),
   reason: requiredText(200),
 });
 export type CashMoveRequest = z.infer<typeof cashMoveRequest>;
@@ -101,6 +98,8 @@ export const closeRequest = z
     floatLeft: cents.nullish(),
     /** What the screen showed. The close is refused if cash has moved since. */
     expectedCash: z.int().optional(),
+    /** Of the report that was counted. The close is refused if someone has closed it since. */
+    seq: z.int().optional(),
     note: text(500).optional(),
   })
   .refine(
@@ -108,11 +107,11 @@ export const closeRequest = z
       !count?.length || countTotal(count) === countedCash,
     {
       path: ['countedCash'],
-      message: 'The notes and coins do not add up to this',
+      message: /* i18n */ 'The notes and coins do not add up to this',
     },
   )
   .refine(({ floatLeft, countedCash }) => (floatLeft ?? 0) <= countedCash, {
     path: ['floatLeft'],
-    message: 'Cannot be more than the counted cash',
+    message: /* i18n */ 'Cannot be more than the counted cash',
   });
 export type CloseRequest = z.infer<typeof closeRequest>;

@@ -6,7 +6,6 @@ export const drawerScreens: ScreenList = [
     name: 'CloseRegister',
     path: 'close-register',
     title: () => i18n.t('Close register'),
-    keepsDraft: true,
     load: () =>
       import('./screens/CloseRegisterScreen').then(
         file => file.CloseRegisterScreen,

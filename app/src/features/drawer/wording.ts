@@ -1,19 +1,18 @@
 import { drawerWords } from '@consign/documents/drawer/words';
-import { formatMoney } from '@consign/domain/money/format';
 
+import { i18n } from '@app/language/i18n';
 import type { Tone } from '@app/theme/colors';
 
-/** Screens use the printed report's words, so that the two read alike. */
-export const words = drawerWords('en');
+export const words = (): ReturnType<typeof drawerWords> => drawerWords(i18n);
 
 /** As the props of a row's value. */
 export function shownDifference(difference: number): {
   value: string;
   valueTone: Tone;
 } {
-  if (difference === 0) return { value: 'Exact', valueTone: 'success' };
-  const amount = formatMoney(Math.abs(difference));
+  if (difference === 0) return { value: i18n.t('Exact'), valueTone: 'success' };
+  const amount = i18n.money(Math.abs(difference));
   return difference < 0
-    ? { value: `${amount} short`, valueTone: 'danger' }
-    : { value: `${amount} over`, valueTone: 'warning' };
+    ? { value: i18n.t('{amount} short', { amount }), valueTone: 'danger' }
+    : { value: i18n.t('{amount} over', { amount }), valueTone: 'warning' };
 }

@@ -3,7 +3,8 @@ import type {
   DrawerReport,
   RegisterClose,
 } from '@consign/domain/drawer/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import { translatorFor } from '@consign/domain/language/translators';
+import { methodName } from '@consign/domain/sales/methods';
 
 import { documentTime, type Letterhead } from '../letterhead';
 import { line, pair, rule, shopSlip, type Slip } from '../slip/slip';
@@ -13,8 +14,9 @@ import { drawerWords } from './words';
 const BOLD = { bold: true };
 
 function reportBlocks(report: DrawerReport, shop: Letterhead) {
-  const words = drawerWords(shop.language);
-  const money = (cents: number) => formatMoney(cents, shop.language);
+  const i18n = translatorFor(shop.language);
+  const words = drawerWords(i18n);
+  const { money } = i18n;
   const movesOf = (kind: string) =>
     report.moves
       .filter(move => move.kind === kind)
@@ -29,7 +31,7 @@ function reportBlocks(report: DrawerReport, shop: Letterhead) {
     pair(words.grandTotal, money(report.grandTotal)),
     ...(report.methods.length > 0 ? [rule, line(words.byMethod, BOLD)] : []),
     ...report.methods.map(({ method, taken, givenBack }) =>
-      pair(words.methods[method], money(taken - givenBack)),
+      pair(methodName(i18n, method), money(taken - givenBack)),
     ),
     rule,
     ...cashLines(report).flatMap(({ kind, amount }) => [
@@ -41,7 +43,7 @@ function reportBlocks(report: DrawerReport, shop: Letterhead) {
 }
 
 function opening({ openedAt }: DrawerReport, shop: Letterhead) {
-  const { opened } = drawerWords(shop.language);
+  const { opened } = drawerWords(translatorFor(shop.language));
   return openedAt ? [pair(opened, documentTime(openedAt, shop))] : [];
 }
 
@@ -51,7 +53,7 @@ export function runningReportSlip(
   shop: Letterhead,
   now: string,
 ): Slip {
-  const words = drawerWords(shop.language);
+  const words = drawerWords(translatorFor(shop.language));
   return shopSlip(shop, words.runningReport, [
     ...opening(report, shop),
     pair(words.printed, documentTime(now, shop)),
@@ -60,8 +62,9 @@ export function runningReportSlip(
 }
 
 export function dayReportSlip(close: RegisterClose, shop: Letterhead): Slip {
-  const words = drawerWords(shop.language);
-  const money = (cents: number) => formatMoney(cents, shop.language);
+  const i18n = translatorFor(shop.language);
+  const words = drawerWords(i18n);
+  const { money } = i18n;
   const { report, unsettledCount, note } = close;
   return shopSlip(shop, `${words.dayReport} ${report.seq}`, [
     ...opening(report, shop),

@@ -1,10 +1,10 @@
 import { conflict } from '@consign/domain/api/refusal';
+import { drawerReasons } from '@consign/domain/drawer/reasons';
 import { usualFloatLeft } from '@consign/domain/drawer/rules';
 import type {
   CloseRequest,
   RegisterClose,
 } from '@consign/domain/drawer/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -35,6 +35,30 @@ export async function readCloses(
   return rows.map(row => JSON.parse(row.closeRecord) as RegisterClose);
 }
 
+/** Two tills count one drawer. The second's close would show the day's takings as a surplus. */
+async function checkNotJustClosed(
+  { db, shop }: ShopWrite,
+  { seq, expectedCash }: CloseRequest,
+) {
+  const [last] = await readCloses(db, shop.id, {});
+  if (!last) return;
+  const countedThatOne =
+    seq === undefined
+      ? !shop.openDrawerId &&
+        (expectedCash ?? last.floatLeft) !== last.floatLeft
+      : seq <= last.report.seq;
+  if (!countedThatOne) return;
+  throw conflict(
+    'already_closed',
+    drawerReasons.alreadyClosed({
+      name: last.userName,
+      at: last.closedAt,
+      timeZone: shop.timeZone,
+    }),
+    { closeId: last.id },
+  );
+}
+
 export async function closeRegister(
   write: ShopWrite,
   request: CloseRequest,
@@ -44,13 +68,14 @@ export async function closeRegister(
   const [known] = await readCloses(db, shopId, { id });
   if (known) return known;
 
+  await checkNotJustClosed(write, request);
   const drawerId = await openDrawer(write);
   const report = await runningReport(db, write.shop);
   const { expectedCash } = report;
   if (expectedCash !== (request.expectedCash ?? expectedCash)) {
     throw conflict(
       'drawer_changed',
-      `Cash moved while you were counting. ${formatMoney(expectedCash)} is now expected: check your count and close again.`,
+      drawerReasons.cashMoved({ expected: expectedCash }),
       { expectedCash },
     );
   }

@@ -89,15 +89,14 @@ it('refuses a count that does not add up, or that a sale overtook', async () => 
   });
 });
 
-it('asks to be closed only after cash has moved', async () => {
+it('asks to be closed once money was taken, by card alone too', async () => {
   const { till, unclosed } = await openShop();
-  const card = pay('tap');
-  await till.answer(await till.sell(await till.stock(900), card), card, 'paid');
   await till.sell(await till.stock(0));
   expect(await unclosed()).toBeNull();
-  await till.sell(await till.stock(500));
+  const card = pay('tap');
+  await till.answer(await till.sell(await till.stock(900), card), card, 'paid');
   expect(await unclosed()).toBe((await till.read('/drawer')).openedAt);
-  await till.close(500);
+  await till.close(0);
   expect(await unclosed()).toBeNull();
 });
 
@@ -110,4 +109,39 @@ it('lets staff set the float only before cash has moved', async () => {
     '403 forbidden',
   );
   expect(await till.expectedCash()).toBe(5500);
+});
+
+it('tells the second of two tills who has just closed, and saves no surplus', async () => {
+  const { owner, till } = await openShop();
+  await ok(owner.patch('/me', { name: 'Inès' }));
+  await till.sell(await till.stock(7000));
+  const counted = { seq: 1, expectedCash: 7000 };
+  await till.close(7000, counted);
+  // The second screen may have refreshed, and an older app sends no seq.
+  for (const seen of [
+    counted,
+    { seq: 1, expectedCash: 0 },
+    { expectedCash: 7000 },
+  ]) {
+    const { error } = (await till.attempt.close(7000, seen)).body;
+    expect(error.code).toBe('already_closed');
+    expect(error.message).toMatch(/^Inès closed the register on /);
+  }
+  expect((await till.read('/register-closes')).closes).toHaveLength(1);
+  expect(await till.close(0, { seq: 2 })).toMatchObject({ difference: 0 });
+});
+
+it('refuses to take out more than the drawer holds', async () => {
+  const { owner, till } = await openShop();
+  await till.sell(await till.stock(7000));
+  const takeOut = (amount, id = uuid()) =>
+    owner.post('/drawer/moves', { id, kind: 'out', amount, reason: 'Bank' });
+  expect((await takeOut(125_000)).body.error).toMatchObject({
+    code: 'too_little_cash',
+    message: expect.stringContaining('only €70.00'),
+  });
+  const id = uuid();
+  await ok(takeOut(7000, id));
+  await ok(takeOut(7000, id));
+  expect(await till.expectedCash()).toBe(0);
 });

@@ -1,4 +1,5 @@
 import { notFound } from '@consign/domain/api/refusal';
+import { drawerReasons } from '@consign/domain/drawer/reasons';
 import * as routes from '@consign/domain/drawer/routes';
 
 import { writeShop } from '../../db/shop-write';
@@ -43,7 +44,7 @@ export const drawerFeature: Feature = {
 
     api.handle(routes.getClose, async ({ session, params }) => {
       const [close] = await readCloses(ctx.db, session.shopId, params);
-      if (!close) throw notFound('register close');
+      if (!close) throw notFound(drawerReasons.closeNotFound());
       return close;
     });
   },

@@ -1,5 +1,6 @@
 import { userLabel } from '@consign/domain/accounts/schemas';
-import { forbidden } from '@consign/domain/api/refusal';
+import { conflict, forbidden } from '@consign/domain/api/refusal';
+import { drawerReasons } from '@consign/domain/drawer/reasons';
 import type { CashMove, CashMoveRequest } from '@consign/domain/drawer/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
@@ -7,7 +8,8 @@ import { readUser } from '../accounts/users';
 import { appendToJournal } from '../journal/append';
 
 import { currentDrawer, openDrawer } from './open';
-import { unclosedSince } from './todo';
+import { runningReport } from './report';
+import { cashHasMoved } from './todo';
 
 export async function writerName(write: ShopWrite): Promise<string> {
   const { db, shopId, userId } = write;
@@ -25,6 +27,14 @@ async function addMove(
     .where('id', '=', move.id)
     .executeTakeFirst();
   if (known) return;
+  if (move.kind === 'out') {
+    const expected = (await runningReport(write.db, write.shop)).expectedCash;
+    if (-move.amount > expected)
+      throw conflict(
+        'too_little_cash',
+        drawerReasons.tooLittleCash({ expected }),
+      );
+  }
   write.nextVersion();
   const drawerId = await openDrawer(write);
   const userName = await writerName(write);
@@ -56,10 +66,8 @@ export async function setFloat(
 ): Promise<void> {
   const { openingFloat } = await currentDrawer(write.db, write.shop);
   if (amount === openingFloat) return;
-  if (!byOwner && (await unclosedSince(write.db, write.shopId))) {
-    throw forbidden(
-      'Cash has moved since the drawer opened, so only the owner can change the float. Use Cash in or Cash out.',
-    );
+  if (!byOwner && (await cashHasMoved(write.db, write.shopId))) {
+    throw forbidden(drawerReasons.floatIsOwners());
   }
   write.nextVersion();
   const id = await openDrawer(write);

@@ -1,9 +1,16 @@
+import {
+  methodsCountedIn,
+  type PaymentMethod,
+  paymentMethod,
+} from '@consign/domain/sales/methods';
+
 import type { Db } from '../../db/tables';
 
-/** When the open drawer opened, if cash has moved in it since; otherwise null. */
-export async function unclosedSince(
+/** When the open drawer opened, if it has since had a cash move or money by one of these methods. */
+async function usedSince(
   db: Db,
   shopId: string,
+  methods: PaymentMethod[],
 ): Promise<string | null> {
   const drawer = await db
     .selectFrom('shops')
@@ -21,7 +28,7 @@ export async function unclosedSince(
             .select('p.method')
             .whereRef('p.shopId', '=', 'd.shopId')
             .whereRef('p.drawerId', '=', 'd.id')
-            .where('p.method', '=', 'cash')
+            .where('p.method', 'in', methods)
             .where('p.amount', '>', 0),
         ),
         exists(
@@ -35,3 +42,10 @@ export async function unclosedSince(
     .executeTakeFirst();
   return drawer?.openedAt ?? null;
 }
+
+/** Null while there is nothing to close. A day of card sales alone needs its report too. */
+export const unclosedSince = (db: Db, shopId: string): Promise<string | null> =>
+  usedSince(db, shopId, paymentMethod.options);
+
+export const cashHasMoved = async (db: Db, shopId: string): Promise<boolean> =>
+  (await usedSince(db, shopId, methodsCountedIn('drawer'))) !== null;

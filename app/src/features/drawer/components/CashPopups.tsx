@@ -15,14 +15,10 @@ import { AmountField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
 import { openCashDrawer } from '@app/features/receipts/cash-drawer';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch } from '@app/store/hooks';
 
 import { words } from '../wording';
-
-const examples = {
-  in: 'Coins from the bank',
-  out: 'Stamps, or a bank deposit',
-};
 
 export function CashMovePopup(props: {
   kind: CashMoveRequest['kind'];
@@ -30,7 +26,14 @@ export function CashMovePopup(props: {
 }): JSX.Element {
   const { kind, onClose } = props;
   const [id] = useState(newId);
-  const { mutateAsync } = useApiMutation(moveCash);
+  const { mutateAsync } = useApiMutation(moveCash, {
+    name({ body }) {
+      const amount = i18n.money(body.amount);
+      return kind === 'in'
+        ? i18n.t('Cash in of {amount}', { amount })
+        : i18n.t('Cash out of {amount}', { amount });
+    },
+  });
   const dispatch = useAppDispatch();
   const form = useForm({
     resolver: zodResolver(cashMoveRequest),
@@ -45,23 +48,31 @@ export function CashMovePopup(props: {
   return (
     <FormPopup
       form={form}
-      title={words.cash[kind]}
+      title={words().cash[kind]}
       onSubmit={save}
       onClose={onClose}
     >
-      <Group footer="It changes the expected cash, and is not a sale or a refund.">
+      <Group
+        footer={i18n.t(
+          'It changes the expected cash, and is not a sale or a refund.',
+        )}
+      >
         <AmountField
           control={form.control}
           name="amount"
-          label="Amount"
+          label={i18n.t('Amount')}
           autoFocus
           onSubmitEditing={() => form.setFocus('reason')}
         />
         <TextField
           control={form.control}
           name="reason"
-          label="Reason"
-          placeholder={examples[kind]}
+          label={i18n.t('Reason')}
+          placeholder={
+            kind === 'in'
+              ? i18n.t('Coins from the bank')
+              : i18n.t('Stamps, or a bank deposit')
+          }
         />
       </Group>
     </FormPopup>
@@ -73,7 +84,10 @@ export function FloatPopup(props: {
   onClose: () => void;
 }): JSX.Element {
   const { amount, onClose } = props;
-  const { mutateAsync } = useApiMutation(setFloat);
+  const { mutateAsync } = useApiMutation(setFloat, {
+    name: ({ body }) =>
+      i18n.t('Opening float of {amount}', { amount: i18n.money(body.amount) }),
+  });
   const form = useForm({
     resolver: zodResolver(setFloat.body),
     defaultValues: { amount },
@@ -81,15 +95,19 @@ export function FloatPopup(props: {
   return (
     <FormPopup
       form={form}
-      title={words.cash.float}
+      title={words().cash.float}
       onSubmit={body => mutateAsync({ body })}
       onClose={onClose}
     >
-      <Group footer="The cash that was in the drawer before the first sale.">
+      <Group
+        footer={i18n.t(
+          'The cash that was in the drawer before the first sale.',
+        )}
+      >
         <AmountField
           control={form.control}
           name="amount"
-          label="Amount"
+          label={i18n.t('Amount')}
           autoFocus
         />
       </Group>

@@ -8,11 +8,12 @@ import {
   countTotal,
   type DrawerReport,
 } from '@consign/domain/drawer/schemas';
-import { decimalAmount, formatMoney } from '@consign/domain/money/format';
 
 import { AmountField, TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
+import { amountFieldText } from '@app/components/Input/NumberRow';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 import { shownDifference, words } from '../wording';
 
@@ -49,16 +50,22 @@ export function CountGroup({ form, report }: Props): JSX.Element {
 
   return (
     <Group
-      caption="Your count"
+      caption={i18n.t('Your count')}
       footer={
         known && toRemove > 0
-          ? `Take ${formatMoney(toRemove)} out of the drawer once it is closed.`
+          ? i18n.t('Take {amount} out of the drawer once it is closed.', {
+              amount: i18n.money(toRemove),
+            })
           : undefined
       }
     >
-      <AmountField control={control} name="countedCash" label={words.counted} />
+      <AmountField
+        control={control}
+        name="countedCash"
+        label={words().counted}
+      />
       <Row
-        label="Count by notes and coins"
+        label={i18n.t('Count by notes and coins')}
         tone="tint"
         onPress={() => setCounting(true)}
       />
@@ -66,16 +73,20 @@ export function CountGroup({ form, report }: Props): JSX.Element {
         <>
           <Row
             bold
-            label={words.difference}
+            label={words().difference}
             {...shownDifference(countedCash - report.expectedCash)}
           />
           <AmountField
             control={control}
             name="floatLeft"
-            label="Leave in the drawer as the next float"
-            placeholder={decimalAmount(usual)}
+            label={i18n.t('Leave in the drawer as the next float')}
+            placeholder={amountFieldText(usual)}
           />
-          <TextField control={control} name="note" label="Note (optional)" />
+          <TextField
+            control={control}
+            name="note"
+            label={i18n.t('Note (optional)')}
+          />
         </>
       )}
       {counting && (

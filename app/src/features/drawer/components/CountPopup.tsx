@@ -7,22 +7,30 @@ import {
   denominations,
   pileSize,
 } from '@consign/domain/drawer/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 
 import { Group } from '@app/components/Group/Group';
 import { NumberRow } from '@app/components/Input/NumberRow';
 import { Popup } from '@app/components/Modal/Popup';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 
 const SMALLEST_NOTE = 500;
 
-const sections = {
-  Notes: denominations.filter(value => value >= SMALLEST_NOTE),
-  Coins: denominations.filter(value => value < SMALLEST_NOTE),
-};
+const sections = () => [
+  {
+    caption: i18n.t({ id: 'Notes (banknotes)', message: 'Notes' }),
+    values: denominations.filter(value => value >= SMALLEST_NOTE),
+  },
+  {
+    caption: i18n.t('Coins'),
+    values: denominations.filter(value => value < SMALLEST_NOTE),
+  },
+];
 
 const nameOf = (value: number) =>
-  value < 100 ? `${value} cent` : `€${value / 100}`;
+  value < 100
+    ? i18n.t('{count} cent', { count: value })
+    : i18n.t('€{count}', { count: value / 100 });
 
 interface Props {
   count: CashCount;
@@ -50,18 +58,20 @@ export function CountPopup({ count, onDone, onClose }: Props): JSX.Element {
 
   return (
     <Popup
-      title="Notes and coins"
-      saveLabel="Done"
+      title={i18n.t('Notes and coins')}
+      saveLabel={i18n.t('Done')}
       dirty={typed.size > 0}
       onSave={save}
       onClose={onClose}
       bottom={
         <Text variant="headline" centered aria-live="polite">
-          {formatMoney(countTotal(piles))} counted
+          {i18n.t('{amount} counted', {
+            amount: i18n.money(countTotal(piles)),
+          })}
         </Text>
       }
     >
-      {Object.entries(sections).map(([caption, values]) => (
+      {sections().map(({ caption, values }) => (
         <Group key={caption} caption={caption}>
           <View style={styles.grid}>
             {values.map(value => (

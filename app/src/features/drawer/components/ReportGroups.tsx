@@ -2,14 +2,14 @@ import type { JSX } from 'react';
 
 import { cashLines } from '@consign/domain/drawer/rules';
 import type { DrawerReport } from '@consign/domain/drawer/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import { methodName } from '@consign/domain/sales/methods';
 import { facts } from '@consign/domain/text/facts';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { methodIcon } from '@app/features/sales/wording';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 
 import { words } from '../wording';
 
@@ -23,22 +23,24 @@ export function CashGroup({
 }: Props & { onFloat?: () => void }): JSX.Element {
   const { timeZone } = useShop();
   const caption = report.openedAt
-    ? `Cash since ${formatInstant(report.openedAt, timeZone)}`
-    : 'Cash in the drawer';
+    ? i18n.t('Cash since {time}', {
+        time: i18n.instant(report.openedAt, timeZone),
+      })
+    : i18n.t('Cash in the drawer');
   return (
     <Group caption={caption}>
       {cashLines(report).map(({ kind, amount }) => (
         <Row
           key={kind}
-          label={words.cash[kind]}
-          value={formatMoney(amount)}
+          label={words().cash[kind]}
+          value={i18n.money(amount)}
           onPress={kind === 'float' ? onFloat : undefined}
         />
       ))}
       <Row
         bold
-        label={words.expected}
-        value={formatMoney(report.expectedCash)}
+        label={words().expected}
+        value={i18n.money(report.expectedCash)}
       />
     </Group>
   );
@@ -50,53 +52,58 @@ export function ActivityGroups({ report }: Props): JSX.Element {
   const { salesCount, sales, refunds, vat, methods, moves } = report;
   return (
     <>
-      <Group caption={words.sales}>
-        <Row label={words.salesCount} value={String(salesCount)} />
+      <Group caption={words().sales}>
+        <Row label={words().salesCount} value={String(salesCount)} />
         {refunds > 0 && (
           <>
-            <Row label={words.sales} value={formatMoney(sales)} />
-            <Row label={words.refunds} value={formatMoney(-refunds)} />
+            <Row label={words().sales} value={i18n.money(sales)} />
+            <Row label={words().refunds} value={i18n.money(-refunds)} />
           </>
         )}
         <Row
           bold
-          label={refunds > 0 ? words.net : words.sales}
-          detail={`With ${formatMoney(vat)} of VAT`}
-          value={formatMoney(sales - refunds)}
+          label={refunds > 0 ? words().net : words().sales}
+          detail={i18n.t('With {amount} of VAT', { amount: i18n.money(vat) })}
+          value={i18n.money(sales - refunds)}
         />
       </Group>
       {methods.length > 0 && (
         <Group
-          caption="By method"
-          footer="Each card total should match that device’s own report."
+          caption={i18n.t('By method')}
+          footer={i18n.t(
+            'Each card total should match that device’s own report.',
+          )}
         >
           {methods.map(({ method, taken, givenBack }) => (
             <Row
               key={method}
               icon={methodIcon(method)}
-              label={words.methods[method]}
+              label={methodName(i18n, method)}
               detail={
                 givenBack > 0
-                  ? `${formatMoney(taken)} taken, ${formatMoney(givenBack)} given back`
+                  ? i18n.t('{taken} taken, {givenBack} given back', {
+                      taken: i18n.money(taken),
+                      givenBack: i18n.money(givenBack),
+                    })
                   : undefined
               }
-              value={formatMoney(taken - givenBack)}
+              value={i18n.money(taken - givenBack)}
             />
           ))}
         </Group>
       )}
       {moves.length > 0 && (
-        <Group caption="Cash in and out">
+        <Group caption={i18n.t('Cash in and out')}>
           {moves.map(move => (
             <Row
               key={move.id}
               icon={move.amount > 0 ? 'cashIn' : 'cashOut'}
               label={move.reason}
               detail={facts(
-                formatInstant(move.createdAt, timeZone),
+                i18n.instant(move.createdAt, timeZone),
                 move.userName,
               )}
-              value={formatMoney(move.amount)}
+              value={i18n.money(move.amount)}
             />
           ))}
         </Group>

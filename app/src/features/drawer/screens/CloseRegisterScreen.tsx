@@ -1,8 +1,9 @@
 import { type JSX, useState } from 'react';
-import { usePreventRemove } from '@react-navigation/native';
 
 import { runningReportSlip } from '@consign/documents/drawer/day-report';
+import { drawerReasons } from '@consign/domain/drawer/reasons';
 import { getDrawer } from '@consign/domain/drawer/routes';
+import { explain } from '@consign/domain/language/reason';
 import { listUnsettled } from '@consign/domain/sales/routes';
 
 import { useApi } from '@app/api/hooks';
@@ -13,7 +14,6 @@ import { ButtonRow } from '@app/components/Button/ButtonRow';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
-import { confirmDiscard } from '@app/components/Modal/useSaving';
 import { Row } from '@app/components/Row/Row';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
@@ -21,31 +21,28 @@ import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
 import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
-import type { ScreenProps } from '@app/navigation/params';
 
 import { CashMovePopup, FloatPopup } from '../components/CashPopups';
 import { CountGroup } from '../components/CountGroup';
 import { ActivityGroups, CashGroup } from '../components/ReportGroups';
 import { useCloseForm } from '../hooks/useCloseForm';
+import { words } from '../wording';
 
-export function CloseRegisterScreen({
-  navigation,
-}: ScreenProps<'CloseRegister'>): JSX.Element {
+export function CloseRegisterScreen(): JSX.Element {
   const shop = useShop();
   const online = useOnline();
   const twoPanes = useSidePane();
   const drawer = useApi(getDrawer);
   const unsettled = useApi(listUnsettled).data?.unsettled ?? [];
-  const { form, close, closing } = useCloseForm(drawer.data, unsettled.length);
+  const { form, close, closing, overtakenBy } = useCloseForm(
+    drawer.data,
+    unsettled.length,
+  );
   const { print, printing, problem } = usePrintSlip();
   const [popup, setPopup] = useState<'in' | 'out' | 'float' | null>(null);
   const closePopup = () => setPopup(null);
-
-  const started = Number.isInteger(form.watch('countedCash'));
-  usePreventRemove(started, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
 
   const printReport = () =>
     drawer.data &&
@@ -54,12 +51,38 @@ export function CloseRegisterScreen({
   const bottom = (
     <>
       {problem && <Banner flush message={problem} />}
+      {overtakenBy && (
+        <Banner
+          flush
+          tone="tint"
+          icon="locked"
+          message={explain(
+            i18n,
+            drawerReasons.alreadyClosed({
+              name: overtakenBy.userName,
+              at: overtakenBy.closedAt,
+              timeZone: shop.timeZone,
+            }),
+          )}
+          action={{
+            label: words().dayReport,
+            onPress: () => go('DayReport', { id: overtakenBy.id }),
+          }}
+        />
+      )}
       {!online && (
-        <Banner flush icon="offline" message="Closing needs a connection" />
+        <Banner
+          flush
+          icon="offline"
+          message={i18n.t('Closing needs a connection')}
+        />
       )}
       <BottomBar>
         <Button
-          label="Close register"
+          label={i18n.t({
+            id: 'Close register (verb)',
+            message: 'Close register',
+          })}
           disabled={!online || !drawer.data}
           busy={closing}
           onPress={close}
@@ -77,7 +100,7 @@ export function CloseRegisterScreen({
       actions={[
         {
           icon: 'print',
-          label: 'Print the running report',
+          label: i18n.t('Print the running report'),
           disabled: printing || !drawer.data,
           onPress: printReport,
         },
@@ -87,7 +110,7 @@ export function CloseRegisterScreen({
         {report => (
           <>
             {unsettled.length > 0 && (
-              <Group caption="Settle before closing">
+              <Group caption={i18n.t('Settle before closing')}>
                 <UnsettledRows unsettled={unsettled} />
               </Group>
             )}
@@ -97,13 +120,16 @@ export function CloseRegisterScreen({
                 <Button
                   kind="secondary"
                   icon="cashIn"
-                  label="Cash in"
+                  label={i18n.t({ id: 'Cash in (button)', message: 'Cash in' })}
                   onPress={() => setPopup('in')}
                 />
                 <Button
                   kind="secondary"
                   icon="cashOut"
-                  label="Cash out"
+                  label={i18n.t({
+                    id: 'Cash out (button)',
+                    message: 'Cash out',
+                  })}
                   onPress={() => setPopup('out')}
                 />
               </ButtonRow>
@@ -111,8 +137,14 @@ export function CloseRegisterScreen({
             {!twoPanes && count}
             <ActivityGroups report={report} />
             <Group>
-              <Row label="Past closes" onPress={() => go('PastCloses')} />
-              <Row label="Sales journal" onPress={() => go('Journal')} />
+              <Row
+                label={i18n.t('Past closes')}
+                onPress={() => go('PastCloses')}
+              />
+              <Row
+                label={i18n.t('Sales journal')}
+                onPress={() => go('Journal')}
+              />
             </Group>
             {popup === 'float' ? (
               <FloatPopup amount={report.openingFloat} onClose={closePopup} />

@@ -3,8 +3,6 @@ import type { JSX } from 'react';
 import { dayReportSlip } from '@consign/documents/drawer/day-report';
 import { getClose } from '@consign/domain/drawer/routes';
 import type { RegisterClose } from '@consign/domain/drawer/schemas';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatInstant } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
@@ -17,6 +15,7 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -41,7 +40,7 @@ export function DayReportScreen({
       <BottomBar>
         <Button
           icon="print"
-          label="Print day report"
+          label={i18n.t('Print day report')}
           busy={printing}
           onPress={() => print(dayReportSlip(data, shop))}
         />
@@ -50,7 +49,7 @@ export function DayReportScreen({
   );
   return (
     <Screen
-      title={data && `${words.dayReport} ${data.report.seq}`}
+      title={data && `${words().dayReport} ${data.report.seq}`}
       bottom={bottom}
     >
       <Loaded query={query}>
@@ -59,29 +58,32 @@ export function DayReportScreen({
             <Banner
               tone="success"
               icon="locked"
-              message={`Register closed on ${formatInstant(close.closedAt, shop.timeZone)}, by ${close.userName}.`}
+              message={i18n.t('Register closed on {time}, by {name}.', {
+                time: i18n.instant(close.closedAt, shop.timeZone),
+                name: close.userName,
+              })}
             />
-            <Group caption="The count" footer={close.note}>
+            <Group caption={i18n.t('The count')} footer={close.note}>
               <Row
-                label={words.counted}
-                value={formatMoney(close.countedCash)}
+                label={words().counted}
+                value={i18n.money(close.countedCash)}
               />
               <Row
                 bold
-                label={words.difference}
+                label={words().difference}
                 {...shownDifference(close.difference)}
               />
               <Row
-                label={words.floatLeft}
-                value={formatMoney(close.floatLeft)}
+                label={words().floatLeft}
+                value={i18n.money(close.floatLeft)}
               />
               <Row
-                label="Taken out of the drawer"
-                value={formatMoney(close.countedCash - close.floatLeft)}
+                label={i18n.t('Taken out of the drawer')}
+                value={i18n.money(close.countedCash - close.floatLeft)}
               />
               {close.unsettledCount > 0 && (
                 <Row
-                  label={words.unsettled}
+                  label={words().unsettled}
                   value={String(close.unsettledCount)}
                 />
               )}
@@ -90,7 +92,7 @@ export function DayReportScreen({
             <ActivityGroups report={close.report} />
             <Group>
               <Row
-                label="See the sales"
+                label={i18n.t('See the sales')}
                 onPress={() => go('Sales', daysOf(close, shop.timeZone))}
               />
             </Group>

@@ -1,16 +1,14 @@
 import { type JSX, useState } from 'react';
 
 import { listCloses } from '@consign/domain/drawer/routes';
-import { formatMoney } from '@consign/domain/money/format';
 import { facts } from '@consign/domain/text/facts';
-import { counted } from '@consign/domain/text/words';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
 import { LongList } from '@app/components/LongList/LongList';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 import { shownDifference } from '../wording';
@@ -35,10 +33,12 @@ export function PastClosesScreen(): JSX.Element {
         keyOf={close => close.id}
         renderRow={({ id, closedAt, userName, difference, report }) => (
           <Row
-            label={formatInstant(closedAt, timeZone)}
+            label={i18n.instant(closedAt, timeZone)}
             detail={facts(
-              counted(report.salesCount, 'sale'),
-              formatMoney(report.sales - report.refunds),
+              i18n.t('{count, plural, one {# sale} other {# sales}}', {
+                count: report.salesCount,
+              }),
+              i18n.money(report.sales - report.refunds),
               userName,
             )}
             {...shownDifference(difference)}
@@ -47,13 +47,14 @@ export function PastClosesScreen(): JSX.Element {
         )}
         empty={{
           icon: 'closeRegister',
-          title: 'No closes yet',
-          message:
+          title: i18n.t('No closes yet'),
+          message: i18n.t(
             'Count the cash and close the register at the end of the day.',
+          ),
         }}
         footer={
           closes?.length === MOST
-            ? 'Older closes are in the accountant’s export.'
+            ? i18n.t('Older closes are in the accountant’s export.')
             : undefined
         }
         onEndReached={() => closes?.length === FIRST && setLimit(MOST)}
