@@ -1,7 +1,14 @@
+import { codeForms, codeStarts } from '@consign/domain/items/code-forms';
 import type { Item, ItemStatus } from '@consign/domain/items/schemas';
-import { searchWords } from '@consign/domain/text/words';
+import {
+  nameTerms,
+  searchReadings,
+  type SearchTerm,
+  SHORTEST_NAME,
+} from '@consign/domain/text/search-terms';
 
 import { LIST, selectRecords, type Sql, type SqlValue } from './database';
+import type { Clause } from './record-source';
 
 /** `clauses` is the SQL that follows `FROM items`. */
 export const selectItems = (
@@ -35,37 +42,78 @@ export async function findItemByCode(
 ): Promise<Item | null> {
   const [item] = await selectRecords<Item>(
     db,
-    `WITH RECURSIVE found (id, status, data, own) AS (
-       SELECT id, status, data, sku = ? FROM items WHERE sku = ? OR code = ?
+    `WITH RECURSIVE forms AS (SELECT key AS place, value FROM json_each(?)),
+     found (id, status, data, place) AS (
+       SELECT items.id, status, data, 2 * place FROM forms CROSS JOIN items ON sku = value
        UNION
-       SELECT items.id, items.status, items.data, own FROM found
+       SELECT id, status, data, 2 * place + 1 FROM forms CROSS JOIN items ON code = value
+       UNION
+       SELECT items.id, items.status, items.data, place FROM found
        JOIN items ON items.id = found.data ->> 'mergedIntoId'
        WHERE found.status = 'merged')
      SELECT data FROM found
-     ORDER BY status = 'merged', own DESC, status <> 'in_stock', id IN ${LIST}
+     ORDER BY status = 'merged', place > 0, status <> 'in_stock', id IN ${LIST}, place
      LIMIT 1`,
-    [code.trim(), code.trim(), code.trim(), JSON.stringify(except)],
+    [JSON.stringify(codeForms(code)), JSON.stringify(except)],
   );
   return item ?? null;
 }
 
-/** A condition on `items` for pieces whose words start with those typed. */
-export function wordsCondition(text: string): [sql: string, param: string] {
+const termQuery = ({ start, others }: SearchTerm) =>
+  `(${[`"${start}"*`, ...others.map(word => `"${word}"`)].join(' OR ')})`;
+
+/** A search, as FTS5 takes it. */
+export const wordsQuery = (text: string): string =>
+  searchReadings(text)
+    .map(terms => `(${terms.map(termQuery).join(' AND ')})`)
+    .join(' OR ') || '""';
+
+const BY_WORDS = 'SELECT rowid FROM item_words WHERE item_words MATCH ?';
+
+/**
+ * The `n` of pieces for which some words name the consignor, and the rest the
+ * piece. Where words alone find pieces, a name must be whole: `robe` is not Robert.
+ */
+function byConsignor(text: string): Clause {
+  const terms = nameTerms(text);
+  const leading = terms.filter(({ start }) => start.length >= SHORTEST_NAME);
+  const named = `' ' || replace(name_key, '-', ' ') || ' ' LIKE '% ' || ? || (SELECT * FROM ending)`;
   return [
-    'items.n IN (SELECT rowid FROM item_words WHERE item_words MATCH ?)',
+    `WITH ending AS MATERIALIZED (SELECT iif(EXISTS (${BY_WORDS}), ' %', '%'))
+     SELECT n FROM consignors CROSS JOIN items ON consignor_id = consignors.id
+     WHERE (${leading.map(() => named).join(' OR ') || 'false'})
+       ${terms.map(() => `AND (${named} OR +n IN (${BY_WORDS}))`).join(' ')}`,
     wordsQuery(text),
+    ...leading.map(({ start }) => start),
+    ...terms.flatMap(term => [term.start, termQuery(term)]),
   ];
 }
 
-export const wordsQuery = (text: string) =>
-  searchWords(text)
-    .slice(0, 12)
-    .map(word => `"${word}"*`)
-    .join(' ') || '""';
+const startingWith = (column: 'sku' | 'code') =>
+  `SELECT n FROM json_each(?) CROSS JOIN items
+   ON ${column} >= value AND ${column} < value || char(0x10ffff)`;
 
-const SKU_START = /^\d{5,}$/;
+/** A condition on `items` for all that `searchItems` would find. */
+export function searchClause(typed: string): Clause {
+  const [consigned, ...names] = byConsignor(typed);
+  const forms = JSON.stringify(codeForms(typed));
+  const starts = JSON.stringify(codeStarts(typed));
+  return [
+    // The plus sign keeps SQLite on its index, from which it reads no record.
+    `+items.n IN (${BY_WORDS}
+       UNION ALL SELECT n FROM items WHERE sku IN ${LIST} OR code IN ${LIST}
+       UNION ALL ${startingWith('sku')} UNION ALL ${startingWith('code')}
+       UNION ALL SELECT n FROM (${consigned}))`,
+    wordsQuery(typed),
+    forms,
+    forms,
+    starts,
+    starts,
+    ...names,
+  ];
+}
 
-/** Finds by code, by the start of a SKU, or by the starts of words; newest first. */
+/** Finds by code, then by words, by the start of a code and by consignor; newest first. */
 export async function searchItems(
   db: Sql,
   text: string,
@@ -77,15 +125,8 @@ export async function searchItems(
   const wanted = status ? '+status = ?' : '+status <> ?';
   const rest = [status ?? 'merged', limit];
 
-  const [labelled, bySku, byWords] = await Promise.all([
+  const [labelled, byWords] = await Promise.all([
     findItemByCode(db, typed),
-    SKU_START.test(typed)
-      ? selectItems(
-          db,
-          `WHERE sku >= ? AND sku < ? AND ${wanted} ORDER BY sku DESC LIMIT ?`,
-          [typed, `${typed}:`, ...rest],
-        )
-      : [],
     selectRecords<Item>(
       db,
       `SELECT data FROM item_words CROSS JOIN items ON n = item_words.rowid
@@ -94,10 +135,31 @@ export async function searchItems(
       [wordsQuery(typed), ...rest],
     ),
   ]);
+  const byStart = (start: string, column: string) =>
+    selectItems(
+      db,
+      `WHERE ${column} >= ? AND ${column} < ? AND ${wanted} ORDER BY ${column} DESC LIMIT ?`,
+      [start, `${start}\u{10ffff}`, ...rest],
+    );
+  const [consigned, ...names] = byConsignor(typed);
+  const further =
+    byWords.length < limit
+      ? await Promise.all([
+          ...codeStarts(typed).flatMap(start => [
+            byStart(start, 'sku'),
+            byStart(start, 'code'),
+          ]),
+          selectItems(
+            db,
+            `WHERE n IN (${consigned}) AND ${wanted} ORDER BY n DESC LIMIT ?`,
+            [...names, ...rest],
+          ),
+        ])
+      : [];
   const first =
     labelled && (!status || labelled.status === status) ? [labelled] : [];
   const once = new Map(
-    [...first, ...bySku, ...byWords].map(item => [item.id, item]),
+    [...first, ...byWords, ...further.flat()].map(item => [item.id, item]),
   );
   return [...once.values()].slice(0, limit);
 }

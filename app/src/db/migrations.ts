@@ -2,6 +2,7 @@ import { conflict } from '@consign/domain/api/refusal';
 import { syncReasons } from '@consign/domain/sync/reasons';
 
 import type { LocalDb } from './database';
+import { reindexItems } from './store-records';
 
 const refuse =
   "SELECT RAISE(ABORT, 'A police register line cannot be changed')";
@@ -146,6 +147,7 @@ export async function migrate(db: LocalDb): Promise<void> {
     for (const statement of migrations.slice(version).flat()) {
       await tx.run(statement);
     }
+    if (version === 1) await reindexItems(tx);
     await tx.run(`PRAGMA user_version = ${migrations.length}`);
   });
 }

@@ -86,6 +86,32 @@ export async function storeItems(
   await insertPairs(tx, 'item_photos', photos);
 }
 
+const REINDEXED_AT_ONCE = 5000;
+
+/** For a database whose pieces were indexed by an earlier `itemWords`. */
+export async function reindexItems(tx: Sql): Promise<void> {
+  for (let after = 0; ;) {
+    const rows = await tx.all<{
+      n: number;
+      title: string;
+      brand: string;
+      size: string;
+    }>(
+      `SELECT n, data ->> 'title' AS title, brand, size FROM items
+       WHERE n > ? ORDER BY n LIMIT ${REINDEXED_AT_ONCE}`,
+      [after],
+    );
+    const last = rows.at(-1);
+    if (!last) return;
+    await tx.run(
+      `INSERT OR REPLACE INTO item_words (rowid, words)
+       SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+      [JSON.stringify(rows.map(row => [row.n, itemWords(row).join(' ')]))],
+    );
+    after = last.n;
+  }
+}
+
 export async function removeItems(
   tx: Sql,
   ids: readonly string[],

@@ -1,7 +1,8 @@
 import { Fragment, type JSX } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { fold, searchWords } from '@consign/domain/text/words';
+import { searchReadings } from '@consign/domain/text/search-terms';
+import { fold } from '@consign/domain/text/words';
 
 /** Goes inside a Text, and sets in bold the word starts that a search matched. */
 export function Highlight({
@@ -11,10 +12,13 @@ export function Highlight({
   text: string;
   query?: string;
 }): JSX.Element {
-  const wanted = searchWords(query);
+  const wanted = searchReadings(query).flat();
   if (wanted.length === 0) return <>{text}</>;
-  const parts = text.split(/([\s|/,()-]+)/).map((word, place) => {
-    const match = wanted.find(start => fold(word).startsWith(start));
+  const parts = text.split(/([\s|/,()-]+|\b[dl]['’])/i).map((word, place) => {
+    const folded = fold(word);
+    const match = wanted.some(({ others }) => others.includes(folded))
+      ? word
+      : wanted.find(({ start }) => folded.startsWith(start))?.start;
     if (!match) return word;
     return (
       <Fragment key={place}>

@@ -8,7 +8,7 @@ import {
 } from '@consign/domain/time/shop-time';
 
 import type { Sql } from '@app/db/database';
-import { wordsCondition } from '@app/db/items';
+import { searchClause } from '@app/db/items';
 import {
   type Clause,
   itemsWhere,
@@ -19,15 +19,7 @@ import type { StockFilters } from './params';
 
 export function textClause(text: string): Clause | undefined {
   const typed = text.trim();
-  if (!typed) return undefined;
-  const [words, param] = wordsCondition(typed);
-  return [
-    // The plus signs keep SQLite on its index, from which it reads no record.
-    `(+${words} OR +n IN (SELECT n FROM items WHERE sku = ? OR code = ?))`,
-    param,
-    typed,
-    typed,
-  ];
+  return typed ? searchClause(typed) : undefined;
 }
 
 /** The status that a URL asks for; undefined stands for all of them. */

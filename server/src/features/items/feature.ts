@@ -7,10 +7,12 @@ import { writeOff } from '@consign/domain/items/write-off';
 import { writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
+import { repeat } from '../../repeat';
 
 import { applyOnce, saveMerge } from './edits';
 import { findItems } from './find-items';
 import { checkItemLimit } from './item-limit';
+import { reindexSearchWords } from './reindex';
 import { readItem } from './rows';
 import { saveItems } from './save-items';
 import { updateItem } from './store';
@@ -88,4 +90,6 @@ export const itemsFeature: Feature = {
       priceChanges: await priceChanges(ctx.db, session.shopId, params.id),
     }));
   },
+
+  start: ctx => repeat(ctx, 3_600_000, () => reindexSearchWords(ctx)),
 };

@@ -64,3 +64,9 @@ export const itemsMigration: Migration = engine => [
     primary key (shop_id, item_id, version)
   )`,
 ];
+
+/** Search words are worked out in code, so this only notes the shops whose words are out of date. */
+export const searchWordsMigration: Migration = () => [
+  'create table shops_to_reindex (shop_id text primary key, after_sku text not null)',
+  "insert into shops_to_reindex select id, '' from shops",
+];

@@ -24,6 +24,7 @@ export interface PriceChangeRow {
 export interface ItemsTables {
   items: ItemRow;
   /** Each row repeats its piece's `words`, so a search reads nothing else. */
+  shopsToReindex: { shopId: string; afterSku: string };
   itemWords: { shopId: string; word: string; sku: string; words: string };
   priceChanges: PriceChangeRow;
   /** The edits that were applied, each with its clashes as JSON. */
