@@ -1,4 +1,5 @@
 import type { Home } from '@consign/domain/home/routes';
+import type { UnsentReceipt } from '@consign/domain/receipts/unsent';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { RowProps } from '@app/components/Row/Row';
@@ -57,3 +58,12 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
   ];
   return chores.filter(chore => chore !== false);
 }
+
+export const unsentReceiptChore = ({ saleId, mail }: UnsentReceipt): Chore => ({
+  id: mail.id,
+  label: i18n.t('Receipt not e-mailed'),
+  detail: mail.to,
+  icon: 'email',
+  iconColor: 'orange',
+  onPress: () => go('Sale', { id: saleId }),
+});

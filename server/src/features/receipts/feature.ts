@@ -1,12 +1,14 @@
 import { setFontSource } from '@consign/documents/font/other-scripts';
 import * as routes from '@consign/domain/receipts/routes';
+import { listUnsentReceipts } from '@consign/domain/receipts/unsent';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
-import { readShop } from '../accounts/shops';
+import { readShop, todayIn } from '../accounts/shops';
 
 import { readFontFile } from './fonts';
 import { describeReceipt, recordIssue } from './issues';
+import { unsentReceipts } from './unsent';
 
 export const receiptsFeature: Feature = {
   routes(api, ctx) {
@@ -23,6 +25,14 @@ export const receiptsFeature: Feature = {
         call,
       ),
     );
+
+    api.handle(listUnsentReceipts, async ({ session: { shopId } }) => ({
+      receipts: await unsentReceipts(
+        ctx.db,
+        shopId,
+        await todayIn(ctx, shopId),
+      ),
+    }));
 
     api.handle(routes.issueReceipt, call =>
       writeShop(ctx, call.session, write => recordIssue(write, call)),

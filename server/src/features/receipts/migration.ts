@@ -23,3 +23,7 @@ export const receiptIdentityMigration: Migration = () => [
     primary key (shop_id, last_receipt_number)
   )`,
 ];
+
+export const receiptMailsMigration: Migration = () => [
+  'create index receipt_issues_by_mail on receipt_issues (shop_id, mail_id) where mail_id is not null',
+];

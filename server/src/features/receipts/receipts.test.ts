@@ -59,7 +59,7 @@ test('all but the first are copies, and a refund has an original of its own', as
   expect((await issue({ refundId: randomUUID() })).status).toBe(404);
 });
 
-test('a refused e-mail leaves the sale as it was', async () => {
+test('a refused e-mail leaves the sale as it was, and is listed until it is sent again', async () => {
   const { owner, sale, issue } = await soldOne();
   expect((await issue({ email: 'a@example.com, b@example.com' })).status).toBe(
     400,
@@ -70,6 +70,13 @@ test('a refused e-mail leaves the sale as it was', async () => {
     .poll(() => ok(owner.get(`/mails/${mail.id}`)), { timeout: 60_000 })
     .toMatchObject({ status: 'failed' });
   expect(await ok(owner.get(`/sales/${sale.id}`))).toEqual(sale);
+
+  const unsent = async () => (await ok(owner.get('/unsent-receipts'))).receipts;
+  expect(await unsent()).toMatchObject([
+    { saleId: sale.id, mail: { to: 'gone@example.com' } },
+  ]);
+  await ok(issue({ email: 'found@example.com' }));
+  expect(await unsent()).toEqual([]);
 });
 
 test('the first receipt that a customer really gets is no copy', async () => {

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { JSX } from 'react';
 
 import { getHome, type Home } from '@consign/domain/home/routes';
+import { listUnsentReceipts } from '@consign/domain/receipts/unsent';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
@@ -18,7 +19,7 @@ import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-import { choresOf } from '../chores';
+import { choresOf, unsentReceiptChore } from '../chores';
 import { FirstSteps } from '../components/FirstSteps';
 import { syncIcons } from '../sync-icons';
 
@@ -27,7 +28,15 @@ const REFRESH_MS = 60_000;
 
 function Summary({ home }: { home: Home }): JSX.Element {
   const { timeZone } = useShop();
-  const chores = choresOf(home, timeZone);
+  const unsent = useApi(
+    listUnsentReceipts,
+    {},
+    { enabled: useIsFocused(), refetchInterval: REFRESH_MS },
+  );
+  const chores = [
+    ...choresOf(home, timeZone),
+    ...(unsent.data?.receipts ?? []).map(unsentReceiptChore),
+  ];
   // Offline, the saved figures may be another day's.
   const isToday = home.today >= shopDay(Date.now(), timeZone);
   const openSales = () => go('Sales', { day: isToday ? 'today' : home.today });

@@ -14,6 +14,7 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
+import { UnsentReceiptBanners } from '@app/features/receipts/components/UnsentReceiptBanners';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -86,6 +87,7 @@ export function SaleScreen({ route }: ScreenProps<'Sale'>): JSX.Element {
         {sale => (
           <>
             <SaleWarnings sale={sale} />
+            <UnsentReceiptBanners saleId={sale.id} />
             <SaleLines sale={sale} />
             <SaleMoney sale={sale} />
             {!twoPanes && details}
