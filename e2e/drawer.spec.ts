@@ -81,3 +81,30 @@ test('the drawer takes a float and a cash move, and a close keeps its difference
   await expect(text('Register closed')).toBeVisible();
   await shot('journal-entries');
 });
+
+test('a count outlasts a visit to the till and a reload, but not another till’s close', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  const { button, text } = shownOn(page);
+  await owner.patch('/me', { name: 'Inès' });
+  await owner.sellForCash(...(await owner.addItems({ salePrice: 4000 })));
+  await page.goto('close-register');
+  await button('Count by notes and coins').click();
+  await page.getByLabel('€20', { exact: true }).fill('2');
+  await button('Done').click();
+  await button('Till').click();
+  await page.reload();
+  await button('More').click();
+  await button('Close register').click();
+  await expect(page.getByLabel('Counted cash')).toHaveValue('40.00');
+  await button('Count by notes and coins').click();
+  await expect(page.getByLabel('€20', { exact: true })).toHaveValue('2');
+  await button('Done').click();
+
+  await owner.post('/register-closes', { id: randomUUID(), countedCash: 4000 });
+  await expect(text(/^Inès closed the register on /)).toBeVisible();
+  await expect(page.getByLabel('Counted cash')).toHaveValue('');
+  await shot('closed-elsewhere');
+});

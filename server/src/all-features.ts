@@ -4,6 +4,7 @@ import { accountsFeature } from './features/accounts/feature';
 import { assistantFeature } from './features/assistant/feature';
 import { bridgeFeature } from './features/bridge/feature';
 import { cardDevicesFeature } from './features/card-devices/feature';
+import { cashiersFeature } from './features/cashiers/feature';
 import { consignorsFeature } from './features/consignors/feature';
 import { drawerFeature } from './features/drawer/feature';
 import { holdsFeature } from './features/holds/feature';
@@ -32,6 +33,7 @@ import { writeOutcomesFeature } from './features/write-outcomes/feature';
 const shopFeatures: Feature[] = [
   accountsFeature,
   teamFeature,
+  cashiersFeature,
   mailFeature,
   consignorsFeature,
   itemsFeature,

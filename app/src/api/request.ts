@@ -2,6 +2,7 @@ import { apiReasons } from '@consign/domain/api/reasons';
 import { errorReply, Refusal, refusalFrom } from '@consign/domain/api/refusal';
 import {
   fileReply,
+  MADE_BY_HEADER,
   type Route,
   type RouteInput,
   type RouteReply,
@@ -26,6 +27,8 @@ export interface CallOptions {
   quiet?: boolean;
   /** Makes the server keep the write's outcome under this key. */
   writeKey?: string;
+  /** The user who queued the write, who may since have handed the till over. */
+  madeBy?: string | null;
 }
 
 /** A route's input, which may be left out if the route takes none. */
@@ -100,7 +103,7 @@ async function fileIn(response: Response): Promise<unknown> {
 export async function sendRequest(
   { server, token }: Connection,
   { method, url, type, body, wantsFile }: PreparedRequest,
-  { timeoutMs, signal, writeKey }: CallOptions = {},
+  { timeoutMs, signal, writeKey, madeBy }: CallOptions = {},
 ): Promise<unknown> {
   const controller = new AbortController();
   const abort = () => controller.abort();
@@ -120,6 +123,7 @@ export async function sendRequest(
         'accept-language': i18n.language,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(writeKey && { [WRITE_KEY_HEADER]: writeKey }),
+        ...(madeBy && { [MADE_BY_HEADER]: madeBy }),
         ...(type && { 'content-type': type }),
       },
       body: body as RequestInit['body'],

@@ -97,7 +97,10 @@ async function sendOne(
 ) {
   let reply;
   try {
-    reply = await send(await requestOf(db, write), options);
+    reply = await send(await requestOf(db, write), {
+      ...options,
+      madeBy: write.userId,
+    });
   } catch (error) {
     if (isFault(error) && write.faults + 1 < MAX_FAULTS) {
       await db.run('UPDATE outbox SET faults = faults + 1 WHERE id = ?', [
@@ -120,7 +123,10 @@ async function sendBatch(
 ) {
   let reply;
   try {
-    reply = await send(prepare(putItems, { body: { items: drafts } }), options);
+    reply = await send(prepare(putItems, { body: { items: drafts } }), {
+      ...options,
+      madeBy: writes[0]?.userId,
+    });
   } catch (error) {
     if (isFinalRefusal(error) || isFault(error)) return false;
     throw error;

@@ -18,6 +18,7 @@ import {
   selectWriteIds,
   unsentOfKind,
 } from './outbox';
+import { push } from './push';
 import type { Replica } from './replica';
 import { startOver } from './start-over';
 import * as stock from './stock-writes';
@@ -54,6 +55,10 @@ export const flushWritesFor = async (
 export const queueWrites = onOpenShop((replica, writes: NewWrite[]) =>
   commit(replica, async () => [writes, undefined]),
 );
+
+/** Sends what waits in the outbox, but for photos. */
+export const sendWaitingWrites = async (): Promise<void> =>
+  push(await currentReplica(), { upTo: Number.MAX_SAFE_INTEGER, quiet: true });
 
 /** Queues any call that is safe to repeat. It is sent in order, once online. */
 export function queueWrite<R extends Route>(

@@ -13,6 +13,7 @@ import { navigationRef } from './navigate';
 import { appScreens } from './registry';
 import { loadScreen } from './ScreenSlot';
 import { RootStack } from './stacks';
+import { useCloseScreensOnHandOver } from './useCloseScreensOnHandOver';
 
 knownScreens.set(appScreens);
 
@@ -45,6 +46,7 @@ export function AppNavigator({ shop }: Props): JSX.Element {
     [page],
   );
   useEffect(preloadSaleScreens, []);
+  useCloseScreensOnHandOver();
   useEffect(() => keepAskingAboutWrites(shop.id), [shop.id]);
 
   return (

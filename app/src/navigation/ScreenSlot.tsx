@@ -17,12 +17,15 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Boundary } from '@app/components/Boundary/Boundary';
 import { FrameContext } from '@app/components/Screen/frame';
 import { Spinner } from '@app/components/Spinner/Spinner';
+import { CashierChip } from '@app/features/cashiers/components/CashierChip';
 import { i18n } from '@app/language/i18n';
+import { useAppSelector } from '@app/store/hooks';
 import { usePalette } from '@app/theme/usePalette';
 import { useWide } from '@app/theme/useWide';
 
 import { Layer } from './Layer';
 import { knownScreens } from './links';
+import type { ScreenName } from './params';
 import type { ScreenEntry } from './screen-list';
 
 type RouteProps = NativeStackScreenProps<ParamListBase>;
@@ -30,6 +33,8 @@ type Props = RouteProps & { entry: ScreenEntry };
 
 /** The screens of a section that was left are closed. Its stack stays, for Back. */
 export const SectionLeft = createContext(false);
+
+const AT_THE_COUNTER: ScreenName[] = ['Home', 'Till'];
 
 const loaded = new Map<string, ComponentType<RouteProps>>();
 
@@ -76,6 +81,9 @@ export function ScreenSlot(props: Props): JSX.Element | null {
       state.routes[state.routes.findIndex(other => other.key === route.key) - 1]
         ?.name,
   );
+  const shopName = useAppSelector(({ session: { account } }) =>
+    account && account.user.shopIds.length > 1 ? account.shop.name : undefined,
+  );
   const frame = useMemo(() => {
     // The sidebar stands in for More.
     const hasBack = below !== undefined && !(wide && below === 'More');
@@ -88,8 +96,13 @@ export function ScreenSlot(props: Props): JSX.Element | null {
       title: entry.title(),
       back: hasBack ? { title, go: navigation.goBack } : undefined,
       reachesBottom: wide || !navigation.getParent(),
+      ...(AT_THE_COUNTER.includes(entry.name) && {
+        // The sidebar names the shop.
+        subtitle: wide ? undefined : shopName,
+        accessory: <CashierChip />,
+      }),
     };
-  }, [below, entry, navigation, wide]);
+  }, [below, entry, navigation, shopName, wide]);
   if (left) return null;
   return (
     <Layer seenThrough={entry.modal && wide}>

@@ -80,6 +80,7 @@ export const icons = {
   sign: 'draw-pen',
   link: 'link-variant',
   open: 'open-in-new',
+  backspace: 'backspace-outline',
   back: 'chevron-left',
   forward: 'chevron-right',
   expand: 'chevron-down',

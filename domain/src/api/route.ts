@@ -21,8 +21,13 @@ export interface Route {
   upload?: string;
   /** In bytes, for a body that may pass the default of 256 kB. */
   bodyLimit?: number;
+  /** A device may queue it offline, and so send it after a change of cashier. */
+  queued?: true;
   reply: z.ZodType;
 }
+
+/** On a `queued` route: the id of the user who made the write. */
+export const MADE_BY_HEADER = 'x-made-by';
 
 export const defineRoute = <const R extends Route>(route: R): R => route;
 

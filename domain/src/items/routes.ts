@@ -24,6 +24,7 @@ export const putItems = defineRoute({
   summary:
     'Add pieces, or change the fields sent of known ones; all of them or none',
   access: 'staff',
+  queued: true,
   body: z.object({ items: itemDrafts }),
   bodyLimit: ITEMS_BODY_LIMIT,
   reply: editReply,
@@ -51,6 +52,7 @@ export const mergeItems = defineRoute({
   path: '/items/:id/merge',
   summary: 'Keep this piece and mark another record of it as merged',
   access: 'staff',
+  queued: true,
   params: idParams,
   body: mergeRequest,
   reply: editReply,
@@ -61,6 +63,7 @@ export const giveBackItem = defineRoute({
   path: '/items/:id/give-back',
   summary: 'Give a consigned piece back to its consignor',
   access: 'staff',
+  queued: true,
   params: idParams,
   reply: itemsReply,
 });
@@ -70,6 +73,7 @@ export const writeOffItem = defineRoute({
   path: '/items/:id/write-off',
   summary: 'Take a piece out of stock with no sale, or put it back',
   access: 'staff',
+  queued: true,
   params: idParams,
   body: writeOffRequest,
   reply: itemsReply,

@@ -5,6 +5,7 @@ import '../api/reasons';
 import '../assistant/reasons';
 import '../bridge/reasons';
 import '../card-devices/reasons';
+import '../cashiers/reasons';
 import '../consignors/reasons';
 import '../csv/reasons';
 import '../drawer/reasons';

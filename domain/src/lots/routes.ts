@@ -11,6 +11,7 @@ export const createLot = defineRoute({
   path: '/lots',
   summary: 'Enter a purchase lot and its pieces, sharing out its cost',
   access: 'staff',
+  queued: true,
   body: lotDraft,
   bodyLimit: ITEMS_BODY_LIMIT,
   reply: lot.extend({ items: z.array(item) }),

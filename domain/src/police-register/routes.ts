@@ -23,6 +23,7 @@ export const correctRegisterLine = defineRoute({
   path: '/register-lines',
   summary: 'Add a line that corrects an earlier one',
   access: 'staff',
+  queued: true,
   body: correction,
   reply: registerLine,
 });

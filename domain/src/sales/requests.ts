@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { cents, day, id, percent, text } from '../api/fields';
 import { answerReason, cardDetails } from '../card-devices/answer';
+import { proof } from '../cashiers/schemas';
 import { type ItemDraft, itemDraft } from '../items/schemas';
 
 import { correctableMethod, paymentMethod } from './methods';
@@ -172,7 +173,15 @@ export const approvalRequest = z.object({
   /** The cart's `staffDiscount`, in cents. */
   discount: cents,
 });
-export type ApprovalRequest = z.infer<typeof approvalRequest>;
+
+/** The till sends an owner's PIN. A program may send their e-mail and password. */
+export const discountApproval = z.union([
+  approvalRequest
+    .omit({ email: true, password: true })
+    .extend({ owner: proof }),
+  approvalRequest,
+]);
+export type ApprovalRequest = z.infer<typeof discountApproval>;
 
 export const salesFilter = z
   .object({

@@ -5,8 +5,8 @@ import { defineRoute } from '../api/route';
 
 import { salesSubtotal, salesSummary } from './figures';
 import {
-  approvalRequest,
   confirmRequest,
+  discountApproval,
   methodCorrection,
   paymentRequest,
   refundRequest,
@@ -195,6 +195,6 @@ export const approveDiscount = defineRoute({
   summary:
     'An owner allows, for an hour, a discount above the staff ceiling on these pieces',
   access: 'staff',
-  body: approvalRequest,
+  body: discountApproval,
   reply: z.object({ approvalId: id }),
 });

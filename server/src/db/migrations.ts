@@ -13,6 +13,7 @@ import {
   cardAnswersMigration,
   cardDevicesMigration,
 } from '../features/card-devices/migration';
+import { cashiersMigration } from '../features/cashiers/migration';
 import {
   consignorNumbersMigration,
   consignorsMigration,
@@ -20,6 +21,7 @@ import {
 import { drawerMigration } from '../features/drawer/migration';
 import { itemEditsMigration } from '../features/items/edits-migration';
 import { itemsMigration } from '../features/items/migration';
+import { searchWordsMigration } from '../features/items/migration';
 import {
   journalMigration,
   sealsMigration,
@@ -40,6 +42,7 @@ import {
   receiptIdentityMigration,
   receiptsMigration,
 } from '../features/receipts/migration';
+import { receiptMailsMigration } from '../features/receipts/migration';
 import { reconciliationMigration } from '../features/reconciliation/migration';
 import { counterMigration } from '../features/sales/counter-migration';
 import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
@@ -93,4 +96,7 @@ export const migrations: Record<string, Migration> = {
   '0037-mail-order': mailOrderMigration,
   '0038-item-edits': itemEditsMigration,
   '0039-counter': counterMigration,
+  '0040-cashiers': cashiersMigration,
+  '0041-receipt-mails': receiptMailsMigration,
+  '0042-search-words': searchWordsMigration,
 };

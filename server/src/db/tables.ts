@@ -5,6 +5,7 @@ import type { AccountsTables } from '../features/accounts/tables';
 import type { AssistantTables } from '../features/assistant/tables';
 import type { BridgeTables } from '../features/bridge/tables';
 import type { CardDevicesTables } from '../features/card-devices/tables';
+import type { CashiersTables } from '../features/cashiers/tables';
 import type { ConsignorsTables } from '../features/consignors/tables';
 import type { DrawerTables } from '../features/drawer/tables';
 import type { HoldsTables } from '../features/holds/tables';
@@ -31,6 +32,7 @@ import type { WriteOutcomesTables } from '../features/write-outcomes/tables';
 /** Names are camelCase here and snake_case in SQL. */
 export type Tables = AccountsTables &
   TeamTables &
+  CashiersTables &
   MailTables &
   ConsignorsTables &
   ItemsTables &

@@ -10,6 +10,7 @@ import { badInput, errorReply, forbidden } from '@consign/domain/api/refusal';
 import {
   type FileReply,
   fileReply,
+  MADE_BY_HEADER,
   type Route,
   type RouteParsed,
   type RouteReply,
@@ -22,6 +23,7 @@ import { WRITE_KEY_HEADER } from '@consign/domain/write-outcomes/routes';
 import type { Context } from '../context';
 import { findSession, type Session } from '../features/accounts/sessions';
 import { chargeWrite } from '../features/accounts/visitors';
+import { asAuthor } from '../features/cashiers/author';
 import { keepOutcome } from '../features/write-outcomes/outcomes';
 
 import { BODY_LIMIT } from './create-app';
@@ -151,7 +153,12 @@ export function createApi(
         }
         if (mayStore(route))
           await chargeWrite(ctx, session, bodySize(route, request));
-        sessions.set(request, session);
+        const author =
+          route.queued && id.safeParse(request.headers[MADE_BY_HEADER]).data;
+        sessions.set(
+          request,
+          author ? await asAuthor(ctx.db, session, author) : session,
+        );
       },
       async handler(request, reply) {
         const call = {

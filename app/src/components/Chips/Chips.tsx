@@ -27,6 +27,8 @@ export function Chips({ children }: { children: ReactNode }): JSX.Element {
 
 interface ChipProps {
   label: string;
+  /** When the label alone does not say what it does. */
+  'aria-label'?: string;
   selected?: boolean;
   /** `expand` for a chip that opens a choice, `close` for one that clears. */
   icon?: IconName;
@@ -39,7 +41,7 @@ export function Chip({
   selected = false,
   icon,
   role = 'button',
-  onPress,
+  ...pressing
 }: ChipProps): JSX.Element {
   const palette = usePalette();
   const ink = selected ? 'onTint' : 'text';
@@ -48,7 +50,7 @@ export function Chip({
     <Tappable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={onPress}
+      {...pressing}
       style={styles.target}
     >
       <View style={[styles.chip, icon && styles.withIcon, { backgroundColor }]}>

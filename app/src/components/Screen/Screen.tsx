@@ -56,6 +56,8 @@ export function Screen({
             <ScreenHeader
               title={title ?? frame.title}
               back={frame.back}
+              subtitle={frame.subtitle}
+              accessory={frame.accessory}
               actions={actions}
             />
             <UnansweredWrites />

@@ -2,6 +2,8 @@ import type { JSX } from 'react';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { facts } from '@consign/domain/text/facts';
+
 import { i18n } from '@app/language/i18n';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -12,6 +14,8 @@ import { PracticeMark } from './PracticeMark';
 
 export function ScreenHeader({
   title,
+  subtitle,
+  accessory,
   back,
   actions,
 }: HeaderProps): JSX.Element {
@@ -31,8 +35,9 @@ export function ScreenHeader({
           onPress={back.go}
         />
       )}
-      <Appbar.Content title={title} color={palette.onTint} />
+      <Appbar.Content title={facts(title, subtitle)} color={palette.onTint} />
       <PracticeMark />
+      {accessory}
       {actions?.map(action => (
         <IconButton key={action.label} {...action} color="onTint" />
       ))}

@@ -17,12 +17,15 @@ const LONG_TITLE = 22;
 
 export function ScreenHeader({
   title,
+  subtitle,
+  accessory,
   back,
   actions = [],
 }: HeaderProps): JSX.Element {
   const { top } = useSafeAreaInsets();
   const buttons = (
     <View style={styles.actions}>
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
       {actions.map(action => (
         <IconButton key={action.label} {...action} />
       ))}
@@ -59,6 +62,16 @@ export function ScreenHeader({
         <PracticeMark />
         {!back && buttons}
       </View>
+      {subtitle ? (
+        <Text
+          variant="footnote"
+          color="secondary"
+          numberOfLines={1}
+          style={styles.subtitle}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -79,6 +92,8 @@ const styles = StyleSheet.create({
     marginLeft: -10,
     paddingRight: space.s,
   },
+  subtitle: { marginTop: -space.xs },
+  accessory: { maxWidth: 130, marginRight: space.xs },
   shrinks: { flexShrink: 1 },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

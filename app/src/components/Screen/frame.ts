@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 /** What the navigator tells a screen's shell. */
 export interface Frame {
@@ -7,6 +7,10 @@ export interface Frame {
   back?: { title: string; go: () => void };
   /** True when no tab bar covers the home bar. */
   reachesBottom: boolean;
+  /** Under the title: the open shop, where the user has several. */
+  subtitle?: string;
+  /** Beside the title: who is at the till. */
+  accessory?: ReactNode;
 }
 
 export const FrameContext = createContext<Frame>({

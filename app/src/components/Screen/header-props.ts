@@ -2,9 +2,7 @@ import type { IconAction } from '../Button/IconButton';
 
 import type { Frame } from './frame';
 
-export interface HeaderProps {
-  title: string;
-  back?: Frame['back'];
+export interface HeaderProps extends Omit<Frame, 'reachesBottom'> {
   /** Up to three. */
   actions?: IconAction[];
 }

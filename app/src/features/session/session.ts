@@ -37,6 +37,8 @@ async function close() {
 
 async function open(token: string, account: Account) {
   connect({ token });
+  if (!account.shop.practice)
+    AsyncStorage.setItem('lastShopId', account.shop.id).catch(console.warn);
   closeShop = await openShop(store, account);
 }
 
@@ -65,6 +67,10 @@ const revokeToken = () =>
   sendRequest(currentConnection(), prepare(signOutRoute), {
     timeoutMs: 3000,
   }).catch(() => {});
+
+/** The shop that was last open here, to which a sign-in returns. */
+export const lastShopId = async (): Promise<string | undefined> =>
+  (await AsyncStorage.getItem('lastShopId')) ?? undefined;
 
 /** Picks up the last sign-in, with no call to the server. */
 export const resumeSession = (): Promise<void> =>

@@ -63,7 +63,11 @@ export const sessionSlice = createSlice({
       if (shop?.id === account.shop.id && !shallowEqual(shop, account.shop)) {
         account.shop = shop;
       }
-      if (user?.id === account.user.id && !sameUser(user, account.user)) {
+      // It is another user once the till was handed over.
+      if (
+        user?.shopIds.includes(account.shop.id) &&
+        !sameUser(user, account.user)
+      ) {
         account.user = user;
       }
     },

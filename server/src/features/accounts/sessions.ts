@@ -20,6 +20,8 @@ export interface Session {
   userId: string;
   role: Role;
   tokenHash: string;
+  /** The user took over from the one who signed in on this device. */
+  handedOver: boolean;
   shop: Pick<ShopRow, 'practice' | 'unverified'>;
 }
 
@@ -55,7 +57,13 @@ const readSession = prepared(
           .onRef('m.shopId', '=', 's.shopId')
           .onRef('m.userId', '=', 's.userId'),
       )
+      .leftJoin('members as c', join =>
+        join
+          .onRef('c.shopId', '=', 's.shopId')
+          .onRef('c.userId', '=', 's.cashierId'),
+      )
       .select(['s.userId', 's.usedAt', 's.removed', 'm.role'])
+      .select(['s.cashierId', 'c.role as cashierRole'])
       .select(['shops.practice', 'shops.unverified'])
       .where('s.shopId', '=', value('shopId'))
       .where('s.tokenHash', '=', value('tokenHash')),
@@ -72,7 +80,9 @@ export async function findSession(
     throw new Refusal(401, 'user_removed', accountsReasons.removed());
   }
   const idle = row ? ctx.now().getTime() - Date.parse(row.usedAt) : Infinity;
-  if (!row?.role || idle > IDLE_MS) {
+  // Once its cashier is removed, a till never falls back to the rights of who signed in.
+  const role = row?.cashierId ? row.cashierRole : row?.role;
+  if (!row || !role || idle > IDLE_MS) {
     throw new Refusal(401, 'unauthorized', accountsReasons.signInNeeded());
   }
   if (idle > DAY_MS) {
@@ -83,8 +93,17 @@ export async function findSession(
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  const { userId, role, practice, unverified } = row;
-  return { shopId, tokenHash, userId, role, shop: { practice, unverified } };
+  const { practice, unverified } = row;
+  const userId = row.cashierId ?? row.userId;
+  const handedOver = userId !== row.userId;
+  return {
+    shopId,
+    tokenHash,
+    userId,
+    role,
+    handedOver,
+    shop: { practice, unverified },
+  };
 }
 
 export async function endSession(db: Db, session: Session): Promise<void> {

@@ -4,6 +4,7 @@ import { Refusal } from '@consign/domain/api/refusal';
 
 import type { Context } from '../../context';
 import { forgetRate, limitRate, refundRate } from '../../http/rate-limit';
+import { unlockPin } from '../cashiers/pins';
 
 import { passwordMatches } from './passwords';
 import { startSession } from './sessions';
@@ -37,5 +38,6 @@ export async function signIn(
   const member = await readMember(ctx.db, user.id, body.shopId);
   if (!member) throw new Refusal(401, 'no_shop', accountsReasons.noShop());
   const who = { userId: user.id, shopId: member.shopId };
+  await unlockPin(ctx.db, who);
   return startSession(ctx.db, who, ctx.now());
 }

@@ -62,7 +62,10 @@ export interface MemberRow {
 export interface SessionRow {
   shopId: string;
   tokenHash: string;
+  /** Who signed in. */
   userId: string;
+  /** Who has taken over since, with a PIN. */
+  cashierId: string | null;
   usedAt: string;
   /** Set when the user was removed, so that their device learns it. */
   removed: 0 | 1;

@@ -1,4 +1,5 @@
-import { badInput, notFound } from '@consign/domain/api/refusal';
+import { badInput, forbidden, notFound } from '@consign/domain/api/refusal';
+import { cashiersReasons } from '@consign/domain/cashiers/reasons';
 import { popUpsReasons } from '@consign/domain/pop-ups/reasons';
 import * as routes from '@consign/domain/pop-ups/routes';
 
@@ -36,13 +37,15 @@ export const popUpsFeature: Feature = {
       );
     });
 
-    api.handle(routes.switchShop, ({ session, params }) =>
-      startSession(
+    api.handle(routes.switchShop, async ({ session, params }) => {
+      // A PIN never makes a new sign-in.
+      if (session.handedOver) throw forbidden(cashiersReasons.signInToSwitch());
+      return startSession(
         db,
         { userId: session.userId, shopId: params.id },
         ctx.now(),
-      ),
-    );
+      );
+    });
 
     api.handle(routes.listPopUps, async ({ session }) => ({
       popUps: await findPopUps(db, session.shopId),

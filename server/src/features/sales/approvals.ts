@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { forbidden, Refusal } from '@consign/domain/api/refusal';
+import type { Proof } from '@consign/domain/cashiers/schemas';
 import type { PricedCart } from '@consign/domain/sales/pricing';
 import { salesReasons } from '@consign/domain/sales/reasons';
 import type { ApprovalRequest } from '@consign/domain/sales/requests';
@@ -8,33 +9,28 @@ import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
-import { forgetRate, limitRate } from '../../http/rate-limit';
-import { passwordMatches } from '../accounts/passwords';
+import type { Db } from '../../db/tables';
 import type { Session } from '../accounts/sessions';
+import { checkProof } from '../cashiers/pins';
 
 const VALID_MS = 3_600_000;
 
-async function signedByOwner(
-  ctx: Context,
-  session: Session,
-  { email, password }: ApprovalRequest,
-): Promise<string> {
-  const guesses = `approve ${session.shopId} ${session.userId}`;
-  await limitRate(ctx, guesses, { max: 10, minutes: 15 });
-  const owner = await ctx.db
+async function proofIn(
+  db: Db,
+  shopId: string,
+  request: ApprovalRequest,
+): Promise<Proof> {
+  if ('owner' in request) return request.owner;
+  const owner = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')
-    .select(['users.id', 'passwordHash'])
-    .where('shopId', '=', session.shopId)
+    .select('userId')
+    .where('shopId', '=', shopId)
     .where('role', '=', 'owner')
-    .where('email', '=', email)
+    .where('email', '=', request.email)
     .executeTakeFirst();
-  if (!(await passwordMatches(owner?.passwordHash, password)) || !owner) {
-    // Not 401, which would sign the cashier out.
-    throw forbidden(salesReasons.notTheOwner(), 'wrong_credentials');
-  }
-  await forgetRate(ctx, guesses);
-  return owner.id;
+  if (!owner) throw forbidden(salesReasons.notTheOwner(), 'wrong_credentials');
+  return { userId: owner.userId, password: request.password };
 }
 
 /** Gives the approval's id. */
@@ -43,7 +39,8 @@ export async function approveDiscount(
   session: Session,
   request: ApprovalRequest,
 ): Promise<string> {
-  const ownerId = await signedByOwner(ctx, session, request);
+  const owner = await proofIn(ctx.db, session.shopId, request);
+  await checkProof(ctx, session.shopId, owner, { ownerOnly: true });
   const id = randomUUID();
   await writeShop(ctx, session, write =>
     write.db
@@ -51,7 +48,7 @@ export async function approveDiscount(
       .values({
         shopId: write.shopId,
         id,
-        ownerId,
+        ownerId: owner.userId,
         staffId: session.userId,
         itemIds: JSON.stringify(request.itemIds),
         discount: request.discount,

@@ -22,7 +22,7 @@ import { WelcomePage } from '../components/WelcomePage';
 import { useAttempt } from '../hooks/useAttempt';
 import { useServerField } from '../hooks/useServerField';
 import { openPracticeShop } from '../practice-shop';
-import { adoptSignIn } from '../session';
+import { adoptSignIn, lastShopId } from '../session';
 
 const endNotices = () => ({
   unsaved: i18n.t(
@@ -57,7 +57,7 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
   const enter = handleSubmit(credentials =>
     attempt('sign-in', async () => {
       if (!(await server.apply())) return;
-      const body = { ...credentials, shopId: expired?.shop.id };
+      const body = { ...credentials, shopId: await lastShopId() };
       await adoptSignIn(await call(signIn, { body }));
     }),
   );

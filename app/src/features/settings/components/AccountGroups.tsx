@@ -13,6 +13,7 @@ import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
 import { countUnsent } from '@app/db/outbox';
 import { unsentElsewhere } from '@app/db/shop-files';
+import { PinRow } from '@app/features/cashiers/components/PinRow';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { signOut } from '@app/features/session/session';
 import { accountRefreshed } from '@app/features/session/slice';
@@ -102,6 +103,7 @@ export function AccountGroups(): JSX.Element {
           value={user.language}
           onChange={language => save({ language }).catch(toastError)}
         />
+        {!shop.practice && <PinRow />}
         {!shop.practice && (
           <Row
             label={i18n.t('Change password')}
