@@ -2,7 +2,11 @@ import { type JSX, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
-import { codeReadings } from '@consign/domain/till/scanner';
+import {
+  codeReadings,
+  isOwnCode,
+  SCAN_OVER_MS,
+} from '@consign/domain/till/scanner';
 
 import type { InputHandle } from '@app/components/Input/input';
 
@@ -38,6 +42,13 @@ export function KeyboardScanner({ onScan }: ScannerProps): JSX.Element | null {
     return () => clearInterval(timer);
   }, [onTop]);
 
+  const quiet = useRef<ReturnType<typeof setTimeout>>(undefined);
+  function take(text: string) {
+    clearTimeout(quiet.current);
+    input.current?.clear();
+    if (text) onScan({ typed: text, readings: codeReadings(text) });
+  }
+
   if (!onTop) return null;
   return (
     <TextInput
@@ -49,9 +60,12 @@ export function KeyboardScanner({ onScan }: ScannerProps): JSX.Element | null {
       autoCapitalize="none"
       autoCorrect={false}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent: { text } }) => {
-        input.current?.clear();
-        if (text) onScan({ typed: text, readings: codeReadings(text) });
+      onSubmitEditing={({ nativeEvent }) => take(nativeEvent.text)}
+      onChangeText={text => {
+        // Some scanners end with no Enter.
+        clearTimeout(quiet.current);
+        if (isOwnCode(text))
+          quiet.current = setTimeout(take, SCAN_OVER_MS, text);
       }}
       style={styles.unseen}
     />

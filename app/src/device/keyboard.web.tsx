@@ -1,7 +1,11 @@
 import { type JSX, useEffectEvent, useLayoutEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import { createScanReader } from '@consign/domain/till/scanner';
+import {
+  createScanReader,
+  QUIET,
+  SCAN_OVER_MS,
+} from '@consign/domain/till/scanner';
 
 import { findIsOpen } from '@app/navigation/navigate';
 
@@ -90,6 +94,7 @@ const heard = {
   read: createScanReader(),
   at: -Infinity,
   last: null as Event | null,
+  quiet: undefined as ReturnType<typeof setTimeout> | undefined,
 };
 
 /** Takes a scan wherever the focus is, unless that is in another field. */
@@ -116,6 +121,14 @@ export function KeyboardScanner({
       swallow(event);
       onScan(scan);
     } else if (isCharacter(key) && !typing) field?.focus();
+
+    // Some scanners end with no Enter. A field finds that out from its own text.
+    clearTimeout(heard.quiet);
+    if (scan || field) return;
+    heard.quiet = setTimeout(() => {
+      const ended = heard.read({ key: QUIET, code: '', shift: false, at });
+      if (ended) onScan(ended);
+    }, SCAN_OVER_MS);
   });
   return null;
 }

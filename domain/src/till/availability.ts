@@ -1,34 +1,37 @@
 import type { Item } from '../items/schemas';
+import type { Reason } from '../language/reason';
 import { isBorrowed, isLent } from '../pop-ups/rules';
-import { formatInstant } from '../time/format';
 
-/** Why a piece cannot go into a cart, as the end of a sentence; else null. */
+import { tillReasons } from './reasons';
+
+/** Why a piece cannot go into a cart; null if it can. */
 export function whyNotForSale(
-  item: Pick<Item, 'status' | 'soldAt'> &
+  item: Pick<Item, 'title' | 'status' | 'soldAt'> &
     Partial<Pick<Item, 'popUpId' | 'offSaleReason'>>,
   timeZone: string,
-): string | null {
+): Reason | null {
+  const { title, soldAt } = item;
   switch (item.status) {
     case 'in_stock':
       return null;
     case 'sold':
-      return item.soldAt
-        ? `was sold on ${formatInstant(item.soldAt, timeZone)}`
-        : 'is already sold';
+      return soldAt
+        ? tillReasons.soldOn({ title, at: soldAt, timeZone })
+        : tillReasons.sold({ title });
     case 'reserved':
       return isLent(item)
-        ? 'is lent to a pop-up'
-        : 'is held by a sale that is not finished';
+        ? tillReasons.lent({ title })
+        : tillReasons.beingPaid({ title });
     case 'to_receive':
-      return 'has not been checked into stock yet';
+      return tillReasons.notReceived({ title });
     case 'returned':
       return isBorrowed(item)
-        ? 'went back to the shop that lent it'
-        : 'was given back to its consignor';
-    case 'written_off':
-      return 'was written off';
+        ? tillReasons.backWithLender({ title })
+        : tillReasons.givenBack({ title });
     case 'merged':
-      return 'was merged into another piece';
+      return tillReasons.merged({ title });
+    case 'written_off':
+      return tillReasons.writtenOff({ title });
   }
 }
 

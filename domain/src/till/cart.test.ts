@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { newItem } from '../items/drafts';
+import { explain } from '../language/reason';
+import { english } from '../language/translator';
 import { sum } from '../money/arithmetic';
 import { paymentRequest, saleRequest } from '../sales/requests';
 
@@ -72,6 +74,19 @@ describe('a cart', () => {
     });
   });
 
+  it('drops a sum off the cart with any of its pieces, and keeps a percent', () => {
+    const [coat, belt] = [piece(5000), piece(1000)];
+    const left = discount =>
+      priceOf(
+        withoutPieces(withDiscount(cartOf(coat, belt), null, discount), [
+          coat.item.id,
+        ]),
+      ).total;
+    expect([left({ amount: 1200 }), left({ percent: 10 })]).toEqual([
+      1000, 900,
+    ]);
+  });
+
   it('remembers the first price seen when it changes', () => {
     const coat = piece(2000);
     const lowered = refreshed(coat, { ...coat.item, salePrice: 1500 });
@@ -136,8 +151,9 @@ describe('planPayment', () => {
 
 describe('availability', () => {
   it('says when a piece was sold, on the shop’s clock', () => {
-    expect(whyNotForSale({ status: 'sold', soldAt: now }, 'Europe/Paris')).toBe(
-      'was sold on 5 Jan 2027, 11:00',
+    const sold = { ...piece(1).item, status: 'sold', soldAt: now };
+    expect(explain(english, whyNotForSale(sold, 'Europe/Paris'))).toBe(
+      '“Wool coat” was sold on 5 Jan 2027, 11:00',
     );
     expect(whyNotForSale(piece(1).item, 'Europe/Paris')).toBeNull();
   });

@@ -2,7 +2,8 @@ import type { Item, ItemDraft } from '../items/schemas';
 import { sum } from '../money/arithmetic';
 import { priceCart, type PricedCart } from '../sales/pricing';
 import { type Discount, MAX_LINES, type SaleRequest } from '../sales/requests';
-import type { Customer } from '../sales/schemas';
+import type { Customer, Sale } from '../sales/schemas';
+import { isPaid } from '../sales/transfers';
 
 export interface CartPiece {
   /** As this device last saw it. */
@@ -65,10 +66,14 @@ export const withPiece = (cart: Cart, piece: CartPiece): Cart =>
     ? cart
     : { ...cart, pieces: [...cart.pieces, piece] };
 
-export const withoutPieces = (cart: Cart, itemIds: string[]): Cart => ({
-  ...cart,
-  pieces: cart.pieces.filter(piece => !itemIds.includes(piece.item.id)),
-});
+/** A sum off the cart was given for all of its pieces, so it leaves with any of them. */
+export function withoutPieces(cart: Cart, itemIds: string[]): Cart {
+  const pieces = cart.pieces.filter(piece => !itemIds.includes(piece.item.id));
+  if (pieces.length === cart.pieces.length) return cart;
+  const stays =
+    pieces.length > 0 && cart.discount && 'percent' in cart.discount;
+  return { ...cart, pieces, discount: stays ? cart.discount : null };
+}
 
 /** `itemId` null means the whole cart, and `discount` null removes it. */
 export function withDiscount(
@@ -89,8 +94,29 @@ export function withDiscount(
 
 export const withCreditNote = (cart: Cart, note: HeldCreditNote): Cart => ({
   ...cart,
-  creditNotes: [...cart.creditNotes.filter(n => n.code !== note.code), note],
+  creditNotes: cart.creditNotes.some(({ code }) => code === note.code)
+    ? cart.creditNotes.map(old => (old.code === note.code ? note : old))
+    : [...cart.creditNotes, note],
 });
+
+export const withoutCreditNote = (cart: Cart, code: string): Cart => ({
+  ...cart,
+  creditNotes: cart.creditNotes.filter(note => note.code !== code),
+});
+
+/**
+ * The cart once a sale made from it has ended, or been set aside. A failed
+ * sale's pieces are `kept`. Pieces that were added since always stay.
+ */
+export function afterOwnSale(cart: Cart, sale: Sale, kept: boolean): Cart {
+  const itemIds = sale.lines.map(line => line.itemId);
+  if (!itemIds.some(id => holds(cart, id))) return cart;
+  if (!kept)
+    return { ...emptyCart, pieces: withoutPieces(cart, itemIds).pieces };
+  // What a credit note paid comes back as a new one.
+  const spent = sale.payments.filter(isPaid).flatMap(({ code }) => code ?? []);
+  return spent.reduce(withoutCreditNote, cart);
+}
 
 export function repriced(piece: CartPiece, listPrice: number): CartPiece {
   if (listPrice === piece.listPrice) return piece;

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { codeReadings, createScanReader, looksLikeCode } from './scanner';
+import { makeSku } from '../items/sku';
+import { receiptCode } from '../sales/codes';
+
+import {
+  codeReadings,
+  createScanReader,
+  looksLikeCode,
+  QUIET,
+} from './scanner';
 
 const digits = fc.stringMatching(/^[0-9]{4,20}$/);
 const typedOn = (row: string, code: string) =>
@@ -93,4 +101,16 @@ describe('createScanReader', () => {
       }),
     );
   });
+});
+
+it('needs no Enter after a whole code of ours, and only then', () => {
+  const ended = (code: string) => {
+    const read = createScanReader();
+    [...code].forEach((key, at) => read({ key, code: '', shift: false, at }));
+    return read({ key: QUIET, code: '', shift: false, at: code.length })?.typed;
+  };
+  const [sku, receipt] = [makeSku(1001, 42), receiptCode(7)];
+  expect(
+    [sku, receipt, sku.slice(0, -1), '3017620422003', 'levis501'].map(ended),
+  ).toEqual([sku, receipt, undefined, undefined, undefined]);
 });

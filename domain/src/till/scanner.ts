@@ -3,6 +3,9 @@
  * reads them with its own layout: in France, 123 arrives as `&é"`.
  */
 
+import { checkDigit } from '../items/sku';
+import { readSaleCode } from '../sales/codes';
+
 /** What the keys 1 to 9 and 0 type on layouts where they are not digits. */
 const digitRows = [
   `&é"'(-è_çà`, // French
@@ -40,6 +43,22 @@ export function codeReadings(typed: string): string[] {
 export const looksLikeCode = (typed: string): boolean =>
   codeReadings(typed).some(reading => /^\d+$/.test(reading));
 
+/** The reading to name in a message. */
+export const shownCode = (readings: string[]): string =>
+  readings.find(reading => /^\d+$/.test(reading)) ?? readings[0] ?? '';
+
+/** With no key for this long, a scanner has sent all that it will. */
+export const SCAN_OVER_MS = 140;
+
+/** A whole label, receipt or note of ours, which needs no Enter: its check digit ends it. */
+export const isOwnCode = (typed: string): boolean =>
+  codeReadings(typed).some(
+    code =>
+      readSaleCode(code) ||
+      (/^[1-9]\d{11}$/.test(code) &&
+        code.endsWith(checkDigit(code.slice(0, -1)))),
+  );
+
 /** Fewer digits may be a size or a model, as in 501. */
 const LONG_CODE = 8;
 
@@ -60,6 +79,9 @@ export interface KeyPress {
   /** In milliseconds. */
   at: number;
 }
+
+/** Given as a key once the keys have stopped for `SCAN_OVER_MS`. */
+export const QUIET = 'Quiet';
 
 export interface Scan {
   /** The last quick run of keys, as the device read them. */
@@ -115,7 +137,10 @@ export function createScanReader(): (press: KeyPress) => Scan | null {
       run = [...run.slice(1 - LONGEST_CODE), press];
       return null;
     }
-    if (press.key !== 'Enter' && press.key !== 'Tab') return null;
+    const endsOwnCode =
+      press.key === QUIET && isOwnCode(readKeys(lastBurst(run)).typed);
+    if (press.key !== 'Enter' && press.key !== 'Tab' && !endsOwnCode)
+      return null;
     const keys = run;
     run = [];
     if (keys.length < SHORTEST_CODE) return null;

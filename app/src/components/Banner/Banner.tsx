@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX } from 'react';
 
+import { i18n } from '@app/language/i18n';
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
+import { IconButton } from '../Button/IconButton';
 import { Icon } from '../Icon/Icon';
 import { Tappable } from '../Tappable/Tappable';
 import { Text } from '../Text/Text';
@@ -15,6 +17,7 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
+  onDismiss?: () => unknown;
   /** From edge to edge, against a bar. Otherwise it sits like a group. */
   flush?: boolean;
 }
@@ -31,6 +34,7 @@ export function Banner({
   tone = 'warning',
   icon,
   action,
+  onDismiss,
   flush,
 }: Props): JSX.Element {
   const backgroundColor = usePalette()[`${tone}Soft`];
@@ -50,6 +54,17 @@ export function Banner({
             {action.label}
           </Text>
         </Tappable>
+      )}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            icon="close"
+            label={i18n.t('Dismiss')}
+            color={tone}
+            size={20}
+            onPress={onDismiss}
+          />
+        </View>
       )}
     </View>
   );
@@ -74,5 +89,6 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     justifyContent: 'center',
   },
+  dismiss: { marginHorizontal: -space.s },
   actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
 });

@@ -3,15 +3,18 @@ import type { JSX } from 'react';
 
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
-import { TARGET } from '@app/theme/metrics';
+import { space, TARGET } from '@app/theme/metrics';
 
 import { Icon } from '../Icon/Icon';
 import { Tappable } from '../Tappable/Tappable';
+import { Text } from '../Text/Text';
 
 export interface IconAction {
   icon: IconName;
   /** Read out by screen readers. */
   label: string;
+  /** A word of the label, shown beside the icon where there is room. */
+  caption?: string;
   onPress: () => unknown;
   color?: keyof Palette | 'white';
   disabled?: boolean;
@@ -20,6 +23,7 @@ export interface IconAction {
 export function IconButton({
   icon,
   label,
+  caption,
   onPress,
   color,
   disabled,
@@ -32,19 +36,29 @@ export function IconButton({
       onPress={onPress}
       repeats={repeats}
       disabled={disabled}
-      style={styles.target}
+      style={[styles.target, caption ? styles.captioned : null]}
     >
       <Icon name={icon} size={size} color={disabled ? 'separator' : color} />
+      {caption ? (
+        <Text variant="subhead" color="tintOnFill">
+          {caption}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   target: {
-    width: TARGET,
+    minWidth: TARGET,
     height: TARGET,
     borderRadius: TARGET / 2,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  captioned: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.s,
   },
 });

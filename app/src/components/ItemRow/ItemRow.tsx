@@ -21,6 +21,8 @@ interface Props {
   title: string;
   /** Joined by bars; empty ones are left out. */
   facts?: (string | null | undefined | false)[];
+  /** A second grey line. */
+  note?: string;
   price?: string;
   /** Struck out under the price. */
   formerPrice?: string;
@@ -58,6 +60,11 @@ export function ItemRow(props: Props): JSX.Element {
         {detail ? (
           <Text variant="footnote" color="secondary" numberOfLines={1}>
             <Highlight text={detail} query={query} />
+          </Text>
+        ) : null}
+        {props.note ? (
+          <Text variant="footnote" color="secondary" numberOfLines={1}>
+            <Highlight text={props.note} query={query} />
           </Text>
         ) : null}
       </View>

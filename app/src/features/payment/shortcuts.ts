@@ -11,6 +11,7 @@ export const keys = {
   refused: 'F7',
   print: 'F7',
   email: 'F10',
+  options: 'F10',
   park: 'F8',
   pay: 'F9',
   /** Apart from Pay, so that pressing that twice never hides the change. */

@@ -15,6 +15,7 @@ import {
   initialCheckout,
   savedCheckoutKeys,
 } from '@consign/card-methods/checkout/state';
+import type { Reason } from '@consign/domain/language/reason';
 import type { TillMethod } from '@consign/domain/sales/methods';
 import type { HeldCreditNote } from '@consign/domain/till/cart';
 
@@ -59,8 +60,12 @@ export const cartSaleEnded = createAction<CartOutcome>('payment/cartSaleEnded');
 export const exchangeStarted = createAction<HeldCreditNote>(
   'payment/exchangeStarted',
 );
-/** The readings of a code that was scanned on the payment screen. */
+/** The readings of a code that was scanned on a sale's last screen. */
 export const scanPassedOn = createAction<string[]>('payment/scanPassedOn');
+export const scanTurnedAway = createAction<{
+  readings: string[];
+  reason: Reason;
+}>('payment/scanTurnedAway');
 
 export const savedKeys: (keyof PaymentState)[] = [
   ...savedCheckoutKeys,

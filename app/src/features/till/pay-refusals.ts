@@ -3,12 +3,11 @@ import { z } from 'zod';
 import { cartIsHeld } from '@consign/card-methods/checkout/state';
 import { isRefusal, type Refusal } from '@consign/domain/api/refusal';
 import { itemStatus } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import { priceOf } from '@consign/domain/till/cart';
 
 import { errorMessage } from '@app/api/errors';
+import { refreshServerData } from '@app/api/query-client';
 import { choose, tell } from '@app/components/Dialog/dialogs';
-import { syncNow } from '@app/db/writes';
 import { haptic } from '@app/device/haptics';
 import { refusalChanged } from '@app/features/payment/slice';
 import { i18n } from '@app/language/i18n';
@@ -37,13 +36,18 @@ const explainUnavailable =
   async dispatch => {
     const { items } = unavailable.parse(refusal.details);
     const held = items.find(item => item.status === 'reserved')?.saleId;
-    const remove = items.length > 1 ? 'Take them out' : 'Take it out';
+    const remove =
+      items.length > 1
+        ? i18n.t('Take them out of the cart')
+        : i18n.t('Take it out of the cart');
     const choice = await choose({
-      title: refusal.message,
-      message: 'Nothing was charged.',
+      title: errorMessage(refusal),
+      message: i18n.t('Nothing was charged.'),
       choices: [
-        { value: 'remove', label: `${remove} of the cart`, kind: 'primary' },
-        ...(held ? [{ value: 'open', label: 'Open the other sale' }] : []),
+        { value: 'remove', label: remove, kind: 'primary' },
+        ...(held
+          ? [{ value: 'open', label: i18n.t('Open the other sale') }]
+          : []),
       ],
     });
     if (choice === 'remove') {
@@ -57,8 +61,11 @@ const explainPrices =
     const { total, prices } = newPrices.parse(refusal.details);
     dispatch(tillActions.pricesCorrected(prices));
     return tell({
-      title: 'A price has changed',
-      message: `The total is now ${formatMoney(total)}, not ${formatMoney(shown)}. Nothing was charged.`,
+      title: i18n.t('A price has changed'),
+      message: i18n.t(
+        'The total is now {total}, not {shown}. Nothing was charged.',
+        { total: i18n.money(total), shown: i18n.money(shown) },
+      ),
     });
   };
 
@@ -72,7 +79,7 @@ export const explainPayRefusal =
     if (cartIsHeld(payment))
       return void dispatch(refusalChanged(errorMessage(error)));
     go('Till');
-    void syncNow();
+    void refreshServerData();
     if (isRefusal(error, 'discount_ceiling')) return askOwner();
     if (isRefusal(error, 'item_unavailable') && error.details?.items) {
       return dispatch(explainUnavailable(error));

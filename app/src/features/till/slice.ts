@@ -1,103 +1,116 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { CartOutcome } from '@consign/card-methods/checkout/setup';
 import type { Item } from '@consign/domain/items/schemas';
+import type { Reason } from '@consign/domain/language/reason';
 import type { Discount } from '@consign/domain/sales/requests';
 import type { Customer } from '@consign/domain/sales/schemas';
-import { isPaid } from '@consign/domain/sales/transfers';
-import type { FinishedSale } from '@consign/domain/till/availability';
 import {
+  afterOwnSale,
   type Cart,
   type CartPiece,
+  dueOf,
   emptyCart,
   type HeldCreditNote,
-  holds,
   isEmpty,
+  priceOf,
   refreshed,
   repriced,
   withCreditNote,
   withDiscount,
+  withoutCreditNote,
   withoutPieces,
   withPiece,
 } from '@consign/domain/till/cart';
+import { tillReasons } from '@consign/domain/till/reasons';
 
 import {
   cartSaleEnded,
   exchangeStarted,
   scanPassedOn,
+  scanTurnedAway,
 } from '@app/features/payment/slice';
-import { i18n } from '@app/language/i18n';
 
-export interface ParkedCart {
-  id: string;
-  name: string;
-  cart: Cart;
-}
+import {
+  initialTill,
+  type MissedScan,
+  type Notice,
+  type TillState,
+} from './state';
 
-/** The one message above the Pay button, until the next thing happens. */
-export interface Notice {
-  tone: 'info' | 'warning';
-  text: string;
-  /** The cart that Undo brings back. */
-  undo?: Cart;
-  /** The sale that it speaks of. */
-  sale?: { id: string; finished: boolean };
-}
-
-export interface TillState {
-  cart: Cart;
-  parked: ParkedCart[];
-  /** The first part of a split. */
-  part: number | null;
-  lastSale: FinishedSale | null;
-  notice: Notice | null;
-  /** Codes scanned on the payment screen, for the till to take. */
-  passedScans: string[][];
-}
-
-const fresh = {
-  cart: emptyCart,
-  part: null,
-  notice: null,
-};
-
-const initialState: TillState = {
-  ...fresh,
-  parked: [],
-  lastSale: null,
-  passedScans: [],
-};
-
+/** The one way to change the cart, so that all that depends on it follows. */
 function edit(state: TillState, cart: Cart, notice: Notice | null = null) {
+  const due = dueOf(cart);
+  if (due !== dueOf(state.cart)) state.tendered = null;
+  if (state.part !== null && state.part >= due) state.part = null;
   state.cart = cart;
-  if (isEmpty(cart)) state.part = null;
   state.notice = notice;
+}
+
+/** Makes way for another customer's cart. */
+function replace(state: TillState, cart: Cart, notice: Notice | null = null) {
+  const missed = state.missed.filter(scan => scan.duringPayment);
+  Object.assign(state, { cart, notice, missed, part: null, tendered: null });
+}
+
+const isSameScan = (scan: MissedScan, readings: string[]) =>
+  scan.readings.some(reading => readings.includes(reading));
+
+function miss(state: TillState, scan: MissedScan) {
+  const others = state.missed.filter(
+    other => !isSameScan(other, scan.readings),
+  );
+  state.missed = [...others, scan];
+}
+
+function removalReason(before: Cart, after: Cart): Reason {
+  if (before.discount && !after.discount && after.pieces.length > 0) {
+    return tillReasons.removedWithDiscount({
+      amount: priceOf(before).cartDiscount,
+    });
+  }
+  const [only, second] = before.pieces.filter(
+    piece => !after.pieces.includes(piece),
+  );
+  return only && !second
+    ? tillReasons.pieceRemoved({ title: only.item.title })
+    : tillReasons.piecesRemoved();
+}
+
+function endCartSale(state: TillState, { sale, kept }: CartOutcome) {
+  const itemIds = sale.lines.map(line => line.itemId);
+  if (sale.paidAt)
+    state.lastSale = { id: sale.id, itemIds, paidAt: sale.paidAt };
+  const before = current(state.cart);
+  const cart = afterOwnSale(before, sale, kept);
+  if (cart === before) return;
+  if (kept) return edit(state, cart);
+  replace(state, cart);
+  state.removedIds = [];
 }
 
 export const tillSlice = createSlice({
   name: 'till',
-  initialState,
+  initialState: initialTill,
   reducers: {
     pieceAdded(state, { payload }: PayloadAction<CartPiece>) {
-      edit(state, withPiece(state.cart, payload));
+      edit(state, withPiece(current(state.cart), payload));
     },
     piecesRemoved(state, { payload: itemIds }: PayloadAction<string[]>) {
-      const undo = state.cart;
-      const first = undo.pieces.find(({ item }) => item.id === itemIds[0]);
-      const what = itemIds.length > 1 ? 'Pieces' : first?.item.title;
-      const text = `${what} removed`;
+      const undo = current(state.cart);
       const rest = withoutPieces(undo, itemIds);
-      edit(state, isEmpty(rest) ? emptyCart : rest, {
-        tone: 'info',
-        text,
-        undo,
-      });
+      const reason = removalReason(undo, rest);
+      edit(state, rest, { reason, action: { name: 'undo', cart: undo } });
+      state.removedIds.push(...itemIds);
     },
     cartCleared(state) {
-      const undo = state.cart;
-      edit(state, emptyCart, { tone: 'info', text: 'Cart cleared', undo });
+      const cart = current(state.cart);
+      const reason = tillReasons.cartCleared();
+      replace(state, emptyCart, { reason, action: { name: 'undo', cart } });
+      state.removedIds.push(...cart.pieces.map(piece => piece.item.id));
     },
-    undone(state) {
-      if (state.notice?.undo) edit(state, state.notice.undo);
+    undone(state, { payload }: PayloadAction<Cart>) {
+      edit(state, payload);
     },
     discountSet(
       state,
@@ -116,57 +129,85 @@ export const tillSlice = createSlice({
     customerSet(state, { payload }: PayloadAction<Customer | null>) {
       edit(state, { ...state.cart, customer: payload });
     },
-    /** Also how an exchange starts. */
-    creditNoteAdded(state, { payload }: PayloadAction<HeldCreditNote>) {
-      const { code, balance } = payload;
-      edit(state, withCreditNote(state.cart, { code, balance }));
+    /** Also takes in a note's new balance. */
+    creditNoteAdded(
+      state,
+      { payload: { code, balance } }: PayloadAction<HeldCreditNote>,
+    ) {
+      if (balance > 0)
+        return edit(state, withCreditNote(state.cart, { code, balance }));
+      const notice = { reason: tillReasons.creditNoteUsedUp(), warns: true };
+      edit(state, withoutCreditNote(state.cart, code), notice);
     },
-    creditNoteRemoved(state, { payload }: PayloadAction<string>) {
-      const creditNotes = state.cart.creditNotes.filter(
-        n => n.code !== payload,
-      );
-      edit(state, { ...state.cart, creditNotes });
+    creditNoteRemoved(state, { payload: code }: PayloadAction<string>) {
+      edit(state, withoutCreditNote(state.cart, code));
     },
     itemsRefreshed(state, { payload }: PayloadAction<Item[]>) {
       const latest = new Map(payload.map(item => [item.id, item]));
-      current(state.cart.pieces).forEach((piece, index) => {
+      const cart = current(state.cart);
+      const pieces = cart.pieces.map(piece => {
         const item = latest.get(piece.item.id);
-        if (item && JSON.stringify(item) !== JSON.stringify(piece.item)) {
-          state.cart.pieces[index] = refreshed(piece, item);
-        }
+        const same =
+          !item || JSON.stringify(item) === JSON.stringify(piece.item);
+        return same ? piece : refreshed(piece, item);
       });
+      if (pieces.some((piece, index) => piece !== cart.pieces[index])) {
+        edit(state, { ...cart, pieces }, state.notice);
+      }
     },
     pricesCorrected(
       state,
       { payload }: PayloadAction<{ itemId: string; salePrice: number }[]>,
     ) {
       const prices = new Map(payload.map(p => [p.itemId, p.salePrice]));
-      state.cart.pieces = state.cart.pieces.map(piece =>
+      const pieces = state.cart.pieces.map(piece =>
         repriced(piece, prices.get(piece.item.id) ?? piece.listPrice),
       );
+      edit(state, { ...state.cart, pieces });
     },
-    cartParked(state, { payload }: PayloadAction<Omit<ParkedCart, 'cart'>>) {
+    cartParked(
+      state,
+      { payload }: PayloadAction<{ id: string; name: string }>,
+    ) {
       state.parked.push({ ...payload, cart: state.cart });
-      const text = `Parked as “${payload.name}”`;
-      edit(state, emptyCart, { tone: 'info', text });
+      const reason = tillReasons.parked({ name: payload.name });
+      replace(state, emptyCart, { reason });
     },
+    /** Credit in the open cart stays, for a customer whose cart an exchange parked. */
     cartResumed(state, { payload: id }: PayloadAction<string>) {
       const parked = state.parked.find(other => other.id === id);
-      if (!parked || !isEmpty(state.cart)) return;
+      if (!parked || state.cart.pieces.length > 0) return;
       state.parked = state.parked.filter(other => other.id !== id);
-      edit(state, parked.cart);
+      replace(
+        state,
+        state.cart.creditNotes.reduce(withCreditNote, parked.cart),
+      );
     },
     parkedCartDeleted(state, { payload: id }: PayloadAction<string>) {
       state.parked = state.parked.filter(other => other.id !== id);
     },
-    passedScansTaken(state) {
-      state.passedScans = [];
-    },
     partSet(state, { payload }: PayloadAction<number | null>) {
+      if (state.part !== payload) state.tendered = null;
       state.part = payload;
+    },
+    tenderedSet(state, { payload }: PayloadAction<number | null>) {
+      state.tendered = payload;
     },
     noticeSet(state, { payload }: PayloadAction<Notice | null>) {
       state.notice = payload;
+    },
+    scanMissed(state, { payload }: PayloadAction<MissedScan>) {
+      miss(state, payload);
+    },
+    missedScanCleared(state, { payload: readings }: PayloadAction<string[]>) {
+      if (!state.missed.some(scan => isSameScan(scan, readings))) return;
+      state.missed = state.missed.filter(scan => !isSameScan(scan, readings));
+    },
+    passedScansTaken(state) {
+      state.passedScans = [];
+    },
+    cameraOpened(state) {
+      state.removedIds = [];
     },
   },
   extraReducers: builder =>
@@ -174,31 +215,37 @@ export const tillSlice = createSlice({
       .addCase(scanPassedOn, (state, { payload }) => {
         state.passedScans.push(payload);
       })
-      .addCase(exchangeStarted, (state, { payload }) => {
-        const text = i18n.t('{amount} of credit. Scan the new pieces.', {
-          amount: i18n.money(payload.balance),
-        });
-        edit(state, withCreditNote(state.cart, payload), {
-          tone: 'info',
-          text,
+      .addCase(scanTurnedAway, (state, { payload }) =>
+        miss(state, { ...payload, duringPayment: true }),
+      )
+      .addCase(exchangeStarted, (state, { payload: { code, balance } }) => {
+        if (state.cart.creditNotes.some(note => note.code === code)) return;
+        const cart = withCreditNote(emptyCart, { code, balance });
+        const amount = balance;
+        if (isEmpty(state.cart)) {
+          return replace(state, cart, {
+            reason: tillReasons.exchangeStarted({ amount }),
+          });
+        }
+        // The open cart may be another customer's, who must not get this credit.
+        const name =
+          state.cart.customer?.name || state.cart.pieces[0]?.item.title;
+        state.parked.push({ id: code, name: name ?? code, cart: state.cart });
+        replace(state, cart, {
+          reason: tillReasons.exchangeParkedCart({ amount }),
+          action: { name: 'same-customer', parkedId: code },
         });
       })
-      .addCase(cartSaleEnded, (state, { payload: { sale, kept } }) => {
-        const { cart } = state;
-        const itemIds = sale.lines.map(line => line.itemId);
-        if (sale.paidAt)
-          state.lastSale = { id: sale.id, itemIds, paidAt: sale.paidAt };
-        // What a credit note paid for a failed sale comes back as a new one.
-        const spent = sale.payments.filter(isPaid).map(({ code }) => code);
-        cart.creditNotes = cart.creditNotes.filter(
-          n => !spent.includes(n.code),
-        );
-        if (kept || !itemIds.some(id => holds(cart, id))) return;
-        const { pieces } = withoutPieces(cart, itemIds);
-        Object.assign(state, fresh, { cart: { ...emptyCart, pieces } });
-      }),
+      .addCase(cartSaleEnded, (state, { payload }) =>
+        endCartSale(state, payload),
+      ),
 });
 
 export const tillActions = tillSlice.actions;
 
-export const savedKeys: (keyof TillState)[] = ['cart', 'parked', 'part'];
+export const savedKeys: (keyof TillState)[] = [
+  'cart',
+  'parked',
+  'part',
+  'tendered',
+];

@@ -95,7 +95,9 @@ function afterStep(state: CheckoutState, step: Step): Partial<CheckoutState> {
         sellsTheSame(earlier, write);
       return {
         write: null,
-        unanswered: state.unanswered.filter(earlier => !replaced(earlier)),
+        unanswered: state.unanswered.map(earlier =>
+          replaced(earlier) ? { ...earlier, outcome: 'replaced' } : earlier,
+        ),
       };
     }
     case 'refused':

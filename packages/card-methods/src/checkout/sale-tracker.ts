@@ -98,12 +98,15 @@ export function createSaleTracker(
   }
 
   async function keepAsking(id: string) {
-    for (let misses = 0; misses < LATE_ARRIVAL_CHECKS && !stopped;) {
-      const write = state().unanswered.find(other => other.id === id);
-      if (!write || write.outcome === 'saved') return;
+    const find = () => state().unanswered.find(write => write.id === id);
+    for (let misses = 0; misses < LATE_ARRIVAL_CHECKS;) {
+      const write = find();
+      if (stopped || !write || write.outcome === 'saved') return;
       if ((await wasSaved(write).catch(() => null)) === false) misses += 1;
       await pause(setup.retryMs);
     }
+    if (!stopped && find()?.outcome === 'replaced')
+      emit({ type: 'writeDismissed', id });
   }
 
   return {

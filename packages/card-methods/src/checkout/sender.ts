@@ -30,7 +30,7 @@ export function createSender(
   /** An earlier try that was saved is shown in place of a second one. */
   async function showsEarlierTry({ write }: UnsentWrite, wanted: StillWanted) {
     for (const earlier of state().unanswered) {
-      if (!sellsTheSame(earlier, write)) continue;
+      if (earlier.id === write.id || !sellsTheSame(earlier, write)) continue;
       if (!(await tracker.wasSaved(earlier))) continue;
       if (wanted()) setup.showPayment(earlier.saleId);
       return true;
@@ -58,8 +58,10 @@ export function createSender(
           throw error;
         }
         if (isRefusal(error)) setup.onRefused(error);
-        emit({ type: 'replyLost' });
-        if (firstTry) setup.showPayment(write.saleId);
+        if (firstTry) {
+          emit({ type: 'replyLost' });
+          setup.showPayment(write.saleId);
+        }
         await pause(setup.retryMs);
       }
     }
@@ -78,7 +80,8 @@ export function createSender(
     try {
       return await sendUntilAnswered(unsent, wanted);
     } catch (error) {
-      if (await showsEarlierTry(unsent, wanted).catch(() => false)) return null;
+      // The earlier try may have arrived just now, and be what stands in the way.
+      if (await showsEarlierTry(unsent, wanted)) return null;
       if (!device || !isRefusal(error, 'device_busy')) throw error;
       if (!(await setup.askIfDeviceIsFree(device, error))) return null;
       const body = { paymentId: String(error.details?.paymentId) };

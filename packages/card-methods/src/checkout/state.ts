@@ -27,7 +27,8 @@ export interface Write {
 
 /** A write whose reply never came. It is asked about, and never sent again. */
 export interface UnansweredWrite extends Write {
-  outcome: 'unknown' | 'saved' | 'not_saved';
+  /** `replaced`: not saved, and made again since, so it matters only if it arrives after all. */
+  outcome: 'unknown' | 'saved' | 'not_saved' | 'replaced';
 }
 
 /** The latest sale made from this till's cart. Each try at paying is a new one. */

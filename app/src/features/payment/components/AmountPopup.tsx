@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -17,6 +17,7 @@ interface Props {
   rule: z.ZodNumber;
   onDone: (cents: number) => void;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Asks for one amount. */
@@ -43,6 +44,7 @@ export function AmountPopup(props: Props): JSX.Element {
           autoFocus
         />
       </Group>
+      {props.children}
     </FormPopup>
   );
 }

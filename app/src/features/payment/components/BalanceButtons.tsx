@@ -24,6 +24,7 @@ interface Props {
 /** Takes what is left of a pending sale: a retry, a switch or the next part. */
 export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
   const [part, setPart] = useState<number | null>(null);
+  const [tendered, setTendered] = useState<number | null>(null);
   const [popup, setPopup] = useState<'split' | 'credit' | null>(null);
   // Pay's key, pressed twice for one part, must not take the rest too.
   const settled = useSettled(sale.id);
@@ -51,6 +52,8 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
         balance={sale.balance}
         creditNotes={[]}
         part={part}
+        tendered={tendered}
+        onTendered={setTendered}
         busy={actions.busy}
         onPay={order => settled && actions.pay(order)}
       />
@@ -68,7 +71,10 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
         <SplitPopup
           due={sale.balance}
           part={part}
-          onDone={setPart}
+          onDone={next => {
+            setPart(next);
+            setTendered(null);
+          }}
           onClose={close}
         />
       )}

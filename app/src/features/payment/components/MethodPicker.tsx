@@ -1,5 +1,5 @@
+import { type JSX, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { JSX } from 'react';
 
 import {
   methodLabels,
@@ -24,7 +24,10 @@ interface Props {
   onChange: (method: TillMethod) => void;
 }
 
-export function MethodPicker({ value, onChange }: Props): JSX.Element {
+export const MethodPicker = memo(function Picker({
+  value,
+  onChange,
+}: Props): JSX.Element {
   const palette = usePalette();
 
   useShortcuts(
@@ -69,7 +72,7 @@ export function MethodPicker({ value, onChange }: Props): JSX.Element {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.s },

@@ -1,6 +1,7 @@
-import { type JSX, useState } from 'react';
+import { type JSX, useCallback } from 'react';
 
 import type { PayOrder } from '@consign/card-methods/checkout/writes';
+import type { TillMethod } from '@consign/domain/sales/methods';
 import type { HeldCreditNote } from '@consign/domain/till/cart';
 import {
   type PaymentPlan,
@@ -25,6 +26,11 @@ interface Props {
   balance: number | null;
   creditNotes: readonly HeldCreditNote[];
   part: number | null;
+  /** The cash handed over; null is the exact amount. */
+  tendered: number | null;
+  onTendered: (tendered: number | null) => void;
+  /** Leaves out the choice of cash handed over. */
+  compact?: boolean;
   busy: boolean;
   onPay: (order: PayOrder) => unknown;
 }
@@ -39,22 +45,22 @@ function payLabel({ payment, due }: PaymentPlan, balance: number): string {
 
 /** The method, the cash handed over and Pay: for a cart, or what is left of a sale. */
 export function PayPanel(props: Props): JSX.Element {
-  const { balance, creditNotes, part, busy, onPay } = props;
+  const { balance, creditNotes, part, tendered, busy, onPay } = props;
   const dispatch = useAppDispatch();
   const online = useOnline();
   const method = useAppSelector(state => state.payment.method);
   const cards = useCardChoices();
-  const [handed, setHanded] = useState({
-    amount: 0,
-    tendered: null as number | null,
-  });
+  const choose = useCallback(
+    (chosen: TillMethod) => dispatch(methodChosen(chosen)),
+    [dispatch],
+  );
 
-  const planWith = (tendered: number | null) =>
-    planPayment(balance ?? 0, creditNotes, { method, part, tendered });
-  const amount = planWith(null).payment?.amount ?? 0;
-  // A sum chosen for another amount would show the wrong change.
-  if (handed.amount !== amount) setHanded({ amount, tendered: null });
-  const plan = planWith(handed.tendered);
+  const plan = planPayment(balance ?? 0, creditNotes, {
+    method,
+    part,
+    tendered,
+  });
+  const amount = plan.payment?.amount ?? 0;
   const { note, withDevice } = cards.toPay(
     plan.payment?.method ?? 'credit_note',
     amount,
@@ -62,11 +68,11 @@ export function PayPanel(props: Props): JSX.Element {
 
   return (
     <>
-      {method === 'cash' && amount > 0 && (
+      {method === 'cash' && amount > 0 && !props.compact && (
         <QuickTenders
           amount={amount}
-          tendered={handed.tendered}
-          onChange={tendered => setHanded({ amount, tendered })}
+          tendered={tendered}
+          onChange={props.onTendered}
         />
       )}
       {note ? (
@@ -74,10 +80,7 @@ export function PayPanel(props: Props): JSX.Element {
           {note}
         </Text>
       ) : null}
-      <MethodPicker
-        value={method}
-        onChange={chosen => dispatch(methodChosen(chosen))}
-      />
+      <MethodPicker value={method} onChange={choose} />
       <KeyButton
         label={payLabel(plan, balance ?? 0)}
         shortcut={keys.pay}

@@ -18,6 +18,7 @@ import { useAppDispatch } from '@app/store/hooks';
 import { useSaleActions } from '../hooks/useSaleActions';
 import { useSituation } from '../hooks/useSituation';
 import { scanPassedOn } from '../slice';
+import { turnScanAway } from '../turn-scan-away';
 import { wordingOf } from '../wording';
 
 import { BalanceButtons } from './BalanceButtons';
@@ -79,7 +80,7 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
     }
     return stage.name === 'balance' ? (
       <BalanceButtons
-        key={transfer.id}
+        key={`${transfer.id} ${sale.balance}`}
         sale={sale}
         hasCart={hasCart}
         actions={actions}
@@ -97,10 +98,10 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
       step={`${transfer.id} ${stage.name} ${stopping}`}
       buttons={buttons()}
     >
-      {/* A scan starts the next sale from the last screen, and does nothing before. */}
+      {/* A scan starts the next sale from the last screen, and is turned away before. */}
       <KeyboardScanner
         onScan={scan => {
-          if (!paid) return;
+          if (!paid) return dispatch(turnScanAway(scan.readings));
           go('Till');
           dispatch(scanPassedOn(scan.readings));
         }}

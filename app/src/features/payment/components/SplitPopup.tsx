@@ -2,6 +2,8 @@ import type { JSX } from 'react';
 
 import { cents } from '@consign/domain/api/fields';
 
+import { Group } from '@app/components/Group/Group';
+import { Row } from '@app/components/Row/Row';
 import { i18n } from '@app/language/i18n';
 
 import { AmountPopup } from './AmountPopup';
@@ -31,6 +33,19 @@ export function SplitPopup({ due, part, onDone, onClose }: Props): JSX.Element {
         )}
       onDone={amount => onDone(amount < due ? amount : null)}
       onClose={onClose}
-    />
+    >
+      {part !== null && (
+        <Group>
+          <Row
+            label={i18n.t('Do not split')}
+            tone="danger"
+            onPress={() => {
+              onDone(null);
+              onClose();
+            }}
+          />
+        </Group>
+      )}
+    </AmountPopup>
   );
 }

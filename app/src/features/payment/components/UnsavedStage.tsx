@@ -6,10 +6,11 @@ import { methodLabels } from '@consign/domain/sales/methods';
 import { Button } from '@app/components/Button/Button';
 import { KeyboardScanner } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
-import { useAppSelector } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useCheckout } from '../hooks/useCheckout';
 import type { SaleProblem } from '../hooks/useSale';
+import { turnScanAway } from '../turn-scan-away';
 import type { Wording } from '../wording';
 
 import { PaymentFrame } from './PaymentFrame';
@@ -54,6 +55,7 @@ function wordingFor({ lost, problem }: Props, refused: boolean): Wording {
 /** The payment screen while the server has not said what became of a sale. */
 export function UnsavedStage(props: Props): JSX.Element {
   const { saleId, lost } = props;
+  const dispatch = useAppDispatch();
   const checkout = useCheckout();
   const exists = useAppSelector(({ payment }) =>
     Boolean(knownSale(payment, saleId)),
@@ -74,7 +76,7 @@ export function UnsavedStage(props: Props): JSX.Element {
         />
       }
     >
-      <KeyboardScanner onScan={() => {}} />
+      <KeyboardScanner onScan={scan => dispatch(turnScanAway(scan.readings))} />
     </PaymentFrame>
   );
 }

@@ -14,6 +14,8 @@ import { createScanGate } from '../scan-gate';
 interface Props {
   /** Once for each code, however long it stays in view. */
   onScan: (code: string) => unknown;
+  /** For a screen with little height to spare. */
+  low?: boolean;
   onClose: () => void;
   /** The camera is refused or missing: show the message and search by text. */
   onUnavailable: (message: string) => void;
@@ -21,18 +23,19 @@ interface Props {
 
 /** A strip of live camera that reads one label after another. */
 export function CameraScanner({
+  low,
   onScan,
   onClose,
   onUnavailable,
 }: Props): JSX.Element {
   const [isNew] = useState(createScanGate);
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, low && styles.lowStrip]}>
       <BarcodeView
         onCode={code => isNew(code, Date.now()) && onScan(code)}
         onUnavailable={error => onUnavailable(errorMessage(error))}
       />
-      <View style={styles.aim} />
+      <View style={[styles.aim, low && styles.lowAim]} />
       <Text variant="footnote" style={styles.hint}>
         {i18n.t('Hold a label in the frame')}
       </Text>
@@ -71,6 +74,8 @@ const styles = StyleSheet.create({
     borderColor: WHITE,
     borderRadius: radius.button,
   },
+  lowStrip: { height: 116, paddingTop: 0 },
+  lowAim: { height: 68 },
   hint: {
     color: WHITE,
     backgroundColor: shade,

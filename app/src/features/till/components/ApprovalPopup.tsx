@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { formatMoney } from '@consign/domain/money/format';
 import { approvalRequest } from '@consign/domain/sales/requests';
 import { approveDiscount } from '@consign/domain/sales/routes';
 import { itemIdsOf, priceOf } from '@consign/domain/till/cart';
@@ -12,6 +11,7 @@ import { call } from '@app/api/client';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { tillActions } from '../slice';
@@ -43,20 +43,25 @@ export function ApprovalPopup({ onApproved, onClose }: Props): JSX.Element {
   return (
     <FormPopup
       form={form}
-      title="Owner’s approval"
-      saveLabel="Approve"
+      title={i18n.t('Owner’s approval')}
+      saveLabel={i18n.t('Approve')}
       dirty={false}
       onSubmit={save}
       onClose={onClose}
     >
       <Group
-        caption={`${formatMoney(discount)} off ${formatMoney(listTotal)}`}
-        footer="This is more than staff can give. The owner approves this cart only, and is not signed in."
+        caption={i18n.t('{discount} off {total}', {
+          discount: i18n.money(discount),
+          total: i18n.money(listTotal),
+        })}
+        footer={i18n.t(
+          'This is more than staff can give. The owner approves this cart only, and is not signed in.',
+        )}
       >
         <TextField
           control={form.control}
           name="email"
-          label="Owner’s e-mail"
+          label={i18n.t('Owner’s e-mail')}
           kind="email"
           autoComplete="off"
           autoFocus
@@ -65,7 +70,7 @@ export function ApprovalPopup({ onApproved, onClose }: Props): JSX.Element {
         <TextField
           control={form.control}
           name="password"
-          label="Owner’s password"
+          label={i18n.t('Owner’s password')}
           kind="password"
           autoComplete="off"
         />

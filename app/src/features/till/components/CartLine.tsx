@@ -1,7 +1,6 @@
 import { type JSX, memo } from 'react';
 
 import { statusNames } from '@consign/domain/items/names';
-import { formatMoney } from '@consign/domain/money/format';
 import { discountOn } from '@consign/domain/sales/pricing';
 import { type CartPiece, holds } from '@consign/domain/till/cart';
 
@@ -16,12 +15,14 @@ import { tillActions } from '../slice';
 
 interface Props {
   piece: CartPiece;
+  note: string;
   open: OpenPopup;
 }
 
 /** Tapping a line gives it a discount of its own. */
 export const CartLine = memo(function Line({
   piece,
+  note,
   open,
 }: Props): JSX.Element {
   const { item, listPrice, earlierPrice, discount } = piece;
@@ -31,9 +32,9 @@ export const CartLine = memo(function Line({
     const ours = item.saleId === payment.cartSale?.id;
     if (item.status !== 'in_stock' && !ours)
       return statusNames(i18n)[item.status];
-    if (earlierPrice !== undefined) return 'New price';
+    if (earlierPrice !== undefined) return i18n.t('New price');
     return till.parked.some(({ cart }) => holds(cart, item.id))
-      ? 'Also parked'
+      ? i18n.t('Also parked')
       : null;
   });
   const badge: BadgeProps | undefined = problem
@@ -45,19 +46,16 @@ export const CartLine = memo(function Line({
   return (
     <ItemRow
       title={item.title}
-      facts={[
-        item.brand || 'No brand',
-        item.size,
-        item.ownership === 'consigned' ? 'Consigned' : 'Own',
-      ]}
-      price={formatMoney(price)}
-      formerPrice={former === undefined ? undefined : formatMoney(former)}
+      facts={[item.brand, item.size]}
+      note={note}
+      price={i18n.money(price)}
+      formerPrice={former === undefined ? undefined : i18n.money(former)}
       thumbnail={<ItemThumbnail item={item} />}
       badge={badge}
       onPress={() => open({ name: 'discount', itemId: item.id })}
       action={{
         icon: 'remove',
-        label: `Remove ${item.title}`,
+        label: i18n.t('Remove {title}', { title: item.title }),
         onPress: () => dispatch(tillActions.piecesRemoved([item.id])),
       }}
     />

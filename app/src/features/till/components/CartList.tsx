@@ -6,15 +6,16 @@ import {
   View,
 } from 'react-native';
 
-import { counted } from '@consign/domain/text/words';
 import { isEmpty } from '@consign/domain/till/cart';
 
 import { Group } from '@app/components/Group/Group';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
 import { space } from '@app/theme/metrics';
 
+import { usePieceNote } from '../hooks/usePieceNote';
 import type { OpenPopup } from '../popups';
 
 import { CartLine } from './CartLine';
@@ -26,8 +27,8 @@ interface Props {
   beside?: boolean;
 }
 
-/** A line of two rows of text, a caption and the gap under the group. */
-const LAST_LINE_ROOM = 130;
+/** A line of three rows of text and the gap under the group. */
+const LAST_LINE_ROOM = 110;
 
 export const CartList = memo(function List({
   open,
@@ -35,6 +36,7 @@ export const CartList = memo(function List({
 }: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const parked = useAppSelector(state => state.till.parked.length);
+  const noteOf = usePieceNote();
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const shown = useRef(0);
   const count = cart.pieces.length;
@@ -51,20 +53,33 @@ export const CartList = memo(function List({
     <ScrollView
       ref={list}
       role="region"
-      aria-label="Cart"
+      aria-label={i18n.t('Cart')}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       <View onLayout={followNewLine}>
-        <Group caption={count > 0 ? counted(count, 'piece') : undefined}>
+        <Group
+          caption={
+            count > 0
+              ? i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+                  count,
+                })
+              : undefined
+          }
+        >
           {cart.pieces.map(piece => (
-            <CartLine key={piece.item.id} piece={piece} open={open} />
+            <CartLine
+              key={piece.item.id}
+              piece={piece}
+              note={noteOf(piece.item)}
+              open={open}
+            />
           ))}
           {count === 0 && (
             <Notice
               icon="scan"
-              title="The cart is empty"
-              message="Scan a label, or search for a piece."
+              title={i18n.t('The cart is empty')}
+              message={i18n.t('Scan a label, or search for a piece.')}
             />
           )}
         </Group>
@@ -74,14 +89,14 @@ export const CartList = memo(function List({
         <Group>
           {parked > 0 && (
             <Row
-              label="Parked carts"
+              label={i18n.t('Parked carts')}
               value={String(parked)}
               onPress={() => open({ name: 'parked' })}
             />
           )}
           {!beside && (
             <Row
-              label="Sell a piece with no label"
+              label={i18n.t('Sell a piece with no label')}
               tone="tint"
               onPress={() => open({ name: 'new-piece' })}
             />

@@ -1,36 +1,61 @@
-import type { JSX } from 'react';
+import { type JSX, useEffect } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import { formatCode } from '@consign/domain/sales/codes';
 import { aboveCeiling } from '@consign/domain/sales/pricing';
+import { getCreditNote } from '@consign/domain/sales/routes';
 import { facts } from '@consign/domain/text/facts';
 import { dueOf, type HeldCreditNote, priceOf } from '@consign/domain/till/cart';
 
+import { useApi } from '@app/api/hooks';
 import { choose } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
+import { useCheckoutBusy } from '@app/features/payment/hooks/useCheckout';
 import { useShowsShortcuts } from '@app/features/payment/hooks/useShowsShortcuts';
 import { keys } from '@app/features/payment/shortcuts';
 import { usePrintCreditNote } from '@app/features/receipts/hooks/usePrintCreditNote';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { OpenPopup } from '../popups';
 import { tillActions } from '../slice';
+
+const NOTE_POLL_MS = 10_000;
 
 function CreditNoteRow(props: { note: HeldCreditNote; hasMore: boolean }) {
   const { note, hasMore } = props;
   const dispatch = useAppDispatch();
   const print = usePrintCreditNote();
 
+  // It may have been spent at another till since it was scanned, or while the cart was parked.
+  const { code, balance } = note;
+  const { data, isFetchedAfterMount } = useApi(
+    getCreditNote,
+    { params: { code } },
+    { refetchInterval: NOTE_POLL_MS },
+  );
+  const latest = isFetchedAfterMount ? data?.balance : undefined;
+  const paying = useCheckoutBusy();
+  useEffect(() => {
+    if (latest === undefined || latest >= balance || paying) return;
+    dispatch(tillActions.creditNoteAdded({ code, balance: latest }));
+  }, [dispatch, code, balance, latest, paying]);
+
   // A customer who finds nothing in exchange leaves with the note's paper.
   async function offerToRemove() {
     const choice = await choose({
-      title: 'Take this credit note out?',
-      message: `It keeps its value. Its code is ${formatCode(note.code)}.`,
+      title: i18n.t('Take this credit note out?'),
+      message: i18n.t('It keeps its value. Its code is {code}.', {
+        code: formatCode(code),
+      }),
       choices: [
-        { value: 'print', label: 'Print it and take it out', kind: 'primary' },
-        { value: 'remove', label: 'Take it out' },
+        {
+          value: 'print',
+          label: i18n.t('Print it and take it out'),
+          kind: 'primary',
+        },
+        { value: 'remove', label: i18n.t('Take it out') },
       ],
     });
     if (choice === 'print') void print(note);
@@ -39,12 +64,12 @@ function CreditNoteRow(props: { note: HeldCreditNote; hasMore: boolean }) {
 
   return (
     <Row
-      label="Credit note"
+      label={i18n.t('Credit note')}
       detail={facts(
-        `Ends in ${note.code.slice(-4)}`,
-        hasMore && 'The rest stays on it',
+        i18n.t('Ends in {digits}', { digits: code.slice(-4) }),
+        hasMore && i18n.t('The rest stays on it'),
       )}
-      value={formatMoney(note.balance)}
+      value={i18n.money(note.balance)}
       valueTone="text"
       onPress={offerToRemove}
     />
@@ -77,15 +102,17 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
       ))}
       {customer && (
         <Row
-          label="Customer"
+          label={i18n.t('Customer')}
           value={customer.name || customer.email}
           onPress={() => open({ name: 'customer' })}
         />
       )}
       {needsOwner && (
         <Row
-          label="Ask the owner to approve"
-          detail={`Staff can take off up to ${shop.staffDiscountCeiling}%.`}
+          label={i18n.t('Ask the owner to approve')}
+          detail={i18n.t('Staff can take off up to {percent}.', {
+            percent: i18n.percent(shop.staffDiscountCeiling),
+          })}
           tone="warning"
           icon="locked"
           onPress={() => open({ name: 'approval' })}
@@ -97,16 +124,18 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
             <Row
               label={
                 'percent' in discount
-                  ? `Discount ${discount.percent}%`
-                  : 'Discount'
+                  ? i18n.t('Discount {percent}', {
+                      percent: i18n.percent(discount.percent),
+                    })
+                  : i18n.t('Discount')
               }
-              value={formatMoney(-priced.cartDiscount)}
+              value={i18n.money(-priced.cartDiscount)}
               valueTone="text"
               onPress={editDiscount}
             />
           ) : (
             <Row
-              label="Add discount"
+              label={i18n.t('Add discount')}
               tone="tint"
               value={showsKeys ? keys.discount : undefined}
               onPress={editDiscount}
@@ -114,22 +143,22 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
           )}
           {part === null ? (
             <Row
-              label="Split payment"
+              label={i18n.t('Split payment')}
               tone="tint"
               disabled={dueOf(cart) < 2}
               onPress={editSplit}
             />
           ) : (
             <Row
-              label="First part"
-              value={formatMoney(part)}
+              label={i18n.t('First part')}
+              value={i18n.money(part)}
               valueTone="text"
               onPress={editSplit}
             />
           )}
           {showsKeys && (
             <Row
-              label="Park this cart"
+              label={i18n.t('Park this cart')}
               tone="tint"
               value={keys.park}
               onPress={() => open({ name: 'parked' })}

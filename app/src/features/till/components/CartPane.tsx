@@ -5,6 +5,7 @@ import { isEmpty } from '@consign/domain/till/cart';
 
 import { Button } from '@app/components/Button/Button';
 import { Text } from '@app/components/Text/Text';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { space, TARGET } from '@app/theme/metrics';
 
@@ -13,6 +14,7 @@ import { tillActions } from '../slice';
 
 import { CartList } from './CartList';
 import { PayBar } from './PayBar';
+import { TillNotice } from './TillNotice';
 
 /** The right-hand pane of a tablet or desktop. */
 export const CartPane = memo(function Pane({
@@ -21,22 +23,25 @@ export const CartPane = memo(function Pane({
   open: OpenPopup;
 }): JSX.Element {
   const dispatch = useAppDispatch();
-  const empty = useAppSelector(state => isEmpty(state.till.cart));
+  const empty = useAppSelector(
+    ({ till: { cart } }) => isEmpty(cart) && !cart.customer,
+  );
   return (
     <>
       <View style={styles.header}>
         <Text role="heading" aria-level={2} variant="title">
-          Cart
+          {i18n.t('Cart')}
         </Text>
         {!empty && (
           <Button
             kind="plain"
-            label="Clear"
+            label={i18n.t({ id: 'Clear (cart)', message: 'Clear' })}
             onPress={() => dispatch(tillActions.cartCleared())}
           />
         )}
       </View>
       <CartList open={open} beside />
+      <TillNotice />
       <PayBar open={open} showTotal />
     </>
   );

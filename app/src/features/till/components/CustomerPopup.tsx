@@ -11,6 +11,7 @@ import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { tillActions } from '../slice';
@@ -49,29 +50,33 @@ export function CustomerPopup({
   return (
     <FormPopup
       form={form}
-      title="Customer"
-      saveLabel="Done"
+      title={i18n.t('Customer')}
+      saveLabel={i18n.t('Done')}
       compact={false}
       onSubmit={save}
       onClose={onClose}
     >
-      <Group footer="Both are optional. They help to find this sale later, and to e-mail its receipt.">
+      <Group
+        footer={i18n.t(
+          'Both are optional. They help to find this sale later, and to e-mail its receipt.',
+        )}
+      >
         <TextField
           control={form.control}
           name="name"
-          label="Name"
+          label={i18n.t('Name')}
           kind="name"
           autoFocus
         />
         <TextField
           control={form.control}
           name="email"
-          label="E-mail"
+          label={i18n.t('E-mail')}
           kind="email"
         />
       </Group>
       {earlier.length > 0 && (
-        <Group caption="Earlier customers">
+        <Group caption={i18n.t('Earlier customers')}>
           {earlier.map(known => (
             <Row
               key={`${known.name} ${known.email}`}
@@ -86,7 +91,7 @@ export function CustomerPopup({
       {given && (
         <Group>
           <Row
-            label="Remove customer"
+            label={i18n.t('Remove customer')}
             tone="danger"
             onPress={() => choose(null)}
           />

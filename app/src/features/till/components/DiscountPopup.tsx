@@ -1,7 +1,6 @@
 import { type JSX, useState } from 'react';
 
 import { cents, percent } from '@consign/domain/api/fields';
-import { formatMoney } from '@consign/domain/money/format';
 import { aboveCeiling } from '@consign/domain/sales/pricing';
 import type { Discount } from '@consign/domain/sales/requests';
 import { priceOf, withDiscount } from '@consign/domain/till/cart';
@@ -18,6 +17,7 @@ import { SwitchRow } from '@app/components/Row/SwitchRow';
 import { Segments } from '@app/components/Segments/Segments';
 import { hasKeyboard } from '@app/device/keyboard';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { tillActions } from '../slice';
@@ -28,7 +28,8 @@ interface Props {
   onClose: () => void;
 }
 
-const units = optionsOf({ percent: 'Percent', amount: 'Amount' });
+const units = () =>
+  optionsOf({ percent: i18n.t('Percent'), amount: i18n.t('Amount') });
 const USUAL_PERCENTS = [10, 20, 30, 50];
 
 export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
@@ -57,7 +58,10 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
   const rule =
     unit === 'percent'
       ? percent
-      : cents.max(before, `Cannot be above ${formatMoney(before)}`);
+      : cents.max(
+          before,
+          i18n.t('Cannot be above {amount}', { amount: i18n.money(before) }),
+        );
   const checked = rule.safeParse(value);
   const borneBy = shopBears ? 'shop' : 'shared';
   const off = checked.data ?? 0;
@@ -82,16 +86,16 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
 
   return (
     <Popup
-      title="Discount"
-      saveLabel="Apply"
+      title={i18n.t('Discount')}
+      saveLabel={i18n.t('Apply')}
       enterSaves
       onSave={save}
       onClose={onClose}
     >
       <Block>
         <Segments
-          label="Kind of discount"
-          options={units}
+          label={i18n.t('Kind of discount')}
+          options={units()}
           value={unit}
           onChange={next => {
             setUnit(next);
@@ -104,7 +108,7 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
               <Button
                 key={usual}
                 kind="secondary"
-                label={`${usual}%`}
+                label={i18n.percent(usual)}
                 onPress={() => setValue(usual)}
               />
             ))}
@@ -112,17 +116,22 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
         )}
       </Block>
       <Group
-        caption={piece?.item.title ?? 'The whole cart'}
+        caption={piece?.item.title ?? i18n.t('The whole cart')}
         footer={
           needsOwner
-            ? `Above ${shop.staffDiscountCeiling}%, the owner must approve it on this till.`
+            ? i18n.t(
+                'Above {percent}, the owner must approve it on this till.',
+                { percent: i18n.percent(shop.staffDiscountCeiling) },
+              )
             : undefined
         }
       >
         <NumberRow
           key={unit}
           unit={unit}
-          label={unit === 'percent' ? 'Percent off' : 'Amount off'}
+          label={
+            unit === 'percent' ? i18n.t('Percent off') : i18n.t('Amount off')
+          }
           autoFocus={hasKeyboard || unit === 'amount'}
           value={value}
           error={tried ? checked.error?.issues[0]?.message : undefined}
@@ -130,22 +139,26 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
         />
         {consigned && (
           <SwitchRow
-            label="The shop bears it"
+            label={i18n.t('The shop bears it')}
             detail={
               shopBears
-                ? 'The consignor gets their full share.'
-                : 'Otherwise the consignor shares it.'
+                ? i18n.t('The consignor gets their full share.')
+                : i18n.t('Otherwise the consignor shares it.')
             }
             value={shopBears}
             onChange={setShopBears}
           />
         )}
-        <Row bold label="New total" value={formatMoney(priced.total)} />
+        <Row
+          bold
+          label={i18n.t('New total')}
+          value={i18n.money(priced.total)}
+        />
       </Group>
       {given && (
         <Group>
           <Row
-            label="Remove discount"
+            label={i18n.t('Remove discount')}
             tone="danger"
             onPress={() => apply(null)}
           />

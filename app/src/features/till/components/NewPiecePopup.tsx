@@ -19,6 +19,7 @@ import { FormPopup } from '@app/components/Modal/FormPopup';
 import { Fold } from '@app/components/Row/Fold';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { useConsignorOptions } from '@app/features/stock/hooks/useConsignorOptions';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch } from '@app/store/hooks';
 
 import { tillActions } from '../slice';
@@ -86,49 +87,53 @@ export function NewPiecePopup({
   return (
     <FormPopup
       form={form}
-      title="Piece with no label"
-      saveLabel="Add"
+      title={i18n.t('Piece with no label')}
+      saveLabel={i18n.t('Add')}
       onSubmit={save}
       onClose={onClose}
     >
-      <Group footer="It enters stock and the police register when you tap Pay.">
+      <Group
+        footer={i18n.t(
+          'It enters stock and the police register when you tap Pay.',
+        )}
+      >
         <TextField
           control={form.control}
           name="title"
-          label="Title"
+          label={i18n.t('Title')}
           autoFocus={title === ''}
           onSubmitEditing={() => form.setFocus('salePrice')}
         />
         <AmountField
           control={form.control}
           name="salePrice"
-          label="Price"
+          label={i18n.t('Price')}
           autoFocus={title !== ''}
         />
         {consignors.length > 0 && (
           <PickerField
             control={form.control}
             name="consignorId"
-            label="Consignor"
+            label={i18n.t('Consignor')}
             options={consignors}
-            noneLabel="None: the shop owns it"
+            noneLabel={i18n.t('None: the shop owns it')}
           />
         )}
         <Fold
-          label="More details"
+          label={i18n.t('More details')}
           open={Boolean(form.formState.errors.purchasePrice)}
         >
           <TextField
             control={form.control}
             name="brand"
-            label="Brand"
+            label={i18n.t('Brand')}
             kind="name"
             maxLength={100}
           />
           <TextField
             control={form.control}
             name="size"
-            label="Size"
+            label={i18n.t('Size')}
             maxLength={40}
           />
           {own && (
@@ -136,12 +141,12 @@ export function NewPiecePopup({
               <AmountField
                 control={form.control}
                 name="purchasePrice"
-                label="Purchase price"
+                label={i18n.t('Purchase price')}
               />
               <TextField
                 control={form.control}
                 name="sellerName"
-                label="Bought from"
+                label={i18n.t('Bought from')}
                 kind="name"
                 maxLength={120}
               />

@@ -1,7 +1,5 @@
 import { type JSX, useState } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
-import { counted } from '@consign/domain/text/words';
 import { isEmpty, priceOf } from '@consign/domain/till/cart';
 import { formatTime } from '@consign/domain/time/format';
 
@@ -15,9 +13,11 @@ import { Notice } from '@app/components/Notice/Notice';
 import { hasKeyboard } from '@app/device/keyboard';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
-import { type ParkedCart, tillActions } from '../slice';
+import { tillActions } from '../slice';
+import type { ParkedCart } from '../state';
 
 /** Parks the cart under a name, and brings a parked one back. */
 export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
@@ -25,11 +25,15 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
   const { timeZone } = useShop();
   const { cart, parked } = useAppSelector(state => state.till);
   const [name, setName] = useState(cart.customer?.name ?? '');
-  const [fallback] = useState(
-    () => `Cart of ${formatTime(new Date().toISOString(), timeZone)}`,
+  const [fallback] = useState(() =>
+    i18n.t('Cart of {time}', {
+      time: formatTime(new Date().toISOString(), timeZone),
+    }),
   );
   const canPark = !isEmpty(cart);
-  const invitation = canPark ? 'Or swap it for' : 'Tap one to go on with it';
+  const invitation = canPark
+    ? i18n.t('Or swap it for')
+    : i18n.t('Tap one to go on with it');
 
   function park() {
     if (canPark)
@@ -46,9 +50,9 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
 
   async function remove({ id, name: parkedAs }: ParkedCart) {
     const sure = await confirm({
-      title: `Delete “${parkedAs}”?`,
-      message: 'Its pieces stay in stock.',
-      confirmLabel: 'Delete',
+      title: i18n.t('Delete “{name}”?', { name: parkedAs }),
+      message: i18n.t('Its pieces stay in stock.'),
+      confirmLabel: i18n.t('Delete'),
       destructive: true,
     });
     if (sure) dispatch(tillActions.parkedCartDeleted(id));
@@ -56,17 +60,21 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
 
   return (
     <Popup
-      title={canPark ? 'Park this cart' : 'Parked carts'}
-      cancelLabel={canPark ? 'Cancel' : 'Close'}
-      saveLabel="Park"
+      title={canPark ? i18n.t('Park this cart') : i18n.t('Parked carts')}
+      cancelLabel={canPark ? i18n.t('Cancel') : i18n.t('Close')}
+      saveLabel={i18n.t('Park')}
       enterSaves
       onSave={canPark ? park : undefined}
       onClose={onClose}
     >
       {canPark && (
-        <Group footer="It waits on this till while you serve someone else. Its pieces stay on sale.">
+        <Group
+          footer={i18n.t(
+            'It waits on this till while you serve someone else. Its pieces stay on sale.',
+          )}
+        >
           <TextRow
-            label="Name"
+            label={i18n.t('Name')}
             kind="name"
             placeholder={fallback}
             maxLength={60}
@@ -84,13 +92,18 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
               <ItemRow
                 key={other.id}
                 title={other.name}
-                facts={[counted(pieces.length, 'piece'), pieces[0]?.item.title]}
-                price={formatMoney(priceOf(other.cart).total)}
+                facts={[
+                  i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+                    count: pieces.length,
+                  }),
+                  pieces[0]?.item.title,
+                ]}
+                price={i18n.money(priceOf(other.cart).total)}
                 thumbnail={pieces[0] && <ItemThumbnail item={pieces[0].item} />}
                 onPress={() => resume(other.id)}
                 action={{
                   icon: 'delete',
-                  label: `Delete ${other.name}`,
+                  label: i18n.t('Delete {name}', { name: other.name }),
                   onPress: () => remove(other),
                 }}
               />
@@ -99,7 +112,9 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
           {parked.length === 0 && (
             <Notice
               icon="park"
-              message="When a customer steps away, park their cart here and serve the next one."
+              message={i18n.t(
+                'When a customer steps away, park their cart here and serve the next one.',
+              )}
             />
           )}
         </Group>

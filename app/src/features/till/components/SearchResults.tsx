@@ -1,122 +1,172 @@
-import { type ComponentRef, type JSX, memo, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import {
+  type ComponentRef,
+  type JSX,
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { itemFacts, statusNames } from '@consign/domain/items/names';
+import { itemFacts, statusName } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
-import { formatMoney } from '@consign/domain/money/format';
 import { afterSale } from '@consign/domain/till/availability';
 import { holds } from '@consign/domain/till/cart';
 
+import { errorMessage } from '@app/api/errors';
 import { Group } from '@app/components/Group/Group';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
+import { useShared } from '@app/components/KitProvider/shared-value';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
-import { reveal } from '@app/device/keyboard';
+import { useLocalQuery } from '@app/db/useLocalQuery';
+import { hasKeyboard, reveal, useShortcuts } from '@app/device/keyboard';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
+import { space } from '@app/theme/metrics';
 
-import type { SearchResults as Results } from '../hooks/useTillSearch';
+import { usePieceNote } from '../hooks/usePieceNote';
 import type { OpenPopup } from '../popups';
+import { findPieces, type FoundPieces, type TillSearch } from '../search';
 
 interface Props {
-  results: Results | undefined;
-  error: Error | null;
-  /** The row that Enter takes, if that is worth showing. */
-  active: number | null;
+  search: TillSearch;
+  /** An empty field lists the newest pieces. Otherwise it draws nothing. */
+  browse: boolean;
+  /** Whether there is a list on screen, which on a phone takes the cart's place. */
+  onListing: (listing: boolean) => void;
   onPick: (item: Item) => void;
-  onMore: () => void;
   open: OpenPopup;
 }
 
-function captionOf({ text, items, more }: Results): string | undefined {
-  if (items.length === 0) return undefined;
-  if (text === '') return 'Newest in stock';
-  if (!items.some(item => item.status === 'in_stock')) return 'None in stock';
-  return `${items.length}${more ? '+' : ''} in stock`;
+function captionOf({ text, items, more }: FoundPieces): string | undefined {
+  const count = items.length;
+  if (count === 0) return undefined;
+  if (text === '') return i18n.t('Newest in stock');
+  if (!items.some(item => item.status === 'in_stock'))
+    return i18n.t('None in stock');
+  return more
+    ? i18n.t('{count}+ in stock', { count })
+    : i18n.t('{count} in stock', { count });
 }
 
-export const SearchResults = memo(function Results({
-  results,
-  error,
-  active,
-  onPick,
-  onMore,
-  open,
-}: Props): JSX.Element | null {
-  if (error) {
-    return (
-      <Group>
-        <Notice
-          icon="error"
-          title="The search failed"
-          message={error.message}
-        />
-      </Group>
-    );
-  }
-  if (!results) return null;
-  const { text, items, more } = results;
+export const SearchResults = memo(function Results(
+  props: Props,
+): JSX.Element | null {
+  const { search, browse, onListing, onPick, open } = props;
+  const wanted = useShared(search.wanted);
+  const active = useShared(search.active);
+  const noteOf = usePieceNote();
+  const searching = wanted.text !== '';
+  const { data: found, error } = useLocalQuery(
+    ['till-search', wanted],
+    db => findPieces(db, wanted),
+    { keepPrevious: true, enabled: browse || searching },
+  );
+  const listing = browse || (searching && Boolean(found?.text || error));
+  useLayoutEffect(() => onListing(listing), [listing, onListing]);
+
+  const last = (found?.items.length ?? 1) - 1;
+  const move = (by: number) =>
+    search.active.set(Math.max(0, Math.min(active + by, last)));
+  useShortcuts(
+    searching ? { ArrowDown: () => move(1), ArrowUp: () => move(-1) } : {},
+  );
+
+  if (!listing) return null;
+  const marked = searching && (hasKeyboard || active > 0) ? active : null;
   return (
-    <>
-      <Group caption={captionOf(results)}>
-        {/* Keyed by place: a keystroke then rewrites rows instead of remaking them. */}
-        {items.map((item, place) => (
-          <ResultRow
-            key={place}
-            found={item}
-            query={text}
-            active={place === active}
-            follow={place === active && place > 0}
-            onPick={onPick}
+    <ScrollView
+      testID={`results for ${found?.text}`}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.results}
+    >
+      {error ? (
+        <Group>
+          <Notice
+            icon="error"
+            title={i18n.t('The search failed')}
+            message={errorMessage(error)}
           />
-        ))}
-        {more && <Row label="Show more" tone="tint" onPress={onMore} />}
-        {items.length === 0 &&
-          (text === '' ? (
-            <Notice
-              icon="stock"
-              title="Nothing in stock"
-              message="Pieces appear here once they are entered."
-              action={{ label: 'Open Stock', onPress: () => go('Stock') }}
-            />
-          ) : (
-            <Notice
-              title="No piece matches"
-              message="Try fewer words, or the digits on its label."
-            />
-          ))}
-      </Group>
-      <Group>
-        <Row
-          label="Sell a piece with no label"
-          tone="tint"
-          onPress={() => open({ name: 'new-piece', title: text })}
-        />
-      </Group>
-    </>
+        </Group>
+      ) : (
+        found && (
+          <>
+            <Group caption={captionOf(found)}>
+              {/* Keyed by place: a keystroke then rewrites rows instead of remaking them. */}
+              {found.items.map((item, place) => (
+                <ResultRow
+                  key={place}
+                  found={item}
+                  note={noteOf(item)}
+                  query={found.text}
+                  active={place === marked}
+                  follow={place === marked && place > 0}
+                  onPick={onPick}
+                />
+              ))}
+              {found.more && (
+                <Row
+                  label={i18n.t('Show more')}
+                  tone="tint"
+                  onPress={search.showMore}
+                />
+              )}
+              {found.items.length === 0 && (
+                <NoPieces searched={found.text !== ''} />
+              )}
+            </Group>
+            <Group>
+              <Row
+                label={i18n.t('Sell a piece with no label')}
+                tone="tint"
+                onPress={() => open({ name: 'new-piece', title: found.text })}
+              />
+            </Group>
+          </>
+        )
+      )}
+    </ScrollView>
   );
 });
 
+function NoPieces({ searched }: { searched: boolean }): JSX.Element {
+  return searched ? (
+    <Notice
+      title={i18n.t('No piece matches')}
+      message={i18n.t('Try fewer words, or the digits on its label.')}
+    />
+  ) : (
+    <Notice
+      icon="stock"
+      title={i18n.t('Nothing in stock')}
+      message={i18n.t('Pieces appear here once they are entered.')}
+      action={{ label: i18n.t('Open Stock'), onPress: () => go('Stock') }}
+    />
+  );
+}
+
 const ResultRow = memo(function Result(props: {
   found: Item;
+  note: string;
   query: string;
   active: boolean;
   /** The arrow keys have reached it. */
   follow: boolean;
   onPick: (item: Item) => void;
 }): JSX.Element {
-  const { found, query, active, follow, onPick } = props;
+  const { found, note, query, active, follow, onPick } = props;
   const inCart = useAppSelector(({ till }) => holds(till.cart, found.id));
-  const status = useAppSelector(
-    ({ till }) => afterSale(found, till.lastSale).status,
-  );
+  const offSale = useAppSelector(({ till }) => {
+    const item = afterSale(found, till.lastSale);
+    return item.status === 'in_stock' ? null : statusName(i18n, item);
+  });
   const row = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
     if (follow) reveal(row.current);
   }, [follow]);
-  const forSale = status === 'in_stock';
   const mark = inCart
     ? ({ icon: 'done', color: 'success' } as const)
     : ({ icon: 'addFilled' } as const);
@@ -126,17 +176,14 @@ const ResultRow = memo(function Result(props: {
         title={found.title}
         facts={
           inCart
-            ? [found.brand, found.size, 'In the cart']
+            ? [found.brand, found.size, i18n.t('In the cart')]
             : itemFacts(i18n, found)
         }
-        price={formatMoney(found.salePrice)}
+        note={note}
+        price={i18n.money(found.salePrice)}
         thumbnail={<ItemThumbnail item={found} />}
-        badge={
-          forSale
-            ? undefined
-            : { label: statusNames(i18n)[status], tone: 'warning' }
-        }
-        mark={forSale ? mark : undefined}
+        badge={offSale ? { label: offSale, tone: 'warning' } : undefined}
+        mark={offSale ? undefined : mark}
         query={query}
         active={active}
         onPress={() => onPick(found)}
@@ -144,3 +191,5 @@ const ResultRow = memo(function Result(props: {
     </View>
   );
 });
+
+const styles = StyleSheet.create({ results: { paddingTop: space.s } });

@@ -1,12 +1,9 @@
-import { type JSX, useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { type JSX, useCallback, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
 
 import type { Item } from '@consign/domain/items/schemas';
-import { isEmpty } from '@consign/domain/till/cart';
-import { codeReadings } from '@consign/domain/till/scanner';
 
-import { choose } from '@app/components/Dialog/dialogs';
 import type { InputHandle } from '@app/components/Input/input';
 import { Screen } from '@app/components/Screen/Screen';
 import {
@@ -15,40 +12,41 @@ import {
   useShortcuts,
 } from '@app/device/keyboard';
 import { keys } from '@app/features/payment/shortcuts';
-import { CameraScanner } from '@app/features/photos/components/CameraScanner';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
-import { useAppDispatch, useAppSelector, useAppStore } from '@app/store/hooks';
-import { space } from '@app/theme/metrics';
-import { useScreenWidth } from '@app/theme/useWide';
+import { useAppStore } from '@app/store/hooks';
 
 import { CartList } from '../components/CartList';
 import { CartPane } from '../components/CartPane';
+import { CartUpkeep } from '../components/CartUpkeep';
 import { PayBar } from '../components/PayBar';
 import { SearchResults } from '../components/SearchResults';
+import { TillCamera } from '../components/TillCamera';
 import { FIELD_ID, TillField } from '../components/TillField';
 import { TillNotice } from '../components/TillNotice';
 import { TillPopups } from '../components/TillPopups';
-import { useCartUpkeep } from '../hooks/useCartUpkeep';
-import { useTillSearch } from '../hooks/useTillSearch';
+import { useTillLayout } from '../hooks/useTillLayout';
+import { offerOtherOptions } from '../other-options';
 import type { OpenPopup, TillPopup } from '../popups';
-import { addPiece, takeScan } from '../scanning';
+import { addPiece } from '../scanning';
+import { createTillSearch } from '../search';
 import { tillActions } from '../slice';
 
-const TWO_PANES_FROM = 720;
+/** Below this, a full-size camera would leave the cart no room. */
+const ROOM_FOR_CAMERA = 800;
 
 export function TillScreen(): JSX.Element {
-  const store = useAppStore();
-  const dispatch = useAppDispatch();
-  const twoPanes = useScreenWidth() >= TWO_PANES_FROM;
-  const onTop = useIsFocused();
-  const search = useTillSearch(twoPanes);
-  const { setText, searching } = search;
-  const field = useRef<InputHandle>(null);
+  const { dispatch, getState } = useAppStore();
+  const layout = useTillLayout();
+  const tablet = layout === 'tablet';
+  const low = useWindowDimensions().height < ROOM_FOR_CAMERA && !tablet;
+  const [search] = useState(() => createTillSearch(dispatch));
+  const [listing, setListing] = useState(false);
+  const [camera, setCamera] = useState(false);
   const [popup, setPopup] = useState<TillPopup | null>(null);
   const open: OpenPopup = setPopup;
-  const [camera, setCamera] = useState(false);
-  useCartUpkeep();
+  const field = useRef<InputHandle>(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -56,128 +54,116 @@ export function TillScreen(): JSX.Element {
     }, []),
   );
 
-  // The next customer starts with an empty search.
-  const lastSaleId = useAppSelector(state => state.till.lastSale?.id);
-  useEffect(() => setText(''), [lastSaleId, setText]);
-
-  const hasPieces = () => store.getState().till.cart.pieces.length > 0;
   useShortcuts({
     [keys.discount]: () =>
-      hasPieces() && open({ name: 'discount', itemId: null }),
+      getState().till.cart.pieces.length > 0 &&
+      open({ name: 'discount', itemId: null }),
     [keys.park]: () => open({ name: 'parked' }),
-    Escape: () => setText(''),
-    ...(searching && {
-      ArrowDown: () => search.moveActive(1),
-      ArrowUp: () => search.moveActive(-1),
-    }),
+    [keys.options]: () => dispatch(offerOtherOptions(open)),
+    Escape: () => search.setText(''),
   });
 
   const pick = useCallback(
     (item: Item) => {
       // Beside the cart, the results stay for the next piece.
-      if (!dispatch(addPiece(item)) || twoPanes) return;
-      setText('');
+      if (!dispatch(addPiece(item)) || tablet) return;
+      search.setText('');
       if (!hasKeyboard) Keyboard.dismiss();
     },
-    [dispatch, setText, twoPanes],
+    [dispatch, search, tablet],
   );
 
-  async function showMore() {
-    const empty = isEmpty(store.getState().till.cart);
-    const name = await choose({
-      title: 'This sale',
-      choices: [
-        { value: 'new-piece', label: 'Sell a piece with no label' },
-        { value: 'customer', label: 'Name the customer' },
-        { value: 'credit-note', label: 'Use a credit note' },
-        ...(empty
-          ? []
-          : [
-              {
-                value: 'clear',
-                label: 'Clear the cart',
-                kind: 'danger',
-              } as const,
-            ]),
-      ],
-    });
-    if (name === 'clear') dispatch(tillActions.cartCleared());
-    else if (name) open({ name });
+  function toggleCamera() {
+    if (!camera) dispatch(tillActions.cameraOpened());
+    setCamera(!camera);
   }
 
-  function cameraUnavailable(text: string) {
-    setCamera(false);
-    dispatch(tillActions.noticeSet({ tone: 'warning', text }));
-    field.current?.focus();
-  }
-
-  const showResults =
-    twoPanes || (searching && Boolean(search.results?.text || search.error));
-  const bottom = showResults ? <TillNotice /> : <PayBar open={open} />;
+  const asides = {
+    phone: null,
+    tablet: <CartPane open={open} />,
+    sideways: (
+      <View style={styles.atTheBottom}>
+        <PayBar open={open} />
+      </View>
+    ),
+  };
   return (
     <Screen
       scroll={false}
       actions={[
         {
           icon: 'park',
-          label: 'Park or resume a cart',
+          label: i18n.t('Park or resume a cart'),
+          caption: tablet ? i18n.t('Park') : undefined,
           onPress: () => open({ name: 'parked' }),
         },
         {
           icon: 'receipt',
-          label: 'Today’s sales',
+          label: i18n.t('Today’s sales'),
+          caption: tablet ? i18n.t('Sales') : undefined,
           onPress: () => go('Sales', { day: 'today' }),
         },
-        { icon: 'more', label: 'Other options', onPress: showMore },
+        {
+          icon: 'more',
+          label: i18n.t('Other options'),
+          caption: tablet ? i18n.t('Options') : undefined,
+          onPress: () => dispatch(offerOtherOptions(open)),
+        },
       ]}
       top={
         <TillField
           ref={field}
           search={search}
+          captions={tablet}
           onPhoto={() => open({ name: 'photo' })}
-          onCamera={() => setCamera(!camera)}
+          onCamera={toggleCamera}
         />
       }
-      aside={twoPanes && <CartPane open={open} />}
-      bottom={!twoPanes && bottom}
+      aside={asides[layout]}
+      bottom={
+        !tablet && (
+          <>
+            <TillNotice />
+            {layout === 'phone' && !listing && (
+              <PayBar open={open} compact={camera && low} />
+            )}
+          </>
+        )
+      }
     >
+      <CartUpkeep search={search} />
       {!popup && <KeyboardScanner fieldId={FIELD_ID} onScan={search.submit} />}
       <FirstSyncBanner />
-      {camera && onTop && !popup && (
-        <CameraScanner
-          onScan={code => dispatch(takeScan(codeReadings(code)))}
+      {camera && !popup && (
+        <TillCamera
+          low={low}
           onClose={() => setCamera(false)}
-          onUnavailable={cameraUnavailable}
+          onUnavailable={() => {
+            setCamera(false);
+            field.current?.focus();
+          }}
         />
       )}
-      {showResults ? (
-        <ScrollView
-          testID={`results for ${search.results?.text}`}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.results}
-        >
-          <SearchResults
-            results={search.results}
-            error={search.error}
-            active={searching && hasKeyboard ? search.active : null}
-            onPick={pick}
-            onMore={search.showMore}
-            open={open}
-          />
-        </ScrollView>
-      ) : (
-        <CartList open={open} />
-      )}
+      <SearchResults
+        search={search}
+        browse={tablet}
+        onListing={setListing}
+        onPick={pick}
+        open={open}
+      />
+      {!tablet && !listing && <CartList open={open} />}
       {popup && (
         <TillPopups
           popup={popup}
           open={open}
           onClose={() => setPopup(null)}
-          onAdded={() => setText('')}
+          onAdded={() => search.setText('')}
         />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ results: { paddingTop: space.s } });
+const styles = StyleSheet.create({
+  atTheBottom: { flex: 1, justifyContent: 'flex-end' },
+});

@@ -26,6 +26,7 @@ function messageOf({ kind, outcome, amount: cents }: UnansweredWrite): string {
         ? i18n.t('The payment of {amount} did reach the server', { amount })
         : i18n.t('The refund of {amount} did reach the server', { amount });
     case 'not_saved':
+    case 'replaced':
       return paying
         ? i18n.t('The payment of {amount} was not saved', { amount })
         : i18n.t('The refund of {amount} was not saved', { amount });
@@ -33,11 +34,12 @@ function messageOf({ kind, outcome, amount: cents }: UnansweredWrite): string {
 }
 
 /** What became of the payments and refunds that the cashier left with no reply. */
-export function UnansweredWrites(): JSX.Element {
+export function UnansweredPayments(): JSX.Element {
   const dispatch = useAppDispatch();
   const writes = useAppSelector(state => state.payment.unanswered);
   const actionsOf = ({ id, saleId }: UnansweredWrite) => ({
     unknown: undefined,
+    replaced: undefined,
     saved: { label: i18n.t('Show'), onPress: () => go('Payment', { saleId }) },
     not_saved: {
       label: i18n.t('OK'),
@@ -46,14 +48,16 @@ export function UnansweredWrites(): JSX.Element {
   });
   return (
     <>
-      {writes.map(write => (
-        <Banner
-          key={write.id}
-          flush
-          message={messageOf(write)}
-          action={actionsOf(write)[write.outcome]}
-        />
-      ))}
+      {writes
+        .filter(write => write.outcome !== 'replaced')
+        .map(write => (
+          <Banner
+            key={write.id}
+            flush
+            message={messageOf(write)}
+            action={actionsOf(write)[write.outcome]}
+          />
+        ))}
     </>
   );
 }

@@ -1,0 +1,57 @@
+import type { Reason } from '@consign/domain/language/reason';
+import type { FinishedSale } from '@consign/domain/till/availability';
+import { type Cart, emptyCart } from '@consign/domain/till/cart';
+
+export interface ParkedCart {
+  id: string;
+  name: string;
+  cart: Cart;
+}
+
+export type NoticeAction =
+  | { name: 'undo'; cart: Cart }
+  | { name: 'add-again'; readings: string[] }
+  | { name: 'same-customer'; parkedId: string }
+  | { name: 'open-sale'; saleId: string; finished: boolean };
+
+/** What has just happened to the cart. The next change replaces it. */
+export interface Notice {
+  reason: Reason;
+  warns?: boolean;
+  action?: NoticeAction;
+}
+
+/** A code that put nothing in the cart. Its warning outlasts later scans. */
+export interface MissedScan extends Notice {
+  readings: string[];
+  /** Its piece is the next customer's, so the warning outlasts the sale too. */
+  duringPayment?: boolean;
+}
+
+export interface TillState {
+  cart: Cart;
+  parked: ParkedCart[];
+  /** The first part of a split. */
+  part: number | null;
+  /** The cash handed over; null is the exact amount. */
+  tendered: number | null;
+  lastSale: FinishedSale | null;
+  notice: Notice | null;
+  missed: MissedScan[];
+  /** Pieces taken out of this cart, whose labels may still lie under the camera. */
+  removedIds: string[];
+  /** Codes scanned on a sale's last screen, for the till to take. */
+  passedScans: string[][];
+}
+
+export const initialTill: TillState = {
+  cart: emptyCart,
+  parked: [],
+  part: null,
+  tendered: null,
+  lastSale: null,
+  notice: null,
+  missed: [],
+  removedIds: [],
+  passedScans: [],
+};
