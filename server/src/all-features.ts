@@ -9,6 +9,7 @@ import { consignorsFeature } from './features/consignors/feature';
 import { drawerFeature } from './features/drawer/feature';
 import { holdsFeature } from './features/holds/feature';
 import { homeFeature } from './features/home/feature';
+import { invoicesFeature } from './features/invoices/feature';
 import { itemsFeature } from './features/items/feature';
 import { journalFeature } from './features/journal/feature';
 import { lotsFeature } from './features/lots/feature';
@@ -51,6 +52,7 @@ const shopFeatures: Feature[] = [
   bridgeFeature,
   reconciliationFeature,
   receiptsFeature,
+  invoicesFeature,
   payoutsFeature,
   accountingFeature,
   popUpsFeature,

@@ -10,6 +10,7 @@ import '../consignors/reasons';
 import '../csv/reasons';
 import '../drawer/reasons';
 import '../holds/reasons';
+import '../invoices/reasons';
 import '../items/reasons';
 import '../journal/reasons';
 import '../ledger/reasons';

@@ -4,7 +4,7 @@ import { email, id, idParams } from '../api/fields';
 import { defineRoute, fileReply } from '../api/route';
 import { mailState } from '../mail/schemas';
 
-import { handedOver, shopIdentity } from './schemas';
+import { handedOver, receiptSubject, shopIdentity } from './schemas';
 
 export const getReceipt = defineRoute({
   method: 'GET',
@@ -13,7 +13,7 @@ export const getReceipt = defineRoute({
     'The shop’s identity at the sale, and whether its receipt was handed over',
   access: 'staff',
   params: idParams,
-  query: z.object({ refundId: id.optional() }),
+  query: receiptSubject,
   reply: z.object({ identity: shopIdentity, handedOver }),
 });
 
@@ -24,9 +24,8 @@ export const issueReceipt = defineRoute({
     'Note that a receipt was printed, or send it to `email`. Once one is handed over, the next are copies',
   access: 'staff',
   params: idParams,
-  body: z.object({
+  body: receiptSubject.extend({
     id,
-    refundId: id.optional(),
     email: email.optional(),
     /** Whether it was marked as a copy, where the cashier had to say. */
     copy: z.boolean().optional(),

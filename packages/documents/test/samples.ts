@@ -54,6 +54,8 @@ export const sampleSale = (changes = {}) =>
     voidedAt: null,
 
     customer: null,
+    userName: 'Camille Roux',
+    till: 1001,
     total: 8999,
     lines: [
       piece(

@@ -19,6 +19,7 @@ import {
   consignorsMigration,
 } from '../features/consignors/migration';
 import { drawerMigration } from '../features/drawer/migration';
+import { invoicesMigration } from '../features/invoices/migration';
 import { itemEditsMigration } from '../features/items/edits-migration';
 import { itemsMigration } from '../features/items/migration';
 import { searchWordsMigration } from '../features/items/migration';
@@ -99,4 +100,5 @@ export const migrations: Record<string, Migration> = {
   '0040-cashiers': cashiersMigration,
   '0041-receipt-mails': receiptMailsMigration,
   '0042-search-words': searchWordsMigration,
+  '0043-invoices': invoicesMigration,
 };

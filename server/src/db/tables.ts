@@ -9,6 +9,7 @@ import type { CashiersTables } from '../features/cashiers/tables';
 import type { ConsignorsTables } from '../features/consignors/tables';
 import type { DrawerTables } from '../features/drawer/tables';
 import type { HoldsTables } from '../features/holds/tables';
+import type { InvoicesTables } from '../features/invoices/tables';
 import type { ItemsTables } from '../features/items/tables';
 import type { JournalTables } from '../features/journal/tables';
 import type { LedgerTables } from '../features/ledger/tables';
@@ -50,6 +51,7 @@ export type Tables = AccountsTables &
   CardDevicesTables &
   BridgeTables &
   ReconciliationTables &
+  InvoicesTables &
   ReceiptsTables &
   PayoutsTables &
   AccountingTables &

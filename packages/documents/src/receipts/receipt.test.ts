@@ -133,3 +133,32 @@ test('a receipt ends with the shop’s footer and the software’s version', asy
     await printed(sampleSale(), { ...shop, receiptFooter: 'No returns' }),
   ).toMatch(/No returns Consign Till \d+\.\d+\.\d+$/);
 });
+
+test('a receipt names its till and the cashier’s first name', async () => {
+  expect(await printed(sampleSale())).toContain(
+    'Till 1001 | Served by Camille Robe',
+  );
+});
+
+test('a promoted piece shows its reference price, which may be below its label’s', async () => {
+  const promotion = { name: 'Soldes', percent: 30, referencePrice: 4000 };
+  const [first] = sampleSale().lines;
+  const lines = [
+    { ...first, title: 'Robe', promotion, price: 3150, discount: 1850 },
+  ];
+  const text = await printed(sampleSale({ lines }));
+  expect(text).toMatch(/Robe €35\.00 .* Soldes: was €40\.00 Discount −€3\.50/);
+});
+
+test('a gift card’s code is on the card alone, and its sale shows no VAT', async () => {
+  const vouchers = [
+    { id: 'gift', amount: 5000, balance: 5000, code: creditCode, holdId: null },
+  ];
+  const sale = sampleSale({ lines: [], vouchers });
+  const receipt = await printed(sale);
+  expect(receipt).toContain('Gift card €50.00');
+  expect(receipt).not.toMatch(new RegExp(`VAT|Régime|${creditCode}`));
+  expect(await printed(sale, shop, { voucherId: 'gift' })).toContain(
+    `€50.00 ${creditCode}`,
+  );
+});

@@ -9,8 +9,8 @@ import type { Feature } from '../../feature';
 import { forgetEndedLimits, limitRate } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
 import { saveConsent } from '../assistant/consent';
-import { keepIdentity } from '../receipts/identity';
 
+import { keepIdentity } from './former-identities';
 import { hashPassword } from './passwords';
 import { endSession, type Session, startSession } from './sessions';
 import { insertShop, readShop, toShop } from './shops';

@@ -17,9 +17,9 @@ import { consignorsReasons } from '@consign/domain/consignors/reasons';
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
+import { letterheadOf } from '../accounts/letterhead';
 import type { ShopRow } from '../accounts/tables';
 import { type Attachment, queueMail } from '../mail/outbox';
-import { letterheadOf } from '../receipts/letterhead';
 
 import { addressOf, changeConsignor, readConsignor } from './consignors';
 import type { ConsignorRow } from './tables';

@@ -7,9 +7,9 @@ import { payoutReference } from '@consign/domain/payouts/rules';
 import type { PayoutLine } from '@consign/domain/payouts/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
+import { letterheadOf } from '../accounts/letterhead';
 import type { ShopRow } from '../accounts/tables';
 import { type Attachment, queueMail } from '../mail/outbox';
-import { letterheadOf } from '../receipts/letterhead';
 
 import type { PayoutRow } from './tables';
 

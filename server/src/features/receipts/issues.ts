@@ -4,26 +4,27 @@ import { slipFileName } from '@consign/documents/slip/slip';
 import type { RouteParsed, RouteReply } from '@consign/domain/api/route';
 import type { getReceipt, issueReceipt } from '@consign/domain/receipts/routes';
 import { findReceipt } from '@consign/domain/receipts/rules';
-import type { HandedOver } from '@consign/domain/receipts/schemas';
+import type {
+  HandedOver,
+  ReceiptSubject,
+} from '@consign/domain/receipts/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
+import { identityAt } from '../accounts/former-identities';
+import { letterheadOf } from '../accounts/letterhead';
 import type { ShopRow } from '../accounts/tables';
 import { findMail, queueMail } from '../mail/outbox';
 import { readSale } from '../sales/read-sales';
-
-import { identityAt } from './identity';
-import { letterheadOf } from './letterhead';
 
 async function readReceipt(
   db: Db,
   shop: Readonly<ShopRow>,
   saleId: string,
-  refundId?: string,
+  subject: ReceiptSubject,
 ) {
   const sale = await readSale(db, shop.id, saleId);
-  const { number, givenBack } = findReceipt(sale, refundId);
-  const subjectId = givenBack?.id ?? sale.id;
+  const { id: subjectId, number } = findReceipt(sale, subject);
   const issues = await db
     .selectFrom('receiptIssues as issue')
     .leftJoin('mails', join =>
@@ -54,7 +55,7 @@ export async function describeReceipt(
   shop: ShopRow,
   { params, query }: RouteParsed<typeof getReceipt>,
 ): Promise<RouteReply<typeof getReceipt>> {
-  const receipt = await readReceipt(db, shop, params.id, query.refundId);
+  const receipt = await readReceipt(db, shop, params.id, query);
   return { identity: receipt.identity, handedOver: receipt.handedOver };
 }
 
@@ -63,12 +64,12 @@ export async function recordIssue(
   { params, body }: RouteParsed<typeof issueReceipt>,
 ): Promise<RouteReply<typeof issueReceipt>> {
   const { db, shopId, shop } = write;
-  const { id, refundId, email } = body;
+  const { id, email } = body;
   const { sale, subjectId, issues, handedOver, identity } = await readReceipt(
     db,
     shop,
     params.id,
-    refundId,
+    body,
   );
   const known = issues.find(row => row.id === id);
   if (known) {
@@ -85,7 +86,7 @@ export async function recordIssue(
   const slip = receiptSlip(
     sale,
     { ...letterheadOf(shop), ...identity },
-    { refundId, copy },
+    { ...body, copy },
   );
   const mail = email
     ? await queueMail(write, {

@@ -13,6 +13,7 @@ import type {
 import { insertRows } from '../../db/insert-rows';
 import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
+import { creditInvoice } from '../invoices/invoices';
 import { appendToJournal } from '../journal/append';
 
 import { customerKey } from './customers';
@@ -152,6 +153,8 @@ export async function bookLines(
     vat: figures.vat,
     details: journalDetails(booking),
   });
+  if (kind !== 'sale')
+    await creditInvoice(write, sale.id, booking, { number, paidAt: write.now });
   if (lines.length === 0) return;
   await insertRows(
     write.db,

@@ -1,4 +1,4 @@
-import { type JSX, useRef } from 'react';
+import { type JSX, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -7,9 +7,10 @@ import { z } from 'zod';
 import { email } from '@consign/domain/api/fields';
 import type { MailState } from '@consign/domain/mail/schemas';
 import { issueReceipt } from '@consign/domain/receipts/routes';
+import type { ReceiptSubject } from '@consign/domain/receipts/schemas';
 import type { Sale } from '@consign/domain/sales/schemas';
 
-import { call } from '@app/api/client';
+import { useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
@@ -20,14 +21,14 @@ const addressForm = z.object({ email });
 
 interface Props {
   sale: Sale;
-  refundId?: string;
+  subject: ReceiptSubject;
   onQueued: (mail: MailState | null) => void;
   onClose: () => void;
 }
 
 export function EmailReceiptPopup({
   sale,
-  refundId,
+  subject,
   onQueued,
   onClose,
 }: Props): JSX.Element {
@@ -35,15 +36,18 @@ export function EmailReceiptPopup({
     resolver: zodResolver(addressForm),
     defaultValues: { email: sale.customer?.email ?? '' },
   });
-  // Sending again after a lost reply must not send twice to one address.
-  const tried = useRef({ email: '', id: '' });
+  const [id] = useState(newId);
+  const issue = useApiMutation(issueReceipt, {
+    onSavedLate({ mail }) {
+      onQueued(mail);
+      onClose();
+    },
+  });
 
   async function send(values: { email: string }) {
-    if (tried.current.email !== values.email)
-      tried.current = { ...values, id: newId() };
-    const { mail } = await call(issueReceipt, {
+    const { mail } = await issue.mutateAsync({
       params: { id: sale.id },
-      body: { ...tried.current, refundId },
+      body: { id, ...subject, ...values },
     });
     onQueued(mail);
   }
@@ -51,7 +55,11 @@ export function EmailReceiptPopup({
   return (
     <FormPopup
       form={form}
-      title={i18n.t('E-mail the receipt')}
+      title={
+        subject.voucherId
+          ? i18n.t('E-mail the gift card')
+          : i18n.t('E-mail the receipt')
+      }
       saveLabel={i18n.t('Send')}
       onSubmit={send}
       onClose={onClose}

@@ -8,10 +8,16 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import type { MailState } from '@consign/domain/mail/schemas';
+import { giftCardsOf } from '@consign/domain/receipts/rules';
+import type { Sale } from '@consign/domain/sales/schemas';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { Block } from '@app/components/Group/Block';
+import { Group } from '@app/components/Group/Group';
+import { Popup } from '@app/components/Modal/Popup';
+import { Row } from '@app/components/Row/Row';
 import { KeyButton } from '@app/features/payment/components/KeyButton';
 import { keys } from '@app/features/payment/shortcuts';
 import { i18n } from '@app/language/i18n';
@@ -25,7 +31,7 @@ import { EmailReceiptPopup } from './EmailReceiptPopup';
 import { MailNote } from './MailNote';
 
 function Actions(props: ReceiptProps): JSX.Element {
-  const { sale, refundId, justPaid } = props;
+  const { sale, refundId, voucherId, justPaid } = props;
   const dispatch = useAppDispatch();
   const printer = useAppSelector(tillPrinter);
   const lastServedId = useAppSelector(state => state.receipts.lastServedId);
@@ -94,7 +100,7 @@ function Actions(props: ReceiptProps): JSX.Element {
       {asking && (
         <EmailReceiptPopup
           sale={sale}
-          refundId={refundId}
+          subject={{ refundId, voucherId }}
           onQueued={setMail}
           onClose={() => setAsking(false)}
         />
@@ -103,9 +109,50 @@ function Actions(props: ReceiptProps): JSX.Element {
   );
 }
 
+/** A gift card has a slip of its own, since it is given away without the receipt. */
+function GiftCards({ sale }: { sale: Sale }): JSX.Element | null {
+  const [open, setOpen] = useState(false);
+  const cards = giftCardsOf(sale);
+  if (cards.length === 0) return null;
+  const count = cards.length;
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon="giftCard"
+        label={i18n.t(
+          '{count, plural, one {Hand over the gift card} other {Hand over # gift cards}}',
+          { count },
+        )}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Popup title={i18n.t('Gift card')} onClose={() => setOpen(false)}>
+          {cards.map(({ id, balance, code }) => (
+            <View key={id}>
+              <Group>
+                <Row label={i18n.money(balance)} value={`…${code.slice(-4)}`} />
+              </Group>
+              <Block>
+                <Actions sale={sale} voucherId={id} />
+              </Block>
+            </View>
+          ))}
+        </Popup>
+      )}
+    </>
+  );
+}
+
 /** Print and E-mail, for a paid sale or refund. Nothing here can change either. */
 export function ReceiptActions(props: ReceiptProps): JSX.Element {
-  return <Actions key={props.refundId ?? props.sale.id} {...props} />;
+  const { sale, refundId } = props;
+  return (
+    <View key={refundId ?? sale.id} style={styles.actions}>
+      {!refundId && <GiftCards sale={sale} />}
+      <Actions {...props} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,10 @@ import { useRef } from 'react';
 
 import { isFinalRefusal } from '@consign/domain/api/refusal';
 import { getReceipt, issueReceipt } from '@consign/domain/receipts/routes';
-import type { HandedOver } from '@consign/domain/receipts/schemas';
+import type {
+  HandedOver,
+  ReceiptSubject,
+} from '@consign/domain/receipts/schemas';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { writeLabels } from '@consign/domain/sync/reasons';
 
@@ -20,10 +23,8 @@ import { usePrintSlip } from './usePrintSlip';
 /** The customer is waiting, so a slow server is not waited for. */
 const ASK_MS = 2000;
 
-export interface ReceiptProps {
+export interface ReceiptProps extends ReceiptSubject {
   sale: Sale;
-  /** A refund's or a return's id, for its receipt instead of the sale's. */
-  refundId?: string;
   /** The money has just moved on this till: print, if set to. */
   justPaid?: boolean;
 }
@@ -36,8 +37,8 @@ interface ReceiptPrinting {
 
 export function useReceiptPrint({
   sale,
-  refundId,
   justPaid,
+  ...subject
 }: ReceiptProps): ReceiptPrinting {
   const shop = useShop();
   const { print, ...state } = usePrintSlip();
@@ -50,7 +51,7 @@ export function useReceiptPrint({
     try {
       return await call(
         getReceipt,
-        { params, query: { refundId } },
+        { params, query: subject },
         { timeoutMs: justPaid ? ASK_MS : undefined },
       );
     } catch (error) {
@@ -75,11 +76,15 @@ export function useReceiptPrint({
         copy = answer;
         const { receiptSlip } =
           await import('@consign/documents/receipts/receipt');
-        return receiptSlip(sale, { ...shop, ...identity }, { refundId, copy });
+        return receiptSlip(
+          sale,
+          { ...shop, ...identity },
+          { ...subject, copy },
+        );
       }
       if (!(await print(slip, options))) return;
       printedHere.current = byDialog && !copy ? 'unsure' : 'yes';
-      const body = { id: newId(), refundId, copy, byDialog };
+      const body = { id: newId(), ...subject, copy, byDialog };
       await queueWrite(
         issueReceipt,
         { params, body },

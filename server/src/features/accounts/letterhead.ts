@@ -1,6 +1,6 @@
 import type { Letterhead } from '@consign/documents/letterhead';
 
-import type { ShopRow } from '../accounts/tables';
+import type { ShopRow } from './tables';
 
 /** What a document may show of a shop. Its IBAN is no part of it. */
 export const letterheadOf = (shop: Readonly<ShopRow>): Letterhead => ({

@@ -5,7 +5,8 @@ import {
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
-import type { ShopRow } from '../accounts/tables';
+
+import type { ShopRow } from './tables';
 
 const identityOf = (shop: ShopIdentity): ShopIdentity =>
   Object.fromEntries(
