@@ -19,6 +19,7 @@ import {
   consignorsMigration,
 } from '../features/consignors/migration';
 import { drawerMigration } from '../features/drawer/migration';
+import { fileChoicesMigration } from '../features/files/migration';
 import { invoicesMigration } from '../features/invoices/migration';
 import { itemEditsMigration } from '../features/items/edits-migration';
 import { itemsMigration } from '../features/items/migration';
@@ -44,12 +45,18 @@ import {
   receiptsMigration,
 } from '../features/receipts/migration';
 import { receiptMailsMigration } from '../features/receipts/migration';
-import { reconciliationMigration } from '../features/reconciliation/migration';
+import {
+  pastFeesMigration,
+  reconciliationMigration,
+} from '../features/reconciliation/migration';
 import { counterMigration } from '../features/sales/counter-migration';
 import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
 import { salesMigration } from '../features/sales/migration';
 import { serverStatusMigration } from '../features/server-status/migration';
-import { stockImportMigration } from '../features/stock-import/migration';
+import {
+  stockImportMigration,
+  stockImportsMigration,
+} from '../features/stock-import/migration';
 import { syncMigration } from '../features/sync/migration';
 import { teamMigration, visitorsMigration } from '../features/team/migration';
 import { writeOutcomesMigration } from '../features/write-outcomes/migration';
@@ -101,4 +108,7 @@ export const migrations: Record<string, Migration> = {
   '0041-receipt-mails': receiptMailsMigration,
   '0042-search-words': searchWordsMigration,
   '0043-invoices': invoicesMigration,
+  '0044-file-choices': fileChoicesMigration,
+  '0045-past-card-fees': pastFeesMigration,
+  '0046-stock-imports': stockImportsMigration,
 };

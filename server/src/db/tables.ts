@@ -8,6 +8,7 @@ import type { CardDevicesTables } from '../features/card-devices/tables';
 import type { CashiersTables } from '../features/cashiers/tables';
 import type { ConsignorsTables } from '../features/consignors/tables';
 import type { DrawerTables } from '../features/drawer/tables';
+import type { FilesTables } from '../features/files/tables';
 import type { HoldsTables } from '../features/holds/tables';
 import type { InvoicesTables } from '../features/invoices/tables';
 import type { ItemsTables } from '../features/items/tables';
@@ -39,6 +40,7 @@ export type Tables = AccountsTables &
   ItemsTables &
   PoliceRegisterTables &
   LotsTables &
+  FilesTables &
   StockImportTables &
   PhotosTables &
   SyncTables &

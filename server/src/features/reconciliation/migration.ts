@@ -13,3 +13,14 @@ export const reconciliationMigration: Migration = () => [
   )`,
   'create unique index card_statements_by_period on card_statements (shop_id, period, hash)',
 ];
+
+export const pastFeesMigration: Migration = () => [
+  `create table past_card_fees (
+    shop_id text not null,
+    device_id text not null,
+    ended_at text not null,
+    fee_percent double precision not null,
+    fee_fixed integer not null,
+    primary key (shop_id, device_id, ended_at)
+  )`,
+];

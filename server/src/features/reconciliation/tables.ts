@@ -12,4 +12,12 @@ export interface CardStatementRow {
 
 export interface ReconciliationTables {
   cardStatements: CardStatementRow;
+  /** What a device charged before each change of its fee. */
+  pastCardFees: {
+    shopId: string;
+    deviceId: string;
+    endedAt: string;
+    feePercent: number;
+    feeFixed: number;
+  };
 }
