@@ -38,6 +38,8 @@ jest.mock('@app/device/sqlite', () => {
   const { nodeSqlite } = require('./node-sqlite');
   const files = new Map();
   return {
+    hasFileStorage: async () => true,
+    filesRemoved: { listen: () => () => {} },
     // A file keeps its content when it is closed.
     async openSqlite(name: string) {
       if (!files.has(name))

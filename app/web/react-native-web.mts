@@ -35,8 +35,8 @@ export function reactNativeWeb(): Plugin[] {
       },
       worker: { format: 'es' },
       optimizeDeps: {
-        // These find their worker and wasm files beside their own source.
-        exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+        // It finds its wasm file beside its own source.
+        exclude: ['@sqlite.org/sqlite-wasm'],
         rolldownOptions: { resolve: { extensions } },
       },
     }),

@@ -130,6 +130,11 @@ const migrations: string[][] = [
   ],
 ];
 
+/** It is 0 for a file that holds nothing yet. */
+export const schemaVersion = async (db: LocalDb): Promise<number> =>
+  (await db.first<{ user_version: number }>('PRAGMA user_version'))
+    ?.user_version ?? 0;
+
 /** Sets the connection up and brings its tables to this version of the app. */
 export async function migrate(db: LocalDb): Promise<void> {
   // Without this, INSERT OR REPLACE would slip past the register's triggers.
@@ -137,8 +142,7 @@ export async function migrate(db: LocalDb): Promise<void> {
   await db.run('PRAGMA temp_store = MEMORY');
   await db.run('PRAGMA cache_size = -32000');
 
-  const found = await db.first<{ user_version: number }>('PRAGMA user_version');
-  const version = found?.user_version ?? 0;
+  const version = await schemaVersion(db);
   if (version > migrations.length) {
     throw conflict('newer_data', syncReasons.newerData());
   }

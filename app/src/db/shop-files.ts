@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { conflict } from '@consign/domain/api/refusal';
 import { syncReasons } from '@consign/domain/sync/reasons';
 
-import { openSqlite } from '@app/device/sqlite';
+import { hasFileStorage, openSqlite } from '@app/device/sqlite';
+import { lastUnsentCount, noteUnsentCount } from '@app/device/storage';
 
 import { createLocalDb, type LocalDb } from './database';
-import { erase, migrate } from './migrations';
+import { erase, migrate, schemaVersion } from './migrations';
 import { countUnsent } from './outbox';
 
 // Each shop has its own database file. A browser's SQLite holds only a few files
@@ -54,20 +55,33 @@ async function spareFile(index: ShopFile[]): Promise<string> {
   );
 }
 
-export async function openShopFile(shopId: string): Promise<LocalDb> {
+interface OpenedShop {
+  db: LocalDb;
+  inMemory: boolean;
+  /** If the shop's file was removed behind the app's back: how many unsent changes it held. */
+  lostChanges: number | null;
+}
+
+export async function openShopFile(shopId: string): Promise<OpenedShop> {
+  if (!(await hasFileStorage())) {
+    const db = createLocalDb(await openSqlite(':memory:'));
+    await migrate(db);
+    return { db, inMemory: true, lostChanges: null };
+  }
   const index = await readIndex();
   const known = index.find(used => used.shopId === shopId)?.file;
   const file = known ?? (await spareFile(index));
   const others = index.filter(used => used.file !== file);
   const db = createLocalDb(await openSqlite(file));
   try {
-    if (!known) {
-      await writeIndex(others);
-      await erase(db);
-    }
+    if (!known) await writeIndex(others);
+    const isEmpty = !known || (await schemaVersion(db)) === 0;
+    const unsent = lastUnsentCount(shopId);
+    const wasRemoved = isEmpty && (known !== undefined || unsent > 0);
+    if (isEmpty) await erase(db);
     await migrate(db);
     await writeIndex([{ file, shopId }, ...others]);
-    return db;
+    return { db, inMemory: false, lostChanges: wasRemoved ? unsent : null };
   } catch (error) {
     await db.close();
     throw error;
@@ -90,6 +104,7 @@ export async function unsentElsewhere(openShopId: string): Promise<number> {
 export async function eraseShopFile(shopId: string): Promise<void> {
   const index = await readIndex();
   const file = index.find(used => used.shopId === shopId)?.file;
+  noteUnsentCount(shopId, 0);
   if (!file) return;
   await withFile(file, erase);
   await writeIndex(index.filter(used => used.file !== file));

@@ -11,3 +11,11 @@ export const takeOverStorage = (): void => {};
 
 /** Asks the system not to clear the app's data when space runs low. */
 export const protectStorage = (): void => {};
+
+/** Whether the system has promised that, which a phone's always has. */
+export const isStorageProtected = async (): Promise<boolean> => true;
+
+/** Keeps a shop's count of unsent changes apart from its database, to tell what was lost with it. */
+export const noteUnsentCount = (_shopId: string, _count: number): void => {};
+
+export const lastUnsentCount = (_shopId: string): number => 0;

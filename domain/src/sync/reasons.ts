@@ -21,6 +21,12 @@ export const syncReasons = defineReasons('sync', {
       'This device holds unsent changes for {count} other shops. Open one of them online first.',
       p,
     ),
+  filesRemoved: i18n =>
+    i18n.t(
+      'The browser removed the shop’s files, so this was not saved. Try again.',
+    ),
+  databaseNotLoaded: i18n =>
+    i18n.t('Part of the app did not load. Check the network, then try again.'),
   filesHeld: i18n =>
     i18n.t(
       'The shop’s files are still in use, and nothing was lost. Close the app’s other windows, then try again.',

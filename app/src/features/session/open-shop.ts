@@ -1,3 +1,5 @@
+import { isRefusal } from '@consign/domain/api/refusal';
+
 import { currentConnection, sendAs } from '@app/api/client';
 import { errorMessage } from '@app/api/errors';
 import { newId } from '@app/api/ids';
@@ -6,10 +8,20 @@ import { setReplica } from '@app/db/current';
 import { createReplica } from '@app/db/replica';
 import { openShopFile } from '@app/db/shop-files';
 import { keepInSync } from '@app/features/sync/keep-in-sync';
+import { filesLost } from '@app/features/sync/slice';
+import { i18n } from '@app/language/i18n';
 import { keepShopState } from '@app/store/persistence';
 import type { AppStore } from '@app/store/store';
 
 import { type Account, sessionOpened, storageFailed } from './slice';
+
+const whyNotOpened = (error: unknown) =>
+  isRefusal(error)
+    ? errorMessage(error)
+    : i18n.t(
+        'This device’s storage may be full. Make some room, then try again. ({cause})',
+        { cause: errorMessage(error) },
+      );
 
 /** Shows a shop without waiting for its database. Gives the way to close it. */
 export async function openShop(
@@ -18,10 +30,12 @@ export async function openShop(
 ): Promise<() => Promise<void>> {
   const shopId = account.shop.id;
   const send = sendAs(currentConnection());
-  const opening = openShopFile(shopId).then(db =>
+  const file = openShopFile(shopId);
+  const opening = file.then(({ db, inMemory }) =>
     createReplica({
       shopId,
       db,
+      inMemory,
       send,
       newId,
       clock: Date.now,
@@ -34,8 +48,12 @@ export async function openShop(
   const stopSaving = await keepShopState(store, shopId);
   store.dispatch(sessionOpened(account));
   const syncing = opening.then(
-    replica => ({ replica, stop: keepInSync(replica, store.dispatch) }),
-    error => void store.dispatch(storageFailed(errorMessage(error))),
+    async replica => {
+      const { lostChanges } = await file;
+      if (lostChanges !== null) store.dispatch(filesLost(lostChanges));
+      return { replica, stop: keepInSync(replica, store.dispatch) };
+    },
+    error => void store.dispatch(storageFailed(whyNotOpened(error))),
   );
 
   return async () => {

@@ -11,6 +11,8 @@ import { forgetUnansweredWrites } from '@app/api/unanswered-writes';
 import { eraseShopFile, shopsOnDevice } from '@app/db/shop-files';
 import { clearAddress } from '@app/device/address-bar';
 import { readSecret, writeSecret } from '@app/device/secrets';
+import { filesRemoved } from '@app/device/sqlite';
+import { filesLost } from '@app/features/sync/slice';
 import { forgetShopState } from '@app/store/persistence';
 import { createStore } from '@app/store/store';
 
@@ -144,6 +146,16 @@ signInRefused.listen(({ code }) => {
     if (practice) return end(null, [id]);
     return code === 'user_removed' ? end('removed', [id]) : end('expired', []);
   });
+});
+
+// The sign-in may have gone with the files, so it is saved again from memory.
+filesRemoved.listen(() => {
+  const { session, sync } = store.getState();
+  const { token } = currentConnection();
+  if (session.status !== 'signedIn' || !session.account || !token) return;
+  adoptSignIn({ token, ...session.account })
+    .then(() => store.dispatch(filesLost(sync.waiting + sync.refused)))
+    .catch(console.warn);
 });
 
 let lastAccount: Account | null = null;

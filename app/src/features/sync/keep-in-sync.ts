@@ -20,6 +20,7 @@ import { push } from '@app/db/push';
 import type { Replica } from '@app/db/replica';
 import { claimDeviceNumber } from '@app/db/skus';
 import { watchNetwork } from '@app/device/network';
+import { noteUnsentCount } from '@app/device/storage';
 import { accountRefreshed } from '@app/features/session/slice';
 import type { AppDispatch } from '@app/store/store';
 
@@ -75,9 +76,12 @@ export function keepInSync(
       countToReview(replica.db),
       readMeta(replica.db, 'filled'),
     ]);
+    if (!stopped && !replica.inMemory)
+      noteUnsentCount(replica.shopId, counts.waiting + counts.refused);
     report({ ...counts, ...toReview, filled: filled !== null });
   });
 
+  report({ inMemory: replica.inMemory ?? false });
   let shown = showChanges();
 
   function onPage(page: Changes, moved: boolean) {

@@ -10,6 +10,9 @@ export interface SyncState {
   lostSales: number;
   /** What the device's clock lacks, in milliseconds. */
   clockOffset: number;
+  inMemory: boolean;
+  /** Until the user has read that the browser removed the shop's files: the unsent changes that went with them. */
+  lostChanges: number | null;
   /** In percent, while a download takes several pages. */
   progress: number | null;
   /** False until the device holds the whole shop; null while that is not known. */
@@ -26,6 +29,8 @@ const initialState: SyncState = {
   clashes: 0,
   lostSales: 0,
   clockOffset: 0,
+  inMemory: false,
+  lostChanges: null,
   progress: null,
   filled: null,
   syncedAt: null,
@@ -39,9 +44,12 @@ export const syncSlice = createSlice({
     syncChanged(state, { payload }: PayloadAction<Partial<SyncState>>) {
       Object.assign(state, payload);
     },
+    filesLost(state, { payload: changes }: PayloadAction<number>) {
+      state.lostChanges = Math.max(state.lostChanges ?? 0, changes);
+    },
   },
 });
 
-export const { syncChanged } = syncSlice.actions;
+export const { filesLost, syncChanged } = syncSlice.actions;
 
-export const savedKeys: (keyof SyncState)[] = ['syncedAt'];
+export const savedKeys: (keyof SyncState)[] = ['syncedAt', 'lostChanges'];

@@ -4,6 +4,7 @@ import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { clearAddress } from '@app/device/address-bar';
 import { claimStorage, type StorageBlock } from '@app/device/storage';
+import { i18n } from '@app/language/i18n';
 import { InLanguage } from '@app/language/InLanguage';
 import { useAppSelector } from '@app/store/hooks';
 
@@ -49,8 +50,8 @@ function SessionPage(): JSX.Element | null {
   if (status === 'updating')
     return (
       <WelcomePage
-        title="Updating"
-        message="The shop opens again in a moment."
+        title={i18n.t('Updating')}
+        message={i18n.t('The shop opens again in a moment.')}
       />
     );
   if (status === 'signedOut' || link) {
@@ -63,11 +64,11 @@ function SessionPage(): JSX.Element | null {
   if (storageProblem) {
     return (
       <WelcomePage
-        title="The shop would not open"
-        message={`This device’s storage is full or switched off, as in a private window. ${storageProblem}`}
+        title={i18n.t('The shop would not open')}
+        message={storageProblem}
       >
         <Block>
-          <Button label="Try again" onPress={resumeSession} />
+          <Button label={i18n.t('Try again')} onPress={resumeSession} />
         </Block>
       </WelcomePage>
     );

@@ -3,26 +3,30 @@ import type { JSX } from 'react';
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { type StorageBlock, takeOverStorage } from '@app/device/storage';
+import { i18n } from '@app/language/i18n';
 
 import { WelcomePage } from './WelcomePage';
 
-const wording = {
+const wording = () => ({
   otherTab: {
-    title: 'Open in another tab',
-    message:
+    title: i18n.t('Open in another tab'),
+    message: i18n.t(
       'Consign Till runs in one tab at a time. Go back to the other one, or continue here.',
+    ),
   },
   insecure: {
-    title: 'This needs HTTPS',
-    message:
+    title: i18n.t('This needs HTTPS'),
+    message: i18n.t(
       'A browser keeps the shop’s stock only for an address that starts with https://, or for localhost. Ask whoever runs the server for that address.',
+    ),
   },
   unsupported: {
-    title: 'This browser is too old',
-    message:
+    title: i18n.t('This browser is too old'),
+    message: i18n.t(
       'It cannot keep the shop’s stock. Use a recent Chrome, Edge, Firefox or Safari.',
+    ),
   },
-};
+});
 
 export function StorageBlocked({
   block,
@@ -30,10 +34,10 @@ export function StorageBlocked({
   block: StorageBlock;
 }): JSX.Element {
   return (
-    <WelcomePage {...wording[block]}>
+    <WelcomePage {...wording()[block]}>
       {block === 'otherTab' && (
         <Block>
-          <Button label="Continue here" onPress={takeOverStorage} />
+          <Button label={i18n.t('Continue here')} onPress={takeOverStorage} />
         </Block>
       )}
     </WelcomePage>

@@ -17,6 +17,7 @@ import { useLocalQuery } from '@app/db/useLocalQuery';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
 import { RecordList } from '@app/features/sync/components/RecordList';
+import { StorageBanners } from '@app/features/sync/components/StorageBanners';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -126,6 +127,7 @@ export function StockScreen({
         )
       }
     >
+      <StorageBanners />
       <FirstSyncBanner />
       <RecordList<Item>
         source={stockSource(filters, text, timeZone)}

@@ -14,6 +14,7 @@ import { useAppSelector } from '@app/store/hooks';
 
 import { Clashes } from '../components/Clashes';
 import { LostSales } from '../components/LostSales';
+import { StorageBanners } from '../components/StorageBanners';
 import {
   OfferedWrites,
   RefusedWrites,
@@ -45,7 +46,7 @@ export function SyncScreen(): JSX.Element {
   const { timeZone } = useShop();
   const online = useOnline();
   const { kind, word } = useSyncStatus();
-  const { syncedAt, problem, clockOffset } = useAppSelector(
+  const { syncedAt, problem, clockOffset, inMemory } = useAppSelector(
     state => state.sync,
   );
   const [asked, setAsked] = useState(false);
@@ -58,6 +59,7 @@ export function SyncScreen(): JSX.Element {
 
   return (
     <Screen>
+      <StorageBanners />
       {online && problem && (
         <Banner
           tone="danger"
@@ -72,9 +74,13 @@ export function SyncScreen(): JSX.Element {
         />
       )}
       <Group
-        footer={i18n.t(
-          'Stock, labels, search and the police register work offline. Changes are sent by themselves when the connection returns.',
-        )}
+        footer={
+          inMemory
+            ? undefined
+            : i18n.t(
+                'Stock, labels, search and the police register work offline. Changes are sent by themselves when the connection returns.',
+              )
+        }
       >
         <Row label={i18n.t('Status')} value={word} valueTone={tones[kind]} />
         <Row

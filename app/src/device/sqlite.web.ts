@@ -1,0 +1,96 @@
+import { conflict } from '@consign/domain/api/refusal';
+import { syncReasons } from '@consign/domain/sync/reasons';
+
+import { createEvent } from '@app/api/event';
+import type { SqlDriver } from '@app/db/database';
+
+import {
+  poolHasFiles,
+  type StorageKind,
+  type WorkerReply,
+  type WorkerRequest,
+} from './sqlite-pool';
+
+/** A browser gives no sign when it removes a site's files, and writes may seem to go on. */
+const WATCH_MS = 3000;
+
+export const filesRemoved = createEvent<void>();
+
+interface Engine {
+  kind: StorageKind;
+  ask(request: WorkerRequest): Promise<unknown>;
+}
+
+let running: Promise<Engine> | null = null;
+
+async function startEngine(): Promise<Engine> {
+  const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
+    type: 'module',
+  });
+  const waiting = new Map<
+    number,
+    { resolve(result: unknown): void; reject(error: Error): void }
+  >();
+  let lastId = 0;
+  let stopped: Error | null = null;
+  let watch: ReturnType<typeof setInterval> | undefined;
+
+  /** The next database to be opened starts another worker. */
+  function stop(why: Error) {
+    if (stopped) return;
+    stopped = why;
+    running = null;
+    clearInterval(watch);
+    worker.terminate();
+    waiting.forEach(({ reject }) => reject(why));
+  }
+  async function checkFiles() {
+    if (!watch || (await poolHasFiles().catch(() => true)) || stopped) return;
+    stop(conflict('files_removed', syncReasons.filesRemoved()));
+    filesRemoved.emit();
+  }
+  const ask = (request: WorkerRequest) =>
+    new Promise((resolve, reject) => {
+      if (stopped)
+        return request.action === 'close' ? resolve(null) : reject(stopped);
+      waiting.set(++lastId, { resolve, reject });
+      worker.postMessage({ ...request, id: lastId });
+    });
+
+  worker.onerror = () =>
+    stop(conflict('no_database', syncReasons.databaseNotLoaded()));
+  worker.onmessage = async ({
+    data: { id, result, error },
+  }: MessageEvent<WorkerReply>) => {
+    if (error !== undefined) await checkFiles();
+    if (error === undefined) waiting.get(id)?.resolve(result);
+    else waiting.get(id)?.reject(new Error(error));
+    waiting.delete(id);
+  };
+
+  try {
+    const kind = (await ask({ action: 'start' })) as StorageKind;
+    if (kind === 'held') throw conflict('files_held', syncReasons.filesHeld());
+    if (kind === 'files')
+      watch = setInterval(() => void checkFiles(), WATCH_MS);
+    return { kind, ask };
+  } catch (error) {
+    stop(error as Error);
+    throw error;
+  }
+}
+
+const engine = () => (running ??= startEngine());
+
+export const hasFileStorage = async (): Promise<boolean> =>
+  (await engine()).kind === 'files';
+
+export async function openSqlite(name: string): Promise<SqlDriver> {
+  const { ask } = await engine();
+  const db = (await ask({ action: 'open', name })) as number;
+  return {
+    execute: (sql, params) =>
+      ask({ action: 'execute', db, sql, params }) as Promise<unknown[]>,
+    close: async () => void (await ask({ action: 'close', db })),
+  };
+}
