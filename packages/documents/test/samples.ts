@@ -83,7 +83,6 @@ export const sampleSale = (changes = {}) =>
     returns: [],
     vouchers: [],
     holdId: null,
-    till: null,
     ...changes,
   } as unknown as SaleRecord);
 

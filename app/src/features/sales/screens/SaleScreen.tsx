@@ -13,6 +13,7 @@ import { Row } from '@app/components/Row/Row';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
+import { InvoiceGroup } from '@app/features/invoices/components/InvoiceGroup';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { UnsentReceiptBanners } from '@app/features/receipts/components/UnsentReceiptBanners';
 import { go } from '@app/navigation/navigate';
@@ -72,6 +73,7 @@ export function SaleScreen({ route }: ScreenProps<'Sale'>): JSX.Element {
   const details = data && (
     <>
       <SaleFacts sale={data} />
+      <InvoiceGroup sale={data} />
       <WrongTap sale={data} />
     </>
   );
