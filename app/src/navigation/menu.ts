@@ -36,6 +36,12 @@ export const menu = [
       color: 'blue',
     },
     {
+      name: 'Holds',
+      label: () => i18n.t('Holds'),
+      icon: 'hold',
+      color: 'blue',
+    },
+    {
       name: 'CloseRegister',
       label: () => i18n.t('Close register'),
       icon: 'closeRegister',
@@ -53,6 +59,12 @@ export const menu = [
       name: 'Labels',
       label: () => i18n.t('Labels'),
       icon: 'label',
+      color: 'orange',
+    },
+    {
+      name: 'Promotions',
+      label: () => i18n.t('Promotions'),
+      icon: 'promotion',
       color: 'orange',
     },
     {

@@ -5,6 +5,7 @@ import type { AssistantParams } from '@app/features/assistant/params';
 import type { CardDevicesParams } from '@app/features/card-devices/params';
 import type { ConsignorsParams } from '@app/features/consignors/params';
 import type { DrawerParams } from '@app/features/drawer/params';
+import type { HoldsParams } from '@app/features/holds/params';
 import type { HomeParams } from '@app/features/home/params';
 import type { JournalParams } from '@app/features/journal/params';
 import type { LabelsParams } from '@app/features/labels/params';
@@ -16,6 +17,7 @@ import type { PaymentParams } from '@app/features/payment/params';
 import type { PayoutsParams } from '@app/features/payouts/params';
 import type { PoliceRegisterParams } from '@app/features/police-register/params';
 import type { PopUpsParams } from '@app/features/pop-ups/params';
+import type { PromotionsParams } from '@app/features/promotions/params';
 import type { ReceiptsParams } from '@app/features/receipts/params';
 import type { ReconciliationParams } from '@app/features/reconciliation/params';
 import type { SalesParams } from '@app/features/sales/params';
@@ -31,6 +33,7 @@ export type AppParams = AccountingParams &
   CardDevicesParams &
   ConsignorsParams &
   DrawerParams &
+  HoldsParams &
   HomeParams &
   JournalParams &
   LabelsParams &
@@ -42,6 +45,7 @@ export type AppParams = AccountingParams &
   PayoutsParams &
   PoliceRegisterParams &
   PopUpsParams &
+  PromotionsParams &
   ReceiptsParams &
   ReconciliationParams &
   SalesParams &

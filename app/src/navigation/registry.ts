@@ -3,6 +3,7 @@ import { assistantScreens } from '@app/features/assistant/screens';
 import { cardDevicesScreens } from '@app/features/card-devices/screens';
 import { consignorsScreens } from '@app/features/consignors/screens';
 import { drawerScreens } from '@app/features/drawer/screens';
+import { holdsScreens } from '@app/features/holds/screens';
 import { homeScreens } from '@app/features/home/screens';
 import { journalScreens } from '@app/features/journal/screens';
 import { labelsScreens } from '@app/features/labels/screens';
@@ -14,6 +15,7 @@ import { paymentScreens } from '@app/features/payment/screens';
 import { payoutsScreens } from '@app/features/payouts/screens';
 import { policeRegisterScreens } from '@app/features/police-register/screens';
 import { popUpsScreens } from '@app/features/pop-ups/screens';
+import { promotionsScreens } from '@app/features/promotions/screens';
 import { receiptsScreens } from '@app/features/receipts/screens';
 import { reconciliationScreens } from '@app/features/reconciliation/screens';
 import { salesScreens } from '@app/features/sales/screens';
@@ -32,6 +34,7 @@ export const appScreens: ScreenList = [
   ...cardDevicesScreens,
   ...consignorsScreens,
   ...drawerScreens,
+  ...holdsScreens,
   ...homeScreens,
   ...journalScreens,
   ...labelsScreens,
@@ -43,6 +46,7 @@ export const appScreens: ScreenList = [
   ...payoutsScreens,
   ...policeRegisterScreens,
   ...popUpsScreens,
+  ...promotionsScreens,
   ...receiptsScreens,
   ...reconciliationScreens,
   ...salesScreens,

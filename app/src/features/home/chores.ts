@@ -39,6 +39,14 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
       iconColor: 'orange',
       onPress: () => go('CloseRegister'),
     },
+    home.overdueHolds > 0 && {
+      id: 'holds',
+      label: i18n.t('Overdue holds'),
+      value: String(home.overdueHolds),
+      icon: 'hold',
+      iconColor: 'orange',
+      onPress: () => go('Holds'),
+    },
     parcelsReady > 0 && {
       id: 'parcels',
       label: i18n.t('Parcels ready'),

@@ -1,3 +1,4 @@
 export type TillParams = {
-  Till: undefined;
+  /** The id of a hold to collect, or to take a deposit on. */
+  Till: { collect?: string; deposit?: string } | undefined;
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import * as routes from '@consign/domain/accounting/routes';
+import { translatorFor } from '@consign/domain/language/translators';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
@@ -46,8 +47,10 @@ export const accountingFeature: Feature = {
   },
 
   async fillPractice(write) {
-    const text =
-      'The clothes rail bought this month was paid from the owner’s own card.';
+    const i18n = translatorFor(write.shop.language);
+    const text = i18n.t(
+      'The clothes rail bought this month was paid from the owner’s own card.',
+    );
     await saveNote(write, {
       id: randomUUID(),
       period: write.today.slice(0, 7),

@@ -1,24 +1,45 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Translator } from '@consign/domain/language/translator';
+import { translatorFor } from '@consign/domain/language/translators';
+
 import type { ShopWrite } from '../../db/shop-write';
 import { addDrawnPhotos } from '../photos/drawn-photos';
 
 import { saveLot } from './save-lot';
 
-const samples = [
-  { title: 'Red wool scarf', salePrice: 1800, kind: 'scarf', color: '#A8323E' },
-  { title: 'Green felt hat', salePrice: 2400, kind: 'hat', color: '#3F6B4F' },
-  { title: 'Tan market bag', salePrice: 3200, kind: 'bag', color: '#B0794A' },
-] as const;
+const samplesIn = (i18n: Translator) =>
+  [
+    {
+      title: i18n.t('Red wool scarf'),
+      salePrice: 1800,
+      kind: 'scarf',
+      color: '#A8323E',
+    },
+    {
+      title: i18n.t('Green felt hat'),
+      salePrice: 2400,
+      kind: 'hat',
+      color: '#3F6B4F',
+    },
+    {
+      title: i18n.t('Tan market bag'),
+      salePrice: 3200,
+      kind: 'bag',
+      color: '#B0794A',
+    },
+  ] as const;
 
 export async function addSampleLot(write: ShopWrite): Promise<void> {
+  const i18n = translatorFor(write.shop.language);
+  const samples = samplesIn(i18n);
   const photos = await addDrawnPhotos(
     write,
     samples.map(({ kind, color }) => ({ kind, color })),
   );
   await saveLot(write, {
     id: randomUUID(),
-    supplier: 'Sunday flea market',
+    supplier: i18n.t('Sunday flea market'),
     totalCost: 2500,
     splitMode: 'equal',
     entry: { paidBy: 'cash' },

@@ -17,7 +17,7 @@ import { SAMPLE_IBAN } from './sample-people';
 /** Practice shops, which take samples from each of the other features. */
 export const practiceFeature = (others: Feature[]): Feature => ({
   routes(api, ctx) {
-    api.handle(createPracticeShop, async ({ request }) => {
+    api.handle(createPracticeShop, async ({ request, i18n }) => {
       const isVisitor = await admitToPractice(ctx, request);
       const createdAt = ctx.now().toISOString();
       const { shop, userId } = await ctx.db.transaction().execute(async db => {
@@ -29,7 +29,8 @@ export const practiceFeature = (others: Feature[]): Feature => ({
           createdAt,
         });
         const row = await insertShop(db, ownerId, {
-          name: 'Practice shop',
+          name: i18n.t('Practice shop'),
+          language: i18n.language,
           address: '12 rue Mercière, 69002 Lyon',
           practice: 1,
           unverified: isVisitor ? 1 : 0,
@@ -40,7 +41,7 @@ export const practiceFeature = (others: Feature[]): Feature => ({
         return { shop: row, userId: ownerId };
       });
       const writer = { shopId: shop.id, userId };
-      await playHistory(ctx, writer, shop.timeZone);
+      await playHistory(ctx, writer, shop);
       for (const { fillPractice } of others) {
         if (fillPractice) await writeShop(ctx, writer, fillPractice);
       }

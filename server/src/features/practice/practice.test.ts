@@ -64,3 +64,26 @@ test('practice shops are erased after two weeks, and real shops never', async ()
   );
   await expect(sql`delete from shops`.execute(db)).rejects.toThrow();
 });
+
+test('a French practice shop has French pieces, and some of all that the counter does', async () => {
+  const french = { 'accept-language': 'fr' };
+  const { token, shop } = await ok(
+    server.as().post('/practice-shops', {}, french),
+  );
+  const read = url => ok(server.as(token).get(url));
+  expect(shop).toMatchObject({ language: 'fr', name: 'Boutique d’essai' });
+  const titles = (await read('/items?limit=1000')).items.map(
+    item => item.title,
+  );
+  expect(titles.join()).toMatch(/Manteau en laine/);
+  expect(titles.join()).not.toMatch(/wool|silk|bag|dress|hat\b/i);
+
+  const { sales } = await read('/sales?limit=1000');
+  expect(sales.map(sale => sale.method)).toEqual(
+    expect.arrayContaining(['cheque', 'transfer', 'consignor_balance']),
+  );
+  expect(sales.flatMap(sale => sale.vouchers)).toHaveLength(2);
+  expect((await read('/holds')).holds).toHaveLength(2);
+  expect((await read('/home')).overdueHolds).toBe(1);
+  expect((await read('/promotions')).promotions).toHaveLength(1);
+});

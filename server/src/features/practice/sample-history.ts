@@ -2,16 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as otherWork } from 'node:timers/promises';
 
 import type { Item } from '@consign/domain/items/schemas';
+import { translatorFor } from '@consign/domain/language/translators';
 import { addDays, dayStart, shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, type Writer, writeShop } from '../../db/shop-write';
+import type { ShopRow } from '../accounts/tables';
 import { setFloat } from '../drawer/moves';
 import { saveItems } from '../items/save-items';
 import { addDrawnPhotos, drawAhead } from '../photos/drawn-photos';
 import { refundSale } from '../sales/actions';
 
 import { diceFor } from './dice';
+import { counterSamples } from './sample-counter';
 import { addSampleConsignors } from './sample-people';
 import { samplePiece } from './sample-pieces';
 import { closeDay, payConsignor, sellFrom } from './sample-trade';
@@ -43,7 +46,7 @@ async function receive(
 export async function playHistory(
   ctx: Context,
   writer: Writer,
-  timeZone: string,
+  { timeZone, language }: Pick<ShopRow, 'timeZone' | 'language'>,
 ): Promise<void> {
   const dice = diceFor('practice');
   const now = ctx.now().getTime();
@@ -74,7 +77,7 @@ export async function playHistory(
     const armfuls = opening ? 15 : daysAgo % 2;
     for (let n = 0; n < armfuls; n++) {
       const pieces = Array.from({ length: ARMFUL }, () =>
-        samplePiece(dice, consignorIds),
+        samplePiece(dice, consignorIds, translatorFor(language)),
       );
       await drawAhead(pieces.map(piece => piece.garment));
       rail.push(...(await at(9, write => receive(write, pieces))));
@@ -83,6 +86,9 @@ export async function playHistory(
       for (const id of consignorIds)
         await at(9.5, write => payConsignor(write, id));
     }
+
+    const sample = counterSamples[daysAgo];
+    if (sample) await at(9.75, write => sample(write, rail, consignorIds));
 
     // Saturdays are busy, and the last two days always have something to show.
     const weekday = new Date(day).getUTCDay();
@@ -103,7 +109,8 @@ export async function playHistory(
         );
       }
     }
-    if (count > 0 && daysAgo > 0) await at(19, write => closeDay(write, dice));
+    if ((count > 0 || sample) && daysAgo > 0)
+      await at(19, write => closeDay(write, dice));
   }
 
   // A few prices have dropped since their labels were printed.

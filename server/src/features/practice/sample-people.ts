@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { translatorFor } from '@consign/domain/language/translators';
 import { fold } from '@consign/domain/text/words';
 
 import type { ShopWrite } from '../../db/shop-write';
@@ -46,7 +47,7 @@ export async function addSampleConsignors(write: ShopWrite): Promise<string[]> {
   for (const [index, [name, commissionPct]] of consignors.entries()) {
     const complete = index < consignors.length - 1;
     const { id } = await createConsignor(write, {
-      ...sampleSeller,
+      ...sampleSeller(translatorFor(write.shop.language)),
       ...withEmail(name),
       id: randomUUID(),
       address: `${3 + index * 7} rue des Capucins, 69001 Lyon`,

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { condition, type ItemDraft } from '@consign/domain/items/schemas';
+import { english, type Translator } from '@consign/domain/language/translator';
 import type { Garment } from '@consign/domain/photos/garments/draw';
+import type { Seller } from '@consign/domain/police-register/schemas';
 
 import type { Dice } from './dice';
+import {
+  type ColourName,
+  type GarmentName,
+  sampleTitle,
+} from './sample-titles';
 
 const clothes = ['XS', 'S', 'M', 'M', 'L', '36', '38', '40', '42'];
 const waists = ['W27', 'W28', 'W29', 'W30', 'W32'];
@@ -23,7 +30,7 @@ const french = [
 type Range = [
   kind: Garment['kind'],
   euros: number,
-  titles: string[],
+  titles: GarmentName[],
   sizes: string[],
   brands: string[],
 ];
@@ -110,7 +117,7 @@ const colors = Object.entries({
   Pink: '#d98c9f',
   Green: '#2f6147',
   Grey: '#8b8d93',
-});
+}) as [ColourName, string][];
 
 const patterned = new Set([
   'shirt',
@@ -121,26 +128,27 @@ const patterned = new Set([
   'scarf',
 ]);
 
-export const sampleSeller = {
+export const sampleSeller = (i18n: Translator): Seller => ({
   name: 'Odile Garnier',
   address: '4 rue des Tanneurs, 69005 Lyon',
-  documentType: 'Identity card',
+  documentType: i18n.t('Identity card'),
   documentNumber: 'SAMPLE-0000',
   documentDate: '2022-03-14',
   documentIssuer: 'Préfecture du Rhône',
-};
+});
 
 /** A believable piece, consigned about half of the time, and how to draw it. */
 export function samplePiece(
   dice: Dice,
   consignorIds: readonly string[],
+  i18n = english,
 ): { draft: ItemDraft; garment: Garment } {
   const [kind, euros, titles, sizes, brands] = dice.pick(ranges);
   const [colorName, color] = dice.pick(colors);
   const salePrice = Math.round((euros * dice.between(60, 150)) / 100) * 100;
   const draft: ItemDraft = {
     id: randomUUID(),
-    title: `${colorName} ${dice.pick(titles)}`,
+    title: sampleTitle(i18n.language, colorName, dice.pick(titles)),
     brand: dice.pick(brands),
     size: dice.pick(sizes),
     condition: dice.pick([
@@ -157,7 +165,7 @@ export function samplePiece(
           purchasePrice:
             Math.round((salePrice * dice.between(25, 45)) / 5000) * 50,
           vatScheme: dice.chance(0.1) ? 'standard' : null,
-          entry: { seller: sampleSeller, paidBy: 'transfer' },
+          entry: { seller: sampleSeller(i18n), paidBy: 'transfer' },
         }),
   };
   const pattern =

@@ -1,0 +1,4 @@
+export type HoldsParams = {
+  Holds: { status?: string } | undefined;
+  Hold: { id: string };
+};

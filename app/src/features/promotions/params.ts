@@ -1,0 +1,4 @@
+export type PromotionsParams = {
+  Promotions: undefined;
+  NewPromotion: undefined;
+};
