@@ -99,6 +99,53 @@ describe('readNotice', () => {
       'En relais colis, par Mondial Relay. Numéro de suivi : 77001234',
       ['Mondial Relay', '77001234', 'in_transit', null],
     ],
+    [
+      'noreply@mondialrelay.fr',
+      'Colis 48213377',
+      'Votre colis est arrivé. Retirez-le au Point Relais Tabac St. Jean, 3 av. Foch. À bientôt.',
+      ['Mondial Relay', '48213377', 'ready', 'Tabac St. Jean, 3 av. Foch'],
+    ],
+    [
+      'noreply@mondialrelay.fr',
+      'Ton colis 48213377 t’attend !',
+      'Il est au Point Relais Presse du Marché, 3\nrue des Halles\n75001 Paris\nHoraires : 9h-19h',
+      [
+        'Mondial Relay',
+        '48213377',
+        'ready',
+        'Presse du Marché, 3 rue des Halles, 75001 Paris',
+      ],
+    ],
+    [
+      'noreply@dhl.de',
+      'Shipment 1234567890',
+      'Delivered to Packstation 112. Please pick it up within 7 days, otherwise it is being returned.',
+      ['DHL', '1234567890', 'ready', 'Packstation 112'],
+    ],
+    [
+      'noreply@dhl.de',
+      'Shipment 1234567890',
+      'Your shipment was delivered. Thank you. Please pick it up.',
+      ['DHL', '1234567890', 'ready', null],
+    ],
+    [
+      'noreply@mondialrelay.fr',
+      'Votre colis 48213377 vous attend',
+      'Sans retrait sous 8 jours, il est retourné à l’expéditeur.',
+      ['Mondial Relay', '48213377', 'ready', null],
+    ],
+    [
+      'noreply@mondialrelay.fr',
+      'Votre colis 48213377',
+      'Votre colis n’a pas été retiré et a été retourné à l’expéditeur.',
+      ['Mondial Relay', '48213377', 'returned', null],
+    ],
+    [
+      'pkginfo@ups.com',
+      'Your package is being returned to the sender',
+      '1Z999AA10123456784 was waiting for you for 7 days.',
+      ['UPS', '1Z999AA10123456784', 'returned', null],
+    ],
   ])(
     'reads %s: %s',
     (from, subject, text, [carrier, tracking, status, pickupPoint]) => {
@@ -129,7 +176,7 @@ it('ends with the same parcel whatever order its notices come in', () => {
   const notices = [
     { status: 'in_transit', pickupPoint: 'Planned', updatedAt: '1' },
     { status: 'ready', pickupPoint: 'Actual', updatedAt: '2' },
-    { status: 'ready', pickupPoint: 'Actual', updatedAt: '3' },
+    { status: 'returned', pickupPoint: 'Actual', updatedAt: '3' },
   ];
   fc.assert(
     fc.property(fc.shuffledSubarray(notices, { minLength: 3 }), shuffled => {

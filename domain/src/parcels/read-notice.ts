@@ -1,6 +1,7 @@
 import { fold } from '../text/words';
 
 import { type Carrier, carriers } from './carriers';
+import { pickupPointOf } from './pickup-point';
 import type { ParcelNotice, ParcelStatus } from './schemas';
 
 export interface Mail {
@@ -21,11 +22,11 @@ const labelled =
 const statuses: [ParcelStatus, RegExp][] = [
   [
     'ready',
-    /(?:est|sont) (?:maintenant |desormais |toujours |bien )?(?:disponible|a (?:votre )?disposition)|colis disponible|vous attend|pret a etre retire|a retirer|venez (?:le )?(?:retirer|chercher)|(?:livre|arrive|depose) (?:dans|en|au|a) (?:votre |le |un )?(?:point|relais|locker|bureau de poste|consigne)|(?:ready|available) (?:for|to) (?:pick|collect|be collected|be picked)|waiting for you|awaiting collection|(?:delivered to|arrived at) (?:the |your |an? )?(?:\w+ )?(?:access point|service ?point|pick ?-?up|parcel ?shop|locker)/,
+    /(?:est|sont) (?:maintenant |desormais |toujours |bien )?(?:disponible|a (?:votre )?disposition)|colis disponible|(?:vous |\bt ?)attend\b|(?:retirez?|recuperez?) le\b|viens (?:le )?(?:retirer|chercher|recuperer)|please (?:pick it up|collect it)|pret a etre retire|a retirer|venez (?:le )?(?:retirer|chercher|recuperer)|(?:livre|arrive|depose) (?:dans|en|au|a) (?:votre |ton |le |la |une? )?(?:point|relais|locker|bureau de poste|consigne|packstation)|(?:ready|available) (?:for|to) (?:pick|collect|be collected|be picked)|waiting for you|awaiting collection|(?:delivered to|arrived at) (?:the |your |an? )?(?:\w+ )?(?:access point|service ?point|pick ?up|parcel ?shop|locker|packstation|post office|collection point)/,
   ],
   [
     'collected',
-    /a (?:bien )?ete (?:retire|livre|remis(?! (?:a|au) (?:transporteur|mondial|chronopost|colissimo|la poste|dpd|dhl|ups))|recupere|distribue)|avez (?:bien )?(?:retire|recupere)|(?:colis|est) (?:retire|livre)\b|(?:has been|was|have been) (?:successfully )?(?:delivered|collected|picked up)(?! (?:from the (?:sender|shipper|seller)|by (?:ups|dhl|dpd|our|the (?:carrier|driver))))|you(?:ve| have)? (?:collected|picked up)|(?:parcel|package|shipment) (?:delivered|collected)|^delivered\b/,
+    /a (?:bien )?ete (?:retire|livre|remis(?! (?:a|au) (?:transporteur|mondial|chronopost|colissimo|la poste|dpd|dhl|ups))|recupere|distribue)|(?:avez|tu as) (?:bien )?(?:retire|recupere)|(?:colis|est) (?:retire|livre)\b|(?:has been|was|have been) (?:successfully )?(?:delivered|collected|picked up)(?! (?:from the (?:sender|shipper|seller)|by (?:ups|dhl|dpd|our|the (?:carrier|driver))))|you(?:ve| have)? (?:collected|picked up)|(?:parcel|package|shipment) (?:delivered|collected)|^delivered\b/,
   ],
   [
     'in_transit',
@@ -37,10 +38,11 @@ const statuses: [ParcelStatus, RegExp][] = [
 const notYet =
   /\b(?:des qu|lorsqu|quand|une fois|si |sera|bientot|when |once |as soon as|if |will |not |pas )/;
 
-const pickupLabel =
-  /(?:point relais®?|point de retrait|lieu de retrait|adresse de retrait|votre relais|relais pickup|bureau de poste|locker|pick-?up (?:point|location|shop)|collection point|access point(?:™)?(?: location)?|service ?point|parcel ?shop)[ \t]*:\s*([^\n]{3,120})/iu;
-const pickupPhrase =
-  /(?:(?:au|dans (?:le|votre)|à votre) (?:[Pp]oint [Rr]elais®?|[Rr]elais(?: Pickup| Colis)?|[Ll]ocker|[Pp]oint de retrait|bureau de [Pp]oste)|chez|(?:[Cc]ollect(?:ion)?|[Pp]ick ?-?up|waiting for you|[Cc]ollect it) (?:at|from)) +(\p{Lu}[^\n.!]{2,119})/u;
+/** It may follow “it was not collected”, so only a condition makes it a warning. */
+const sentBack =
+  /(?:a ete|est|vient detre) (?:retourne|renvoye|reexpedie a lexpediteur)|(?:est )?en cours de retour|(?:est en|fait) retour|repart (?:chez|vers)|colis retourne|(?:has been|was|is being|have) (?:returned|sent back)|(?:parcel|package|shipment) returned|^return(?:ed|ing) to (?:the )?sender|on its way back/;
+const onCondition =
+  /\b(?:si|sil|sinon|sans|faute de|au dela|passe ce|apres ce|if|unless|otherwise|after that)\b/;
 
 function carrierOf({ from, subject, text }: Mail): Carrier | undefined {
   const host = `.${from.toLowerCase().split('@')[1] ?? ''}`;
@@ -71,34 +73,36 @@ function trackingOf(carrier: Carrier, text: string): string | undefined {
 }
 
 /** The first sentence that gives a status decides, so the subject counts most. */
-function statusOf(subject: string, text: string): ParcelStatus | undefined {
-  const sentences = [subject, ...text.split(/[.!?]\s|\n\s*\n/)].map(fold);
-  const found = sentences.flatMap(
-    sentence =>
-      statuses.find(([status, pattern]) => {
-        const at = sentence.search(pattern);
-        return (
-          at >= 0 &&
-          (status === 'in_transit' || !notYet.test(sentence.slice(0, at)))
-        );
-      })?.[0] ?? [],
+function statusOf(
+  subject: string,
+  text: string,
+  namesPickupPoint: boolean,
+): ParcelStatus | undefined {
+  const sentences = [subject, ...text.split(/[.!?]\s|\n\s*\n/)].map(sentence =>
+    fold(sentence).replaceAll('-', ' '),
   );
-  // "Delivered" is how some carriers announce a parcel left at a pickup point.
-  const leftAtPoint =
-    found[0] === 'collected' &&
-    /livre|delivered/.test(sentences[0] ?? '') &&
-    found[1] === 'ready';
-  return leftAtPoint ? 'ready' : found[0];
-}
-
-function pickupPointOf(text: string): string | null {
-  const found = (pickupLabel.exec(text) ?? pickupPhrase.exec(text))?.[1];
+  if (sentences.some(said => sentBack.test(said) && !onCondition.test(said)))
+    return 'returned';
+  const found = sentences.flatMap(sentence =>
+    statuses.flatMap(([status, pattern]) => {
+      const match = pattern.exec(sentence);
+      const holds =
+        match &&
+        (status === 'in_transit' ||
+          !notYet.test(sentence.slice(0, match.index)));
+      return holds ? { status, words: match[0] } : [];
+    }),
+  );
+  const [first] = found;
+  const waits = found.some(({ status }) => status === 'ready');
+  // “Delivered” is how some carriers announce a parcel left at a pickup point.
+  if (first?.status === 'collected' && /livre|delivered/.test(first.words))
+    return waits ? 'ready' : 'collected';
+  const hasArrived = sentences.some(said =>
+    /(?:est|has) arrived?\b/.test(said),
+  );
   return (
-    found
-      ?.replace(/ (?:jusqu|until|avant le|before|depuis|à partir).*/i, '')
-      .replace(/\s*\[.*$/, '')
-      .replace(/\s+/g, ' ')
-      .replace(/[ .,]+$/, '') || null
+    first?.status ?? (hasArrived && namesPickupPoint ? 'ready' : undefined)
   );
 }
 
@@ -111,18 +115,24 @@ export function readNotice(received: Mail): ParcelNotice | null {
   const carrier = carrierOf(mail);
   const tracking =
     carrier && trackingOf(carrier, `${mail.subject}\n${mail.text}`);
-  const status = statusOf(mail.subject, mail.text);
+  const pickupPoint = pickupPointOf(mail.text);
+  const status = statusOf(mail.subject, mail.text, pickupPoint !== null);
   if (!carrier || !tracking || !status) return null;
   return {
     carrier: carrier.name,
     tracking,
     status,
-    pickupPoint: pickupPointOf(mail.text),
+    pickupPoint,
     updatedAt: mail.receivedAt,
   };
 }
 
-const progress: ParcelStatus[] = ['in_transit', 'ready', 'collected'];
+const progress: ParcelStatus[] = [
+  'in_transit',
+  'ready',
+  'collected',
+  'returned',
+];
 
 /** A parcel after one more notice. Mail can come out of order; a parcel never goes back. */
 export function applyNotice<P extends ParcelNotice>(

@@ -23,6 +23,15 @@ export const collectParcel = defineRoute({
   reply: parcel,
 });
 
+export const reopenParcel = defineRoute({
+  method: 'POST',
+  path: '/parcels/:id/reopen',
+  summary: 'Put a collected or returned parcel back among those that are ready',
+  access: 'staff',
+  params: idParams,
+  reply: parcel,
+});
+
 export const getMailbox = defineRoute({
   method: 'GET',
   path: '/mailbox',

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
 import { email, id, instant } from '../api/fields';
+import { reasonSchema } from '../language/reason';
 
-export const parcelStatus = z.enum(['in_transit', 'ready', 'collected']);
+/** `returned` means that it went back to its sender. */
+export const parcelStatus = z.enum([
+  'in_transit',
+  'ready',
+  'collected',
+  'returned',
+]);
 export type ParcelStatus = z.infer<typeof parcelStatus>;
 
 /** What one e-mail from a carrier says. */
@@ -43,7 +50,9 @@ export const mailbox = z.object({
   provider: mailboxProvider,
   address: z.string(),
   state: mailboxState,
+  /** The reason, in English. */
   problem: z.string().nullable(),
+  reason: reasonSchema.nullable(),
   readAt: instant.nullable(),
   /** For the owner only, while `waiting`. */
   signIn: z.object({ userCode: z.string(), url: z.string() }).nullable(),
@@ -59,11 +68,11 @@ export const mailboxStatus = z.object({
 /** Google shows an app password in groups of four; the spaces are not part of it. */
 const appPassword = z
   .string()
-  .max(100, 'Use at most 100 characters')
+  .max(100)
   .overwrite(typed => typed.replace(/\s/g, ''))
   .regex(
     /^[a-z]{16}$/i,
-    'An app password has 16 letters. It is not your usual password',
+    /* i18n */ 'An app password has 16 letters. It is not your usual password',
   );
 
 export const mailboxLink = z.discriminatedUnion('provider', [

@@ -3,11 +3,19 @@ import { randomUUID } from 'node:crypto';
 import { conflict } from '@consign/domain/api/refusal';
 import type { RouteReply } from '@consign/domain/api/route';
 import {
+  explain,
+  type Reason,
+  storedText,
+} from '@consign/domain/language/reason';
+import { english } from '@consign/domain/language/translator';
+import { parcelsReasons } from '@consign/domain/parcels/reasons';
+import {
   collectParcel,
   getMailbox,
   linkMailbox,
   listParcels,
   refreshMailbox,
+  reopenParcel,
   unlinkMailbox,
 } from '@consign/domain/parcels/routes';
 import { providerNames } from '@consign/domain/parcels/schemas';
@@ -21,10 +29,16 @@ import { repeat } from '../../repeat';
 import type { Session } from '../accounts/sessions';
 import { readShop } from '../accounts/shops';
 
-import { markCollected, readParcels, saveNotices } from './parcels';
+import { readParcels, saveNotices, setParcelStatus } from './parcels';
 import { providersFor } from './providers';
 import { sealSecret } from './sealed-secret';
 import { readDueMailboxes } from './worker';
+
+/** Release 0.1 kept the sentence itself. */
+const storedProblem = (problem: string): Reason =>
+  problem.startsWith('{')
+    ? (JSON.parse(problem) as Reason)
+    : storedText(problem);
 
 async function mailboxStatus(
   ctx: Context,
@@ -37,21 +51,15 @@ async function mailboxStatus(
     .where('shopId', '=', shopId)
     .executeTakeFirst();
   if (!row) return { mailbox: null, providers };
-  const {
-    provider,
-    address,
-    state,
-    problem,
-    readAt,
-    userCode,
-    signInUrl: url,
-  } = row;
+  const { provider, address, state, readAt, userCode, signInUrl: url } = row;
   const signIn =
     role === 'owner' && state === 'waiting' && userCode && url
       ? { userCode, url }
       : null;
+  const reason = row.problem ? storedProblem(row.problem) : null;
+  const problem = reason && explain(english, reason);
   return {
-    mailbox: { provider, address, state, problem, readAt, signIn },
+    mailbox: { provider, address, state, problem, reason, readAt, signIn },
     providers,
   };
 }
@@ -63,7 +71,15 @@ export const parcelsFeature: Feature = {
     }));
 
     api.handle(collectParcel, ({ session, params }) =>
-      writeShop(ctx, session, write => markCollected(write, params.id)),
+      writeShop(ctx, session, write =>
+        setParcelStatus(write, params.id, 'collected'),
+      ),
+    );
+
+    api.handle(reopenParcel, ({ session, params }) =>
+      writeShop(ctx, session, write =>
+        setParcelStatus(write, params.id, 'ready'),
+      ),
     );
 
     api.handle(getMailbox, ({ session }) => mailboxStatus(ctx, session));
@@ -73,8 +89,10 @@ export const parcelsFeature: Feature = {
       const shop = await readShop(ctx.db, shopId);
       if (!providersFor(ctx.config, shop).includes(body.provider)) {
         const reason = shop.practice
-          ? 'A practice shop cannot link a mailbox.'
-          : `${providerNames[body.provider]} is not set up on this server.`;
+          ? parcelsReasons.practiceShop()
+          : parcelsReasons.providerNotSetUp({
+              provider: providerNames[body.provider],
+            });
         throw conflict('provider_unavailable', reason);
       }
       await limitRate(ctx, `link mailbox ${shopId}`, { max: 10, minutes: 60 });

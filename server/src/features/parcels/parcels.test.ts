@@ -83,6 +83,10 @@ describe('a Gmail mailbox', { timeout: 60_000 }, () => {
     ]);
     expect(await countParcelsReady(server.ctx.db, owner.shop.id)).toBe(1);
     await ok(owner.post(`/parcels/${parcels[0].id}/collect`));
+    expect(
+      (await ok(owner.post(`/parcels/${parcels[0].id}/reopen`))).status,
+    ).toBe('ready');
+    await ok(owner.post(`/parcels/${parcels[0].id}/collect`));
     expect(await countParcelsReady(server.ctx.db, owner.shop.id)).toBe(0);
   });
 

@@ -4,7 +4,12 @@ import { sql } from 'kysely';
 
 import { notFound } from '@consign/domain/api/refusal';
 import { applyNotice } from '@consign/domain/parcels/read-notice';
-import type { Parcel, ParcelNotice } from '@consign/domain/parcels/schemas';
+import { parcelsReasons } from '@consign/domain/parcels/reasons';
+import type {
+  Parcel,
+  ParcelNotice,
+  ParcelStatus,
+} from '@consign/domain/parcels/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -24,7 +29,7 @@ export const readParcels = (db: Db, shopId: string): Promise<Parcel[]> =>
     .select(columns)
     .where('shopId', '=', shopId)
     .orderBy(
-      sql`case status when 'ready' then 0 when 'in_transit' then 1 else 2 end`,
+      sql`case status when 'ready' then 0 when 'in_transit' then 1 when 'returned' then 2 else 3 end`,
     )
     .orderBy('updatedAt', 'desc')
     .limit(200)
@@ -66,17 +71,18 @@ export async function saveNotices(
     .execute();
 }
 
-export async function markCollected(
+export async function setParcelStatus(
   { db, shopId, now }: ShopWrite,
   id: string,
+  status: ParcelStatus,
 ): Promise<Parcel> {
   const parcel = await db
     .updateTable('parcels')
-    .set({ status: 'collected', updatedAt: now })
+    .set({ status, updatedAt: now })
     .where('shopId', '=', shopId)
     .where('id', '=', id)
     .returning(columns)
     .executeTakeFirst();
-  if (!parcel) throw notFound('parcel');
+  if (!parcel) throw notFound(parcelsReasons.notFound());
   return parcel;
 }

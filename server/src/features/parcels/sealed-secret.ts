@@ -8,6 +8,8 @@ import { existsSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { parcelsReasons } from '@consign/domain/parcels/reasons';
+
 import type { Config } from '../../config';
 import { SignInRefused } from '../../outside/mailbox/mailbox';
 
@@ -76,6 +78,6 @@ export async function openSecret(
     ]);
     return JSON.parse(plain.toString()) as MailboxSecret;
   } catch {
-    throw new SignInRefused('The server’s secret key has changed.');
+    throw new SignInRefused(parcelsReasons.keyChanged());
   }
 }

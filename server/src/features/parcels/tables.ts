@@ -17,6 +17,7 @@ export interface MailboxRow {
   /** A sealed `MailboxSecret`; null before Outlook's sign-in starts, and once refused. */
   secret: string | null;
   state: MailboxState;
+  /** JSON of a `Reason`. */
   problem: string | null;
   userCode: string | null;
   signInUrl: string | null;

@@ -1,3 +1,4 @@
+import { parcelsReasons } from '@consign/domain/parcels/reasons';
 import type { ParcelNotice } from '@consign/domain/parcels/schemas';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
@@ -28,7 +29,7 @@ const DAYS_BACK = 30;
 const AT_ONCE = 8;
 
 /** One server's turn at one mailbox. */
-class Visit {
+class MailboxTurn {
   constructor(
     private readonly ctx: Context,
     private readonly row: MailboxRow,
@@ -45,7 +46,7 @@ class Visit {
       if (error instanceof SignInRefused) {
         return this.save({
           state: 'refused',
-          problem: error.message,
+          problem: JSON.stringify(error.reason),
           secret: null,
           nextTryAt: null,
         });
@@ -56,7 +57,7 @@ class Visit {
       );
       await this.save({
         state: 'unreachable',
-        problem: 'The mailbox is not answering.',
+        problem: JSON.stringify(parcelsReasons.notAnswering()),
         nextTryAt: later(ctx, RETRY_AFTER),
       });
     }
@@ -161,7 +162,7 @@ class Visit {
 const later = (ctx: Context, seconds: number) =>
   instantAfter(ctx.now(), seconds * 1000);
 
-async function visit(
+async function takeTurn(
   ctx: Context,
   { shopId, linkId, turn }: MailboxRow,
 ): Promise<void> {
@@ -177,7 +178,7 @@ async function visit(
   const timer = setTimeout(abort, LEASE * 1000);
   ctx.closing.addEventListener('abort', abort);
   try {
-    await new Visit(ctx, taken, stop.signal).run();
+    await new MailboxTurn(ctx, taken, stop.signal).run();
   } finally {
     clearTimeout(timer);
     ctx.closing.removeEventListener('abort', abort);
@@ -194,5 +195,5 @@ export async function readDueMailboxes(ctx: Context): Promise<void> {
     .orderBy('nextTryAt')
     .limit(AT_ONCE)
     .execute();
-  await Promise.all(due.map(row => visit(ctx, row)));
+  await Promise.all(due.map(row => takeTurn(ctx, row)));
 }

@@ -2,6 +2,7 @@ import type { ImapFlow, ImapFlowOptions } from 'imapflow';
 
 import { carrierSearchWords } from '@consign/domain/parcels/carriers';
 import { readNotice } from '@consign/domain/parcels/read-notice';
+import { parcelsReasons } from '@consign/domain/parcels/reasons';
 import type { ParcelNotice } from '@consign/domain/parcels/schemas';
 
 import {
@@ -129,7 +130,7 @@ export const imapMailbox = (address: string, auth: MailboxLogin): Mailbox => ({
       return reading;
     } catch (error) {
       throw isRefusedSignIn(error)
-        ? new SignInRefused('The mailbox refused the sign-in.')
+        ? new SignInRefused(parcelsReasons.signInRefused())
         : error;
     } finally {
       stop.removeEventListener('abort', close);

@@ -1,3 +1,5 @@
+import { explain, type Reason } from '@consign/domain/language/reason';
+import { english } from '@consign/domain/language/translator';
 import type { ParcelNotice } from '@consign/domain/parcels/schemas';
 
 export type MailboxLogin = { user: string } & (
@@ -20,4 +22,8 @@ export interface Mailbox {
 }
 
 /** The provider turned the sign-in down, so trying again is of no use. */
-export class SignInRefused extends Error {}
+export class SignInRefused extends Error {
+  constructor(readonly reason: Reason) {
+    super(explain(english, reason));
+  }
+}

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { parcelsReasons } from '@consign/domain/parcels/reasons';
+
 import { SignInRefused } from './mailbox';
 
 /** The operator's app registration with Microsoft. */
@@ -25,16 +27,16 @@ const errorReply = z.object({ error: z.string() });
 export type DeviceCode = z.infer<typeof deviceCodeReply>;
 export type Tokens = z.infer<typeof tokenReply>;
 
-const refusals: Record<string, string> = {
-  authorization_declined: 'The sign-in was declined at Microsoft.',
-  access_denied: 'The sign-in was declined at Microsoft.',
-  expired_token: 'The code ran out before it was used.',
-  bad_verification_code: 'Microsoft did not know the code.',
-  invalid_grant: 'Microsoft has ended this sign-in.',
-  interaction_required: 'Microsoft has ended this sign-in.',
-  invalid_client: 'Microsoft does not accept this server’s client id.',
-  unauthorized_client: 'Microsoft does not accept this server’s client id.',
-};
+const refusals = new Map([
+  ['authorization_declined', parcelsReasons.declined()],
+  ['access_denied', parcelsReasons.declined()],
+  ['expired_token', parcelsReasons.codeExpired()],
+  ['bad_verification_code', parcelsReasons.codeUnknown()],
+  ['invalid_grant', parcelsReasons.signInEnded()],
+  ['interaction_required', parcelsReasons.signInEnded()],
+  ['invalid_client', parcelsReasons.clientRefused()],
+  ['unauthorized_client', parcelsReasons.clientRefused()],
+]);
 
 async function post(
   app: OutlookApp,
@@ -50,7 +52,8 @@ async function post(
   });
   const reply: unknown = await response.json();
   const error = errorReply.safeParse(reply).data?.error ?? '';
-  if (Object.hasOwn(refusals, error)) throw new SignInRefused(refusals[error]);
+  const refusal = refusals.get(error);
+  if (refusal) throw new SignInRefused(refusal);
   return reply;
 }
 

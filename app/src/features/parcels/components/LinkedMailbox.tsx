@@ -7,7 +7,6 @@ import {
   type MailboxState,
   providerNames,
 } from '@consign/domain/parcels/schemas';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApiMutation } from '@app/api/hooks';
 import { Button } from '@app/components/Button/Button';
@@ -17,15 +16,16 @@ import { Row } from '@app/components/Row/Row';
 import { Text } from '@app/components/Text/Text';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-const stateNames: Record<MailboxState, string> = {
-  checking: 'Checking…',
-  waiting: 'Waiting for sign-in',
-  linked: 'Linked',
-  unreachable: 'Not answering',
-  refused: 'To link again',
-};
+const stateNames = (): Record<MailboxState, string> => ({
+  checking: i18n.t('Checking…'),
+  waiting: i18n.t('Waiting for sign-in'),
+  linked: i18n.t('Linked'),
+  unreachable: i18n.t('Not answering'),
+  refused: i18n.t('To link again'),
+});
 
 export function LinkedMailbox({ mailbox }: { mailbox: Mailbox }): JSX.Element {
   const { shop, isOwner } = useSession();
@@ -34,13 +34,14 @@ export function LinkedMailbox({ mailbox }: { mailbox: Mailbox }): JSX.Element {
   const { signIn, state, readAt } = mailbox;
 
   async function unlink() {
-    const message =
-      'Its secret is erased from the server. Parcels already read stay.';
+    const message = i18n.t(
+      'Its secret is erased from the server. Parcels already read stay.',
+    );
     if (
       await confirm({
-        title: 'Unlink this mailbox?',
+        title: i18n.t('Unlink this mailbox?'),
         message,
-        confirmLabel: 'Unlink',
+        confirmLabel: i18n.t('Unlink'),
         destructive: true,
       })
     ) {
@@ -53,46 +54,59 @@ export function LinkedMailbox({ mailbox }: { mailbox: Mailbox }): JSX.Element {
       {signIn && (
         <Group
           padded
-          footer="This screen moves on by itself once you have signed in."
+          footer={i18n.t(
+            'This screen moves on by itself once you have signed in.',
+          )}
         >
-          <Text centered>Type this code at {signIn.url}</Text>
+          <Text centered>
+            {i18n.t('Type this code at {url}', { url: signIn.url })}
+          </Text>
           <Text centered selectable variant="largeTitle">
             {signIn.userCode}
           </Text>
           <Button
             kind="primary"
             icon="open"
-            label="Open Microsoft’s page"
+            label={i18n.t('Open Microsoft’s page')}
             onPress={() => Linking.openURL(signIn.url).catch(toastError)}
           />
         </Group>
       )}
-      <Group footer="It is read every 10 minutes. Nothing in it is changed, or marked as read.">
+      <Group
+        footer={i18n.t(
+          'It is read every 10 minutes. Nothing in it is changed, or marked as read.',
+        )}
+      >
         <Row
           icon="mailbox"
           iconColor="blue"
           label={providerNames[mailbox.provider]}
           detail={mailbox.address}
-          value={stateNames[state]}
+          value={stateNames()[state]}
           valueTone={state === 'linked' ? 'success' : undefined}
         />
         {readAt && (
-          <Row label="Last read" value={formatInstant(readAt, shop.timeZone)} />
+          <Row
+            label={i18n.t('Last read')}
+            value={i18n.instant(readAt, shop.timeZone)}
+          />
         )}
         {state === 'unreachable' && (
           <Row
             tone="tint"
-            label="Try again"
+            label={i18n.t('Try again')}
             onPress={() => refresh.mutateAsync({}).catch(toastError)}
           />
         )}
-        {readAt && <Row label="My parcels" onPress={() => go('Parcels')} />}
+        {readAt && (
+          <Row label={i18n.t('My parcels')} onPress={() => go('Parcels')} />
+        )}
       </Group>
       {isOwner && (
         <Group>
           <Row
             tone="danger"
-            label="Unlink mailbox"
+            label={i18n.t('Unlink mailbox')}
             busy={unlinking.isPending}
             onPress={unlink}
           />

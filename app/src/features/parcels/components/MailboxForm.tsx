@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
+import { explain } from '@consign/domain/language/reason';
 import { linkMailbox } from '@consign/domain/parcels/routes';
 import {
   type Mailbox,
@@ -19,13 +20,16 @@ import { ChoiceField, TextField } from '@app/components/Fields/Fields';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { optionsOf } from '@app/components/Picker/option';
+import { i18n } from '@app/language/i18n';
 
-const help = {
-  gmail:
+const help = () => ({
+  gmail: i18n.t(
     'In your Google Account, turn on 2-Step Verification, then search for “App passwords” and create one. An app password opens the whole mailbox. We search it for carriers’ notices and keep no mail, and you can revoke it at Google at any time.',
-  outlook:
+  ),
+  outlook: i18n.t(
     'You will get a code to type at Microsoft, which opens the whole mailbox to this server. We search it for carriers’ notices and keep no mail.',
-};
+  ),
+});
 
 interface Props {
   providers: MailboxProvider[];
@@ -47,29 +51,33 @@ export function MailboxForm({ providers, refused }: Props): JSX.Element {
   const isOffered = providers.includes(provider);
   const problem = link.error
     ? errorMessage(link.error)
-    : refused?.problem &&
-      `${refused.problem} Check the details, then link it again.`;
+    : refused?.reason &&
+      i18n.t('{problem} Check the details, then link it again.', {
+        problem: explain(i18n, refused.reason),
+      });
   return (
     <>
       {problem ? <Banner tone="danger" message={problem} /> : null}
       <Group
         footer={
           isOffered
-            ? help[provider]
-            : 'Outlook is not set up on this server. Ask whoever runs it to set OUTLOOK_CLIENT_ID.'
+            ? help()[provider]
+            : i18n.t(
+                'Outlook is not set up on this server. Ask whoever runs it to set OUTLOOK_CLIENT_ID.',
+              )
         }
       >
         <ChoiceField
           control={control}
           name="provider"
-          label="Mailbox"
+          label={i18n.t('Mailbox')}
           options={optionsOf(providerNames)}
         />
         {isOffered && (
           <TextField
             control={control}
             name="address"
-            label="E-mail address"
+            label={i18n.t('E-mail address')}
             kind="email"
           />
         )}
@@ -77,7 +85,7 @@ export function MailboxForm({ providers, refused }: Props): JSX.Element {
           <TextField
             control={control}
             name="appPassword"
-            label="App password"
+            label={i18n.t('App password')}
             kind="password"
             autoComplete="off"
           />
@@ -86,7 +94,7 @@ export function MailboxForm({ providers, refused }: Props): JSX.Element {
       <Block>
         <Button
           kind="primary"
-          label="Link mailbox"
+          label={i18n.t('Link mailbox')}
           disabled={!isOffered}
           busy={link.isPending}
           onPress={handleSubmit(body => link.mutate({ body }))}
