@@ -56,7 +56,7 @@ test('a month of card payments is checked against the provider’s statement', a
     name: 'relevé.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(
-      `Date;Somme;Référence\r\n${day};120,00;A1\r\n${day};53,00;A2\r\n`,
+      `Date;Somme;Référence;Statut\r\n${day};120,00;A1;Accepté\r\n${day};53,00;A2;Remisé\r\n${day};35,00;A2;Non abouti\r\n`,
     ),
   });
   await expect(
@@ -64,6 +64,14 @@ test('a month of card payments is checked against the provider’s statement', a
   ).toBeVisible();
   await row(page, /^Amount before fees/).click();
   await choose(page, /Somme/);
+  await expect(
+    row(page, /^Non abouti: 1 row, €35\.00.*Not counted/),
+  ).toBeVisible();
+  await press(page, 'Load');
+  await expect(shown(page, /say first what each one means/)).toBeVisible();
+  await shot('statement-to-class');
+  await row(page, /^Remisé: 1 row, €53\.00/).click();
+  await choose(page, 'Card payment');
   await expect(shown(page, '€173.00')).toBeVisible();
   await shot('statement');
   await press(page, 'Load');

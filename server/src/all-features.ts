@@ -5,6 +5,7 @@ import { assistantFeature } from './features/assistant/feature';
 import { bridgeFeature } from './features/bridge/feature';
 import { cardDevicesFeature } from './features/card-devices/feature';
 import { cashiersFeature } from './features/cashiers/feature';
+import { consignorImportFeature } from './features/consignor-import/feature';
 import { consignorsFeature } from './features/consignors/feature';
 import { drawerFeature } from './features/drawer/feature';
 import { holdsFeature } from './features/holds/feature';
@@ -40,6 +41,7 @@ const shopFeatures: Feature[] = [
   itemsFeature,
   policeRegisterFeature,
   lotsFeature,
+  consignorImportFeature,
   stockImportFeature,
   photosFeature,
   syncFeature,

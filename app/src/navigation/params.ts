@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountingParams } from '@app/features/accounting/params';
 import type { AssistantParams } from '@app/features/assistant/params';
 import type { CardDevicesParams } from '@app/features/card-devices/params';
+import type { ConsignorImportParams } from '@app/features/consignor-import/params';
 import type { ConsignorsParams } from '@app/features/consignors/params';
 import type { DrawerParams } from '@app/features/drawer/params';
 import type { HoldsParams } from '@app/features/holds/params';
@@ -51,6 +52,7 @@ export type AppParams = AccountingParams &
   SalesParams &
   SettingsParams &
   StockParams &
+  ConsignorImportParams &
   StockImportParams &
   SyncParams &
   TillParams;

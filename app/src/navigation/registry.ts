@@ -1,6 +1,7 @@
 import { accountingScreens } from '@app/features/accounting/screens';
 import { assistantScreens } from '@app/features/assistant/screens';
 import { cardDevicesScreens } from '@app/features/card-devices/screens';
+import { consignorImportScreens } from '@app/features/consignor-import/screens';
 import { consignorsScreens } from '@app/features/consignors/screens';
 import { drawerScreens } from '@app/features/drawer/screens';
 import { holdsScreens } from '@app/features/holds/screens';
@@ -53,6 +54,7 @@ export const appScreens: ScreenList = [
 
   ...settingsScreens,
   ...stockScreens,
+  ...consignorImportScreens,
   ...stockImportScreens,
   ...syncScreens,
   ...tillScreens,

@@ -1,87 +1,54 @@
-import { MAX_CENTS } from '../api/fields';
 import { badInput } from '../api/refusal';
+import {
+  type DecimalMark,
+  markShownBy,
+  readAmount,
+} from '../money/read-amount';
 
-import { quoted } from './records';
-import type { DecimalMark } from './schemas';
+import { csvReasons } from './reasons';
+import { cellAt, quoting } from './records';
+import type { CsvTable } from './table';
 
-const shapes: Record<DecimalMark, RegExp> = {
-  point: /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d*))?$/,
-  comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
-};
+/** Cents, or null for an empty cell. An unclear one throws a `Refusal`. */
+export type AmountReader = (cell: string) => number | null;
 
-/** Takes off the currency and the sign: `-5`, `5-`, `(5)`, `€-5`, `12€50`. */
-function unsigned(cell: string) {
-  const bare = cell
-    .slice(0, 60)
-    .normalize('NFKC')
-    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
-    .replace(/€|euros?|eur|^'/gi, '')
-    .replace(/[−–]/g, '-')
-    .replace(/[.,]--?\s*$/, '')
-    .trim();
-  const negative = /^-(.*)$|^(.*)-$|^\((.*)\)$/.exec(bare);
-  const digits = negative
-    ? negative.slice(1).join('')
-    : bare.replace(/^\+/, '');
-  return { digits: digits.trim(), sign: negative ? -1 : 1 };
-}
-
-function centsWith(mark: DecimalMark, digits: string): number | null {
-  const match = digits.length < 40 && shapes[mark].exec(digits);
-  if (!match || !/\d/.test(digits)) return null;
-  const [, whole = '', decimals = ''] = match;
-  const mills = Number(decimals.padEnd(3, '0').slice(0, 3));
-  return Number(whole.replace(/\D/g, '')) * 100 + Math.floor((mills + 5) / 10);
-}
-
-/** The mark that a file's amounts show beyond doubt, if they agree on one. */
-function shownMark(values: readonly string[]): DecimalMark | undefined {
+/** The decimal mark that these columns show beyond doubt, if they agree on one. */
+async function shownMark(table: CsvTable, columns: (number | null)[]) {
   const shown = new Set<DecimalMark>();
-  for (const value of new Set(values)) {
-    if (!/[.,]/.test(value)) continue;
-    const { digits } = unsigned(value);
-    const point = centsWith('point', digits) !== null;
-    if (point !== (centsWith('comma', digits) !== null)) {
-      shown.add(point ? 'point' : 'comma');
+  await table.eachRow(row => {
+    for (const column of columns) {
+      const cell = cellAt(row, column);
+      const mark = /[.,]/.test(cell) && markShownBy(cell);
+      if (mark) shown.add(mark);
     }
-  }
+  });
   return shown.size === 1 ? [...shown][0] : undefined;
 }
 
-/**
- * Makes a reader of euro amounts, in cents, for a file whose amounts are
- * `values`. An empty cell gives null; an unclear one throws a `Refusal`.
- */
-export function amountReader(
-  values: readonly string[],
+export async function amountReader(
+  table: CsvTable,
+  columns: (number | null)[],
   chosen?: DecimalMark,
-): (cell: string) => number | null {
-  const shown = shownMark(values);
+): Promise<AmountReader> {
+  const shown = await shownMark(table, columns);
   return cell => {
-    const { digits, sign } = unsigned(cell);
-    if (digits === '' || /^(n\/?a|null|none)$/i.test(digits)) return null;
-    const point = centsWith('point', digits);
-    const comma = centsWith('comma', digits);
-    let cents = point ?? comma;
-    if (point !== null && comma !== null && point !== comma) {
-      // Prices rarely have three decimals, so only the user can say they do.
-      const groups = digits.includes(shown === 'point' ? ',' : '.');
-      const mark = chosen ?? (groups ? shown : undefined);
-      if (!mark) {
-        throw badInput(
-          `${quoted(
-            cell,
-          )} could be thousands or decimals. Choose the decimal mark, or write it with two decimals.`,
-        );
-      }
-      cents = mark === 'point' ? point : comma;
-    }
-    if (cents === null) {
-      throw badInput(`${quoted(cell)} is not an amount in euros.`);
-    }
-    if (cents > MAX_CENTS) {
-      throw badInput(`${quoted(cell)} is above €1,000,000.`);
-    }
-    return cents === 0 ? 0 : sign * cents;
+    if (/^(|n\/?a|null|none)$/i.test(cell)) return null;
+    // Prices rarely have three decimals, so only the user can say that they do.
+    const groups = cell.includes(shown === 'point' ? ',' : '.');
+    const mark = chosen ?? (groups ? shown : undefined);
+    const { cents, problem } = readAmount(cell, { mark, rounds: true });
+    if (problem) throw badInput(csvReasons[problem](quoting(cell)));
+    return cents;
   };
+}
+
+/** A percentage, or null for an empty cell. A spreadsheet keeps 40% as 0.4. */
+export function readRate(cell: string): number | null {
+  if (/^(|-|n\/?a)$/i.test(cell)) return null;
+  const [, digits = 'x', sign] = /^(\d*[.,]?\d+) ?(%)?$/.exec(cell) ?? [];
+  const value = Number(digits.replace(',', '.'));
+  const rate = !sign && value < 1 ? value * 100 : value;
+  if (!(rate <= 100) || (!sign && value === 1))
+    throw badInput(csvReasons.notARate(quoting(cell)));
+  return Math.round(rate * 100) / 100;
 }

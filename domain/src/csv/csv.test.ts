@@ -2,19 +2,29 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
-import { formatMoney } from '../money/format';
+import { textFile } from '../../test/text-file';
+import { translatorFor } from '../language/translators';
 
-import { amountReader } from './amounts';
+import { amountReader, readRate } from './amounts';
+import { columnNames } from './reasons';
 import { readTable } from './table';
 import { amountCell, csvText } from './write';
 
 const fields = {
-  name: { label: 'Name', headings: ['name'] },
-  price: { label: 'Price', headings: ['price'] },
+  name: { label: columnNames.name(), headings: 'name' },
+  price: { label: columnNames.salePrice(), headings: 'price' },
 };
-const read = (text, encoding = 'utf8', options = {}) =>
-  readTable(Buffer.from(text, encoding), fields, options);
-const cells = table => table.rows.map(row => row.cells);
+
+async function rowsOf(file) {
+  const rows = [];
+  const table = await readTable(
+    typeof file === 'string' ? textFile(file) : file,
+    fields,
+  );
+  await table.eachRow(row => rows.push(row));
+  return rows;
+}
+const cells = async file => (await rowsOf(file)).map(row => row.cells);
 
 describe('reading a table', () => {
   it.each([
@@ -22,30 +32,80 @@ describe('reading a table', () => {
     '\ufeffName;Price\r\nCafé;1,50\r\n;\r\n',
     'sep=;\nName;Price\rCafé;1,50',
     'Stock, January, all shops\n\nName\tPrice\nCafe\u0301 \t 1,50\nName\tPrice\n',
-  ])('reads %j like a clean file', text => {
-    expect(cells(read(text))).toEqual([['Café', '1,50']]);
+  ])('reads %j like a clean file', async text => {
+    expect(await cells(text)).toEqual([['Café', '1,50']]);
   });
 
-  it('numbers rows as a spreadsheet does', () => {
-    const { rows } = read('Title\nName,Price\n"Two\nlines",1\n\nLast,2');
+  it('numbers rows as a spreadsheet does', async () => {
+    const rows = await rowsOf('Title\nName,Price\n"Two\nlines",1\n\nLast,2');
     expect(rows.map(({ row }) => row)).toEqual([3, 5]);
   });
 
-  it('reads another encoding only when told to', () => {
-    const text = 'Name;Price\nC\x9cur;5 \x80\n';
-    expect(() => read(text, 'latin1')).toThrow('CSV UTF-8');
-    expect(() => read('Price,Name\n5,Chloé', 'latin1')).toThrow('CSV UTF-8');
-    expect(cells(read(text, 'latin1', { encoding: 'windows-1252' }))).toEqual([
+  it('reads the same rows wherever a long file is cut into pieces', async () => {
+    const awkward = ['a', 'é€', 'x, y', 'say "hi"', 'two\r\nlines', '𝄞'];
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.constantFrom(...awkward), { minLength: 1 }),
+        fc.nat(40),
+        async (names, shift) => {
+          const rows = Array.from({ length: 3000 }, (_, at) => [
+            names[at % names.length],
+            names[(at + 1) % names.length],
+          ]);
+          const text = Papa.unparse([['Name', 'Price'], ...rows]);
+          expect(await rowsOf(`${'-'.repeat(shift)}\r\n${text}\r\n`)).toEqual(
+            rows.map((row, at) => ({
+              row: at + 3,
+              cells: row.map(cell => cell.replace('\r\n', ' ')),
+            })),
+          );
+        },
+      ),
+      { numRuns: 40 },
+    );
+  });
+
+  it('reads another encoding only when told to', async () => {
+    const bytes = Buffer.from('Name;Price\nC\x9cur;5 \x80\n', 'latin1');
+    const sheets = [{ name: '', bytes }];
+    await expect(cells({ sheets, encoding: 'utf-8' })).rejects.toThrow(
+      'CSV UTF-8',
+    );
+    expect(await cells({ sheets, encoding: 'windows-1252' })).toEqual([
       ['Cœur', '5 €'],
     ]);
   });
 
-  it('names the row of a quote that would swallow the rest', () => {
-    expect(() => read('Name,Price\nA,1\n"B,2\nC,3')).toThrow('Row 3');
+  it.each([
+    ['Name,Price\nA,1\n"B,2\nC,3', 'Row 3 has a quotation mark'],
+    [
+      `Name,Price\n"B,2\n${'C,3\n'.repeat(99_000)}`,
+      'Row 2 has a quotation mark',
+    ],
+    [
+      `Name,Price\nA,1\n${','.repeat(9_000_000)}`,
+      'Row 3 is longer than 200,000',
+    ],
+    [','.repeat(9_000_000), 'Row 1 is longer than 200,000'],
+    [`Name,Price${',x'.repeat(600)}`, 'at most 500 columns'],
+    [`Name,Price\n${'a\n'.repeat(200_001)}`, 'at most 200,000 rows'],
+    ['\n  \n', 'empty'],
+  ])('names the fault of unusable file %#', async (text, fault) => {
+    await expect(rowsOf(text)).rejects.toThrow(fault);
   });
 });
 
 describe('reading amounts', () => {
+  const readerOf = async (values, mark?) =>
+    amountReader(
+      await readTable(
+        textFile(['Name;Price', ...values.map(value => `x;${value}`)]),
+        fields,
+      ),
+      [1],
+      mark,
+    );
+
   it.each([
     ['12', 1200],
     ['12,5', 1250],
@@ -55,40 +115,59 @@ describe('reading amounts', () => {
     ['(5.00)', -500],
     ['19.989999999', 1999],
     ['', null],
-  ])('reads %j', (cell, cents) => {
-    expect(amountReader([cell])(cell)).toBe(cents);
+  ])('reads %j', async (cell, cents) => {
+    expect((await readerOf([cell]))(cell)).toBe(cents);
   });
 
-  it.each(['$12', '12 kg', '1,23,4', '#REF!', '.'])('refuses %j', cell => {
-    expect(() => amountReader([])(cell)).toThrow('not an amount');
+  it.each(['$12', '12 kg', '12 50', '1,23,4', '#REF!', '.'])(
+    'refuses %j',
+    async cell => {
+      const read = await readerOf([]);
+      expect(() => read(cell)).toThrow('not an amount');
+    },
+  );
+
+  it('never guesses between thousands and decimals', async () => {
+    for (const [cell, other] of [
+      ['1,200', '35'],
+      ['1.200', '35.50'],
+    ]) {
+      const read = await readerOf([cell, other]);
+      expect(() => read(cell)).toThrow('thousands or decimals');
+    }
+    expect((await readerOf(['1,200', '35.50']))('1,200')).toBe(120000);
+    expect((await readerOf([], 'comma'))('1,200')).toBe(120);
   });
 
-  it('never guesses between thousands and decimals', () => {
-    expect(() => amountReader(['1,200', '35'])('1,200')).toThrow(
-      'thousands or decimals',
-    );
-    expect(() => amountReader(['1.200', '35.50'])('1.200')).toThrow(
-      'thousands or decimals',
-    );
-    expect(amountReader(['1,200', '35.50'])('1,200')).toBe(120000);
-    expect(amountReader([], 'comma')('1,200')).toBe(120);
-  });
-
-  it('reads back every amount that is shown or written', () => {
-    fc.assert(
-      fc.property(
+  it('reads back every amount that is shown or written', async () => {
+    const read = await readerOf([]);
+    await fc.assert(
+      fc.asyncProperty(
         fc.integer({ min: -1e8, max: 1e8 }),
         fc.constantFrom('en', 'fr'),
-        (cents, language) => {
+        async (cents, language) => {
           const rows = [
             ['Name', 'Price'],
-            [formatMoney(cents, language), amountCell(cents)],
+            [translatorFor(language).money(cents), amountCell(cents)],
           ];
-          const [written] = cells(read(csvText(rows, language)));
-          expect(written.map(amountReader([]))).toEqual([cents, cents]);
+          const [written] = await cells(csvText(rows, language));
+          expect(written.map(read)).toEqual([cents, cents]);
         },
       ),
     );
+  });
+
+  it('reads a rate however a spreadsheet keeps it', () => {
+    expect(['40', '37,5 %', '0.35', '0.5%', '0', ''].map(readRate)).toEqual([
+      40,
+      37.5,
+      35,
+      0.5,
+      0,
+      null,
+    ]);
+    for (const cell of ['1', '120', '40/60', '12 €'])
+      expect(() => readRate(cell)).toThrow('percentage');
   });
 });
 

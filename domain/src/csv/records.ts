@@ -1,75 +1,90 @@
 import { badInput, isRefusal } from '../api/refusal';
+import { explain, type Reason } from '../language/reason';
+import { english } from '../language/translator';
 
 import type { Mapping } from './mapping';
-import type { CsvColumns, RowProblem } from './schemas';
-import type { CsvRow, CsvTable } from './table';
+import { csvReasons } from './reasons';
+import type { CsvRow } from './rows';
+import type { CsvColumns, FileReport, RowProblem } from './schemas';
+import type { CsvTable } from './table';
 
-export const describeColumns = (
-  { headings, rows }: CsvTable,
-  mapping: Mapping<string>,
-): CsvColumns => ({
-  headings: headings.map(heading => heading.slice(0, 100)),
-  samples: headings.map((_, column) =>
-    (
-      rows.slice(0, 100).find(({ cells }) => cells[column])?.cells[column] ?? ''
-    ).slice(0, 100),
-  ),
-  mapping,
-});
+const LISTED_PER_CAUSE = 500;
 
-/** Every value of a column; none if the column is not mapped. */
-export const columnValues = (
-  table: CsvTable,
-  column: number | null,
-): string[] =>
-  column === null ? [] : table.rows.map(({ cells }) => cells[column] ?? '');
+/** What is said about rows. Each cause has its own limit, so that a common one hides no other. */
+export class RowList {
+  count = 0;
+  readonly #listed: RowProblem[] = [];
+  readonly #causes = new Map<string, number>();
 
-/** A cell as a message quotes it. */
-export const quoted = (cell: string): string =>
-  `“${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}”`;
-
-function namedCells<Name extends string>(
-  { cells }: CsvRow,
-  width: number,
-  mapping: Mapping<Name>,
-): Record<Name, string> {
-  if (cells.slice(width).some(Boolean)) {
-    throw badInput(
-      'It has more cells than there are headings. Put quotation marks around any value that holds the separator.',
-    );
+  add(row: number, reason: Reason): void {
+    this.count += 1;
+    const before = this.#causes.get(reason.code) ?? 0;
+    this.#causes.set(reason.code, before + 1);
+    if (before < LISTED_PER_CAUSE)
+      this.#listed.push({ row, reason, message: explain(english, reason) });
   }
-  return Object.fromEntries(
-    Object.entries<number | null>(mapping).map(([name, column]) => [
-      name,
-      column === null ? '' : (cells[column] ?? ''),
-    ]),
-  ) as Record<Name, string>;
+
+  inOrder(): RowProblem[] {
+    return [...this.#listed].sort((a, b) => a.row - b.row);
+  }
 }
 
-const PAGE = 500;
+export const reportOn = (file: {
+  columns: CsvColumns;
+  problems: RowList;
+  notes: RowList;
+}): FileReport => ({
+  columns: file.columns,
+  problems: file.problems.inOrder(),
+  problemCount: file.problems.count,
+  notes: file.notes.inOrder(),
+});
 
-/**
- * Reads each row with `read`. A `Refusal` that it throws becomes a problem.
- * `pause` is awaited between pages, so that a long file holds up no other work.
- */
-export async function readRecords<Name extends string, Value>(
+export function describeColumns(
+  { headings, samples, sheets, sheet, encoding }: CsvTable,
+  mapping: Mapping<string>,
+  alsoRead: readonly number[] = [],
+): CsvColumns {
+  const read = new Set([...Object.values(mapping), ...alsoRead]);
+  return {
+    headings: headings.map(heading => heading.slice(0, 100)),
+    samples,
+    mapping,
+    unread: samples.flatMap((sample, at) =>
+      sample && !read.has(at) ? at : [],
+    ),
+    sheets,
+    sheet,
+    encoding,
+  };
+}
+
+export const cellAt = ({ cells }: CsvRow, column: number | null): string =>
+  column === null ? '' : (cells[column] ?? '');
+
+/** A cell as a reason quotes it. */
+export const quoting = (cell: string): { cell: string } => ({
+  cell: cell.length > 40 ? `${cell.slice(0, 40)}…` : cell,
+});
+
+/** Gives `read` each row's cells by field. A `Refusal` that it throws becomes a problem. */
+export async function readRecords<Name extends string>(
   table: CsvTable,
   mapping: Mapping<Name>,
-  read: (cells: Record<Name, string>, row: number) => Value,
-  pause?: () => Promise<unknown>,
-): Promise<{ records: Value[]; problems: RowProblem[] }> {
-  const records: Value[] = [];
-  const problems: RowProblem[] = [];
-  for (const [index, row] of table.rows.entries()) {
-    if (index % PAGE === 0) await pause?.();
+  problems: RowList,
+  read: (cells: Record<Name, string>, row: CsvRow) => void,
+): Promise<void> {
+  const columns = Object.entries<number | null>(mapping);
+  await table.eachRow(row => {
     try {
-      records.push(
-        read(namedCells(row, table.headings.length, mapping), row.row),
-      );
+      if (row.cells.slice(table.headings.length).some(Boolean))
+        throw badInput(csvReasons.extraCells());
+      const cells: Record<string, string> = {};
+      for (const [name, column] of columns) cells[name] = cellAt(row, column);
+      read(cells, row);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
-      problems.push({ row: row.row, message: error.message });
+      if (!isRefusal(error) || error.status !== 400) throw error;
+      problems.add(row.row, error.reason);
     }
-  }
-  return { records, problems };
+  });
 }

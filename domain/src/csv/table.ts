@@ -1,129 +1,155 @@
 import Papa from 'papaparse';
 
-import { badInput, Refusal, tooLarge } from '../api/refusal';
-import { counted } from '../text/words';
+import { badInput, tooLarge } from '../api/refusal';
 
 import { guessMapping } from './mapping';
-import { type CsvFields, type CsvOptions, MAX_CSV_COLUMNS } from './schemas';
+import { csvReasons } from './reasons';
+import {
+  type CsvRow,
+  parseRows,
+  type Pause,
+  textPieces,
+  tidyCells,
+} from './rows';
+import {
+  type CsvColumns,
+  type CsvEncoding,
+  type CsvFields,
+  MAX_COLUMNS,
+} from './schemas';
 
-export interface CsvRow {
-  /** The number that a spreadsheet shows. */
-  row: number;
-  cells: string[];
+/** A CSV file, or a workbook whose sheets were each written out as UTF-8 CSV. */
+export interface TableFile {
+  sheets: { name: string; bytes: Uint8Array }[];
+  /** Null for a workbook. */
+  encoding: CsvEncoding | null;
+  pause?: Pause;
 }
 
-export interface CsvTable {
+export interface CsvTable extends Pick<
+  CsvColumns,
+  'headings' | 'samples' | 'sheets' | 'sheet' | 'encoding'
+> {
   /** Usually a title or notes. */
   above: CsvRow[];
   headingRow: number;
-  headings: string[];
-  rows: CsvRow[];
+  rowCount: number;
+  firstRows: CsvRow[];
+  eachRow(visit: (row: CsvRow) => void): Promise<void>;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS = 200_000;
-const MAX_CELLS = 5_000_000;
-/** Longer than any field allows, so cutting a cell here hides no fault. */
-const LONGEST_CELL = 2000;
 /** Titles and notes may come before the headings. */
-const HEADING_SEARCH_ROWS = 30;
+const HEADING_SEARCH = { rows: 30, characters: 30_000 };
+const FIRST_ROWS = 100;
+const CELLS_BETWEEN_PAUSES = 1000;
 
-const notText = () =>
-  new Refusal(
-    400,
-    'file_encoding',
-    'This file is not CSV text in the chosen encoding (UTF-8 unless you chose another). In your spreadsheet, save it as “CSV UTF-8”, or choose its encoding.',
-  );
+type Headings = CsvRow & { sheet: number; delimiter: string; score: number };
 
-function decode(bytes: Uint8Array, encoding = 'utf-8'): string {
-  try {
-    const decoder = new TextDecoder(encoding, { fatal: true });
-    // Without `stream`, Node 20 reads windows-1252 as Latin-1 and loses the €.
-    return decoder.decode(bytes, { stream: true }) + decoder.decode();
-  } catch {
-    throw notText();
+function startOf(pieces: Iterable<string>): string {
+  let start = '';
+  for (const piece of pieces) {
+    start += piece;
+    if (start.length > HEADING_SEARCH.characters) break;
   }
+  return start;
 }
 
-const tidy = (cell: string) =>
-  cell
-    .slice(0, LONGEST_CELL)
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize();
-
-function parse(text: string, delimiter: string, preview: number) {
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    preview,
-  });
-  const rows = data
-    .map((cells, index) => ({ row: index + 1, cells: cells.map(tidy) }))
-    .filter(({ cells }) => cells.some(Boolean));
-  return { rows, errors, count: data.length };
+function scoreOf(cells: string[], fields: CsvFields<string>): number {
+  const known = Object.entries(guessMapping(cells, fields))
+    .filter(([, column]) => column !== null)
+    .map(([name]) => (fields[name]?.required ? 2 : 1));
+  // One known word is as likely to be a value or a note as a heading.
+  const weight = known.length > 1 ? known.reduce((a, b) => a + b, 0) : 0;
+  return weight * MAX_COLUMNS + cells.filter(Boolean).length;
 }
 
-/** The row and delimiter that give most known headings, then most columns. */
-function findHeadings(text: string, fields: CsvFields<string>) {
-  let best: (CsvRow & { delimiter: string; score: number }) | undefined;
-  const start = text.slice(0, 50_000);
-  for (const delimiter of DELIMITERS) {
-    for (const row of parse(start, delimiter, HEADING_SEARCH_ROWS).rows) {
-      const cells = row.cells.slice(0, MAX_CSV_COLUMNS);
-      const known = Object.values(guessMapping(cells, fields)).filter(
-        column => column !== null,
-      ).length;
-      // One known word is as likely to be a value or a note as a heading.
-      const score =
-        (known > 1 ? known : 0) * MAX_CSV_COLUMNS +
-        cells.filter(Boolean).length;
-      if (!best || score > best.score) best = { ...row, delimiter, score };
+/** The sheet, row and delimiter that give most known headings, then most columns. */
+async function findHeadings(
+  { sheets, encoding, pause }: TableFile,
+  fields: CsvFields<string>,
+  chosenSheet?: number,
+): Promise<Headings | undefined> {
+  let best: Headings | undefined;
+  for (const [sheet, { bytes }] of sheets.entries()) {
+    if (sheet !== (chosenSheet ?? sheet)) continue;
+    const start = startOf(textPieces(bytes, encoding ?? 'utf-8'));
+    for (const delimiter of encoding ? DELIMITERS : [',']) {
+      const { data } = Papa.parse<string[]>(start, {
+        delimiter,
+        newline: '\n',
+        preview: HEADING_SEARCH.rows,
+      });
+      for (const [index, raw] of data.entries()) {
+        const cells = tidyCells(raw);
+        const score = scoreOf(cells, fields);
+        if (score > (best?.score ?? 0))
+          best = { row: index + 1, cells, sheet, delimiter, score };
+        await pause?.();
+      }
     }
   }
   return best;
 }
 
-/** Reads a spreadsheet's CSV: its headings and the rows below them. */
-export function readTable(
-  bytes: Uint8Array,
+/** Reads a file's headings and the rows below them. */
+export async function readTable(
+  file: TableFile,
   fields: CsvFields<string>,
-  { encoding }: Pick<CsvOptions, 'encoding'> = {},
-): CsvTable {
-  const text = decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n');
-  if (text.includes('\0')) throw notText();
-  const found = findHeadings(text, fields);
-  if (!found) throw badInput('This file is empty.');
-  if (found.cells.length > MAX_CSV_COLUMNS) {
-    throw tooLarge(`A file can have at most ${MAX_CSV_COLUMNS} columns.`);
+  chosenSheet?: number,
+): Promise<CsvTable> {
+  const { sheets, encoding, pause } = file;
+  if (chosenSheet && chosenSheet >= sheets.length)
+    throw badInput(csvReasons.noSuchSheet());
+  const found = await findHeadings(file, fields, chosenSheet);
+  const bytes = sheets[found?.sheet ?? 0]?.bytes ?? new Uint8Array();
+  const headings = found?.cells ?? [];
+  if (headings.length > MAX_COLUMNS)
+    throw tooLarge(csvReasons.tooManyColumns({ most: MAX_COLUMNS }));
+
+  const above: CsvRow[] = [];
+  const samples = headings.map(() => '');
+  // One string a row takes a fraction of the memory of one a cell.
+  const lines: string[] = [];
+  const rowNumbers: number[] = [];
+  function keep({ row, cells }: CsvRow) {
+    if (found && row < found.row) above.push({ row, cells });
+    if (!found || row <= found.row) return;
+    if (headings.every((heading, at) => heading === (cells[at] ?? ''))) return;
+    if (lines.length === MAX_ROWS)
+      throw tooLarge(csvReasons.tooManyRows({ most: MAX_ROWS }));
+    cells.forEach((cell, at) => {
+      if (samples[at] === '') samples[at] = cell.slice(0, 100);
+    });
+    lines.push(cells.join('\t'));
+    rowNumbers.push(row);
   }
-  const mostRows = Math.min(
-    MAX_ROWS,
-    Math.floor(MAX_CELLS / found.cells.length),
-  );
-  const { rows, errors, count } = parse(text, found.delimiter, mostRows + 1);
-  if (count > mostRows) {
-    throw tooLarge(
-      `A file with these columns can have at most ${counted(mostRows, 'row')}. Split it in two.`,
-    );
-  }
-  // A stray quote swallows the rows after it, so nothing below can be trusted.
-  const [broken] = errors;
-  if (broken) {
-    throw badInput(
-      `Row ${
-        (broken.row ?? 0) + 1
-      } has a quotation mark that is not closed. Fix it, or save the file again from a spreadsheet.`,
-    );
-  }
-  const headings = found.cells;
-  const repeatsHeadings = ({ cells }: CsvRow) =>
-    headings.every((heading, index) => heading === (cells[index] ?? ''));
+  // Read even with no headings, so that a file of separators is told its real fault.
+  const pieces = textPieces(bytes, encoding ?? 'utf-8');
+  await parseRows(pieces, found?.delimiter ?? ',', keep, pause);
+  if (!found) throw badInput(csvReasons.empty());
+
+  const rowOf = (line: string, index: number): CsvRow => ({
+    row: rowNumbers[index] ?? 0,
+    cells: line.split('\t'),
+  });
+  const pauseEvery = Math.ceil(CELLS_BETWEEN_PAUSES / (headings.length + 10));
   return {
-    above: rows.filter(({ row }) => row < found.row),
+    sheets: encoding ? [] : sheets.map(({ name }) => name),
+    sheet: found.sheet,
+    encoding,
+    above,
     headingRow: found.row,
     headings,
-    rows: rows.filter(row => row.row > found.row && !repeatsHeadings(row)),
+    samples,
+    rowCount: lines.length,
+    firstRows: lines.slice(0, FIRST_ROWS).map(rowOf),
+    async eachRow(visit) {
+      for (const [index, line] of lines.entries()) {
+        if (index % pauseEvery === 0) await pause?.();
+        visit(rowOf(line, index));
+      }
+    },
   };
 }

@@ -51,6 +51,11 @@ export function ownerAfter(
     : { ownership: 'own', consignorId: null };
 }
 
+/** A draft, with what only an import can say of a piece. */
+export interface NewPiece extends ItemDraft {
+  imported?: Pick<Item, 'depositedOn' | 'commissionPct' | 'importId'>;
+}
+
 export interface NewItemFacts {
   shopId: string;
   /** The draft's own, or the next one of this device or server. */
@@ -60,7 +65,7 @@ export interface NewItemFacts {
 }
 
 /** A draft entering stock. It keeps the time at which its device saved it. */
-export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
+export function newItem(draft: NewPiece, facts: NewItemFacts): Item {
   const { title, salePrice } = draft;
   if (title === undefined || salePrice === undefined) {
     throw badInput(itemsReasons.titleAndPriceNeeded(), {
@@ -98,9 +103,9 @@ export function newItem(draft: ItemDraft, facts: NewItemFacts): Item {
     holdId: null,
     writeOffReason: null,
     writtenOffAt: null,
-    depositedOn: null,
-    commissionPct: null,
-    importId: null,
+    depositedOn: draft.imported?.depositedOn ?? null,
+    commissionPct: draft.imported?.commissionPct ?? null,
+    importId: draft.imported?.importId ?? null,
     createdAt: entryTime(draft.entry?.enteredAt, facts.now),
     updatedAt: facts.now,
   };
@@ -151,5 +156,8 @@ export function editItem(
     const refusal = whyFixed(item, name);
     if (refusal) throw refusal;
   }
-  return names.length > 0 ? { ...item, ...changes, updatedAt: now } : item;
+  if (names.length === 0) return item;
+  // A piece's own commission was agreed with its former consignor.
+  const terms = 'consignorId' in changes && { commissionPct: null };
+  return { ...item, ...changes, ...terms, updatedAt: now };
 }

@@ -6,6 +6,7 @@ import '../assistant/reasons';
 import '../bridge/reasons';
 import '../card-devices/reasons';
 import '../cashiers/reasons';
+import '../consignor-import/reasons';
 import '../consignors/reasons';
 import '../csv/reasons';
 import '../drawer/reasons';

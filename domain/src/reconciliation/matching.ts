@@ -102,23 +102,60 @@ export function unmatched<
   };
 }
 
+const identity = ({ day, time, amount, reference }: Movement) =>
+  [day, time, amount, plain(reference)].join(' ');
+
+const isBare = ({ time, reference }: Movement) => !time && !reference;
+
+/** The rows of `later` that `earlier` lacks, twins counted one by one. */
+function notAmong<T extends Movement>(
+  later: readonly T[],
+  earlier: readonly Movement[],
+): T[] {
+  const known = groupBy(earlier, identity);
+  return later.filter(row => !known.get(identity(row))?.pop());
+}
+
 /**
- * The rows of several statements. A row that two of them share, as a mid-month
- * and a full export do, counts once, if a time or a reference identifies it.
+ * Rows of only a day and an amount may be two providers' by chance. They are
+ * one's when, on every day that both lists cover, one holds all of the other's.
  */
+function agreeOnSharedDays(
+  one: readonly Movement[],
+  other: readonly Movement[],
+) {
+  const byDay = [one, other].map(rows => groupBy(rows, row => row.day));
+  const days = byDay.map(rows => [...rows.keys()].sort());
+  const isShared = (day: string) =>
+    days.every(list => day >= (list[0] ?? '') && day <= (list.at(-1) ?? ''));
+  return days
+    .flat()
+    .filter(isShared)
+    .every(day => {
+      const [ours = [], theirs = []] = byDay.map(rows => rows.get(day));
+      return !notAmong(ours, theirs)[0] || !notAmong(theirs, ours)[0];
+    });
+}
+
+/** The rows of several statements. One that two share, as a mid-month and a full export do, counts once. */
 export function mergeStatements<T extends Movement>(
   statements: readonly (readonly T[])[],
 ): T[] {
-  const merged: T[] = [];
-  const kept = new Map<string, number>();
-  const identity = ({ day, time, amount, reference }: Movement) =>
-    time || reference ? [day, time, amount, plain(reference)].join(' ') : '';
+  let identified: T[] = [];
+  let bareByProvider: T[][] = [];
   for (const rows of statements) {
-    for (const [key, same] of groupBy(rows, identity)) {
-      const known = key ? (kept.get(key) ?? 0) : 0;
-      for (const row of same.slice(known)) merged.push(row);
-      kept.set(key, Math.max(known, same.length));
-    }
+    const fresh = notAmong(
+      rows.filter(row => !isBare(row)),
+      identified,
+    );
+    identified = identified.concat(fresh);
+    const bare = rows.filter(isBare);
+    const overlapping = bareByProvider.filter(known =>
+      agreeOnSharedDays(known, bare),
+    );
+    const others = bareByProvider.filter(known => !overlapping.includes(known));
+    const known = overlapping.flat();
+    bareByProvider = [...others, known.concat(notAmong(bare, known))];
   }
-  return merged;
+  return identified.concat(bareByProvider.flat());
 }

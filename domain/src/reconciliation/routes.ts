@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { day, idParams, month, text } from '../api/fields';
 import { defineRoute, emptyReply, fileBody } from '../api/route';
-import { csvOptions, MAX_CSV_BYTES } from '../csv/schemas';
+import { csvOptions, MAX_FILE_BYTES } from '../csv/schemas';
 
 import {
   cardEntry,
-  dateOrder,
+  meanings,
   reconciliation,
   statementReading,
 } from './schemas';
@@ -33,17 +33,30 @@ export const loadStatement = defineRoute({
   method: 'POST',
   path: '/accounting/card-statements',
   summary:
-    'Load a card provider’s CSV statement for a month. `preview=1` saves nothing, and the same rows again add nothing',
+    'Load a card provider’s statement (CSV, .xlsx or .ods) for a month. `preview=1` saves nothing, and the same rows again add nothing',
   access: 'owner',
   query: csvOptions.extend({
     period: month,
     name: text(200).default('Statement'),
-    dateOrder: dateOrder.optional(),
+    /** Classes words, for good once loaded: `status:remise=paid,type:avoir=refund`. */
+    meanings: z
+      .string()
+      .max(4000)
+      .transform(list =>
+        Object.fromEntries(
+          list
+            .split(',')
+            .filter(Boolean)
+            .map(pair => pair.split('=')),
+        ),
+      )
+      .pipe(meanings)
+      .optional(),
     preview: z.enum(['0', '1']).optional(),
   }),
   body: fileBody,
   upload: 'text/csv',
-  bodyLimit: MAX_CSV_BYTES,
+  bodyLimit: MAX_FILE_BYTES,
   reply: statementReading,
 });
 

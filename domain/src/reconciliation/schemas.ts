@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { day, id, month } from '../api/fields';
 import { cardOption } from '../card-devices/links';
 import { csvColumns, rowProblem } from '../csv/schemas';
+import { reasonSchema } from '../language/reason';
 
 /** The longest that any list of payments or rows gets. Counts are never cut. */
 export const MAX_LISTED = 200;
@@ -85,13 +86,39 @@ export const reconciliation = cardTotals.extend({
 });
 export type Reconciliation = z.infer<typeof reconciliation>;
 
-export const dateOrder = z.enum(['day-first', 'month-first']);
-export type DateOrder = z.infer<typeof dateOrder>;
+/** The columns whose words say whether a row is card money. */
+export const wordColumn = z.enum(['type', 'method', 'status']);
+export type WordColumn = z.infer<typeof wordColumn>;
+
+export const meaning = z.enum(['paid', 'refund', 'ignored']);
+export type Meaning = z.infer<typeof meaning>;
+
+/** By a word's `key`. */
+export const meanings = z.record(
+  z
+    .string()
+    .max(200)
+    .regex(/^(type|method|status):[\p{L}\p{N} ]*$/u),
+  meaning,
+);
+export type Meanings = z.infer<typeof meanings>;
+
+const statementWord = z.object({
+  key: z.string(),
+  column: wordColumn,
+  word: z.string(),
+  /** Null until the owner has classed it. Its rows do not count meanwhile. */
+  meaning: meaning.nullable(),
+  rows: z.int(),
+  total: z.int(),
+});
+export type StatementWord = z.infer<typeof statementWord>;
 
 export const statementReading = z.object({
   columns: csvColumns,
   /** What stops the file being loaded as it is read now. */
   blocker: z.string().nullable(),
+  blockerReason: reasonSchema.nullable(),
   rowCount: z.int(),
   total: z.int(),
   /** The month's first rows. */
@@ -99,6 +126,7 @@ export const statementReading = z.object({
   otherMonths: z.int(),
   /** Failed payments, payouts to the bank, and totals. */
   skipped: z.int(),
+  words: z.array(statementWord),
   problemCount: z.int(),
   problems: z.array(rowProblem),
 });

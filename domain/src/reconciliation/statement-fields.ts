@@ -1,112 +1,97 @@
+import { guessMapping, headingKey, type Mapping } from '../csv/mapping';
+import { columnNames } from '../csv/reasons';
 import type { CsvFields } from '../csv/schemas';
+import type { CsvTable } from '../csv/table';
 
-type Name =
-  | 'date'
-  | 'time'
-  | 'amount'
-  | 'reference'
-  | 'type'
-  | 'status'
-  | 'fee'
-  | 'currency';
-
-/** The columns of a card provider's statement, under their usual English and French headings. */
-export const statementFields: CsvFields<Name> = {
+/** The columns of a card provider's statement, under the headings of their exports. */
+export const statementFields = {
   date: {
-    label: 'Date',
+    label: columnNames.date(),
     required: true,
-    headings: [
-      'transaction date',
-      'date de transaction',
-      'date de la transaction',
-      'date d’opération',
-      'date opération',
-      'date',
-      'date and time',
-      'date time',
-      'date et heure',
-      'date heure',
-      'horodatage',
-      'timestamp',
-      'created',
-      'created at',
-      'creation date',
-      'day',
-      'jour',
-    ],
+    headings: `transaction date, date de transaction, date de la transaction,
+      date du paiement, date de paiement, payment date, date d’opération,
+      date opération, date de l’opération, date, date and time, date time,
+      date et heure, date heure, horodatage, timestamp, created, created at,
+      created date, creation date, date de création, créé le, day, jour`,
   },
   time: {
-    label: 'Time',
-    headings: ['time', 'heure', 'transaction time', 'heure de transaction'],
+    label: columnNames.time(),
+    headings: `time, heure, transaction time, heure de transaction,
+      heure de la transaction, heure du paiement`,
+  },
+  timeZone: {
+    label: columnNames.timeZone(),
+    headings: 'time zone, fuseau horaire',
   },
   amount: {
-    label: 'Amount before fees',
+    label: columnNames.amount(),
     required: true,
-    headings: [
-      'gross amount',
-      'gross',
-      'montant brut',
-      'brut',
-      'transaction amount',
-      'montant de la transaction',
-      'total collected',
-      'amount',
-      'montant',
-      'total amount',
-      'montant total',
-      'total',
-    ],
+    headings: `gross amount, gross, montant brut, brut, avant commission,
+      transaction amount, montant de la transaction, montant du paiement,
+      amount incl. VAT, montant TVA incluse, total collected, total encaissé,
+      total perçu, amount, montant, total amount, montant total, total,
+      prix (TTC), price (gross)`,
   },
   reference: {
-    label: 'Reference',
-    headings: [
-      'authorisation number',
-      'authorization number',
-      'authorisation code',
-      'authorization code',
-      'auth code',
-      'authorisation',
-      'authorization',
-      'numéro d’autorisation',
-      'n° d’autorisation',
-      'n° autorisation',
-      'autorisation',
-      'reference',
-      'ref',
-      'transaction code',
-      'transaction id',
-      'id de transaction',
-      'receipt number',
-      'numéro de ticket',
-      'id',
-    ],
+    label: columnNames.reference(),
+    headings: `authorisation number, authorization number, authorisation code,
+      authorization code, auth code, authorisation, authorization,
+      numéro d’autorisation, n° d’autorisation, n° autorisation,
+      code d’autorisation, autorisation, transaction code, code de transaction,
+      code de la transaction, transaction id, id de transaction,
+      id de la transaction, id transaction, identifiant de la transaction,
+      numéro de transaction, n° de transaction, réf. transaction, reference,
+      ref, receipt number, numéro de reçu, numéro de ticket, id, order`,
   },
   type: {
-    label: 'Payment or refund',
-    headings: [
-      'transaction type',
-      'type de transaction',
-      'type d’opération',
-      'type',
-      'event type',
-      'nature',
-      'opération',
-    ],
+    label: columnNames.type(),
+    headings: `transaction type, type de transaction, type d’opération, type,
+      event type, type d’événement, reporting category, nature, opération,
+      sens, débit/crédit`,
   },
   status: {
-    label: 'Status',
-    headings: ['status', 'statut', 'état', 'result', 'résultat'],
+    label: columnNames.status(),
+    headings: `transaction status, statut de la transaction,
+      état de la transaction, payment status, statut du paiement,
+      état du paiement, status, statut, état, state, result, résultat`,
+  },
+  method: {
+    label: columnNames.method(),
+    headings: `payment method, moyen de paiement, mode de paiement,
+      méthode de paiement, mode de règlement, payment type, type de paiement,
+      payment method name, tender`,
   },
   fee: {
-    label: 'Fee',
-    headings: [
-      'fee',
-      'fees',
-      'fee amount',
-      'frais',
-      'commission',
-      'commissions',
-    ],
+    label: columnNames.fee(),
+    headings: `fee, fees, fee amount, transaction fee, frais, montant des frais,
+      frais de transaction, commission, commissions, montant de la commission`,
   },
-  currency: { label: 'Currency', headings: ['currency', 'devise'] },
-};
+  refunded: {
+    label: columnNames.refunded(),
+    headings: 'amount refunded, refunded amount, montant remboursé',
+  },
+  refundedOn: {
+    label: columnNames.refundedOn(),
+    headings: 'refunded date, date de remboursement, date du remboursement',
+  },
+  currency: { label: columnNames.currency(), headings: 'currency, devise' },
+} satisfies CsvFields<string>;
+
+export type StatementField = keyof typeof statementFields;
+
+const columnOf = ({ headings }: CsvTable, known: RegExp) =>
+  headings.findIndex(heading => known.test(headingKey(heading)));
+
+export function guessStatementMapping(
+  table: CsvTable,
+): Mapping<StatementField> {
+  const guess = guessMapping(table.headings, statementFields);
+  // Beside a column of cash, “Card” is the card's part of a sale and not its number.
+  const card = columnOf(table, /^(card|cards|carte|cartes|cb|cartebancaire)$/);
+  const hasCash = columnOf(table, /^(cash|especes)$/) >= 0;
+  return hasCash && card >= 0 ? { ...guess, amount: card } : guess;
+}
+
+/** A report of sales has a row for each article, which share their payment's reference. */
+export const listsArticles = (table: CsvTable): boolean =>
+  columnOf(table, /^(quantity|quantite|qty|qte)$/) >= 0;

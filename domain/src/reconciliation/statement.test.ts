@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { textFile } from '../../test/text-file';
+
 import { readStatement } from './statement';
 
-const read = async (text: string, options = {}) =>
+const read = async (text: string | string[], options = {}) =>
   (
-    await readStatement(new TextEncoder().encode(text), {
+    await readStatement(textFile(text), {
       period: '2027-01',
       timeZone: 'Europe/Paris',
       ...options,
@@ -109,4 +111,131 @@ test('a long file is read whole, up to its limit', async () => {
     total: 123_400,
   });
   await expect(read(file(50_001))).rejects.toThrow('50,000 rows at most');
+});
+
+test('only a status that is known to mean paid counts, and the others are listed', async () => {
+  const statuses = [
+    'Non abouti',
+    'Error',
+    'Denied',
+    'Pending',
+    'Reversed',
+    'Remisé',
+    '',
+    'Remisé',
+  ];
+  const file = [
+    'Date;Amount;Status',
+    '2027-01-05;7;Paid',
+    ...statuses.map(status => `2027-01-05;10;${status}`),
+  ];
+  const { total, words } = await read(file);
+  expect(total).toBe(700);
+  expect(
+    words.map(({ word, total: sum, meaning }) => [word, sum, meaning]),
+  ).toEqual([
+    ...statuses.slice(0, 5).map(status => [status, 1000, 'ignored']),
+    ['Remisé', 2000, null],
+    ['', 1000, null],
+  ]);
+  expect(
+    (await read(file, { meanings: { 'status:remise': 'paid' } })).total,
+  ).toBe(2700);
+});
+
+test('a column of free text is not taken for statuses', async () => {
+  const rows = Array.from({ length: 50 }, (_, at) => `2027-01-05;1;word ${at}`);
+  expect((await read(['Date;Amount;Type', ...rows])).blocker).toMatch(
+    /“Type” holds too many/,
+  );
+});
+
+// The rows are made up. The headings are those of each provider's export.
+test.each([
+  [
+    'a till’s, with cash beside card',
+    [
+      'Date,Time,Time Zone,Gross Sales,Partial Refunds,Total Collected,Source,Card,Card Entry Methods,Cash,Fees,Net Total,Transaction ID,Event Type,Transaction Status',
+      '2027-01-05,14:05:00,Paris,€20.00,€0.00,€20.00,Point of Sale,€0.00,N/A,€20.00,€0.00,€20.00,a,Payment,Complete',
+      '2027-01-05,14:06:00,Paris,€40.00,€0.00,€40.00,Point of Sale,€25.00,Tapped,€15.00,-€0.44,€39.56,b,Payment,Complete',
+      '2027-01-05,15:00:00,Paris,-€25.00,€0.00,-€25.00,Point of Sale,-€25.00,Tapped,€0.00,€0.44,-€24.56,c,Refund,Complete',
+    ],
+    [
+      ['14:06', 2500, 44],
+      ['15:00', -2500, -44],
+    ],
+  ],
+  [
+    'a terminal’s, where a credit gives money back',
+    [
+      'Date;Heure;Type;Montant',
+      '05/01/2027;10:00;Débit;50,00',
+      '05/01/2027;11:00;Crédit;20,00',
+    ],
+    [
+      ['10:00', 5000, null],
+      ['11:00', -2000, null],
+    ],
+  ],
+  [
+    'a bank’s, where a credit is money in',
+    ['Date;Type;Montant', '05/01/2027;Crédit;50,00', '05/01/2027;Débit;-20,00'],
+    [
+      [null, 5000, null],
+      [null, -2000, null],
+    ],
+  ],
+  [
+    'a balance in UTC',
+    [
+      'id,Type,Source,Amount,Fee,Net,Currency,Created (UTC),Available On (UTC)',
+      'txn_1,charge,ch_1,30.00,0.67,29.33,eur,2027-01-05 13:05,2027-01-08 00:00',
+      'txn_2,payout,po_1,-29.33,0.00,-29.33,eur,2027-01-08 01:00,2027-01-08 00:00',
+    ],
+    [['14:05', 3000, 67]],
+  ],
+  [
+    'payments that carry their own refund',
+    [
+      'id,Created date (UTC),Amount,Amount Refunded,Currency,Captured,Fee,Refunded date (UTC),Status',
+      'ch_1,2027-01-05 13:05:00,30.00,30.00,eur,true,0.67,2027-01-06 09:00:00,Refunded',
+      ',2027-01-05 13:09:00,99.00,,eur,,,,requires_payment_method',
+    ],
+    [
+      ['14:05', 3000, 67],
+      ['10:00', -3000, null],
+    ],
+  ],
+  [
+    'a report with a row for each article',
+    [
+      'Date,Type,Réf. transaction,Moyen de paiement,Quantité,Description,Devise,Prix avant réduction,Réduction,Prix (TTC),Prix (HT)',
+      '5 janvier 2027 09:59,Vente,T1,Visa - Débit,1,Robe,EUR,20,0,20,16.67',
+      '5 janvier 2027 09:59,Vente,T1,Visa - Débit,1,Jupe,EUR,12,2,10,8.33',
+      '5 janvier 2027 10:30,Vente,T2,Espèces,1,Sac,EUR,9,0,9,7.5',
+    ],
+    [['09:59', 3000, null]],
+  ],
+  [
+    'a wallet’s activity in French',
+    [
+      'Date,Heure,Fuseau horaire,Nom,Type,État,Devise,Avant commission,Commission,Net,Numéro de transaction',
+      '05/01/2027,10:00:00,CET,,Paiement par carte,Terminé,EUR,"12,00","-0,21","11,79",5LA',
+    ],
+    [['10:00', 1200, 21]],
+  ],
+  [
+    'a web shop’s, whose payout is still to come',
+    [
+      'Transaction Date,Type,Order,Card Brand,Card Source,Payout Status,Payout Date,Amount,Fee,Net,Currency',
+      '2027-01-05 10:00:00 +0100,charge,#1001,visa,pos,pending,2027-01-08,45.00,0.68,44.32,EUR',
+    ],
+    [['10:00', 4500, 68]],
+  ],
+])('%s', async (_, lines, expected) => {
+  const { rows, problems } = await read(lines);
+  expect(problems).toEqual([]);
+  expect(rows.map(({ time, amount, fee }) => [time, amount, fee])).toEqual(
+    expected,
+  );
 });

@@ -1,38 +1,42 @@
 import { badInput, tooLarge } from '../api/refusal';
 import { maskCardNumbers } from '../card-devices/card-numbers';
 import { amountReader } from '../csv/amounts';
-import { chooseMapping, type Mapping, missingColumns } from '../csv/mapping';
+import { isTotalLabel } from '../csv/cells';
+import { readMoment, shownDateOrder } from '../csv/dates';
 import {
-  columnValues,
-  describeColumns,
-  quoted,
-  readRecords,
-} from '../csv/records';
+  type Mapping,
+  missingColumns,
+  plainWords,
+  withChoices,
+} from '../csv/mapping';
+import { csvReasons } from '../csv/reasons';
+import { describeColumns, quoting, readRecords, RowList } from '../csv/records';
+import type { CsvRow } from '../csv/rows';
 import type { CsvOptions } from '../csv/schemas';
-import { type CsvTable, readTable } from '../csv/table';
+import { type CsvTable, readTable, type TableFile } from '../csv/table';
+import { explain } from '../language/reason';
+import { english } from '../language/translator';
 import { sum } from '../money/arithmetic';
-import { formatMonth } from '../time/format';
 import { addDays, type DayRange, monthDays } from '../time/shop-time';
 
+import { reconciliationReasons as reasons } from './reasons';
 import {
-  type DateOrder,
   MAX_LISTED,
+  type Meanings,
   type StatementReading,
   type StatementRow,
 } from './schemas';
-import { readMoment, shownDateOrder } from './statement-dates';
-import { statementFields } from './statement-fields';
+import {
+  guessStatementMapping,
+  listsArticles,
+  type StatementField,
+  statementFields,
+} from './statement-fields';
+import { wordJudge } from './statement-words';
 
 const MAX_ROWS = 50_000;
+const MAX_WORDS = 40;
 const SHOWN_ROWS = 20;
-
-const NOT_TAKEN =
-  /fail|declin|refus|reject|rejet|cancel|annul|[ée]ch(ec|ou)|abandon|expir|void|unsuccess|unpaid|not paid/i;
-const NOT_A_CARD =
-  /payout|transfer|virement|versement|^(cash|espèces|fees?|frais|commissions?)$/i;
-// Not "credit", which is a refund to a terminal and money in to a bank.
-const GIVEN_BACK = /refund|rembours|chargeback|impayé|annulation/i;
-const TOTAL_ROW = /^((sub|sous|grand)[- ]?)?tota(l|ls|ux)\b/i;
 
 /** A month and a day either side, since two clocks can disagree at midnight. */
 export function daysAround(period: string): DayRange {
@@ -43,105 +47,155 @@ export function daysAround(period: string): DayRange {
 export interface StatementOptions extends CsvOptions {
   period: string;
   timeZone: string;
-  dateOrder?: DateOrder;
+  /** The owner's own classing of words. */
+  meanings?: Meanings;
 }
 
-type Columns = Mapping<keyof typeof statementFields>;
+type Columns = Mapping<StatementField>;
+type Cells = Record<StatementField, string>;
 
-/** Reads one row of this table. Null for one that is no card payment or refund. */
-function rowReader(
+/** Providers print a fee as a cost or as a deduction. The other sign is a fee given back. */
+function withFeesAsCosts(rows: StatementRow[]): StatementRow[] {
+  const onPayments = rows.filter(row => row.amount > 0 && row.fee);
+  const deducted = sum(onPayments.map(row => Math.sign(row.fee ?? 0))) < 0;
+  if (!deducted) return rows;
+  return rows.map(row => (row.fee ? { ...row, fee: -row.fee } : row));
+}
+
+function joinArticles(rows: StatementRow[]): StatementRow[] {
+  const payments = new Map<string | number, StatementRow>();
+  for (const row of rows) {
+    const key = row.reference
+      ? [row.reference, row.day, row.time].join()
+      : row.row;
+    const payment = payments.get(key);
+    if (!payment) payments.set(key, { ...row });
+    else {
+      payment.amount += row.amount;
+      if (row.fee !== null) payment.fee = (payment.fee ?? 0) + row.fee;
+    }
+  }
+  return [...payments.values()];
+}
+
+async function movementReader(
   table: CsvTable,
   mapping: Columns,
-  options: StatementOptions,
+  { period, timeZone, decimalMark, dateOrder }: StatementOptions,
 ) {
-  const { period, timeZone, decimalMark } = options;
-  const amountIn = amountReader(
-    columnValues(table, mapping.amount),
+  const amountIn = await amountReader(
+    table,
+    [mapping.amount, mapping.fee],
     decimalMark,
   );
-  const feeIn = amountReader(columnValues(table, mapping.fee), decimalMark);
   const order =
-    options.dateOrder ??
-    shownDateOrder(columnValues(table, mapping.date), period);
+    dateOrder ??
+    (await shownDateOrder(table, mapping.date, day => day.startsWith(period)));
+  const utcHeading = [mapping.date, mapping.time].some(column =>
+    /\b(utc|gmt)\b/.test(plainWords(table.headings[column ?? -1] ?? '')),
+  );
 
-  return (
-    cells: Record<keyof Columns, string>,
-    row: number,
-  ): StatementRow | null => {
-    if (NOT_TAKEN.test(cells.status) || NOT_A_CARD.test(cells.type))
-      return null;
-    if (!/^(eur(os?)?|€|978)?$/i.test(cells.currency)) {
-      throw badInput(`It is in ${quoted(cells.currency)}, not in euros.`);
-    }
-    const moment = readMoment(cells, order, timeZone);
+  return (cells: Cells, row: number, isRefund: boolean): StatementRow[] => {
+    if (!/^(eur(os?)?|€|978)?$/i.test(cells.currency))
+      throw badInput(reasons.notEuros(quoting(cells.currency)));
+    if (!cells.date) throw badInput(reasons.noDate());
+    const inUtc = utcHeading || /^(utc|gmt)$/i.test(cells.timeZone);
+    const when = (date: string, time = '') =>
+      readMoment({ date, time, inUtc }, order, timeZone);
+    const moment = when(cells.date, cells.time);
     const amount = amountIn(cells.amount);
-    if (amount === null) throw badInput('It has no amount.');
-    if (amount === 0) return null;
-    const fee = feeIn(cells.fee);
-    return {
-      row,
-      ...moment,
-      amount: GIVEN_BACK.test(cells.type) ? -Math.abs(amount) : amount,
-      reference: maskCardNumbers(cells.reference).slice(0, 100),
-      fee: fee === null ? null : Math.abs(fee),
-    };
+    if (amount === null) throw badInput(reasons.noAmount());
+    const reference = maskCardNumbers(cells.reference).slice(0, 100);
+    const refunded = isRefund || amount < 0 ? 0 : amountIn(cells.refunded);
+    const movements = [
+      {
+        row,
+        ...moment,
+        amount: isRefund ? -Math.abs(amount) : amount,
+        reference,
+        fee: amountIn(cells.fee),
+      },
+    ];
+    if (refunded) {
+      const undated = { day: moment.day, time: null };
+      movements.push({
+        row,
+        ...(cells.refundedOn ? when(cells.refundedOn) : undated),
+        amount: -Math.abs(refunded),
+        reference,
+        fee: null,
+      });
+    }
+    return movements.filter(movement => movement.amount !== 0);
   };
 }
 
+const isTotal = ({ cells }: CsvRow) => isTotalLabel(cells.find(Boolean) ?? '');
+
+/** No card number may leave in what is quoted from the file. */
+const masked = <T>(value: T): T =>
+  JSON.parse(JSON.stringify(value), (_, inner: unknown) =>
+    typeof inner === 'string' ? maskCardNumbers(inner) : inner,
+  ) as T;
+
 /** Reads a statement: what to show its owner, and the rows to keep. */
 export async function readStatement(
-  bytes: Uint8Array,
+  file: TableFile,
   options: StatementOptions,
-  pause?: () => Promise<unknown>,
 ): Promise<{ reading: StatementReading; kept: StatementRow[] }> {
   const { period } = options;
-  const table = readTable(bytes, statementFields, options);
-  if (table.rows.length > MAX_ROWS) {
-    throw tooLarge(
-      'A statement can have 50,000 rows at most. Export one month at a time.',
-    );
-  }
-  await pause?.();
-  const mapping = chooseMapping(
-    table.headings,
-    statementFields,
-    options.mapping,
-  );
-  const missing = missingColumns(mapping, statementFields);
-  const readRow = rowReader(table, mapping, options);
+  const table = await readTable(file, statementFields, options.sheet);
+  if (table.rowCount > MAX_ROWS) throw tooLarge(reasons.tooManyRows());
+  const guess = guessStatementMapping(table);
+  const mapping = withChoices(guess, table.headings, options.mapping);
+  let blocker = missingColumns(mapping, statementFields);
 
-  const movements = table.rows.filter(
-    ({ cells }) => !missing && !TOTAL_ROW.test(cells.find(Boolean) ?? ''),
-  );
-  const { records, problems } = await readRecords(
-    { ...table, rows: movements },
-    mapping,
-    readRow,
-    pause,
-  );
-  const all = records.filter(row => row !== null);
+  const { judge, words } = await wordJudge(table, mapping, options.meanings);
+  const movementsOf = await movementReader(table, mapping, options);
+  const problems = new RowList();
+  const read: StatementRow[] = [];
+  let skipped = 0;
+  await readRecords(table, mapping, problems, (cells, row) => {
+    if (blocker) return;
+    const meaning = isTotal(row) ? 'ignored' : judge(cells);
+    const movements =
+      meaning === 'ignored'
+        ? []
+        : movementsOf(cells, row.row, meaning === 'refund');
+    read.push(...movements);
+    if (movements.length === 0) skipped += 1;
+    if (words.size <= MAX_WORDS) return;
+    const column = mapping[[...words.values()].pop()?.column ?? 'status'];
+    blocker = reasons.tooManyWords({
+      heading: table.headings[column ?? -1] ?? '',
+    });
+    words.clear();
+  });
+
+  const all = withFeesAsCosts(listsArticles(table) ? joinArticles(read) : read);
   const rows = all.filter(row => row.day.startsWith(period));
+  const listed = problems.inOrder().slice(0, MAX_LISTED);
+  const [first] = listed;
+  if (rows.length === 0) {
+    blocker ??= first
+      ? csvReasons.atRow({ row: first.row, why: first.reason })
+      : reasons.noPayments({ period });
+  }
   const { from, to } = daysAround(period);
-  const columns = describeColumns(table, mapping);
-  const [first] = problems;
-  const noRows = first
-    ? `Row ${first.row}: ${first.message}`
-    : `This file has no card payment in ${formatMonth(period)}.`;
   return {
     kept: all.filter(({ day }) => day >= from && day <= to),
-    reading: {
-      columns: { ...columns, samples: columns.samples.map(maskCardNumbers) },
-      blocker: missing ?? (rows.length === 0 ? maskCardNumbers(noRows) : null),
+    reading: masked({
+      columns: describeColumns(table, mapping),
+      blocker: blocker && explain(english, blocker),
+      blockerReason: blocker,
       rowCount: rows.length,
       total: sum(rows.map(row => row.amount)),
       rows: rows.slice(0, SHOWN_ROWS),
       otherMonths: all.length - rows.length,
-      skipped: missing ? 0 : table.rows.length - all.length - problems.length,
-      problemCount: problems.length,
-      problems: problems.slice(0, MAX_LISTED).map(({ row, message }) => ({
-        row,
-        message: maskCardNumbers(message),
-      })),
-    },
+      skipped,
+      words: [...words.values()],
+      problemCount: problems.count,
+      problems: listed,
+    }),
   };
 }

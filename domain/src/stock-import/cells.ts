@@ -1,8 +1,12 @@
 import { badInput } from '../api/refusal';
-import { quoted } from '../csv/records';
+import { saysNo } from '../csv/cells';
+import { plainWords } from '../csv/mapping';
+import { quoting } from '../csv/records';
 import type { Condition } from '../items/schemas';
-import { fold, searchWords } from '../text/words';
+import { fold } from '../text/words';
 import { MONTH } from '../time/month-names';
+
+import { stockImportReasons as reasons } from './reasons';
 
 const MAX_QUANTITY = 1000;
 
@@ -19,64 +23,53 @@ const conditionWords: [Condition, RegExp][] = [
   ],
 ];
 
-const plain = (cell: string) => searchWords(cell).join(' ');
-
-export const readCondition = (cell: string): Condition | null =>
-  conditionWords.find(([, words]) => words.test(plain(cell)))?.[0] ?? null;
+export function readCondition(cell: string): Condition | null {
+  const words = plainWords(cell);
+  return conditionWords.find(([, known]) => known.test(words))?.[0] ?? null;
+}
 
 export const hasLeftStock = (status: string): boolean =>
-  /^(sold|returned|given back|donated|lost|stolen|out of stock|merged|archived|(vendu|rendu|perdu|restitue|retourne|recupere|repris|donne|vole|epuise|archive)e?s?)\b/.test(
-    plain(status),
+  /^(sold|paid|settled|returned|given back|picked up|donated|lost|stolen|written off|out of stock|merged|archived|deleted|a payer|a regler|(vendu|rendu|paye|regle|reverse|sorti|retire|perdu|restitue|retourne|recupere|repris|donne|vole|epuise|archive|supprime)e?s?)\b/.test(
+    plainWords(status),
   );
 
 export const isOnSale = (status: string): boolean =>
-  /^(|in stock|on sale|for sale|available|unsold|active|draft|en (stock|vente|rayon|boutique|depot)|a vendre|dispo(nible)?|invendue?|actif)$/.test(
-    plain(status),
-  );
-
-/** A “Sold” column holds a tick, a yes, a date or a price; anything but a no. */
-export const saysSold = (cell: string): boolean =>
-  !/^(|-|n|no|non|false|faux|n\/a|☐|[€ ]*0([.,]0+)?[€ ]*)$/i.test(cell);
-
-export const isTotalLabel = (cell: string): boolean =>
-  /^(grand |sous |sub ?)?((total|totals|totaux)\b(?! look)|(somme|sum)$)/.test(
-    plain(cell),
+  /^(|in stock|on sale|for sale|available|unsold|active|draft|unlisted|published|in store|on floor|en (stock|vente|rayon|boutique|magasin|vitrine|depot|ligne|cours)|stock|depot|a vendre|dispo(nible)?|(invendu|non vendu|depose)e?|actif)$/.test(
+    plainWords(status),
   );
 
 export function readQuantity(cell: string): number {
-  if (cell === '') return 1;
+  if (/^(|y|yes|oui|true|vrai)$/i.test(cell)) return 1;
   // Three zeros after the mark may be thousands.
-  const quantity = Number(/^\+?(-?\d+)(?:[.,]00?)?$/.exec(cell)?.[1]);
-  if (Number.isNaN(quantity)) {
-    throw badInput(`The quantity ${quoted(cell)} is not a plain whole number.`);
-  }
-  if (quantity < 1) throw badInput(`Its quantity is ${quantity}.`);
-  if (quantity > MAX_QUANTITY) {
-    throw badInput('A row can make at most 1,000 pieces.');
-  }
+  const digits = /^\+?(-?\d+)(?:[.,](?:00?|0{4,}))?$/.exec(cell)?.[1];
+  const quantity = saysNo(cell) ? 0 : Number(digits);
+  if (Number.isNaN(quantity))
+    throw badInput(reasons.notAQuantity(quoting(cell)));
+  if (quantity < 1) throw badInput(reasons.noneLeft({ quantity }));
+  if (quantity > MAX_QUANTITY) throw badInput(reasons.quantityTooHigh());
   return quantity;
 }
 
 const SIZE_AS_DATE = new RegExp(
-  `^(\\d{1,2}-${MONTH}\\.?|${MONTH}\\.?-\\d\\d|\\d{1,2}/\\d{1,2}/\\d{4})$`,
+  `^(\\d{1,2}-${MONTH}\\.?|${MONTH}\\.?-\\d\\d|\\d{1,2}/\\d{1,2}/\\d{4}|\\d{4}-\\d\\d-\\d\\d)$`,
 );
 
 /** A spreadsheet takes the size 10/12 for a day of the year. */
 export function readSize(cell: string): string {
-  if (!SIZE_AS_DATE.test(fold(cell))) return cell;
-  throw badInput(
-    `The spreadsheet turned its size into the date ${quoted(cell)}. Format that column as text, type the size again, and save.`,
-  );
+  if (cell.length < 5 || !SIZE_AS_DATE.test(fold(cell))) return cell;
+  throw badInput(reasons.sizeAsDate(quoting(cell)));
 }
 
-/** Exports keep leading zeros by writing `'0123` or `="0123"`. */
-export function readCode(cell: string): string | null {
-  if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) {
-    throw badInput(
-      `The spreadsheet shortened its code to ${quoted(
-        cell,
-      )}. Format that column as text, with the whole codes, and save again.`,
-    );
-  }
-  return cell.replace(/^'|^="|"$/g, '') || null;
+/** A till's variation is a size, more of the title, or its word for none. */
+export function withVariation(
+  title: string,
+  size: string,
+  variation: string,
+): { title: string; size: string } {
+  if (/^(|regular|standard|normal|de base|default)$/i.test(variation))
+    return { title, size };
+  const isSize = /^(t?\d[\d.,/ -]*(ans|mois)?|x*[sml]|\dx[sl]|tu)$/i;
+  return !size && isSize.test(variation)
+    ? { title, size: variation }
+    : { title: `${title}, ${variation}`, size };
 }

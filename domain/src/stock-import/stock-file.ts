@@ -1,181 +1,103 @@
 import { badInput, tooLarge } from '../api/refusal';
-import { amountReader } from '../csv/amounts';
-import { chooseMapping, missingColumns } from '../csv/mapping';
-import {
-  columnValues,
-  describeColumns,
-  quoted,
-  readRecords,
-} from '../csv/records';
-import type { CsvColumns, CsvOptions, RowProblem } from '../csv/schemas';
-import { type CsvTable, readTable } from '../csv/table';
-import { itemFields } from '../items/schemas';
-import { sum } from '../money/arithmetic';
-import { fold } from '../text/words';
+import { missingColumns, withChoices } from '../csv/mapping';
+import { describeColumns, quoting, readRecords, RowList } from '../csv/records';
+import type { CsvColumns } from '../csv/schemas';
+import { type CsvTable, readTable, type TableFile } from '../csv/table';
 
-import {
-  hasLeftStock,
-  isOnSale,
-  isTotalLabel,
-  readCode,
-  readCondition,
-  readQuantity,
-  readSize,
-  saysSold,
-} from './cells';
-import { type StockField, stockFields } from './fields';
-import { flattenShopify } from './shopify';
+import { isOnSale } from './cells';
+import { consignorFinder, type People, type Person } from './consignor-finder';
+import { guessStockMapping, stockFields } from './fields';
+import { stockImportReasons as reasons } from './reasons';
+import { pieceReader, type RowOptions, type StockRow } from './stock-row';
+import { flattenVariants } from './variants';
 
 const MAX_PIECES = 100_000;
 
-const rowFields = itemFields.pick({
-  title: true,
-  brand: true,
-  size: true,
-  condition: true,
-  purchasePrice: true,
-  salePrice: true,
-  consignorId: true,
-  code: true,
-});
-
-export interface StockRow {
-  row: number;
-  quantity: number;
-  sellerName: string;
-  fields: ReturnType<typeof rowFields.parse>;
+export interface StockOptions extends RowOptions {
+  createConsignors?: boolean;
+  isOwner: boolean;
 }
 
 export interface StockFile {
   columns: CsvColumns;
   rows: StockRow[];
+  /** Those that the file names and the shop does not have, by id. */
+  newConsignors: Map<string, Person>;
   /** Rows that make no piece, and why. */
-  problems: RowProblem[];
+  problems: RowList;
   /** What else the user should know. */
-  notes: RowProblem[];
-}
-
-type Person = { id: string; name: string; email: string };
-
-function consignorFinder(consignors: readonly Person[]) {
-  const ids = new Map<string, string[]>();
-  for (const { id, name, email } of consignors) {
-    for (const key of new Set([fold(name), fold(email)])) {
-      ids.set(key, [...(ids.get(key) ?? []), id]);
-    }
-  }
-  return (cell: string) => {
-    if (/^(|-|n\/a)$/i.test(cell)) return null;
-    const [id, second] = ids.get(fold(cell)) ?? [];
-    if (id && !second) return id;
-    throw badInput(
-      second
-        ? `Several consignors match ${quoted(cell)}. Write their e-mail instead.`
-        : `No consignor is named ${quoted(cell)}. Add them, then import again.`,
-    );
-  };
-}
-
-function checkedFields(fields: Record<string, unknown>) {
-  const { data, error } = rowFields.safeParse(fields);
-  if (data) return data;
-  const issue = error.issues[0];
-  const label = stockFields[issue?.path[0] as StockField].label;
-  throw badInput(`${label}: ${issue?.message}.`);
+  notes: RowList;
 }
 
 /** In a file without headings, a piece is taken for them. */
 const piecesAboveHeadings = (
   { above, headingRow, headings }: CsvTable,
   priceColumn: number | null,
-): RowProblem[] =>
-  [...above, { row: headingRow, cells: headings }]
-    .filter(({ cells }) =>
-      /^[€ ]*\d[\d., €]*$/.test(cells[priceColumn ?? -1] ?? ''),
-    )
-    .map(({ row }) => ({
-      row,
-      message:
-        'It has a price, but no heading row comes before it. Put the headings in the first row.',
-    }));
+) =>
+  [...above, { row: headingRow, cells: headings }].filter(({ cells }) =>
+    /^[€ ]*\d[\d., €]*$/.test(cells[priceColumn ?? -1] ?? ''),
+  );
 
 /** Reads a stock file. Only a file that is unusable as a whole throws. */
 export async function readStockFile(
-  bytes: Uint8Array,
-  consignors: readonly Person[],
-  options: CsvOptions = {},
-  pause?: () => Promise<void>,
+  file: TableFile,
+  people: People,
+  options: StockOptions,
 ): Promise<StockFile> {
-  const { table, notes } = flattenShopify(
-    readTable(bytes, stockFields, options),
+  const [problems, notes] = [new RowList(), new RowList()];
+  const { table, columnsUsed } = await flattenVariants(
+    await readTable(file, stockFields, options.sheet),
+    notes,
   );
-  const mapping = chooseMapping(table.headings, stockFields, options.mapping);
-  const columns = describeColumns(table, mapping);
+  const { headings, headingRow } = table;
+  const mapping = withChoices(
+    guessStockMapping(table),
+    headings,
+    options.mapping,
+  );
+  const columns = describeColumns(table, mapping, columnsUsed);
+  const rows: StockRow[] = [];
+  const newConsignors = new Map<string, Person>();
+  const read = { columns, rows, newConsignors, problems, notes };
   const missing = missingColumns(mapping, stockFields);
   if (missing) {
-    const problems = [{ row: table.headingRow, message: missing }];
-    return { columns, rows: [], problems, notes: [] };
+    problems.add(headingRow, missing);
+    return read;
   }
 
-  if (mapping.consignor === null && consignors.length > 0) {
-    notes.unshift({
-      row: table.headingRow,
-      message:
-        'No column is taken for the consignor, so every piece will be the shop’s own.',
-    });
-  }
+  for (const { row } of piecesAboveHeadings(table, mapping.salePrice))
+    problems.add(row, reasons.aboveHeadings());
+  const namesNobody = (mapping.consignor ?? mapping.consignorNumber) === null;
+  if (namesNobody && people.known.length > 0)
+    notes.add(headingRow, reasons.noConsignorColumn());
 
-  const findConsignor = consignorFinder(consignors);
-  const readAmount = amountReader(
-    [mapping.salePrice, mapping.purchasePrice].flatMap(column =>
-      columnValues(table, column),
-    ),
-    options.decimalMark,
-  );
-  const readRow = (cells: Record<StockField, string>, row: number) => {
-    if (isTotalLabel(cells.title))
-      throw badInput('It is a total, not a piece.');
-    if (!cells.title) throw badInput('It has no title.');
-    // “État” heads a status as often as a condition.
-    const gone = [cells.status, cells.condition].find(hasLeftStock);
-    if (gone) throw badInput(`Its status is ${quoted(gone)}.`);
-    if (saysSold(cells.sold)) {
-      throw badInput(`It is marked as sold: ${quoted(cells.sold)}.`);
-    }
-    const salePrice = readAmount(cells.salePrice);
-    if (salePrice === null) throw badInput('It has no sale price.');
-    const quantity = readQuantity(cells.quantity);
-    const fields = checkedFields({
-      title: cells.title,
-      brand: cells.brand,
-      size: readSize(cells.size),
-      condition: readCondition(cells.condition),
-      purchasePrice: readAmount(cells.purchasePrice),
-      salePrice,
-      consignorId: findConsignor(cells.consignor),
-      code: readCode(cells.code || cells.reference),
-    });
-    if (cells.condition && !fields.condition) {
-      const message = `The condition ${quoted(
-        cells.condition,
-      )} is not known, so it is left empty.`;
-      notes.push({ row, message });
-    }
-    if (!isOnSale(cells.status)) {
-      const message = `The status ${quoted(cells.status)} is not known, so the piece goes on sale.`;
-      notes.push({ row, message });
-    }
-    return { row, quantity, sellerName: cells.seller.slice(0, 120), fields };
-  };
-  const { records, problems } = await readRecords(
-    table,
-    mapping,
-    readRow,
-    pause,
-  );
-  if (sum(records.map(row => row.quantity)) > MAX_PIECES) {
-    throw tooLarge('A file can make at most 100,000 pieces. Split it in two.');
-  }
-  const above = piecesAboveHeadings(table, mapping.salePrice);
-  return { columns, rows: records, problems: [...above, ...problems], notes };
+  const readPiece = await pieceReader(table, mapping, options);
+  const findConsignor = consignorFinder(people);
+  let pieces = 0;
+  let usesNumbers = false;
+  await readRecords(table, mapping, problems, (cells, { row }) => {
+    const piece = readPiece(cells, row);
+    const name = `${cells.consignorFirstName} ${cells.consignor}`.trim();
+    const found = findConsignor(name, cells.consignorNumber);
+    if (found) {
+      const { person, isNew, byNumber } = found;
+      const isLower = (piece.commissionPct ?? 100) < person.commissionPct;
+      if (isLower && !options.isOwner)
+        throw badInput(reasons.commissionTooLow());
+      if (isNew) newConsignors.set(person.id, person);
+      if (isNew && !options.createConsignors)
+        throw badInput(reasons.unknownConsignor(quoting(person.name)));
+      usesNumbers ||= byNumber;
+      // The register's seller is the consignor, whoever else the row names.
+      Object.assign(piece, { consignorId: person.id, sellerName: '' });
+    } else piece.commissionPct = null;
+
+    if (!piece.condition && !isOnSale(cells.condition))
+      notes.add(row, reasons.unknownCondition(quoting(cells.condition)));
+    pieces += piece.quantity;
+    if (pieces > MAX_PIECES) throw tooLarge(reasons.tooManyPieces());
+    rows.push(piece);
+  });
+  if (usesNumbers) notes.add(headingRow, reasons.foundByNumber());
+  return read;
 }

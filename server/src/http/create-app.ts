@@ -5,6 +5,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 
 import type { Config } from '../config';
+import { limitLargeBodies } from '../features/files/large-bodies';
 
 import { sendError } from './errors';
 
@@ -87,6 +88,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     syncThreshold: 0,
     zlibOptions: { level: 1, chunkSize: 256 * 1024 },
   });
+  limitLargeBodies(app);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

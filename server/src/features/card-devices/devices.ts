@@ -15,6 +15,7 @@ import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import { revokeBridge, updateBridge } from '../bridge/bridges';
 import { newPairingCode } from '../bridge/pairing';
+import { keepPastFee } from '../reconciliation/fees';
 
 import { readDevice, readDevices, updateDeviceRow } from './device-rows';
 import { assertFree, assertLinkAllowed } from './payment-hook';
@@ -113,7 +114,8 @@ export async function changeDevice(
   // Owners often look their fee up after the first sales, which paid it too.
   const hasFee = (device: CardDevice) =>
     device.feePercent + device.feeFixed > 0;
-  if (!hasFee(before) && hasFee(after)) {
+  if (hasFee(before)) await keepPastFee(write, before);
+  else if (hasFee(after)) {
     await write.db
       .updateTable('cardRequests')
       .set({ feePercent: after.feePercent, feeFixed: after.feeFixed })

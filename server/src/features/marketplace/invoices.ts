@@ -1,14 +1,15 @@
 import { notFound } from '@consign/domain/api/refusal';
 import type { FileReply } from '@consign/domain/api/route';
 import { readInvoice } from '@consign/domain/marketplace/read-invoice';
+import { marketplaceReasons } from '@consign/domain/marketplace/reasons';
 import type { Order } from '@consign/domain/marketplace/schemas';
 
 import type { Context } from '../../context';
 import { type Writer, writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
+import { pdfText } from '../files/pdf-text';
 
 import { changeOrder, readOrder } from './orders';
-import { pdfText } from './pdf-text';
 
 /** Keeps an order's invoice, with what could be read from it. */
 export async function saveInvoice(
@@ -48,7 +49,7 @@ export async function readInvoiceFile(
     .where('shopId', '=', shopId)
     .where('orderId', '=', orderId)
     .executeTakeFirst();
-  if (!file) throw notFound('invoice');
+  if (!file) throw notFound(marketplaceReasons.noInvoice());
   return {
     name: `invoice-${invoice?.number ?? orderId}.pdf`,
     type: 'application/pdf',

@@ -17,6 +17,8 @@ import type { Db } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
 import type { PaymentRow } from '../sales/tables';
 
+import { type FeeFinder, usualFees } from './fees';
+
 type Shop = Pick<ShopRow, 'id' | 'timeZone'>;
 
 function markOf({
@@ -38,7 +40,9 @@ export async function entriesOfDay(
   db: Db,
   shop: Shop,
   day: string,
+  fees?: FeeFinder,
 ): Promise<CardEntry[]> {
+  const usualFee = fees ?? (await usualFees(db, shop.id));
   const rows = await db
     .selectFrom('payments as p')
     .leftJoin('cardRequests as r', join =>
@@ -66,6 +70,25 @@ export async function entriesOfDay(
       'r.feePercent',
       'r.feeFixed',
     ])
+    // “Type the amount on it instead” follows an attempt that named the device.
+    .select(eb =>
+      eb
+        .case()
+        .when('p.deviceId', 'is', null)
+        .then(
+          eb
+            .selectFrom('payments as tried')
+            .select('tried.deviceId')
+            .whereRef('tried.shopId', '=', 'p.shopId')
+            .whereRef('tried.saleId', '=', 'p.saleId')
+            .whereRef('tried.method', '=', 'p.method')
+            .where('tried.deviceId', 'is not', null)
+            .orderBy('tried.createdAt', 'desc')
+            .limit(1),
+        )
+        .end()
+        .as('triedDeviceId'),
+    )
     .select(({ fn }) => fn.coalesce('p.paidAt', 'p.createdAt').as('at'))
     .where('p.shopId', '=', shop.id)
     .where('p.day', '=', day)
@@ -79,10 +102,11 @@ export async function entriesOfDay(
     const method = cardOption.parse(row.method);
     const amount = row.kind === 'payment' ? row.amount : -row.amount;
     const paid = row.status === 'paid';
-    const fee = {
-      feePercent: row.feePercent ?? 0,
-      feeFixed: row.feeFixed ?? 0,
-    };
+    const { feePercent, feeFixed, at } = row;
+    const fee =
+      feePercent === null || feeFixed === null
+        ? usualFee({ method, at, deviceId: row.deviceId ?? row.triedDeviceId })
+        : { feePercent, feeFixed };
     return {
       id: row.id,
       saleId: row.saleId,
@@ -106,9 +130,10 @@ export async function entriesOfDays(
   shop: Shop,
   { from, to }: DayRange,
 ): Promise<CardEntry[]> {
+  const fees = await usualFees(db, shop.id);
   const days: CardEntry[][] = [];
   for (let day = from; day <= to; day = addDays(day, 1)) {
-    days.push(await entriesOfDay(db, shop, day));
+    days.push(await entriesOfDay(db, shop, day, fees));
     await otherWork();
   }
   return days.flat();

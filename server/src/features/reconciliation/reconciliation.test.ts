@@ -190,3 +190,56 @@ test.each([
     expect.stringContaining(cause),
   ]);
 });
+
+test('a status is classed once, and for that shop alone', async () => {
+  const { month, load } = await openShop();
+  const csv = (day: number) =>
+    `Date,Amount,Status\n2027-01-0${day},5,Remisé\n2027-01-0${day},7,OK`;
+  await ok(load(csv(5), '&meanings=status:remise%3Dpaid'));
+  await ok(load(csv(6)));
+  expect((await month()).comparison.total).toBe(2400);
+  expect(await ok((await openShop()).load(csv(6), '&preview=1'))).toMatchObject(
+    {
+      total: 700,
+      words: [{ word: 'Remisé', meaning: null, total: 500 }],
+    },
+  );
+});
+
+test('a payment that was not put to a device pays that device’s fee of the day', async () => {
+  const { owner, shop, month, paid } = await openShop();
+  await paid({ method: 'terminal' }, 10_000);
+  const first = await shop.addDevice({ link: 'keyed', feePercent: 1 });
+  const second = await shop.addDevice({
+    link: 'direct',
+    host: 'terminal.invalid',
+    feePercent: 3,
+  });
+  expect((await month()).fees).toBe(100);
+
+  const typed = await shop.sell(second, 10_000);
+  await shop.confirm(typed, 'cancelled');
+  const paymentId = randomUUID();
+  await ok(
+    owner.post(`/sales/${typed.saleId}/payments`, {
+      id: paymentId,
+      method: 'terminal',
+    }),
+  );
+  await shop.confirm({ ...typed, paymentId }, 'paid');
+  expect((await month()).fees).toBe(400);
+
+  const mistaken = await shop.sell({ method: 'cash' }, 10_000);
+  await ok(
+    owner.post(`/sales/${mistaken.saleId}/corrections`, {
+      paymentId: mistaken.paymentId,
+      method: 'terminal',
+    }),
+  );
+  expect((await month()).fees).toBe(500);
+
+  server.setTime('2027-01-06T09:00:00Z');
+  await ok(owner.patch(`/card-devices/${first.id}`, { feePercent: 2 }));
+  await paid({ method: 'terminal' }, 10_000);
+  expect((await month()).fees).toBe(700);
+});

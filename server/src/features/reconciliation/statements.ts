@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { badInput, notFound } from '@consign/domain/api/refusal';
 import { maskCardNumbers } from '@consign/domain/card-devices/card-numbers';
+import { reconciliationReasons as reasons } from '@consign/domain/reconciliation/reasons';
 import type { StatementRow } from '@consign/domain/reconciliation/schemas';
 
 import type { ShopWrite } from '../../db/shop-write';
@@ -55,9 +56,7 @@ export async function saveStatement(
     other.rows.length === rows.length && hashOf(other.rows) === hash;
   if (loaded.some(isSame)) return;
   if (loaded.length >= MAX_STATEMENTS) {
-    throw badInput(
-      `A month can have ${MAX_STATEMENTS} statements at most. Remove one first.`,
-    );
+    throw badInput(reasons.tooManyStatements({ most: MAX_STATEMENTS }));
   }
   await db
     .insertInto('cardStatements')
@@ -82,5 +81,5 @@ export async function deleteStatement(
     .where('shopId', '=', shopId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  if (!numDeletedRows) throw notFound('statement');
+  if (!numDeletedRows) throw notFound(reasons.statementNotFound());
 }

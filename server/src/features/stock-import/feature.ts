@@ -1,103 +1,131 @@
-import { createHash } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 import { setImmediate as otherWork } from 'node:timers/promises';
 
-import type { RouteParsed } from '@consign/domain/api/route';
+import { usualCommission } from '@consign/domain/consignors/rules';
+import { reportOn } from '@consign/domain/csv/records';
+import type { TableFile } from '@consign/domain/csv/table';
 import { newItem } from '@consign/domain/items/drafts';
 import type { Item } from '@consign/domain/items/schemas';
 import { sum } from '@consign/domain/money/arithmetic';
 import {
   importItems,
   type ImportResult,
+  MAX_ITEMS_IN_REPLY,
 } from '@consign/domain/stock-import/routes';
 import { readStockFile } from '@consign/domain/stock-import/stock-file';
+import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
-import { type ShopWrite, type Writer, writeShop } from '../../db/shop-write';
+import { batches } from '../../db/batches';
+import { findRow } from '../../db/find-row';
+import { writeShop } from '../../db/shop-write';
+import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
+import type { Call } from '../../http/api';
 import { readShop } from '../accounts/shops';
+import { addConsignors } from '../consignor-import/add-consignors';
+import { stockFileConsignorId } from '../consignor-import/ids';
+import { withTableFile } from '../files/table-file';
 import { checkItemLimit } from '../items/item-limit';
-import { saveItems } from '../items/save-items';
 import { passCodes } from '../items/skus';
 
-import { draftsOf, pagesOf, planImport, type PlannedRow } from './plan-import';
+import { pagesOf, planImport, type PlannedRow } from './plan-import';
+import { draftsOf, saveRows, tallyOf } from './save-rows';
 
-async function saveRows(
-  write: ShopWrite,
-  fileHash: string,
-  rows: PlannedRow[],
-): Promise<Item[]> {
-  const { db, shopId } = write;
-  // Another upload of this file may have taken some rows since the plan was made.
-  const claimed = await db
-    .insertInto('importedRows')
-    .values(
-      rows.map(({ source }) => ({ shopId, fileHash, fileRow: source.row })),
-    )
-    .onConflict(clash => clash.doNothing())
-    .returning('fileRow')
+async function readPeople(db: Db, shopId: string) {
+  const known = await db
+    .selectFrom('consignors')
+    .select(['id', 'name', 'number', 'email', 'commissionPct'])
+    .where('shopId', '=', shopId)
     .execute();
-  const ours = new Set(claimed.map(({ fileRow }) => fileRow));
-  const drafts = rows.filter(row => ours.has(row.source.row)).flatMap(draftsOf);
-  return saveItems(write, drafts, { createOnly: true });
+  const commissionPct = usualCommission(known);
+  const newcomer = (name: string, number: string) => ({
+    id: stockFileConsignorId(shopId, name, number),
+    name,
+    number,
+    email: '',
+    commissionPct,
+  });
+  return { known, newcomer, commissionPct };
 }
+
+/** Each sheet of a workbook is a file of its own. */
+async function hashOf(bytes: Uint8Array, sheet: number) {
+  const hash = Buffer.from(await subtle.digest('SHA-256', bytes)).toString(
+    'hex',
+  );
+  return sheet === 0 ? hash : `${hash} ${sheet}`;
+}
+
+const size = (row: PlannedRow) => row.ids.length;
 
 async function importStock(
   ctx: Context,
-  writer: Writer,
-  { body, query }: RouteParsed<typeof importItems>,
+  { session, body, query }: Call<typeof importItems>,
+  upload: TableFile,
 ): Promise<ImportResult> {
-  const { shopId } = writer;
-  const consignors = await ctx.db
-    .selectFrom('consignors')
-    .select(['id', 'name', 'email'])
-    .where('shopId', '=', shopId)
-    .execute();
-  const { rows, ...report } = await readStockFile(
-    body,
-    consignors,
-    query,
-    otherWork,
+  const { shopId } = session;
+  const shop = await readShop(ctx.db, shopId);
+  const people = await readPeople(ctx.db, shopId);
+  const file = await readStockFile(upload, people, {
+    ...query,
+    today: shopDay(ctx.now(), shop.timeZone),
+    isOwner: session.role === 'owner',
+  });
+  const fileHash = await hashOf(body, file.columns.sheet);
+  const source = { ...query, shopId, fileHash };
+  const { rows, ...plan } = await planImport(ctx.db, source, file);
+  // With the option on, nobody is added for rows that bring no piece.
+  const owners = new Set(rows.map(row => row.consignorId));
+  const newcomers = [...file.newConsignors.values()].filter(
+    ({ id }) => !query.createConsignors || owners.has(id),
   );
-  const fileHash = createHash('sha256').update(body).digest('hex');
-  const { rows: planned, ...skipped } = await planImport(
-    ctx.db,
-    { shopId, fileHash, addRepeats: query.addRepeats },
-    rows,
-  );
-  const size = (row: PlannedRow) => row.ids.length;
   if (!query.preview) {
-    const shop = await readShop(ctx.db, shopId);
-    await checkItemLimit(ctx.db, shop, ctx.now(), sum(planned.map(size)));
-    const pieces = planned.map(row => row.source.fields);
-    await writeShop(ctx, writer, async write => passCodes(write, pieces));
+    await checkItemLimit(ctx.db, shop, ctx.now(), sum(rows.map(size)));
+    for (const page of batches(rows))
+      await writeShop(ctx, session, async write => passCodes(write, page));
+    if (query.createConsignors) await addConsignors(ctx, session, newcomers);
   }
 
+  const importId = query.id ?? randomUUID();
   const facts = { shopId, sku: '', now: ctx.now().toISOString() };
-  const made = { items: [] as Item[], count: 0, total: 0 };
+  const most = Math.min(query.limit ?? Infinity, MAX_ITEMS_IN_REPLY);
+  const items: Item[] = [];
   // One transaction a page, so tills carry on. Sent again, a cut import resumes.
-  for (const page of pagesOf(planned, size)) {
-    const items = query.preview
-      ? page.flatMap(draftsOf).map(draft => newItem(draft, facts))
-      : await writeShop(ctx, writer, write => saveRows(write, fileHash, page));
-    const room = (query.limit ?? Infinity) - made.items.length;
-    made.items.push(...items.slice(0, room));
-    made.count += items.length;
-    made.total += sum(items.map(item => item.salePrice));
+  for (const page of pagesOf(rows, size, 50)) {
+    if (query.preview && items.length === most) break;
+    const made = query.preview
+      ? page
+          .flatMap(row => draftsOf(row, importId))
+          .map(draft => newItem(draft, facts))
+      : await writeShop(ctx, session, write =>
+          saveRows(write, { fileHash, importId }, page),
+        );
+    items.push(...made.slice(0, most - items.length));
     await otherWork();
   }
-  const inOrder = (name: 'problems' | 'notes') =>
-    [...report[name], ...skipped[name]].sort((a, b) => a.row - b.row);
+  const { count, total, consigned } = query.preview
+    ? tallyOf(rows)
+    : ((await findRow(ctx.db, 'stockImports', shopId, importId)) ??
+      tallyOf([]));
   return {
-    ...made,
-    ...report,
-    ...skipped,
-    problems: inOrder('problems'),
-    notes: inOrder('notes'),
+    items,
+    count,
+    total,
+    consigned,
+    ...reportOn(file),
+    ...plan,
+    newConsignors: newcomers.map(({ id, name }) => ({ id, name })),
+    usualCommission: people.commissionPct,
   };
 }
 
 export const stockImportFeature: Feature = {
   routes(api, ctx) {
-    api.handle(importItems, call => importStock(ctx, call.session, call));
+    api.handle(importItems, call =>
+      withTableFile(ctx, call.session, call, file =>
+        importStock(ctx, call, file),
+      ),
+    );
   },
 };

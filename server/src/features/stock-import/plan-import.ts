@@ -1,49 +1,76 @@
+import { hash } from 'node:crypto';
 import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { v5 as uuidFromName } from 'uuid';
 
-import type { RowProblem } from '@consign/domain/csv/schemas';
-import type { ItemDraft } from '@consign/domain/items/schemas';
-import { unknownSeller } from '@consign/domain/police-register/lines';
-import type { StockRow } from '@consign/domain/stock-import/stock-file';
+import { findLookAlikes } from '@consign/domain/stock-import/look-alikes';
+import { stockImportReasons } from '@consign/domain/stock-import/reasons';
+import {
+  type ImportResult,
+  MAX_LOOK_ALIKES,
+} from '@consign/domain/stock-import/routes';
+import type { StockFile } from '@consign/domain/stock-import/stock-file';
+import type { StockRow } from '@consign/domain/stock-import/stock-row';
 import { fold } from '@consign/domain/text/words';
 
 import { batches } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { takenSkus } from '../items/skus';
 
-import { findLookAlikes, lookOf, sinceGone, stillHere } from './look-alikes';
+import { mayBe, readKnownPieces } from './known-pieces';
 
 /** A row, and the ids of the pieces that it is to make. */
-export interface PlannedRow {
-  source: StockRow;
+export interface PlannedRow extends StockRow {
   ids: string[];
 }
 
-export function draftsOf({ source, ids }: PlannedRow): ItemDraft[] {
-  const entry = { seller: { ...unknownSeller, name: source.sellerName } };
-  return ids.map(id => ({ id, entry, ...source.fields }));
-}
-
-export interface ImportPlan {
+export interface ImportPlan extends Pick<
+  ImportResult,
+  | 'alreadyImported'
+  | 'repeatedRows'
+  | 'unchangedRows'
+  | 'lookAlikes'
+  | 'lookAlikeCount'
+> {
   rows: PlannedRow[];
-  alreadyImported: number;
-  repeatedRows: number[];
-  problems: RowProblem[];
-  notes: RowProblem[];
 }
 
 export interface ImportSource {
   shopId: string;
   fileHash: string;
   addRepeats: boolean;
+  addRows: string;
 }
 
-/** With a code, a piece stays the same piece when its price changes. */
-function identity({ fields }: StockRow): string {
-  const { code, title, size } = fields;
-  return fold(JSON.stringify(code ? { code, title, size } : fields));
+/** With a code, a piece stays the same piece when its price changes. Stored ids depend on this form. */
+function identity(row: StockRow): string {
+  const {
+    title,
+    brand,
+    size,
+    condition,
+    purchasePrice,
+    salePrice,
+    consignorId,
+    code,
+  } = row;
+  const said = code
+    ? { code, title, size, consignorId: consignorId ?? undefined }
+    : {
+        title,
+        brand,
+        size,
+        condition,
+        purchasePrice,
+        salePrice,
+        consignorId,
+        code,
+      };
+  return fold(JSON.stringify(said));
 }
+
+/** Joined from many parts, an id holds ten times its size until it is copied. */
+const compact = (id: string) => Buffer.from(id, 'latin1').toString('latin1');
 
 /**
  * A piece's id comes from what its row says and how many like it came before.
@@ -53,14 +80,13 @@ function idMaker({ shopId, fileHash, addRepeats }: ImportSource) {
   const seen = new Map<string, number>();
   return (row: StockRow): string[] => {
     const key = identity(row);
-    const before = seen.get(key) ?? 0;
-    seen.set(key, before + row.quantity);
-    return Array.from({ length: row.quantity }, (_, index) =>
-      uuidFromName(
-        Buffer.from(`${addRepeats ? fileHash : ''} ${before + index} ${key}`),
-        shopId,
-      ),
-    );
+    const digest = hash('sha1', key, 'base64');
+    const before = seen.get(digest) ?? 0;
+    seen.set(digest, before + row.quantity);
+    return Array.from({ length: row.quantity }, (_, index) => {
+      const name = `${addRepeats ? fileHash : ''} ${before + index} ${key}`;
+      return compact(uuidFromName(Buffer.from(name), shopId));
+    });
   };
 }
 
@@ -113,79 +139,85 @@ async function importedRows(
   return new Set(imported.map(({ fileRow }) => fileRow));
 }
 
-/** Every piece is unique, so a row that was only repriced must not make a second one. */
-async function withoutLookAlikes(
+/** Every piece is unique, so a row that may be a known one waits for its owner's word. */
+async function holdLookAlikes(
   db: Db,
-  shopId: string,
+  { shopId, addRows }: ImportSource,
+  { rows, problems }: StockFile,
   plan: ImportPlan,
   listedIds: ReadonlySet<string>,
-): Promise<ImportPlan> {
-  const found = await findLookAlikes(db, shopId, listedIds);
-  if (found.size === 0) return plan;
-  const { problems, notes } = plan;
+): Promise<void> {
+  const found = await findLookAlikes(
+    plan.rows,
+    await readKnownPieces(db, shopId, listedIds),
+    {
+      wanted: row => row.ids.length,
+      certain: rows.length - plan.rows.length,
+      pause: otherWork,
+    },
+  );
+  const chosen = new Set(addRows.split(',').map(Number));
   const repeated = new Set(plan.repeatedRows);
-  const rows: PlannedRow[] = [];
   for (const page of batches(plan.rows)) {
-    for (const { source, ids } of page) {
-      const { row } = source;
-      const alike = found.get(lookOf(source.fields));
-      const here = alike?.here.splice(-ids.length) ?? [];
-      if (here[0]) {
-        problems.push({ row, message: stillHere(here[0]) });
-        repeated.add(row);
-      }
-      if (here.length === ids.length) continue;
-      const gone = alike?.gone.pop();
-      if (gone) notes.push({ row, message: sinceGone(gone) });
-      rows.push({ source, ids: ids.slice(here.length) });
+    for (const planned of page) {
+      const pieces = found.get(planned);
+      if (!pieces?.[0]) continue;
+      const { row, title, salePrice } = planned;
+      const reason = mayBe(pieces[0]);
+      if (plan.lookAlikes.length < MAX_LOOK_ALIKES)
+        plan.lookAlikes.push({ row, title, salePrice, reason });
+      if (addRows === 'all' || chosen.has(row)) continue;
+      problems.add(row, reason);
+      repeated.add(row);
+      planned.ids = planned.ids.slice(pieces.length);
     }
     await otherWork();
   }
-  return { ...plan, rows, repeatedRows: [...repeated].sort((a, b) => a - b) };
+  plan.lookAlikeCount = found.size;
+  plan.repeatedRows = [...repeated].sort((a, b) => a - b);
+  plan.rows = plan.rows.filter(row => row.ids.length > 0);
 }
 
-/** Works out which pieces of a file are new to the shop. */
+/** Works out which pieces of a file are new to the shop, and adds to its problems. */
 export async function planImport(
   db: Db,
   source: ImportSource,
-  rows: readonly StockRow[],
+  file: StockFile,
 ): Promise<ImportPlan> {
   const { shopId, addRepeats } = source;
   const plan: ImportPlan = {
     rows: [],
     alreadyImported: 0,
     repeatedRows: [],
-    problems: [],
-    notes: [],
+    unchangedRows: 0,
+    lookAlikes: [],
+    lookAlikeCount: 0,
   };
   const idsOf = idMaker(source);
   const listedIds = new Set<string>();
-  for (const page of pagesOf(rows, row => row.quantity)) {
-    const planned = page.map(row => ({ source: row, ids: idsOf(row) }));
+  for (const page of pagesOf(file.rows, row => row.quantity)) {
+    const planned = page.map(row => Object.assign(row, { ids: idsOf(row) }));
     const known = await knownIds(db, shopId, planned);
     for (const id of known) listedIds.add(id);
-    const codes = page.flatMap(row => row.fields.code ?? []);
+    const codes = page.flatMap(row => row.code ?? []);
     const skus = await takenSkus({ db, shopId }, codes);
     const done = await importedRows(db, source, page);
     for (const each of planned) {
-      const { row, fields } = each.source;
-      if (done.has(row)) {
-        plan.alreadyImported += each.ids.length;
-        continue;
-      }
+      const { row, code, quantity } = each;
+      each.ids = each.ids.filter(id => !known.has(id));
+      if (done.has(row)) plan.alreadyImported += quantity;
       // As in a list that this shop exported: the piece would be there twice.
-      const { code } = fields;
-      if (code && skus.has(code)) {
-        const message = `The shop already has a piece with the SKU ${code}.`;
-        plan.problems.push({ row, message });
-        continue;
+      else if (code && skus.has(code))
+        file.problems.add(row, stockImportReasons.skuTaken({ sku: code }));
+      else {
+        if (each.ids.length < quantity) plan.repeatedRows.push(row);
+        if (each.ids.length > 0) plan.rows.push(each);
       }
-      const fresh = each.ids.filter(id => !known.has(id));
-      if (fresh.length < each.ids.length) plan.repeatedRows.push(row);
-      if (fresh.length > 0) plan.rows.push({ ...each, ids: fresh });
     }
     await otherWork();
   }
-  if (addRepeats || plan.rows.length === 0) return plan;
-  return withoutLookAlikes(db, shopId, plan, listedIds);
+  plan.unchangedRows = plan.repeatedRows.length;
+  if (!addRepeats && plan.rows.length > 0)
+    await holdLookAlikes(db, source, file, plan, listedIds);
+  return plan;
 }

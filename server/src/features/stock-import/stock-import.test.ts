@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { ok, testServer } from '../../../test/test-server';
@@ -94,7 +96,7 @@ it('makes no second piece of a row that was repriced or mended, and says why', a
       repeatedRows: [2, 3, 4, 5],
     });
     expect(result.problems[0].message).toContain(
-      `piece ${coat.sku} from an earlier file, in stock at €50.00`,
+      `piece ${coat.sku}, “Coat”, which is in stock at €50.00`,
     );
   }
   expect((await ok(upload(owner, `${changed}\n`))).count).toBe(0);
@@ -104,18 +106,94 @@ it('makes no second piece of a row that was repriced or mended, and says why', a
   expect(await stock(owner)).toHaveLength(7);
 });
 
-it('adds a look-alike beside its listed twin, a piece entered by hand, or one that has sold', async () => {
+it('adds a look-alike beside its listed twin or a piece entered by hand, and asks about a sold one', async () => {
   const owner = await server.newShop();
   const till = tillOf(owner);
   await till.stock({ title: 'Hat', salePrice: 900 });
   const [, sold] = (await ok(upload(owner, 'Title,Price\nCoat,50\nTee,5')))
     .items;
   await till.sell([sold]);
-  expect(
-    await ok(upload(owner, 'Title,Price\nCoat,50\nCoat,70\nHat,8\nTee,4')),
-  ).toMatchObject({
-    count: 3,
-    problems: [],
-    notes: [{ row: 5, message: expect.stringContaining(sold.sku) }],
+  const later = 'Title,Price\nCoat,50\nCoat,70\nHat,8\nTee,4';
+  expect(await ok(upload(owner, later))).toMatchObject({
+    count: 2,
+    lookAlikes: [{ row: 5 }],
+    problems: [{ row: 5, message: expect.stringContaining(sold.sku) }],
   });
+  expect((await ok(upload(owner, later, 'addRows=5'))).items).toMatchObject([
+    { title: 'Tee' },
+  ]);
+});
+
+const deposit = (heading, ...lines) =>
+  [`Article;Taille;Prix;${heading}`, ...lines].join('\n');
+
+it.each([
+  ['a title', deposit('Qui', 'Trench beige;38;90;Anne', 'Robe;36;45;Anne')],
+  [
+    'a whole title',
+    deposit('Qui', 'Imperméable;38;90;Anne', 'Robe;36;45;Anne'),
+  ],
+  [
+    'a title and its price',
+    deposit('Qui', 'Trenhc;38;80;Anne', 'Robe;36;45;Anne'),
+  ],
+  ['a size', deposit('Qui', 'Trench;40;90;Anne')],
+  [
+    'the consignor’s heading',
+    deposit('Déposant', 'Trench;38;90;Anne', 'Robe;36;45;Anne'),
+  ],
+])('mending %s doubles nothing', async (_, mended) => {
+  const owner = await server.newShop();
+  await ok(
+    upload(owner, deposit('Qui', 'Trench;38;90;Anne', 'Robe;36;45;Anne')),
+  );
+  const result = await ok(upload(owner, mended, 'createConsignors=1'));
+  expect([result.count, result.lookAlikes[0].row]).toEqual([0, 2]);
+  expect((await ok(owner.get('/consignors'))).consignors).toEqual([]);
+});
+
+it('adds a new delivery, and each consignor’s own “Réf 1”', async () => {
+  const owner = await server.newShop();
+  for (const line of [
+    '1;Robe;20;Anne',
+    '1;Jupe;20;Béa',
+    '1;Robe;25;Chloé',
+    '2;Sac;20;Anne',
+  ]) {
+    const text = `Réf;Article;Prix;Déposant\n${line}`;
+    expect((await ok(upload(owner, text, 'createConsignors=1'))).count).toBe(1);
+  }
+});
+
+it('keeps a piece’s date, commission and label, and sells it at that commission', async () => {
+  const owner = await server.newShop();
+  const text =
+    'Réf;Article;Prix;Déposant;Vendeur;Date de dépôt;Commission\nA1;Robe;100;Anne;Léa;03/10/2025;25%\n;Sac;100;Anne;;;';
+  await ok(upload(owner, text, 'createConsignors=1&preview=1'));
+  expect((await ok(owner.get('/consignors'))).consignors).toEqual([]);
+  const { items } = await ok(upload(owner, text, 'createConsignors=1'));
+  expect(items).toMatchObject([
+    { depositedOn: '2025-10-03', commissionPct: 25, labelPrintedPrice: 10_000 },
+    { depositedOn: null, commissionPct: null, labelPrintedPrice: null },
+  ]);
+  const [line] = (await ok(owner.get('/register-lines'))).registerLines;
+  expect(line.seller.name).toBe('Anne');
+  const sale = await tillOf(owner).sell(items);
+  expect(sale.lines.map(({ commission }) => commission)).toEqual([2500, 4000]);
+});
+
+it('counts every attempt of an import that is sent again under its id', async () => {
+  const owner = await server.newShop();
+  const id = randomUUID();
+  await ok(upload(owner, file, `id=${id}`));
+  expect(await ok(upload(owner, file, `id=${id}`))).toMatchObject({
+    count: 4,
+    total: 6500,
+  });
+  expect((await stock(owner)).map(item => item.importId)).toEqual([
+    id,
+    id,
+    id,
+    id,
+  ]);
 });

@@ -68,7 +68,14 @@ export function ConsignorsScreen({
   return (
     <Screen
       scroll={false}
-      actions={[{ icon: 'add', label: i18n.t('New consignor'), onPress: add }]}
+      actions={[
+        {
+          icon: 'import',
+          label: i18n.t('Import consignors'),
+          onPress: () => go('ImportConsignors'),
+        },
+        { icon: 'add', label: i18n.t('New consignor'), onPress: add },
+      ]}
       top={
         hasAny && (
           <>

@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import { type JSX, useMemo, useState } from 'react';
 
 import { itemFacts } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
@@ -22,17 +22,21 @@ import type { ScreenProps } from '@app/navigation/params';
 
 import { FormatRows } from '../components/FormatRows';
 import { usePrintLabels } from '../hooks/usePrintLabels';
-import { type LabelList, labelList, labelLists } from '../label-lists';
+import { type LabelList, labelList, labelListsOf } from '../label-lists';
 
 /** A whole number of sheets of either size. */
 const MOST_AT_ONCE = 600;
 
-const emptyMessage = (list: LabelList) =>
-  list === 'changed'
+const emptyMessage = (list: LabelList, importId?: string) =>
+  importId
     ? i18n.t(
-        'Nothing to reprint. A piece shows here when its price or size differs from its label.',
+        'No piece of this import needs a label. Those with a code already have one.',
       )
-    : i18n.t('Every piece in stock has a label.');
+    : list === 'changed'
+      ? i18n.t(
+          'Nothing to reprint. A piece shows here when its price or size differs from its label.',
+        )
+      : i18n.t('Every piece in stock has a label.');
 
 function printLabel(list: LabelList, count: number, isPart: boolean) {
   if (isPart) {
@@ -55,16 +59,20 @@ export function LabelsScreen({
   navigation,
 }: ScreenProps<'Labels'>): JSX.Element {
   const printing = usePrintLabels();
+  const importId = route.params?.importId;
+  const labelLists = useMemo(() => labelListsOf(importId), [importId]);
   const chosen = labelList.safeParse(route.params?.list).data;
   const setChosen = (list: LabelList) => navigation.setParams({ list });
   const [busy, setBusy] = useState(false);
-  const counts = useLocalQuery(['label-counts'], async db => ({
+  const counts = useLocalQuery(['label-counts', importId], async db => ({
     changed: await countRecords(db, labelLists.changed),
     unprinted: await countRecords(db, labelLists.unprinted),
   })).data ?? { changed: 0, unprinted: 0 };
   const list =
     chosen ??
-    (counts.changed === 0 && counts.unprinted > 0 ? 'unprinted' : 'changed');
+    (importId || (counts.changed === 0 && counts.unprinted > 0)
+      ? 'unprinted'
+      : 'changed');
   const count = Math.min(counts[list], MOST_AT_ONCE);
 
   async function print() {
@@ -121,7 +129,7 @@ export function LabelsScreen({
             <FormatRows printing={printing} />
           </Group>
         }
-        empty={{ icon: 'label', message: emptyMessage(list) }}
+        empty={{ icon: 'label', message: emptyMessage(list, importId) }}
         renderRecord={item => (
           <ItemRow
             title={item.title}

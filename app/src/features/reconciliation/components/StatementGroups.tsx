@@ -1,14 +1,11 @@
 import { type JSX, useState } from 'react';
 
-import type { FileReply } from '@consign/domain/api/route';
-import { formatMoney } from '@consign/domain/money/format';
 import { removeStatement } from '@consign/domain/reconciliation/routes';
 import {
   type Comparison,
   MAX_LISTED,
   type Reconciliation,
 } from '@consign/domain/reconciliation/schemas';
-import { counted } from '@consign/domain/text/words';
 
 import { useApiMutation } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
@@ -17,16 +14,26 @@ import { confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
-import { pickFile } from '@app/device/files';
+import {
+  type PickedFile,
+  pickTableFile,
+} from '@app/features/files/pick-table-file';
+import { i18n } from '@app/language/i18n';
+
+import { rowCount } from '../wording';
 
 import { EntryRow } from './EntryRow';
 import { StatementLine } from './StatementLine';
 import { StatementPopup } from './StatementPopup';
 
-const withCount = (caption: string, count: number) =>
+const withCount = (list: string, count: number) =>
   count > MAX_LISTED
-    ? `${caption}: the first ${MAX_LISTED} of ${count}`
-    : `${caption}: ${count}`;
+    ? i18n.t('{list}: the first {shown} of {count}', {
+        list,
+        shown: MAX_LISTED,
+        count,
+      })
+    : i18n.t('{list}: {count}', { list, count });
 
 function Differences({ comparison }: { comparison: Comparison }): JSX.Element {
   const { onlyInTill, onlyInTillCount, onlyInStatement, onlyInStatementCount } =
@@ -36,7 +43,7 @@ function Differences({ comparison }: { comparison: Comparison }): JSX.Element {
       <Banner
         tone="success"
         icon="done"
-        message="Every payment matches your statements."
+        message={i18n.t('Every payment matches your statements.')}
       />
     );
   }
@@ -44,8 +51,13 @@ function Differences({ comparison }: { comparison: Comparison }): JSX.Element {
     <>
       {onlyInStatementCount > 0 && (
         <Group
-          caption={withCount('Only on a statement', onlyInStatementCount)}
-          footer="The provider moved this money, but the till has no such payment. Look for a mistyped amount, a card charged twice or a sale that was not rung up."
+          caption={withCount(
+            i18n.t('Only on a statement'),
+            onlyInStatementCount,
+          )}
+          footer={i18n.t(
+            'The provider moved this money, but the till has no such payment. Look for a mistyped amount, a card charged twice or a sale that was not rung up.',
+          )}
         >
           {onlyInStatement.map((row, index) => (
             <StatementLine key={index} row={row} />
@@ -54,8 +66,10 @@ function Differences({ comparison }: { comparison: Comparison }): JSX.Element {
       )}
       {onlyInTillCount > 0 && (
         <Group
-          caption={withCount('Only in the till', onlyInTillCount)}
-          footer="No statement shows these. If you have another provider, load its statement too."
+          caption={withCount(i18n.t('Only in the till'), onlyInTillCount)}
+          footer={i18n.t(
+            'No statement shows these. If you have another provider, load its statement too.',
+          )}
         >
           {onlyInTill.map(entry => (
             <EntryRow key={entry.id} entry={entry} />
@@ -72,14 +86,14 @@ export function StatementGroups({
   month: Reconciliation;
 }): JSX.Element {
   const { period, statements, comparison } = month;
-  const [file, setFile] = useState<FileReply | null>(null);
+  const [file, setFile] = useState<PickedFile | null>(null);
   const remove = useApiMutation(removeStatement);
 
   async function askToRemove({ id, name }: { id: string; name: string }) {
     const sure = await confirm({
-      title: `Remove ${name}?`,
-      message: 'Your sales do not change, and you can load it again.',
-      confirmLabel: 'Remove',
+      title: i18n.t('Remove {name}?', { name }),
+      message: i18n.t('Your sales do not change, and you can load it again.'),
+      confirmLabel: i18n.t('Remove'),
       destructive: true,
     });
     if (sure) remove.mutate({ params: { id } }, { onError: toastError });
@@ -88,23 +102,25 @@ export function StatementGroups({
   return (
     <>
       <Group
-        caption="Your provider’s statement"
+        caption={i18n.t('Your provider’s statement')}
         footer={
           comparison
             ? undefined
-            : 'Download the month’s transactions from your provider as a CSV file. Each row is checked against the till.'
+            : i18n.t(
+                'Download the month’s transactions from your provider as a spreadsheet or a CSV file. Each row is checked against the till.',
+              )
         }
       >
         {statements.map(statement => (
           <Row
             key={statement.id}
             label={statement.name}
-            detail={counted(statement.rows, 'row')}
+            detail={rowCount(statement.rows)}
             trailing={
               <IconButton
                 icon="delete"
                 color="danger"
-                label={`Remove ${statement.name}`}
+                label={i18n.t('Remove {name}', { name: statement.name })}
                 onPress={() => askToRemove(statement)}
               />
             }
@@ -112,30 +128,36 @@ export function StatementGroups({
         ))}
         {comparison && (
           <>
-            <Row label="Matched" value={counted(comparison.matched, 'row')} />
             <Row
-              label="Gross less refunds"
-              detail={`The till has ${formatMoney(month.gross - month.refunds)}`}
-              value={formatMoney(comparison.total)}
+              label={i18n.t('Matched')}
+              value={rowCount(comparison.matched)}
+            />
+            <Row
+              label={i18n.t('Gross less refunds')}
+              detail={i18n.t('The till has {amount}', {
+                amount: i18n.money(month.gross - month.refunds),
+              })}
+              value={i18n.money(comparison.total)}
             />
             {comparison.fees !== null && (
               <Row
-                label="Fees charged"
-                detail={`The till expects ${formatMoney(month.fees)}`}
-                value={formatMoney(comparison.fees)}
+                label={i18n.t('Fees charged')}
+                detail={i18n.t('The till expects {amount}', {
+                  amount: i18n.money(month.fees),
+                })}
+                value={i18n.money(comparison.fees)}
               />
             )}
           </>
         )}
         <Row
-          label={comparison ? 'Load another statement' : 'Load a statement'}
-          tone="tint"
-          onPress={() =>
-            pickFile({ types: ['text/csv', 'text/plain'] }).then(
-              setFile,
-              toastError,
-            )
+          label={
+            comparison
+              ? i18n.t('Load another statement')
+              : i18n.t('Load a statement')
           }
+          tone="tint"
+          onPress={async () => setFile(await pickTableFile())}
         />
       </Group>
       {comparison && <Differences comparison={comparison} />}

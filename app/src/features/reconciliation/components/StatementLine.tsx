@@ -1,10 +1,10 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import type { StatementRow } from '@consign/domain/reconciliation/schemas';
 import { facts } from '@consign/domain/text/facts';
 
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 import { whenOf } from '../wording';
 
@@ -12,8 +12,8 @@ export function StatementLine({ row }: { row: StatementRow }): JSX.Element {
   return (
     <Row
       label={whenOf(row)}
-      detail={facts(`Row ${row.row}`, row.reference)}
-      value={formatMoney(row.amount)}
+      detail={facts(i18n.t('Row {row}', { row: row.row }), row.reference)}
+      value={i18n.money(row.amount)}
       valueTone="text"
     />
   );

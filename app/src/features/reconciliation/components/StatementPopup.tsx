@@ -1,37 +1,37 @@
 import { type JSX, useState } from 'react';
 
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-
-import type { FileReply } from '@consign/domain/api/route';
+import { badInput } from '@consign/domain/api/refusal';
 import type { CsvOptions } from '@consign/domain/csv/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import { explain } from '@consign/domain/language/reason';
+import { reconciliationReasons } from '@consign/domain/reconciliation/reasons';
 import { loadStatement } from '@consign/domain/reconciliation/routes';
 import type {
-  DateOrder,
+  Meaning,
+  Meanings,
   StatementReading,
 } from '@consign/domain/reconciliation/schemas';
 import { statementFields } from '@consign/domain/reconciliation/statement-fields';
-import { counted } from '@consign/domain/text/words';
-import { formatMonth } from '@consign/domain/time/format';
 
 import { call } from '@app/api/client';
 import { useApiMutation } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
 import { Group } from '@app/components/Group/Group';
-import { Loaded } from '@app/components/Loaded/Loaded';
 import { Popup } from '@app/components/Modal/Popup';
 import { optionsOf } from '@app/components/Picker/option';
 import { PickerRow } from '@app/components/Picker/PickerRow';
 import { Row } from '@app/components/Row/Row';
-import { ColumnMapping } from '@app/features/stock-import/components/ColumnMapping';
-import { RowProblems } from '@app/features/stock-import/components/RowProblems';
+import { FilePreview } from '@app/features/files/components/FilePreview';
+import { RowProblems } from '@app/features/files/components/RowProblems';
+import { useFilePreview } from '@app/features/files/hooks/useFilePreview';
+import {
+  type PickedFile,
+  SLOW_CALL,
+} from '@app/features/files/pick-table-file';
+import { i18n } from '@app/language/i18n';
+
+import { rowCount } from '../wording';
 
 import { StatementLine } from './StatementLine';
-
-const dateOrders = optionsOf<DateOrder>({
-  'day-first': 'Day first: 31/01',
-  'month-first': 'Month first: 01/31',
-});
 
 function Reading({
   reading,
@@ -39,46 +39,87 @@ function Reading({
 }: {
   reading: StatementReading;
   period: string;
-}): JSX.Element {
-  const {
-    blocker,
-    rowCount,
-    total,
-    rows,
-    otherMonths,
-    skipped,
-    problemCount,
-    problems,
-  } = reading;
-  if (blocker) return <Banner tone="danger" message={blocker} />;
+}) {
+  const { blockerReason, total, rows, otherMonths, skipped } = reading;
+  if (blockerReason)
+    return <Banner tone="danger" message={explain(i18n, blockerReason)} />;
   return (
     <>
-      <Group caption={formatMonth(period)}>
-        <Row bold label={counted(rowCount, 'row')} value={formatMoney(total)} />
-        {rows.slice(0, 3).map(row => (
-          <StatementLine key={row.row} row={row} />
+      <Group caption={i18n.month(period)}>
+        <Row
+          bold
+          label={rowCount(reading.rowCount)}
+          value={i18n.money(total)}
+        />
+        {rows.slice(0, 3).map((row, index) => (
+          <StatementLine key={index} row={row} />
         ))}
         {otherMonths > 0 && (
-          <Row label="Left out: other months" value={String(otherMonths)} />
+          <Row
+            label={i18n.t('Left out: other months')}
+            value={i18n.number(otherMonths)}
+          />
         )}
         {skipped > 0 && (
           <Row
-            label="Left out: not card payments"
-            detail="Failed payments, cash, payouts and totals"
-            value={String(skipped)}
+            label={i18n.t('Left out: not card payments')}
+            detail={i18n.t('Failed payments, cash, payouts and totals')}
+            value={i18n.number(skipped)}
           />
         )}
       </Group>
       <RowProblems
-        caption={`${counted(problemCount, 'row')} that cannot be read`}
-        problems={problems}
+        caption={i18n.t(
+          '{count, plural, one {# row that cannot be read} other {# rows that cannot be read}}',
+          { count: reading.problemCount },
+        )}
+        problems={reading.problems}
       />
     </>
   );
 }
 
+interface WordsProps extends Pick<StatementReading, 'words'> {
+  onClass: (key: string, meaning: Meaning) => void;
+}
+
+function Words({ words, onClass }: WordsProps) {
+  if (words.length === 0) return null;
+  const options = optionsOf<Meaning>({
+    paid: i18n.t('Card payment'),
+    refund: i18n.t('Card refund'),
+    ignored: i18n.t('Not counted'),
+  });
+  return (
+    <Group
+      caption={i18n.t('Other statuses')}
+      footer={i18n.t(
+        'A row counts only when it is known to be paid. What you choose here is kept for your next statements.',
+      )}
+    >
+      {words.map(({ key, word, rows, total, meaning }) => (
+        <PickerRow
+          key={key}
+          label={i18n.t(
+            '{word}: {count, plural, one {# row} other {# rows}}, {total}',
+            {
+              word: word || i18n.t('No status'),
+              count: rows,
+              total: i18n.money(total),
+            },
+          )}
+          options={options}
+          value={meaning}
+          error={meaning ? undefined : i18n.t('Say whether this money came')}
+          onChange={chosen => chosen && onClass(key, chosen)}
+        />
+      ))}
+    </Group>
+  );
+}
+
 interface Props {
-  file: FileReply;
+  file: PickedFile;
   period: string;
   onClose: () => void;
 }
@@ -86,56 +127,58 @@ interface Props {
 /** Shows how a statement is read, lets the owner correct that, and loads it. */
 export function StatementPopup({ file, period, onClose }: Props): JSX.Element {
   const [options, setOptions] = useState<CsvOptions>({});
-  const [dateOrder, setDateOrder] = useState<DateOrder | null>(null);
+  const [meanings, setMeanings] = useState<Meanings>({});
   const query = {
     ...options,
     period,
-    dateOrder: dateOrder ?? undefined,
     name: file.name.slice(0, 200),
+    meanings: Object.entries(meanings)
+      .map(pair => pair.join('='))
+      .join(),
   };
-  const preview = useQuery({
-    queryKey: ['card-statement', query],
-    queryFn: () =>
-      call(loadStatement, {
-        query: { ...query, preview: '1' },
-        body: file.bytes,
-      }),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
+  const body = file.bytes;
+  const preview = useFilePreview(file, query, () =>
+    call(loadStatement, { query: { ...query, preview: '1' }, body }, SLOW_CALL),
+  );
+  const load = useApiMutation(loadStatement, {
+    ...SLOW_CALL,
+    onSavedLate: onClose,
   });
-  const load = useApiMutation(loadStatement);
 
   async function save() {
-    await load.mutateAsync({ query, body: file.bytes });
+    const words = (preview.data ?? (await preview.refetch()).data)?.words;
+    const open = words?.find(({ key, meaning }) => !(meanings[key] ?? meaning));
+    if (open) throw badInput(reconciliationReasons.wordNotClassed());
+    await load.mutateAsync({ query, body });
     onClose();
   }
 
   return (
     <Popup
       compact={false}
-      title="Load a statement"
-      saveLabel="Load"
+      title={i18n.t('Load a statement')}
+      saveLabel={i18n.t('Load')}
       onSave={save}
       onClose={onClose}
     >
-      <Loaded query={preview}>
-        {reading => <Reading reading={reading} period={period} />}
-      </Loaded>
-      <ColumnMapping
+      <FilePreview
+        preview={preview}
         fields={statementFields}
-        columns={preview.data?.columns}
         options={options}
         onChange={setOptions}
-      />
-      <Group>
-        <PickerRow
-          label="Order of dates"
-          options={dateOrders}
-          noneLabel="As the file shows"
-          value={dateOrder}
-          onChange={setDateOrder}
-        />
-      </Group>
+      >
+        {reading => (
+          <>
+            <Reading reading={reading} period={period} />
+            <Words
+              words={reading.words}
+              onClass={(key, meaning) =>
+                setMeanings({ ...meanings, [key]: meaning })
+              }
+            />
+          </>
+        )}
+      </FilePreview>
     </Popup>
   );
 }

@@ -1,11 +1,8 @@
 import type { JSX } from 'react';
 
 import { month as monthSchema } from '@consign/domain/api/fields';
-import { formatMoney } from '@consign/domain/money/format';
 import { getReconciliation } from '@consign/domain/reconciliation/routes';
 import type { Reconciliation } from '@consign/domain/reconciliation/schemas';
-import { counted } from '@consign/domain/text/words';
-import { formatDay, formatMonth } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi } from '@app/api/hooks';
@@ -16,12 +13,13 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { PeriodStepper } from '@app/features/accounting/components/PeriodStepper';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { EntryRow } from '../components/EntryRow';
 import { StatementGroups } from '../components/StatementGroups';
-import { breakdown } from '../wording';
+import { breakdown, sourceName } from '../wording';
 
 function Totals({ month }: { month: Reconciliation }): JSX.Element {
   const { period, days, payments, gross, refunds, fees, net } = month;
@@ -30,22 +28,32 @@ function Totals({ month }: { month: Reconciliation }): JSX.Element {
       <Group>
         <Notice
           icon="card"
-          title={`No card payments in ${formatMonth(period)}`}
-          message="Payments by tap to pay, terminal and reader add up here."
+          title={i18n.t('No card payments in {month}', {
+            month: i18n.month(period),
+          })}
+          message={i18n.t(
+            'Payments by tap to pay, terminal and reader add up here.',
+          )}
         />
       </Group>
     );
   }
   return (
-    <Group footer="Net is what should reach your bank. Fees come from the rates that you entered in Card devices.">
+    <Group
+      footer={i18n.t(
+        'Net is what should reach your bank. Fees come from the rates that you entered in Card devices.',
+      )}
+    >
       <Row
-        label="Gross"
-        detail={counted(payments, 'payment')}
-        value={formatMoney(gross)}
+        label={i18n.t('Gross')}
+        detail={i18n.t('{count, plural, one {# payment} other {# payments}}', {
+          count: payments,
+        })}
+        value={i18n.money(gross)}
       />
-      <Row label="Refunds" value={formatMoney(-refunds)} />
-      <Row label="Fees" value={formatMoney(-fees)} />
-      <Row bold label="Net" value={formatMoney(net)} />
+      <Row label={i18n.t('Refunds')} value={i18n.money(-refunds)} />
+      <Row label={i18n.t('Fees')} value={i18n.money(-fees)} />
+      <Row bold label={i18n.t('Net')} value={i18n.money(net)} />
     </Group>
   );
 }
@@ -59,26 +67,28 @@ function Breakdowns({
   return (
     <>
       <Group
-        caption="Net by device"
-        footer="“Confirmed by hand” rests on a cashier’s tap, and “unverified” on a payment app’s word. Only a statement proves them."
+        caption={i18n.t('Net by device')}
+        footer={i18n.t(
+          '“Confirmed by hand” rests on a cashier’s tap, and “unverified” on a payment app’s word. Only a statement proves them.',
+        )}
       >
         {devices.map(device => (
           <Row
             key={device.deviceId ?? device.method}
-            label={device.deviceName}
+            label={sourceName(device)}
             detail={breakdown(device)}
-            value={formatMoney(device.net)}
+            value={i18n.money(device.net)}
             valueTone="text"
           />
         ))}
       </Group>
-      <Group caption="Net by day">
+      <Group caption={i18n.t('Net by day')}>
         {days.map(line => (
           <Row
             key={`${line.day} ${line.deviceId ?? line.method}`}
-            label={`${formatDay(line.day)}, ${line.deviceName}`}
+            label={`${i18n.day(line.day)}, ${sourceName(line)}`}
             detail={breakdown(line)}
-            value={formatMoney(line.net)}
+            value={i18n.money(line.net)}
             valueTone={line.unsettled ? 'warning' : 'text'}
             onPress={() => go('CardDay', { day: line.day })}
           />
@@ -108,8 +118,12 @@ export function ReconciliationScreen({
             <Totals month={month} />
             {month.unsettled > 0 && (
               <Group
-                caption={`Not settled: ${month.unsettled}`}
-                footer="These have no result yet, or their device disagrees with the cashier. Open each one to settle it."
+                caption={i18n.t('Not settled: {count}', {
+                  count: month.unsettled,
+                })}
+                footer={i18n.t(
+                  'These have no result yet, or their device disagrees with the cashier. Open each one to settle it.',
+                )}
               >
                 {month.unsettledPayments.map(entry => (
                   <EntryRow key={entry.id} entry={entry} />

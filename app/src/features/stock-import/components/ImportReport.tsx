@@ -1,90 +1,155 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
+import { itemFacts } from '@consign/domain/items/names';
+import { stockImportReasons } from '@consign/domain/stock-import/reasons';
 import type { ImportResult } from '@consign/domain/stock-import/routes';
-import { counted } from '@consign/domain/text/words';
+import { facts } from '@consign/domain/text/facts';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { SwitchRow } from '@app/components/Row/SwitchRow';
-import { StockRow } from '@app/features/stock/components/StockRow';
+import { RowReport } from '@app/features/files/components/RowProblems';
+import { i18n } from '@app/language/i18n';
 
-import { RowProblems } from './RowProblems';
+import { LookAlikes, type Verdicts } from './LookAlikes';
 
-export const LeftOutRows = ({
-  result,
-}: {
-  result: ImportResult;
-}): JSX.Element => (
-  <RowProblems
-    caption={`${counted(result.problems.length, 'row')} left out`}
-    footer="If a row is wrong, mend it and import the file again. Only the missing pieces are added."
-    problems={result.problems}
-  />
-);
+export interface ImportChoices {
+  createConsignors: boolean;
+  anyStatus: boolean;
+  addRepeats: boolean;
+  verdicts: Verdicts;
+}
 
 interface Props {
   preview: ImportResult;
-  addRepeats: boolean;
-  onAddRepeats: (add: boolean) => void;
+  choices: ImportChoices;
+  onChange: (changes: Partial<ImportChoices>) => void;
+}
+
+const NAMES_SHOWN = 12;
+const UNKNOWN_STATUS = stockImportReasons.unknownStatus({ cell: '' }).code;
+
+function NewPieces({ items, count, total, consigned }: ImportResult) {
+  return (
+    <Group caption={i18n.t('Preview')}>
+      <Row
+        bold
+        label={i18n.t('{count, plural, one {# piece} other {# pieces}}', {
+          count,
+        })}
+        detail={i18n.t('Consigned: {consigned}. The shop’s own: {own}.', {
+          consigned: i18n.number(consigned),
+          own: i18n.number(count - consigned),
+        })}
+        value={i18n.money(total)}
+      />
+      {items.map(item => (
+        <Row
+          key={item.id}
+          label={item.title}
+          detail={facts(
+            ...itemFacts(i18n, item),
+            item.depositedOn &&
+              i18n.t('Left on {day}', { day: i18n.day(item.depositedOn) }),
+            item.commissionPct !== null &&
+              i18n.t('Commission {rate}', {
+                rate: i18n.percent(item.commissionPct),
+              }),
+          )}
+          value={i18n.money(item.salePrice)}
+        />
+      ))}
+    </Group>
+  );
 }
 
 /** What importing the file would do. */
 export function ImportReport({
   preview,
-  addRepeats,
-  onAddRepeats,
+  choices,
+  onChange,
 }: Props): JSX.Element {
-  const { items, count, repeatedRows, alreadyImported } = preview;
-  const rowNumbers =
-    repeatedRows.slice(0, 10).join(', ') +
-    (repeatedRows.length > 10 ? '…' : '');
+  const { newConsignors, unchangedRows, alreadyImported, lookAlikes } = preview;
+  const names = newConsignors.slice(0, NAMES_SHOWN).map(({ name }) => name);
+  if (newConsignors.length > NAMES_SHOWN) names.push('…');
+  const hasUnknownStatus = preview.problems.some(
+    ({ reason }) => reason.code === UNKNOWN_STATUS,
+  );
+  // Look-alikes have a list of their own.
+  const asked = new Set(lookAlikes.map(({ row }) => row));
+  const problems = preview.problems.filter(({ row }) => !asked.has(row));
+  const problemCount =
+    preview.problemCount - (preview.problems.length - problems.length);
   return (
     <>
       {alreadyImported > 0 && (
         <Banner
           tone="tint"
-          message={`This file has already brought in ${counted(alreadyImported, 'piece')}. Nothing is added twice.`}
+          message={i18n.t(
+            'This file has already brought in {count, plural, one {# piece} other {# pieces}}. Nothing is added twice.',
+            { count: alreadyImported },
+          )}
         />
       )}
-      {count > 0 && (
+      {newConsignors.length > 0 && (
         <Group
-          caption="Preview"
-          footer={
-            count > items.length
-              ? `And ${count - items.length} more.`
-              : undefined
-          }
+          footer={i18n.t(
+            'They get a commission of {rate}. Check first that none is a known consignor, spelt another way.',
+            { rate: i18n.percent(preview.usualCommission) },
+          )}
         >
-          <Row
-            bold
-            label={counted(count, 'piece')}
-            value={formatMoney(preview.total)}
+          <SwitchRow
+            label={i18n.t(
+              '{count, plural, one {Add # new consignor} other {Add # new consignors}}',
+              { count: newConsignors.length },
+            )}
+            detail={names.join(', ')}
+            value={choices.createConsignors}
+            onChange={createConsignors => onChange({ createConsignors })}
           />
-          {items.map(item => (
-            <StockRow key={item.id} item={item} onPress={undefined} />
-          ))}
         </Group>
       )}
-      {(addRepeats || repeatedRows.length > 0) && (
+      {preview.count > 0 && <NewPieces {...preview} />}
+      <LookAlikes
+        lookAlikes={lookAlikes}
+        lookAlikeCount={preview.lookAlikeCount}
+        verdicts={choices.verdicts}
+        onChange={verdicts => onChange({ verdicts })}
+      />
+      {(choices.addRepeats || unchangedRows > 0) && (
         <Group
           footer={
-            addRepeats
+            choices.addRepeats
               ? undefined
-              : `Left out, as an earlier file had the same pieces: row ${rowNumbers}.`
+              : i18n.t(
+                  '{count, plural, one {# row is left out, as an earlier file had the same piece.} other {# rows are left out, as an earlier file had the same pieces.}}',
+                  { count: unchangedRows },
+                )
           }
         >
           <SwitchRow
-            label="Add repeated rows too"
-            detail="If they are new pieces that only look the same"
-            value={addRepeats}
-            onChange={onAddRepeats}
+            label={i18n.t('Add repeated rows too')}
+            detail={i18n.t('If they are new pieces that only look the same')}
+            value={choices.addRepeats}
+            onChange={addRepeats => onChange({ addRepeats })}
           />
         </Group>
       )}
-      <LeftOutRows result={preview} />
-      <RowProblems caption="Good to know" problems={preview.notes} />
+      <RowReport
+        problems={problems}
+        problemCount={problemCount}
+        notes={preview.notes}
+      />
+      {(choices.anyStatus || hasUnknownStatus) && (
+        <Group>
+          <SwitchRow
+            label={i18n.t('Put rows of unknown status on sale')}
+            value={choices.anyStatus}
+            onChange={anyStatus => onChange({ anyStatus })}
+          />
+        </Group>
+      )}
     </>
   );
 }

@@ -1,166 +1,188 @@
 import { type JSX, useEffect, useEffectEvent, useState } from 'react';
 
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-
-import type { FileReply } from '@consign/domain/api/route';
-import { type CsvOptions, MAX_CSV_BYTES } from '@consign/domain/csv/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import type { CsvOptions } from '@consign/domain/csv/schemas';
 import { stockFields } from '@consign/domain/stock-import/fields';
-import { importItems } from '@consign/domain/stock-import/routes';
-import { counted } from '@consign/domain/text/words';
+import {
+  importItems,
+  type ImportResult,
+} from '@consign/domain/stock-import/routes';
 
 import { call } from '@app/api/client';
-import { errorMessage } from '@app/api/errors';
 import { useApiMutation } from '@app/api/hooks';
-import { newId } from '@app/api/ids';
-import { useOnline } from '@app/api/online';
 import { Banner } from '@app/components/Banner/Banner';
-import { Button } from '@app/components/Button/Button';
 import { Group } from '@app/components/Group/Group';
-import { Loaded } from '@app/components/Loaded/Loaded';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
-import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
-import { toast, toastError } from '@app/components/Toast/toast';
-import { pickFile } from '@app/device/files';
-import { useShop } from '@app/features/session/hooks/useSession';
+import { FilePreview } from '@app/features/files/components/FilePreview';
+import { ImportScreen } from '@app/features/files/components/ImportScreen';
+import { RowReport } from '@app/features/files/components/RowProblems';
+import { useFilePreview } from '@app/features/files/hooks/useFilePreview';
+import {
+  type PickedFile,
+  pickTableFile,
+  SLOW_CALL,
+} from '@app/features/files/pick-table-file';
+import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-import { ColumnMapping } from '../components/ColumnMapping';
-import { ImportReport, LeftOutRows } from '../components/ImportReport';
+import { type ImportChoices, ImportReport } from '../components/ImportReport';
+import { countUndecided, rowsToAdd } from '../components/LookAlikes';
 
-const SLOW_CALL = { timeoutMs: 10 * 60_000 };
 const PREVIEWED = 3;
 
-const importLabel = (count: number) =>
-  count > 0 ? `Import ${counted(count, 'piece')}` : 'Nothing to import';
-
-type Picked = FileReply & { id: string };
-
 export function ImportStockScreen(): JSX.Element {
-  const [file, setFile] = useState<Picked>();
-  async function pick() {
-    const picked = await pickFile({
-      types: ['text/csv', 'text/plain', 'text/tab-separated-values'],
-    }).catch(toastError);
-    if (!picked) return;
-    if (picked.bytes.length <= MAX_CSV_BYTES)
-      setFile({ ...picked, id: newId() });
-    else toast('This file is above 10 MB. Split it in two.', { failed: true });
-  }
-  if (file) return <FileImport key={file.id} file={file} onPick={pick} />;
+  const { isOwner } = useSession();
+  const [file, setFile] = useState<PickedFile>();
+  const pick = async () => setFile((await pickTableFile()) ?? file);
+  if (file) return <StockImport key={file.id} file={file} onPick={pick} />;
   return (
     <Screen>
-      <Group footer="English, French and Shopify headings are recognised. You see a preview before anything is saved.">
+      <Group
+        footer={i18n.t(
+          'English and French headings are recognised, and those of common tills and web shops. You see a preview before anything is saved.',
+        )}
+      >
         <Notice
           icon="import"
-          title="Bring in your stock"
-          message="Save your spreadsheet as “CSV UTF-8”, with one row for each piece. It needs a title and a sale price."
-          action={{ label: 'Choose a file', onPress: pick }}
+          title={i18n.t('Bring in your stock')}
+          message={i18n.t(
+            'Choose a spreadsheet (.xlsx, .ods or CSV) with one row for each piece. It needs a title and a sale price.',
+          )}
+          action={{ label: i18n.t('Choose a file'), onPress: pick }}
         />
       </Group>
+      {isOwner && (
+        <Group
+          footer={i18n.t(
+            'If you have a list of consignors, import it first: the register copies their details as each piece comes in.',
+          )}
+        >
+          <Row
+            label={i18n.t('Import consignors')}
+            onPress={() => go('ImportConsignors')}
+          />
+        </Group>
+      )}
     </Screen>
   );
 }
 
-function FileImport({ file, onPick }: { file: Picked; onPick: () => void }) {
-  const online = useOnline();
-  const [options, setOptions] = useState<CsvOptions>({});
-  const [addRepeats, setAddRepeats] = useState(false);
-  const query = {
-    ...options,
-    addRepeats: String(addRepeats),
-    limit: PREVIEWED,
-  };
-  const preview = useQuery({
-    queryKey: ['stock-import', file.id, query],
-    queryFn: () =>
-      call(
-        importItems,
-        { query: { ...query, preview: '1' }, body: file.bytes },
-        SLOW_CALL,
-      ),
-    placeholderData: keepPreviousData,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  const saving = useApiMutation(importItems, SLOW_CALL);
-  // After an upgrade, the old plan's refusal no longer holds.
-  const plan = useShop().effectivePlan;
-  const forgetFailure = useEffectEvent(() => saving.isError && saving.reset());
-  useEffect(() => void forgetFailure(), [plan]);
+interface Props {
+  file: PickedFile;
+  onPick: () => unknown;
+}
 
-  if (saving.data) {
-    const { count, total } = saving.data;
-    return (
-      <Screen>
-        <Banner
-          tone="success"
-          message={`${counted(count, 'piece')} imported, worth ${formatMoney(total)}.`}
-        />
-        <Group>
-          <Row label="See the stock" onPress={() => go('Stock')} />
-          <Row
-            label="Print their labels"
-            onPress={() => go('Labels', { list: 'unprinted' })}
-          />
-          <Row tone="tint" label="Import another file" onPress={onPick} />
-        </Group>
-        <LeftOutRows result={saving.data} />
-      </Screen>
-    );
-  }
-
-  const count = preview.data?.count ?? 0;
+function Imported({ file, onPick, result }: Props & { result: ImportResult }) {
+  const { count, total, problems, problemCount } = result;
   return (
-    <Screen
-      bottom={
-        <>
-          {!online && (
-            <Banner
-              flush
-              icon="offline"
-              message="Importing needs a connection"
-            />
-          )}
-          {online && saving.error && (
-            <Banner flush tone="danger" message={errorMessage(saving.error)} />
-          )}
-          <BottomBar>
-            <Button
-              label={preview.data ? importLabel(count) : 'Import'}
-              disabled={!online || count === 0}
-              busy={saving.isPending || preview.isFetching}
-              onPress={() => saving.mutate({ query, body: file.bytes })}
-            />
-          </BottomBar>
-        </>
-      }
-    >
+    <Screen>
+      <Banner
+        tone="success"
+        message={i18n.t(
+          '{count, plural, one {# piece imported} other {# pieces imported}}, worth {total}.',
+          { count, total: i18n.money(total) },
+        )}
+      />
       <Group>
+        <Row label={i18n.t('See the stock')} onPress={() => go('Stock')} />
         <Row
-          label="File"
-          value={file.name}
-          disabled={saving.isPending}
+          label={i18n.t('Print their labels')}
+          onPress={() => go('Labels', { importId: file.id })}
+        />
+        <Row
+          tone="tint"
+          label={i18n.t('Import another file')}
           onPress={onPick}
         />
       </Group>
-      <Loaded query={preview}>
-        {result => (
+      <RowReport problems={problems} problemCount={problemCount} notes={[]} />
+    </Screen>
+  );
+}
+
+function buttonLabel(count: number | undefined, undecided: number): string {
+  if (count === undefined) return i18n.t('Import');
+  if (undecided > 0) {
+    return i18n.t(
+      '{count, plural, one {Choose for # row first} other {Choose for # rows first}}',
+      { count: undecided },
+    );
+  }
+  return count > 0
+    ? i18n.t('{count, plural, one {Import # piece} other {Import # pieces}}', {
+        count,
+      })
+    : i18n.t('Nothing to import');
+}
+
+function StockImport({ file, onPick }: Props) {
+  const [options, setOptions] = useState<CsvOptions>({});
+  const [choices, setChoices] = useState<ImportChoices>({
+    createConsignors: false,
+    anyStatus: false,
+    addRepeats: false,
+    verdicts: { rows: {} },
+  });
+  const query = {
+    ...options,
+    id: file.id,
+    createConsignors: String(choices.createConsignors),
+    anyStatus: String(choices.anyStatus),
+    addRepeats: String(choices.addRepeats),
+    addRows: rowsToAdd(choices.verdicts),
+    limit: PREVIEWED,
+  };
+  const body = file.bytes;
+  const preview = useFilePreview(file, query, () =>
+    call(importItems, { query: { ...query, preview: '1' }, body }, SLOW_CALL),
+  );
+  const [result, setResult] = useState<ImportResult>();
+  const saving = useApiMutation(importItems, {
+    ...SLOW_CALL,
+    onSavedLate: setResult,
+  });
+  // After an upgrade, the old plan's refusal no longer holds.
+  const plan = useSession().shop.effectivePlan;
+  const forgetFailure = useEffectEvent(() => saving.isError && saving.reset());
+  useEffect(() => void forgetFailure(), [plan]);
+
+  if (result) return <Imported file={file} onPick={onPick} result={result} />;
+
+  /** What was said of rows holds no longer once they are read another way. */
+  function readAnotherWay(next: CsvOptions) {
+    setOptions(next);
+    setChoices({ ...choices, verdicts: { rows: {} } });
+  }
+  const { data } = preview;
+  const undecided = data ? countUndecided(data, choices.verdicts) : 0;
+  return (
+    <ImportScreen
+      fileName={file.name}
+      onPick={onPick}
+      saving={saving}
+      button={{
+        label: buttonLabel(data?.count, undecided),
+        disabled: !data?.count || undecided > 0,
+        busy: preview.isFetching,
+        onPress: () => saving.mutate({ query, body }, { onSuccess: setResult }),
+      }}
+    >
+      <FilePreview
+        preview={preview}
+        fields={stockFields}
+        options={options}
+        onChange={readAnotherWay}
+      >
+        {reply => (
           <ImportReport
-            preview={result}
-            addRepeats={addRepeats}
-            onAddRepeats={setAddRepeats}
+            preview={reply}
+            choices={choices}
+            onChange={changes => setChoices({ ...choices, ...changes })}
           />
         )}
-      </Loaded>
-      <ColumnMapping
-        fields={stockFields}
-        columns={preview.data?.columns}
-        options={options}
-        onChange={setOptions}
-      />
-    </Screen>
+      </FilePreview>
+    </ImportScreen>
   );
 }

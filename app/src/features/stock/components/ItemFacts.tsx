@@ -140,6 +140,18 @@ export function ItemFacts({ item }: { item: Item }): JSX.Element {
               : vatSchemeNames(i18n)[item.vatScheme ?? shop.vatMode]
           }
         />
+        {typeof item.commissionPct === 'number' && (
+          <Row
+            label={i18n.t('Its own commission')}
+            value={i18n.percent(item.commissionPct)}
+          />
+        )}
+        {item.depositedOn && (
+          <Row
+            label={i18n.t('Date of deposit')}
+            value={i18n.day(item.depositedOn)}
+          />
+        )}
         <Row
           label={i18n.t('Entered')}
           value={i18n.instant(item.createdAt, shop.timeZone)}

@@ -1,0 +1,3 @@
+export type ConsignorImportParams = {
+  ImportConsignors: undefined;
+};

@@ -1,0 +1,20 @@
+import { v5 as uuidFromName } from 'uuid';
+
+import { nameKey } from '@consign/domain/consignors/rules';
+
+/** The same for the same person, so that an import sent twice adds them once. */
+export const importedConsignorId = (
+  shopId: string,
+  name: string,
+  mark: string,
+): string => uuidFromName(`consignor ${mark} ${nameKey(name)}`, shopId);
+
+/** Of one whom only a stock file named. `number` is empty if it gave none. */
+export const stockFileConsignorId = (
+  shopId: string,
+  name: string,
+  number: string,
+): string => importedConsignorId(shopId, name, `stock ${number}`);
+
+export const openingEntryId = (shopId: string, consignorId: string): string =>
+  uuidFromName(`opening ${consignorId}`, shopId);

@@ -1,0 +1,21 @@
+export const threadUrl: string;
+
+/** For each format, the limits that the thread takes and what it gives. */
+export interface Formats {
+  pdf: {
+    limits: { maxPages: number; maxCharacters: number };
+    value: string;
+  };
+  workbook: {
+    limits: { maxUnpacked: number; maxSheets: number };
+    /** Each sheet that holds something, as CSV. */
+    value: { name: string; bytes: Uint8Array }[];
+  };
+}
+
+export type Reading<Value> =
+  | { value: Value; problem?: undefined }
+  | {
+      value?: undefined;
+      problem: 'tooLong' | 'tooHeavy' | 'locked' | 'damaged';
+    };
