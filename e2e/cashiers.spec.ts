@@ -75,6 +75,8 @@ test('an edit that is still waiting at a hand-over keeps its user', async ({
   const sam = await owner.addStaff();
   await owner.put('/auth/cashier', { userId: sam.user.id, password });
   const [coat] = await owner.addItems({});
+  await page.goto('till');
+  await expect(button('Sam: change cashier')).toBeVisible();
   await page.goto(`stock/${coat.id}`);
   await page.route('**/items', route => route.abort());
   await button(/^Edit/).click();

@@ -358,7 +358,9 @@ test('a close whose reply was lost does not stand in for the next', async ({
   }
   await page.setViewportSize({ width: 1180, height: 820 });
   await owner.sellForCash(...(await owner.addItems({})));
-  await page.goto('close-register');
+  await page.goto('till');
+  await button('Close register').click();
+  await expect(text('Expected cash')).toBeVisible();
   const network = await loseReplies(page, { thenOffline: true });
   await close('50');
   await expect(text(/not known yet/)).toBeVisible();

@@ -34,3 +34,14 @@ export const expectedCash = (report: CashParts): number =>
 
 export const usualFloatLeft = (openingFloat: number, counted: number): number =>
   Math.min(openingFloat, counted);
+
+/** The money that is in the methods' totals without being a sale. */
+export const voucherLines = ({
+  vouchers,
+}: Pick<DrawerReport, 'vouchers'>): {
+  kind: 'giftCards' | 'deposits';
+  amount: number;
+}[] =>
+  (['giftCards', 'deposits'] as const)
+    .map(kind => ({ kind, amount: vouchers?.[kind] ?? 0 }))
+    .filter(line => line.amount !== 0);

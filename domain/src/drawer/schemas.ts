@@ -34,6 +34,8 @@ export const drawerReport = z.object({
   sales: z.int(),
   refunds: z.int(),
   vat: z.int(),
+  /** Taken for these, less refunds: in the methods, but in no sales figure. An old close has none. */
+  vouchers: z.object({ giftCards: z.int(), deposits: z.int() }).optional(),
   methods: z.array(methodTotals),
   moves: z.array(cashMove),
   expectedCash: z.int(),

@@ -13,6 +13,7 @@ const report = {
   sales: 20_000,
   refunds: 1500,
   vat: 2100,
+  vouchers: { giftCards: 5000, deposits: 0 },
   methods: [
     { method: 'cash', taken: 8000, givenBack: 1500 },
     { method: 'reader', taken: 12_000, givenBack: 0 },
@@ -51,5 +52,7 @@ it('prints a close in the shop’s language and time', () => {
 it('prints the open drawer with no count', () => {
   const shown = pairs(runningReportSlip(report, shop, close.closedAt));
   expect(shown['Expected cash']).toBe('€110.50');
+  expect(shown['Gift cards sold']).toBe('€50.00');
+  expect(shown).not.toHaveProperty('Deposits taken');
   expect(shown).not.toHaveProperty('Counted cash');
 });

@@ -1,4 +1,4 @@
-import { cashLines } from '@consign/domain/drawer/rules';
+import { cashLines, voucherLines } from '@consign/domain/drawer/rules';
 import type {
   DrawerReport,
   RegisterClose,
@@ -29,6 +29,9 @@ function reportBlocks(report: DrawerReport, shop: Letterhead) {
     pair(words.net, money(report.sales - report.refunds), BOLD),
     pair(words.vat, money(report.vat)),
     pair(words.grandTotal, money(report.grandTotal)),
+    ...voucherLines(report).map(({ kind, amount }) =>
+      pair(words.vouchers[kind], money(amount)),
+    ),
     ...(report.methods.length > 0 ? [rule, line(words.byMethod, BOLD)] : []),
     ...report.methods.map(({ method, taken, givenBack }) =>
       pair(methodName(i18n, method), money(taken - givenBack)),

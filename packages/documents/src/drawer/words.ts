@@ -14,6 +14,10 @@ export const drawerWords = (i18n: Translator) => ({
   net: i18n.t('Sales, less refunds'),
   vat: i18n.t('VAT'),
   byMethod: i18n.t('By method, less money given back'),
+  vouchers: {
+    giftCards: i18n.t('Gift cards sold'),
+    deposits: i18n.t('Deposits taken'),
+  },
   cash: {
     float: i18n.t('Opening float'),
     taken: i18n.t('Cash taken'),

@@ -145,3 +145,38 @@ it('refuses to take out more than the drawer holds', async () => {
   await ok(takeOut(7000, id));
   expect(await till.expectedCash()).toBe(0);
 });
+
+it('gives cheques, gift cards and deposits their own lines', async () => {
+  const { owner, till } = await openShop();
+  const [coat, bag] = await till.stock(6000, 20_000);
+  await till.sell([coat], pay('cheque'));
+  await till.voucher(5000);
+  const unwanted = await till.voucher(1000);
+  await till.refund(unwanted, unwanted.vouchers);
+  const hold = {
+    id: uuid(),
+    itemIds: [bag.id],
+    name: 'Zoé',
+    until: '2999-01-01',
+  };
+  await ok(owner.post('/holds', hold));
+  const vouchers = [{ id: uuid(), amount: 4000, holdId: hold.id }];
+  await ok(
+    owner.post('/sales', { id: uuid(), vouchers, payment: pay('transfer') }),
+  );
+
+  expect((await till.close(5000)).report).toMatchObject({
+    sales: 6000,
+    expectedCash: 5000,
+    vouchers: { giftCards: 5000, deposits: 4000 },
+    methods: [
+      { method: 'cash', taken: 6000, givenBack: 1000 },
+      { method: 'cheque', taken: 6000 },
+      { method: 'transfer', taken: 4000 },
+    ],
+  });
+  expect((await till.read('/drawer')).vouchers).toEqual({
+    giftCards: 0,
+    deposits: 0,
+  });
+});

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expectedCash } from '@consign/domain/drawer/rules';
 import type { DrawerReport } from '@consign/domain/drawer/schemas';
 import { paymentMethod } from '@consign/domain/sales/methods';
+import type { Voucher } from '@consign/domain/sales/schemas';
 
 import type { Db } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
@@ -28,6 +29,26 @@ async function methodTotals(db: Db, shopId: string, drawerId: string) {
   return paymentMethod.options.flatMap(method =>
     rows.filter(row => row.method === method),
   );
+}
+
+async function voucherTotals(db: Db, shopId: string, afterSeq: number) {
+  const entries = await db
+    .selectFrom('journal')
+    .select(['kind', 'details'])
+    .where('shopId', '=', shopId)
+    .where('seq', '>', afterSeq)
+    .where('details', 'like', '%"vouchers":[%')
+    .execute();
+  const totals = { giftCards: 0, deposits: 0 };
+  for (const { kind, details } of entries) {
+    const sign = kind === 'sale' || kind === 'voucher' ? 1 : -1;
+    const { vouchers = [] } = JSON.parse(details) as {
+      vouchers?: Pick<Voucher, 'amount' | 'holdId'>[];
+    };
+    for (const { amount, holdId } of vouchers)
+      totals[holdId ? 'deposits' : 'giftCards'] += sign * amount;
+  }
+  return totals;
 }
 
 export async function runningReport(
@@ -62,6 +83,7 @@ export async function runningReport(
     openedAt,
     openingFloat,
     ...journal,
+    vouchers: await voucherTotals(db, shop.id, afterJournalSeq),
     methods,
     moves,
     expectedCash: expectedCash({ openingFloat, methods, moves }),

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 
-import { cashLines } from '@consign/domain/drawer/rules';
+import { cashLines, voucherLines } from '@consign/domain/drawer/rules';
 import type { DrawerReport } from '@consign/domain/drawer/schemas';
 import { methodName } from '@consign/domain/sales/methods';
 import { facts } from '@consign/domain/text/facts';
@@ -50,6 +50,7 @@ export function CashGroup({
 export function ActivityGroups({ report }: Props): JSX.Element {
   const { timeZone } = useShop();
   const { salesCount, sales, refunds, vat, methods, moves } = report;
+  const vouchers = voucherLines(report);
   return (
     <>
       <Group caption={words().sales}>
@@ -67,6 +68,22 @@ export function ActivityGroups({ report }: Props): JSX.Element {
           value={i18n.money(sales - refunds)}
         />
       </Group>
+      {vouchers.length > 0 && (
+        <Group
+          footer={i18n.t(
+            'This money is in the totals below. It counts as a sale when it is spent.',
+          )}
+        >
+          {vouchers.map(({ kind, amount }) => (
+            <Row
+              key={kind}
+              icon={kind === 'giftCards' ? 'giftCard' : 'hold'}
+              label={words().vouchers[kind]}
+              value={i18n.money(amount)}
+            />
+          ))}
+        </Group>
+      )}
       {methods.length > 0 && (
         <Group
           caption={i18n.t('By method')}

@@ -34,7 +34,14 @@ interface CloseForm {
   overtakenBy?: RegisterClose;
 }
 
-const blank = () => ({ id: newId(), count: [], note: '' });
+// Null, not undefined, or a field would fall back to what it first showed.
+const blank = () => ({
+  id: newId(),
+  countedCash: null as unknown as number,
+  floatLeft: null,
+  count: [],
+  note: '',
+});
 
 function countResult(countedCash: number, expected: number) {
   const values = {

@@ -35,6 +35,7 @@ const roles = () => [
 ];
 
 export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
+  const [id] = useState(newId);
   const invite = useApiMutation(inviteUser);
   const [made, setMade] = useState<{ email: string; code: string | null }>();
   const { control, handleSubmit, formState } = useForm({
@@ -43,7 +44,7 @@ export function InvitePopup({ onClose }: { onClose: () => void }): JSX.Element {
   });
   const send = handleSubmit(async fields => {
     try {
-      setMade(await invite.mutateAsync({ body: { ...fields, id: newId() } }));
+      setMade(await invite.mutateAsync({ body: { ...fields, id } }));
     } catch (error) {
       if (!isRefusal(error, 'plan_limit')) throw error;
       // The upgrade prompt takes over.

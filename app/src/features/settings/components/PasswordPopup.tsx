@@ -6,8 +6,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isRefusal } from '@consign/domain/api/refusal';
 import { changePassword } from '@consign/domain/team/routes';
 
-import { call } from '@app/api/client';
 import { errorMessage } from '@app/api/errors';
+import { useApiMutation } from '@app/api/hooks';
 import { TextField } from '@app/components/Fields/Fields';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
@@ -23,9 +23,12 @@ export function PasswordPopup({
     resolver: zodResolver(changePassword.body),
     defaultValues: { current: '', password: '' },
   });
+  const { mutateAsync } = useApiMutation(changePassword, {
+    name: () => i18n.t('New password'),
+  });
   const save = handleSubmit(async body => {
     try {
-      await call(changePassword, { body });
+      await mutateAsync({ body });
     } catch (error) {
       if (!isRefusal(error, 'wrong_password')) throw error;
       return setError(

@@ -13,9 +13,7 @@ import {
   withdrawInvitation,
 } from '@consign/domain/team/routes';
 
-import { call } from '@app/api/client';
-import { useApi } from '@app/api/hooks';
-import { refreshServerData } from '@app/api/query-client';
+import { useApi, useApiMutation } from '@app/api/hooks';
 import { choose, confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
@@ -38,56 +36,62 @@ const confirmOwner = (name: string) =>
     confirmLabel: i18n.t('Make an owner'),
   });
 
-async function manage(member: Member) {
-  const params = { id: member.id };
-  const name = userLabel(member);
-  const role = member.role === 'owner' ? 'staff' : 'owner';
-  const action = await choose({
-    title: name,
-    message: member.email,
-    choices: [
-      {
-        value: 'role',
-        label:
-          role === 'owner' ? i18n.t('Make an owner') : i18n.t('Make staff'),
-        kind: 'secondary',
-      },
-      {
-        value: 'remove',
-        label: i18n.t('Remove from the shop'),
-        kind: 'danger',
-      },
-    ],
-  });
-  if (action === 'role' && (role === 'staff' || (await confirmOwner(name))))
-    await call(changeRole, { params, body: { role } });
-  if (action !== 'remove') return;
-  const sure = await confirm({
-    title: i18n.t('Remove {name}?', { name }),
-    message: i18n.t(
-      'They are signed out at once, and their devices erase the shop’s data, unsent changes included. Their sales stay.',
-    ),
-    confirmLabel: i18n.t('Remove'),
-    destructive: true,
-  });
-  if (sure) await call(removeUser, { params });
-}
+function useUserActions() {
+  const roleChange = useApiMutation(changeRole);
+  const removal = useApiMutation(removeUser);
+  const withdrawal = useApiMutation(withdrawInvitation);
 
-async function withdraw({ id, email }: Invitation) {
-  const sure = await confirm({
-    title: i18n.t('Withdraw this invitation?'),
-    message: i18n.t('The link for {email} will stop working.', { email }),
-    confirmLabel: i18n.t('Withdraw'),
-    destructive: true,
-  });
-  if (sure) await call(withdrawInvitation, { params: { id } });
-}
+  async function manage(member: Member) {
+    const params = { id: member.id };
+    const name = userLabel(member);
+    const role = member.role === 'owner' ? 'staff' : 'owner';
+    const action = await choose({
+      title: name,
+      message: member.email,
+      choices: [
+        {
+          value: 'role',
+          label:
+            role === 'owner' ? i18n.t('Make an owner') : i18n.t('Make staff'),
+          kind: 'secondary',
+        },
+        {
+          value: 'remove',
+          label: i18n.t('Remove from the shop'),
+          kind: 'danger',
+        },
+      ],
+    });
+    if (action === 'role' && (role === 'staff' || (await confirmOwner(name))))
+      await roleChange.mutateAsync({ params, body: { role } });
+    if (action !== 'remove') return;
+    const sure = await confirm({
+      title: i18n.t('Remove {name}?', { name }),
+      message: i18n.t(
+        'They are signed out at once, and their devices erase the shop’s data, unsent changes included. Their sales stay.',
+      ),
+      confirmLabel: i18n.t('Remove'),
+      destructive: true,
+    });
+    if (sure) await removal.mutateAsync({ params });
+  }
 
-const settle = (action: Promise<void>) =>
-  action.catch(toastError).then(refreshServerData);
+  async function withdraw({ id, email }: Invitation) {
+    const sure = await confirm({
+      title: i18n.t('Withdraw this invitation?'),
+      message: i18n.t('The link for {email} will stop working.', { email }),
+      confirmLabel: i18n.t('Withdraw'),
+      destructive: true,
+    });
+    if (sure) await withdrawal.mutateAsync({ params: { id } });
+  }
+
+  return { manage, withdraw };
+}
 
 export function UsersScreen(): JSX.Element {
   const { shop, user } = useSession();
+  const { manage, withdraw } = useUserActions();
   const [inviting, setInviting] = useState(false);
   const query = useApi(listUsers, {}, { refetchInterval: 3000 });
   const plan = plans[shop.effectivePlan];
@@ -125,7 +129,7 @@ export function UsersScreen(): JSX.Element {
                   onPress={
                     member.id === user.id
                       ? undefined
-                      : () => settle(manage(member))
+                      : () => manage(member).catch(toastError)
                   }
                 />
               ))}
@@ -161,7 +165,7 @@ export function UsersScreen(): JSX.Element {
                         : undefined
                     }
                     value={roleNames()[invitation.role]}
-                    onPress={() => settle(withdraw(invitation))}
+                    onPress={() => withdraw(invitation).catch(toastError)}
                   />
                 ))}
               </Group>
