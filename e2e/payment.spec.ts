@@ -306,8 +306,7 @@ test('a cart with an approved discount and a piece with no label outlives a decl
   await till.press('50%');
   await till.press('Apply');
   await till.payBy('Reader');
-  await page.getByLabel('Owner’s e-mail').fill(owner.user.email);
-  await page.getByLabel('Owner’s password').fill(password);
+  await page.getByLabel(/^Password of/).fill(password);
   await page.keyboard.press('Enter');
   await till.press('Refused');
   await till.press('Try another card');

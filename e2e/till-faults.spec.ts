@@ -243,5 +243,6 @@ test('on a phone held sideways, the cart and Pay are both in sight', async ({
   await expect(till.pay).toBeInViewport({ ratio: 1 });
   await till.payBy('Terminal');
   await expect(till.button('Accepted')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^Type this amount/)).toBeInViewport();
   await shot('sideways-card');
 });

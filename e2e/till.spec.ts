@@ -153,9 +153,8 @@ test('staff give discounts up to the ceiling, and the owner approves more', asyn
   await till.press('Apply');
   await expect(till.cart).toContainText('Ask the owner to approve');
   await till.press('Pay €30.01');
-  await page.getByLabel('Owner’s e-mail').fill(owner.user.email);
-  await page.getByLabel('Owner’s password').fill('correct horse battery');
-  await till.press('Approve');
+  await page.getByLabel(/^Password of/).fill('correct horse battery');
+  await page.keyboard.press('Enter');
   await till.says('Paid');
   expect((await owner.get(`/consignors/${consignor.id}`)).dueLater).toBe(3000);
 });

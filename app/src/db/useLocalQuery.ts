@@ -13,12 +13,19 @@ import type { LocalDb } from './database';
 export function useLocalQuery<T>(
   key: readonly unknown[],
   read: (db: LocalDb) => Promise<T>,
-  { enabled, keepPrevious }: { enabled?: boolean; keepPrevious?: boolean } = {},
+  {
+    keepPrevious,
+    ...options
+  }: {
+    enabled?: boolean;
+    keepPrevious?: boolean;
+    refetchInterval?: number;
+  } = {},
 ): UseQueryResult<T> {
   return useQuery({
     queryKey: [LOCAL_DATA, ...key],
     queryFn: async () => read(await localDb()),
-    enabled,
+    ...options,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     staleTime: Infinity,
     gcTime: 10_000,

@@ -13,3 +13,7 @@ export function useScreenWidth(): number {
   const { width } = useWindowDimensions();
   return width - (useWide() ? SIDEBAR_WIDTH : 0);
 }
+
+/** A phone on its side, which has room for two columns and little height. */
+export const isSideways = (width: number, height: number): boolean =>
+  height < 480 && width >= 560;

@@ -19,8 +19,9 @@ export function whyNotForSale(
         ? tillReasons.soldOn({ title, at: soldAt, timeZone })
         : tillReasons.sold({ title });
     case 'reserved':
-      return isLent(item)
-        ? tillReasons.lent({ title })
+      if (isLent(item)) return tillReasons.lent({ title });
+      return item.offSaleReason === 'held'
+        ? tillReasons.onHold({ title })
         : tillReasons.beingPaid({ title });
     case 'to_receive':
       return tillReasons.notReceived({ title });

@@ -1,15 +1,25 @@
+import { offerOnHold } from '../holds/rules';
+import type { Hold } from '../holds/schemas';
 import type { Item, ItemDraft } from '../items/schemas';
 import { sum } from '../money/arithmetic';
-import { priceCart, type PricedCart } from '../sales/pricing';
-import { type Discount, MAX_LINES, type SaleRequest } from '../sales/requests';
-import type { Customer, Sale } from '../sales/schemas';
+import type { PriceList } from '../promotions/price-list';
+import { offerPrice, priceCart, type PricedCart } from '../sales/pricing';
+import {
+  type Discount,
+  MAX_LINES,
+  type SaleRequest,
+  type VoucherRequest,
+} from '../sales/requests';
+import type { Customer, Offer, Sale } from '../sales/schemas';
 import { isPaid } from '../sales/transfers';
 
-export interface CartPiece {
+/** Its offer is what it sells for. The server may have corrected that before a sync does. */
+export interface CartPiece extends Partial<Offer> {
   /** As this device last saw it. */
   item: Item;
-  /** What it sells for. The server may have corrected it before a sync does. */
   listPrice: number;
+  /** The offer that this device last worked out by itself. */
+  ownOffer?: Offer;
   /** The price that the cashier first saw, once it has changed. */
   earlierPrice?: number;
   discount?: Discount;
@@ -22,8 +32,14 @@ export interface HeldCreditNote {
   balance: number;
 }
 
+/** A gift card to sell or, with the name on its hold, a deposit to take. */
+export type CartVoucher = VoucherRequest & { holdName?: string };
+
 export interface Cart {
   pieces: CartPiece[];
+  vouchers: CartVoucher[];
+  /** The hold that this sale collects. */
+  hold: Hold | null;
   discount: Discount | null;
   /** An owner's approval of discounts above the staff ceiling. */
   approvalId: string | null;
@@ -33,14 +49,19 @@ export interface Cart {
 
 export const emptyCart: Cart = {
   pieces: [],
+  vouchers: [],
+  hold: null,
   discount: null,
   approvalId: null,
   customer: null,
   creditNotes: [],
 };
 
+export const hasGoods = (cart: Cart): boolean =>
+  cart.pieces.length > 0 || cart.vouchers.length > 0;
+
 export const isEmpty = (cart: Cart): boolean =>
-  cart.pieces.length === 0 && cart.creditNotes.length === 0;
+  !hasGoods(cart) && cart.creditNotes.length === 0;
 
 export const isFull = (cart: Cart): boolean => cart.pieces.length >= MAX_LINES;
 
@@ -50,21 +71,59 @@ export const itemIdsOf = (cart: Cart): string[] =>
 export const holds = (cart: Cart, itemId: string): boolean =>
   cart.pieces.some(piece => piece.item.id === itemId);
 
+/** Of the pieces alone. */
 export const priceOf = (cart: Cart): PricedCart =>
   priceCart(cart.pieces, cart.discount);
 
-/** What the cart's credit notes leave to pay. */
+const vouchersTotal = (cart: Cart) =>
+  sum(cart.vouchers.map(voucher => voucher.amount));
+
+export const totalOf = (cart: Cart): number =>
+  priceOf(cart).total + vouchersTotal(cart);
+
+/** What each note pays, in order. Notes pay for pieces, and never for a voucher. */
+export function creditOf(cart: Cart): { code: string; amount: number }[] {
+  // Naming one of a hold's deposits has the server spend them all.
+  const first = cart.hold?.deposits.find(deposit => deposit.balance > 0);
+  const deposits = first
+    ? [{ code: first.code, balance: cart.hold?.deposited ?? 0 }]
+    : [];
+  let left = priceOf(cart).total;
+  return [...deposits, ...cart.creditNotes].flatMap(({ code, balance }) => {
+    const amount = Math.min(balance, left);
+    left -= amount;
+    return amount > 0 ? [{ code, amount }] : [];
+  });
+}
+
+/** What the cart's deposits and credit notes leave to pay. */
 export const dueOf = (cart: Cart): number =>
-  Math.max(
-    priceOf(cart).total - sum(cart.creditNotes.map(note => note.balance)),
-    0,
-  );
+  totalOf(cart) - sum(creditOf(cart).map(note => note.amount));
+
+export const cartPiece = (item: Item, offer: Offer): CartPiece => ({
+  ...offer,
+  item,
+  ownOffer: offer,
+});
+
+/** A price agreed for the cart was for the pieces in it, so each keeps its part. */
+function withAgreedPriceOnLines(cart: Cart): Cart {
+  const { discount } = cart;
+  if (!discount || !('price' in discount)) return cart;
+  const { lines } = priceOf(cart);
+  const pieces = cart.pieces.map((piece, index) => ({
+    ...piece,
+    discount: { ...discount, price: lines[index]?.price ?? 0 },
+  }));
+  return { ...cart, pieces, discount: null };
+}
 
 /** Each piece is unique, so adding one that is there changes nothing. */
-export const withPiece = (cart: Cart, piece: CartPiece): Cart =>
-  holds(cart, piece.item.id) || isFull(cart)
-    ? cart
-    : { ...cart, pieces: [...cart.pieces, piece] };
+export function withPiece(cart: Cart, piece: CartPiece): Cart {
+  if (holds(cart, piece.item.id) || isFull(cart)) return cart;
+  const before = withAgreedPriceOnLines(cart);
+  return { ...before, pieces: [...before.pieces, piece] };
+}
 
 /** A sum off the cart was given for all of its pieces, so it leaves with any of them. */
 export function withoutPieces(cart: Cart, itemIds: string[]): Cart {
@@ -72,7 +131,15 @@ export function withoutPieces(cart: Cart, itemIds: string[]): Cart {
   if (pieces.length === cart.pieces.length) return cart;
   const stays =
     pieces.length > 0 && cart.discount && 'percent' in cart.discount;
-  return { ...cart, pieces, discount: stays ? cart.discount : null };
+  const collects = pieces.some(({ item }) =>
+    cart.hold?.itemIds.includes(item.id),
+  );
+  return {
+    ...cart,
+    pieces,
+    discount: stays ? cart.discount : null,
+    hold: collects ? cart.hold : null,
+  };
 }
 
 /** `itemId` null means the whole cart, and `discount` null removes it. */
@@ -92,6 +159,18 @@ export function withDiscount(
   };
 }
 
+/** Drops each agreed price that the price itself has since gone below. */
+export function withoutOutdatedAgreements(cart: Cart): Cart {
+  if (!priceOf(cart).agreedTooHigh) return cart;
+  const pieces = cart.pieces.map(piece =>
+    priceCart([piece]).agreedTooHigh
+      ? { ...piece, discount: undefined }
+      : piece,
+  );
+  const stillTooHigh = priceCart(pieces, cart.discount).agreedTooHigh;
+  return { ...cart, pieces, discount: stillTooHigh ? null : cart.discount };
+}
+
 export const withCreditNote = (cart: Cart, note: HeldCreditNote): Cart => ({
   ...cart,
   creditNotes: cart.creditNotes.some(({ code }) => code === note.code)
@@ -104,31 +183,99 @@ export const withoutCreditNote = (cart: Cart, code: string): Cart => ({
   creditNotes: cart.creditNotes.filter(note => note.code !== code),
 });
 
+/** One customer's two carts as one. The second has no discount, and at most one has a hold. */
+export function joined(cart: Cart, added: Cart): Cart {
+  const held = added.hold?.itemIds ?? [];
+  const start = added.hold ? withoutPieces(cart, held) : cart;
+  const withPieces = added.pieces.reduce(withPiece, start);
+  return {
+    ...added.creditNotes.reduce(withCreditNote, withPieces),
+    vouchers: [...cart.vouchers, ...added.vouchers],
+    hold: added.hold ?? cart.hold,
+    customer: cart.customer ?? added.customer,
+  };
+}
+
+/**
+ * A voucher's id serves one sale only. The next is made from the failed sale's,
+ * so that the cart and "Try another card" arrive at the same one.
+ */
+export const vouchersAfter = <Voucher extends { id: string }>(
+  failedSaleId: string,
+  vouchers: Voucher[],
+): Voucher[] =>
+  vouchers.map(voucher => ({
+    ...voucher,
+    id: failedSaleId.slice(0, -12) + voucher.id.slice(-12),
+  }));
+
 /**
  * The cart once a sale made from it has ended, or been set aside. A failed
- * sale's pieces are `kept`. Pieces that were added since always stay.
+ * sale's goods are `kept`. Those that were added since always stay.
  */
 export function afterOwnSale(cart: Cart, sale: Sale, kept: boolean): Cart {
-  const itemIds = sale.lines.map(line => line.itemId);
-  if (!itemIds.some(id => holds(cart, id))) return cart;
-  if (!kept)
-    return { ...emptyCart, pieces: withoutPieces(cart, itemIds).pieces };
+  const { pieces, hold } = withoutPieces(
+    cart,
+    sale.lines.map(line => line.itemId),
+  );
+  const vouchers = cart.vouchers.filter(
+    ({ id }) => !sale.vouchers.some(sold => sold.id === id),
+  );
+  if (pieces === cart.pieces && vouchers.length === cart.vouchers.length)
+    return cart;
+  if (!kept) return { ...emptyCart, pieces, hold, vouchers };
   // What a credit note paid comes back as a new one.
   const spent = sale.payments.filter(isPaid).flatMap(({ code }) => code ?? []);
-  return spent.reduce(withoutCreditNote, cart);
+  return {
+    ...spent.reduce(withoutCreditNote, cart),
+    vouchers: vouchersAfter(sale.id, cart.vouchers),
+  };
 }
 
-export function repriced(piece: CartPiece, listPrice: number): CartPiece {
-  if (listPrice === piece.listPrice) return piece;
-  const first = piece.earlierPrice ?? piece.listPrice;
-  const earlierPrice = first === listPrice ? undefined : first;
-  return { ...piece, listPrice, earlierPrice };
+export function repriced(
+  piece: CartPiece,
+  offer: Pick<Offer, 'listPrice' | 'promotion'>,
+): CartPiece {
+  const first = piece.earlierPrice ?? offerPrice(piece);
+  const earlierPrice = first === offerPrice(offer) ? undefined : first;
+  return { ...piece, ...offer, earlierPrice };
 }
 
-/** Takes in this device's latest copy of the piece. */
-export function refreshed(piece: CartPiece, item: Item): CartPiece {
-  const changed = item.salePrice !== piece.item.salePrice;
-  return { ...(changed ? repriced(piece, item.salePrice) : piece), item };
+const same = (one: unknown, other: unknown) =>
+  JSON.stringify(one) === JSON.stringify(other);
+
+/** Takes in this device's latest copy of the piece. The same object, if nothing is new. */
+export function refreshed(
+  piece: CartPiece,
+  item: Item,
+  offer: Offer,
+): CartPiece {
+  if (!same(offer, piece.ownOffer))
+    return { ...repriced(piece, offer), item, ownOffer: offer };
+  return same(item, piece.item) ? piece : { ...piece, item };
+}
+
+/** The cart with this device's latest pieces, hold and prices. The same object, if nothing is new. */
+export function withLatest(
+  cart: Cart,
+  saved: { items: Item[]; hold: Hold | null },
+  offerFor: PriceList,
+): Cart {
+  const paidMore =
+    saved.hold &&
+    cart.hold &&
+    saved.hold.deposits.length > cart.hold.deposits.length;
+  const closed = saved.hold && saved.hold.status !== 'open';
+  const hold = closed ? null : paidMore ? saved.hold : cart.hold;
+  const latest = new Map(saved.items.map(item => [item.id, item]));
+  const pieces = cart.pieces.map(piece => {
+    const item = latest.get(piece.item.id) ?? piece.item;
+    return refreshed(piece, item, offerOnHold(hold, item.id, offerFor(item)));
+  });
+  const unchanged =
+    hold === cart.hold &&
+    pieces.every((piece, index) => piece === cart.pieces[index]);
+  return unchanged ? cart : { ...cart, pieces, hold };
 }
 
 /** A sale's request, apart from what is new at each try at paying. */
@@ -141,12 +288,20 @@ export const cartRequestOf = (cart: Cart): CartRequest => ({
     itemId: item.id,
     discount,
   })),
+  vouchers: cart.vouchers.map(({ id, amount, holdId }) => ({
+    id,
+    amount,
+    holdId,
+  })),
+  holdId: cart.hold?.id,
   discount: cart.discount,
-  expectedTotal: priceOf(cart).total,
+  expectedTotal: totalOf(cart),
   customer: cart.customer,
   approvalId: cart.approvalId,
   newItems: cart.pieces.flatMap(piece => piece.draft ?? []),
 });
 
-export const lineIdsOf = (request: CartRequest): string[] =>
-  request.lines.map(line => line.itemId);
+export const lineIdsOf = ({ lines, vouchers = [] }: CartRequest): string[] => [
+  ...lines.map(line => line.itemId),
+  ...vouchers.map(voucher => voucher.id),
+];

@@ -1,15 +1,32 @@
+import { sum } from '../money/arithmetic';
 import type { TillMethod } from '../sales/methods';
+import type { PaymentRequest } from '../sales/requests';
 
-import type { HeldCreditNote } from './cart';
+/** A tender from behind the fifth button. It is chosen for one payment only. */
+export type OtherTender =
+  | { method: 'cheque' | 'transfer'; reference?: string }
+  | {
+      method: 'consignor_balance';
+      consignorId: string;
+      name: string;
+      /** What the consignor can spend. */
+      funds: number;
+    };
 
-/** What the cashier has chosen above the Pay button. */
+/** What the cashier has chosen above the Pay button, beside one of its four methods. */
 export interface PayChoice {
-  method: TillMethod;
   /** The part to take now, in a split. Null takes all that is due. */
   part: number | null;
   /** The cash handed over. Null is the exact amount. */
   tendered: number | null;
+  other: OtherTender | null;
 }
+
+export const plainChoice: PayChoice = {
+  part: null,
+  tendered: null,
+  other: null,
+};
 
 export interface PaymentPlan {
   /** Spent first, in order. */
@@ -17,32 +34,45 @@ export interface PaymentPlan {
   /** What the credit notes leave to pay. */
   due: number;
   /** Null when credit notes cover everything. */
-  payment: { method: TillMethod; amount: number; tendered?: number } | null;
-  change: number;
+  payment:
+    | (Pick<
+        PaymentRequest,
+        'method' | 'tendered' | 'reference' | 'consignorId'
+      > & { amount: number })
+    | null;
 }
 
 /** The payments that one tap on Pay makes toward a balance. */
 export function planPayment(
   balance: number,
-  creditNotes: readonly HeldCreditNote[],
-  choice: PayChoice,
+  credit: PaymentPlan['credit'],
+  { method, part, tendered, other }: PayChoice & { method: TillMethod },
 ): PaymentPlan {
-  let due = balance;
-  const credit: PaymentPlan['credit'] = [];
-  for (const note of creditNotes) {
-    const amount = Math.min(note.balance, due);
-    if (amount > 0) credit.push({ code: note.code, amount });
-    due -= amount;
+  const due = balance - sum(credit.map(note => note.amount));
+  const paying = (payment: PaymentPlan['payment']) => ({
+    credit,
+    due,
+    payment,
+  });
+  // No card can be charged nothing, so a free sale is a cash one.
+  if (due === 0)
+    return paying(balance === 0 ? { method: 'cash', amount: 0 } : null);
+
+  const amount = Math.min(part ?? due, due);
+  if (other?.method === 'consignor_balance') {
+    const { consignorId, funds } = other;
+    return paying({
+      method: other.method,
+      consignorId,
+      amount: Math.min(amount, funds),
+    });
   }
-  if (due === 0) {
-    // No card can be charged nothing, so a free sale is a cash one.
-    const free = { method: 'cash', amount: 0 } as const;
-    return { credit, due, payment: balance === 0 ? free : null, change: 0 };
-  }
-  const { method } = choice;
-  const amount = Math.min(choice.part ?? due, due);
-  const handedOver = method === 'cash' ? (choice.tendered ?? 0) : 0;
-  const change = Math.max(handedOver - amount, 0);
-  const tendered = change > 0 ? handedOver : undefined;
-  return { credit, due, payment: { method, amount, tendered }, change };
+  if (other) return paying({ ...other, amount });
+  const givesChange =
+    method === 'cash' && tendered !== null && tendered > amount;
+  return paying({
+    method,
+    amount,
+    tendered: givesChange ? tendered : undefined,
+  });
 }

@@ -13,6 +13,7 @@ export const tillReasons = defineReasons('till', {
   lent: (i18n, p: Piece) => i18n.t('“{title}” is lent to a pop-up', p),
   beingPaid: (i18n, p: Piece) =>
     i18n.t('“{title}” is held by a sale that is not finished', p),
+  onHold: (i18n, p: Piece) => i18n.t('“{title}” is on hold for a customer', p),
   notReceived: (i18n, p: Piece) =>
     i18n.t('“{title}” has not been checked into stock yet', p),
   backWithLender: (i18n, p: Piece) =>
@@ -53,8 +54,23 @@ export const tillReasons = defineReasons('till', {
     i18n.t('{amount} of credit. Scan the new pieces.', {
       amount: i18n.money(p.amount),
     }),
-  exchangeParkedCart: (i18n, p: { amount: number }) =>
-    i18n.t('{amount} of credit. The cart that was open is parked.', {
-      amount: i18n.money(p.amount),
+  openCartParked: i18n => i18n.t('The cart that was open is parked.'),
+  tooManyVouchers: (i18n, p: { most: number }) =>
+    i18n.t('A sale holds at most {most} gift cards', p),
+
+  holdMade: (i18n, p: { name: string; until: string }) =>
+    i18n.t('On hold for {name} until {day}', {
+      name: p.name,
+      day: i18n.day(p.until),
     }),
+  holdReleased: (i18n, p: { name: string }) =>
+    i18n.t('The hold for {name} is released. Its pieces are on sale again.', p),
+  releaseNotKnown: i18n =>
+    i18n.t(
+      'No reply came, so the hold may not be released. Scan the piece again to see.',
+    ),
+  holdNotSynced: i18n =>
+    i18n.t(
+      'This till does not have all of the hold’s pieces yet. Try again in a moment.',
+    ),
 });

@@ -4,7 +4,7 @@
  */
 
 import { checkDigit } from '../items/sku';
-import { readSaleCode } from '../sales/codes';
+import { readHoldCode, readSaleCode } from '../sales/codes';
 
 /** What the keys 1 to 9 and 0 type on layouts where they are not digits. */
 const digitRows = [
@@ -50,11 +50,12 @@ export const shownCode = (readings: string[]): string =>
 /** With no key for this long, a scanner has sent all that it will. */
 export const SCAN_OVER_MS = 140;
 
-/** A whole label, receipt or note of ours, which needs no Enter: its check digit ends it. */
+/** A whole label, receipt, note or slip of ours, which needs no Enter: its check digit ends it. */
 export const isOwnCode = (typed: string): boolean =>
   codeReadings(typed).some(
     code =>
       readSaleCode(code) ||
+      readHoldCode(code) ||
       (/^[1-9]\d{11}$/.test(code) &&
         code.endsWith(checkDigit(code.slice(0, -1)))),
   );

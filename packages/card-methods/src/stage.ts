@@ -1,4 +1,5 @@
 import { isTyped } from '@consign/domain/card-devices/links';
+import { sum } from '@consign/domain/money/arithmetic';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import {
   isLive,
@@ -53,6 +54,20 @@ export function isNeeded(sale: Sale, transfer: Transfer): boolean {
 export const linkFailed = ({ status, reason }: Transfer): boolean =>
   status === 'cancelled' && (reason === 'unreachable' || reason === 'set_up');
 
+/** A collection that fails puts the hold's deposits back by itself. */
+const restoresDeposit = (sale: Sale, { kind, code }: Transfer) =>
+  kind === 'return' &&
+  code !== undefined &&
+  sale.payments.some(payment => payment.code === code);
+
+/** What cancelling a pending sale would leave the cashier to give back by hand. */
+export const paidBeyondDeposits = ({ payments, holdId }: Sale): number =>
+  sum(
+    payments
+      .filter(({ method }) => !holdId || method !== 'credit_note')
+      .map(payment => payment.applied),
+  );
+
 function liveStage(sale: Sale, transfer: Transfer, till: TillKnowledge): Stage {
   const saved = till.outbox.waiting.find(
     ({ body }) => body.paymentId === transfer.id && body.status !== 'timeout',
@@ -76,7 +91,7 @@ export function stageOf(sale: Sale, till: TillKnowledge): Stage {
   const transfer = latestThatMatters(sale);
   if (sale.status === 'pending') return { name: 'balance', transfer };
   if (sale.toReturn > 0) return { name: 'to_return', transfer };
-  if (transfer.kind !== 'payment') {
+  if (transfer.kind !== 'payment' && !restoresDeposit(sale, transfer)) {
     return {
       name: isPaid(transfer) ? 'given_back' : 'not_given_back',
       transfer,

@@ -124,6 +124,7 @@ export function modelTill(client) {
       newId: randomUUID,
       state: () => till.state,
       flushPieces: async () => [],
+      tillNumber: async () => null,
       showPayment: show,
       showTill: () => show(null),
       onCart: ({ sale, kept }) =>

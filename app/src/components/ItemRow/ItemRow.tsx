@@ -63,7 +63,7 @@ export function ItemRow(props: Props): JSX.Element {
           </Text>
         ) : null}
         {props.note ? (
-          <Text variant="footnote" color="secondary" numberOfLines={1}>
+          <Text variant="footnote" color="secondary" numberOfLines={2}>
             <Highlight text={props.note} query={query} />
           </Text>
         ) : null}

@@ -15,6 +15,8 @@ import { call } from '@app/api/client';
 import { errorMessage, Unreachable } from '@app/api/errors';
 import { newId } from '@app/api/ids';
 import { refreshServerData } from '@app/api/query-client';
+import { localDb } from '@app/db/current';
+import { readMeta } from '@app/db/meta';
 import { flushWritesFor } from '@app/db/writes';
 import { paymentApp } from '@app/device/payment-app';
 import { canOpenSockets, connect } from '@app/device/socket';
@@ -68,6 +70,7 @@ export function startAppCheckout(
     state: () => getState().payment,
     emit: event => dispatch(checkoutEvent(event)),
     flushPieces: flushWritesFor,
+    tillNumber: async () => readMeta(await localDb(), 'deviceNumber'),
     showPayment: saleId => go('Payment', { saleId }),
     showTill: () => go('Till'),
     onCart: outcome => dispatch(cartSaleEnded(outcome)),

@@ -4,6 +4,7 @@ export const keys = {
   tap: 'F2',
   terminal: 'F3',
   reader: 'F4',
+  otherTender: 'F5',
   /** On the till, the cash handed over; on a payment, Accepted. */
   tendered: 'F6',
   accepted: 'F6',

@@ -176,6 +176,10 @@ function paidInFull({
     usesDevice(last.method) && i18n.t('Card approved'),
     last.method === 'cash' && change === 0 && i18n.t('No change to give'),
     change > 0 && i18n.t('The till that took the cash gives the change.'),
+    last.method === 'cheque' && i18n.t('By cheque'),
+    last.method === 'transfer' && i18n.t('By transfer'),
+    last.method === 'consignor_balance' &&
+      i18n.t('From the consignor’s balance'),
     last.method === 'credit_note' && i18n.t('By credit note'),
     receipt(sale.number),
   ];

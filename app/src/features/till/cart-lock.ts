@@ -18,6 +18,10 @@ const changesTheSale = isAnyOf(
   tillActions.customerSet,
   tillActions.creditNoteAdded,
   tillActions.creditNoteRemoved,
+  tillActions.voucherAdded,
+  tillActions.voucherRemoved,
+  tillActions.cartOpened,
+  tillActions.holdMade,
   tillActions.cartParked,
   tillActions.cartResumed,
 );

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { cartIsHeld } from '@consign/card-methods/checkout/state';
 import { isRefusal, type Refusal } from '@consign/domain/api/refusal';
 import { itemStatus } from '@consign/domain/items/schemas';
-import { priceOf } from '@consign/domain/till/cart';
+import { offer } from '@consign/domain/sales/schemas';
+import { totalOf } from '@consign/domain/till/cart';
 
 import { errorMessage } from '@app/api/errors';
 import { refreshServerData } from '@app/api/query-client';
@@ -28,7 +29,13 @@ const unavailable = z.object({
 
 const newPrices = z.object({
   total: z.int(),
-  prices: z.array(z.object({ itemId: z.string(), salePrice: z.int() })),
+  prices: z.array(
+    z.object({
+      itemId: z.string(),
+      salePrice: z.int(),
+      promotion: offer.shape.promotion.default(null),
+    }),
+  ),
 });
 
 const explainUnavailable =
@@ -59,7 +66,14 @@ const explainPrices =
   (refusal: Refusal, shown: number): AppThunk<Promise<void>> =>
   dispatch => {
     const { total, prices } = newPrices.parse(refusal.details);
-    dispatch(tillActions.pricesCorrected(prices));
+    dispatch(
+      tillActions.pricesCorrected(
+        prices.map(({ salePrice, ...rest }) => ({
+          ...rest,
+          listPrice: salePrice,
+        })),
+      ),
+    );
     return tell({
       title: i18n.t('A price has changed'),
       message: i18n.t(
@@ -71,7 +85,10 @@ const explainPrices =
 
 /** Tells the cashier why Pay started nothing, and offers the way on. */
 export const explainPayRefusal =
-  (error: unknown, askOwner: () => void): AppThunk<Promise<void>> =>
+  (
+    error: unknown,
+    askOwner: (discount?: number) => void,
+  ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const { payment, till } = getState();
     haptic('error');
@@ -80,12 +97,13 @@ export const explainPayRefusal =
       return void dispatch(refusalChanged(errorMessage(error)));
     go('Till');
     void refreshServerData();
-    if (isRefusal(error, 'discount_ceiling')) return askOwner();
+    if (isRefusal(error, 'discount_ceiling'))
+      return askOwner(z.int().optional().parse(error.details?.discount));
     if (isRefusal(error, 'item_unavailable') && error.details?.items) {
       return dispatch(explainUnavailable(error));
     }
     if (isRefusal(error, 'price_changed')) {
-      return dispatch(explainPrices(error, priceOf(till.cart).total));
+      return dispatch(explainPrices(error, totalOf(till.cart)));
     }
     return tell({
       title: i18n.t('The payment did not start'),

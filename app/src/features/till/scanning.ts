@@ -4,19 +4,28 @@ import pLimit from 'p-limit';
 
 import { cartIsHeld } from '@consign/card-methods/checkout/state';
 import { pause } from '@consign/card-methods/flow/server-call';
+import { holdsReasons } from '@consign/domain/holds/reasons';
+import { listHolds } from '@consign/domain/holds/routes';
+import { offerOnHold } from '@consign/domain/holds/rules';
 import type { Item } from '@consign/domain/items/schemas';
 import { storedText } from '@consign/domain/language/reason';
-import { readSaleCode, type SaleCode } from '@consign/domain/sales/codes';
+import {
+  readHoldCode,
+  readSaleCode,
+  type SaleCode,
+} from '@consign/domain/sales/codes';
 import { MAX_LINES } from '@consign/domain/sales/requests';
 import { getCreditNote, listSales } from '@consign/domain/sales/routes';
+import type { CreditNote } from '@consign/domain/sales/schemas';
 import { afterSale, whyNotForSale } from '@consign/domain/till/availability';
-import { holds, isFull, itemIdsOf } from '@consign/domain/till/cart';
+import { cartPiece, holds, isFull, itemIdsOf } from '@consign/domain/till/cart';
 import { tillReasons } from '@consign/domain/till/reasons';
 import { shownCode } from '@consign/domain/till/scanner';
 
 import { call } from '@app/api/client';
 import { errorMessage } from '@app/api/errors';
 import { isOnline } from '@app/api/online';
+import { findHoldByCode } from '@app/db/counter';
 import { localDb } from '@app/db/current';
 import { findItemByCode } from '@app/db/items';
 import { syncNow } from '@app/db/writes';
@@ -26,6 +35,8 @@ import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { AppThunk } from '@app/store/store';
 
+import { collectHold, offerHold, readHold } from './holds';
+import { tillPrices } from './prices';
 import { tillActions } from './slice';
 import type { Notice } from './state';
 
@@ -36,6 +47,9 @@ const miss =
     dispatch(tillActions.scanMissed({ ...notice, readings }));
     return false;
   };
+
+const failed = (readings: string[], error: unknown) =>
+  miss(readings, { reason: storedText(errorMessage(error)) });
 
 /** Puts a piece in the cart, or says why not. True if it is there afterwards. */
 export const addPiece =
@@ -57,7 +71,16 @@ export const addPiece =
       );
       return true;
     }
-    const reason = whyNotForSale(item, session.account?.shop.timeZone ?? 'UTC');
+    const timeZone = session.account?.shop.timeZone ?? 'UTC';
+    const { hold } = till.cart;
+    const collected = hold?.itemIds.includes(item.id);
+    if (item.offSaleReason === 'held' && item.holdId && !collected) {
+      dispatch(offerHold(item.holdId, title)).catch(error =>
+        dispatch(failed(readings, error)),
+      );
+      return false;
+    }
+    const reason = collected ? null : whyNotForSale(item, timeZone);
     if (reason) {
       const finished = item.status === 'sold';
       const action = saleId
@@ -70,7 +93,11 @@ export const addPiece =
         miss(readings, { reason: tillReasons.cartFull({ most: MAX_LINES }) }),
       );
     }
-    dispatch(tillActions.pieceAdded({ item, listPrice: item.salePrice }));
+    dispatch(
+      tillActions.pieceAdded(
+        cartPiece(item, offerOnHold(hold, item.id, tillPrices(timeZone)(item))),
+      ),
+    );
     if (till.missed.length > 0)
       dispatch(tillActions.missedScanCleared(readings));
     haptic('scan');
@@ -85,6 +112,29 @@ export const addPiece =
     return true;
   };
 
+/** A deposit is spent only by collecting its hold, for as long as that is open. */
+export const takeCreditNote =
+  (note: CreditNote): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const hold = note.holdId ? await readHold(note.holdId) : null;
+    if (hold?.status === 'open') return dispatch(collectHold(hold));
+    dispatch(tillActions.creditNoteAdded(note));
+    haptic(note.balance > 0 ? 'scan' : 'error');
+  };
+
+const takeHoldSlip =
+  (code: string, readings: string[]): AppThunk<Promise<unknown>> =>
+  async dispatch => {
+    const saved = await findHoldByCode(await localDb(), code);
+    const hold = saved
+      ? await readHold(saved.id)
+      : (await call(listHolds, { query: { code } })).holds[0];
+    if (!hold)
+      return dispatch(miss(readings, { reason: holdsReasons.notFound() }));
+    dispatch(tillActions.missedScanCleared(readings));
+    return dispatch(collectHold(hold));
+  };
+
 const takeSaleCode =
   (code: SaleCode, readings: string[]): AppThunk<Promise<unknown>> =>
   async (dispatch, getState) => {
@@ -93,8 +143,7 @@ const takeSaleCode =
       const note = await call(getCreditNote, { params: { code: code.code } });
       if (cartIsHeld(getState().payment))
         return dispatch(turnScanAway(readings));
-      dispatch(tillActions.creditNoteAdded(note));
-      return haptic(note.balance > 0 ? 'scan' : 'error');
+      return dispatch(takeCreditNote(note));
     }
     const query = { number: code.number };
     const [sale] = (await call(listSales, { query })).sales;
@@ -135,12 +184,11 @@ const lookAgain =
 
 const inScanOrder = pLimit(1);
 
-/** Acts on a label, a receipt or a credit note. */
+/** Acts on a label, a receipt, a credit note or a hold's slip. */
 export const takeScan =
   (readings: string[], { byCamera = false } = {}): AppThunk<Promise<unknown>> =>
   (dispatch, getState) => {
-    const fail = (error: unknown) =>
-      dispatch(miss(readings, { reason: storedText(errorMessage(error)) }));
+    const fail = (error: unknown) => dispatch(failed(readings, error));
     // Asked now: by the time that its turn comes, the payment may be over.
     if (cartIsHeld(getState().payment)) {
       return Promise.resolve(dispatch(turnScanAway(readings)));
@@ -151,6 +199,9 @@ export const takeScan =
       if (!item && saleCode) {
         return void dispatch(takeSaleCode(saleCode, readings)).catch(fail);
       }
+      const holdCode = readings.map(readHoldCode).find(Boolean);
+      // In its turn, so that pieces scanned next join the hold's cart.
+      if (!item && holdCode) return dispatch(takeHoldSlip(holdCode, readings));
       const { removedIds, cart } = getState().till;
       if (
         item &&
@@ -170,7 +221,8 @@ export const takeScan =
         const reason = tillReasons.unknownCode({ code: shownCode(readings) });
         dispatch(miss(readings, { reason }));
       }
-      if (isOnline()) dispatch(lookAgain(readings)).catch(fail);
+      if (isOnline() && item?.offSaleReason !== 'held')
+        dispatch(lookAgain(readings)).catch(fail);
     }
     return inScanOrder(take).catch(fail);
   };

@@ -105,8 +105,14 @@ export function createTillSearch(dispatch: AppDispatch): TillSearch {
     const shown = words === wanted.get().text;
     // Digits whose results nobody has seen must match a label whole.
     const unseenDigits = scan && looksLikeCode(words) && !shown;
+    // So must a code with letters that came in one burst: the results also list codes that start like it.
+    const scannedWhole =
+      scan?.typed === words &&
+      !looksLikeCode(words) &&
+      /^\S*\d\S*$/.test(words);
     if (
       unseenDigits ||
+      scannedWhole ||
       isLongCode(words) ||
       (scan && isSurelyCode(scan.typed)) ||
       readings.some(readSaleCode)

@@ -1,27 +1,35 @@
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  current,
+  nanoid,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { CartOutcome } from '@consign/card-methods/checkout/setup';
-import type { Item } from '@consign/domain/items/schemas';
+import type { Hold } from '@consign/domain/holds/schemas';
 import type { Reason } from '@consign/domain/language/reason';
-import type { Discount } from '@consign/domain/sales/requests';
-import type { Customer } from '@consign/domain/sales/schemas';
+import { type Discount, MAX_VOUCHERS } from '@consign/domain/sales/requests';
+import type { Customer, Offer } from '@consign/domain/sales/schemas';
 import {
   afterOwnSale,
   type Cart,
   type CartPiece,
+  type CartVoucher,
   dueOf,
   emptyCart,
   type HeldCreditNote,
   isEmpty,
+  joined,
   priceOf,
-  refreshed,
   repriced,
   withCreditNote,
   withDiscount,
   withoutCreditNote,
+  withoutOutdatedAgreements,
   withoutPieces,
   withPiece,
 } from '@consign/domain/till/cart';
+import { type PayChoice, plainChoice } from '@consign/domain/till/payment-plan';
 import { tillReasons } from '@consign/domain/till/reasons';
 
 import {
@@ -39,10 +47,13 @@ import {
 } from './state';
 
 /** The one way to change the cart, so that all that depends on it follows. */
-function edit(state: TillState, cart: Cart, notice: Notice | null = null) {
+function edit(state: TillState, changed: Cart, notice: Notice | null = null) {
+  const cart = withoutOutdatedAgreements(changed);
+  const { choice } = state;
   const due = dueOf(cart);
-  if (due !== dueOf(state.cart)) state.tendered = null;
-  if (state.part !== null && state.part >= due) state.part = null;
+  if (choice.tendered !== null && due !== dueOf(state.cart))
+    choice.tendered = null;
+  if (choice.part !== null && choice.part >= due) choice.part = null;
   state.cart = cart;
   state.notice = notice;
 }
@@ -50,7 +61,25 @@ function edit(state: TillState, cart: Cart, notice: Notice | null = null) {
 /** Makes way for another customer's cart. */
 function replace(state: TillState, cart: Cart, notice: Notice | null = null) {
   const missed = state.missed.filter(scan => scan.duringPayment);
-  Object.assign(state, { cart, notice, missed, part: null, tendered: null });
+  Object.assign(state, { cart, notice, missed, choice: plainChoice });
+}
+
+/** Starts on a cart that brings its own credit. The open one may be another customer's, so it is parked. */
+function openCart(
+  state: TillState,
+  cart: Cart,
+  parkedId: string,
+  notice: Notice | null = null,
+) {
+  const open = current(state.cart);
+  if (isEmpty(open)) return replace(state, cart, notice);
+  const name = open.customer?.name || open.pieces[0]?.item.title || '…';
+  state.parked.push({ id: parkedId, name, cart: open });
+  replace(state, cart, {
+    reason: tillReasons.openCartParked(),
+    action:
+      open.hold && cart.hold ? undefined : { name: 'same-customer', parkedId },
+  });
 }
 
 const isSameScan = (scan: MissedScan, readings: string[]) =>
@@ -142,27 +171,73 @@ export const tillSlice = createSlice({
     creditNoteRemoved(state, { payload: code }: PayloadAction<string>) {
       edit(state, withoutCreditNote(state.cart, code));
     },
-    itemsRefreshed(state, { payload }: PayloadAction<Item[]>) {
-      const latest = new Map(payload.map(item => [item.id, item]));
-      const cart = current(state.cart);
-      const pieces = cart.pieces.map(piece => {
-        const item = latest.get(piece.item.id);
-        const same =
-          !item || JSON.stringify(item) === JSON.stringify(piece.item);
-        return same ? piece : refreshed(piece, item);
-      });
-      if (pieces.some((piece, index) => piece !== cart.pieces[index])) {
-        edit(state, { ...cart, pieces }, state.notice);
+    voucherAdded(state, { payload }: PayloadAction<CartVoucher>) {
+      const { cart } = state;
+      if (cart.vouchers.length < MAX_VOUCHERS) {
+        return edit(state, { ...cart, vouchers: [...cart.vouchers, payload] });
       }
+      state.notice = {
+        reason: tillReasons.tooManyVouchers({ most: MAX_VOUCHERS }),
+        warns: true,
+      };
+    },
+    voucherRemoved(state, { payload: id }: PayloadAction<string>) {
+      const vouchers = state.cart.vouchers.filter(voucher => voucher.id !== id);
+      edit(state, { ...state.cart, vouchers });
+    },
+    /** A hold to collect, or a deposit to take. */
+    cartOpened: {
+      prepare: (cart: Cart) => ({ payload: { cart, parkedId: nanoid() } }),
+      reducer(
+        state,
+        { payload }: PayloadAction<{ cart: Cart; parkedId: string }>,
+      ) {
+        const { cart, parkedId } = payload;
+        if (cart.hold && cart.hold.id === state.cart.hold?.id) {
+          return edit(
+            state,
+            cart.pieces.reduce(withPiece, { ...state.cart, hold: cart.hold }),
+          );
+        }
+        openCart(state, cart, parkedId);
+      },
+    },
+    holdMade(
+      state,
+      {
+        payload: { hold, next },
+      }: PayloadAction<{ hold: Hold; next: Cart | null }>,
+    ) {
+      const rest = withoutPieces(current(state.cart), hold.itemIds);
+      const cart = next ? joined(rest, next) : rest;
+      replace(state, isEmpty(cart) ? emptyCart : cart, {
+        reason: tillReasons.holdMade({ name: hold.name, until: hold.until }),
+        // After a deposit, the slip is printed with it.
+        action: next ? undefined : { name: 'print-slip', hold },
+      });
+    },
+    /** This device's latest word on the cart's pieces and hold. */
+    cartRefreshed(
+      state,
+      { payload }: PayloadAction<Pick<Cart, 'pieces' | 'hold'>>,
+    ) {
+      edit(state, { ...state.cart, ...payload }, state.notice);
     },
     pricesCorrected(
       state,
-      { payload }: PayloadAction<{ itemId: string; salePrice: number }[]>,
+      {
+        payload,
+      }: PayloadAction<
+        ({ itemId: string } & Pick<Offer, 'listPrice' | 'promotion'>)[]
+      >,
     ) {
-      const prices = new Map(payload.map(p => [p.itemId, p.salePrice]));
-      const pieces = state.cart.pieces.map(piece =>
-        repriced(piece, prices.get(piece.item.id) ?? piece.listPrice),
+      const offers = new Map(
+        payload.map(({ itemId, ...offer }) => [itemId, offer]),
       );
+      const pieces = state.cart.pieces.map(piece => {
+        const offer = offers.get(piece.item.id);
+        return offer ? repriced(piece, offer) : piece;
+      });
       edit(state, { ...state.cart, pieces });
     },
     cartParked(
@@ -173,25 +248,19 @@ export const tillSlice = createSlice({
       const reason = tillReasons.parked({ name: payload.name });
       replace(state, emptyCart, { reason });
     },
-    /** Credit in the open cart stays, for a customer whose cart an exchange parked. */
+    /** What is in the open cart joins it: the cashier has said that they are one customer's. */
     cartResumed(state, { payload: id }: PayloadAction<string>) {
       const parked = state.parked.find(other => other.id === id);
-      if (!parked || state.cart.pieces.length > 0) return;
+      if (!parked) return;
       state.parked = state.parked.filter(other => other.id !== id);
-      replace(
-        state,
-        state.cart.creditNotes.reduce(withCreditNote, parked.cart),
-      );
+      const open = isEmpty(state.cart) ? emptyCart : current(state.cart);
+      replace(state, joined(parked.cart, open));
     },
     parkedCartDeleted(state, { payload: id }: PayloadAction<string>) {
       state.parked = state.parked.filter(other => other.id !== id);
     },
-    partSet(state, { payload }: PayloadAction<number | null>) {
-      if (state.part !== payload) state.tendered = null;
-      state.part = payload;
-    },
-    tenderedSet(state, { payload }: PayloadAction<number | null>) {
-      state.tendered = payload;
+    choiceChanged(state, { payload }: PayloadAction<Partial<PayChoice>>) {
+      Object.assign(state.choice, payload);
     },
     noticeSet(state, { payload }: PayloadAction<Notice | null>) {
       state.notice = payload;
@@ -220,20 +289,9 @@ export const tillSlice = createSlice({
       )
       .addCase(exchangeStarted, (state, { payload: { code, balance } }) => {
         if (state.cart.creditNotes.some(note => note.code === code)) return;
-        const cart = withCreditNote(emptyCart, { code, balance });
-        const amount = balance;
-        if (isEmpty(state.cart)) {
-          return replace(state, cart, {
-            reason: tillReasons.exchangeStarted({ amount }),
-          });
-        }
-        // The open cart may be another customer's, who must not get this credit.
-        const name =
-          state.cart.customer?.name || state.cart.pieces[0]?.item.title;
-        state.parked.push({ id: code, name: name ?? code, cart: state.cart });
-        replace(state, cart, {
-          reason: tillReasons.exchangeParkedCart({ amount }),
-          action: { name: 'same-customer', parkedId: code },
+        const reason = tillReasons.exchangeStarted({ amount: balance });
+        openCart(state, withCreditNote(emptyCart, { code, balance }), code, {
+          reason,
         });
       })
       .addCase(cartSaleEnded, (state, { payload }) =>
@@ -243,9 +301,4 @@ export const tillSlice = createSlice({
 
 export const tillActions = tillSlice.actions;
 
-export const savedKeys: (keyof TillState)[] = [
-  'cart',
-  'parked',
-  'part',
-  'tendered',
-];
+export const savedKeys: (keyof TillState)[] = ['cart', 'parked', 'choice'];

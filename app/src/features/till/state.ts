@@ -1,6 +1,8 @@
+import type { Hold } from '@consign/domain/holds/schemas';
 import type { Reason } from '@consign/domain/language/reason';
 import type { FinishedSale } from '@consign/domain/till/availability';
 import { type Cart, emptyCart } from '@consign/domain/till/cart';
+import { type PayChoice, plainChoice } from '@consign/domain/till/payment-plan';
 
 export interface ParkedCart {
   id: string;
@@ -12,6 +14,7 @@ export type NoticeAction =
   | { name: 'undo'; cart: Cart }
   | { name: 'add-again'; readings: string[] }
   | { name: 'same-customer'; parkedId: string }
+  | { name: 'print-slip'; hold: Hold }
   | { name: 'open-sale'; saleId: string; finished: boolean };
 
 /** What has just happened to the cart. The next change replaces it. */
@@ -31,10 +34,7 @@ export interface MissedScan extends Notice {
 export interface TillState {
   cart: Cart;
   parked: ParkedCart[];
-  /** The first part of a split. */
-  part: number | null;
-  /** The cash handed over; null is the exact amount. */
-  tendered: number | null;
+  choice: PayChoice;
   lastSale: FinishedSale | null;
   notice: Notice | null;
   missed: MissedScan[];
@@ -47,8 +47,7 @@ export interface TillState {
 export const initialTill: TillState = {
   cart: emptyCart,
   parked: [],
-  part: null,
-  tendered: null,
+  choice: plainChoice,
   lastSale: null,
   notice: null,
   missed: [],

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -11,7 +13,8 @@ import {
 import {
   cartRequestOf,
   emptyCart,
-  priceOf,
+  hasGoods,
+  totalOf,
   withPiece,
 } from '@consign/domain/till/cart';
 import { planPayment } from '@consign/domain/till/payment-plan';
@@ -47,6 +50,7 @@ const orderOf = (due, { method = 'cash', split = false } = {}) => ({
     method,
     part: split ? Math.ceil(due / 2) : null,
     tendered: 20_000,
+    other: method === 'cheque' ? { method } : null,
   }),
   device: null,
 });
@@ -64,7 +68,7 @@ const pay = (till, choice?) =>
   till.act(
     till.checkout.payCart(
       () => cartRequestOf(till.cart),
-      orderOf(priceOf(till.cart).total, choice),
+      orderOf(totalOf(till.cart), choice),
     ),
   );
 
@@ -99,7 +103,7 @@ function poll(till) {
 /** Presses one of the buttons that the screen has at this moment. */
 function press(till, { button, ...choice }) {
   const { checkout, state, screen } = till;
-  if (!screen) return till.cart.pieces.length > 0 && pay(till, choice);
+  if (!screen) return hasGoods(till.cart) && pay(till, choice);
   const sale =
     state.phase === 'retrying' ? undefined : knownSale(state, screen);
   if (!sale) return button === 0 && checkout.leave(screen);
@@ -229,7 +233,7 @@ const anyStep = fc.oneof(
   step(4, 'scan', { piece: fc.nat(3) }),
   step(10, 'press', {
     button: fc.nat(4),
-    method: of('cash', 'terminal'),
+    method: of('cash', 'cash', 'terminal', 'terminal', 'cheque'),
     split: of(false, false, true),
     twice: fc.boolean(),
     fate: of<Fate>(
@@ -255,6 +259,7 @@ const anyStep = fc.oneof(
   step(1, 'late'),
   step(1, 'reload'),
   step(1, 'clear'),
+  step(1, 'giftCard'),
   step(1, 'openLatest'),
 );
 
@@ -267,6 +272,11 @@ it('takes only what was tapped, and says only what happened, on two tills', asyn
       for (const { name, at, piece, fate, twice, ...choice } of steps) {
         const till = tills[at];
         if (name === 'scan' && !till.screen) scan(till, items[piece]);
+        if (name === 'giftCard' && !till.screen)
+          setCart(till, {
+            ...till.cart,
+            vouchers: [{ id: randomUUID(), amount: 2000 }],
+          });
         if (name === 'clear' && !till.screen) setCart(till, emptyCart);
         if (name === 'press') press(till, choice);
         if (twice) press(till, choice);
@@ -333,6 +343,12 @@ it('takes only what was tapped, and says only what happened, on two tills', asyn
         }
         till.checkout.stop();
       }
+      const gifts = all
+        .filter(sale => sale.paidAt)
+        .flatMap(sale => sale.vouchers.map(({ id }) => id));
+      expect(new Set(gifts).size, 'a gift card is sold once').toBe(
+        gifts.length,
+      );
       const sold = all
         .filter(sale => sale.status === 'paid')
         .flatMap(unrefundedLines);

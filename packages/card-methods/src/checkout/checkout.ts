@@ -6,13 +6,13 @@ import type { AnswerStatus } from '@consign/domain/sales/requests';
 import { cancelSale } from '@consign/domain/sales/routes';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { findTransfer, transfersOf } from '@consign/domain/sales/transfers';
-import type { CartRequest } from '@consign/domain/till/cart';
+import { type CartRequest, vouchersAfter } from '@consign/domain/till/cart';
 
 import type { CardMethod } from '../card-method';
 import { createPaymentFlow, type PaymentFlow } from '../flow/payment-flow';
 import { createCardMethod } from '../methods/by-name';
 import { linkOf } from '../methods/shared';
-import { isNeeded } from '../stage';
+import { isNeeded, paidBeyondDeposits } from '../stage';
 
 import { createSaleTracker } from './sale-tracker';
 import { createSender, type StillWanted } from './sender';
@@ -176,7 +176,11 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
     }
     const { cartSale } = state();
     if (cartSale?.id !== sale.id || !cartSale.request) return [];
-    const cart = { request: cartSale.request, retryOf: sale.id };
+    const vouchers = vouchersAfter(sale.id, cartSale.request.vouchers ?? []);
+    const cart = {
+      request: { ...cartSale.request, vouchers },
+      retryOf: sale.id,
+    };
     return paymentWrites(setup, setup.newId(), orderOf(amount), cart);
   }
 
@@ -219,7 +223,7 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
       }),
     abandon: sale =>
       alone(async wanted => {
-        const paid = sale.total - sale.balance;
+        const paid = paidBeyondDeposits(sale);
         if (paid > 0 && !(await setup.askToAbandon(paid))) return;
         const failed = await call(cancelSale, { params: { id: sale.id } });
         tracker.take(failed);

@@ -1,6 +1,7 @@
 import { isFinalRefusal, isRefusal } from '@consign/domain/api/refusal';
 import { clearCardDevice } from '@consign/domain/card-devices/routes';
 import type { CardDevice } from '@consign/domain/card-devices/schemas';
+import { CASH_LIMIT } from '@consign/domain/sales/methods';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { findTransfer } from '@consign/domain/sales/transfers';
 
@@ -82,6 +83,16 @@ export function createSender(
     } catch (error) {
       // The earlier try may have arrived just now, and be what stands in the way.
       if (await showsEarlierTry(unsent, wanted)) return null;
+      // On a deposit, the limit looks at the hold's total, which only the server knows.
+      if (
+        isRefusal(error, 'cash_limit') &&
+        error.details?.limit === CASH_LIMIT
+      ) {
+        const send = () => unsent.send({ notResident: true });
+        return (await setup.askIfNotResident())
+          ? save({ ...unsent, send }, wanted)
+          : null;
+      }
       if (!device || !isRefusal(error, 'device_busy')) throw error;
       if (!(await setup.askIfDeviceIsFree(device, error))) return null;
       const body = { paymentId: String(error.details?.paymentId) };

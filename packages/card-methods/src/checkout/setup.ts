@@ -30,6 +30,8 @@ export interface CheckoutSetup extends Omit<
   emit(event: CheckoutEvent): void;
   /** Sends what is queued for these pieces; gives those that the sale must enter itself. */
   flushPieces(itemIds: string[]): Promise<ItemDraft[]>;
+  /** The number by which a receipt names this till, once it has one. */
+  tillNumber(): Promise<number | null>;
 
   showPayment(saleId: string): void;
   showTill(): void;

@@ -39,20 +39,23 @@ export interface UnsentWrite extends OnDevice {
   write: Write;
   cartSale?: CartSale;
   /** Safe to repeat, since it carries the write's id. */
-  send(): Promise<Sale>;
+  send(added?: Pick<PaymentRequest, 'notResident'>): Promise<Sale>;
 }
 
 /** Credit notes first, then the chosen method. With a cart, the first makes the sale. */
 export function paymentWrites(
-  { call, newId, flushPieces }: CheckoutSetup,
+  { call, newId, flushPieces, tillNumber }: CheckoutSetup,
   saleId: string,
   { plan, device, notResident }: PayOrder,
   cart?: { request: CartRequest; retryOf?: string },
 ): UnsentWrite[] {
   async function create(request: CartRequest, payment: PaymentRequest) {
-    const entered = await flushPieces(request.lines.map(line => line.itemId));
+    const [entered, till] = await Promise.all([
+      flushPieces(request.lines.map(line => line.itemId)),
+      tillNumber(),
+    ]);
     const newItems = [...(request.newItems ?? []), ...entered];
-    const body = { ...request, id: saleId, newItems, payment };
+    const body = { ...request, id: saleId, newItems, till, payment };
     return call(createSale, { body });
   }
   const payments = [
@@ -70,10 +73,13 @@ export function paymentWrites(
       write: { id, saleId, kind: 'payment', method, amount, lineIds },
       cartSale: made && { ...made, id: saleId, holdsCart: true },
       device,
-      send: () =>
+      send: added =>
         made
-          ? create(made.request, body)
-          : call(addPayment, { params: { id: saleId }, body }),
+          ? create(made.request, { ...body, ...added })
+          : call(addPayment, {
+              params: { id: saleId },
+              body: { ...body, ...added },
+            }),
     };
   });
 }

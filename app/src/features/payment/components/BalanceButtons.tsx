@@ -1,6 +1,9 @@
-import { type JSX, useState } from 'react';
+import { type JSX, useCallback, useState } from 'react';
 
-import type { Sale } from '@consign/domain/sales/schemas';
+import { paidBeyondDeposits } from '@consign/card-methods/stage';
+import { payableByNotes } from '@consign/domain/sales/paying';
+import type { CreditNote, Sale } from '@consign/domain/sales/schemas';
+import { type PayChoice, plainChoice } from '@consign/domain/till/payment-plan';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
@@ -23,16 +26,19 @@ interface Props {
 
 /** Takes what is left of a pending sale: a retry, a switch or the next part. */
 export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
-  const [part, setPart] = useState<number | null>(null);
-  const [tendered, setTendered] = useState<number | null>(null);
+  const [choice, setChoice] = useState(plainChoice);
+  const change = useCallback(
+    (changed: Partial<PayChoice>) => setChoice(old => ({ ...old, ...changed })),
+    [],
+  );
   const [popup, setPopup] = useState<'split' | 'credit' | null>(null);
   // Pay's key, pressed twice for one part, must not take the rest too.
   const settled = useSettled(sale.id);
   const close = () => setPopup(null);
-  const untouched = hasCart && sale.balance === sale.total;
+  const untouched = hasCart && paidBeyondDeposits(sale) === 0;
 
   async function more() {
-    const choice = await choose({
+    const chosen = await choose({
       title: i18n.t('This sale'),
       choices: [
         { value: 'split', label: i18n.t('Split payment') },
@@ -41,8 +47,13 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
       ],
       cancelLabel: i18n.t('Close'),
     });
-    if (choice === 'next') actions.serveNext();
-    else setPopup(choice);
+    if (chosen === 'next') actions.serveNext();
+    else setPopup(chosen);
+  }
+
+  function spend({ code, balance }: CreditNote) {
+    const credit = [{ code, amount: Math.min(balance, payableByNotes(sale)) }];
+    actions.pay({ plan: { credit, payment: null }, device: null });
   }
 
   return (
@@ -50,10 +61,10 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
       <OfflineBanner />
       <PayPanel
         balance={sale.balance}
-        creditNotes={[]}
-        part={part}
-        tendered={tendered}
-        onTendered={setTendered}
+        credit={[]}
+        choice={choice}
+        onChoice={change}
+        onCreditNote={spend}
         busy={actions.busy}
         onPay={order => settled && actions.pay(order)}
       />
@@ -70,23 +81,12 @@ export function BalanceButtons({ sale, hasCart, actions }: Props): JSX.Element {
       {popup === 'split' && (
         <SplitPopup
           due={sale.balance}
-          part={part}
-          onDone={next => {
-            setPart(next);
-            setTendered(null);
-          }}
+          part={choice.part}
+          onDone={part => change({ part, tendered: null })}
           onClose={close}
         />
       )}
-      {popup === 'credit' && (
-        <CreditNotePopup
-          onClose={close}
-          onDone={({ code, balance }) => {
-            const credit = [{ code, amount: Math.min(balance, sale.balance) }];
-            actions.pay({ plan: { credit, payment: null }, device: null });
-          }}
-        />
-      )}
+      {popup === 'credit' && <CreditNotePopup onDone={spend} onClose={close} />}
     </>
   );
 }

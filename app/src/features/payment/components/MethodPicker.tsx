@@ -2,7 +2,7 @@ import { type JSX, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  methodLabels,
+  methodName,
   type TillMethod,
   tillMethod,
 } from '@consign/domain/sales/methods';
@@ -12,7 +12,7 @@ import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
-import { radius, space } from '@app/theme/metrics';
+import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 import { keys } from '../shortcuts';
@@ -20,64 +20,94 @@ import { keys } from '../shortcuts';
 import { KeyHint } from './KeyHint';
 
 interface Props {
-  value: TillMethod;
+  /** Null while one of the further tenders is chosen. */
+  value: TillMethod | null;
   onChange: (method: TillMethod) => void;
+  onMore: () => void;
 }
 
+/** The four main methods, and the button that the others sit behind. */
 export const MethodPicker = memo(function Picker({
   value,
   onChange,
+  onMore,
 }: Props): JSX.Element {
   const palette = usePalette();
+  const look = (chosen: boolean) =>
+    chosen
+      ? { backgroundColor: palette.tintSoft, borderColor: palette.tint }
+      : { backgroundColor: palette.fill, borderColor: palette.fill };
 
-  useShortcuts(
-    Object.fromEntries(
+  useShortcuts({
+    ...Object.fromEntries(
       tillMethod.options.map(method => [keys[method], () => onChange(method)]),
     ),
-  );
+    [keys.otherTender]: onMore,
+  });
   return (
-    <View
-      role="radiogroup"
-      aria-label={i18n.t('Payment method')}
-      style={styles.row}
-    >
-      {tillMethod.options.map(method => {
-        const chosen = method === value;
-        const ink = chosen ? 'tint' : 'text';
-        const look = chosen
-          ? { backgroundColor: palette.tintSoft, borderColor: palette.tint }
-          : { backgroundColor: palette.fill, borderColor: palette.fill };
-        return (
-          <View key={method} style={styles.cell}>
-            <Tappable
-              role="radio"
-              aria-label={methodLabels[method]}
-              aria-checked={chosen}
-              onPress={() => onChange(method)}
-              style={[styles.method, look]}
-            >
-              <Icon name={method} color={ink} size={26} />
-              <Text
-                variant="footnote"
-                color={ink}
-                centered
-                style={styles.label}
+    <View style={styles.row}>
+      <View
+        role="radiogroup"
+        aria-label={i18n.t('Payment method')}
+        style={[styles.row, styles.cell]}
+      >
+        {tillMethod.options.map(method => {
+          const chosen = method === value;
+          const ink = chosen ? 'tint' : 'text';
+          const name = methodName(i18n, method);
+          return (
+            <View key={method} style={styles.method}>
+              <Tappable
+                role="radio"
+                aria-label={name}
+                aria-checked={chosen}
+                onPress={() => onChange(method)}
+                style={[styles.button, look(chosen)]}
               >
-                {methodLabels[method]}
-              </Text>
-            </Tappable>
-            <KeyHint shortcut={keys[method]} />
-          </View>
-        );
-      })}
+                <Icon name={method} color={ink} size={26} />
+                <Text
+                  variant="footnote"
+                  color={ink}
+                  centered
+                  style={styles.label}
+                >
+                  {name}
+                </Text>
+              </Tappable>
+              <KeyHint shortcut={keys[method]} />
+            </View>
+          );
+        })}
+      </View>
+      <View>
+        <Tappable
+          aria-label={i18n.t('More ways to pay')}
+          onPress={onMore}
+          style={[styles.button, styles.more, look(value === null)]}
+        >
+          <Icon
+            name="more"
+            color={value === null ? 'tint' : 'text'}
+            size={24}
+          />
+        </Tappable>
+        <KeyHint shortcut={keys.otherTender} />
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.s },
+  row: { flexDirection: 'row', gap: 6 },
   cell: { flex: 1 },
+  // A long name takes the room that a short one leaves.
   method: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 'auto',
+    minWidth: TARGET + space.s,
+  },
+  button: {
     flexGrow: 1,
     minHeight: 66,
     alignItems: 'center',
@@ -87,5 +117,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     outlineOffset: 1,
   },
+  more: { width: TARGET },
   label: { fontWeight: '500' },
 });

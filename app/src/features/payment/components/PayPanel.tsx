@@ -1,9 +1,10 @@
-import { type JSX, useCallback } from 'react';
+import { type JSX, useCallback, useState } from 'react';
 
 import type { PayOrder } from '@consign/card-methods/checkout/writes';
 import type { TillMethod } from '@consign/domain/sales/methods';
-import type { HeldCreditNote } from '@consign/domain/till/cart';
+import type { CreditNote } from '@consign/domain/sales/schemas';
 import {
+  type PayChoice,
   type PaymentPlan,
   planPayment,
 } from '@consign/domain/till/payment-plan';
@@ -17,18 +18,19 @@ import { useCardChoices } from '../hooks/useCardChoices';
 import { keys } from '../shortcuts';
 import { methodChosen } from '../slice';
 
+import { ChosenTender } from './ChosenTender';
 import { KeyButton } from './KeyButton';
 import { MethodPicker } from './MethodPicker';
+import { OtherTenderPopup } from './OtherTenderPopup';
 import { QuickTenders } from './QuickTenders';
 
 interface Props {
   /** Null when there is nothing to pay for. */
   balance: number | null;
-  creditNotes: readonly HeldCreditNote[];
-  part: number | null;
-  /** The cash handed over; null is the exact amount. */
-  tendered: number | null;
-  onTendered: (tendered: number | null) => void;
+  credit: PaymentPlan['credit'];
+  choice: PayChoice;
+  onChoice: (change: Partial<PayChoice>) => void;
+  onCreditNote: (note: CreditNote) => void;
   /** Leaves out the choice of cash handed over. */
   compact?: boolean;
   busy: boolean;
@@ -45,34 +47,42 @@ function payLabel({ payment, due }: PaymentPlan, balance: number): string {
 
 /** The method, the cash handed over and Pay: for a cart, or what is left of a sale. */
 export function PayPanel(props: Props): JSX.Element {
-  const { balance, creditNotes, part, tendered, busy, onPay } = props;
+  const { balance, credit, choice, onChoice, busy, onPay } = props;
   const dispatch = useAppDispatch();
   const online = useOnline();
   const method = useAppSelector(state => state.payment.method);
   const cards = useCardChoices();
-  const choose = useCallback(
-    (chosen: TillMethod) => dispatch(methodChosen(chosen)),
-    [dispatch],
+  const [more, setMore] = useState(false);
+  const showMore = useCallback(() => setMore(true), []);
+  const chooseMethod = useCallback(
+    (chosen: TillMethod) => {
+      dispatch(methodChosen(chosen));
+      onChoice({ other: null });
+    },
+    [dispatch, onChoice],
   );
 
-  const plan = planPayment(balance ?? 0, creditNotes, {
-    method,
-    part,
-    tendered,
-  });
-  const amount = plan.payment?.amount ?? 0;
+  const plan = planPayment(balance ?? 0, credit, { ...choice, method });
+  const { payment } = plan;
+  const amount = payment?.amount ?? 0;
   const { note, withDevice } = cards.toPay(
-    plan.payment?.method ?? 'credit_note',
+    payment?.method ?? 'credit_note',
     amount,
   );
 
   return (
     <>
-      {method === 'cash' && amount > 0 && !props.compact && (
+      {choice.other && (
+        <ChosenTender
+          tender={choice.other}
+          onChange={other => onChoice({ other })}
+        />
+      )}
+      {payment?.method === 'cash' && amount > 0 && !props.compact && (
         <QuickTenders
           amount={amount}
-          tendered={tendered}
-          onChange={props.onTendered}
+          tendered={choice.tendered}
+          onChange={tendered => onChoice({ tendered })}
         />
       )}
       {note ? (
@@ -80,7 +90,11 @@ export function PayPanel(props: Props): JSX.Element {
           {note}
         </Text>
       ) : null}
-      <MethodPicker value={method} onChange={choose} />
+      <MethodPicker
+        value={choice.other ? null : method}
+        onChange={chooseMethod}
+        onMore={showMore}
+      />
       <KeyButton
         label={payLabel(plan, balance ?? 0)}
         shortcut={keys.pay}
@@ -88,6 +102,13 @@ export function PayPanel(props: Props): JSX.Element {
         busy={busy}
         onPress={() => withDevice(device => onPay({ plan, device }))}
       />
+      {more && (
+        <OtherTenderPopup
+          onTender={other => onChoice({ other })}
+          onCreditNote={props.onCreditNote}
+          onClose={() => setMore(false)}
+        />
+      )}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { haptic } from '@app/device/haptics';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { space } from '@app/theme/metrics';
-import { useWide } from '@app/theme/useWide';
+import { isSideways, useWide } from '@app/theme/useWide';
 
 import { useSettled } from '../hooks/useSettled';
 import { refusalChanged } from '../slice';
@@ -49,7 +49,9 @@ export function PaymentFrame({
 }: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const refusal = useAppSelector(state => state.payment.refusal);
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // On a phone held sideways, buttons underneath would hide the words.
+  const sideways = isSideways(width, height);
   const wide = useWide();
   const settled = useSettled(step);
   const { icon, tone } = wording;
@@ -63,19 +65,20 @@ export function PaymentFrame({
   }, [headline, tone]);
 
   const paddingTop = wide ? 0 : Math.max(0, (height - 720) / 2);
+  const controls = (
+    <View
+      testID="payment-buttons"
+      style={[styles.buttons, !settled && styles.deaf]}
+    >
+      {buttons}
+    </View>
+  );
   return (
     <ModalScreen
       title={title}
       cancelLabel={null}
       scroll={false}
-      bottom={
-        <View
-          testID="payment-buttons"
-          style={[styles.buttons, !settled && styles.deaf]}
-        >
-          {buttons}
-        </View>
-      }
+      bottom={!sideways && controls}
     >
       {refusal ? (
         <Banner
@@ -98,29 +101,42 @@ export function PaymentFrame({
       {wording.cash ? (
         <Banner tone="success" icon="cash" message={wording.cash} />
       ) : null}
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={styles.content}
-        contentContainerStyle={{ paddingTop }}
-      >
-        <View role="status" aria-live="polite">
-          <Outcome
-            icon={icon}
-            tone={tone}
-            amount={amount}
-            title={wording.title}
-            message={wording.lines.filter(Boolean).join('\n')}
-          />
-        </View>
-        {children}
-      </ScrollView>
+      <View style={styles.columns}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.content}
+          contentContainerStyle={{ paddingTop }}
+        >
+          <View role="status" aria-live="polite">
+            <Outcome
+              icon={icon}
+              tone={tone}
+              amount={amount}
+              title={wording.title}
+              message={wording.lines.filter(Boolean).join('\n')}
+            />
+          </View>
+          {children}
+        </ScrollView>
+        {sideways && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.content}
+            contentContainerStyle={styles.beside}
+          >
+            {controls}
+          </ScrollView>
+        )}
+      </View>
     </ModalScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { marginTop: -space.l, outlineOffset: -2 },
+  columns: { flex: 1, flexDirection: 'row', marginTop: -space.l },
+  content: { flex: 1, outlineOffset: -2 },
+  beside: { flexGrow: 1, justifyContent: 'flex-end', padding: space.l },
   buttons: { gap: space.s },
   deaf: { pointerEvents: 'none' },
 });

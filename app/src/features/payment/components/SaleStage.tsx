@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { linkOf } from '@consign/card-methods/methods/shared';
 import { isNeeded, linkFailed, type Stage } from '@consign/card-methods/stage';
 import { isTyped, linkRules } from '@consign/domain/card-devices/links';
-import { methodLabels, usesDevice } from '@consign/domain/sales/methods';
+import { methodName, usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { isLive, isPaid } from '@consign/domain/sales/transfers';
 import { unsettledOf } from '@consign/domain/sales/unsettled';
@@ -23,6 +23,7 @@ import { wordingOf } from '../wording';
 
 import { BalanceButtons } from './BalanceButtons';
 import { CreditLeft } from './CreditLeft';
+import { DepositTaken } from './DepositTaken';
 import { EndButtons } from './EndButtons';
 import { LiveButtons } from './LiveButtons';
 import { PaymentFrame } from './PaymentFrame';
@@ -31,7 +32,7 @@ import { WaitingTime } from './WaitingTime';
 import { WhichSale } from './WhichSale';
 
 function titleOf(sale: Sale, { name, transfer }: Stage): string {
-  const method = methodLabels[transfer.method];
+  const method = methodName(i18n, transfer.method);
   if (transfer.kind !== 'payment')
     return i18n.t('Refund: {method}', { method });
   if (isLive(transfer)) return method;
@@ -116,6 +117,11 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
       {paid &&
         sale.payments.map(
           ({ id, code }) => code && <CreditLeft key={id} code={code} />,
+        )}
+      {paid &&
+        sale.vouchers.map(
+          ({ id, holdId }) =>
+            holdId && <DepositTaken key={id} holdId={holdId} />,
         )}
       {linkFailed(transfer) && isNeeded(sale, transfer) && (
         <Block>

@@ -25,12 +25,7 @@ export function SplitPopup({ due, part, onDone, onClose }: Props): JSX.Element {
         amount: i18n.money(due),
       })}
       initial={part ?? Math.ceil(due / 2)}
-      rule={cents
-        .min(1, i18n.t('Must be above 0'))
-        .max(
-          due,
-          i18n.t('Cannot be above {amount}', { amount: i18n.money(due) }),
-        )}
+      rule={cents.min(1).max(due)}
       onDone={amount => onDone(amount < due ? amount : null)}
       onClose={onClose}
     >

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 
 import { knownSale, type Write } from '@consign/card-methods/checkout/state';
-import { methodLabels } from '@consign/domain/sales/methods';
+import { methodName } from '@consign/domain/sales/methods';
 
 import { Button } from '@app/components/Button/Button';
 import { KeyboardScanner } from '@app/device/keyboard';
@@ -64,7 +64,7 @@ export function UnsavedStage(props: Props): JSX.Element {
 
   return (
     <PaymentFrame
-      title={lost ? methodLabels[lost.method] : i18n.t('Payment')}
+      title={lost ? methodName(i18n, lost.method) : i18n.t('Payment')}
       wording={wordingFor(props, refused)}
       buttons={
         <Button

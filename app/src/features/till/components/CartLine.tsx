@@ -1,7 +1,11 @@
 import { type JSX, memo } from 'react';
 
-import { statusNames } from '@consign/domain/items/names';
-import { discountOn } from '@consign/domain/sales/pricing';
+import { statusName } from '@consign/domain/items/names';
+import {
+  discountOn,
+  offerPrice,
+  struckPrice,
+} from '@consign/domain/sales/pricing';
 import { type CartPiece, holds } from '@consign/domain/till/cart';
 
 import type { BadgeProps } from '@app/components/Badge/Badge';
@@ -11,6 +15,7 @@ import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { OpenPopup } from '../popups';
+import { promotionBadge } from '../prices';
 import { tillActions } from '../slice';
 
 interface Props {
@@ -25,13 +30,14 @@ export const CartLine = memo(function Line({
   note,
   open,
 }: Props): JSX.Element {
-  const { item, listPrice, earlierPrice, discount } = piece;
+  const { item, promotion, earlierPrice, discount } = piece;
   const dispatch = useAppDispatch();
   const problem = useAppSelector(({ till, payment }) => {
     // This cart's own try at paying holds its pieces for a moment.
-    const ours = item.saleId === payment.cartSale?.id;
-    if (item.status !== 'in_stock' && !ours)
-      return statusNames(i18n)[item.status];
+    const ours =
+      item.saleId === payment.cartSale?.id ||
+      till.cart.hold?.itemIds.includes(item.id);
+    if (item.status !== 'in_stock' && !ours) return statusName(i18n, item);
     if (earlierPrice !== undefined) return i18n.t('New price');
     return till.parked.some(({ cart }) => holds(cart, item.id))
       ? i18n.t('Also parked')
@@ -39,14 +45,16 @@ export const CartLine = memo(function Line({
   });
   const badge: BadgeProps | undefined = problem
     ? { label: problem, tone: 'warning' }
-    : undefined;
-  const price = listPrice - discountOn(listPrice, discount);
-  const former = price < listPrice ? listPrice : earlierPrice;
+    : promotionBadge(piece);
+  const offered = offerPrice(piece);
+  const price = offered - discountOn(offered, discount);
+  const former =
+    struckPrice(piece) ?? (price < offered ? offered : earlierPrice);
 
   return (
     <ItemRow
       title={item.title}
-      facts={[item.brand, item.size]}
+      facts={[promotion?.name, item.brand, item.size]}
       note={note}
       price={i18n.money(price)}
       formerPrice={former === undefined ? undefined : i18n.money(former)}

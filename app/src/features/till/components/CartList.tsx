@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 
-import { isEmpty } from '@consign/domain/till/cart';
+import { hasGoods, isEmpty } from '@consign/domain/till/cart';
 
 import { Group } from '@app/components/Group/Group';
 import { Notice } from '@app/components/Notice/Notice';
@@ -20,6 +20,7 @@ import type { OpenPopup } from '../popups';
 
 import { CartLine } from './CartLine';
 import { CartOptions } from './CartOptions';
+import { VoucherLine } from './VoucherLine';
 
 interface Props {
   open: OpenPopup;
@@ -75,7 +76,10 @@ export const CartList = memo(function List({
               open={open}
             />
           ))}
-          {count === 0 && (
+          {cart.vouchers.map(voucher => (
+            <VoucherLine key={voucher.id} voucher={voucher} />
+          ))}
+          {!hasGoods(cart) && (
             <Notice
               icon="scan"
               title={i18n.t('The cart is empty')}
@@ -85,7 +89,7 @@ export const CartList = memo(function List({
         </Group>
       </View>
       {(!isEmpty(cart) || cart.customer) && <CartOptions open={open} />}
-      {count === 0 && (parked > 0 || !beside) && (
+      {!hasGoods(cart) && (parked > 0 || !beside) && (
         <Group>
           {parked > 0 && (
             <Row

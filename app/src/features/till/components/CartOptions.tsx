@@ -4,7 +4,12 @@ import { formatCode } from '@consign/domain/sales/codes';
 import { aboveCeiling } from '@consign/domain/sales/pricing';
 import { getCreditNote } from '@consign/domain/sales/routes';
 import { facts } from '@consign/domain/text/facts';
-import { dueOf, type HeldCreditNote, priceOf } from '@consign/domain/till/cart';
+import {
+  dueOf,
+  hasGoods,
+  type HeldCreditNote,
+  priceOf,
+} from '@consign/domain/till/cart';
 
 import { useApi } from '@app/api/hooks';
 import { choose } from '@app/components/Dialog/dialogs';
@@ -16,6 +21,7 @@ import { keys } from '@app/features/payment/shortcuts';
 import { usePrintCreditNote } from '@app/features/receipts/hooks/usePrintCreditNote';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
+import { go } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { OpenPopup } from '../popups';
@@ -81,8 +87,8 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
   const { shop, isOwner } = useSession();
   const showsKeys = useShowsShortcuts();
   const cart = useAppSelector(state => state.till.cart);
-  const part = useAppSelector(state => state.till.part);
-  const { discount, customer, pieces } = cart;
+  const part = useAppSelector(state => state.till.choice.part);
+  const { discount, customer, pieces, hold } = cart;
   const priced = priceOf(cart);
   const needsOwner =
     !isOwner &&
@@ -93,6 +99,25 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
 
   return (
     <Group>
+      {hold && (
+        <Row
+          label={i18n.t('Hold for {name}', { name: hold.name })}
+          detail={
+            hold.deposited > priced.total
+              ? i18n.t('What is left of the deposits stays as a credit note')
+              : hold.deposited > 0
+                ? i18n.t('Deposits paid')
+                : undefined
+          }
+          value={
+            hold.deposited > 0
+              ? i18n.money(-Math.min(hold.deposited, priced.total))
+              : undefined
+          }
+          valueTone="text"
+          onPress={() => go('Hold', { id: hold.id })}
+        />
+      )}
       {cart.creditNotes.map(note => (
         <CreditNoteRow
           key={note.code}
@@ -100,7 +125,7 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
           hasMore={pieces.length > 0 && note.balance > priced.total}
         />
       ))}
-      {customer && (
+      {customer && !hold && (
         <Row
           label={i18n.t('Customer')}
           value={customer.name || customer.email}
@@ -118,16 +143,20 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
           onPress={() => open({ name: 'approval' })}
         />
       )}
-      {pieces.length > 0 && (
+      {hasGoods(cart) && (
         <>
-          {discount ? (
+          {pieces.length === 0 ? null : discount ? (
             <Row
               label={
                 'percent' in discount
                   ? i18n.t('Discount {percent}', {
                       percent: i18n.percent(discount.percent),
                     })
-                  : i18n.t('Discount')
+                  : 'price' in discount
+                    ? i18n.t('Agreed at {amount}', {
+                        amount: i18n.money(discount.price),
+                      })
+                    : i18n.t('Discount')
               }
               value={i18n.money(-priced.cartDiscount)}
               valueTone="text"

@@ -2,14 +2,16 @@ import { memo, useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
-import { saleToFinish } from '@consign/card-methods/checkout/state';
-import { itemIdsOf } from '@consign/domain/till/cart';
+import { cartIsHeld, saleToFinish } from '@consign/card-methods/checkout/state';
+import { itemIdsOf, withLatest } from '@consign/domain/till/cart';
 
+import { getHold } from '@app/db/counter';
 import { getItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { go } from '@app/navigation/navigate';
-import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@app/store/hooks';
 
+import { useTillPrices } from '../prices';
 import { takeScan } from '../scanning';
 import type { TillSearch } from '../search';
 import { tillActions } from '../slice';
@@ -22,17 +24,29 @@ export const CartUpkeep = memo(function Upkeep({
 }): null {
   const dispatch = useAppDispatch();
 
+  const { getState } = useAppStore();
+  const { offerFor } = useTillPrices();
   const ids = useAppSelector(state => itemIdsOf(state.till.cart), shallowEqual);
-  const { data: items } = useLocalQuery(
-    ['cart', ids],
-    db => getItems(db, ids),
-    {
-      enabled: ids.length > 0,
-    },
+  const holdId = useAppSelector(state => state.till.cart.hold?.id);
+  const { data: saved } = useLocalQuery(
+    ['cart', ids, holdId],
+    async db => ({
+      items: await getItems(db, ids),
+      hold: holdId ? await getHold(db, holdId) : null,
+    }),
+    { enabled: ids.length > 0 },
   );
+  // While it is being paid, the cart's own sale is what changes its pieces and deposits.
+  const held = useAppSelector(state => cartIsHeld(state.payment));
   useEffect(() => {
-    if (items) dispatch(tillActions.itemsRefreshed(items));
-  }, [dispatch, items]);
+    if (!saved || held) return;
+    const { cart } = getState().till;
+    const next = withLatest(cart, saved, offerFor);
+    if (next !== cart)
+      dispatch(
+        tillActions.cartRefreshed({ pieces: next.pieces, hold: next.hold }),
+      );
+  }, [dispatch, getState, saved, offerFor, held]);
 
   // The next customer starts with an empty search.
   const lastSaleId = useAppSelector(state => state.till.lastSale?.id);

@@ -1,7 +1,7 @@
 import { type JSX, useState } from 'react';
 
 import { cents, percent } from '@consign/domain/api/fields';
-import { aboveCeiling } from '@consign/domain/sales/pricing';
+import { aboveCeiling, offerPrice } from '@consign/domain/sales/pricing';
 import type { Discount } from '@consign/domain/sales/requests';
 import { priceOf, withDiscount } from '@consign/domain/till/cart';
 
@@ -28,8 +28,40 @@ interface Props {
   onClose: () => void;
 }
 
+type Unit = 'percent' | 'amount' | 'price';
+
 const units = () =>
-  optionsOf({ percent: i18n.t('Percent'), amount: i18n.t('Amount') });
+  optionsOf({
+    percent: i18n.t('Percent'),
+    amount: i18n.t('Amount'),
+    price: i18n.t('Agreed price'),
+  });
+const fieldNames = () => ({
+  percent: i18n.t('Percent off'),
+  amount: i18n.t('Amount off'),
+  price: i18n.t('The customer pays'),
+});
+
+function typedAs(discount: Discount | null | undefined): [Unit, number | null] {
+  if (!discount) return ['percent', null];
+  if ('percent' in discount) return ['percent', discount.percent];
+  return 'amount' in discount
+    ? ['amount', discount.amount]
+    : ['price', discount.price];
+}
+
+function discountOf(
+  unit: Unit,
+  value: number,
+  borneBy: Discount['borneBy'],
+): Discount | null {
+  if (unit === 'price') return { price: value, borneBy };
+  if (value === 0) return null;
+  return unit === 'percent'
+    ? { percent: value, borneBy }
+    : { amount: value, borneBy };
+}
+
 const USUAL_PERCENTS = [10, 20, 30, 50];
 
 export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
@@ -38,23 +70,16 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
   const cart = useAppSelector(state => state.till.cart);
   const piece = cart.pieces.find(({ item }) => item.id === itemId);
   const given = piece ? piece.discount : cart.discount;
-  const start =
-    given &&
-    ('percent' in given
-      ? given.percent
-      : 'amount' in given
-        ? given.amount
-        : null);
+  const [startUnit, start] = typedAs(given);
 
-  const [unit, setUnit] = useState<'percent' | 'amount'>(
-    given && 'amount' in given ? 'amount' : 'percent',
-  );
-  const [value, setValue] = useState(start ?? null);
+  const [unit, setUnit] = useState(startUnit);
+  const [value, setValue] = useState(start);
   const [shopBears, setShopBears] = useState(given?.borneBy === 'shop');
   const [tried, setTried] = useState(false);
 
-  const before =
-    piece?.listPrice ?? priceOf(withDiscount(cart, null, null)).total;
+  const before = piece
+    ? offerPrice(piece)
+    : priceOf(withDiscount(cart, null, null)).total;
   const rule =
     unit === 'percent'
       ? percent
@@ -64,13 +89,9 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
         );
   const checked = rule.safeParse(value);
   const borneBy = shopBears ? 'shop' : 'shared';
-  const off = checked.data ?? 0;
-  const discount: Discount | null =
-    off === 0
-      ? null
-      : unit === 'percent'
-        ? { percent: off, borneBy }
-        : { amount: off, borneBy };
+  const discount = checked.success
+    ? discountOf(unit, checked.data, borneBy)
+    : null;
   const priced = priceOf(withDiscount(cart, itemId, discount));
   const needsOwner =
     !isOwner && aboveCeiling(priced, shop.staffDiscountCeiling);
@@ -128,11 +149,9 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
       >
         <NumberRow
           key={unit}
-          unit={unit}
-          label={
-            unit === 'percent' ? i18n.t('Percent off') : i18n.t('Amount off')
-          }
-          autoFocus={hasKeyboard || unit === 'amount'}
+          unit={unit === 'percent' ? unit : 'amount'}
+          label={fieldNames()[unit]}
+          autoFocus={hasKeyboard || unit !== 'percent'}
           value={value}
           error={tried ? checked.error?.issues[0]?.message : undefined}
           onChange={setValue}

@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { newItem } from '@consign/domain/items/drafts';
 import { type ItemDraft, itemFields } from '@consign/domain/items/schemas';
 import { seller } from '@consign/domain/police-register/schemas';
+import { cartPiece } from '@consign/domain/till/cart';
 
 import { newId } from '@app/api/ids';
 import {
@@ -22,6 +23,7 @@ import { useConsignorOptions } from '@app/features/stock/hooks/useConsignorOptio
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch } from '@app/store/hooks';
 
+import { useTillPrices } from '../prices';
 import { tillActions } from '../slice';
 
 interface Props {
@@ -49,6 +51,7 @@ export function NewPiecePopup({
 }: Props): JSX.Element {
   const dispatch = useAppDispatch();
   const shopId = useShop().id;
+  const { offerFor } = useTillPrices();
   const consignors = useConsignorOptions();
   const form = useForm({
     resolver: zodResolver(pieceForm),
@@ -79,7 +82,7 @@ export function NewPiecePopup({
       now: new Date().toISOString(),
     });
     dispatch(
-      tillActions.pieceAdded({ item, listPrice: item.salePrice, draft }),
+      tillActions.pieceAdded({ ...cartPiece(item, offerFor(item)), draft }),
     );
     onAdded();
   }

@@ -1,6 +1,6 @@
 import { type JSX, useState } from 'react';
 
-import { isEmpty, priceOf } from '@consign/domain/till/cart';
+import { isEmpty, totalOf } from '@consign/domain/till/cart';
 import { formatTime } from '@consign/domain/time/format';
 
 import { newId } from '@app/api/ids';
@@ -10,17 +10,25 @@ import { TextRow } from '@app/components/Input/TextRow';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { Popup } from '@app/components/Modal/Popup';
 import { Notice } from '@app/components/Notice/Notice';
+import { Row } from '@app/components/Row/Row';
 import { hasKeyboard } from '@app/device/keyboard';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
+import type { OpenPopup } from '../popups';
 import { tillActions } from '../slice';
 import type { ParkedCart } from '../state';
 
 /** Parks the cart under a name, and brings a parked one back. */
-export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
+export function ParkedPopup({
+  open,
+  onClose,
+}: {
+  open: OpenPopup;
+  onClose: () => void;
+}): JSX.Element {
   const dispatch = useAppDispatch();
   const { timeZone } = useShop();
   const { cart, parked } = useAppSelector(state => state.till);
@@ -84,6 +92,18 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
           />
         </Group>
       )}
+      {cart.pieces.length > 0 && !cart.hold && (
+        <Group>
+          <Row
+            icon="hold"
+            label={i18n.t('Hold for a customer')}
+            detail={i18n.t(
+              'For days, on every till, with or without a deposit.',
+            )}
+            onPress={() => open({ name: 'hold', customer: name.trim() })}
+          />
+        </Group>
+      )}
       {(parked.length > 0 || !canPark) && (
         <Group caption={parked.length > 0 ? invitation : undefined}>
           {parked.map(other => {
@@ -98,7 +118,7 @@ export function ParkedPopup({ onClose }: { onClose: () => void }): JSX.Element {
                   }),
                   pieces[0]?.item.title,
                 ]}
-                price={i18n.money(priceOf(other.cart).total)}
+                price={i18n.money(totalOf(other.cart))}
                 thumbnail={pieces[0] && <ItemThumbnail item={pieces[0].item} />}
                 onPress={() => resume(other.id)}
                 action={{

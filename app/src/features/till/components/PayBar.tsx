@@ -1,10 +1,12 @@
 import { type JSX, memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { priceOf } from '@consign/domain/till/cart';
+import { creditOf, hasGoods, totalOf } from '@consign/domain/till/cart';
+import type { PayChoice } from '@consign/domain/till/payment-plan';
 
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Text } from '@app/components/Text/Text';
+import { toastError } from '@app/components/Toast/toast';
 import { OfflineBanner } from '@app/features/payment/components/OfflineBanner';
 import { PayPanel } from '@app/features/payment/components/PayPanel';
 import { useCheckoutBusy } from '@app/features/payment/hooks/useCheckout';
@@ -13,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { usePayCart } from '../hooks/usePayCart';
 import type { OpenPopup } from '../popups';
+import { takeCreditNote } from '../scanning';
 import { tillActions } from '../slice';
 
 interface Props {
@@ -28,16 +31,14 @@ export const PayBar = memo(function Bar({
   compact,
 }: Props): JSX.Element {
   const dispatch = useAppDispatch();
-  const balance = useAppSelector(({ till: { cart } }) =>
-    cart.pieces.length > 0 ? priceOf(cart).total : null,
-  );
-  const creditNotes = useAppSelector(state => state.till.cart.creditNotes);
-  const part = useAppSelector(state => state.till.part);
-  const tendered = useAppSelector(state => state.till.tendered);
-  const setTendered = useCallback(
-    (sum: number | null) => dispatch(tillActions.tenderedSet(sum)),
+  const cart = useAppSelector(state => state.till.cart);
+  const choice = useAppSelector(state => state.till.choice);
+  const change = useCallback(
+    (changed: Partial<PayChoice>) =>
+      dispatch(tillActions.choiceChanged(changed)),
     [dispatch],
   );
+  const balance = hasGoods(cart) ? totalOf(cart) : null;
   return (
     <View>
       <OfflineBanner />
@@ -50,10 +51,12 @@ export const PayBar = memo(function Bar({
         )}
         <PayPanel
           balance={balance}
-          creditNotes={creditNotes}
-          part={part}
-          tendered={tendered}
-          onTendered={setTendered}
+          credit={creditOf(cart)}
+          choice={choice}
+          onChoice={change}
+          onCreditNote={note =>
+            void dispatch(takeCreditNote(note)).catch(toastError)
+          }
           compact={compact}
           busy={useCheckoutBusy()}
           onPay={usePayCart(open)}

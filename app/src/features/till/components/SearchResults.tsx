@@ -10,6 +10,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { itemFacts, statusName } from '@consign/domain/items/names';
 import type { Item } from '@consign/domain/items/schemas';
+import type { PriceList } from '@consign/domain/promotions/price-list';
+import { offerPrice, struckPrice } from '@consign/domain/sales/pricing';
 import { afterSale } from '@consign/domain/till/availability';
 import { holds } from '@consign/domain/till/cart';
 
@@ -29,6 +31,7 @@ import { space } from '@app/theme/metrics';
 
 import { usePieceNote } from '../hooks/usePieceNote';
 import type { OpenPopup } from '../popups';
+import { promotionBadge, useTillPrices } from '../prices';
 import { findPieces, type FoundPieces, type TillSearch } from '../search';
 
 interface Props {
@@ -59,6 +62,7 @@ export const SearchResults = memo(function Results(
   const wanted = useShared(search.wanted);
   const active = useShared(search.active);
   const noteOf = usePieceNote();
+  const { offerFor } = useTillPrices();
   const searching = wanted.text !== '';
   const { data: found, error } = useLocalQuery(
     ['till-search', wanted],
@@ -101,6 +105,7 @@ export const SearchResults = memo(function Results(
                   key={place}
                   found={item}
                   note={noteOf(item)}
+                  offerFor={offerFor}
                   query={found.text}
                   active={place === marked}
                   follow={place === marked && place > 0}
@@ -151,6 +156,7 @@ function NoPieces({ searched }: { searched: boolean }): JSX.Element {
 const ResultRow = memo(function Result(props: {
   found: Item;
   note: string;
+  offerFor: PriceList;
   query: string;
   active: boolean;
   /** The arrow keys have reached it. */
@@ -167,6 +173,8 @@ const ResultRow = memo(function Result(props: {
   useEffect(() => {
     if (follow) reveal(row.current);
   }, [follow]);
+  const offer = props.offerFor(found);
+  const struck = struckPrice(offer);
   const mark = inCart
     ? ({ icon: 'done', color: 'success' } as const)
     : ({ icon: 'addFilled' } as const);
@@ -180,9 +188,12 @@ const ResultRow = memo(function Result(props: {
             : itemFacts(i18n, found)
         }
         note={note}
-        price={i18n.money(found.salePrice)}
+        price={i18n.money(offerPrice(offer))}
+        formerPrice={struck === null ? undefined : i18n.money(struck)}
         thumbnail={<ItemThumbnail item={found} />}
-        badge={offSale ? { label: offSale, tone: 'warning' } : undefined}
+        badge={
+          offSale ? { label: offSale, tone: 'warning' } : promotionBadge(offer)
+        }
         mark={offSale ? undefined : mark}
         query={query}
         active={active}

@@ -7,6 +7,7 @@ import { unsettledLabel } from '@consign/domain/sales/unsettled';
 import { useApi } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
 import { UnansweredPayments } from '@app/features/payment/components/UnansweredPayments';
+import { usePrintHoldSlip } from '@app/features/receipts/hooks/usePrintHoldSlip';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -22,6 +23,7 @@ const MISSED_SHOWN = 2;
 function NoticeBanner(props: { notice: Notice; dismiss: () => unknown }) {
   const { notice, dismiss } = props;
   const dispatch = useAppDispatch();
+  const printSlip = usePrintHoldSlip();
 
   function offer(action: NoticeAction | undefined): [string, () => unknown] {
     switch (action?.name) {
@@ -40,6 +42,8 @@ function NoticeBanner(props: { notice: Notice; dismiss: () => unknown }) {
           i18n.t('Same customer'),
           () => dispatch(tillActions.cartResumed(action.parkedId)),
         ];
+      case 'print-slip':
+        return [i18n.t('Print the slip'), () => printSlip(action.hold)];
       case 'open-sale': {
         const { saleId, finished } = action;
         return [

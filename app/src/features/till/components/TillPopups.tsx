@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 
 import { dueOf } from '@consign/domain/till/cart';
 
+import { toastError } from '@app/components/Toast/toast';
 import { CreditNotePopup } from '@app/features/payment/components/CreditNotePopup';
 import { SplitPopup } from '@app/features/payment/components/SplitPopup';
 import { PhotoSearch } from '@app/features/photos/components/PhotoSearch';
@@ -9,14 +10,16 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { usePayCart } from '../hooks/usePayCart';
 import type { OpenPopup, TillPopup } from '../popups';
-import { addPiece } from '../scanning';
+import { addPiece, takeCreditNote } from '../scanning';
 import { tillActions } from '../slice';
 
 import { ApprovalPopup } from './ApprovalPopup';
 import { CustomerPopup } from './CustomerPopup';
 import { DiscountPopup } from './DiscountPopup';
+import { HoldPopup } from './HoldPopup';
 import { NewPiecePopup } from './NewPiecePopup';
 import { ParkedPopup } from './ParkedPopup';
+import { DepositPopup, GiftCardPopup } from './VoucherPopups';
 
 interface Props {
   popup: TillPopup;
@@ -33,7 +36,7 @@ export function TillPopups({
   onAdded,
 }: Props): JSX.Element {
   const dispatch = useAppDispatch();
-  const { cart, part } = useAppSelector(state => state.till);
+  const { cart, choice } = useAppSelector(state => state.till);
   const pay = usePayCart(open);
 
   switch (popup.name) {
@@ -42,6 +45,7 @@ export function TillPopups({
     case 'approval':
       return (
         <ApprovalPopup
+          asked={popup.discount}
           onApproved={() => popup.order && pay(popup.order)}
           onClose={onClose}
         />
@@ -57,20 +61,28 @@ export function TillPopups({
     case 'customer':
       return <CustomerPopup onClose={onClose} />;
     case 'parked':
-      return <ParkedPopup onClose={onClose} />;
+      return <ParkedPopup open={open} onClose={onClose} />;
+    case 'gift-card':
+      return <GiftCardPopup onClose={onClose} />;
+    case 'hold':
+      return <HoldPopup name={popup.customer} onClose={onClose} />;
+    case 'deposit':
+      return <DepositPopup hold={popup.hold} onClose={onClose} />;
     case 'split':
       return (
         <SplitPopup
           due={dueOf(cart)}
-          part={part}
-          onDone={next => dispatch(tillActions.partSet(next))}
+          part={choice.part}
+          onDone={part =>
+            dispatch(tillActions.choiceChanged({ part, tendered: null }))
+          }
           onClose={onClose}
         />
       );
     case 'credit-note':
       return (
         <CreditNotePopup
-          onDone={note => dispatch(tillActions.creditNoteAdded(note))}
+          onDone={note => void dispatch(takeCreditNote(note)).catch(toastError)}
           onClose={onClose}
         />
       );

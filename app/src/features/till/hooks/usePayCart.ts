@@ -17,7 +17,9 @@ export function usePayCart(
       .payCart(() => cartRequestOf(getState().till.cart), order)
       .catch(error =>
         dispatch(
-          explainPayRefusal(error, () => open({ name: 'approval', order })),
+          explainPayRefusal(error, discount =>
+            open({ name: 'approval', order, discount }),
+          ),
         ),
       );
 }

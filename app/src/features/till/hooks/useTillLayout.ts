@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useScreenWidth } from '@app/theme/useWide';
+import { isSideways, useScreenWidth } from '@app/theme/useWide';
 
 /**
  * `phone`: the cart above Pay. `tablet`: results beside the cart and Pay.
@@ -11,6 +11,6 @@ export type TillLayout = 'phone' | 'tablet' | 'sideways';
 export function useTillLayout(): TillLayout {
   const { width, height } = useWindowDimensions();
   const room = useScreenWidth();
-  if (height < 480 && width >= 560) return 'sideways';
+  if (isSideways(width, height)) return 'sideways';
   return room >= 720 ? 'tablet' : 'phone';
 }

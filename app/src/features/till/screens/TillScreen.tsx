@@ -15,6 +15,7 @@ import { keys } from '@app/features/payment/shortcuts';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
+import type { ScreenProps } from '@app/navigation/params';
 import { useAppStore } from '@app/store/hooks';
 
 import { CartList } from '../components/CartList';
@@ -26,6 +27,7 @@ import { TillCamera } from '../components/TillCamera';
 import { FIELD_ID, TillField } from '../components/TillField';
 import { TillNotice } from '../components/TillNotice';
 import { TillPopups } from '../components/TillPopups';
+import { useHoldLinks } from '../hooks/useHoldLinks';
 import { useTillLayout } from '../hooks/useTillLayout';
 import { offerOtherOptions } from '../other-options';
 import type { OpenPopup, TillPopup } from '../popups';
@@ -36,7 +38,7 @@ import { tillActions } from '../slice';
 /** Below this, a full-size camera would leave the cart no room. */
 const ROOM_FOR_CAMERA = 800;
 
-export function TillScreen(): JSX.Element {
+export function TillScreen(props: ScreenProps<'Till'>): JSX.Element {
   const { dispatch, getState } = useAppStore();
   const layout = useTillLayout();
   const tablet = layout === 'tablet';
@@ -47,6 +49,7 @@ export function TillScreen(): JSX.Element {
   const [popup, setPopup] = useState<TillPopup | null>(null);
   const open: OpenPopup = setPopup;
   const field = useRef<InputHandle>(null);
+  useHoldLinks(props, open);
 
   useFocusEffect(
     useCallback(() => {
