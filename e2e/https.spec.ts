@@ -124,7 +124,7 @@ test('the HTTPS guide gives a till that sells, a bridge that pays, and no shop f
     await page.goto('settings');
     await press(page, 'Try a practice shop');
     await press(page, 'Start practising');
-    await expect(shown(page, /^Practice shop/)).toBeVisible({
+    await expect(shown(page, 'Practice')).toBeVisible({
       timeout: 100_000,
     });
   } finally {

@@ -13,7 +13,7 @@ test('the owner sets the shop up', async ({ page, owner, shot }) => {
   await row(page, 'Shop details').click();
   await page.getByLabel('Name', { exact: true }).fill('La Seconde Main');
   await page.getByLabel('Address').fill('4 rue des Lilas\n69001 Lyon');
-  await page.getByRole('radio', { name: 'French' }).click();
+  await page.getByRole('radio', { name: 'Français' }).click();
   await shot('shop-details');
   await row(page, 'Time zone').click();
   await page.getByPlaceholder('Search').fill('reunion');
@@ -86,6 +86,13 @@ test('the owner upgrades, invites a user who joins, and removes them', async ({
 
   await expect(row(page, 'Sam')).toBeVisible();
   await shot('users');
+  await row(page, 'Sam').click();
+  await button(page, 'Make an owner').click();
+  const question = page.getByLabel('Make Sam an owner?');
+  await expect(question).toBeVisible();
+  expect((await owner.get('/users')).users[1].role).toBe('staff');
+  await button(question, 'Make an owner').click();
+  await expect(row(page, 'Sam')).toContainText('Owner');
   await row(page, 'Sam').click();
   await button(page, 'Remove from the shop').click();
   await button(page, 'Remove').click();

@@ -80,6 +80,8 @@ async function backedUpShop() {
       const device = await ok(client.post('/devices', { id: uuid() }));
       given.push(`receipt ${number}`, piece.sku, `device ${device.number}`);
     }
+    const { number } = await addConsignor(client);
+    given.push(`consignor ${number}`, `close ${(await till.close(0)).seq}`);
     const payout = { id: uuid(), consignorId: consignor.id };
     await ok(client.post('/payouts', { ...payout, method: 'sepa_file' }));
     const { body } = await client.get(`/payouts/${payout.id}/file`);
@@ -101,7 +103,7 @@ test('no number is given twice, however often and wherever one backup is restore
   // The copy knows nothing of those two restores.
   vi.setSystemTime(Date.now() + DAY);
   given.push(...(await numbersGiven(await restored(elsewhere))));
-  expect(new Set(given).size).toBe(40);
+  expect(new Set(given).size).toBe(48);
 });
 
 test('a restore is in the journal, ends every sign-in, and is on the owner’s list until checked', async () => {

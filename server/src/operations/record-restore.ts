@@ -45,6 +45,13 @@ async function recordInShop(
       nextReceiptNumber: numberFloor + 1,
     },
   });
+  // The open drawer may have been closed since, under its number.
+  await write.db
+    .updateTable('drawers')
+    .set({ seq: numberFloor + 1 })
+    .where('shopId', '=', shop.id)
+    .where('closedAt', 'is', null)
+    .execute();
   // SKUs start with a device number, and shops that lend must not share one.
   const deviceNumber = Math.max(
     numberFloor + place * DEVICE_NUMBERS_PER_SHOP,

@@ -65,7 +65,7 @@ export async function createConsignors(
   const ids = new Set(known.map(({ id }) => id));
   const added = people.filter(({ id }) => !ids.has(id));
   const numbers = new Set<string>();
-  let highest = 0;
+  let highest = write.shop.numberFloor;
   for (const { number } of [...known, ...added]) {
     if (number === undefined) continue;
     if (numbers.has(number)) throw numberTaken(number);

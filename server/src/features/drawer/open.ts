@@ -23,7 +23,7 @@ export async function currentDrawer(db: Db, shop: ShopRow): Promise<Drawer> {
   if (last && last.closedAt === null) return last;
   return {
     id: randomUUID(),
-    seq: (last?.seq ?? 0) + 1,
+    seq: Math.max(last?.seq ?? 0, shop.numberFloor) + 1,
     openedAt: null,
     openingFloat: last?.floatLeft ?? 0,
     afterJournalSeq: shop.journalSeq,

@@ -56,7 +56,9 @@ export function PlanScreen(): JSX.Element {
   const { shop, isOwner } = useSession();
   const saveShop = useSaveShop();
   const usage = useApi(getPlanUsage);
-  const [chosen, setChosen] = useState(shop.plan);
+  // Not a copy of the shop's plan, which a sync may change while this is open.
+  const [picked, setChosen] = useState<Plan>();
+  const chosen = picked ?? shop.plan;
   const allowed = plans[effectivePlan(chosen, shop.cardPaymentsActive)];
   const isOver = (what: Limited) => (usage.data?.[what] ?? 0) > allowed[what];
 
