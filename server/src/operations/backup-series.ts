@@ -21,7 +21,7 @@ interface Backup {
 
 /** `backup-2027-01-06T133000Z`: Windows allows no colon. */
 const NAME = /^backup-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)Z$/;
-const nameAt = (moment: Date) =>
+export const nameAt = (moment: Date): string =>
   `backup-${moment.toISOString().slice(0, 19).replaceAll(':', '')}Z`;
 
 export const isInSeries = (folder: string): boolean =>

@@ -46,6 +46,7 @@ async function copySqlite(from: string, to: string, signal?: AbortSignal) {
   const driver = createRequire(import.meta.url).resolve('better-sqlite3');
   const script = `
     const [, driver, from, to] = process.argv;
+    require('os').setPriority(Math.max(10, require('os').getPriority()));
     new (require(driver))(from, { readonly: true }).prepare('vacuum into ?').run(to);`;
   await run(process.execPath, ['-e', script, driver, from, to], { signal });
 }

@@ -81,7 +81,10 @@ async function backedUpShop() {
       given.push(`receipt ${number}`, piece.sku, `device ${device.number}`);
     }
     const { number } = await addConsignor(client);
-    given.push(`consignor ${number}`, `close ${(await till.close(0)).seq}`);
+    given.push(
+      `consignor ${number}`,
+      `close ${(await till.close(0)).report.seq}`,
+    );
     const payout = { id: uuid(), consignorId: consignor.id };
     await ok(client.post('/payouts', { ...payout, method: 'sepa_file' }));
     const { body } = await client.get(`/payouts/${payout.id}/file`);

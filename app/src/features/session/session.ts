@@ -14,9 +14,8 @@ import { readSecret, writeSecret } from '@app/device/secrets';
 import { filesRemoved } from '@app/device/sqlite';
 import { filesLost } from '@app/features/sync/slice';
 import { forgetShopState } from '@app/store/persistence';
-import { createStore } from '@app/store/store';
+import { type AppStore, createStore } from '@app/store/store';
 
-import { openShop } from './open-shop';
 import {
   type Account,
   type EndReason,
@@ -30,6 +29,17 @@ export const store = createStore();
 /** Opening and closing never overlap. */
 const inTurn = pLimit(1);
 let closeShop: (() => Promise<void>) | null = null;
+
+type OpenShop = (
+  store: AppStore,
+  account: Account,
+) => Promise<() => Promise<void>>;
+let openShop: OpenShop;
+
+/** Given at start-up, since opening a shop is the work of features that need the session. */
+export function openShopsWith(opener: OpenShop): void {
+  openShop = opener;
+}
 
 async function close() {
   store.dispatch(sessionClosing());

@@ -1,4 +1,4 @@
-import { type JSX, lazy, useEffect, useState } from 'react';
+import { type JSX, useEffect, useState } from 'react';
 
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
@@ -15,13 +15,13 @@ import { resumeSession } from '../session';
 import { StorageBlocked } from './StorageBlocked';
 import { WelcomePage } from './WelcomePage';
 
-// Apart, so that the sign-in page loads no navigator and no screen.
-const ShopApp = lazy(() =>
-  import('./ShopApp').then(file => ({ default: file.ShopApp })),
-);
+interface Props {
+  /** The open shop. */
+  children: JSX.Element;
+}
 
 /** Shows the shop, or what stands in its way, in the user's language. */
-export function SessionGate(): JSX.Element {
+export function SessionGate({ children }: Props): JSX.Element {
   const language = useAppSelector(
     state => state.session.account?.user.language,
   );
@@ -36,12 +36,16 @@ export function SessionGate(): JSX.Element {
 
   return (
     <InLanguage chosen={language}>
-      {block ? <StorageBlocked block={block} /> : <SessionPage />}
+      {block ? (
+        <StorageBlocked block={block} />
+      ) : (
+        <SessionPage>{children}</SessionPage>
+      )}
     </InLanguage>
   );
 }
 
-function SessionPage(): JSX.Element | null {
+function SessionPage({ children }: Props): JSX.Element | null {
   const status = useAppSelector(state => state.session.status);
   const storageProblem = useAppSelector(state => state.session.storageProblem);
   const [link, forgetLink] = useCodeLink();
@@ -73,6 +77,5 @@ function SessionPage(): JSX.Element | null {
       </WelcomePage>
     );
   }
-  // With no Suspense around it, whose fallback React would hold for 300 ms.
-  return <ShopApp />;
+  return children;
 }

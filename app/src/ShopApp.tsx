@@ -5,11 +5,10 @@ import { type JSX, useEffect } from 'react';
 
 import { protectStorage } from '@app/device/storage';
 import { CheckoutProvider } from '@app/features/payment/components/CheckoutProvider';
+import { useShop } from '@app/features/session/hooks/useSession';
+import { useUpdateOffer } from '@app/features/session/hooks/useUpdateOffer';
 import { useUpgradePrompt } from '@app/features/settings/hooks/useUpgradePrompt';
 import { AppNavigator } from '@app/navigation/AppNavigator';
-
-import { useShop } from '../hooks/useSession';
-import { useUpdateOffer } from '../hooks/useUpdateOffer';
 
 export function ShopApp(): JSX.Element {
   const shop = useShop();

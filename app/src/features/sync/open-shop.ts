@@ -7,13 +7,17 @@ import { queryClient } from '@app/api/query-client';
 import { setReplica } from '@app/db/current';
 import { createReplica } from '@app/db/replica';
 import { openShopFile } from '@app/db/shop-files';
-import { keepInSync } from '@app/features/sync/keep-in-sync';
-import { filesLost } from '@app/features/sync/slice';
+import {
+  type Account,
+  sessionOpened,
+  storageFailed,
+} from '@app/features/session/slice';
 import { i18n } from '@app/language/i18n';
 import { keepShopState } from '@app/store/persistence';
 import type { AppStore } from '@app/store/store';
 
-import { type Account, sessionOpened, storageFailed } from './slice';
+import { keepInSync } from './keep-in-sync';
+import { filesLost } from './slice';
 
 const whyNotOpened = (error: unknown) =>
   isRefusal(error)
