@@ -91,12 +91,14 @@ export const keepServerCopies = (
 export async function storeServerItems(
   tx: Sql,
   items: readonly Item[],
+  firstN?: number,
 ): Promise<void> {
   const rows = await tx.all<{ id: string }>('SELECT id FROM server_items');
   const touched = new Set(rows.map(row => row.id));
   await storeItems(
     tx,
     items.filter(item => !touched.has(item.id)),
+    firstN,
   );
 
   const edited = items.filter(item => touched.has(item.id));

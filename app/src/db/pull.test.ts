@@ -5,7 +5,7 @@ import { Unreachable } from '../api/errors';
 
 import { createLocalDb } from './database';
 import { searchItems, selectItems } from './items';
-import { readMeta } from './meta';
+import { readMeta, writeMeta } from './meta';
 import { migrate } from './migrations';
 import { pull } from './pull';
 import { createReplica } from './replica';
@@ -40,7 +40,8 @@ async function slowDevice(answer = pageAfter) {
       new Promise(setImmediate).then(() => driver.execute(sql, params)),
   });
   await migrate(db);
-  const send = async ({ url }) => answer(Number(url.split('=')[1]));
+  await writeMeta(db, 'stock', { stockAt: 0, after: null });
+  const send = async ({ url }) => answer(Number(/since=(\d+)/.exec(url)[1]));
   return createReplica({ db, send, clock: Date.now });
 }
 

@@ -5,6 +5,7 @@ import { callWith } from '../api/request';
 
 import { learnServerTime } from './clock';
 import type { Sql } from './database';
+import { downloadStock, nextHistoryN, PAGE_TIMEOUT_MS } from './first-sync';
 import { offerLostRecords } from './lost-records';
 import { readMeta, writeMeta } from './meta';
 import { removeWrites, retryWrites, selectWriteIds } from './outbox';
@@ -20,7 +21,6 @@ import {
   storeRegisterLines,
 } from './store-records';
 
-const PAGE_TIMEOUT_MS = 90_000;
 /** More would keep a search waiting too long for the database. */
 const MOST_PAGES_AT_ONCE = 3;
 
@@ -40,7 +40,12 @@ const joined = (earlier: Changes[], last: Changes): Changes => {
 };
 
 async function storePage(tx: Sql, page: Changes) {
-  await storeServerItems(tx, page.items);
+  const isHistory = !(await readMeta(tx, 'filled'));
+  await storeServerItems(
+    tx,
+    page.items,
+    isHistory ? await nextHistoryN(tx) : undefined,
+  );
   await storeRegisterLines(tx, page.registerLines, null);
   await storeConsignors(tx, page.consignors);
   await storeLots(tx, page.lots, null);
@@ -66,7 +71,7 @@ type PageListener = (page: Changes, moved: boolean) => void;
  */
 async function download(
   replica: Replica,
-  since: number,
+  { since, stockAt }: { since: number; stockAt?: number },
   store: (page: Changes) => Promise<void>,
 ) {
   const waiting: Changes[] = [];
@@ -77,7 +82,7 @@ async function download(
       const askedAt = replica.clock();
       const page = await callWith(replica.send)(
         getChanges,
-        { query: { since } },
+        { query: { since, stockAt } },
         { timeoutMs: PAGE_TIMEOUT_MS },
       );
       ({ cursor: since, more } = page);
@@ -102,10 +107,11 @@ async function pullPages(replica: Replica, onPage?: PageListener) {
   const { db } = replica;
   // The last page holds the result of every write that was sent before now.
   const sent = await selectWriteIds(db, "state = 'sent'");
+  const stockAt = await downloadStock(replica);
   const plan = await readMeta(db, 'plan');
   let cursor = await readMeta(db, 'cursor');
 
-  await download(replica, cursor ?? 0, async page => {
+  await download(replica, { since: cursor ?? 0, stockAt }, async page => {
     const moved = page.cursor !== cursor;
     if (moved || sent.length > 0 || page.shop.effectivePlan !== plan) {
       await db.transaction(async tx => {

@@ -33,7 +33,7 @@ export async function startOver({ db, changed }: Replica): Promise<void> {
     await tx.run('DELETE FROM register_lines WHERE seq IS NOT NULL');
     await tx.run(
       `DELETE FROM meta WHERE name IN
-         ('startingOver', 'cursor', 'filled', 'deviceNumber', 'linesIndexed')`,
+         ('startingOver', 'cursor', 'stock', 'filled', 'deviceNumber', 'linesIndexed')`,
     );
     await tx.run('DELETE FROM lots WHERE write_id IS NULL');
     await tx.run('DELETE FROM consignors');

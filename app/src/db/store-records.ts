@@ -12,7 +12,7 @@ import { fold } from '@consign/domain/text/words';
 
 import { LIST, type Sql } from './database';
 
-type Columns<T> = Record<string, (record: T) => unknown>;
+type Columns<T> = Record<string, (record: T, place: number) => unknown>;
 
 /**
  * Writes any number of records by id in one statement, far faster than a batch.
@@ -29,16 +29,19 @@ async function upsert<T extends { id: string }>(
   const columns: Columns<T> = { ...own, data: record => record };
   const names = Object.keys(columns);
   const readers = Object.values(columns);
-  const rows = records.map(record => [
+  const rows = records.map((record, place) => [
     record.id,
-    ...readers.map(read => read(record)),
+    ...readers.map(read => read(record, place)),
   ]);
   await tx.run(
     `INSERT INTO ${table} (id, ${names.join()})
      SELECT value ->> 0, ${names.map((_, at) => `value ->> ${at + 1}`).join()}
      FROM jsonb_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE
-     SET ${names.map(name => `${name} = excluded.${name}`).join()}
+     SET ${names
+       .filter(name => name !== 'n')
+       .map(name => `${name} = excluded.${name}`)
+       .join()}
      WHERE ${replaceIf}`,
     [JSON.stringify(rows)],
   );
@@ -52,12 +55,15 @@ async function insertPairs(tx: Sql, into: string, pairs: string[][]) {
   );
 }
 
+/** New pieces are numbered from `firstN`, or else after the last. */
 export async function storeItems(
   tx: Sql,
   items: readonly Item[],
+  firstN?: number,
 ): Promise<void> {
   if (items.length === 0) return;
   const stored = upsert(tx, 'items', items, {
+    n: (_, place) => firstN && firstN + place,
     sku: item => item.sku,
     code: item => item.code,
     status: item => item.status,

@@ -27,6 +27,11 @@ export const syncReasons = defineReasons('sync', {
     ),
   databaseNotLoaded: i18n =>
     i18n.t('Part of the app did not load. Check the network, then try again.'),
+  notDownloadedYet: (i18n, p: { code: string }) =>
+    i18n.t(
+      'This device has not received every piece yet. Scan {code} again in a moment.',
+      p,
+    ),
   filesHeld: i18n =>
     i18n.t(
       'The shop’s files are still in use, and nothing was lost. Close the app’s other windows, then try again.',

@@ -36,8 +36,24 @@ export const getChanges = defineRoute({
   summary:
     'What changed after `since`, which is 0 or the last `cursor`; ask again while `more` is true',
   access: 'staff',
-  query: z.object({ since: queryInt.default(0) }),
+  query: z.object({
+    since: queryInt.default(0),
+    /** Leaves out the pieces that `/sync/stock` gave at this cursor, unless they changed since. */
+    stockAt: queryInt.optional(),
+  }),
   reply: changes,
+});
+
+export const getStock = defineRoute({
+  method: 'GET',
+  path: '/sync/stock',
+  summary:
+    'What a new device needs to sell, ahead of the shop’s history; while `after` is not null, ask again with it and `stockAt`',
+  access: 'staff',
+  query: z.object({ stockAt: queryInt.optional(), after: id.optional() }),
+  reply: changes
+    .pick({ items: true, consignors: true, promotions: true })
+    .extend({ stockAt: z.int(), after: id.nullable() }),
 });
 
 export const registerDevice = defineRoute({

@@ -28,6 +28,7 @@ test('a page that was asked for before a save does not undo it on screen', async
   const db = createLocalDb(nodeSqlite());
   await migrate(db);
   await writeMeta(db, 'deviceNumber', 1001);
+  await writeMeta(db, 'filled', true);
   let answerLate;
   const send = jest
     .fn(async () => pageOf('New name'))

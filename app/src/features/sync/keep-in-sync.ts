@@ -70,15 +70,21 @@ export function keepInSync(
 
   const showChanges = oneAtATime(async () => {
     if (stopped) return;
-    const [, counts, toReview, filled] = await Promise.all([
+    const [, counts, toReview, filled, stock] = await Promise.all([
       refreshFromDevice(),
       countUnsent(replica.db),
       countToReview(replica.db),
       readMeta(replica.db, 'filled'),
+      readMeta(replica.db, 'stock'),
     ]);
     if (!stopped && !replica.inMemory)
       noteUnsentCount(replica.shopId, counts.waiting + counts.refused);
-    report({ ...counts, ...toReview, filled: filled !== null });
+    report({
+      ...counts,
+      ...toReview,
+      filled: filled !== null,
+      stockIsPartial: Boolean(stock?.after),
+    });
   });
 
   report({ inMemory: replica.inMemory ?? false });

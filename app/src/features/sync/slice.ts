@@ -17,6 +17,8 @@ export interface SyncState {
   progress: number | null;
   /** False until the device holds the whole shop; null while that is not known. */
   filled: boolean | null;
+  /** Some of what is in stock has come, and more is to follow. */
+  stockIsPartial: boolean;
   syncedAt: string | null;
   /** Why the last sync failed, other than for want of a connection. */
   problem: string | null;
@@ -33,6 +35,7 @@ const initialState: SyncState = {
   lostChanges: null,
   progress: null,
   filled: null,
+  stockIsPartial: false,
   syncedAt: null,
   problem: null,
 };

@@ -17,6 +17,7 @@ import {
 import { MAX_LINES } from '@consign/domain/sales/requests';
 import { getCreditNote, listSales } from '@consign/domain/sales/routes';
 import type { CreditNote } from '@consign/domain/sales/schemas';
+import { syncReasons } from '@consign/domain/sync/reasons';
 import { afterSale, whyNotForSale } from '@consign/domain/till/availability';
 import { cartPiece, holds, isFull, itemIdsOf } from '@consign/domain/till/cart';
 import { tillReasons } from '@consign/domain/till/reasons';
@@ -26,7 +27,8 @@ import { call } from '@app/api/client';
 import { errorMessage } from '@app/api/errors';
 import { isOnline } from '@app/api/online';
 import { findHoldByCode } from '@app/db/counter';
-import { localDb } from '@app/db/current';
+import { currentReplica, localDb } from '@app/db/current';
+import { fetchByCodes } from '@app/db/first-sync';
 import { findItemByCode } from '@app/db/items';
 import { syncNow } from '@app/db/writes';
 import { haptic } from '@app/device/haptics';
@@ -194,8 +196,18 @@ export const takeScan =
       return Promise.resolve(dispatch(turnScanAway(readings)));
     }
     async function take() {
-      const item = await dispatch(findByCode(readings));
+      let item = await dispatch(findByCode(readings));
       const saleCode = readings.map(readSaleCode).find(Boolean);
+      let isSure = true;
+      if (!item && !saleCode && !getState().sync.filled) {
+        isSure =
+          isOnline() &&
+          (await fetchByCodes(await currentReplica(), readings).then(
+            () => true,
+            () => false,
+          ));
+        item = await dispatch(findByCode(readings));
+      }
       if (!item && saleCode) {
         return void dispatch(takeSaleCode(saleCode, readings)).catch(fail);
       }
@@ -218,7 +230,10 @@ export const takeScan =
         return item ? undefined : dispatch(turnScanAway(readings));
       }
       if (!item) {
-        const reason = tillReasons.unknownCode({ code: shownCode(readings) });
+        const code = shownCode(readings);
+        const reason = isSure
+          ? tillReasons.unknownCode({ code })
+          : syncReasons.notDownloadedYet({ code });
         dispatch(miss(readings, { reason }));
       }
       if (isOnline() && item?.offSaleReason !== 'held')

@@ -1,4 +1,5 @@
 import { conflict, Refusal } from '@consign/domain/api/refusal';
+import { translatorFor } from '@consign/domain/language/translators';
 import { marketplaceReasons } from '@consign/domain/marketplace/reasons';
 import type { MarketplaceStatus } from '@consign/domain/marketplace/schemas';
 
@@ -20,7 +21,9 @@ import { importThreads } from './threads';
 
 /** A real shop has none to link yet, and must never meet the stand-in. */
 export const marketplaceFor = (shop: ShopRow): Marketplace | null =>
-  shop.practice ? practiceMarketplace(shop.createdAt) : null;
+  shop.practice
+    ? practiceMarketplace(shop.createdAt, translatorFor(shop.language))
+    : null;
 
 const readLink = (db: Db, shopId: string) =>
   db

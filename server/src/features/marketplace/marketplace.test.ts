@@ -2,6 +2,8 @@ import { randomUUID as uuid } from 'node:crypto';
 
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { english } from '@consign/domain/language/translator';
+
 import { ok, testServer } from '../../../test/test-server';
 import { refusal } from '../../../test/till';
 import * as standIn from '../../outside/marketplace/practice-marketplace';
@@ -19,8 +21,8 @@ const orderOf = async (client, externalId) =>
   (await ordersOf(client)).find(order => order.externalId === externalId);
 const asPdf = { 'content-type': 'application/pdf' };
 
-async function practiceShop() {
-  const owner = await server.newShop();
+async function practiceShop(settings?) {
+  const owner = await server.newShop(settings);
   await server.ctx.db
     .updateTable('shops')
     .set({ practice: 1 })
@@ -108,7 +110,7 @@ describe('with the practice marketplace', { timeout: 30_000 }, () => {
   it('keeps what was saved, and confirms nothing, while it is unreachable', async () => {
     const owner = await practiceShop();
     const down = () => Promise.reject(new Error('Timed out'));
-    const working = standIn.practiceMarketplace(owner.shop.createdAt);
+    const working = standIn.practiceMarketplace(owner.shop.createdAt, english);
     vi.spyOn(standIn, 'practiceMarketplace').mockReturnValue({
       ...working,
       orders: down,
@@ -163,7 +165,7 @@ describe('a real shop', { timeout: 30_000 }, () => {
     const file = `/marketplace/orders/${id}/invoice-file`;
     const pdf = Buffer.from(
       await standIn
-        .practiceMarketplace(owner.shop.createdAt)
+        .practiceMarketplace(owner.shop.createdAt, english)
         .invoice('PM-7041'),
     );
 
@@ -189,4 +191,19 @@ it('corrects an order, and a refresh does not undo that', async () => {
   await ok(owner.put(`/marketplace/orders/${id}`, fix));
   await ok(owner.post('/marketplace/refresh'));
   expect(await orderOf(owner, 'PM-7041')).toMatchObject(fix);
+});
+
+it('gives a French practice shop French samples, and reads their invoice', async () => {
+  const owner = await practiceShop({ language: 'fr' });
+  const { id, itemDraft } = await orderOf(owner, 'PM-7041');
+  expect(itemDraft.title).toBe('Manteau peignoir en laine');
+  const { invoice } = await ok(
+    owner.post(`/marketplace/orders/${id}/invoice-request`),
+  );
+  expect(invoice).toEqual({
+    number: 'F-7041',
+    date: expect.any(String),
+    total: 6600,
+    vat: 1100,
+  });
 });

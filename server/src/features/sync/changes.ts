@@ -1,12 +1,16 @@
+import { sql } from 'kysely';
+
 import { conflict } from '@consign/domain/api/refusal';
+import type { RouteParsed } from '@consign/domain/api/route';
 import { cursorAt, versionOf } from '@consign/domain/sync/cursor';
 import { syncReasons } from '@consign/domain/sync/reasons';
-import type { Changes } from '@consign/domain/sync/routes';
+import type { Changes, getChanges } from '@consign/domain/sync/routes';
 
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import type { Session } from '../accounts/sessions';
 import { readShop, toShop } from '../accounts/shops';
+import type { ShopRow } from '../accounts/tables';
 import { readUser } from '../accounts/users';
 import { toConsignor } from '../consignors/consignors';
 import { toHolds } from '../holds/read-holds';
@@ -18,21 +22,28 @@ import { toPromotion } from '../promotions/read-promotions';
 /** Rows have a version each, so a range of versions bounds a page's size. */
 const VERSIONS_PER_PAGE = 4000;
 
+/** The version that a cursor stands for, unless the server has gone back in time since. */
+export function versionIn(shop: ShopRow, cursor: number): number {
+  const version = versionOf(cursor);
+  const sameEra = version === 0 || cursor === cursorAt(shop.syncEra, version);
+  if (!sameEra || version > shop.version) {
+    throw conflict('cursor_ahead', syncReasons.restored());
+  }
+  return version;
+}
+
 /** The rows whose version is above `since`, a page at a time. */
 export async function readChanges(
   ctx: Context,
   session: Session,
-  lastCursor: number,
+  query: RouteParsed<typeof getChanges>['query'],
 ): Promise<Changes> {
   const { db } = ctx;
   const { shopId } = session;
   // Read first: every version up to the shop's is committed by now.
   const shop = await readShop(db, shopId);
-  const since = versionOf(lastCursor);
-  const sameEra = since === 0 || lastCursor === cursorAt(shop.syncEra, since);
-  if (!sameEra || since > shop.version) {
-    throw conflict('cursor_ahead', syncReasons.restored());
-  }
+  const since = versionIn(shop, query.since);
+  const stockVersion = versionIn(shop, query.stockAt ?? 0);
   const reached = Math.min(since + VERSIONS_PER_PAGE, shop.version);
   const more = reached < shop.version;
   const page: Changes = {
@@ -74,6 +85,11 @@ export async function readChanges(
       .where('version', '>', since)
       .where('version', '<=', upTo)
       .orderBy('version')
+      .$if(table === 'items' && stockVersion > since, items =>
+        items.where(
+          sql<boolean>`(status <> 'in_stock' or version > ${stockVersion})`,
+        ),
+      )
       .$castTo<Tables[Table]>()
       .execute();
 

@@ -1,9 +1,14 @@
-import { getChanges, registerDevice } from '@consign/domain/sync/routes';
+import {
+  getChanges,
+  getStock,
+  registerDevice,
+} from '@consign/domain/sync/routes';
 
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 
 import { readChanges } from './changes';
+import { readStock } from './stock';
 
 async function deviceNumber(write: ShopWrite, id: string): Promise<number> {
   const { db, shopId } = write;
@@ -23,7 +28,11 @@ async function deviceNumber(write: ShopWrite, id: string): Promise<number> {
 export const syncFeature: Feature = {
   routes(api, ctx) {
     api.handle(getChanges, ({ session, query }) =>
-      readChanges(ctx, session, query.since),
+      readChanges(ctx, session, query),
+    );
+
+    api.handle(getStock, ({ session, query }) =>
+      readStock(ctx.db, session.shopId, query),
     );
 
     api.handle(registerDevice, async ({ session, body: { id } }) => ({

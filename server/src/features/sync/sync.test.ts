@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { makeSku } from '@consign/domain/items/sku';
 
+import { downloadStock, fetchByCodes } from '../../../../app/src/db/first-sync';
 import { flushWritesFor } from '../../../../app/src/db/flush';
 import {
   findItemByCode,
@@ -201,6 +202,48 @@ describe('a device', () => {
         "SELECT name FROM sqlite_schema WHERE name NOT LIKE 'sqlite%'",
       ),
     ).toEqual([]);
+  });
+});
+
+describe('a new device', () => {
+  async function shopWithHistory() {
+    const owner = await server.newShop({ plan: 'shop' });
+    const [sold, later] = [draft({ title: 'Sold coat' }), draft()];
+    await ok(owner.put('/items', { items: [sold, later] }));
+    await ok(owner.post('/sales', cashSale(sold.id)));
+    for (let batch = 0; batch < 3; batch++)
+      await ok(owner.put('/items', { items: drafts(700) }));
+    return { owner, sold, later, device: await newDevice(owner) };
+  }
+
+  test('takes the stock first, resumes it, and misses nothing that changes meanwhile', async () => {
+    const { owner, later, device } = await shopWithHistory();
+    device.fates.push('fine', 'lost');
+    await expect(pull(device)).rejects.toThrow();
+    expect(await device.records('items')).toHaveLength(2000);
+    const stockAt = await downloadStock(device);
+    expect(await device.records('items')).toHaveLength(2101);
+
+    await ok(owner.put('/items', { items: [{ id: later.id, salePrice: 1 }] }));
+    const history = await ok(owner.get(`/sync?stockAt=${stockAt}`));
+    expect(history.items.map(item => item.title)).toEqual(['Sold coat']);
+    await pull(device);
+    expect(await getItems(device.db, [later.id])).toMatchObject([
+      { salePrice: 1 },
+    ]);
+    expect(await device.records('items')).toHaveLength(2102);
+    expect(await searchItems(device.db, 'coat', { limit: 1 })).toMatchObject([
+      { status: 'in_stock' },
+    ]);
+  });
+
+  test('asks the server for a label that has not come yet', async () => {
+    const { owner, sold, device } = await shopWithHistory();
+    const [{ sku }] = (await ok(owner.get(`/items?id=${sold.id}`))).items;
+    await fetchByCodes(device, [sku]);
+    expect(await findItemByCode(device.db, sku)).toMatchObject({
+      status: 'sold',
+    });
   });
 });
 

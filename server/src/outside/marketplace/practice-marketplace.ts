@@ -1,16 +1,15 @@
+import type { Translator } from '@consign/domain/language/translator';
 import { vatWithin } from '@consign/domain/money/arithmetic';
-import { formatMoney } from '@consign/domain/money/format';
-import { formatDay } from '@consign/domain/time/format';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Marketplace, RemoteOrder, RemoteThread } from './marketplace';
 
 type Sample = Omit<RemoteOrder, 'orderedAt'> & { hoursAgo: number };
 
-const bought: Sample[] = [
+const boughtIn = (i18n: Translator): Sample[] => [
   {
     externalId: 'PM-7041',
-    title: 'Wool wrap coat',
+    title: i18n.t('Wool wrap coat'),
     brand: 'Maje',
     size: '38',
     condition: 'very_good',
@@ -22,7 +21,7 @@ const bought: Sample[] = [
   },
   {
     externalId: 'PM-7058',
-    title: 'Striped sailor jumper',
+    title: i18n.t('Striped sailor jumper'),
     brand: 'Saint James',
     size: 'M',
     condition: 'good',
@@ -39,7 +38,7 @@ const bought: Sample[] = [
   },
   {
     externalId: 'PM-7093',
-    title: 'Leather shoulder bag',
+    title: i18n.t('Leather shoulder bag'),
     brand: 'Longchamp',
     size: '',
     condition: 'good',
@@ -52,9 +51,9 @@ const bought: Sample[] = [
 ];
 
 /** What the open offer turns into. */
-const offered: Sample = {
+const offeredIn = (i18n: Translator): Sample => ({
   externalId: 'PM-7120',
-  title: 'Dotted midi dress',
+  title: i18n.t('Dotted midi dress'),
   brand: 'Sézane',
   size: '36',
   condition: 'new_tags',
@@ -68,9 +67,12 @@ const offered: Sample = {
   sellerName: 'dressing_de_nina',
   sellerIsPro: false,
   hoursAgo: 0,
-};
+});
 
-async function invoiceFor(order: RemoteOrder): Promise<Uint8Array> {
+async function invoiceFor(
+  i18n: Translator,
+  order: RemoteOrder,
+): Promise<Uint8Array> {
   const { sheetPdf } = await import('@consign/documents/sheet/pdf');
   const total = order.purchasePrice;
   const vat = vatWithin(total, 20);
@@ -82,31 +84,39 @@ async function invoiceFor(order: RemoteOrder): Promise<Uint8Array> {
       email: '',
       registrationNumber: '',
       vatNumber: '',
-      language: 'en',
+      language: i18n.language,
       timeZone: 'UTC',
       practice: true,
     },
-    title: `Invoice No. F-${order.externalId.slice(3)}`,
-    subtitle: `Date: ${formatDay(order.orderedAt.slice(0, 10))}`,
+    title: i18n.t('Invoice No. {number}', {
+      number: `F-${order.externalId.slice(3)}`,
+    }),
+    subtitle: i18n.t('Date: {day}', {
+      day: i18n.day(order.orderedAt.slice(0, 10)),
+    }),
     blocks: [
       {
         kind: 'table',
         columns: [
-          { heading: 'Description', weight: 4 },
-          { heading: 'Amount', weight: 1, align: 'right' },
+          { heading: i18n.t('Description'), weight: 4 },
+          { heading: i18n.t('Amount'), weight: 1, align: 'right' },
         ],
         rows: [
-          [`${order.title}, ${order.brand}`, formatMoney(total - vat)],
-          ['VAT 20%', formatMoney(vat)],
+          [`${order.title}, ${order.brand}`, i18n.money(total - vat)],
+          [i18n.t('VAT {rate}', { rate: i18n.percent(20) }), i18n.money(vat)],
         ],
-        total: ['Total', formatMoney(total)],
+        total: [i18n.t('Total'), i18n.money(total)],
       },
     ],
   });
 }
 
 /** The stand-in of practice shops: fixed records, dated from when the shop was made. */
-export function practiceMarketplace(createdAt: string): Marketplace {
+export function practiceMarketplace(
+  createdAt: string,
+  i18n: Translator,
+): Marketplace {
+  const [bought, offered] = [boughtIn(i18n), offeredIn(i18n)];
   const ago = (hours: number) => instantAfter(createdAt, -hours * 3_600_000);
   const dated = ({ hoursAgo, ...order }: Sample): RemoteOrder => ({
     ...order,
@@ -122,13 +132,15 @@ export function practiceMarketplace(createdAt: string): Marketplace {
         {
           id: 'T-1-1',
           from: 'shop',
-          text: 'Hello, would you take €35 for the dress?',
+          text: i18n.t('Hello, would you take €35 for the dress?'),
           sentAt: ago(6),
         },
         {
           id: 'T-1-2',
           from: 'seller',
-          text: 'It still has its tags. I can do €38, and post it tomorrow.',
+          text: i18n.t(
+            'It still has its tags. I can do €38, and post it tomorrow.',
+          ),
           sentAt: ago(2),
         },
       ],
@@ -136,20 +148,22 @@ export function practiceMarketplace(createdAt: string): Marketplace {
     {
       externalId: 'T-2',
       sellerName: 'lucie_lyon',
-      subject: 'Striped sailor jumper',
+      subject: i18n.t('Striped sailor jumper'),
       offer: null,
       messages: [
         {
           id: 'T-2-1',
           from: 'seller',
-          text: 'Posted this morning. Could you tell me when it arrives?',
+          text: i18n.t(
+            'Posted this morning. Could you tell me when it arrives?',
+          ),
           sentAt: ago(45),
         },
       ],
     },
   ];
   return {
-    name: 'Practice marketplace',
+    name: i18n.t('Practice marketplace'),
     orders: async () => bought.map(dated),
     threads: async () => threads,
     reply: async () => {},
@@ -158,7 +172,7 @@ export function practiceMarketplace(createdAt: string): Marketplace {
     requestInvoice: async () => {},
     async invoice(orderId) {
       const order = bought.find(({ externalId }) => externalId === orderId);
-      return order?.sellerIsPro ? invoiceFor(dated(order)) : null;
+      return order?.sellerIsPro ? invoiceFor(i18n, dated(order)) : null;
     },
   };
 }

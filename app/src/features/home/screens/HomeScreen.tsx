@@ -15,6 +15,7 @@ import { Screen } from '@app/components/Screen/Screen';
 import { Tile } from '@app/components/Tile/Tile';
 import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { StorageBanners } from '@app/features/sync/components/StorageBanners';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
@@ -93,6 +94,7 @@ export function HomeScreen(): JSX.Element {
         },
       ]}
     >
+      <StorageBanners />
       <Loaded query={query}>{home => <Summary home={home} />}</Loaded>
       <FirstSteps />
     </Screen>

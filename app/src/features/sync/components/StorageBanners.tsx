@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { syncChanged } from '../slice';
 
 /** Says that the browser removed the shop's files, until that is read. */
-export function FilesLostBanner(): JSX.Element | null {
+function FilesLostBanner(): JSX.Element | null {
   const dispatch = useAppDispatch();
   const count = useAppSelector(({ sync }) => sync.lostChanges);
   if (count === null) return null;
@@ -51,27 +51,35 @@ function UnprotectedBanner({ count }: { count: number }) {
   );
 }
 
-/** What a browser's storage has lost, may lose, or cannot keep at all. */
-export function StorageBanners(): JSX.Element {
-  const online = useOnline();
+/** That the browser has lost the shop's files, or cannot keep any. */
+export function NoStorageBanners(): JSX.Element {
   const inMemory = useAppSelector(({ sync }) => sync.inMemory);
-  // Online, a waiting change is gone in a moment.
-  const stranded = useAppSelector(
-    ({ sync }) => sync.refused + (online && !sync.problem ? 0 : sync.waiting),
-  );
   return (
     <>
       <FilesLostBanner />
-      {inMemory ? (
+      {inMemory && (
         <Banner
           tone="tint"
           message={i18n.t(
             'Online only: this browser or private window keeps nothing offline.',
           )}
         />
-      ) : (
-        stranded > 0 && <UnprotectedBanner count={stranded} />
       )}
+    </>
+  );
+}
+
+/** The same, and that it may yet lose unsent work. */
+export function StorageBanners(): JSX.Element {
+  const online = useOnline();
+  // Online, a waiting change is gone in a moment.
+  const stranded = useAppSelector(
+    ({ sync }) => sync.refused + (online && !sync.problem ? 0 : sync.waiting),
+  );
+  return (
+    <>
+      <NoStorageBanners />
+      {stranded > 0 && <UnprotectedBanner count={stranded} />}
     </>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '@app/device/keyboard';
 import { keys } from '@app/features/payment/shortcuts';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
+import { NoStorageBanners } from '@app/features/sync/components/StorageBanners';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -136,6 +137,7 @@ export function TillScreen(props: ScreenProps<'Till'>): JSX.Element {
     >
       <CartUpkeep search={search} />
       {!popup && <KeyboardScanner fieldId={FIELD_ID} onScan={search.submit} />}
+      <NoStorageBanners />
       <FirstSyncBanner />
       {camera && !popup && (
         <TillCamera
