@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { printedPdf } from './printed';
 import { choose, field, fill, press, row, shown } from './stock-steps';
 import { expect, test } from './support/fixtures';
@@ -200,4 +202,57 @@ test('a lot is split equally, or by hand to the cent', async ({
       (await owner.get('/items')).items.map(item => item.purchasePrice),
     )
     .toEqual([2000, 3000, 5000]);
+});
+
+test('a price that lost to another device’s is shown on the piece, and can still be used', async ({
+  page,
+  owner,
+}) => {
+  const [{ id }] = await owner.addItems({});
+  await page.goto(`stock/${id}`);
+  await press(page, 'Edit');
+  await fill(page, { 'Sale price': '20' });
+  await owner.put('/items', { items: [{ id, salePrice: 1500 }] });
+  await press(page, 'Save');
+  await row(page, /Not applied: €20.00. Now: €15.00/).click();
+  await press(page, 'Use €20.00');
+  await expect(shown(page, 'Changes not applied')).toBeHidden();
+  await expect
+    .poll(async () => (await owner.get('/items')).items[0].salePrice)
+    .toBe(2000);
+});
+
+test('a lot’s other piece takes up a changed cost, and a piece is written off', async ({
+  page,
+  owner,
+}) => {
+  const items = ['Belt', 'Gloves'].map(title => ({
+    id: randomUUID(),
+    title,
+    salePrice: 900,
+  }));
+  await owner.post('/lots', {
+    id: randomUUID(),
+    supplier: 'Fair',
+    totalCost: 1000,
+    splitMode: 'equal',
+    items,
+  });
+  await page.goto(`stock/${items[0].id}`);
+  await press(page, 'Edit');
+  await fill(page, { 'Purchase price': '2' });
+  await press(page, 'Save');
+  await expect(
+    shown(page, '€3.00 of the total is left to share out.'),
+  ).toBeVisible();
+  await press(page, 'Adjust the other pieces');
+  await press(page, 'Write off');
+  await press(page, 'Stolen');
+  await expect(row(page, /Put back in stock/)).toBeVisible();
+  await expect
+    .poll(async () => (await owner.get('/items')).items)
+    .toMatchObject([
+      { title: 'Gloves', purchasePrice: 800 },
+      { title: 'Belt', purchasePrice: 200, status: 'written_off' },
+    ]);
 });

@@ -18,7 +18,8 @@ import * as writes from '../../../../app/src/db/stock-writes';
 import { cashSale, draft, newDevice } from '../../../test/sync-devices';
 import { ok, password, startServer } from '../../../test/test-server';
 import { readConfig } from '../../config';
-import { backUp, restore } from '../../operations/backup';
+import { backUp } from '../../operations/backup';
+import { restore } from '../../operations/restore';
 
 /** A shop and its device, on a server that can be put back to an earlier moment. */
 async function restorableShop() {
