@@ -1,5 +1,7 @@
 import { createConsignor } from '@consign/domain/consignors/routes';
 import type { Consignor } from '@consign/domain/consignors/schemas';
+import { createHold } from '@consign/domain/holds/routes';
+import type { Hold } from '@consign/domain/holds/schemas';
 import { changedFields } from '@consign/domain/items/drafts';
 import type { Item } from '@consign/domain/items/schemas';
 import type { Lot } from '@consign/domain/lots/schemas';
@@ -11,13 +13,17 @@ import {
   type RegisterLine,
 } from '@consign/domain/police-register/schemas';
 import { isBorrowed } from '@consign/domain/pop-ups/rules';
+import { createPromotion } from '@consign/domain/promotions/routes';
+import type { Promotion } from '@consign/domain/promotions/schemas';
 import { writeLabels } from '@consign/domain/sync/reasons';
 
 import { prepare } from '../api/request';
 
+import { storeClashes } from './clashes';
 import { selectRecords, type Sql } from './database';
 import * as writes from './item-writes';
 import { getItems } from './items';
+import { readMeta } from './meta';
 import { enqueue, type NewWrite } from './outbox';
 import type { Replica } from './replica';
 
@@ -38,7 +44,7 @@ const missing = <T>(tx: Sql, kind: string, table: string) =>
   );
 
 /** A piece that is on its way in the outbox is left out. */
-const differingPieces = (tx: Sql) =>
+const differingPieces = (tx: Sql, lostSince: string) =>
   selectRecords<Pair>(
     tx,
     `SELECT json_object('held', json(held), 'server', json(server)) AS data FROM (
@@ -48,9 +54,10 @@ const differingPieces = (tx: Sql) =>
        WHERE kind = 'item' AND NOT EXISTS
          (SELECT 1 FROM outbox_items WHERE item_id = aside.id AND added IS NOT NULL))
      WHERE server IS NULL OR server <> held AND (
-       held ->> 'updatedAt' > server ->> 'updatedAt'
+       held ->> 'updatedAt' > min(server ->> 'updatedAt', ?)
        OR held ->> 'status' = 'sold' AND held ->> 'saleId' IS NOT server ->> 'saleId')
      ORDER BY held ->> 'createdAt'`,
+    [lostSince],
   );
 
 const unnumbered = ({
@@ -122,14 +129,39 @@ function entryWrites(entered: writes.Entered[], lots: Lot[]) {
   ];
 }
 
-async function laterWrites(tx: Sql, pairs: Pair[], newId: () => string) {
+async function laterWrites(
+  tx: Sql,
+  pairs: Pair[],
+  lostSince: string,
+  newId: () => string,
+) {
   const edits: NewWrite[] = [];
   const moves: NewWrite[] = [];
   for (const { held, server } of pairs) {
-    if (server && held.updatedAt <= server.updatedAt) continue;
+    const changedSince = server && server.updatedAt >= held.updatedAt;
+    if (changedSince && held.updatedAt <= lostSince) continue;
     const edit = changedFields(server ?? held, held);
-    if (server && Object.keys(edit).length > 0)
+    if (changedSince) {
+      // Either value may be the newer one, so a person chooses.
+      const {
+        ownership,
+        labelPrintedPrice,
+        labelPrintedSize,
+        photos,
+        ...fields
+      } = edit;
+      const lostPhotos = photos?.filter(id => !server.photos.includes(id));
+      await storeClashes(tx, [
+        {
+          itemId: held.id,
+          fields: lostPhotos?.length
+            ? { ...fields, photos: lostPhotos }
+            : fields,
+        },
+      ]);
+    } else if (server && Object.keys(edit).length > 0) {
       edits.push(writes.editWrite(held, edit, server, newId()));
+    }
     if (held.status === server?.status) continue;
     if (held.status === 'returned') moves.push(writes.giveBackWrite(held));
     const putBack =
@@ -146,6 +178,29 @@ async function laterWrites(tx: Sql, pairs: Pair[], newId: () => string) {
   return [...edits, ...moves];
 }
 
+/** A hold comes back without its deposits, which are sales: its label names them. */
+async function counterWrites(tx: Sql): Promise<NewWrite[]> {
+  const promotions = await missing<Promotion>(tx, 'promotion', 'promotions');
+  const holds = await missing<Hold>(tx, 'hold', 'holds');
+  return [
+    ...promotions
+      .filter(promotion => !promotion.stoppedOn)
+      .map(body => ({
+        label: writeLabels.addPromotion({ name: body.name }),
+        request: prepare(createPromotion, { body }),
+      })),
+    ...holds
+      .filter(hold => hold.status === 'open')
+      .map(body => ({
+        label: writeLabels.addHold({
+          name: body.name,
+          deposited: body.deposited,
+        }),
+        request: prepare(createHold, { body }),
+      })),
+  ];
+}
+
 /** Puts what only this device holds into the outbox, for a person to send or discard. */
 export async function offerLostRecords(
   tx: Sql,
@@ -153,7 +208,8 @@ export async function offerLostRecords(
   now: string,
 ): Promise<void> {
   if (!(await tx.first('SELECT 1 FROM set_aside LIMIT 1'))) return;
-  const all = await differingPieces(tx);
+  const lostSince = (await readMeta(tx, 'lostSince')) ?? now;
+  const all = await differingPieces(tx, lostSince);
   for (const { held, server } of all) {
     if (
       held.status === 'sold' &&
@@ -196,10 +252,12 @@ export async function offerLostRecords(
     ...lines
       .filter(line => line.correctsId)
       .map(line => writes.correctionWrite(correction.parse(line), line)),
-    ...(await laterWrites(tx, pairs, newId)),
+    ...(await laterWrites(tx, pairs, lostSince, newId)),
+    ...(await counterWrites(tx)),
   ];
   await enqueue(tx, offers, { now, userId: userId(), offered: true });
   await tx.run('DELETE FROM set_aside');
+  await tx.run("DELETE FROM meta WHERE name = 'lostSince'");
 }
 
 export const listLostSales = (db: Sql): Promise<Item[]> =>

@@ -7,6 +7,8 @@ interface Meta {
   deviceNumber: number;
   skuCounter: number;
   cursor: number;
+  /** After a restore: the time of the backup. */
+  lostSince: string;
   /** How far the download of what is in stock has come. It ends when `after` is null. */
   stock: { stockAt: number; after: string | null };
   /** Set once the first sync has reached its last page. */

@@ -1,4 +1,5 @@
 import { isRefusal } from '@consign/domain/api/refusal';
+import { getServerStatus } from '@consign/domain/server-status/routes';
 import { type Changes, getChanges } from '@consign/domain/sync/routes';
 
 import { callWith } from '../api/request';
@@ -132,6 +133,8 @@ export const pull = (replica: Replica, onPage?: PageListener): Promise<void> =>
   replica.pulling(() =>
     pullPages(replica, onPage).catch(async error => {
       if (!isRefusal(error, 'cursor_ahead')) throw error;
+      const { lostPeriod } = await callWith(replica.send)(getServerStatus);
+      if (lostPeriod) await writeMeta(replica.db, 'lostSince', lostPeriod.from);
       await startOver(replica);
       await pullPages(replica, onPage);
     }),

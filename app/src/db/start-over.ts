@@ -9,6 +9,8 @@ const serverCopies = {
   line: 'SELECT id, data FROM register_lines WHERE seq IS NOT NULL',
   lot: 'SELECT id, data FROM lots WHERE write_id IS NULL',
   consignor: 'SELECT id, data FROM consignors',
+  hold: 'SELECT id, data FROM holds',
+  promotion: 'SELECT id, data FROM promotions',
 };
 
 /**

@@ -51,6 +51,15 @@ export const writeLabels = defineReasons('write', {
     i18n.t('Add the lot from {supplier}', p),
   addConsignor: (i18n, p: { name: string }) =>
     i18n.t('Add the consignor {name}', p),
+  addPromotion: (i18n, p: { name: string }) =>
+    i18n.t('Add the promotion {name}', p),
+  addHold: (i18n, { name, deposited }: { name: string; deposited: number }) =>
+    deposited > 0
+      ? i18n.t(
+          'Add the hold for {name}. Its deposit of {amount} must be entered again',
+          { name, amount: i18n.money(deposited) },
+        )
+      : i18n.t('Add the hold for {name}', { name }),
   correctLine: (i18n, p: { description: string }) =>
     i18n.t('Correct the register line of {description}', {
       description: descriptionIn(i18n, p.description),

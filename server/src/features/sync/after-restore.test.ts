@@ -5,6 +5,9 @@ import path from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { addDays } from '@consign/domain/time/shop-time';
+
+import { listClashes } from '../../../../app/src/db/clashes';
 import { listLostSales } from '../../../../app/src/db/lost-records';
 import {
   countUnsent,
@@ -158,6 +161,46 @@ test('work that was sent but never confirmed, or not sent at all, survives a res
     'Lost, then edited',
     'Sent',
   ]);
+});
+
+test('a hold and a promotion are offered back, and an edit to a piece changed since is listed', async () => {
+  const { owner, device, ...server } = await restorableShop();
+  const [{ id }, held] = await writes.saveItems(device, [draft(), draft()]);
+  await device.sync();
+  await server.backUp();
+  const from = new Date().toISOString().slice(0, 10);
+  const until = addDays(from, 7);
+  await ok(
+    owner.post('/holds', {
+      id: randomUUID(),
+      itemIds: [held.id],
+      name: 'Nina',
+      until,
+    }),
+  );
+  await ok(
+    owner.post('/promotions', {
+      id: randomUUID(),
+      name: 'Sales',
+      percent: 30,
+      from,
+      to: until,
+    }),
+  );
+  await writes.saveItems(device, [{ id, salePrice: 900 }]);
+  await device.sync();
+
+  await server.restore();
+  await ok(owner.put('/items', { items: [{ id, salePrice: 1200 }] }));
+  await device.sync();
+  expect(await listClashes(device.db)).toMatchObject([
+    { own: { salePrice: 900 } },
+  ]);
+  await sendBack(device);
+  expect(await device.records('holds')).toMatchObject([
+    { name: 'Nina', itemIds: [held.id] },
+  ]);
+  expect(await device.records('promotions')).toMatchObject([{ percent: 30 }]);
 });
 
 test('downloading again from a server that lost nothing offers nothing', async () => {
