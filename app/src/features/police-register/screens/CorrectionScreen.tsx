@@ -84,6 +84,7 @@ function CorrectionForm({ line }: { line: HeldLine }) {
         <TextField
           control={control}
           name="description"
+          multiline
           label={i18n.t('Description')}
         />
         <AmountField
