@@ -140,6 +140,7 @@ test('the web app prints and opens the drawer through the bridge, and a dead pri
     await printer.switchOn();
     await page.goto(`sales/${(await owner.get('/sales')).sales[0].id}/refund`);
     await button(page, 'Refund €42.50').click();
+    await button(page, 'Does not fit').click();
     await expect.poll(() => printer.jobs.length).toBe(5);
     expect(printer.jobs[3]).toBe(DRAWER_KICK);
     expect(printer.jobs[4]).toContain('000002');

@@ -13,6 +13,9 @@ test('a till asks once which terminal is its own, keeps it through a sign-out, a
 }) => {
   const front = await addTerminal('Front terminal');
   const back = await addTerminal('Back terminal');
+  // A sign-out ends the owner's token, so the other till has its own.
+  await owner.patch('/shop', { plan: 'pro' });
+  const staff = await owner.addStaff();
   const { till } = await startPaying(page, owner);
   await expect(shown(page, 'Which terminal is at this till?')).toBeVisible();
   await shot('device-question');
@@ -30,20 +33,21 @@ test('a till asks once which terminal is its own, keeps it through a sign-out, a
   await page.getByLabel('Password', { exact: true }).fill(password);
   await press(page, 'Sign in');
   await expect(page.getByLabel('E-mail')).toBeHidden();
-  await cartOfOne(page, owner, { title: 'Silk scarf' });
+  await cartOfOne(page, staff, { title: 'Silk scarf' });
   await till.choose('Terminal');
   await expect(shown(page, 'The amount goes to Back terminal.')).toBeVisible();
   await shot('device-named');
 
-  const other = await newDevice(owner);
+  const other = await newDevice(staff);
   await other.goto('settings/card-devices');
   await row(other, /^Front terminal/).click();
   await press(other, 'Use it on this till');
-  const [sale] = await salesOf(owner);
+  const [sale] = await salesOf(staff);
   await other.goto(`sales/${sale.id}`);
   await press(other, 'Refund');
   await expect(shown(other, /through Back terminal, which took/)).toBeVisible();
   await press(other, 'Refund €25.00');
+  await press(other, 'Does not fit');
   await (await back.request(1)).answer('approve');
   await tillOn(other).says('Refunded to the card');
   expect(front.asked).toEqual([]);

@@ -142,6 +142,7 @@ test('a split sale is refunded in parts, to cash and then to the card', async ({
   await expect(text(/€35.00 now, then €15.00/)).toBeVisible();
   await shot('refund');
   await button('Refund €50.00').click();
+  await button('Does not fit').click();
   await shot('refund-rest');
   await button(/€15.00/).click();
   await button('Accepted').click();
@@ -238,6 +239,7 @@ test('a piece that another till has just refunded is not refunded again', async 
   });
   await page.goto(`sales/${id}/refund`);
   await till.press('Refund €50.00');
+  await till.press('Does not fit');
   await till.says('Not refunded');
   expect((await owner.get(`/sales/${id}`)).refunds).toHaveLength(1);
   expect((await owner.get('/drawer')).expectedCash).toBe(0);

@@ -1,5 +1,6 @@
 import { fakeCamera, holdUpLabels } from './fake-camera';
 import { shownOn } from './shown';
+import { password } from './support/api';
 import { expect, tablet, test } from './support/fixtures';
 import { tillOn } from './till-steps';
 
@@ -124,6 +125,9 @@ test('a Saturday on two tills ends with every figure right', async ({
     await sam.button('Refund').click();
     await samsPage.getByRole('checkbox', { name: /Wool coat/ }).click();
     await sam.button('Refund €108.00').click();
+    await sam.button('Does not fit').click();
+    await samsPage.getByLabel(/^Password of/).fill(password);
+    await samsPage.keyboard.press('Enter');
     await back.press('Done');
     await expect(sam.button(/Refund 000006/)).toBeVisible();
     await shot('day-sale', samsPage);

@@ -2,6 +2,7 @@ import { randomUUID as uuid } from 'node:crypto';
 
 import { expect } from 'vitest';
 
+import { ok } from './test-server';
 import { pay } from './till';
 
 const fromEnd = (list, back) => list.at(-1 - (back % list.length));
@@ -17,6 +18,33 @@ async function learnNames({ model, tills: [till] }) {
     for (const list of ['payments', 'returns'])
       sale[list].forEach((each, n) => (each.id ??= saved[list][n]?.id));
   }
+}
+
+const APP_SAYS = { paid: 'ok', declined: 'no', timeout: 'pending' };
+
+export const paymentApp = {
+  name: 'Payment app',
+  method: 'tap',
+  link: 'hand_off',
+  handOff: {
+    ios: {
+      link: 'payapp://pay?cents={cents}&back={callback}',
+      successField: 'state',
+      successValue: APP_SAYS.paid,
+      failureValues: APP_SAYS.declined,
+    },
+  },
+};
+
+/** Opens the payment app, once, before the payment's first answer. */
+async function tokenOf({ owner, tokens }, { id }) {
+  if (!tokens.has(id)) {
+    const start = owner.post(`/card-payments/${id}/hand-off`, {
+      platform: 'ios',
+    });
+    tokens.set(id, (await ok(start)).token);
+  }
+  return tokens.get(id);
 }
 
 function actionsOf(world, step) {
@@ -39,6 +67,7 @@ function actionsOf(world, step) {
     amount: step.amount,
     code: note?.code,
     consignorId: world.bea.id,
+    deviceId: step.method === 'tap' ? world.paymentApp.id : undefined,
   });
   const payment = { ...transfer, note };
 
@@ -62,8 +91,15 @@ function actionsOf(world, step) {
     );
   }
   async function answer(on, asked, status, amount?) {
+    const byApp = on.payments.includes(asked) && asked.method === 'tap';
+    const token = byApp && (await tokenOf(world, asked));
+    // The cashier cancels, gives a lower amount, and now and then answers in the app's place.
+    const said = token && !amount && !step.twoPieces && APP_SAYS[status];
+    if (said) world.heard.push({ id: asked.id, said });
     const reply = await send(() =>
-      attempt.answer(on, asked, status, { amount }),
+      said
+        ? owner.post(`/hand-off/${token}/answer`, { query: `state=${said}` })
+        : attempt.answer(on, asked, status, { amount }),
     );
     expect(reply.status).toBe(200);
     model.answer(on, asked, status, amount);

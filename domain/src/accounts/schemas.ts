@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  cents,
   id,
   ifNoValue,
   instant,
@@ -46,6 +47,8 @@ export const shopSettings = z.object({
     .max(365),
   /** The most that staff may take off a cart without the owner, in percent. */
   staffDiscountCeiling: percent,
+  /** The most of a sale that staff may refund without the owner, other than to a credit note. */
+  staffRefundLimit: cents,
 });
 export type ShopSettings = z.infer<typeof shopSettings>;
 
@@ -63,6 +66,7 @@ export const defaultSettings: Omit<ShopSettings, 'name'> = {
   timeZone: 'Europe/Paris',
   payoutDelayDays: 14,
   staffDiscountCeiling: 20,
+  staffRefundLimit: 10_000,
 };
 
 export const shop = shopSettings.extend({

@@ -1,12 +1,13 @@
 import { conflict, notFound } from '../api/refusal';
 import { sum } from '../money/arithmetic';
 
-import { balanceOf } from './balances';
+import { balanceOf, withBalances } from './balances';
 import { usesDevice } from './methods';
 import { salesReasons } from './reasons';
 import { type ConfirmRequest, MAX_LINES } from './requests';
 import type {
   AnswerSource,
+  MoneyReturn,
   Payment,
   Refund,
   SaleRecord,
@@ -64,6 +65,19 @@ function applyRefund(sale: SaleRecord, paid: Refund, step: Step): SaleRecord {
   return tookTheLast ? { ...next, status: 'refunded' } : next;
 }
 
+/** A late approval that was given back leaves nothing for the owner to look into. */
+function applyReturn(sale: SaleRecord, paid: MoneyReturn): SaleRecord {
+  const next = withTransfer(sale, paid);
+  if (withBalances(next).toReturn > 0) return next;
+  const payments = next.payments.map(payment => {
+    const { check, confirmedBy, applied, amount } = payment;
+    return check && !check.reviewed && isDevice(confirmedBy) && applied < amount
+      ? { ...payment, check: { ...check, reviewed: true } }
+      : payment;
+  });
+  return { ...next, payments };
+}
+
 const answeredBy = (answer: Answer, step: Step) => ({
   confirmedBy: answer.source,
   confirmedByUserId: answer.source === 'hand' ? step.userId : null,
@@ -90,7 +104,7 @@ function approve(
   };
   if (paid.kind === 'payment') return applyPayment(sale, paid, step);
   if (paid.kind === 'refund') return applyRefund(sale, paid, step);
-  return withTransfer(sale, paid);
+  return applyReturn(sale, paid);
 }
 
 /** Enough to refund the largest cart line by line, and to try each line twice. */
@@ -144,7 +158,8 @@ function answerLive(
 function contradiction(transfer: Transfer, answer: Answer): Transfer['check'] {
   if (answer.status === 'timeout') return null;
   // A card payment since corrected to cash is taken to have moved nothing by card.
-  const status = usesDevice(transfer.method) ? transfer.status : 'cancelled';
+  const byCard = usesDevice(transfer.method) && !transfer.neverCame;
+  const status = byCard ? transfer.status : 'cancelled';
   const before = { status, amount: transfer.amount };
   const now = { status: answer.status, amount: answer.amount ?? before.amount };
   const agree = isPaid(before)
@@ -179,11 +194,14 @@ function answerClosed(
     answer.status === 'paid' &&
     transfer.confirmedBy === 'hand' &&
     isDevice(answer.source) &&
-    !transfer.check;
+    // A payment app may decline one card, and then approve another.
+    transfer.check?.status !== 'paid' &&
+    !contradiction(transfer, answer);
   if (!seconded) return sale;
   return withTransfer(sale, {
     ...transfer,
     confirmedBy: answer.source,
+    check: null,
     providerRef: transfer.providerRef ?? (answer.providerRef || null),
     card: answer.card ?? null,
   });

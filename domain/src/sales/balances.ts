@@ -45,7 +45,9 @@ function potOf(sale: SaleRecord, method: PaymentMethod): Pot {
     transfers.filter(transfer => transfer.method === method);
   const payments = own(sale.payments);
   const unneeded = moved(payments) - applied(payments);
-  const returned = moved(own(sale.returns));
+  const returned = moved(
+    sale.returns.filter(back => (back.insteadOf ?? back.method) === method),
+  );
   const held = Math.max(
     moved(payments) - returned - moved(own(sale.refunds)),
     0,

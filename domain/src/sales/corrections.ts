@@ -1,23 +1,34 @@
 import { conflict, notFound } from '../api/refusal';
+import { TYPED_LINK } from '../card-devices/links';
 
 import { withBalances } from './balances';
 import { tenders, usesDevice } from './methods';
 import { checkCashLimit, inProgress, type PaymentStart } from './paying';
 import { salesReasons } from './reasons';
-import type { MethodCorrection } from './requests';
+import type { MethodCorrection, NeverCameRequest } from './requests';
 import type { Payment, SaleRecord } from './schemas';
-import { failSale, type Step, withTransfer } from './step';
+import {
+  failSale,
+  openTransfer,
+  type Step,
+  type UserStep,
+  withTransfer,
+} from './step';
 import { isLive, isPaid, isUnspent, transfersOf } from './transfers';
 
 /** Paid on a cashier's word alone, so it may have been a wrong tap. */
 const isTapped = (payment: Payment) =>
   isPaid(payment) &&
+  !payment.neverCame &&
   payment.confirmedBy === 'hand' &&
   tenders[payment.method].paid !== 'from_records';
 
+export const isOwnTap = (payment: Payment, userId: string | null): boolean =>
+  payment.confirmedByUserId === userId;
+
 const hasGivenBack = (sale: SaleRecord) =>
   [...sale.refunds, ...sale.returns].some(
-    transfer => isPaid(transfer) || isLive(transfer),
+    transfer => !transfer.neverCame && (isPaid(transfer) || isLive(transfer)),
   );
 
 /** The payments that the owner can still put right, while this drawer is open. */
@@ -64,13 +75,20 @@ export function changeMethod(
     method,
     notResident,
     tendered: method === 'cash' ? payment.amount : null,
-    link: usesDevice(method) ? 'keyed' : null,
+    link: usesDevice(method) ? TYPED_LINK : null,
     deviceId: null,
     providerRef: null,
     card: null,
     check: reviewed(payment.check),
     confirmedByUserId: step.userId,
   });
+}
+
+function checkCanVoid(sale: SaleRecord): void {
+  if (sale.payments.some(isLive)) throw inProgress('payment');
+  if (sale.status === 'paid' && !sale.vouchers.every(isUnspent)) {
+    throw conflict('voucher_spent', salesReasons.voucherSpent());
+  }
 }
 
 /**
@@ -82,10 +100,7 @@ export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
   if (sale.voidedAt) return sale;
   const wrong = correctablePayments(sale, step.drawerId);
   if (wrong.length === 0) throw whyNot(sale, sale.payments);
-  if (sale.payments.some(isLive)) throw inProgress('payment');
-  if (sale.status === 'paid' && !sale.vouchers.every(isUnspent)) {
-    throw conflict('voucher_spent', salesReasons.voucherSpent());
-  }
+  checkCanVoid(sale);
   const payments = sale.payments.map(payment =>
     wrong.includes(payment)
       ? {
@@ -100,6 +115,55 @@ export function undoSale(sale: SaleRecord, step: Step): SaleRecord {
       : payment,
   );
   return failSale({ ...sale, payments, voidedAt: step.at });
+}
+
+/** No drawer counted it, and no device vouched for it: a payment app's word is unsigned. */
+const isOnTrust = (payment: Payment) =>
+  tenders[payment.method].countedIn !== 'drawer' &&
+  (isTapped(payment) ||
+    (isPaid(payment) &&
+      !payment.neverCame &&
+      payment.confirmedBy === 'callback'));
+
+/** The payments whose money may turn out never to have reached the shop. */
+export const paymentsOnTrust = (sale: SaleRecord): Payment[] =>
+  hasGivenBack(sale) ? [] : sale.payments.filter(isOnTrust);
+
+/**
+ * A closed day's figures never change, so the payment stays on its day and is
+ * reversed on this one. A sale that needed it is voided with it.
+ */
+export function reverseNeverCame(
+  sale: SaleRecord,
+  { id, paymentId }: NeverCameRequest,
+  step: UserStep,
+): SaleRecord {
+  const payment = sale.payments.find(each => each.id === paymentId);
+  if (!payment) throw notFound(salesReasons.paymentNotFound());
+  if (payment.neverCame) return sale;
+  if (!isOnTrust(payment))
+    throw conflict('not_correctable', salesReasons.didCome());
+  if (hasGivenBack(sale))
+    throw conflict('not_correctable', salesReasons.alreadyGivenBack());
+  const needed = payment.applied > 0;
+  if (needed) checkCanVoid(sale);
+
+  const marked = {
+    ...payment,
+    neverCame: true as const,
+    check: reviewed(payment.check),
+  };
+  const reversed = withTransfer(withTransfer(sale, marked), {
+    ...openTransfer({ id, method: payment.method }, payment.amount, step),
+    kind: 'return',
+    status: 'paid',
+    neverCame: true,
+    confirmedBy: 'hand',
+    confirmedByUserId: step.userId,
+    paidAt: step.at,
+    drawerId: step.drawerId,
+  });
+  return needed ? failSale({ ...reversed, voidedAt: step.at }) : reversed;
 }
 
 /** The owner has looked into what this sale flagged. */

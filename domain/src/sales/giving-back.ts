@@ -3,14 +3,15 @@ import { sum } from '../money/arithmetic';
 
 import { addTransfer } from './answers';
 import { amountFor, withBalances } from './balances';
-import type { PaymentMethod } from './methods';
+import { type PaymentMethod, usesDevice } from './methods';
 import { inProgress } from './paying';
 import { salesReasons } from './reasons';
 import type { RefundRequest, ReturnRequest } from './requests';
-import type { Sale, SaleRecord, Voucher } from './schemas';
+import type { Refund, Sale, SaleRecord, Voucher } from './schemas';
 import { openTransfer, type UserStep } from './step';
 import {
   isLive,
+  isPaid,
   isUnspent,
   unrefundedLines,
   unrefundedVouchers,
@@ -63,9 +64,32 @@ function valueToRefund(sale: SaleRecord, itemIds: readonly string[]): number {
   return sum(prices);
 }
 
+/** What the staff limit counts: all but credit notes, with the whole of a refund in parts. */
+export const refundedAsMoney = (sale: Pick<SaleRecord, 'refunds'>): number =>
+  sum(
+    sale.refunds
+      .filter(
+        each => (isPaid(each) || isLive(each)) && each.method !== 'credit_note',
+      )
+      .map(each => each.value),
+  );
+
+/** The sale's last refund, if this one only tries it again. */
+export function earlierTryOf(
+  sale: SaleRecord,
+  { method, itemIds }: RefundRequest,
+): Refund | undefined {
+  const last = sale.refunds[sale.refunds.length - 1];
+  const same =
+    last?.method === method && itemIds.every(id => last.itemIds.includes(id));
+  return same ? last : undefined;
+}
+
+export const OTHER_WAYS_BACK = ['cash', 'transfer'] as const;
+
 export function startRefund(
   sale: SaleRecord,
-  start: RefundRequest,
+  start: RefundRequest & Pick<Refund, 'approvedBy'>,
   step: UserStep,
 ): SaleRecord {
   const value = valueToRefund(sale, start.itemIds);
@@ -90,6 +114,9 @@ export function startRefund(
       itemIds: start.itemIds,
       value,
       number: null,
+      refundReason:
+        start.reason ?? earlierTryOf(sale, start)?.refundReason ?? 'other',
+      ...(start.approvedBy && { approvedBy: start.approvedBy }),
     },
     step,
   );
@@ -102,7 +129,11 @@ export function startReturn(
 ): SaleRecord {
   if (sale.returns.some(isLive)) throw inProgress('return');
   const { toReturn, toReturnBy } = withBalances(sale);
-  const amount = amountFor(toReturnBy, start.method);
+  const { method, insteadOf } = start;
+  const mayStandIn = OTHER_WAYS_BACK.some(way => way === method);
+  if (insteadOf && !(usesDevice(insteadOf) && mayStandIn))
+    throw badInput(salesReasons.otherWayIsCashOrTransfer());
+  const amount = amountFor(toReturnBy, insteadOf ?? method);
   if (amount === 0) {
     throw conflict(
       'nothing_to_return',
@@ -115,7 +146,12 @@ export function startReturn(
   const transfer = openTransfer(start, amount, step);
   return addTransfer(
     sale,
-    { ...transfer, ...whoseBalance(sale, start.method), kind: 'return' },
+    {
+      ...transfer,
+      ...whoseBalance(sale, method),
+      ...(insteadOf && { insteadOf }),
+      kind: 'return',
+    },
     step,
   );
 }

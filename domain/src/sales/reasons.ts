@@ -113,5 +113,24 @@ export const salesReasons = defineReasons('sales', {
     i18n.t('Money was already given back on this sale.'),
   registerClosed: i18n =>
     i18n.t('The register was closed since this payment. Refund it instead.'),
+  refundLimit: (i18n, p: { limit: number }) =>
+    i18n.t(
+      'Refunding more than {limit} of a sale needs the owner’s approval.',
+      {
+        limit: i18n.money(p.limit),
+      },
+    ),
+  correctionNeedsOwner: i18n =>
+    i18n.t('Putting a wrong tap right needs the owner’s approval.'),
+  anothersTap: i18n =>
+    i18n.t('Only the owner can put right somebody else’s tap.'),
+  otherWayNeedsOwner: i18n =>
+    i18n.t('Only the owner can give card money back another way.'),
+  otherWayIsCashOrTransfer: i18n =>
+    i18n.t('Only card money can go back another way, in cash or by transfer.'),
+  didCome: i18n =>
+    i18n.t(
+      'This payment was counted in the drawer or confirmed by its device.',
+    ),
   nothingPaid: i18n => i18n.t('Nothing was paid on this sale.'),
 });

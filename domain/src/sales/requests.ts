@@ -6,6 +6,7 @@ import { proof } from '../cashiers/schemas';
 import { type ItemDraft, itemDraft } from '../items/schemas';
 
 import { correctableMethod, paymentMethod } from './methods';
+import { refundReason } from './refund-reasons';
 import { bearer, customer, saleStatus } from './schemas';
 
 export const MAX_LINES = 500;
@@ -148,6 +149,10 @@ export const refundRequest = z.object({
   deviceId: id.nullish(),
   /** Gives what this method can, and leaves the rest as `toReturn`. */
   inParts: z.boolean().optional(),
+  /** By default that of the try before, or `other`. */
+  reason: refundReason.nullish(),
+  /** From `POST /approvals`, for staff above the shop's refund limit. */
+  approvalId: id.nullish(),
 });
 export type RefundRequest = z.input<typeof refundRequest>;
 
@@ -156,10 +161,18 @@ export const returnRequest = z.object({
   method: paymentMethod,
   reference,
   deviceId: id.nullish(),
+  /** For the owner: gives a card method's part back in cash or by transfer. */
+  insteadOf: paymentMethod.optional(),
 });
 export type ReturnRequest = z.input<typeof returnRequest>;
 
-export const methodCorrection = z.object({
+/** Staff need one, from `POST /approvals`, and it covers only their own taps. */
+export const correctionApproval = z.object({ approvalId: id.nullish() });
+
+export const neverCameRequest = z.object({ id, paymentId: id });
+export type NeverCameRequest = z.infer<typeof neverCameRequest>;
+
+export const methodCorrection = correctionApproval.extend({
   paymentId: id,
   method: correctableMethod,
   notResident: z.boolean().optional(),
@@ -190,6 +203,8 @@ export const salesFilter = z
     to: day,
     method: paymentMethod,
     status: saleStatus,
+    /** Sales that hold such a voucher. */
+    sold: z.enum(['gift_card', 'deposit']),
     userId: id,
     /** Part of a customer's name or e-mail address. */
     customer: text(254),

@@ -6,8 +6,10 @@ import { defineRoute } from '../api/route';
 import { salesSubtotal, salesSummary } from './figures';
 import {
   confirmRequest,
+  correctionApproval,
   discountApproval,
   methodCorrection,
+  neverCameRequest,
   paymentRequest,
   refundRequest,
   returnRequest,
@@ -62,7 +64,7 @@ export const refundSale = defineRoute({
   method: 'POST',
   path: '/sales/:id/refunds',
   summary:
-    'Refund whole lines and unspent vouchers, to a credit note or by a method that paid',
+    'Refund whole lines and unspent vouchers, to a credit note or by a method that paid. 403 `refund_limit` (details.amount) asks for an approval',
   access: 'staff',
   params: idParams,
   body: refundRequest,
@@ -84,7 +86,7 @@ export const correctMethod = defineRoute({
   path: '/sales/:id/corrections',
   summary:
     'Change the method of a cash or hand-confirmed payment, until the register is closed',
-  access: 'owner',
+  access: 'staff',
   params: idParams,
   body: methodCorrection,
   reply: sale,
@@ -94,8 +96,20 @@ export const voidSale = defineRoute({
   method: 'POST',
   path: '/sales/:id/void',
   summary: 'Undo a sale marked paid by mistake, until the register is closed',
+  access: 'staff',
+  params: idParams,
+  body: correctionApproval,
+  reply: sale,
+});
+
+export const recordNeverCame = defineRoute({
+  method: 'POST',
+  path: '/sales/:id/never-came',
+  summary:
+    'Record that a payment taken on trust never reached the shop. It is reversed today, and the sale with it',
   access: 'owner',
   params: idParams,
+  body: neverCameRequest,
   reply: sale,
 });
 
@@ -141,7 +155,7 @@ export const getSalesSummary = defineRoute({
   path: '/sales-summary',
   summary: 'The totals and latest refunds of a period',
   access: 'staff',
-  query: salesFilter.omit({ method: true, status: true }),
+  query: salesFilter.omit({ method: true, status: true, sold: true }),
   reply: salesSummary,
 });
 
@@ -184,9 +198,12 @@ export const listCustomers = defineRoute({
 export const listSellers = defineRoute({
   method: 'GET',
   path: '/sellers',
-  summary: 'The people who can sell in this shop',
+  summary:
+    'The people who can sell in this shop, then those who did and were removed',
   access: 'staff',
-  reply: z.object({ sellers: z.array(z.object({ id, name: z.string() })) }),
+  reply: z.object({
+    sellers: z.array(z.object({ id, name: z.string(), removed: z.boolean() })),
+  }),
 });
 
 export const approveDiscount = defineRoute({

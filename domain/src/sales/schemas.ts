@@ -6,6 +6,7 @@ import { cardLink } from '../card-devices/links';
 import { condition } from '../items/schemas';
 
 import { methodAmount, paymentMethod } from './methods';
+import { refundReason } from './refund-reasons';
 
 export const saleStatus = z.enum(['pending', 'paid', 'failed', 'refunded']);
 export type SaleStatus = z.infer<typeof saleStatus>;
@@ -128,6 +129,8 @@ const transferFields = z.object({
   paidAt: instant.nullable(),
   /** The owner undid its hand confirmation. */
   voided: z.boolean(),
+  /** On a payment whose money never reached the shop, and on the return that reverses it. */
+  neverCame: z.literal(true).optional(),
   /** The drawer, from opening to close, that it counts in, once paid. */
   drawerId: id.nullable(),
 });
@@ -149,12 +152,20 @@ export const refund = transferFields.extend({
   itemIds: z.array(id),
   /** The price of those. It passes `amount` in a refund in parts. */
   value: z.int(),
+  /** Missing on one made by an earlier release. */
+  refundReason: refundReason.optional(),
+  /** The owner who allowed it above the staff limit. */
+  approvedBy: id.optional(),
   number: z.int().nullable(),
 });
 export type Refund = z.infer<typeof refund>;
 
 /** Money given back that the sale did not need. */
-export const moneyReturn = transferFields.extend({ kind: z.literal('return') });
+export const moneyReturn = transferFields.extend({
+  kind: z.literal('return'),
+  /** The card method that took the money, where the owner gave it back another way. */
+  insteadOf: paymentMethod.optional(),
+});
 export type MoneyReturn = z.infer<typeof moneyReturn>;
 
 export type Transfer = Payment | Refund | MoneyReturn;

@@ -1,3 +1,5 @@
+import { TYPED_LINK } from '../card-devices/links';
+
 import { type PaymentMethod, tenders, usesDevice } from './methods';
 import type { MoneyReturn, SaleRecord, Transfer } from './schemas';
 
@@ -36,7 +38,7 @@ export function openTransfer(
       (tenders[start.method].takesReference && start.reference) || null,
     reason: null,
     deviceId: (card && start.deviceId) || null,
-    link: card ? 'keyed' : null,
+    link: card ? TYPED_LINK : null,
     card: null,
     userId: step.userId,
     confirmedBy: null,

@@ -31,9 +31,10 @@ export interface TillKnowledge {
 
 /** A refund stopped because an earlier try went through must not read as a failure. */
 function latestThatMatters(sale: Sale): Transfer {
-  const byAge = transfersOf(sale).sort((a, b) =>
-    a.createdAt.localeCompare(b.createdAt),
-  );
+  // The reversal of money that never came gave nothing back.
+  const byAge = transfersOf(sale)
+    .filter(each => each.kind === 'payment' || !each.neverCame)
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   const last = byAge[byAge.length - 1];
   if (!last) throw new Error('A sale always has a payment');
   if (last.kind === 'payment' || isPaid(last) || isNeeded(sale, last))

@@ -52,6 +52,7 @@ import {
 import { counterMigration } from '../features/sales/counter-migration';
 import { lighterIndexesMigration } from '../features/sales/lighter-indexes-migration';
 import { salesMigration } from '../features/sales/migration';
+import { refundsMigration } from '../features/sales/refunds-migration';
 import { serverStatusMigration } from '../features/server-status/migration';
 import {
   stockImportMigration,
@@ -111,4 +112,5 @@ export const migrations: Record<string, Migration> = {
   '0044-file-choices': fileChoicesMigration,
   '0045-past-card-fees': pastFeesMigration,
   '0046-stock-imports': stockImportsMigration,
+  '0047-refunds': refundsMigration,
 };

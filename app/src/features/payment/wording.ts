@@ -8,6 +8,7 @@ import {
 } from '@consign/card-methods/stage';
 import { isTyped, linkRules } from '@consign/domain/card-devices/links';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
+import { tenders } from '@consign/domain/sales/methods';
 import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
@@ -225,18 +226,21 @@ function toReturn(situation: Situation): Wording {
 }
 
 function givenBack({ stage: { transfer } }: Situation): Wording {
-  const byCard = usesDevice(transfer.method)
-    ? i18n.t('Refunded to the card')
-    : null;
+  const title = {
+    from_drawer: i18n.t('Cash to hand back'),
+    by_device: i18n.t('Refunded to the card'),
+    to_note: i18n.t('Credit note made'),
+    to_balance: i18n.t('Added to their balance'),
+    by_hand:
+      transfer.method === 'cheque'
+        ? i18n.t('Cheque to write')
+        : i18n.t('Transfer to send'),
+  }[tenders[transfer.method].goesBack];
   return {
     icon: 'approved',
     tone: 'success',
     amount: transfer.amount,
-    title:
-      byCard ??
-      (transfer.code
-        ? i18n.t('Credit note made')
-        : i18n.t('Cash to hand back')),
+    title,
     lines: [
       transfer.code && formatCode(transfer.code),
       transfer.kind === 'refund' && receipt(transfer.number),

@@ -17,6 +17,8 @@ export function filterFromLink(
 export function receiptNumberIn(search: string): number | undefined {
   const code = codeReadings(search).map(readSaleCode).find(Boolean);
   if (code?.kind === 'receipt') return code.number;
-  const digits = /^(?:receipt\s*)?#?(\d{1,7})$/i.exec(search.trim())?.[1];
+  const digits = /^(?:(?:receipt|ticket)\s*)?(?:#|n°\s*)?(\d{1,7})$/i.exec(
+    search.trim(),
+  )?.[1];
   return digits === undefined ? undefined : Number(digits);
 }

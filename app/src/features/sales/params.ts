@@ -6,6 +6,7 @@ export type SalesParams = {
         to?: string;
         method?: string;
         status?: string;
+        sold?: string;
         userId?: string;
         customer?: string;
       }

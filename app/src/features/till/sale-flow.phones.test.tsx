@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, NativeModules, Platform } from 'react-native';
 
 import {
   act,
@@ -176,29 +176,79 @@ describe('with a terminal on the shop’s network', () => {
   });
 });
 
-test('tap to pay opens the shop’s payment app, whose callback pays the sale', async () => {
-  const template = {
-    link: 'payapp://pay?amount={amount}&ok={success}&no={failure}',
-    referenceField: 'tx',
+describe('tap to pay, through the shop’s payment app', () => {
+  const byField = {
+    successField: 'state',
+    successValue: 'ok',
+    failureValues: 'no',
   };
-  const { sales } = await tillWithCoat({
-    method: 'tap',
-    link: 'hand_off',
-    handOff: { ios: template, android: template },
-  });
-  await press('Tap to pay', 'radio');
-  await press('Pay €60.00');
-  await says('Hold the card to the phone');
 
-  const [link] = jest.mocked(Linking.openURL).mock.calls.at(-1)!;
-  expect(link).toContain('payapp://pay?amount=60.00&');
-  const url = `${decodeURIComponent(/ok=([^&]+)/.exec(link)![1])}?tx=TX42`;
-  await act(async () => {
-    for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls)
-      listener({ url });
+  async function payBy(template: object) {
+    const till = await tillWithCoat({
+      method: 'tap',
+      link: 'hand_off',
+      handOff: { [Platform.OS]: template },
+    });
+    await press('Tap to pay', 'radio');
+    await screen.findByText(/^The amount goes to Counter/);
+    await press('Pay €60.00');
+    return till;
+  }
+
+  /** A parameter of the link that opened the app. */
+  async function given(name: string, open = jest.mocked(Linking.openURL)) {
+    await says('Finish in the payment app');
+    const [link] = open.mock.calls.at(-1)!;
+    return decodeURIComponent(new RegExp(`${name}=([^&;]+)`).exec(link)![1]);
+  }
+
+  const callBack = (url: string) =>
+    act(async () => {
+      for (const [, listener] of jest.mocked(Linking.addEventListener).mock
+        .calls)
+        listener({ url });
+    });
+
+  test('its success address pays the sale', async () => {
+    const { sales } = await payBy({
+      link: 'payapp://pay?amount={amount}&ok={success}&no={failure}',
+      referenceField: 'tx',
+    });
+    expect(await given('amount')).toBe('60.00');
+    expect(await given('ok')).toMatch(/^consigntill:\/\/hand-off\//);
+    await callBack(`${await given('ok')}?tx=TX42`);
+    await says('Paid');
+    expect(await sales()).toMatchObject([
+      { status: 'paid', providerRef: 'TX42' },
+    ]);
   });
-  await says('Paid');
-  expect(await sales()).toMatchObject([
-    { status: 'paid', providerRef: 'TX42' },
-  ]);
+
+  test('given a bare scheme, it is heard by the token that it echoes', async () => {
+    const link = 'payapp://pay?cents={cents}&back={scheme}&ours={token}';
+    await payBy({ link, ...byField });
+    const back = `${await given('back')}://result?ours=${await given('ours')}`;
+    await callBack(`${back}&state=pending&message=Bank is slow`);
+    await screen.findByText('The payment app says: pending · Bank is slow');
+    await callBack(`${back}&state=ok`);
+    await says('Paid');
+  });
+
+  test('when it is not installed, the till says so', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No app'));
+    await payBy({ link: 'payapp://pay?c={cents}&back={callback}', ...byField });
+    await says('The payment app did not open');
+    expect(screen.getByText('Nothing was charged.')).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    test('an intent link goes to the native module', async () => {
+      const open = jest.fn();
+      NativeModules.IntentLink = { open };
+      const link = 'intent:#Intent;i.cents={cents};S.back={callback};end';
+      await payBy({ link, ...byField });
+      expect(await given('i.cents', open)).toBe('6000');
+      await callBack(`${await given('S.back', open)}?state=no`);
+      await says('Card declined');
+    });
+  }
 });

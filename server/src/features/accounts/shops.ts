@@ -33,6 +33,7 @@ export function toShop(row: ShopRow, now: Date): Shop {
     timeZone: row.timeZone,
     payoutDelayDays: row.payoutDelayDays,
     staffDiscountCeiling: row.staffDiscountCeiling,
+    staffRefundLimit: row.staffRefundLimit,
     practice: row.practice === 1,
     cardPaymentsActive,
     effectivePlan: effectivePlan(row.plan, cardPaymentsActive),

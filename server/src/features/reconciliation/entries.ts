@@ -95,6 +95,7 @@ export async function entriesOfDay(
     .where('p.method', 'in', cardOption.options)
     .where('p.status', 'in', ['paid', 'open', 'unknown'])
     .where('p.voided', '=', 0)
+    .where('p.neverCame', '=', 0)
     .orderBy('at')
     .execute();
 

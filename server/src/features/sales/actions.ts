@@ -1,9 +1,12 @@
-import { conflict } from '@consign/domain/api/refusal';
+import { conflict, forbidden } from '@consign/domain/api/refusal';
 import { maskCardNumbers } from '@consign/domain/card-devices/card-numbers';
+import { linkRules } from '@consign/domain/card-devices/links';
 import { type Answer, takeAnswer } from '@consign/domain/sales/answers';
 import {
   changeMethod,
+  correctablePayments,
   markReviewed,
+  reverseNeverCame,
   undoSale,
 } from '@consign/domain/sales/corrections';
 import { startRefund, startReturn } from '@consign/domain/sales/giving-back';
@@ -12,6 +15,7 @@ import { salesReasons } from '@consign/domain/sales/reasons';
 import type {
   ConfirmRequest,
   MethodCorrection,
+  NeverCameRequest,
   PaymentRequest,
   RefundRequest,
   ReturnRequest,
@@ -30,6 +34,7 @@ import { appendToJournal } from '../journal/append';
 
 import { readSale } from './read-sales';
 import { saveSale } from './save-sale';
+import { correctionApprover, isOwner, refundApprover } from './staff-rights';
 import { paymentStart, stepOf, userStepOf } from './steps';
 import { largestHoldTotal } from './vouchers';
 
@@ -99,7 +104,7 @@ export async function confirmFromTill(
     request.source === 'device'
       ? await findRequest(write, request.paymentId)
       : undefined;
-  const driven = asked?.link === 'direct' || asked?.link === 'stand_in';
+  const driven = asked && linkRules[asked.link].heardBy === 'till';
   const source = driven ? 'device' : 'hand';
   return confirmPayment(write, saleId, { ...request, source });
 }
@@ -115,9 +120,18 @@ export const refundSale = (
   changeSale(
     write,
     saleId,
-    once('refund', request.id, sale =>
-      startRefund(sale, request, userStepOf(write)),
-    ),
+    once('refund', request.id, async before => {
+      const step = userStepOf(write);
+      const after = startRefund(before, request, step);
+      const approvedBy = await refundApprover(
+        write,
+        { before, after },
+        request,
+      );
+      return approvedBy
+        ? startRefund(before, { ...request, approvedBy }, step)
+        : after;
+    }),
   );
 
 export const returnMoney = (
@@ -128,9 +142,11 @@ export const returnMoney = (
   changeSale(
     write,
     saleId,
-    once('return', request.id, sale =>
-      startReturn(sale, request, userStepOf(write)),
-    ),
+    once('return', request.id, async sale => {
+      if (request.insteadOf && !(await isOwner(write)))
+        throw forbidden(salesReasons.otherWayNeedsOwner());
+      return startReturn(sale, request, userStepOf(write));
+    }),
   );
 
 export const correctMethod = (
@@ -147,29 +163,74 @@ export const correctMethod = (
       stepOf(write),
     );
     if (after === sale) return sale;
-    const { method: from, amount } = findTransfer(sale, paymentId) ?? {};
+    const wrong = sale.payments.filter(({ id }) => id === paymentId);
+    const approvedBy = await correctionApprover(
+      write,
+      saleId,
+      wrong,
+      correction.approvalId,
+    );
+    const { method: from, amount } = wrong[0] ?? {};
     await appendToJournal(write, {
       kind: 'correction',
       number: sale.number,
       saleId,
-      details: { paymentId, amount, from, to: method },
+      details: { paymentId, amount, from, to: method, approvedBy },
     });
     return after;
   });
 
-export const voidSale = (write: ShopWrite, saleId: string): Promise<Sale> =>
+export const voidSale = (
+  write: ShopWrite,
+  saleId: string,
+  approvalId?: string | null,
+): Promise<Sale> =>
   changeSale(write, saleId, async sale => {
-    const after = undoSale(sale, stepOf(write));
-    // A numbered sale's void is booked with its lines; any other leaves this trace.
-    if (after !== sale && sale.number === null) {
-      const undone = after.payments
-        .filter(payment => payment.voided)
-        .map(({ id, method, amount }) => ({ id, method, amount }));
-      const details = { undone };
+    const step = stepOf(write);
+    const after = undoSale(sale, step);
+    if (after === sale) return sale;
+    const wrong = correctablePayments(sale, step.drawerId);
+    const approvedBy = await correctionApprover(
+      write,
+      saleId,
+      wrong,
+      approvalId,
+    );
+    // A numbered sale's void is booked with its lines; any other, or an approval, leaves this trace.
+    if (sale.number === null || approvedBy) {
+      const undone = wrong.map(({ id, method, amount }) => ({
+        id,
+        method,
+        amount,
+      }));
+      const details = { undone, approvedBy };
       await appendToJournal(write, { kind: 'correction', saleId, details });
     }
     return after;
   });
+
+export const recordNeverCame = (
+  write: ShopWrite,
+  saleId: string,
+  request: NeverCameRequest,
+): Promise<Sale> =>
+  changeSale(
+    write,
+    saleId,
+    once('return', request.id, async sale => {
+      const after = reverseNeverCame(sale, request, userStepOf(write));
+      if (after === sale) return sale;
+      const { id, method, amount } =
+        findTransfer(sale, request.paymentId) ?? {};
+      await appendToJournal(write, {
+        kind: 'correction',
+        number: sale.number,
+        saleId,
+        details: { undone: [{ id, method, amount }], neverCame: true },
+      });
+      return after;
+    }),
+  );
 
 export const reviewSale = (write: ShopWrite, saleId: string): Promise<Sale> =>
   changeSale(write, saleId, markReviewed);

@@ -114,6 +114,12 @@ function factsOf(
   }));
 }
 
+const whyRefunded = (transfer: Transfer | undefined) =>
+  transfer?.kind === 'refund' && {
+    reason: transfer.refundReason,
+    approvedBy: transfer.approvedBy,
+  };
+
 const journalDetails = ({ lines, vouchers, transfers }: Booking) => ({
   lines: lines.map(({ sku, title, discount, price, scheme, vatRate, vat }) => ({
     sku,
@@ -125,6 +131,7 @@ const journalDetails = ({ lines, vouchers, transfers }: Booking) => ({
     vat,
   })),
   payments: transfers.map(({ id, method, amount }) => ({ id, method, amount })),
+  ...whyRefunded(transfers[0]),
   vouchers:
     vouchers.length > 0
       ? vouchers.map(({ id, amount, holdId }) => ({ id, amount, holdId }))

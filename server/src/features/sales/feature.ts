@@ -1,4 +1,3 @@
-import { userLabel } from '@consign/domain/accounts/schemas';
 import { filterDays } from '@consign/domain/sales/filter';
 import * as routes from '@consign/domain/sales/routes';
 
@@ -16,6 +15,7 @@ import { findCustomers } from './customers';
 import { listSales } from './list-sales';
 import { readSale } from './read-sales';
 import { latestRefunds, salesFigures } from './reports';
+import { listSellers } from './sellers';
 import { salesSubtotal } from './subtotal';
 import { listUnsettled } from './todo';
 
@@ -58,8 +58,16 @@ function writeRoutes(api: Api, ctx: Context) {
     ),
   );
 
-  api.handle(routes.voidSale, ({ session, params }) =>
-    writeShop(ctx, session, write => actions.voidSale(write, params.id)),
+  api.handle(routes.voidSale, ({ session, params, body }) =>
+    writeShop(ctx, session, write =>
+      actions.voidSale(write, params.id, body.approvalId),
+    ),
+  );
+
+  api.handle(routes.recordNeverCame, ({ session, params, body }) =>
+    writeShop(ctx, session, write =>
+      actions.recordNeverCame(write, params.id, body),
+    ),
   );
 
   api.handle(routes.reviewSale, ({ session, params }) =>
@@ -109,18 +117,9 @@ function readRoutes(api: Api, ctx: Context) {
     customers: await findCustomers(db, session.shopId, query),
   }));
 
-  api.handle(routes.listSellers, async ({ session }) => {
-    const members = await db
-      .selectFrom('members')
-      .innerJoin('users', 'users.id', 'members.userId')
-      .select(['id', 'name', 'email'])
-      .where('shopId', '=', session.shopId)
-      .orderBy('members.createdAt')
-      .execute();
-    return {
-      sellers: members.map(user => ({ id: user.id, name: userLabel(user) })),
-    };
-  });
+  api.handle(routes.listSellers, async ({ session }) => ({
+    sellers: await listSellers(db, session.shopId),
+  }));
 }
 
 export const salesFeature: Feature = {

@@ -30,11 +30,29 @@ async function saleWithNumber(db: Db, shopId: string, number: number) {
   return found?.id ?? '';
 }
 
+export const vouchersOfKind = (
+  db: Db,
+  shopId: string,
+  sold: SalesFilter['sold'],
+): SelectQueryBuilder<Tables, 'vouchers', object> =>
+  db
+    .selectFrom('vouchers')
+    .where('shopId', '=', shopId)
+    .where('holdId', sold === 'deposit' ? 'is not' : 'is', null);
+
 /** The rows of `sales` that pass a filter. */
 export function salesPassing(
   db: Db,
   shopId: string,
-  { from, to, status, method, userId, customer }: Omit<SalesFilter, 'day'>,
+  {
+    from,
+    to,
+    status,
+    method,
+    sold,
+    userId,
+    customer,
+  }: Omit<SalesFilter, 'day'>,
 ): SelectQueryBuilder<Tables, 'sales', object> {
   let query = db.selectFrom('sales').where('shopId', '=', shopId);
   if (from) query = query.where('day', '>=', from);
@@ -42,6 +60,12 @@ export function salesPassing(
   if (userId) query = query.where('userId', '=', userId);
   if (method) query = query.where('methods', 'like', `%${method}%`);
   if (customer) query = query.where(customerMatches(db, shopId, customer));
+  if (sold)
+    query = query.where(
+      'id',
+      'in',
+      vouchersOfKind(db, shopId, sold).select('saleId'),
+    );
   if (status) query = query.where('status', '=', status);
   if (status && status !== 'paid') {
     // Spelled out, so that the partial index is seen to apply.

@@ -101,6 +101,10 @@ export function transferColumns(
     applied: payment?.applied ?? refund?.value ?? 0,
     tendered: payment?.tendered ?? null,
     notResident: flag(payment?.notResident ?? false),
+    refundReason: refund?.refundReason ?? null,
+    refundApprovedBy: refund?.approvedBy ?? null,
+    insteadOf: (transfer.kind === 'return' && transfer.insteadOf) || null,
+    neverCame: flag(transfer.neverCame ?? false),
     itemIds: json(refund?.itemIds ?? null),
     number: refund?.number ?? null,
   };
@@ -127,15 +131,26 @@ function toTransfer(row: PaymentRow): Transfer {
     paidAt: row.paidAt,
     voided: row.voided === 1,
     drawerId: row.drawerId,
+    ...(row.neverCame === 1 && { neverCame: true as const }),
   };
-  const { kind, applied, tendered, number } = row;
+  const { kind, applied, tendered, number, insteadOf, refundReason } = row;
+  const approvedBy = row.refundApprovedBy;
   if (kind === 'payment') {
     const notResident = row.notResident === 1;
     return { kind, applied, tendered, notResident, ...fields };
   }
-  if (kind === 'return') return { kind, ...fields };
+  if (kind === 'return')
+    return { kind, ...fields, ...(insteadOf && { insteadOf }) };
   const itemIds = parsed<string[]>(row.itemIds) ?? [];
-  return { kind, itemIds, value: applied, number, ...fields };
+  return {
+    kind,
+    itemIds,
+    value: applied,
+    number,
+    ...fields,
+    ...(refundReason && { refundReason }),
+    ...(approvedBy && { approvedBy }),
+  };
 }
 
 type StoredSale = Omit<SaleRow, 'day' | 'rank' | 'methods' | 'unsettled'>;

@@ -10,7 +10,7 @@ import { addDays, type DayRange } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../db/tables';
 
-import { salesPassing } from './list-sales';
+import { salesPassing, vouchersOfKind } from './list-sales';
 import { inDays } from './reports';
 
 /** Read at once, which is few enough never to hold up a till. */
@@ -26,6 +26,21 @@ const listedSales = (db: Db, shopId: string, filter: Filter) =>
       ),
       sql<number>`coalesce(sum(total - voucher_total), 0)`.as('amount'),
     ])
+    .executeTakeFirstOrThrow();
+
+/** The listed sales' vouchers, less those that were refunded or voided. */
+const vouchersSold = (db: Db, shopId: string, filter: Filter) =>
+  vouchersOfKind(db, shopId, filter.sold)
+    .select([
+      sql<number>`count(distinct sale_id)`.as('count'),
+      sql<number>`coalesce(sum(amount), 0)`.as('amount'),
+    ])
+    .where('state', '=', 'issued')
+    .where(
+      'saleId',
+      'in',
+      salesPassing(db, shopId, { ...filter, sold: undefined }).select('id'),
+    )
     .executeTakeFirstOrThrow();
 
 /** As at Close register: a split sale adds only this method's part, and money counts on the day it moved. */
@@ -65,7 +80,7 @@ export async function salesSubtotal(
   shop: { id: string; today: string },
   filter: SalesFilter,
 ): Promise<SalesSubtotal> {
-  const method = filter.status ? undefined : filter.method;
+  const method = filter.status || filter.sold ? undefined : filter.method;
   const { from = '', to = shop.today } = filterDays(filter, shop.today);
   const last = to < shop.today ? to : shop.today;
   const first = await db
@@ -87,7 +102,7 @@ export async function salesSubtotal(
     const days = { ...filter, from: day, to: end < last ? end : last };
     const { count, amount } = await (method
       ? moneyBy(db, shop.id, method, days)
-      : listedSales(db, shop.id, days));
+      : (filter.sold ? vouchersSold : listedSales)(db, shop.id, days));
     total.count += count;
     total.amount += amount;
     await letOthersRun();

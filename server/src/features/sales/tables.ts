@@ -3,6 +3,7 @@ import type { CardLink } from '@consign/domain/card-devices/links';
 import type { Condition } from '@consign/domain/items/schemas';
 import type { SalesFigures } from '@consign/domain/sales/figures';
 import type { PaymentMethod } from '@consign/domain/sales/methods';
+import type { RefundReason } from '@consign/domain/sales/refund-reasons';
 import type {
   AnswerSource,
   LineScheme,
@@ -77,6 +78,10 @@ export interface PaymentRow {
   applied: number;
   tendered: number | null;
   notResident: 0 | 1;
+  refundReason: RefundReason | null;
+  refundApprovedBy: string | null;
+  insteadOf: PaymentMethod | null;
+  neverCame: 0 | 1;
   /** JSON, on a refund. */
   itemIds: string | null;
   number: number | null;
@@ -194,6 +199,7 @@ export interface SalesTables {
   saleLines: SaleLineRow;
   saleDays: SaleDayRow;
   customers: CustomerRow;
+  formerSellers: { shopId: string; userId: string; name: string };
   creditNotes: CreditNoteRow;
   creditNoteMoves: CreditNoteMoveRow;
   vouchers: VoucherRow;

@@ -5,9 +5,9 @@ import { expect, it } from 'vitest';
 
 import { sum } from '@consign/domain/money/arithmetic';
 
-import { playStep } from '../../../test/play-step';
+import { paymentApp, playStep } from '../../../test/play-step';
 import { PRICE, ShopModel } from '../../../test/shop-model';
-import { testServer } from '../../../test/test-server';
+import { ok, testServer } from '../../../test/test-server';
 import { tillOf } from '../../../test/till';
 import { writeShop } from '../../db/shop-write';
 import { adjustBalance } from '../consignors/entries';
@@ -101,6 +101,19 @@ const holdDay = scripted([
   { does: 'approveLate' },
   { does: 'repeat', piece: 4 },
 ]);
+
+/** A payment app's three answers to one payment, in every order. */
+const appAnswers = ['paid', 'declined', 'timeout'];
+const appDays = appAnswers.flatMap(first => {
+  const rest = appAnswers.filter(status => status !== first);
+  return [rest, [...rest].reverse()].map(later =>
+    scripted([
+      { does: 'sell' },
+      ...[first, ...later].map(status => ({ does: 'answer', status })),
+      { does: 'repeat', piece: 2 },
+    ]),
+  );
+});
 
 const shown = transfers =>
   transfers.map(({ id, status, amount }) => ({ id, status, amount }));
@@ -204,14 +217,29 @@ it('sells no piece twice and loses no cent, whatever two tills and their devices
         adjustBalance(write, bea.id, opening),
       );
       const model = new ShopModel(PURSE);
-      const world = { model, owner, tills, ada, bea, items, sent: [] };
+      const world = {
+        ...{ model, owner, tills, ada, bea, items },
+        paymentApp: await ok(
+          owner.post('/card-devices', { id: uuid(), ...paymentApp }),
+        ),
+        tokens: new Map(),
+        heard: [],
+        sent: [],
+      };
       for (const [index, step] of steps.entries()) {
         await playStep(world, step);
         if (index % 12 === 11) await compare(world);
       }
       await compare(world);
+      for (const { id } of world.heard) {
+        const answers = world.heard.filter(each => each.id === id);
+        reached.add(answers.map(each => each.said).join(' then '));
+      }
     }),
-    { numRuns: 25, examples: [[worstDay], [holdDay]] },
+    {
+      numRuns: 31,
+      examples: [[worstDay], [holdDay], ...appDays.map(steps => [steps])],
+    },
   );
   expect([...reached]).toEqual(
     expect.arrayContaining([
@@ -223,6 +251,8 @@ it('sells no piece twice and loses no cent, whatever two tills and their devices
       'deposit, paid',
       'deposit, failed',
       'promoted',
+      'pending then no then ok',
+      'ok then no then pending',
     ]),
   );
 }, 240_000);

@@ -7,6 +7,7 @@ import type { Member } from '@consign/domain/team/routes';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { readMember } from '../accounts/users';
+import { rememberSeller } from '../sales/sellers';
 
 export const listMembers = (db: Db, shopId: string): Promise<Member[]> =>
   db
@@ -62,6 +63,7 @@ export async function removeMember(
 ): Promise<void> {
   const { db, shopId } = write;
   const member = await otherMember(write, userId);
+  await rememberSeller(write, userId);
   await db
     .deleteFrom('members')
     .where('shopId', '=', shopId)

@@ -7,9 +7,9 @@ import { facts } from '@consign/domain/text/facts';
 
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
-import { methodIcon } from '@app/features/sales/wording';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
+import { methodIcon } from '@app/theme/method-icon';
 
 import { words } from '../wording';
 

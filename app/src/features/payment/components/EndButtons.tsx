@@ -1,6 +1,5 @@
 import type { JSX } from 'react';
 
-import type { MethodAmount } from '@consign/domain/sales/methods';
 import { isPaid } from '@consign/domain/sales/transfers';
 
 import { Button } from '@app/components/Button/Button';
@@ -15,24 +14,11 @@ import { exchangeStarted } from '../slice';
 import type { Situation } from '../wording';
 
 import { KeyButton } from './KeyButton';
+import { ReturnButtons } from './ReturnButtons';
 
 interface Props {
   situation: Situation;
   actions: SaleActions;
-}
-
-function returnLabel({ method, amount: cents }: MethodAmount): string {
-  const amount = i18n.money(cents);
-  return {
-    cash: i18n.t('Return {amount} by cash', { amount }),
-    tap: i18n.t('Return {amount} by tap to pay', { amount }),
-    terminal: i18n.t('Return {amount} by terminal', { amount }),
-    reader: i18n.t('Return {amount} by reader', { amount }),
-    cheque: i18n.t('Return {amount} by cheque', { amount }),
-    transfer: i18n.t('Return {amount} by transfer', { amount }),
-    consignor_balance: i18n.t('Return {amount} to their balance', { amount }),
-    credit_note: i18n.t('Return {amount} by credit note', { amount }),
-  }[method];
 }
 
 /** The way on once no device has anything more to say. */
@@ -87,11 +73,11 @@ export function EndButtons({ situation, actions }: Props): JSX.Element {
             />
           )}
           {sale.toReturnBy.map(part => (
-            <Button
+            <ReturnButtons
               key={part.method}
-              label={returnLabel(part)}
-              disabled={actions.busy}
-              onPress={() => actions.giveBack(part)}
+              sale={sale}
+              part={part}
+              actions={actions}
             />
           ))}
           {next(i18n.t('Later: keep it on Home'), goBack, false)}

@@ -1,6 +1,8 @@
 import type { Checkout } from '@consign/card-methods/checkout/checkout';
-import type { PayOrder } from '@consign/card-methods/checkout/writes';
-import type { MethodAmount } from '@consign/domain/sales/methods';
+import type {
+  PayOrder,
+  ReturnOrder,
+} from '@consign/card-methods/checkout/writes';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 
@@ -21,7 +23,7 @@ export interface SaleActions {
   again(keyed?: boolean): void;
   pay(order: PayOrder): void;
   abandon(): void;
-  giveBack(part: MethodAmount): void;
+  giveBack(part: Omit<ReturnOrder, 'device'>): void;
   serveNext(): void;
   setStopping(stopping: boolean): void;
   setSlip(text: string): void;

@@ -1,14 +1,15 @@
 import type { JSX } from 'react';
 
-import type { Sale, SaleLine } from '@consign/domain/sales/schemas';
+import type { Sale } from '@consign/domain/sales/schemas';
 
 import { Group } from '@app/components/Group/Group';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 import type { LineChoice } from '../hooks/useLineChoice';
 
-import { LineRows } from './SaleLines';
+import { LineRows, VoucherRows } from './SaleLines';
 
 interface Props {
   sale: Sale;
@@ -16,35 +17,53 @@ interface Props {
   footer: string;
 }
 
+function whyNothing({ status }: Sale): string {
+  if (status === 'refunded')
+    return i18n.t('Every piece of this sale is refunded already.');
+  return status === 'paid'
+    ? i18n.t(
+        'A gift card or a deposit cannot be refunded once any of it is spent.',
+      )
+    : i18n.t('Only a paid sale can be refunded.');
+}
+
 export function LineChooser({ sale, choice, footer }: Props): JSX.Element {
-  const { lines, itemIds, choose } = choice;
-  if (lines.length === 0) {
-    const message =
-      sale.status === 'refunded'
-        ? 'Every piece of this sale is refunded already.'
-        : 'Only a paid sale can be refunded.';
+  const { lines, vouchers, offered, itemIds, choose } = choice;
+  if (offered.length === 0) {
     return (
       <Group>
-        <Notice icon="info" message={message} />
+        <Notice icon="info" message={whyNothing(sale)} />
       </Group>
     );
   }
-  const isChosen = (line: SaleLine) => itemIds.includes(line.itemId);
-  const toggle = ({ itemId }: SaleLine) =>
-    choose(
-      itemIds.includes(itemId)
-        ? itemIds.filter(id => id !== itemId)
-        : [...itemIds, itemId],
-    );
-  const all = itemIds.length === lines.length;
+  const ticking = {
+    sale,
+    checked: (id: string) => itemIds.includes(id),
+    onPress: (id: string) =>
+      choose(
+        itemIds.includes(id)
+          ? itemIds.filter(other => other !== id)
+          : [...itemIds, id],
+      ),
+  };
+  const all = itemIds.length === offered.length;
+  const pieces = lines.length > 0;
   return (
-    <Group caption="Pieces coming back" footer={footer}>
-      <LineRows sale={sale} lines={lines} checked={isChosen} onPress={toggle} />
-      {lines.length > 2 && (
+    <Group
+      caption={pieces ? i18n.t('Pieces coming back') : i18n.t('To refund')}
+      footer={
+        pieces
+          ? footer
+          : i18n.t('Its code stops working once the refund is made.')
+      }
+    >
+      <LineRows {...ticking} lines={lines} />
+      <VoucherRows {...ticking} vouchers={vouchers} />
+      {offered.length > 2 && (
         <Row
-          label={all ? 'Choose none' : 'Choose all'}
+          label={all ? i18n.t('Choose none') : i18n.t('Choose all')}
           tone="tint"
-          onPress={() => choose(all ? [] : lines.map(line => line.itemId))}
+          onPress={() => choose(all ? [] : offered)}
         />
       )}
     </Group>

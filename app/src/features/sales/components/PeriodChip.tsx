@@ -2,7 +2,6 @@ import { type JSX, useState } from 'react';
 
 import { filterDays } from '@consign/domain/sales/filter';
 import type { SalesFilter } from '@consign/domain/sales/requests';
-import { formatDay, formatNearDay } from '@consign/domain/time/format';
 import {
   addDays,
   addMonths,
@@ -15,6 +14,7 @@ import { Group } from '@app/components/Group/Group';
 import { DateRow } from '@app/components/Input/DateRow';
 import { Popup } from '@app/components/Modal/Popup';
 import { Row } from '@app/components/Row/Row';
+import { i18n } from '@app/language/i18n';
 
 type Period = Pick<SalesFilter, 'day' | 'from' | 'to'>;
 
@@ -27,19 +27,22 @@ interface Props {
 function presets(today: string): [string, Period][] {
   const month = today.slice(0, 7);
   return [
-    ['All dates', {}],
-    ['Today', { day: 'today' }],
-    ['Yesterday', { day: 'yesterday' }],
-    ['Last 7 days', { from: addDays(today, -6), to: today }],
-    ['This month', monthDays(month)],
-    ['Last month', monthDays(addMonths(month, -1))],
+    [i18n.t('All dates'), {}],
+    [i18n.t('Today'), { day: 'today' }],
+    [i18n.t('Yesterday'), { day: 'yesterday' }],
+    [i18n.t('Last 7 days'), { from: addDays(today, -6), to: today }],
+    [i18n.t('This month'), monthDays(month)],
+    [i18n.t('Last month'), monthDays(addMonths(month, -1))],
   ];
 }
 
 function rangeLabel({ from, to }: Partial<DayRange>, today: string) {
-  if (from && from === to) return formatNearDay(from, today);
-  if (from && to) return `${formatDay(from)} to ${formatDay(to)}`;
-  return from ? `From ${formatDay(from)}` : `Until ${formatDay(to ?? today)}`;
+  if (from && from === to) return i18n.nearDay(from, today);
+  if (from && to)
+    return i18n.t('{from} to {to}', { from: i18n.day(from), to: i18n.day(to) });
+  return from
+    ? i18n.t('From {day}', { day: i18n.day(from) })
+    : i18n.t('Until {day}', { day: i18n.day(to ?? today) });
 }
 
 export function PeriodChip({ period, today, onChange }: Props): JSX.Element {
@@ -67,8 +70,8 @@ export function PeriodChip({ period, today, onChange }: Props): JSX.Element {
       />
       {draft && (
         <Popup
-          title="Dates"
-          saveLabel="Show"
+          title={i18n.t('Dates')}
+          saveLabel={i18n.t('Show')}
           onSave={() => !backwards && choose(draft)}
           onClose={() => setDraft(null)}
         >
@@ -82,16 +85,18 @@ export function PeriodChip({ period, today, onChange }: Props): JSX.Element {
               />
             ))}
           </Group>
-          <Group caption="Other dates">
+          <Group caption={i18n.t('Other dates')}>
             <DateRow
-              label="From"
+              label={i18n.t('From')}
               value={draft.from ?? null}
               onChange={from => setDraft({ ...draft, from: from ?? undefined })}
             />
             <DateRow
-              label="To"
+              label={i18n.t('To')}
               value={draft.to ?? null}
-              error={backwards ? 'Choose a day on or after From' : undefined}
+              error={
+                backwards ? i18n.t('Choose a day on or after From') : undefined
+              }
               onChange={to => setDraft({ ...draft, to: to ?? undefined })}
             />
           </Group>

@@ -1,10 +1,15 @@
 import type { JSX } from 'react';
 
 import { sum } from '@consign/domain/money/arithmetic';
-import { formatMoney } from '@consign/domain/money/format';
-import type { Sale, SaleLine } from '@consign/domain/sales/schemas';
-import { unrefundedLines } from '@consign/domain/sales/transfers';
-import { counted } from '@consign/domain/text/words';
+import { formatCode } from '@consign/domain/sales/codes';
+import { struckPrice } from '@consign/domain/sales/pricing';
+import type { Sale, SaleLine, Voucher } from '@consign/domain/sales/schemas';
+import { voucherName } from '@consign/domain/sales/title';
+import {
+  isPaid,
+  unrefundedLines,
+  unrefundedVouchers,
+} from '@consign/domain/sales/transfers';
 
 import { Group } from '@app/components/Group/Group';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
@@ -12,14 +17,27 @@ import { Row } from '@app/components/Row/Row';
 import { getItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
+
+import { SquareThumbnail } from './SaleRow';
 
 interface RowsProps {
   sale: Sale;
-  lines: readonly SaleLine[];
-  onPress: (line: SaleLine) => void;
+  onPress?: (id: string) => void;
   /** Makes the rows checkboxes. */
-  checked?: (line: SaleLine) => boolean;
+  checked?: (id: string) => boolean;
+}
+
+const refundedBadge = (kept: boolean) =>
+  kept ? undefined : { label: i18n.t('Refunded') };
+
+function formerPriceOf(line: SaleLine): string | undefined {
+  // Under a promotion, only the reference price may be struck out.
+  const former = line.promotion
+    ? struckPrice(line)
+    : line.discount > 0 && line.listPrice;
+  return former ? i18n.money(former) : undefined;
 }
 
 export function LineRows({
@@ -27,7 +45,7 @@ export function LineRows({
   lines,
   onPress,
   checked,
-}: RowsProps): JSX.Element {
+}: RowsProps & { lines: readonly SaleLine[] }): JSX.Element {
   const ids = sale.lines.map(line => line.itemId);
   const items = useLocalQuery(['sale pieces', sale.id], db =>
     getItems(db, ids),
@@ -41,15 +59,60 @@ export function LineRows({
           <ItemRow
             key={line.itemId}
             title={line.title}
-            facts={[line.brand, line.size, line.consignorId && 'Consigned']}
-            price={formatMoney(line.price)}
-            formerPrice={
-              line.discount ? formatMoney(line.listPrice) : undefined
-            }
-            badge={kept.has(line) ? undefined : { label: 'Refunded' }}
+            facts={[
+              line.brand,
+              line.size,
+              line.consignorId && i18n.t('Consigned'),
+            ]}
+            note={line.promotion?.name}
+            price={i18n.money(line.price)}
+            formerPrice={formerPriceOf(line)}
+            badge={refundedBadge(kept.has(line))}
             thumbnail={item && <ItemThumbnail item={item} />}
-            checked={checked?.(line)}
-            onPress={() => onPress(line)}
+            checked={checked?.(line.itemId)}
+            onPress={() => onPress?.(line.itemId)}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+export function VoucherRows({
+  sale,
+  vouchers,
+  onPress,
+  checked,
+}: RowsProps & { vouchers: readonly Voucher[] }): JSX.Element {
+  const kept = new Set(unrefundedVouchers(sale));
+  return (
+    <>
+      {vouchers.map(voucher => {
+        const { id, code, holdId, amount, balance } = voucher;
+        const openHold = holdId ? () => go('Hold', { id: holdId }) : undefined;
+        const usable = sale.status === 'paid' && kept.has(voucher);
+        return (
+          <ItemRow
+            key={id}
+            title={voucherName(i18n, voucher)}
+            facts={[code && formatCode(code)]}
+            note={
+              usable
+                ? i18n.t('{amount} left to spend', {
+                    amount: i18n.money(balance),
+                  })
+                : undefined
+            }
+            price={i18n.money(amount)}
+            badge={refundedBadge(kept.has(voucher))}
+            thumbnail={
+              <SquareThumbnail
+                name={holdId ? 'hold' : 'giftCard'}
+                color="orange"
+              />
+            }
+            checked={checked?.(id)}
+            onPress={onPress ? () => onPress(id) : openHold}
           />
         );
       })}
@@ -58,22 +121,36 @@ export function LineRows({
 }
 
 export function SaleLines({ sale }: { sale: Sale }): JSX.Element {
-  const discounts = sum(sale.lines.map(line => line.discount));
+  const { lines, vouchers, total } = sale;
+  const count = lines.length;
+  const discounts = sum(lines.map(line => line.discount));
+  const refunded = sum(sale.refunds.filter(isPaid).map(each => each.value));
   return (
-    <Group caption={counted(sale.lines.length, 'piece')}>
-      <LineRows
-        sale={sale}
-        lines={sale.lines}
-        onPress={line => go('Item', { id: line.itemId })}
-      />
+    <Group
+      caption={
+        count > 0
+          ? i18n.t('{count, plural, one {# piece} other {# pieces}}', { count })
+          : undefined
+      }
+    >
+      <LineRows sale={sale} lines={lines} onPress={id => go('Item', { id })} />
+      <VoucherRows sale={sale} vouchers={vouchers} />
       <Row
         bold
-        label="Total"
+        label={i18n.t('Total')}
         detail={
-          discounts > 0 ? `After ${formatMoney(discounts)} off` : undefined
+          discounts > 0
+            ? i18n.t('After {amount} off', { amount: i18n.money(discounts) })
+            : undefined
         }
-        value={formatMoney(sale.total)}
+        value={i18n.money(total)}
       />
+      {refunded > 0 && (
+        <Row
+          label={i18n.t('After refunds')}
+          value={i18n.money(total - refunded)}
+        />
+      )}
     </Group>
   );
 }

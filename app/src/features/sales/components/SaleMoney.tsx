@@ -1,13 +1,10 @@
 import { type JSX, useState } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
-import { formatReceiptNumber } from '@consign/domain/sales/codes';
-import { methodLabels } from '@consign/domain/sales/methods';
+import { methodName } from '@consign/domain/sales/methods';
 import { getCreditNote } from '@consign/domain/sales/routes';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { isPaid } from '@consign/domain/sales/transfers';
 import { facts } from '@consign/domain/text/facts';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
 import { Badge } from '@app/components/Badge/Badge';
@@ -15,22 +12,30 @@ import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
 import { Row } from '@app/components/Row/Row';
+import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
+import { methodIcon } from '@app/theme/method-icon';
 
-import { methodIcon, transferFacts, unpaidLabel } from '../wording';
+import { refundTitle, transferFacts, unpaidLabel } from '../wording';
 
 function titleOf(transfer: Transfer): string {
-  if (transfer.kind === 'payment') return methodLabels[transfer.method];
-  if (transfer.kind === 'return') return 'Money returned';
-  const { number } = transfer;
-  return number === null ? 'Refund' : `Refund ${formatReceiptNumber(number)}`;
+  if (transfer.kind === 'payment') return methodName(i18n, transfer.method);
+  if (transfer.kind === 'return')
+    return transfer.neverCame
+      ? i18n.t('Payment reversed')
+      : i18n.t('Money returned');
+  return refundTitle(transfer.number);
 }
 
 function TransferRow(props: { transfer: Transfer; onPress?: () => void }) {
   const { transfer, onPress } = props;
   const { timeZone } = useShop();
   const { kind, method, amount, paidAt, createdAt } = transfer;
+  const device = useCardDevices().data?.devices.find(
+    ({ id }) => id === transfer.deviceId,
+  );
   const outgoing = kind !== 'payment';
   const unpaid = unpaidLabel(transfer);
   return (
@@ -38,11 +43,11 @@ function TransferRow(props: { transfer: Transfer; onPress?: () => void }) {
       icon={methodIcon(method)}
       label={titleOf(transfer)}
       detail={facts(
-        outgoing && methodLabels[method],
-        outgoing && formatInstant(paidAt ?? createdAt, timeZone),
-        transferFacts(transfer),
+        outgoing && methodName(i18n, method),
+        outgoing && i18n.instant(paidAt ?? createdAt, timeZone),
+        transferFacts(transfer, device?.name),
       )}
-      value={formatMoney(outgoing ? -amount : amount)}
+      value={i18n.money(outgoing ? -amount : amount)}
       valueTone={unpaid ? undefined : 'text'}
       trailing={unpaid && <Badge label={unpaid} />}
       onPress={onPress}
@@ -52,8 +57,8 @@ function TransferRow(props: { transfer: Transfer; onPress?: () => void }) {
 
 function LeftToSpend({ code }: { code: string }) {
   const { data } = useApi(getCreditNote, { params: { code } });
-  const value = data ? formatMoney(data.balance) : '–';
-  return <Row bold label="Left to spend" value={value} />;
+  const value = data ? i18n.money(data.balance) : '–';
+  return <Row bold label={i18n.t('Left to spend')} value={value} />;
 }
 
 const hasReceipt = (transfer: Transfer) =>
@@ -66,13 +71,17 @@ export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
   const [opened, setOpened] = useState<Transfer | null>(null);
   return (
     <>
-      <Group caption={sale.payments.length > 1 ? 'Payments' : 'Payment'}>
+      <Group
+        caption={
+          sale.payments.length > 1 ? i18n.t('Payments') : i18n.t('Payment')
+        }
+      >
         {sale.payments.map(payment => (
           <TransferRow key={payment.id} transfer={payment} />
         ))}
       </Group>
       {givenBack.length > 0 && (
-        <Group caption="Given back">
+        <Group caption={i18n.t('Given back')}>
           {givenBack.map(each => (
             <TransferRow
               key={each.id}
@@ -85,7 +94,7 @@ export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
       {opened && (
         <Popup
           title={titleOf(opened)}
-          cancelLabel="Close"
+          cancelLabel={i18n.t('Close')}
           onClose={() => setOpened(null)}
         >
           <Group>

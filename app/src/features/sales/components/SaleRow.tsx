@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import type { JSX } from 'react';
+import type { ComponentProps, JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
+import { tenders } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { piecesTitle } from '@consign/domain/sales/title';
 import { formatTime } from '@consign/domain/time/format';
@@ -13,13 +13,28 @@ import { THUMBNAIL_SIZE } from '@app/components/Thumbnail/Thumbnail';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
+import { methodIcon } from '@app/theme/method-icon';
 
-import { methodIcon, methodsUsed, saleBadge } from '../wording';
+import { methodsUsed, saleBadge } from '../wording';
 
 function squareColor({ status, method }: Sale) {
   if (status !== 'paid') return 'grey';
-  if (method === 'credit_note') return 'orange';
-  return method === 'cash' ? 'green' : 'blue';
+  const colors = {
+    by_hand: 'green',
+    from_records: 'orange',
+    by_device: 'blue',
+  } as const;
+  return colors[tenders[method].paid];
+}
+
+export function SquareThumbnail(
+  icon: ComponentProps<typeof IconSquare>,
+): JSX.Element {
+  return (
+    <View style={styles.square}>
+      <IconSquare {...icon} />
+    </View>
+  );
 }
 
 export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
@@ -33,15 +48,13 @@ export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
         methodsUsed(sale),
         sale.customer?.name || sale.customer?.email,
       ]}
-      price={formatMoney(sale.total)}
+      price={i18n.money(sale.total)}
       badge={saleBadge(sale) ?? undefined}
       thumbnail={
-        <View style={styles.square}>
-          <IconSquare
-            name={methodIcon(sale.method)}
-            color={squareColor(sale)}
-          />
-        </View>
+        <SquareThumbnail
+          name={methodIcon(sale.method)}
+          color={squareColor(sale)}
+        />
       }
       onPress={() => go('Sale', { id: sale.id })}
     />

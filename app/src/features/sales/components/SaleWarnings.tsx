@@ -1,6 +1,5 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import { reviewSale } from '@consign/domain/sales/routes';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { transfersOf } from '@consign/domain/sales/transfers';
@@ -15,32 +14,46 @@ import { Banner } from '@app/components/Banner/Banner';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
 function contradictionIn(sale: Sale): string {
   const doubted = transfersOf(sale).find(
     each => each.check?.reviewed === false,
   );
-  const said =
-    doubted?.check?.status === 'paid'
-      ? `it accepted ${formatMoney(doubted.check.amount)}`
-      : 'no money moved';
-  return `The card device says that ${said}, which is not what was tapped on the till. Compare with its slip.`;
+  const { status, amount = 0 } = doubted?.check ?? {};
+  return status === 'paid'
+    ? i18n.t(
+        'The card device says that it accepted {amount}, which is not what was tapped on the till. Compare with its slip.',
+        { amount: i18n.money(amount) },
+      )
+    : i18n.t(
+        'The card device says that no money moved, which is not what was tapped on the till. Compare with its slip.',
+      );
 }
 
-function explain(sale: Sale, { reason, amount }: Unsettled): string {
-  const money = formatMoney(amount);
-  switch (reason) {
+function explain(sale: Sale, todo: Unsettled): string {
+  const amount = i18n.money(todo.amount);
+  switch (todo.reason) {
     case 'pending':
-      return `${money} is still to pay. The pieces are held until then.`;
+      return i18n.t(
+        '{amount} is still to pay. The pieces are held until then.',
+        { amount },
+      );
     case 'live_payment':
-      return `A card device may still be asking for ${money}. Stop it.`;
+      return i18n.t(
+        'A card device may still be asking for {amount}. Stop it.',
+        { amount },
+      );
     case 'live_refund':
-      return `A card refund of ${money} has no result yet.`;
+      return i18n.t('A card refund of {amount} has no result yet.', { amount });
     case 'to_return':
-      return `${money} must go back to the customer.`;
+      return i18n.t('{amount} must go back to the customer.', { amount });
     case 'refunded_twice':
-      return `The customer got ${money} back twice. Ask them to repay it.`;
+      return i18n.t(
+        'The customer got {amount} back twice. Ask them to repay it.',
+        { amount },
+      );
     case 'contradiction':
       return contradictionIn(sale);
   }
@@ -53,18 +66,20 @@ export function SaleWarnings({ sale }: { sale: Sale }): JSX.Element {
 
   async function review() {
     const done = await confirm({
-      title: 'Is this dealt with?',
-      message: 'It leaves the list on Home. No money moves.',
-      confirmLabel: 'Mark as checked',
+      title: i18n.t('Is this dealt with?'),
+      message: i18n.t('It leaves the list on Home. No money moves.'),
+      confirmLabel: i18n.t('Mark as checked'),
     });
     if (done) await mutateAsync({ params: { id: sale.id } }).catch(toastError);
   }
 
   const settle = {
-    label: 'Settle',
+    label: i18n.t('Settle'),
     onPress: () => go('Payment', { saleId: sale.id }),
   };
-  const dismiss = isOwner ? { label: 'Checked', onPress: review } : undefined;
+  const dismiss = isOwner
+    ? { label: i18n.t('Checked'), onPress: review }
+    : undefined;
   return (
     <>
       {unsettledOf(sale).map(todo => {
@@ -72,7 +87,11 @@ export function SaleWarnings({ sale }: { sale: Sale }): JSX.Element {
         return (
           <Banner
             key={todo.reason}
-            message={explain(sale, todo) + (action ? '' : ' Tell the owner.')}
+            message={
+              action
+                ? explain(sale, todo)
+                : `${explain(sale, todo)} ${i18n.t('Tell the owner.')}`
+            }
             action={action}
           />
         );
@@ -80,7 +99,13 @@ export function SaleWarnings({ sale }: { sale: Sale }): JSX.Element {
       {sale.status === 'failed' && (
         <Banner
           tone="tint"
-          message={`This sale ${sale.voidedAt ? 'was voided' : 'failed'}, and its pieces went back in stock.`}
+          message={
+            sale.voidedAt
+              ? i18n.t(
+                  'This sale was voided, and its pieces went back in stock.',
+                )
+              : i18n.t('This sale failed, and its pieces went back in stock.')
+          }
         />
       )}
     </>

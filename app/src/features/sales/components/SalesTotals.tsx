@@ -1,15 +1,12 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
-import { formatReceiptNumber } from '@consign/domain/sales/codes';
-import { methodLabels } from '@consign/domain/sales/methods';
+import { methodName } from '@consign/domain/sales/methods';
 import type { SalesFilter } from '@consign/domain/sales/requests';
 import {
   getSalesSubtotal,
   getSalesSummary,
 } from '@consign/domain/sales/routes';
 import { facts } from '@consign/domain/text/facts';
-import { formatInstant } from '@consign/domain/time/format';
 
 import { useApi } from '@app/api/hooks';
 import { Block } from '@app/components/Group/Block';
@@ -18,9 +15,10 @@ import { Fold } from '@app/components/Row/Fold';
 import { Row } from '@app/components/Row/Row';
 import { Tile } from '@app/components/Tile/Tile';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-import { saleStatusLabels } from '../wording';
+import { refundTitle } from '../wording';
 
 function Tiles(props: { label: string; amount?: number; count?: number }) {
   const { label, amount, count } = props;
@@ -30,12 +28,12 @@ function Tiles(props: { label: string; amount?: number; count?: number }) {
         icon="euro"
         tone="success"
         label={label}
-        value={amount === undefined ? '–' : formatMoney(amount)}
+        value={amount === undefined ? '–' : i18n.money(amount)}
       />
       <Tile
         icon="sales"
-        label="Number of sales"
-        value={count === undefined ? '–' : String(Math.max(count, 0))}
+        label={i18n.t('Number of sales')}
+        value={count === undefined ? '–' : i18n.number(Math.max(count, 0))}
       />
     </Block>
   );
@@ -57,23 +55,27 @@ function Summary({ filter }: { filter: SalesFilter }) {
   return (
     <>
       <Tiles
-        label={data?.refunds ? 'Sales, less refunds' : 'Sales'}
+        label={data?.refunds ? i18n.t('Sales, less refunds') : i18n.t('Sales')}
         amount={data?.net}
         count={data?.count}
       />
       {data && data.latestRefunds.length > 0 && (
         <Group>
-          <Fold label={`${formatMoney(data.refunds)} refunded`}>
+          <Fold
+            label={i18n.t('{amount} refunded', {
+              amount: i18n.money(data.refunds),
+            })}
+          >
             {data.latestRefunds.map(refund => (
               <Row
                 key={refund.number}
                 icon="refund"
-                label={`Refund ${formatReceiptNumber(refund.number)}`}
+                label={refundTitle(refund.number)}
                 detail={facts(
-                  formatInstant(refund.paidAt, timeZone),
-                  methodLabels[refund.method],
+                  i18n.instant(refund.paidAt, timeZone),
+                  methodName(i18n, refund.method),
                 )}
-                value={formatMoney(-refund.value)}
+                value={i18n.money(-refund.value)}
                 onPress={() => go('Sale', { id: refund.saleId })}
               />
             ))}
@@ -84,18 +86,32 @@ function Summary({ filter }: { filter: SalesFilter }) {
   );
 }
 
+function subtotalLabel({ sold, status, method }: SalesFilter) {
+  if (sold) {
+    return {
+      gift_card: i18n.t('Gift cards, less refunds'),
+      deposit: i18n.t('Deposits, less refunds'),
+    }[sold];
+  }
+  if (status) {
+    return {
+      paid: i18n.t('Paid sales'),
+      pending: i18n.t('Pending sales'),
+      refunded: i18n.t('Refunded sales'),
+      failed: i18n.t('Failed sales'),
+    }[status];
+  }
+  return (
+    method &&
+    i18n.t('{method}, less refunds', { method: methodName(i18n, method) })
+  );
+}
+
 export function SalesTotals({ filter }: { filter: SalesFilter }): JSX.Element {
-  const { status, method } = filter;
-  if (status)
-    return (
-      <Subtotal filter={filter} label={`${saleStatusLabels[status]} sales`} />
-    );
-  if (method)
-    return (
-      <Subtotal
-        filter={filter}
-        label={`${methodLabels[method]}, less refunds`}
-      />
-    );
-  return <Summary filter={filter} />;
+  const label = subtotalLabel(filter);
+  return label ? (
+    <Subtotal filter={filter} label={label} />
+  ) : (
+    <Summary filter={filter} />
+  );
 }

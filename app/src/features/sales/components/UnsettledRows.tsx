@@ -1,13 +1,12 @@
 import type { JSX } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import {
   settlesAtTill,
   type Unsettled,
   unsettledLabel,
 } from '@consign/domain/sales/unsettled';
 import { facts } from '@consign/domain/text/facts';
-import { formatInstant, formatTime } from '@consign/domain/time/format';
+import { formatTime } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { Row } from '@app/components/Row/Row';
@@ -22,7 +21,7 @@ export function UnsettledRows(props: {
   const { timeZone } = useShop();
   const today = shopDay(Date.now(), timeZone);
   const when = (instant: string) =>
-    (shopDay(instant, timeZone) === today ? formatTime : formatInstant)(
+    (shopDay(instant, timeZone) === today ? formatTime : i18n.instant)(
       instant,
       timeZone,
     );
@@ -35,7 +34,7 @@ export function UnsettledRows(props: {
           iconColor="red"
           label={unsettledLabel(i18n, reason)}
           detail={facts(sale.title, when(sale.createdAt), sale.userName)}
-          value={formatMoney(amount)}
+          value={i18n.money(amount)}
           onPress={() =>
             settlesAtTill(reason)
               ? go('Payment', { saleId })

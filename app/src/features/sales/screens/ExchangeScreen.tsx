@@ -1,6 +1,5 @@
 import { type JSX, useEffect, useEffectEvent, useState } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
 import { getSale, refundSale } from '@consign/domain/sales/routes';
 import { findTransfer } from '@consign/domain/sales/transfers';
 
@@ -11,6 +10,7 @@ import { Button } from '@app/components/Button/Button';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { exchangeStarted } from '@app/features/payment/slice';
+import { i18n } from '@app/language/i18n';
 import { goInstead } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 import { useAppDispatch } from '@app/store/hooks';
@@ -45,13 +45,18 @@ export function ExchangeScreen({
     <Button
       label={
         itemIds.length > 0
-          ? `Take back for ${formatMoney(value)} of credit`
-          : 'Choose a piece'
+          ? i18n.t('Take back for {amount} of credit', {
+              amount: i18n.money(value),
+            })
+          : i18n.t('Choose a piece')
       }
       disabled={itemIds.length === 0}
       busy={isPending}
       onPress={() =>
-        mutate({ params, body: { id, itemIds, method: 'credit_note' } })
+        mutate({
+          params,
+          body: { id, itemIds, method: 'credit_note', reason: 'exchange' },
+        })
       }
     />
   );
@@ -66,7 +71,9 @@ export function ExchangeScreen({
           <LineChooser
             sale={sale}
             choice={choice}
-            footer="The till opens next, with their price as credit. What is not spent stays on a credit note."
+            footer={i18n.t(
+              'The till opens next, with their price as credit. What is not spent stays on a credit note.',
+            )}
           />
         )}
       </Loaded>

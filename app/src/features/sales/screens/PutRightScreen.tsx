@@ -1,15 +1,12 @@
-import type { JSX } from 'react';
+import { type JSX, useState } from 'react';
 
-import { formatMoney } from '@consign/domain/money/format';
-import {
-  methodLabels,
-  type TillMethod,
-  tillMethod,
-} from '@consign/domain/sales/methods';
-import { correctMethod, getSale, voidSale } from '@consign/domain/sales/routes';
+import { isOwnTap } from '@consign/domain/sales/corrections';
+import { methodName } from '@consign/domain/sales/methods';
+import { getSale, recordNeverCame } from '@consign/domain/sales/routes';
 import type { Payment, Sale } from '@consign/domain/sales/schemas';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
+import { newId } from '@app/api/ids';
 import { confirm } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
@@ -18,99 +15,60 @@ import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { toast, toastError } from '@app/components/Toast/toast';
 import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { goBack } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
+import { TapCorrections } from '../components/TapCorrections';
 import { useCorrectable } from '../hooks/useCorrectable';
-import { methodIcon } from '../wording';
 
-async function finish(saving: Promise<unknown>, done: string) {
-  try {
-    await saving;
-    goBack();
-    toast(done);
-  } catch (error) {
-    toastError(error);
-  }
-}
+function NeverCame({ sale, payment }: { sale: Sale; payment: Payment }) {
+  const [id] = useState(newId);
+  const { mutateAsync, isPending } = useApiMutation(recordNeverCame);
+  const amount = i18n.money(payment.amount);
 
-function Corrections({ sale, payments }: { sale: Sale; payments: Payment[] }) {
-  const params = { id: sale.id };
-  const changing = useApiMutation(correctMethod);
-  const voiding = useApiMutation(voidSale);
-  const busy = changing.isPending || voiding.isPending;
-
-  async function change(payment: Payment, method: TillMethod) {
-    if (method === payment.method) return;
-    const to = methodLabels[method];
+  async function record() {
     const sure = await confirm({
-      title: `Change ${methodLabels[payment.method]} to ${to}?`,
-      message: `No money moves. The reports will count ${formatMoney(payment.amount)} under ${to}, and the journal keeps a trace.`,
-      confirmLabel: 'Change method',
-    });
-    if (!sure) return;
-    const body = { paymentId: payment.id, method };
-    await finish(changing.mutateAsync({ params, body }), `Changed to ${to}`);
-  }
-
-  async function undo() {
-    const cash = payments.some(payment => payment.method === 'cash');
-    const sure = await confirm({
-      title: 'Void this sale?',
-      message: `Its pieces go back in stock, and no card is refunded. ${
-        cash ? 'If cash was really taken, hand it back. ' : ''
-      }This cannot be undone.`,
-      confirmLabel: 'Void sale',
+      title: i18n.t('Did this {amount} never reach the shop?', { amount }),
+      message:
+        payment.applied > 0
+          ? i18n.t(
+              'The sale is voided today, with its VAT and any consignor’s share. Its pieces go back in stock: write them off if the customer has them. This cannot be undone.',
+            )
+          : i18n.t(
+              'It is then no longer money to return. This cannot be undone.',
+            ),
+      confirmLabel: i18n.t('It never came'),
       destructive: true,
     });
-    if (sure) await finish(voiding.mutateAsync({ params }), 'Sale voided');
+    if (!sure) return;
+    const body = { id, paymentId: payment.id };
+    await mutateAsync({ params: { id: sale.id }, body });
+    goBack();
+    toast(i18n.t('Recorded as never received'));
   }
 
   return (
-    <>
-      {payments
-        .filter(payment => payment.amount > 0)
-        .map(payment => (
-          <Group
-            key={payment.id}
-            caption={`How was ${formatMoney(payment.amount)} really paid?`}
-          >
-            {tillMethod.options.map(method => (
-              <Row
-                key={method}
-                icon={methodIcon(method)}
-                label={methodLabels[method]}
-                checked={method === payment.method}
-                disabled={busy}
-                onPress={() => change(payment, method)}
-              />
-            ))}
-          </Group>
-        ))}
-      <Group footer="Only if the customer never paid. If they did, refund the sale instead.">
-        <Row
-          label="Void this sale"
-          tone="danger"
-          disabled={busy}
-          onPress={undo}
-        />
-      </Group>
-    </>
+    <Group
+      caption={`${methodName(i18n, payment.method)} · ${amount}`}
+      footer={i18n.t(
+        'Check your bank or provider’s statement first. No money moves, and past closes stay as they are.',
+      )}
+    >
+      <Row
+        label={i18n.t('This money never came')}
+        tone="danger"
+        busy={isPending}
+        onPress={() => record().catch(toastError)}
+      />
+    </Group>
   );
 }
 
-function PutRight({ sale }: { sale: Sale }) {
-  const { isOwner } = useSession();
-  const payments = useCorrectable(sale);
-  if (payments?.length && isOwner) {
-    return <Corrections sale={sale} payments={payments} />;
-  }
-  const message = payments?.length
-    ? 'Only the owner can put a wrong tap right. Ask them to open this sale before the register is closed.'
-    : 'Nothing can be changed here: a card device confirmed the payment, money was given back, or the register was closed since. Use Refund instead.';
+function Locked({ message }: { message?: string }) {
   return (
     <Group>
-      {payments ? (
+      {message ? (
         <Notice icon="locked" message={message} />
       ) : (
         <Notice loading />
@@ -119,12 +77,47 @@ function PutRight({ sale }: { sale: Sale }) {
   );
 }
 
+function PutRight({ sale }: { sale: Sale }) {
+  const { isOwner, user } = useSession();
+  const correctable = useCorrectable(sale);
+  if (!correctable) return <Locked />;
+  const { taps, onTrust } = correctable;
+  if (taps.length + onTrust.length === 0) {
+    return (
+      <Locked
+        message={i18n.t(
+          'Nothing can be changed here: a card device confirmed the payment, money was given back, or the register was closed since. Use Refund instead.',
+        )}
+      />
+    );
+  }
+  const own = taps.length > 0 && taps.every(tap => isOwnTap(tap, user.id));
+  if (!isOwner && !own) {
+    return (
+      <Locked
+        message={i18n.t(
+          'Only the owner can put this right. Ask them to open this sale before the register is closed.',
+        )}
+      />
+    );
+  }
+  return (
+    <>
+      {taps.length > 0 && <TapCorrections sale={sale} taps={taps} />}
+      {isOwner &&
+        onTrust.map(payment => (
+          <NeverCame key={payment.id} sale={sale} payment={payment} />
+        ))}
+    </>
+  );
+}
+
 export function PutRightScreen({
   route,
 }: ScreenProps<'PutRight'>): JSX.Element {
   const query = useApi(getSale, { params: route.params });
   return (
-    <ModalScreen cancelLabel="Close">
+    <ModalScreen cancelLabel={i18n.t('Close')}>
       <Loaded query={query}>{sale => <PutRight sale={sale} />}</Loaded>
     </ModalScreen>
   );

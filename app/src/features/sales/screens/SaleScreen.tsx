@@ -16,6 +16,8 @@ import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { InvoiceGroup } from '@app/features/invoices/components/InvoiceGroup';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { UnsentReceiptBanners } from '@app/features/receipts/components/UnsentReceiptBanners';
+import { useSession } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -27,14 +29,28 @@ import { useCorrectable } from '../hooks/useCorrectable';
 import { saleTitle } from '../wording';
 
 function WrongTap({ sale }: { sale: Sale }) {
-  if (!useCorrectable(sale)?.length) return null;
+  const { isOwner } = useSession();
+  const { taps = [], onTrust = [] } = useCorrectable(sale) ?? {};
+  const open = () => go('PutRight', { id: sale.id });
+  if (taps.length > 0) {
+    return (
+      <Group
+        footer={i18n.t(
+          'For a wrong method, or a sale that was never paid. Possible until the register is closed.',
+        )}
+      >
+        <Row
+          label={i18n.t('Put right a wrong tap')}
+          tone="tint"
+          onPress={open}
+        />
+      </Group>
+    );
+  }
+  if (!isOwner || onTrust.length === 0) return null;
   return (
-    <Group footer="For a wrong method, or a sale that was never paid. Possible until the register is closed.">
-      <Row
-        label="Put right a wrong tap"
-        tone="tint"
-        onPress={() => go('PutRight', { id: sale.id })}
-      />
+    <Group>
+      <Row label={i18n.t('Money not received?')} tone="tint" onPress={open} />
     </Group>
   );
 }
@@ -47,16 +63,18 @@ function Actions({ sale }: { sale: Sale }) {
       <ReceiptActions sale={sale} />
       {sale.status === 'paid' && !sale.refunds.some(isLive) && (
         <ButtonRow>
-          <Button
-            kind="secondary"
-            icon="exchange"
-            label="Exchange"
-            onPress={() => go('Exchange', { id })}
-          />
+          {sale.lines.length > 0 && (
+            <Button
+              kind="secondary"
+              icon="exchange"
+              label={i18n.t({ id: 'Exchange (verb)', message: 'Exchange' })}
+              onPress={() => go('Exchange', { id })}
+            />
+          )}
           <Button
             kind="secondary"
             icon="refund"
-            label="Refund"
+            label={i18n.t({ id: 'Refund (verb)', message: 'Refund' })}
             onPress={() => go('Refund', { id })}
           />
         </ButtonRow>

@@ -1,7 +1,6 @@
 import { type JSX, useEffect, useState } from 'react';
 
 import type { SalesFilter } from '@consign/domain/sales/requests';
-import { formatNearDay } from '@consign/domain/time/format';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { LongList } from '@app/components/LongList/LongList';
@@ -9,6 +8,7 @@ import type { NoticeProps } from '@app/components/Notice/Notice';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { useShop } from '@app/features/session/hooks/useSession';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
@@ -20,12 +20,12 @@ import { useSalesPages } from '../hooks/useSalesPages';
 
 const TYPING_MS = 200;
 
-const noSalesYet: NoticeProps = {
+const noSalesYet = (): NoticeProps => ({
   icon: 'sales',
-  title: 'No sales yet',
-  message: 'Every sale made at the till is listed here.',
-  action: { label: 'Open the till', onPress: () => go('Till') },
-};
+  title: i18n.t('No sales yet'),
+  message: i18n.t('Every sale made at the till is listed here.'),
+  action: { label: i18n.t('Open the till'), onPress: () => go('Till') },
+});
 
 export function SalesScreen({
   route,
@@ -53,10 +53,10 @@ export function SalesScreen({
     icon: 'find',
     message:
       number === undefined
-        ? 'No sale matches these filters.'
-        : 'No receipt has this number.',
+        ? i18n.t('No sale matches these filters.')
+        : i18n.t('No receipt has this number.'),
     action: {
-      label: 'Show all sales',
+      label: i18n.t('Show all sales'),
       onPress: () => navigation.replaceParams({}),
     },
   };
@@ -67,14 +67,14 @@ export function SalesScreen({
       actions={[
         {
           icon: 'journal',
-          label: 'Sales journal',
+          label: i18n.t('Sales journal'),
           onPress: () => go('Journal'),
         },
       ]}
       top={
         <>
           <SearchField
-            label="Customer or receipt number"
+            label={i18n.t('Customer or receipt number')}
             value={typing ?? route.params?.customer ?? ''}
             onChangeText={setTyping}
           />
@@ -88,10 +88,10 @@ export function SalesScreen({
         keyOf={sale => sale.id}
         renderRow={sale => <SaleRow sale={sale} />}
         sectionOf={sale =>
-          formatNearDay(shopDay(sale.paidAt ?? sale.createdAt, timeZone), today)
+          i18n.nearDay(shopDay(sale.paidAt ?? sale.createdAt, timeZone), today)
         }
         header={number === undefined && <SalesTotals filter={filter} />}
-        empty={Object.keys(filter).length > 0 ? noMatch : noSalesYet}
+        empty={Object.keys(filter).length > 0 ? noMatch : noSalesYet()}
         onEndReached={() =>
           sales.hasNextPage &&
           !sales.isFetchingNextPage &&

@@ -10,6 +10,7 @@ import { formatIban, optionalIban } from '@consign/domain/money/iban';
 
 import { useApi } from '@app/api/hooks';
 import {
+  AmountField,
   ChoiceField,
   NumberField,
   PercentField,
@@ -29,6 +30,7 @@ const rules = shopSettings
     vatRate: true,
     payoutDelayDays: true,
     staffDiscountCeiling: true,
+    staffRefundLimit: true,
   })
   .extend({ iban: optionalIban.transform(typed => typed || null) });
 
@@ -109,6 +111,18 @@ function MoneyRulesForm({ shop }: { shop: Shop }): JSX.Element {
           control={control}
           name="staffDiscountCeiling"
           label={i18n.t('Most that staff may take off')}
+        />
+      </Group>
+      <Group
+        caption={i18n.t('Refunds')}
+        footer={i18n.t(
+          'For each sale. An owner can approve more at the till. Credit notes and exchanges have no limit.',
+        )}
+      >
+        <AmountField
+          control={control}
+          name="staffRefundLimit"
+          label={i18n.t('Most that staff may refund')}
         />
       </Group>
     </ModalScreen>
