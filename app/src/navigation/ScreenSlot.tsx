@@ -96,11 +96,12 @@ export function ScreenSlot(props: Props): JSX.Element | null {
       title: entry.title(),
       back: hasBack ? { title, go: navigation.goBack } : undefined,
       reachesBottom: wide || !navigation.getParent(),
-      ...(AT_THE_COUNTER.includes(entry.name) && {
-        // The sidebar names the shop.
-        subtitle: wide ? undefined : shopName,
-        accessory: <CashierChip />,
-      }),
+      // The sidebar has both.
+      ...(!wide &&
+        AT_THE_COUNTER.includes(entry.name) && {
+          subtitle: shopName,
+          accessory: <CashierChip />,
+        }),
     };
   }, [below, entry, navigation, shopName, wide]);
   if (left) return null;

@@ -5,6 +5,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { CashierChip } from '@app/features/cashiers/components/CashierChip';
 import { i18n } from '@app/language/i18n';
 import {
   HAIRLINE,
@@ -89,6 +90,9 @@ export function Sidebar({
         <Text variant="title" numberOfLines={2} style={styles.shop}>
           {shopName}
         </Text>
+        <View style={styles.cashier}>
+          <CashierChip />
+        </View>
         <Entry
           label={() => i18n.t('Find')}
           icon="find"
@@ -116,6 +120,7 @@ const styles = StyleSheet.create({
   sidebar: { width: SIDEBAR_WIDTH, borderRightWidth: HAIRLINE },
   content: { paddingHorizontal: 10, paddingBottom: space.s },
   shop: { marginHorizontal: 10, marginTop: space.xl, marginBottom: space.m },
+  cashier: { flexDirection: 'row', marginHorizontal: 10 },
   nextGroup: { marginTop: space.m },
   entry: {
     flexDirection: 'row',

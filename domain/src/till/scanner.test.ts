@@ -27,6 +27,13 @@ const digitKeys = (code: string, typed = code): [string, string][] =>
   [...code].map((digit, index) => [typed[index]!, `Digit${digit}`]);
 
 describe('codeReadings', () => {
+  it('reads letters through AZERTY from text alone, and drops a symbology prefix', () => {
+    expect(codeReadings(`QB)&à'é`)).toContain('AB-1042');
+    expect(codeReadings(`$Cà&é"'`)).toContain('1234');
+    expect(codeReadings(']C0010000004123')).toEqual(['010000004123']);
+    expect(codeReadings('A17')).toEqual(['A17']);
+  });
+
   it('reads digits typed on an AZERTY keyboard', () => {
     expect(codeReadings(`&é"'(-è_çà`)).toContain('1234567890');
   });

@@ -3,6 +3,7 @@
  * reads them with its own layout: in France, 123 arrives as `&é"`.
  */
 
+import { bareCode } from '../items/code-forms';
 import { checkDigit } from '../items/sku';
 import { readHoldCode, readSaleCode } from '../sales/codes';
 
@@ -31,12 +32,25 @@ function throughRow(typed: string, row: string): string | null {
   return digits.includes(undefined) ? null : digits.join('');
 }
 
+/** What a French keyboard types, above what the scanner meant. */
+const AZERTY = `aqzwAQZW,?)°:!$&é"'(-è_çà§`;
+const QWERTY = 'qawzQAWZmM--./]12345678906';
+
+/** A code with letters. Only text that shows the layout is changed, or `A17` would find `Q17`. */
+function throughAzerty(typed: string): string[] {
+  if (typed.includes(' ') || !/[&é"'(èçà§)°]/.test(typed)) return [];
+  const code = [...typed]
+    .map(key => QWERTY[AZERTY.indexOf(key)] ?? key)
+    .join('');
+  return /\d\d/.test(code) ? [bareCode(code)] : [];
+}
+
 /** The codes that some typed text may stand for, the likeliest first. */
 export function codeReadings(typed: string): string[] {
-  const text = typed.trim();
+  const text = bareCode(typed);
   if (text === '' || text.length > LONGEST_CODE) return [];
   const decoded = digitRows.flatMap(row => throughRow(text, row) ?? []);
-  return [...new Set([text, ...decoded])];
+  return [...new Set([text, ...decoded, ...throughAzerty(text)])];
 }
 
 /** True for digits on any layout: text that may be a scan under way. */
@@ -95,6 +109,7 @@ export const QUICK_GAP_MS = 120;
 const LONGEST_STALL_MS = 1500;
 
 const punctuation: Record<string, string> = {
+  BracketRight: ']',
   Minus: '-',
   Period: '.',
   Slash: '/',
@@ -113,7 +128,7 @@ const isCharacter = ({ key }: KeyPress) => key.length === 1 || key === 'Dead';
 function readKeys(keys: KeyPress[]): Scan {
   const typed = keys.map(({ key }) => (key === 'Dead' ? '' : key)).join('');
   const byPlace = keys.map(americanKey).join('');
-  return { typed, readings: [byPlace, ...codeReadings(typed)] };
+  return { typed, readings: [bareCode(byPlace), ...codeReadings(typed)] };
 }
 
 /** The keys since the last pause. */

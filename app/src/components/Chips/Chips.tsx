@@ -54,7 +54,12 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, icon && styles.withIcon, { backgroundColor }]}>
-        <Text variant="subhead" color={ink} numberOfLines={1}>
+        <Text
+          variant="subhead"
+          color={ink}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {icon && <Icon name={icon} size={17} color={ink} />}
@@ -66,6 +71,7 @@ export function Chip({
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.l, gap: space.s },
   target: {
+    maxWidth: '100%',
     minHeight: TARGET,
     justifyContent: 'center',
     borderRadius: TARGET / 2,
@@ -81,5 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: TARGET / 2,
   },
+  label: { flexShrink: 1 },
   withIcon: { paddingRight: space.s },
 });

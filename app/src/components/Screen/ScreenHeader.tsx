@@ -13,7 +13,7 @@ import { Text } from '../Text/Text';
 import type { HeaderProps } from './header-props';
 import { PracticeMark } from './PracticeMark';
 
-const LONG_TITLE = 22;
+const LONG_TITLE = 18;
 
 export function ScreenHeader({
   title,
@@ -25,7 +25,6 @@ export function ScreenHeader({
   const { top } = useSafeAreaInsets();
   const buttons = (
     <View style={styles.actions}>
-      {accessory && <View style={styles.accessory}>{accessory}</View>}
       {actions.map(action => (
         <IconButton key={action.label} {...action} />
       ))}
@@ -55,23 +54,32 @@ export function ScreenHeader({
           role="heading"
           variant={title.length > LONG_TITLE ? 'title' : 'largeTitle'}
           numberOfLines={2}
-          style={styles.shrinks}
+          style={!accessory && styles.shrinks}
         >
           {title}
         </Text>
-        <PracticeMark />
+        {accessory ? (
+          <View style={styles.accessory}>{accessory}</View>
+        ) : (
+          <PracticeMark />
+        )}
         {!back && buttons}
       </View>
-      {subtitle ? (
-        <Text
-          variant="footnote"
-          color="secondary"
-          numberOfLines={1}
-          style={styles.subtitle}
-        >
-          {subtitle}
-        </Text>
-      ) : null}
+      {accessory && (
+        <View style={styles.subtitle}>
+          <PracticeMark />
+          {subtitle ? (
+            <Text
+              variant="footnote"
+              color="secondary"
+              numberOfLines={1}
+              style={styles.shrinks}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+      )}
     </View>
   );
 }
@@ -92,8 +100,18 @@ const styles = StyleSheet.create({
     marginLeft: -10,
     paddingRight: space.s,
   },
-  subtitle: { marginTop: -space.xs },
-  accessory: { maxWidth: 130, marginRight: space.xs },
+  subtitle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    marginTop: -space.xs,
+  },
+  accessory: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginRight: -space.s,
+  },
   shrinks: { flexShrink: 1 },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });
