@@ -120,6 +120,7 @@ test('every kind of write loses its reply, is saved once, and is shown as saved'
     await page.goto(`sales/${sale.id}`);
     await press('Refund');
     await press(/^Refund €50/);
+    await press('Does not fit');
     await press('Done');
     expect((await owner.get(`/sales/${sale.id}`)).refunds).toHaveLength(1);
   });

@@ -33,6 +33,7 @@ export function ApprovalPopup({
     const body = { owner, itemIds: itemIdsOf(cart), discount };
     const { approvalId } = await call(approveDiscount, { body });
     dispatch(tillActions.discountApproved(approvalId));
+    onClose();
     onApproved();
   }
 
