@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { startPaying, test } from './card-steps';
 import { press, row, shown } from './stock-steps';
 import { password } from './support/api';
@@ -66,20 +68,47 @@ test('a decline after “It shows accepted” takes the place of Paid', async ({
   await shot('device-denies');
 });
 
-test('a payment that was set aside and is then declined stops the cashier', async ({
+for (const reloaded of [false, true]) {
+  test(`a set-aside payment that is declined stops the cashier${reloaded ? ', after a reload too' : ''}`, async ({
+    page,
+    owner,
+    onTerminal: { till, answer },
+    shot,
+  }) => {
+    await till.press('Cancel');
+    await till.press('Serve next customer');
+    await expect(till.field).toBeVisible();
+    if (reloaded) {
+      const [{ id, payments }] = await salesOf(owner);
+      const paymentId = payments[0].id;
+      await owner.post(`/sales/${id}/confirm`, { paymentId, status: 'timeout' });
+      await page.goto('about:blank');
+      const listening = page.waitForResponse(/card-payments/);
+      await page.goto('home');
+      await listening;
+    }
+    await answer('decline');
+    await expect(
+      shown(page, 'The card payment of €25.00 for Tweed cape did not go through. It is not paid.'),
+    ).toBeVisible();
+    await shot('late-decline');
+  });
+}
+
+test('a terminal that is typed on is named, and never said to be listened to', async ({
   page,
-  onTerminal: { till, answer },
-  shot,
+  owner,
 }) => {
-  await till.press('Cancel');
-  await till.press('Serve next customer');
-  await expect(till.field).toBeVisible();
-  await answer('decline');
-  await expect(
-    shown(
-      page,
-      'The card payment of €25.00 for Tweed cape did not go through. It is not paid.',
-    ),
-  ).toBeVisible();
-  await shot('late-decline');
+  const typed = { name: 'Old terminal', method: 'terminal', link: 'keyed' };
+  await owner.post('/card-devices', { id: randomUUID(), ...typed });
+  const { till } = await cartOfOne(page, owner);
+  await till.choose('Terminal');
+  await expect(shown(page, 'You will type the amount on Old terminal.')).toBeVisible();
+  await till.pay.click();
+  await till.says('Type this amount on the terminal');
+  const [{ id, payments }] = await salesOf(owner);
+  await owner.post(`/sales/${id}/confirm`, { paymentId: payments[0].id, status: 'timeout' });
+  await page.reload();
+  await till.says('No answer yet');
+  await expect(till.payment).not.toContainText('We keep listening');
 });

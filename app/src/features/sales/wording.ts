@@ -48,7 +48,7 @@ export function methodsUsed(sale: Sale): string {
 }
 
 export function unpaidLabel(transfer: Transfer): string | null {
-  if (transfer.neverCame) return i18n.t('Never came');
+  if (transfer.neverCame && transfer.kind === 'payment') return i18n.t('Never came');
   if (transfer.voided)
     return i18n.t({ id: 'Voided (payment)', message: 'Voided' });
   return {
@@ -73,6 +73,7 @@ export function transferFacts(transfer: Transfer, deviceName?: string): string {
   const tendered = transfer.kind === 'payment' ? transfer.tendered : null;
   const refund = transfer.kind === 'refund' ? transfer : null;
   const byCard = usesDevice(method);
+  if (transfer.kind === 'return' && transfer.neverCame) return '';
   return facts(
     refund?.refundReason && refundReasonName(i18n, refund.refundReason),
     refund?.approvedBy && i18n.t('Approved by the owner'),

@@ -1,3 +1,4 @@
+import { pay, tillOf } from '../../../test/till';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
@@ -180,6 +181,24 @@ test('an approval after a timeout, a cancel and cash is money to return', async 
     status: 'paid',
     toReturn: 2500,
   });
+
+  const till = tillOf(owner);
+  expect(await till.unsettled()).toContainEqual(['contradiction', 2500]);
+  const back = pay('tap');
+  await till.answer(await till.giveBack({ id: sale.saleId }, back), back, 'paid');
+  expect(await till.unsettled()).toEqual([]);
+});
+
+test('a cashier’s “accepted” is doubted after a decline, and no longer after the next card’s approval', async () => {
+  const { owner, shop, sale, callBack } = await handedOff();
+  await shop.confirm(sale, 'paid');
+  expect((await callBack('state=failed')).body).toContain('Card declined');
+  expect(await tillOf(owner).unsettled()).toEqual([['contradiction', 2500]]);
+  await callBack('state=ok');
+  expect(await tillOf(owner).unsettled()).toEqual([]);
+  expect((await shop.readSale(sale)).payments).toMatchObject([
+    { status: 'paid', confirmedBy: 'callback' },
+  ]);
 });
 
 test('a token opens nothing else, and a wrong one nothing at all', async () => {

@@ -61,14 +61,12 @@ export interface DeviceClaim {
   saleId: string;
   action: CardAction;
   amount: number;
-  /** The cashier types the amount on the device, whatever its link. */
-  keyed?: boolean;
 }
 
 /** Checks a device, puts a new payment, refund or return to it, and gives the link used. */
 export async function claimDevice(
   write: ShopWrite,
-  { deviceId, method, paymentId, saleId, action, amount, keyed }: DeviceClaim,
+  { deviceId, method, paymentId, saleId, action, amount }: DeviceClaim,
 ): Promise<CardLink> {
   const device = await readDevice(write, deviceId);
   assertLinkAllowed(write, device);
@@ -77,13 +75,11 @@ export async function claimDevice(
   }
   // A template only asks for money, so the cashier refunds in the payment app itself.
   const typed =
-    keyed || (linkRules[device.link].opensApp && action === 'refund');
+    linkRules[device.link].opensApp && action === 'refund';
   const link = typed ? TYPED_LINK : device.link;
   const rules = linkRules[link];
-  if (!typed) {
-    assertFree(device);
-    assertAddressInUse(device);
-  }
+  assertFree(device);
+  assertAddressInUse(device);
 
   const deadline = instantAfter(
     write.ctx.now(),

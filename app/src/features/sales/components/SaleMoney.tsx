@@ -67,7 +67,8 @@ const hasReceipt = (transfer: Transfer) =>
 
 /** A sale's payments, and what was given back, each with its own receipt. */
 export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
-  const givenBack = [...sale.refunds, ...sale.returns];
+  const reversals = sale.returns.filter(each => each.neverCame);
+  const givenBack = [...sale.refunds, ...sale.returns].filter(each => !each.neverCame);
   const [opened, setOpened] = useState<Transfer | null>(null);
   return (
     <>
@@ -76,7 +77,7 @@ export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
           sale.payments.length > 1 ? i18n.t('Payments') : i18n.t('Payment')
         }
       >
-        {sale.payments.map(payment => (
+        {[...sale.payments, ...reversals].map(payment => (
           <TransferRow key={payment.id} transfer={payment} />
         ))}
       </Group>

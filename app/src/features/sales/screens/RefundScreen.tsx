@@ -1,3 +1,4 @@
+import { defaultSettings } from '@consign/domain/accounts/schemas';
 import { type JSX, useState } from 'react';
 
 import { refundedAsMoney, refundPart } from '@consign/domain/sales/giving-back';
@@ -78,7 +79,8 @@ const askWhy = () =>
 function RefundForm({ sale }: { sale: Sale }): JSX.Element {
   const online = useOnline();
   const { isOwner } = useSession();
-  const { staffRefundLimit } = useShop();
+  // A shop saved by an earlier release has none until it is read again.
+  const { staffRefundLimit = defaultSettings.staffRefundLimit } = useShop();
   const checkout = useCheckout();
   const busy = useCheckoutBusy();
   const choice = useLineChoice(sale, { withVouchers: true });
