@@ -81,7 +81,10 @@ for (const reloaded of [false, true]) {
     if (reloaded) {
       const [{ id, payments }] = await salesOf(owner);
       const paymentId = payments[0].id;
-      await owner.post(`/sales/${id}/confirm`, { paymentId, status: 'timeout' });
+      await owner.post(`/sales/${id}/confirm`, {
+        paymentId,
+        status: 'timeout',
+      });
       await page.goto('about:blank');
       const listening = page.waitForResponse(/card-payments/);
       await page.goto('home');
@@ -89,7 +92,10 @@ for (const reloaded of [false, true]) {
     }
     await answer('decline');
     await expect(
-      shown(page, 'The card payment of €25.00 for Tweed cape did not go through. It is not paid.'),
+      shown(
+        page,
+        'The card payment of €25.00 for Tweed cape did not go through. It is not paid.',
+      ),
     ).toBeVisible();
     await shot('late-decline');
   });
@@ -103,11 +109,16 @@ test('a terminal that is typed on is named, and never said to be listened to', a
   await owner.post('/card-devices', { id: randomUUID(), ...typed });
   const { till } = await cartOfOne(page, owner);
   await till.choose('Terminal');
-  await expect(shown(page, 'You will type the amount on Old terminal.')).toBeVisible();
+  await expect(
+    shown(page, 'You will type the amount on Old terminal.'),
+  ).toBeVisible();
   await till.pay.click();
   await till.says('Type this amount on the terminal');
   const [{ id, payments }] = await salesOf(owner);
-  await owner.post(`/sales/${id}/confirm`, { paymentId: payments[0].id, status: 'timeout' });
+  await owner.post(`/sales/${id}/confirm`, {
+    paymentId: payments[0].id,
+    status: 'timeout',
+  });
   await page.reload();
   await till.says('No answer yet');
   await expect(till.payment).not.toContainText('We keep listening');

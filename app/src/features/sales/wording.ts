@@ -48,7 +48,8 @@ export function methodsUsed(sale: Sale): string {
 }
 
 export function unpaidLabel(transfer: Transfer): string | null {
-  if (transfer.neverCame && transfer.kind === 'payment') return i18n.t('Never came');
+  if (transfer.neverCame && transfer.kind === 'payment')
+    return i18n.t('Never came');
   if (transfer.voided)
     return i18n.t({ id: 'Voided (payment)', message: 'Voided' });
   return {

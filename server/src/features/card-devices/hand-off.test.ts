@@ -1,10 +1,10 @@
-import { pay, tillOf } from '../../../test/till';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
 import { cardShop, skip } from '../../../test/card-shop';
 import { ok, testServer } from '../../../test/test-server';
+import { pay, tillOf } from '../../../test/till';
 
 const server = testServer();
 const ios = {
@@ -185,7 +185,11 @@ test('an approval after a timeout, a cancel and cash is money to return', async 
   const till = tillOf(owner);
   expect(await till.unsettled()).toContainEqual(['contradiction', 2500]);
   const back = pay('tap');
-  await till.answer(await till.giveBack({ id: sale.saleId }, back), back, 'paid');
+  await till.answer(
+    await till.giveBack({ id: sale.saleId }, back),
+    back,
+    'paid',
+  );
   expect(await till.unsettled()).toEqual([]);
 });
 

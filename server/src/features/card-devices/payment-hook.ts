@@ -74,8 +74,7 @@ export async function claimDevice(
     throw badInput(cardDevicesReasons.wrongMethod({ name: device.name }));
   }
   // A template only asks for money, so the cashier refunds in the payment app itself.
-  const typed =
-    linkRules[device.link].opensApp && action === 'refund';
+  const typed = linkRules[device.link].opensApp && action === 'refund';
   const link = typed ? TYPED_LINK : device.link;
   const rules = linkRules[link];
   assertFree(device);

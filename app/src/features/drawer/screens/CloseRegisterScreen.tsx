@@ -19,7 +19,6 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { usePrintSlip } from '@app/features/receipts/hooks/usePrintSlip';
-import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
@@ -27,6 +26,7 @@ import { go } from '@app/navigation/navigate';
 import { CashMovePopup, FloatPopup } from '../components/CashPopups';
 import { CountGroup } from '../components/CountGroup';
 import { ActivityGroups, CashGroup } from '../components/ReportGroups';
+import { UnsettledRows } from '../components/UnsettledRows';
 import { useCloseForm } from '../hooks/useCloseForm';
 import { words } from '../wording';
 

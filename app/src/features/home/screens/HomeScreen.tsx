@@ -13,7 +13,7 @@ import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { Tile } from '@app/components/Tile/Tile';
-import { UnsettledRows } from '@app/features/sales/components/UnsettledRows';
+import { UnsettledRows } from '@app/features/drawer/components/UnsettledRows';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { StorageBanners } from '@app/features/sync/components/StorageBanners';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';

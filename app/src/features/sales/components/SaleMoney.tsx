@@ -68,7 +68,9 @@ const hasReceipt = (transfer: Transfer) =>
 /** A sale's payments, and what was given back, each with its own receipt. */
 export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
   const reversals = sale.returns.filter(each => each.neverCame);
-  const givenBack = [...sale.refunds, ...sale.returns].filter(each => !each.neverCame);
+  const givenBack = [...sale.refunds, ...sale.returns].filter(
+    each => !each.neverCame,
+  );
   const [opened, setOpened] = useState<Transfer | null>(null);
   return (
     <>

@@ -1,6 +1,6 @@
-import { defaultSettings } from '@consign/domain/accounts/schemas';
 import { type JSX, useState } from 'react';
 
+import { defaultSettings } from '@consign/domain/accounts/schemas';
 import { refundedAsMoney, refundPart } from '@consign/domain/sales/giving-back';
 import {
   methodName,
