@@ -41,7 +41,7 @@ async function restorableShop() {
   return {
     owner,
     device: await newDevice(owner),
-    backUp: () => backUp(readConfig(envFor('first')), backup),
+    backUp: () => backUp(readConfig(envFor('first')), backup, new Date()),
     async restore() {
       await server.close();
       await restore(readConfig(envFor('second')), backup);
