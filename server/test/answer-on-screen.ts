@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { needsReprint } from '@consign/domain/items/label';
 import { brandKey } from '@consign/domain/items/suggested-price';
 import { sum } from '@consign/domain/money/arithmetic';
 import { shopDay } from '@consign/domain/time/shop-time';
@@ -42,12 +43,7 @@ async function figuresShown(owner, link) {
   }
   if (path === 'labels') {
     const pieces = await piecesListed(owner, { status: 'in_stock' });
-    return [
-      pieces.filter(
-        piece =>
-          (piece.labelPrintedPrice ?? piece.salePrice) !== piece.salePrice,
-      ).length,
-    ];
+    return [pieces.filter(needsReprint).length];
   }
   if (path === 'close-register') return [(await get('/drawer')).expectedCash];
   expect(path).toMatch(/^consignors/);

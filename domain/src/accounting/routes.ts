@@ -5,7 +5,7 @@ import { idParams } from '../api/fields';
 import { defineRoute, emptyReply, fileReply } from '../api/route';
 
 import { period } from './period';
-import { accountantNote, noteDraft, vatSummary } from './schemas';
+import { accountantNote, moneySummary, noteDraft, vatSummary } from './schemas';
 
 export const getVatSummary = defineRoute({
   method: 'GET',
@@ -15,6 +15,16 @@ export const getVatSummary = defineRoute({
   access: 'owner',
   query: z.object({ period }),
   reply: vatSummary,
+});
+
+export const getMoneySummary = defineRoute({
+  method: 'GET',
+  path: '/accounting/money',
+  summary:
+    'A period’s money by method, and its credit notes, gift cards and deposits',
+  access: 'owner',
+  query: z.object({ period }),
+  reply: moneySummary,
 });
 
 export const listNotes = defineRoute({

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { id, instant, month, requiredText } from '../api/fields';
+import { creditNoteFigures } from '../sales/figures';
+import { methodAmount } from '../sales/methods';
 import { lineScheme } from '../sales/schemas';
 
 /** Sums of stored lines, net of refunds. */
@@ -36,3 +38,9 @@ export const accountantNote = noteDraft.extend({
   createdAt: instant,
 });
 export type AccountantNote = z.infer<typeof accountantNote>;
+
+export const moneySummary = z.object({
+  /** Taken less given back, gift cards and deposits included. */
+  methods: z.array(methodAmount),
+  creditNotes: creditNoteFigures,
+});

@@ -1,6 +1,6 @@
 import type { Translator } from '../language/translator';
 import { payoutMethodName } from '../payouts/schemas';
-import { methodLabels } from '../sales/methods';
+import { methodName as tenderName } from '../sales/methods';
 
 import type { Filters, Grouping, Measure, Method } from './query';
 
@@ -25,6 +25,7 @@ export const measureName = (i18n: Translator, measure: Measure): string =>
     costOfSales: i18n.t('Cost of the own pieces sold'),
     discounts: i18n.t('Discounts'),
     stockCount: i18n.t('Pieces in stock'),
+    piecesHeld: i18n.t('Pieces on hold'),
     stockValue: i18n.t('Stock value at sale prices'),
     stockCost: i18n.t('Stock value at cost'),
     stockAveragePrice: i18n.t('Average price in stock'),
@@ -108,7 +109,7 @@ export function methodName(i18n: Translator, method: Method): string {
   if (method === 'card') return i18n.t('Card');
   return method === 'sepa_file'
     ? payoutMethodName(i18n, method)
-    : methodLabels[method];
+    : tenderName(i18n, method);
 }
 
 export const quoted = (i18n: Translator, word: string): string =>

@@ -30,6 +30,7 @@ export const measures = {
   costOfSales: measure('sales', 'money'),
   discounts: measure('sales', 'money'),
   stockCount: measure('stock', 'count'),
+  piecesHeld: measure('stock', 'count'),
   stockValue: measure('stock', 'money'),
   stockCost: measure('stock', 'money'),
   stockAveragePrice: measure('stock', 'money'),

@@ -108,6 +108,10 @@ it.each([
   'sales around 5 January',
   'how many items are closed',
   'virements en février',
+  'how much in gift cards',
+  'how much deposit did I take',
+  'sales paid by balance',
+  'ventes de chèques cadeaux',
 ])('refuses: %s', question => {
   expect(interpret(question, shop).kind).toBe('unclear');
 });
@@ -174,7 +178,7 @@ it.each([
   ],
   ['sales by transfer', 'Sales, by transfer, all time'],
   ['ventes par chèque', 'Sales, by cheque, all time'],
-  ['how many pieces are on hold', 'Reserved pieces'],
+  ['how many pieces are on hold', 'Pieces on hold'],
   ['ventes de la semaine du 8 mars', 'Sales, 8 to 14 March'],
 ])('still answers: %s', (question, reading) => {
   const meaning = interpret(question, shop);

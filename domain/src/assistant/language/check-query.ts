@@ -59,6 +59,7 @@ const withRecords: Measure[] = [
   'refundCount',
   'piecesRefunded',
   'stockCount',
+  'piecesHeld',
   'stockValue',
   'stockAge',
   'piecesEntered',

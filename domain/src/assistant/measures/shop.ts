@@ -20,7 +20,7 @@ export function shopMeasure(clues: Clues): Measure | null {
   }
   if (clues.take('reserved')) {
     clues.take('piece');
-    return 'piecesReserved';
+    return clues.says('reserved') ? 'piecesReserved' : 'piecesHeld';
   }
   if (clues.take('drawer')) {
     clues.take('earn');

@@ -4,8 +4,10 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
+import { moveCash } from '@consign/domain/drawer/routes';
 import { sum } from '@consign/domain/money/arithmetic';
 
+import { expectOnScreen } from '../../../test/answer-on-screen';
 import { ok, testServer } from '../../../test/test-server';
 import { pay, tillOf } from '../../../test/till';
 
@@ -151,4 +153,180 @@ test('a note can be changed and deleted', async () => {
   expect(await notes()).toMatchObject([{ text: 'Second' }]);
   await ok(owner.delete(`/accounting/notes/${note.id}`));
   expect(await notes()).toEqual([]);
+});
+
+const payOut = (owner, consignor, method) =>
+  ok(owner.post('/payouts', { id: uuid(), consignorId: consignor.id, method }));
+
+test('the file’s cash adds up to what the register expected', async () => {
+  server.setTime('2027-03-10T10:00:00Z');
+  const owner = await server.newShop({ payoutDelayDays: 0 });
+  const till = tillOf(owner);
+  const ada = await till.consignor(40);
+  const [coat, scarf] = await till.stock(ada.piece(5000), 1500);
+  await till.refund(await till.sell([coat, scarf]), [scarf]);
+  for (const [kind, amount, reason] of [
+    ['in', 2000, 'Coins'],
+    ['out', 700, 'Stamps'],
+  ])
+    await ok(owner.post(moveCash.path, { id: uuid(), kind, amount, reason }));
+  await payOut(owner, ada, 'cash');
+  await till.close(3300);
+
+  const files = await exported(owner, 'period=2027-03');
+  expect(
+    total(files.payments, 'Amount') + total(files['cash-moves'], 'Amount'),
+  ).toBe(3300);
+  expect(files['cash-moves']).toContainEqual(
+    expect.objectContaining({
+      Type: 'Cash out',
+      Amount: '-7.00',
+      Reason: 'Stamps',
+    }),
+  );
+  expect(files.closes).toMatchObject([
+    {
+      'Cash taken': '65.00',
+      'Cash given back': '-15.00',
+      'Cash payouts': '-30.00',
+      'Cash in': '20.00',
+      'Cash out': '-7.00',
+      'Expected cash': '33.00',
+    },
+  ]);
+});
+
+test('a past month’s file never changes: each reversal is in the month when it happens', async () => {
+  server.setTime('2027-03-31T15:00:00Z');
+  const owner = await server.newShop({ payoutDelayDays: 0 });
+  const till = tillOf(owner);
+  const ada = await till.consignor(40);
+  const own = salePrice => ({ salePrice, purchasePrice: 100 });
+  const [coat, mistaken, voided, kept, twin] = await till.stock(
+    ada.piece(5000),
+    ...[1000, 2000, 3000, 3000].map(own),
+  );
+  await till.sell([coat], pay('cheque'));
+  const cash = pay('cash');
+  const sales = [await till.sell([mistaken], cash), await till.sell([voided])];
+  const payout = await payOut(owner, ada, 'transfer');
+  server.setTime('2027-04-01T08:00:00Z');
+  const march = await exported(owner, 'period=2027-03');
+
+  await ok(owner.post(`/payouts/${payout.id}/reopen`));
+  await payOut(owner, ada, 'transfer');
+  await till.correct(sales[0], cash, 'cheque');
+  await till.undo(sales[1]);
+  await ok(owner.put('/items', { items: [{ id: kept.id, salePrice: 2500 }] }));
+  await ok(owner.post(`/items/${kept.id}/merge`, { otherId: twin.id }));
+  expect(await exported(owner, 'period=2027-03')).toEqual(march);
+
+  const april = await exported(owner, 'period=2027-04');
+  expect(april.payouts.map(row => [row.Payout, row.Amount])).toEqual([
+    ['P000002', '30.00'],
+    ['P000001', '-30.00'],
+  ]);
+  expect(april['payment-methods']).toEqual([
+    { Method: 'Cash', Amount: '-30.00' },
+    { Method: 'Cheque', Amount: '10.00' },
+  ]);
+  expect(total(april.payments, 'Amount')).toBe(-2000);
+  expect(total(april.purchases, 'Cost')).toBe(-100);
+  const year = await exported(owner, 'period=2027');
+  expect([
+    total(year.payouts, 'Amount'),
+    total(year.payments, 'Amount'),
+    total(year['payment-methods'], 'Amount'),
+    total(year.sales, 'Price'),
+  ]).toEqual([3000, 6000, 6000, 6000]);
+});
+
+test('Home, Sales, Accounting, the file and the assistant agree on tenders and vouchers', async () => {
+  server.setTime('2027-05-10T10:00:00Z');
+  const owner = await server.newShop();
+  await ok(owner.patch('/me', { aiConsent: true }));
+  const till = tillOf(owner);
+  const ada = await till.consignor(40);
+  await ok(
+    owner.post(`/consignors/${ada.id}/entries`, {
+      id: uuid(),
+      kind: 'opening',
+      amount: 4000,
+    }),
+  );
+  const [gift, cheque, transfer, balance, held] = await till.stock(
+    3000,
+    1100,
+    1200,
+    1300,
+    { salePrice: 20_000, purchasePrice: 900 },
+  );
+  const [{ code }] = (await till.voucher(5000)).vouchers;
+  await till.sell([gift], pay('credit_note', { code }));
+  await till.refund(
+    await till.sell([cheque], pay('cheque')),
+    [cheque],
+    pay('credit_note'),
+  );
+  const invoiced = await till.sell([transfer], pay('transfer'));
+  await ok(owner.post(`/sales/${invoiced.id}/invoices`, { id: uuid(), customer: { name: 'Atelier Roy', address: '1 rue Neuve, Lyon' } }));
+  await till.sell([balance], pay('consignor_balance', { consignorId: ada.id }));
+  await till.voucher(6000, pay('cheque'), await till.hold([held]));
+
+  const net = 3000 + 1200 + 1300;
+  expect(await till.read('/home')).toMatchObject({ total: net, count: 4 });
+  expect(await till.read('/sales-summary?day=today')).toMatchObject({
+    net,
+    count: 4,
+  });
+  expect(await till.read('/accounting/money?period=2027-05')).toEqual({
+    methods: Object.entries({
+      cash: 5000,
+      cheque: 7100,
+      transfer: 1200,
+      consignor_balance: 1300,
+      credit_note: 1900,
+    }).map(([method, amount]) => ({ method, amount })),
+    creditNotes: {
+      opening: 0,
+      sold: 11_000,
+      issued: 1100,
+      spent: 3000,
+      cancelled: 0,
+      outstanding: 9100,
+    },
+  });
+  const files = await exported(owner, 'period=2027-05');
+  expect(total([...files.sales, ...files.refunds], 'Price')).toBe(net);
+  expect([
+    total(files.payments, 'Amount'),
+    total(files['payment-methods'], 'Amount'),
+  ]).toEqual([net + 11_000, net + 11_000]);
+  expect(total(files['credit-notes'], 'Amount')).toBe(9100);
+  expect(
+    files['credit-notes-outstanding']
+      .map(row => `${row.Kind} ${row.Balance}`)
+      .sort(),
+  ).toEqual(['Credit note 11.00', 'Deposit 60.00', 'Gift card 20.00']);
+  expect(JSON.stringify(files)).not.toContain(code);
+  expect(total(files['consignor-ledger'], 'Owed')).toBe(2700);
+  expect(files.invoices).toMatchObject([{ Invoice: 'F000001', Customer: 'Atelier Roy', Amount: '12.00' }]);
+
+  for (const [question, value] of Object.entries({
+    'sales today': net,
+    'how many sales today': 4,
+    'cash taken today': 5000,
+    'how many cash sales today': 0,
+    'sales by cheque today': 7100,
+    'sales by transfer today': 1200,
+    'how much do I owe Ada': 2700,
+    'how many pieces are on hold': 1,
+    'stock value at cost': 900,
+  })) {
+    const { payload, screenLink } = await ok(
+      owner.post('/assistant/ask', { question }),
+    );
+    expect(payload.value, question).toBe(value);
+    await expectOnScreen(owner, screenLink, payload, question);
+  }
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { periodDays } from '@consign/domain/accounting/period';
 import * as routes from '@consign/domain/accounting/routes';
 import { translatorFor } from '@consign/domain/language/translators';
 
@@ -7,8 +8,10 @@ import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
 import { readShop } from '../accounts/shops';
+import { creditNoteFigures } from '../sales/credit-notes';
 
 import { exportAccounts } from './export/export-accounts';
+import { moneyByMethod } from './money';
 import { deleteNote, readNotes, saveNote } from './notes';
 import { readVatSummary } from './vat-summary';
 
@@ -17,6 +20,15 @@ export const accountingFeature: Feature = {
     api.handle(routes.getVatSummary, ({ session, query }) =>
       readVatSummary(ctx.db, session.shopId, query.period),
     );
+
+    api.handle(routes.getMoneySummary, async ({ session, query }) => {
+      const shop = await readShop(ctx.db, session.shopId);
+      const days = periodDays(query.period);
+      return {
+        methods: await moneyByMethod(ctx.db, shop, days),
+        creditNotes: await creditNoteFigures(ctx.db, shop.id, days),
+      };
+    });
 
     api.handle(routes.listNotes, async ({ session, query }) => ({
       notes: await readNotes(ctx.db, session.shopId, query.period),

@@ -27,6 +27,7 @@ import {
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { readRecords } from './figures/records';
+import { isByMethod } from './figures/sales';
 import { labelled, tally } from './figures/tally';
 import type { Scope } from './scope';
 
@@ -48,6 +49,16 @@ const figure = (
   value === null
     ? { type: 'list', rows: [], note: i18n.t('Nothing is recorded for this.') }
     : { type: 'number', value, unit, note };
+
+function noteOn({ i18n }: Scope, query: Query) {
+  const { measure, shape } = query;
+  return measure === 'revenue' &&
+    isByMethod(query, 'by' in shape ? shape.by : undefined)
+    ? i18n.t(
+        'Money taken less money given back, as at Close register. Gift cards and deposits count when they are paid for.',
+      )
+    : measureNote(i18n, measure);
+}
 
 const hasActivity = ({ top, per }: Tally) => top !== 0 || per !== 0;
 
@@ -132,7 +143,7 @@ async function groups(
         value: formatValue(i18n, unnamed, unit),
       }),
     order === 'lowest' && i18n.t('Those with nothing at all are left out.'),
-    measureNote(i18n, measure),
+    noteOn(scope, query),
   ];
   return {
     type: isChart ? 'chart' : 'list',
@@ -248,7 +259,7 @@ async function comparison(
     type: 'list',
     unit: measures[query.measure].unit,
     rows,
-    note: measureNote(i18n, query.measure),
+    note: noteOn(scope, query),
   };
 }
 
@@ -282,7 +293,6 @@ async function records(
 }
 
 async function bodyFor(scope: Scope, query: Query): Promise<Body> {
-  const { i18n } = scope;
   const { shape, measure } = query;
   switch (shape.kind) {
     case 'total':
@@ -290,7 +300,7 @@ async function bodyFor(scope: Scope, query: Query): Promise<Body> {
         scope,
         valueOf(measure, await total(scope, query)),
         measures[measure].unit,
-        measureNote(i18n, measure),
+        noteOn(scope, query),
       );
     case 'groups':
       return groups(scope, query, shape);

@@ -16,6 +16,7 @@ import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { ExportGroup } from '../components/ExportGroup';
+import { MoneyGroups } from '../components/MoneyGroups';
 import { NotesGroup } from '../components/NotesGroup';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { VatGroups } from '../components/VatGroups';
@@ -50,6 +51,7 @@ export function AccountingScreen({
         onChange={next => navigation.setParams({ period: next })}
       />
       <VatGroups period={period} />
+      <MoneyGroups period={period} />
       <NotesGroup period={period} month={month} />
       <ExportGroup period={period} />
       <Group>

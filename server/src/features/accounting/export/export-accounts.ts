@@ -1,4 +1,5 @@
 import { periodDays } from '@consign/domain/accounting/period';
+import { translatorFor } from '@consign/domain/language/translators';
 import type { Language } from '@consign/domain/money/format';
 import { addDays, dayStart, shopClock } from '@consign/domain/time/shop-time';
 
@@ -10,38 +11,52 @@ import { readNotes } from '../notes';
 
 import { cardSheet } from './card-sheet';
 import { ledgerSheet, payoutsSheet } from './consignor-sheets';
+import { creditNotesSheet, outstandingNotesSheet } from './credit-note-sheets';
 import {
+  cashMovesSheet,
   closesSheet,
-  journalSheet,
+  methodsSheet,
   paymentsSheet,
+} from './money-sheets';
+import {
+  invoicesSheet,
+  journalSheet,
   refundsSheet,
   salesSheet,
   vatSheet,
 } from './sales-sheets';
 import { type Scope, sheet } from './sheet';
 import { purchasesSheet, stockValueSheet } from './stock-sheets';
-import { wordIn } from './words';
 
-const notesSheet = sheet(
-  { en: 'notes', fr: 'notes' },
-  ({ db, shop, period }) => readNotes(db, shop.id, period),
-  [
-    ['Month', 'Mois', row => row.period],
-    ['Note', 'Note', row => row.text],
-  ],
-);
+function notesSheet(scope: Scope) {
+  const { db, shop, period, i18n } = scope;
+  return sheet(
+    scope,
+    i18n.t({ id: 'notes (file name)', message: 'notes' }),
+    () => readNotes(db, shop.id, period),
+    [
+      [i18n.t('Month'), row => row.period],
+      [i18n.t('Note'), row => row.text],
+    ],
+  );
+}
 
 const sheets = [
   notesSheet,
   vatSheet,
   salesSheet,
   refundsSheet,
+  invoicesSheet,
   paymentsSheet,
+  methodsSheet,
+  creditNotesSheet,
+  outstandingNotesSheet,
   purchasesSheet,
   stockValueSheet,
   ledgerSheet,
   payoutsSheet,
   cardSheet,
+  cashMovesSheet,
   closesSheet,
   journalSheet,
 ];
@@ -52,6 +67,7 @@ async function scopeOf(
   period: string,
   language: Language,
 ): Promise<Scope> {
+  const i18n = translatorFor(language);
   const { from, to } = periodDays(period);
   const consignors = await db
     .selectFrom('consignors')
@@ -70,9 +86,11 @@ async function scopeOf(
     start: dayStart(from, shop.timeZone),
     end: dayStart(addDays(to, 1), shop.timeZone),
     clock: instant => shopClock(instant, shop.timeZone),
-    say: word => wordIn(language, word),
+    i18n,
     // A borrowed piece's consignor is the lending shop's.
-    consignorName: id => names.get(id) ?? (id ? 'Pop-up' : ''),
+    consignorName: id =>
+      names.get(id) ??
+      (id ? i18n.t({ id: 'Pop-up (in the accounts)', message: 'Pop-up' }) : ''),
   };
 }
 
@@ -83,11 +101,11 @@ export async function exportAccounts(
   language: Language,
 ): Promise<SentFile> {
   const scope = await scopeOf(db, shop, period, language);
-  const name = `${shop.practice ? 'PRACTICE-' : ''}${language === 'fr' ? 'comptabilite' : 'accounts'}-${period}`;
-  const files = sheets.map(each => ({
-    name: `${name}/${each.names[language]}.csv`,
-    text: each.text(scope, language),
-  }));
+  const { i18n } = scope;
+  const name = `${shop.practice ? 'PRACTICE-' : ''}${i18n.t({ id: 'accounts (file name)', message: 'accounts' })}-${period}`;
+  const files = sheets
+    .map(make => make(scope))
+    .map(each => ({ ...each, name: `${name}/${each.name}.csv` }));
   return {
     name: `${name}.zip`,
     type: 'application/zip',

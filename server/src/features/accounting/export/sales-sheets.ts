@@ -1,3 +1,5 @@
+import { invoiceReference } from '@consign/domain/invoices/schemas';
+import { contentOf } from '../../invoices/invoices';
 import { periodMonths } from '@consign/domain/accounting/period';
 import { amountCell } from '@consign/domain/csv/write';
 import { facts } from '@consign/domain/text/facts';
@@ -7,7 +9,15 @@ import { pages } from '../../../db/pages';
 import type { SaleLineRow } from '../../sales/tables';
 import { readVatSummary } from '../vat-summary';
 
-import { type Column, pieceColumns, type Scope, sheet } from './sheet';
+import {
+  type Column,
+  dateColumn,
+  pieceColumns,
+  type Scope,
+  type Sheet,
+  sheet,
+} from './sheet';
+import { kindWords, schemeWords } from './words';
 
 const lineFields = [
   'day',
@@ -49,117 +59,117 @@ async function* lines(
   }
 }
 
-const lineColumns: Column<Pick<SaleLineRow, (typeof lineFields)[number]>>[] = [
-  ['Date', 'Date', (row, { clock }) => clock(row.at)],
-  ['Receipt', 'Ticket', row => row.number],
-  ['Type', 'Type', (row, { say }) => say(row.kind)],
-  ...pieceColumns,
-  [
-    'Consignor',
-    'Déposant',
-    (row, { consignorName }) => consignorName(row.consignorId),
-  ],
-  ['VAT scheme', 'Régime de TVA', (row, { say }) => say(row.scheme)],
-  ['VAT rate', 'Taux de TVA', row => row.vatRate],
-  ['Price', 'Prix TTC', row => amountCell(row.price)],
-  ['Discount', 'Remise', row => amountCell(row.discount)],
-  ['Cost', 'Coût d’achat', row => amountCell(row.cost)],
-  ['Commission', 'Commission', row => amountCell(row.commission)],
-  [
-    'Consignor’s share',
-    'Part du déposant',
-    row => amountCell(row.consignorShare),
-  ],
-  ['VAT', 'TVA', row => amountCell(row.vat)],
-  [
-    'Remark',
-    'Remarque',
-    (row, { say }) =>
-      facts(
-        row.scheme === 'margin' && row.cost === null && say('no_cost'),
-        row.popUpId && say('borrowed'),
-      ),
-  ],
-];
+type Line = Pick<SaleLineRow, (typeof lineFields)[number]>;
 
-export const salesSheet = sheet(
-  { en: 'sales', fr: 'ventes' },
-  (scope: Scope) => lines(scope, ['sale', 'void']),
-  lineColumns,
-);
-
-export const refundsSheet = sheet(
-  { en: 'refunds', fr: 'remboursements' },
-  (scope: Scope) => lines(scope, ['refund']),
-  lineColumns,
-);
-
-export const paymentsSheet = sheet(
-  { en: 'payments', fr: 'paiements' },
-  ({ db, shop, from, to }) =>
-    pages(
-      db
-        .selectFrom('payments as p')
-        .select([
-          'id',
-          'day',
-          'createdAt',
-          'paidAt',
-          'kind',
-          'method',
-          'amount',
-          'providerRef',
-          'number',
-        ])
-        .select(outer =>
-          outer
-            .selectFrom('sales')
-            .select('sales.number')
-            .where('sales.shopId', '=', shop.id)
-            .whereRef('sales.id', '=', 'p.saleId')
-            .as('saleNumber'),
-        )
-        .where('shopId', '=', shop.id)
-        .where('day', '<=', to)
-        .where('status', '=', 'paid')
-        .where('voided', '=', 0),
-      ['day', 'createdAt', 'id'],
-      from,
-    ),
-  [
-    ['Date', 'Date', (row, { clock }) => clock(row.paidAt ?? row.createdAt)],
-    ['Receipt', 'Ticket', row => row.number ?? row.saleNumber],
-    ['Type', 'Type', (row, { say }) => say(row.kind)],
-    ['Method', 'Moyen de paiement', (row, { say }) => say(row.method)],
+function lineColumns(scope: Scope): Column<Line>[] {
+  const { i18n, consignorName } = scope;
+  const [kinds, schemes] = [kindWords(i18n), schemeWords(i18n)];
+  const noCost = i18n.t({
+    id: 'Cost not known: counted as 0 (in the accounts)',
+    message: 'Cost not known: counted as 0',
+  });
+  const borrowed = i18n.t({
+    id: 'Lent by another shop (in the accounts)',
+    message: 'Lent by another shop',
+  });
+  return [
+    dateColumn(scope, row => row.at),
+    [i18n.t('Receipt'), row => row.number],
+    [i18n.t('Type'), row => kinds[row.kind]],
+    ...pieceColumns(scope),
+    [i18n.t('Consignor'), row => consignorName(row.consignorId)],
+    [i18n.t('VAT scheme'), row => schemes[row.scheme]],
+    [i18n.t('VAT rate'), row => row.vatRate],
     [
-      'Amount',
-      'Montant',
-      row => amountCell(row.kind === 'payment' ? row.amount : -row.amount),
+      i18n.t({ id: 'Price (in the accounts)', message: 'Price' }),
+      row => amountCell(row.price),
     ],
-    ['Reference', 'Référence', row => row.providerRef],
-  ],
-);
+    [i18n.t('Discount'), row => amountCell(row.discount)],
+    [
+      i18n.t({ id: 'Cost (in the accounts)', message: 'Cost' }),
+      row => amountCell(row.cost),
+    ],
+    [i18n.t('Commission'), row => amountCell(row.commission)],
+    [
+      i18n.t({
+        id: 'Consignor’s share (in the accounts)',
+        message: 'Consignor’s share',
+      }),
+      row => amountCell(row.consignorShare),
+    ],
+    [i18n.t('VAT'), row => amountCell(row.vat)],
+    [
+      i18n.t({ id: 'Remark (in the accounts)', message: 'Remark' }),
+      row =>
+        facts(
+          row.scheme === 'margin' && row.cost === null && noCost,
+          row.popUpId && borrowed,
+        ),
+    ],
+  ];
+}
 
-export const vatSheet = sheet(
-  { en: 'vat-summary', fr: 'synthese-tva' },
-  async ({ db, shop, period }) =>
-    (await readVatSummary(db, shop.id, period)).rows,
-  [
-    ['VAT scheme', 'Régime de TVA', (row, { say }) => say(row.scheme)],
-    ['VAT rate', 'Taux de TVA', row => row.vatRate],
-    ['Sales', 'Ventes TTC', row => amountCell(row.gross)],
-    ['Refunds', 'Remboursements', row => amountCell(-row.refunds)],
-    ['Net sales', 'Ventes nettes TTC', row => amountCell(row.net)],
-    ['Cost', 'Coût d’achat', row => amountCell(row.cost)],
-    ['Commission', 'Commission', row => amountCell(row.commission)],
-    ['VAT', 'TVA', row => amountCell(row.vat)],
-    ['Pieces with no cost', 'Articles sans coût', row => row.withoutCost],
-  ],
-);
+export function salesSheet(scope: Scope): Sheet {
+  const { i18n } = scope;
+  return sheet(
+    scope,
+    i18n.t({ id: 'sales (file name)', message: 'sales' }),
+    () => lines(scope, ['sale', 'void']),
+    lineColumns(scope),
+  );
+}
 
-export const journalSheet = sheet(
-  { en: 'journal', fr: 'journal' },
-  async function* ({ db, shop, from, to }) {
+export function refundsSheet(scope: Scope): Sheet {
+  const { i18n } = scope;
+  return sheet(
+    scope,
+    i18n.t({ id: 'refunds (file name)', message: 'refunds' }),
+    () => lines(scope, ['refund']),
+    lineColumns(scope),
+  );
+}
+
+export function vatSheet(scope: Scope): Sheet {
+  const { db, shop, period, i18n } = scope;
+  const schemes = schemeWords(i18n);
+  const read = async () => (await readVatSummary(db, shop.id, period)).rows;
+  return sheet(
+    scope,
+    i18n.t({ id: 'vat-summary (file name)', message: 'vat-summary' }),
+    read,
+    [
+      [i18n.t('VAT scheme'), row => schemes[row.scheme]],
+      [i18n.t('VAT rate'), row => row.vatRate],
+      [
+        i18n.t({ id: 'Sales (in the accounts)', message: 'Sales' }),
+        row => amountCell(row.gross),
+      ],
+      [i18n.t('Refunds'), row => amountCell(-row.refunds)],
+      [
+        i18n.t({ id: 'Net sales (in the accounts)', message: 'Net sales' }),
+        row => amountCell(row.net),
+      ],
+      [
+        i18n.t({ id: 'Cost (in the accounts)', message: 'Cost' }),
+        row => amountCell(row.cost),
+      ],
+      [i18n.t('Commission'), row => amountCell(row.commission)],
+      [i18n.t('VAT'), row => amountCell(row.vat)],
+      [
+        i18n.t({
+          id: 'Pieces with no cost (in the accounts)',
+          message: 'Pieces with no cost',
+        }),
+        row => row.withoutCost,
+      ],
+    ],
+  );
+}
+
+export function journalSheet(scope: Scope): Sheet {
+  const { db, shop, from, to, i18n } = scope;
+  const kinds = kindWords(i18n);
+  async function* read() {
     // It has no index by day, so other periods are passed over a page at a time.
     const all = db
       .selectFrom('journal')
@@ -177,53 +187,48 @@ export const journalSheet = sheet(
       .where('shopId', '=', shop.id);
     for await (const rows of pages(all, ['seq']))
       yield rows.filter(row => row.day >= from && row.day <= to);
-  },
-  [
-    ['Entry', 'Écriture', row => row.seq],
-    ['Date', 'Date', (row, { clock }) => clock(row.at)],
-    ['Type', 'Type', (row, { say }) => say(row.kind)],
-    ['Receipt', 'Ticket', row => row.number],
-    ['Amount', 'Montant', row => amountCell(row.amount)],
-    ['VAT', 'TVA', row => amountCell(row.vat)],
-    ['Grand total', 'Grand total', row => amountCell(row.grandTotal)],
-    ['Hash', 'Empreinte', row => row.hash],
-  ],
-);
-
-export const closesSheet = sheet(
-  { en: 'closes', fr: 'clotures' },
-  ({ db, shop, from, to }) =>
-    db
-      .selectFrom('drawers')
-      .select([
-        'seq',
-        'closedAt',
-        'openingFloat',
-        'expectedCash',
-        'countedCash',
-        'floatLeft',
-      ])
-      .where('shopId', '=', shop.id)
-      .where('day', '>=', from)
-      .where('day', '<=', to)
-      .orderBy('seq')
-      .$narrowType<{
-        closedAt: string;
-        expectedCash: number;
-        countedCash: number;
-      }>()
-      .execute(),
-  [
-    ['Close', 'Clôture', row => row.seq],
-    ['Date', 'Date', (row, { clock }) => clock(row.closedAt)],
-    ['Opening float', 'Fond de caisse', row => amountCell(row.openingFloat)],
-    ['Expected cash', 'Espèces attendues', row => amountCell(row.expectedCash)],
-    ['Counted cash', 'Espèces comptées', row => amountCell(row.countedCash)],
+  }
+  return sheet(
+    scope,
+    i18n.t({ id: 'journal (file name)', message: 'journal' }),
+    read,
     [
-      'Difference',
-      'Écart',
-      row => amountCell(row.countedCash - row.expectedCash),
+      [
+        i18n.t({ id: 'Entry (in the accounts)', message: 'Entry' }),
+        row => row.seq,
+      ],
+      dateColumn(scope, row => row.at),
+      [i18n.t('Type'), row => kinds[row.kind]],
+      [i18n.t('Receipt'), row => row.number],
+      [i18n.t('Amount'), row => amountCell(row.amount)],
+      [i18n.t('VAT'), row => amountCell(row.vat)],
+      [
+        i18n.t({ id: 'Grand total (in the accounts)', message: 'Grand total' }),
+        row => amountCell(row.grandTotal),
+      ],
+      [i18n.t('Hash'), row => row.hash],
     ],
-    ['Float left', 'Fond laissé', row => amountCell(row.floatLeft)],
-  ],
-);
+  );
+}
+
+/** An invoice restates a receipt, so its amount is no further sale. */
+export function invoicesSheet(scope: Scope): Sheet {
+  const { db, shop, from, to, i18n } = scope;
+  const invoices = db
+    .selectFrom('invoices')
+    .select(['number', 'content'])
+    .where('shopId', '=', shop.id)
+    .where('day', '>=', from)
+    .where('day', '<=', to);
+  async function* read() {
+    for await (const rows of pages(invoices, ['number'])) yield rows.map(contentOf);
+  }
+  return sheet(scope, i18n.t({ id: 'invoices (file name)', message: 'invoices' }), read, [
+    [i18n.t({ id: 'Invoice (in the accounts)', message: 'Invoice' }), row => invoiceReference(row.number)],
+    dateColumn(scope, row => row.createdAt),
+    [i18n.t({ id: 'Customer (in the accounts)', message: 'Customer' }), row => row.customer.name],
+    [i18n.t('Receipt'), row => row.receipt.number],
+    [i18n.t('Amount'), row => amountCell(row.credits === null ? row.total : -row.total)],
+    [i18n.t({ id: 'Credits invoice (in the accounts)', message: 'Credits invoice' }), row => (row.credits === null ? '' : invoiceReference(row.credits))],
+  ]);
+}

@@ -1,7 +1,7 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { type CsvCell, csvLines, csvText } from '@consign/domain/csv/write';
-import type { Language } from '@consign/domain/money/format';
+import type { Translator } from '@consign/domain/language/translator';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../../db/tables';
@@ -17,46 +17,47 @@ export interface Scope extends DayRange {
   end: string;
   /** An instant on the shop's clock. */
   clock(instant: string): string;
-  /** A stored word, such as a method or a VAT scheme, in the file's language. */
-  say(word: string): string;
+  /** The file's language. */
+  i18n: Translator;
   consignorName(id: string | null): string;
 }
 
-export type Column<Row> = [
-  english: string,
-  french: string,
-  cell: (row: Row, scope: Scope) => CsvCell,
-];
+export type Column<Row> = [heading: string, cell: (row: Row) => CsvCell];
 
 /** One CSV file of the export, written a page at a time. */
 export interface Sheet {
-  names: Record<Language, string>;
-  text(scope: Scope, language: Language): AsyncGenerator<string>;
+  name: string;
+  text: AsyncGenerator<string>;
 }
 
 export function sheet<Row>(
-  names: Sheet['names'],
-  read: (scope: Scope) => AsyncGenerator<Row[]> | Promise<Row[]>,
+  { i18n }: Scope,
+  name: string,
+  read: () => AsyncGenerator<Row[]> | Promise<Row[]>,
   columns: Column<NoInfer<Row>>[],
 ): Sheet {
-  async function* text(scope: Scope, language: Language) {
-    yield csvText(
-      [columns.map(([en, fr]) => ({ en, fr })[language])],
-      language,
-    );
-    const found = await read(scope);
+  async function* text() {
+    yield csvText([columns.map(([heading]) => heading)], i18n.language);
+    const found = await read();
     for await (const rows of Array.isArray(found) ? [found] : found) {
       yield csvLines(
-        rows.map(row => columns.map(([, , cell]) => cell(row, scope))),
-        language,
+        rows.map(row => columns.map(([, cell]) => cell(row))),
+        i18n.language,
       );
       await otherWork();
     }
   }
-  return { names, text };
+  return { name, text: text() };
 }
 
-export const pieceColumns: Column<{ sku: string; title: string }>[] = [
-  ['SKU', 'Référence', row => row.sku],
-  ['Piece', 'Article', row => row.title],
+export const pieceColumns = ({
+  i18n,
+}: Scope): Column<{ sku: string; title: string }>[] => [
+  [i18n.t('SKU'), row => row.sku],
+  [i18n.t('Piece'), row => row.title],
 ];
+
+export const dateColumn = <Row>(
+  { i18n, clock }: Scope,
+  at: (row: Row) => string,
+): Column<Row> => [i18n.t('Date'), row => clock(at(row))];

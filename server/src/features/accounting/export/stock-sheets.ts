@@ -1,19 +1,34 @@
+import { sql } from 'kysely';
+
 import { amountCell } from '@consign/domain/csv/write';
 
 import { pages } from '../../../db/pages';
+import type { ItemRow } from '../../items/tables';
 import type { SaleLineRow } from '../../sales/tables';
 
-import { pieceColumns, type Scope, sheet } from './sheet';
+import {
+  dateColumn,
+  pieceColumns,
+  type Scope,
+  type Sheet,
+  sheet,
+} from './sheet';
 
-/** The pieces that the shop bought before the period's end: none consigned, borrowed or entered twice. */
+/** The pieces that the shop bought before the period's end: none consigned or borrowed. */
 const ownPieces = ({ db, shop, end }: Scope) =>
   db
     .selectFrom('items as i')
-    .select(['createdAt', 'sku', 'title', 'purchasePrice'])
+    .select([
+      'createdAt',
+      'sku',
+      'title',
+      'purchasePrice',
+      'status',
+      'updatedAt',
+    ])
     .where('shopId', '=', shop.id)
     .where('createdAt', '<', end)
     .where('ownership', '=', 'own')
-    .where('status', '!=', 'merged')
     .where(
       ({ fn, val }) => fn.coalesce('popUpId', val('')),
       'not in',
@@ -73,47 +88,117 @@ async function firstLaterLines({ db, shop, to }: Scope) {
   return first;
 }
 
-export const purchasesSheet = sheet(
-  { en: 'purchases', fr: 'achats' },
-  (scope: Scope) => pages(purchases(scope), ['createdAt', 'sku'], scope.start),
-  [
-    ['Date', 'Date', (row, { clock }) => clock(row.createdAt)],
-    ...pieceColumns,
-    ['Source', 'Origine', (row, { say }) => say(row.source)],
-    ['Seller', 'Vendeur', row => row.seller],
-    ['Cost', 'Coût d’achat', row => amountCell(row.purchasePrice)],
-  ],
-);
+type Piece = Pick<ItemRow, 'status' | 'createdAt' | 'updatedAt'>;
+
+/** A record that was merged into another is never changed again. */
+const mergedAt = ({ status, updatedAt }: Piece) =>
+  status === 'merged' ? updatedAt : null;
+
+/** A piece entered twice is left out, unless that was found in a later month, which then reverses it. */
+export function purchasesSheet(scope: Scope): Sheet {
+  const { start, end, clock, i18n } = scope;
+  const sources = {
+    manual: i18n.t({
+      id: 'Single purchase (in the accounts)',
+      message: 'Single purchase',
+    }),
+    lot: i18n.t({ id: 'Lot (in the accounts)', message: 'Lot' }),
+    marketplace: i18n.t('Marketplace'),
+    twice: i18n.t({
+      id: 'Entered twice (in the accounts)',
+      message: 'Entered twice',
+    }),
+  };
+  const monthOf = (at: string) => clock(at).slice(0, 7);
+  const counts = (piece: Piece) =>
+    !mergedAt(piece) || monthOf(piece.updatedAt) > monthOf(piece.createdAt);
+  async function* read() {
+    for await (const rows of pages(
+      purchases(scope),
+      ['createdAt', 'sku'],
+      start,
+    ))
+      yield rows
+        .filter(counts)
+        .map(row => ({ ...row, source: sources[row.source] }));
+    const merged = purchases(scope)
+      .where(sql<boolean>`status = 'merged' and status <> 'sold'`)
+      .where('updatedAt', '>=', start)
+      .where('updatedAt', '<', end);
+    for await (const rows of pages(merged, ['createdAt', 'sku']))
+      yield rows.filter(counts).map(row => ({
+        ...row,
+        createdAt: row.updatedAt,
+        source: sources.twice,
+        purchasePrice: row.purchasePrice && -row.purchasePrice,
+      }));
+  }
+  return sheet(
+    scope,
+    i18n.t({ id: 'purchases (file name)', message: 'purchases' }),
+    read,
+    [
+      dateColumn(scope, row => row.createdAt),
+      ...pieceColumns(scope),
+      [
+        i18n.t({ id: 'Source (in the accounts)', message: 'Source' }),
+        row => row.source,
+      ],
+      [i18n.t('Seller'), row => row.seller],
+      [
+        i18n.t({ id: 'Cost (in the accounts)', message: 'Cost' }),
+        row => amountCell(row.purchasePrice),
+      ],
+    ],
+  );
+}
 
 /** The shop's own pieces that were unsold at the period's end. */
-export const stockValueSheet = sheet(
-  { en: 'stock-value', fr: 'valeur-du-stock' },
-  async function* (scope: Scope) {
+export function stockValueSheet(scope: Scope): Sheet {
+  const { shop, end, clock, i18n } = scope;
+  const pieces = ownPieces(scope)
+    .select(['id', 'salePrice', 'soldAt', 'writtenOffAt'])
+    .select(outer =>
+      outer
+        .selectFrom('priceChanges as change')
+        .select('change.oldPrice')
+        .where('change.shopId', '=', shop.id)
+        .whereRef('change.itemId', '=', 'i.id')
+        .where('change.changedAt', '>=', end)
+        .orderBy('change.version')
+        .limit(1)
+        .as('earlierPrice'),
+    );
+  const isBeforeEnd = (at: string | null) => at !== null && at < end;
+  async function* read() {
     const later = await firstLaterLines(scope);
-    const pieces = ownPieces(scope).select([
-      'id',
-      'salePrice',
-      'soldAt',
-      'writtenOffAt',
-    ]);
     for await (const rows of pages(pieces, ['createdAt', 'sku'])) {
-      yield rows.filter(({ id, soldAt, writtenOffAt }) => {
-        if (writtenOffAt !== null && writtenOffAt < scope.end) return false;
-        const line = later.get(id);
-        return line
-          ? line.kind === 'sale'
-          : soldAt === null || soldAt >= scope.end;
+      yield rows.filter(row => {
+        if (isBeforeEnd(row.writtenOffAt) || isBeforeEnd(mergedAt(row)))
+          return false;
+        const line = later.get(row.id);
+        return line ? line.kind === 'sale' : !isBeforeEnd(row.soldAt);
       });
     }
-  },
-  [
-    ['Entered', 'Entré le', (row, { clock }) => clock(row.createdAt)],
-    ...pieceColumns,
-    ['Cost', 'Coût d’achat', row => amountCell(row.purchasePrice)],
+  }
+  return sheet(
+    scope,
+    i18n.t({ id: 'stock-value (file name)', message: 'stock-value' }),
+    read,
     [
-      'Sale price today',
-      'Prix de vente actuel',
-      row => amountCell(row.salePrice),
+      [
+        i18n.t({ id: 'Entered (in the accounts)', message: 'Entered' }),
+        row => clock(row.createdAt),
+      ],
+      ...pieceColumns(scope),
+      [
+        i18n.t({ id: 'Cost (in the accounts)', message: 'Cost' }),
+        row => amountCell(row.purchasePrice),
+      ],
+      [
+        i18n.t('Sale price'),
+        row => amountCell(row.earlierPrice ?? row.salePrice),
+      ],
     ],
-  ],
-);
+  );
+}

@@ -37,6 +37,7 @@ const OWN_COST = 'case when consignor_id is null then purchase_price end';
 /** `top`, then `per`. */
 const formulas: Record<MeasureOf<'stock' | 'entries'>, [string, string]> = {
   stockCount: [COUNT, COUNT],
+  piecesHeld: [COUNT, COUNT],
   stockValue: [PRICE, COUNT],
   stockCost: [`sum(${OWN_COST})`, 'count(*) - count(consignor_id)'],
   stockAveragePrice: [PRICE, COUNT],
@@ -58,12 +59,20 @@ async function readSuppliers({ db, shop }: Scope) {
   return new Map(lots.map(lot => [lot.id, fold(lot.supplier)]));
 }
 
-/** Which pieces a measure counts, beyond being in stock. */
+function statusOf(measure: Query['measure']) {
+  if (measure === 'piecesHeld') return 'reserved';
+  return measures[measure].source === 'stock' && measure !== 'stockCost'
+    ? 'in_stock'
+    : undefined;
+}
+
+/** Which pieces a measure counts, beyond their status. */
 function counted({ shop }: Scope, { measure }: PieceQuery): Sql | undefined {
   // As in the accountant's file, a piece at a pop-up is still its lender's.
   const notBorrowed = sql`coalesce(pop_up_id, '') not in (select id from pop_ups where shop_id = ${shop.id})`;
   if (measure === 'stockCost')
-    return sql`${notBorrowed} and (status || '' = 'in_stock' or (status || '' = 'reserved' and pop_up_id is not null))`;
+    return sql`${notBorrowed} and (status || '' = 'in_stock' or off_sale_reason in ('lent', 'held'))`;
+  if (measure === 'piecesHeld') return sql`off_sale_reason = 'held'`;
   if (measures[measure].source === 'stock') return undefined;
   return allOf(
     sql`status <> 'merged'`,
@@ -101,7 +110,7 @@ export async function pieceRows(
     for await (const slice of pieceSlices(scope, {
       start: from ? dayStart(from, timeZone) : '',
       end: to ? dayStart(addDays(to, 1), timeZone) : '9999',
-      inStock: measures[measure].source === 'stock' && measure !== 'stockCost',
+      status: statusOf(measure),
     }))
       yield await ofPieces(allOf(slice, conditions));
   }

@@ -99,7 +99,7 @@ export function lineRows(
       : sql`case when kind = 'sale'
           then journal_seq in (select journal_seq from sale_lines where ${slice}
             group by day, journal_seq having ${within(sql`sum(price)`, filters.price)})
-          else ${within(ofItsSale('total'), filters.price)} end`;
+          else ${within(ofItsSale('total - voucher_total'), filters.price)} end`;
   async function* slices() {
     for await (const days of daySlices(scope, { ...period }, options)) {
       const slice = sql`shop_id = ${scope.shop.id} and ${inDays(days)}`;
@@ -182,7 +182,7 @@ export function moneyRows(
   return { table: 'payments', slices: slices() };
 }
 
-/** A query's two sums over `payments`. Money taken for a sale that was never paid in full is in `net` alone. */
+/** A query's two sums over `payments`. Money taken for vouchers alone, or for a sale that was never paid in full, is only in `net`. */
 export async function moneySums(
   { db, shop }: Scope,
   query: Query,
@@ -194,7 +194,9 @@ export async function moneySums(
       and payments.sale_id = sales.id and payments.status = 'paid' and voided = 0) > 0`.execute(
     db,
   );
-  const paysASale = sql`kind = 'payment' and sale_id not in (${sql.join(['', ...rows.map(({ id }) => id)])})`;
+  const paysASale = sql`kind = 'payment' and sale_id not in (${sql.join(['', ...rows.map(({ id }) => id)])})
+    and sale_id not in (select sale_id from vouchers where shop_id = ${shop.id}
+      and (select lines from sales where sales.shop_id = vouchers.shop_id and sales.id = vouchers.sale_id) = '[]')`;
   const sums: Partial<Record<Figure, Sql>> = {
     net: sql`sum(case when kind = 'payment' then amount else -amount end)`,
     gross: sql`sum(case when ${paysASale} then applied end)`,

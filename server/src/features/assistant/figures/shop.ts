@@ -42,7 +42,8 @@ async function labelsToReprint(scope: Scope) {
   });
   const sums = await addUp(scope, rows, {
     keys: [],
-    top: sql`count(case when label_printed_price <> sale_price then 1 end)`,
+    top: sql`count(case when label_printed_price <> sale_price
+      or (label_printed_price is not null and label_printed_size <> size) then 1 end)`,
     per: sql`0`,
   });
   return sum(sums.map(({ top }) => top));

@@ -54,12 +54,16 @@ export async function* daySlices(
  */
 export async function* pieceSlices(
   { db, shop }: Scope,
-  { start, end, inStock }: { start: string; end: string; inStock: boolean },
+  {
+    start,
+    end,
+    status,
+  }: { start: string; end: string; status?: 'in_stock' | 'reserved' },
 ): AsyncGenerator<Sql> {
   // The second test of status names the partial index.
   const pieces = allOf(
     sql`shop_id = ${shop.id}`,
-    inStock && sql`status = 'in_stock' and status <> 'sold'`,
+    status && sql`status = ${sql.lit(status)} and status <> 'sold'`,
   );
   let lower = sql`created_at >= ${start}`;
   for (;;) {
