@@ -37,7 +37,7 @@ test('the owner reads the VAT, leaves a note and exports the accountant’s file
     strFromU8(
       Object.entries(files).find(([path]) => path.endsWith(`/${name}.csv`))[1],
     );
-  expect(Object.keys(files)).toHaveLength(12);
+  expect(Object.keys(files)).toHaveLength(17);
   expect(text('notes')).toContain("'=1+1 is the new rail");
   expect(text('vat-summary')).toMatch(
     /Commission,20,50.00,.*,3.33,0\r\nMargin,20,40.00,.*,5.00,0/,

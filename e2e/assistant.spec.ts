@@ -134,3 +134,34 @@ test('the assistant draws a chart, and says when it fails or is offline', async 
     page.getByRole('button', { name: 'Send question' }),
   ).toBeDisabled();
 });
+
+test('Open screen shows the figure under filters that Sales lacks, and the receipts behind it', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  await owner.patch('/me', { aiConsent: true });
+  const pieces = await owner.addItems(
+    { title: 'Coat', brand: 'Zara', salePrice: 6000, purchasePrice: 0 },
+    { title: 'Dress', brand: 'Zara', salePrice: 1200, purchasePrice: 0 },
+    { title: 'Scarf', brand: 'Maje', salePrice: 9000, purchasePrice: 0 },
+  );
+  for (const piece of pieces) await owner.sellForCash(piece);
+  await openAssistant(page);
+  await expect(
+    page.getByRole('button', { name: 'Turn off the assistant' }),
+  ).toBeVisible();
+  await ask(page, 'VAT on Zara today');
+  await page.getByRole('button', { name: 'Open screen' }).click();
+  await expect(page).toHaveURL(/\/answers\//);
+  await page.reload();
+  await expect(
+    page.getByRole('status').filter({ hasText: 'VAT on sales, Zara' }),
+  ).toContainText('€12.00');
+  await expect(page.getByRole('button', { name: /^Receipt \d/ })).toContainText(
+    ['€2.00', '€10.00'],
+  );
+  await shot('answer');
+  await page.getByRole('button', { name: /^Receipt 1/ }).click();
+  await expect(page).toHaveURL(/\/sales\/[\da-f-]+$/);
+});

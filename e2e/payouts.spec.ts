@@ -71,7 +71,11 @@ test('every IBAN of the public vectors is paid, kept or refused as it should be'
       continue;
     }
     const file = await payByFile(owner, id, 5000);
-    if (expected === 'valid_not_sepa') {
+    // These are in SEPA but not the EEA, so a bank would want an address and a BIC.
+    if (
+      expected === 'valid_not_sepa' ||
+      /^(AD|CH|GB|GI|MC|SM|VA)/i.test(iban)
+    ) {
       expect(file, iban).toBe(400);
       continue;
     }

@@ -72,7 +72,10 @@ describe('figures', () => {
   it.each([
     ['Ça fait combien de ventes hier ?', 'Number of sales, 5 January'],
     ['combien j’ai vendu de pièces hier', 'Pieces sold, 5 January'],
-    ['combien de liquide ai-je encaissé hier', 'Sales, by cash, 5 January'],
+    [
+      'combien de liquide ai-je encaissé hier',
+      'Money taken, by cash, 5 January',
+    ],
     ['CA HT de 2026', 'Sales without VAT, 2026'],
     ['What does the average customer spend?', 'Average sale, all time'],
     [

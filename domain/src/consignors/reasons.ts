@@ -22,6 +22,14 @@ export const consignorsReasons = defineReasons('consignors', {
     i18n.t('Only the shop’s owner can agree a commission below {usual}.', {
       usual: i18n.percent(p.usual),
     }),
+  noSlip: i18n => i18n.t('This slip was not found.'),
+  notTheirPiece: i18n =>
+    i18n.t(
+      'One of these pieces is not this consignor’s, or has not reached the server yet.',
+    ),
+  notInTheShop: (i18n, p: { title: string }) =>
+    i18n.t('“{title}” has left the stock. Untick it and try again.', p),
+  notAReturn: i18n => i18n.t('Only a return slip can be undone.'),
   alreadyOpened: i18n =>
     i18n.t(
       'This consignor already has an opening balance. Make an adjustment instead.',

@@ -4,7 +4,13 @@ import { id, idParams, pageSize } from '../api/fields';
 import { defineRoute, fileReply } from '../api/route';
 import { ledgerEntry } from '../ledger/schemas';
 
-import { payout, payoutRequest } from './schemas';
+import {
+  duePayout,
+  payout,
+  payoutRequest,
+  payoutRun,
+  payoutRunRequest,
+} from './schemas';
 
 export const listDueEntries = defineRoute({
   method: 'GET',
@@ -19,7 +25,7 @@ export const createPayout = defineRoute({
   method: 'POST',
   path: '/payouts',
   summary:
-    'Pay a consignor and e-mail the receipt. 409 if nothing is due; 400 if a SEPA file lacks an IBAN',
+    'Pay a consignor and e-mail the receipt. 409 if nothing is due or cash is over the limit; 400 if no SEPA file can be made',
   access: 'owner',
   body: payoutRequest,
   bodyLimit: 1_000_000,
@@ -78,4 +84,39 @@ export const reopenPayout = defineRoute({
   access: 'owner',
   params: idParams,
   reply: payout,
+});
+
+export const listDuePayouts = defineRoute({
+  method: 'GET',
+  path: '/due-payouts',
+  summary: 'Everyone who can be paid today, by name, with their last method',
+  access: 'owner',
+  reply: z.object({ payouts: z.array(duePayout) }),
+});
+
+export const createPayoutRun = defineRoute({
+  method: 'POST',
+  path: '/payout-runs',
+  summary: 'Pay several consignors all that is due to them, all or none',
+  access: 'owner',
+  body: payoutRunRequest,
+  reply: payoutRun,
+});
+
+export const getPayoutRun = defineRoute({
+  method: 'GET',
+  path: '/payout-runs/:id',
+  summary: 'The payouts that were made in one step',
+  access: 'owner',
+  params: idParams,
+  reply: payoutRun,
+});
+
+export const getPayoutRunFiles = defineRoute({
+  method: 'GET',
+  path: '/payout-runs/:id/files',
+  summary: 'Their SEPA files in one zip, without those reopened since',
+  access: 'owner',
+  params: idParams,
+  reply: fileReply,
 });

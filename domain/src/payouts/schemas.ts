@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant } from '../api/fields';
+import { reasonSchema } from '../language/reason';
 import type { Translator } from '../language/translator';
 import type { LedgerEntry } from '../ledger/schemas';
 import { mailState } from '../mail/schemas';
@@ -52,5 +53,43 @@ export const payout = z.object({
   /** The latest e-mail of its receipt; null if the consignor has no address. */
   receipt: mailState.nullable(),
   receiptSentAt: instant.nullable(),
+  /** Shared by those that were made in one step. */
+  runId: id.nullable(),
 });
 export type Payout = z.infer<typeof payout>;
+
+export const MOST_IN_A_RUN = 500;
+
+/** Several consignors paid in one step, each of all that is due. */
+export const payoutRunRequest = z.object({
+  id,
+  payouts: z
+    .array(
+      payoutRequest.pick({
+        consignorId: true,
+        method: true,
+        expectedAmount: true,
+      }),
+    )
+    .min(1)
+    .max(MOST_IN_A_RUN),
+});
+export type PayoutRunRequest = z.infer<typeof payoutRunRequest>;
+
+export const payoutRun = z.object({
+  id,
+  payouts: z.array(payout.extend({ consignorName: z.string() })),
+});
+export type PayoutRun = z.infer<typeof payoutRun>;
+
+export const duePayout = z.object({
+  consignorId: id,
+  name: z.string(),
+  number: z.string(),
+  amount: z.int(),
+  /** Their last one. For a first payout, a SEPA file if one can be made, or else a transfer. */
+  method: payoutMethod,
+  /** Why that method would be refused now. */
+  problem: reasonSchema.nullable(),
+});
+export type DuePayout = z.infer<typeof duePayout>;

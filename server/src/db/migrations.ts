@@ -17,6 +17,7 @@ import { cashiersMigration } from '../features/cashiers/migration';
 import {
   consignorNumbersMigration,
   consignorsMigration,
+  slipsAndRunsMigration,
 } from '../features/consignors/migration';
 import { drawerMigration } from '../features/drawer/migration';
 import { fileChoicesMigration } from '../features/files/migration';
@@ -113,4 +114,5 @@ export const migrations: Record<string, Migration> = {
   '0045-past-card-fees': pastFeesMigration,
   '0046-stock-imports': stockImportsMigration,
   '0047-refunds': refundsMigration,
+  '0048-slips-and-runs': slipsAndRunsMigration,
 };

@@ -41,4 +41,19 @@ export const consignorsScreens: ScreenList = [
     load: () =>
       import('./screens/ContractScreen').then(file => file.ContractScreen),
   },
+  {
+    name: 'NewSlip',
+    path: 'consignors/:consignorId/slip',
+    title: () => i18n.t('Deposit slip'),
+    modal: true,
+    load: () =>
+      import('./screens/NewSlipScreen').then(file => file.NewSlipScreen),
+  },
+  {
+    name: 'Slip',
+    path: 'consignor-slips/:id',
+    title: () => i18n.t('Deposit slip'),
+    modal: true,
+    load: () => import('./screens/SlipScreen').then(file => file.SlipScreen),
+  },
 ];

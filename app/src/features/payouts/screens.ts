@@ -17,4 +17,21 @@ export const payoutsScreens: ScreenList = [
     load: () =>
       import('./screens/PayoutScreen').then(file => file.PayoutScreen),
   },
+  {
+    name: 'PayEveryone',
+    path: 'pay-everyone',
+    title: () => i18n.t('Pay everyone who is due'),
+    modal: true,
+    load: () =>
+      import('./screens/PayEveryoneScreen').then(
+        file => file.PayEveryoneScreen,
+      ),
+  },
+  {
+    name: 'PayoutRun',
+    path: 'payout-runs/:id',
+    title: () => i18n.t('Payouts'),
+    load: () =>
+      import('./screens/PayoutRunScreen').then(file => file.PayoutRunScreen),
+  },
 ];

@@ -32,5 +32,7 @@ export type StockParams = {
   Item: { id: string };
   /** Edits the piece `id`, or else adds one. */
   ItemForm: ({ id?: string } & ItemPrefill) | undefined;
+  /** `ids` are joined by commas. */
+  BatchDone: { ids: string };
   MergeItems: { id: string; otherId?: string };
 };

@@ -30,4 +30,12 @@ export const stockScreens: ScreenList = [
     load: () =>
       import('./screens/MergeItemsScreen').then(file => file.MergeItemsScreen),
   },
+  {
+    name: 'BatchDone',
+    path: 'batch',
+    title: () => i18n.t('Batch finished'),
+    modal: true,
+    load: () =>
+      import('./screens/BatchDoneScreen').then(file => file.BatchDoneScreen),
+  },
 ];

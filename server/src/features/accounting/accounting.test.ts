@@ -243,7 +243,10 @@ test('a past month’s file never changes: each reversal is in the month when it
 
 test('Home, Sales, Accounting, the file and the assistant agree on tenders and vouchers', async () => {
   server.setTime('2027-05-10T10:00:00Z');
-  const owner = await server.newShop();
+  const owner = await server.newShop({
+    address: '2 rue Royale, Lyon',
+    registrationNumber: '12345678900011',
+  });
   await ok(owner.patch('/me', { aiConsent: true }));
   const till = tillOf(owner);
   const ada = await till.consignor(40);
@@ -269,7 +272,12 @@ test('Home, Sales, Accounting, the file and the assistant agree on tenders and v
     pay('credit_note'),
   );
   const invoiced = await till.sell([transfer], pay('transfer'));
-  await ok(owner.post(`/sales/${invoiced.id}/invoices`, { id: uuid(), customer: { name: 'Atelier Roy', address: '1 rue Neuve, Lyon' } }));
+  await ok(
+    owner.post(`/sales/${invoiced.id}/invoices`, {
+      id: uuid(),
+      customer: { name: 'Atelier Roy', address: '1 rue Neuve, Lyon' },
+    }),
+  );
   await till.sell([balance], pay('consignor_balance', { consignorId: ada.id }));
   await till.voucher(6000, pay('cheque'), await till.hold([held]));
 
@@ -310,7 +318,9 @@ test('Home, Sales, Accounting, the file and the assistant agree on tenders and v
   ).toEqual(['Credit note 11.00', 'Deposit 60.00', 'Gift card 20.00']);
   expect(JSON.stringify(files)).not.toContain(code);
   expect(total(files['consignor-ledger'], 'Owed')).toBe(2700);
-  expect(files.invoices).toMatchObject([{ Invoice: 'F000001', Customer: 'Atelier Roy', Amount: '12.00' }]);
+  expect(files.invoices).toMatchObject([
+    { Invoice: 'F000001', Customer: 'Atelier Roy', Amount: '12.00' },
+  ]);
 
   for (const [question, value] of Object.entries({
     'sales today': net,

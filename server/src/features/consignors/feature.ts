@@ -29,6 +29,7 @@ import {
   termsFor,
 } from './contracts';
 import { adjustBalance, latestEntries, ledgerScope } from './entries';
+import { slipRoutes } from './slip-routes';
 import type { ConsignorRow } from './tables';
 
 async function recordOf(
@@ -57,6 +58,7 @@ function checkIbanRight(session: Session, body: routes.ConsignorChanges): void {
 
 export const consignorsFeature: Feature = {
   routes(api, ctx) {
+    slipRoutes(api, ctx);
     const written = async (
       session: Session,
       work: (write: ShopWrite) => Promise<ConsignorRow>,

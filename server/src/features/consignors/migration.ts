@@ -51,3 +51,26 @@ export const consignorNumbersMigration: Migration = () => [
   'create unique index consignors_by_number on consignors (shop_id, number)',
   `alter table ledger_entries add column kind text not null default 'sale'`,
 ];
+
+export const slipsAndRunsMigration: Migration = () => [
+  `create table consignor_slips (
+    shop_id text not null,
+    id text not null,
+    kind text not null,
+    number integer not null,
+    consignor_id text not null,
+    consignor_name text not null,
+    consignor_number text not null,
+    pieces text not null,
+    user_id text,
+    created_at text not null,
+    undone_at text,
+    mail_id text,
+    primary key (shop_id, id)
+  )`,
+  'create unique index consignor_slips_by_number on consignor_slips (shop_id, number)',
+  'create index consignor_slips_by_consignor on consignor_slips (shop_id, consignor_id, number)',
+  'alter table payouts add column run_id text',
+  'create index payouts_by_run on payouts (shop_id, run_id, number) where run_id is not null',
+  'create index cash_moves_by_time on cash_moves (shop_id, created_at, id)',
+];

@@ -1,4 +1,5 @@
 import type { Consignor } from '@consign/domain/consignors/schemas';
+import type { ConsignorSlip } from '@consign/domain/consignors/slips';
 
 export interface ConsignorRow extends Consignor {
   shopId: string;
@@ -25,7 +26,20 @@ export interface ContractRow {
   signedAt: string;
 }
 
+export interface SlipRow extends Omit<ConsignorSlip, 'pieces' | 'mail'> {
+  shopId: string;
+  /** As they were then. */
+  consignorName: string;
+  consignorNumber: string;
+  /** JSON. */
+  pieces: string;
+  userId: string | null;
+  /** Its latest e-mail. */
+  mailId: string | null;
+}
+
 export interface ConsignorsTables {
+  consignorSlips: SlipRow;
   consignors: ConsignorRow;
   contracts: ContractRow;
 }

@@ -1,11 +1,10 @@
 import { conflict, notFound } from '@consign/domain/api/refusal';
 import { payoutsReasons } from '@consign/domain/payouts/reasons';
 import * as routes from '@consign/domain/payouts/routes';
-import { payoutReference } from '@consign/domain/payouts/rules';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
-import { readShop } from '../accounts/shops';
+import { readShop, todayIn } from '../accounts/shops';
 import { addressOf, readConsignor } from '../consignors/consignors';
 import { dueEntries, ledgerScope } from '../consignors/entries';
 import { attachmentFile } from '../mail/letter';
@@ -13,6 +12,13 @@ import { attachmentFile } from '../mail/letter';
 import { payOut, reopenPayout } from './pay-out';
 import { findPayouts, readPayout, readPayoutRow } from './read-payouts';
 import { mailReceipt, receiptAttachment } from './receipt';
+import {
+  duePayouts,
+  payEveryone,
+  readRun,
+  runFiles,
+  sepaFileName,
+} from './runs';
 import type { PayoutRow } from './tables';
 
 /** Its entries are owed again, so its file could pay them twice. */
@@ -33,6 +39,26 @@ export const payoutsFeature: Feature = {
       writeShop(ctx, session, write => payOut(write, body)),
     );
 
+    api.handle(routes.listDuePayouts, async ({ session: { shopId } }) => ({
+      payouts: await duePayouts(
+        ctx.db,
+        await readShop(ctx.db, shopId),
+        await todayIn(ctx, shopId),
+      ),
+    }));
+
+    api.handle(routes.createPayoutRun, ({ session, body }) =>
+      writeShop(ctx, session, write => payEveryone(write, body)),
+    );
+
+    api.handle(routes.getPayoutRun, ({ session, params }) =>
+      readRun(ctx.db, session.shopId, params.id),
+    );
+
+    api.handle(routes.getPayoutRunFiles, ({ session, params }) =>
+      runFiles(ctx.db, session.shopId, params.id),
+    );
+
     api.handle(routes.listPayouts, async ({ session, query }) => ({
       payouts: await findPayouts(ctx.db, session.shopId, query),
     }));
@@ -46,7 +72,7 @@ export const payoutsFeature: Feature = {
       if (!row.sepaFile) throw notFound(payoutsReasons.noSepaFile());
       checkStillStands(row);
       return {
-        name: `sepa-${payoutReference(row.number)}.xml`,
+        name: sepaFileName(row.number),
         type: 'application/xml',
         bytes: Buffer.from(row.sepaFile),
       };

@@ -78,6 +78,7 @@ export async function payoutProblem(
 export async function payOut(
   write: ShopWrite,
   request: PayoutRequest,
+  runId: string | null = null,
 ): Promise<Payout> {
   const { db, shopId, shop, today, now } = write;
   const { id, consignorId, method } = request;
@@ -112,6 +113,7 @@ export async function payOut(
     day: today,
     reopenedAt: null,
     mailId: null,
+    runId,
     consignorName: consignor.name,
     accountEnding: byFile ? (consignor.iban?.slice(-4) ?? null) : null,
     lines: JSON.stringify(entries.map(toLine)),

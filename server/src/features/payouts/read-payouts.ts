@@ -11,6 +11,7 @@ import type { PayoutRow } from './tables';
 interface Filter {
   id?: string;
   consignorId?: string;
+  runId?: string;
   limit: number;
 }
 
@@ -18,7 +19,7 @@ interface Filter {
 export async function findPayouts(
   db: Db,
   shopId: string,
-  { id, consignorId, limit }: Filter,
+  { id, consignorId, runId, limit }: Filter,
 ): Promise<Payout[]> {
   let query = db
     .selectFrom('payouts')
@@ -31,10 +32,12 @@ export async function findPayouts(
       'createdAt',
       'reopenedAt',
       'mailId',
+      'runId',
     ])
     .where('shopId', '=', shopId);
   if (id) query = query.where('id', '=', id);
   if (consignorId) query = query.where('consignorId', '=', consignorId);
+  if (runId) query = query.where('runId', '=', runId);
   const rows = await query.orderBy('number', 'desc').limit(limit).execute();
   return (await withMails(db, shopId, rows)).map(({ mail, ...row }) => ({
     ...row,

@@ -91,7 +91,10 @@ export function AskPanel({
       {asking.isError && online && (
         <Banner
           tone="danger"
-          message={i18n.t('Couldn’t answer, try again')}
+          message={i18n.t({
+            id: 'Couldn’t answer, try again',
+            message: "Couldn't answer, try again",
+          })}
           action={{
             label: i18n.t('Try again'),
             onPress: () => submit(asking.variables),

@@ -12,7 +12,6 @@ import { Group } from '@app/components/Group/Group';
 import { Loaded } from '@app/components/Loaded/Loaded';
 import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
-import { PastPayouts } from '@app/features/payouts/components/PastPayouts';
 import { CompleteLines } from '@app/features/police-register/components/CompleteLines';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
@@ -23,6 +22,8 @@ import { AdjustmentPopup } from '../components/AdjustmentPopup';
 import { BalanceTiles } from '../components/BalanceTiles';
 import { ContractGroup } from '../components/ContractGroup';
 import { LatestEntries } from '../components/LatestEntries';
+import { PastPayouts } from '../components/PastPayouts';
+import { SlipsGroup } from '../components/SlipsGroup';
 import { usePieceCount } from '../hooks/usePieceCount';
 
 function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
@@ -52,7 +53,7 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
         />
         {away > 0 && (
           <Row
-            label={i18n.t('Lent or being sold')}
+            label={i18n.t('On hold, lent or being sold')}
             value={String(away)}
             onPress={() => go('Stock', { consignorId: id, status: 'reserved' })}
           />
@@ -63,6 +64,7 @@ function Details({ consignor }: { consignor: ConsignorRecord }): JSX.Element {
           onPress={() => go('ItemForm', { consignorId: id })}
         />
       </Group>
+      <SlipsGroup consignorId={id} />
       <Group>
         <Row label={i18n.t('Consignor number')} value={consignor.number} />
         <Row

@@ -5,12 +5,14 @@ import type { ConsignorSummary } from '@consign/domain/consignors/schemas';
 import { fold, searchWords } from '@consign/domain/text/words';
 
 import { useApi } from '@app/api/hooks';
+import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { LongList } from '@app/components/LongList/LongList';
 import { optionsOf } from '@app/components/Picker/option';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { Segments } from '@app/components/Segments/Segments';
+import { useSession } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
@@ -50,6 +52,7 @@ export function ConsignorsScreen({
 }: ScreenProps<'Consignors'>): JSX.Element {
   const due = route.params?.due;
   const view = due === 'later' ? due : due ? 'now' : 'all';
+  const { isOwner } = useSession();
   const [typed, setTyped] = useState('');
   const query = useApi(listConsignors, {}, { keepSaved: true });
   const { data } = query;
@@ -103,7 +106,23 @@ export function ConsignorsScreen({
       <LongList
         data={shown}
         query={query}
-        header={data && hasAny && <BalanceTiles {...data} />}
+        header={
+          data &&
+          hasAny && (
+            <>
+              <BalanceTiles {...data} />
+              {isOwner && data.toPay > 0 && (
+                <Block>
+                  <Button
+                    kind="secondary"
+                    label={i18n.t('Pay everyone who is due')}
+                    onPress={() => go('PayEveryone')}
+                  />
+                </Block>
+              )}
+            </>
+          )
+        }
         caption={i18n.t(
           '{count, plural, one {# consignor} other {# consignors}}',
           { count: shown?.length ?? 0 },

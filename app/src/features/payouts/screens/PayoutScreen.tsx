@@ -34,7 +34,7 @@ import { saveSepaFile } from '../sepa-download';
 const onError = toastError;
 
 function Details({ payout }: { payout: Payout }): JSX.Element {
-  const { id, consignorId, method, reopenedAt } = payout;
+  const { id, consignorId, method, reopenedAt, runId } = payout;
   const params = { id };
   const { timeZone } = useShop();
   const consignor = useApi(getConsignor, { params: { id: consignorId } }).data;
@@ -85,6 +85,12 @@ function Details({ payout }: { payout: Payout }): JSX.Element {
           value={consignor?.name}
           onPress={() => go('Consignor', { id: consignorId })}
         />
+        {runId && (
+          <Row
+            label={i18n.t('Paid along with others')}
+            onPress={() => go('PayoutRun', { id: runId })}
+          />
+        )}
         <Row label={i18n.t('Method')} value={payoutMethodName(i18n, method)} />
         <Row
           label={i18n.t('Date')}

@@ -120,6 +120,10 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
         base: givenId ? blankFields : undefined,
       },
     ]);
+  function endBatch(pieces: Item[]) {
+    if (!pieces.some(piece => piece.consignorId)) return goBack();
+    goInstead('BatchDone', { ids: pieces.map(piece => piece.id).join() });
+  }
   const saveAndClose = form.handleSubmit(async values => {
     const [entered] = givenId ? await getItems(await localDb(), [givenId]) : [];
     const [item] = await add(values);
@@ -133,6 +137,8 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
       return goInstead('Item', { id: entered.id });
     }
     if (item && !givenId && !last) return goInstead('Item', { id: item.id });
+    const pieces = item ? [...batch, item] : batch;
+    if (pieces.some(piece => piece.consignorId)) return endBatch(pieces);
     toast(
       i18n.t(
         '{count, plural, one {# piece added to stock} other {# pieces added to stock}}',
@@ -153,7 +159,8 @@ function NewPiece({ prefill }: { prefill: ItemPrefill }) {
     <ModalScreen
       dirty={isDirty}
       cancelLabel={last && !isDirty ? i18n.t('Done') : i18n.t('Cancel')}
-      onSave={last && !isDirty ? goBack : saveAndClose}
+      onCancel={last && !isDirty ? () => endBatch(batch) : undefined}
+      onSave={last && !isDirty ? () => endBatch(batch) : saveAndClose}
       saving={next.saving}
       error={next.failure}
       bottom={

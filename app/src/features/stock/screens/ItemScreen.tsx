@@ -91,6 +91,18 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): JSX.Element {
               <PriceChanges itemId={id} />
               {isOnShelf(item) && (
                 <Group>
+                  {item.consignorId && (
+                    <Row
+                      tone="tint"
+                      label={i18n.t('Make a deposit slip')}
+                      onPress={() =>
+                        go('NewSlip', {
+                          consignorId: item.consignorId ?? '',
+                          ids: id,
+                        })
+                      }
+                    />
+                  )}
                   <Row
                     tone="tint"
                     label={i18n.t('Merge with another record')}

@@ -1,11 +1,11 @@
-import { invoiceReference } from '@consign/domain/invoices/schemas';
-import { contentOf } from '../../invoices/invoices';
 import { periodMonths } from '@consign/domain/accounting/period';
 import { amountCell } from '@consign/domain/csv/write';
+import { invoiceReference } from '@consign/domain/invoices/schemas';
 import { facts } from '@consign/domain/text/facts';
 import { monthDays } from '@consign/domain/time/shop-time';
 
 import { pages } from '../../../db/pages';
+import { contentOf } from '../../invoices/invoices';
 import type { SaleLineRow } from '../../sales/tables';
 import { readVatSummary } from '../vat-summary';
 
@@ -221,14 +221,35 @@ export function invoicesSheet(scope: Scope): Sheet {
     .where('day', '>=', from)
     .where('day', '<=', to);
   async function* read() {
-    for await (const rows of pages(invoices, ['number'])) yield rows.map(contentOf);
+    for await (const rows of pages(invoices, ['number']))
+      yield rows.map(contentOf);
   }
-  return sheet(scope, i18n.t({ id: 'invoices (file name)', message: 'invoices' }), read, [
-    [i18n.t({ id: 'Invoice (in the accounts)', message: 'Invoice' }), row => invoiceReference(row.number)],
-    dateColumn(scope, row => row.createdAt),
-    [i18n.t({ id: 'Customer (in the accounts)', message: 'Customer' }), row => row.customer.name],
-    [i18n.t('Receipt'), row => row.receipt.number],
-    [i18n.t('Amount'), row => amountCell(row.credits === null ? row.total : -row.total)],
-    [i18n.t({ id: 'Credits invoice (in the accounts)', message: 'Credits invoice' }), row => (row.credits === null ? '' : invoiceReference(row.credits))],
-  ]);
+  return sheet(
+    scope,
+    i18n.t({ id: 'invoices (file name)', message: 'invoices' }),
+    read,
+    [
+      [
+        i18n.t({ id: 'Invoice (in the accounts)', message: 'Invoice' }),
+        row => invoiceReference(row.number),
+      ],
+      dateColumn(scope, row => row.createdAt),
+      [
+        i18n.t({ id: 'Customer (in the accounts)', message: 'Customer' }),
+        row => row.customer.name,
+      ],
+      [i18n.t('Receipt'), row => row.receipt.number],
+      [
+        i18n.t('Amount'),
+        row => amountCell(row.credits === null ? row.total : -row.total),
+      ],
+      [
+        i18n.t({
+          id: 'Credits invoice (in the accounts)',
+          message: 'Credits invoice',
+        }),
+        row => (row.credits === null ? '' : invoiceReference(row.credits)),
+      ],
+    ],
+  );
 }

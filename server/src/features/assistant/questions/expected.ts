@@ -22,6 +22,7 @@ const sources = {
   lines: 'select * from sale_lines',
   pieces,
   stock: `${pieces} where status = 'in_stock'`,
+  unsold: `${pieces} where status = 'in_stock' or hold_id is not null`,
   own: `${pieces} where consignor_id is null`,
   unpaid: 'select * from ledger_entries where payout_id is null',
   payouts: 'select * from payouts',
@@ -66,7 +67,7 @@ const measures: Record<string, [keyof typeof sources, ...string[]]> = {
   stock: ['stock', 'count(*)'],
   worth: ['stock', 'sum(price)'],
   meanstock: ['stock', 'avg(price)'],
-  stockcost: ['stock', 'sum(purchase_price)'],
+  stockcost: ['unsold', 'sum(purchase_price)'],
   reprint: [
     'stock',
     'count(case when label_printed_price <> price then 1 end)',
