@@ -68,7 +68,7 @@ export function stockLink(filters: Filters, today: string): string {
 function salesLink({ measure, period, filters }: Query, today: string) {
   const method = only(filters.method);
   const isShown = method
-    ? measure === 'revenue' &&
+    ? measure === 'moneyTaken' &&
       method !== 'card' &&
       fitsScreen(filters, 'method')
     : (measure === 'revenue' || measure === 'saleCount') &&

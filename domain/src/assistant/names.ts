@@ -7,6 +7,7 @@ import type { Filters, Grouping, Measure, Method } from './query';
 export const measureName = (i18n: Translator, measure: Measure): string =>
   ({
     revenue: i18n.t('Sales'),
+    moneyTaken: i18n.t('Money taken'),
     grossRevenue: i18n.t('Sales before refunds'),
     revenueWithoutVat: i18n.t('Sales without VAT'),
     saleCount: i18n.t('Number of sales'),
@@ -57,6 +58,9 @@ export function measureNote(
 ): string | undefined {
   const notes: Partial<Record<Measure, string>> = {
     revenue: i18n.t('VAT included, less refunds.'),
+    moneyTaken: i18n.t(
+      'Money taken less money given back, as at Close register. Gift cards and deposits count when they are paid for.',
+    ),
     saleCount: i18n.t('Paid sales, including any refunded later.'),
     piecesSold: i18n.t('Less those of them that were refunded in the period.'),
     averageSale: i18n.t('Before refunds.'),

@@ -12,6 +12,8 @@ const measure = <S extends Source>(source: S, unit: Unit) => ({ source, unit });
 
 export const measures = {
   revenue: measure('sales', 'money'),
+  /** By payment method only. Unlike `revenue`, it counts gift cards and deposits when they are paid for. */
+  moneyTaken: measure('sales', 'money'),
   grossRevenue: measure('sales', 'money'),
   revenueWithoutVat: measure('sales', 'money'),
   saleCount: measure('sales', 'count'),

@@ -120,7 +120,7 @@ it.each([
   ['can you check how many Sézane we have', 'Pieces in stock, Sézane'],
   ['how much of the stock is mine', 'Pieces in stock, own pieces'],
   ['ventes avec TVA en février', 'Sales, February 2027'],
-  ['how much was I paid by card', 'Sales, by card, all time'],
+  ['how much was I paid by card', 'Money taken, by card, all time'],
   ['how much did I sell to Alice', 'Sales, customer Alice Fontaine, all time'],
   ['ventes de Rose', 'Sales, consignor Rose Petit, all time'],
   [
@@ -146,7 +146,7 @@ it.each([
     'sales paid by credit note',
     'Sales before refunds, by credit note, all time',
   ],
-  ['répartition des paiements', 'Sales by payment method, all time'],
+  ['répartition des paiements', 'Money taken by payment method, all time'],
   ['who was paid the most', 'Payouts by consignor, highest first, all time'],
   [
     'which brand sells the most units',

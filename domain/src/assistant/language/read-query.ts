@@ -75,5 +75,15 @@ export function readQuery(clues: Clues, today: string): Query {
   };
   checkQuery(query);
   checkDoubts(clues, query);
-  return query;
+  const isByMethod =
+    query.filters.method || ('by' in shape && shape.by === 'method');
+  const asksForMoney =
+    measure === 'revenue' &&
+    isByMethod &&
+    shape.kind !== 'records' &&
+    shape.kind !== 'share' &&
+    !clues.says(
+      'sales?|sell|sold|revenue|turnover|ventes?|vendue?s?|ca|affaires',
+    );
+  return asksForMoney ? { ...query, measure: 'moneyTaken' } : query;
 }

@@ -27,7 +27,6 @@ import {
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { readRecords } from './figures/records';
-import { isByMethod } from './figures/sales';
 import { labelled, tally } from './figures/tally';
 import type { Scope } from './scope';
 
@@ -49,16 +48,6 @@ const figure = (
   value === null
     ? { type: 'list', rows: [], note: i18n.t('Nothing is recorded for this.') }
     : { type: 'number', value, unit, note };
-
-function noteOn({ i18n }: Scope, query: Query) {
-  const { measure, shape } = query;
-  return measure === 'revenue' &&
-    isByMethod(query, 'by' in shape ? shape.by : undefined)
-    ? i18n.t(
-        'Money taken less money given back, as at Close register. Gift cards and deposits count when they are paid for.',
-      )
-    : measureNote(i18n, measure);
-}
 
 const hasActivity = ({ top, per }: Tally) => top !== 0 || per !== 0;
 
@@ -143,7 +132,7 @@ async function groups(
         value: formatValue(i18n, unnamed, unit),
       }),
     order === 'lowest' && i18n.t('Those with nothing at all are left out.'),
-    noteOn(scope, query),
+    measureNote(scope.i18n, query.measure),
   ];
   return {
     type: isChart ? 'chart' : 'list',
@@ -259,7 +248,7 @@ async function comparison(
     type: 'list',
     unit: measures[query.measure].unit,
     rows,
-    note: noteOn(scope, query),
+    note: measureNote(scope.i18n, query.measure),
   };
 }
 
@@ -300,7 +289,7 @@ async function bodyFor(scope: Scope, query: Query): Promise<Body> {
         scope,
         valueOf(measure, await total(scope, query)),
         measures[measure].unit,
-        noteOn(scope, query),
+        measureNote(scope.i18n, query.measure),
       );
     case 'groups':
       return groups(scope, query, shape);

@@ -33,6 +33,23 @@ const list = (
 export const maySee = ({ role }: Scope, { measure }: Query): boolean =>
   role === 'owner' || measures[measure].source !== 'payouts';
 
+/** Under a method, Sales shows the money taken. In a shop with no gift card or deposit, that is its sales too. */
+async function everydayScreen({ db, shop, today }: Scope, query: Query) {
+  const isMoneyTaken =
+    query.measure === 'revenue' &&
+    query.filters.method &&
+    !(await db
+      .selectFrom('vouchers')
+      .select('id')
+      .where('shopId', '=', shop.id)
+      .limit(1)
+      .executeTakeFirst());
+  return screenLinkFor(
+    isMoneyTaken ? { ...query, measure: 'moneyTaken' } : query,
+    today,
+  );
+}
+
 /** Reads the question by rules, on this server, and answers from the shop's records. */
 export const shopAssistant: Assistant = async (scope, { id, question }) => {
   const { i18n } = scope;
@@ -47,7 +64,7 @@ export const shopAssistant: Assistant = async (scope, { id, question }) => {
         answer: {
           ...(await answerQuery(scope, meaning.query)),
           screenLink:
-            screenLinkFor(meaning.query, scope.today) ?? `answers/${id}`,
+            (await everydayScreen(scope, meaning.query)) ?? `answers/${id}`,
           proposedAction: null,
         },
         query: meaning.query,

@@ -20,7 +20,7 @@ async function shopOfAda() {
       itemIds: pieces.map(piece => piece.id),
     });
   const printed = async ({ id }) =>
-    (await readPdf((await owner.get(`/consignor-slips/${id}/pdf`)).bytes)).text;
+    readPdf((await owner.get(`/consignor-slips/${id}/pdf`)).bytes);
   const statuses = pieces =>
     Promise.all(pieces.map(async piece => (await till.item(piece)).status));
   return { owner, till, ada, slip, printed, statuses };

@@ -37,6 +37,7 @@ type Figure =
 /** The first figure less any others, and for an average what it is divided by. */
 const formulas: Record<MeasureOf<'sales'>, { top: Figure[]; per?: Figure }> = {
   revenue: { top: ['net'] },
+  moneyTaken: { top: ['net'] },
   grossRevenue: { top: ['gross'] },
   revenueWithoutVat: { top: ['net', 'vat'] },
   saleCount: { top: ['count'] },
@@ -182,7 +183,7 @@ export function moneyRows(
   return { table: 'payments', slices: slices() };
 }
 
-/** A query's two sums over `payments`. Money taken for vouchers alone, or for a sale that was never paid in full, is only in `net`. */
+/** A query's two sums over `payments`. Money taken for a sale that was never paid in full is in `net` alone. */
 export async function moneySums(
   { db, shop }: Scope,
   query: Query,
@@ -194,15 +195,24 @@ export async function moneySums(
       and payments.sale_id = sales.id and payments.status = 'paid' and voided = 0) > 0`.execute(
     db,
   );
-  const paysASale = sql`kind = 'payment' and sale_id not in (${sql.join(['', ...rows.map(({ id }) => id)])})
-    and sale_id not in (select sale_id from vouchers where shop_id = ${shop.id}
-      and (select lines from sales where sales.shop_id = vouchers.shop_id and sales.id = vouchers.sale_id) = '[]')`;
+  // A gift card or a deposit is no sale. On a sale of both, each payment pays for its share of it.
+  const forVouchers = sql`case when sale_id not in (select sale_id from vouchers where shop_id = ${shop.id}) then 0
+    when kind = 'payment' then (select (2 * applied * voucher_total + total) / (2 * total)
+      from sales where sales.shop_id = payments.shop_id and sales.id = payments.sale_id)
+    when kind = 'refund' then (select coalesce(sum(vouchers.amount), 0) from vouchers where vouchers.shop_id = payments.shop_id
+      and vouchers.sale_id = payments.sale_id and payments.item_ids like '%' || vouchers.id || '%')
+    else 0 end`;
+  const amount =
+    query.measure === 'moneyTaken'
+      ? sql`amount`
+      : sql`(amount - ${forVouchers})`;
+  const paysASale = sql`kind = 'payment' and sale_id not in (${sql.join(['', ...rows.map(({ id }) => id)])})`;
   const sums: Partial<Record<Figure, Sql>> = {
-    net: sql`sum(case when kind = 'payment' then amount else -amount end)`,
-    gross: sql`sum(case when ${paysASale} then applied end)`,
-    refunds: sql`sum(case when kind = 'refund' then amount end)`,
-    count: sql`count(distinct case when ${paysASale} then sale_id end)`,
-    refundCount: sql`count(case when kind = 'refund' then 1 end)`,
+    net: sql`sum(case when kind = 'payment' then 1 else -1 end * ${amount})`,
+    gross: sql`sum(case when ${paysASale} then applied - ${forVouchers} end)`,
+    refunds: sql`sum(case when kind = 'refund' then ${amount} end)`,
+    count: sql`count(distinct case when ${paysASale} and (applied = 0 or applied > ${forVouchers}) then sale_id end)`,
+    refundCount: sql`count(case when kind = 'refund' and (amount = 0 or ${amount} > 0) then 1 end)`,
   };
   const { top, per } = formulaOf(query);
   return {

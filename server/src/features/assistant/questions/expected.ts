@@ -20,6 +20,9 @@ const periods: Record<string, string> = {
 const pieces = `select *, sale_price as price, substr(created_at, 1, 10) as day from items`;
 const sources = {
   lines: 'select * from sale_lines',
+  money: `select shop_id, day, method, kind, price from sale_lines
+    union all select shop_id, day, methods, 'voucher', voucher_total from sales
+    where status = 'paid' and voucher_total > 0`,
   pieces,
   stock: `${pieces} where status = 'in_stock'`,
   unsold: `${pieces} where status = 'in_stock' or hold_id is not null`,
@@ -44,7 +47,14 @@ const per = (total: string, n: string) => `1.0 * ${total} / nullif(${n}, 0)`;
 const measures: Record<string, [keyof typeof sources, ...string[]]> = {
   net: ['lines', 'sum(price)'],
   // The samples' refunds go to credit notes, so the till kept the money.
-  taken: ['lines', 'sum(price)', gross],
+  // Gift cards and deposits are money taken, but no sales.
+  taken: [
+    'money',
+    `sum(case when kind <> 'voucher' then price end)`,
+    gross,
+    'sum(price)',
+    `sum(case when kind <> 'refund' then price end)`,
+  ],
   sold: ['lines', 'sum(price)', 'sum(quantity)'],
   best: ['lines', 'sum(price)', 'sum(quantity)'],
   earned: ['lines', 'sum(price)', margin],
