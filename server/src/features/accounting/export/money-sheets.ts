@@ -30,6 +30,7 @@ export function paymentsSheet(scope: Scope): Sheet {
       'providerRef',
       'number',
       'voided',
+      'neverCame',
     ])
     .select(outer =>
       outer
@@ -52,7 +53,10 @@ export function paymentsSheet(scope: Scope): Sheet {
         return {
           at: row.paidAt ?? row.createdAt,
           number: row.number ?? row.saleNumber,
-          kind: kinds[row.kind],
+          kind:
+            row.neverCame && row.kind === 'return'
+              ? i18n.t('Payment that never came')
+              : kinds[row.kind],
           method: changed?.from ?? row.method,
           amount: row.kind === 'payment' ? row.amount : -row.amount,
           reference: row.providerRef,
