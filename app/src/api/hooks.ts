@@ -25,6 +25,8 @@ interface QueryOptions {
   enabled?: boolean;
   refetchInterval?: number | false;
   timeoutMs?: number;
+  /** A reply this recent is not asked for again just because a screen opens. */
+  staleTime?: number;
   /** Shows the last reply while a new input loads. */
   keepPrevious?: boolean;
   /** Keeps the reply on the device: offline, `data` comes beside `error`. */

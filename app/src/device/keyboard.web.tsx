@@ -1,5 +1,5 @@
 import { type JSX, useEffectEvent, useLayoutEffect } from 'react';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import {
   createScanReader,
@@ -17,23 +17,25 @@ export const hasKeyboard: boolean = matchMedia(
 
 /** Hears keys before any control does, while nothing covers the screen. */
 function useKeys(listener: (event: KeyboardEvent) => void): void {
-  const onTop = useIsFocused();
+  // Asked at each key, so that covering a screen redraws none of its listeners.
+  const navigation = useNavigation();
   const onKey = useEffectEvent(listener);
   useLayoutEffect(() => {
-    if (!onTop) return;
     const hear = (event: KeyboardEvent) => {
       const covered =
-        findIsOpen.get() || document.querySelector('[aria-modal="true"]');
+        !navigation.isFocused() ||
+        findIsOpen.get() ||
+        document.querySelector('[aria-modal="true"]');
       if (!covered) onKey(event);
     };
     window.addEventListener('keydown', hear, true);
     return () => window.removeEventListener('keydown', hear, true);
-  }, [onTop]);
+  }, [navigation]);
 }
 
 export function useShortcuts(shortcuts: Shortcuts): void {
   useKeys(event => {
-    if (!Object.hasOwn(shortcuts, event.key)) return;
+    if (!Object.hasOwn(shortcuts, event.key) || event.defaultPrevented) return;
     if (event.ctrlKey || event.metaKey || event.altKey) return;
     event.preventDefault();
     const action = shortcuts[event.key];

@@ -1,5 +1,5 @@
+import { type JSX, memo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { JSX } from 'react';
 
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -20,7 +20,7 @@ export interface IconAction {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function Target({
   icon,
   label,
   caption,
@@ -46,7 +46,7 @@ export function IconButton({
       ) : null}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -1,5 +1,5 @@
+import { type JSX, memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { JSX } from 'react';
 
 import { type Palette, WHITE } from '@app/theme/colors';
 import { type IconName, icons } from '@app/theme/icons';
@@ -12,7 +12,11 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 24, color = 'tint' }: Props): JSX.Element {
+export const Icon = memo(function Glyph({
+  name,
+  size = 24,
+  color = 'tint',
+}: Props): JSX.Element {
   const palette = usePalette();
   return (
     <MaterialDesignIcons
@@ -24,4 +28,4 @@ export function Icon({ name, size = 24, color = 'tint' }: Props): JSX.Element {
       color={color === 'white' ? WHITE : palette[color]}
     />
   );
-}
+});

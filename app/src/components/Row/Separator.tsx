@@ -1,18 +1,18 @@
+import { type JSX, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { JSX } from 'react';
 
 import { HAIRLINE, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
 /** The hairline along the bottom of a row. */
-export function Separator({
+export const Separator = memo(function Line({
   inset = space.l,
 }: {
   inset?: number;
 }): JSX.Element {
   const backgroundColor = usePalette().separator;
   return <View style={[styles.line, { left: inset, backgroundColor }]} />;
-}
+});
 
 const styles = StyleSheet.create({
   line: {

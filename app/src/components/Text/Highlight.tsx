@@ -4,6 +4,16 @@ import { StyleSheet, Text } from 'react-native';
 import { searchReadings } from '@consign/domain/text/search-terms';
 import { fold } from '@consign/domain/text/words';
 
+let last = { query: '', readings: searchReadings('').flat() };
+
+/** Every row of a list asks about the same search. */
+function readingsOf(query: string) {
+  if (query === '') return [];
+  if (query !== last.query)
+    last = { query, readings: searchReadings(query).flat() };
+  return last.readings;
+}
+
 /** Goes inside a Text, and sets in bold the word starts that a search matched. */
 export function Highlight({
   text,
@@ -12,7 +22,7 @@ export function Highlight({
   text: string;
   query?: string;
 }): JSX.Element {
-  const wanted = searchReadings(query).flat();
+  const wanted = readingsOf(query);
   if (wanted.length === 0) return <>{text}</>;
   const parts = text.split(/([\s|/,()-]+|\b[dl]['’])/i).map((word, place) => {
     const folded = fold(word);

@@ -1,5 +1,5 @@
+import { type JSX, memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { JSX } from 'react';
 
 import { radius } from '@app/theme/metrics';
 
@@ -30,7 +30,7 @@ interface Props {
   size?: number;
 }
 
-export function Thumbnail({
+export const Thumbnail = memo(function Square({
   uri,
   seed = '',
   size = THUMBNAIL_SIZE,
@@ -52,7 +52,7 @@ export function Thumbnail({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

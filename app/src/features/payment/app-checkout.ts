@@ -10,9 +10,11 @@ import { createDirectLink } from '@consign/card-methods/links/direct';
 import { createHandOffLink } from '@consign/card-methods/links/hand-off';
 import { keyedLink } from '@consign/card-methods/links/keyed';
 import { createStandIn } from '@consign/card-methods/links/stand-in';
+import { getSale } from '@consign/domain/sales/routes';
 
 import { call } from '@app/api/client';
 import { errorMessage, Unreachable } from '@app/api/errors';
+import { setApiData } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
 import { refreshServerData } from '@app/api/query-client';
 import { localDb } from '@app/db/current';
@@ -78,6 +80,7 @@ export function startAppCheckout(
     onRefused: error => dispatch(refusalChanged(errorMessage(error))),
     onSaleChanged(sale, before) {
       if (before) tellOfLateAnswer(before, sale);
+      setApiData(getSale, { params: { id: sale.id } }, sale);
       setTimeout(() => void refreshServerData(), REFRESH_AFTER_MS);
     },
   });

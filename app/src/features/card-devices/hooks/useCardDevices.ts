@@ -13,7 +13,11 @@ import { tillDevice } from '../till-device';
 export const useCardDevices = (
   refetchInterval = 15_000,
 ): UseQueryResult<{ devices: CardDevice[] }> =>
-  useApi(listCardDevices, {}, { keepSaved: true, refetchInterval });
+  useApi(
+    listCardDevices,
+    {},
+    { keepSaved: true, refetchInterval, staleTime: refetchInterval },
+  );
 
 export function useTillDevice(
   option: CardOption,

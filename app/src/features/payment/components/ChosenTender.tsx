@@ -7,11 +7,10 @@ import type { OtherTender } from '@consign/domain/till/payment-plan';
 import { Button } from '@app/components/Button/Button';
 import { Icon } from '@app/components/Icon/Icon';
 import { Text } from '@app/components/Text/Text';
+import { keys } from '@app/device/function-keys';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
 import { space, TARGET } from '@app/theme/metrics';
-
-import { keys } from '../shortcuts';
 
 import { ReferencePopup } from './OtherTenderPopup';
 

@@ -3,17 +3,17 @@ import type { JSX } from 'react';
 import { isPaid } from '@consign/domain/sales/transfers';
 
 import { Button } from '@app/components/Button/Button';
+import { KeyButton } from '@app/components/Button/KeyButton';
+import { keys } from '@app/device/function-keys';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { i18n } from '@app/language/i18n';
 import { go, goBack } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { SaleActions } from '../hooks/useSaleActions';
-import { keys } from '../shortcuts';
 import { exchangeStarted } from '../slice';
 import type { Situation } from '../wording';
 
-import { KeyButton } from './KeyButton';
 import { ReturnButtons } from './ReturnButtons';
 
 interface Props {

@@ -6,13 +6,13 @@ import { isTyped, linkRules } from '@consign/domain/card-devices/links';
 
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/Button/ButtonRow';
+import { KeyButton } from '@app/components/Button/KeyButton';
+import { keys } from '@app/device/function-keys';
 import { i18n } from '@app/language/i18n';
 
 import type { SaleActions } from '../hooks/useSaleActions';
-import { keys } from '../shortcuts';
 import type { Situation } from '../wording';
 
-import { KeyButton } from './KeyButton';
 import { KeyedButtons } from './KeyedButtons';
 
 interface Props {

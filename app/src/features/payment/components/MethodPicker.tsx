@@ -7,17 +7,15 @@ import {
   tillMethod,
 } from '@consign/domain/sales/methods';
 
+import { KeyHint } from '@app/components/Button/KeyHint';
 import { Icon } from '@app/components/Icon/Icon';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { keys } from '@app/device/function-keys';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
-
-import { keys } from '../shortcuts';
-
-import { KeyHint } from './KeyHint';
 
 interface Props {
   /** Null while one of the further tenders is chosen. */

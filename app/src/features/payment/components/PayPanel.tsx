@@ -10,16 +10,16 @@ import {
 } from '@consign/domain/till/payment-plan';
 
 import { useOnline } from '@app/api/online';
+import { KeyButton } from '@app/components/Button/KeyButton';
 import { Text } from '@app/components/Text/Text';
+import { keys } from '@app/device/function-keys';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useCardChoices } from '../hooks/useCardChoices';
-import { keys } from '../shortcuts';
 import { methodChosen } from '../slice';
 
 import { ChosenTender } from './ChosenTender';
-import { KeyButton } from './KeyButton';
 import { MethodPicker } from './MethodPicker';
 import { OtherTenderPopup } from './OtherTenderPopup';
 import { QuickTenders } from './QuickTenders';

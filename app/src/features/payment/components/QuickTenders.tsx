@@ -4,17 +4,16 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { cents } from '@consign/domain/api/fields';
 import { quickTenders } from '@consign/domain/till/tender';
 
+import { KeyHint } from '@app/components/Button/KeyHint';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { keys } from '@app/device/function-keys';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
-import { keys } from '../shortcuts';
-
 import { AmountPopup } from './AmountPopup';
-import { KeyHint } from './KeyHint';
 
 interface Props {
   amount: number;

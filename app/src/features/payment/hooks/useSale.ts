@@ -29,7 +29,7 @@ export function useSale(id: string): { sale?: Sale; problem: SaleProblem } {
   const { data, error } = useApi(
     getSale,
     { params: { id } },
-    { refetchInterval: mayChange(sale) && POLL_MS },
+    { refetchInterval: mayChange(sale) && POLL_MS, staleTime: POLL_MS },
   );
   useEffect(() => checkout.watch(id), [checkout, id]);
   useEffect(() => {

@@ -9,12 +9,20 @@ interface Props {
   size?: number;
 }
 
-export function ItemThumbnail({ item, size }: Props): JSX.Element {
+function Photo({ item, size }: Props): JSX.Element {
   return (
     <Thumbnail
       uri={usePhoto(item.photos[0], 'small')}
       seed={item.title}
       size={size}
     />
+  );
+}
+
+export function ItemThumbnail({ item, size }: Props): JSX.Element {
+  return item.photos.length > 0 ? (
+    <Photo item={item} size={size} />
+  ) : (
+    <Thumbnail seed={item.title} size={size} />
   );
 }

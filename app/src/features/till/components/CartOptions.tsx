@@ -12,12 +12,12 @@ import {
 } from '@consign/domain/till/cart';
 
 import { useApi } from '@app/api/hooks';
+import { useShowsShortcuts } from '@app/components/Button/KeyHint';
 import { choose } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
+import { keys } from '@app/device/function-keys';
 import { useCheckoutBusy } from '@app/features/payment/hooks/useCheckout';
-import { useShowsShortcuts } from '@app/features/payment/hooks/useShowsShortcuts';
-import { keys } from '@app/features/payment/shortcuts';
 import { usePrintCreditNote } from '@app/features/receipts/hooks/usePrintCreditNote';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';

@@ -1,4 +1,4 @@
-import { type JSX, useCallback, useRef, useState } from 'react';
+import { type JSX, memo, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 
@@ -6,18 +6,19 @@ import type { Item } from '@consign/domain/items/schemas';
 
 import type { InputHandle } from '@app/components/Input/input';
 import { Screen } from '@app/components/Screen/Screen';
+import { keys } from '@app/device/function-keys';
 import {
   hasKeyboard,
   KeyboardScanner,
   useShortcuts,
 } from '@app/device/keyboard';
-import { keys } from '@app/features/payment/shortcuts';
 import { FirstSyncBanner } from '@app/features/sync/components/FirstSyncBanner';
 import { NoStorageBanners } from '@app/features/sync/components/StorageBanners';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 import { useAppStore } from '@app/store/hooks';
+import { useScreenWidth } from '@app/theme/useWide';
 
 import { CartList } from '../components/CartList';
 import { CartPane } from '../components/CartPane';
@@ -38,11 +39,16 @@ import { tillActions } from '../slice';
 
 /** Below this, a full-size camera would leave the cart no room. */
 const ROOM_FOR_CAMERA = 800;
+/** Below this, the header's names would crowd out the title and the cashier. */
+const ROOM_FOR_CAPTIONS = 900;
 
-export function TillScreen(props: ScreenProps<'Till'>): JSX.Element {
+export const TillScreen = memo(function Till(
+  props: ScreenProps<'Till'>,
+): JSX.Element {
   const { dispatch, getState } = useAppStore();
   const layout = useTillLayout();
   const tablet = layout === 'tablet';
+  const roomy = useScreenWidth() >= ROOM_FOR_CAPTIONS && tablet;
   const low = useWindowDimensions().height < ROOM_FOR_CAMERA && !tablet;
   const [search] = useState(() => createTillSearch(dispatch));
   const [listing, setListing] = useState(false);
@@ -98,19 +104,19 @@ export function TillScreen(props: ScreenProps<'Till'>): JSX.Element {
         {
           icon: 'park',
           label: i18n.t('Park or resume a cart'),
-          caption: tablet ? i18n.t('Park') : undefined,
+          caption: roomy ? i18n.t('Park') : undefined,
           onPress: () => open({ name: 'parked' }),
         },
         {
           icon: 'receipt',
           label: i18n.t('Today’s sales'),
-          caption: tablet ? i18n.t('Sales') : undefined,
+          caption: roomy ? i18n.t('Sales') : undefined,
           onPress: () => go('Sales', { day: 'today' }),
         },
         {
           icon: 'more',
           label: i18n.t('Other options'),
-          caption: tablet ? i18n.t('Options') : undefined,
+          caption: roomy ? i18n.t('Options') : undefined,
           onPress: () => dispatch(offerOtherOptions(open)),
         },
       ]}
@@ -167,7 +173,7 @@ export function TillScreen(props: ScreenProps<'Till'>): JSX.Element {
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   atTheBottom: { flex: 1, justifyContent: 'flex-end' },

@@ -1,11 +1,15 @@
+import { type JSX, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { JSX } from 'react';
 
-import { Text } from '@app/components/Text/Text';
+import { hasKeyboard } from '@app/device/keyboard';
 import type { Palette } from '@app/theme/colors';
 import { space } from '@app/theme/metrics';
+import { useWide } from '@app/theme/useWide';
 
-import { useShowsShortcuts } from '../hooks/useShowsShortcuts';
+import { Text } from '../Text/Text';
+
+/** Shortcuts work everywhere, and are shown where there is a keyboard and room. */
+export const useShowsShortcuts = (): boolean => useWide() && hasKeyboard;
 
 interface Props {
   shortcut: string;
@@ -13,7 +17,7 @@ interface Props {
 }
 
 /** Shows a control's key in its corner. It lies beside the control, out of its name. */
-export function KeyHint({
+export const KeyHint = memo(function Hint({
   shortcut,
   color = 'onFill',
 }: Props): JSX.Element | null {
@@ -25,7 +29,7 @@ export function KeyHint({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   corner: {

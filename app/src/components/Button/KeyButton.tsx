@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import type { ComponentProps, JSX } from 'react';
 
-import { Button } from '@app/components/Button/Button';
 import { useShortcuts } from '@app/device/keyboard';
 
+import { Button } from './Button';
 import { KeyHint } from './KeyHint';
 
 type Props = ComponentProps<typeof Button> & { shortcut: string };
