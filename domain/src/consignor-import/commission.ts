@@ -1,4 +1,5 @@
 import { readRate } from '../csv/amounts';
+import { isTotalRow } from '../csv/cells';
 import type { Mapping } from '../csv/mapping';
 import { columnNames } from '../csv/reasons';
 import { cellAt } from '../csv/records';
@@ -38,7 +39,9 @@ export function readCommission(
 function holdsAmounts(table: CsvTable, column: number, price: number | null) {
   const heading = table.headings[column] ?? '';
   if (/%|taux|rate|pct|pourcent|percent/i.test(heading)) return false;
-  const rows = table.firstRows.filter(row => cellAt(row, column));
+  const rows = table.firstRows.filter(
+    row => cellAt(row, column) && !isTotalRow(row),
+  );
   const cells = rows.map(row => cellAt(row, column));
   if (cells.some(cell => cell.includes('%'))) return false;
   if ([heading, ...cells].some(cell => /€|\beur/i.test(cell))) return true;

@@ -3,7 +3,7 @@ import { badInput, tooLarge } from '../api/refusal';
 import { nameKey } from '../consignors/rules';
 import { consignorFields, consignorNumber } from '../consignors/schemas';
 import { amountReader } from '../csv/amounts';
-import { fitting, isBlank, isTotalLabel, readCode } from '../csv/cells';
+import { fitting, isBlank, isTotalRow, readCode } from '../csv/cells';
 import { guessMapping, missingColumns, withChoices } from '../csv/mapping';
 import { csvReasons } from '../csv/reasons';
 import { describeColumns, quoting, readRecords, RowList } from '../csv/records';
@@ -98,9 +98,9 @@ export async function readConsignorFile(
     cell: string,
   ) => fitting(joined('', cell), limits[name], consignorColumns[name].label);
 
-  await readRecords(table, mapping, problems, (cells, { row }) => {
-    if ([cells.name, cells.number].some(isTotalLabel))
-      throw badInput(csvReasons.total());
+  await readRecords(table, mapping, problems, (cells, whole) => {
+    const { row } = whole;
+    if (isTotalRow(whole)) throw badInput(csvReasons.total());
     const name = text('name', wholeName(cells.firstName, cells.name));
     if (!name) throw badInput(reasons.noName());
     const email = emailSchema.safeParse(cells.email).data ?? '';

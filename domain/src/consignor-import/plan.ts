@@ -107,7 +107,7 @@ export async function planConsignors(
       commissionPct === null ? [] : { commissionPct },
     ),
   ]);
-  let toldOfUsual = false;
+  const givesRates = rows.some(({ commissionPct }) => commissionPct !== null);
 
   function complete(given: ConsignorRow, person: KnownConsignor) {
     const { row, number, commissionPct, balance } = given;
@@ -158,9 +158,8 @@ export async function planConsignors(
     if (number) holders.set(numberKey(number), given);
     if (names.has(nameKey(name))) notes.add(row, reasons.namesake({ name }));
     names.add(nameKey(name));
-    if (commissionPct === null && !toldOfUsual) {
+    if (commissionPct === null && (givesRates || !plan.added[0])) {
       notes.add(row, reasons.usualCommission({ commissionPct: usual }));
-      toldOfUsual = true;
     }
     plan.added.push({
       ...blankContact,

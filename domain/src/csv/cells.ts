@@ -6,6 +6,7 @@ import type { Reason } from '../language/reason';
 import { plainWords } from './mapping';
 import { csvReasons } from './reasons';
 import { quoting } from './records';
+import type { CsvRow } from './rows';
 
 export const saysNo = (cell: string): boolean =>
   /^(n|no|non|false|faux|☐|[€ ]*0([.,]0+)?[€ ]*)$/i.test(cell);
@@ -17,6 +18,9 @@ export const isTotalLabel = (cell: string): boolean =>
   /^(grand |sous |sub ?)?((total|totals|totaux)\b(?! look)|(somme|sum)$)/.test(
     plainWords(cell),
   );
+
+export const isTotalRow = ({ cells }: CsvRow): boolean =>
+  isTotalLabel(cells.find(Boolean) ?? '');
 
 /** Exports keep leading zeros by writing `'0123` or `="0123"`. */
 export function readCode(cell: string): string {

@@ -141,6 +141,7 @@ function agreeOnSharedDays(
 export function mergeStatements<T extends Movement>(
   statements: readonly (readonly T[])[],
 ): T[] {
+  if (statements.length === 1) return statements.flat();
   let identified: T[] = [];
   let bareByProvider: T[][] = [];
   for (const rows of statements) {

@@ -35,7 +35,7 @@ const known: Record<WordColumn, [Meaning, RegExp][]> = {
     ],
     [
       'paid',
-      /^(|debit|credit|((card|pos|mobile) )?(payment|sale|purchase|charge)s?|(paiement|vente|achat|encaissement|transaction|debit)s?( (par )?(carte( bancaire)?|cb|sans contact))?|card|carte( bancaire)?|cb|visa|mastercard|amex|sans contact|contactless)$/,
+      /^(|debit|((card|pos|mobile) )?(payment|sale|purchase|charge)s?|(paiement|vente|achat|encaissement|transaction|debit)s?( (par )?(carte( bancaire)?|cb|sans contact))?|card|carte( bancaire)?|cb|visa|mastercard|amex|sans contact|contactless)$/,
     ],
   ],
   method: [
@@ -53,7 +53,7 @@ const known: Record<WordColumn, [Meaning, RegExp][]> = {
 /** What a file shows as a whole, which settles words that have two meanings. */
 interface FileSigns {
   /** To a terminal a debit takes money and a credit gives it back. To a bank, a credit is money in. */
-  takesByDebit: boolean;
+  credit: Meaning | null;
   /** A refund is told apart in some other way, so “Refunded” marks the payment that it undid. */
   listsRefunds: boolean;
 }
@@ -64,10 +64,10 @@ const wordKey = (column: WordColumn, cell: string): string =>
 function knownMeaning(
   column: WordColumn,
   cell: string,
-  { takesByDebit, listsRefunds }: FileSigns,
+  { credit, listsRefunds }: FileSigns,
 ): Meaning | null {
   const words = plainWords(cell.slice(0, 60));
-  if (column === 'type' && words === 'credit' && takesByDebit) return 'refund';
+  if (column === 'type' && words === 'credit') return credit;
   const wasRefunded =
     /^(partially |partiellement )?(refunded|remboursee?)( partiellement)?$/;
   if (column === 'status' && wasRefunded.test(words))
@@ -83,15 +83,25 @@ const roughAmount = (cell: string) =>
   readAmount(cell, { rounds: true }).cents ?? 0;
 
 async function signsOf(table: CsvTable, mapping: Columns): Promise<FileSigns> {
-  const signs = {
-    takesByDebit: false,
+  const signs: FileSigns = {
+    credit: 'paid',
     listsRefunds: mapping.refunded !== null,
   };
   if (mapping.type === null && mapping.status === null) return signs;
   await table.eachRow(row => {
     const type = cellAt(row, mapping.type);
     const amount = roughAmount(cellAt(row, mapping.amount));
-    signs.takesByDebit ||= amount > 0 && plainWords(type).startsWith('debit');
+    const words = plainWords(type);
+    const takesMoney =
+      amount > 0 && knownMeaning('type', type, signs) === 'paid';
+    if (takesMoney && words.startsWith('debit')) signs.credit = 'refund';
+    else if (
+      takesMoney &&
+      words &&
+      words !== 'credit' &&
+      signs.credit === 'paid'
+    )
+      signs.credit = null;
     signs.listsRefunds ||=
       amount < 0 || knownMeaning('type', type, signs) === 'refund';
   });
@@ -101,7 +111,7 @@ async function signsOf(table: CsvTable, mapping: Columns): Promise<FileSigns> {
 export interface WordJudge {
   /** What a row is, by its status, type and method. A word that is not known makes it `ignored`. */
   judge(cells: Cells): Meaning;
-  /** The words that kept a row from counting, and those that the owner has classed. */
+  /** The words that kept a row from counting, those that the owner has classed, and “credit”. */
   words: Map<string, StatementWord>;
 }
 
@@ -126,7 +136,9 @@ export async function wordJudge(
     const deciding =
       found.find(({ meaning }) => meaning === 'ignored') ??
       found.find(({ meaning }) => meaning === null);
-    const listed = deciding ? [deciding] : found.filter(({ own }) => own);
+    const listed = deciding
+      ? [deciding]
+      : found.filter(({ key, own }) => own || key === 'type:credit');
     for (const { key, column, meaning } of listed) {
       const word = cells[column].slice(0, 60);
       const tally = words.get(key) ?? { key, word, rows: 0, total: 0 };

@@ -143,6 +143,18 @@ test('only a status that is known to mean paid counts, and the others are listed
   ).toBe(2700);
 });
 
+test('a credit beside other payments is asked about', async () => {
+  const { total, words } = await read([
+    'Date;Type;Montant',
+    '05/01/2027;Vente;50',
+    '05/01/2027;Crédit;20',
+  ]);
+  expect([total, words]).toMatchObject([
+    5000,
+    [{ word: 'Crédit', meaning: null }],
+  ]);
+});
+
 test('a column of free text is not taken for statuses', async () => {
   const rows = Array.from({ length: 50 }, (_, at) => `2027-01-05;1;word ${at}`);
   expect((await read(['Date;Amount;Type', ...rows])).blocker).toMatch(

@@ -1,7 +1,7 @@
 import { badInput, tooLarge } from '../api/refusal';
 import { maskCardNumbers } from '../card-devices/card-numbers';
 import { amountReader } from '../csv/amounts';
-import { isTotalLabel } from '../csv/cells';
+import { isTotalRow } from '../csv/cells';
 import { readMoment, shownDateOrder } from '../csv/dates';
 import {
   type Mapping,
@@ -11,7 +11,6 @@ import {
 } from '../csv/mapping';
 import { csvReasons } from '../csv/reasons';
 import { describeColumns, quoting, readRecords, RowList } from '../csv/records';
-import type { CsvRow } from '../csv/rows';
 import type { CsvOptions } from '../csv/schemas';
 import { type CsvTable, readTable, type TableFile } from '../csv/table';
 import { explain } from '../language/reason';
@@ -130,8 +129,6 @@ async function movementReader(
   };
 }
 
-const isTotal = ({ cells }: CsvRow) => isTotalLabel(cells.find(Boolean) ?? '');
-
 /** No card number may leave in what is quoted from the file. */
 const masked = <T>(value: T): T =>
   JSON.parse(JSON.stringify(value), (_, inner: unknown) =>
@@ -157,7 +154,7 @@ export async function readStatement(
   let skipped = 0;
   await readRecords(table, mapping, problems, (cells, row) => {
     if (blocker) return;
-    const meaning = isTotal(row) ? 'ignored' : judge(cells);
+    const meaning = isTotalRow(row) ? 'ignored' : judge(cells);
     const movements =
       meaning === 'ignored'
         ? []

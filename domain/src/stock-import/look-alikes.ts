@@ -98,6 +98,14 @@ const rules: Rule[] = [
   },
 ];
 
+/** As the key of a map, a small number takes a tenth of a text's memory. */
+function smallHash(text: string): number {
+  let hash = 0;
+  for (let at = 0; at < text.length; at += 1)
+    hash = (hash * 131 + text.charCodeAt(at)) % 1_073_741_789;
+  return hash;
+}
+
 /** How many pieces of one group a row is compared with. */
 const MOST_COMPARED = 100;
 const STEPS_BETWEEN_PAUSES = 2000;
@@ -131,8 +139,9 @@ export async function findLookAlikes<Row extends Described, Piece extends Look>(
 
   for (const { same, and } of rules) {
     if (taken.size === pieces.length) break;
-    const keyOf = (look: Look) => same.map(name => look[name]).join('\t');
-    const groups = new Map<string, Piece[]>();
+    const keyOf = (look: Look) =>
+      smallHash(same.map(name => look[name]).join());
+    const groups = new Map<number, Piece[]>();
     for (const piece of pieces) {
       if (taken.has(piece)) continue;
       const key = keyOf(piece);
@@ -142,7 +151,7 @@ export async function findLookAlikes<Row extends Described, Piece extends Look>(
 
     const isRevision = 2 * (certain + found.size) >= certain + rows.length;
     for (const row of rows) {
-      const own = found.get(row) ?? [];
+      let own = found.get(row) ?? [];
       if (own.length === wanted(row)) continue;
       const look = lookOf(row);
       const group = groups.get(keyOf(look)) ?? [];
@@ -151,11 +160,12 @@ export async function findLookAlikes<Row extends Described, Piece extends Look>(
       for (let at = group.length - 1; at >= last; at -= 1) {
         const piece = group[at];
         if (own.length === wanted(row)) break;
-        if (!piece || !and(look, piece, isRevision)) continue;
+        if (!piece || same.some(name => piece[name] !== look[name])) continue;
+        if (!and(look, piece, isRevision)) continue;
         group.splice(at, 1);
         taken.add(piece);
+        own = own.concat(piece);
         found.set(row, own);
-        own.push(piece);
       }
       if (isTimeToPause(10 + compared)) await pause?.();
     }

@@ -40,6 +40,8 @@ export const stockImportReasons = defineReasons('stockImport', {
     i18n.t(
       'No column is taken for the consignor, so every piece will be the shop’s own.',
     ),
+  namesNobody: i18n =>
+    i18n.t('It names no consignor, so the piece will be the shop’s own.'),
   foundByNumber: i18n =>
     i18n.t(
       'Consignors are found by their number. Check that they have the same numbers here as in the file.',

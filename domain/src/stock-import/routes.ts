@@ -6,7 +6,7 @@ import { csvOptions, fileReport, MAX_FILE_BYTES } from '../csv/schemas';
 import { item } from '../items/schemas';
 import { reasonSchema } from '../language/reason';
 
-export const MAX_ITEMS_IN_REPLY = 10_000;
+export const MAX_ITEMS_IN_REPLY = 5000;
 export const MAX_LOOK_ALIKES = 500;
 
 const lookAlike = item.pick({ title: true, salePrice: true }).extend({

@@ -90,7 +90,15 @@ export async function readStockFile(
       usesNumbers ||= byNumber;
       // The register's seller is the consignor, whoever else the row names.
       Object.assign(piece, { consignorId: person.id, sellerName: '' });
-    } else piece.commissionPct = null;
+    } else {
+      piece.commissionPct = null;
+      // Some sheets write a name only beside the first of its pieces.
+      if (
+        !name &&
+        table.samples[mapping.consignor ?? mapping.consignorNumber ?? -1]
+      )
+        notes.add(row, reasons.namesNobody());
+    }
 
     if (!piece.condition && !isOnSale(cells.condition))
       notes.add(row, reasons.unknownCondition(quoting(cells.condition)));

@@ -17,8 +17,8 @@ const listed = async owner =>
 const file = [
   'N°;Nom;Prénom;E-mail;Téléphone;Adresse;CP;Ville;IBAN;Commission;Solde',
   ';Blanc;Zoé;pas de mail;;;;;FR76 0000;;-5,00',
-  '1;Mérel;Anne;Anne@Example.com;612345678;3 rue Haute;75001;Paris;FR14 2004 1010 0505 0001 3M02 606;35 %;1 250,50 €',
-  ';Total;;;;;;;;;1245,50',
+  '1;Mérel;Anne;Anne@Example.com;612345678;3 rue Haute;75001;Paris;FR14 2004 1010 0505 0001 3M02 606;35;1 250,50 €',
+  ';Total;;;;;;;;135;1245,50',
 ];
 
 it('previews without saving, then adds each consignor once with a ledger entry', async () => {

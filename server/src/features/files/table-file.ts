@@ -11,7 +11,7 @@ import { type Writer, writeShop } from '../../db/shop-write';
 
 import { readChoices, saveChoices } from './choices';
 import { oneFileAtATime } from './one-at-a-time';
-import { readInThread } from './read-in-thread';
+import { readApart } from './read-apart';
 
 const WORKBOOK_LIMITS = { maxUnpacked: 12_000_000, maxSheets: 30 };
 const ZIP_START = '504b0304';
@@ -19,7 +19,7 @@ const ZIP_START = '504b0304';
 const OFFICE_CONTAINER_START = 'd0cf11e0';
 
 async function workbookSheets(bytes: Uint8Array) {
-  const { value, problem } = await readInThread(
+  const { value, problem } = await readApart(
     'workbook',
     bytes,
     WORKBOOK_LIMITS,

@@ -92,7 +92,7 @@ async function importStock(
   const most = Math.min(query.limit ?? Infinity, MAX_ITEMS_IN_REPLY);
   const items: Item[] = [];
   // One transaction a page, so tills carry on. Sent again, a cut import resumes.
-  for (const page of pagesOf(rows, size, 50)) {
+  for (const page of pagesOf(rows, size, 25)) {
     if (query.preview && items.length === most) break;
     const made = query.preview
       ? page

@@ -7,8 +7,6 @@ import type { Db } from '../../db/tables';
 
 export interface KnownPiece extends Look {
   sku: string;
-  shownTitle: string;
-  isHere: boolean;
 }
 
 /** An import makes its ids from names, which is UUID version 5. Devices draw theirs. */
@@ -22,31 +20,39 @@ export async function readKnownPieces(
 ): Promise<KnownPiece[]> {
   const query = db
     .selectFrom('items')
-    .select(['createdAt', 'sku', 'id', 'status', 'salePrice'])
+    .select(['createdAt', 'sku', 'id', 'salePrice'])
     .select(['code', 'title', 'brand', 'size', 'consignorId'])
     .where('shopId', '=', shopId);
   const pieces: KnownPiece[] = [];
   for await (const rows of pages(query, ['createdAt', 'sku'])) {
     for (const row of rows) {
       if (listedIds.has(row.id) || !(wasImported(row.id) || row.code)) continue;
-      const isHere = row.status === 'in_stock' || row.status === 'reserved';
-      pieces.push({
-        sku: row.sku,
-        shownTitle: row.title,
-        isHere,
-        ...lookOf(row),
-      });
+      const { code, title, brand, size, price, owner } = lookOf(row);
+      pieces.push({ sku: row.sku, code, title, brand, size, price, owner });
     }
   }
   return pieces;
 }
 
-export const mayBe = ({
-  sku,
-  shownTitle: title,
-  price,
-  isHere,
-}: KnownPiece): Reason =>
-  isHere
-    ? reasons.mayBeHere({ sku, title, price })
-    : reasons.mayHaveLeft({ sku, title });
+/** For each of these SKUs, the reason that names its piece. */
+export async function namePieces(
+  db: Db,
+  shopId: string,
+  skus: string[],
+): Promise<Map<string, Reason>> {
+  if (skus.length === 0) return new Map();
+  const pieces = await db
+    .selectFrom('items')
+    .select(['sku', 'title', 'salePrice as price', 'status'])
+    .where('shopId', '=', shopId)
+    .where('sku', 'in', skus)
+    .execute();
+  return new Map(
+    pieces.map(({ sku, title, price, status }) => [
+      sku,
+      status === 'in_stock' || status === 'reserved'
+        ? reasons.mayBeHere({ sku, title, price })
+        : reasons.mayHaveLeft({ sku, title }),
+    ]),
+  );
+}

@@ -17,7 +17,7 @@ import { batches } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { takenSkus } from '../items/skus';
 
-import { mayBe, readKnownPieces } from './known-pieces';
+import { namePieces, readKnownPieces } from './known-pieces';
 
 /** A row, and the ids of the pieces that it is to make. */
 export interface PlannedRow extends StockRow {
@@ -76,8 +76,10 @@ const compact = (id: string) => Buffer.from(id, 'latin1').toString('latin1');
  * A piece's id comes from what its row says and how many like it came before.
  * So a file that was saved again, sorted or mended adds only what is new.
  */
-function idMaker({ shopId, fileHash, addRepeats }: ImportSource) {
-  const seen = new Map<string, number>();
+function idMaker(
+  { shopId, fileHash, addRepeats }: ImportSource,
+  seen: Map<string, number>,
+) {
   return (row: StockRow): string[] => {
     const key = identity(row);
     const digest = hash('sha1', key, 'base64');
@@ -158,18 +160,19 @@ async function holdLookAlikes(
   );
   const chosen = new Set(addRows.split(',').map(Number));
   const repeated = new Set(plan.repeatedRows);
-  for (const page of batches(plan.rows)) {
-    for (const planned of page) {
-      const pieces = found.get(planned);
-      if (!pieces?.[0]) continue;
+  for (const page of batches(plan.rows.filter(row => found.has(row)))) {
+    const skus = page.map(planned => found.get(planned)?.[0]?.sku ?? '');
+    const named = await namePieces(db, shopId, skus);
+    for (const [index, planned] of page.entries()) {
+      const reason = named.get(skus[index] ?? '');
+      if (!reason) continue;
       const { row, title, salePrice } = planned;
-      const reason = mayBe(pieces[0]);
       if (plan.lookAlikes.length < MAX_LOOK_ALIKES)
         plan.lookAlikes.push({ row, title, salePrice, reason });
       if (addRows === 'all' || chosen.has(row)) continue;
       problems.add(row, reason);
       repeated.add(row);
-      planned.ids = planned.ids.slice(pieces.length);
+      planned.ids = planned.ids.slice(found.get(planned)?.length);
     }
     await otherWork();
   }
@@ -193,7 +196,8 @@ export async function planImport(
     lookAlikes: [],
     lookAlikeCount: 0,
   };
-  const idsOf = idMaker(source);
+  const seen = new Map<string, number>();
+  const idsOf = idMaker(source, seen);
   const listedIds = new Set<string>();
   for (const page of pagesOf(file.rows, row => row.quantity)) {
     const planned = page.map(row => Object.assign(row, { ids: idsOf(row) }));
@@ -204,7 +208,8 @@ export async function planImport(
     const done = await importedRows(db, source, page);
     for (const each of planned) {
       const { row, code, quantity } = each;
-      each.ids = each.ids.filter(id => !known.has(id));
+      if (each.ids.some(id => known.has(id)))
+        each.ids = each.ids.filter(id => !known.has(id));
       if (done.has(row)) plan.alreadyImported += quantity;
       // As in a list that this shop exported: the piece would be there twice.
       else if (code && skus.has(code))
@@ -216,6 +221,7 @@ export async function planImport(
     }
     await otherWork();
   }
+  seen.clear();
   plan.unchangedRows = plan.repeatedRows.length;
   if (!addRepeats && plan.rows.length > 0)
     await holdLookAlikes(db, source, file, plan, listedIds);

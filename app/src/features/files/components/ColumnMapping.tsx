@@ -44,7 +44,10 @@ export function ColumnMapping({
     onChange({ ...options, mapping: mappingText(chosen) });
   }
 
-  const rows = Object.entries(fields).map(([name, { label, required }]) => {
+  const neededFirst = Object.entries(fields).sort(
+    ([, a], [, b]) => Number(b.required ?? false) - Number(a.required ?? false),
+  );
+  const rows = neededFirst.map(([name, { label, required }]) => {
     const column = mapping[name] ?? null;
     const row = (
       <PickerRow

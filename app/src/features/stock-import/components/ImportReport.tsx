@@ -51,7 +51,7 @@ function NewPieces({ items, count, total, consigned }: ImportResult) {
           detail={facts(
             ...itemFacts(i18n, item),
             item.depositedOn &&
-              i18n.t('Left on {day}', { day: i18n.day(item.depositedOn) }),
+              i18n.t('Deposited on {day}', { day: i18n.day(item.depositedOn) }),
             item.commissionPct !== null &&
               i18n.t('Commission {rate}', {
                 rate: i18n.percent(item.commissionPct),

@@ -1,8 +1,9 @@
-// Plain JavaScript, since a thread starts from this very file, in the source
-// tree as in the bundle. `read-in-thread.ts` imports it only to learn where it is.
-import { parentPort, workerData } from 'node:worker_threads';
+// Plain JavaScript, since a process starts from this very file, in the source
+// tree as in the bundle. `read-apart.ts` imports it only to learn where it is.
+import { parentPort, Worker, workerData } from 'node:worker_threads';
 
-export const threadUrl = import.meta.url;
+export const programUrl = import.meta.url;
+export const ROLE = '--read-one-file';
 
 async function readPdf({ bytes, maxPages, maxCharacters }) {
   const { extractText, getDocumentProxy } = await import('unpdf');
@@ -102,9 +103,24 @@ async function readWorkbook({ bytes, maxUnpacked, maxSheets }) {
   return size > maxUnpacked ? { problem: 'tooLong' } : { value };
 }
 
-const read = { pdf: readPdf, workbook: readWorkbook }[workerData?.format];
-void read?.(workerData)
-  .catch(({ name }) => ({
-    problem: name === 'PasswordException' ? 'locked' : 'damaged',
-  }))
-  .then(result => parentPort.postMessage(result));
+/** The reading goes to a thread, so that this one is free to watch the memory. */
+function watchReading({ bytes, maxMemory, ...job }) {
+  const end = () => process.kill(process.pid, 'SIGKILL');
+  const own = new Uint8Array(bytes);
+  new Worker(new URL(programUrl), {
+    workerData: { ...job, bytes: own, role: ROLE },
+    transferList: [own.buffer],
+    execArgv: [],
+  }).once('message', reading => process.send(reading));
+  setInterval(() => process.memoryUsage.rss() > maxMemory && end(), 1);
+  process.once('disconnect', end);
+}
+
+if (workerData?.role === ROLE) {
+  const read = { pdf: readPdf, workbook: readWorkbook }[workerData.format];
+  void read(workerData)
+    .catch(({ name }) => ({
+      problem: name === 'PasswordException' ? 'locked' : 'damaged',
+    }))
+    .then(reading => parentPort.postMessage(reading));
+} else if (process.argv[2] === ROLE) process.once('message', watchReading);

@@ -1,6 +1,8 @@
-export const threadUrl: string;
+export const programUrl: string;
+/** The argument that starts that program as a reader. */
+export const ROLE: string;
 
-/** For each format, the limits that the thread takes and what it gives. */
+/** For each format, the limits that the reader takes and what it gives. */
 export interface Formats {
   pdf: {
     limits: { maxPages: number; maxCharacters: number };
