@@ -22,8 +22,8 @@ import { closeDay, payConsignor, sellFrom } from './sample-trade';
 const HISTORY_DAYS = 91;
 const HOUR_MS = 3_600_000;
 const FLOAT = 10_000;
-/** Pieces to a write. Real tills wait for each write, so they are short. */
-const ARMFUL = 4;
+/** Real tills wait for each write, so they are short. */
+const PIECES_PER_WRITE = 4;
 
 async function receive(
   write: ShopWrite,
@@ -74,9 +74,9 @@ export async function playHistory(
       consignorIds = await at(8, addSampleConsignors);
       await at(8, write => setFloat(write, FLOAT, true));
     }
-    const armfuls = opening ? 15 : daysAgo % 2;
-    for (let n = 0; n < armfuls; n++) {
-      const pieces = Array.from({ length: ARMFUL }, () =>
+    const deliveries = opening ? 15 : daysAgo % 2;
+    for (let n = 0; n < deliveries; n++) {
+      const pieces = Array.from({ length: PIECES_PER_WRITE }, () =>
         samplePiece(dice, consignorIds, translatorFor(language)),
       );
       await drawAhead(pieces.map(piece => piece.garment));
