@@ -31,7 +31,7 @@ function surplusOf(sale: SaleRecord): number {
   return held - earned;
 }
 
-interface Pot {
+interface MethodMoney {
   method: PaymentMethod;
   /** Taken but never needed, and not yet given back. */
   spare: number;
@@ -40,7 +40,7 @@ interface Pot {
   owed: number;
 }
 
-function potOf(sale: SaleRecord, method: PaymentMethod): Pot {
+function moneyOf(sale: SaleRecord, method: PaymentMethod): MethodMoney {
   const own = <T extends Transfer>(transfers: readonly T[]) =>
     transfers.filter(transfer => transfer.method === method);
   const payments = own(sale.payments);
@@ -57,29 +57,32 @@ function potOf(sale: SaleRecord, method: PaymentMethod): Pot {
 }
 
 /** Shares out what is to be returned: unneeded money first, then refunds' rest. */
-function fillPots(sale: SaleRecord, toReturn: number): Pot[] {
+function shareOut(sale: SaleRecord, toReturn: number): MethodMoney[] {
   const paid = sale.payments.filter(isPaid);
   // A refund that a device approved in part is finished by the same method.
   const shortFirst = sale.refunds.filter(
     refund => isPaid(refund) && refund.amount < refund.value,
   );
   const methods = [...shortFirst, ...paid].map(transfer => transfer.method);
-  const pots = [...new Set(methods)].map(method => potOf(sale, method));
+  const byMethod = [...new Set(methods)].map(method => moneyOf(sale, method));
   let left = toReturn;
   for (const source of ['spare', 'room'] as const) {
-    for (const pot of pots) {
-      const taken = Math.min(pot[source], left);
-      pot[source] -= taken;
-      pot.owed += taken;
+    for (const money of byMethod) {
+      const taken = Math.min(money[source], left);
+      money[source] -= taken;
+      money.owed += taken;
       left -= taken;
     }
   }
-  return pots;
+  return byMethod;
 }
 
-const listed = (pots: Pot[], amountOf: (pot: Pot) => number): MethodAmount[] =>
-  pots
-    .map(pot => ({ method: pot.method, amount: amountOf(pot) }))
+const listed = (
+  byMethod: MethodMoney[],
+  amountOf: (money: MethodMoney) => number,
+): MethodAmount[] =>
+  byMethod
+    .map(money => ({ method: money.method, amount: amountOf(money) }))
     .filter(entry => entry.amount > 0);
 
 export const amountFor = (
@@ -99,7 +102,7 @@ function largestPayment(payments: readonly Payment[]): Payment | undefined {
 export function withBalances(sale: SaleRecord): Sale {
   const surplus = surplusOf(sale);
   const toReturn = Math.max(surplus, 0);
-  const pots = fillPots(sale, toReturn);
+  const byMethod = shareOut(sale, toReturn);
   const largest = largestPayment(sale.payments);
   const changes = sale.payments
     .filter(isPaid)
@@ -111,9 +114,11 @@ export function withBalances(sale: SaleRecord): Sale {
     balance: balanceOf(sale),
     change: sum(changes),
     toReturn,
-    toReturnBy: listed(pots, pot => pot.owed),
+    toReturnBy: listed(byMethod, money => money.owed),
     refundable:
-      sale.status === 'paid' ? listed(pots, pot => pot.room + pot.spare) : [],
+      sale.status === 'paid'
+        ? listed(byMethod, money => money.room + money.spare)
+        : [],
     refundedTwice: Math.max(-surplus, 0),
   });
 }

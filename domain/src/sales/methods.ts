@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { cardOption, cardOptionNames } from '../card-devices/links';
+import { cardOption } from '../card-devices/links';
 import type { Translator } from '../language/translator';
 
 /** The four buttons of the till. */
@@ -84,15 +84,6 @@ export const usesDevice = (method: PaymentMethod): method is DeviceMethod =>
 
 export const methodsCountedIn = (place: Tender['countedIn']): PaymentMethod[] =>
   paymentMethod.options.filter(method => tenders[method].countedIn === place);
-
-export const methodLabels: Record<PaymentMethod, string> = {
-  cash: 'Cash',
-  ...cardOptionNames,
-  cheque: 'Cheque',
-  transfer: 'Transfer',
-  consignor_balance: 'Consignor balance',
-  credit_note: 'Credit note',
-};
 
 const names: Record<PaymentMethod, (i18n: Translator) => string> = {
   cash: i18n => i18n.t('Cash'),
