@@ -45,13 +45,15 @@ async function buildWeb(outDir: string): Promise<void> {
   execSync('npm run --silent build --workspace app -- --logLevel warn', {
     stdio: ['ignore', 2, 2],
   });
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
   const compressible = filesIn(outDir).filter(file =>
     /\.(js|css|html|wasm|ttf|svg)$/.test(file),
   );
   await Promise.all(
     compressible.map(async file => {
       const bytes = fs.readFileSync(file);
+      // The best quality is slow, so it is kept for what the sign-in page loads.
+      const quality = /^index-.*\.js$/.test(path.basename(file)) ? 11 : 9;
+      const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
       fs.writeFileSync(
         `${file}.br`,
         await promisify(brotliCompress)(bytes, { params }),

@@ -1,6 +1,7 @@
 // Lets a program word every reason that the server may send it.
 import '../accounting/reasons';
 import '../accounts/reasons';
+import '../api/http-reasons';
 import '../api/reasons';
 import '../assistant/reasons';
 import '../bridge/reasons';
@@ -28,6 +29,7 @@ import '../promotions/reasons';
 import '../receipts/reasons';
 import '../reconciliation/reasons';
 import '../sales/reasons';
+import '../server-status/reasons';
 import '../stock-import/reasons';
 import '../sync/reasons';
 import '../team/reasons';

@@ -73,13 +73,13 @@ export class ShopWrite {
    */
   nextVersion(): number {
     this.setShop({ version: this.shop.version + 1 });
+    if (this.ctx.config.RATE_LIMITS) checkRowAllowance(this.shop);
     return this.shop.version;
   }
 
   async save(): Promise<void> {
     if (Object.keys(this.#changes).length === 0) return;
-    const { journalSeq, registerSeq, version } = this.#changes;
-    if (version && this.ctx.config.RATE_LIMITS) checkRowAllowance(this.shop);
+    const { journalSeq, registerSeq } = this.#changes;
     if (journalSeq || registerSeq) {
       this.setShop({ lastEntryAt: this.now, lastEntryDay: this.today });
       if (isWellBefore(this.ctx.now().toISOString(), this.now))

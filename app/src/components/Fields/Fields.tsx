@@ -1,11 +1,6 @@
 import { type JSX, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  type Control,
-  type FieldPath,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { space } from '@app/theme/metrics';
 
@@ -14,44 +9,15 @@ import { DateRow } from '../Input/DateRow';
 import { FieldError } from '../Input/FieldError';
 import { FieldFrame } from '../Input/FieldFrame';
 import { NumberRow, type NumberRowProps } from '../Input/NumberRow';
-import { TextRow, type TextRowProps } from '../Input/TextRow';
 import type { Option } from '../Picker/option';
 import { PickerRow, type PickerRowProps } from '../Picker/PickerRow';
 import { Row } from '../Row/Row';
 import { SwitchRow, type SwitchRowProps } from '../Row/SwitchRow';
 import { Segments } from '../Segments/Segments';
 
-import { useWatchedField } from './hidden-errors';
+import { type Bound, useBinding } from './TextField';
 
-/** A row's props, with its value and error taken from a form. */
-type Bound<Values extends FieldValues, Output, RowProps> = {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-} & Omit<RowProps, 'value' | 'onChange' | 'error' | 'ref'>;
-
-function useBinding<Values extends FieldValues, Output>(
-  control: Control<Values, unknown, Output>,
-  name: FieldPath<Values>,
-  label: string,
-) {
-  useWatchedField(control, name, label);
-  const { field, fieldState } = useController({ control, name });
-  const row = {
-    value: field.value ?? null,
-    onChange: field.onChange,
-    error: fieldState.error?.message,
-  };
-  return { row, focus: { ref: field.ref, onBlur: field.onBlur } };
-}
-
-export function TextField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...rest
-}: Bound<Values, Output, TextRowProps>): JSX.Element {
-  const { row, focus } = useBinding(control, name, rest.label);
-  return <TextRow {...row} {...focus} {...rest} value={row.value ?? ''} />;
-}
+export { TextField } from './TextField';
 
 /** A whole number, unless another unit is given. */
 export function NumberField<Values extends FieldValues, Output>({

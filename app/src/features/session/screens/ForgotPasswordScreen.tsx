@@ -8,7 +8,7 @@ import { requestPasswordReset } from '@consign/domain/team/routes';
 import { call } from '@app/api/client';
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
-import { TextField } from '@app/components/Fields/Fields';
+import { TextField } from '@app/components/Fields/TextField';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { i18n } from '@app/language/i18n';

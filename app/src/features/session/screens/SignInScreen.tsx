@@ -10,7 +10,7 @@ import { newPassword } from '@consign/domain/accounts/schemas';
 import { call } from '@app/api/client';
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
-import { TextField } from '@app/components/Fields/Fields';
+import { TextField } from '@app/components/Fields/TextField';
 import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';

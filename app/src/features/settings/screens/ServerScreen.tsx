@@ -1,5 +1,3 @@
-import '@consign/domain/server-status/reasons';
-
 import type { JSX } from 'react';
 
 import { explain } from '@consign/domain/language/reason';
