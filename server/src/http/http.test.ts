@@ -58,16 +58,18 @@ test('the OpenAPI document lists every route', async () => {
 
 test('a long reply is compressed for a client that can read it', async () => {
   const owner = await server.newShop();
-  await tillOf(owner).stock(...Array(50).fill(100));
+  await tillOf(owner).stock(
+    ...Array(50).fill({ salePrice: 100, title: 'Coat '.repeat(20) }),
+  );
   const headers = {
     authorization: `Bearer ${owner.token}`,
     'accept-encoding': 'gzip, br',
   };
   const { rawPayload } = await server.app.inject({
-    url: '/sync?since=0',
+    url: '/items',
     headers,
   });
   expect(JSON.parse(gunzipSync(rawPayload).toString())).toEqual(
-    await ok(owner.get('/sync?since=0')),
+    await ok(owner.get('/items')),
   );
 });
