@@ -16,7 +16,11 @@ export interface Sql {
 
 export interface LocalDb extends Sql {
   /** Inside, use only `tx`: the database itself waits for the commit. */
-  transaction<T>(work: (tx: Sql) => Promise<T>): Promise<T>;
+  transaction<T>(
+    work: (tx: Sql) => Promise<T>,
+    /** `readsJoin` is for long work whose every step is fit to be seen: reads do not wait for it. */
+    options?: { readsJoin?: boolean },
+  ): Promise<T>;
   close(): Promise<void>;
 }
 
@@ -31,11 +35,18 @@ const sqlOver = (execute: SqlDriver['execute']): Sql => ({
 export function createLocalDb(driver: SqlDriver): LocalDb {
   const inTurn = pLimit(1);
   const tx = sqlOver(driver.execute);
+  const queued = sqlOver((sql, params) =>
+    inTurn(() => driver.execute(sql, params)),
+  );
+  let reader = queued;
   return {
-    ...sqlOver((sql, params) => inTurn(() => driver.execute(sql, params))),
-    transaction: work =>
+    all: (sql, params) => reader.all(sql, params),
+    first: (sql, params) => reader.first(sql, params),
+    run: queued.run,
+    transaction: (work, { readsJoin } = {}) =>
       inTurn(async () => {
         await tx.run('BEGIN IMMEDIATE');
+        if (readsJoin) reader = tx;
         try {
           const result = await work(tx);
           await tx.run('COMMIT');
@@ -44,6 +55,8 @@ export function createLocalDb(driver: SqlDriver): LocalDb {
           // After some faults, such as a full disk, SQLite has already rolled back.
           await tx.run('ROLLBACK').catch(() => {});
           throw error;
+        } finally {
+          reader = queued;
         }
       }),
     close: () => inTurn(driver.close),

@@ -24,6 +24,8 @@ const pageAfter = (since: number) => ({
   registerLines: [],
   consignors: [],
   lots: [],
+  holds: [],
+  promotions: [],
   photos: [],
   shop: { effectivePlan: 'shop' },
   now: '2027-01-10T12:00:00.000Z',
@@ -79,4 +81,22 @@ test('no page is stored after one that could not be', async () => {
     code: 'SQLITE_CONSTRAINT_NOTNULL',
   });
   expect(await readMeta(device.db, 'cursor')).toBe(1);
+});
+
+test('a read does not wait for long work that lets it join, and a write does', async () => {
+  const { db } = await slowDevice();
+  let finish;
+  const started = new Promise(
+    begin =>
+      void db.transaction(
+        () => new Promise(resolve => begin((finish = resolve))),
+        { readsJoin: true },
+      ),
+  );
+  await started;
+  const written = writeMeta(db, 'cursor', 7);
+  expect(await readMeta(db, 'cursor')).toBeNull();
+  finish();
+  await written;
+  expect(await readMeta(db, 'cursor')).toBe(7);
 });

@@ -22,7 +22,7 @@ import {
   storeRegisterLines,
 } from './store-records';
 
-/** More would keep a search waiting too long for the database. */
+/** More would keep a save waiting too long for the database. */
 const MOST_PAGES_AT_ONCE = 3;
 
 /** Pages as one. A record that comes twice is stored in that order. */
@@ -40,14 +40,27 @@ const joined = (earlier: Changes[], last: Changes): Changes => {
   };
 };
 
+/** A scan waits for one statement at most, and SQLite's memory stays small. */
+const ROWS_PER_STATEMENT = 400;
+
+const slices = <T>(records: T[]) =>
+  Array.from(
+    { length: Math.ceil(records.length / ROWS_PER_STATEMENT) },
+    (_, at) =>
+      records.slice(at * ROWS_PER_STATEMENT, (at + 1) * ROWS_PER_STATEMENT),
+  );
+
 async function storePage(tx: Sql, page: Changes) {
   const isHistory = !(await readMeta(tx, 'filled'));
-  await storeServerItems(
-    tx,
-    page.items,
-    isHistory ? await nextHistoryN(tx) : undefined,
-  );
-  await storeRegisterLines(tx, page.registerLines, null);
+  for (const items of slices(page.items)) {
+    await storeServerItems(
+      tx,
+      items,
+      isHistory ? await nextHistoryN(tx) : undefined,
+    );
+  }
+  for (const lines of slices(page.registerLines))
+    await storeRegisterLines(tx, lines, null);
   await storeConsignors(tx, page.consignors);
   await storeLots(tx, page.lots, null);
   await storeHolds(tx, page.holds);
@@ -115,12 +128,15 @@ async function pullPages(replica: Replica, onPage?: PageListener) {
   await download(replica, { since: cursor ?? 0, stockAt }, async page => {
     const moved = page.cursor !== cursor;
     if (moved || sent.length > 0 || page.shop.effectivePlan !== plan) {
-      await db.transaction(async tx => {
-        await storePage(tx, page);
-        if (page.more) return;
-        await removeWrites(tx, sent);
-        await offerLostRecords(tx, replica, page.now);
-      });
+      await db.transaction(
+        async tx => {
+          await storePage(tx, page);
+          if (page.more) return;
+          await removeWrites(tx, sent);
+          await offerLostRecords(tx, replica, page.now);
+        },
+        { readsJoin: page.more },
+      );
       replica.changed.emit();
     }
     cursor = page.cursor;

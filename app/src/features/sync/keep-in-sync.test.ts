@@ -17,6 +17,8 @@ const pageOf = (name: string) => ({
   registerLines: [],
   consignors: [],
   lots: [],
+  holds: [],
+  promotions: [],
   photos: [],
   shop: { name, effectivePlan: 'shop' },
   now: '2027-01-10T12:00:00.000Z',
