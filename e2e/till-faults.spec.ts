@@ -5,6 +5,13 @@ import { cartOfOne, paymentsOf, salesOf, tillOn } from './till-steps';
 
 const belt = { title: 'Belt', salePrice: 1000 };
 
+/** A new sale reaches the server, and nothing about it comes back. */
+const loseSaleReplies = page =>
+  page.route(/\/sales(\/[\w-]+)?$/, async route => {
+    if (route.request().method() === 'POST') await route.fetch();
+    await route.abort();
+  });
+
 async function creditNoteOf(owner, amount: number) {
   const [item] = await owner.addItems({ title: 'Hat', salePrice: amount });
   const sale = await owner.sellForCash(item);
@@ -23,10 +30,7 @@ test('a cash sale whose reply was lost shows its change at the next Pay, after a
 }) => {
   const { till } = await cartOfOne(page, owner);
   await till.press('€100');
-  await page.route(/\/sales(\/[\w-]+)?$/, async route => {
-    if (route.request().method() === 'POST') await route.fetch();
-    await route.abort();
-  });
+  await loseSaleReplies(page);
   await till.pay.click();
   await till.says('Connection lost');
   await till.press('Back to the till');
@@ -47,6 +51,25 @@ test('a cash sale whose reply was lost shows its change at the next Pay, after a
   await till.press('New sale');
   await expect(till.cart).toContainText('The cart is empty');
   expect(await paymentsOf(owner)).toEqual([['cash paid']]);
+});
+
+test('a piece added after a lost reply is never taken for paid', async ({
+  page,
+  owner,
+}) => {
+  const [other] = await owner.addItems(belt);
+  const { till } = await cartOfOne(page, owner);
+  await loseSaleReplies(page);
+  await till.pay.click();
+  await till.press('Back to the till');
+  await till.add(other);
+  await page.unrouteAll({ behavior: 'wait' });
+  await till.press('Pay €60.00');
+  await till.says(/^What is still in the cart/);
+  await till.press('OK');
+  await till.press('New sale');
+  await expect(till.pay).toHaveText('Pay €10.00');
+  expect(await salesOf(owner)).toMatchObject([{ total: 5000 }]);
 });
 
 test('Pay gives the reason of a refusal, and a scan made meanwhile is not lost in silence', async ({

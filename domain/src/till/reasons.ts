@@ -54,6 +54,10 @@ export const tillReasons = defineReasons('till', {
     i18n.t('{amount} of credit. Scan the new pieces.', {
       amount: i18n.money(p.amount),
     }),
+  notInEarlierSale: i18n =>
+    i18n.t(
+      'What is still in the cart was added after that payment, and is not paid.',
+    ),
   openCartParked: i18n => i18n.t('The cart that was open is parked.'),
   tooManyVouchers: (i18n, p: { most: number }) =>
     i18n.t('A sale holds at most {most} gift cards', p),

@@ -23,6 +23,7 @@ const unavailable = z.object({
       itemId: z.string(),
       status: itemStatus.nullish().catch(null),
       saleId: z.string().nullish(),
+      holdId: z.string().nullish(),
     }),
   ),
 });
@@ -42,7 +43,11 @@ const explainUnavailable =
   (refusal: Refusal): AppThunk<Promise<void>> =>
   async dispatch => {
     const { items } = unavailable.parse(refusal.details);
-    const held = items.find(item => item.status === 'reserved')?.saleId;
+    const { saleId, holdId } =
+      items.find(item => item.status === 'reserved') ?? {};
+    const other = saleId
+      ? i18n.t('Open the other sale')
+      : holdId && i18n.t('Open the hold');
     const remove =
       items.length > 1
         ? i18n.t('Take them out of the cart')
@@ -52,14 +57,13 @@ const explainUnavailable =
       message: i18n.t('Nothing was charged.'),
       choices: [
         { value: 'remove', label: remove, kind: 'primary' },
-        ...(held
-          ? [{ value: 'open', label: i18n.t('Open the other sale') }]
-          : []),
+        ...(other ? [{ value: 'open', label: other }] : []),
       ],
     });
     if (choice === 'remove') {
       dispatch(tillActions.piecesRemoved(items.map(item => item.itemId)));
-    } else if (choice && held) go('Payment', { saleId: held });
+    } else if (choice && saleId) go('Payment', { saleId });
+    else if (choice && holdId) go('Hold', { id: holdId });
   };
 
 const explainPrices =

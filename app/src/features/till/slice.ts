@@ -17,6 +17,7 @@ import {
   type CartVoucher,
   dueOf,
   emptyCart,
+  hasGoods,
   type HeldCreditNote,
   isEmpty,
   joined,
@@ -114,7 +115,12 @@ function endCartSale(state: TillState, { sale, kept }: CartOutcome) {
   const cart = afterOwnSale(before, sale, kept);
   if (cart === before) return;
   if (kept) return edit(state, cart);
-  replace(state, cart);
+  const unpaid = {
+    reason: tillReasons.notInEarlierSale(),
+    warns: true,
+    urgent: true,
+  };
+  replace(state, cart, hasGoods(cart) ? unpaid : null);
   state.removedIds = [];
 }
 

@@ -21,6 +21,8 @@ export type NoticeAction =
 export interface Notice {
   reason: Reason;
   warns?: boolean;
+  /** It cannot wait until the till is in sight again. */
+  urgent?: boolean;
   action?: NoticeAction;
 }
 

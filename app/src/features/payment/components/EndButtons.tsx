@@ -11,8 +11,8 @@ import { go, goBack } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import type { SaleActions } from '../hooks/useSaleActions';
+import type { Situation } from '../situation';
 import { exchangeStarted } from '../slice';
-import type { Situation } from '../wording';
 
 import { ReturnButtons } from './ReturnButtons';
 

@@ -7,7 +7,7 @@ import { keys } from '@app/device/function-keys';
 import { i18n } from '@app/language/i18n';
 
 import type { SaleActions } from '../hooks/useSaleActions';
-import type { Situation } from '../wording';
+import type { Situation } from '../situation';
 
 import { SlipPopup } from './SlipPopup';
 

@@ -17,8 +17,8 @@ import { space } from '@app/theme/metrics';
 import { isSideways, useWide } from '@app/theme/useWide';
 
 import { useSettled } from '../hooks/useSettled';
+import type { Wording } from '../situation';
 import { refusalChanged } from '../slice';
-import type { Wording } from '../wording';
 
 interface Props {
   title: string;

@@ -10,8 +10,8 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useCheckout } from '../hooks/useCheckout';
 import type { SaleProblem } from '../hooks/useSale';
+import type { Wording } from '../situation';
 import { turnScanAway } from '../turn-scan-away';
-import type { Wording } from '../wording';
 
 import { PaymentFrame } from './PaymentFrame';
 

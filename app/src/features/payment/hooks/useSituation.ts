@@ -7,7 +7,7 @@ import type { Sale } from '@consign/domain/sales/schemas';
 import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
 import { useAppSelector } from '@app/store/hooks';
 
-import type { Situation } from '../wording';
+import type { Situation } from '../situation';
 
 import { useCheckout } from './useCheckout';
 

@@ -3,11 +3,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
 import { cartIsHeld, saleToFinish } from '@consign/card-methods/checkout/state';
+import { explain } from '@consign/domain/language/reason';
 import { itemIdsOf, withLatest } from '@consign/domain/till/cart';
 
+import { tell } from '@app/components/Dialog/dialogs';
 import { getHold } from '@app/db/counter';
 import { getItems } from '@app/db/items';
 import { useLocalQuery } from '@app/db/useLocalQuery';
+import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch, useAppSelector, useAppStore } from '@app/store/hooks';
 
@@ -51,6 +54,15 @@ export const CartUpkeep = memo(function Upkeep({
   // The next customer starts with an empty search.
   const lastSaleId = useAppSelector(state => state.till.lastSale?.id);
   useEffect(() => search.setText(''), [lastSaleId, search]);
+
+  const urgent = useAppSelector(
+    ({ till: { notice } }) => notice?.urgent && notice.reason,
+  );
+  useEffect(() => {
+    if (!urgent) return;
+    dispatch(tillActions.noticeSet(null));
+    void tell({ title: explain(i18n, urgent) });
+  }, [dispatch, urgent]);
 
   const passedScans = useAppSelector(state => state.till.passedScans);
   useEffect(() => {

@@ -99,7 +99,7 @@ export function HoldPopup(props: {
   return (
     <FormPopup
       form={form}
-      title={i18n.t('Hold for a customer')}
+      title={i18n.t('New hold')}
       saveLabel={i18n.t({ id: 'Hold (verb)', message: 'Hold' })}
       onSubmit={save}
       onClose={onClose}

@@ -68,9 +68,13 @@ export function ParkedPopup({
 
   return (
     <Popup
-      title={canPark ? i18n.t('Park this cart') : i18n.t('Parked carts')}
+      title={
+        canPark
+          ? i18n.t({ id: 'Park this cart (title)', message: 'Park this cart' })
+          : i18n.t('Parked carts')
+      }
       cancelLabel={canPark ? i18n.t('Cancel') : i18n.t('Close')}
-      saveLabel={i18n.t('Park')}
+      saveLabel={i18n.t({ id: 'Park (save)', message: 'Park' })}
       enterSaves
       onSave={canPark ? park : undefined}
       onClose={onClose}
