@@ -19,7 +19,6 @@ export const errorReply = z.object({
 });
 
 type Details = Record<string, unknown>;
-type Why = Reason | string;
 
 /**
  * A request that the rules turn down. Rules and routes throw it, the server
@@ -27,17 +26,13 @@ type Why = Reason | string;
  * its code, and people its reason, of which the message is the English.
  */
 export class Refusal extends Error {
-  readonly reason: Reason;
-
   constructor(
     readonly status: number,
     readonly code: string,
-    why: Why,
+    readonly reason: Reason,
     readonly details?: Details,
   ) {
-    const reason = typeof why === 'string' ? storedText(why) : why;
     super(explain(english, reason));
-    this.reason = reason;
     this.name = 'Refusal';
   }
 }
@@ -52,27 +47,23 @@ export function refusalFrom(
   return new Refusal(status, code, known, details);
 }
 
-export const badInput = (reason: Why, details?: Details): Refusal =>
+export const badInput = (reason: Reason, details?: Details): Refusal =>
   new Refusal(400, 'bad_input', reason, details);
 
-export const forbidden = (reason: Why, code = 'forbidden'): Refusal =>
+export const forbidden = (reason: Reason, code = 'forbidden'): Refusal =>
   new Refusal(403, code, reason);
 
 /** Also the answer for another shop's ids. */
-export const notFound = (reason: Why): Refusal =>
-  new Refusal(
-    404,
-    'not_found',
-    typeof reason === 'string' ? `This ${reason} was not found.` : reason,
-  );
+export const notFound = (reason: Reason): Refusal =>
+  new Refusal(404, 'not_found', reason);
 
 export const conflict = (
   code: string,
-  reason: Why,
+  reason: Reason,
   details?: Details,
 ): Refusal => new Refusal(409, code, reason, details);
 
-export const tooLarge = (reason: Why): Refusal =>
+export const tooLarge = (reason: Reason): Refusal =>
   new Refusal(413, 'too_large', reason);
 
 export const isRefusal = (error: unknown, code?: string): error is Refusal =>

@@ -1,4 +1,5 @@
-import { decimalAmount, type Language } from '../money/format';
+import type { Language } from '../language/language';
+import { decimalAmount } from '../money/format';
 
 /** Text, a plain number, an amount, or nothing. */
 export type CsvCell = string | number | { cents: number } | null;

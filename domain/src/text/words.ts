@@ -13,7 +13,3 @@ export const fold = (text: string): string =>
 /** The folded words of a text, as searches index and look for them. */
 export const searchWords = (text: string): string[] =>
   fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-
-/** `1 piece`, `3 pieces` */
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;

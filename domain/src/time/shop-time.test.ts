@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatInstant } from './format';
-import { addDays, dayStart, monthDays, shopClock, shopDay } from './shop-time';
+import {
+  addDays,
+  dayStart,
+  monthDays,
+  shopClock,
+  shopDay,
+  shopTime,
+} from './shop-time';
 
 const paris = 'Europe/Paris';
 const hours = day =>
@@ -12,9 +18,7 @@ const hours = day =>
 
 test('00:30 on 1 February belongs to February', () => {
   expect(shopDay('2027-01-31T23:30:00Z', paris)).toBe('2027-02-01');
-  expect(formatInstant('2027-01-31T23:30:00Z', paris)).toBe(
-    '1 Feb 2027, 00:30',
-  );
+  expect(shopTime('2027-01-31T23:30:00Z', paris)).toBe('00:30');
 });
 
 test('the days of 23 and 25 hours are whole days', () => {

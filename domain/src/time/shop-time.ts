@@ -77,6 +77,10 @@ export function shopClock(moment: Moment, timeZone: string): string {
 export const shopDay = (moment: Moment, timeZone: string): string =>
   shopClock(moment, timeZone).slice(0, 10);
 
+/** `14:05` */
+export const shopTime = (moment: Moment, timeZone: string): string =>
+  shopClock(moment, timeZone).slice(11);
+
 /** The instant `ms` after a moment. */
 export const instantAfter = (moment: Moment, ms: number): string =>
   new Date(new Date(moment).getTime() + ms).toISOString();

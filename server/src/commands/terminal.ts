@@ -8,7 +8,7 @@ import {
   startSimulator,
 } from '@consign/caisse-ap/simulator';
 import { DEFAULT_TERMINAL_PORT } from '@consign/domain/card-devices/schemas';
-import { formatMoney } from '@consign/domain/money/format';
+import { english } from '@consign/domain/language/translator';
 
 const CHOICES = BEHAVIOURS.join(', ');
 const behaviourNamed = (name: string) =>
@@ -43,7 +43,7 @@ async function runTerminal({ host, port, behaviour, delay, late }: Flags) {
     delayMs: delay * 1000,
     lateMs: late * 1000,
     onAsked: ({ refund, amount }) =>
-      console.log(`${refund ? 'Refund' : 'Debit'} of ${formatMoney(amount)}`),
+      console.log(`${refund ? 'Refund' : 'Debit'} of ${english.money(amount)}`),
   });
   console.log(
     `A pretend terminal listens at ${host}:${simulator.address.port}. It moves no money.\n` +

@@ -12,13 +12,13 @@ import { eraseShopFile, shopsOnDevice } from '@app/db/shop-files';
 import { clearAddress } from '@app/device/address-bar';
 import { readSecret, writeSecret } from '@app/device/secrets';
 import { filesRemoved } from '@app/device/sqlite';
-import { filesLost } from '@app/features/sync/slice';
 import { forgetShopState } from '@app/store/persistence';
 import { type AppStore, createStore } from '@app/store/store';
 
 import {
   type Account,
   type EndReason,
+  filesLost,
   sessionClosing,
   sessionEnded,
   updateStarted,

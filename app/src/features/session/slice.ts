@@ -1,6 +1,10 @@
 import { shallowEqual } from 'react-redux';
 
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { Shop, User } from '@consign/domain/accounts/schemas';
 
@@ -32,6 +36,9 @@ const initialState: SessionState = {
 const withoutIban = ({ iban, ...shop }: Shop): Shop => shop;
 
 const sameUser = (a: User, b: User) => JSON.stringify(a) === JSON.stringify(b);
+
+/** The browser removed the shop's files, with this many unsent changes in them. */
+export const filesLost = createAction<number>('filesLost');
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -9,6 +9,7 @@ import { createReplica } from '@app/db/replica';
 import { openShopFile } from '@app/db/shop-files';
 import {
   type Account,
+  filesLost,
   sessionOpened,
   storageFailed,
 } from '@app/features/session/slice';
@@ -17,7 +18,6 @@ import { keepShopState } from '@app/store/persistence';
 import type { AppStore } from '@app/store/store';
 
 import { keepInSync } from './keep-in-sync';
-import { filesLost } from './slice';
 
 const whyNotOpened = (error: unknown) =>
   isRefusal(error)

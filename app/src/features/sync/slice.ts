@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { filesLost } from '@app/features/session/slice';
+
 export interface SyncState {
   /** Writes not sent yet, and writes that the server turned down. */
   waiting: number;
@@ -47,12 +49,13 @@ export const syncSlice = createSlice({
     syncChanged(state, { payload }: PayloadAction<Partial<SyncState>>) {
       Object.assign(state, payload);
     },
-    filesLost(state, { payload: changes }: PayloadAction<number>) {
-      state.lostChanges = Math.max(state.lostChanges ?? 0, changes);
-    },
   },
+  extraReducers: builder =>
+    builder.addCase(filesLost, (state, { payload: changes }) => {
+      state.lostChanges = Math.max(state.lostChanges ?? 0, changes);
+    }),
 });
 
-export const { filesLost, syncChanged } = syncSlice.actions;
+export const { syncChanged } = syncSlice.actions;
 
 export const savedKeys: (keyof SyncState)[] = ['syncedAt', 'lostChanges'];

@@ -8,8 +8,8 @@ import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import { forgetEndedLimits, limitRate } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
-import { saveConsent } from '../assistant/consent';
 
+import { saveConsent } from './consent';
 import { keepIdentity } from './former-identities';
 import { hashPassword } from './passwords';
 import { endSession, type Session, startSession } from './sessions';

@@ -4,12 +4,11 @@ import { Refusal } from '@consign/domain/api/refusal';
 
 import type { Context } from '../../context';
 import { forgetRate, limitRate, refundRate } from '../../http/rate-limit';
-import { unlockPin } from '../cashiers/pins';
 
 import { passwordMatches } from './passwords';
 import { startSession } from './sessions';
 import { hasRealShop } from './shops';
-import { findUserByEmail, readMember } from './users';
+import { findUserByEmail, readMember, unlockPin } from './users';
 
 export const signInsFrom = (ip: string): string => `sign-in ${ip}`;
 

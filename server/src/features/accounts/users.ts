@@ -79,3 +79,15 @@ export async function readUser(
     throw notFound(accountsReasons.shopNotFound());
   return member.user;
 }
+
+/** The right password, or the right PIN, forgives the misses so far. */
+export const unlockPin = (
+  db: Db,
+  who: { shopId: string; userId: string },
+): Promise<unknown> =>
+  db
+    .updateTable('pins')
+    .set({ misses: 0 })
+    .where('shopId', '=', who.shopId)
+    .where('userId', '=', who.userId)
+    .execute();

@@ -16,13 +16,13 @@ import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
+import { checkConsent } from '../accounts/consent';
 import type { Session } from '../accounts/sessions';
 import { readShop } from '../accounts/shops';
 
 import { carryOut, type Plan } from './actions';
 import { answerQuery } from './answer-query';
 import { maySee, shopAssistant } from './assistant';
-import { checkConsent } from './consent';
 import { recordsBehind } from './figures/records';
 import type { Scope } from './scope';
 import { readShopNames } from './shop-names';

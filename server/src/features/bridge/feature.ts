@@ -14,15 +14,15 @@ import type { Feature } from '../../feature';
 import { type Api, bearerToken } from '../../http/api';
 import { limitRate } from '../../http/rate-limit';
 import { recordAnswer } from '../card-devices/answers';
-import { readDevice, viewShop } from '../card-devices/device-rows';
-import { assertAddressInUse, assertFree } from '../card-devices/payment-hook';
-import { findRequest, updateRequest } from '../card-devices/request-rows';
+import { redeemPairingCode } from '../card-devices/pairing';
 import { addUnmatched } from '../card-devices/unmatched';
+import { bridgeOfToken } from '../card-requests/bridge-rows';
+import { readDevice, viewShop } from '../card-requests/device-rows';
+import { longPoll } from '../card-requests/long-poll';
+import { assertAddressInUse, assertFree } from '../card-requests/payment-hook';
+import { findRequest, updateRequest } from '../card-requests/request-rows';
 
-import { bridgeOfToken } from './bridges';
 import { endJob, findJob, queueJob } from './jobs';
-import { longPoll } from './long-poll';
-import { redeemPairingCode } from './pairing';
 import { newPrinterCode, readPrinters, removePrinter } from './printers';
 import { takeWork } from './work';
 

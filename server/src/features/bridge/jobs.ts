@@ -10,10 +10,9 @@ import { instantAfter } from '@consign/domain/time/shop-time';
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
-import type { ShopView } from '../card-devices/device-rows';
-
-import { announceWork, isOnline } from './bridges';
-import { wake } from './long-poll';
+import { announceWork, isOnline } from '../card-requests/bridge-rows';
+import type { ShopView } from '../card-requests/device-rows';
+import { wake } from '../card-requests/long-poll';
 
 /** A receipt that could not be printed by then must not come out later. */
 const JOB_MS = 15_000;

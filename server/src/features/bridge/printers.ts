@@ -5,10 +5,9 @@ import { cardDevicesReasons } from '@consign/domain/card-devices/reasons';
 
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
-import { readDevices, type ShopView } from '../card-devices/device-rows';
-
-import { isOnline, revokeBridge } from './bridges';
-import { newPairingCode } from './pairing';
+import { newPairingCode } from '../card-devices/pairing';
+import { isOnline, revokeBridge } from '../card-requests/bridge-rows';
+import { readDevices, type ShopView } from '../card-requests/device-rows';
 
 const MAX_PRINTER_BRIDGES = 100;
 

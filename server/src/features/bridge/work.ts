@@ -5,13 +5,13 @@ import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
-import { readDevice } from '../card-devices/device-rows';
-import { findRequest, updateRequest } from '../card-devices/request-rows';
+import { bridgeOfToken, updateBridge } from '../card-requests/bridge-rows';
+import type { BridgeRow } from '../card-requests/bridge-tables';
+import { readDevice } from '../card-requests/device-rows';
+import { hasHungUp, longPoll } from '../card-requests/long-poll';
+import { findRequest, updateRequest } from '../card-requests/request-rows';
 
-import { bridgeOfToken, updateBridge } from './bridges';
 import { handOverJobs } from './jobs';
-import { hasHungUp, longPoll } from './long-poll';
-import type { BridgeRow } from './tables';
 
 /** The time that a bridge has to call again before it counts as offline. */
 const GRACE_MS = 5000;

@@ -5,11 +5,10 @@ import type { AnswerSource, Sale } from '@consign/domain/sales/schemas';
 
 import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
+import { readDevice, updateDeviceRow } from '../card-requests/device-rows';
+import { findRequest } from '../card-requests/request-rows';
+import type { CardRequestRow } from '../card-requests/tables';
 import { confirmPayment } from '../sales/actions';
-
-import { readDevice, updateDeviceRow } from './device-rows';
-import { findRequest } from './request-rows';
-import type { CardRequestRow } from './tables';
 
 /** Gives a sale an answer that reached the server without passing through a till. */
 export function recordAnswer(

@@ -13,12 +13,16 @@ import {
 
 import { findRow } from '../../db/find-row';
 import type { ShopWrite } from '../../db/shop-write';
-import { revokeBridge, updateBridge } from '../bridge/bridges';
-import { newPairingCode } from '../bridge/pairing';
+import { revokeBridge, updateBridge } from '../card-requests/bridge-rows';
+import {
+  readDevice,
+  readDevices,
+  updateDeviceRow,
+} from '../card-requests/device-rows';
+import { assertFree, assertLinkAllowed } from '../card-requests/payment-hook';
 import { keepPastFee } from '../reconciliation/fees';
 
-import { readDevice, readDevices, updateDeviceRow } from './device-rows';
-import { assertFree, assertLinkAllowed } from './payment-hook';
+import { newPairingCode } from './pairing';
 
 function settingsRow(link: CardLink, settings: DeviceSettings) {
   const { needs } = linkRules[link];

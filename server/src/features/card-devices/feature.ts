@@ -22,10 +22,10 @@ import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import type { Call } from '../../http/api';
 import { repeat } from '../../repeat';
+import { readDevices, viewShop } from '../card-requests/device-rows';
 
 import { clearDevice, timeOutPayments } from './answers';
 import { callbackPage } from './callback-page';
-import { readDevices, viewShop } from './device-rows';
 import { addDevice, changeDevice, removeDevice, renewCode } from './devices';
 import { receiveCallback, startHandOff, startTrial } from './hand-off';
 import { watchPayment } from './progress';

@@ -22,11 +22,11 @@ import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken, shopOfToken } from '../../secrets';
+import { readDevice, updateDeviceRow } from '../card-requests/device-rows';
+import { findRequest, updateRequest } from '../card-requests/request-rows';
 import { readSale } from '../sales/read-sales';
 
 import { recordAnswer } from './answers';
-import { readDevice, updateDeviceRow } from './device-rows';
-import { findRequest, updateRequest } from './request-rows';
 
 const storedTrial = handOffTrial.extend({
   template: templateFields,

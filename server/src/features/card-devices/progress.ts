@@ -9,8 +9,8 @@ import { findTransfer } from '@consign/domain/sales/transfers';
 
 import type { Context } from '../../context';
 import { hashSecret } from '../../secrets';
-import { isOnline } from '../bridge/bridges';
-import { longPoll } from '../bridge/long-poll';
+import { isOnline } from '../card-requests/bridge-rows';
+import { longPoll } from '../card-requests/long-poll';
 import { readSale } from '../sales/read-sales';
 
 async function readState(ctx: Context, shopId: string, paymentId: string) {

@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { forgetRate, limitRate } from '../../http/rate-limit';
 import { passwordMatches } from '../accounts/passwords';
+import { unlockPin } from '../accounts/users';
 
 // A wrong PIN or password is a 403: a 401 would sign the till out.
 
@@ -35,9 +36,6 @@ const pinOf = (db: Db, { shopId, userId }: Member) =>
     .updateTable('pins')
     .where('shopId', '=', shopId)
     .where('userId', '=', userId);
-
-export const unlockPin = (db: Db, member: Member): Promise<unknown> =>
-  pinOf(db, member).set({ misses: 0 }).execute();
 
 export async function readCashiers(db: Db, shopId: string): Promise<Cashier[]> {
   const rows = await membersOf(db, shopId)

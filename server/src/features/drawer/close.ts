@@ -9,10 +9,10 @@ import type {
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { appendToJournal } from '../journal/append';
+import { openDrawer } from '../sales/open-drawer';
 import { listUnsettled } from '../sales/todo';
 
 import { writerName } from './moves';
-import { openDrawer } from './open';
 import { runningReport } from './report';
 
 /** Closes as they were saved, the latest first. Nothing in them is worked out again. */

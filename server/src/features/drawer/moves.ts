@@ -6,8 +6,8 @@ import type { CashMove, CashMoveRequest } from '@consign/domain/drawer/schemas';
 import type { ShopWrite } from '../../db/shop-write';
 import { readUser } from '../accounts/users';
 import { appendToJournal } from '../journal/append';
+import { currentDrawer, openDrawer } from '../sales/open-drawer';
 
-import { currentDrawer, openDrawer } from './open';
 import { runningReport } from './report';
 import { cashHasMoved } from './todo';
 

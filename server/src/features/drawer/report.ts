@@ -7,8 +7,7 @@ import type { Voucher } from '@consign/domain/sales/schemas';
 
 import type { Db } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
-
-import { currentDrawer } from './open';
+import { currentDrawer } from '../sales/open-drawer';
 
 const total = (value: string) =>
   sql<number>`coalesce(sum(${sql.raw(value)}), 0)`;

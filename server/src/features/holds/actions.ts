@@ -12,11 +12,10 @@ import { offerPrice } from '@consign/domain/sales/pricing';
 import { insertRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 import { shopPrices } from '../promotions/read-promotions';
+import { findHold, readHold } from '../sales/holds/read-holds';
+import { setPiecesHeld, updateHold } from '../sales/holds/store';
+import type { HoldRow } from '../sales/holds/tables';
 import { addNewPieces, piecesOnSale } from '../sales/pieces';
-
-import { findHold, readHold } from './read-holds';
-import { setPiecesHeld, updateHold } from './store';
-import type { HoldRow } from './tables';
 
 /** The code is random, so that no restored backup can give one twice. */
 async function insertHold(write: ShopWrite, row: Omit<HoldRow, 'code'>) {

@@ -3,9 +3,9 @@ import * as routes from '@consign/domain/holds/routes';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import { todayIn } from '../accounts/shops';
+import { listHolds, readHold } from '../sales/holds/read-holds';
 
 import { createHold, extendHold, releaseHold } from './actions';
-import { listHolds, readHold } from './read-holds';
 
 export const holdsFeature: Feature = {
   routes(api, ctx) {

@@ -5,9 +5,9 @@ import { todayIn } from '../accounts/shops';
 import { listUnmatched } from '../card-devices/unmatched';
 import { consignorsToPay } from '../consignors/todo';
 import { unclosedSince } from '../drawer/todo';
-import { countOverdueHolds } from '../holds/read-holds';
 import { countOrdersToReceive } from '../marketplace/todo';
 import { countParcelsReady } from '../parcels/todo';
+import { countOverdueHolds } from '../sales/holds/read-holds';
 import { salesTodo } from '../sales/todo';
 import { serverTodos } from '../server-status/status';
 

@@ -4,8 +4,6 @@ import { journalEntry } from '@consign/domain/journal/schemas';
 import type { Feature } from '../../feature';
 import { limitRate } from '../../http/rate-limit';
 import { repeat } from '../../repeat';
-import { readShop } from '../accounts/shops';
-import { figuresByPeriod } from '../sales/reports';
 
 import { yearArchive } from './archive';
 import { checkJournal } from './check';
@@ -24,11 +22,6 @@ export const journalFeature: Feature = {
       const page = query.before ? all.where('seq', '<', query.before) : all;
       return { entries: await page.execute() };
     });
-
-    api.handle(routes.getJournalTotals, async ({ session, query }) => ({
-      totals: await figuresByPeriod(db, session.shopId, query.by, query),
-      grandTotal: (await readShop(db, session.shopId)).grandTotal,
-    }));
 
     api.handle(routes.checkJournal, ({ session }) =>
       checkJournal(db, session.shopId),

@@ -10,8 +10,11 @@ import type {
 } from '@consign/domain/reconciliation/schemas';
 import { feeOn } from '@consign/domain/reconciliation/totals';
 import type { Transfer } from '@consign/domain/sales/schemas';
-import { formatTime } from '@consign/domain/time/format';
-import { addDays, type DayRange } from '@consign/domain/time/shop-time';
+import {
+  addDays,
+  type DayRange,
+  shopTime,
+} from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
@@ -112,7 +115,7 @@ export async function entriesOfDay(
       id: row.id,
       saleId: row.saleId,
       day,
-      time: formatTime(row.at, shop.timeZone),
+      time: shopTime(row.at, shop.timeZone),
       amount,
       reference: row.providerRef ?? '',
       method,

@@ -28,8 +28,8 @@ import type {
 import { findTransfer } from '@consign/domain/sales/transfers';
 
 import type { ShopWrite } from '../../db/shop-write';
-import { noteAnswer } from '../card-devices/payment-hook';
-import { findRequest } from '../card-devices/request-rows';
+import { noteAnswer } from '../card-requests/payment-hook';
+import { findRequest } from '../card-requests/request-rows';
 import { appendToJournal } from '../journal/append';
 
 import { readSale } from './read-sales';

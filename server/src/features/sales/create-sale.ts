@@ -18,10 +18,10 @@ import type { UserStep } from '@consign/domain/sales/step';
 
 import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
-import { readHold } from '../holds/read-holds';
 
 import { requireApproval } from './approvals';
 import { customerKey, rememberCustomer } from './customers';
+import { readHold } from './holds/read-holds';
 import { addNewPieces } from './pieces';
 import { priceSale } from './price-sale';
 import { readSale } from './read-sales';

@@ -1,3 +1,4 @@
+import { getJournalTotals } from '@consign/domain/journal/routes';
 import { filterDays } from '@consign/domain/sales/filter';
 import * as routes from '@consign/domain/sales/routes';
 
@@ -5,6 +6,7 @@ import type { Context } from '../../context';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import type { Api } from '../../http/api';
+import { readShop } from '../accounts/shops';
 import { todayIn } from '../accounts/shops';
 
 import * as actions from './actions';
@@ -14,7 +16,7 @@ import { readCreditNote } from './credit-notes';
 import { findCustomers } from './customers';
 import { listSales } from './list-sales';
 import { readSale } from './read-sales';
-import { latestRefunds, salesFigures } from './reports';
+import { figuresByPeriod, latestRefunds, salesFigures } from './reports';
 import { listSellers } from './sellers';
 import { salesSubtotal } from './subtotal';
 import { listUnsettled } from './todo';
@@ -112,6 +114,11 @@ function readRoutes(api: Api, ctx: Context) {
   api.handle(routes.getCreditNote, ({ session, params }) =>
     readCreditNote(db, session.shopId, params.code),
   );
+
+  api.handle(getJournalTotals, async ({ session, query }) => ({
+    totals: await figuresByPeriod(ctx.db, session.shopId, query.by, query),
+    grandTotal: (await readShop(ctx.db, session.shopId)).grandTotal,
+  }));
 
   api.handle(routes.listCustomers, async ({ session, query }) => ({
     customers: await findCustomers(db, session.shopId, query),

@@ -8,11 +8,12 @@ import type { SaleLine, SaleRecord } from '@consign/domain/sales/schemas';
 
 import { type Params, prepared } from '../../db/prepared';
 import type { ShopWrite } from '../../db/shop-write';
-import { readHold } from '../holds/read-holds';
 import { toPastPrices } from '../items/rows';
 import { saveItems } from '../items/save-items';
 import type { ItemRow } from '../items/tables';
 import { lenderOf } from '../pop-ups/lent-sales';
+
+import { readHold } from './holds/read-holds';
 
 const columns = [
   'id',

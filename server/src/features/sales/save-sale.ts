@@ -13,11 +13,11 @@ import {
 
 import { insertRows, updateRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
-import { openDrawer } from '../drawer/open';
-import { readHold } from '../holds/read-holds';
-import { followCollection } from '../holds/store';
 
 import { bookLines } from './book';
+import { readHold } from './holds/read-holds';
+import { followCollection } from './holds/store';
+import { openDrawer } from './open-drawer';
 import { claimPieces, releasePieces } from './pieces';
 import { listedAt, saleRow, saleState } from './rows';
 import { insertTransfer, updateTransfer } from './save-transfer';

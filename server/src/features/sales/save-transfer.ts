@@ -4,7 +4,7 @@ import type { SaleRecord, Transfer } from '@consign/domain/sales/schemas';
 
 import { insertRows, updateRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
-import { claimDevice } from '../card-devices/payment-hook';
+import { claimDevice } from '../card-requests/payment-hook';
 import { moveBalance } from '../ledger/purchases';
 
 import { issueCreditNote, moveCreditNote } from './credit-notes';

@@ -11,10 +11,10 @@ import type { Step, UserStep } from '@consign/domain/sales/step';
 import { isLive } from '@consign/domain/sales/transfers';
 
 import type { ShopWrite } from '../../db/shop-write';
-import { readHold } from '../holds/read-holds';
 import { spendableBalance } from '../ledger/purchases';
 
 import { readCreditNote } from './credit-notes';
+import { readHold } from './holds/read-holds';
 import { readSale } from './read-sales';
 import { largestHoldTotal } from './vouchers';
 

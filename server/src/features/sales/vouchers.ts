@@ -8,10 +8,10 @@ import type { SaleRecord, Voucher } from '@consign/domain/sales/schemas';
 import { insertRows, updateRows } from '../../db/insert-rows';
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
-import { readHold } from '../holds/read-holds';
-import { updateHold } from '../holds/store';
 
 import { issueCreditNote, moveCreditNote } from './credit-notes';
+import { readHold } from './holds/read-holds';
+import { updateHold } from './holds/store';
 import type { VoucherRow } from './tables';
 
 type WithVouchers = Pick<SaleRecord, 'id' | 'vouchers'>;

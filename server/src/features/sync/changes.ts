@@ -13,11 +13,11 @@ import { readShop, toShop } from '../accounts/shops';
 import type { ShopRow } from '../accounts/tables';
 import { readUser } from '../accounts/users';
 import { toConsignor } from '../consignors/consignors';
-import { toHolds } from '../holds/read-holds';
 import { toItem } from '../items/rows';
 import { toLot } from '../lots/rows';
 import { toRegisterLine } from '../police-register/rows';
 import { toPromotion } from '../promotions/read-promotions';
+import { toHolds } from '../sales/holds/read-holds';
 
 /** Rows have a version each, so a range of versions bounds a page's size. */
 const VERSIONS_PER_PAGE = 4000;

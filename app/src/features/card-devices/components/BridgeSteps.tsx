@@ -6,7 +6,7 @@ import {
   bridgeCommandLine,
   needsServersComputer,
 } from '@consign/domain/bridge/command';
-import { formatTime } from '@consign/domain/time/format';
+import { shopTime } from '@consign/domain/time/shop-time';
 
 import { currentConnection } from '@app/api/client';
 import { Group } from '@app/components/Group/Group';
@@ -46,7 +46,7 @@ export function BridgeSteps({
       caption={i18n.t('Start the bridge')}
       footer={i18n.t(
         'Run it for the first time before {time}. Keep a copy: the same command then starts the bridge each morning, on that computer only.',
-        { time: formatTime(expiresAt, timeZone) },
+        { time: shopTime(expiresAt, timeZone) },
       )}
     >
       {needsServersComputer(server) ? (

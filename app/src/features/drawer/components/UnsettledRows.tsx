@@ -6,8 +6,7 @@ import {
   unsettledLabel,
 } from '@consign/domain/sales/unsettled';
 import { facts } from '@consign/domain/text/facts';
-import { formatTime } from '@consign/domain/time/format';
-import { shopDay } from '@consign/domain/time/shop-time';
+import { shopDay, shopTime } from '@consign/domain/time/shop-time';
 
 import { Row } from '@app/components/Row/Row';
 import { useShop } from '@app/features/session/hooks/useSession';
@@ -21,7 +20,7 @@ export function UnsettledRows(props: {
   const { timeZone } = useShop();
   const today = shopDay(Date.now(), timeZone);
   const when = (instant: string) =>
-    (shopDay(instant, timeZone) === today ? formatTime : i18n.instant)(
+    (shopDay(instant, timeZone) === today ? shopTime : i18n.instant)(
       instant,
       timeZone,
     );

@@ -9,7 +9,7 @@ import type {
 } from '@consign/domain/journal/schemas';
 import { formatReceiptNumber } from '@consign/domain/sales/codes';
 import { facts } from '@consign/domain/text/facts';
-import { formatTime } from '@consign/domain/time/format';
+import { shopTime } from '@consign/domain/time/shop-time';
 
 import { call } from '@app/api/client';
 import { SERVER_DATA } from '@app/api/query-client';
@@ -42,7 +42,7 @@ function EntryRow({ entry }: { entry: JournalEntry }) {
       label={kindLabels()[kind] + receipt}
       detail={facts(
         i18n.t('Entry {entry}', { entry: seq }),
-        formatTime(at, timeZone),
+        shopTime(at, timeZone),
       )}
       value={amount === 0 ? undefined : i18n.money(amount)}
       valueTone="text"

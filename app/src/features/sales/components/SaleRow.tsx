@@ -5,7 +5,7 @@ import { formatReceiptNumber } from '@consign/domain/sales/codes';
 import { tenders } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 import { piecesTitle } from '@consign/domain/sales/title';
-import { formatTime } from '@consign/domain/time/format';
+import { shopTime } from '@consign/domain/time/shop-time';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
@@ -43,7 +43,7 @@ export function SaleRow({ sale }: { sale: Sale }): JSX.Element {
     <ItemRow
       title={piecesTitle(i18n, sale)}
       facts={[
-        formatTime(sale.paidAt ?? sale.createdAt, timeZone),
+        shopTime(sale.paidAt ?? sale.createdAt, timeZone),
         sale.number !== null && formatReceiptNumber(sale.number),
         methodsUsed(sale),
         sale.customer?.name || sale.customer?.email,

@@ -1,7 +1,7 @@
 import { type JSX, useState } from 'react';
 
 import { isEmpty, totalOf } from '@consign/domain/till/cart';
-import { formatTime } from '@consign/domain/time/format';
+import { shopTime } from '@consign/domain/time/shop-time';
 
 import { newId } from '@app/api/ids';
 import { confirm } from '@app/components/Dialog/dialogs';
@@ -35,7 +35,7 @@ export function ParkedPopup({
   const [name, setName] = useState(cart.customer?.name ?? '');
   const [fallback] = useState(() =>
     i18n.t('Cart of {time}', {
-      time: formatTime(new Date().toISOString(), timeZone),
+      time: shopTime(new Date().toISOString(), timeZone),
     }),
   );
   const canPark = !isEmpty(cart);

@@ -1,6 +1,6 @@
 import { periodDays } from '@consign/domain/accounting/period';
+import type { Language } from '@consign/domain/language/language';
 import { translatorFor } from '@consign/domain/language/translators';
-import type { Language } from '@consign/domain/money/format';
 import { addDays, dayStart, shopClock } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../../db/tables';

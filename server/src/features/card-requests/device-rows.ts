@@ -11,8 +11,8 @@ import {
 import type { Context } from '../../context';
 import type { ShopWrite, Writer } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
-import { isOnline } from '../bridge/bridges';
 
+import { isOnline } from './bridge-rows';
 import type { CardDeviceRow } from './tables';
 
 /** A write, or a plain read of one shop. */

@@ -5,15 +5,14 @@ import * as routes from '@consign/domain/invoices/routes';
 
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
-import { attachmentFile } from '../mail/letter';
-import { readSale } from '../sales/read-sales';
-
 import {
   contentOf,
   invoiceAttachment,
   makeInvoice,
   readInvoices,
-} from './invoices';
+} from '../invoices/invoices';
+import { attachmentFile } from '../mail/letter';
+import { readSale } from '../sales/read-sales';
 
 export const invoicesFeature: Feature = {
   routes(api, ctx) {

@@ -9,9 +9,9 @@ import type {
 import { sum } from '@consign/domain/money/arithmetic';
 import { compactCode } from '@consign/domain/sales/codes';
 
-import { batches } from '../../db/batches';
-import { findRow } from '../../db/find-row';
-import type { Db } from '../../db/tables';
+import { batches } from '../../../db/batches';
+import { findRow } from '../../../db/find-row';
+import type { Db } from '../../../db/tables';
 
 import type { HoldRow } from './tables';
 

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ShopWrite } from '../../db/shop-write';
-import type { Db } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 import type { ShopRow } from '../accounts/tables';
 
-import type { DrawerRow } from './tables';
-
 export type Drawer = Pick<
-  DrawerRow,
+  Tables['drawers'],
   'id' | 'seq' | 'openingFloat' | 'afterJournalSeq'
 > & { openedAt: string | null };
 

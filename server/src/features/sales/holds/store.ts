@@ -1,7 +1,7 @@
 import type { Sale } from '@consign/domain/sales/schemas';
 
-import { updateRows } from '../../db/insert-rows';
-import type { ShopWrite } from '../../db/shop-write';
+import { updateRows } from '../../../db/insert-rows';
+import type { ShopWrite } from '../../../db/shop-write';
 
 import { readHold } from './read-holds';
 import type { HoldRow } from './tables';

@@ -16,11 +16,10 @@ import type { Context } from '../../context';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { hashSecret, newShopToken } from '../../secrets';
-import { readDevice } from '../card-devices/device-rows';
-
-import { updateBridge } from './bridges';
-import { wake } from './long-poll';
-import type { BridgeRow } from './tables';
+import { updateBridge } from '../card-requests/bridge-rows';
+import type { BridgeRow } from '../card-requests/bridge-tables';
+import { readDevice } from '../card-requests/device-rows';
+import { wake } from '../card-requests/long-poll';
 
 /** Gives a bridge a new code. One that is paired keeps working until the code is used. */
 export async function newPairingCode(

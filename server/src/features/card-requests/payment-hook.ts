@@ -17,8 +17,8 @@ import type { AnswerSource } from '@consign/domain/sales/schemas';
 import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { ShopWrite } from '../../db/shop-write';
-import { announceWork } from '../bridge/bridges';
 
+import { announceWork } from './bridge-rows';
 import { readDevice, updateDeviceRow } from './device-rows';
 import { findRequest, updateRequest } from './request-rows';
 

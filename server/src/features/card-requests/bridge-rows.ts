@@ -5,8 +5,8 @@ import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
 import { hashSecret, shopOfToken } from '../../secrets';
 
+import type { BridgeRow } from './bridge-tables';
 import { wake } from './long-poll';
-import type { BridgeRow } from './tables';
 
 export const isOnline = (onlineUntil: string | null, now: string): boolean =>
   onlineUntil !== null && onlineUntil > now;

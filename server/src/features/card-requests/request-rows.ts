@@ -1,6 +1,6 @@
 import type { ShopWrite } from '../../db/shop-write';
-import { wake } from '../bridge/long-poll';
 
+import { wake } from './long-poll';
 import type { CardRequestRow } from './tables';
 
 export function findRequest(
