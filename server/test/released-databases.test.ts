@@ -39,6 +39,22 @@ const inIdOrder = reply =>
       }
     : reply;
 
+/** Release 0.1 gave no fee to a card payment that named no device. */
+const withoutFees = reply =>
+  JSON.parse(JSON.stringify(reply), (name, value) =>
+    ['fee', 'fees', 'net'].includes(name) ? undefined : value,
+  );
+
+function expectUsualFees({ devices: sources }, { devices }) {
+  for (const { deviceId, method, payments, gross, fees } of sources) {
+    const device = devices.find(one =>
+      deviceId ? one.id === deviceId : one.method === method,
+    );
+    const unrounded = (gross * (device?.feePercent ?? 0)) / 100;
+    expect(Math.abs(fees - unrounded)).toBeLessThanOrEqual(payments / 2);
+  }
+}
+
 async function finishWhatWasUnderWay(owner, { creditNote, pending, lent }) {
   const till = tillOf(owner);
   expect(
@@ -73,7 +89,12 @@ test.each(releases)(
     const owner = server.as(token);
     for (const [url, { cursor, latest, ...reply }] of Object.entries(replies)) {
       const found = await ok(owner.get(url));
-      expect(inIdOrder(found), url).toMatchObject(inIdOrder(reply));
+      const kept = url.startsWith('/accounting/card-')
+        ? withoutFees(reply)
+        : reply;
+      expect(inIdOrder(found), url).toMatchObject(inIdOrder(kept));
+      if (url.startsWith('/accounting/card-reconciliation'))
+        expectUsualFees(found, await ok(owner.get('/card-devices')));
       if (cursor === undefined) continue;
       // An upgrade may have news for a device, whose cursor must still be good.
       expect(found.latest).toBeGreaterThanOrEqual(latest);

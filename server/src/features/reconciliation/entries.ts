@@ -1,9 +1,7 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
 
-import {
-  cardOption,
-  cardOptionNames,
-} from '@consign/domain/card-devices/links';
+import { cardOption, cardOptionName } from '@consign/domain/card-devices/links';
+import { translatorFor } from '@consign/domain/language/translators';
 import type {
   CardEntry,
   CardMark,
@@ -22,7 +20,7 @@ import type { PaymentRow } from '../sales/tables';
 
 import { type FeeFinder, usualFees } from './fees';
 
-type Shop = Pick<ShopRow, 'id' | 'timeZone'>;
+type Shop = Pick<ShopRow, 'id' | 'timeZone' | 'language'>;
 
 function markOf({
   status,
@@ -120,7 +118,8 @@ export async function entriesOfDay(
       reference: row.providerRef ?? '',
       method,
       deviceId: row.deviceId,
-      deviceName: row.name ?? cardOptionNames[method],
+      deviceName:
+        row.name ?? cardOptionName(translatorFor(shop.language), method),
       paid,
       fee: paid ? feeOn(amount, fee) : 0,
       mark: markOf(row),
