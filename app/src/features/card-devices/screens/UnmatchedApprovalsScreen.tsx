@@ -72,7 +72,7 @@ export function UnmatchedApprovalsScreen(): JSX.Element {
             <>
               <Banner
                 message={i18n.t(
-                  'A card device gave these answers, but the server has no such payment, as after a restore. Check each on the device. Then ring up the sale again and tap Accepted with no new charge, or refund it on the device.',
+                  'A card device gave these answers, but the server has no such payment, as after a restore. Check each on the device. Then refund it there, or ring up the sale again as Cash, so that no card is charged twice, and change its method with “Put right a wrong tap”.',
                 )}
               />
               {approvals.map(approval => (
