@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import http from 'node:http';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { sql } from 'kysely';
-import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { startBridge } from '@consign/bridge/bridge';
 import { SIMULATED_CARD, startSimulator } from '@consign/caisse-ap/simulator';
@@ -41,10 +43,11 @@ async function runBridge(options) {
   return { dataDir, lines };
 }
 
-async function addTerminal(shop) {
+async function addTerminal(shop, through = url) {
   const terminal = await startSimulator({ behaviours: ['hold'] });
   const device = await shop.addDevice();
   const bridge = await runBridge({
+    server: through,
     code: device.pairingCode,
     terminal: terminal.address,
   });
@@ -301,17 +304,24 @@ test('an approval of a payment that the server has lost is listed on Home, once'
 });
 
 test('a bridge keeps an answer that something else on the way acknowledges', async () => {
-  const shop = cardShop(await server.newShop());
-  const { show } = await addTerminal(shop);
-  const sale = await show();
-  const realFetch = fetch;
   const strangers = [{}, { ok: true }, { received: 'another' }];
-  vi.stubGlobal('fetch', (to, init) =>
-    String(to).endsWith('/answer') && strangers.length > 0
-      ? Promise.resolve(Response.json(strangers.shift()))
-      : realFetch(to, init),
-  );
-  onTestFinished(() => void vi.unstubAllGlobals());
+  const proxy = http.createServer((request, reply) => {
+    const { method, headers, url: route } = request;
+    if (route.endsWith('/answer') && strangers.length > 0)
+      return void reply.end(JSON.stringify(strangers.shift()));
+    const onward = http.request(url + route, { method, headers }, answer =>
+      answer.pipe(reply.writeHead(answer.statusCode, answer.headers)),
+    );
+    request.pipe(onward.on('error', () => reply.destroy()));
+    reply.on('close', () => onward.destroy());
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void proxy.close());
+  const { port } = proxy.address() as AddressInfo;
+
+  const shop = cardShop(await server.newShop());
+  const { show } = await addTerminal(shop, `http://127.0.0.1:${port}`);
+  const sale = await show();
   await sale.asked.answer('approve');
   expect((await shop.reaches(sale, 'paid')).status).toBe('paid');
   expect(strangers).toEqual([]);
