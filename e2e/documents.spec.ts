@@ -29,6 +29,9 @@ for (const format of Object.keys(labelFormats) as LabelFormatId[]) {
       brand: '',
       size: '',
       salePrice: 1500,
+      registerSeq: 12345,
+      consignorNumber: 'D-012',
+      enteredOn: '2027-01-15',
     }));
     const pdf = await labelsPdf(items, { format, shop: frenchShop });
     for (const dpi of [203, 300])
