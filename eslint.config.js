@@ -4,6 +4,8 @@ import js from '@eslint/js';
 import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
+import { bareText } from './scripts/bare-text-rule.js';
+
 const importGroups = [
   ['^\\u0000'],
   ['^node:'],
@@ -13,6 +15,25 @@ const importGroups = [
   ['^@app/'],
   ['^\\.\\.'],
   ['^\\.'],
+];
+
+const source = ['{app,domain,server,packages/*}/src/**/*.{ts,tsx}'];
+const tests = ['**/*.{test,stories}.{ts,tsx}'];
+
+const notForUsers = [
+  // The command line and the API's description, which are in English.
+  'server/src/{commands,operations}/**',
+  'server/src/{cli,config,http/create-app}.ts',
+  'packages/{bridge,caisse-ap}/**',
+  // Sample records, and names that are the same in each language.
+  'server/src/**/{sample,practice}-*.ts',
+  'app/src/features/settings/time-zones.ts',
+  'domain/src/accounts/new-shop-name.ts',
+  'domain/src/parcels/{carriers,read-notice}.ts',
+  // Keys' names, PDF operators and SQL.
+  'domain/src/till/scanner.ts',
+  'packages/documents/src/page/**',
+  '**/*migration*.ts',
 ];
 
 export default [
@@ -40,6 +61,28 @@ export default [
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
     },
+  },
+  {
+    files: source,
+    ignores: tests,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.object.name='i18n']:not(:function *)",
+          message: 'The language is not known yet: call this in a function.',
+        },
+      ],
+    },
+  },
+  {
+    files: source,
+    ignores: [...tests, ...notForUsers],
+    plugins: { catalogue: { rules: { 'bare-text': bareText } } },
+    rules: { 'catalogue/bare-text': 'error' },
   },
   {
     // Metro, Babel and Jest read their settings as CommonJS.

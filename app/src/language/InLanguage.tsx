@@ -8,19 +8,21 @@ import { announceLanguage, deviceLanguage } from '@app/device/language';
 import { i18n, loadTranslator } from './i18n';
 
 interface Props {
-  /** The user's choice. With none, the device's language is used. */
-  chosen?: Language | null;
+  /** With none, only the sign-in page's words are loaded. With no language, the device's is used. */
+  user?: { language: Language | null };
   children: ReactNode;
 }
 
 /** Draws its children once their language is loaded, and afresh in another. */
-export function InLanguage({ chosen, children }: Props): JSX.Element | null {
-  const wanted = chosen ?? deviceLanguage();
-  const [shown, setShown] = useState(i18n.language);
+export function InLanguage({ user, children }: Props): JSX.Element | null {
+  const language = user?.language ?? deviceLanguage();
+  const signInOnly = language !== 'en' && !user;
+  const wanted = signInOnly ? `${language} sign-in` : language;
+  const [shown, setShown] = useState(i18n.language === 'en' ? 'en' : '');
 
   useEffect(() => {
     let current = true;
-    void loadTranslator(wanted)
+    void loadTranslator(language, { signInOnly })
       // A till in English is better than none.
       .catch(() => english)
       .then(translator => {
@@ -32,7 +34,7 @@ export function InLanguage({ chosen, children }: Props): JSX.Element | null {
     return () => {
       current = false;
     };
-  }, [wanted]);
+  }, [language, signInOnly, wanted]);
 
   return shown === wanted ? <Fragment key={shown}>{children}</Fragment> : null;
 }

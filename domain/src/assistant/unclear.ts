@@ -50,7 +50,7 @@ export const unclear = defineReasons('unclear', {
     }),
   notBy: (i18n, p: OfMeasure & { part: keyof Filters | Grouping }) =>
     i18n.t('I cannot give “{figure}” by {part}.', {
-      ...figure(i18n, p),
+      figure: figure(i18n, p).figure,
       part: partName(i18n, p.part),
     }),
   notForPeriod: (i18n, p: OfMeasure) =>

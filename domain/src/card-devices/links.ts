@@ -13,12 +13,6 @@ import {
 export const cardOption = z.enum(['tap', 'terminal', 'reader']);
 export type CardOption = z.infer<typeof cardOption>;
 
-export const cardOptionNames: Record<CardOption, string> = {
-  tap: 'Tap to pay',
-  terminal: 'Terminal',
-  reader: 'Reader',
-};
-
 export const cardOptionName = (i18n: Translator, option: CardOption): string =>
   ({
     tap: i18n.t('Tap to pay'),

@@ -20,6 +20,7 @@ const spellings: Record<string, string> = {
   ð: 'd',
   Ð: 'D',
   þ: 'th',
+
   Þ: 'Th',
   ı: 'i',
   ħ: 'h',

@@ -37,7 +37,7 @@ export const loadStatement = defineRoute({
   access: 'owner',
   query: csvOptions.extend({
     period: month,
-    name: text(200).default('Statement'),
+    name: text(200).default('statement.csv'),
     /** Classes words, for good once loaded: `status:remise=paid,type:avoir=refund`. */
     meanings: z
       .string()

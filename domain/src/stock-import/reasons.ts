@@ -62,7 +62,8 @@ export const stockImportReasons = defineReasons('stockImport', {
     i18n.t('The shop already has a piece with the SKU {sku}.', p),
   mayBeHere: (i18n, p: { sku: string; title: string; price: number }) =>
     i18n.t('It may be piece {sku}, “{title}”, which is in stock at {price}.', {
-      ...p,
+      sku: p.sku,
+      title: p.title,
       price: i18n.money(p.price),
     }),
   mayHaveLeft: (i18n, p: { sku: string; title: string }) =>

@@ -72,6 +72,7 @@ export async function flattenVariants(
     ],
     table: {
       ...table,
+
       headings: [...table.headings, 'Size'],
       samples: [...table.samples, sizes.find(Boolean) ?? ''],
       firstRows,

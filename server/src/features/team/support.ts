@@ -44,6 +44,7 @@ export async function addMessage(
     ? await queueMail(write, {
         to,
         replyTo: user.email,
+
         subject: `Support: ${shop.name}`,
         text: `${text}\n\n-- \n${user.email} (${user.role}), ${shop.name}, shop ${shopId}`,
       })

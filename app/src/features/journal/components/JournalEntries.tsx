@@ -21,7 +21,7 @@ import { go } from '@app/navigation/navigate';
 
 const kindLabels = (): Record<JournalKind, string> => ({
   sale: i18n.t('Sale'),
-  refund: i18n.t({ id: 'Refund (noun)', message: i18n.t('Refund') }),
+  refund: i18n.t({ id: 'Refund (noun)', message: 'Refund' }),
   void: i18n.t('Voided sale'),
   voucher: i18n.t('Gift card or deposit'),
   voucher_refund: i18n.t('Gift card or deposit refunded'),

@@ -16,7 +16,8 @@ function formatName({ width, height, sheet }: LabelFormat) {
   const size = { width: i18n.number(width), height: i18n.number(height) };
   return sheet
     ? i18n.t('A4 sheet of {count}, {width} × {height} mm', {
-        ...size,
+        width: size.width,
+        height: size.height,
         count: sheet.columns * sheet.rows,
       })
     : i18n.t('Roll, {width} × {height} mm', size);

@@ -22,9 +22,7 @@ interface Props {
 
 /** Shows the shop, or what stands in its way, in the user's language. */
 export function SessionGate({ children }: Props): JSX.Element {
-  const language = useAppSelector(
-    state => state.session.account?.user.language,
-  );
+  const user = useAppSelector(state => state.session.account?.user);
   const [block, setBlock] = useState<StorageBlock | null>(null);
 
   useEffect(() => {
@@ -35,7 +33,7 @@ export function SessionGate({ children }: Props): JSX.Element {
   }, []);
 
   return (
-    <InLanguage chosen={language}>
+    <InLanguage user={user}>
       {block ? (
         <StorageBlocked block={block} />
       ) : (
