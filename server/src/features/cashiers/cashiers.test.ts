@@ -5,6 +5,7 @@ import { expect, it } from 'vitest';
 import { ok, password, testServer } from '../../../test/test-server';
 import { pay, refusal, tillOf } from '../../../test/till';
 import { writeShop } from '../../db/shop-write';
+import { createResetCode } from '../team/passwords';
 
 import { approverOf } from './approvals';
 
@@ -101,6 +102,25 @@ it('asks for a sign-in, and erases nothing, when the cashier is removed', async 
   await ok(server.as(token).put('/auth/cashier', asSam));
   await ok(owner.delete(`/users/${asSam.userId}`));
   expect(await refusal(server.as(token).get('/me'))).toBe('401 unauthorized');
+});
+
+it('shuts out staff who knew the owner’s password, once it is reset', async () => {
+  const { owner, sam } = await openShop();
+  const userId = owner.user.id;
+  await ok(sam.put('/auth/cashier', { userId, password }));
+  await ok(sam.put('/me/pin', { pin: '9137', password }));
+  const code = await createResetCode(server.ctx, owner.user.email);
+  await ok(server.as().post('/auth/reset', { code, password: 'a new one!' }));
+  expect(await refusal(sam.get('/me'))).toBe('401 unauthorized');
+
+  const { token } = await ok(
+    server.as().post('/auth/signin', { email: sam.user.email, password }),
+  );
+  expect(
+    await refusal(
+      server.as(token).put('/auth/cashier', { userId, pin: '9137' }),
+    ),
+  ).toBe('403 no_pin');
 });
 
 it('lets an owner’s PIN approve a discount', async () => {

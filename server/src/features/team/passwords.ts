@@ -17,7 +17,7 @@ import { resetLetter } from './letters';
 
 const RESET_LASTS_MS = 3_600_000;
 
-/** Also ends the user's sign-ins, but for `keptToken`, and their reset codes. */
+/** Also ends the user's reset codes and, but for `keptToken`, every sign-in that acts as them. */
 async function savePassword(
   db: Db,
   userId: string,
@@ -31,7 +31,7 @@ async function savePassword(
     .execute();
   await db
     .deleteFrom('sessions')
-    .where('userId', '=', userId)
+    .where(row => row.or({ userId, cashierId: userId }))
     .where('tokenHash', '<>', keptToken)
     // A removed user's devices have yet to hear that they must erase the shop.
     .where('removed', '=', 0)
@@ -118,6 +118,8 @@ export async function redeemResetCode(
     }
     const userId = member.user.id;
     await savePassword(db, userId, passwordHash);
+    // Whoever knew the old password could have chosen the PIN.
+    await db.deleteFrom('pins').where('userId', '=', userId).execute();
     return startSession(db, { userId, shopId: member.shopId }, ctx.now());
   });
 }
