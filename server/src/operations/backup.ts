@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 
 import { VERSION } from '@consign/domain/version';
 
-import { type Config, defaultBackupDir } from '../config';
+import type { Config } from '../config';
 import { sqlitePath } from '../db/open-database';
 
 const run = promisify(execFile);
@@ -16,8 +16,6 @@ export const dumpPath = (folder: string): string =>
   path.join(folder, 'consign-till.dump');
 export const manifestPath = (folder: string): string =>
   path.join(folder, 'backup.json');
-export const restoreCountPath = (folder: string): string =>
-  path.join(folder, 'restores.txt');
 
 /** A backup has this in its name until it is whole, so that no half one is trusted. */
 export const UNFINISHED = '.unfinished-';
@@ -51,21 +49,14 @@ async function copySqlite(from: string, to: string, signal?: AbortSignal) {
   await run(process.execPath, ['-e', script, driver, from, to], { signal });
 }
 
-/** The keys and saved e-mails: everything in a folder but databases and backups. */
-export async function copyOtherFiles(
-  from: string,
-  to: string,
-  { BACKUP_DIR }: Config,
-): Promise<void> {
-  const apart = [dumpPath, manifestPath, restoreCountPath, defaultBackupDir]
-    .map(pathIn => pathIn(from))
-    .concat(BACKUP_DIR, to);
-  for (const name of await fs.readdir(from)) {
+/** By name, since a data folder may also hold its user's own files, or a disk's `lost+found`. */
+const OTHER_FILES = ['secret.key', 'mail', 'bridge'];
+
+export async function copyOtherFiles(from: string, to: string): Promise<void> {
+  for (const name of OTHER_FILES) {
     const file = path.join(from, name);
-    const isApart =
-      file.startsWith(sqlitePath(from)) ||
-      apart.some(other => (other + path.sep).startsWith(file + path.sep));
-    if (!isApart) await fs.cp(file, path.join(to, name), { recursive: true });
+    if (existsSync(file))
+      await fs.cp(file, path.join(to, name), { recursive: true });
   }
 }
 
@@ -98,7 +89,7 @@ export async function backUp(
     } else {
       await copySqlite(sqlitePath(DATA_DIR), sqlitePath(draft), signal);
     }
-    if (existsSync(DATA_DIR)) await copyOtherFiles(DATA_DIR, draft, config);
+    await copyOtherFiles(DATA_DIR, draft);
     await fs.writeFile(
       manifestPath(draft),
       JSON.stringify({ madeAt, version: VERSION }),

@@ -29,7 +29,7 @@ import { backUpNow } from './back-up-now';
 import { listSeries } from './backup-series';
 import { checkChains } from './check-chains';
 import { findDataFolder } from './data-folder';
-import { restore } from './restore';
+import { checkNoUnfinishedRestore, restore } from './restore';
 
 const DAY = 86_400_000;
 
@@ -133,6 +133,28 @@ test('a restore is in the journal, ends every sign-in, and is on the owner’s l
   expect((await ok(client.get('/home'))).serverTodos).toEqual(['restore']);
   await ok(client.post('/server-status/dismiss', { warning: 'restore' }));
   expect((await ok(client.get('/home'))).serverTodos).toEqual([]);
+});
+
+test('a backup that is copied into place by hand is not served', async () => {
+  const { folder } = await backedUpShop();
+  const DATA_DIR = newFolder();
+  cpSync(folder, DATA_DIR, { recursive: true });
+  expect(() => checkNoUnfinishedRestore(readConfig({ DATA_DIR }))).toThrow(
+    'is a backup',
+  );
+  checkNoUnfinishedRestore((await restored(folder)).ctx.config);
+});
+
+test('a backup takes the key, and none of the other things in the data folder', async () => {
+  const server = await serve();
+  await server.newShop();
+  const { config } = server.ctx;
+  for (const name of ['secret.key', 'holiday.mp4'])
+    writeFileSync(path.join(config.DATA_DIR, name), name);
+  const { ctx } = await restored(await backUpNow(config));
+  const names = readdirSync(ctx.config.DATA_DIR);
+  expect(names).toContain('secret.key');
+  expect(names).not.toContain('holiday.mp4');
 });
 
 test('a clock at 1970 fails the check, and stops a restore', async () => {

@@ -13,7 +13,6 @@ import {
   copyOtherFiles,
   dumpPath,
   manifestPath,
-  restoreCountPath,
   runPostgresTool,
 } from './backup';
 import { isInSeries } from './backup-series';
@@ -24,7 +23,13 @@ import { withContext } from './with-context';
 const unfinishedPath = ({ DATA_DIR }: Config) =>
   path.join(DATA_DIR, 'restore-unfinished');
 
+/** Trading on a backup that lacks those marks would give its lost numbers again. */
 export function checkNoUnfinishedRestore(config: Config): void {
+  if (existsSync(manifestPath(config.DATA_DIR))) {
+    throw new Error(
+      `${config.DATA_DIR} is a backup, or a copy of one. Move it aside, and put it back with “consign-till restore FOLDER”, so that no receipt number is given twice.`,
+    );
+  }
   if (!existsSync(unfinishedPath(config))) return;
   throw new Error(
     `A restore into ${config.DATA_DIR} did not finish. Empty that folder, and any PostgreSQL database, and restore again.`,
@@ -40,8 +45,9 @@ async function madeAtOf(folder: string): Promise<string | undefined> {
 
 /** How often this backup, or its series, was restored before. A read-only disk keeps no count. */
 async function countRestore(folder: string): Promise<number> {
-  const file = restoreCountPath(
+  const file = path.join(
     isInSeries(folder) ? path.dirname(folder) : folder,
+    'restores.txt',
   );
   const before = Number(await fs.readFile(file, 'utf8').catch(() => 0)) || 0;
   await fs.writeFile(file, String(before + 1)).catch(() => {});
@@ -50,8 +56,9 @@ async function countRestore(folder: string): Promise<number> {
 
 async function checkEmpty({ DATA_DIR, BACKUP_DIR }: Config): Promise<void> {
   const backups = [BACKUP_DIR, defaultBackupDir(DATA_DIR)];
-  const names = await fs.readdir(DATA_DIR);
-  if (names.every(name => backups.includes(path.join(DATA_DIR, name)))) return;
+  const isHarmless = (name: string) =>
+    name === 'lost+found' || backups.includes(path.join(DATA_DIR, name));
+  if ((await fs.readdir(DATA_DIR)).every(isHarmless)) return;
   throw new Error(
     `${DATA_DIR} is not empty. Stop the server and move that folder aside first.`,
   );
@@ -88,7 +95,7 @@ export async function restore(config: Config, source: string): Promise<void> {
     await fs.copyFile(saved, sqlitePath(config.DATA_DIR));
     await fs.chmod(sqlitePath(config.DATA_DIR), 0o600);
   }
-  await copyOtherFiles(folder, config.DATA_DIR, config);
+  await copyOtherFiles(folder, config.DATA_DIR);
   const earlierRestores = await countRestore(folder);
   await withContext(config, ctx =>
     recordRestore(ctx, { madeAt, earlierRestores }),
