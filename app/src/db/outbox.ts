@@ -205,6 +205,13 @@ export const countToReview = async (db: Sql): Promise<ToReview> =>
             (SELECT count(*) FROM lost_sales) AS lostSales`,
   )) ?? { offered: 0, clashes: 0, lostSales: 0 };
 
+/** What would be gone for good if the device's copy were erased. */
+export async function countOnlyHere(db: Sql): Promise<number> {
+  const { waiting, refused } = await countUnsent(db);
+  const { clashes, lostSales } = await countToReview(db);
+  return waiting + refused + clashes + lostSales;
+}
+
 export interface UnsentWrite {
   id: number;
   label: Reason;

@@ -8,7 +8,7 @@ import { lastUnsentCount, noteUnsentCount } from '@app/device/storage';
 
 import { createLocalDb, type LocalDb } from './database';
 import { erase, migrate, schemaVersion } from './migrations';
-import { countUnsent } from './outbox';
+import { countOnlyHere } from './outbox';
 
 // Each shop has its own database file. A browser's SQLite holds only a few files
 // and cannot delete one, so the device reuses a fixed set.
@@ -39,8 +39,7 @@ async function withFile<T>(file: string, work: (db: LocalDb) => Promise<T>) {
 const unsentIn = (file: string) =>
   withFile(file, async db => {
     await migrate(db);
-    const { waiting, refused } = await countUnsent(db);
-    return waiting + refused;
+    return countOnlyHere(db);
   });
 
 async function spareFile(index: ShopFile[]): Promise<string> {

@@ -10,6 +10,7 @@ import { addDays } from '@consign/domain/time/shop-time';
 import { listClashes } from '../../../../app/src/db/clashes';
 import { listLostSales } from '../../../../app/src/db/lost-records';
 import {
+  countOnlyHere,
   countUnsent,
   listUnsent,
   retryWrites,
@@ -133,6 +134,8 @@ test('a device offers back all that only it holds, and shows the sales that it s
 
   await sendBack(device);
   expect(await countUnsent(device.db)).toEqual({ waiting: 0, refused: 0 });
+  // The lost sale, which signing out must warn of.
+  expect(await countOnlyHere(device.db)).toBe(1);
   expect(await unsold()).toEqual(items);
   expect(await contents()).toEqual(lines);
   expect(await ok(owner.get('/register-lines/check'))).toEqual({
@@ -197,6 +200,7 @@ test('a hold and a promotion are offered back, and an edit to a piece changed si
     { own: { salePrice: 900 } },
   ]);
   await sendBack(device);
+  expect(await countOnlyHere(device.db)).toBe(1);
   expect(await device.records('holds')).toMatchObject([
     { name: 'Nina', itemIds: [held.id] },
   ]);

@@ -11,7 +11,7 @@ import { PickerRow } from '@app/components/Picker/PickerRow';
 import { Row } from '@app/components/Row/Row';
 import { toastError } from '@app/components/Toast/toast';
 import { localDb } from '@app/db/current';
-import { countUnsent } from '@app/db/outbox';
+import { countOnlyHere } from '@app/db/outbox';
 import { unsentElsewhere } from '@app/db/shop-files';
 import { PinRow } from '@app/features/cashiers/components/PinRow';
 import { useSession } from '@app/features/session/hooks/useSession';
@@ -38,8 +38,8 @@ async function confirmSignOut(shop: {
       confirmLabel: i18n.t('Leave'),
     });
   }
-  const { waiting, refused } = await countUnsent(await localDb());
-  const unsent = waiting + refused + (await unsentElsewhere(shop.id));
+  const unsent =
+    (await countOnlyHere(await localDb())) + (await unsentElsewhere(shop.id));
   return confirm(
     unsent > 0
       ? {
