@@ -24,13 +24,16 @@ export interface Writer {
   otherShopId?: string;
 }
 
+/** What an entry made now is dated, on the server or on a device: never before the shop's last. */
+export const entryTimeNow = (
+  ctx: Context,
+  shop: Pick<ShopRow, 'lastEntryAt'>,
+): string => laterOf(ctx.now().toISOString(), shop.lastEntryAt);
+
 /** One transaction that holds one shop's lock. */
 export class ShopWrite {
   readonly shopId: string;
-  /**
-   * The date of this write, as an ISO instant: never before the shop's last
-   * entry, whatever the clock says. Time-outs use `ctx.now()`, which always runs.
-   */
+  /** The date of this write, as an ISO instant. Time-outs use `ctx.now()`, which always runs. */
   readonly now: string;
   readonly #changes: Partial<ShopRow> = {};
   #today: string | undefined;
@@ -47,7 +50,7 @@ export class ShopWrite {
     readonly other: (shopId: string) => ShopWrite,
   ) {
     this.shopId = shop.id;
-    this.now = laterOf(ctx.now().toISOString(), shop.lastEntryAt);
+    this.now = entryTimeNow(ctx, shop);
   }
 
   /** The shop's day at `now`. */

@@ -7,6 +7,7 @@ import { syncReasons } from '@consign/domain/sync/reasons';
 import type { Changes, getChanges } from '@consign/domain/sync/routes';
 
 import type { Context } from '../../context';
+import { entryTimeNow } from '../../db/shop-write';
 import type { Tables } from '../../db/tables';
 import type { Session } from '../accounts/sessions';
 import { readShop, toShop } from '../accounts/shops';
@@ -58,7 +59,7 @@ export async function readChanges(
     user: await readUser(db, session),
     cursor: cursorAt(shop.syncEra, reached),
     more,
-    now: ctx.now().toISOString(),
+    now: entryTimeNow(ctx, shop),
     latest: cursorAt(shop.syncEra, shop.version),
   };
   if (reached === since) return page;

@@ -35,10 +35,12 @@ export const syncFeature: Feature = {
       readStock(ctx.db, session.shopId, query),
     );
 
-    api.handle(registerDevice, async ({ session, body: { id } }) => ({
-      id,
-      number: await writeShop(ctx, session, write => deviceNumber(write, id)),
-      now: ctx.now().toISOString(),
-    }));
+    api.handle(registerDevice, ({ session, body: { id } }) =>
+      writeShop(ctx, session, async write => ({
+        id,
+        number: await deviceNumber(write, id),
+        now: write.now,
+      })),
+    );
   },
 };

@@ -288,3 +288,16 @@ test('a device three years slow dates its entries by the server, even once its c
     registerLines.map(line => Date.parse(line.enteredAt) >= start),
   ).toEqual([true, true]);
 });
+
+test('a server whose clock is at 1970 does not pass that date on to devices', async () => {
+  const { owner, a } = await twoDevices(draft());
+  server.setTime('1970-01-02T00:00Z');
+  await a.sync();
+  for (const device of [a, await newDevice(owner)]) {
+    await saveItems(device, [draft()]);
+    await device.sync();
+  }
+  const { registerLines } = await ok(owner.get('/register-lines'));
+  const dates = registerLines.map(line => line.enteredAt);
+  expect(dates).toEqual([dates[0], dates[0], dates[0]]);
+});

@@ -69,7 +69,7 @@ export function SyncScreen(): JSX.Element {
       {Math.abs(clockOffset) > WRONG_CLOCK_MS && (
         <Banner
           message={i18n.t(
-            'This device’s date or time is wrong. Its entries are dated by the server’s clock instead.',
+            'This device’s clock and the server’s disagree, so one of them is wrong. Entries are dated by the server’s.',
           )}
         />
       )}
