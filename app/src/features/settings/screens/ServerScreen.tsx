@@ -58,7 +58,7 @@ function LostPeriod({ from, until }: { from: string; until: string }) {
         <Row
           label={i18n.t('Users')}
           detail={i18n.t(
-            'Anyone removed since is back, and a changed password is the old one again.',
+            'Anyone removed since is back, and a changed password or PIN is the old one again.',
           )}
           onPress={() => go('Users')}
         />
@@ -79,7 +79,7 @@ function LostPeriod({ from, until }: { from: string; until: string }) {
         <Row
           label={i18n.t('Pieces sold')}
           detail={i18n.t(
-            'A piece sold since is back in stock. Each device lists the sales that it saw, under Sync.',
+            'A piece sold since is back in stock, and one refunded since counts as sold. Each device lists the sales that it saw, under Sync.',
           )}
           onPress={() => go('Sync')}
         />
