@@ -127,7 +127,9 @@ export const SearchResults = memo(function Results(
               <Row
                 label={i18n.t('Sell a piece with no label')}
                 tone="tint"
-                onPress={() => open({ name: 'new-piece', title: found.text })}
+                onPress={() =>
+                  open({ name: 'new-piece', title: search.typed.get().trim() })
+                }
               />
             </Group>
           </>
