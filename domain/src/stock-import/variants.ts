@@ -73,7 +73,7 @@ export async function flattenVariants(
     table: {
       ...table,
 
-      headings: [...table.headings, 'Size'],
+      headings: [...table.headings, 'size'],
       samples: [...table.samples, sizes.find(Boolean) ?? ''],
       firstRows,
       eachRow: visit =>
