@@ -30,7 +30,7 @@ test('the owner opens a second shop, lends to it, sells there and takes back the
   await expect(page.getByText('0 sold | 2 still lent')).toBeVisible();
   await shot('shops');
   await page.goto(`consignors/${consignorId}`);
-  await expect(button(/Lent or being sold/)).toContainText('1');
+  await expect(button(/lent or being sold/)).toContainText('1');
   await page.goto('shops');
 
   // Switching shops revokes the page's token, which is also `owner`'s.

@@ -8,18 +8,18 @@ import { describeCommission } from '@consign/domain/consignors/contract';
 import {
   createConsignor,
   getConsignor,
+  listConsignors,
   updateConsignor,
 } from '@consign/domain/consignors/routes';
-import { nameKey, usualCommission } from '@consign/domain/consignors/rules';
+import { nameKey } from '@consign/domain/consignors/rules';
 import {
   blankContact,
-  type Consignor,
   consignorFields,
   type ConsignorRecord,
 } from '@consign/domain/consignors/schemas';
 import { formatIban, optionalIban } from '@consign/domain/money/iban';
-import { facts } from '@consign/domain/text/facts';
 
+import { call } from '@app/api/client';
 import { FirstValuesStand } from '@app/api/errors';
 import { setApiData, useApiMutation } from '@app/api/hooks';
 import { newId } from '@app/api/ids';
@@ -37,23 +37,32 @@ type Values = z.output<typeof formFields>;
 
 interface Props {
   consignor?: ConsignorRecord;
-  /** All those that this device knows. */
-  known: Consignor[];
+  /** What a new one starts with. */
+  commissionPct: number;
   /** The id to add one under. */
   givenId?: string;
   onSaved: (id: string) => void;
 }
 
-const confirmNamesake = ({ name, number, phone, email }: Consignor) =>
-  confirm({
-    title: i18n.t('There is already a consignor named {name}', { name }),
-    message: facts(number && i18n.t('No. {number}', { number }), phone, email),
-    confirmLabel: i18n.t('This is someone else'),
-  });
+/** By the server's list, which this device may not have caught up with. */
+async function isNewOrSomeoneElse(id: string, name: string): Promise<boolean> {
+  const { consignors } = await call(listConsignors);
+  const namesake = consignors.find(
+    other => other.id !== id && nameKey(other.name) === nameKey(name),
+  );
+  return (
+    !namesake ||
+    confirm({
+      title: i18n.t('There is already a consignor named {name}', namesake),
+      message: i18n.t('No. {number}', namesake),
+      confirmLabel: i18n.t('This is someone else'),
+    })
+  );
+}
 
 export function ConsignorForm({
   consignor,
-  known,
+  commissionPct,
   givenId,
   onSaved,
 }: Props): JSX.Element {
@@ -65,7 +74,7 @@ export function ConsignorForm({
     resolver: zodResolver(formFields),
     defaultValues: {
       name: '',
-      commissionPct: usualCommission(known),
+      commissionPct,
       ...blankContact,
       ...consignor,
       documentDate: consignor?.documentDate || null,
@@ -79,10 +88,7 @@ export function ConsignorForm({
   );
 
   async function save({ iban, ...fields }: Values) {
-    const namesake = known.find(
-      other => other.id !== id && nameKey(other.name) === nameKey(fields.name),
-    );
-    if (namesake && dirtyFields.name && !(await confirmNamesake(namesake)))
+    if (dirtyFields.name && !(await isNewOrSomeoneElse(id, fields.name)))
       return;
     const values = isOwner ? { ...fields, iban: iban || null } : fields;
     // Only what was changed here is sent, so two devices' edits merge.

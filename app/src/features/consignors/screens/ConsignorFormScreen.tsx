@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 
 import { id } from '@consign/domain/api/fields';
 import { getConsignor } from '@consign/domain/consignors/routes';
-import type { Consignor } from '@consign/domain/consignors/schemas';
+import { usualCommission } from '@consign/domain/consignors/rules';
 
 import { useApi } from '@app/api/hooks';
 import { PendingModal } from '@app/components/Modal/PendingModal';
@@ -22,9 +22,11 @@ export function ConsignorFormScreen({
     { params: { id: consignorId ?? '' } },
     { enabled: Boolean(consignorId) },
   );
-  const known = useLocalQuery(['consignors'], async db =>
-    (await db.all<{ data: string }>('SELECT data FROM consignors')).map(
-      row => JSON.parse(row.data) as Consignor,
+  const usual = useLocalQuery(['usual-commission'], async db =>
+    usualCommission(
+      await db.all<{ commissionPct: number }>(
+        "SELECT data ->> 'commissionPct' AS commissionPct FROM consignors",
+      ),
     ),
   );
 
@@ -36,10 +38,10 @@ export function ConsignorFormScreen({
   }
 
   if (consignorId && !query.data) return <PendingModal query={query} />;
-  if (!known.data) return <PendingModal query={known} />;
+  if (usual.data === undefined) return <PendingModal query={usual} />;
   return (
     <ConsignorForm
-      known={known.data}
+      commissionPct={usual.data}
       consignor={query.data}
       givenId={id.safeParse(newId).data}
       onSaved={leave}

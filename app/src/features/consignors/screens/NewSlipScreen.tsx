@@ -81,7 +81,7 @@ export function NewSlipScreen({ route }: ScreenProps<'NewSlip'>): JSX.Element {
     setTyped('');
     if (!item)
       return setProblem(i18n.t('No piece has the code {code}.', { code }));
-    if (!pieces.data?.some(piece => piece.id === item.id))
+    if (item.consignorId !== consignorId || !isOnShelf(item))
       return setProblem(
         i18n.t('“{title}” is not among this consignor’s pieces on sale.', {
           title: item.title,

@@ -71,10 +71,13 @@ export function rankedSales(
     scope,
     rows,
     { ...wanted, inOrder: !byAmount(order) },
-    where => sql<Sold>`
+    (where, mayRank) => sql<Sold>`
       select * from (
         select ${columns}, abs(sum(price)) as value from sale_lines
-        where ${where} ${groupBy} ${orderBy(order)} limit 1000000
+        where ${where} and ${
+          isByPiece(query) ? mayRank(sql`abs(price)`) : sql`true`
+        }
+        ${groupBy} having ${mayRank(sql`abs(sum(price))`)} ${orderBy(order)} limit 1000000
       ) as ranked where kind = 'refund' or (${standing}) > 0`,
   );
 }

@@ -139,15 +139,24 @@ export async function firstRows<Row extends { value: number; time: string }>(
   { db }: Scope,
   { slices }: Rows,
   { order, limit, inOrder }: Wanted & { inOrder: boolean },
-  select: (where: Sql) => RawBuilder<Row>,
+  select: (where: Sql, mayRank: (value: Sql) => Sql) => RawBuilder<Row>,
 ): Promise<Row[]> {
   const sign = isRising(order) ? 1 : -1;
   const byTime = (a: Row, b: Row) =>
     Number(a.time > b.time) - Number(a.time < b.time);
   let first: Row[] = [];
+  // Rows that cannot beat the last one kept are dropped before they are sorted.
+  function mayRank(value: Sql) {
+    const last = first[limit - 1];
+    return last && byAmount(order)
+      ? sql`${value} ${sql.raw(sign > 0 ? '<=' : '>=')} ${sql.lit(last.value)}`
+      : sql`true`;
+  }
   for await (const where of slices) {
     const { rows } =
-      await sql<Row>`${select(where)} limit ${sql.lit(limit)}`.execute(db);
+      await sql<Row>`${select(where, mayRank)} limit ${sql.lit(limit)}`.execute(
+        db,
+      );
     first = [...first, ...rows]
       .sort(
         (a, b) =>
