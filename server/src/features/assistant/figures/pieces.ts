@@ -71,7 +71,7 @@ function counted({ shop }: Scope, { measure }: PieceQuery): Sql | undefined {
   // As in the accountant's file, a piece at a pop-up is still its lender's.
   const notBorrowed = sql`coalesce(pop_up_id, '') not in (select id from pop_ups where shop_id = ${shop.id})`;
   if (measure === 'stockCost')
-    return sql`${notBorrowed} and (status || '' = 'in_stock' or off_sale_reason in ('lent', 'held'))`;
+    return sql`${notBorrowed} and (status || '' = 'in_stock' or (status || '' = 'reserved' and off_sale_reason in ('lent', 'held')))`;
   if (measure === 'piecesHeld') return sql`off_sale_reason = 'held'`;
   if (measures[measure].source === 'stock') return undefined;
   return allOf(
