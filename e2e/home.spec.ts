@@ -185,7 +185,9 @@ test('Find searches pieces, consignors, receipts and screens', async ({
     sheet.getByRole('button', { name: /Receipt 000001/ }),
   ).toBeVisible();
   await field.fill('consig');
-  await expect(sheet.getByRole('button', { name: 'Consignors' })).toBeVisible();
+  await expect(
+    sheet.getByRole('button', { name: 'Consignors', exact: true }),
+  ).toBeVisible();
   await field.fill('roux');
   await sheet.getByRole('button', { name: 'Sézanne Roux' }).click();
   await expect(heading(page, 'Sézanne Roux')).toBeVisible();

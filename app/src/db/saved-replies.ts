@@ -30,3 +30,7 @@ export async function saveReply(
        (SELECT url FROM saved_replies ORDER BY at DESC LIMIT -1 OFFSET ${KEPT})`,
   );
 }
+
+export async function forgetSavedReplies(db: Sql): Promise<void> {
+  await db.run('DELETE FROM saved_replies');
+}

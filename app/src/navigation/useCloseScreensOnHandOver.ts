@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
 
 import { queryClient, SERVER_DATA } from '@app/api/query-client';
+import { localDb } from '@app/db/current';
+import { forgetSavedReplies } from '@app/db/saved-replies';
 import { useSession } from '@app/features/session/hooks/useSession';
 
 import { stackOf } from './menu';
@@ -21,6 +23,9 @@ export function useCloseScreensOnHandOver(): void {
     navigationRef.resetRoot({
       routes: [{ name: TABS, state: { routes: [{ name: tab }] } }],
     });
-    void queryClient.resetQueries({ queryKey: [SERVER_DATA] });
+    void localDb()
+      .then(forgetSavedReplies)
+      .catch(console.warn)
+      .then(() => queryClient.resetQueries({ queryKey: [SERVER_DATA] }));
   }, [user.id, isOwner]);
 }
