@@ -15,7 +15,6 @@ import '../holds/reasons';
 import '../invoices/reasons';
 import '../items/reasons';
 import '../journal/reasons';
-import '../ledger/reasons';
 import '../lots/reasons';
 import '../mail/reasons';
 import '../marketplace/reasons';

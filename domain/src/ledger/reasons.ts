@@ -1,3 +1,0 @@
-import { defineReasons } from '../language/reason';
-
-export const ledgerReasons = defineReasons('ledger', {});
