@@ -4,6 +4,9 @@ import type { Item, PastPrice } from './schemas';
 
 type Priced = Pick<Item, 'salePrice' | 'pastPrices'>;
 
+/** What decides a piece's price at the till, and staff can edit. */
+export type PriceFacts = Pick<Item, 'salePrice' | 'brand' | 'consignorId'>;
+
 /** Long enough for the 30 days before a promotion that lasts a year. */
 const KEPT_DAYS = 400;
 const STAFF_MARKDOWN_DAYS = 30;
@@ -17,13 +20,15 @@ export function withPastPrice(
   const kept = (earlier ?? []).filter(past => past.until >= oldest);
   // Of one day's changes in a row, only the highest and lowest can matter.
   const prices = [ended.price];
+  let { was } = ended;
   for (let last = kept.at(-1); last; last = kept.at(-1)) {
     if (last.until !== ended.until || last.byStaff !== ended.byStaff) break;
     prices.push(last.price);
+    was = last.was ?? was;
     kept.pop();
   }
   const extremes = new Set([Math.max(...prices), Math.min(...prices)]);
-  return [...kept, ...[...extremes].map(price => ({ ...ended, price }))];
+  return [...kept, ...[...extremes].map(price => ({ ...ended, price, was }))];
 }
 
 /** The lowest price that the piece had at any moment of these days. */
@@ -36,14 +41,21 @@ export function lowestPrice(item: Priced, from: string, to: string): number {
   return Math.min(lowest, item.salePrice);
 }
 
-/** What staff have lately taken off the price, with no owner pricing it since. */
-export function staffMarkdown(item: Priced, today: string): number {
-  if (!item.pastPrices?.length) return 0;
+/**
+ * The piece without staff's recent edits, if no owner has priced it since: at
+ * its highest price, and with its first brand and consignor.
+ */
+export function beforeStaffEdits<Piece extends Priced & PriceFacts>(
+  piece: Piece,
+  today: string,
+): Piece {
+  if (!piece.pastPrices?.length) return piece;
   const oldest = addDays(today, -STAFF_MARKDOWN_DAYS);
-  let highest = item.salePrice;
-  for (const past of [...item.pastPrices].reverse()) {
+  let before = piece;
+  for (const past of [...piece.pastPrices].reverse()) {
     if (!past.byStaff || past.until < oldest) break;
-    highest = Math.max(highest, past.price);
+    const salePrice = Math.max(before.salePrice, past.price);
+    before = { ...before, ...past.was, salePrice };
   }
-  return highest - item.salePrice;
+  return before;
 }

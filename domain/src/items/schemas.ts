@@ -63,6 +63,10 @@ export const pastPrice = z.object({
   until: day,
   /** Whether it was staff, and not an owner, who changed it. */
   byStaff: z.boolean(),
+  /** What promotions knew the piece by, if staff changed that. */
+  was: z
+    .object({ brand: z.string(), consignorId: z.string().nullable() })
+    .optional(),
 });
 export type PastPrice = z.infer<typeof pastPrice>;
 

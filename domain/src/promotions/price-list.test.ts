@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import {
+  beforeStaffEdits,
   lowestPrice,
-  staffMarkdown,
   withPastPrice,
 } from '../items/past-prices';
 import { struckPrice } from '../sales/pricing';
@@ -109,7 +109,7 @@ it('remembers the lowest price and staff’s markdown through any run of changes
         highest = byStaff ? Math.max(highest, salePrice) : salePrice;
       }
       expect(lowestPrice(piece, '2026-01-01', today)).toBe(lowest);
-      expect(staffMarkdown(piece, today)).toBe(highest - piece.salePrice);
+      expect(beforeStaffEdits(piece, today).salePrice).toBe(highest);
     }),
   );
 });

@@ -1,4 +1,4 @@
-import { lowestPrice, staffMarkdown } from '../items/past-prices';
+import { beforeStaffEdits, lowestPrice } from '../items/past-prices';
 import type { Item } from '../items/schemas';
 import { brandKey } from '../items/suggested-price';
 import { percentOf } from '../money/arithmetic';
@@ -101,12 +101,27 @@ export function priceList(
     return lowest;
   }
 
+  const brandOf = (piece: PricedPiece) =>
+    running.length > 0 ? brandKey(piece.brand) : '';
+  const bestFor = (piece: PricedPiece, brand: string) =>
+    running.find(rule => rule.covers(piece, brand))?.promotion;
+
+  /** What staff took off, by a lower price or by editing the piece into a promotion. */
+  function staffMarkdown(piece: PricedPiece, best: Promotion | undefined) {
+    const before = beforeStaffEdits(piece, today);
+    if (before === piece) return 0;
+    const off = (promotion: Promotion | undefined) =>
+      percentOf(piece.salePrice, promotion?.percent ?? 0);
+    const gained = off(best) - off(bestFor(before, brandOf(before)));
+    return before.salePrice - piece.salePrice + Math.max(gained, 0);
+  }
+
   return piece => {
-    const brand = running.length > 0 ? brandKey(piece.brand) : '';
-    const best = running.find(rule => rule.covers(piece, brand))?.promotion;
+    const brand = brandOf(piece);
+    const best = bestFor(piece, brand);
     return {
       listPrice: piece.salePrice,
-      staffMarkdown: staffMarkdown(piece, today),
+      staffMarkdown: staffMarkdown(piece, best),
       promotion: best
         ? {
             id: best.id,

@@ -125,7 +125,7 @@ export async function saveMerge(
   }
   const kept = await read(keptId);
   const after = mergePair(kept, other, base ? {} : fields, write.now);
-  await updateItem(write, kept, after[0]);
+  await updateItem(write, kept, after[0], other);
   await updateItem(write, other, after[1]);
   return clashes;
 }

@@ -1,4 +1,8 @@
-import { withPastPrice } from '@consign/domain/items/past-prices';
+import {
+  beforeStaffEdits,
+  type PriceFacts,
+  withPastPrice,
+} from '@consign/domain/items/past-prices';
 import type { Item } from '@consign/domain/items/schemas';
 
 import { insertRows } from '../../db/insert-rows';
@@ -27,25 +31,39 @@ export async function insertItems(
   await indexWords(write, rows);
 }
 
+const isSameKind = (a: PriceFacts, b: PriceFacts) =>
+  a.brand === b.brand && a.consignorId === b.consignorId;
+
 /** Reference prices and the staff ceiling both rest on these. */
 async function withPriceRemembered(
   write: ShopWrite,
   before: Item,
   after: Item,
+  absorbed: Item | undefined,
 ) {
-  if (after.salePrice === before.salePrice) return after;
+  const repriced = after.salePrice !== before.salePrice;
+  if (!repriced && !absorbed && isSameKind(before, after)) return after;
   const member = await write.db
     .selectFrom('members')
     .select('role')
     .where('shopId', '=', write.shopId)
     .where('userId', '=', write.userId ?? '')
     .executeTakeFirst();
-  const pastPrices = withPastPrice(before.pastPrices, {
-    price: before.salePrice,
-    until: write.today,
-    byStaff: member?.role === 'staff',
-  });
-  return { ...after, pastPrices };
+  const byStaff = member?.role === 'staff';
+  if (!byStaff && !repriced) return after;
+
+  const remember = (earlier: Item['pastPrices'], former: PriceFacts) => {
+    const { salePrice: price, brand, consignorId } = former;
+    const changed = byStaff && !isSameKind(former, after);
+    const was = changed ? { brand, consignorId } : undefined;
+    return withPastPrice(earlier, { price, until: write.today, byStaff, was });
+  };
+  const pastPrices = remember(before.pastPrices, before);
+  if (!byStaff || !absorbed) return { ...after, pastPrices };
+  // Merging a piece into a cheaper record lowers its price too.
+  const twin = beforeStaffEdits(absorbed, write.today);
+  const salePrice = Math.max(twin.salePrice, before.salePrice);
+  return { ...after, pastPrices: remember(pastPrices, { ...twin, salePrice }) };
 }
 
 /** Stores a changed piece, with its search words and any price change. */
@@ -53,12 +71,14 @@ export async function updateItem(
   write: ShopWrite,
   before: Item,
   after: Item,
+  /** The other record, where the change is a merge. */
+  absorbed?: Item,
 ): Promise<void> {
   if (after === before) return;
   const { db, shopId } = write;
   const old = toItemRow(before, 0);
   const row = toItemRow(
-    await withPriceRemembered(write, before, after),
+    await withPriceRemembered(write, before, after, absorbed),
     write.nextVersion(),
   );
   // An unchanged column left out is an index left alone.

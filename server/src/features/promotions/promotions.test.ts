@@ -106,3 +106,48 @@ describe('a price lowered by staff', () => {
     expect(await off(500)).toBe('200 undefined');
   });
 });
+
+describe('a piece that staff make cheaper another way', () => {
+  const edit = (client, { id }, fields) =>
+    ok(client.put('/items', { items: [{ id, ...fields }] }));
+  const needsApprovalOf = async (staff, piece) =>
+    (await staff.attempt.sell([piece])).body.error?.details.discount;
+
+  it('counts the promotion that they edited it into, and not one that it had', async () => {
+    const { owner, member, till, staff } = await shop();
+    const ada = await till.consignor(40);
+    await till.promote(70, { brand: 'Maje' });
+    await till.promote(50, { consignorId: ada.id });
+    const [bag, coat, dress, scarf] = await till.stock(50_000, 10_000, 10_000, {
+      salePrice: 10_000,
+      brand: 'maje',
+    });
+    await edit(member, bag, { brand: 'Maje' });
+    await edit(member, bag, { brand: 'MAJE', salePrice: 49_000 });
+    await edit(member, coat, { consignorId: ada.id });
+    await edit(owner, dress, { brand: 'Maje' });
+    await edit(member, scarf, { brand: 'Maje' });
+
+    expect(await needsApprovalOf(staff, bag)).toBe(50_000 - 14_700);
+    expect(await needsApprovalOf(staff, coat)).toBe(5000);
+    expect((await staff.sell([dress, scarf])).total).toBe(6000);
+    await edit(owner, bag, { salePrice: 50_000 });
+    expect((await staff.sell([bag])).total).toBe(15_000);
+  });
+
+  it('counts the price of the piece that they merged into it', async () => {
+    const { owner, member, till, staff, reprice } = await shop();
+    const merge = (client, kept, { id: otherId }) =>
+      ok(client.post(`/items/${kept.id}/merge`, { otherId }));
+    const [bag, coat, hat] = await till.stock(50_000, 50_000, 50_000);
+    const twins = await staff.stock(5000, 5000, 5000);
+    await merge(member, twins[0], bag);
+    await reprice(member, coat, 5000);
+    await merge(member, twins[1], coat);
+    await merge(owner, twins[2], hat);
+
+    expect(await needsApprovalOf(staff, twins[0])).toBe(45_000);
+    expect(await needsApprovalOf(staff, twins[1])).toBe(45_000);
+    expect((await staff.sell([twins[2]])).total).toBe(5000);
+  });
+});
