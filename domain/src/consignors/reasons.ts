@@ -18,6 +18,10 @@ export const consignorsReasons = defineReasons('consignors', {
   ibanIsOwners: i18n => i18n.t('Only the shop’s owner can set an IBAN.'),
   commissionIsOwners: i18n =>
     i18n.t('Only the shop’s owner can change a commission.'),
+  emailIsOwners: i18n =>
+    i18n.t(
+      'Only the shop’s owner can change the e-mail address of a consignor who is owed money.',
+    ),
   commissionTooLow: (i18n, p: { usual: number }) =>
     i18n.t('Only the shop’s owner can agree a commission below {usual}.', {
       usual: i18n.percent(p.usual),

@@ -40,7 +40,7 @@ export const updateConsignor = defineRoute({
   method: 'PATCH',
   path: '/consignors/:id',
   summary:
-    'Change a consignor. Only the owner may change the IBAN or the commission',
+    'Change a consignor. Only the owner may change the IBAN, the commission or, while money is owed, the e-mail address',
   access: 'staff',
   params: idParams,
   body: consignorChanges,

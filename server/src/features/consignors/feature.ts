@@ -56,6 +56,13 @@ function checkIbanRight(session: Session, body: routes.ConsignorChanges): void {
   }
 }
 
+/** Staff can spend a balance, and the e-mail about it is all that its owner hears. */
+async function checkNothingOwed({ db, shopId, today }: ShopWrite, id: string) {
+  const { toPay, dueLater } = await balanceOf(db, shopId, today, id);
+  if (toPay > 0 || dueLater > 0)
+    throw forbidden(consignorsReasons.emailIsOwners());
+}
+
 export const consignorsFeature: Feature = {
   routes(api, ctx) {
     slipRoutes(api, ctx);
@@ -80,7 +87,7 @@ export const consignorsFeature: Feature = {
 
     api.handle(routes.updateConsignor, ({ session, params, body }) =>
       written(session, async write => {
-        const { commissionPct } = await readConsignor(
+        const { commissionPct, email } = await readConsignor(
           write.db,
           write.shopId,
           params.id,
@@ -92,6 +99,12 @@ export const consignorsFeature: Feature = {
         ) {
           throw forbidden(consignorsReasons.commissionIsOwners());
         }
+        if (
+          session.role !== 'owner' &&
+          email &&
+          (body.email ?? email) !== email
+        )
+          await checkNothingOwed(write, params.id);
         return changeConsignor(write, params.id, body);
       }),
     );

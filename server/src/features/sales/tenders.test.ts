@@ -94,6 +94,27 @@ describe('a consignor’s balance', () => {
     expect(await toPay()).toBe(3000);
   });
 
+  it('is reported to an address that staff cannot first take away', async () => {
+    const { owner, till, ada, spend } = await shopOwingAda();
+    const member = await server.newStaff(owner);
+    const change = (client, { id }, email) =>
+      refusal(client.patch(`/consignors/${id}`, { email }));
+    expect(await change(member, ada, '')).toBe('403 forbidden');
+    expect(await change(member, ada, 'sam@example.com')).toBe('403 forbidden');
+    const newcomer = await till.consignor(40);
+    expect(await change(member, newcomer, '')).toBe('200 undefined');
+    expect(await change(owner, ada, 'new@example.com')).toBe('200 undefined');
+
+    await tillOf(member).sell(await till.stock(1200), spend());
+    const mail = await server.ctx.db
+      .selectFrom('mails')
+      .select(['recipient', 'content'])
+      .where('shopId', '=', owner.shop.id)
+      .executeTakeFirstOrThrow();
+    expect(mail.recipient).toBe('new@example.com');
+    expect(mail.content).toMatch(/€12.00 of your balance.*€18.00 to spend/);
+  });
+
   it('goes back to the balance when the sale is abandoned', async () => {
     const { till, spend, toPay } = await shopOwingAda();
     const sale = await till.sell(await till.stock(9000), spend());
