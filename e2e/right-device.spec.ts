@@ -101,6 +101,29 @@ for (const reloaded of [false, true]) {
   });
 }
 
+test('a set-aside payment that is declined while the till is closed waits on Home', async ({
+  page,
+  owner,
+  onTerminal: { till, answer },
+  shot,
+}) => {
+  await till.press('Cancel');
+  await till.press('Serve next customer');
+  await expect(till.field).toBeVisible();
+  await page.goto('about:blank');
+  await answer('decline');
+  await expect.poll(() => salesOf(owner)).toMatchObject([{ status: 'failed' }]);
+  await page.goto('home');
+  const word = till.button(/^A card did not go through.*Tweed cape.*€25\.00/);
+  await expect(word).toBeVisible();
+  await shot('late-decline-on-home');
+  await word.click();
+  await till.says('Card declined');
+  await shot('late-decline-opened');
+  await page.goto('home');
+  await expect(shown(page, 'Nothing to do right now.')).toBeVisible();
+});
+
 test('a terminal that is typed on is named, and never said to be listened to', async ({
   page,
   owner,

@@ -1,5 +1,7 @@
 import type { Home } from '@consign/domain/home/routes';
 import type { UnsentReceipt } from '@consign/domain/receipts/unsent';
+import type { Sale } from '@consign/domain/sales/schemas';
+import { piecesTitle } from '@consign/domain/sales/title';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { RowProps } from '@app/components/Row/Row';
@@ -66,6 +68,16 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
   ];
   return chores.filter(chore => chore !== false);
 }
+
+export const lateDeclineChore = (sale: Sale): Chore => ({
+  id: sale.id,
+  label: i18n.t('A card did not go through'),
+  detail: piecesTitle(i18n, sale),
+  value: i18n.money(sale.total),
+  icon: 'card',
+  iconColor: 'red',
+  onPress: () => go('Payment', { saleId: sale.id }),
+});
 
 export const unsentReceiptChore = ({ saleId, mail }: UnsentReceipt): Chore => ({
   id: mail.id,

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { type Answer, takeAnswer } from '@consign/domain/sales/answers';
 import { getSale } from '@consign/domain/sales/routes';
+import type { Step } from '@consign/domain/sales/step';
 import {
   isLive,
   isPaid,
@@ -25,7 +27,14 @@ import { type Fate, modelTill } from '../../test/model-till';
 import { pause } from '../flow/server-call';
 import { stageOf } from '../stage';
 
-import { cartIsHeld, knownSale, saleToFinish } from './state';
+import { type CheckoutEvent, nextCheckout } from './machine';
+import {
+  cartIsHeld,
+  initialCheckout,
+  knownSale,
+  saleToFinish,
+  type Write,
+} from './state';
 
 const server = testServer();
 
@@ -223,6 +232,47 @@ it('gives the reason of a refusal that the server sent, and frees the cart', asy
     state: { phase: 'ready', cartSale: null },
   });
 });
+
+it('asks before it calls a payment unsaved, when the server breaks down', () => {
+  const write = { id: 'p', saleId: 's', lineIds: [] } as unknown as Write;
+  const events: CheckoutEvent[] = [
+    { type: 'tapped' },
+    { type: 'sent', write },
+    { type: 'refused', unsure: true },
+  ];
+  expect(events.reduce(nextCheckout, initialCheckout).unanswered).toEqual([
+    { ...write, outcome: 'unknown' },
+  ]);
+});
+
+it.each([
+  { status: 'declined', source: 'device', kept: true },
+  { status: 'declined', source: 'hand', kept: false },
+  { status: 'paid', source: 'device', kept: false },
+])(
+  'a set-aside sale that is $status by $source is kept for Home: $kept',
+  async ({ kept, ...answer }) => {
+    const {
+      tills: [till],
+      items,
+      sales,
+    } = await shopWithTills();
+    scan(till, items[0]);
+    pay(till, { method: 'terminal' });
+    await reconnect(till);
+    till.checkout.leave(till.screen);
+    till.launch();
+    const [pending] = await sales();
+    const now = { at: pending.createdAt, nextNumber: 1 } as Step;
+    const paymentId = pending.payments[0].id;
+    const ended = takeAnswer(pending, { paymentId, ...answer } as Answer, now);
+    till.checkout.takeSale({ ...pending, ...ended, version: 99 });
+    expect(till.state.setAside).toEqual(kept ? [pending.id] : []);
+    till.show(pending.id);
+    expect(till.state.setAside).toEqual([]);
+    till.checkout.stop();
+  },
+);
 
 const of = <T>(...values: T[]) => fc.constantFrom(...values);
 const step = (weight: number, name: string, fields = {}) => ({

@@ -5,7 +5,11 @@ import { needsResidencyCheck, usesDevice } from '@consign/domain/sales/methods';
 import type { AnswerStatus } from '@consign/domain/sales/requests';
 import { cancelSale } from '@consign/domain/sales/routes';
 import type { Sale, Transfer } from '@consign/domain/sales/schemas';
-import { findTransfer, transfersOf } from '@consign/domain/sales/transfers';
+import {
+  findTransfer,
+  isLive,
+  transfersOf,
+} from '@consign/domain/sales/transfers';
 import { type CartRequest, vouchersAfter } from '@consign/domain/till/cart';
 
 import type { CardMethod } from '../card-method';
@@ -232,8 +236,9 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
       }),
     leave(saleId) {
       interrupt();
+      const sale = knownSale(state(), saleId);
+      if (sale?.payments.some(isLive)) emit({ type: 'saleSetAside', saleId });
       if (cartIsHeld(state()) && state().cartSale?.id === saleId) {
-        const sale = knownSale(state(), saleId);
         // With no word of its sale, the cart stays: Pay then asks about that sale first.
         emit({ type: 'cartReleased', kept: !sale });
         if (sale) setup.onCart({ sale, kept: false });
@@ -241,6 +246,8 @@ export function startCheckout(setup: CheckoutSetup): Checkout {
       setup.showTill();
     },
     watch(saleId) {
+      if (state().setAside.includes(saleId))
+        emit({ type: 'saleLookedAt', saleId });
       tracker.watch(saleId);
       return () => {
         tracker.watch(null);

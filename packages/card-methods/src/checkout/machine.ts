@@ -7,6 +7,7 @@ import type { Attempt } from '../flow/payment-flow';
 import {
   type CartSale,
   type CheckoutState,
+  deviceRefusal,
   initialCheckout,
   knownSale,
   type Phase,
@@ -32,6 +33,8 @@ export type Fact =
   | { type: 'writeMissing'; id: string }
   | { type: 'writeRecovered'; id: string }
   | { type: 'writeDismissed'; id: string }
+  | { type: 'saleSetAside'; saleId: string }
+  | { type: 'saleLookedAt'; saleId: string }
   | { type: 'cartReleased'; kept: boolean }
   | { type: 'attemptChanged'; transferId: string; attempt: Attempt }
   | { type: 'outboxChanged'; outbox: OutboxStatus }
@@ -61,12 +64,14 @@ export const transitions: Record<
 const KEPT_SALES = 10;
 
 /** Moves the write in flight to those that are asked about. */
-const givenUp = (
-  { write, unanswered }: CheckoutState,
-  outcome: UnansweredWrite['outcome'],
-) => ({
+const givenUp = ({
+  write,
+  unanswered,
+}: CheckoutState): Partial<CheckoutState> => ({
   write: null,
-  unanswered: write ? [...unanswered, { ...write, outcome }] : unanswered,
+  unanswered: write
+    ? [...unanswered, { ...write, outcome: 'unknown' }]
+    : unanswered,
 });
 
 function withoutRefusedSale({ write, cartSale }: CheckoutState) {
@@ -102,27 +107,32 @@ function afterStep(state: CheckoutState, step: Step): Partial<CheckoutState> {
     }
     case 'refused':
       return {
-        ...(step.unsure ? givenUp(state, 'not_saved') : { write: null }),
+        ...(step.unsure ? givenUp(state) : { write: null }),
         cartSale: withoutRefusedSale(state),
       };
     case 'left':
-      return givenUp(state, 'unknown');
+      return givenUp(state);
     case 'launched': {
       const { attempts, outbox } = initialCheckout;
-      return { ...givenUp(state, 'unknown'), attempts, outbox };
+      return { ...givenUp(state), attempts, outbox };
     }
     default:
       return {};
   }
 }
 
+const setAsideWithout = ({ setAside }: CheckoutState, saleId: string) =>
+  setAside.filter(id => id !== saleId);
+
 function withSale(state: CheckoutState, sale: Sale): Partial<CheckoutState> {
   // Replies can cross, so an older copy never replaces a newer one.
   const known = knownSale(state, sale.id);
   const newest = known && known.version >= sale.version ? known : sale;
   const others = state.sales.filter(({ id }) => id !== sale.id);
+  const needsWord = newest.status === 'pending' || deviceRefusal(newest);
   return {
     sales: [...others, newest].slice(-KEPT_SALES),
+    setAside: needsWord ? state.setAside : setAsideWithout(state, sale.id),
     unanswered: state.unanswered.map(write =>
       findTransfer(newest, write.id) ? { ...write, outcome: 'saved' } : write,
     ),
@@ -154,6 +164,12 @@ function afterFact(state: CheckoutState, fact: Fact): Partial<CheckoutState> {
     }
     case 'writeDismissed':
       return { unanswered: unanswered.filter(({ id }) => id !== fact.id) };
+    case 'saleSetAside': {
+      const others = setAsideWithout(state, fact.saleId);
+      return { setAside: [...others, fact.saleId].slice(-KEPT_SALES) };
+    }
+    case 'saleLookedAt':
+      return { setAside: setAsideWithout(state, fact.saleId) };
     case 'cartReleased':
       return {
         cartSale:

@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '@consign/domain/sales/methods';
-import type { Sale } from '@consign/domain/sales/schemas';
+import type { Payment, Sale } from '@consign/domain/sales/schemas';
 import type { CartRequest } from '@consign/domain/till/cart';
 
 import type { OutboxStatus } from '../flow/answer-outbox';
@@ -54,6 +54,8 @@ export interface CheckoutState {
   slip: { transferId: string; text: string } | null;
   /** The cashier tapped Cancel while a device had this transfer's amount. */
   stoppingId: string | null;
+  /** Sales left while their card could still answer, until paid or looked at again. */
+  setAside: string[];
   /** The newest known copy of the last few sales, oldest first. */
   sales: Sale[];
   attempts: Record<string, Attempt | undefined>;
@@ -69,6 +71,7 @@ export const initialCheckout: CheckoutState = {
   recoveredId: null,
   slip: null,
   stoppingId: null,
+  setAside: [],
   sales: [],
   attempts: {},
   outbox: { waiting: [], cutOff: false },
@@ -81,6 +84,7 @@ export const savedCheckoutKeys = [
   'cartSale',
   'lastSentId',
   'slip',
+  'setAside',
 ] as const satisfies (keyof CheckoutState)[];
 
 export const knownSale = (
@@ -96,6 +100,13 @@ export const hasCartOf = (
   { cartSale }: CheckoutState,
   saleId: string,
 ): boolean => cartSale?.id === saleId || cartSale?.retryOf === saleId;
+
+/** The payment whose device's refusal ended the sale. */
+export function deviceRefusal({ status, payments }: Sale): Payment | undefined {
+  const last = payments[payments.length - 1];
+  const refused = last?.status === 'declined' && last.confirmedBy !== 'hand';
+  return status === 'failed' && refused ? last : undefined;
+}
 
 /** The sale that the cashier must finish or leave before using the till. */
 export function saleToFinish(state: CheckoutState): string | undefined {

@@ -14,13 +14,14 @@ import { Row } from '@app/components/Row/Row';
 import { Screen } from '@app/components/Screen/Screen';
 import { Tile } from '@app/components/Tile/Tile';
 import { UnsettledRows } from '@app/features/drawer/components/UnsettledRows';
+import { useLateDeclines } from '@app/features/payment/hooks/useLateDeclines';
 import { useShop } from '@app/features/session/hooks/useSession';
 import { StorageBanners } from '@app/features/sync/components/StorageBanners';
 import { useSyncStatus } from '@app/features/sync/hooks/useSyncStatus';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 
-import { choresOf, unsentReceiptChore } from '../chores';
+import { choresOf, lateDeclineChore, unsentReceiptChore } from '../chores';
 import { FirstSteps } from '../components/FirstSteps';
 import { syncIcons } from '../sync-icons';
 
@@ -29,12 +30,14 @@ const REFRESH_MS = 60_000;
 
 function Summary({ home }: { home: Home }): JSX.Element {
   const { timeZone } = useShop();
+  const enabled = useIsFocused();
   const unsent = useApi(
     listUnsentReceipts,
     {},
-    { enabled: useIsFocused(), refetchInterval: REFRESH_MS },
+    { enabled, refetchInterval: REFRESH_MS },
   );
   const chores = [
+    ...useLateDeclines(enabled).map(lateDeclineChore),
     ...choresOf(home, timeZone),
     ...(unsent.data?.receipts ?? []).map(unsentReceiptChore),
   ];
