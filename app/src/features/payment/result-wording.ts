@@ -21,7 +21,11 @@ export const appSays = (attempt: Attempt | undefined) =>
 export function whyNot({ stage: { transfer }, prompts, attempt }: Situation) {
   if (transfer.status === 'declined') {
     return {
-      title: i18n.t('Card declined'),
+      // A payment app may give a wrong set-up the same status as a decline.
+      title:
+        transfer.confirmedBy === 'callback'
+          ? i18n.t('The payment app did not take it')
+          : i18n.t('Card declined'),
       advice: appSays(attempt) || prompts.afterDecline,
     };
   }

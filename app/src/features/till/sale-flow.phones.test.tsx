@@ -247,8 +247,9 @@ describe('tap to pay, through the shop’s payment app', () => {
       const link = 'intent:#Intent;i.cents={cents};S.back={callback};end';
       await payBy({ link, ...byField });
       expect(await given('i.cents', open)).toBe('6000');
-      await callBack(`${await given('S.back', open)}?state=no`);
-      await says('Card declined');
+      await callBack(`${await given('S.back', open)}?state=no&message=Bad key`);
+      await says('The payment app did not take it');
+      await screen.findByText(/The payment app says: no · Bad key/);
     });
   }
 });

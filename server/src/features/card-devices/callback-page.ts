@@ -12,7 +12,7 @@ const tag = (name: string, text: string | false) =>
 
 function headingOf(i18n: Translator, { status }: HeardCallback): string {
   if (status === 'paid') return i18n.t('Payment accepted');
-  if (status === 'declined') return i18n.t('Card declined');
+  if (status === 'declined') return i18n.t('The payment app did not take it');
   return status === 'cancelled'
     ? i18n.t('Payment cancelled')
     : i18n.t('No clear answer yet');

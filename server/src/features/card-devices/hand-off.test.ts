@@ -70,7 +70,9 @@ test('pending is unknown, in the app’s words, and the approval after it pays',
 
 test('a second card’s approval after a decline is money to return, and spends the token', async () => {
   const { shop, sale, callBack } = await handedOff();
-  expect((await callBack('state=failed')).body).toContain('Card declined');
+  expect((await callBack('state=failed')).body).toContain(
+    'The payment app did not take it',
+  );
   expect((await callBack('state=ok')).body).toContain('Money to return');
   expect((await callBack('state=failed')).body).toContain('Payment accepted');
   expect(await shop.readSale(sale)).toMatchObject({
@@ -196,7 +198,9 @@ test('an approval after a timeout, a cancel and cash is money to return', async 
 test('a cashier’s “accepted” is doubted after a decline, and no longer after the next card’s approval', async () => {
   const { owner, shop, sale, callBack } = await handedOff();
   await shop.confirm(sale, 'paid');
-  expect((await callBack('state=failed')).body).toContain('Card declined');
+  expect((await callBack('state=failed')).body).toContain(
+    'The payment app did not take it',
+  );
   expect(await tillOf(owner).unsettled()).toEqual([['contradiction', 2500]]);
   await callBack('state=ok');
   expect(await tillOf(owner).unsettled()).toEqual([]);

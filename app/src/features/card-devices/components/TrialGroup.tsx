@@ -42,7 +42,7 @@ function Answer({ status, fields, reference }: CallbackResult): JSX.Element {
       value: i18n.t('Declined'),
       tone: 'warning',
       advice: i18n.t(
-        'If the app also shows it as not paid, that was read right. Try again with a card that works.',
+        'If the app also shows it as not paid, that was read right. Its answer, below, says whether the card or the set-up is at fault.',
       ),
     },
     unknown: {
