@@ -29,6 +29,7 @@ url=$(await 'http://[^/]+' server.log)
 curl -fsS "$url/app/till" | grep -q '<title>'
 post /practice-shops '{}' >/dev/null
 token=$(post /shops '{"name": "Shop", "email": "owner@example.com", "password": "long enough"}' | field token)
+curl -fsS "$url/fonts/arabic" -H "authorization: Bearer $token" >/dev/null
 
 consign-till terminal --port 0 >terminal.log </dev/null &
 started+=($!)
