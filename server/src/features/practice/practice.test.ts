@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
@@ -86,4 +88,12 @@ test('a French practice shop has French pieces, and some of all that the counter
   expect((await read('/holds')).holds).toHaveLength(2);
   expect((await read('/home')).overdueHolds).toBe(1);
   expect((await read('/promotions')).promotions).toHaveLength(1);
+  expect((await read('/items?q=Maje&status=in_stock')).items).not.toEqual([]);
+  expect((await read('/journal/seals')).seals.length).toBeGreaterThan(1);
+  expect((await read('/cashiers')).cashiers.map(each => each.pin)).toEqual([
+    'set',
+    'set',
+  ]);
+  const customer = { id: randomUUID(), name: 'Zoé', address: '2 rue Basse' };
+  await ok(server.as(token).post(`/sales/${sales[0].id}/invoices`, customer));
 });

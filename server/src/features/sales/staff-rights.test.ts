@@ -79,6 +79,30 @@ it('counts the whole of a refund in parts, against the shop’s own limit', asyn
   expect((await ok(inParts())).toReturn).toBe(10_000);
 });
 
+it('never lets staff turn a credit note or a large gift card into cash', async () => {
+  const { boss, staff } = await openShop();
+  const [coat, bag] = await boss.stock(50_000, 9000);
+  const sale = await staff.sell([coat]);
+  const [{ code }] = (await staff.refund(sale, [coat], pay('credit_note')))
+    .refunds;
+  const byNote = () => pay('credit_note', { code });
+  const spent = await staff.sell([bag], byNote());
+  const gift = await staff.voucher(20_000);
+  const tries = [
+    staff.attempt.giveBack(sale, pay('cash')),
+    staff.attempt.refund(spent, [bag], pay('cash', { inParts: true })),
+    staff.attempt.voucher(9000, byNote()),
+    staff.attempt.refund(gift, gift.vouchers, pay('cash')),
+  ];
+  expect(await Promise.all(tries.map(refusal))).toEqual([
+    '409 nothing_to_return',
+    '409 method_too_low',
+    '409 note_for_voucher',
+    '403 refund_limit',
+  ]);
+  expect(await boss.expectedCash()).toBe(70_000);
+});
+
 it('keeps the approval and the reason of a card refund that is tried again', async () => {
   const { owner, boss, staff, approve } = await openShop();
   const [coat, bag] = await boss.stock(15_000, 15_000);
