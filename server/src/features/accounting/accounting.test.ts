@@ -241,6 +241,35 @@ test('a past month’s file never changes: each reversal is in the month when it
   ]).toEqual([3000, 6000, 6000, 6000]);
 });
 
+test('a written-off piece leaves the stock’s value, and one entered by mistake was never bought', async () => {
+  server.setTime('2027-03-10T10:00:00Z');
+  const owner = await server.newShop();
+  const [, stolen, typo, lost, lateTypo] = await tillOf(owner).stock(
+    ...[100, 200, 400, 800, 1600].map(purchasePrice => ({
+      salePrice: 5000,
+      purchasePrice,
+    })),
+  );
+  const writeOff = ({ id }, reason) =>
+    ok(owner.post(`/items/${id}/write-off`, { reason }));
+  const costs = async period => {
+    const files = await exported(owner, `period=${period}`);
+    return {
+      bought: total(files.purchases, 'Cost'),
+      held: total(files['stock-value'], 'Cost'),
+    };
+  };
+  await writeOff(stolen, 'stolen');
+  await writeOff(typo, 'mistake');
+  server.setTime('2027-04-02T10:00:00Z');
+  await writeOff(lost, 'lost');
+  await writeOff(lateTypo, 'mistake');
+
+  expect(await costs('2027-03')).toEqual({ bought: 2700, held: 2500 });
+  expect(await costs('2027-04')).toEqual({ bought: -1600, held: 100 });
+  expect(await costs('2027')).toEqual({ bought: 1100, held: 100 });
+});
+
 test('Home, Sales, Accounting, the file and the assistant agree on tenders and vouchers', async () => {
   server.setTime('2027-05-10T10:00:00Z');
   const owner = await server.newShop({

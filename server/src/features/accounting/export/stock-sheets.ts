@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { amountCell } from '@consign/domain/csv/write';
+import { writeOffNames } from '@consign/domain/items/names';
 
 import { pages } from '../../../db/pages';
 import type { ItemRow } from '../../items/tables';
@@ -25,6 +26,8 @@ const ownPieces = ({ db, shop, end }: Scope) =>
       'purchasePrice',
       'status',
       'updatedAt',
+      'writeOffReason',
+      'writtenOffAt',
     ])
     .where('shopId', '=', shop.id)
     .where('createdAt', '<', end)
@@ -88,13 +91,20 @@ async function firstLaterLines({ db, shop, to }: Scope) {
   return first;
 }
 
-type Piece = Pick<ItemRow, 'status' | 'createdAt' | 'updatedAt'>;
+type Piece = Pick<
+  ItemRow,
+  'status' | 'createdAt' | 'updatedAt' | 'writeOffReason' | 'writtenOffAt'
+>;
 
 /** A record that was merged into another is never changed again. */
 const mergedAt = ({ status, updatedAt }: Piece) =>
   status === 'merged' ? updatedAt : null;
 
-/** A piece entered twice is left out, unless that was found in a later month, which then reverses it. */
+/** When a record was found to stand for no purchase. */
+const cancelledAt = (piece: Piece) =>
+  piece.writeOffReason === 'mistake' ? piece.writtenOffAt : mergedAt(piece);
+
+/** A piece entered twice or by mistake is left out, unless that was found in a later month, which then reverses it. */
 export function purchasesSheet(scope: Scope): Sheet {
   const { start, end, clock, i18n } = scope;
   const sources = {
@@ -110,8 +120,10 @@ export function purchasesSheet(scope: Scope): Sheet {
     }),
   };
   const monthOf = (at: string) => clock(at).slice(0, 7);
-  const counts = (piece: Piece) =>
-    !mergedAt(piece) || monthOf(piece.updatedAt) > monthOf(piece.createdAt);
+  const counts = (piece: Piece) => {
+    const at = cancelledAt(piece);
+    return !at || monthOf(at) > monthOf(piece.createdAt);
+  };
   async function* read() {
     for await (const rows of pages(
       purchases(scope),
@@ -121,17 +133,22 @@ export function purchasesSheet(scope: Scope): Sheet {
       yield rows
         .filter(counts)
         .map(row => ({ ...row, source: sources[row.source] }));
-    const merged = purchases(scope)
-      .where(sql<boolean>`status = 'merged' and status <> 'sold'`)
-      .where('updatedAt', '>=', start)
-      .where('updatedAt', '<', end);
-    for await (const rows of pages(merged, ['createdAt', 'sku']))
-      yield rows.filter(counts).map(row => ({
-        ...row,
-        createdAt: row.updatedAt,
-        source: sources.twice,
-        purchasePrice: row.purchasePrice && -row.purchasePrice,
-      }));
+    const cancelled = purchases(scope)
+      .where(
+        sql<boolean>`status in ('merged', 'written_off') and status <> 'sold'`,
+      )
+      .where('updatedAt', '>=', start);
+    for await (const rows of pages(cancelled, ['createdAt', 'sku']))
+      yield rows.filter(counts).flatMap(row => {
+        const at = cancelledAt(row);
+        if (!at || at < start || at >= end) return [];
+        return {
+          ...row,
+          createdAt: at,
+          source: mergedAt(row) ? sources.twice : writeOffNames(i18n).mistake,
+          purchasePrice: row.purchasePrice && -row.purchasePrice,
+        };
+      });
   }
   return sheet(
     scope,
@@ -157,7 +174,7 @@ export function purchasesSheet(scope: Scope): Sheet {
 export function stockValueSheet(scope: Scope): Sheet {
   const { shop, end, clock, i18n } = scope;
   const pieces = ownPieces(scope)
-    .select(['id', 'salePrice', 'soldAt', 'writtenOffAt'])
+    .select(['id', 'salePrice', 'soldAt'])
     .select(outer =>
       outer
         .selectFrom('priceChanges as change')
