@@ -48,10 +48,10 @@ export const payoutsReasons = defineReasons('payouts', {
   outsideEea: (i18n, { whose }: Whose) =>
     whose === 'shop'
       ? i18n.t(
-          'The shop’s account is outside the EEA, so a bank would want an address and a BIC in the file. Make the transfer at your bank.',
+          'The shop’s account is outside the EEA, so a bank would want an address and a BIC in the file. Make the transfer at your bank, and record it with the method “Transfer”.',
         )
       : i18n.t(
-          'The consignor’s account is outside the EEA, so a bank would want an address and a BIC in the file. Make the transfer at your bank.',
+          'The consignor’s account is outside the EEA, so a bank would want an address and a BIC in the file. Make the transfer at your bank, and record it with the method “Transfer”.',
         ),
   notLatin: (i18n, { whose }: Whose) =>
     whose === 'shop'
