@@ -52,7 +52,13 @@ export function mergePair(
   const problem = mergeProblem(kept, other);
   if (problem) throw problem;
   return [
-    { ...withTwinLabel(editItem(kept, fields, now), other), updatedAt: now },
+    {
+      ...withTwinLabel(editItem(kept, fields, now), other),
+      // What was agreed with the consignor holds, whichever record is kept.
+      commissionPct: kept.commissionPct ?? other.commissionPct,
+      depositedOn: kept.depositedOn ?? other.depositedOn,
+      updatedAt: now,
+    },
     { ...other, status: 'merged', mergedIntoId: kept.id, updatedAt: now },
   ];
 }

@@ -36,7 +36,7 @@ export function contractTermsFor(
       {
         heading: i18n.t('Commission'),
         text: i18n.t(
-          'The shop keeps {keeps} of the price that a piece sells for, VAT included. The consignor gets {gets}. A discount is shared in the same proportions, unless the shop chooses to bear it.',
+          'The shop keeps {keeps} of the price that a piece sells for, VAT included. The consignor gets {gets}. Where another rate was agreed for a piece, that rate applies, and its deposit slip shows it. A discount is shared in the same proportions, unless the shop chooses to bear it.',
           {
             keeps: i18n.percent(consignor.commissionPct),
             gets: i18n.percent(consignorShare(consignor.commissionPct)),

@@ -59,6 +59,25 @@ test('a deposit slip lists pieces, prices, commission and date as they were', as
   );
 });
 
+test('a piece’s own commission is the same on its slip and in its sale, even once merged, and the contract allows it', async () => {
+  const { owner, till, ada, slip, printed } = await shopOfAda();
+  const [twin] = await till.stock(ada.piece(10_000));
+  const file = 'Title,Price,Consignor,Commission\nBag,100,Ada Marsh,25%';
+  const { items } = await ok(
+    owner.post('/items/import', Buffer.from(file), 'text/csv'),
+  );
+  await ok(owner.post(`/items/${twin.id}/merge`, { otherId: items[0].id }));
+
+  expect(await printed(await ok(slip('deposit', [twin])))).toMatch(
+    /25%\s*€75\.00/,
+  );
+  await till.sell([twin]);
+  expect((await till.read(`/consignors/${ada.id}`)).dueLater).toBe(7500);
+  expect(
+    JSON.stringify(await till.read(`/consignors/${ada.id}/contract-terms`)),
+  ).toMatch(/keeps 40%.*another rate was agreed for a piece/);
+});
+
 test('pieces are given back all or none, once, and come back with one undo', async () => {
   const { owner, till, ada, slip, printed, statuses } = await shopOfAda();
   const [coat, hat, sold, own] = await till.stock(
