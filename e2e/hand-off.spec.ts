@@ -116,3 +116,28 @@ test('a phone’s browser opens the payment app once, shows its words, and takes
   ]);
   expect(app.opened).toHaveLength(1);
 });
+
+test('an app that fails on its set-up is quoted, after a reload too, and its later approval is money to return', async ({
+  page,
+  owner,
+}) => {
+  const app = await playPaymentApp(page);
+  const line = guideLines['Viva.com Terminal'];
+  await owner.post('/card-devices', {
+    id: randomUUID(),
+    name: 'Pay app',
+    method: 'tap',
+    link: 'hand_off',
+    handOff: pastedSetup.parse({ line, key: '' }),
+  });
+  const { till } = await startPaying(page, owner, { method: 'Tap to pay' });
+  await expect.poll(() => app.opened).toHaveLength(1);
+  await (await app.answer('status=fail&message=Wrong+merchant')).close();
+  await till.says('The payment app did not take it');
+  await page.reload();
+  await expect(till.payment).toContainText(
+    'The payment app says: fail · Wrong merchant',
+  );
+  await (await app.answer('status=success')).close();
+  await till.says('Money to return');
+});

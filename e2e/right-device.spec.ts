@@ -124,6 +124,20 @@ test('a set-aside payment that is declined while the till is closed waits on Hom
   await expect(shown(page, 'Nothing to do right now.')).toBeVisible();
 });
 
+test('a sale that the server has lost is never called uncharged', async ({
+  page,
+  onTerminal: { till },
+}) => {
+  const error = { code: 'not_found', message: 'Not found.' };
+  await page.route(/\/(sales|card-payments)\/[\da-f-]{36}/, route =>
+    route.fulfill({ status: 404, json: { error } }),
+  );
+  await page.reload();
+  await till.says('The server has no record of this payment');
+  await expect(till.payment).toContainText('look at the device');
+  await expect(till.payment).not.toContainText('Nothing was charged');
+});
+
 test('a terminal that is typed on is named, and never said to be listened to', async ({
   page,
   owner,

@@ -1,4 +1,3 @@
-import type { Attempt } from '@consign/card-methods/flow/payment-flow';
 import { formatCode, formatReceiptNumber } from '@consign/domain/sales/codes';
 import { tenders } from '@consign/domain/sales/methods';
 import { usesDevice } from '@consign/domain/sales/methods';
@@ -13,21 +12,19 @@ const receipt = (number: number | null) =>
   number !== null &&
   i18n.t('Receipt {number}', { number: formatReceiptNumber(number) });
 
-export const appSays = (attempt: Attempt | undefined) =>
-  attempt?.words &&
-  i18n.t('The payment app says: {words}', { words: attempt.words });
+export const appSays = (words: string | undefined) =>
+  words && i18n.t('The payment app says: {words}', { words });
 
 /** Why a card transfer moved no money. */
-export function whyNot({ stage: { transfer }, prompts, attempt }: Situation) {
+export function whyNot({ stage: { transfer }, prompts, appWords }: Situation) {
   if (transfer.status === 'declined') {
-    return {
-      // A payment app may give a wrong set-up the same status as a decline.
-      title:
-        transfer.confirmedBy === 'callback'
-          ? i18n.t('The payment app did not take it')
-          : i18n.t('Card declined'),
-      advice: appSays(attempt) || prompts.afterDecline,
-    };
+    // A payment app may give a wrong set-up the same status as a decline.
+    return transfer.confirmedBy === 'callback'
+      ? {
+          title: i18n.t('The payment app did not take it'),
+          advice: appSays(appWords),
+        }
+      : { title: i18n.t('Card declined'), advice: prompts.afterDecline };
   }
   if (transfer.reason === 'unreachable') {
     return { title: prompts.unreachable, advice: prompts.ifUnreachable };

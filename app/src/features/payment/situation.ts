@@ -23,6 +23,8 @@ export interface Situation {
   /** Of the stage's transfer; a terminal's stand in for cash, unused. */
   prompts: CardPrompts;
   attempt: Attempt | undefined;
+  /** What a payment app last said of it. */
+  appWords: string | undefined;
   /** A result is waiting for the connection. */
   cutOff: boolean;
   /** The cashier tapped Cancel while the device had the amount. */

@@ -23,7 +23,8 @@ const results = () => ({
   timeout: i18n.t('No answer'),
 });
 
-function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
+function unanswered(situation: Situation) {
+  const { sale, stage, prompts, attempt, appWords, stopping } = situation;
   const { transfer } = stage;
   const { look } = prompts;
   if (!isNeeded(sale, transfer)) {
@@ -37,7 +38,7 @@ function unanswered({ sale, stage, prompts, attempt, stopping }: Situation) {
     return { title, lines: [why, look] };
   }
   if (stopping) return { title: prompts.stopIt, lines: [look] };
-  const says = appSays(attempt);
+  const says = appSays(appWords);
   const reason = says ? 'unclear' : (attempt?.reason ?? transfer.reason);
   if (reason === 'link_lost' || reason === 'unclear') {
     const title =

@@ -36,11 +36,16 @@ function wordingFor({ lost, problem }: Props, refused: boolean): Wording {
     };
   }
   if (problem === 'missing') {
-    const lines = [i18n.t('Nothing was charged.')];
+    // A restored server may have lost a sale whose card was charged.
+    const lines = [
+      i18n.t(
+        'If a card was presented, look at the device before you charge it again.',
+      ),
+    ];
     return {
       icon: 'declined',
       tone: 'warning',
-      title: i18n.t('This payment never started'),
+      title: i18n.t('The server has no record of this payment'),
       lines,
     };
   }

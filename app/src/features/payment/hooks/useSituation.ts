@@ -1,9 +1,11 @@
 import { hasCartOf } from '@consign/card-methods/checkout/state';
 import { actionOf, linkOf } from '@consign/card-methods/methods/shared';
 import { stageOf } from '@consign/card-methods/stage';
+import { watchCardPayment } from '@consign/domain/card-devices/routes';
 import { usesDevice } from '@consign/domain/sales/methods';
 import type { Sale } from '@consign/domain/sales/schemas';
 
+import { useApi } from '@app/api/hooks';
 import { useCardDevices } from '@app/features/card-devices/hooks/useCardDevices';
 import { useAppSelector } from '@app/store/hooks';
 
@@ -23,13 +25,26 @@ export function useSituation(sale: Sale): Situation {
     usesDevice(transfer.method) ? transfer.method : 'terminal',
     devices?.find(({ id }) => id === transfer.deviceId) ?? null,
   );
+  const attempt = state.attempts[transfer.id];
+  // A phone may reload the till on its way back from the payment app.
+  const progress = useApi(
+    watchCardPayment,
+    { params: { id: transfer.id }, query: {} },
+    {
+      enabled:
+        transfer.status === 'declined' &&
+        transfer.confirmedBy === 'callback' &&
+        !attempt?.words,
+    },
+  );
   const hasCart = hasCartOf(state, sale.id);
   const justMoved = state.lastSentId === transfer.id;
   const paying = transfer.kind === 'payment' && sale.status === 'pending';
   return {
     sale,
     stage,
-    attempt: state.attempts[transfer.id],
+    attempt,
+    appWords: attempt?.words || progress.data?.words,
     hasCart,
     justMoved,
     setAside: !hasCart && (paying || !justMoved),
