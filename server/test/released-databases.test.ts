@@ -87,7 +87,9 @@ test.each(releases)(
     });
 
     const owner = server.as(token);
-    for (const [url, { cursor, latest, ...reply }] of Object.entries(replies)) {
+    for (const [url, { cursor, latest, now: _, ...reply }] of Object.entries(
+      replies,
+    )) {
       const found = await ok(owner.get(url));
       const kept = url.startsWith('/accounting/card-')
         ? withoutFees(reply)
