@@ -27,7 +27,7 @@ export interface NewWrite {
 }
 
 /** The code of a write that gives back what a restore lost. Like a refused one, it waits for a person. */
-export const OFFERED = 'lost_in_restore';
+const OFFERED = 'lost_in_restore';
 
 interface Queuing {
   now: string;

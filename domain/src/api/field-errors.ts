@@ -86,7 +86,7 @@ export function wordFieldErrorsWith(i18n: Translator): void {
 }
 
 /** For an issue that was worded in English, and parsed with `reportInput`. */
-export function issueReason(issue: z.core.$ZodIssue): Reason {
+function issueReason(issue: z.core.$ZodIssue): Reason {
   const cause = causeOf(issue);
   return cause && explain(english, cause) === issue.message
     ? cause

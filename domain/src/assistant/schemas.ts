@@ -29,7 +29,7 @@ export function formatValue(
     : i18n.number(value);
 }
 
-export const answerRow = z.object({
+const answerRow = z.object({
   label: z.string(),
   value: z.number().optional(),
   detail: z.string().optional(),
@@ -37,7 +37,7 @@ export const answerRow = z.object({
 });
 export type AnswerRow = z.infer<typeof answerRow>;
 
-export const answerPayload = z.object({
+const answerPayload = z.object({
   /** How the question was read, such as "Sales, 5 January". */
   reading: z.string(),
   /** False when the question was not understood. There is then no figure. */
@@ -76,7 +76,6 @@ export const answerDetails = answer
     records: z.array(answerRow),
     more: z.boolean(),
   });
-export type AnswerDetails = z.infer<typeof answerDetails>;
 
 /** What a confirmed action made: a payout with this id, or new prices. */
 export const actionResult = z.object({

@@ -39,7 +39,7 @@ export const usesBlank = (link: string, ...blanks: Blank[]): boolean =>
   blanks.some(blank => link.includes(`{${blank}}`));
 
 /** Such a link gets every result at one address, so a field must tell them apart. */
-export const hasOneCallback = (link: string): boolean =>
+const hasOneCallback = (link: string): boolean =>
   usesBlank(link, 'callback', 'fixedCallback', 'scheme');
 
 /** Schemes that run code, read local data or travel unencrypted. */

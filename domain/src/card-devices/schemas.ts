@@ -66,7 +66,6 @@ export const handOffTrial = z.object({
   /** Null until the app calls back. */
   result: callbackResult.nullable(),
 });
-export type HandOffTrial = z.infer<typeof handOffTrial>;
 
 export const cardDevice = deviceSettings.extend({
   id,
@@ -96,7 +95,7 @@ export type CardDevice = z.infer<typeof cardDevice>;
  * `waiting` for the bridge or the till to take it; `handed` over, at most
  * once; `sent` to the terminal; `ended`, answered or withdrawn.
  */
-export const requestStage = z.enum(['waiting', 'handed', 'sent', 'ended']);
+const requestStage = z.enum(['waiting', 'handed', 'sent', 'ended']);
 export type RequestStage = z.infer<typeof requestStage>;
 
 /** How a payment, refund or return on a device is getting on. */

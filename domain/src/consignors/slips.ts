@@ -9,9 +9,8 @@ const MOST_PIECES = 1000;
 
 /** What a consignor left with the shop, or took back. */
 export const slipKind = z.enum(['deposit', 'return']);
-export type SlipKind = z.infer<typeof slipKind>;
 
-export const slipRequest = z.object({
+const slipRequest = z.object({
   id,
   kind: slipKind,
   itemIds: z.array(id).min(1).max(MOST_PIECES),
@@ -28,7 +27,7 @@ const slipSummary = z.object({
 });
 
 /** It keeps each piece as it was on the day. */
-export const consignorSlip = slipSummary.extend({
+const consignorSlip = slipSummary.extend({
   consignorId: id,
   pieces: z.array(
     z.object({

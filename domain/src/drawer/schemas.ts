@@ -4,7 +4,7 @@ import { cents, id, instant, requiredText, text } from '../api/fields';
 import { sum } from '../money/arithmetic';
 import { paymentMethod } from '../sales/methods';
 
-export const cashMove = z.object({
+const cashMove = z.object({
   id,
   kind: z.enum(['in', 'out', 'payout']),
   /** Negative when cash leaves the drawer. */

@@ -16,7 +16,7 @@ export const holdStatus = z.enum(['open', 'collected', 'released']);
 export type HoldStatus = z.infer<typeof holdStatus>;
 
 /** With the offer of the day of the hold. */
-export const heldPiece = offer.extend({
+const heldPiece = offer.extend({
   itemId: id,
   sku: z.string(),
   title: z.string(),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { day, id, instant } from '../api/fields';
 import { chainCheck } from '../chain/schemas';
 
-export const journalKind = z.enum([
+const journalKind = z.enum([
   'sale',
   'refund',
   'void',

@@ -2,12 +2,11 @@ import { z } from 'zod';
 
 import { day, id, instant } from '../api/fields';
 
-export const ledgerState = z.enum(['due_later', 'to_pay', 'paid']);
+const ledgerState = z.enum(['due_later', 'to_pay', 'paid']);
 export type LedgerState = z.infer<typeof ledgerState>;
 
 /** `sale` covers its refund too. The others are about no piece, and have a `price` of 0. */
 export const ledgerKind = z.enum(['sale', 'opening', 'adjustment', 'purchase']);
-export type LedgerKind = z.infer<typeof ledgerKind>;
 
 export const ledgerEntry = z.object({
   id,

@@ -8,7 +8,7 @@ import type { Translator } from '../language/translator';
  * `saved` means written to a file because no mail server is set. `practice`
  * and `capped` were never handed to one.
  */
-export const mailStatus = z.enum([
+const mailStatus = z.enum([
   'queued',
   'sent',
   'saved',

@@ -4,7 +4,7 @@ import { cents, day, id, instant, requiredText, text } from '../api/fields';
 import { itemFields } from '../items/schemas';
 
 /** The piece as it was bought. `purchasePrice` is the price paid. */
-export const orderedPiece = itemFields
+const orderedPiece = itemFields
   .pick({ title: true, brand: true, size: true, condition: true, photos: true })
   .extend({ purchasePrice: cents });
 export type OrderedPiece = z.infer<typeof orderedPiece>;
@@ -18,7 +18,7 @@ export const invoiceDetails = z
 export type InvoiceDetails = z.infer<typeof invoiceDetails>;
 
 /** What could be read from an invoice; null where it was not clear. */
-export const invoiceReading = z.object({
+const invoiceReading = z.object({
   number: z.string().nullable(),
   date: day.nullable(),
   total: cents.nullable(),

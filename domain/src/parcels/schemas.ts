@@ -4,16 +4,11 @@ import { email, id, instant } from '../api/fields';
 import { reasonSchema } from '../language/reason';
 
 /** `returned` means that it went back to its sender. */
-export const parcelStatus = z.enum([
-  'in_transit',
-  'ready',
-  'collected',
-  'returned',
-]);
+const parcelStatus = z.enum(['in_transit', 'ready', 'collected', 'returned']);
 export type ParcelStatus = z.infer<typeof parcelStatus>;
 
 /** What one e-mail from a carrier says. */
-export const parcelNotice = z.object({
+const parcelNotice = z.object({
   carrier: z.string(),
   tracking: z.string(),
   status: parcelStatus,
@@ -25,7 +20,7 @@ export type ParcelNotice = z.infer<typeof parcelNotice>;
 export const parcel = parcelNotice.extend({ id });
 export type Parcel = z.infer<typeof parcel>;
 
-export const mailboxProvider = z.enum(['gmail', 'outlook']);
+const mailboxProvider = z.enum(['gmail', 'outlook']);
 export type MailboxProvider = z.infer<typeof mailboxProvider>;
 
 export const providerNames: Record<MailboxProvider, string> = {
@@ -33,7 +28,7 @@ export const providerNames: Record<MailboxProvider, string> = {
   outlook: 'Outlook',
 };
 
-export const mailboxState = z.enum([
+const mailboxState = z.enum([
   /** The server is about to try it, or is reading it. */
   'checking',
   /** The user has to type `userCode` at Microsoft. */

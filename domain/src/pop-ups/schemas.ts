@@ -8,7 +8,7 @@ const MAX_LENT = 2000;
 export const memberShop = z.object({ id, name: z.string(), role });
 export type MemberShop = z.infer<typeof memberShop>;
 
-export const popUpStatus = z.enum(['planned', 'open', 'ended']);
+const popUpStatus = z.enum(['planned', 'open', 'ended']);
 export type PopUpStatus = z.infer<typeof popUpStatus>;
 
 export const popUpRequest = z

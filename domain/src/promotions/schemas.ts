@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { day, id, instant, percent, requiredText } from '../api/fields';
 import { bearer } from '../sales/schemas';
 
-export const MAX_CHOSEN_PIECES = 5000;
+const MAX_CHOSEN_PIECES = 5000;
 
 export const promotion = z.object({
   id,

@@ -4,7 +4,7 @@ import { id } from '../api/fields';
 import { defineRoute } from '../api/route';
 import { mailState } from '../mail/schemas';
 
-export const unsentReceipt = z.object({ saleId: id, mail: mailState });
+const unsentReceipt = z.object({ saleId: id, mail: mailState });
 export type UnsentReceipt = z.infer<typeof unsentReceipt>;
 
 export const listUnsentReceipts = defineRoute({

@@ -8,7 +8,7 @@ import { reasonSchema } from '../language/reason';
 /** The longest that any list of payments or rows gets. Counts are never cut. */
 export const MAX_LISTED = 200;
 
-export const cardTotals = z.object({
+const cardTotals = z.object({
   payments: z.int(),
   /** All that cards paid, money to return included. */
   gross: z.int(),
@@ -25,7 +25,7 @@ export const cardTotals = z.object({
 });
 export type CardTotals = z.infer<typeof cardTotals>;
 
-export const cardMark = z.enum(['handConfirmed', 'unverified', 'unsettled']);
+const cardMark = z.enum(['handConfirmed', 'unverified', 'unsettled']);
 export type CardMark = z.infer<typeof cardMark>;
 
 const source = z.object({
@@ -56,7 +56,7 @@ export const cardEntry = movement.extend({
 });
 export type CardEntry = z.infer<typeof cardEntry>;
 
-export const statementRow = movement.extend({
+const statementRow = movement.extend({
   row: z.int(),
   fee: z.int().nullable(),
 });

@@ -70,7 +70,7 @@ export const paymentRequest = z
   });
 export type PaymentRequest = z.input<typeof paymentRequest>;
 
-export const voucherRequest = z.object({
+const voucherRequest = z.object({
   id,
   amount: cents.min(1, /* i18n */ 'Must be above 0'),
   /** Makes it a deposit on this hold. */
@@ -118,12 +118,7 @@ export type SaleRequest = Omit<
   newItems?: ItemDraft[];
 };
 
-export const answerStatus = z.enum([
-  'paid',
-  'declined',
-  'timeout',
-  'cancelled',
-]);
+const answerStatus = z.enum(['paid', 'declined', 'timeout', 'cancelled']);
 export type AnswerStatus = z.infer<typeof answerStatus>;
 
 export const confirmRequest = z.object({
@@ -179,7 +174,7 @@ export const methodCorrection = correctionApproval.extend({
 });
 export type MethodCorrection = z.infer<typeof methodCorrection>;
 
-export const approvalRequest = z.object({
+const approvalRequest = z.object({
   email: text(254).toLowerCase().min(1, /* i18n */ 'Enter the owner’s e-mail'),
   password: z.string().min(1, /* i18n */ 'Enter the owner’s password').max(200),
   itemIds,

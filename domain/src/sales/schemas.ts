@@ -28,7 +28,7 @@ export type LineScheme = z.infer<typeof lineScheme>;
  * Who gave a result: a cashier, the card device, a payment app's unsigned
  * callback, or the server's own timer.
  */
-export const answerSource = z.enum(['hand', 'device', 'callback', 'server']);
+const answerSource = z.enum(['hand', 'device', 'callback', 'server']);
 export type AnswerSource = z.infer<typeof answerSource>;
 
 export const customer = z.object({
@@ -41,7 +41,7 @@ export type Customer = z.infer<typeof customer>;
 export const bearer = z.enum(['shared', 'shop']);
 export type Bearer = z.infer<typeof bearer>;
 
-export const appliedPromotion = z.object({
+const appliedPromotion = z.object({
   id,
   name: z.string(),
   percent: z.number(),
@@ -49,7 +49,6 @@ export const appliedPromotion = z.object({
   /** The piece's lowest price in the 30 days before the reduction. */
   referencePrice: z.int(),
 });
-export type AppliedPromotion = z.infer<typeof appliedPromotion>;
 
 /** What a piece is on sale for, before any cashier's discount. */
 export const offer = z.object({
@@ -161,7 +160,7 @@ export const refund = transferFields.extend({
 export type Refund = z.infer<typeof refund>;
 
 /** Money given back that the sale did not need. */
-export const moneyReturn = transferFields.extend({
+const moneyReturn = transferFields.extend({
   kind: z.literal('return'),
   /** The card method that took the money, where the owner gave it back another way. */
   insteadOf: paymentMethod.optional(),
@@ -172,7 +171,7 @@ export type Transfer = Payment | Refund | MoneyReturn;
 export type TransferKind = Transfer['kind'];
 
 /** What is stored of a sale. */
-export const saleRecord = z.object({
+const saleRecord = z.object({
   id,
   shopId: id,
   /** Rises with every change, so that a till can drop a stale reply. */

@@ -14,7 +14,6 @@ const lookAlike = item.pick({ title: true, salePrice: true }).extend({
   /** Names the piece that it may be. */
   reason: reasonSchema,
 });
-export type LookAlike = z.infer<typeof lookAlike>;
 
 const importResult = fileReport.extend({
   /** The new pieces. In a preview, their SKUs are empty. */

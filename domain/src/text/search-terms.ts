@@ -49,7 +49,7 @@ const OTHER_NUMBER: [RegExp, string][] = [
   [/al$/, 'aux'],
 ];
 
-export const termOf = (start: string): SearchTerm => ({
+const termOf = (start: string): SearchTerm => ({
   start,
   others:
     start.length < 4

@@ -9,7 +9,7 @@ export const WRITE_KEY_HEADER = 'x-write-key';
 /** How long a write can be asked about. */
 export const OUTCOME_KEPT_MS = 7 * 86_400_000;
 
-export const writeOutcome = z.object({
+const writeOutcome = z.object({
   /** `uncertain`: the server stopped in the middle of it. */
   state: z.enum(['saved', 'not_saved', 'running', 'uncertain']),
   /** What a saved write answered, unless that was very long. */

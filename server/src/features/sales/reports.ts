@@ -72,7 +72,7 @@ export function figuresByPeriod(
 }
 
 /** Reads lines a month at a time, so that a long range never holds up a till. */
-export async function monthByMonth<Row>(
+async function monthByMonth<Row>(
   db: Db,
   shopId: string,
   range: Partial<DayRange>,

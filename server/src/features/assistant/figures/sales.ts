@@ -57,9 +57,7 @@ const formulas: Record<MeasureOf<'sales'>, { top: Figure[]; per?: Figure }> = {
   discounts: { top: ['discounts'] },
 };
 
-export const formulaOf = ({
-  measure,
-}: Query): { top: Figure[]; per?: Figure } =>
+const formulaOf = ({ measure }: Query): { top: Figure[]; per?: Figure } =>
   formulas[measure as MeasureOf<'sales'>];
 
 const isShared = (figure: Figure): figure is keyof SalesFigures =>
