@@ -48,7 +48,7 @@ test('Home follows the day’s sales, and each card opens its screen', async ({
   await shot('home');
 
   await page
-    .getByRole('button', { name: /Consignors to pay.*€30\.00/ })
+    .getByRole('button', { name: /1 consignor to pay.*€30\.00/ })
     .click();
   await expect(page).toHaveURL(/\/app\/consignors\?due=now$/);
   await button(page, 'Back to Home').click();

@@ -24,18 +24,26 @@ export interface Formats {
 
 // Not Intl, whose spaces differ between engines and are missing from printers.
 const conventions = {
-  en: { group: ',', point: '.', euros: '€#', percent: '#%', dates: 'en' },
+  en: {
+    group: ',',
+    point: '.',
+    euros: '€#',
+    percent: '#%',
+    dates: 'en',
+    first: '1',
+  },
   fr: {
     group: '\u00a0',
     point: ',',
     euros: '#\u00a0€',
     percent: '#\u00a0%',
     dates: frenchDates,
+    first: '1er',
   },
 };
 
 export function formatsFor(language: Language): Formats {
-  const { group, point, euros, percent, dates } = conventions[language];
+  const { group, point, euros, percent, dates, first } = conventions[language];
   const written = (decimal: string, pattern = '#') => {
     const [whole = '', decimals] = decimal.replace('-', '').split('.');
     const digits =
@@ -43,7 +51,8 @@ export function formatsFor(language: Language): Formats {
       (decimals ? point + decimals : '');
     return (decimal.startsWith('-') ? '−' : '') + pattern.replace('#', digits);
   };
-  const day = (date: string) => dayjs(date).locale(dates).format('D MMM YYYY');
+  const day = (date: string) =>
+    dayjs(date).locale(dates).format('D MMM YYYY').replace(/^1 /, `${first} `);
   return {
     money: cents => written(decimalAmount(cents), euros),
     number: value => written(String(value)),

@@ -30,7 +30,7 @@ test('writes amounts, numbers and dates as each language does', () => {
     '€1,234.50|−€0.05|3,000|5.5%|February 2027|1 Feb 2027, 00:30|Yesterday',
   );
   expect(figures(french).replaceAll('\u00a0', '_')).toBe(
-    '1_234,50_€|−0,05_€|3_000|5,5_%|février 2027|1 févr. 2027, 00:30|Hier',
+    '1_234,50_€|−0,05_€|3_000|5,5_%|février 2027|1er févr. 2027, 00:30|Hier',
   );
 });
 

@@ -26,7 +26,11 @@ export function FilterChip<Value extends string>({
   return (
     <>
       <Chip
-        label={chosen === undefined ? label : `${label}: ${chosen}`}
+        label={
+          chosen === undefined
+            ? label
+            : i18n.t('{filter}: {choice}', { filter: label, choice: chosen })
+        }
         selected={value !== undefined}
         icon="expand"
         onPress={() => setOpen(true)}

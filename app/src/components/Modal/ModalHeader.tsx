@@ -31,11 +31,13 @@ export function ModalHeader({
   saving,
 }: ModalHeaderProps): JSX.Element {
   const { bar, separator } = usePalette();
+  // Both sides widen for a long word, so that the title stays centred and clear of it.
+  const side = [styles.side, onSave && saveLabel.length > 8 && styles.wide];
   return (
     <View
       style={[styles.header, { backgroundColor: bar, borderColor: separator }]}
     >
-      <View style={styles.side}>
+      <View style={side}>
         {cancelLabel !== null && (
           <Tappable onPress={onCancel} style={styles.button}>
             <Text color="tint">{cancelLabel}</Text>
@@ -54,7 +56,7 @@ export function ModalHeader({
         </Text>
         <PracticeMark />
       </View>
-      <View style={[styles.side, styles.right]}>
+      <View style={[side, styles.right]}>
         {onSave && (
           <Tappable
             aria-label={saveLabel}
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: HAIRLINE,
   },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 88, alignItems: 'flex-start' },
+  wide: { flexBasis: 116 },
   right: { alignItems: 'flex-end' },
   middle: {
     flexShrink: 1,

@@ -16,8 +16,8 @@ export function Kinds(): JSX.Element {
   return (
     <Group>
       <Row
-        label="Consignors to pay"
-        value="3 | €412.50"
+        label="3 consignors to pay"
+        value="€412.50"
         icon="consignor"
         iconColor="green"
         onPress={open}

@@ -27,8 +27,11 @@ export function choresOf(home: Home, timeZone: string): Chore[] {
     },
     consignorsToPay.count > 0 && {
       id: 'consignors',
-      label: i18n.t('Consignors to pay'),
-      value: `${consignorsToPay.count} | ${i18n.money(consignorsToPay.amount)}`,
+      label: i18n.t(
+        '{count, plural, one {# consignor to pay} other {# consignors to pay}}',
+        { count: consignorsToPay.count },
+      ),
+      value: i18n.money(consignorsToPay.amount),
       icon: 'consignor',
       iconColor: 'green',
       onPress: () => go('Consignors', { due: 'now' }),

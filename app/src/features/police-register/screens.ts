@@ -23,7 +23,7 @@ export const policeRegisterScreens: ScreenList = [
   {
     name: 'Correction',
     path: 'police-register/:id/correct',
-    title: () => i18n.t('Correction'),
+    title: () => i18n.t({ id: 'Correction (register)', message: 'Correction' }),
     modal: true,
     load: () =>
       import('./screens/CorrectionScreen').then(file => file.CorrectionScreen),

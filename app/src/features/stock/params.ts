@@ -33,6 +33,6 @@ export type StockParams = {
   /** Edits the piece `id`, or else adds one. */
   ItemForm: ({ id?: string } & ItemPrefill) | undefined;
   /** `ids` are joined by commas. */
-  BatchDone: { ids: string };
+  BatchDone: { ids?: string } | undefined;
   MergeItems: { id: string; otherId?: string };
 };

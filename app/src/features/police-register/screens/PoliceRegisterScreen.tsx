@@ -168,7 +168,8 @@ function LineRow({ line }: { line: HeldLine }) {
       ? i18n.t('No. {seq}', { seq: line.seq })
       : i18n.t('Not numbered yet'),
     i18n.day(shopDay(line.enteredAt, timeZone)),
-    line.correctsId && i18n.t('Correction'),
+    line.correctsId &&
+      i18n.t({ id: 'Correction (register)', message: 'Correction' }),
     line.seller.company || line.seller.name,
   );
   const incomplete = missingDetails(line).length > 0 && (

@@ -84,7 +84,9 @@ export function SaleMoney({ sale }: { sale: Sale }): JSX.Element {
         ))}
       </Group>
       {givenBack.length > 0 && (
-        <Group caption={i18n.t('Given back')}>
+        <Group
+          caption={i18n.t({ id: 'Given back (money)', message: 'Given back' })}
+        >
           {givenBack.map(each => (
             <TransferRow
               key={each.id}

@@ -15,7 +15,7 @@ import { useConsignorOptions } from '../hooks/useConsignorOptions';
 export function BatchDoneScreen({
   route,
 }: ScreenProps<'BatchDone'>): JSX.Element {
-  const ids = route.params.ids.split(',');
+  const ids = route.params?.ids?.split(',') ?? [];
   const { data: batch = [] } = useLocalQuery(['batch', ids], db =>
     getItems(db, ids),
   );
