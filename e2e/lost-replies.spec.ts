@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { shopDay } from '@consign/domain/time/shop-time';
+
 import { shownOn } from './shown';
 import { chooseFile, fill } from './stock-steps';
 import { newEmail, password } from './support/api';
@@ -217,6 +219,129 @@ test('every kind of write loses its reply, is saved once, and is shown as saved'
     'POST /auth/password',
     'POST /invitations',
     'POST /me/shops',
+  ]);
+});
+
+test('so do holds, promotions, invoices, slips, balances, PINs and the other imports', async ({
+  page,
+  owner,
+}) => {
+  test.setTimeout(200_000);
+  const { button, text } = shownOn(page);
+  const press = (name: string | RegExp) => button(name).click();
+  const sees = (shown: string | RegExp) => expect(text(shown)).toBeVisible();
+  await owner.patch('/shop', {
+    plan: 'pro',
+    payoutDelayDays: 0,
+    address: '4 rue des Lilas, Lyon',
+    registrationNumber: '111',
+  });
+  const { id: consignorId } = await owner.addConsignor();
+  const [sold] = await owner.addItems({ consignorId }, { consignorId });
+  const sale = await owner.sellForCash(sold);
+  const { till } = await cartOfOne(page, owner);
+  const { lost } = await loseReplies(page);
+
+  await test.step('a hold, made and released', async () => {
+    await till.press('Park or resume a cart');
+    await fill(page, { Name: 'Nina' });
+    await till.press(/^Hold for a customer/);
+    await till.press('Hold');
+    await expect(till.cart).toContainText('The cart is empty');
+    const { holds } = await owner.get('/holds');
+    expect(holds).toHaveLength(1);
+    await page.goto(`holds/${holds[0].id}`);
+    await press('Release');
+    await page
+      .getByLabel('Release this hold?')
+      .getByRole('button', { name: /^Release/ })
+      .click();
+    await sees(/^This hold was released/);
+  });
+
+  await test.step('a promotion', async () => {
+    await page.goto('promotions');
+    await press('New promotion');
+    await fill(page, { Name: 'Winter sale', Reduction: '30' });
+    await press('Save');
+    await press('Yes, every piece');
+    await expect(button(/^Winter sale/)).toBeVisible();
+    expect((await owner.get('/promotions')).promotions).toHaveLength(1);
+  });
+
+  await test.step('an invoice', async () => {
+    await page.goto(`sales/${sale.id}`);
+    await press('Make an invoice');
+    await fill(page, { 'Name or company': 'Roy', Address: '2 rue Basse' });
+    await press('Save');
+    await expect(button(/^Invoice F000001/)).toBeVisible();
+    await expect(page.getByLabel('Name or company')).toBeHidden();
+  });
+
+  await test.step('a slip, an adjustment and paying everyone', async () => {
+    await page.goto(`consignors/${consignorId}`);
+    await press('Give pieces back');
+    await page.getByRole('checkbox', { name: /Wool coat/ }).click();
+    await press('Give back 1 piece');
+    await sees(/1 piece given back/);
+
+    const { toPay } = await owner.get(`/consignors/${consignorId}`);
+    await page.goto(`consignors/${consignorId}`);
+    await press('Adjust the balance');
+    await page.getByRole('radio', { name: 'Opening balance' }).click();
+    await fill(page, { Amount: '10' });
+    await press('Save');
+    await expect(
+      button(`Pay out €${(toPay / 100 + 10).toFixed(2)}`),
+    ).toBeVisible();
+
+    await page.goto('pay-everyone');
+    await press(/^Pay €.* to 1 consignor$/);
+    await sees(/1 consignor paid/);
+  });
+
+  await test.step('a PIN', async () => {
+    await page.goto('settings');
+    await press(/^Your PIN/);
+    await page.getByLabel('New PIN, four digits').fill('4821');
+    await page.getByLabel('Your password').fill(password);
+    await press('Save');
+    await sees('PIN saved');
+  });
+
+  await test.step('consignors and a statement, from files', async () => {
+    await page.goto('import/consignors');
+    await chooseFile(page, 'people.csv', Buffer.from('Name,Balance\nLéa,5'));
+    await press('Import 1 consignor');
+    await sees('1 consignor imported.');
+
+    await page.goto('accounting/cards');
+    const chooser = page.waitForEvent('filechooser');
+    await press('Load a statement');
+    const day = shopDay(Date.now(), 'Europe/Paris');
+    await (
+      await chooser
+    ).setFiles({
+      name: 'statement.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(`Date,Amount\n${day},12.00`),
+    });
+    await sees('€12.00');
+    await press('Load');
+    await sees('Only on a statement: 1');
+  });
+
+  expect(lost).toEqual([
+    'POST /holds',
+    'POST /holds/:id/release',
+    'POST /promotions',
+    'POST /sales/:id/invoices',
+    'POST /consignors/:id/slips',
+    'POST /consignors/:id/entries',
+    'POST /payout-runs',
+    'PUT /me/pin',
+    'POST /consignors/import',
+    'POST /accounting/card-statements',
   ]);
 });
 
