@@ -19,50 +19,55 @@ const at = (
 });
 const nothing = { entries: [], rows: [] };
 
-test('a reference wins over a nearer time', () => {
+test('a reference wins over a nearer time', async () => {
   const near = at('10:00', 2500, 'B2');
-  const left = unmatched(
+  const left = await unmatched(
     [near, at('16:00', 2500, '00a1')],
     [at('10:00', 2500, 'A1')],
   );
   expect(left).toEqual({ entries: [near], rows: [] });
 });
 
-test('a payment app may give our own id as its reference', () => {
+test('a payment app may give our own id as its reference', async () => {
   const ours = at('10:00', 2500, 'T9');
-  expect(unmatched([ours], [at(null, 2500, ours.id, '2027-01-08')])).toEqual(
-    nothing,
-  );
+  expect(
+    await unmatched([ours], [at(null, 2500, ours.id, '2027-01-08')]),
+  ).toEqual(nothing);
 });
 
-test('without a reference, the amount and the time decide', () => {
+test('without a reference, the amount and the time decide', async () => {
   const morning = at('09:00', 2500);
-  const left = unmatched(
+  const left = await unmatched(
     [morning, at('15:02', 2500)],
     [at('15:00', 2500, 'X')],
   );
   expect(left).toEqual({ entries: [morning], rows: [] });
-  expect(unmatched([morning], [at('17:00', 2500)]).rows).toHaveLength(1);
+  expect((await unmatched([morning], [at('17:00', 2500)])).rows).toHaveLength(
+    1,
+  );
   expect(
-    unmatched([at('23:59', 900)], [at('00:01', 900, '', '2027-01-06')]),
+    await unmatched([at('23:59', 900)], [at('00:01', 900, '', '2027-01-06')]),
   ).toEqual(nothing);
 });
 
-test('a row with no time matches within its day only', () => {
-  expect(unmatched([at('19:00', 2500)], [at(null, 2500)])).toEqual(nothing);
+test('a row with no time matches within its day only', async () => {
+  expect(await unmatched([at('19:00', 2500)], [at(null, 2500)])).toEqual(
+    nothing,
+  );
   expect(
-    unmatched([at('19:00', 2500)], [at(null, 2500, '', '2027-01-06')]).rows,
+    (await unmatched([at('19:00', 2500)], [at(null, 2500, '', '2027-01-06')]))
+      .rows,
   ).toHaveLength(1);
 });
 
-test('a mistyped amount, a refund and a second charge are left over', () => {
+test('a mistyped amount, a refund and a second charge are left over', async () => {
   const rows = [
     at('10:00', 2050, 'A1'),
     at('11:00', -900),
     at('12:00', 700),
     at('12:01', 700),
   ];
-  const left = unmatched(
+  const left = await unmatched(
     [at('10:00', 2500, 'A1'), at('11:00', 900), at('12:00', 700)],
     rows,
   );
@@ -70,7 +75,7 @@ test('a mistyped amount, a refund and a second charge are left over', () => {
   expect(left.rows.map(row => row.amount)).toEqual([2050, -900, 700]);
 });
 
-test('what is left always explains the whole difference', () => {
+test('what is left always explains the whole difference', async () => {
   const movements = fc.array(
     fc
       .tuple(
@@ -83,33 +88,50 @@ test('what is left always explains the whole difference', () => {
   );
   const total = (list: { amount: number }[]) =>
     sum(list.map(one => one.amount));
-  fc.assert(
-    fc.property(movements, movements, (ours, theirs) => {
-      const left = unmatched(ours, theirs);
+  await fc.assert(
+    fc.asyncProperty(movements, movements, async (ours, theirs) => {
+      const left = await unmatched(ours, theirs);
       expect(total(left.entries) - total(left.rows)).toBe(
         total(ours) - total(theirs),
       );
       expect(left.entries.length - left.rows.length).toBe(
         ours.length - theirs.length,
       );
-      expect(unmatched(ours, ours)).toEqual(nothing);
+      expect(await unmatched(ours, ours)).toEqual(nothing);
     }),
   );
 });
 
-test('overlapping statements count a row once, and twins within one twice', () => {
+test('overlapping statements count a row once, and twins within one twice', async () => {
   const twin = at('10:00', 500);
   expect(
-    mergeStatements([[twin], [twin, twin, at('11:00', 700)]]),
+    await mergeStatements([[twin], [twin, twin, at('11:00', 700)]]),
   ).toHaveLength(3);
 });
 
-test('files of only dates and amounts overlap if they agree on the days that they share', () => {
+test('files of only dates and amounts overlap if they agree on the days that they share', async () => {
   const on = (day: number, amount: number) =>
     at(null, amount, '', `2027-01-0${day}`);
   const early = [on(4, 300), on(5, 500)];
   const whole = [on(4, 300), on(5, 500), on(5, 500), on(6, 900)];
-  expect(mergeStatements([early, whole])).toEqual(whole);
+  expect(await mergeStatements([early, whole])).toEqual(whole);
   const anotherProvider = [on(4, 100), on(5, 500)];
-  expect(mergeStatements([early, anotherProvider])).toHaveLength(4);
+  expect(await mergeStatements([early, anotherProvider])).toHaveLength(4);
+});
+
+test('long lists are matched whole, with pauses for other work', async () => {
+  const ours = Array.from({ length: 10_000 }, (_, n) =>
+    at('10:00', n + 1, `R${n}`),
+  );
+  let pauses = 0;
+  const pause = async () => void (pauses += 1);
+  const rows = await mergeStatements(
+    [ours.slice(1, 6000), ours.slice(4000)],
+    pause,
+  );
+  expect(await unmatched(ours, rows, pause)).toEqual({
+    entries: [ours[0]],
+    rows: [],
+  });
+  expect(pauses).toBeGreaterThan(50);
 });

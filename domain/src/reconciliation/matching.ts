@@ -1,4 +1,7 @@
+import type { Pause } from '../csv/rows';
+
 import type { Movement } from './schemas';
+import { eachInSteps, groupInSteps } from './steps';
 import { groupBy } from './totals';
 
 const DAY = 24 * 60;
@@ -10,14 +13,18 @@ interface Side<T> {
   matched: boolean;
 }
 
-const sideOf = <T extends Movement>(values: readonly T[]): Side<T>[] =>
-  values
-    .map(value => ({
-      value,
-      minute: Date.parse(`${value.day}T${value.time ?? '12:00'}Z`) / 60_000,
-      matched: false,
-    }))
-    .sort((a, b) => a.minute - b.minute);
+async function sideOf<T extends Movement>(
+  values: readonly T[],
+  pause?: Pause,
+): Promise<Side<T>[]> {
+  const side: Side<T>[] = [];
+  await eachInSteps(values, pause, value => {
+    const minute =
+      Date.parse(`${value.day}T${value.time ?? '12:00'}Z`) / 60_000;
+    side.push({ value, minute, matched: false });
+  });
+  return side.sort((a, b) => a.minute - b.minute);
+}
 
 /** Spreadsheets drop leading zeros, and people change case. */
 const plain = (reference: string) =>
@@ -79,20 +86,26 @@ function pairUp(
  * and time, and gives what is left. A pair always has the same amount, so a
  * mistyped one is left on both sides.
  */
-export function unmatched<
+export async function unmatched<
   Ours extends Movement & { id: string },
   Theirs extends Movement,
 >(
   entries: readonly Ours[],
   rows: readonly Theirs[],
-): { entries: Ours[]; rows: Theirs[] } {
-  let ours = sideOf(entries);
-  let theirs = sideOf(rows);
+  pause?: Pause,
+): Promise<{ entries: Ours[]; rows: Theirs[] }> {
+  let ours = await sideOf(entries, pause);
+  let theirs = await sideOf(rows, pause);
   for (const { ourKey, theirKey, withinMinutes } of PASSES) {
-    const candidates = groupBy(theirs, row => theirKey(row.value));
-    for (const [key, group] of groupBy(ours, entry => ourKey(entry.value))) {
+    const candidates = await groupInSteps(theirs, pause, row =>
+      theirKey(row.value),
+    );
+    const groups = await groupInSteps(ours, pause, entry =>
+      ourKey(entry.value),
+    );
+    await eachInSteps(groups, pause, ([key, group]) => {
       if (key) pairUp(group, candidates.get(key) ?? [], withinMinutes);
-    }
+    });
     ours = ours.filter(entry => !entry.matched);
     theirs = theirs.filter(row => !row.matched);
   }
@@ -108,55 +121,67 @@ const identity = ({ day, time, amount, reference }: Movement) =>
 const isBare = ({ time, reference }: Movement) => !time && !reference;
 
 /** The rows of `later` that `earlier` lacks, twins counted one by one. */
-function notAmong<T extends Movement>(
+async function notAmong<T extends Movement>(
   later: readonly T[],
   earlier: readonly Movement[],
-): T[] {
-  const known = groupBy(earlier, identity);
-  return later.filter(row => !known.get(identity(row))?.pop());
+  pause?: Pause,
+): Promise<T[]> {
+  const known = await groupInSteps(earlier, pause, identity);
+  const fresh: T[] = [];
+  await eachInSteps(later, pause, row => {
+    if (!known.get(identity(row))?.pop()) fresh.push(row);
+  });
+  return fresh;
 }
 
 /**
  * Rows of only a day and an amount may be two providers' by chance. They are
  * one's when, on every day that both lists cover, one holds all of the other's.
  */
-function agreeOnSharedDays(
+async function agreeOnSharedDays(
   one: readonly Movement[],
   other: readonly Movement[],
+  pause?: Pause,
 ) {
   const byDay = [one, other].map(rows => groupBy(rows, row => row.day));
   const days = byDay.map(rows => [...rows.keys()].sort());
   const isShared = (day: string) =>
     days.every(list => day >= (list[0] ?? '') && day <= (list.at(-1) ?? ''));
-  return days
-    .flat()
-    .filter(isShared)
-    .every(day => {
-      const [ours = [], theirs = []] = byDay.map(rows => rows.get(day));
-      return !notAmong(ours, theirs)[0] || !notAmong(theirs, ours)[0];
-    });
+  for (const day of days.flat().filter(isShared)) {
+    const [ours = [], theirs = []] = byDay.map(rows => rows.get(day));
+    const [onlyOurs] = await notAmong(ours, theirs, pause);
+    const [onlyTheirs] = await notAmong(theirs, ours, pause);
+    if (onlyOurs && onlyTheirs) return false;
+  }
+  return true;
 }
 
 /** The rows of several statements. One that two share, as a mid-month and a full export do, counts once. */
-export function mergeStatements<T extends Movement>(
+export async function mergeStatements<T extends Movement>(
   statements: readonly (readonly T[])[],
-): T[] {
+  pause?: Pause,
+): Promise<T[]> {
   if (statements.length === 1) return statements.flat();
   let identified: T[] = [];
   let bareByProvider: T[][] = [];
   for (const rows of statements) {
-    const fresh = notAmong(
+    const fresh = await notAmong(
       rows.filter(row => !isBare(row)),
       identified,
+      pause,
     );
     identified = identified.concat(fresh);
     const bare = rows.filter(isBare);
-    const overlapping = bareByProvider.filter(known =>
-      agreeOnSharedDays(known, bare),
-    );
+    const overlapping: T[][] = [];
+    for (const known of bareByProvider) {
+      if (await agreeOnSharedDays(known, bare, pause)) overlapping.push(known);
+    }
     const others = bareByProvider.filter(known => !overlapping.includes(known));
     const known = overlapping.flat();
-    bareByProvider = [...others, known.concat(notAmong(bare, known))];
+    bareByProvider = [
+      ...others,
+      known.concat(await notAmong(bare, known, pause)),
+    ];
   }
   return identified.concat(bareByProvider.flat());
 }

@@ -33,18 +33,21 @@ export function totalsOf(entries: readonly CardEntry[]): CardTotals {
   };
 }
 
+export type Groups<T> = Map<string, [T, ...T[]]>;
+
+export function addToGroup<T>(groups: Groups<T>, key: string, value: T): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
 /** The values under each key, in the order met. */
 export function groupBy<T>(
   values: readonly T[],
   keyOf: (value: T) => string,
-): Map<string, [T, ...T[]]> {
-  const groups = new Map<string, [T, ...T[]]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
+): Groups<T> {
+  const groups: Groups<T> = new Map();
+  for (const value of values) addToGroup(groups, keyOf(value), value);
   return groups;
 }
 

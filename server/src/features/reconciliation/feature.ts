@@ -17,7 +17,7 @@ import { withTableFile } from '../files/table-file';
 
 import { entriesOfDay } from './entries';
 import { reconcile } from './reconcile';
-import { deleteStatement, saveStatement } from './statements';
+import { deleteStatement, prepareStatement, saveStatement } from './statements';
 
 async function loadStatement(
   ctx: Context,
@@ -33,8 +33,12 @@ async function loadStatement(
   });
   if (query.preview === '1') return reading;
   if (reading.blockerReason) throw badInput(reading.blockerReason);
+  const fresh = await prepareStatement(ctx.db, session.shopId, {
+    ...query,
+    rows: kept,
+  });
   await writeShop(ctx, session, async write => {
-    await saveStatement(write, { ...query, rows: kept });
+    if (fresh) await saveStatement(write, fresh);
     await saveChoices(write, 'statementWords', query.meanings ?? {});
   });
   return reading;

@@ -1,3 +1,5 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
+
 import { sum } from '@consign/domain/money/arithmetic';
 import {
   mergeStatements,
@@ -27,14 +29,15 @@ import { readStatements } from './statements';
 const within = <T extends Movement>(period: string, movements: T[]) =>
   movements.filter(({ day }) => day.startsWith(period));
 
-function compare(
+async function compare(
   period: string,
   entries: CardEntry[],
   rows: StatementRow[],
-): Comparison {
-  const left = unmatched(
+): Promise<Comparison> {
+  const left = await unmatched(
     entries.filter(entry => entry.paid),
     rows,
+    otherWork,
   );
   const onlyInTill = within(period, left.entries);
   const onlyInStatement = within(period, left.rows);
@@ -60,7 +63,10 @@ export async function reconcile(
   const statements = await readStatements(db, shopId, period);
   const around = await entriesOfDays(db, shop, daysAround(period));
   const entries = within(period, around);
-  const rows = mergeStatements(statements.map(statement => statement.rows));
+  const rows = await mergeStatements(
+    statements.map(statement => statement.rows),
+    otherWork,
+  );
   return {
     period,
     ...totalsOf(entries),
@@ -73,6 +79,6 @@ export async function reconcile(
       ...statement,
       rows: within(period, statement.rows).length,
     })),
-    comparison: statements.length ? compare(period, around, rows) : null,
+    comparison: statements.length ? await compare(period, around, rows) : null,
   };
 }

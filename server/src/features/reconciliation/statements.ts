@@ -1,9 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { badInput, notFound } from '@consign/domain/api/refusal';
 import { maskCardNumbers } from '@consign/domain/card-devices/card-numbers';
 import { reconciliationReasons as reasons } from '@consign/domain/reconciliation/reasons';
 import type { StatementRow } from '@consign/domain/reconciliation/schemas';
+import { eachInSteps } from '@consign/domain/reconciliation/steps';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
@@ -31,30 +33,54 @@ export async function readStatements(
     .select(['id', 'name', 'entries'])
     .orderBy('createdAt')
     .execute();
-  return saved.map(({ id, name, entries }) => ({
-    id,
-    name,
-    rows: JSON.parse(entries) as StatementRow[],
-  }));
+  const statements: Statement[] = [];
+  for (const { id, name, entries } of saved) {
+    await otherWork();
+    statements.push({ id, name, rows: JSON.parse(entries) as StatementRow[] });
+  }
+  return statements;
 }
 
 /** Of what the rows say, so that a file that was sorted or saved again is known. */
-function hashOf(rows: readonly StatementRow[]): string {
-  const lines = rows.map(({ day, time, amount, reference, fee }) =>
-    JSON.stringify([day, time, amount, reference, fee]),
+async function hashOf(rows: readonly StatementRow[]): Promise<string> {
+  const lines: string[] = [];
+  await eachInSteps(rows, otherWork, ({ day, time, amount, reference, fee }) =>
+    lines.push(JSON.stringify([day, time, amount, reference, fee])),
   );
-  return createHash('sha256').update(lines.sort().join()).digest('hex');
+  lines.sort();
+  await otherWork();
+  return createHash('sha256').update(lines.join()).digest('hex');
+}
+
+interface NewStatement {
+  period: string;
+  name: string;
+  entries: string;
+  hash: string;
+}
+
+/** The long part of saving, done before the shop is locked. Gives nothing if the month has these rows. */
+export async function prepareStatement(
+  db: Db,
+  shopId: string,
+  { period, name, rows }: Omit<Statement, 'id'> & { period: string },
+): Promise<NewStatement | undefined> {
+  const hash = await hashOf(rows);
+  // An earlier release stored another kind of hash.
+  for (const other of await readStatements(db, shopId, period)) {
+    if (other.rows.length !== rows.length) continue;
+    if ((await hashOf(other.rows)) === hash) return undefined;
+  }
+  await otherWork();
+  return { period, name, entries: JSON.stringify(rows), hash };
 }
 
 export async function saveStatement(
   { db, shopId, now }: ShopWrite,
-  { period, name, rows }: Omit<Statement, 'id'> & { period: string },
+  { period, name, entries, hash }: NewStatement,
 ): Promise<void> {
-  const hash = hashOf(rows);
-  const loaded = await readStatements(db, shopId, period);
-  const isSame = (other: Statement) =>
-    other.rows.length === rows.length && hashOf(other.rows) === hash;
-  if (loaded.some(isSame)) return;
+  const loaded = await ofMonth(db, shopId, period).select('hash').execute();
+  if (loaded.some(other => other.hash === hash)) return;
   if (loaded.length >= MAX_STATEMENTS) {
     throw badInput(reasons.tooManyStatements({ most: MAX_STATEMENTS }));
   }
@@ -65,7 +91,7 @@ export async function saveStatement(
       id: randomUUID(),
       period,
       name: maskCardNumbers(name),
-      entries: JSON.stringify(rows),
+      entries,
       hash,
       createdAt: now,
     })
