@@ -9,6 +9,8 @@ import { LOCAL_DATA } from '@app/api/query-client';
 import { localDb } from './current';
 import type { LocalDb } from './database';
 
+const asItIs = <T>(data: T) => data;
+
 /** Reads the device's database, and reads again whenever it changes. */
 export function useLocalQuery<T>(
   key: readonly unknown[],
@@ -27,6 +29,8 @@ export function useLocalQuery<T>(
     queryFn: async () => read(await localDb()),
     ...options,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    // With a `select`, what equals the previous key's data stays the same object.
+    select: keepPrevious ? asItIs : undefined,
     staleTime: Infinity,
     gcTime: 10_000,
   });

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { useBackgrounds } from '@app/theme/color-styles';
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { radius, space, TARGET } from '@app/theme/metrics';
-import { usePalette } from '@app/theme/usePalette';
 
 import { Icon } from '../Icon/Icon';
 import { Spinner } from '../Spinner/Spinner';
@@ -41,7 +41,7 @@ export function Button({
   style,
   ...rest
 }: Props): JSX.Element {
-  const palette = usePalette();
+  const backgrounds = useBackgrounds();
   const { ground } = looks[kind];
   const ink = disabled ? 'onFill' : looks[kind].ink;
   return (
@@ -52,7 +52,7 @@ export function Button({
       style={[
         styles.button,
         styles[kind],
-        ground && { backgroundColor: palette[disabled ? 'fill' : ground] },
+        ground && backgrounds[disabled ? 'fill' : ground],
         style,
       ]}
       {...rest}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { useBackgrounds } from '@app/theme/color-styles';
 import { HAIRLINE, radius, space } from '@app/theme/metrics';
-import { usePalette } from '@app/theme/usePalette';
 
 import { GroupCaption, GroupFooter } from './GroupText';
 
@@ -22,11 +22,11 @@ export function Group({
   padded,
   children,
 }: Props): JSX.Element {
-  const palette = usePalette();
+  const backgrounds = useBackgrounds();
   return (
     <View style={styles.group}>
       {caption ? <GroupCaption>{caption}</GroupCaption> : null}
-      <View style={[styles.card, { backgroundColor: palette.group }]}>
+      <View style={[styles.card, backgrounds.group]}>
         <View style={padded ? styles.padded : styles.rows}>{children}</View>
       </View>
       {footer ? <GroupFooter>{footer}</GroupFooter> : null}

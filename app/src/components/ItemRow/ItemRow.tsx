@@ -3,10 +3,10 @@ import type { JSX, ReactNode } from 'react';
 
 import { facts } from '@consign/domain/text/facts';
 
+import { useBackgrounds } from '@app/theme/color-styles';
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { space } from '@app/theme/metrics';
-import { usePalette } from '@app/theme/usePalette';
 
 import { Badge, type BadgeProps } from '../Badge/Badge';
 import { type IconAction, IconButton } from '../Button/IconButton';
@@ -44,7 +44,7 @@ interface Props {
 export function ItemRow(props: Props): JSX.Element {
   const { title, price, formerPrice, badge, query, onPress } = props;
   const { action, checked, active } = props;
-  const palette = usePalette();
+  const backgrounds = useBackgrounds();
   const detail = facts(...(props.facts ?? []));
   const tick = checked
     ? ({ icon: 'done', color: 'tint' } as const)
@@ -82,7 +82,7 @@ export function ItemRow(props: Props): JSX.Element {
   );
   const main = [styles.main, action && styles.beforeAction];
   return (
-    <View style={[styles.row, active && { backgroundColor: palette.tintSoft }]}>
+    <View style={[styles.row, active && backgrounds.tintSoft]}>
       {onPress ? (
         <Tappable
           role={checked === undefined ? 'button' : 'checkbox'}

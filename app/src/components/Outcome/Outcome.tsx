@@ -1,5 +1,5 @@
+import { type JSX, memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { JSX, ReactNode } from 'react';
 
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** A state that fills its screen: a disc, an amount in large type, what to do. */
-export function Outcome({
+export const Outcome = memo(function State({
   icon,
   tone = 'tint',
   amount,
@@ -62,7 +62,7 @@ export function Outcome({
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: 10, padding: space.xl },

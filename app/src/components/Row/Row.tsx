@@ -1,5 +1,5 @@
+import { type JSX, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { JSX, ReactNode } from 'react';
 
 import type { SquareColor, Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -40,7 +40,7 @@ export interface RowProps {
 
 const ICON_WIDTH = 29;
 
-export function Row(props: RowProps): JSX.Element {
+export const Row = memo(function Line(props: RowProps): JSX.Element {
   const { label, detail, value, tone, bold, icon, iconColor, onPress } = props;
   const { checked, disabled, busy, trailing, valueTone } = props;
   const role = props.role ?? (checked === undefined ? 'button' : 'radio');
@@ -111,7 +111,7 @@ export function Row(props: RowProps): JSX.Element {
       {content}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,8 +1,8 @@
 import { type JSX, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBackgrounds } from '@app/theme/color-styles';
 import { HAIRLINE, space } from '@app/theme/metrics';
-import { usePalette } from '@app/theme/usePalette';
 
 /** The hairline along the bottom of a row. */
 export const Separator = memo(function Line({
@@ -10,8 +10,8 @@ export const Separator = memo(function Line({
 }: {
   inset?: number;
 }): JSX.Element {
-  const backgroundColor = usePalette().separator;
-  return <View style={[styles.line, { left: inset, backgroundColor }]} />;
+  const { separator } = useBackgrounds();
+  return <View style={[styles.line, separator, { left: inset }]} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { Fragment, type JSX } from 'react';
+import { createContext, type JSX, type ReactNode, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { searchReadings } from '@consign/domain/text/search-terms';
@@ -14,30 +14,39 @@ function readingsOf(query: string) {
   return last.readings;
 }
 
+/** The search of a whole list. A key then redraws the words of a row that stays, and not the row. */
+export const ListQuery = createContext('');
+
 /** Goes inside a Text, and sets in bold the word starts that a search matched. */
 export function Highlight({
   text,
-  query = '',
+  query,
 }: {
   text: string;
   query?: string;
 }): JSX.Element {
-  const wanted = readingsOf(query);
+  const wanted = readingsOf(query ?? use(ListQuery));
   if (wanted.length === 0) return <>{text}</>;
-  const parts = text.split(/([\s|/,()-]+|\b[dl]['’])/i).map((word, place) => {
+  const parts: ReactNode[] = [];
+  let plain = '';
+  for (const word of text.split(/([\s|/,()-]+|\b[dl]['’])/i)) {
     const folded = fold(word);
     const match = wanted.some(({ others }) => others.includes(folded))
       ? word
       : wanted.find(({ start }) => folded.startsWith(start))?.start;
-    if (!match) return word;
-    return (
-      <Fragment key={place}>
-        <Text style={styles.match}>{word.slice(0, match.length)}</Text>
-        {word.slice(match.length)}
-      </Fragment>
+    if (!match) {
+      plain += word;
+      continue;
+    }
+    parts.push(
+      plain,
+      <Text key={parts.length} style={styles.match}>
+        {word.slice(0, match.length)}
+      </Text>,
     );
-  });
-  return <>{parts}</>;
+    plain = word.slice(match.length);
+  }
+  return <>{[...parts, plain]}</>;
 }
 
 const styles = StyleSheet.create({ match: { fontWeight: '700' } });

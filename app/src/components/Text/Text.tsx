@@ -1,9 +1,9 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import type { JSX } from 'react';
 
+import { useTextColors } from '@app/theme/color-styles';
 import type { Palette } from '@app/theme/colors';
 import { typeScale } from '@app/theme/metrics';
-import { usePalette } from '@app/theme/usePalette';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -11,9 +11,6 @@ interface Props extends TextProps {
   centered?: boolean;
   bold?: boolean;
 }
-
-const CENTERED = { textAlign: 'center' } as const;
-const BOLD = { fontWeight: '600' } as const;
 
 export function Text({
   variant = 'body',
@@ -23,17 +20,23 @@ export function Text({
   style,
   ...rest
 }: Props): JSX.Element {
-  const palette = usePalette();
+  const colors = useTextColors();
   return (
     <NativeText
       style={[
-        typeScale[variant],
-        { color: palette[color] },
-        centered && CENTERED,
-        bold && BOLD,
+        styles[variant],
+        colors[color],
+        centered && styles.centered,
+        bold && styles.bold,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  centered: { textAlign: 'center' },
+  bold: { fontWeight: '600' },
+});

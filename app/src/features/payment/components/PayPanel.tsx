@@ -61,6 +61,10 @@ export function PayPanel(props: Props): JSX.Element {
     },
     [dispatch, onChoice],
   );
+  const chooseTendered = useCallback(
+    (tendered: number | null) => onChoice({ tendered }),
+    [onChoice],
+  );
 
   const plan = planPayment(balance ?? 0, credit, { ...choice, method });
   const { payment } = plan;
@@ -82,7 +86,7 @@ export function PayPanel(props: Props): JSX.Element {
         <QuickTenders
           amount={amount}
           tendered={choice.tendered}
-          onChange={tendered => onChoice({ tendered })}
+          onChange={chooseTendered}
         />
       )}
       {note ? (

@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import { type JSX, memo, useCallback, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { cents } from '@consign/domain/api/fields';
@@ -25,14 +25,15 @@ interface Props {
 const short = (sum: number) => i18n.money(sum).replace(/[.,]00(?!\d)/, '');
 
 /** The cash that the customer hands over, in one tap. */
-export function QuickTenders({
+export const QuickTenders = memo(function Tenders({
   amount,
   tendered,
   onChange,
 }: Props): JSX.Element {
   const [typing, setTyping] = useState(false);
+  const startTyping = useCallback(() => setTyping(true), []);
 
-  useShortcuts({ [keys.tendered]: () => setTyping(true) });
+  useShortcuts({ [keys.tendered]: startTyping });
   const sums = quickTenders(amount, 3);
   const other = tendered !== null && !sums.includes(tendered);
 
@@ -59,9 +60,10 @@ export function QuickTenders({
         )}
       </View>
       <View style={styles.row}>
-        {sums.map(sum => (
+        {/* Keyed by place: a scan then rewrites the buttons instead of remaking them. */}
+        {sums.map((sum, place) => (
           <Tender
-            key={sum}
+            key={place}
             label={short(sum)}
             chosen={sum === tendered}
             onPress={() => onChange(sum === tendered ? null : sum)}
@@ -71,7 +73,7 @@ export function QuickTenders({
           label={other ? short(tendered) : i18n.t('Other')}
           shortcut={keys.tendered}
           chosen={other}
-          onPress={() => setTyping(true)}
+          onPress={startTyping}
         />
       </View>
       {typing && (
@@ -90,9 +92,9 @@ export function QuickTenders({
       )}
     </View>
   );
-}
+});
 
-function Tender(props: {
+const Tender = memo(function Sum(props: {
   label: string;
   shortcut?: string;
   chosen: boolean;
@@ -121,7 +123,7 @@ function Tender(props: {
       {shortcut ? <KeyHint shortcut={shortcut} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tenders: { gap: 6 },

@@ -1,6 +1,7 @@
 import {
   type ComponentProps,
   type JSX,
+  memo,
   useEffect,
   useEffectEvent,
   useState,
@@ -145,7 +146,9 @@ function GiftCards({ sale }: { sale: Sale }): JSX.Element | null {
 }
 
 /** Print and E-mail, for a paid sale or refund. Nothing here can change either. */
-export function ReceiptActions(props: ReceiptProps): JSX.Element {
+export const ReceiptActions = memo(function Receipt(
+  props: ReceiptProps,
+): JSX.Element {
   const { sale, refundId } = props;
   return (
     <View key={refundId ?? sale.id} style={styles.actions}>
@@ -153,7 +156,7 @@ export function ReceiptActions(props: ReceiptProps): JSX.Element {
       <Actions {...props} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { gap: space.s },

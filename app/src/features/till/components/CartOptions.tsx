@@ -1,4 +1,4 @@
-import { type JSX, useEffect } from 'react';
+import { type JSX, useCallback, useEffect } from 'react';
 
 import { formatCode } from '@consign/domain/sales/codes';
 import { aboveCeiling } from '@consign/domain/sales/pricing';
@@ -94,8 +94,12 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
     !isOwner &&
     !cart.approvalId &&
     aboveCeiling(priced, shop.staffDiscountCeiling);
-  const editDiscount = () => open({ name: 'discount', itemId: null });
-  const editSplit = () => open({ name: 'split' });
+  const editDiscount = useCallback(
+    () => open({ name: 'discount', itemId: null }),
+    [open],
+  );
+  const editSplit = useCallback(() => open({ name: 'split' }), [open]);
+  const park = useCallback(() => open({ name: 'parked' }), [open]);
 
   return (
     <Group>
@@ -190,7 +194,7 @@ export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
               label={i18n.t('Park this cart')}
               tone="tint"
               value={keys.park}
-              onPress={() => open({ name: 'parked' })}
+              onPress={park}
             />
           )}
         </>

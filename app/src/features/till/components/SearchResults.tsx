@@ -2,6 +2,7 @@ import {
   type ComponentRef,
   type JSX,
   memo,
+  useCallback,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -21,6 +22,7 @@ import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { useShared } from '@app/components/KitProvider/shared-value';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
+import { ListQuery } from '@app/components/Text/Highlight';
 import { useLocalQuery } from '@app/db/useLocalQuery';
 import { hasKeyboard, reveal, useShortcuts } from '@app/device/keyboard';
 import { ItemThumbnail } from '@app/features/photos/components/ItemThumbnail';
@@ -79,6 +81,11 @@ export const SearchResults = memo(function Results(
     searching ? { ArrowDown: () => move(1), ArrowUp: () => move(-1) } : {},
   );
 
+  const sellUnlabelled = useCallback(
+    () => open({ name: 'new-piece', title: search.typed.get().trim() }),
+    [open, search],
+  );
+
   if (!listing) return null;
   const marked = searching && (hasKeyboard || active > 0) ? active : null;
   return (
@@ -97,7 +104,7 @@ export const SearchResults = memo(function Results(
         </Group>
       ) : (
         found && (
-          <>
+          <ListQuery value={found.text}>
             <Group caption={captionOf(found)}>
               {/* Keyed by place: a keystroke then rewrites rows instead of remaking them. */}
               {found.items.map((item, place) => (
@@ -106,7 +113,6 @@ export const SearchResults = memo(function Results(
                   found={item}
                   note={noteOf(item)}
                   offerFor={offerFor}
-                  query={found.text}
                   active={place === marked}
                   follow={place === marked && place > 0}
                   onPick={onPick}
@@ -127,12 +133,10 @@ export const SearchResults = memo(function Results(
               <Row
                 label={i18n.t('Sell a piece with no label')}
                 tone="tint"
-                onPress={() =>
-                  open({ name: 'new-piece', title: search.typed.get().trim() })
-                }
+                onPress={sellUnlabelled}
               />
             </Group>
-          </>
+          </ListQuery>
         )
       )}
     </ScrollView>
@@ -159,13 +163,12 @@ const ResultRow = memo(function Result(props: {
   found: Item;
   note: string;
   offerFor: PriceList;
-  query: string;
   active: boolean;
   /** The arrow keys have reached it. */
   follow: boolean;
   onPick: (item: Item) => void;
 }): JSX.Element {
-  const { found, note, query, active, follow, onPick } = props;
+  const { found, note, active, follow, onPick } = props;
   const inCart = useAppSelector(({ till }) => holds(till.cart, found.id));
   const offSale = useAppSelector(({ till }) => {
     const item = afterSale(found, till.lastSale);
@@ -197,7 +200,6 @@ const ResultRow = memo(function Result(props: {
           offSale ? { label: offSale, tone: 'warning' } : promotionBadge(offer)
         }
         mark={offSale ? undefined : mark}
-        query={query}
         active={active}
         onPress={() => onPick(found)}
       />
