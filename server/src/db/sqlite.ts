@@ -8,6 +8,9 @@ import {
 
 import { SqliteDriver } from './sqlite-driver';
 
+/** Sales rewrite the same pages, so a longer log means fewer of them to copy back. */
+export const LOG_PAGES = 8000;
+
 class AtomicMigrationsAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
@@ -20,8 +23,7 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('synchronous = FULL');
   // Savepoints keep the pages that they may have to restore here.
   file.pragma('temp_store = MEMORY');
-  // Sales rewrite the same pages, so a longer log means fewer of them to copy back.
-  file.pragma('wal_autocheckpoint = 8000');
+  file.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
   // A commit that split a page walks the whole cache, so better-sqlite3's 16 MB
   // cost more than they save. This is SQLite's own default.
   file.pragma('cache_size = -2000');

@@ -19,6 +19,7 @@ import type { Context } from '../../context';
 import { batches } from '../../db/batches';
 import { findRow } from '../../db/find-row';
 import { writeShop } from '../../db/shop-write';
+import { withShortCheckpoints } from '../../db/short-checkpoints';
 import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
 import type { Call } from '../../http/api';
@@ -124,7 +125,7 @@ export const stockImportFeature: Feature = {
   routes(api, ctx) {
     api.handle(importItems, call =>
       withTableFile(ctx, call.session, call, file =>
-        importStock(ctx, call, file),
+        withShortCheckpoints(ctx, () => importStock(ctx, call, file)),
       ),
     );
   },
