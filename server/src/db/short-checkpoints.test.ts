@@ -11,13 +11,19 @@ import type { Db } from './tables';
 
 test('the log is short during bulk work, and long again however that ends', async () => {
   const folder = mkdtempSync(path.join(os.tmpdir(), 'checkpoints-'));
-  const db: Db = new Kysely({ dialect: sqliteDialect(path.join(folder, 'shop.db')) });
+  const db: Db = new Kysely({
+    dialect: sqliteDialect(path.join(folder, 'shop.db')),
+  });
   onTestFinished(async () => {
     await db.destroy();
     rmSync(folder, { recursive: true });
   });
   const logPages = async () =>
-    (await sql<{ wal_autocheckpoint: number }>`pragma wal_autocheckpoint`.execute(db)).rows[0]?.wal_autocheckpoint;
+    (
+      await sql<{
+        wal_autocheckpoint: number;
+      }>`pragma wal_autocheckpoint`.execute(db)
+    ).rows[0]?.wal_autocheckpoint;
   const ctx = { db, engine: 'sqlite' } as const;
 
   expect(await withShortCheckpoints(ctx, logPages)).toBeLessThan(LOG_PAGES);

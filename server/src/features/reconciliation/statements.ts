@@ -38,6 +38,7 @@ export async function readStatements(
     await otherWork();
     statements.push({ id, name, rows: JSON.parse(entries) as StatementRow[] });
   }
+  await otherWork();
   return statements;
 }
 
