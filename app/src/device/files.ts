@@ -11,6 +11,8 @@ import { fromByteArray } from 'base64-js';
 
 import type { FileReply } from '@consign/domain/api/route';
 
+import { type FileToSave, wholeBytes } from './file-to-save';
+
 /** iOS names types its own way, and Android has two names for CSV. */
 function systemTypes(type: string): string[] {
   if (Platform.OS === 'ios') {
@@ -51,10 +53,10 @@ export async function saveFile({
   name,
   type,
   bytes,
-}: FileReply): Promise<void> {
+}: FileToSave): Promise<void> {
   const mediaType = type.split(';')[0];
   await Share.open({
-    url: `data:${mediaType};base64,${fromByteArray(bytes)}`,
+    url: `data:${mediaType};base64,${fromByteArray(wholeBytes(bytes))}`,
     type: mediaType,
     // Android adds the ending itself.
     filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,

@@ -1,5 +1,7 @@
 import type { FileReply } from '@consign/domain/api/route';
 
+import type { FileToSave } from './file-to-save';
+
 /** `types` are media types, such as `text/csv`. Null if the user cancels. */
 export function pickFile({
   types,
@@ -33,9 +35,11 @@ export async function saveFile({
   name,
   type,
   bytes,
-}: FileReply): Promise<void> {
+}: FileToSave): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
+  link.href = URL.createObjectURL(
+    new Blob([bytes].flat() as BlobPart[], { type }),
+  );
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);

@@ -1,6 +1,5 @@
 import type { Shop } from '@consign/domain/accounts/schemas';
 import { badInput } from '@consign/domain/api/refusal';
-import type { FileReply } from '@consign/domain/api/route';
 import {
   CSV_TYPE,
   type CsvCell,
@@ -20,6 +19,7 @@ import type { DayRange } from '@consign/domain/time/shop-time';
 
 import { LIST, type Sql } from '@app/db/database';
 import { readRecords } from '@app/db/record-source';
+import type { FileToSave } from '@app/device/file-to-save';
 import { loadTranslator } from '@app/language/i18n';
 
 import { allLines, linesEntered } from './register-queries';
@@ -98,7 +98,7 @@ async function* pagesOfCells(
   }
 }
 
-async function csvBytes(
+async function csvParts(
   i18n: Translator,
   pages: AsyncIterable<Cells[]>,
   notice?: string,
@@ -113,16 +113,7 @@ async function csvBytes(
   add([columnNames(i18n)]);
   for await (const rows of pages) add(rows);
   if (notice) add([{ remarks: notice }]);
-
-  const bytes = new Uint8Array(
-    parts.reduce((size, part) => size + part.length, 0),
-  );
-  let at = 0;
-  for (const part of parts) {
-    bytes.set(part, at);
-    at += part.length;
-  }
-  return bytes;
+  return parts;
 }
 
 function pdfRow(i18n: Translator, cells: Cells): string[] {
@@ -149,7 +140,7 @@ export async function exportRegister(
   db: Sql,
   shop: Shop,
   options: ExportOptions,
-): Promise<FileReply> {
+): Promise<FileToSave> {
   const { days, format, staleSince } = options;
   const i18n = await loadTranslator(shop.language);
   const pages = pagesOfCells(db, i18n, shop, options);
@@ -164,7 +155,7 @@ export async function exportRegister(
   ];
   const name = `${parts.filter(Boolean).join('-')}.${format}`;
   if (format === 'csv')
-    return { name, type: CSV_TYPE, bytes: await csvBytes(i18n, pages, notice) };
+    return { name, type: CSV_TYPE, bytes: await csvParts(i18n, pages, notice) };
 
   const rows: string[][] = [];
   for await (const page of pages)

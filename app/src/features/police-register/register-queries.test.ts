@@ -14,6 +14,7 @@ import {
   storeItems,
   storeRegisterLines,
 } from '@app/db/store-records';
+import { wholeBytes } from '@app/device/file-to-save';
 
 import { nodeSqlite } from '../../../test/node-sqlite';
 
@@ -74,7 +75,7 @@ const csvRows = async (db, options) => {
     days: {},
     ...options,
   });
-  return new TextDecoder().decode(bytes).split('\r\n');
+  return new TextDecoder().decode(wholeBytes(bytes)).split('\r\n');
 };
 
 test('an export keeps to the shop’s days and language, with unsent lines last', async () => {
