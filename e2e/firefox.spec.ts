@@ -31,7 +31,7 @@ test('Firefox sells, and keeps a piece entered offline through a reload', async 
       expect.poll(text, { timeout: 40_000 }).toContain(wanted);
     const shot = (name: string) =>
       page.screenshot({
-        path: `${process.env.SHOTS_DIR ?? info.outputDir}/firefox-${name}.png`,
+        path: `${process.env.SHOTS_DIR ?? info.outputPath()}/firefox-${name}.png`,
       });
     async function type(name: string, keys: string) {
       await control(name).click();
