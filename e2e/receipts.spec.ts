@@ -11,17 +11,10 @@ import { DRAWER_KICK, startPrinter } from './support/network-printer';
 import { cartOfOne } from './till-steps';
 
 async function sellAtTill(page: Page, owner: Account) {
-  const [item] = await owner.addItems({
+  await cartOfOne(page, owner, {
     title: 'Robe d’été <b>x</b>',
     salePrice: 4250,
   });
-  await page.goto('till');
-  const search = page.getByLabel('Scan or search');
-  await search.fill(item.sku);
-  await page
-    .getByRole('button', { name: /Robe d’été/ })
-    .first()
-    .click();
   await page.getByRole('radio', { name: 'Cash' }).click();
   await page.getByRole('button', { name: 'Pay €42.50' }).click();
   await expect(button(page, 'New sale')).toBeVisible();
