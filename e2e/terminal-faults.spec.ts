@@ -114,6 +114,7 @@ test('two tills, the same amount, answers in swapped order', async ({
   await expect(tillOn(otherPage).button(/^On this till Back/)).toBeVisible();
 
   const first = await startPaying(page, owner);
+  await first.till.press('Counter terminal');
   const second = await startPaying(otherPage, owner, { title: 'Silk scarf' });
   await (await back.request(0)).answer('approve');
   await second.till.says('Paid');

@@ -136,7 +136,7 @@ export function toReturn(situation: Situation): Wording {
       : i18n.t('Money to return'),
     cash: justMoved && cashToHandOver(stage.transfer),
     lines: [
-      failed && whyNot(situation).title,
+      failed && `${whyNot(situation).title}.`,
       failed && i18n.t('Nothing was given back.'),
       twice && i18n.t('The sale was paid more than once.'),
       sale.refunds.some(isPaid) && i18n.t('This is the rest of the refund.'),
