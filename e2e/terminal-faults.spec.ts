@@ -164,9 +164,11 @@ test('with the terminal off the network, a payment and its return are typed on i
   const late = { paymentId: payments[0].id, status: 'paid' };
   await owner.post(`/sales/${id}/confirm`, late);
   await till.press('Return €25.00 by terminal');
-  await expect(
-    page.getByText(/cannot be reached\. Nothing was given back/),
-  ).toBeVisible();
+  for (const line of [
+    'The terminal cannot be reached.',
+    'Nothing was given back.',
+  ])
+    await expect(page.getByText(line)).toBeVisible();
   await shot('terminal-return-failed');
   await till.press('Type the amount on it instead');
   await till.press('Accepted');

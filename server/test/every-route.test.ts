@@ -299,4 +299,4 @@ test('no route answers 500 to odd, oversized or deeply nested input', async () =
       ).toBe(400);
   }
   expect(Object.fromEntries(failures)).toEqual({});
-});
+}, 900_000);

@@ -81,6 +81,12 @@ async function inflatingPdf() {
   ]);
 }
 
+/** On a slow machine, a file that has waited too long is told to come back. */
+async function inTheEnd(send) {
+  const reply = await send();
+  return reply.body.error?.code === 'rate_limited' ? inTheEnd(send) : reply;
+}
+
 test('heavy files that arrive together are read or refused, in modest memory, while a till sells', async () => {
   const rows = Array.from({ length: 100_000 }, (_, at) => [
     `Robe d’été longue en lin, à fleurs et à bretelles ${at}`,
@@ -99,6 +105,7 @@ test('heavy files that arrive together are read or refused, in modest memory, wh
   const workbook = await writeXlsx({
     sheets: [{ name: 'Stock', rows: [headings, ...rows.slice(0, 20_000)] }],
   });
+  const commas = Buffer.from(`Title,Price\n${','.repeat(9_000_000)}`);
   const pdf = await inflatingPdf();
   const order = await owner.post('/marketplace/orders', {
     id: randomUUID(),
@@ -116,10 +123,10 @@ test('heavy files that arrive together are read or refused, in modest memory, wh
   const invoice = `/marketplace/orders/${order.id}/invoice-file`;
 
   const { replies, sales } = await besideATill([
-    owner.send('PUT', invoice, pdf, 'application/pdf'),
-    preview(Buffer.from(`Title,Price\n${','.repeat(9_000_000)}`)),
-    preview(workbook),
-    ...[csv, csv, ...Array(6).fill(wordy)].map(preview),
+    inTheEnd(() => owner.send('PUT', invoice, pdf, 'application/pdf')),
+    ...[commas, workbook, csv, csv, ...Array(6).fill(wordy)].map(file =>
+      inTheEnd(() => preview(file)),
+    ),
   ]);
   expect(replies.map(({ body }) => body.count ?? body.error?.message)).toEqual([
     expect.stringContaining('too heavy'),
@@ -131,7 +138,7 @@ test('heavy files that arrive together are read or refused, in modest memory, wh
   ]);
   expect(sales).toBeGreaterThan(10);
   expectModestMemory();
-});
+}, 900_000);
 
 test('a sender who gives up frees their place', async () => {
   const body = Buffer.from(

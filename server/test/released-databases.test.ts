@@ -101,7 +101,13 @@ test.each(releases)(
       // An upgrade may have news for a device, whose cursor must still be good.
       expect(found.latest).toBeGreaterThanOrEqual(latest);
       const news = await ok(owner.get(`/sync?since=${cursor}`));
-      expect(news.consignors.map(({ number }) => number).sort()).toEqual(
+      const caughtUp = new Map(
+        [...reply.consignors, ...news.consignors].map(one => [
+          one.id,
+          one.number,
+        ]),
+      );
+      expect([...caughtUp.values()].sort()).toEqual(
         found.consignors.map((_, at) => String(at + 1)).sort(),
       );
     }

@@ -20,7 +20,7 @@ const spellings: Record<string, string> = {
   ð: 'd',
   Ð: 'D',
   þ: 'th',
-
+  // eslint-disable-next-line catalogue/bare-text -- a letter
   Þ: 'Th',
   ı: 'i',
   ħ: 'h',

@@ -106,10 +106,7 @@ export function stageOf(sale: Sale, till: TillKnowledge): Stage {
 }
 
 /** What the cashier tapped as accepted, and its device then denied. */
-export const deniedTransfer = (sale: Sale): Transfer | undefined =>
-  transfersOf(sale).find(
-    transfer =>
-      isPaid(transfer) &&
-      transfer.confirmedBy === 'hand' &&
-      transfer.check?.reviewed === false,
-  );
+export const isDenied = (transfer: Transfer): boolean =>
+  isPaid(transfer) &&
+  transfer.confirmedBy === 'hand' &&
+  transfer.check?.reviewed === false;

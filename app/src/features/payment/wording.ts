@@ -1,5 +1,5 @@
 import { linkOf } from '@consign/card-methods/methods/shared';
-import { deniedTransfer, isNeeded } from '@consign/card-methods/stage';
+import { isDenied, isNeeded } from '@consign/card-methods/stage';
 import { isTyped, linkRules } from '@consign/domain/card-devices/links';
 import { usesDevice } from '@consign/domain/sales/methods';
 
@@ -67,7 +67,9 @@ export function wordingOf(situation: Situation): Wording {
     ? i18n.t('The cart is kept.')
     : i18n.t('The pieces are back in stock.');
 
-  const doubted = deniedTransfer(sale);
+  // A refund's result is not hidden by a doubt about the payment, which Home keeps.
+  const shown = stage.name === 'given_back' ? [transfer] : sale.payments;
+  const doubted = shown.find(isDenied);
   if (doubted && ['paid', 'balance', 'given_back'].includes(stage.name))
     return denied(doubted);
 

@@ -6,7 +6,7 @@ type TaxedLine = Pick<SaleLine, 'price' | 'scheme' | 'vat' | 'vatRate'>;
 
 // The law's own wording, so it stays in French.
 const EXEMPT_MENTION = 'TVA non applicable, art. 293 B du CGI';
-
+// eslint-disable-next-line catalogue/bare-text -- never translated
 const MARGIN_MENTION = "Régime particulier - Biens d'occasion";
 
 const isExempt = (piece: TaxedLine) => piece.vatRate === 0;

@@ -44,7 +44,7 @@ export async function addMessage(
     ? await queueMail(write, {
         to,
         replyTo: user.email,
-
+        // eslint-disable-next-line catalogue/bare-text -- for the maker
         subject: `Support: ${shop.name}`,
         text: `${text}\n\n-- \n${user.email} (${user.role}), ${shop.name}, shop ${shopId}`,
       })

@@ -2,6 +2,7 @@ import { type JSX, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { z } from 'zod';
 
 import { createPromotion } from '@consign/domain/promotions/routes';
 import { promotionRequest } from '@consign/domain/promotions/schemas';
@@ -42,7 +43,11 @@ export function NewPromotionScreen(): JSX.Element {
     const to = addDays(from, USUAL_DAYS - 1);
     return { id: newId(), name: '', from, to, borneBy: 'shared' as const };
   });
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm<
+    z.input<typeof promotionRequest>,
+    unknown,
+    z.output<typeof promotionRequest>
+  >({
     resolver: zodResolver(promotionRequest),
     defaultValues,
   });
