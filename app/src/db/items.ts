@@ -30,6 +30,24 @@ export async function getItems(
   return ids.flatMap(id => byId.get(id) ?? []);
 }
 
+/** The `n` of the piece that `findItemByCode` gives. */
+const byLabel = (code: string, except: readonly string[] = []): Clause => [
+  `WITH RECURSIVE forms AS (SELECT key AS place, value FROM json_each(?)),
+   found (n, place) AS (
+     SELECT n, 2 * place FROM forms CROSS JOIN items ON sku = value
+     UNION
+     SELECT n, 2 * place + 1 FROM forms CROSS JOIN items ON code = value
+     UNION
+     SELECT kept.n, place FROM found CROSS JOIN items merged USING (n)
+     CROSS JOIN items kept ON kept.id = merged.data ->> 'mergedIntoId'
+     WHERE merged.status = 'merged')
+   SELECT n FROM found CROSS JOIN items USING (n)
+   ORDER BY status = 'merged', place > 0, status <> 'in_stock', id IN ${LIST}, place
+   LIMIT 1`,
+  JSON.stringify(codeForms(code)),
+  JSON.stringify(except),
+];
+
 /**
  * The piece that a label stands for. A merged piece's label finds the one that
  * was kept. Imported pieces can share a code: one in stock, and not among
@@ -38,24 +56,10 @@ export async function getItems(
 export async function findItemByCode(
   db: Sql,
   code: string,
-  { except = [] }: { except?: readonly string[] } = {},
+  { except }: { except?: readonly string[] } = {},
 ): Promise<Item | null> {
-  const [item] = await selectRecords<Item>(
-    db,
-    `WITH RECURSIVE forms AS (SELECT key AS place, value FROM json_each(?)),
-     found (id, status, data, place) AS (
-       SELECT items.id, status, data, 2 * place FROM forms CROSS JOIN items ON sku = value
-       UNION
-       SELECT id, status, data, 2 * place + 1 FROM forms CROSS JOIN items ON code = value
-       UNION
-       SELECT items.id, items.status, items.data, place FROM found
-       JOIN items ON items.id = found.data ->> 'mergedIntoId'
-       WHERE found.status = 'merged')
-     SELECT data FROM found
-     ORDER BY status = 'merged', place > 0, status <> 'in_stock', id IN ${LIST}, place
-     LIMIT 1`,
-    [JSON.stringify(codeForms(code)), JSON.stringify(except)],
-  );
+  const [labelled, ...params] = byLabel(code, except);
+  const [item] = await selectItems(db, `WHERE n = (${labelled})`, params);
   return item ?? null;
 }
 
@@ -125,41 +129,30 @@ export async function searchItems(
   const wanted = status ? '+status = ?' : '+status <> ?';
   const rest = [status ?? 'merged', limit];
 
-  const [labelled, byWords] = await Promise.all([
-    findItemByCode(db, typed),
-    selectRecords<Item>(
-      db,
-      `SELECT data FROM item_words CROSS JOIN items ON n = item_words.rowid
-       WHERE item_words MATCH ? AND ${wanted}
-       ORDER BY item_words.rowid DESC LIMIT ?`,
-      [wordsQuery(typed), ...rest],
-    ),
-  ]);
-  const byStart = (start: string, column: string) =>
-    selectItems(
-      db,
-      `WHERE ${column} >= ? AND ${column} < ? AND ${wanted} ORDER BY ${column} DESC LIMIT ?`,
-      [start, `${start}\u{10ffff}`, ...rest],
-    );
+  const [labelled, ...forms] = byLabel(typed);
   const [consigned, ...names] = byConsignor(typed);
-  const further =
-    byWords.length < limit
-      ? await Promise.all([
-          ...codeStarts(typed).flatMap(start => [
-            byStart(start, 'sku'),
-            byStart(start, 'code'),
-          ]),
-          selectItems(
-            db,
-            `WHERE n IN (${consigned}) AND ${wanted} ORDER BY n DESC LIMIT ?`,
-            [...names, ...rest],
-          ),
-        ])
-      : [];
-  const first =
-    labelled && (!status || labelled.status === status) ? [labelled] : [];
-  const once = new Map(
-    [...first, ...byWords, ...further.flat()].map(item => [item.id, item]),
-  );
-  return [...once.values()].slice(0, limit);
+  const ways: Clause[] = [
+    [`items WHERE n = (${labelled}) AND ${wanted}`, ...forms],
+    [
+      `item_words CROSS JOIN items ON n = item_words.rowid
+       WHERE item_words MATCH ? AND ${wanted} ORDER BY item_words.rowid DESC`,
+      wordsQuery(typed),
+    ],
+    ...codeStarts(typed).flatMap(start =>
+      ['sku', 'code'].map((column): Clause => [
+        `items WHERE ${column} >= ? AND ${column} < ? AND ${wanted} ORDER BY ${column} DESC`,
+        start,
+        `${start}\u{10ffff}`,
+      ]),
+    ),
+    [`items WHERE n IN (${consigned}) AND ${wanted} ORDER BY n DESC`, ...names],
+  ];
+  // One trip to the database, which tries each way in turn and stops once it has enough.
+  const inTurn = ways
+    .map(([way]) => `SELECT data FROM (SELECT data FROM ${way} LIMIT ?)`)
+    .join(' UNION ALL ');
+  return selectRecords(db, `SELECT DISTINCT data FROM (${inTurn}) LIMIT ?`, [
+    ...ways.flatMap(([, ...params]) => [...params, ...rest]),
+    limit,
+  ]);
 }

@@ -72,6 +72,26 @@ test.each([
   ['" NEAR(*', []],
 ])('the server, the till and Stock all find %j', expectFound);
 
+test('the till lists a whole code, then words, then starts of codes, each piece once', async () => {
+  const shop = await server.newShop();
+  for (const piece of [
+    { title: 'Label 5012', code: '5012' },
+    { title: 'Older 5012' },
+    { title: 'Newer 5012', code: '50129' },
+    { title: 'Start', code: '50121' },
+  ]) {
+    const items = [{ id: uuid(), salePrice: 1000, ...piece }];
+    await ok(shop.put('/items', { items }));
+  }
+  const till = await newDevice(shop);
+  await till.sync();
+  const inOrder = ['Label 5012', 'Newer 5012', 'Older 5012', 'Start'];
+  for (const limit of [1, 3, 4, 50]) {
+    const found = await searchItems(till.db, '5012', { limit });
+    expect(found.map(item => item.title)).toEqual(inOrder.slice(0, limit));
+  }
+});
+
 test('pieces indexed by an earlier release get the new words', async () => {
   const { db } = server.ctx;
   const words = ' boucles doreilles';
