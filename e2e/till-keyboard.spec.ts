@@ -35,6 +35,39 @@ test('a scan that begins on the last screen and ends on the till is read whole',
   await expect(till.cart).toContainText('Silk scarf');
 });
 
+test('labels scanned before the last one is found are each read once', async ({
+  page,
+  owner,
+}) => {
+  const pieces = await owner.addItems({}, {}, {});
+  const till = tillOn(page);
+  await till.open(pieces[2]);
+  // A slow database: what the page asks of it waits to be released.
+  await page.evaluate(`{
+    const { postMessage } = Worker.prototype;
+    const gate = new Promise(open => (window.release = open));
+    Worker.prototype.postMessage = function (message) {
+      gate.then(() => postMessage.call(this, message));
+    };
+  }`);
+  await till.field.focus();
+  for (const { sku } of pieces) await page.keyboard.type(`${sku}\n\n`);
+  await page.keyboard.type('wool');
+  await page.evaluate('release()');
+  await expect(till.cart).toContainText('3 pieces');
+  await expect(till.field).toHaveValue('wool');
+  await expect(page.getByText(/No piece has|already in the cart/)).toBeHidden();
+});
+
+test('Space turns a switch once', async ({ page, owner: _ }) => {
+  await page.goto('settings/printer');
+  const everySale = page.getByRole('switch', {
+    name: 'Print after every sale',
+  });
+  await everySale.press('Space');
+  await expect(everySale).toBeChecked();
+});
+
 test('an unknown label never adds a piece whose SKU merely starts like it', async ({
   page,
   owner,

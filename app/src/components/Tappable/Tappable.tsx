@@ -1,6 +1,5 @@
 import {
   type GestureResponderEvent,
-  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -26,9 +25,7 @@ export interface TappableProps extends Omit<
   ref?: Ref<React.ComponentRef<typeof View>>;
 }
 
-const TOGGLES = ['radio', 'checkbox', 'switch', 'tab'];
-
-/** The base of every control: pressed and hovered looks, the Space key, and no double tap. */
+/** The base of every control: pressed and hovered looks, and no double tap. */
 export function Tappable({
   role = 'button',
   feedback = 'fade',
@@ -38,17 +35,6 @@ export function Tappable({
   ...rest
 }: TappableProps): JSX.Element {
   const palette = usePalette();
-  const webKeys = Platform.OS === 'web' &&
-    TOGGLES.includes(role) && {
-      onKeyDown(event: {
-        nativeEvent: { key: string };
-        preventDefault(): void;
-      }) {
-        if (event.nativeEvent.key !== ' ' || rest.disabled) return;
-        event.preventDefault();
-        onPress?.();
-      },
-    };
   function press(event?: GestureResponderEvent) {
     const place = event?.nativeEvent;
     // A key or a screen reader presses at no place.
@@ -68,7 +54,6 @@ export function Tappable({
       role={role}
       onPress={press}
       style={state => [styles.ring, style, look(state)]}
-      {...webKeys}
       {...rest}
     />
   );
