@@ -11,9 +11,12 @@ export function useModalKeys({
   const ref = useRef<HTMLElement>(null);
   const pressedHere = useRef(false);
 
-  // Before the modal shows, or a quick key would miss it.
+  // Before the modal shows, or a quick key would miss it. Any sooner, the page is laid out twice.
   useLayoutEffect(() => {
-    if (!ref.current?.contains(document.activeElement)) ref.current?.focus();
+    const frame = requestAnimationFrame(() => {
+      if (!ref.current?.contains(document.activeElement)) ref.current?.focus();
+    });
+    return () => cancelAnimationFrame(frame);
   }, []);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
+import { type JSX, type ReactNode, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { JSX, ReactNode } from 'react';
 
 import { useFocusReturn } from '@app/device/focus-return';
 
@@ -24,9 +24,11 @@ export function Layer({ seenThrough, children }: Props): JSX.Element {
   const onTop = useOnTop();
   const covered = Platform.OS === 'web' && !onTop;
   const focus = useFocusReturn(covered);
+  // Making a screen inert restyles all of it, which need not hold up the one above.
+  const inert = useDeferredValue(covered) && covered;
   const web: object = {
     ...focus,
-    inert: covered,
+    inert,
     'aria-hidden': covered || undefined,
     style: [styles.fill, covered && !seenThrough && HIDDEN],
   };

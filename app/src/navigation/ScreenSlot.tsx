@@ -7,7 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   type ParamListBase,
   useNavigationState,
@@ -17,6 +17,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Boundary } from '@app/components/Boundary/Boundary';
 import { FrameContext } from '@app/components/Screen/frame';
 import { Spinner } from '@app/components/Spinner/Spinner';
+import { Box } from '@app/device/bare-views';
 import { CashierChip } from '@app/features/cashiers/components/CashierChip';
 import { i18n } from '@app/language/i18n';
 import { useAppSelector } from '@app/store/hooks';
@@ -60,14 +61,14 @@ function LazyScreen({ entry, ...props }: Props): JSX.Element {
   }, [Content, entry]);
   if (Content) return <Content {...props} />;
   return (
-    <View
+    <Box
       style={[
         styles.waiting,
         { backgroundColor: entry.modal ? palette.veil : palette.page },
       ]}
     >
       <Spinner />
-    </View>
+    </Box>
   );
 }
 

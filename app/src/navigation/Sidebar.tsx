@@ -1,10 +1,11 @@
 import { type JSX, useSyncExternalStore } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { IconSquare } from '@app/components/Icon/IconSquare';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { Box } from '@app/device/bare-views';
 import { CashierChip } from '@app/features/cashiers/components/CashierChip';
 import { i18n } from '@app/language/i18n';
 import {
@@ -81,7 +82,7 @@ export function Sidebar({
     paddingBottom: insets.bottom,
   };
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={i18n.t('Screens')}
       style={[styles.sidebar, look]}
@@ -90,9 +91,9 @@ export function Sidebar({
         <Text variant="title" numberOfLines={2} style={styles.shop}>
           {shopName}
         </Text>
-        <View style={styles.cashier}>
+        <Box style={styles.cashier}>
           <CashierChip />
-        </View>
+        </Box>
         <Entry
           label={() => i18n.t('Find')}
           icon="find"
@@ -100,7 +101,7 @@ export function Sidebar({
           onPress={openFind}
         />
         {menu.map((group, place) => (
-          <View key={place} style={place > 0 && styles.nextGroup}>
+          <Box key={place} style={place > 0 && styles.nextGroup}>
             {group.map(({ name, ...entry }) => (
               <Entry
                 key={name}
@@ -109,10 +110,10 @@ export function Sidebar({
                 onPress={() => goToSection(name)}
               />
             ))}
-          </View>
+          </Box>
         ))}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { JSX } from 'react';
 
 import { Icon } from '@app/components/Icon/Icon';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import type { IconName } from '@app/theme/icons';
 import { HAIRLINE } from '@app/theme/metrics';
@@ -51,7 +52,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): JSX.Element {
     paddingBottom: insets.bottom,
   };
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={i18n.t('Screens')}
       style={[styles.bar, look]}
@@ -66,7 +67,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): JSX.Element {
         />
       ))}
       <Tab label={i18n.t('Find')} icon="find" onPress={openFind} />
-    </View>
+    </Box>
   );
 }
 

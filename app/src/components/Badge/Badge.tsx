@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import type { Tone } from '@app/theme/colors';
 import { radius } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -18,11 +19,11 @@ export function Badge({ label, tone }: BadgeProps): JSX.Element {
   const backgroundColor =
     usePalette()[tone ? (`${tone}Soft` as const) : 'fill'];
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <Box style={[styles.badge, { backgroundColor }]}>
       <Text variant="tiny" bold color={tone ?? 'onFill'} numberOfLines={1}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

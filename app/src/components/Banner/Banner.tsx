@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -39,7 +40,7 @@ export function Banner({
 }: Props): JSX.Element {
   const backgroundColor = usePalette()[`${tone}Soft`];
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, !flush && styles.inset, { backgroundColor }]}
@@ -56,7 +57,7 @@ export function Banner({
         </Tappable>
       )}
       {onDismiss && (
-        <View style={styles.dismiss}>
+        <Box style={styles.dismiss}>
           <IconButton
             icon="close"
             label={i18n.t('Dismiss')}
@@ -64,9 +65,9 @@ export function Banner({
             size={20}
             onPress={onDismiss}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { errorMessage } from '@app/api/errors';
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -11,7 +12,7 @@ import { Notice } from '../Notice/Notice';
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps): JSX.Element {
   return (
-    <View
+    <Box
       role="alert"
       style={[styles.page, { backgroundColor: usePalette().page }]}
     >
@@ -25,7 +26,7 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): JSX.Element {
           action={{ label: i18n.t('Try again'), onPress: resetErrorBoundary }}
         />
       </Group>
-    </View>
+    </Box>
   );
 }
 

@@ -1,17 +1,18 @@
 import { Children, type JSX, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import { space } from '@app/theme/metrics';
 
 /** Buttons of equal width, side by side. */
 export function ButtonRow({ children }: { children: ReactNode }): JSX.Element {
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {Children.map(
         children,
-        child => child && <View style={styles.cell}>{child}</View>,
+        child => child && <Box style={styles.cell}>{child}</Box>,
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import type { ComponentProps, JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { useShortcuts } from '@app/device/keyboard';
 
 import { Button } from './Button';
@@ -13,12 +13,12 @@ export function KeyButton({ shortcut, ...button }: Props): JSX.Element {
   const { kind = 'primary', disabled, busy, onPress } = button;
   useShortcuts({ [shortcut]: !disabled && !busy && onPress });
   return (
-    <View>
+    <Box>
       <Button {...button} />
       <KeyHint
         shortcut={shortcut}
         color={kind === 'primary' && !disabled ? 'onTint' : 'onFill'}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { type JSX, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import { hasKeyboard } from '@app/device/keyboard';
 import type { Palette } from '@app/theme/colors';
 import { space } from '@app/theme/metrics';
@@ -23,11 +24,11 @@ export const KeyHint = memo(function Hint({
 }: Props): JSX.Element | null {
   if (!useShowsShortcuts()) return null;
   return (
-    <View aria-hidden style={styles.corner}>
+    <Box aria-hidden style={styles.corner}>
       <Text variant="tiny" color={color}>
         {shortcut}
       </Text>
-    </View>
+    </Box>
   );
 });
 

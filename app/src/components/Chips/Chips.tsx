@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import type { IconName } from '@app/theme/icons';
 import { space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -12,7 +13,7 @@ import { Text } from '../Text/Text';
 /** One line of chips, which scrolls sideways. */
 export function Chips({ children }: { children: ReactNode }): JSX.Element {
   return (
-    <View>
+    <Box>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -21,7 +22,7 @@ export function Chips({ children }: { children: ReactNode }): JSX.Element {
       >
         {children}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 
@@ -53,7 +54,7 @@ export function Chip({
       {...pressing}
       style={styles.target}
     >
-      <View style={[styles.chip, icon && styles.withIcon, { backgroundColor }]}>
+      <Box style={[styles.chip, icon && styles.withIcon, { backgroundColor }]}>
         <Text
           variant="subhead"
           color={ink}
@@ -63,7 +64,7 @@ export function Chip({
           {label}
         </Text>
         {icon && <Icon name={icon} size={17} color={ink} />}
-      </View>
+      </Box>
     </Tappable>
   );
 }

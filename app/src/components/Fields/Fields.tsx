@@ -1,7 +1,8 @@
 import { type JSX, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
 
+import { Box } from '@app/device/bare-views';
 import { space } from '@app/theme/metrics';
 
 import type { DateRowProps } from '../Input/date-row-props';
@@ -101,7 +102,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   ).row;
   if (list) {
     return (
-      <View role="radiogroup" aria-label={choice.label}>
+      <Box role="radiogroup" aria-label={choice.label}>
         {choice.options.map(option => (
           <Row
             key={option.value}
@@ -113,14 +114,14 @@ export function ChoiceField<Values extends FieldValues, Output>({
           />
         ))}
         <FieldError row message={error} />
-      </View>
+      </Box>
     );
   }
   return (
     <FieldFrame label={choice.label} hint={hint} error={error}>
-      <View style={styles.segments}>
+      <Box style={styles.segments}>
         <Segments {...choice} value={value} onChange={onChange} />
-      </View>
+      </Box>
     </FieldFrame>
   );
 }

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { space } from '@app/theme/metrics';
 
 /** Buttons, tiles or text on the page itself, with a group's margins. */
@@ -11,7 +12,7 @@ export function Block({
   children: ReactNode;
   row?: boolean;
 }): JSX.Element {
-  return <View style={[styles.block, row && styles.row]}>{children}</View>;
+  return <Box style={[styles.block, row && styles.row]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { useBackgrounds } from '@app/theme/color-styles';
 import { HAIRLINE, radius, space } from '@app/theme/metrics';
 
@@ -24,13 +25,13 @@ export function Group({
 }: Props): JSX.Element {
   const backgrounds = useBackgrounds();
   return (
-    <View style={styles.group}>
+    <Box style={styles.group}>
       {caption ? <GroupCaption>{caption}</GroupCaption> : null}
-      <View style={[styles.card, backgrounds.group]}>
-        <View style={padded ? styles.padded : styles.rows}>{children}</View>
-      </View>
+      <Box style={[styles.card, backgrounds.group]}>
+        <Box style={padded ? styles.padded : styles.rows}>{children}</Box>
+      </Box>
       {footer ? <GroupFooter>{footer}</GroupFooter> : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { type SquareColor, squareColors } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 
@@ -15,11 +16,11 @@ interface Props {
 export function IconSquare({ name, color, size = 29 }: Props): JSX.Element {
   const shape = { width: size, height: size, borderRadius: size * 0.23 };
   return (
-    <View
+    <Box
       style={[styles.square, shape, { backgroundColor: squareColors[color] }]}
     >
       <Icon name={name} color="white" size={Math.round(size * 0.66)} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
 import { fieldMessage } from '@consign/domain/api/field-errors';
 
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { space } from '@app/theme/metrics';
 
@@ -20,12 +21,12 @@ export function FieldError({ message, row }: Props): JSX.Element | null {
   useWatchedError(Boolean(message));
   if (!message) return null;
   return (
-    <View style={row ? styles.row : styles.inline}>
+    <Box style={row ? styles.row : styles.inline}>
       <Text role="alert" variant="footnote" color="danger">
         {fieldMessage(i18n, message)}
       </Text>
       {row && <Separator />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { space } from '@app/theme/metrics';
 
 import { Separator } from '../Row/Separator';
@@ -30,7 +31,7 @@ export function FieldFrame({
 }: Props): JSX.Element {
   const calm = focused ? 'tint' : 'secondary';
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Text aria-hidden variant="footnote" color={error ? 'danger' : calm}>
         {label}
       </Text>
@@ -42,7 +43,7 @@ export function FieldFrame({
         </Text>
       ) : null}
       <Separator />
-    </View>
+    </Box>
   );
 }
 

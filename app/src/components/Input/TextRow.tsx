@@ -5,10 +5,11 @@ import {
   useContext,
   useState,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { watchForStrayScans } from '@consign/domain/till/stray-scan';
 
+import { Box } from '@app/device/bare-views';
 import { haptic } from '@app/device/haptics';
 import { hasKeyboard } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
@@ -92,7 +93,7 @@ export function TextRow({
       }
       focused={focused}
     >
-      <View style={styles.line}>
+      <Box style={styles.line}>
         {prefix ? (
           <Text aria-hidden color="secondary" style={styles.affix}>
             {prefix}
@@ -137,7 +138,7 @@ export function TextRow({
         ) : (
           suffix
         )}
-      </View>
+      </Box>
     </FieldFrame>
   );
 }

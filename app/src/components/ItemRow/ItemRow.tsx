@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
 import { facts } from '@consign/domain/text/facts';
 
+import { Box } from '@app/device/bare-views';
 import { useBackgrounds } from '@app/theme/color-styles';
 import type { Palette } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
@@ -53,7 +54,7 @@ export function ItemRow(props: Props): JSX.Element {
   const content = (
     <>
       {props.thumbnail ?? <Thumbnail seed={title} />}
-      <View style={styles.texts}>
+      <Box style={styles.texts}>
         <Text variant="callout" numberOfLines={2}>
           <Highlight text={title} query={query} />
         </Text>
@@ -67,8 +68,8 @@ export function ItemRow(props: Props): JSX.Element {
             <Highlight text={props.note} query={query} />
           </Text>
         ) : null}
-      </View>
-      <View style={styles.end}>
+      </Box>
+      <Box style={styles.end}>
         {price ? <Text>{price}</Text> : null}
         {formerPrice ? (
           <Text variant="footnote" color="secondary" style={styles.former}>
@@ -76,13 +77,13 @@ export function ItemRow(props: Props): JSX.Element {
           </Text>
         ) : null}
         {badge && <Badge {...badge} />}
-      </View>
+      </Box>
       {mark && <Icon name={mark.icon} color={mark.color} />}
     </>
   );
   const main = [styles.main, action && styles.beforeAction];
   return (
-    <View style={[styles.row, active && backgrounds.tintSoft]}>
+    <Box style={[styles.row, active && backgrounds.tintSoft]}>
       {onPress ? (
         <Tappable
           role={checked === undefined ? 'button' : 'checkbox'}
@@ -94,15 +95,15 @@ export function ItemRow(props: Props): JSX.Element {
           {content}
         </Tappable>
       ) : (
-        <View style={main}>{content}</View>
+        <Box style={main}>{content}</Box>
       )}
       {action && (
-        <View style={styles.action}>
+        <Box style={styles.action}>
           <IconButton color="secondary" size={21} {...action} />
-        </View>
+        </Box>
       )}
       <Separator inset={space.l + THUMBNAIL_SIZE + space.m} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { type JSX, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
+import { Box } from '@app/device/bare-views';
 import { HAIRLINE, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -54,10 +55,10 @@ export function LongList<Entry>(props: Props<Entry>): JSX.Element {
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <Box style={styles.header}>
           {query && <StaleBanner query={query} />}
           {props.header}
-        </View>
+        </Box>
       }
       ListEmptyComponent={
         <Group>
@@ -65,18 +66,18 @@ export function LongList<Entry>(props: Props<Entry>): JSX.Element {
         </Group>
       }
       ListFooterComponent={
-        <View style={styles.footer}>
+        <Box style={styles.footer}>
           {footer && data?.length ? <GroupFooter>{footer}</GroupFooter> : null}
-        </View>
+        </Box>
       }
       renderItem={({ item, index }) => {
         const section = sectionAt(index);
         const first = sectionAt(index - 1) !== section;
         const last = sectionAt(index + 1) !== section;
         return (
-          <View style={first && index > 0 && styles.nextSection}>
+          <Box style={first && index > 0 && styles.nextSection}>
             {first && section ? <GroupCaption>{section}</GroupCaption> : null}
-            <View
+            <Box
               style={[
                 styles.cell,
                 first && styles.first,
@@ -84,11 +85,11 @@ export function LongList<Entry>(props: Props<Entry>): JSX.Element {
                 { backgroundColor },
               ]}
             >
-              <View style={last && styles.clipSeparator}>
+              <Box style={last && styles.clipSeparator}>
                 {renderRow(item, index)}
-              </View>
-            </View>
-          </View>
+              </Box>
+            </Box>
+          </Box>
         );
       }}
     />

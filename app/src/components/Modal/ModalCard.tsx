@@ -1,15 +1,11 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fieldMessage } from '@consign/domain/api/field-errors';
 
 import { errorMessage, NotKnownYet } from '@app/api/errors';
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { HAIRLINE, MODAL_WIDTH, radius, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -59,14 +55,14 @@ export function ModalCard({
   const veil = { backgroundColor: wide || sheet ? palette.veil : palette.bar };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, veil]}>
-      <View
+      <Box
         style={[
           styles.stage,
           wide && styles.centred,
           { marginTop: insets.top },
         ]}
       >
-        <View
+        <Box
           style={[
             styles.card,
             shape,
@@ -99,12 +95,12 @@ export function ModalCard({
                 {children}
               </ScrollView>
             ) : (
-              <View style={[styles.fill, styles.content]}>{children}</View>
+              <Box style={[styles.fill, styles.content]}>{children}</Box>
             )}
-            {bottom ? <View style={styles.bottom}>{bottom}</View> : null}
+            {bottom ? <Box style={styles.bottom}>{bottom}</Box> : null}
           </FormWatchContext>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { HAIRLINE, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -34,17 +35,17 @@ export function ModalHeader({
   // Both sides widen for a long word, so that the title stays centred and clear of it.
   const side = [styles.side, onSave && saveLabel.length > 8 && styles.wide];
   return (
-    <View
+    <Box
       style={[styles.header, { backgroundColor: bar, borderColor: separator }]}
     >
-      <View style={side}>
+      <Box style={side}>
         {cancelLabel !== null && (
           <Tappable onPress={onCancel} style={styles.button}>
             <Text color="tint">{cancelLabel}</Text>
           </Tappable>
         )}
-      </View>
-      <View style={styles.middle}>
+      </Box>
+      <Box style={styles.middle}>
         <Text
           role="heading"
           variant="headline"
@@ -55,8 +56,8 @@ export function ModalHeader({
           {title}
         </Text>
         <PracticeMark />
-      </View>
-      <View style={[side, styles.right]}>
+      </Box>
+      <Box style={[side, styles.right]}>
         {onSave && (
           <Tappable
             aria-label={saveLabel}
@@ -73,8 +74,8 @@ export function ModalHeader({
             )}
           </Tappable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import type { IconName } from '@app/theme/icons';
 import { space } from '@app/theme/metrics';
 
@@ -28,7 +29,7 @@ export function Notice({
   loading,
 }: NoticeProps): JSX.Element {
   return (
-    <View style={[styles.notice, action && styles.withAction]}>
+    <Box style={[styles.notice, action && styles.withAction]}>
       {loading && <Spinner />}
       {icon && <Icon name={icon} size={36} color="secondary" />}
       {title ? (
@@ -48,7 +49,7 @@ export function Notice({
       ) : null}
       {action && <Button kind="plain" {...action} />}
       <Separator />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { type JSX, memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { space } from '@app/theme/metrics';
@@ -31,12 +32,12 @@ export const Outcome = memo(function State({
   const low = useWindowDimensions().height < 740;
   const side = low ? 56 : 104;
   return (
-    <View style={[styles.outcome, low && styles.tight]}>
-      <View
+    <Box style={[styles.outcome, low && styles.tight]}>
+      <Box
         style={[styles.disc, { backgroundColor, width: side, height: side }]}
       >
         <Icon name={icon} color={tone} size={low ? 32 : 56} />
-      </View>
+      </Box>
       {amount ? (
         <Text
           variant={amount.length > 9 ? 'largeTitle' : 'amount'}
@@ -60,7 +61,7 @@ export const Outcome = memo(function State({
         </Text>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,7 @@
 import { type JSX, memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import type { SquareColor, Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { ROW_HEIGHT, space } from '@app/theme/metrics';
@@ -48,16 +49,16 @@ export const Row = memo(function Line(props: RowProps): JSX.Element {
   const content = (
     <>
       {icon && (
-        <View style={styles.icon}>
+        <Box style={styles.icon}>
           {iconColor ? (
             <IconSquare name={icon} color={iconColor} />
           ) : (
             <Icon name={icon} color={disabled ? 'secondary' : tone} />
           )}
-        </View>
+        </Box>
       )}
-      <View style={styles.texts}>
-        <View style={[styles.labels, detail ? styles.withDetail : null]}>
+      <Box style={styles.texts}>
+        <Box style={[styles.labels, detail ? styles.withDetail : null]}>
           <Text bold={bold} color={disabled ? 'secondary' : tone}>
             {label}
           </Text>
@@ -66,7 +67,7 @@ export const Row = memo(function Line(props: RowProps): JSX.Element {
               {detail}
             </Text>
           ) : null}
-        </View>
+        </Box>
         {value ? (
           <Text
             variant={bold ? 'headline' : 'callout'}
@@ -77,12 +78,12 @@ export const Row = memo(function Line(props: RowProps): JSX.Element {
             {value}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {busy ? <Spinner /> : trailing}
       {role === 'radio' && (
-        <View style={styles.tick}>
+        <Box style={styles.tick}>
           {checked && <Icon name="check" size={22} />}
-        </View>
+        </Box>
       )}
       {role === 'checkbox' && (
         <Icon
@@ -91,14 +92,14 @@ export const Row = memo(function Line(props: RowProps): JSX.Element {
         />
       )}
       {chevron && (
-        <View style={styles.chevron}>
+        <Box style={styles.chevron}>
           <Icon name="forward" size={20} color="secondary" />
-        </View>
+        </Box>
       )}
       <Separator inset={icon ? space.l + ICON_WIDTH + space.m : space.l} />
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <Box style={styles.row}>{content}</Box>;
   return (
     <Tappable
       role={role}

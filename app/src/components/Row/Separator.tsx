@@ -1,6 +1,7 @@
 import { type JSX, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import { useBackgrounds } from '@app/theme/color-styles';
 import { HAIRLINE, space } from '@app/theme/metrics';
 
@@ -11,7 +12,7 @@ export const Separator = memo(function Line({
   inset?: number;
 }): JSX.Element {
   const { separator } = useBackgrounds();
-  return <View style={[styles.line, separator, { left: inset }]} />;
+  return <Box style={[styles.line, separator, { left: inset }]} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { squareColors, WHITE } from '@app/theme/colors';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -29,9 +30,9 @@ export function SwitchRow({
       checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.on, { backgroundColor }]}>
-          <View style={styles.knob} />
-        </View>
+        <Box style={[styles.track, value && styles.on, { backgroundColor }]}>
+          <Box style={styles.knob} />
+        </Box>
       }
     />
   );

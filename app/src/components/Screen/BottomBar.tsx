@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX, ReactNode } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { HAIRLINE, PAGE_WIDTH, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -8,11 +9,11 @@ import { usePalette } from '@app/theme/usePalette';
 export function BottomBar({ children }: { children: ReactNode }): JSX.Element {
   const { group, separator } = usePalette();
   return (
-    <View
+    <Box
       style={[styles.bar, { backgroundColor: group, borderColor: separator }]}
     >
-      <View style={styles.column}>{children}</View>
-    </View>
+      <Box style={styles.column}>{children}</Box>
+    </Box>
   );
 }
 

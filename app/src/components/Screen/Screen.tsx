@@ -1,12 +1,8 @@
 import { type JSX, type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '@app/device/bare-views';
 import { HAIRLINE, PAGE_WIDTH, space } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
 
@@ -50,9 +46,9 @@ export function Screen({
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View role="main" style={[styles.fill, styles.panes, page]}>
-        <View style={styles.fill}>
-          <View style={styles.column}>
+      <Box role="main" style={[styles.fill, styles.panes, page]}>
+        <Box style={styles.fill}>
+          <Box style={styles.column}>
             <ScreenHeader
               title={title ?? frame.title}
               back={frame.back}
@@ -61,8 +57,8 @@ export function Screen({
               actions={actions}
             />
             <UnansweredWrites />
-            {top ? <View style={styles.top}>{top}</View> : null}
-          </View>
+            {top ? <Box style={styles.top}>{top}</Box> : null}
+          </Box>
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -71,21 +67,21 @@ export function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fill, styles.column]}>{children}</View>
+            <Box style={[styles.fill, styles.column]}>{children}</Box>
           )}
           {bottom}
-        </View>
+        </Box>
         {aside ? (
-          <View
+          <Box
             style={[
               styles.aside,
               { paddingTop: insets.top, borderColor: palette.separator },
             ]}
           >
             {aside}
-          </View>
+          </Box>
         ) : null}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

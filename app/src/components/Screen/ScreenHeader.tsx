@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { space, TARGET } from '@app/theme/metrics';
 
@@ -24,18 +25,18 @@ export function ScreenHeader({
 }: HeaderProps): JSX.Element {
   const { top } = useSafeAreaInsets();
   const buttons = (
-    <View style={styles.actions}>
+    <Box style={styles.actions}>
       {actions.map(action => (
         <IconButton key={action.label} {...action} />
       ))}
-    </View>
+    </Box>
   );
   return (
-    <View
+    <Box
       style={[styles.header, { paddingTop: top + (back ? space.xs : space.l) }]}
     >
       {back && (
-        <View style={styles.line}>
+        <Box style={styles.line}>
           <Tappable
             aria-label={i18n.t('Back to {screen}', { screen: back.title })}
             onPress={back.go}
@@ -47,9 +48,9 @@ export function ScreenHeader({
             </Text>
           </Tappable>
           {buttons}
-        </View>
+        </Box>
       )}
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <Text
           role="heading"
           variant={title.length > LONG_TITLE ? 'title' : 'largeTitle'}
@@ -59,14 +60,14 @@ export function ScreenHeader({
           {title}
         </Text>
         {accessory ? (
-          <View style={styles.accessory}>{accessory}</View>
+          <Box style={styles.accessory}>{accessory}</Box>
         ) : (
           <PracticeMark />
         )}
         {!back && buttons}
-      </View>
+      </Box>
       {accessory && (
-        <View style={styles.subtitle}>
+        <Box style={styles.subtitle}>
           <PracticeMark />
           {subtitle ? (
             <Text
@@ -78,9 +79,9 @@ export function ScreenHeader({
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { type JSX, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type JSX, type Ref, useCallback, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/usePalette';
@@ -21,11 +22,11 @@ interface Props extends Omit<TextInputProps, 'onChange' | 'style'> {
 export function SearchField({ label, actions, ...input }: Props): JSX.Element {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const { onChangeText } = input;
+  const clear = useCallback(() => onChangeText(''), [onChangeText]);
   const borderColor = focused ? palette.tint : palette.fill;
   return (
-    <View
-      style={[styles.field, { backgroundColor: palette.fill, borderColor }]}
-    >
+    <Box style={[styles.field, { backgroundColor: palette.fill, borderColor }]}>
       <Icon name="find" size={22} color="onFill" />
       <TextInput
         aria-label={label}
@@ -53,13 +54,13 @@ export function SearchField({ label, actions, ...input }: Props): JSX.Element {
           label={i18n.t('Clear text')}
           color="onFill"
           size={18}
-          onPress={() => input.onChangeText('')}
+          onPress={clear}
         />
       )}
       {actions?.map(action => (
         <IconButton key={action.label} {...action} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import { radius, space, TARGET } from '@app/theme/metrics';
 import { usePalette, useScheme } from '@app/theme/usePalette';
 
@@ -28,7 +29,7 @@ export function Segments<Value extends string>({
   const palette = usePalette();
   const raised = useScheme() === 'dark' ? palette.separator : palette.group;
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       style={[styles.track, { backgroundColor: palette.fill }]}
@@ -59,7 +60,7 @@ export function Segments<Value extends string>({
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,10 @@
 import { createContext, type JSX, type ReactNode, use } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { searchReadings } from '@consign/domain/text/search-terms';
 import { fold } from '@consign/domain/text/words';
+
+import { Span } from '@app/device/bare-views';
 
 let last = { query: '', readings: searchReadings('').flat() };
 
@@ -40,9 +42,9 @@ export function Highlight({
     }
     parts.push(
       plain,
-      <Text key={parts.length} style={styles.match}>
+      <Span key={parts.length} style={styles.match}>
         {word.slice(0, match.length)}
-      </Text>,
+      </Span>,
     );
     plain = word.slice(match.length);
   }

@@ -1,11 +1,13 @@
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import type { BareTextProps } from '@app/device/bare-view-props';
+import { BareText } from '@app/device/bare-views';
 import { useTextColors } from '@app/theme/color-styles';
 import type { Palette } from '@app/theme/colors';
 import { typeScale } from '@app/theme/metrics';
 
-interface Props extends TextProps {
+interface Props extends BareTextProps {
   variant?: keyof typeof typeScale;
   color?: keyof Palette;
   centered?: boolean;
@@ -22,7 +24,7 @@ export function Text({
 }: Props): JSX.Element {
   const colors = useTextColors();
   return (
-    <NativeText
+    <BareText
       style={[
         styles[variant],
         colors[color],

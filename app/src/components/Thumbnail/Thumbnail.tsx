@@ -1,6 +1,7 @@
 import { type JSX, memo } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
+import { Box } from '@app/device/bare-views';
 import { radius } from '@app/theme/metrics';
 
 import { Icon } from '../Icon/Icon';
@@ -18,9 +19,15 @@ const GROUNDS = [
   '#B0794A',
 ];
 
-function groundFor(seed: string): string | undefined {
+const grounds = StyleSheet.create(
+  Object.fromEntries(
+    GROUNDS.map((backgroundColor, n) => [n, { backgroundColor }]),
+  ),
+);
+
+function groundFor(seed: string) {
   const sum = [...seed].reduce((total, char) => total + char.charCodeAt(0), 0);
-  return GROUNDS[sum % GROUNDS.length];
+  return grounds[sum % GROUNDS.length];
 }
 
 interface Props {
@@ -37,20 +44,13 @@ export const Thumbnail = memo(function Square({
 }: Props): JSX.Element {
   const square = { width: size, height: size };
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.frame,
-        square,
-        !uri && { backgroundColor: groundFor(seed) },
-      ]}
-    >
+    <Box aria-hidden style={[styles.frame, square, !uri && groundFor(seed)]}>
       {uri ? (
         <Image source={{ uri }} style={square} />
       ) : (
         <Icon name="stock" color="white" size={size * 0.55} />
       )}
-    </View>
+    </Box>
   );
 });
 

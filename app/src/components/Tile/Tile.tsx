@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
+import { Box } from '@app/device/bare-views';
 import type { Tone } from '@app/theme/colors';
 import type { IconName } from '@app/theme/icons';
 import { radius, space } from '@app/theme/metrics';
@@ -32,15 +33,15 @@ export function Tile({
       <Text variant="subhead" color="secondary">
         {label}
       </Text>
-      <View style={styles.top}>
+      <Box style={styles.top}>
         <Icon name={icon} color={tone} size={26} />
         <Text variant="title" style={styles.value}>
           {value}
         </Text>
-      </View>
+      </Box>
     </>
   );
-  if (!onPress) return <View style={style}>{content}</View>;
+  if (!onPress) return <Box style={style}>{content}</Box>;
   return (
     <Tappable
       aria-label={`${label}: ${value}`}

@@ -72,6 +72,10 @@ export function createTillSearch(dispatch: AppDispatch): TillSearch {
   const wanted = createShared<Wanted>({ text: '', count: FIRST_RESULTS });
   const active = createShared(0);
   let digitsTimer: ReturnType<typeof setTimeout> | undefined;
+  /** A code stays in the field while it is looked up, so that one frame clears it and shows its piece. */
+  let spent = '';
+  const unspent = (text: string) =>
+    text.startsWith(spent) ? text.slice(spent.length) : text;
 
   function show(text: string) {
     if (text === wanted.get().text) return;
@@ -79,7 +83,9 @@ export function createTillSearch(dispatch: AppDispatch): TillSearch {
     active.set(0);
   }
 
-  function setText(next: string) {
+  function setText(inField: string) {
+    const next = unspent(inField);
+    spent = '';
     const text = next.trim();
     typed.set(next);
     clearTimeout(digitsTimer);
@@ -92,15 +98,16 @@ export function createTillSearch(dispatch: AppDispatch): TillSearch {
   }
 
   async function submit(scan?: Scan) {
-    const words = typed.get().trim();
+    const words = unspent(typed.get()).trim();
     const readings = [
       ...new Set([...codeReadings(words), ...(scan?.readings ?? [])]),
     ];
     if (readings.length === 0) return;
-    const takeCode = () => {
-      const taken = dispatch(takeScan(readings));
-      setText('');
-      return taken;
+    const takeCode = async () => {
+      clearTimeout(digitsTimer);
+      spent = typed.get();
+      await dispatch(takeScan(readings));
+      if (typed.get() === spent) setText('');
     };
     const shown = words === wanted.get().text;
     // Digits whose results nobody has seen must match a label whole.

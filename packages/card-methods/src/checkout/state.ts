@@ -97,7 +97,7 @@ export const cartIsHeld = (state: CheckoutState): boolean =>
 
 /** This till still has the cart that the sale was made from. */
 export const hasCartOf = (
-  { cartSale }: CheckoutState,
+  { cartSale }: Pick<CheckoutState, 'cartSale'>,
   saleId: string,
 ): boolean => cartSale?.id === saleId || cartSale?.retryOf === saleId;
 

@@ -1,5 +1,5 @@
 import { type JSX, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { methodName } from '@consign/domain/sales/methods';
 import type { OtherTender } from '@consign/domain/till/payment-plan';
@@ -7,6 +7,7 @@ import type { OtherTender } from '@consign/domain/till/payment-plan';
 import { Button } from '@app/components/Button/Button';
 import { Icon } from '@app/components/Icon/Icon';
 import { Text } from '@app/components/Text/Text';
+import { Box } from '@app/device/bare-views';
 import { keys } from '@app/device/function-keys';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
@@ -28,7 +29,7 @@ export function ChosenTender({ tender, onChange }: Props): JSX.Element {
 
   if (tender.method === 'consignor_balance') {
     return (
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <Icon name="consignor" />
         <Text variant="subhead" bold style={styles.name}>
           {i18n.t('{name} has {amount} to spend', {
@@ -36,11 +37,11 @@ export function ChosenTender({ tender, onChange }: Props): JSX.Element {
             amount: i18n.money(tender.funds),
           })}
         </Text>
-      </View>
+      </Box>
     );
   }
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Icon name={tender.method} />
       <Text variant="subhead" bold style={styles.name}>
         {methodName(i18n, tender.method)}
@@ -58,7 +59,7 @@ export function ChosenTender({ tender, onChange }: Props): JSX.Element {
           onClose={() => setTyping(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type JSX, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   methodName,
@@ -11,6 +11,7 @@ import { KeyHint } from '@app/components/Button/KeyHint';
 import { Icon } from '@app/components/Icon/Icon';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { Box } from '@app/device/bare-views';
 import { keys } from '@app/device/function-keys';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
@@ -43,8 +44,8 @@ export const MethodPicker = memo(function Picker({
     [keys.otherTender]: onMore,
   });
   return (
-    <View style={styles.row}>
-      <View
+    <Box style={styles.row}>
+      <Box
         role="radiogroup"
         aria-label={i18n.t('Payment method')}
         style={[styles.row, styles.cell]}
@@ -54,7 +55,7 @@ export const MethodPicker = memo(function Picker({
           const ink = chosen ? 'tint' : 'text';
           const name = methodName(i18n, method);
           return (
-            <View key={method} style={styles.method}>
+            <Box key={method} style={styles.method}>
               <Tappable
                 role="radio"
                 aria-label={name}
@@ -73,11 +74,11 @@ export const MethodPicker = memo(function Picker({
                 </Text>
               </Tappable>
               <KeyHint shortcut={keys[method]} />
-            </View>
+            </Box>
           );
         })}
-      </View>
-      <View>
+      </Box>
+      <Box>
         <Tappable
           aria-label={i18n.t('More ways to pay')}
           onPress={onMore}
@@ -90,8 +91,8 @@ export const MethodPicker = memo(function Picker({
           />
         </Tappable>
         <KeyHint shortcut={keys.otherTender} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -11,6 +11,7 @@ import {
 
 import { useOnline } from '@app/api/online';
 import { KeyButton } from '@app/components/Button/KeyButton';
+import { Deferred } from '@app/components/Deferred/Deferred';
 import { Text } from '@app/components/Text/Text';
 import { keys } from '@app/device/function-keys';
 import { i18n } from '@app/language/i18n';
@@ -82,13 +83,15 @@ export function PayPanel(props: Props): JSX.Element {
           onChange={other => onChoice({ other })}
         />
       )}
-      {payment?.method === 'cash' && amount > 0 && !props.compact && (
-        <QuickTenders
-          amount={amount}
-          tendered={choice.tendered}
-          onChange={chooseTendered}
-        />
-      )}
+      <Deferred>
+        {payment?.method === 'cash' && amount > 0 && !props.compact && (
+          <QuickTenders
+            amount={amount}
+            tendered={choice.tendered}
+            onChange={chooseTendered}
+          />
+        )}
+      </Deferred>
       {note ? (
         <Text variant="footnote" color="secondary" centered>
           {note}

@@ -10,6 +10,7 @@ import {
 import { Banner } from '@app/components/Banner/Banner';
 import { ModalScreen } from '@app/components/Modal/ModalScreen';
 import { Outcome } from '@app/components/Outcome/Outcome';
+import { Box } from '@app/device/bare-views';
 import { haptic } from '@app/device/haptics';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -101,14 +102,14 @@ export function PaymentFrame({
       {wording.cash ? (
         <Banner tone="success" icon="cash" message={wording.cash} />
       ) : null}
-      <View style={styles.columns}>
+      <Box style={styles.columns}>
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.content}
           contentContainerStyle={{ paddingTop }}
         >
-          <View role="status" aria-live="polite">
+          <Box role="status" aria-live="polite">
             <Outcome
               icon={icon}
               tone={tone}
@@ -116,7 +117,7 @@ export function PaymentFrame({
               title={wording.title}
               message={wording.lines.filter(Boolean).join('\n')}
             />
-          </View>
+          </Box>
           {children}
         </ScrollView>
         {sideways && (
@@ -128,7 +129,7 @@ export function PaymentFrame({
             {controls}
           </ScrollView>
         )}
-      </View>
+      </Box>
     </ModalScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { type JSX, memo, useCallback, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { cents } from '@consign/domain/api/fields';
 import { quickTenders } from '@consign/domain/till/tender';
@@ -7,6 +7,7 @@ import { quickTenders } from '@consign/domain/till/tender';
 import { KeyHint } from '@app/components/Button/KeyHint';
 import { Tappable } from '@app/components/Tappable/Tappable';
 import { Text } from '@app/components/Text/Text';
+import { Box } from '@app/device/bare-views';
 import { keys } from '@app/device/function-keys';
 import { useShortcuts } from '@app/device/keyboard';
 import { i18n } from '@app/language/i18n';
@@ -38,12 +39,12 @@ export const QuickTenders = memo(function Tenders({
   const other = tendered !== null && !sums.includes(tendered);
 
   return (
-    <View
+    <Box
       role="group"
       aria-label={i18n.t('Cash handed over')}
       style={styles.tenders}
     >
-      <View style={styles.caption}>
+      <Box style={styles.caption}>
         <Text variant="footnote" color="secondary">
           {i18n.t('Cash handed over')}
         </Text>
@@ -58,8 +59,8 @@ export const QuickTenders = memo(function Tenders({
             })}
           </Text>
         )}
-      </View>
-      <View style={styles.row}>
+      </Box>
+      <Box style={styles.row}>
         {/* Keyed by place: a scan then rewrites the buttons instead of remaking them. */}
         {sums.map((sum, place) => (
           <Tender
@@ -75,7 +76,7 @@ export const QuickTenders = memo(function Tenders({
           chosen={other}
           onPress={startTyping}
         />
-      </View>
+      </Box>
       {typing && (
         <AmountPopup
           title={i18n.t('Cash')}
@@ -90,7 +91,7 @@ export const QuickTenders = memo(function Tenders({
           onClose={() => setTyping(false)}
         />
       )}
-    </View>
+    </Box>
   );
 });
 
@@ -109,7 +110,7 @@ const Tender = memo(function Sum(props: {
     [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen,
   };
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Tappable
         aria-label={label}
         {...state}
@@ -121,7 +122,7 @@ const Tender = memo(function Sum(props: {
         </Text>
       </Tappable>
       {shortcut ? <KeyHint shortcut={shortcut} /> : null}
-    </View>
+    </Box>
   );
 });
 

@@ -1,4 +1,9 @@
-import { hasCartOf } from '@consign/card-methods/checkout/state';
+import { shallowEqual } from 'react-redux';
+
+import {
+  type CheckoutState,
+  hasCartOf,
+} from '@consign/card-methods/checkout/state';
 import { actionOf, linkOf } from '@consign/card-methods/methods/shared';
 import { stageOf } from '@consign/card-methods/stage';
 import { watchCardPayment } from '@consign/domain/card-devices/routes';
@@ -13,10 +18,16 @@ import type { Situation } from '../situation';
 
 import { useCheckout } from './useCheckout';
 
+const sameButForPhase = (a: CheckoutState, b: CheckoutState) =>
+  shallowEqual({ ...a, phase: b.phase }, b);
+
 /** Where a sale stands, as this till's checkout knows it. */
 export function useSituation(sale: Sale): Situation {
   const checkout = useCheckout();
-  const state = useAppSelector(({ payment }) => payment);
+  const state: Omit<CheckoutState, 'phase'> = useAppSelector(
+    ({ payment }) => payment,
+    sameButForPhase,
+  );
   const devices = useCardDevices().data?.devices;
 
   const stage = stageOf(sale, state);

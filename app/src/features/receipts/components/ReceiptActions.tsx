@@ -6,7 +6,7 @@ import {
   useEffectEvent,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MailState } from '@consign/domain/mail/schemas';
 import { giftCardsOf } from '@consign/domain/receipts/rules';
@@ -20,6 +20,7 @@ import { Block } from '@app/components/Group/Block';
 import { Group } from '@app/components/Group/Group';
 import { Popup } from '@app/components/Modal/Popup';
 import { Row } from '@app/components/Row/Row';
+import { Box } from '@app/device/bare-views';
 import { keys } from '@app/device/function-keys';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -61,9 +62,9 @@ function Actions(props: ReceiptProps): JSX.Element {
     );
 
   return (
-    <View style={styles.actions}>
+    <Box style={styles.actions}>
       {problem && (
-        <View style={styles.problem}>
+        <Box style={styles.problem}>
           <Banner
             flush
             message={problem}
@@ -76,7 +77,7 @@ function Actions(props: ReceiptProps): JSX.Element {
                 : undefined
             }
           />
-        </View>
+        </Box>
       )}
       {mail && <MailNote mail={mail} />}
       <ButtonRow>
@@ -106,7 +107,7 @@ function Actions(props: ReceiptProps): JSX.Element {
           onClose={() => setAsking(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -130,14 +131,14 @@ function GiftCards({ sale }: { sale: Sale }): JSX.Element | null {
       {open && (
         <Popup title={i18n.t('Gift card')} onClose={() => setOpen(false)}>
           {cards.map(({ id, balance, code }) => (
-            <View key={id}>
+            <Box key={id}>
               <Group>
                 <Row label={i18n.money(balance)} value={`…${code.slice(-4)}`} />
               </Group>
               <Block>
                 <Actions sale={sale} voucherId={id} />
               </Block>
-            </View>
+            </Box>
           ))}
         </Popup>
       )}
@@ -151,10 +152,10 @@ export const ReceiptActions = memo(function Receipt(
 ): JSX.Element {
   const { sale, refundId } = props;
   return (
-    <View key={refundId ?? sale.id} style={styles.actions}>
+    <Box key={refundId ?? sale.id} style={styles.actions}>
       {!refundId && <GiftCards sale={sale} />}
       <Actions {...props} />
-    </View>
+    </Box>
   );
 });
 

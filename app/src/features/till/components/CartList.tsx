@@ -8,6 +8,7 @@ import {
 
 import { hasGoods, isEmpty } from '@consign/domain/till/cart';
 
+import { Deferred } from '@app/components/Deferred/Deferred';
 import { Group } from '@app/components/Group/Group';
 import { Notice } from '@app/components/Notice/Notice';
 import { Row } from '@app/components/Row/Row';
@@ -56,6 +57,7 @@ export const CartList = memo(function List({
       role="region"
       aria-label={i18n.t('Cart')}
       keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
       contentContainerStyle={styles.content}
     >
       <View onLayout={followNewLine}>
@@ -88,7 +90,11 @@ export const CartList = memo(function List({
           )}
         </Group>
       </View>
-      {(!isEmpty(cart) || cart.customer) && <CartOptions open={open} />}
+      <Deferred>
+        {(!isEmpty(cart) || cart.customer) && (
+          <CartOptions cart={cart} open={open} />
+        )}
+      </Deferred>
       {!hasGoods(cart) && (parked > 0 || !beside) && (
         <Group>
           {parked > 0 && (
@@ -111,4 +117,7 @@ export const CartList = memo(function List({
   );
 });
 
-const styles = StyleSheet.create({ content: { paddingTop: space.s } });
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: { paddingTop: space.s },
+});

@@ -5,6 +5,7 @@ import { aboveCeiling } from '@consign/domain/sales/pricing';
 import { getCreditNote } from '@consign/domain/sales/routes';
 import { facts } from '@consign/domain/text/facts';
 import {
+  type Cart,
   dueOf,
   hasGoods,
   type HeldCreditNote,
@@ -17,7 +18,6 @@ import { choose } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { Row } from '@app/components/Row/Row';
 import { keys } from '@app/device/function-keys';
-import { useCheckoutBusy } from '@app/features/payment/hooks/useCheckout';
 import { usePrintCreditNote } from '@app/features/receipts/hooks/usePrintCreditNote';
 import { useSession } from '@app/features/session/hooks/useSession';
 import { i18n } from '@app/language/i18n';
@@ -42,7 +42,7 @@ function CreditNoteRow(props: { note: HeldCreditNote; hasMore: boolean }) {
     { refetchInterval: NOTE_POLL_MS },
   );
   const latest = isFetchedAfterMount ? data?.balance : undefined;
-  const paying = useCheckoutBusy();
+  const paying = useAppSelector(state => state.payment.phase !== 'ready');
   useEffect(() => {
     if (latest === undefined || latest >= balance || paying) return;
     dispatch(tillActions.creditNoteAdded({ code, balance: latest }));
@@ -83,10 +83,15 @@ function CreditNoteRow(props: { note: HeldCreditNote; hasMore: boolean }) {
 }
 
 /** The rows under the pieces: discount, split, credit notes and customer. */
-export function CartOptions({ open }: { open: OpenPopup }): JSX.Element {
+export function CartOptions({
+  cart,
+  open,
+}: {
+  cart: Cart;
+  open: OpenPopup;
+}): JSX.Element {
   const { shop, isOwner } = useSession();
   const showsKeys = useShowsShortcuts();
-  const cart = useAppSelector(state => state.till.cart);
   const part = useAppSelector(state => state.till.choice.part);
   const { discount, customer, pieces, hold } = cart;
   const priced = priceOf(cart);

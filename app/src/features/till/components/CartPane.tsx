@@ -1,10 +1,11 @@
 import { type JSX, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isEmpty } from '@consign/domain/till/cart';
 
 import { Button } from '@app/components/Button/Button';
 import { Text } from '@app/components/Text/Text';
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { space, TARGET } from '@app/theme/metrics';
@@ -28,7 +29,7 @@ export const CartPane = memo(function Pane({
   );
   return (
     <>
-      <View style={styles.header}>
+      <Box style={styles.header}>
         <Text role="heading" aria-level={2} variant="title">
           {i18n.t('Cart')}
         </Text>
@@ -39,7 +40,7 @@ export const CartPane = memo(function Pane({
             onPress={() => dispatch(tillActions.cartCleared())}
           />
         )}
-      </View>
+      </Box>
       <CartList open={open} beside />
       <TillNotice />
       <PayBar open={open} showTotal />

@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
@@ -29,7 +29,10 @@ export const CartUpkeep = memo(function Upkeep({
 
   const { getState } = useAppStore();
   const { offerFor } = useTillPrices();
-  const ids = useAppSelector(state => itemIdsOf(state.till.cart), shallowEqual);
+  // A piece that was just scanned is drawn before it is read again.
+  const ids = useDeferredValue(
+    useAppSelector(state => itemIdsOf(state.till.cart), shallowEqual),
+  );
   const holdId = useAppSelector(state => state.till.cart.hold?.id);
   const { data: saved } = useLocalQuery(
     ['cart', ids, holdId],

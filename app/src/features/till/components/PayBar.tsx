@@ -1,5 +1,5 @@
 import { type JSX, memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { creditOf, hasGoods, totalOf } from '@consign/domain/till/cart';
 import type { PayChoice } from '@consign/domain/till/payment-plan';
@@ -7,6 +7,7 @@ import type { PayChoice } from '@consign/domain/till/payment-plan';
 import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Text } from '@app/components/Text/Text';
 import { toastError } from '@app/components/Toast/toast';
+import { Box } from '@app/device/bare-views';
 import { OfflineBanner } from '@app/features/payment/components/OfflineBanner';
 import { PayPanel } from '@app/features/payment/components/PayPanel';
 import { useCheckoutBusy } from '@app/features/payment/hooks/useCheckout';
@@ -40,14 +41,14 @@ export const PayBar = memo(function Bar({
   );
   const balance = hasGoods(cart) ? totalOf(cart) : null;
   return (
-    <View>
+    <Box>
       <OfflineBanner />
       <BottomBar>
         {showTotal && (
-          <View style={styles.total}>
+          <Box style={styles.total}>
             <Text>{i18n.t('Total')}</Text>
             <Text variant="largeTitle">{i18n.money(balance ?? 0)}</Text>
-          </View>
+          </Box>
         )}
         <PayPanel
           balance={balance}
@@ -62,7 +63,7 @@ export const PayBar = memo(function Bar({
           onPay={usePayCart(open)}
         />
       </BottomBar>
-    </View>
+    </Box>
   );
 });
 

@@ -62,9 +62,6 @@ export const SearchResults = memo(function Results(
 ): JSX.Element | null {
   const { search, browse, onListing, onPick, open } = props;
   const wanted = useShared(search.wanted);
-  const active = useShared(search.active);
-  const noteOf = usePieceNote();
-  const { offerFor } = useTillPrices();
   const searching = wanted.text !== '';
   const { data: found, error } = useLocalQuery(
     ['till-search', wanted],
@@ -73,6 +70,23 @@ export const SearchResults = memo(function Results(
   );
   const listing = browse || (searching && Boolean(found?.text || error));
   useLayoutEffect(() => onListing(listing), [listing, onListing]);
+
+  if (!listing) return null;
+  return <ResultList {...{ search, found, error, onPick, open }} />;
+});
+
+/** Apart from the search itself, so that a key redraws it once: when the pieces are found. */
+const ResultList = memo(function List(
+  props: Pick<Props, 'search' | 'onPick' | 'open'> & {
+    found?: FoundPieces;
+    error: Error | null;
+  },
+): JSX.Element {
+  const { search, found, error, onPick, open } = props;
+  const active = useShared(search.active);
+  const noteOf = usePieceNote();
+  const { offerFor } = useTillPrices();
+  const searching = Boolean(found?.text);
 
   const last = (found?.items.length ?? 1) - 1;
   const move = (by: number) =>
@@ -86,12 +100,12 @@ export const SearchResults = memo(function Results(
     [open, search],
   );
 
-  if (!listing) return null;
   const marked = searching && (hasKeyboard || active > 0) ? active : null;
   return (
     <ScrollView
       testID={`results for ${found?.text}`}
       keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
       contentContainerStyle={styles.results}
     >
       {error ? (
@@ -207,4 +221,8 @@ const ResultRow = memo(function Result(props: {
   );
 });
 
-const styles = StyleSheet.create({ results: { paddingTop: space.s } });
+const styles = StyleSheet.create({
+  // Sized by the room left, a browser need not measure its rows at each key.
+  scroll: { flex: 1 },
+  results: { paddingTop: space.s },
+});

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JSX } from 'react';
 
 import { voucherName } from '@consign/domain/sales/title';
@@ -7,6 +7,7 @@ import type { CartVoucher } from '@consign/domain/till/cart';
 import { Icon } from '@app/components/Icon/Icon';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { THUMBNAIL_SIZE } from '@app/components/Thumbnail/Thumbnail';
+import { Box } from '@app/device/bare-views';
 import { i18n } from '@app/language/i18n';
 import { useAppDispatch } from '@app/store/hooks';
 
@@ -26,9 +27,9 @@ export function VoucherLine({
       facts={[holdName && i18n.t('Hold for {name}', { name: holdName })]}
       price={i18n.money(amount)}
       thumbnail={
-        <View style={styles.icon}>
+        <Box style={styles.icon}>
           <Icon name={holdId ? 'hold' : 'giftCard'} size={28} />
-        </View>
+        </Box>
       }
       action={{
         icon: 'remove',

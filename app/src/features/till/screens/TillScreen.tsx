@@ -1,11 +1,12 @@
 import { type JSX, memo, useCallback, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 
 import type { Item } from '@consign/domain/items/schemas';
 
 import type { InputHandle } from '@app/components/Input/input';
 import { Screen } from '@app/components/Screen/Screen';
+import { Box } from '@app/device/bare-views';
 import { keys } from '@app/device/function-keys';
 import {
   hasKeyboard,
@@ -92,9 +93,9 @@ export const TillScreen = memo(function Till(
     phone: null,
     tablet: <CartPane open={open} />,
     sideways: (
-      <View style={styles.atTheBottom}>
+      <Box style={styles.atTheBottom}>
         <PayBar open={open} />
-      </View>
+      </Box>
     ),
   };
   return (

@@ -1,0 +1,47 @@
+/* React Native's defaults. `:where` lets any style of a component override them. */
+:where(.box, .text) {
+  box-sizing: border-box;
+  flex-shrink: 0;
+  min-width: 0;
+  min-height: 0;
+  margin: 0;
+  border: 0 solid;
+}
+
+:where(.box) {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  align-content: flex-start;
+}
+
+:where(.text) {
+  display: inline;
+  font:
+    14px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.one-line, .few-lines) {
+  max-width: 100%;
+  overflow: clip;
+  text-overflow: ellipsis;
+}
+
+:where(.one-line) {
+  white-space: nowrap;
+}
+
+:where(.few-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+}
