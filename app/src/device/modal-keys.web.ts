@@ -11,12 +11,9 @@ export function useModalKeys({
   const ref = useRef<HTMLElement>(null);
   const pressedHere = useRef(false);
 
-  // Before the modal shows, or a quick key would miss it. Any sooner, the page is laid out twice.
+  // Before the modal shows, or a quick key would miss it.
   useLayoutEffect(() => {
-    const frame = requestAnimationFrame(() => {
-      if (!ref.current?.contains(document.activeElement)) ref.current?.focus();
-    });
-    return () => cancelAnimationFrame(frame);
+    if (!ref.current?.contains(document.activeElement)) ref.current?.focus();
   }, []);
 
   useEffect(() => {
