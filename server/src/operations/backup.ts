@@ -23,6 +23,8 @@ export const UNFINISHED = '.unfinished-';
 /** What a backup leaves free, so that it never takes the room that sales need. */
 const RESERVE_BYTES = 200_000_000;
 
+const PAGES_PER_FLUSH = 500;
+
 export async function runPostgresTool(
   tool: string,
   databaseUrl: string,
@@ -39,14 +41,32 @@ export async function runPostgresTool(
   await run(tool, ['--dbname', url.href, ...args], { env, signal });
 }
 
-/** In a process of its own: SQLite copies in one call, which would stop every till. */
+const COPY_PROGRAM = `
+  const [, driver, from, to] = process.argv;
+  const [fs, os, Sqlite] = ['fs', 'os', driver].map(name => require(name));
+  os.setPriority(Math.max(10, os.getPriority()));
+  const source = new Sqlite(from, { readonly: true });
+  // Outside a transaction, the copy would start again after each sale.
+  source.exec('begin; select count(*) from sqlite_schema');
+  const file = fs.openSync(to, 'wx');
+  // Left to the end, all of it would go to disk at once, ahead of every commit.
+  function progress() {
+    fs.fdatasyncSync(file);
+    return ${PAGES_PER_FLUSH};
+  }
+  source.backup(to, { progress }).then(() => {
+    source.close();
+    const copy = new Sqlite(to);
+    copy.pragma('journal_mode = delete');
+    const verdict = copy.pragma('quick_check', { simple: true });
+    if (verdict !== 'ok') throw new Error('The database is damaged. ' + verdict);
+  });`;
+
+/** In a process of its own, since it waits on the disk, which would stop every till. */
 async function copySqlite(from: string, to: string, signal?: AbortSignal) {
   const driver = createRequire(import.meta.url).resolve('better-sqlite3');
-  const script = `
-    const [, driver, from, to] = process.argv;
-    require('os').setPriority(Math.max(10, require('os').getPriority()));
-    new (require(driver))(from, { readonly: true }).prepare('vacuum into ?').run(to);`;
-  await run(process.execPath, ['-e', script, driver, from, to], { signal });
+  const args = ['-e', COPY_PROGRAM, driver, from, to];
+  await run(process.execPath, args, { signal });
 }
 
 /** By name, since a data folder may also hold its user's own files, or a disk's `lost+found`. */

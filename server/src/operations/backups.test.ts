@@ -4,12 +4,14 @@ import {
   mkdirSync,
   mkdtempSync,
   readdirSync,
+  readFileSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -23,6 +25,7 @@ import { createTestDatabase } from '../../test/test-database';
 import { ok, password, startServer } from '../../test/test-server';
 import { refusal, tillOf } from '../../test/till';
 import { readConfig } from '../config';
+import { sqlitePath } from '../db/open-database';
 import { backUpIfDue } from '../features/server-status/daily-backup';
 
 import { backUpNow } from './back-up-now';
@@ -156,6 +159,44 @@ test('a backup takes the key, and none of the other things in the data folder', 
   expect(names).toContain('secret.key');
   expect(names).not.toContain('holiday.mp4');
 });
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'a damaged file gives no backup',
+  async () => {
+    const { folder } = await backedUpShop();
+    // A table that the command does not read by itself.
+    const file = new Sqlite(sqlitePath(folder));
+    const start = file
+      .prepare("select pgoffset from dbstat where name = 'sales'")
+      .pluck()
+      .get();
+    file.close();
+    const bytes = readFileSync(sqlitePath(folder));
+    writeFileSync(sqlitePath(folder), bytes.fill(0xff, start, start + 100));
+
+    const parent = newFolder();
+    await expect(
+      backUpNow(readConfig({ DATA_DIR: folder }), path.join(parent, 'tuesday')),
+    ).rejects.toThrow(/Error: The database is damaged|SQLITE_CORRUPT/);
+    expect(readdirSync(parent)).toEqual([]);
+  },
+);
+
+test('a backup made while a till sells holds one whole moment', async () => {
+  const server = await serve();
+  const till = tillOf(await server.newShop({ plan: 'pro' }));
+  // Its pictures make the file long enough to be copied in several steps.
+  await ok(server.as().post('/practice-shops'));
+  const folder = path.join(newFolder(), 'saturday');
+  let isDone = false;
+  const backup = backUpNow(server.ctx.config, folder).finally(
+    () => (isDone = true),
+  );
+  while (!isDone) await till.sell(await till.stock(100));
+  await backup;
+  const { ctx } = await restored(folder);
+  expect(await checkChains(ctx.config, () => {})).toBe(true);
+}, 60_000);
 
 test('a clock at 1970 fails the check, and stops a restore', async () => {
   const { server, folder } = await backedUpShop();
