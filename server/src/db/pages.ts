@@ -1,6 +1,6 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import { type SelectQueryBuilder, sql } from 'kysely';
+
+import { letOthersRun } from '../let-others-run';
 
 const PAGE = 500;
 
@@ -26,7 +26,7 @@ export async function* pages<Tables, From extends keyof Tables, Row>(
     yield rows;
     const last = rows[PAGE - 1];
     if (!last) return;
-    await otherWork();
+    await letOthersRun();
     const after = sql.join(keys.map(key => last[key]));
     page = ordered.where(sql<boolean>`(${columns}) > (${after})`);
   }

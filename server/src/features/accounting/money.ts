@@ -1,5 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { sum } from '@consign/domain/money/arithmetic';
@@ -12,6 +10,7 @@ import { addDays, type DayRange } from '@consign/domain/time/shop-time';
 
 import { findRow } from '../../db/find-row';
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 import type { ShopRow } from '../accounts/tables';
 import { inDays } from '../sales/reports';
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import * as routes from '@consign/domain/cashiers/routes';
-import { PRACTICE_PIN } from '@consign/domain/cashiers/schemas';
 
 import type { Feature } from '../../feature';
 import { hashPassword } from '../accounts/passwords';
@@ -9,6 +8,10 @@ import { insertUser, readUser } from '../accounts/users';
 
 import { saveApproval } from './approvals';
 import { checkProof, readCashiers, savePin } from './pins';
+
+/** Of `PRACTICE_PIN`, which is no secret. Hashing inside a write would stop every till. */
+const PRACTICE_PIN_HASH =
+  '$argon2id$v=19$m=19456,t=2,p=1$IdMJjaK5m/uVDf/1kr4Eww$4hi6aaqJQmuNZ3Bd5UCkgLtfWWzFSYWusPSfBLIZQKU';
 
 export const cashiersFeature: Feature = {
   routes(api, ctx) {
@@ -61,8 +64,7 @@ export const cashiersFeature: Feature = {
       .insertInto('members')
       .values({ shopId, userId, role: 'staff', createdAt })
       .execute();
-    const pinHash = await hashPassword(PRACTICE_PIN);
     for (const { id } of await readCashiers(db, shopId))
-      await savePin(db, { shopId, userId: id }, pinHash);
+      await savePin(db, { shopId, userId: id }, PRACTICE_PIN_HASH);
   },
 };

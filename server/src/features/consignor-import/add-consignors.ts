@@ -1,9 +1,8 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import type { NewConsignor } from '@consign/domain/consignors/routes';
 
 import type { Context } from '../../context';
 import { type ShopWrite, type Writer, writeShop } from '../../db/shop-write';
+import { letOthersRun } from '../../let-others-run';
 import { createConsignors } from '../consignors/consignors';
 
 const PAGE = 50;
@@ -19,7 +18,7 @@ export async function writeInPages<T>(
     await writeShop(ctx, writer, write =>
       save(write, all.slice(at, at + PAGE)),
     );
-    await otherWork();
+    await letOthersRun();
   }
 }
 

@@ -1,5 +1,4 @@
 import { isUtf8 } from 'node:buffer';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { badInput, tooLarge } from '@consign/domain/api/refusal';
 import { csvReasons } from '@consign/domain/csv/reasons';
@@ -8,6 +7,7 @@ import type { TableFile } from '@consign/domain/csv/table';
 
 import type { Context } from '../../context';
 import { type Writer, writeShop } from '../../db/shop-write';
+import { letOthersRun } from '../../let-others-run';
 
 import { readChoices, saveChoices } from './choices';
 import { oneFileAtATime } from './one-at-a-time';
@@ -48,14 +48,14 @@ export function withTableFile<T>(
       throw badInput(csvReasons.oldOrLockedWorkbook());
     if (start === ZIP_START) {
       const sheets = await workbookSheets(body);
-      return use({ sheets, encoding: null, pause: otherWork });
+      return use({ sheets, encoding: null, pause: letOthersRun });
     }
 
     const choices = await readChoices(ctx.db, writer.shopId, 'text');
     const usual = csvEncoding.catch('utf-8').parse(choices.encoding);
     const encoding = query.encoding ?? (isUtf8(body) ? 'utf-8' : usual);
     const sheets = [{ name: '', bytes: body }];
-    const result = await use({ sheets, encoding, pause: otherWork });
+    const result = await use({ sheets, encoding, pause: letOthersRun });
     if (encoding !== 'utf-8' && encoding !== usual) {
       await writeShop(ctx, writer, write =>
         saveChoices(write, 'text', { encoding }),

@@ -1,10 +1,9 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import { itemWords } from '@consign/domain/items/search';
 
 import type { Context } from '../../context';
 import { insertRows } from '../../db/insert-rows';
 import { type ShopWrite, writeShop } from '../../db/shop-write';
+import { letOthersRun } from '../../let-others-run';
 
 const PAGE = 200;
 
@@ -60,6 +59,6 @@ export async function reindexSearchWords(ctx: Context): Promise<void> {
       .executeTakeFirst();
     if (!next) return;
     await writeShop(ctx, next, write => reindexPage(write, next.afterSku));
-    await otherWork();
+    await letOthersRun();
   }
 }

@@ -1,5 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import {
   type ChainEntry,
   type ChainHead,
@@ -7,6 +5,8 @@ import {
   firstBrokenLink,
 } from '@consign/domain/chain/hash-chain';
 import type { ChainCheck } from '@consign/domain/chain/schemas';
+
+import { letOthersRun } from '../../let-others-run';
 
 const PAGE = 250;
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { PNG } from 'pngjs';
 
@@ -10,6 +9,7 @@ import {
 } from '@consign/domain/photos/garments/draw';
 
 import type { ShopWrite } from '../../db/shop-write';
+import { letOthersRun } from '../../let-others-run';
 
 import { insertPhoto, type NewPhoto } from './store';
 
@@ -21,7 +21,10 @@ type Picture = Omit<NewPhoto, 'id'>;
 // Every practice shop has the same pictures, so each is drawn once.
 const drawn = new Map<string, Picture>();
 
-function pictureOf(garment: Garment): Picture {
+async function pictureOf(
+  garment: Garment,
+  pause?: () => Promise<void>,
+): Promise<Picture> {
   const key = [
     garment.kind,
     garment.color,
@@ -31,11 +34,14 @@ function pictureOf(garment: Garment): Picture {
   const known = drawn.get(key);
   if (known) return known;
   const pixels = drawGarment(garment, { side: SIDE });
+  await pause?.();
+  const descriptor = describePhoto(pixels);
+  await pause?.();
   const png = Object.assign(new PNG(), pixels, {
     data: Buffer.from(pixels.data.buffer),
   });
   const picture: Picture = {
-    descriptor: describePhoto(pixels),
+    descriptor,
     type: 'image/png',
     bytes: PNG.sync.write(png, {
       filterType: 2,
@@ -47,11 +53,11 @@ function pictureOf(garment: Garment): Picture {
   return picture;
 }
 
-/** Draws pictures before a write needs them, one at a time, so that no till waits. */
+/** Draws pictures before a write needs them, a step at a time, so that no till waits. */
 export async function drawAhead(garments: readonly Garment[]): Promise<void> {
   for (const garment of garments) {
-    pictureOf(garment);
-    await otherWork();
+    await pictureOf(garment, letOthersRun);
+    await letOthersRun();
   }
 }
 
@@ -63,7 +69,7 @@ export async function addDrawnPhotos(
   const ids: string[] = [];
   for (const garment of garments) {
     const id = randomUUID();
-    await insertPhoto(write, { id, ...pictureOf(garment) });
+    await insertPhoto(write, { id, ...(await pictureOf(garment)) });
     ids.push(id);
   }
   return ids;

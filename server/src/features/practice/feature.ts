@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createPracticeShop } from '@consign/domain/accounts/routes';
 
 import { writeShop } from '../../db/shop-write';
+import { withShortCheckpoints } from '../../db/short-checkpoints';
 import type { Feature } from '../../feature';
 import { repeat } from '../../repeat';
 import { startSession } from '../accounts/sessions';
@@ -41,7 +42,7 @@ export const practiceFeature = (others: Feature[]): Feature => ({
         return { shop: row, userId: ownerId };
       });
       const writer = { shopId: shop.id, userId };
-      await playHistory(ctx, writer, shop);
+      await withShortCheckpoints(ctx, () => playHistory(ctx, writer, shop));
       for (const { fillPractice } of others) {
         if (fillPractice) await writeShop(ctx, writer, fillPractice);
       }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { PRACTICE_PIN } from '@consign/domain/cashiers/schemas';
 import { sum } from '@consign/domain/money/arithmetic';
 
 import { ok, testServer } from '../../../test/test-server';
@@ -47,6 +48,15 @@ test.each(['2027-01-10T23:05:00Z', '2027-04-03T18:00:00Z'])(
     });
   },
 );
+
+test('each cashier of a practice shop has the PIN that the app shows', async () => {
+  const { token } = await ok(server.as().post('/practice-shops'));
+  const till = server.as(token);
+  const { cashiers } = await ok(till.get('/cashiers'));
+  expect(cashiers).toHaveLength(2);
+  for (const { id } of cashiers)
+    await ok(till.put('/auth/cashier', { userId: id, pin: PRACTICE_PIN }));
+});
 
 test('practice shops are erased after two weeks, and real shops never', async () => {
   const { db } = server.ctx;

@@ -1,10 +1,9 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
+import { letOthersRun } from '../../let-others-run';
 
 const KEPT_MS = 14 * 86_400_000;
 
@@ -39,6 +38,6 @@ export async function removeExpired(ctx: Context): Promise<void> {
           db,
         );
     });
-    await otherWork();
+    await letOthersRun();
   }
 }

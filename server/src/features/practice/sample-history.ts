@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import type { Item } from '@consign/domain/items/schemas';
 import { translatorFor } from '@consign/domain/language/translators';
@@ -7,6 +6,7 @@ import { addDays, dayStart, shopDay } from '@consign/domain/time/shop-time';
 
 import type { Context } from '../../context';
 import { type ShopWrite, type Writer, writeShop } from '../../db/shop-write';
+import { letOthersRun } from '../../let-others-run';
 import type { ShopRow } from '../accounts/tables';
 import { setFloat } from '../drawer/moves';
 import { saveItems } from '../items/save-items';
@@ -61,7 +61,7 @@ export async function playHistory(
       hour: number,
       work: (write: ShopWrite) => Promise<T>,
     ): Promise<T> {
-      await otherWork();
+      await letOthersRun();
       ctx.closing.throwIfAborted();
       // Today's hours are squeezed into the part of the day that has passed.
       const hourMs = Math.min(HOUR_MS, (now - midnight) / 20);

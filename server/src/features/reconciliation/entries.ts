@@ -1,5 +1,3 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import { cardOption, cardOptionName } from '@consign/domain/card-devices/links';
 import { translatorFor } from '@consign/domain/language/translators';
 import type {
@@ -15,6 +13,7 @@ import {
 } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 import type { ShopRow } from '../accounts/tables';
 import type { PaymentRow } from '../sales/tables';
 
@@ -137,7 +136,7 @@ export async function entriesOfDays(
   const days: CardEntry[][] = [];
   for (let day = from; day <= to; day = addDays(day, 1)) {
     days.push(await entriesOfDay(db, shop, day, fees));
-    await otherWork();
+    await letOthersRun();
   }
   return days.flat();
 }

@@ -1,5 +1,3 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import { sum } from '@consign/domain/money/arithmetic';
 import {
   mergeStatements,
@@ -21,6 +19,7 @@ import {
 } from '@consign/domain/reconciliation/totals';
 
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 import { readShop } from '../accounts/shops';
 
 import { entriesOfDays } from './entries';
@@ -37,7 +36,7 @@ async function compare(
   const left = await unmatched(
     entries.filter(entry => entry.paid),
     rows,
-    otherWork,
+    letOthersRun,
   );
   const onlyInTill = within(period, left.entries);
   const onlyInStatement = within(period, left.rows);
@@ -65,7 +64,7 @@ export async function reconcile(
   const entries = within(period, around);
   const rows = await mergeStatements(
     statements.map(statement => statement.rows),
-    otherWork,
+    letOthersRun,
   );
   return {
     period,

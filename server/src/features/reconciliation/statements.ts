@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { badInput, notFound } from '@consign/domain/api/refusal';
 import { maskCardNumbers } from '@consign/domain/card-devices/card-numbers';
@@ -9,6 +8,7 @@ import { eachInSteps } from '@consign/domain/reconciliation/steps';
 
 import type { ShopWrite } from '../../db/shop-write';
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 
 const MAX_STATEMENTS = 40;
 
@@ -35,21 +35,24 @@ export async function readStatements(
     .execute();
   const statements: Statement[] = [];
   for (const { id, name, entries } of saved) {
-    await otherWork();
+    await letOthersRun();
     statements.push({ id, name, rows: JSON.parse(entries) as StatementRow[] });
   }
-  await otherWork();
+  await letOthersRun();
   return statements;
 }
 
 /** Of what the rows say, so that a file that was sorted or saved again is known. */
 async function hashOf(rows: readonly StatementRow[]): Promise<string> {
   const lines: string[] = [];
-  await eachInSteps(rows, otherWork, ({ day, time, amount, reference, fee }) =>
-    lines.push(JSON.stringify([day, time, amount, reference, fee])),
+  await eachInSteps(
+    rows,
+    letOthersRun,
+    ({ day, time, amount, reference, fee }) =>
+      lines.push(JSON.stringify([day, time, amount, reference, fee])),
   );
   lines.sort();
-  await otherWork();
+  await letOthersRun();
   return createHash('sha256').update(lines.join()).digest('hex');
 }
 
@@ -72,7 +75,7 @@ export async function prepareStatement(
     if (other.rows.length !== rows.length) continue;
     if ((await hashOf(other.rows)) === hash) return undefined;
   }
-  await otherWork();
+  await letOthersRun();
   return { period, name, entries: JSON.stringify(rows), hash };
 }
 

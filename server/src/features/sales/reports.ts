@@ -1,5 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
 
 import type { TotalsPeriod } from '@consign/domain/journal/schemas';
@@ -13,6 +11,7 @@ import type { LineScheme } from '@consign/domain/sales/schemas';
 import { type DayRange, monthDays } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 
 import { customerMatches } from './customers';
 

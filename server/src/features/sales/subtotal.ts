@@ -1,5 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import type { SalesSubtotal } from '@consign/domain/sales/figures';
@@ -9,6 +7,7 @@ import type { SalesFilter } from '@consign/domain/sales/requests';
 import { addDays, type DayRange } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 
 import { salesPassing, vouchersOfKind } from './list-sales';
 import { inDays } from './reports';

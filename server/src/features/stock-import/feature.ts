@@ -1,5 +1,4 @@
 import { randomUUID, subtle } from 'node:crypto';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { usualCommission } from '@consign/domain/consignors/rules';
 import { reportOn } from '@consign/domain/csv/records';
@@ -23,6 +22,7 @@ import { withShortCheckpoints } from '../../db/short-checkpoints';
 import type { Db } from '../../db/tables';
 import type { Feature } from '../../feature';
 import type { Call } from '../../http/api';
+import { letOthersRun } from '../../let-others-run';
 import { readShop } from '../accounts/shops';
 import { addConsignors } from '../consignor-import/add-consignors';
 import { stockFileConsignorId } from '../consignor-import/ids';
@@ -103,7 +103,7 @@ async function importStock(
           saveRows(write, { fileHash, importId }, page),
         );
     items.push(...made.slice(0, most - items.length));
-    await otherWork();
+    await letOthersRun();
   }
   const { count, total, consigned } = query.preview
     ? tallyOf(rows)

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { v5 as uuidFromName } from 'uuid';
 
@@ -15,6 +14,7 @@ import { fold } from '@consign/domain/text/words';
 
 import { batches } from '../../db/batches';
 import type { Db } from '../../db/tables';
+import { letOthersRun } from '../../let-others-run';
 import { takenSkus } from '../items/skus';
 
 import { namePieces, readKnownPieces } from './known-pieces';
@@ -155,7 +155,7 @@ async function holdLookAlikes(
     {
       wanted: row => row.ids.length,
       certain: rows.length - plan.rows.length,
-      pause: otherWork,
+      pause: letOthersRun,
     },
   );
   const chosen = new Set(addRows.split(',').map(Number));
@@ -174,7 +174,7 @@ async function holdLookAlikes(
       repeated.add(row);
       planned.ids = planned.ids.slice(found.get(planned)?.length);
     }
-    await otherWork();
+    await letOthersRun();
   }
   plan.lookAlikeCount = found.size;
   plan.repeatedRows = [...repeated].sort((a, b) => a - b);
@@ -219,7 +219,7 @@ export async function planImport(
         if (each.ids.length > 0) plan.rows.push(each);
       }
     }
-    await otherWork();
+    await letOthersRun();
   }
   seen.clear();
   plan.unchangedRows = plan.repeatedRows.length;

@@ -1,10 +1,9 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-
 import { type CsvCell, csvLines, csvText } from '@consign/domain/csv/write';
 import type { Translator } from '@consign/domain/language/translator';
 import type { DayRange } from '@consign/domain/time/shop-time';
 
 import type { Db } from '../../../db/tables';
+import { letOthersRun } from '../../../let-others-run';
 import type { ShopRow } from '../../accounts/tables';
 
 /** What one export covers. */
@@ -44,7 +43,7 @@ export function sheet<Row>(
         rows.map(row => columns.map(([, cell]) => cell(row))),
         i18n.language,
       );
-      await otherWork();
+      await letOthersRun();
     }
   }
   return { name, text: text() };

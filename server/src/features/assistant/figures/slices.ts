@@ -1,10 +1,9 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Order } from '@consign/domain/assistant/query';
 import { addDays, type DayRange } from '@consign/domain/time/shop-time';
 
+import { letOthersRun } from '../../../let-others-run';
 import { inDays } from '../../sales/reports';
 import type { Scope } from '../scope';
 
