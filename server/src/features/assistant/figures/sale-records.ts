@@ -9,7 +9,14 @@ import type { Scope } from '../scope';
 
 import { oneOf } from './filters';
 import { lineRows, lineSums, methodsOf, moneyRows, moneySums } from './sales';
-import { allOf, byAmount, firstRows, orderBy, type Wanted } from './slices';
+import {
+  allOf,
+  byAmount,
+  firstRows,
+  orderBy,
+  type Sql,
+  type Wanted,
+} from './slices';
 
 /** A line, or the lines of one receipt that a query is about. */
 export type Sold = Pick<
@@ -33,15 +40,25 @@ function paidBy({ shop }: Scope, query: Query, days: Partial<DayRange>) {
     : sql`number in (select number from sales where ${slice} and (${sql.join(anyMethod, sql` or `)}))`;
 }
 
-/** Selects a `Sold` for each line or receipt, whose `value` is a sum over its lines. */
-const soldColumns = (query: Query) => ({
-  columns: sql`day, min(kind) as kind, min(number) as number, min(sale_id) as sale_id,
-    min(item_id) as item_id, min(title) as title, min(brand) as brand,
-    min(at) || (1000000000 + journal_seq) as time`,
-  groupBy: sql.raw(
-    `group by day, journal_seq${isByPiece(query) ? ', position' : ''}`,
-  ),
-});
+/**
+ * Selects a `Sold` for each line or receipt, whose `value` is a sum over its
+ * lines. The other columns are read only for those that pass `having`.
+ */
+const selectSold = (
+  { shop }: Scope,
+  query: Query,
+  { value, where, having }: Record<'value' | 'where' | 'having', Sql>,
+) => sql`
+  select line.day, kind, number, sale_id, item_id, title, brand, value,
+    at || (1000000000 + line.journal_seq) as time
+  from (
+    select day, journal_seq, min(position) as position, ${value} as value
+    from sale_lines where ${where}
+    group by day, journal_seq ${sql.raw(isByPiece(query) ? ', position' : '')}
+    having ${having}
+  ) as sums cross join sale_lines as line
+  where line.shop_id = ${shop.id} and line.day = sums.day
+    and line.journal_seq = sums.journal_seq and line.position = sums.position`;
 
 /** The first receipts, refunds or sold pieces behind a query. */
 export function rankedSales(
@@ -65,20 +82,23 @@ export function rankedSales(
         and items.sale_id = ranked.sale_id and items.status || '' = 'sold'`
     : sql`select count(*) from sales where sales.shop_id = ${shopId}
         and sales.id = ranked.sale_id and voided_at is null`;
-  const { columns, groupBy } = soldColumns(query);
-  // The inner limit has the rows sorted first, so that only the best few are looked up.
+  const value = sql`abs(sum(price))`;
   return firstRows(
     scope,
     rows,
     { ...wanted, inOrder: !byAmount(order) },
-    (where, mayRank) => sql<Sold>`
-      select * from (
-        select ${columns}, abs(sum(price)) as value from sale_lines
-        where ${where} and ${
-          isByPiece(query) ? mayRank(sql`abs(price)`) : sql`true`
-        }
-        ${groupBy} having ${mayRank(sql`abs(sum(price))`)} ${orderBy(order)} limit 1000000
-      ) as ranked where kind = 'refund' or (${standing}) > 0`,
+    (slice, mayRank) => {
+      const where = allOf(slice, isByPiece(query) && mayRank(sql`abs(price)`));
+      const sold = selectSold(scope, query, {
+        value,
+        where,
+        having: mayRank(value),
+      });
+      // The inner limit has the rows sorted first, so that only the best few are looked up.
+      return sql<Sold>`
+        select * from (${sold} ${orderBy(order)} limit 1000000) as ranked
+        where kind = 'refund' or (${standing}) > 0`;
+    },
   );
 }
 
@@ -101,14 +121,14 @@ export function contributingLines(
   query: Query,
   limit: number,
 ): Promise<Sold[]> {
-  const { columns, groupBy } = soldColumns(query);
+  const value = lineSums(inMoney(query)).top;
+  const having = sql`${lineSums(query).top} <> 0`;
   return firstRows(
     scope,
     lineRows(scope, query, { latestFirst: true }),
     { order: 'newest', limit, inOrder: true },
-    where => sql<Sold>`
-      select ${columns}, ${lineSums(inMoney(query)).top} as value from sale_lines
-      where ${where} ${groupBy} having ${lineSums(query).top} <> 0 ${orderBy('newest')}`,
+    where =>
+      sql<Sold>`${selectSold(scope, query, { value, where, having })} ${orderBy('newest')}`,
   );
 }
 
