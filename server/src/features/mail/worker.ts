@@ -1,11 +1,13 @@
 import path from 'node:path';
 
 import addressparser from 'nodemailer/lib/addressparser';
+import pLimit from 'p-limit';
 
 import { instantAfter } from '@consign/domain/time/shop-time';
 
 import type { Config } from '../../config';
 import type { Context } from '../../context';
+import { letOthersRun } from '../../let-others-run';
 import { fileMailer } from '../../outside/mail/file-mailer';
 import { LetterRefused, type Mailer } from '../../outside/mail/mailer';
 import { smtpMailer } from '../../outside/mail/smtp-mailer';
@@ -31,6 +33,8 @@ const WAITS = [
 /** How long a mail is one server's. If that server dies, another takes over. */
 const LEASE = 5 * MINUTE;
 const AT_ONCE = 4;
+/** Tills wait while a letter's PDF is drawn, so those are never drawn in a row. */
+const oneAtATime = pLimit(1);
 
 export const mailerFor = (config: Config): Mailer =>
   config.SMTP_URL
@@ -65,7 +69,9 @@ async function outcome(
   row: MailRow,
 ): Promise<Partial<MailRow>> {
   try {
-    const letter = await writeLetter(row, senderAddress(ctx.config));
+    const letter = await oneAtATime(async () => {
+await letOthersRun();
+return writeLetter(row, senderAddress(ctx.config));});
     const status = await mailer.deliver(
       letter,
       `${row.day}-${row.shopId}-${row.id}`,
