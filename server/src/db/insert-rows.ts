@@ -4,7 +4,7 @@ import { batches } from './batches';
 import { type Params, type Prepared, prepared } from './prepared';
 import type { Db, Tables } from './tables';
 
-type Row = Record<string, string | number | null>;
+type Row = Record<string | number, string | number | null>;
 
 /** Few enough that every length of batch stays prepared. */
 const AT_ONCE = 10;
@@ -23,12 +23,20 @@ function run(
   return statement(db, values as unknown as Row);
 }
 
-const givenColumns = (row: object) =>
-  Object.keys(row).filter(name => (row as Row)[name] !== undefined);
+/** The columns that a row sets, and their values in the same order. */
+function given(row: object) {
+  const [columns, values]: [string[], unknown[]] = [
+    Object.keys(row),
+    Object.values(row),
+  ];
+  if (!values.includes(undefined)) return { columns, values };
+  const isGiven = (_: unknown, at: number) => values[at] !== undefined;
+  return { columns: columns.filter(isGiven), values: values.filter(isGiven) };
+}
 
 const placed = (params: Params<Row>, columns: string[], first = 0) =>
   Object.fromEntries(
-    columns.map((name, at) => [name, params.value(String(first + at))]),
+    columns.map((name, at) => [name, params.value(first + at)]),
   );
 
 /**
@@ -44,16 +52,15 @@ export async function insertRows<Table extends keyof Tables>(
   let added = 0;
   for (const batch of batches(rows as readonly object[] as Row[], AT_ONCE)) {
     const [first = {}, ...others] = batch;
-    const columns = givenColumns(first);
+    const { columns, values } = given(first);
     for (const row of others) {
       for (const name in row) {
         if (first[name] === undefined && row[name] !== undefined) {
           throw new Error(`Only some rows of ${table} have ${name}`);
         }
       }
+      for (const name of columns) values.push(row[name]);
     }
-    const values = [];
-    for (const row of batch) for (const name of columns) values.push(row[name]);
     const shape = `insert ${table} ${batch.length} ${skipKnown} ${columns.join()}`;
     const result = await run(db, shape, values, (on, params) => {
       const insert = on
@@ -78,11 +85,8 @@ export async function updateRows<Table extends keyof Tables>(
   changes: Updateable<Tables[Table]>,
 ): Promise<number> {
   const keys = Object.keys(where);
-  const columns = givenColumns(changes);
-  const values = [
-    ...Object.values(where),
-    ...columns.map(name => (changes as Row)[name]),
-  ];
+  const { columns, values: changed } = given(changes);
+  const values = [...Object.values(where), ...changed];
   const shape = `update ${table} ${keys.join()} ${columns.join()}`;
   const result = await run(db, shape, values, (on, params) =>
     on

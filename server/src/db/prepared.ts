@@ -15,14 +15,16 @@ type Values = Record<string, string | number | null | readonly string[]>;
 /** Holds the place of a named value in a query that is built once. */
 class Placeholder {
   constructor(
-    readonly name: string,
+    readonly name: string | number,
     readonly isList = false,
   ) {}
 }
 
 /** What a prepared query is built from. It never sees the values themselves. */
 export interface Params<Input> {
-  value<Name extends keyof Input & string>(name: Name): Expression<Input[Name]>;
+  value<Name extends keyof Input & (string | number)>(
+    name: Name,
+  ): Expression<Input[Name]>;
   /** The column is one of the values in this list. */
   among(column: string, list: keyof Input & string): Expression<SqlBool>;
 }

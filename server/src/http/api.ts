@@ -171,9 +171,8 @@ export function createApi(
           ),
           session: sessions.get(request),
           ip: request.ip,
-          get i18n() {
-            return translatorOf(request);
-          },
+          // Not a getter, with which V8 keeps each request until a full collection.
+          i18n: translatorOf(request),
           request,
           reply,
         };

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { reversalDueDate } from '@consign/domain/ledger/rules';
 import type { SaleLine } from '@consign/domain/sales/schemas';
@@ -15,10 +15,10 @@ export const entryId = (
   saleId: string,
   itemId: string,
 ): string =>
-  createHash('sha256')
-    .update(`${kind} ${saleId} ${itemId}`)
-    .digest('hex')
-    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  hash('sha256', `${kind} ${saleId} ${itemId}`, 'hex').replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
 
 export const unpaidNow = (
   write: ShopWrite,
