@@ -73,7 +73,7 @@ const remarks = (i18n: Translator, line: HeldLine) =>
     .filter(Boolean)
     .join('. ');
 
-/** One line of the CSV or PDF. */
+/** One line of the CSV, with dates that a spreadsheet can sort. */
 export const exportCells = (
   i18n: Translator,
   line: HeldLine,
@@ -95,3 +95,18 @@ export const exportCells = (
   company: line.seller.company ?? '',
   companyAddress: line.seller.companyAddress ?? '',
 });
+
+/** One line of the PDF, with its dates in the document's language. */
+export function printedCells(
+  i18n: Translator,
+  line: HeldLine,
+  timeZone: string,
+): Record<ExportColumn, CsvCell> {
+  const { seller } = line;
+  const documentDate = seller.documentDate && i18n.day(seller.documentDate);
+  return {
+    ...exportCells(i18n, line, timeZone),
+    entered: i18n.instant(line.enteredAt, timeZone),
+    document: identityDocument({ ...seller, documentDate }),
+  };
+}
