@@ -3,11 +3,12 @@ import { createLot, listLots } from '@consign/domain/lots/routes';
 import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 
-import { addSampleLot } from './practice';
+import { addSampleLot, drawSampleLot } from './practice';
 import { toLot } from './rows';
 import { saveLot } from './save-lot';
 
 export const lotsFeature: Feature = {
+  preparePractice: drawSampleLot,
   fillPractice: addSampleLot,
   routes(api, ctx) {
     api.handle(createLot, ({ session, body }) =>

@@ -4,7 +4,8 @@ import type { Translator } from '@consign/domain/language/translator';
 import { translatorFor } from '@consign/domain/language/translators';
 
 import type { ShopWrite } from '../../db/shop-write';
-import { addDrawnPhotos } from '../photos/drawn-photos';
+import type { ShopRow } from '../accounts/tables';
+import { addDrawnPhotos, drawAhead } from '../photos/drawn-photos';
 
 import { saveLot } from './save-lot';
 
@@ -30,13 +31,13 @@ const samplesIn = (i18n: Translator) =>
     },
   ] as const;
 
+export const drawSampleLot = (shop: ShopRow): Promise<void> =>
+  drawAhead(samplesIn(translatorFor(shop.language)));
+
 export async function addSampleLot(write: ShopWrite): Promise<void> {
   const i18n = translatorFor(write.shop.language);
   const samples = samplesIn(i18n);
-  const photos = await addDrawnPhotos(
-    write,
-    samples.map(({ kind, color }) => ({ kind, color })),
-  );
+  const photos = await addDrawnPhotos(write, samples);
   await saveLot(write, {
     id: randomUUID(),
     supplier: i18n.t('Sunday flea market'),

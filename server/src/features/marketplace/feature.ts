@@ -7,6 +7,7 @@ import { writeShop } from '../../db/shop-write';
 import type { Feature } from '../../feature';
 import type { Api } from '../../http/api';
 import { limitRate } from '../../http/rate-limit';
+import { drawAhead } from '../photos/drawn-photos';
 
 import { readInvoiceFile, saveInvoice } from './invoices';
 import {
@@ -198,6 +199,13 @@ export const marketplaceFeature: Feature = {
   routes(api, ctx) {
     for (const add of [linkRoutes, orderRoutes, invoiceRoutes, threadRoutes])
       add(api, ctx);
+  },
+
+  async preparePractice(shop) {
+    const marketplace = marketplaceFor(shop);
+    if (!marketplace) return;
+    const orders = await marketplace.orders();
+    await drawAhead(orders.map(order => order.picture));
   },
 
   async fillPractice(write) {

@@ -5,6 +5,7 @@ import { createPracticeShop } from '@consign/domain/accounts/routes';
 import { writeShop } from '../../db/shop-write';
 import { withShortCheckpoints } from '../../db/short-checkpoints';
 import type { Feature } from '../../feature';
+import { letOthersRun } from '../../let-others-run';
 import { repeat } from '../../repeat';
 import { startSession } from '../accounts/sessions';
 import { insertShop } from '../accounts/shops';
@@ -43,7 +44,9 @@ export const practiceFeature = (others: Feature[]): Feature => ({
       });
       const writer = { shopId: shop.id, userId };
       await withShortCheckpoints(ctx, () => playHistory(ctx, writer, shop));
-      for (const { fillPractice } of others) {
+      for (const { preparePractice, fillPractice } of others) {
+        await preparePractice?.(shop);
+        await letOthersRun();
         if (fillPractice) await writeShop(ctx, writer, fillPractice);
       }
       return startSession(ctx.db, writer, ctx.now());
