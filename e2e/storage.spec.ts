@@ -79,6 +79,45 @@ test('a file that is still held stops the start, and nothing is deleted', async 
   await expect.poll(() => titlesIn(owner)).toEqual(['Silk scarf', 'Wool coat']);
 });
 
+test('the database starts no worker of its own, on which Firefox can hang', async ({
+  page,
+  owner,
+}) => {
+  await page.context().route('**/sqlite.worker*.js', async route => {
+    const response = await route.fetch();
+    const hangs = 'self.Worker = function () { for (;;); };';
+    await route.fulfill({ response, body: hangs + (await response.text()) });
+  });
+  await owner.addItems({ title: 'Wool coat' });
+  await page.goto('stock');
+  await expect(shown(page, 'Wool coat')).toBeVisible();
+});
+
+for (const fault of ['fails', 'hangs']) {
+  test(`when loading SQLite ${fault}, the app says so and can try again`, async ({
+    page,
+    context,
+    owner,
+  }) => {
+    await owner.addItems({ title: 'Wool coat' });
+    await context.route('**/sqlite3*.wasm', async route => {
+      if (fault === 'fails') await route.abort();
+    });
+    await page.clock.install();
+    const asked = context.waitForEvent('request', request =>
+      /sqlite3.*\.wasm$/.test(request.url()),
+    );
+    await page.goto('stock');
+    await asked;
+    if (fault === 'hangs') await page.clock.fastForward('01:00');
+    await expect(page.getByText(/Part of the app did not load/)).toBeVisible();
+
+    await context.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(shown(page, 'Wool coat')).toBeVisible();
+  });
+}
+
 test.describe('when the browser evicts the site’s files', () => {
   const evict = async (page: Page, server, storageTypes: string) => {
     const browser = await page.context().newCDPSession(page);

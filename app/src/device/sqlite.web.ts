@@ -13,6 +13,8 @@ import {
 
 /** A browser gives no sign when it removes a site's files, and writes may seem to go on. */
 const WATCH_MS = 3000;
+/** A start that hangs gives no sign either. This leaves time to download SQLite on a poor link. */
+const START_MS = 30_000;
 
 export const filesRemoved = createEvent<void>();
 
@@ -22,6 +24,9 @@ interface Engine {
 }
 
 let running: Promise<Engine> | null = null;
+
+const notLoaded = () =>
+  conflict('no_database', syncReasons.databaseNotLoaded());
 
 async function startEngine(): Promise<Engine> {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
@@ -57,8 +62,7 @@ async function startEngine(): Promise<Engine> {
       worker.postMessage({ ...request, id: lastId });
     });
 
-  worker.onerror = () =>
-    stop(conflict('no_database', syncReasons.databaseNotLoaded()));
+  worker.onerror = () => stop(notLoaded());
   worker.onmessage = async ({
     data: { id, result, error },
   }: MessageEvent<WorkerReply>) => {
@@ -68,8 +72,11 @@ async function startEngine(): Promise<Engine> {
     waiting.delete(id);
   };
 
+  const deadline = setTimeout(() => stop(notLoaded()), START_MS);
   try {
-    const kind = (await ask({ action: 'start' })) as StorageKind;
+    const kind = (await ask({ action: 'start' }).catch(() => {
+      throw notLoaded();
+    })) as StorageKind;
     if (kind === 'held') throw conflict('files_held', syncReasons.filesHeld());
     if (kind === 'files')
       watch = setInterval(() => void checkFiles(), WATCH_MS);
@@ -77,6 +84,8 @@ async function startEngine(): Promise<Engine> {
   } catch (error) {
     stop(error as Error);
     throw error;
+  } finally {
+    clearTimeout(deadline);
   }
 }
 

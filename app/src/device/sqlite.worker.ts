@@ -18,12 +18,20 @@ import {
 const RETRY_MS = 50;
 const GIVE_UP_MS = 5000;
 
+// These two unused drivers would each start a worker from this one, at an address that
+// the offline copy lacks. Firefox can hang there for good, and a dead link costs 8 s.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: { disable: { vfs: { opfs: true, 'opfs-wl': true } } },
+});
+
 const sqlite = initSqlite();
+sqlite.catch(() => {});
 const databases = new Map<number, Database>();
 let lastDatabase = 0;
 let pool: SAHPoolUtil | undefined;
 
 async function start(): Promise<StorageKind> {
+  const sqlite3 = await sqlite;
   const canOpenFiles =
     'createSyncAccessHandle' in
     (globalThis.FileSystemFileHandle?.prototype ?? {});
@@ -34,7 +42,6 @@ async function start(): Promise<StorageKind> {
     preserveOnInitFailure: true,
     forceReinitIfPreviouslyFailed: true,
   };
-  const sqlite3 = await sqlite;
   const deadline = performance.now() + GIVE_UP_MS;
   for (;;) {
     pool = await sqlite3.installOpfsSAHPoolVfs(options).catch(() => undefined);
