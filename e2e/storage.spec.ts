@@ -118,6 +118,28 @@ for (const fault of ['fails', 'hangs']) {
   });
 }
 
+test('long pages reach the database whole, whatever their letters', async ({
+  page,
+  owner,
+}) => {
+  const pieces = (count: number, title: string) =>
+    owner.addItems(
+      ...Array.from({ length: count }, (_, at) => ({
+        title: `${title} ${at}`,
+      })),
+    );
+  await pieces(30, 'Kimono 着物 d’été 👘');
+  await page.goto('stock');
+  await expect(shown(page, '30 pieces')).toBeVisible();
+  await expect(
+    page.getByText(/^Kimono 着物 d’été 👘 \d+$/).first(),
+  ).toBeVisible();
+  // A shorter page, in the buffer that the first one filled.
+  await pieces(20, 'Châle');
+  await expect(shown(page, '50 pieces')).toBeVisible();
+  await expect(page.getByText(/^Châle \d+$/).first()).toBeVisible();
+});
+
 test.describe('when the browser evicts the site’s files', () => {
   const evict = async (page: Page, server, storageTypes: string) => {
     const browser = await page.context().newCDPSession(page);

@@ -1,17 +1,21 @@
 import type { FileReply } from '@consign/domain/api/route';
 
-/** A long file may come in parts, which a browser saves without joining them. */
+/** A long file may come in parts, made as they are read, so that a browser's tab never holds it whole. */
 export interface FileToSave extends Omit<FileReply, 'bytes'> {
-  bytes: Uint8Array | Uint8Array[];
+  bytes: Uint8Array | AsyncIterable<Uint8Array>;
 }
 
-export function wholeBytes(bytes: FileToSave['bytes']): Uint8Array {
-  if (!Array.isArray(bytes)) return bytes;
+export async function wholeBytes(
+  bytes: FileToSave['bytes'],
+): Promise<Uint8Array> {
+  if (ArrayBuffer.isView(bytes)) return bytes;
+  const parts: Uint8Array[] = [];
+  for await (const part of bytes) parts.push(part);
   const whole = new Uint8Array(
-    bytes.reduce((size, part) => size + part.length, 0),
+    parts.reduce((size, part) => size + part.length, 0),
   );
   let at = 0;
-  for (const part of bytes) {
+  for (const part of parts) {
     whole.set(part, at);
     at += part.length;
   }

@@ -56,7 +56,7 @@ export async function saveFile({
 }: FileToSave): Promise<void> {
   const mediaType = type.split(';')[0];
   await Share.open({
-    url: `data:${mediaType};base64,${fromByteArray(wholeBytes(bytes))}`,
+    url: `data:${mediaType};base64,${fromByteArray(await wholeBytes(bytes))}`,
     type: mediaType,
     // Android adds the ending itself.
     filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,

@@ -36,10 +36,11 @@ export async function saveFile({
   type,
   bytes,
 }: FileToSave): Promise<void> {
+  const parts: Blob[] = [];
+  for await (const part of ArrayBuffer.isView(bytes) ? [bytes] : bytes)
+    parts.push(new Blob([part as BlobPart]));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(
-    new Blob([bytes].flat() as BlobPart[], { type }),
-  );
+  link.href = URL.createObjectURL(new Blob(parts, { type }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);

@@ -1,20 +1,33 @@
+import type { SqlValue } from '@app/db/database';
+
 /** Where a browser holds the databases. Released versions saved them under this name. */
 export const POOL = 'opsqlite-opfs-sahpool';
 
 /** `held`: the files exist, and something else has them open. */
 export type StorageKind = 'files' | 'memory' | 'held';
 
+/** A `DataView` is a long text as UTF-8, in a buffer that is lent to the worker. */
+export type WorkerValue = SqlValue | DataView<ArrayBuffer>;
+
 export type WorkerRequest =
   | { action: 'start' }
   | { action: 'open'; name: string }
   | { action: 'close'; db: number }
-  | { action: 'execute'; db: number; sql: string; params: unknown[] };
+  | { action: 'execute'; db: number; sql: string; params: WorkerValue[] };
 
 export interface WorkerReply {
   id: number;
   result?: unknown;
   error?: string;
+  givenBack: ArrayBuffer[];
 }
+
+export const lentBuffers = (request: WorkerRequest): ArrayBuffer[] =>
+  request.action === 'execute'
+    ? request.params.flatMap(value =>
+        value instanceof DataView ? [value.buffer] : [],
+      )
+    : [];
 
 /** Throws if the browser will not say. */
 export async function poolHasFiles(): Promise<boolean> {

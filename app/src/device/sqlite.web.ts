@@ -2,13 +2,15 @@ import { conflict } from '@consign/domain/api/refusal';
 import { syncReasons } from '@consign/domain/sync/reasons';
 
 import { createEvent } from '@app/api/event';
-import type { SqlDriver } from '@app/db/database';
+import type { SqlDriver, SqlValue } from '@app/db/database';
 
 import {
+  lentBuffers,
   poolHasFiles,
   type StorageKind,
   type WorkerReply,
   type WorkerRequest,
+  type WorkerValue,
 } from './sqlite-pool';
 
 /** A browser gives no sign when it removes a site's files, and writes may seem to go on. */
@@ -24,6 +26,28 @@ interface Engine {
 }
 
 let running: Promise<Engine> | null = null;
+
+const LONG_TEXT = 10_000;
+let spareBuffer: ArrayBuffer | undefined;
+
+/**
+ * Long texts travel in one buffer that goes back and forth. As strings, the pages of
+ * a download would pile up in the worker, by 50 MB between two garbage collections.
+ */
+function forWorker(value: SqlValue): WorkerValue {
+  if (typeof value !== 'string' || value.length < LONG_TEXT) return value;
+  const mostBytes = 3 * value.length;
+  const buffer =
+    spareBuffer && spareBuffer.byteLength >= mostBytes
+      ? spareBuffer
+      : new ArrayBuffer(mostBytes);
+  spareBuffer = undefined;
+  const { written } = new TextEncoder().encodeInto(
+    value,
+    new Uint8Array(buffer),
+  );
+  return new DataView(buffer, 0, written);
+}
 
 const notLoaded = () =>
   conflict('no_database', syncReasons.databaseNotLoaded());
@@ -59,13 +83,14 @@ async function startEngine(): Promise<Engine> {
       if (stopped)
         return request.action === 'close' ? resolve(null) : reject(stopped);
       waiting.set(++lastId, { resolve, reject });
-      worker.postMessage({ ...request, id: lastId });
+      worker.postMessage({ ...request, id: lastId }, lentBuffers(request));
     });
 
   worker.onerror = () => stop(notLoaded());
   worker.onmessage = async ({
-    data: { id, result, error },
+    data: { id, result, error, givenBack },
   }: MessageEvent<WorkerReply>) => {
+    spareBuffer = givenBack[0] ?? spareBuffer;
     if (error !== undefined) await checkFiles();
     if (error === undefined) waiting.get(id)?.resolve(result);
     else waiting.get(id)?.reject(new Error(error));
@@ -99,7 +124,12 @@ export async function openSqlite(name: string): Promise<SqlDriver> {
   const db = (await ask({ action: 'open', name })) as number;
   return {
     execute: (sql, params) =>
-      ask({ action: 'execute', db, sql, params }) as Promise<unknown[]>,
+      ask({
+        action: 'execute',
+        db,
+        sql,
+        params: params.map(forWorker),
+      }) as Promise<unknown[]>,
     close: async () => void (await ask({ action: 'close', db })),
   };
 }

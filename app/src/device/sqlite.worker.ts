@@ -1,15 +1,17 @@
 import initSqlite, {
-  type BindingSpec,
   type Database,
   type SAHPoolUtil,
+  type Sqlite3Static,
 } from '@sqlite.org/sqlite-wasm';
 
 import {
+  lentBuffers,
   POOL,
   poolHasFiles,
   type StorageKind,
   type WorkerReply,
   type WorkerRequest,
+  type WorkerValue,
 } from './sqlite-pool';
 
 // op-sqlite's own worker lets a failed start delete every database, so the web has this one.
@@ -31,11 +33,11 @@ let lastDatabase = 0;
 let pool: SAHPoolUtil | undefined;
 
 async function start(): Promise<StorageKind> {
-  const sqlite3 = await sqlite;
   const canOpenFiles =
     'createSyncAccessHandle' in
     (globalThis.FileSystemFileHandle?.prototype ?? {});
   const hasFiles = canOpenFiles ? await poolHasFiles().catch(() => null) : null;
+  const sqlite3 = await sqlite;
   if (hasFiles === null) return 'memory';
   const options = {
     name: POOL,
@@ -52,10 +54,44 @@ async function start(): Promise<StorageKind> {
   }
 }
 
+function execute(
+  { capi }: Sqlite3Static,
+  db: Database,
+  sql: string,
+  params: WorkerValue[],
+): unknown[] {
+  const statement = db.prepare(sql);
+  try {
+    params.forEach((value, at) => {
+      if (!(value instanceof DataView)) return statement.bind(at + 1, value);
+      const text = new Uint8Array(value.buffer, 0, value.byteLength);
+      db.checkRc(
+        capi.sqlite3_bind_text(
+          statement,
+          at + 1,
+          text,
+          text.length,
+          capi.SQLITE_TRANSIENT,
+        ),
+      );
+    });
+    const names = statement.columnCount > 0 ? statement.getColumnNames() : [];
+    const rows: unknown[] = [];
+    while (statement.step())
+      rows.push(
+        Object.fromEntries(names.map((name, at) => [name, statement.get(at)])),
+      );
+    return rows;
+  } finally {
+    statement.finalize();
+  }
+}
+
 async function answer(request: WorkerRequest): Promise<unknown> {
   if (request.action === 'start') return start();
+  const sqlite3 = await sqlite;
   if (request.action === 'open') {
-    const { DB } = (await sqlite).oo1;
+    const { DB } = sqlite3.oo1;
     databases.set(
       ++lastDatabase,
       pool ? new pool.OpfsSAHPoolDb(request.name) : new DB(':memory:'),
@@ -68,17 +104,18 @@ async function answer(request: WorkerRequest): Promise<unknown> {
     return void db?.close();
   }
   if (!db) throw new Error('The database is closed');
-  const { sql, params } = request;
-  return db.selectObjects(
-    sql,
-    params.length > 0 ? (params as BindingSpec) : undefined,
-  );
+  return execute(sqlite3, db, request.sql, request.params);
 }
 
 onmessage = async ({ data }: MessageEvent<WorkerRequest & { id: number }>) => {
-  const reply: WorkerReply = await answer(data).then(
-    result => ({ id: data.id, result }),
-    (error: Error) => ({ id: data.id, error: error.message }),
+  const outcome = await answer(data).then(
+    result => ({ result }),
+    (error: Error) => ({ error: error.message }),
   );
-  postMessage(reply);
+  const reply: WorkerReply = {
+    id: data.id,
+    ...outcome,
+    givenBack: lentBuffers(data),
+  };
+  postMessage(reply, { transfer: reply.givenBack });
 };

@@ -35,7 +35,8 @@ interface ExportOptions {
 
 type Cells = Record<ExportColumn, CsvCell>;
 
-const PAGE = 1000;
+/** Larger pages outlive the quick garbage collections, and the heap grows. */
+const PAGE = 250;
 /** About 500 pages: more would not fit in a phone's memory. */
 const MAX_PDF_LINES = 5000;
 
@@ -98,22 +99,19 @@ async function* pagesOfCells(
   }
 }
 
-async function csvParts(
+async function* csvParts(
   i18n: Translator,
   pages: AsyncIterable<Cells[]>,
   notice?: string,
 ) {
   const encoder = new TextEncoder();
-  const parts: Uint8Array[] = [];
-  function add(rows: Partial<Cells>[]) {
+  const part = (rows: Partial<Cells>[], write = csvLines) => {
     const table = rows.map(row => exportColumns.map(name => row[name] ?? null));
-    const write = parts.length > 0 ? csvLines : csvText;
-    parts.push(encoder.encode(write(table, i18n.language)));
-  }
-  add([columnNames(i18n)]);
-  for await (const rows of pages) add(rows);
-  if (notice) add([{ remarks: notice }]);
-  return parts;
+    return encoder.encode(write(table, i18n.language));
+  };
+  yield part([columnNames(i18n)], csvText);
+  for await (const rows of pages) yield part(rows);
+  if (notice) yield part([{ remarks: notice }]);
 }
 
 function pdfRow(i18n: Translator, cells: Cells): string[] {
@@ -155,7 +153,7 @@ export async function exportRegister(
   ];
   const name = `${parts.filter(Boolean).join('-')}.${format}`;
   if (format === 'csv')
-    return { name, type: CSV_TYPE, bytes: await csvParts(i18n, pages, notice) };
+    return { name, type: CSV_TYPE, bytes: csvParts(i18n, pages, notice) };
 
   const rows: string[][] = [];
   for await (const page of pages)

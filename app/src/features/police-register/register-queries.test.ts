@@ -75,7 +75,7 @@ const csvRows = async (db, options) => {
     days: {},
     ...options,
   });
-  return new TextDecoder().decode(wholeBytes(bytes)).split('\r\n');
+  return new TextDecoder().decode(await wholeBytes(bytes)).split('\r\n');
 };
 
 test('an export keeps to the shop’s days and language, with unsent lines last', async () => {

@@ -44,19 +44,25 @@ export async function readLine(db: Sql, id: string): Promise<HeldLine | null> {
 export const linesEntered = (
   { from, to }: Partial<DayRange>,
   timeZone: string,
-): RecordSource => ({
-  ...allLines,
-  where: `id IN (WITH RECURSIVE wanted (id) AS (
-    SELECT id FROM register_lines WHERE entered_at >= ? AND entered_at < ?
-    UNION
-    SELECT later.id FROM wanted JOIN register_lines AS later ON later.corrects_id = wanted.id)
-    SELECT id FROM wanted)`,
-  params: [
+): RecordSource => {
+  const period = [
     from ? dayStart(from, timeZone) : '',
     to ? dayStart(addDays(to, 1), timeZone) : 'Z',
-  ],
-  orderBy: 'seq NULLS LAST, n',
-});
+  ];
+  return {
+    ...allLines,
+    // Only corrections go through the recursion, which holds its rows in memory.
+    where: `(entered_at >= ? AND entered_at < ? OR id IN (WITH RECURSIVE wanted (id) AS (
+    SELECT later.id FROM register_lines AS later
+    CROSS JOIN register_lines AS earlier ON earlier.id = later.corrects_id
+    WHERE later.corrects_id IS NOT NULL AND earlier.entered_at >= ? AND earlier.entered_at < ?
+    UNION
+    SELECT later.id FROM wanted JOIN register_lines AS later ON later.corrects_id = wanted.id)
+    SELECT id FROM wanted))`,
+    params: [...period, ...period],
+    orderBy: 'seq NULLS LAST, n',
+  };
+};
 
 const INDEXED_AT_ONCE = 2000;
 
