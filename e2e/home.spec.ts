@@ -25,6 +25,19 @@ test('acceptance 1: a fresh shop’s Home shows no sales and no to-do cards', as
   await shot('home-empty');
 });
 
+test('a shop that has stock but no name is still asked for one', async ({
+  page,
+  owner,
+}) => {
+  await owner.patch('/shop', { name: 'My shop' });
+  await owner.addItems({});
+  await page.goto('home');
+  await expect(page.getByLabel('Sync: Up to date')).toBeVisible();
+  await expect(button(page, 'Name your shop')).toBeVisible();
+  await owner.patch('/shop', { name: 'Second Spring' });
+  await expect(heading(page, 'First steps')).toBeHidden();
+});
+
 test('Home follows the day’s sales, and each card opens its screen', async ({
   page,
   owner,

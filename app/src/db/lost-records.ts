@@ -260,5 +260,14 @@ export async function offerLostRecords(
   await tx.run("DELETE FROM meta WHERE name = 'lostSince'");
 }
 
-export const listLostSales = (db: Sql): Promise<Item[]> =>
-  selectRecords(db, "SELECT data FROM lost_sales ORDER BY data ->> 'soldAt'");
+/** A piece that is sold again stays listed: the till may have taken it for one with the same barcode. */
+export const listLostSales = (
+  db: Sql,
+): Promise<(Item & { soldAgainAt: string | null })[]> =>
+  selectRecords(
+    db,
+    `SELECT json_set(lost.data, '$.soldAgainAt', items.data ->> 'soldAt') AS data
+     FROM lost_sales AS lost LEFT JOIN items ON id = item_id AND status = 'sold'
+       AND items.data ->> 'soldAt' > lost.data ->> 'soldAt'
+     ORDER BY lost.data ->> 'soldAt'`,
+  );

@@ -129,7 +129,7 @@ test('a device offers back all that only it holds, and shows the sales that it s
   expect(await device.records('register_lines')).toHaveLength(9);
   expect(await listUnsent(device.db, 'offered', 99)).toHaveLength(9);
   expect(await listLostSales(device.db)).toMatchObject([
-    { title: 'Dress', soldPrice: 5000 },
+    { title: 'Dress', soldPrice: 5000, soldAgainAt: null },
   ]);
 
   await sendBack(device);
@@ -142,6 +142,12 @@ test('a device offers back all that only it holds, and shows the sales that it s
     entries: 9,
     brokenAt: null,
   });
+
+  await ok(owner.post('/sales', cashSale(sold.id)));
+  await device.sync();
+  expect(await listLostSales(device.db)).toMatchObject([
+    { title: 'Dress', soldAgainAt: expect.any(String) },
+  ]);
 });
 
 test('work that was sent but never confirmed, or not sent at all, survives a restore', async () => {

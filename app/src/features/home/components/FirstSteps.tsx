@@ -10,20 +10,26 @@ import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppSelector } from '@app/store/hooks';
 
-/** Where a shop with no stock begins. */
+/** Where a new shop begins. Each step stays until it is done. */
 export function FirstSteps(): JSX.Element | null {
   const { shop, isOwner } = useSession();
   const synced = useAppSelector(state => state.sync.filled);
   const anyPiece = useLocalQuery(['any piece'], db =>
     db.first('SELECT 1 FROM items LIMIT 1'),
   );
-  if (!synced || anyPiece.data !== null) return null;
+  const needsName = isOwner && isUnnamed(shop);
+  const needsStock = synced && anyPiece.data === null;
+  if (!needsName && !needsStock) return null;
   return (
     <Group
       caption={i18n.t('First steps')}
-      footer={i18n.t('Each piece gets a label, which the till scans.')}
+      footer={
+        needsStock
+          ? i18n.t('Each piece gets a label, which the till scans.')
+          : i18n.t('Until then, receipts say “{name}”.', { name: shop.name })
+      }
     >
-      {isOwner && isUnnamed(shop) && (
+      {needsName && (
         <Row
           label={i18n.t('Name your shop')}
           tone="tint"
@@ -31,18 +37,22 @@ export function FirstSteps(): JSX.Element | null {
           onPress={() => go('ShopDetails')}
         />
       )}
-      <Row
-        label={i18n.t('Add your first piece')}
-        tone="tint"
-        icon="add"
-        onPress={() => go('ItemForm')}
-      />
-      <Row
-        label={i18n.t('Bring in a spreadsheet')}
-        tone="tint"
-        icon="import"
-        onPress={() => go('ImportStock')}
-      />
+      {needsStock && (
+        <>
+          <Row
+            label={i18n.t('Add your first piece')}
+            tone="tint"
+            icon="add"
+            onPress={() => go('ItemForm')}
+          />
+          <Row
+            label={i18n.t('Bring in a spreadsheet')}
+            tone="tint"
+            icon="import"
+            onPress={() => go('ImportStock')}
+          />
+        </>
+      )}
     </Group>
   );
 }

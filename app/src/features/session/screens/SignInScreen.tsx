@@ -133,7 +133,7 @@ export function SignInScreen({ onJoin, onForgot }: Props): JSX.Element {
       </Block>
       <Group
         footer={i18n.t(
-          'A practice shop is full of samples. Nothing in it is real, and it needs no account.',
+          'A practice shop is full of samples. Nothing in it is real.',
         )}
       >
         <Row

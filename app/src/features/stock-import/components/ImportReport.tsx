@@ -95,7 +95,7 @@ export function ImportReport({
       {newConsignors.length > 0 && (
         <Group
           footer={i18n.t(
-            'They get a commission of {rate}. Check first that none is a known consignor, spelt another way.',
+            'New consignors get a commission of {rate}. Check first for a known name that is spelt another way.',
             { rate: i18n.percent(preview.usualCommission) },
           )}
         >

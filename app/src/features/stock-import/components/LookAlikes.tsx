@@ -55,32 +55,35 @@ export function LookAlikes({
       rows: { ...Object.fromEntries(listed), ...rows, [row]: verdict },
     });
   }
+  const question = {
+    caption: i18n.t(
+      '{count, plural, one {# row may be a known piece} other {# rows may be known pieces}}',
+      { count },
+    ),
+    footer: i18n.t(
+      'A new piece is added, with a register line that stays for good. A known piece is not changed: edit it in Stock.',
+    ),
+  };
   return (
     <>
-      <Group
-        caption={i18n.t(
-          '{count, plural, one {# row may be a known piece} other {# rows may be known pieces}}',
-          { count },
-        )}
-        footer={i18n.t(
-          'A new piece is added, with a register line that stays for good. A known piece is not changed: edit it in Stock.',
-        )}
-      >
-        <Row
-          label={i18n.t('All are known pieces')}
-          role="radio"
-          checked={rest === 'same'}
-          onPress={() => onChange({ rest: 'same', rows: {} })}
-        />
-        <Row
-          label={i18n.t('All are new pieces')}
-          role="radio"
-          checked={rest === 'new'}
-          onPress={() => onChange({ rest: 'new', rows: {} })}
-        />
-      </Group>
+      {count > 1 && (
+        <Group {...question}>
+          <Row
+            label={i18n.t('All are known pieces')}
+            role="radio"
+            checked={rest === 'same'}
+            onPress={() => onChange({ rest: 'same', rows: {} })}
+          />
+          <Row
+            label={i18n.t('All are new pieces')}
+            role="radio"
+            checked={rest === 'new'}
+            onPress={() => onChange({ rest: 'new', rows: {} })}
+          />
+        </Group>
+      )}
       {lookAlikes.slice(0, shown).map(({ row, title, salePrice, reason }) => (
-        <Group key={row} padded>
+        <Group key={row} padded {...(count === 1 && question)}>
           <Text>
             {i18n.t('Row {row}: {title}, {price}', {
               row,

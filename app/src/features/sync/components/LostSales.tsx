@@ -32,18 +32,27 @@ export function LostSales(): JSX.Element | null {
     <Group
       caption={i18n.t('Sales that the server lost')}
       footer={i18n.t(
-        'These pieces were sold after the backup, and count as in stock again. Enter each sale again at the till, without taking the money twice.',
+        'These pieces were sold after the backup, and count as in stock again. Enter each sale again at the till, without taking the money twice, then clear the list.',
       )}
     >
-      {pieces.map(({ id, title, sku, soldAt, soldPrice, salePrice }) => (
-        <Row
-          key={id}
-          label={title}
-          detail={facts(soldAt && i18n.instant(soldAt, timeZone), sku)}
-          value={i18n.money(soldPrice ?? salePrice)}
-          onPress={() => go('Item', { id })}
-        />
-      ))}
+      {pieces.map(
+        ({ id, title, sku, soldAt, soldPrice, salePrice, soldAgainAt }) => (
+          <Row
+            key={id}
+            label={title}
+            detail={facts(
+              soldAt && i18n.instant(soldAt, timeZone),
+              sku,
+              soldAgainAt &&
+                i18n.t('Sold again on {time}', {
+                  time: i18n.instant(soldAgainAt, timeZone),
+                }),
+            )}
+            value={i18n.money(soldPrice ?? salePrice)}
+            onPress={() => go('Item', { id })}
+          />
+        ),
+      )}
       <Row
         label={i18n.t('Clear the list')}
         tone="danger"
