@@ -21,6 +21,8 @@ export function sqliteDialect(path: string): Dialect {
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
+  // A backup copies whole pages, so what was erased must leave no trace in them.
+  file.pragma('secure_delete = ON');
   // Savepoints keep the pages that they may have to restore here.
   file.pragma('temp_store = MEMORY');
   file.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);

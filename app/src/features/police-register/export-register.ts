@@ -12,6 +12,7 @@ import {
   exportCells,
   type ExportColumn,
   exportColumns,
+  printedCells,
 } from '@consign/domain/police-register/export';
 import { policeRegisterReasons } from '@consign/domain/police-register/reasons';
 import type { HeldLine } from '@consign/domain/police-register/schemas';
@@ -86,6 +87,7 @@ async function* pagesOfCells(
   if (keys.length === 0) throw badInput(policeRegisterReasons.noLines());
   if (format === 'pdf' && keys.length > MAX_PDF_LINES)
     throw badInput(policeRegisterReasons.tooLongForPdf());
+  const cellsOf = format === 'pdf' ? printedCells : exportCells;
   for (let start = 0; start < keys.length; start += PAGE) {
     const page = [JSON.stringify(keys.slice(start, start + PAGE))];
     const source = {
@@ -95,7 +97,7 @@ async function* pagesOfCells(
       orderBy,
     };
     const lines = await readRecords<HeldLine>(db, source, PAGE);
-    yield lines.map(line => exportCells(i18n, line, timeZone));
+    yield lines.map(line => cellsOf(i18n, line, timeZone));
   }
 }
 
@@ -159,7 +161,8 @@ export async function exportRegister(
   for await (const page of pages)
     rows.push(...page.map(cells => pdfRow(i18n, cells)));
   const period =
-    (days.from || days.to) && `${days.from ?? '…'} – ${days.to ?? '…'}`;
+    (days.from || days.to) &&
+    [days.from, days.to].map(day => (day ? i18n.day(day) : '…')).join(' – ');
   const headings = columnNames(i18n);
   const { tablePdf } = await import('@consign/documents/sheet/pdf');
   const bytes = await tablePdf({
