@@ -17,12 +17,25 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
+/** A backup copies whole pages, so what was erased must not linger in them. */
+function leaveNoTraces(file: Sqlite.Database): void {
+  file.pragma('secure_delete = ON');
+  if (file.pragma('user_version', { simple: true })) return;
+  try {
+    // Once, for what 0.1 erased.
+    file.exec(
+      'vacuum; pragma user_version = 1; pragma wal_checkpoint(truncate)',
+    );
+  } catch {
+    // A disk too full for it must not keep the shop shut. The next start tries again.
+  }
+}
+
 export function sqliteDialect(path: string): Dialect {
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
-  // A backup copies whole pages, so what was erased must leave no trace in them.
-  file.pragma('secure_delete = ON');
+  leaveNoTraces(file);
   // Savepoints keep the pages that they may have to restore here.
   file.pragma('temp_store = MEMORY');
   file.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);

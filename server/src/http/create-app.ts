@@ -46,7 +46,6 @@ const directives = {
 // Helmet's Fastify plugin would build these again for each request.
 const securityHeaders = helmet({
   contentSecurityPolicy: { useDefaults: false, directives },
-  // The local database needs a cross-origin isolated page.
   crossOriginEmbedderPolicy: true,
   strictTransportSecurity: { includeSubDomains: false },
 });

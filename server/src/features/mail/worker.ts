@@ -70,8 +70,9 @@ async function outcome(
 ): Promise<Partial<MailRow>> {
   try {
     const letter = await oneAtATime(async () => {
-await letOthersRun();
-return writeLetter(row, senderAddress(ctx.config));});
+      await letOthersRun();
+      return writeLetter(row, senderAddress(ctx.config));
+    });
     const status = await mailer.deliver(
       letter,
       `${row.day}-${row.shopId}-${row.id}`,
