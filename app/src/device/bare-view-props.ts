@@ -1,3 +1,4 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { TextProps, ViewProps } from 'react-native';
 
 type Shared =
@@ -13,3 +14,9 @@ export interface BareTextProps extends Pick<
 }
 
 export type SpanProps = Pick<TextProps, 'children' | 'style'>;
+
+export interface GlyphProps {
+  name: MaterialDesignIconsIconName;
+  size: number;
+  color: string;
+}

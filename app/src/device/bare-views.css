@@ -27,6 +27,7 @@
     Arial,
     sans-serif;
   text-align: start;
+  unicode-bidi: plaintext;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
@@ -38,10 +39,46 @@
 }
 
 :where(.one-line) {
+  overflow: hidden;
   white-space: nowrap;
 }
 
 :where(.few-lines) {
   display: -webkit-box;
   -webkit-box-orient: vertical;
+}
+
+:where(.icon) {
+  flex-shrink: 0;
+  font: 1em MaterialDesignIcons;
+  text-align: start;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+:where(.touchable) {
+  align-items: stretch;
+  padding: 0;
+  background: none;
+  /* Groups clip their rows, so the focus ring is drawn inside. */
+  outline-offset: -2px;
+  touch-action: manipulation;
+}
+
+.touchable:enabled {
+  cursor: pointer;
+}
+
+@media (hover: hover) {
+  .highlight:enabled:hover {
+    background-color: var(--hovered) !important;
+  }
+}
+
+.highlight:enabled:active {
+  background-color: var(--pressed) !important;
+}
+
+.fade:enabled:active {
+  opacity: 0.6;
 }

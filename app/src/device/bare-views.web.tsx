@@ -1,9 +1,15 @@
 import './bare-views.css';
 
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native-web';
 
-import type { BareTextProps, BoxProps, SpanProps } from './bare-view-props';
+import type {
+  BareTextProps,
+  BoxProps,
+  GlyphProps,
+  SpanProps,
+} from './bare-view-props';
 
 // react-native-web's View and Text each set up touches, refs and layout events, which
 // is much of the time that a slow tablet takes to draw a list. These take only its styles.
@@ -32,7 +38,6 @@ export function BareText({
   return (
     <Tag
       {...rest}
-      dir="auto"
       className={`text ${clipped} ${classes}`}
       style={
         lines > 1
@@ -49,6 +54,14 @@ export function Span({ style, children }: SpanProps): JSX.Element {
     <span className={classes} style={inline ?? undefined}>
       {children}
     </span>
+  );
+}
+
+export function Glyph({ name, size, color }: GlyphProps): JSX.Element {
+  return (
+    <div aria-hidden className="icon" style={{ fontSize: size, color }}>
+      {String.fromCodePoint(glyphs[name])}
+    </div>
   );
 }
 

@@ -41,13 +41,17 @@ export async function keepShopState(
   store.dispatch(shopStateRestored(slices));
 
   let before = store.getState();
+  const written = new Map(
+    shopSlices.map(slice => [slice, savedPart(before, slice)]),
+  );
   return store.subscribe(() => {
     const state = store.getState();
     for (const slice of shopSlices) {
       if (state[slice] === before[slice]) continue;
       const part = savedPart(state, slice);
       // At once, with no delay: a payment under way must outlive a crash.
-      if (part !== savedPart(before, slice)) {
+      if (part !== written.get(slice)) {
+        written.set(slice, part);
         AsyncStorage.setItem(keyOf(shopId, slice), part).catch(console.warn);
       }
     }

@@ -13,10 +13,7 @@ import { Text } from '../Text/Text';
 
 type Kind = 'primary' | 'secondary' | 'danger' | 'plain';
 
-interface Props extends Pick<
-  TappableProps,
-  'onPress' | 'style' | 'ref' | 'repeats'
-> {
+interface Props extends Pick<TappableProps, 'onPress' | 'style' | 'repeats'> {
   label: string;
   kind?: Kind;
   icon?: IconName;

@@ -1,6 +1,6 @@
 import { type JSX, memo } from 'react';
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
+import { Glyph } from '@app/device/bare-views';
 import { type Palette, WHITE } from '@app/theme/colors';
 import { type IconName, icons } from '@app/theme/icons';
 import { usePalette } from '@app/theme/usePalette';
@@ -12,17 +12,14 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the name. */
-export const Icon = memo(function Glyph({
+export const Icon = memo(function Named({
   name,
   size = 24,
   color = 'tint',
 }: Props): JSX.Element {
   const palette = usePalette();
   return (
-    <MaterialDesignIcons
-      aria-hidden
-      // iOS names a button from the texts inside it, hidden or not.
-      aria-label=" "
+    <Glyph
       name={icons[name]}
       size={size}
       color={color === 'white' ? WHITE : palette[color]}

@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 
+import { pause } from '@consign/card-methods/flow/server-call';
 import type { Item } from '@consign/domain/items/schemas';
 import { readSaleCode } from '@consign/domain/sales/codes';
 import {
@@ -25,8 +26,10 @@ import type { AppDispatch } from '@app/store/store';
 import { addPiece, findByCode, takeScan } from './scanning';
 
 /** A screenful, which is quick to draw at each key. */
-const FIRST_RESULTS = 12;
+const FIRST_RESULTS = 8;
 const MORE_RESULTS = 40;
+/** Sooner than a scanner can start on the next label. */
+const QUICK_LOOKUP_MS = 50;
 
 export interface Wanted {
   text: string;
@@ -72,7 +75,7 @@ export function createTillSearch(dispatch: AppDispatch): TillSearch {
   const wanted = createShared<Wanted>({ text: '', count: FIRST_RESULTS });
   const active = createShared(0);
   let digitsTimer: ReturnType<typeof setTimeout> | undefined;
-  /** A code stays in the field while it is looked up, so that one frame clears it and shows its piece. */
+  /** A code stays in the field during a quick lookup, so that one frame clears it and shows its piece. */
   let spent = '';
   const unspent = (text: string) =>
     text.startsWith(spent) ? text.slice(spent.length) : text;
@@ -106,8 +109,10 @@ export function createTillSearch(dispatch: AppDispatch): TillSearch {
     const takeCode = async () => {
       clearTimeout(digitsTimer);
       spent = typed.get();
-      await dispatch(takeScan(readings));
+      const taken = dispatch(takeScan(readings));
+      await Promise.race([taken, pause(QUICK_LOOKUP_MS)]);
       if (typed.get() === spent) setText('');
+      return taken;
     };
     const shown = words === wanted.get().text;
     // Digits whose results nobody has seen must match a label whole.

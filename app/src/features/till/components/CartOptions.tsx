@@ -42,11 +42,15 @@ function CreditNoteRow(props: { note: HeldCreditNote; hasMore: boolean }) {
     { refetchInterval: NOTE_POLL_MS },
   );
   const latest = isFetchedAfterMount ? data?.balance : undefined;
-  const paying = useAppSelector(state => state.payment.phase !== 'ready');
+  // This row outlasts its cart by a moment, and must not put the note in the next one.
+  const isOpen = useAppSelector(
+    ({ payment, till }) =>
+      payment.phase === 'ready' && till.cart.creditNotes.includes(note),
+  );
   useEffect(() => {
-    if (latest === undefined || latest >= balance || paying) return;
+    if (latest === undefined || latest >= balance || !isOpen) return;
     dispatch(tillActions.creditNoteAdded({ code, balance: latest }));
-  }, [dispatch, code, balance, latest, paying]);
+  }, [dispatch, code, balance, latest, isOpen]);
 
   // A customer who finds nothing in exchange leaves with the note's paper.
   async function offerToRemove() {

@@ -1,12 +1,4 @@
-import {
-  type ComponentRef,
-  type JSX,
-  memo,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { type JSX, memo, useCallback, useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { itemFacts, statusName } from '@consign/domain/items/names';
@@ -188,17 +180,14 @@ const ResultRow = memo(function Result(props: {
     const item = afterSale(found, till.lastSale);
     return item.status === 'in_stock' ? null : statusName(i18n, item);
   });
-  const row = useRef<ComponentRef<typeof View>>(null);
-  useEffect(() => {
-    if (follow) reveal(row.current);
-  }, [follow]);
   const offer = props.offerFor(found);
   const struck = struckPrice(offer);
   const mark = inCart
     ? ({ icon: 'done', color: 'success' } as const)
     : ({ icon: 'addFilled' } as const);
   return (
-    <View ref={row}>
+    <>
+      {follow && <ScrollHere />}
       <ItemRow
         title={found.title}
         facts={
@@ -217,9 +206,13 @@ const ResultRow = memo(function Result(props: {
         active={active}
         onPress={() => onPick(found)}
       />
-    </View>
+    </>
   );
 });
+
+function ScrollHere(): JSX.Element {
+  return <View ref={reveal} />;
+}
 
 const styles = StyleSheet.create({
   // Sized by the room left, a browser need not measure its rows at each key.
