@@ -1,4 +1,4 @@
-import { type JSX, useSyncExternalStore } from 'react';
+import { type JSX, memo, useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
@@ -54,6 +54,21 @@ function Entry({
   );
 }
 
+/** Every move redraws the bar, and changes two of these at most. */
+const Section = memo(function MenuSection(props: {
+  entry: MenuEntry;
+  selected: boolean;
+}): JSX.Element {
+  const { entry, selected } = props;
+  return (
+    <Entry
+      {...entry}
+      selected={selected}
+      onPress={() => goToSection(entry.name)}
+    />
+  );
+});
+
 const listed: string[] = menu.flat().map(entry => entry.name);
 
 /** The topmost open screen that has an entry. The bar's own `state` lacks a fresh stack's. */
@@ -102,12 +117,11 @@ export function Sidebar({
         />
         {menu.map((group, place) => (
           <Box key={place} style={place > 0 && styles.nextGroup}>
-            {group.map(({ name, ...entry }) => (
-              <Entry
-                key={name}
-                {...entry}
-                selected={name === section}
-                onPress={() => goToSection(name)}
+            {group.map(entry => (
+              <Section
+                key={entry.name}
+                entry={entry}
+                selected={entry.name === section}
               />
             ))}
           </Box>
