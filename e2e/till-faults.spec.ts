@@ -53,6 +53,27 @@ test('a cash sale whose reply was lost shows its change at the next Pay, after a
   expect(await paymentsOf(owner)).toEqual([['cash paid']]);
 });
 
+test('a credit note spent before a slow reply stays out of the next cart', async ({
+  page,
+  owner,
+}) => {
+  const code = await creditNoteOf(owner, 8000);
+  const { till } = await cartOfOne(page, owner);
+  await till.scan(code);
+  await page.route('**/sales', async route => {
+    const response = await route.fetch();
+    // The till reads the note again before it hears of the sale.
+    await (await page.waitForResponse(/credit-notes/)).finished();
+    await page.waitForTimeout(200);
+    await route.fulfill({ response });
+  });
+  await till.press('Pay €50.00 by credit note');
+  await till.says('Paid');
+  await till.press('New sale');
+  await expect(till.cart).toContainText('The cart is empty');
+  await expect(till.cart).not.toContainText('Credit note');
+});
+
 test('a piece added after a lost reply is never taken for paid', async ({
   page,
   owner,
