@@ -12,10 +12,13 @@ import { fold } from '@consign/domain/text/words';
 
 import { LIST, type Sql } from './database';
 
+/** During a download, a search waits for the statement under way. */
+const ROWS_AT_ONCE = 500;
+
 type Columns<T> = Record<string, (record: T, place: number) => unknown>;
 
 /**
- * Writes any number of records by id in one statement, far faster than a batch.
+ * Writes any number of records by id, many to a statement, far faster than a batch.
  * With `json_each`, a row would be parsed again for each of its columns.
  */
 async function upsert<T extends { id: string }>(
@@ -33,8 +36,7 @@ async function upsert<T extends { id: string }>(
     record.id,
     ...readers.map(read => read(record, place)),
   ]);
-  await tx.run(
-    `INSERT INTO ${table} (id, ${names.join()})
+  const statement = `INSERT INTO ${table} (id, ${names.join()})
      SELECT value ->> 0, ${names.map((_, at) => `value ->> ${at + 1}`).join()}
      FROM jsonb_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE
@@ -42,9 +44,11 @@ async function upsert<T extends { id: string }>(
        .filter(name => name !== 'n')
        .map(name => `${name} = excluded.${name}`)
        .join()}
-     WHERE ${replaceIf}`,
-    [JSON.stringify(rows)],
-  );
+     WHERE ${replaceIf}`;
+  for (let at = 0; at < rows.length; at += ROWS_AT_ONCE)
+    await tx.run(statement, [
+      JSON.stringify(rows.slice(at, at + ROWS_AT_ONCE)),
+    ]);
 }
 
 async function insertPairs(tx: Sql, into: string, pairs: string[][]) {
