@@ -5,6 +5,13 @@ import { expect, tablet, test } from './support/fixtures';
 import { ENTER, startWebKit } from './support/webkit';
 import { paymentsOf } from './till-steps';
 
+/** A slow tablet hears late of each step of the app's first install. */
+const BUSY_UNTIL_INSTALLED = `
+  const busy = setInterval(() => {
+    for (const end = Date.now() + 200; Date.now() < end; );
+    if (navigator.serviceWorker.controller) clearInterval(busy);
+  });`;
+
 test('WebKit, which has no file storage here, sells from a copy in memory and says so', async ({
   server,
 }, info) => {
@@ -27,10 +34,19 @@ test('WebKit, which has no file storage here, sells from a copy in memory and sa
     await webkit.resize(tablet);
     await webkit.goto(`${server.url}/app/`);
     await webkit.type('E-mail', owner.user.email);
-    await webkit.type('Password', password + ENTER);
+    await webkit.type('Password', password);
+    await webkit.run(BUSY_UNTIL_INSTALLED);
+    await webkit.type('Password', ENTER);
     await webkit.shows('Online only');
+    await expect
+      .poll(
+        () => webkit.run('return navigator.serviceWorker.controller?.state'),
+        { timeout: 60_000 },
+      )
+      .toBe('activated');
     await shot('home');
 
+    // No offer of a new version stands in the way.
     await webkit.press('Till');
     await scan(cape, '€42.50');
     await shot('till');

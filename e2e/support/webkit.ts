@@ -50,6 +50,9 @@ export async function startWebKit(home: string) {
     throw error;
   }
 
+  const run = (script: string) => send('/execute/sync', { script, args: [] });
+  const pageText = () => run('return document.body.innerText');
+
   /** Acts on the last control of that name, once it is there and can be reached. */
   const onControl = (name: string, action: string, body = {}) =>
     until(async () => {
@@ -58,10 +61,15 @@ export async function startWebKit(home: string) {
         await send('/element', { using: 'xpath', value }),
       );
       await send(`/element/${id}/${action}`, body);
+    }).catch(async cause => {
+      throw new Error(`“${name}” is out of reach in:\n${await pageText()}`, {
+        cause,
+      });
     });
 
   return {
     stop,
+    run,
     goto: (url: string) => send('/url', { url }),
     reload: () => send('/refresh', {}),
     resize: (size: { width: number; height: number }) =>
@@ -69,14 +77,7 @@ export async function startWebKit(home: string) {
     press: (name: string) => onControl(name, 'click'),
     type: (name: string, text: string) => onControl(name, 'value', { text }),
     shows: (text: string) =>
-      until(async () =>
-        expect(
-          await send('/execute/sync', {
-            script: 'return document.body.innerText',
-            args: [],
-          }),
-        ).toContain(text),
-      ),
+      until(async () => expect(await pageText()).toContain(text)),
     async screenshot() {
       // It paints late, and a popup fades in.
       await setTimeout(700);

@@ -12,8 +12,9 @@ export function watchForUpdate(
 
   const registered = workers.register('/app/sw.js').then(registration => {
     function offer() {
-      const { waiting } = registration;
-      if (!watching || !waiting || !workers.controller) return;
+      // At the first install, WebKit can name one worker both `waiting` and `controller`.
+      const { active, waiting } = registration;
+      if (!watching || !active || !waiting || !workers.controller) return;
       onReady(() => {
         workers.addEventListener('controllerchange', () => location.reload());
         registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
