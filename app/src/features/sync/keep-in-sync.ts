@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { health } from '@consign/domain/accounts/routes';
 import { versionOf } from '@consign/domain/sync/cursor';
 import type { Changes } from '@consign/domain/sync/routes';
@@ -34,12 +36,12 @@ const ignore = () => {};
 
 /** Calls made during a run share the one run that follows it. */
 function oneAtATime(work: () => Promise<void>): () => Promise<void> {
-  let running = Promise.resolve();
+  const inTurn = pLimit(1);
   let queued: Promise<void> | null = null;
   return () =>
-    (queued ??= running.then(() => {
+    (queued ??= inTurn(() => {
       queued = null;
-      return (running = work().catch(console.warn));
+      return work().catch(console.warn);
     }));
 }
 
