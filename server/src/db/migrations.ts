@@ -22,9 +22,14 @@ import {
 import { drawerMigration } from '../features/drawer/migration';
 import { fileChoicesMigration } from '../features/files/migration';
 import { invoicesMigration } from '../features/invoices/migration';
-import { itemEditsMigration } from '../features/items/edits-migration';
-import { itemsMigration } from '../features/items/migration';
-import { searchWordsMigration } from '../features/items/migration';
+import {
+  formerlyBookedMigration,
+  itemEditsMigration,
+} from '../features/items/edits-migration';
+import {
+  itemsMigration,
+  searchWordsMigration,
+} from '../features/items/migration';
 import {
   journalMigration,
   sealsMigration,
@@ -115,4 +120,5 @@ export const migrations: Record<string, Migration> = {
   '0046-stock-imports': stockImportsMigration,
   '0047-refunds': refundsMigration,
   '0048-slips-and-runs': slipsAndRunsMigration,
+  '0049-formerly-booked': formerlyBookedMigration,
 };

@@ -270,6 +270,56 @@ test('a written-off piece leaves the stock’s value, and one entered by mistake
   expect(await costs('2027')).toEqual({ bought: 1100, held: 100 });
 });
 
+test('a piece corrected in a later month is corrected in that month’s file', async () => {
+  server.setTime('2027-03-10T10:00:00Z');
+  const owner = await server.newShop();
+  const till = tillOf(owner);
+  const ada = await till.consignor(40);
+  const [dearer, found, real, adas, noCost] = await till.stock(
+    ...[100, 200, 400, 800, null].map(purchasePrice => ({
+      salePrice: 5000,
+      purchasePrice,
+    })),
+  );
+  const writeOff = ({ id }, reason) =>
+    ok(owner.post(`/items/${id}/write-off`, { reason }));
+  const edit = ({ id }, fields) =>
+    ok(owner.put('/items', { items: [{ id, ...fields }] }));
+  await writeOff(found, 'lost');
+  await writeOff(real, 'mistake');
+  await edit(dearer, { purchasePrice: 110 });
+  // 00:30 on 1 April in Paris.
+  server.setTime('2027-03-31T22:30:00Z');
+  const march = await exported(owner, 'period=2027-03');
+  expect(march.purchases.map(row => row.Cost)).toEqual([
+    '1.10',
+    '2.00',
+    '8.00',
+    '',
+  ]);
+
+  await edit(dearer, { purchasePrice: 130 });
+  await edit(dearer, { purchasePrice: 150, title: 'Renamed' });
+  await writeOff(found, null);
+  await writeOff(real, null);
+  await edit(adas, { consignorId: ada.id });
+  await edit(noCost, { purchasePrice: 1600 });
+  expect(await exported(owner, 'period=2027-03')).toEqual(march);
+
+  const april = await exported(owner, 'period=2027-04');
+  expect(
+    april.purchases.map(row => [row.SKU, row.Source, row.Cost]).sort(),
+  ).toEqual([
+    [dearer.sku, 'Correction', '0.40'],
+    [real.sku, 'Correction', '4.00'],
+    [adas.sku, 'Correction', '-8.00'],
+    [noCost.sku, 'Correction', '16.00'],
+  ]);
+  expect(total(april['stock-value'], 'Cost')).toBe(2350);
+  const year = await exported(owner, 'period=2027');
+  expect(total(year.purchases, 'Cost')).toBe(2350);
+});
+
 test('Home, Sales, Accounting, the file and the assistant agree on tenders and vouchers', async () => {
   server.setTime('2027-05-10T10:00:00Z');
   const owner = await server.newShop({

@@ -22,3 +22,24 @@ export const itemEditsMigration: Migration = () => [
   `create index register_lines_by_corrected on register_lines (shop_id, corrects_id)
    where corrects_id is not null`,
 ];
+
+/** Of earlier changes, only the times of merges and write-offs are known. */
+export const formerlyBookedMigration: Migration = () => [
+  `create table formerly_booked (
+    shop_id text not null,
+    item_id text not null,
+    version bigint not null,
+    changed_at text not null,
+    sku text not null,
+    title text not null,
+    ownership text not null,
+    purchase_price integer,
+    write_off_reason text,
+    merged_into_id text,
+    primary key (shop_id, item_id, version)
+  )`,
+  `insert into formerly_booked
+     (shop_id, item_id, version, changed_at, sku, title, ownership, purchase_price)
+   select shop_id, id, version, coalesce(written_off_at, updated_at), sku, title, ownership, purchase_price
+   from items where status in ('merged', 'written_off')`,
+];

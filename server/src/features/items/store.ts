@@ -1,3 +1,4 @@
+import { bookedFields } from '@consign/domain/accounting/booked-pieces';
 import {
   beforeStaffEdits,
   type PriceFacts,
@@ -66,7 +67,29 @@ async function withPriceRemembered(
   return { ...after, pastPrices: remember(pastPrices, { ...twin, salePrice }) };
 }
 
-/** Stores a changed piece, with its search words and any price change. */
+async function keepFormerlyBooked(
+  write: ShopWrite,
+  old: ItemRow,
+  row: ItemRow,
+) {
+  if (bookedFields.every(name => row[name] === old[name])) return;
+  await insertRows(write.db, 'formerlyBooked', [
+    {
+      shopId: write.shopId,
+      itemId: row.id,
+      version: row.version,
+      changedAt: write.now,
+      sku: old.sku,
+      title: old.title,
+      ownership: old.ownership,
+      purchasePrice: old.purchasePrice,
+      writeOffReason: old.writeOffReason,
+      mergedIntoId: old.mergedIntoId,
+    },
+  ]);
+}
+
+/** Stores a changed piece, with its search words and the former values that the accounts need. */
 export async function updateItem(
   write: ShopWrite,
   before: Item,
@@ -100,6 +123,7 @@ export async function updateItem(
       .execute();
     await indexWords(write, [row]);
   }
+  await keepFormerlyBooked(write, old, row);
   if (row.salePrice === old.salePrice) return;
   await db
     .insertInto('priceChanges')

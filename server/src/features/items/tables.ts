@@ -1,3 +1,4 @@
+import type { FormerlyBooked } from '@consign/domain/accounting/booked-pieces';
 import type { Item } from '@consign/domain/items/schemas';
 
 export interface ItemRow extends Omit<Item, 'photos' | 'pastPrices'> {
@@ -27,6 +28,8 @@ export interface ItemsTables {
   shopsToReindex: { shopId: string; afterSku: string };
   itemWords: { shopId: string; word: string; sku: string; words: string };
   priceChanges: PriceChangeRow;
+  formerlyBooked: FormerlyBooked &
+    Pick<PriceChangeRow, 'shopId' | 'itemId' | 'version'>;
   /** The edits that were applied, each with its clashes as JSON. */
   itemEdits: { shopId: string; id: string; clashes: string };
 }

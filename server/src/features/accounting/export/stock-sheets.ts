@@ -1,10 +1,16 @@
-import { sql } from 'kysely';
+import type { SqlBool } from 'kysely';
 
+import {
+  bookedBefore,
+  bookedFields,
+  type FormerlyBooked,
+  isOwnStock,
+  purchaseEntries,
+} from '@consign/domain/accounting/booked-pieces';
 import { amountCell } from '@consign/domain/csv/write';
 import { writeOffNames } from '@consign/domain/items/names';
 
 import { pages } from '../../../db/pages';
-import type { ItemRow } from '../../items/tables';
 import type { SaleLineRow } from '../../sales/tables';
 
 import {
@@ -15,28 +21,49 @@ import {
   sheet,
 } from './sheet';
 
-/** The pieces that the shop bought before the period's end: none consigned or borrowed. */
-const ownPieces = ({ db, shop, end }: Scope) =>
+const changedIds = ({ db, shop, start }: Scope) =>
   db
+    .selectFrom('formerlyBooked')
+    .select('itemId')
+    .where('shopId', '=', shop.id)
+    .where('changedAt', '>=', start);
+
+/** The pieces that may have been the shop's own in the period: none borrowed. */
+function ownPieces(scope: Scope) {
+  const { db, shop, end } = scope;
+  return db
     .selectFrom('items as i')
-    .select([
-      'createdAt',
-      'sku',
-      'title',
-      'purchasePrice',
-      'status',
-      'updatedAt',
-      'writeOffReason',
-      'writtenOffAt',
-    ])
+    .select(['id', 'createdAt', ...bookedFields])
+    .select(eb => eb('id', 'in', changedIds(scope)).as('changed'))
     .where('shopId', '=', shop.id)
     .where('createdAt', '<', end)
-    .where('ownership', '=', 'own')
+    .where(eb => eb('ownership', '=', 'own').or('id', 'in', changedIds(scope)))
     .where(
       ({ fn, val }) => fn.coalesce('popUpId', val('')),
       'not in',
       db.selectFrom('popUps').select('id').where('shopId', '=', shop.id),
     );
+}
+
+async function withFormer<Row extends { id: string; changed: SqlBool }>(
+  { db, shop }: Scope,
+  rows: Row[],
+) {
+  const former = new Map<string, FormerlyBooked[]>(
+    rows.filter(row => row.changed).map(row => [row.id, []]),
+  );
+  if (former.size > 0) {
+    const found = await db
+      .selectFrom('formerlyBooked')
+      .selectAll()
+      .where('shopId', '=', shop.id)
+      .where('itemId', 'in', [...former.keys()])
+      .orderBy('version')
+      .execute();
+    for (const each of found) former.get(each.itemId)?.push(each);
+  }
+  return rows.map(row => ({ ...row, former: former.get(row.id) ?? [] }));
+}
 
 const purchases = (scope: Scope) =>
   ownPieces(scope)
@@ -91,20 +118,6 @@ async function firstLaterLines({ db, shop, to }: Scope) {
   return first;
 }
 
-type Piece = Pick<
-  ItemRow,
-  'status' | 'createdAt' | 'updatedAt' | 'writeOffReason' | 'writtenOffAt'
->;
-
-/** A record that was merged into another is never changed again. */
-const mergedAt = ({ status, updatedAt }: Piece) =>
-  status === 'merged' ? updatedAt : null;
-
-/** When a record was found to stand for no purchase. */
-const cancelledAt = (piece: Piece) =>
-  piece.writeOffReason === 'mistake' ? piece.writtenOffAt : mergedAt(piece);
-
-/** A piece entered twice or by mistake is left out, unless that was found in a later month, which then reverses it. */
 export function purchasesSheet(scope: Scope): Sheet {
   const { start, end, clock, i18n } = scope;
   const sources = {
@@ -114,48 +127,41 @@ export function purchasesSheet(scope: Scope): Sheet {
     }),
     lot: i18n.t({ id: 'Lot (in the accounts)', message: 'Lot' }),
     marketplace: i18n.t('Marketplace'),
+    corrected: i18n.t('Correction'),
+    mistake: writeOffNames(i18n).mistake,
     twice: i18n.t({
       id: 'Entered twice (in the accounts)',
       message: 'Entered twice',
     }),
   };
   const monthOf = (at: string) => clock(at).slice(0, 7);
-  const counts = (piece: Piece) => {
-    const at = cancelledAt(piece);
-    return !at || monthOf(at) > monthOf(piece.createdAt);
-  };
+  const entered = purchases(scope);
+  const earlier = entered
+    .where('createdAt', '<', start)
+    .where('id', 'in', changedIds(scope).where('changedAt', '<', end));
   async function* read() {
-    for await (const rows of pages(
-      purchases(scope),
-      ['createdAt', 'sku'],
-      start,
-    ))
-      yield rows
-        .filter(counts)
-        .map(row => ({ ...row, source: sources[row.source] }));
-    const cancelled = purchases(scope)
-      .where(
-        sql<boolean>`status in ('merged', 'written_off') and status <> 'sold'`,
-      )
-      .where('updatedAt', '>=', start);
-    for await (const rows of pages(cancelled, ['createdAt', 'sku']))
-      yield rows.filter(counts).flatMap(row => {
-        const at = cancelledAt(row);
-        if (!at || at < start || at >= end) return [];
-        return {
-          ...row,
-          createdAt: at,
-          source: mergedAt(row) ? sources.twice : writeOffNames(i18n).mistake,
-          purchasePrice: row.purchasePrice && -row.purchasePrice,
-        };
-      });
+    for (const pieces of [
+      pages(entered, ['createdAt', 'sku'], start),
+      pages(earlier, ['id']),
+    ]) {
+      for await (const rows of pieces)
+        yield (await withFormer(scope, rows)).flatMap(piece =>
+          purchaseEntries(piece, monthOf)
+            .filter(({ at }) => at >= start && at < end)
+            .map(({ kind, ...entry }) => ({
+              ...entry,
+              seller: piece.seller,
+              source: sources[kind === 'bought' ? piece.source : kind],
+            })),
+        );
+    }
   }
   return sheet(
     scope,
     i18n.t({ id: 'purchases (file name)', message: 'purchases' }),
     read,
     [
-      dateColumn(scope, row => row.createdAt),
+      dateColumn(scope, row => row.at),
       ...pieceColumns(scope),
       [
         i18n.t({ id: 'Source (in the accounts)', message: 'Source' }),
@@ -164,7 +170,7 @@ export function purchasesSheet(scope: Scope): Sheet {
       [i18n.t('Seller'), row => row.seller],
       [
         i18n.t({ id: 'Cost (in the accounts)', message: 'Cost' }),
-        row => amountCell(row.purchasePrice),
+        row => amountCell(row.cost),
       ],
     ],
   );
@@ -174,7 +180,7 @@ export function purchasesSheet(scope: Scope): Sheet {
 export function stockValueSheet(scope: Scope): Sheet {
   const { shop, end, clock, i18n } = scope;
   const pieces = ownPieces(scope)
-    .select(['id', 'salePrice', 'soldAt'])
+    .select(['salePrice', 'soldAt'])
     .select(outer =>
       outer
         .selectFrom('priceChanges as change')
@@ -190,12 +196,13 @@ export function stockValueSheet(scope: Scope): Sheet {
   async function* read() {
     const later = await firstLaterLines(scope);
     for await (const rows of pages(pieces, ['createdAt', 'sku'])) {
-      yield rows.filter(row => {
-        if (isBeforeEnd(row.writtenOffAt) || isBeforeEnd(mergedAt(row)))
-          return false;
-        const line = later.get(row.id);
-        return line ? line.kind === 'sale' : !isBeforeEnd(row.soldAt);
-      });
+      yield (await withFormer(scope, rows))
+        .map(piece => ({ ...piece, ...bookedBefore(piece, end) }))
+        .filter(isOwnStock)
+        .filter(row => {
+          const line = later.get(row.id);
+          return line ? line.kind === 'sale' : !isBeforeEnd(row.soldAt);
+        });
     }
   }
   return sheet(
