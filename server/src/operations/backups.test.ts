@@ -138,6 +138,28 @@ test('a restore is in the journal, ends every sign-in, and is on the owner’s l
   expect((await ok(client.get('/home'))).serverTodos).toEqual([]);
 });
 
+test('a restore brings back neither a withdrawn consent nor the questions that it erased', async () => {
+  const server = await serve();
+  const owner = await server.newShop();
+  const question = { question: 'sales today' };
+  await ok(owner.patch('/me', { aiConsent: true }));
+  await ok(owner.post('/assistant/ask', question));
+  const folder = await backUpNow(server.ctx.config);
+  await ok(owner.patch('/me', { aiConsent: false }));
+
+  const after = await restored(folder);
+  const { email } = owner.user;
+  const { token } = await ok(
+    after.as().post('/auth/signin', { email, password }),
+  );
+  expect(await refusal(after.as(token).post('/assistant/ask', question))).toBe(
+    '403 forbidden',
+  );
+  expect(
+    await after.ctx.db.selectFrom('assistantTurns').selectAll().execute(),
+  ).toEqual([]);
+});
+
 test('a backup that is copied into place by hand is not served', async () => {
   const { folder } = await backedUpShop();
   const DATA_DIR = newFolder();

@@ -79,6 +79,9 @@ export async function recordRestore(
   await db.deleteFrom('sessions').where('removed', '=', 0).execute();
   await db.deleteFrom('invitations').execute();
   await db.deleteFrom('passwordResets').execute();
+  // So may a consent to the assistant, which erases its questions.
+  await db.updateTable('users').set({ aiConsent: 0 }).execute();
+  await db.deleteFrom('assistantTurns').execute();
   const shops = await db
     .selectFrom('shops')
     .select('id')

@@ -83,6 +83,13 @@ function LostPeriod({ from, until }: { from: string; until: string }) {
           )}
           onPress={() => go('Sync')}
         />
+        <Row
+          label={i18n.t('Settings and bank details')}
+          detail={i18n.t(
+            'Changes made since are undone, to a consignor’s IBAN too. A card device, printer or mailbox removed since is linked again.',
+          )}
+          onPress={() => go('Settings')}
+        />
         <DismissRow warning="restore" label={i18n.t('I have checked these')} />
       </Group>
     </>
