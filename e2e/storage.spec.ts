@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { button, shown } from './stock-steps';
+import { createShop } from './support/api';
 import { expect, test } from './support/fixtures';
+import { signInAs } from './support/sign-in';
 
 async function addPiece(page: Page, title: string) {
   await button(page, 'Add a piece').click();
@@ -184,17 +186,50 @@ test.describe('when the browser evicts the site’s files', () => {
   });
 });
 
-test('with no file storage the shop works online, and claims no save that the server lacks', async ({
-  page,
-  owner,
-  shot,
-}) => {
-  await page.context().route('**/sqlite.worker*.js', async route => {
+const denyFiles = (page: Page) =>
+  page.context().route('**/sqlite.worker*.js', async route => {
     const response = await route.fetch();
     const denied =
       'navigator.storage.getDirectory = () => Promise.reject(new Error());';
     await route.fulfill({ response, body: denied + (await response.text()) });
   });
+
+test('a first start that was cut short leaves room for the shop', async ({
+  page,
+  server,
+}) => {
+  const owner = await createShop(server.url);
+  await owner.addItems({ title: 'Wool coat' });
+  await leaveApp(page);
+  await page.evaluate(async () => {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of ['.opsqlite-opfs-sahpool', '.opaque'])
+      folder = await folder.getDirectoryHandle(name, { create: true });
+    await folder.getFileHandle('first', { create: true });
+  });
+  await signInAs(page, owner);
+  await page.goto('stock');
+  await expect(shown(page, 'Wool coat')).toBeVisible();
+  await expect(page.getByText(/^Online only/)).toBeHidden();
+});
+
+test('signing out warns of unsent work in files that the browser withholds', async ({
+  page,
+  owner,
+}) => {
+  await withUnsentScarf(page, owner);
+  await denyFiles(page);
+  await page.goto('settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('1 change not sent')).toBeVisible();
+});
+
+test('with no file storage the shop works online, and claims no save that the server lacks', async ({
+  page,
+  owner,
+  shot,
+}) => {
+  await denyFiles(page);
   await owner.addItems({ title: 'Wool coat' });
   await page.goto('stock');
   await expect(page.getByText(/^Online only/)).toBeVisible();

@@ -90,11 +90,13 @@ export async function openShopFile(shopId: string): Promise<OpenedShop> {
 export const shopsOnDevice = async (): Promise<string[]> =>
   (await readIndex()).map(used => used.shopId);
 
-/** Unsent changes in the shops other than the open one. */
+/** Unsent changes outside the open database: in other shops, or in files that the browser now withholds. */
 export async function unsentElsewhere(openShopId: string): Promise<number> {
+  const canRead = await hasFileStorage();
   let count = 0;
   for (const { file, shopId } of await readIndex()) {
-    if (shopId !== openShopId) count += await unsentIn(file);
+    if (!canRead) count += lastUnsentCount(shopId);
+    else if (shopId !== openShopId) count += await unsentIn(file);
   }
   return count;
 }

@@ -19,6 +19,8 @@ import {
 /** After a reload, the old page holds the files for a moment. */
 const RETRY_MS = 50;
 const GIVE_UP_MS = 5000;
+/** Four shops, and the journals of two. */
+const POOL_FILES = 6;
 
 // These two unused drivers would each start a worker from this one, at an address that
 // the offline copy lacks. Firefox can hang there for good, and a dead link costs 8 s.
@@ -47,7 +49,11 @@ async function start(): Promise<StorageKind> {
   const deadline = performance.now() + GIVE_UP_MS;
   for (;;) {
     pool = await sqlite3.installOpfsSAHPoolVfs(options).catch(() => undefined);
-    if (pool) return 'files';
+    if (pool) {
+      // The library leaves a pool as it is if its first start was cut short.
+      await pool.reserveMinimumCapacity(POOL_FILES);
+      return 'files';
+    }
     if (!hasFiles) return 'memory';
     if (performance.now() > deadline) return 'held';
     await new Promise(resolve => setTimeout(resolve, RETRY_MS));
