@@ -2,6 +2,16 @@ const CHECK_EVERY_MS = 3_600_000;
 /** Past the 30 s that Chrome may take to retire the old worker. */
 const GIVE_UP_MS = 40_000;
 
+function restart({ waiting }: ServiceWorkerRegistration) {
+  // It may have taken over since it was offered.
+  if (!waiting) return location.reload();
+  navigator.serviceWorker.addEventListener('controllerchange', () =>
+    location.reload(),
+  );
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+  setTimeout(() => location.reload(), GIVE_UP_MS);
+}
+
 /** Installs the offline copy of the app. A new one waits until `restart` is called. */
 export function watchForUpdate(
   onReady: (restart: () => void) => void,
@@ -10,29 +20,30 @@ export function watchForUpdate(
   if (__DEV__ || !workers) return () => {};
   let watching = true;
 
-  const registered = workers.register('/app/sw.js').then(registration => {
+  function follow(registration: ServiceWorkerRegistration) {
     function offer() {
       // At the first install, WebKit can name one worker both `waiting` and `controller`.
       const { active, waiting } = registration;
-      if (!watching || !active || !waiting || !workers.controller) return;
-      onReady(() => {
-        workers.addEventListener('controllerchange', () => location.reload());
-        registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
-        setTimeout(() => location.reload(), GIVE_UP_MS);
-      });
+      if (watching && active && waiting && workers.controller)
+        onReady(() => restart(registration));
     }
-    const follow = () =>
+    const followInstall = () =>
       registration.installing?.addEventListener('statechange', offer);
-    registration.addEventListener('updatefound', follow);
-    follow();
+    registration.onupdatefound = followInstall;
+    followInstall();
     offer();
     return registration;
-  });
+  }
   // Offline, or in a private window, the app simply runs as it is.
-  registered.catch(() => {});
+  const ignore = () => {};
+  const register = () => workers.register('/app/sw.js').then(follow);
+  register().catch(ignore);
+  // Registering again mends a first install that a poor link cut short.
   const timer = setInterval(
     () =>
-      registered.then(registration => registration.update()).catch(() => {}),
+      register()
+        .then(registration => registration.update())
+        .catch(ignore),
     CHECK_EVERY_MS,
   );
   return () => {
