@@ -109,6 +109,24 @@ const valuesOf = (fields: Field[], wanted: string) =>
     .map(([, value]) => comparable(value))
     .filter(Boolean);
 
+const RESULT_FIELD = /(status|result|error(.?code)?)$/i;
+const SAYS_THE_SAME = {
+  success: /^(ok|success(ful)?|succeeded|paid|approved|accepted|completed)$/,
+  failure: /^(fail(ed|ure)?|declined|refused|denied|cancell?ed)$/,
+};
+
+/** With no field named, the address is the answer, unless the app says something else beside it. */
+function statusAt(address: keyof typeof SAYS_THE_SAME, fields: Field[]) {
+  const isDoubtful = fields.some(
+    ([name, value]) =>
+      value &&
+      RESULT_FIELD.test(name) &&
+      !SAYS_THE_SAME[address].test(comparable(value)),
+  );
+  if (isDoubtful) return 'unknown';
+  return address === 'success' ? 'paid' : 'declined';
+}
+
 function statusOf(
   template: HandOffTemplate,
   kind: CallbackKind,
@@ -116,10 +134,7 @@ function statusOf(
 ): CallbackResult['status'] {
   const { link, successField, successValue, failureField } = template;
   const address = kind !== 'answer' && usesBlank(link, kind) ? kind : null;
-  if (!successField) {
-    if (!address) return 'unknown';
-    return address === 'success' ? 'paid' : 'declined';
-  }
+  if (!successField) return address ? statusAt(address, fields) : 'unknown';
 
   const results = valuesOf(fields, successField);
   const failures = valuesOf(fields, failureField || successField);

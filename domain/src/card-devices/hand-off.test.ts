@@ -47,6 +47,13 @@ test('or cents and two callbacks, into the phone app', () => {
   });
   expect(read(template, '', 'success').status).toBe('paid');
   expect(read(template, '', 'failure').status).toBe('declined');
+  expect(read(template, 'status=OK&tx=T9', 'success').status).toBe('paid');
+  expect(read(template, 'status=failed', 'failure').status).toBe('declined');
+  expect(read(template, 'status=pending', 'success').status).toBe('unknown');
+  expect(read(template, 'error_code=bad_key', 'failure')).toMatchObject({
+    status: 'unknown',
+    words: 'bad_key',
+  });
 });
 
 test.each([
