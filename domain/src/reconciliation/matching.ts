@@ -1,6 +1,6 @@
 import type { Pause } from '../csv/rows';
 
-import type { Movement } from './schemas';
+import type { Movement, StatementRow } from './schemas';
 import { eachInSteps, groupInSteps } from './steps';
 import { groupBy } from './totals';
 
@@ -156,8 +156,18 @@ async function agreeOnSharedDays(
   return true;
 }
 
+type Merged = Movement & Pick<StatementRow, 'refundedSoFar'>;
+
+/** A later export's refunded amount includes an earlier one's. */
+function withLatestRefunded<T extends Merged>(rows: T[]): T[] {
+  const isTotal = (row: T) => row.refundedSoFar && row.reference;
+  const rising = rows.filter(isTotal).sort((a, b) => b.amount - a.amount);
+  const latest = new Map(rising.map(row => [row.reference, row]));
+  return rows.filter(row => !isTotal(row) || latest.get(row.reference) === row);
+}
+
 /** The rows of several statements. One that two share, as a mid-month and a full export do, counts once. */
-export async function mergeStatements<T extends Movement>(
+export async function mergeStatements<T extends Merged>(
   statements: readonly (readonly T[])[],
   pause?: Pause,
 ): Promise<T[]> {
@@ -183,5 +193,5 @@ export async function mergeStatements<T extends Movement>(
       known.concat(await notAmong(bare, known, pause)),
     ];
   }
-  return identified.concat(bareByProvider.flat());
+  return withLatestRefunded(identified).concat(bareByProvider.flat());
 }

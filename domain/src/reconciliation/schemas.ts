@@ -59,6 +59,8 @@ export type CardEntry = z.infer<typeof cardEntry>;
 const statementRow = movement.extend({
   row: z.int(),
   fee: z.int().nullable(),
+  /** All that its payment had had refunded when the file was made. */
+  refundedSoFar: z.literal(true).optional(),
 });
 export type StatementRow = z.infer<typeof statementRow>;
 

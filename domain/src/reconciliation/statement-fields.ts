@@ -1,7 +1,5 @@
-import { guessMapping, headingKey, type Mapping } from '../csv/mapping';
 import { columnNames } from '../csv/reasons';
 import type { CsvFields } from '../csv/schemas';
-import type { CsvTable } from '../csv/table';
 
 /** The columns of a card provider's statement, under the headings of their exports. */
 export const statementFields = {
@@ -78,20 +76,3 @@ export const statementFields = {
 } satisfies CsvFields<string>;
 
 export type StatementField = keyof typeof statementFields;
-
-const columnOf = ({ headings }: CsvTable, known: RegExp) =>
-  headings.findIndex(heading => known.test(headingKey(heading)));
-
-export function guessStatementMapping(
-  table: CsvTable,
-): Mapping<StatementField> {
-  const guess = guessMapping(table.headings, statementFields);
-  // Beside a column of cash, “Card” is the card's part of a sale and not its number.
-  const card = columnOf(table, /^(card|cards|carte|cartes|cb|cartebancaire)$/);
-  const hasCash = columnOf(table, /^(cash|especes)$/) >= 0;
-  return hasCash && card >= 0 ? { ...guess, amount: card } : guess;
-}
-
-/** A report of sales has a row for each article, which share their payment's reference. */
-export const listsArticles = (table: CsvTable): boolean =>
-  columnOf(table, /^(quantity|quantite|qty|qte)$/) >= 0;

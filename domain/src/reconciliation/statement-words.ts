@@ -75,6 +75,12 @@ function knownMeaning(
   return known[column].find(([, fits]) => fits.test(words))?.[0] ?? null;
 }
 
+/** A bare “non” answers any question. */
+export function isKnownStatus(cell: string): boolean {
+  const words = plainWords(cell.slice(0, 60));
+  return words !== 'non' && known.status.some(([, fits]) => fits.test(words));
+}
+
 type Columns = Mapping<StatementField>;
 type Cells = Record<StatementField, string>;
 

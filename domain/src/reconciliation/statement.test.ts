@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { textFile } from '../../test/text-file';
 
+import { mergeStatements } from './matching';
 import { readStatement } from './statement';
 
 const read = async (text: string | string[], options = {}) =>
@@ -143,6 +144,48 @@ test('only a status that is known to mean paid counts, and the others are listed
   ).toBe(2700);
 });
 
+test.each([
+  'Statut transaction',
+  'Statut de l’opération',
+  'Transaction state',
+  'Réponse banque',
+])('a status is found under the heading %s', async heading => {
+  const { total, words } = await read([
+    `Date;Montant;Sans contact;Statut du versement;${heading}`,
+    '15/01/2027;50;Non;En attente;Non abouti',
+    '15/01/2027;20;Non;En attente;Accepté',
+  ]);
+  expect([total, words]).toMatchObject([2000, [{ word: 'Non abouti' }]]);
+});
+
+test.each([
+  ['Card Amount;Cash Amount', 2000, null],
+  ['Carte de crédit;Espèces', 2000, null],
+  ['Montant CB;Montant en espèces', 2000, null],
+  ['Autres;Espèces', 0, expect.stringContaining('“Amount before fees”')],
+])('cash is not counted beside %s', async (parts, total, blocker) => {
+  expect(
+    await read([`Date;Total;${parts}`, '15/01/2027;50;20;30']),
+  ).toMatchObject({ total, blocker });
+});
+
+test('a refunded amount that grows from one export to the next counts once', async () => {
+  const exported = async refunded =>
+    (
+      await readStatement(
+        textFile(
+          `id,Date,Amount,Amount Refunded\nch_1,2027-01-15,100,${refunded}`,
+        ),
+        { period: '2027-01', timeZone: 'Europe/Paris' },
+      )
+    ).kept;
+  const files = [await exported(20), await exported(50)];
+  for (const statements of [files, [...files].reverse()])
+    expect((await mergeStatements(statements)).map(row => row.amount)).toEqual([
+      10_000, -5000,
+    ]);
+});
+
 test('a credit beside other payments is asked about', async () => {
   const { total, words } = await read([
     'Date;Type;Montant',
@@ -216,6 +259,20 @@ test.each([
     [
       ['14:05', 3000, 67],
       ['10:00', -3000, null],
+    ],
+  ],
+  [
+    'a list that signs nothing, and gives a refund twice',
+    [
+      'Date,Type,Amount,Amount Refunded,Fee',
+      '2027-01-15,Payment,100.00,100.00,1.75',
+      '2027-01-16,Refund,100.00,,1.75',
+      '2027-01-17,Chargeback,40.00,,15.00',
+    ],
+    [
+      [null, 10_000, 175],
+      [null, -10_000, -175],
+      [null, -4000, 1500],
     ],
   ],
   [

@@ -25,12 +25,9 @@ import {
   type StatementReading,
   type StatementRow,
 } from './schemas';
-import {
-  guessStatementMapping,
-  listsArticles,
-  type StatementField,
-  statementFields,
-} from './statement-fields';
+import { guessStatementMapping, listsArticles } from './statement-columns';
+import { type StatementField, statementFields } from './statement-fields';
+import { settleRows } from './statement-rows';
 import { wordJudge } from './statement-words';
 
 const MAX_ROWS = 50_000;
@@ -52,30 +49,6 @@ export interface StatementOptions extends CsvOptions {
 
 type Columns = Mapping<StatementField>;
 type Cells = Record<StatementField, string>;
-
-/** Providers print a fee as a cost or as a deduction. The other sign is a fee given back. */
-function withFeesAsCosts(rows: StatementRow[]): StatementRow[] {
-  const onPayments = rows.filter(row => row.amount > 0 && row.fee);
-  const deducted = sum(onPayments.map(row => Math.sign(row.fee ?? 0))) < 0;
-  if (!deducted) return rows;
-  return rows.map(row => (row.fee ? { ...row, fee: -row.fee } : row));
-}
-
-function joinArticles(rows: StatementRow[]): StatementRow[] {
-  const payments = new Map<string | number, StatementRow>();
-  for (const row of rows) {
-    const key = row.reference
-      ? [row.reference, row.day, row.time].join()
-      : row.row;
-    const payment = payments.get(key);
-    if (!payment) payments.set(key, { ...row });
-    else {
-      payment.amount += row.amount;
-      if (row.fee !== null) payment.fee = (payment.fee ?? 0) + row.fee;
-    }
-  }
-  return [...payments.values()];
-}
 
 async function movementReader(
   table: CsvTable,
@@ -106,7 +79,7 @@ async function movementReader(
     if (amount === null) throw badInput(reasons.noAmount());
     const reference = maskCardNumbers(cells.reference).slice(0, 100);
     const refunded = isRefund || amount < 0 ? 0 : amountIn(cells.refunded);
-    const movements = [
+    const movements: StatementRow[] = [
       {
         row,
         ...moment,
@@ -123,6 +96,7 @@ async function movementReader(
         amount: -Math.abs(refunded),
         reference,
         fee: null,
+        refundedSoFar: true,
       });
     }
     return movements.filter(movement => movement.amount !== 0);
@@ -169,7 +143,7 @@ export async function readStatement(
     words.clear();
   });
 
-  const all = withFeesAsCosts(listsArticles(table) ? joinArticles(read) : read);
+  const all = settleRows(read, listsArticles(table));
   const rows = all.filter(row => row.day.startsWith(period));
   const listed = problems.inOrder().slice(0, MAX_LISTED);
   const [first] = listed;
