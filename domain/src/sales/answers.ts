@@ -184,20 +184,19 @@ function answerClosed(
 ): SaleRecord {
   // A repeat of the wrong tap must not undo the owner's correction of it.
   if (transfer.voided && !isDevice(answer.source)) return sale;
-  const raised = transfer.check ? null : contradiction(transfer, answer);
+  // A payment app may decline one card, and then approve another.
+  const isNewApproval =
+    answer.status === 'paid' &&
+    isDevice(answer.source) &&
+    transfer.check?.status !== 'paid';
+  const raised =
+    !transfer.check || isNewApproval ? contradiction(transfer, answer) : null;
   const checked = raised ? { ...transfer, check: raised } : transfer;
   if (answer.status === 'paid' && !isPaid(transfer)) {
     return approve(sale, checked, answer, step);
   }
   if (raised) return withTransfer(sale, checked);
-  const seconded =
-    answer.status === 'paid' &&
-    transfer.confirmedBy === 'hand' &&
-    isDevice(answer.source) &&
-    // A payment app may decline one card, and then approve another.
-    transfer.check?.status !== 'paid' &&
-    !contradiction(transfer, answer);
-  if (!seconded) return sale;
+  if (!isNewApproval || transfer.confirmedBy !== 'hand') return sale;
   return withTransfer(sale, {
     ...transfer,
     confirmedBy: answer.source,

@@ -1,6 +1,6 @@
 import type { Checkout } from '@consign/card-methods/checkout/checkout';
 import { getSale, listUnsettled } from '@consign/domain/sales/routes';
-import type { Sale } from '@consign/domain/sales/schemas';
+import type { Sale, Transfer } from '@consign/domain/sales/schemas';
 import { piecesTitle } from '@consign/domain/sales/title';
 import {
   findTransfer,
@@ -15,14 +15,31 @@ import { toast } from '@app/components/Toast/toast';
 import { i18n } from '@app/language/i18n';
 import { go, navigationRef } from '@app/navigation/navigate';
 
+/** What the device has just said that it took, against a tap on “accepted”. */
+function takenInstead(before: Sale, { id, check }: Transfer): number | null {
+  const earlier = findTransfer(before, id);
+  if (!check || !earlier || !isPaid(earlier)) return null;
+  if (check.status === earlier.check?.status) return null;
+  return isPaid(check) ? check.amount : 0;
+}
+
 function lateCharge(before: Sale, sale: Sale): string | null {
   const paidCount = ({ payments }: Sale) => payments.filter(isPaid).length;
   const extra = sale.toReturn - before.toReturn;
-  if (extra <= 0 || paidCount(sale) <= paidCount(before)) return null;
-  return i18n.t(
-    'A card was charged {amount} after all. See Money to return on Home.',
-    { amount: i18n.money(extra) },
-  );
+  if (extra > 0 && paidCount(sale) > paidCount(before))
+    return i18n.t(
+      'A card was charged {amount} after all. See Money to return on Home.',
+      { amount: i18n.money(extra) },
+    );
+  for (const transfer of transfersOf(sale)) {
+    const taken = takenInstead(before, transfer);
+    if (taken && taken >= transfer.amount)
+      return i18n.t(
+        'The card device says that it accepted {amount}, which is not what was tapped on the till. Compare with its slip.',
+        { amount: i18n.money(taken) },
+      );
+  }
+  return null;
 }
 
 function lateRefusal(before: Sale, sale: Sale): string | null {
@@ -33,7 +50,8 @@ function lateRefusal(before: Sale, sale: Sale): string | null {
       amount: i18n.money(transfer.amount),
       title: piecesTitle(i18n, sale),
     };
-    if (transfer.check && !earlier.check && isPaid(earlier)) {
+    const taken = takenInstead(before, transfer);
+    if (taken !== null && taken < transfer.amount) {
       return i18n.t(
         'The card device did not accept {amount} for {title}, though it was tapped as accepted.',
         about,

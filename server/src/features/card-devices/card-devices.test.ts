@@ -155,18 +155,26 @@ test('settling an old payment never frees the device of a newer one', async () =
   expect((await shop.readDevice(terminal)).busyWith).toBeNull();
 });
 
-test('an approval of a payment since put right to cash raises a check', async () => {
-  const owner = await server.newShop();
-  const shop = cardShop(owner);
-  const sale = await shop.sell(await shop.addDevice(direct));
-  await shop.confirm(sale, 'paid');
-  const { saleId, paymentId } = sale;
-  await ok(
-    owner.post(`/sales/${saleId}/corrections`, { paymentId, method: 'cash' }),
-  );
+test.each([
+  ['at once', []],
+  ['after a declined card', ['declined']],
+])(
+  'an approval %s of a payment since put right to cash raises a check',
+  async (_, before) => {
+    const owner = await server.newShop();
+    const shop = cardShop(owner);
+    const sale = await shop.sell(await shop.addDevice(direct));
+    await shop.confirm(sale, 'paid');
+    for (const status of before)
+      await shop.confirm(sale, status, { source: 'device' });
+    const { saleId, paymentId } = sale;
+    await ok(
+      owner.post(`/sales/${saleId}/corrections`, { paymentId, method: 'cash' }),
+    );
 
-  const late = await shop.confirm(sale, 'paid', { source: 'device' });
-  expect(late.payments).toMatchObject([
-    { method: 'cash', check: { status: 'paid', reviewed: false } },
-  ]);
-});
+    const late = await shop.confirm(sale, 'paid', { source: 'device' });
+    expect(late.payments).toMatchObject([
+      { method: 'cash', check: { status: 'paid', reviewed: false } },
+    ]);
+  },
+);
