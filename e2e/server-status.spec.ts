@@ -2,10 +2,11 @@ import path from 'node:path';
 
 import { launch, runCommand } from '../server/test/server-process';
 
-import { press, shown } from './stock-steps';
+import { press, row, shown } from './stock-steps';
 import { createShop, password } from './support/api';
 import { expect, tablet, test } from './support/fixtures';
 import { signInAs } from './support/sign-in';
+import { tillOn } from './till-steps';
 
 test.use({ serverEnv: { SIGN_UPS: 'on' } });
 
@@ -40,7 +41,8 @@ test('after a restore from the daily backup, the owner signs in again and is tol
   const page = await browser.newPage({ baseURL: `${server.url}/app/` });
   try {
     const owner = await createShop(server.url);
-    await owner.sellForCash(...(await owner.addItems({})));
+    const [first, coat] = await owner.addItems({}, { title: 'Wool coat' });
+    await owner.sellForCash(first);
     await signInAs(page, owner);
     await page.goto('settings/server');
     await expect(shown(page, 'The same disk')).toBeVisible();
@@ -48,6 +50,9 @@ test('after a restore from the daily backup, the owner signs in again and is tol
       (await owner.get('/server-status')).backup.lastAt;
     await expect.poll(lastAt, { timeout: 60_000 }).not.toBeNull();
     const name = `backup-${(await lastAt()).replace(/:|\.000/g, '')}`;
+    await owner.sellForCash(coat);
+    await page.goto(`stock/${coat.id}`);
+    await expect(shown(page, /^Sold/)).toBeVisible();
     await server.stop();
 
     const env = { DATA_DIR: after, PORT: new URL(server.url).port };
@@ -67,6 +72,15 @@ test('after a restore from the daily backup, the owner signs in again and is tol
     await shot('restored-tablet', page);
     await press(page, 'I have checked these');
     await expect(shown(page, /is no longer on the server/)).toBeHidden();
+
+    const till = tillOn(page);
+    await till.open(coat);
+    await till.add(coat);
+    await till.payBy('Cash');
+    await till.says('Paid');
+    await page.goto('sync');
+    await expect(row(page, /^Wool coat.*Sold again on/)).toBeVisible();
+    await shot('lost-sales', page);
 
     await page.goto('journal');
     await page.getByRole('radio', { name: 'Years' }).click();
