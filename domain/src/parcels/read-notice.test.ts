@@ -159,6 +159,42 @@ describe('readNotice', () => {
     },
   );
 
+  const statusOf = text =>
+    read('noreply@mondialrelay.fr', 'Votre colis 48213377', text)?.status;
+
+  it.each([
+    'Tout colis non retiré sous 8 jours est retourné à l’expéditeur.',
+    'Après 14 jours, il est renvoyé à l’expéditeur.',
+    'Il repart chez l’expéditeur au bout de dix jours.',
+    'Après le 14/01, il est retourné à l’expéditeur.',
+    'Un colis qui n’a pas été retiré à temps est retourné.',
+    'En cas de non-retrait, il est retourné.',
+    'S’il n’a pas été retiré, il est retourné.',
+    'Si votre colis a été retourné, écrivez-nous.',
+    'Any parcel returned to the sender is refunded.',
+  ])('takes “%s” for a warning', warning => {
+    const ready = 'Votre colis est disponible au Point Relais Tabac Foch.';
+    expect(statusOf(`${ready} ${warning}`)).toBe('ready');
+    expect(statusOf(`${warning} ${ready}`)).toBe('ready');
+    expect(statusOf(`Il est en route. ${warning}`)).toBe('in_transit');
+  });
+
+  it('takes a return in the present tense for a warning once the parcel is said to wait', () => {
+    expect(statusOf('Il vous attend. Ensuite, il est renvoyé.')).toBe('ready');
+  });
+
+  it.each([
+    'Votre colis est retourné à l’expéditeur.',
+    'Après 14 jours, il a été renvoyé à l’expéditeur.',
+    'Faute de retrait, votre colis a été retourné.',
+    'Votre colis n’a pas été retiré sous 8 jours et repart chez l’expéditeur.',
+    'Non retiré après 14 jours, votre colis est en cours de retour.',
+    'Il était à retirer avant le 14/01. Il est retourné à l’expéditeur.',
+    'Votre colis a été retourné, écrivez-nous si besoin.',
+  ])('takes “%s” for a return', text => {
+    expect(statusOf(text)).toBe('returned');
+  });
+
   it('ignores mail with no carrier, no tracking number or no news', () => {
     expect(
       read('a@example.com', 'Pop-ups shipped', 'Parcel 12345678'),

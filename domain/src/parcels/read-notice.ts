@@ -3,6 +3,7 @@ import { fold } from '../text/words';
 import { type Carrier, carriers } from './carriers';
 import { pickupPointOf } from './pickup-point';
 import type { ParcelNotice, ParcelStatus } from './schemas';
+import { saysSentBack } from './sent-back';
 
 export interface Mail {
   /** The sender's address. */
@@ -38,11 +39,8 @@ const statuses: [ParcelStatus, RegExp][] = [
 const notYet =
   /\b(?:des qu|lorsqu|quand|une fois|si |sera|bientot|when |once |as soon as|if |will |not |pas )/;
 
-/** It may follow “it was not collected”, so only a condition makes it a warning. */
-const sentBack =
-  /(?:a ete|est|vient detre) (?:retourne|renvoye|reexpedie a lexpediteur)|(?:est )?en cours de retour|(?:est en|fait) retour|repart (?:chez|vers)|colis retourne|(?:has been|was|is being|have) (?:returned|sent back)|(?:parcel|package|shipment) returned|^return(?:ed|ing) to (?:the )?sender|on its way back/;
-const onCondition =
-  /\b(?:si|sil|sinon|sans|faute de|au dela|passe ce|apres ce|if|unless|otherwise|after that)\b/;
+/** A notice of return may recall that the parcel “was waiting”. */
+const noLonger = /\b(?:etait|ete|nest plus|was|been|no longer)\b/;
 
 function carrierOf({ from, subject, text }: Mail): Carrier | undefined {
   const host = `.${from.toLowerCase().split('@')[1] ?? ''}`;
@@ -81,29 +79,26 @@ function statusOf(
   const sentences = [subject, ...text.split(/[.!?]\s|\n\s*\n/)].map(sentence =>
     fold(sentence).replaceAll('-', ' '),
   );
-  if (sentences.some(said => sentBack.test(said) && !onCondition.test(said)))
-    return 'returned';
   const found = sentences.flatMap(sentence =>
     statuses.flatMap(([status, pattern]) => {
       const match = pattern.exec(sentence);
-      const holds =
-        match &&
-        (status === 'in_transit' ||
-          !notYet.test(sentence.slice(0, match.index)));
-      return holds ? { status, words: match[0] } : [];
+      const lead = sentence.slice(0, match?.index);
+      const holds = match && (status === 'in_transit' || !notYet.test(lead));
+      return holds ? { status, lead, words: match[0] } : [];
     }),
   );
+  const hasArrived =
+    namesPickupPoint &&
+    sentences.some(said => /(?:est|has) arrived?\b/.test(said));
+  const ready = found.filter(({ status }) => status === 'ready');
+  const waits = hasArrived || ready.some(({ lead }) => !noLonger.test(lead));
+  if (sentences.some((said, at) => saysSentBack(said, at > 0 && waits)))
+    return 'returned';
   const [first] = found;
-  const waits = found.some(({ status }) => status === 'ready');
   // “Delivered” is how some carriers announce a parcel left at a pickup point.
   if (first?.status === 'collected' && /livre|delivered/.test(first.words))
-    return waits ? 'ready' : 'collected';
-  const hasArrived = sentences.some(said =>
-    /(?:est|has) arrived?\b/.test(said),
-  );
-  return (
-    first?.status ?? (hasArrived && namesPickupPoint ? 'ready' : undefined)
-  );
+    return ready.length > 0 ? 'ready' : 'collected';
+  return first?.status ?? (hasArrived ? 'ready' : undefined);
 }
 
 /** What an e-mail says of a parcel, or null if it is no carrier's notice. */
