@@ -128,6 +128,10 @@ const migrations: string[][] = [
          AND data ->> 'saleId' IS NULL AND data ->> 'popUpId' IS NOT NULL)`,
     ),
   ],
+  [
+    `CREATE INDEX items_deposit ON items (data ->> 'depositedOn')
+       WHERE data ->> 'depositedOn' IS NOT NULL`,
+  ],
 ];
 
 /** It is 0 for a file that holds nothing yet. */

@@ -1,6 +1,6 @@
 import type { LabelItem } from '@consign/documents/labels/layout';
+import { entryDay } from '@consign/domain/items/entry-day';
 import type { Item } from '@consign/domain/items/schemas';
-import { shopDay } from '@consign/domain/time/shop-time';
 
 import type { Sql } from '@app/db/database';
 
@@ -21,6 +21,6 @@ export async function labelItems(
   return items.map((item, place) => ({
     ...item,
     ...origins[place],
-    enteredOn: item.depositedOn ?? shopDay(item.createdAt, timeZone),
+    enteredOn: entryDay(item, timeZone),
   }));
 }

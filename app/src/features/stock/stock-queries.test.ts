@@ -56,6 +56,20 @@ test('filters combine, and days are the shop’s', async () => {
   expect(await usedValues(db, 'size')).toEqual(['M']);
 });
 
+test('an imported piece is dated by its deposit', async () => {
+  const db = await deviceWith(
+    { title: 'Old', depositedOn: '2026-03-01' },
+    { title: 'Recent', depositedOn: '2027-01-02' },
+    { title: 'Undated' },
+  );
+  const found = filters => titles(db, stockSource(filters, '', 'Europe/Paris'));
+  expect(await found({ to: '2026-03-01' })).toEqual(['Old']);
+  expect(await found({ from: '2027-01-02' })).toEqual(['Undated', 'Recent']);
+  expect(await found({ from: '2026-03-02', to: '2027-01-09' })).toEqual([
+    'Recent',
+  ]);
+});
+
 test('pages follow each other without a gap or a repeat', async () => {
   const db = await deviceWith(...Array(7).fill({}));
   const source = stockSource({}, '', 'UTC');

@@ -32,6 +32,9 @@ export const filteredDays = (filters: StockFilters): Partial<DayRange> => ({
   to: day.safeParse(filters.to).data,
 });
 
+/** Answered from an index, so that no record is read. */
+const DEPOSITED_BEFORE = `SELECT n FROM items WHERE data ->> 'depositedOn' < ?`;
+
 export function stockSource(
   filters: StockFilters,
   text: string,
@@ -40,6 +43,7 @@ export function stockSource(
   const { brand, size, consignorId } = filters;
   const status = filteredStatus(filters);
   const { from, to } = filteredDays(filters);
+  const after = to && addDays(to, 1);
   // Without statistics, SQLite would walk a status's pieces to find a consignor's.
   const statusColumn = consignorId ? '+status' : 'status';
   return itemsWhere(
@@ -47,8 +51,17 @@ export function stockSource(
     brand && ['brand_key = ?', brandKey(brand)],
     size && ['size = ? COLLATE NOCASE', size],
     consignorId && ['consignor_id = ?', consignorId],
-    from && ['created_at >= ?', dayStart(from, timeZone)],
-    to && ['created_at < ?', dayStart(addDays(to, 1), timeZone)],
+    // By `entryDay`: the earlier of a piece's record and its deposit.
+    from && [
+      `created_at >= ? AND +n NOT IN (${DEPOSITED_BEFORE})`,
+      dayStart(from, timeZone),
+      from,
+    ],
+    after && [
+      `(created_at < ? OR +n IN (${DEPOSITED_BEFORE}))`,
+      dayStart(after, timeZone),
+      after,
+    ],
     textClause(text),
   );
 }

@@ -9,8 +9,8 @@ import type {
   ConsignorSlip,
   SlipRequest,
 } from '@consign/domain/consignors/slips';
+import { entryDay } from '@consign/domain/items/entry-day';
 import { giveBack } from '@consign/domain/items/give-back';
-import { shopDay } from '@consign/domain/time/shop-time';
 
 import { findRow } from '../../db/find-row';
 import { updateRows } from '../../db/insert-rows';
@@ -93,7 +93,7 @@ export async function createSlip(
       size,
       price: item.salePrice,
       commissionPct: item.commissionPct ?? consignor.commissionPct,
-      depositedOn: item.depositedOn ?? shopDay(item.createdAt, shop.timeZone),
+      depositedOn: entryDay(item, shop.timeZone),
     });
   }
   const { last } = await db

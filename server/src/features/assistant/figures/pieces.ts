@@ -66,6 +66,16 @@ function statusOf(measure: Query['measure']) {
     : undefined;
 }
 
+/** Purchases are dated by their record, as in the accountant's file. All else goes by `entryDay`. */
+export const isAboutPurchases = ({ measure }: PieceQuery): boolean =>
+  ['purchases', 'piecesBought', 'averagePurchase'].includes(measure);
+
+/** The day of an earlier deposit where that dates a piece, or else `recorded`. */
+const dated = (query: PieceQuery, recorded: Sql): Sql =>
+  isAboutPurchases(query)
+    ? recorded
+    : sql`case when deposited_on < created_at then deposited_on else ${recorded} end`;
+
 /** Which pieces a measure counts, beyond their status. */
 function counted({ shop }: Scope, { measure }: PieceQuery): Sql | undefined {
   // As in the accountant's file, a piece at a pop-up is still its lender's.
@@ -91,8 +101,15 @@ export async function pieceRows(
     days === undefined ? undefined : addDays(scope.today, -days);
   const known = (...days: (string | undefined)[]) =>
     days.flatMap(day => day ?? []).sort();
-  const from = known(period?.from, daysAgo(age?.max)).at(-1);
-  const [to] = known(period?.to, daysAgo(age?.min));
+  const { timeZone } = scope.shop;
+  const endOf = (day: string) => dayStart(addDays(day, 1), timeZone);
+  const [recorded, entered] = isAboutPurchases(query)
+    ? [period, null]
+    : [null, period];
+  const from = known(entered?.from, daysAgo(age?.max)).at(-1);
+  const [to] = known(entered?.to, daysAgo(age?.min));
+  // No piece enters after it is recorded, so earlier records need no reading.
+  const first = known(from, recorded?.from).at(-1);
   const lots =
     supplier &&
     [...(await readSuppliers(scope))]
@@ -100,16 +117,19 @@ export async function pieceRows(
       .map(([id]) => id);
   const conditions = allOf(
     counted(scope, query),
+    from !== undefined &&
+      sql`(deposited_on is null or deposited_on >= ${from})`,
+    to !== undefined &&
+      sql`(created_at < ${endOf(to)} or deposited_on <= ${to})`,
     within(sql`sale_price`, filters.price),
     marketplace && sql`source = 'marketplace'`,
     oneOf(sql`lot_id`, lots),
   );
   const ofPieces = pieceFilter(scope, 'items', filters);
   async function* slices() {
-    const { timeZone } = scope.shop;
     for await (const slice of pieceSlices(scope, {
-      start: from ? dayStart(from, timeZone) : '',
-      end: to ? dayStart(addDays(to, 1), timeZone) : '9999',
+      start: first ? dayStart(first, timeZone) : '',
+      end: recorded ? endOf(recorded.to) : '9999',
       status: statusOf(measure),
     }))
       yield await ofPieces(allOf(slice, conditions));
@@ -128,13 +148,17 @@ export async function pieceTallies(
   const sums = await addUp(scope, await pieceRows(scope, query), {
     keys: [
       suppliers ? sql`lot_id` : by && pieceKeys[by],
-      isAge || by === 'day' ? sameHour(scope, sql`created_at`) : undefined,
+      isAge || by === 'day'
+        ? dated(query, sameHour(scope, sql`created_at`))
+        : undefined,
     ],
     top: sql.raw(top),
     per: sql.raw(per),
   });
   return sums.map(({ key, subKey: entered, ...group }) => {
-    const day = entered && shopDay(entered, scope.shop.timeZone);
+    const day = entered.includes('T')
+      ? shopDay(entered, scope.shop.timeZone)
+      : entered;
     return {
       key: by === 'day' ? day : suppliers ? (suppliers.get(key) ?? '') : key,
       label: '',
@@ -144,10 +168,8 @@ export async function pieceTallies(
   });
 }
 
-export const isAboutCost = ({ measure }: PieceQuery): boolean =>
-  ['purchases', 'piecesBought', 'averagePurchase', 'stockCost'].includes(
-    measure,
-  );
+export const isAboutCost = (query: PieceQuery): boolean =>
+  isAboutPurchases(query) || query.measure === 'stockCost';
 
 export async function rankedPieces(
   scope: Scope,
@@ -164,9 +186,13 @@ export async function rankedPieces(
   const first = await firstRows(
     scope,
     await pieceRows(scope, query),
-    { ...wanted, inOrder: wanted.order === 'oldest' },
+    {
+      ...wanted,
+      inOrder: wanted.order === 'oldest' && isAboutPurchases(query),
+    },
     where => sql<{ id: string; value: number; time: string }>`
-      select id, coalesce(${value}, 0) as value, created_at || sku as time from items
+      select id, coalesce(${value}, 0) as value,
+        ${dated(query, sql`created_at`)} || sku as time from items
       where ${where} ${costless} ${orderBy(wanted.order)}`,
   );
   const ids = first.map(({ id }) => id);

@@ -1,6 +1,7 @@
 import { methodName } from '@consign/domain/assistant/names';
 import { measures, type Query } from '@consign/domain/assistant/query';
 import type { AnswerRow } from '@consign/domain/assistant/schemas';
+import { entryDay } from '@consign/domain/items/entry-day';
 import { facts } from '@consign/domain/text/facts';
 import { daysBetween } from '@consign/domain/time/calendar';
 import { shopDay } from '@consign/domain/time/shop-time';
@@ -8,7 +9,7 @@ import { shopDay } from '@consign/domain/time/shop-time';
 import type { Scope } from '../scope';
 
 import { ledgerTallies, payoutsIn } from './consignors';
-import { isAboutCost, rankedPieces } from './pieces';
+import { isAboutCost, isAboutPurchases, rankedPieces } from './pieces';
 import {
   contributingLines,
   contributingPayments,
@@ -28,7 +29,9 @@ async function pieceRecords(
 ): Promise<AnswerRow[]> {
   const { i18n, shop, today } = scope;
   return (await rankedPieces(scope, query, wanted)).map(piece => {
-    const day = shopDay(piece.createdAt, shop.timeZone);
+    const day = isAboutPurchases(query)
+      ? shopDay(piece.createdAt, shop.timeZone)
+      : entryDay(piece, shop.timeZone);
     return {
       label: piece.title,
       detail: facts(
