@@ -4,7 +4,7 @@ import { nameKey } from '../consignors/rules';
 import { consignorFields, consignorNumber } from '../consignors/schemas';
 import { amountReader } from '../csv/amounts';
 import { fitting, isBlank, isTotalRow, readCode } from '../csv/cells';
-import { guessMapping, missingColumns, withChoices } from '../csv/mapping';
+import { guessMapping, missingColumns } from '../csv/mapping';
 import { csvReasons } from '../csv/reasons';
 import { describeColumns, quoting, readRecords, RowList } from '../csv/records';
 import type { CsvColumns, CsvOptions } from '../csv/schemas';
@@ -12,8 +12,9 @@ import { readTable, type TableFile } from '../csv/table';
 import { iban as ibanSchema } from '../money/iban';
 
 import { readPhone } from './cells';
-import { readCommission, withoutAmountsAsRates } from './commission';
+import { readCommission } from './commission';
 import { consignorColumns } from './fields';
+import { settleColumns } from './rate-columns';
 import { consignorImportReasons as reasons } from './reasons';
 import { MAX_CONSIGNORS } from './routes';
 
@@ -68,12 +69,8 @@ export async function readConsignorFile(
   if (table.rowCount > MAX_CONSIGNORS)
     throw tooLarge(reasons.tooMany({ most: MAX_CONSIGNORS }));
   const guess = guessMapping(table.headings, consignorColumns);
-  const mapping = withChoices(
-    withoutAmountsAsRates(table, guess),
-    table.headings,
-    options.mapping,
-  );
   const [problems, notes] = [new RowList(), new RowList()];
+  const mapping = await settleColumns(table, guess, options.mapping, notes);
   const rows: ConsignorRow[] = [];
   const read = {
     columns: describeColumns(table, mapping),

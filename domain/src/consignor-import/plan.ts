@@ -1,8 +1,7 @@
 import type { ConsignorChanges } from '../consignors/routes';
 import { nameKey, usualCommission } from '../consignors/rules';
-import { blankContact, type Consignor } from '../consignors/schemas';
+import { blankContact } from '../consignors/schemas';
 import type { Pause } from '../csv/rows';
-import { groupBy } from '../reconciliation/totals';
 
 import { numberKey } from './cells';
 import {
@@ -10,15 +9,13 @@ import {
   type ConsignorRow,
   detailNames,
 } from './consignor-file';
+import {
+  type KnownConsignor,
+  matchRows,
+  ROWS_BETWEEN_PAUSES,
+} from './match-rows';
 import { consignorImportReasons as reasons } from './reasons';
 import type { ImportedConsignor } from './routes';
-
-export interface KnownConsignor extends Consignor {
-  iban: string | null;
-  openingBalance: number | null;
-  /** A stock file added them, knowing no more than their name. */
-  isFromStockFile: boolean;
-}
 
 export interface ConsignorPlan {
   added: ImportedConsignor[];
@@ -33,72 +30,26 @@ export interface ConsignorPlan {
 /** An id that depends on nothing but the name and what tells namesakes apart. */
 export type IdMaker = (name: string, mark: string) => string;
 
-const ROWS_BETWEEN_PAUSES = 100;
-
-const markOf = ({ number, email }: ConsignorRow) => numberKey(number) || email;
-
-/** The consignor that each row is, where the shop has them. One stands for one row only. */
-async function matchRows(
-  rows: readonly ConsignorRow[],
-  known: readonly KnownConsignor[],
-  idOf: IdMaker,
-  pause?: Pause,
-) {
-  type Either = ConsignorRow | KnownConsignor;
-  const isNamesake = (row: ConsignorRow, person: KnownConsignor) =>
-    row.number && person.id === idOf(person.name, numberKey(person.number))
-      ? true
-      : Boolean(row.email && person.email && row.email !== person.email);
-  const passes: {
-    key: (one: Either) => string;
-    unless?: typeof isNamesake;
-  }[] = [
-    { key: one => ('id' in one ? one.id : idOf(one.name, markOf(one))) },
-    {
-      key: one => one.number && `${nameKey(one.name)} ${numberKey(one.number)}`,
-    },
-    { key: one => one.email && `${nameKey(one.name)} ${one.email}` },
-    { key: one => nameKey(one.name), unless: isNamesake },
-    // A name that was mended. A family may share these, and then has other numbers.
-    ...(['email', 'iban'] as const).map(detail => ({
-      key: (one: Either) => one[detail] ?? '',
-      unless: (row: ConsignorRow, person: KnownConsignor) =>
-        Boolean(row.number) &&
-        numberKey(row.number) !== numberKey(person.number),
-    })),
-  ];
-  const matches = new Map<ConsignorRow, KnownConsignor>();
-  const taken = new Set<KnownConsignor>();
-  for (const { key, unless } of known.length > 0 ? passes : []) {
-    const groups = groupBy(known, key);
-    groups.delete('');
-    for (const [index, row] of rows.entries()) {
-      if (index % ROWS_BETWEEN_PAUSES === 0) await pause?.();
-      if (matches.has(row)) continue;
-      const person = groups
-        .get(key(row))
-        ?.find(one => !taken.has(one) && !unless?.(row, one));
-      if (!person) continue;
-      matches.set(row, person);
-      taken.add(person);
-    }
-  }
-  return matches;
-}
-
 /** Works out who is new. A known consignor only gains what their record lacks. */
 export async function planConsignors(
   { rows, problems, notes }: ConsignorFile,
   known: readonly KnownConsignor[],
-  idOf: IdMaker,
+  makeId: IdMaker,
   pause?: Pause,
 ): Promise<ConsignorPlan> {
   const plan: ConsignorPlan = { added: [], completed: [], unchanged: 0 };
+  const idOf = ({ name, number, email }: ConsignorRow) =>
+    makeId(name, numberKey(number) || email);
   const matches = await matchRows(rows, known, idOf, pause);
   const holders = new Map<string, { name: string; number: string }>(
     known.map(person => [numberKey(person.number), person]),
   );
   const names = new Set(known.map(({ name }) => nameKey(name)));
+  const sharers = new Map(
+    known.flatMap(({ name, email, iban }) =>
+      [email, iban].filter(Boolean).map(detail => [detail, name] as const),
+    ),
+  );
   const rowsById = new Map<string, number>();
   const usualHere = usualCommission(known);
   const usual = usualCommission([
@@ -156,7 +107,9 @@ export async function planConsignors(
       return;
     }
     if (number) holders.set(numberKey(number), given);
+    const relative = sharers.get(details.email) ?? sharers.get(iban);
     if (names.has(nameKey(name))) notes.add(row, reasons.namesake({ name }));
+    else if (relative) notes.add(row, reasons.relative({ name: relative }));
     names.add(nameKey(name));
     if (commissionPct === null && (givesRates || !plan.added[0])) {
       notes.add(row, reasons.usualCommission({ commissionPct: usual }));
@@ -173,12 +126,16 @@ export async function planConsignors(
 
   for (const [index, given] of rows.entries()) {
     if (index % ROWS_BETWEEN_PAUSES === 0) await pause?.();
-    const id = idOf(given.name, markOf(given));
+    const id = idOf(given);
     const twin = rowsById.get(id);
-    const person = matches.get(given);
+    const match = matches.get(given);
     if (twin) problems.add(given.row, reasons.listedTwice({ row: twin }));
-    else if (person) complete(given, person);
-    else add(given, id);
+    else if (!match) add(given, id);
+    else if (match.isSure) complete(given, match.person);
+    else {
+      const { name, number } = match.person;
+      problems.add(given.row, reasons.mayBe({ name, number }));
+    }
     rowsById.set(id, twin ?? given.row);
   }
   return plan;

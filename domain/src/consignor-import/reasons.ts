@@ -11,6 +11,16 @@ export const consignorImportReasons = defineReasons('consignorImport', {
   notAnEmail: (i18n, p: Cell) =>
     i18n.t('“{cell}” is not an e-mail address, so it is left empty.', p),
   notAnIban: i18n => i18n.t('Its IBAN is not valid, so it is left empty.'),
+  mayHoldEuros: (i18n, p: Cell) =>
+    i18n.t(
+      '“{cell}” is not read, since it may hold euros. If it holds percentages, choose it among the columns or add % to its heading.',
+      p,
+    ),
+  readAsRates: (i18n, p: Cell) =>
+    i18n.t(
+      '“{cell}” is read as percentages, but it may hold euros. If so, take it out of the columns or add € to its heading.',
+      p,
+    ),
   numberTaken: (i18n, p: { number: string; name: string }) =>
     i18n.t(
       'The number {number} belongs to {name}. Change one of the two numbers.',
@@ -24,6 +34,16 @@ export const consignorImportReasons = defineReasons('consignorImport', {
   namesake: (i18n, p: { name: string }) =>
     i18n.t(
       'Another consignor is named {name}. Check that they are two people.',
+      p,
+    ),
+  mayBe: (i18n, p: { name: string; number: string }) =>
+    i18n.t(
+      'It may be {name}, no. {number}. If so, write that name and number in the row. If not, give it a name and a number of its own.',
+      p,
+    ),
+  relative: (i18n, p: { name: string }) =>
+    i18n.t(
+      '{name} has the same e-mail or IBAN. Check that they are two people.',
       p,
     ),
   takenFor: (i18n, p: { name: string }) =>

@@ -1,7 +1,4 @@
-import {
-  rateFields,
-  withoutAmountsAsRates,
-} from '../consignor-import/commission';
+import { rateFields } from '../consignor-import/commission';
 import { guessMapping, headingKey, type Mapping } from '../csv/mapping';
 import { columnNames } from '../csv/reasons';
 import { cellAt } from '../csv/records';
@@ -155,5 +152,5 @@ export function guessStockMapping(table: CsvTable): Mapping<StockField> {
   if (guess.consignor === null) guess.consignorFirstName = null;
   if (guess.salePrice === null)
     [guess.salePrice, guess.regularPrice] = [guess.regularPrice, null];
-  return withoutAmountsAsRates(table, guess, guess.salePrice);
+  return guess;
 }

@@ -1,10 +1,17 @@
 import { plainWords } from '../csv/mapping';
 import type { Pause } from '../csv/rows';
 import type { Item } from '../items/schemas';
+import { areCloseTexts } from '../text/close-texts';
 
 type Described = Pick<
   Item,
-  'code' | 'title' | 'brand' | 'size' | 'salePrice' | 'consignorId'
+  | 'code'
+  | 'title'
+  | 'brand'
+  | 'size'
+  | 'salePrice'
+  | 'consignorId'
+  | 'depositedOn'
 >;
 
 /** A row or a piece, as the two are compared. */
@@ -15,6 +22,7 @@ export interface Look {
   size: string;
   price: number;
   owner: string;
+  day: string;
 }
 
 export const lookOf = (piece: Described): Look => ({
@@ -25,40 +33,37 @@ export const lookOf = (piece: Described): Look => ({
   size: plainWords(piece.size),
   price: piece.salePrice,
   owner: piece.consignorId ?? '',
+  day: piece.depositedOn ?? '',
 });
 
 /** The same, or missing on one side, as when a column was not read the first time. */
 const agree = (one: string, other: string) => !one || !other || one === other;
 
-/** One title has words added, or a letter or two changed in one place. */
-function areCloseTitles(one: string, other: string): boolean {
-  const [short, long] = one.length < other.length ? [one, other] : [other, one];
-  const words = long.split(' ');
-  if (short.split(' ').every(word => words.includes(word))) return true;
-  let [start, end] = [0, 0];
-  while (start < short.length && short[start] === long[start]) start += 1;
-  while (start + end < short.length && short.at(-1 - end) === long.at(-1 - end))
-    end += 1;
-  const changed = long.slice(start, long.length - end);
-  return changed.length <= Math.min(2, long.length / 3) && !/\d/.test(changed);
+interface Setting {
+  /** Most of the file is known, so it is an earlier one, mended. */
+  isRevision: boolean;
+  /** Those that several consignors use, as when each numbers their pieces from 1. */
+  sharedCodes: ReadonlySet<string>;
 }
 
 interface Rule {
   same: (keyof Look)[];
-  /** `isRevision`: most of the file is known, so it is an earlier one, mended. */
-  and(row: Look, piece: Look, isRevision: boolean): boolean;
+  and(row: Look, piece: Look, setting: Setting): boolean;
 }
 
 const codesAgree = (row: Look, piece: Look) => agree(row.code, piece.code);
 const ownersAgree = (row: Look, piece: Look) => agree(row.owner, piece.owner);
+/** More than a bare “Robe”, which anyone may bring. */
+const isDetailed = ({ title, brand }: Look) =>
+  brand !== '' || title.includes(' ');
 
-// The surest first. Each consignor may number their own pieces from 1.
+// The surest first.
 const rules: Rule[] = [
   { same: ['code', 'owner'], and: row => row.code !== '' },
   { same: ['title', 'brand', 'size', 'owner'], and: codesAgree },
   {
     same: ['code', 'title', 'price'],
-    and: (row, piece, isRevision) =>
+    and: (row, piece, { isRevision }) =>
       ownersAgree(row, piece) || row.code !== '' || isRevision,
   },
   {
@@ -66,16 +71,16 @@ const rules: Rule[] = [
     and: (row, piece) =>
       row.code !== '' &&
       ownersAgree(row, piece) &&
-      (row.price === piece.price || areCloseTitles(row.title, piece.title)),
+      (row.price === piece.price || areCloseTexts(row.title, piece.title)),
   },
   {
     same: ['title', 'price'],
-    and: (row, piece, isRevision) =>
+    and: (row, piece, { isRevision }) =>
       ownersAgree(row, piece) && (isRevision || codesAgree(row, piece)),
   },
   {
     same: ['title'],
-    and: (row, piece, isRevision) =>
+    and: (row, piece, { isRevision }) =>
       ownersAgree(row, piece) &&
       codesAgree(row, piece) &&
       (isRevision ||
@@ -83,18 +88,35 @@ const rules: Rule[] = [
   },
   {
     same: ['brand', 'size', 'price', 'owner'],
-    and: (row, piece, isRevision) =>
+    and: (row, piece, { isRevision }) =>
       codesAgree(row, piece) &&
       (isRevision ||
         Boolean(row.brand && row.owner) ||
-        areCloseTitles(row.title, piece.title)),
+        areCloseTexts(row.title, piece.title)),
   },
   {
     same: ['brand', 'size', 'owner'],
-    and: (row, piece, isRevision) =>
+    and: (row, piece, { isRevision }) =>
       isRevision &&
       codesAgree(row, piece) &&
-      areCloseTitles(row.title, piece.title),
+      areCloseTexts(row.title, piece.title),
+  },
+  // What is left may be a piece whose consignor was mended.
+  {
+    same: ['code'],
+    and: (row, piece, { sharedCodes }) =>
+      row.code !== '' &&
+      !sharedCodes.has(row.code) &&
+      areCloseTexts(row.title, piece.title),
+  },
+  {
+    same: ['code', 'title', 'brand', 'size'],
+    and: (row, _, { isRevision }) =>
+      isRevision || (row.code !== '' && isDetailed(row)),
+  },
+  {
+    same: ['title', 'brand', 'size', 'price'],
+    and: (row, piece) => codesAgree(row, piece) && agree(row.day, piece.day),
   },
 ];
 
@@ -137,6 +159,16 @@ export async function findLookAlikes<Row extends Described, Piece extends Look>(
     return true;
   }
 
+  const sharedCodes = new Set<string>();
+  const owners = new Map<string, string>();
+  for (const { code, owner } of pieces) {
+    if (isTimeToPause(1)) await pause?.();
+    if (!code || !owner) continue;
+    if ((owners.get(code) ?? owner) !== owner) sharedCodes.add(code);
+    owners.set(code, owner);
+  }
+  owners.clear();
+
   for (const { same, and } of rules) {
     if (taken.size === pieces.length) break;
     const keyOf = (look: Look) =>
@@ -150,6 +182,7 @@ export async function findLookAlikes<Row extends Described, Piece extends Look>(
     }
 
     const isRevision = 2 * (certain + found.size) >= certain + rows.length;
+    const setting = { isRevision, sharedCodes };
     for (const row of rows) {
       let own = found.get(row) ?? [];
       if (own.length === wanted(row)) continue;
@@ -161,7 +194,7 @@ export async function findLookAlikes<Row extends Described, Piece extends Look>(
         const piece = group[at];
         if (own.length === wanted(row)) break;
         if (!piece || same.some(name => piece[name] !== look[name])) continue;
-        if (!and(look, piece, isRevision)) continue;
+        if (!and(look, piece, setting)) continue;
         group.splice(at, 1);
         taken.add(piece);
         own = own.concat(piece);

@@ -46,6 +46,11 @@ export const stockImportReasons = defineReasons('stockImport', {
     i18n.t(
       'Consignors are found by their number. Check that they have the same numbers here as in the file.',
     ),
+  otherNumber: (i18n, p: Cell & { name: string; number: string }) =>
+    i18n.t(
+      '{name} is no. {number} here, not no. {cell}. If they are one person, correct the number or take it out of the columns. If not, make the names differ.',
+      p,
+    ),
   unknownConsignor: (i18n, p: Cell) =>
     i18n.t('No consignor is named “{cell}”.', p),
   unknownNumber: (i18n, p: Cell) =>

@@ -22,7 +22,7 @@ const newcomer = (name, number) => ({
 async function read(lines, options?) {
   const file = await readStockFile(
     textFile(lines),
-    { known: [anne], newcomer },
+    { known: [anne], newcomer, isNumberedByFile: () => true },
     { today: '2027-01-06', isOwner: true, ...options },
   );
   return { ...file, ...reportOn(file) };
@@ -312,6 +312,66 @@ it.each([
     expect(rows.map(row => row.commissionPct)).toEqual(rates);
   },
 );
+
+const priced = (heading, pairs, options?) =>
+  read(
+    [
+      `Déposant;Désignation;Prix;${heading}`,
+      ...pairs
+        .split(' ')
+        .map(pair => `Anne Mérel;Robe;${pair.replace('/', ';')}`),
+    ],
+    options,
+  );
+const ratesOf = ({ rows }) => rows.map(row => row.commissionPct);
+
+it.each([
+  ['Part déposant', '50/30 100/70 20/10 20/10 50/30'],
+  ['Part déposant', '30/18 30/18'],
+  ['Part déposant', '45/30 70/40 85/50'],
+  ['Commission', '50/20 100/30 20/10 20/10 50/20'],
+  ['Commission', '30/12 30/12'],
+  ['Commission', '99/40 49/20'],
+  ['Commission', '80/40'],
+])('says that %s may hold euros in %s', async (heading, pairs) => {
+  const file = await priced(heading, pairs);
+  expect(ratesOf(file)).toEqual(pairs.split(' ').map(() => null));
+  expect(file.notes).toMatchObject([
+    { row: 1, message: expect.stringContaining(`“${heading}” is not read`) },
+  ]);
+});
+
+it('finds euros in a column that starts far down the file', async () => {
+  const file = await priced('Commission', `${'50/ '.repeat(150)}30/12 45/18`);
+  expect(ratesOf(file).slice(-2)).toEqual([null, null]);
+});
+
+it.each([
+  ['Commission', '50/40 100/50 20/40', [40, 50, 40]],
+  ['Commission', '20/40 25/50 20/40', [40, 50, 40]],
+  ['Commission', '100/40 100/50 100/40', [40, 50, 40]],
+  ['Commission', '1200/40 900/50 1000/40', [40, 50, 40]],
+  ['Commission', '30/0,3 40/0,4 50/0,5', [30, 40, 50]],
+  ['Commission', '95/38 190/38 600/38', [38, 38, 38]],
+  ['Part déposant', '30/60 30/60', [40, 40]],
+])('reads %s as rates in %s', async (heading, pairs, rates) => {
+  const file = await priced(heading, pairs);
+  expect([ratesOf(file), file.notes]).toEqual([rates, []]);
+});
+
+it.each(['50/40 100/50 80/40', '90/40 120/50 90/40', '100/40 200/50 100/40'])(
+  'says so when it reads rates that would make sense as euros: %s',
+  async pairs => {
+    const file = await priced('Commission', pairs);
+    expect(ratesOf(file)).toEqual([40, 50, 40]);
+    expect(file.notes[0].message).toContain('is read as percentages');
+  },
+);
+
+it('takes the user’s word that a column holds rates', async () => {
+  const file = await priced('Commission', '80/40', { mapping: 'commission:3' });
+  expect([ratesOf(file), file.notes]).toEqual([[40], []]);
+});
 
 it('lets only the owner lower a piece’s commission', async () => {
   const lines = [

@@ -1,5 +1,7 @@
 import { badInput, tooLarge } from '../api/refusal';
-import { missingColumns, withChoices } from '../csv/mapping';
+import { settleColumns } from '../consignor-import/rate-columns';
+import { consignorImportReasons } from '../consignor-import/reasons';
+import { missingColumns } from '../csv/mapping';
 import { describeColumns, quoting, readRecords, RowList } from '../csv/records';
 import type { CsvColumns } from '../csv/schemas';
 import { type CsvTable, readTable, type TableFile } from '../csv/table';
@@ -7,6 +9,7 @@ import { type CsvTable, readTable, type TableFile } from '../csv/table';
 import { isOnSale } from './cells';
 import { consignorFinder, type People, type Person } from './consignor-finder';
 import { guessStockMapping, stockFields } from './fields';
+import { namingIn, numbersByName } from './named-consignors';
 import { stockImportReasons as reasons } from './reasons';
 import { pieceReader, type RowOptions, type StockRow } from './stock-row';
 import { flattenVariants } from './variants';
@@ -49,12 +52,9 @@ export async function readStockFile(
     await readTable(file, stockFields, options.sheet),
     notes,
   );
-  const { headings, headingRow } = table;
-  const mapping = withChoices(
-    guessStockMapping(table),
-    headings,
-    options.mapping,
-  );
+  const { headingRow } = table;
+  const guess = guessStockMapping(table);
+  const mapping = await settleColumns(table, guess, options.mapping, notes);
   const columns = describeColumns(table, mapping, columnsUsed);
   const rows: StockRow[] = [];
   const newConsignors = new Map<string, Person>();
@@ -72,21 +72,30 @@ export async function readStockFile(
     notes.add(headingRow, reasons.noConsignorColumn());
 
   const readPiece = await pieceReader(table, mapping, options);
-  const findConsignor = consignorFinder(people);
+  const findConsignor = consignorFinder(
+    people,
+    await numbersByName(table, mapping),
+  );
   let pieces = 0;
   let usesNumbers = false;
   await readRecords(table, mapping, problems, (cells, { row }) => {
     const piece = readPiece(cells, row);
-    const name = `${cells.consignorFirstName} ${cells.consignor}`.trim();
-    const found = findConsignor(name, cells.consignorNumber);
+    const naming = namingIn(cells);
+    const found = findConsignor(naming);
     if (found) {
-      const { person, isNew, byNumber } = found;
+      const { person, isNew, isNamesake, byNumber } = found;
       const isLower = (piece.commissionPct ?? 100) < person.commissionPct;
       if (isLower && !options.isOwner)
         throw badInput(reasons.commissionTooLow());
+      if (isNamesake && !newConsignors.has(person.id))
+        notes.add(row, consignorImportReasons.namesake({ name: person.name }));
       if (isNew) newConsignors.set(person.id, person);
       if (isNew && !options.createConsignors)
-        throw badInput(reasons.unknownConsignor(quoting(person.name)));
+        throw badInput(
+          isNamesake
+            ? reasons.unknownNumber(quoting(person.number))
+            : reasons.unknownConsignor(quoting(person.name)),
+        );
       usesNumbers ||= byNumber;
       // The register's seller is the consignor, whoever else the row names.
       Object.assign(piece, { consignorId: person.id, sellerName: '' });
@@ -94,7 +103,7 @@ export async function readStockFile(
       piece.commissionPct = null;
       // Some sheets write a name only beside the first of its pieces.
       if (
-        !name &&
+        !(cells.consignor || cells.consignorFirstName) &&
         table.samples[mapping.consignor ?? mapping.consignorNumber ?? -1]
       )
         notes.add(row, reasons.namesNobody());

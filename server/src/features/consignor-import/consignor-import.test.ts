@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { ok, testServer } from '../../../test/test-server';
@@ -109,4 +111,107 @@ it('completes the consignors whom a stock file added', async () => {
   expect(await listed(owner)).toEqual([['57', 'MEREL Anne', 1200]]);
   const [{ id }] = (await ok(owner.get('/consignors'))).consignors;
   expect((await ok(owner.get(`/consignors/${id}`))).commissionPct).toBe(30);
+});
+
+const IBAN = 'DE89370400440532013000';
+const email = 'martin@example.com';
+
+async function shopWithMarie(fields) {
+  const owner = await server.newShop();
+  const marie = { id: randomUUID(), name: 'Marie Martin', commissionPct: 40 };
+  await ok(owner.post('/consignors', { ...marie, ...fields }));
+  return { owner, marie: () => ok(owner.get(`/consignors/${marie.id}`)) };
+}
+const importRows = (owner, ...lines) =>
+  ok(upload(owner, ['N°;Nom;IBAN;Solde;E-mail;Téléphone', ...lines]));
+
+it.each([
+  [{ number: '12' }, [`57;Marie Martin;${IBAN};300`]],
+  [{ number: '12' }, ['57;Marie Martin;;300']],
+  [{}, [`57;Marie Martin;${IBAN};300`]],
+  [{ phone: '0611111111' }, ['57;Marie Martin;;300;;0622222222']],
+  [{}, ['57;Marie Martin;;300', '58;Marie Martin;;20']],
+  [{ phone: '0611111111' }, [';Marie Martin;;300;;0622222222']],
+  [{}, [';Marie Martin;;300', '58;Marie Martin;;20']],
+  [{ email }, [`1;Paul Martin;${IBAN};300;${email}`]],
+  [{ email }, [`;Mario Martin;${IBAN};300;${email}`]],
+])('gives %j no money that may be another’s: %j', async (fields, lines) => {
+  const { owner, marie } = await shopWithMarie(fields);
+  expect(await importRows(owner, ...lines)).toMatchObject({
+    consignors: [],
+    problems: lines.map(() => ({
+      message: expect.stringContaining('It may be Marie Martin'),
+    })),
+  });
+  expect(await marie()).toMatchObject({ iban: null, toPay: 0 });
+});
+
+it.each([
+  [{}, `;Marie Martin;${IBAN};300`],
+  [{}, `1;Marie Martin;${IBAN};300`],
+  [{ email }, `57;Marie Martin;${IBAN};300;${email}`],
+  [{ email }, `1;Marie Martn;${IBAN};300;${email}`],
+  [{ phone: '+33 6 12 34 56 78' }, `57;Marie Martin;${IBAN};300;;0612345678`],
+])('completes %j, typed by hand, from %s, once', async (fields, line) => {
+  const { owner } = await shopWithMarie(fields);
+  expect(await importRows(owner, line)).toMatchObject({ completed: 1 });
+  expect(await importRows(owner, line)).toMatchObject({ unchanged: 1 });
+  expect(await listed(owner)).toEqual([['1', 'Marie Martin', 30_000]]);
+});
+
+it('adds a relative who shares an e-mail address, once', async () => {
+  const { owner, marie } = await shopWithMarie({ email });
+  const paul = `;Paul Martin;${IBAN};300;${email}`;
+  const { consignors, notes } = await importRows(owner, paul);
+  expect(consignors).toMatchObject([{ iban: IBAN, openingBalance: 30_000 }]);
+  expect(notes[0].message).toContain('Marie Martin has the same e-mail');
+  expect(await importRows(owner, paul)).toMatchObject({ unchanged: 1 });
+  expect(await marie()).toMatchObject({ iban: null, toPay: 0 });
+});
+
+it('doubles no balance when an unnumbered name is mended or changed', async () => {
+  const owner = await server.newShop();
+  const named = name => importRows(owner, `;${name};;300;${email}`);
+  await named('Marie Martn');
+  expect(await named('Marie Martin')).toMatchObject({ unchanged: 1 });
+  expect(await named('Marie Dupont')).toMatchObject({ problemCount: 1 });
+  expect(await listed(owner)).toHaveLength(1);
+});
+
+it('does not choose between two consignors of a row’s name', async () => {
+  const owner = await server.newShop();
+  await importRows(owner, '7;Marie Martin', '8;Marie Martin');
+  expect(await importRows(owner, ';Marie Martin;;300')).toMatchObject({
+    total: 0,
+    problemCount: 1,
+  });
+});
+
+it('gives one whom a stock file named an IBAN, but not a namesake’s number later', async () => {
+  const owner = await server.newShop();
+  await ok(
+    send(owner, '/items/import?createConsignors=1', [
+      'Article;Prix;Déposant',
+      'Robe;10;Marie Martin',
+    ]),
+  );
+  await importRows(owner, `57;Marie Martin;${IBAN};300`);
+  expect((await importRows(owner, '58;Marie Martin;;20')).problemCount).toBe(1);
+  expect(await listed(owner)).toEqual([['57', 'Marie Martin', 30_000]]);
+});
+
+it('adds a namesake who is listed beside the consignor typed by hand', async () => {
+  const { owner } = await shopWithMarie({ number: '12' });
+  await importRows(owner, `57;Marie Martin;${IBAN};300`, '12;Marie Martin;;20');
+  expect((await listed(owner)).sort()).toEqual([
+    ['12', 'Marie Martin', 2000],
+    ['57', 'Marie Martin', 30_000],
+  ]);
+});
+
+it('says that shares which make odd rates may be euros', async () => {
+  const { notes } = await ok(
+    upload(await server.newShop(), ['Nom;Part déposant', 'Anne;18', 'Béa;60']),
+  );
+  expect(notes[0].message).toContain('it may hold euros');
 });

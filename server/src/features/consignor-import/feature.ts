@@ -1,8 +1,6 @@
 import { readConsignorFile } from '@consign/domain/consignor-import/consignor-file';
-import {
-  type KnownConsignor,
-  planConsignors,
-} from '@consign/domain/consignor-import/plan';
+import type { KnownConsignor } from '@consign/domain/consignor-import/match-rows';
+import { planConsignors } from '@consign/domain/consignor-import/plan';
 import {
   type ConsignorImport,
   importConsignors,
@@ -23,6 +21,7 @@ import { withTableFile } from '../files/table-file';
 import { addConsignors, writeInPages } from './add-consignors';
 import {
   importedConsignorId,
+  isNumberedByFile,
   openingEntryId,
   stockFileConsignorId,
 } from './ids';
@@ -48,7 +47,11 @@ async function readKnown(db: Db, shopId: string): Promise<KnownConsignor[]> {
       const isFromStockFile = ['', row.number].some(
         number => row.id === stockFileConsignorId(shopId, row.name, number),
       );
-      known.push({ ...row, isFromStockFile });
+      known.push({
+        ...row,
+        isFromStockFile,
+        isNumberedByFile: isNumberedByFile(shopId, row),
+      });
     }
   }
   return known;

@@ -6,6 +6,7 @@ import type { TableFile } from '@consign/domain/csv/table';
 import { newItem } from '@consign/domain/items/drafts';
 import type { Item } from '@consign/domain/items/schemas';
 import { sum } from '@consign/domain/money/arithmetic';
+import type { Person } from '@consign/domain/stock-import/consignor-finder';
 import {
   importItems,
   type ImportResult,
@@ -25,7 +26,10 @@ import type { Call } from '../../http/api';
 import { letOthersRun } from '../../let-others-run';
 import { readShop } from '../accounts/shops';
 import { addConsignors } from '../consignor-import/add-consignors';
-import { stockFileConsignorId } from '../consignor-import/ids';
+import {
+  isNumberedByFile,
+  stockFileConsignorId,
+} from '../consignor-import/ids';
 import { withTableFile } from '../files/table-file';
 import { checkItemLimit } from '../items/item-limit';
 import { passCodes } from '../items/skus';
@@ -47,7 +51,12 @@ async function readPeople(db: Db, shopId: string) {
     email: '',
     commissionPct,
   });
-  return { known, newcomer, commissionPct };
+  return {
+    known,
+    newcomer,
+    commissionPct,
+    isNumberedByFile: (person: Person) => isNumberedByFile(shopId, person),
+  };
 }
 
 /** Each sheet of a workbook is a file of its own. */

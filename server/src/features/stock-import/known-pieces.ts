@@ -20,15 +20,24 @@ export async function readKnownPieces(
 ): Promise<KnownPiece[]> {
   const query = db
     .selectFrom('items')
-    .select(['createdAt', 'sku', 'id', 'salePrice'])
+    .select(['createdAt', 'sku', 'id', 'salePrice', 'depositedOn'])
     .select(['code', 'title', 'brand', 'size', 'consignorId'])
     .where('shopId', '=', shopId);
   const pieces: KnownPiece[] = [];
   for await (const rows of pages(query, ['createdAt', 'sku'])) {
     for (const row of rows) {
       if (listedIds.has(row.id) || !(wasImported(row.id) || row.code)) continue;
-      const { code, title, brand, size, price, owner } = lookOf(row);
-      pieces.push({ sku: row.sku, code, title, brand, size, price, owner });
+      const { code, title, brand, size, price, owner, day } = lookOf(row);
+      pieces.push({
+        sku: row.sku,
+        code,
+        title,
+        brand,
+        size,
+        price,
+        owner,
+        day,
+      });
     }
   }
   return pieces;

@@ -197,3 +197,125 @@ it('counts every attempt of an import that is sent again under its id', async ()
     id,
   ]);
 });
+
+const withRefs = (owner, lines, query = '') =>
+  ok(
+    upload(
+      owner,
+      ['Réf;Article;Prix;Déposant;Date de dépôt', ...lines].join('\n'),
+      `createConsignors=1&${query}`,
+    ),
+  );
+
+it.each([
+  ['7001;Robe soie;50;Anne', '7001;Robe soie;40;Béa'],
+  ['7001;Robe;50;Anne', '7001;Robe soie;40;Béa'],
+  ['1;Robe soie;50;Anne', '1;Robe soie;40;Béa'],
+  [';Robe soie;50;Anne', ';Robe soie;50;Béa'],
+  ['1;Robe;50;Anne', '1;Robe;40;Béa'],
+  [';Robe;50;Anne', ';Robe;50;Béa'],
+  [';Robe;50;Anne', '7001;Robe;50;Béa'],
+])('asks whether %s became %s', async (first, second) => {
+  const owner = await server.newShop();
+  await withRefs(owner, [first]);
+  expect(await withRefs(owner, [second])).toMatchObject({
+    count: 0,
+    lookAlikes: [{ row: 2 }],
+  });
+  expect((await withRefs(owner, [second], 'addRows=2')).count).toBe(1);
+});
+
+it('asks about a row of a mended file whose consignor and price both changed', async () => {
+  const owner = await server.newShop();
+  await withRefs(owner, [';Jean;20;Anne', ';Robe;50;Anne']);
+  expect(
+    await withRefs(owner, [';Jean;20;Anne', ';Robe;40;Béa']),
+  ).toMatchObject({ count: 0, lookAlikes: [{ row: 3 }] });
+});
+
+it('asks nothing of another consignor’s pieces of another price or day', async () => {
+  const owner = await server.newShop();
+  await withRefs(owner, [';Jean;20;Anne', ';Robe soie;50;Anne;03/10/2025']);
+  expect(
+    await withRefs(owner, [';Jean;25;Béa', ';Robe soie;50;Béa;04/11/2025']),
+  ).toMatchObject({ count: 2, lookAlikes: [] });
+});
+
+const typeMarie = (owner, fields = {}) =>
+  ok(
+    owner.post('/consignors', {
+      id: randomUUID(),
+      name: 'Marie Martin',
+      commissionPct: 40,
+      ...fields,
+    }),
+  );
+const numbered = (owner, lines, query = 'createConsignors=1') =>
+  ok(
+    upload(
+      owner,
+      ['N° déposant;Déposant;Article;Prix', ...lines].join('\n'),
+      query,
+    ),
+  );
+const [dress, bag] = ['12;Marie Martin;Robe;40', '57;Marie Martin;Sac;1200'];
+
+it.each([
+  [dress, bag],
+  [bag, dress],
+])('tells namesakes apart by their numbers: %s, %s', async (...lines) => {
+  const owner = await server.newShop();
+  const marie = await typeMarie(owner, { number: '12' });
+  const { problems } = await numbered(owner, lines, 'preview=1');
+  expect(problems[0].message).toContain('the number “57”');
+  const { notes } = await numbered(owner, lines);
+  expect(notes[0].message).toContain('Another consignor is named');
+  expect(await stock(owner, `consignorId=${marie.id}`)).toMatchObject([
+    { title: 'Robe' },
+  ]);
+  expect(await numbered(owner, [...lines, ''])).toMatchObject({
+    count: 0,
+    problems: [],
+  });
+  const { consignors } = await ok(owner.get('/consignors'));
+  expect(consignors.map(({ number }) => number).sort()).toEqual(['12', '57']);
+});
+
+it('tells a namesake from one whom an earlier file numbered', async () => {
+  const owner = await server.newShop();
+  await numbered(owner, [dress]);
+  expect((await numbered(owner, [bag])).newConsignors).toHaveLength(1);
+});
+
+it('waits for the owner’s word when one typed by hand has another number', async () => {
+  const owner = await server.newShop();
+  const { id } = await typeMarie(owner, { number: '12' });
+  expect(await numbered(owner, [bag])).toMatchObject({
+    count: 0,
+    problems: [{ message: expect.stringContaining('no. 12 here, not no. 57') }],
+  });
+  const { items } = await numbered(owner, [bag], 'mapping=consignorNumber:');
+  expect(items).toMatchObject([{ consignorId: id }]);
+});
+
+it('gives a newcomer the number that only a later row holds', async () => {
+  const owner = await server.newShop();
+  expect((await numbered(owner, [';Marie Martin;Jupe;9', bag])).count).toBe(2);
+  const { consignors } = await ok(owner.get('/consignors'));
+  expect(consignors).toMatchObject([{ number: '57' }]);
+});
+
+it.each([
+  ['two numbers, neither hers', {}, [dress, bag], [2, 3]],
+  [
+    'no number beside two',
+    { number: '12' },
+    [';Marie Martin;Jupe;9', dress, bag],
+    [2],
+  ],
+])('does not guess between namesakes: %s', async (_, fields, lines, rows) => {
+  const owner = await server.newShop();
+  await typeMarie(owner, fields);
+  const { problems } = await numbered(owner, lines);
+  expect(problems.map(({ row }) => row)).toEqual(rows);
+});
