@@ -6,7 +6,7 @@ import {
   lowestPrice,
   withPastPrice,
 } from '../items/past-prices';
-import { struckPrice } from '../sales/pricing';
+import { aboveCeiling, priceCart, struckPrice } from '../sales/pricing';
 import { addDays } from '../time/shop-time';
 
 import { priceList } from './price-list';
@@ -89,6 +89,36 @@ describe('the reference price', () => {
     expect(afterDeeper.promotion.referencePrice).toBe(2500);
     expect(struckPrice(afterDeeper)).toBeNull();
     expect(struckPrice(offer([june]))).toBe(5000);
+  });
+});
+
+describe('a price that staff lowered, under a promotion', () => {
+  const lowered = (price, salePrice, percent) =>
+    priceCart([
+      offer([{ ...june, percent }], {
+        salePrice,
+        pastPrices: [{ price, until: '2026-06-10', byStaff: true }],
+      }),
+    ]);
+
+  it('counts for what it takes off the promoted price', () => {
+    const cart = lowered(10_000, 8500, 30);
+    expect(cart).toMatchObject({ total: 5950, staffDiscount: 1050 });
+    expect(aboveCeiling(cart, 20)).toBe(false);
+    expect(aboveCeiling(lowered(10_000, 7900, 30), 20)).toBe(true);
+  });
+
+  it('stays within the ceiling, and within a cent of its effect', () => {
+    const percent = fc.integer({ min: 1, max: 99 });
+    fc.assert(
+      fc.property(fc.nat(200_000), percent, percent, (price, ceiling, off) => {
+        const most = Math.floor((price * ceiling) / 100);
+        const cart = lowered(price, price - most, off);
+        const effect = lowered(price, price, off).total - cart.total;
+        expect(aboveCeiling(cart, ceiling)).toBe(false);
+        expect(Math.abs(cart.staffDiscount - effect)).toBeLessThanOrEqual(1);
+      }),
+    );
   });
 });
 

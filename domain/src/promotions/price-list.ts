@@ -106,14 +106,20 @@ export function priceList(
   const bestFor = (piece: PricedPiece, brand: string) =>
     running.find(rule => rule.covers(piece, brand))?.promotion;
 
-  /** What staff took off, by a lower price or by editing the piece into a promotion. */
+  /** What staff took off the promoted price, by a lower price or by editing the piece into a promotion. */
   function staffMarkdown(piece: PricedPiece, best: Promotion | undefined) {
     const before = beforeStaffEdits(piece, today);
     if (before === piece) return 0;
-    const off = (promotion: Promotion | undefined) =>
-      percentOf(piece.salePrice, promotion?.percent ?? 0);
-    const gained = off(best) - off(bestFor(before, brandOf(before)));
-    return before.salePrice - piece.salePrice + Math.max(gained, 0);
+    const percent = best?.percent ?? 0;
+    // The part of today's promotion that the piece would have had anyway.
+    const had = Math.min(
+      percent,
+      bestFor(before, brandOf(before))?.percent ?? 0,
+    );
+    const lowered = before.salePrice - piece.salePrice;
+    const gained =
+      percentOf(piece.salePrice, percent) - percentOf(piece.salePrice, had);
+    return lowered - percentOf(lowered, had) + gained;
   }
 
   return piece => {

@@ -96,6 +96,18 @@ describe('a price lowered by staff', () => {
     expect((await staff.sell([bag])).total).toBe(6000);
   });
 
+  it('shrinks with a promotion that starts later', async () => {
+    const { member, till, staff, reprice } = await shop();
+    const [coat, cape] = await till.stock(10_000, 10_000);
+    for (const piece of [coat, cape]) await reprice(member, piece, 8500);
+    await till.promote(30);
+    expect((await staff.sell([coat])).total).toBe(5950);
+    const at = price =>
+      refusal(staff.attempt.sell([{ ...cape, discount: { price } }]));
+    expect(await at(5599)).toBe('403 discount_ceiling');
+    expect(await at(5600)).toBe('200 undefined');
+  });
+
   it('adds up with a discount', async () => {
     const { member, till, staff, reprice } = await shop();
     const [coat] = await till.stock(10_000);
