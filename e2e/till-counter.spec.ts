@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { pdfBarcodes, printedPdf } from './printed';
-import { expect, tablet, test } from './support/fixtures';
+import { expect, phone, tablet, test } from './support/fixtures';
 import { cartOfOne, paymentsOf, salesOf, statusOf, tillOn } from './till-steps';
 
 const day = (fromNow: number) =>
@@ -220,3 +220,47 @@ test('a promotion applies by itself, and an agreed price stays with its pieces',
     { price: 3500 },
   ]);
 });
+
+for (const [device, size] of Object.entries({ phone, tablet })) {
+  test.describe(`on a ${device}`, () => {
+    test.beforeEach(({ page }) => page.setViewportSize(size));
+
+    test('the shop still bears its discount once a piece joins an agreed cart', async ({
+      page,
+      owner,
+      shot,
+    }) => {
+      const { id: consignorId } = await owner.addConsignor();
+      const [coat, belt, pin] = await owner.addItems(
+        { title: 'Coat', salePrice: 10_000, consignorId },
+        { title: 'Belt', salePrice: 2000 },
+        { title: 'Pin', salePrice: 500 },
+      );
+      const till = tillOn(page);
+      await till.open(coat);
+      await till.add(coat, belt);
+      await till.press(/^Coat/);
+      await till.choose('Amount');
+      await page.getByLabel('Amount off').fill('20');
+      await page.getByRole('switch', { name: /The shop bears it/ }).click();
+      await till.press('Apply');
+      await till.press(/^Add discount/);
+      await till.choose('Agreed price');
+      await page.getByLabel('The customer pays').fill('90');
+      await till.press('Apply');
+      await expect(till.cart).toContainText('Agreed at €90.00');
+      await till.add(pin);
+
+      await till.press(/^Coat/);
+      await expect(page.getByText(/the shop bears €20.00/)).toBeVisible();
+      await shot(`two-bearers-${device}`);
+      await till.press('Apply');
+      await till.press('Pay €95.00');
+      await till.says('Paid');
+      expect((await salesOf(owner))[0].lines[0]).toMatchObject({
+        price: 7200,
+        consignorShare: 5520,
+      });
+    });
+  });
+}

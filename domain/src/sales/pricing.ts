@@ -61,8 +61,9 @@ export function struckPrice(line: PartOffer): number | null {
 const isAbove = (amount: number, discount: MaybeDiscount) =>
   !!discount && 'price' in discount && discount.price > amount;
 
-const shopsPart = (cents: number, cause: MaybeDiscount) =>
-  cause?.borneBy === 'shop' ? cents : 0;
+/** How many of the cents that a reduction takes off the consignor does not share. */
+export const shopsPart = (cents: number, cause: MaybeDiscount): number =>
+  cause?.borneBy === 'shop' ? cents : Math.min(cause?.borneByShop ?? 0, cents);
 
 /** What the customer pays. The till and the server both price with this. */
 export function priceCart(

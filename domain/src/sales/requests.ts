@@ -12,15 +12,19 @@ import { bearer, customer, saleStatus } from './schemas';
 export const MAX_LINES = 500;
 export const MAX_VOUCHERS = 50;
 
-const borneBy = bearer.default('shared');
+const bearers = {
+  borneBy: bearer.default('shared'),
+  /** The cents of a shared discount that the shop bears alone. */
+  borneByShop: cents.optional(),
+};
 
 // Strict, so that a discount naming both an amount and a percent is refused.
 export const discount = z.union(
   [
-    z.strictObject({ amount: cents, borneBy }),
-    z.strictObject({ percent, borneBy }),
+    z.strictObject({ amount: cents, ...bearers }),
+    z.strictObject({ percent, ...bearers }),
     /** An agreed price: what the customer pays for the line or the cart's pieces. */
-    z.strictObject({ price: cents, borneBy }),
+    z.strictObject({ price: cents, ...bearers }),
   ],
   {
     error:

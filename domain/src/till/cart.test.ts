@@ -7,6 +7,7 @@ import { newItem } from '../items/drafts';
 import { explain } from '../language/reason';
 import { english } from '../language/translator';
 import { sum } from '../money/arithmetic';
+import { priceCart, splitLine } from '../sales/pricing';
 import { paymentRequest, saleRequest } from '../sales/requests';
 
 import { afterSale, whyNotForSale } from './availability';
@@ -144,6 +145,74 @@ describe('a cart', () => {
       refreshed(repriced(coat, offerAt(1500)), coat.item, offerAt(2000))
         .listPrice,
     ).toBe(1500);
+  });
+});
+
+describe('a consignor’s share', () => {
+  const terms = {
+    vatRate: 20,
+    vatScheme: 'margin',
+    cost: null,
+    commissionPct: 40,
+  } as const;
+  /** Each line, as the server works it out from the cart's request. */
+  function sold(cart) {
+    const { lines, discount } = saleRequest.parse({
+      ...cartRequestOf(cart),
+      id: randomUUID(),
+    });
+    const asked = cart.pieces.map((each, i) => ({ ...each, ...lines[i] }));
+    return priceCart(asked, discount).lines.map(line => ({
+      price: line.price,
+      share: splitLine(line, terms).consignorShare,
+    }));
+  }
+
+  it.each([
+    ['shop', 'shared', 5520],
+    ['shared', 'shop', 4800],
+  ] as const)(
+    'stays at the next scan, with a discount borne %s under a price agreed %s',
+    (own, borneBy, share) => {
+      const discount = { amount: 2000, borneBy: own };
+      const cart = cartOf({ ...piece(10_000), discount }, piece(2000));
+      const agreed = withDiscount(cart, null, { price: 9000, borneBy });
+      const coat = { price: 7200, share };
+      expect(sold(agreed)[0]).toEqual(coat);
+      expect(sold(withPiece(agreed, piece(500)))[0]).toEqual(coat);
+    },
+  );
+
+  it('changes only with its piece’s price, whatever comes or goes', () => {
+    const amount = fc.nat(20_000);
+    const percent = fc.nat(100);
+    const borneBy = fc.constantFrom('shared', 'shop');
+    const discount = fc.oneof(
+      fc.constant(null),
+      fc.record({ amount, borneBy }),
+      fc.record({ percent, borneBy }),
+      fc.record({ price: amount, borneBy }),
+    );
+    const promotion = fc.option(fc.record({ percent, borneBy }));
+    const line = fc.record({ listPrice: fc.nat(60_000), promotion, discount });
+    const lines = fc.array(line, { minLength: 2, maxLength: 4 });
+    fc.assert(
+      fc.property(lines, discount, (given, onCart) => {
+        const pieces = given.map(each => ({ ...piece(0), ...each }));
+        const cart = withDiscount(cartOf(...pieces), null, onCart);
+        const before = sold(cart);
+        for (const changed of [
+          withPiece(cart, piece(500)),
+          withoutPieces(cart, itemIdsOf(cart).slice(-1)),
+        ]) {
+          sold(changed).forEach((after, i) => {
+            if (after.price === before[i]?.price)
+              expect(after.share).toBe(before[i].share);
+          });
+        }
+      }),
+      { numRuns: 300 },
+    );
   });
 });
 

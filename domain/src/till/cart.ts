@@ -3,7 +3,13 @@ import type { Hold } from '../holds/schemas';
 import type { Item, ItemDraft } from '../items/schemas';
 import { sum } from '../money/arithmetic';
 import type { PriceList } from '../promotions/price-list';
-import { offerPrice, priceCart, type PricedCart } from '../sales/pricing';
+import {
+  offerPrice,
+  priceCart,
+  type PricedCart,
+  type PricedLine,
+  shopsPart,
+} from '../sales/pricing';
 import {
   type Discount,
   MAX_LINES,
@@ -106,15 +112,33 @@ export const cartPiece = (item: Item, offer: Offer): CartPiece => ({
   ownOffer: offer,
 });
 
+/** A line's own discount and its part of the cart's as one, in which each cent keeps its bearer. */
+function asAgreedPrice(
+  line: PricedLine,
+  own: Discount | undefined,
+  onCart: Discount,
+): Discount {
+  const { price, lineDiscount } = line;
+  const off = line.offerPrice - price;
+  const borneByShop =
+    shopsPart(lineDiscount, own) + shopsPart(off - lineDiscount, onCart);
+  return borneByShop === shopsPart(off, onCart)
+    ? { ...onCart, price }
+    : { price, borneBy: 'shared', borneByShop };
+}
+
 /** A price agreed for the cart was for the pieces in it, so each keeps its part. */
 function withAgreedPriceOnLines(cart: Cart): Cart {
   const { discount } = cart;
   if (!discount || !('price' in discount)) return cart;
   const { lines } = priceOf(cart);
-  const pieces = cart.pieces.map((piece, index) => ({
-    ...piece,
-    discount: { ...discount, price: lines[index]?.price ?? 0 },
-  }));
+  const pieces = cart.pieces.map((piece, index) => {
+    const line = lines[index];
+    return {
+      ...piece,
+      discount: line && asAgreedPrice(line, piece.discount, discount),
+    };
+  });
   return { ...cart, pieces, discount: null };
 }
 

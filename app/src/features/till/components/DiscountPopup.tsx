@@ -1,7 +1,12 @@
 import { type JSX, useState } from 'react';
 
 import { cents, percent } from '@consign/domain/api/fields';
-import { aboveCeiling, offerPrice } from '@consign/domain/sales/pricing';
+import {
+  aboveCeiling,
+  discountOn,
+  offerPrice,
+  shopsPart,
+} from '@consign/domain/sales/pricing';
 import type { Discount } from '@consign/domain/sales/requests';
 import { priceOf, withDiscount } from '@consign/domain/till/cart';
 
@@ -53,14 +58,24 @@ function typedAs(discount: Discount | null | undefined): [Unit, number | null] {
 function discountOf(
   unit: Unit,
   value: number,
-  borneBy: Discount['borneBy'],
+  bearers: Pick<Discount, 'borneBy' | 'borneByShop'>,
 ): Discount | null {
-  if (unit === 'price') return { price: value, borneBy };
+  if (unit === 'price') return { price: value, ...bearers };
   if (value === 0) return null;
   return unit === 'percent'
-    ? { percent: value, borneBy }
-    : { amount: value, borneBy };
+    ? { percent: value, ...bearers }
+    : { amount: value, ...bearers };
 }
+
+const sharedHint = (borneByShop: number) =>
+  borneByShop > 0
+    ? i18n.t(
+        'Otherwise the shop bears {amount}, and the consignor shares the rest.',
+        {
+          amount: i18n.money(borneByShop),
+        },
+      )
+    : i18n.t('Otherwise the consignor shares it.');
 
 const USUAL_PERCENTS = [10, 20, 30, 50];
 
@@ -90,7 +105,10 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
   const checked = rule.safeParse(value);
   const borneBy = shopBears ? 'shop' : 'shared';
   const discount = checked.success
-    ? discountOf(unit, checked.data, borneBy)
+    ? discountOf(unit, checked.data, {
+        borneBy,
+        borneByShop: given?.borneByShop,
+      })
     : null;
   const priced = priceOf(withDiscount(cart, itemId, discount));
   const needsOwner =
@@ -162,7 +180,7 @@ export function DiscountPopup({ itemId, onClose }: Props): JSX.Element {
             detail={
               shopBears
                 ? i18n.t('The consignor gets their full share.')
-                : i18n.t('Otherwise the consignor shares it.')
+                : sharedHint(shopsPart(discountOn(before, discount), discount))
             }
             value={shopBears}
             onChange={setShopBears}
