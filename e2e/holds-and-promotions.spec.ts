@@ -36,7 +36,7 @@ test('an overdue hold is found from Home and released, and its deposit is kept',
   await shot('hold');
   await button(/^Release$/).click();
   await button('Keep as a credit note').click();
-  await expect(page.getByText(/Credit note .*€30.00 left/)).toBeVisible();
+  await expect(page.getByText(/still has €30.00 in credit/)).toBeVisible();
   await shot('hold-released');
   const { items } = await owner.get(`/items?id=${pieces[0].id}`);
   expect(items).toMatchObject([{ status: 'in_stock' }]);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { shopDay } from '@consign/domain/time/shop-time';
 
+import { holdWithDeposits } from './hold-steps';
 import { shownOn } from './shown';
 import { chooseFile, fill } from './stock-steps';
 import { newEmail, password } from './support/api';
@@ -500,6 +501,31 @@ test('a close whose reply was lost does not stand in for the next', async ({
     { countedCash: 2000, difference: 0 },
     { countedCash: 5000, difference: 0 },
   ]);
+});
+
+test('a release that is known late still offers each deposit’s refund', async ({
+  page,
+  owner,
+}) => {
+  const { button, text } = shownOn(page);
+  const { holdId } = await holdWithDeposits(owner, [5000, 3000]);
+  await page.goto(`holds/${holdId}`);
+  await button('Release').click();
+  const network = await loseReplies(page, { thenOffline: true });
+  await button('Refund it').click();
+  await expect(text(/not known yet/)).toBeVisible();
+  await network.reconnect();
+  await expect(text(/still has €80.00/)).toBeVisible();
+
+  await loseReplies(page);
+  await page
+    .getByRole('button', { name: 'Refund this deposit' })
+    .first()
+    .click();
+  for (const label of ['Refund €50.00', 'Changed their mind', 'Done'])
+    await button(label).click();
+  await expect(text(/still has €30.00/)).toBeVisible();
+  expect((await owner.get('/drawer')).expectedCash).toBe(3000);
 });
 
 test('a receipt e-mail that fails later shows on Home and on its sale', async ({

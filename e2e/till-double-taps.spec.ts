@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { holdWithDeposits } from './hold-steps';
 import { expect, phone, tablet, test } from './support/fixtures';
 import { paymentsOf, salesOf, tillOn } from './till-steps';
 
@@ -135,6 +136,28 @@ for (const [name, viewport] of Object.entries({ phone, tablet })) {
         ]),
       );
       expect((await paymentsOf(owner)).flat()).toHaveLength(7);
+    });
+
+    test('double taps refund one deposit of a released hold, and leave the other', async ({
+      page,
+      owner,
+    }) => {
+      const { holdId } = await holdWithDeposits(owner, [5000, 3000]);
+      const till = tillOn(page);
+      await page.clock.install();
+      await page.goto(`holds/${holdId}`);
+      for (const label of [
+        'Release',
+        'Keep as a credit note',
+        'Refund this deposit',
+        'Refund €30.00',
+        'Changed their mind',
+        'Done',
+      ])
+        await doubleTap(page, till.button(label).last());
+      await expect(page.getByText(/still has €50.00/)).toBeVisible();
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      expect((await owner.get('/drawer')).expectedCash).toBe(5000);
     });
   });
 }

@@ -3,7 +3,7 @@ import { offerPrice } from '../sales/pricing';
 import type { Offer } from '../sales/schemas';
 
 import { holdsReasons } from './reasons';
-import type { Hold } from './schemas';
+import type { Deposit, Hold } from './schemas';
 
 export const isOverdue = (
   { status, until }: Pick<Hold, 'status' | 'until'>,
@@ -24,6 +24,13 @@ export function offerOnHold(
   return { listPrice, promotion, staffMarkdown };
 }
 
+export const leftToPay = ({ total, deposited }: Hold): number =>
+  Math.max(total - deposited, 0);
+
+/** The deposits that a closed hold has left with its customer, as credit notes. */
+export const keptDeposits = ({ status, deposits }: Hold): Deposit[] =>
+  status === 'open' ? [] : deposits.filter(deposit => deposit.balance > 0);
+
 /** Refuses a hold that is closed, or that a till is collecting. */
 export function requireOpen({ status, pendingSaleId }: Hold): void {
   if (status !== 'open') throw conflict('hold_closed', holdsReasons[status]());
@@ -41,7 +48,7 @@ export function checkDeposit(
   beingPaid: number,
 ): void {
   requireOpen(hold);
-  const most = Math.max(hold.total - hold.deposited - beingPaid, 0);
+  const most = Math.max(leftToPay(hold) - beingPaid, 0);
   if (amount <= most) return;
   const why = holdsReasons.depositTooHigh({ amount: most });
   throw conflict('deposit_too_high', why, { most });

@@ -6,7 +6,7 @@ import type { ReceiptSubject } from './schemas';
 
 type GiftCard = Voucher & { code: string };
 
-/** Those that can still be spent. A deposit's paper is its hold's slip. */
+/** Those that can still be spent. A deposit's paper comes from its hold: a slip, then a credit note. */
 export const giftCardsOf = (sale: Sale): GiftCard[] =>
   sale.vouchers.filter(
     (each): each is GiftCard =>

@@ -41,5 +41,6 @@ export function unrefundedVouchers(
 }
 
 /** A voucher can be refunded while none of it is spent. */
-export const isUnspent = (voucher: Voucher): boolean =>
-  voucher.balance === voucher.amount;
+export const isUnspent = (
+  voucher: Pick<Voucher, 'amount' | 'balance'>,
+): boolean => voucher.balance === voucher.amount;

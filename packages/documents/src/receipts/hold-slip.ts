@@ -1,3 +1,4 @@
+import { leftToPay } from '@consign/domain/holds/rules';
 import type { Hold } from '@consign/domain/holds/schemas';
 import { translatorFor } from '@consign/domain/language/translators';
 
@@ -34,11 +35,10 @@ export function holdSlip(hold: Hold, shop: Letterhead): Slip {
         money(-balance),
       ),
     ),
-    pair(
-      i18n.t('Left to pay'),
-      money(Math.max(hold.total - hold.deposited, 0)),
-      { bold: true, large: true },
-    ),
+    pair(i18n.t('Left to pay'), money(leftToPay(hold)), {
+      bold: true,
+      large: true,
+    }),
     space,
     centred(i18n.t('Kept for you until {day}', { day: i18n.day(hold.until) }), {
       bold: true,

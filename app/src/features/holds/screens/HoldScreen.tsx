@@ -1,15 +1,15 @@
 import { type JSX, useState } from 'react';
 
 import { getHold, releaseHold } from '@consign/domain/holds/routes';
-import { isOverdue } from '@consign/domain/holds/rules';
+import { isOverdue, leftToPay } from '@consign/domain/holds/rules';
 import type { Hold } from '@consign/domain/holds/schemas';
 import { struckPrice } from '@consign/domain/sales/pricing';
+import { isUnspent } from '@consign/domain/sales/transfers';
 import { shopDay } from '@consign/domain/time/shop-time';
 
 import { useApi, useApiMutation } from '@app/api/hooks';
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
-import { choose } from '@app/components/Dialog/dialogs';
 import { Group } from '@app/components/Group/Group';
 import { ItemRow } from '@app/components/ItemRow/ItemRow';
 import { Loaded } from '@app/components/Loaded/Loaded';
@@ -24,32 +24,9 @@ import { go } from '@app/navigation/navigate';
 import type { ScreenProps } from '@app/navigation/params';
 
 import { HoldDeposits } from '../components/HoldDeposits';
+import { KeptDeposits } from '../components/KeptDeposits';
 import { LastDayPopup } from '../components/LastDayPopup';
-
-function askToRelease({ deposited }: Hold) {
-  const question = {
-    title: i18n.t('Release this hold?'),
-    cancelLabel: i18n.t('Keep the hold'),
-  };
-  if (deposited === 0) {
-    return choose({
-      ...question,
-      message: i18n.t('Its pieces go back on sale.'),
-      choices: [{ value: 'keep', label: i18n.t('Release'), kind: 'danger' }],
-    });
-  }
-  return choose({
-    ...question,
-    message: i18n.t(
-      'Its pieces go back on sale. What becomes of the {amount} paid as a deposit?',
-      { amount: i18n.money(deposited) },
-    ),
-    choices: [
-      { value: 'keep', label: i18n.t('Keep as a credit note') },
-      { value: 'refund', label: i18n.t('Refund it'), kind: 'secondary' },
-    ],
-  });
-}
+import { askToRelease } from '../release-question';
 
 function StateBanner({ hold }: { hold: Hold }) {
   const { timeZone } = useShop();
@@ -91,13 +68,15 @@ function HoldDetails({ hold }: { hold: Hold }) {
     const choice = await askToRelease(hold);
     if (!choice) return;
     const { deposits } = await release.mutateAsync({ params: { id: hold.id } });
-    const first = deposits.find(each => each.balance === each.amount);
+    // Each goes back by its own method. The others wait at the top of this screen.
+    const first = deposits.find(isUnspent);
     if (choice === 'refund' && first) go('Refund', { id: first.saleId });
   }
 
   return (
     <>
       <StateBanner hold={hold} />
+      <KeptDeposits hold={hold} />
       <Group>
         <Row label={i18n.t('Customer')} value={hold.name} />
         {hold.phone ? <Row label={i18n.t('Phone')} value={hold.phone} /> : null}
@@ -143,7 +122,7 @@ function HoldDetails({ hold }: { hold: Hold }) {
             <Row
               bold
               label={i18n.t('Left to pay')}
-              value={i18n.money(Math.max(hold.total - hold.deposited, 0))}
+              value={i18n.money(leftToPay(hold))}
             />
           </Group>
           <Group>
@@ -180,6 +159,8 @@ export function HoldScreen({ route }: ScreenProps<'Hold'>): JSX.Element {
   const query = useApi(getHold, { params: { id } });
   return (
     <Screen
+      // Once closed, it starts again from the top, where what is still owed shows.
+      key={query.data?.closedAt ?? 'open'}
       bottom={
         query.data &&
         canChange(query.data) && (

@@ -11,6 +11,7 @@ import { unsettledOf } from '@consign/domain/sales/unsettled';
 import { Button } from '@app/components/Button/Button';
 import { Block } from '@app/components/Group/Block';
 import { KeyboardScanner } from '@app/device/keyboard';
+import { HoldPapers } from '@app/features/receipts/components/HoldPapers';
 import { i18n } from '@app/language/i18n';
 import { go } from '@app/navigation/navigate';
 import { useAppDispatch } from '@app/store/hooks';
@@ -23,7 +24,6 @@ import { wordingOf } from '../wording';
 
 import { BalanceButtons } from './BalanceButtons';
 import { CreditLeft } from './CreditLeft';
-import { DepositTaken } from './DepositTaken';
 import { EndButtons } from './EndButtons';
 import { LiveButtons } from './LiveButtons';
 import { PaymentFrame } from './PaymentFrame';
@@ -116,13 +116,10 @@ export function SaleStage({ sale }: { sale: Sale }): JSX.Element {
         ))}
       {paid &&
         sale.payments.map(
-          ({ id, code }) => code && <CreditLeft key={id} code={code} />,
+          ({ id, code }) =>
+            code && <CreditLeft key={id} code={code} holdId={sale.holdId} />,
         )}
-      {paid &&
-        sale.vouchers.map(
-          ({ id, holdId }) =>
-            holdId && <DepositTaken key={id} holdId={holdId} />,
-        )}
+      {paid && <HoldPapers sale={sale} />}
       {linkFailed(transfer) && isNeeded(sale, transfer) && (
         <Block>
           <Button

@@ -14,6 +14,7 @@ import { BottomBar } from '@app/components/Screen/BottomBar';
 import { Screen } from '@app/components/Screen/Screen';
 import { SidePane, useSidePane } from '@app/components/Screen/SidePane';
 import { InvoiceGroup } from '@app/features/invoices/components/InvoiceGroup';
+import { HoldPapers } from '@app/features/receipts/components/HoldPapers';
 import { ReceiptActions } from '@app/features/receipts/components/ReceiptActions';
 import { UnsentReceiptBanners } from '@app/features/receipts/components/UnsentReceiptBanners';
 import { useSession } from '@app/features/session/hooks/useSession';
@@ -108,6 +109,7 @@ export function SaleScreen({ route }: ScreenProps<'Sale'>): JSX.Element {
           <>
             <SaleWarnings sale={sale} />
             <UnsentReceiptBanners saleId={sale.id} />
+            <HoldPapers sale={sale} />
             <SaleLines sale={sale} />
             <SaleMoney sale={sale} />
             {!twoPanes && details}

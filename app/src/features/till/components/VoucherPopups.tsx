@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 
 import { cents } from '@consign/domain/api/fields';
+import { leftToPay } from '@consign/domain/holds/rules';
 import type { Hold } from '@consign/domain/holds/schemas';
 
 import { newId } from '@app/api/ids';
@@ -40,7 +41,7 @@ export function DepositPopup(props: {
 }): JSX.Element {
   const { hold, onClose } = props;
   const dispatch = useAppDispatch();
-  const left = hold.total - hold.deposited;
+  const left = leftToPay(hold);
   return (
     <AmountPopup
       title={i18n.t('Hold for {name}', { name: hold.name })}
