@@ -6,6 +6,7 @@ import { areCloseTexts } from '../text/close-texts';
 
 import { numberKey, phoneKey } from './cells';
 import { type ConsignorRow, detailNames } from './consignor-file';
+import { hasOwnNumbering } from './own-numbering';
 
 export interface KnownConsignor extends Consignor {
   iban: string | null;
@@ -46,19 +47,11 @@ const nameWith = (key: Pass['key']) => (one: Either) =>
 const differ = (key: Pass['key'], one: Either, other: Either) =>
   Boolean(key(one) && key(other)) && key(one) !== key(other);
 
-const isNamesake: Test = (row, person) =>
-  (person.isNumberedByFile && differ(number, row, person)) ||
-  differ(email, row, person);
-
 /** A record that waits for a file of consignors to fill it in. */
 const isOnlyAName = (person: KnownConsignor) =>
   person.isFromStockFile &&
   person.openingBalance === null &&
   detailNames.every(detail => !person[detail]);
-
-const nothingDiffers: Test = (row, person) =>
-  isOnlyAName(person) ||
-  ![number, iban, phone].some(key => differ(key, row, person));
 
 /** A family may share an e-mail or an account. A changed name must not double a balance. */
 const isRelative: Test = (row, person) =>
@@ -78,6 +71,21 @@ export async function matchRows(
   idOf: (row: ConsignorRow) => string,
   pause?: Pause,
 ): Promise<Map<ConsignorRow, Match>> {
+  const goesByName = hasOwnNumbering(rows, known);
+  // A row that gave its balance once is known, though its number was not taken.
+  const numbersDiffer: Test = (row, person) =>
+    !goesByName &&
+    row.balance !== person.openingBalance &&
+    differ(number, row, person);
+  const isNamesake: Test = (row, person) =>
+    (person.isNumberedByFile && numbersDiffer(row, person)) ||
+    differ(email, row, person);
+  const nothingDiffers: Test = (row, person) =>
+    isOnlyAName(person) ||
+    !(
+      numbersDiffer(row, person) ||
+      [iban, phone].some(key => differ(key, row, person))
+    );
   const passes: Pass[] = [
     { key: one => ('id' in one ? one.id : idOf(one)) },
     ...[number, email].map(key => ({ key: nameWith(key) })),

@@ -1,5 +1,6 @@
 import { badInput, tooLarge } from '../api/refusal';
 import { numberKey } from '../consignor-import/cells';
+import { hasOwnNumbering } from '../consignor-import/own-numbering';
 import { consignorImportReasons } from '../consignor-import/reasons';
 import { MAX_CONSIGNORS } from '../consignor-import/routes';
 import { nameKey } from '../consignors/rules';
@@ -35,7 +36,8 @@ export interface Found {
   isNew: boolean;
   /** New, and not the first of their name. */
   isNamesake: boolean;
-  byNumber: boolean;
+  /** Set if the row has only a number, or a number that is not the shop's. */
+  onlyBy?: 'number' | 'name';
 }
 
 const THE_SHOP = /^((la |le |the )?(boutique|magasin|shop|store)|own|moi)$/;
@@ -51,20 +53,26 @@ export function consignorFinder(
   const newcomers = new Map<string, Person>();
   const newcomersByName = new Map<string, Person>();
   const namesakes = new Set<Person>();
+  const goesByName = hasOwnNumbering(
+    [...numbersInFile].flatMap(([name, numbers]) =>
+      [...numbers.values()].map(number => ({ name, number })),
+    ),
+    known,
+  );
 
   const numbersBeside = (name: string) =>
     numbersInFile.get(nameKey(name)) ?? new Map<string, string>();
-  const found = (person: Person, isByNumber = false): Found => ({
+  const found = (person: Person, onlyBy?: Found['onlyBy']): Found => ({
     person,
     isNew: newcomers.has(person.id),
     isNamesake: namesakes.has(person),
-    byNumber: isByNumber,
+    onlyBy,
   });
 
   function byItsNumber(number: string): Found {
     const person = byNumber.get(numberKey(number));
     if (!person) throw badInput(reasons.unknownNumber(quoting(number)));
-    return found(person, true);
+    return found(person, 'number');
   }
 
   function add(name: string, number: string): Person {
@@ -120,6 +128,12 @@ export function consignorFinder(
       .split(' ')
       .every(word => holdersWords.includes(word));
     if (holder && (isHolder || named?.includes(holder))) return found(holder);
+    const [first, second] = named ?? [];
+    if (goesByName && first) {
+      if (second || numbersBeside(name).size > 1)
+        throw badInput(reasons.severalConsignors(quoting(name)));
+      return found(first, 'name');
+    }
     // Two numbers prove two people only if files gave both. An e-mail is no name to add.
     const isEmail = byEmail.has(name.toLowerCase());
     const doubted = named?.find(one => isEmail || mayHaveOtherNumber(one));

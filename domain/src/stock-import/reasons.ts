@@ -42,6 +42,10 @@ export const stockImportReasons = defineReasons('stockImport', {
     ),
   namesNobody: i18n =>
     i18n.t('It names no consignor, so the piece will be the shop’s own.'),
+  foundByName: i18n =>
+    i18n.t(
+      'The file’s numbers are not those of your consignors, so they are found by name.',
+    ),
   foundByNumber: i18n =>
     i18n.t(
       'Consignors are found by their number. Check that they have the same numbers here as in the file.',

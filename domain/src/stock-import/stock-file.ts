@@ -7,7 +7,12 @@ import type { CsvColumns } from '../csv/schemas';
 import { type CsvTable, readTable, type TableFile } from '../csv/table';
 
 import { isOnSale } from './cells';
-import { consignorFinder, type People, type Person } from './consignor-finder';
+import {
+  consignorFinder,
+  type Found,
+  type People,
+  type Person,
+} from './consignor-finder';
 import { guessStockMapping, stockFields } from './fields';
 import { namingIn, numbersByName } from './named-consignors';
 import { stockImportReasons as reasons } from './reasons';
@@ -77,13 +82,13 @@ export async function readStockFile(
     await numbersByName(table, mapping),
   );
   let pieces = 0;
-  let usesNumbers = false;
+  const foundBy = new Set<Found['onlyBy']>();
   await readRecords(table, mapping, problems, (cells, { row }) => {
     const piece = readPiece(cells, row);
     const naming = namingIn(cells);
     const found = findConsignor(naming);
     if (found) {
-      const { person, isNew, isNamesake, byNumber } = found;
+      const { person, isNew, isNamesake, onlyBy } = found;
       const isLower = (piece.commissionPct ?? 100) < person.commissionPct;
       if (isLower && !options.isOwner)
         throw badInput(reasons.commissionTooLow());
@@ -96,7 +101,7 @@ export async function readStockFile(
             ? reasons.unknownNumber(quoting(person.number))
             : reasons.unknownConsignor(quoting(person.name)),
         );
-      usesNumbers ||= byNumber;
+      foundBy.add(onlyBy);
       // The register's seller is the consignor, whoever else the row names.
       Object.assign(piece, { consignorId: person.id, sellerName: '' });
     } else {
@@ -115,6 +120,7 @@ export async function readStockFile(
     if (pieces > MAX_PIECES) throw tooLarge(reasons.tooManyPieces());
     rows.push(piece);
   });
-  if (usesNumbers) notes.add(headingRow, reasons.foundByNumber());
+  if (foundBy.has('number')) notes.add(headingRow, reasons.foundByNumber());
+  if (foundBy.has('name')) notes.add(headingRow, reasons.foundByName());
   return read;
 }

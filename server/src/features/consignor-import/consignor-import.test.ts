@@ -215,3 +215,33 @@ it('says that shares which make odd rates may be euros', async () => {
   );
   expect(notes[0].message).toContain('it may hold euros');
 });
+
+it.each([
+  ['no numbers', ['', '', '', '']],
+  ['other numbers', ['D4', 'D3', 'D2', 'D1']],
+])('goes by names after a first file with %s', async (_, first) => {
+  const owner = await server.newShop();
+  const names = ['Anne Thomas', 'Béa Roux', 'Chloé Petit', 'Dora Dubois'];
+  const rows = (numbers, rest) =>
+    names.map((name, at) => `${numbers[at]};${name};${rest}`);
+  await importRows(owner, ...rows(first, ''));
+
+  const stock = [
+    'N° déposant;Déposant;Article;Prix',
+    ...rows([4, 3, 2, 1], 'Robe;10'),
+    '9;Dora Dubois;Sac;900',
+  ];
+  expect(
+    await ok(send(owner, '/items/import?createConsignors=1', stock)),
+  ).toMatchObject({
+    count: 3,
+    problems: [{ row: 5 }, { row: 6 }],
+    notes: [{ message: expect.stringContaining('found by name') }],
+  });
+
+  const owed = rows([4, 3, 2, 1], ';20');
+  expect(await importRows(owner, ...owed)).toMatchObject({ completed: 4 });
+  expect(await importRows(owner, ...owed)).toMatchObject({ unchanged: 4 });
+  expect(await importRows(owner, owed[0])).toMatchObject({ unchanged: 1 });
+  expect(await listed(owner)).toHaveLength(4);
+});
