@@ -186,6 +186,8 @@ describe('readNotice', () => {
   it.each([
     'Votre colis est retourné à l’expéditeur.',
     'Après 14 jours, il a été renvoyé à l’expéditeur.',
+    'Non retiré après 14 jours, votre colis est retourné à l’expéditeur.',
+    'Votre colis est arrivé au Point Relais Tabac Foch. N’ayant pas été retiré, il est retourné.',
     'Faute de retrait, votre colis a été retourné.',
     'Votre colis n’a pas été retiré sous 8 jours et repart chez l’expéditeur.',
     'Non retiré après 14 jours, votre colis est en cours de retour.',

@@ -11,6 +11,7 @@ const supposes =
 const setsTerm =
   /\b(?:sans|faute de|au dela|(?:passee?|apres) (?:ce|cette|le|quoi)|a lissue|a lexpiration|ensuite|puis|(?:sous|apres|passe|au bout de|dans les|delai de) \w+ (?:jours?|semaines?))\b/;
 const wasMissed = /\b(?:na|nas|navez|nayant) pas\b/;
+const isUncollected = /^non (?:retire|reclame)\b/;
 
 /** Whether a sentence says that the parcel went back. `waits`: its mail also says that it can be collected. */
 export function saysSentBack(sentence: string, waits: boolean): boolean {
@@ -18,10 +19,10 @@ export function saysSentBack(sentence: string, waits: boolean): boolean {
   if (!match) return false;
   const lead = sentence.slice(0, match.index + match[0].length);
   if (supposes.test(lead)) return false;
-  if (hasHappened.test(lead)) return true;
+  if (hasHappened.test(lead) || wasMissed.test(lead)) return true;
   if (waits) return false;
   return (
-    wasMissed.test(lead) ||
+    isUncollected.test(lead) ||
     !(supposes.test(sentence) || setsTerm.test(sentence))
   );
 }
