@@ -8,7 +8,7 @@ import { cellAt } from '../csv/records';
 import type { CsvTable } from '../csv/table';
 
 import { type StatementField, statementFields } from './statement-fields';
-import { isKnownStatus } from './statement-words';
+import { isKnownStatus, roughAmount } from './statement-words';
 
 type Columns = Mapping<StatementField>;
 
@@ -32,16 +32,28 @@ const isCardPart = partPaidBy(
   '(credit)?cards?|cartes?(bancaires?|bleues?|decredit)?|cb',
 );
 
-/** Beside a column of cash, the total is not card money, and “Card” is the card's part and not its number. */
+/** Beside a column of cash, the total is not card money, and “Card” may be the card's part or its number. */
 function amountColumn(table: CsvTable, { amount, method }: Columns) {
   if (columnOf(table, isCashPart) === null) return amount;
-  return columnOf(table, isCardPart) ?? (method === null ? null : amount);
+  const isWithinTotal = (column: number) =>
+    amount === null ||
+    table.firstRows.every(row => {
+      const size = (at: number) => Math.abs(roughAmount(cellAt(row, at)));
+      return (
+        !/[*•xX]/.test(cellAt(row, column)) && size(column) <= size(amount)
+      );
+    });
+  const card = columnOf(
+    table,
+    (heading, column) => isCardPart(heading) && isWithinTotal(column),
+  );
+  return card ?? (method === null ? null : amount);
 }
 
 const OF_A_STATUS =
   /\b(status|statut|etat|state|result|resultat|outcome|situation)\b/;
 const OF_SOMETHING_ELSE =
-  /payout|deposit|transfer|settlement|versement|virement|remise|dispute|litige|address/;
+  /payout|deposit|transfer|settlement|versement|virement|remise|dispute|litige|address|rapproch|reconcil|pointage|refund|rembours/;
 
 /** Left unread, a status under an unlisted heading would let failed payments count. */
 function statusColumn(table: CsvTable, guess: Columns) {

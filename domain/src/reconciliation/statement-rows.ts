@@ -1,6 +1,7 @@
 import { sum } from '../money/arithmetic';
 
 import type { StatementRow } from './schemas';
+import { groupBy } from './totals';
 
 /** Providers print a fee as a cost or as a deduction. The other sign is a fee given back. */
 function withFeesAsCosts(rows: StatementRow[]): StatementRow[] {
@@ -10,7 +11,7 @@ function withFeesAsCosts(rows: StatementRow[]): StatementRow[] {
   return rows.map(row => (row.fee ? { ...row, fee: -row.fee } : row));
 }
 
-/** A file that signs no fee gives one back by printing it again, on a refund of the same amount. */
+/** A file that signs nothing gives a fee back by printing it again, on a refund of the same amount. */
 function withRepeatedFeesGivenBack(rows: StatementRow[]): StatementRow[] {
   const keyOf = ({ amount, fee }: StatementRow) =>
     [Math.abs(amount), fee].join();
@@ -24,11 +25,19 @@ function withRepeatedFeesGivenBack(rows: StatementRow[]): StatementRow[] {
   );
 }
 
-/** Where refunds have rows of their own, a payment's refunded amount only repeats them. */
-const withRefundsOnce = (rows: StatementRow[]) =>
-  rows.some(row => row.amount < 0 && !row.refundedSoFar)
-    ? rows.filter(row => !row.refundedSoFar)
-    : rows;
+/** A payment's refunded amount may only repeat refunds that have rows of their own. */
+function withRefundsOnce(rows: StatementRow[]): StatementRow[] {
+  const total = (some: StatementRow[]) => sum(some.map(row => row.amount));
+  const own = rows.filter(row => row.amount < 0 && !row.refundedSoFar);
+  const allRepeat = total(own) === total(rows.filter(row => row.refundedSoFar));
+  const references = new Set(own.map(row => row.reference).filter(Boolean));
+  const byAmount = groupBy(own, row => String(row.amount));
+  const repeats = ({ reference, amount }: StatementRow) =>
+    allRepeat ||
+    byAmount.get(String(amount))?.pop() ||
+    references.has(reference);
+  return rows.filter(row => !(row.refundedSoFar && repeats(row)));
+}
 
 function joinArticles(rows: StatementRow[]): StatementRow[] {
   const payments = new Map<string | number, StatementRow>();
@@ -49,10 +58,9 @@ function joinArticles(rows: StatementRow[]): StatementRow[] {
 /** Settles what only the whole file shows: each payment and refund once, and each fee as a cost. */
 export function settleRows(
   read: StatementRow[],
-  areArticles: boolean,
+  { areArticles, isSigned }: { areArticles: boolean; isSigned: boolean },
 ): StatementRow[] {
-  const rows = withRefundsOnce(read);
-  return withRepeatedFeesGivenBack(
-    withFeesAsCosts(areArticles ? joinArticles(rows) : rows),
-  );
+  const once = withRefundsOnce(read);
+  const rows = areArticles ? joinArticles(once) : once;
+  return isSigned ? withFeesAsCosts(rows) : withRepeatedFeesGivenBack(rows);
 }

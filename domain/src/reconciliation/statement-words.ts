@@ -84,8 +84,8 @@ export function isKnownStatus(cell: string): boolean {
 type Columns = Mapping<StatementField>;
 type Cells = Record<StatementField, string>;
 
-/** For a row that does not count, where an unreadable amount is no fault. */
-const roughAmount = (cell: string) =>
+/** For a first look at a cell, where an unreadable amount is no fault. */
+export const roughAmount = (cell: string): number =>
   readAmount(cell, { rounds: true }).cents ?? 0;
 
 async function signsOf(table: CsvTable, mapping: Columns): Promise<FileSigns> {

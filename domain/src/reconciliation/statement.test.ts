@@ -308,3 +308,42 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  [
+    'a refunded amount beside a chargeback',
+    [
+      'Type,Amount,Amount Refunded',
+      'Payment,100,30',
+      'Payment,50,',
+      'Chargeback,50,',
+    ],
+    7000,
+  ],
+  [
+    'a card’s number beside cash',
+    ['Card,Amount,Cash Amount,Payment method', '4242,50.00,0.00,Visa'],
+    5000,
+  ],
+  [
+    'the status of something else',
+    [
+      'Montant,État de rapprochement,Refund status',
+      '50,Non rapproché,Not refunded',
+    ],
+    5000,
+  ],
+])('%s changes no total', async (_, [headings, ...rows], total) => {
+  expect(
+    await read([`Date,${headings}`, ...rows.map(row => `2027-01-15,${row}`)]),
+  ).toMatchObject({ total, blocker: null });
+});
+
+test('a signed file’s fee on a refund is a cost', async () => {
+  const { rows } = await read([
+    'Date;Montant;Frais',
+    '15/01/2027;50;-0,25',
+    '16/01/2027;-50;-0,25',
+  ]);
+  expect(rows.map(row => row.fee)).toEqual([25, 25]);
+});

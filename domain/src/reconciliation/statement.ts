@@ -28,7 +28,7 @@ import {
 import { guessStatementMapping, listsArticles } from './statement-columns';
 import { type StatementField, statementFields } from './statement-fields';
 import { settleRows } from './statement-rows';
-import { wordJudge } from './statement-words';
+import { roughAmount, wordJudge } from './statement-words';
 
 const MAX_ROWS = 50_000;
 const MAX_WORDS = 40;
@@ -126,6 +126,7 @@ export async function readStatement(
   const problems = new RowList();
   const read: StatementRow[] = [];
   let skipped = 0;
+  let isSigned = false;
   await readRecords(table, mapping, problems, (cells, row) => {
     if (blocker) return;
     const meaning = isTotalRow(row) ? 'ignored' : judge(cells);
@@ -135,6 +136,10 @@ export async function readStatement(
         : movementsOf(cells, row.row, meaning === 'refund');
     read.push(...movements);
     if (movements.length === 0) skipped += 1;
+    else
+      isSigned ||= [cells.amount, cells.fee].some(
+        cell => roughAmount(cell) < 0,
+      );
     if (words.size <= MAX_WORDS) return;
     const column = mapping[[...words.values()].pop()?.column ?? 'status'];
     blocker = reasons.tooManyWords({
@@ -143,7 +148,7 @@ export async function readStatement(
     words.clear();
   });
 
-  const all = settleRows(read, listsArticles(table));
+  const all = settleRows(read, { areArticles: listsArticles(table), isSigned });
   const rows = all.filter(row => row.day.startsWith(period));
   const listed = problems.inOrder().slice(0, MAX_LISTED);
   const [first] = listed;
