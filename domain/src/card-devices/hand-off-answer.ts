@@ -112,8 +112,10 @@ const valuesOf = (fields: Field[], wanted: string) =>
 const RESULT_FIELD = /(status|result|error(.?code)?)$/i;
 const SAYS_THE_SAME = {
   success: /^(ok|success(ful)?|succeeded|paid|approved|accepted|completed)$/,
-  failure: /^(fail(ed|ure)?|declined|refused|denied|cancell?ed)$/,
+  failure:
+    /^((card|payment|transaction|user).)?(fail(ed|ure)?|declined|refused|denied|cancell?ed)$/,
 };
+const NO_ERROR = /error(.?code)?=(0+|none|null|false)$/i;
 
 /** With no field named, the address is the answer, unless the app says something else beside it. */
 function statusAt(address: keyof typeof SAYS_THE_SAME, fields: Field[]) {
@@ -121,6 +123,7 @@ function statusAt(address: keyof typeof SAYS_THE_SAME, fields: Field[]) {
     ([name, value]) =>
       value &&
       RESULT_FIELD.test(name) &&
+      !NO_ERROR.test(`${name}=${value}`) &&
       !SAYS_THE_SAME[address].test(comparable(value)),
   );
   if (isDoubtful) return 'unknown';

@@ -49,6 +49,10 @@ test('or cents and two callbacks, into the phone app', () => {
   expect(read(template, '', 'failure').status).toBe('declined');
   expect(read(template, 'status=OK&tx=T9', 'success').status).toBe('paid');
   expect(read(template, 'status=failed', 'failure').status).toBe('declined');
+  expect(read(template, 'errorCode=0', 'success').status).toBe('paid');
+  expect(read(template, 'error=card_declined', 'failure').status).toBe(
+    'declined',
+  );
   expect(read(template, 'status=pending', 'success').status).toBe('unknown');
   expect(read(template, 'error_code=bad_key', 'failure')).toMatchObject({
     status: 'unknown',
