@@ -136,3 +136,12 @@ describe('any cart', () => {
     );
   });
 });
+
+it('spreads the shop’s part of a cart’s discount over its lines', () => {
+  const { lines } = priceCart([{ listPrice: 7500 }, { listPrice: 2500 }], {
+    amount: 3000,
+    borneBy: 'shared',
+    borneByShop: 1000,
+  });
+  expect(lines.map(line => line.borneByShop)).toEqual([750, 250]);
+});

@@ -75,6 +75,7 @@ export function priceCart(
   );
   const cartDiscount = discountOn(sum(afterOwn), discount);
   const parts = spread(cartDiscount, afterOwn);
+  const shopsParts = spread(shopsPart(cartDiscount, discount), parts);
   const lines = cart.map((line, index): PricedLine => {
     const { listPrice, promotion, staffMarkdown = 0, discount: own } = line;
     const offered = offerPrice(line);
@@ -90,7 +91,7 @@ export function priceCart(
       borneByShop:
         shopsPart(listPrice - offered, promotion) +
         shopsPart(lineDiscount, own) +
-        shopsPart(part, discount),
+        (shopsParts[index] ?? 0),
       price,
     };
   });
