@@ -5,7 +5,10 @@ import type { Item, PastPrice } from './schemas';
 type Priced = Pick<Item, 'salePrice' | 'pastPrices'>;
 
 /** What decides a piece's price at the till, and staff can edit. */
-export type PriceFacts = Pick<Item, 'salePrice' | 'brand' | 'consignorId'>;
+export type PriceFacts = Pick<
+  Item,
+  'salePrice' | 'brand' | 'consignorId' | 'depositedOn'
+>;
 
 /** Long enough for the 30 days before a promotion that lasts a year. */
 const KEPT_DAYS = 400;
@@ -43,7 +46,7 @@ export function lowestPrice(item: Priced, from: string, to: string): number {
 
 /**
  * The piece without staff's recent edits, if no owner has priced it since: at
- * its highest price, and with its first brand and consignor.
+ * its highest price, and with its first brand, consignor and date of deposit.
  */
 export function beforeStaffEdits<Piece extends Priced & PriceFacts>(
   piece: Piece,

@@ -65,7 +65,11 @@ export const pastPrice = z.object({
   byStaff: z.boolean(),
   /** What promotions knew the piece by, if staff changed that. */
   was: z
-    .object({ brand: z.string(), consignorId: z.string().nullable() })
+    .object({
+      brand: z.string(),
+      consignorId: z.string().nullable(),
+      depositedOn: day.nullish(),
+    })
     .optional(),
 });
 export type PastPrice = z.infer<typeof pastPrice>;

@@ -33,7 +33,9 @@ export async function insertItems(
 }
 
 const isSameKind = (a: PriceFacts, b: PriceFacts) =>
-  a.brand === b.brand && a.consignorId === b.consignorId;
+  a.brand === b.brand &&
+  a.consignorId === b.consignorId &&
+  a.depositedOn === b.depositedOn;
 
 /** Reference prices and the staff ceiling both rest on these. */
 async function withPriceRemembered(
@@ -54,9 +56,9 @@ async function withPriceRemembered(
   if (!byStaff && !repriced) return after;
 
   const remember = (earlier: Item['pastPrices'], former: PriceFacts) => {
-    const { salePrice: price, brand, consignorId } = former;
+    const { salePrice: price, brand, consignorId, depositedOn } = former;
     const changed = byStaff && !isSameKind(former, after);
-    const was = changed ? { brand, consignorId } : undefined;
+    const was = changed ? { brand, consignorId, depositedOn } : undefined;
     return withPastPrice(earlier, { price, until: write.today, byStaff, was });
   };
   const pastPrices = remember(before.pastPrices, before);

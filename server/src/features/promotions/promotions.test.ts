@@ -147,6 +147,18 @@ describe('a piece that staff make cheaper another way', () => {
     expect((await staff.sell([bag])).total).toBe(15_000);
   });
 
+  it('counts a promotion gained by merging in an older deposit', async () => {
+    const { member, till, staff } = await shop();
+    await till.promote(50, { enteredBefore: '2025-10-01' });
+    const [bag] = await till.stock(50_000);
+    const file = Buffer.from('Article;Prix;Date de dépôt\nPin;1;15/01/2025');
+    const { items } = await ok(
+      member.post('/items/import', file, { 'content-type': 'text/csv' }),
+    );
+    await ok(member.post(`/items/${bag.id}/merge`, { otherId: items[0].id }));
+    expect(await needsApprovalOf(staff, bag)).toBe(25_000);
+  });
+
   it('counts the price of the piece that they merged into it', async () => {
     const { owner, member, till, staff, reprice } = await shop();
     const merge = (client, kept, { id: otherId }) =>
