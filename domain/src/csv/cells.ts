@@ -22,11 +22,11 @@ export const isTotalLabel = (cell: string): boolean =>
 export const isTotalRow = ({ cells }: CsvRow): boolean =>
   isTotalLabel(cells.find(Boolean) ?? '');
 
-/** Exports keep leading zeros by writing `'0123` or `="0123"`. */
+/** Exports keep leading zeros by writing `'0123` or `="0123"`. Those that take a code for a number write `123.0`. */
 export function readCode(cell: string): string {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cell))
     throw badInput(csvReasons.shortenedCode(quoting(cell)));
-  return cell.replace(/^'|^="|"$/g, '');
+  return cell.replace(/^'|^="|"$/g, '').replace(/^(\d+)[.,]00?$/, '$1');
 }
 
 /** A text that is no longer than its field in a form may be. */

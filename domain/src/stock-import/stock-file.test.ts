@@ -389,3 +389,12 @@ it('asks which way round an English date is', async () => {
     { depositedOn: '2026-03-10' },
   ]);
 });
+
+it('reads a code that was saved as a number with decimals', async () => {
+  const codes = ['3760001234567.0', '4521,00', '12.10'];
+  const { rows } = await read([
+    'Article;Prix;Réf',
+    ...codes.map(code => `Robe;10;${code}`),
+  ]);
+  expect(rows.map(row => row.code)).toEqual(['3760001234567', '4521', '12.10']);
+});
