@@ -40,7 +40,8 @@ function amountColumn(table: CsvTable, { amount, method }: Columns) {
     table.firstRows.every(row => {
       const size = (at: number) => Math.abs(roughAmount(cellAt(row, at)));
       return (
-        !/[*•xX]/.test(cellAt(row, column)) && size(column) <= size(amount)
+        !/[*•xX]/.test(cellAt(row, column)) &&
+        size(column) <= (size(amount) || Infinity)
       );
     });
   const card = columnOf(

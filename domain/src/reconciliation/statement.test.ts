@@ -326,6 +326,11 @@ test.each([
     5000,
   ],
   [
+    'an unreadable total beside the card’s part',
+    ['Total,Card,Cash', 'n/a,20,30'],
+    2000,
+  ],
+  [
     'the status of something else',
     [
       'Montant,État de rapprochement,Refund status',
