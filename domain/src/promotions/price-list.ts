@@ -1,9 +1,10 @@
+import { entryDay } from '../items/entry-day';
 import { beforeStaffEdits, lowestPrice } from '../items/past-prices';
 import type { Item } from '../items/schemas';
 import { brandKey } from '../items/suggested-price';
 import { percentOf } from '../money/arithmetic';
 import type { Offer } from '../sales/schemas';
-import { addDays, dayStart, shopDay } from '../time/shop-time';
+import { addDays, shopDay } from '../time/shop-time';
 
 import { type Promotion, promotionStatus } from './schemas';
 
@@ -31,11 +32,6 @@ function ruleOf(promotion: Promotion, timeZone: string): Rule {
   const { consignorId, enteredBefore, itemIds, to, stoppedOn } = promotion;
   const wanted = promotion.brand === null ? null : brandKey(promotion.brand);
   const chosen = itemIds && new Set(itemIds);
-  const cutOff = enteredBefore && dayStart(enteredBefore, timeZone);
-  const oldEnough = ({ depositedOn, createdAt }: PricedPiece) =>
-    !enteredBefore ||
-    !cutOff ||
-    (depositedOn ? depositedOn < enteredBefore : createdAt < cutOff);
   return {
     promotion,
     lastDay: stoppedOn && stoppedOn < to ? stoppedOn : to,
@@ -43,7 +39,7 @@ function ruleOf(promotion: Promotion, timeZone: string): Rule {
       (wanted === null || wanted === brand) &&
       (consignorId === null || consignorId === piece.consignorId) &&
       (chosen === null || chosen.has(piece.id)) &&
-      oldEnough(piece),
+      (!enteredBefore || entryDay(piece, timeZone) < enteredBefore),
   };
 }
 
