@@ -13,20 +13,19 @@ import { paymentRequest, saleRequest } from '../sales/requests';
 import { afterSale, whyNotForSale } from './availability';
 import {
   cartPiece,
-  cartRequestOf,
   creditOf,
   dueOf,
   emptyCart,
   itemIdsOf,
   priceOf,
-  refreshed,
-  repriced,
   withCreditNote,
   withDiscount,
   withoutOutdatedAgreements,
   withoutPieces,
   withPiece,
 } from './cart';
+import { refreshed, repriced } from './cart-refresh';
+import { cartRequestOf } from './cart-request';
 import { planPayment } from './payment-plan';
 
 const now = '2027-01-05T10:00:00.000Z';

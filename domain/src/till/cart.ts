@@ -1,10 +1,7 @@
-import { offerOnHold } from '../holds/rules';
 import type { Hold } from '../holds/schemas';
 import type { Item, ItemDraft } from '../items/schemas';
 import { sum } from '../money/arithmetic';
-import type { PriceList } from '../promotions/price-list';
 import {
-  offerPrice,
   priceCart,
   type PricedCart,
   type PricedLine,
@@ -13,7 +10,6 @@ import {
 import {
   type Discount,
   MAX_LINES,
-  type SaleRequest,
   type VoucherRequest,
 } from '../sales/requests';
 import type { Customer, Offer, Sale } from '../sales/schemas';
@@ -115,14 +111,13 @@ export const cartPiece = (item: Item, offer: Offer): CartPiece => ({
 /** A line's own discount and its part of the cart's as one, in which each cent keeps its bearer. */
 function asAgreedPrice(
   line: PricedLine,
-  own: Discount | undefined,
+  { promotion }: CartPiece,
   onCart: Discount,
 ): Discount {
-  const { price, lineDiscount } = line;
-  const off = line.offerPrice - price;
+  const { listPrice, offerPrice, price } = line;
   const borneByShop =
-    shopsPart(lineDiscount, own) + shopsPart(off - lineDiscount, onCart);
-  return borneByShop === shopsPart(off, onCart)
+    line.borneByShop - shopsPart(listPrice - offerPrice, promotion);
+  return borneByShop === shopsPart(offerPrice - price, onCart)
     ? { ...onCart, price }
     : { price, borneBy: 'shared', borneByShop };
 }
@@ -136,7 +131,7 @@ function withAgreedPriceOnLines(cart: Cart): Cart {
     const line = lines[index];
     return {
       ...piece,
-      discount: line && asAgreedPrice(line, piece.discount, discount),
+      discount: line && asAgreedPrice(line, piece, discount),
     };
   });
   return { ...cart, pieces, discount: null };
@@ -255,77 +250,3 @@ export function afterOwnSale(cart: Cart, sale: Sale, kept: boolean): Cart {
     vouchers: vouchersAfter(sale.id, cart.vouchers),
   };
 }
-
-export function repriced(
-  piece: CartPiece,
-  offer: Pick<Offer, 'listPrice' | 'promotion'>,
-): CartPiece {
-  const first = piece.earlierPrice ?? offerPrice(piece);
-  const earlierPrice = first === offerPrice(offer) ? undefined : first;
-  return { ...piece, ...offer, earlierPrice };
-}
-
-const same = (one: unknown, other: unknown) =>
-  JSON.stringify(one) === JSON.stringify(other);
-
-/** Takes in this device's latest copy of the piece. The same object, if nothing is new. */
-export function refreshed(
-  piece: CartPiece,
-  item: Item,
-  offer: Offer,
-): CartPiece {
-  if (!same(offer, piece.ownOffer))
-    return { ...repriced(piece, offer), item, ownOffer: offer };
-  return same(item, piece.item) ? piece : { ...piece, item };
-}
-
-/** The cart with this device's latest pieces, hold and prices. The same object, if nothing is new. */
-export function withLatest(
-  cart: Cart,
-  saved: { items: Item[]; hold: Hold | null },
-  offerFor: PriceList,
-): Cart {
-  const paidMore =
-    saved.hold &&
-    cart.hold &&
-    saved.hold.deposits.length > cart.hold.deposits.length;
-  const closed = saved.hold && saved.hold.status !== 'open';
-  const hold = closed ? null : paidMore ? saved.hold : cart.hold;
-  const latest = new Map(saved.items.map(item => [item.id, item]));
-  const pieces = cart.pieces.map(piece => {
-    const item = latest.get(piece.item.id) ?? piece.item;
-    return refreshed(piece, item, offerOnHold(hold, item.id, offerFor(item)));
-  });
-  const unchanged =
-    hold === cart.hold &&
-    pieces.every((piece, index) => piece === cart.pieces[index]);
-  return unchanged ? cart : { ...cart, pieces, hold };
-}
-
-/** A sale's request, apart from what is new at each try at paying. */
-export type CartRequest = Omit<SaleRequest, 'id' | 'payment'> & {
-  expectedTotal: number;
-};
-
-export const cartRequestOf = (cart: Cart): CartRequest => ({
-  lines: cart.pieces.map(({ item, discount }) => ({
-    itemId: item.id,
-    discount,
-  })),
-  vouchers: cart.vouchers.map(({ id, amount, holdId }) => ({
-    id,
-    amount,
-    holdId,
-  })),
-  holdId: cart.hold?.id,
-  discount: cart.discount,
-  expectedTotal: totalOf(cart),
-  customer: cart.customer,
-  approvalId: cart.approvalId,
-  newItems: cart.pieces.flatMap(piece => piece.draft ?? []),
-});
-
-export const lineIdsOf = ({ lines, vouchers = [] }: CartRequest): string[] => [
-  ...lines.map(line => line.itemId),
-  ...vouchers.map(voucher => voucher.id),
-];

@@ -5,32 +5,25 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import type { CartOutcome } from '@consign/card-methods/checkout/setup';
 import type { Hold } from '@consign/domain/holds/schemas';
-import type { Reason } from '@consign/domain/language/reason';
 import { type Discount, MAX_VOUCHERS } from '@consign/domain/sales/requests';
 import type { Customer, Offer } from '@consign/domain/sales/schemas';
 import {
-  afterOwnSale,
   type Cart,
   type CartPiece,
   type CartVoucher,
-  dueOf,
   emptyCart,
-  hasGoods,
   type HeldCreditNote,
   isEmpty,
   joined,
-  priceOf,
-  repriced,
   withCreditNote,
   withDiscount,
   withoutCreditNote,
-  withoutOutdatedAgreements,
   withoutPieces,
   withPiece,
 } from '@consign/domain/till/cart';
-import { type PayChoice, plainChoice } from '@consign/domain/till/payment-plan';
+import { repriced } from '@consign/domain/till/cart-refresh';
+import type { PayChoice } from '@consign/domain/till/payment-plan';
 import { tillReasons } from '@consign/domain/till/reasons';
 
 import {
@@ -41,47 +34,18 @@ import {
 } from '@app/features/payment/slice';
 
 import {
+  edit,
+  endCartSale,
+  openCart,
+  removalReason,
+  replace,
+} from './cart-changes';
+import {
   initialTill,
   type MissedScan,
   type Notice,
   type TillState,
 } from './state';
-
-/** The one way to change the cart, so that all that depends on it follows. */
-function edit(state: TillState, changed: Cart, notice: Notice | null = null) {
-  const cart = withoutOutdatedAgreements(changed);
-  const { choice } = state;
-  const due = dueOf(cart);
-  if (choice.tendered !== null && due !== dueOf(state.cart))
-    choice.tendered = null;
-  if (choice.part !== null && choice.part >= due) choice.part = null;
-  state.cart = cart;
-  state.notice = notice;
-}
-
-/** Makes way for another customer's cart. */
-function replace(state: TillState, cart: Cart, notice: Notice | null = null) {
-  const missed = state.missed.filter(scan => scan.duringPayment);
-  Object.assign(state, { cart, notice, missed, choice: plainChoice });
-}
-
-/** Starts on a cart that brings its own credit. The open one may be another customer's, so it is parked. */
-function openCart(
-  state: TillState,
-  cart: Cart,
-  parkedId: string,
-  notice: Notice | null = null,
-) {
-  const open = current(state.cart);
-  if (isEmpty(open)) return replace(state, cart, notice);
-  const name = open.customer?.name || open.pieces[0]?.item.title || '…';
-  state.parked.push({ id: parkedId, name, cart: open });
-  replace(state, cart, {
-    reason: tillReasons.openCartParked(),
-    action:
-      open.hold && cart.hold ? undefined : { name: 'same-customer', parkedId },
-  });
-}
 
 const isSameScan = (scan: MissedScan, readings: string[]) =>
   scan.readings.some(reading => readings.includes(reading));
@@ -91,37 +55,6 @@ function miss(state: TillState, scan: MissedScan) {
     other => !isSameScan(other, scan.readings),
   );
   state.missed = [...others, scan];
-}
-
-function removalReason(before: Cart, after: Cart): Reason {
-  if (before.discount && !after.discount && after.pieces.length > 0) {
-    return tillReasons.removedWithDiscount({
-      amount: priceOf(before).cartDiscount,
-    });
-  }
-  const [only, second] = before.pieces.filter(
-    piece => !after.pieces.includes(piece),
-  );
-  return only && !second
-    ? tillReasons.pieceRemoved({ title: only.item.title })
-    : tillReasons.piecesRemoved();
-}
-
-function endCartSale(state: TillState, { sale, kept }: CartOutcome) {
-  const itemIds = sale.lines.map(line => line.itemId);
-  if (sale.paidAt)
-    state.lastSale = { id: sale.id, itemIds, paidAt: sale.paidAt };
-  const before = current(state.cart);
-  const cart = afterOwnSale(before, sale, kept);
-  if (cart === before) return;
-  if (kept) return edit(state, cart);
-  const unpaid = {
-    reason: tillReasons.notInEarlierSale(),
-    warns: true,
-    urgent: true,
-  };
-  replace(state, cart, hasGoods(cart) ? unpaid : null);
-  state.removedIds = [];
 }
 
 export const tillSlice = createSlice({

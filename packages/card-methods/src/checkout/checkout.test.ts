@@ -13,12 +13,12 @@ import {
   unrefundedLines,
 } from '@consign/domain/sales/transfers';
 import {
-  cartRequestOf,
   emptyCart,
   hasGoods,
   totalOf,
   withPiece,
 } from '@consign/domain/till/cart';
+import { cartRequestOf } from '@consign/domain/till/cart-request';
 import { planPayment } from '@consign/domain/till/payment-plan';
 
 import { testServer } from '../../../../server/test/test-server';

@@ -10,7 +10,8 @@ import {
   isLive,
   transfersOf,
 } from '@consign/domain/sales/transfers';
-import { type CartRequest, vouchersAfter } from '@consign/domain/till/cart';
+import { vouchersAfter } from '@consign/domain/till/cart';
+import type { CartRequest } from '@consign/domain/till/cart-request';
 
 import type { CardMethod } from '../card-method';
 import { createPaymentFlow, type PaymentFlow } from '../flow/payment-flow';

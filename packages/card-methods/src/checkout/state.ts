@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@consign/domain/sales/methods';
 import type { Payment, Sale } from '@consign/domain/sales/schemas';
-import type { CartRequest } from '@consign/domain/till/cart';
+import type { CartRequest } from '@consign/domain/till/cart-request';
 
 import type { OutboxStatus } from '../flow/answer-outbox';
 import type { Attempt } from '../flow/payment-flow';

@@ -12,7 +12,7 @@ import {
   returnMoney,
 } from '@consign/domain/sales/routes';
 import type { Sale } from '@consign/domain/sales/schemas';
-import { type CartRequest, lineIdsOf } from '@consign/domain/till/cart';
+import { type CartRequest, lineIdsOf } from '@consign/domain/till/cart-request';
 import type { PaymentPlan } from '@consign/domain/till/payment-plan';
 
 import type { CheckoutSetup } from './setup';

@@ -4,7 +4,8 @@ import { shallowEqual } from 'react-redux';
 
 import { cartIsHeld, saleToFinish } from '@consign/card-methods/checkout/state';
 import { explain } from '@consign/domain/language/reason';
-import { itemIdsOf, withLatest } from '@consign/domain/till/cart';
+import { itemIdsOf } from '@consign/domain/till/cart';
+import { withLatest } from '@consign/domain/till/cart-refresh';
 
 import { tell } from '@app/components/Dialog/dialogs';
 import { getHold } from '@app/db/counter';

@@ -9,7 +9,8 @@ import { createHold } from '@consign/domain/holds/routes';
 import { type Hold, holdRequest } from '@consign/domain/holds/schemas';
 import { sum } from '@consign/domain/money/arithmetic';
 import { offerPrice } from '@consign/domain/sales/pricing';
-import { cartRequestOf, itemIdsOf, priceOf } from '@consign/domain/till/cart';
+import { itemIdsOf, priceOf } from '@consign/domain/till/cart';
+import { cartRequestOf } from '@consign/domain/till/cart-request';
 import { addDays } from '@consign/domain/time/shop-time';
 
 import { useApiMutation } from '@app/api/hooks';

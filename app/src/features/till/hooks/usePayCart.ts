@@ -1,5 +1,5 @@
 import type { PayOrder } from '@consign/card-methods/checkout/writes';
-import { cartRequestOf } from '@consign/domain/till/cart';
+import { cartRequestOf } from '@consign/domain/till/cart-request';
 
 import { useCheckout } from '@app/features/payment/hooks/useCheckout';
 import { useAppStore } from '@app/store/hooks';
